@@ -1,0 +1,1 @@
+"""The Dhuri API server."""

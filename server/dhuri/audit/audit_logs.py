@@ -1,0 +1,28 @@
+from dhuri.audit.entities import AUDIT_LOGS
+from dhuri.audit.schemas import AuditLogQuery
+from dhuri.core.caller import Caller
+from dhuri.core.context import ReadContext
+from dhuri.core.entities import ENTITIES, Entity
+from dhuri.core.pagination import Page, list_page
+from dhuri.core.records import list_hidden_fields
+from dhuri.core.tables import Record, TenantRow
+
+
+def list_audit_logs(context: ReadContext, query: AuditLogQuery) -> Page:
+    page = list_page(context, AUDIT_LOGS, query, sort_field="revision", is_descending=True)
+    for entry in page["items"]:
+        for values in filter(None, (entry["before"], entry["after"])):
+            redact_values(context.caller, ENTITIES[entry["entity"]], values)
+    return page
+
+
+def redact_values(caller: Caller, entity: Entity, values: Record) -> None:
+    remove_hidden_fields(caller, entity.model, values)
+    for name, child_model in entity.children.items():
+        for child_values in values.get(name, ()):
+            remove_hidden_fields(caller, child_model, child_values)
+
+
+def remove_hidden_fields(caller: Caller, model: type[TenantRow], values: Record) -> None:
+    for name in list_hidden_fields(model, caller):
+        values.pop(name, None)

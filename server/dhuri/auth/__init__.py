@@ -1,0 +1,1 @@
+"""Identities, sign-in and device sessions."""

@@ -1,0 +1,4 @@
+from dhuri.auth.router import router
+from dhuri.core.runtime import Domain
+
+DOMAIN = Domain(routers=[router])

@@ -1,0 +1,62 @@
+"""Device sessions and their rotating refresh tokens."""
+
+import hashlib
+from uuid import UUID
+
+from sqlmodel import Session, col, delete
+
+from dhuri.auth.schemas import TokenPair
+from dhuri.core.dates import get_current_time
+from dhuri.core.errors import AuthenticationError
+from dhuri.core.settings import Settings
+from dhuri.core.tenancy import DeviceSession
+from dhuri.core.tokens import (
+    SESSION_ENDED_MESSAGE,
+    TokenClaims,
+    TokenType,
+    decode_token,
+    encode_token,
+)
+
+
+def start_session(
+    session: Session, settings: Settings, auth_subject: UUID, device_id: str
+) -> TokenPair:
+    device_session = DeviceSession(auth_subject=auth_subject, device_id=device_id)
+    session.add(device_session)
+    return issue_tokens(settings, device_session)
+
+
+def refresh_session(session: Session, settings: Settings, refresh_token: str) -> TokenPair:
+    """Rotate the refresh token.
+
+    The presented token stays valid until its successor is used, so a lost response does not sign
+    the device out.
+    """
+    claims = decode_token(settings, TokenType.REFRESH, refresh_token)
+    device_session = session.get(DeviceSession, claims.session_id, with_for_update=True)
+    token_hash = hash_token(refresh_token)
+    if device_session is None or token_hash not in (
+        device_session.refresh_token_hash,
+        device_session.previous_refresh_token_hash,
+    ):
+        raise AuthenticationError(SESSION_ENDED_MESSAGE)
+    device_session.previous_refresh_token_hash = token_hash
+    return issue_tokens(settings, device_session)
+
+
+def end_session(session: Session, session_id: UUID) -> None:
+    session.exec(delete(DeviceSession).where(col(DeviceSession.id) == session_id))
+
+
+def issue_tokens(settings: Settings, device_session: DeviceSession) -> TokenPair:
+    claims = TokenClaims(device_session.auth_subject, device_session.id)
+    refresh_token = encode_token(settings, TokenType.REFRESH, claims)
+    device_session.refresh_token_hash = hash_token(refresh_token)
+    device_session.refreshed_at = get_current_time()
+    access_token = encode_token(settings, TokenType.ACCESS, claims)
+    return TokenPair(access_token=access_token, refresh_token=refresh_token)
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()

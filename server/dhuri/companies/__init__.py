@@ -1,0 +1,1 @@
+"""The company profile, branches, locations, users, roles and number series."""

@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from dhuri.companies.entities import BRANCHES
+from dhuri.companies.models import Branch
+from dhuri.companies.schemas import BranchCreate, BranchUpdate
+from dhuri.core.context import ReadContext, WriteContext, build_not_found_error
+from dhuri.core.gst_codes import require_gstin_in_state
+
+
+def get_branch(context: ReadContext, branch_id: UUID, field: str = "branch_id") -> Branch:
+    """Return a branch that the caller may work in. Branch names alone are company-wide."""
+    if not context.caller.has_branch(branch_id):
+        raise build_not_found_error(BRANCHES, field)
+    return context.get_row(Branch, branch_id, field)
+
+
+def get_branch_or_default(context: ReadContext, branch_id: UUID | None) -> Branch:
+    """Resolve an optional `branch_id`. The default is the caller's oldest branch."""
+    if branch_id:
+        return get_branch(context, branch_id)
+    branch_id_column = BRANCHES.table.c.id
+    statement = context.select_rows(Branch).where(
+        context.caller.build_branch_filter(branch_id_column)
+    )
+    return context.session.exec(statement.order_by(branch_id_column).limit(1)).one()
+
+
+def create_branch(context: WriteContext, body: BranchCreate) -> Branch:
+    company = context.company
+    branch = Branch(**body.model_dump())
+    branch.state_code = body.state_code or (body.gstin or company.state_code)[:2]
+    if branch.gstin is None and branch.state_code == company.state_code:
+        branch.gstin = company.gstin
+    require_gstin_in_state(branch.gstin, branch.state_code)
+    return context.add_row(branch)
+
+
+def update_branch(context: WriteContext, branch_id: UUID, body: BranchUpdate) -> Branch:
+    branch = get_branch(context, branch_id).sqlmodel_update(body.get_changes())
+    require_gstin_in_state(branch.gstin, branch.state_code)
+    return branch

@@ -1,0 +1,89 @@
+"""Consecutive numbers such as INV/26-27/0001, per kind, GSTIN and financial year."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+from datetime import date
+from itertools import count
+
+from sqlmodel import col
+
+from dhuri.companies.models import NumberSeries
+from dhuri.core.context import ReadContext, WriteContext
+from dhuri.core.dates import get_year_start
+from dhuri.core.errors import ConflictError
+
+# CGST rule 46 limits a number to 16 characters.
+MAX_NUMBER_LENGTH = 16
+
+
+@dataclass(frozen=True)
+class SeriesKind:
+    key: str
+    default_prefix: str
+
+
+def allocate_number(
+    context: WriteContext, kind: SeriesKind, gstin: str | None, business_date: date
+) -> str:
+    """Take the next number. A rollback returns it, so the series has no gap."""
+    start_year = get_year_start(business_date, context.company.fy_start.month).year
+    series = ensure_series(context, kind, gstin or "", start_year)
+    number = format_number(series.prefix, start_year, series.next_number)
+    series.next_number += 1
+    return number
+
+
+def ensure_series(
+    context: WriteContext, kind: SeriesKind, gstin: str, start_year: int
+) -> NumberSeries:
+    statement = context.select_company_rows(NumberSeries).where(NumberSeries.kind == kind.key)
+    all_series = context.session.exec(statement.order_by(col(NumberSeries.start_year))).all()
+    series_by_year = {series.start_year: series for series in all_series if series.gstin == gstin}
+    if start_year in series_by_year:
+        return series_by_year[start_year]
+
+    if series_by_year:
+        prefix = series_by_year[max(series_by_year)].prefix
+    else:
+        prefix = choose_unused_prefix(kind.default_prefix, {series.prefix for series in all_series})
+    return context.add_row(
+        NumberSeries(kind=kind.key, gstin=gstin, start_year=start_year, prefix=prefix)
+    )
+
+
+def choose_unused_prefix(default_prefix: str, used_prefixes: set[str]) -> str:
+    """Return INV for the first GSTIN, INV2 for the second, and so on."""
+    if default_prefix not in used_prefixes:
+        return default_prefix
+    candidates = (f"{default_prefix}{index}" for index in count(2))
+    return next(prefix for prefix in candidates if prefix not in used_prefixes)
+
+
+def format_number(prefix: str, start_year: int, sequence: int) -> str:
+    """The year loses its hyphen when the number would otherwise exceed MAX_NUMBER_LENGTH."""
+    for separator in ("-", ""):
+        year = f"{start_year % 100:02}{separator}{(start_year + 1) % 100:02}"
+        number = f"{prefix}/{year}/{sequence:04}"
+        if len(number) <= MAX_NUMBER_LENGTH:
+            return number
+    raise ConflictError(f"Numbers that start with {prefix} have run out. Choose a shorter prefix.")
+
+
+def check_series(
+    context: ReadContext, kind: SeriesKind, issued_numbers: Iterable[tuple[str | None, str]]
+) -> Iterator[str]:
+    """Check that the (gstin, number) pairs in use are exactly those that `kind` has allocated."""
+    sequences: dict[tuple[str, int], list[int]] = defaultdict(list)
+    for gstin, number in issued_numbers:
+        _, year, sequence = number.rsplit("/", 2)
+        sequences[gstin or "", int(year[:2])].append(int(sequence))
+
+    statement = context.select_company_rows(NumberSeries).where(NumberSeries.kind == kind.key)
+    for series in context.session.exec(statement):
+        actual = sorted(sequences[series.gstin, series.start_year % 100])
+        if actual != list(range(series.starting_number, series.next_number)):
+            yield (
+                f"series {series.prefix} of {series.start_year} has a gap or a duplicate between "
+                f"{series.starting_number} and {series.next_number - 1}"
+            )

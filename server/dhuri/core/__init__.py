@@ -1,0 +1,1 @@
+"""Infrastructure that every domain uses: tables, access, and the write transaction."""

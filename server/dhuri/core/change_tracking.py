@@ -1,0 +1,129 @@
+"""Stamps and audits every row that a write transaction changes, so that no service has to."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import insert, update
+from sqlalchemy.orm.attributes import instance_state
+from sqlmodel import Session, col
+
+from dhuri.core.audit_trail import AuditTrail
+from dhuri.core.caller import Caller
+from dhuri.core.entities import ENTITIES_BY_MODEL, Entity
+from dhuri.core.identifiers import generate_id
+from dhuri.core.models import AuditLog, Tombstone
+from dhuri.core.tables import ChildRow, CompanyRow, Record, TenantRow
+from dhuri.core.tenancy import Company
+
+
+class ChangeTracker:
+    def __init__(self, company: Company, caller: Caller) -> None:
+        self.company = company
+        self.revision = company.latest_revision + 1
+        self.audit_trail = AuditTrail(caller)
+        self.changed_table_names: set[str] = set()
+        self.parent_ids_to_stamp: dict[Entity, set[UUID]] = defaultdict(set)
+        self.tombstones: list[Record] = []
+
+    def track_flush(self, session: Session, *_: Any) -> None:
+        """Handle the session's `before_flush` event."""
+        for row in session.new:
+            if isinstance(row, TenantRow):
+                row.company_id = self.company.id
+                self.stamp_row(row)
+                self.track_change(type(row), get_values(row), None, get_values(row))
+        for row in session.dirty:
+            if isinstance(row, TenantRow):
+                self.track_update(row)
+        for row in session.deleted:
+            if isinstance(row, TenantRow):
+                self.track_change(type(row), get_values(row), get_values(row), None)
+
+    def track_update(self, row: TenantRow) -> None:
+        if before := get_replaced_values(row):
+            self.stamp_row(row)
+            values = get_values(row)
+            self.track_change(type(row), values, before, {name: values[name] for name in before})
+
+    def track_bulk_write(self, model: type[TenantRow], records: Sequence[Record]) -> None:
+        """Fill in `id`, `company_id` and `revision` on each of `records`, and audit it as new."""
+        for record in records:
+            record["company_id"] = self.company.id
+            if "id" not in record:
+                record["id"] = generate_id()
+            if issubclass(model, CompanyRow):
+                record["revision"] = self.revision
+            self.track_change(model, record, None, record)
+
+    def track_bulk_delete(self, model: type[CompanyRow], records: Sequence[Record]) -> None:
+        for record in records:
+            self.track_change(model, record, record, None)
+
+    def stamp_row(self, row: TenantRow) -> None:
+        if isinstance(row, CompanyRow):
+            row.revision = self.revision
+
+    def track_change(
+        self, model: type[TenantRow], values: Record, before: Record | None, after: Record | None
+    ) -> None:
+        """`values` is the whole row. `before` is None on insert, and `after` is None on delete."""
+        if before is not None and model.is_immutable:
+            raise TypeError(f"{model.__name__} {values['id']} is immutable; post a reversal")
+        self.audit_trail.record_change(model, values, before, after)
+        if issubclass(model, ChildRow):
+            self.parent_ids_to_stamp[ENTITIES_BY_MODEL[model]].add(values[model.parent_field])
+        elif issubclass(model, CompanyRow):
+            self.changed_table_names.add(model.__table__.name)
+            if before is not None and (after is None or model.scope_fields & before.keys()):
+                self.add_tombstone(model, values | before)
+
+    def add_tombstone(self, model: type[CompanyRow], previous_values: Record) -> None:
+        self.changed_table_names.add(Tombstone.__table__.name)
+        self.tombstones.append(
+            {
+                "entity": model.__table__.name,
+                "entity_id": previous_values["id"],
+                "branch_id": previous_values.get("branch_id"),
+            }
+        )
+
+    def write_bookkeeping(self, session: Session) -> None:
+        """Write parent stamps, audit entries, tombstones and the company's new revision."""
+        connection = session.connection()
+        for entity, parent_ids in self.parent_ids_to_stamp.items():
+            self.changed_table_names.add(entity.name)
+            statement = update(entity.table).where(entity.table.c.id.in_(parent_ids))
+            connection.execute(statement, {"revision": self.revision})
+
+        stamp = {"company_id": self.company.id, "revision": self.revision}
+        if audit_records := self.audit_trail.build_records():
+            connection.execute(insert(AuditLog), [record | stamp for record in audit_records])
+        if self.tombstones:
+            connection.execute(insert(Tombstone), [record | stamp for record in self.tombstones])
+
+        changed_revisions = dict.fromkeys(map(str, self.changed_table_names), self.revision)
+        connection.execute(
+            update(Company).where(col(Company.id) == self.company.id),
+            {
+                "latest_revision": self.revision,
+                "entity_revisions": self.company.entity_revisions | changed_revisions,
+            },
+        )
+
+
+def get_values(row: TenantRow) -> Record:
+    return {name: row.__dict__.get(name) for name in type(row).model_fields}
+
+
+def get_replaced_values(row: TenantRow) -> Record:
+    """Return the stored value of each field of `row` that has an unflushed change."""
+    state = instance_state(row)
+    assigned_fields = type(row).model_fields.keys() - state.unmodified
+    histories = {name: state.attrs[name].history for name in assigned_fields}
+    return {
+        name: history.deleted[0] if history.deleted else None
+        for name, history in histories.items()
+        if history.has_changes()
+    }

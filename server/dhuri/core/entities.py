@@ -1,0 +1,94 @@
+"""The entity catalogue: the one place that says who sees which rows of a table.
+
+Entity routes, `GET /sync`, id checks in services and the audit log all filter through it.
+"""
+
+from collections.abc import Callable, Mapping, Sequence
+from dataclasses import dataclass, field
+from functools import cached_property
+
+from pydantic import BaseModel
+from sqlalchemy import ColumnElement, Table, and_, false, or_, true
+
+from dhuri.core.caller import Caller
+from dhuri.core.permissions import Permission
+from dhuri.core.read_schemas import build_page_schema, build_read_schema
+from dhuri.core.tables import ChildRow, CompanyRow, TenantRow
+
+ScopeBuilder = Callable[[Caller], ColumnElement[bool]]
+
+EVERY_MEMBER: Sequence[Permission] = ()
+"""As `view_permissions`: every active user of the company may read the entity."""
+
+
+@dataclass(frozen=True)
+class History:
+    """Limits a first pull to the open rows and the newest closed rows of a growing table."""
+
+    is_open: ColumnElement[bool] = field(default_factory=false)
+    group_field: str | None = None
+    """The limit applies to each value of this column separately, such as a document's kind."""
+
+
+@dataclass(frozen=True, eq=False)
+class Entity:
+    model: type[CompanyRow]
+    label: str
+    """The user-facing singular noun, in lower case."""
+    view_permissions: Sequence[Permission]
+    """Reading needs any one of these."""
+    scope: ScopeBuilder | None = None
+    """The rows that a caller may read or refer to. The default filters on `branch_id`."""
+    children: Mapping[str, type[ChildRow]] = field(default_factory=dict)
+    history: History | None = None
+    is_synced: bool = True
+
+    @property
+    def table(self) -> Table:
+        return self.model.__table__
+
+    @property
+    def name(self) -> str:
+        return str(self.table.name)
+
+    @cached_property
+    def read_schema(self) -> type[BaseModel]:
+        return build_read_schema(self.model, self.children)
+
+    @cached_property
+    def page_schema(self) -> type[BaseModel]:
+        return build_page_schema(self.model, self.read_schema)
+
+    def is_viewable_by(self, caller: Caller) -> bool:
+        return not self.view_permissions or caller.has_permission(*self.view_permissions)
+
+    def build_scope_filter(self, caller: Caller) -> ColumnElement[bool]:
+        """Match the rows of the caller's company and scope, whatever their view permission."""
+        in_company = self.table.c.company_id == caller.company_id
+        if self.scope:
+            return and_(in_company, self.scope(caller))
+        if "branch_id" not in self.table.c:
+            return in_company
+        branch_id = self.table.c.branch_id
+        return and_(in_company, or_(caller.build_branch_filter(branch_id), branch_id.is_(None)))
+
+    def build_view_filter(self, caller: Caller) -> ColumnElement[bool]:
+        """Match the rows that may be sent to the caller."""
+        return self.build_scope_filter(caller) if self.is_viewable_by(caller) else false()
+
+
+ENTITIES: dict[str, Entity] = {}
+ENTITIES_BY_MODEL: dict[type[TenantRow], Entity] = {}
+"""A child model maps to its parent's entity."""
+
+
+def register_entity(entity: Entity) -> Entity:
+    ENTITIES[entity.name] = entity
+    ENTITIES_BY_MODEL[entity.model] = entity
+    for child_model in entity.children.values():
+        ENTITIES_BY_MODEL[child_model] = entity
+    return entity
+
+
+def build_company_wide_scope(_: Caller) -> ColumnElement[bool]:
+    return true()

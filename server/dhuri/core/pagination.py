@@ -1,0 +1,79 @@
+"""Keyset pagination for entity list routes."""
+
+from typing import Any, TypedDict
+from uuid import UUID
+
+from pydantic import BaseModel, Field, TypeAdapter, ValidationError
+from sqlalchemy import ColumnElement, and_, or_
+
+from dhuri.core.context import ReadContext
+from dhuri.core.cursors import build_invalid_cursor_error, decode_cursor, encode_cursor
+from dhuri.core.entities import Entity
+from dhuri.core.limits import MAX_PAGE_SIZE
+from dhuri.core.records import fetch_records, select_records
+from dhuri.core.tables import Record
+
+
+class PageQuery(BaseModel):
+    """Query parameters of a list. A subclass field named after a column filters on equality."""
+
+    cursor: str | None = Field(None, max_length=2000)
+    limit: int = Field(100, ge=1, le=MAX_PAGE_SIZE)
+
+
+class Page(TypedDict):
+    items: list[Record]
+    next_cursor: str | None
+
+
+class PageCursor(BaseModel):
+    sort_value: Any
+    id: UUID
+
+
+def list_page(
+    context: ReadContext,
+    entity: Entity,
+    query: PageQuery,
+    *conditions: ColumnElement[bool],
+    sort_field: str = "id",
+    is_descending: bool = False,
+) -> Page:
+    """Return one page of `entity`, ordered by the non-nullable `sort_field` and then by id."""
+    columns = entity.table.c
+    sort_columns = (columns[sort_field], columns.id)
+    equality_filters = [
+        columns[name] == value for name, value in query if name in columns and value is not None
+    ]
+    statement = (
+        select_records(context, entity)
+        .where(*equality_filters, *conditions)
+        .order_by(*(column.desc() if is_descending else column for column in sort_columns))
+        .limit(query.limit + 1)
+    )
+    if query.cursor:
+        statement = statement.where(
+            build_cursor_filter(entity, query.cursor, sort_field, is_descending)
+        )
+
+    records = fetch_records(context, entity, statement)
+    if len(records) <= query.limit:
+        return Page(items=records, next_cursor=None)
+    last_record = records[query.limit - 1]
+    cursor = PageCursor(sort_value=last_record[sort_field], id=last_record["id"])
+    return Page(items=records[: query.limit], next_cursor=encode_cursor(cursor))
+
+
+def build_cursor_filter(
+    entity: Entity, cursor_text: str, sort_field: str, is_descending: bool
+) -> ColumnElement[bool]:
+    cursor = decode_cursor(PageCursor, cursor_text)
+    sort_type: Any = entity.model.model_fields[sort_field].annotation
+    try:
+        value = TypeAdapter(sort_type).validate_python(cursor.sort_value)
+    except ValidationError as error:
+        raise build_invalid_cursor_error() from error
+    column, id_column = entity.table.c[sort_field], entity.table.c.id
+    if is_descending:
+        return or_(column < value, and_(column == value, id_column < cursor.id))
+    return or_(column > value, and_(column == value, id_column > cursor.id))

@@ -1,0 +1,45 @@
+"""What one server process is assembled from."""
+
+from asyncio import Lock
+from collections.abc import Callable, Iterable, Sequence
+from dataclasses import dataclass, field
+from typing import Annotated
+from uuid import UUID
+from weakref import WeakValueDictionary
+
+from fastapi import APIRouter, Depends, Request
+from sqlalchemy import Engine
+
+from dhuri.core.context import ReadContext, WriteContext
+from dhuri.core.messaging import MailSender, SmsGateway
+from dhuri.core.settings import Settings
+
+
+@dataclass(frozen=True)
+class Domain:
+    """What a domain package contributes to the server. Each declares one in `domain.py`."""
+
+    routers: Sequence[APIRouter] = ()
+    company_seeders: Sequence[Callable[[WriteContext], None]] = ()
+    """Create the default rows of a new company."""
+    invariant_checks: Sequence[Callable[[ReadContext], Iterable[str]]] = ()
+    """Each yields a description of every violation that it finds."""
+
+
+@dataclass(frozen=True)
+class Runtime:
+    settings: Settings
+    engine: Engine
+    domains: Sequence[Domain]
+    mail_sender: MailSender | None
+    """None when the channel is not configured."""
+    sms_gateway: SmsGateway | None
+    write_locks: WeakValueDictionary[UUID, Lock] = field(default_factory=WeakValueDictionary)
+
+
+async def get_runtime(request: Request) -> Runtime:
+    runtime: Runtime = request.app.state.runtime
+    return runtime
+
+
+CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]

@@ -1,0 +1,71 @@
+"""Base classes of the business tables."""
+
+from collections.abc import Mapping
+from typing import Any, ClassVar
+from uuid import UUID
+
+from sqlalchemy import Index, Table, event
+from sqlalchemy.orm import Mapper
+from sqlmodel import SQLModel
+
+from dhuri.core.columns import big_integer_column, primary_key_column, uuid_column
+from dhuri.core.permissions import Permission
+
+SQLModel.metadata.naming_convention = {
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_name)s",
+}
+
+Record = dict[str, Any]
+"""A row as plain column values."""
+
+RestrictedFields = Mapping[str, Permission]
+
+
+class TenantRow(SQLModel):
+    """A row that belongs to one company. The write transaction fills in `company_id`."""
+
+    __table__: ClassVar[Table]
+
+    restricted_fields: ClassVar[RestrictedFields] = {}
+    """Fields that every response omits unless the caller holds the permission."""
+
+    private_fields: ClassVar[frozenset[str]] = frozenset()
+    """Secrets and server internals: never sent, audited or backed up."""
+
+    unaudited_fields: ClassVar[frozenset[str]] = frozenset()
+    """Derived fields whose changes sync but write no audit entry."""
+
+    is_audited: ClassVar[bool] = True
+    """False for a table that is derived entirely from audited rows."""
+
+    is_immutable: ClassVar[bool] = False
+    """True for a posted row, which only a reversal can correct."""
+
+    id: UUID = primary_key_column()
+    company_id: UUID = uuid_column()
+
+
+class CompanyRow(TenantRow):
+    """A top-level row. `revision` is the company revision that last changed it or its children."""
+
+    scope_fields: ClassVar[frozenset[str]] = frozenset({"branch_id"})
+    """Fields that decide who sees the row. Changing one writes a tombstone."""
+
+    revision: int = big_integer_column()
+
+
+class ChildRow(TenantRow):
+    """A line that is synced, audited and returned nested in its parent's record."""
+
+    parent_field: ClassVar[str]
+
+    position: int = 0
+
+
+@event.listens_for(CompanyRow, "instrument_class", propagate=True)
+def add_revision_index(mapper: Mapper[Any], _: type[CompanyRow]) -> None:
+    """Give every top-level table the index that `GET /sync` scans."""
+    columns = mapper.local_table.c
+    Index(None, columns.company_id, columns.revision)

@@ -1,0 +1,54 @@
+"""Signed access and refresh tokens."""
+
+import secrets
+from dataclasses import dataclass
+from datetime import timedelta
+from enum import StrEnum
+from uuid import UUID
+
+import jwt
+
+from dhuri.core.dates import get_current_time
+from dhuri.core.errors import AuthenticationError
+from dhuri.core.settings import Settings
+
+ALGORITHM = "HS256"
+SESSION_ENDED_MESSAGE = "Your session has ended. Sign in again."
+
+
+class TokenType(StrEnum):
+    ACCESS = "access"
+    REFRESH = "refresh"
+
+
+TOKEN_LIFETIMES = {TokenType.ACCESS: timedelta(minutes=15), TokenType.REFRESH: timedelta(days=90)}
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    auth_subject: UUID
+    session_id: UUID
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_secret.get_secret_value(), ALGORITHM)
+
+
+def encode_token(settings: Settings, token_type: TokenType, claims: TokenClaims) -> str:
+    payload = {
+        "sub": str(claims.auth_subject),
+        "sid": str(claims.session_id),
+        "aud": token_type.value,
+        "exp": get_current_time() + TOKEN_LIFETIMES[token_type],
+        "jti": secrets.token_urlsafe(16),
+    }
+    return jwt.encode(payload, load_signing_key(settings), ALGORITHM)
+
+
+def decode_token(settings: Settings, token_type: TokenType, token: str) -> TokenClaims:
+    key = load_signing_key(settings)
+    try:
+        payload = jwt.decode(token, key, [ALGORITHM], audience=token_type.value)
+    except jwt.InvalidTokenError as error:
+        raise AuthenticationError(SESSION_ENDED_MESSAGE) from error
+    return TokenClaims(UUID(payload["sub"]), UUID(payload["sid"]))

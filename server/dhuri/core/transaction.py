@@ -1,0 +1,74 @@
+"""Opens read and write contexts. Routes, jobs, commands and the demo data all start here."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from pymysql.constants import ER
+from sqlalchemy import Engine, event
+from sqlalchemy.exc import DBAPIError
+from sqlmodel import Session
+
+from dhuri.core.caller import Caller
+from dhuri.core.change_tracking import ChangeTracker
+from dhuri.core.context import ReadContext, WriteContext
+from dhuri.core.database import open_session, open_snapshot_session
+from dhuri.core.errors import ApiError, ConflictError, InvalidInputError
+from dhuri.core.tenancy import Company
+
+
+@contextmanager
+def open_read_context(engine: Engine, caller: Caller) -> Iterator[ReadContext]:
+    with open_snapshot_session(engine) as session:
+        yield ReadContext(session, caller, session.get_one(Company, caller.company_id))
+
+
+@contextmanager
+def open_write_context(engine: Engine, caller: Caller) -> Iterator[WriteContext]:
+    """Lock the caller's company, and commit when the block ends without an exception.
+
+    The lock serialises a company's writes, which gives gapless numbers, race-free stock checks
+    and revisions in commit order. Do no network or file I/O inside the block.
+    """
+    with open_session(engine) as session:
+        company = session.get_one(Company, caller.company_id, with_for_update=True)
+        with track_and_commit(session, company, caller) as context:
+            yield context
+
+
+@contextmanager
+def open_new_company_context(
+    engine: Engine, caller: Caller, company: Company
+) -> Iterator[WriteContext]:
+    """Insert `company` and its first rows in one transaction."""
+    with open_session(engine) as session, track_and_commit(session, company, caller) as context:
+        context.add_row(company)
+        yield context
+
+
+@contextmanager
+def track_and_commit(session: Session, company: Company, caller: Caller) -> Iterator[WriteContext]:
+    tracker = ChangeTracker(company, caller)
+    event.listen(session, "before_flush", tracker.track_flush)
+    try:
+        yield WriteContext(session, caller, company, tracker)
+        session.flush()
+        tracker.write_bookkeeping(session)
+        session.commit()
+    except DBAPIError as error:
+        if api_error := translate_constraint_error(error):
+            raise api_error from error
+        raise
+
+
+def translate_constraint_error(error: DBAPIError) -> ApiError | None:
+    """Return the client error for a constraint that request data can violate, if it is one."""
+    match error.orig.args[0] if error.orig and error.orig.args else None:
+        case ER.DUP_ENTRY:
+            return ConflictError("This record already exists.", code="duplicate")
+        case ER.ROW_IS_REFERENCED_2:
+            return ConflictError("This is in use, so it cannot be removed.", code="in_use")
+        case ER.WARN_DATA_OUT_OF_RANGE:
+            return InvalidInputError("An amount is too large. Check the quantities and rates.")
+        case ER.DATA_TOO_LONG:
+            return InvalidInputError("Some text is too long. Shorten it and try again.")
+    return None

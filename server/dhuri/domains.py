@@ -1,0 +1,21 @@
+"""Every domain package, lowest layer first. Importing this module registers all tables."""
+
+from dhuri.audit.domain import DOMAIN as AUDIT
+from dhuri.auth.domain import DOMAIN as AUTH
+from dhuri.companies.domain import DOMAIN as COMPANIES
+from dhuri.inventory.domain import DOMAIN as INVENTORY
+from dhuri.ledger.domain import DOMAIN as LEDGER
+from dhuri.onboarding.domain import DOMAIN as ONBOARDING
+from dhuri.parties.domain import DOMAIN as PARTIES
+from dhuri.sync.domain import DOMAIN as SYNC
+
+DOMAINS = (
+    AUTH,
+    COMPANIES,
+    PARTIES,
+    LEDGER,
+    INVENTORY,
+    ONBOARDING,
+    AUDIT,
+    SYNC,
+)

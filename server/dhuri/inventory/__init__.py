@@ -1,0 +1,1 @@
+"""Items, stock moves, valuation and counts."""

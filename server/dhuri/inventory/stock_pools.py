@@ -1,0 +1,147 @@
+"""Loads balances with their layers, changes them in memory, and saves them in bulk."""
+
+from collections.abc import Collection, Iterable, Mapping, Sequence
+from dataclasses import dataclass, field, replace
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import select
+
+from dhuri.companies.models import Location
+from dhuri.core.context import ReadContext, WriteContext
+from dhuri.core.identifiers import generate_id
+from dhuri.core.money import ZERO
+from dhuri.core.tables import Record
+from dhuri.core.tenancy import ValuationMethod
+from dhuri.inventory.models import Item, StockBalance, StockLayer
+from dhuri.inventory.movements import StockKey
+from dhuri.inventory.valuation import Layer, calculate_share, calculate_unit_cost, consume_layers
+
+
+@dataclass
+class StockPool:
+    key: StockKey
+    item: Item
+    location: Location
+    method: ValuationMethod
+    qty: Decimal = ZERO
+    value: Decimal = ZERO
+    counted_at: datetime | None = None
+    needs_recount: bool = False
+    layers: dict[UUID, Layer] = field(default_factory=dict)
+    changed_layer_ids: set[UUID] = field(default_factory=set)
+
+    def add_layers(self, parts: Iterable[Layer]) -> None:
+        for part in parts:
+            layer_value = ZERO if self.method == ValuationMethod.WAVG else part.value
+            self.put_layer(replace(part, id=generate_id(), value=layer_value))
+            self.qty += part.qty
+            self.value += part.value
+
+    def take_from_layers(self, layers: Sequence[Layer], qty: Decimal) -> list[Layer]:
+        average_cost = calculate_share(self.value, qty, self.qty)
+        consumption = consume_layers(layers, qty, self.method, average_cost)
+        for remainder in consumption.remainders:
+            self.put_layer(remainder)
+        self.qty -= qty
+        self.value -= consumption.cost
+        return consumption.consumed_parts
+
+    def put_layer(self, layer: Layer) -> None:
+        self.layers[layer.id] = layer
+        self.changed_layer_ids.add(layer.id)
+
+    def build_key_record(self) -> Record:
+        return {
+            "item_id": self.key.item_id,
+            "location_id": self.key.location_id,
+            "holder_id": self.key.holder_id,
+            "branch_id": self.location.branch_id,
+        }
+
+
+def load_pools(
+    context: ReadContext, keys: Collection[StockKey], outflow_keys: Collection[StockKey] = ()
+) -> dict[StockKey, StockPool]:
+    """Load the pools of `keys` in a fixed number of queries. Only `outflow_keys` get layers."""
+    items = context.get_rows(Item, (key.item_id for key in keys), "item_id")
+    locations = context.get_rows(Location, (key.location_id for key in keys), "location_id")
+    balances = load_balance_values(context, [key.balance_id for key in keys])
+    pools = {
+        key.balance_id: StockPool(
+            key,
+            items[key.item_id],
+            locations[key.location_id],
+            context.company.valuation,
+            **balances.get(key.balance_id, {}),
+        )
+        for key in keys
+    }
+    if outflow_keys:
+        for record in load_layer_values(context, [key.balance_id for key in outflow_keys]):
+            pool = pools[record.pop("balance_id")]
+            pool.layers[record["id"]] = Layer(**record)
+    return {pool.key: pool for pool in pools.values()}
+
+
+def load_balance_values(context: ReadContext, balance_ids: list[UUID]) -> Mapping[UUID, Record]:
+    columns = StockBalance.__table__.c
+    statement = select(
+        columns.id, columns.qty, columns.value, columns.counted_at, columns.needs_recount
+    ).where(columns.id.in_(balance_ids))
+    return {record.pop("id"): record for record in context.fetch_rows(statement)}
+
+
+def load_layer_values(context: ReadContext, balance_ids: list[UUID]) -> list[Record]:
+    columns = StockLayer.__table__.c
+    statement = select(
+        columns.id,
+        columns.balance_id,
+        columns.qty_remaining.label("qty"),
+        columns.value_remaining.label("value"),
+        columns.received_at,
+        columns.sequence,
+        columns.batch_number,
+        columns.expiry_date,
+    ).where(columns.balance_id.in_(balance_ids))
+    return context.fetch_rows(statement)
+
+
+def save_pools(context: WriteContext, pools: Collection[StockPool]) -> None:
+    changed_layers = [
+        (pool, pool.layers[layer_id]) for pool in pools for layer_id in pool.changed_layer_ids
+    ]
+    open_layers = [build_layer_record(pool, layer) for pool, layer in changed_layers if layer.qty]
+    empty_layers = [
+        pool.build_key_record() | {"id": layer.id}
+        for pool, layer in changed_layers
+        if not layer.qty
+    ]
+    context.upsert_records(StockBalance, [build_balance_record(pool) for pool in pools])
+    context.upsert_records(StockLayer, open_layers)
+    context.delete_records(StockLayer, empty_layers)
+
+
+def build_balance_record(pool: StockPool) -> Record:
+    return pool.build_key_record() | {
+        "id": pool.key.balance_id,
+        "qty": pool.qty,
+        "value": pool.value,
+        "counted_at": pool.counted_at,
+        "needs_recount": pool.needs_recount,
+    }
+
+
+def build_layer_record(pool: StockPool, layer: Layer) -> Record:
+    return pool.build_key_record() | {
+        "id": layer.id,
+        "balance_id": pool.key.balance_id,
+        "qty_remaining": layer.qty,
+        "value_remaining": layer.value,
+        "unit_cost": calculate_unit_cost(layer.value, layer.qty),
+        "received_at": layer.received_at,
+        "sequence": layer.sequence,
+        "batch_number": layer.batch_number,
+        "expiry_date": layer.expiry_date,
+    }

@@ -1,0 +1,1 @@
+"""The chart of accounts and the double-entry ledger."""

@@ -1,0 +1,70 @@
+"""The application factory: `uvicorn dhuri.main:create_app --factory`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Literal
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic import BaseModel
+
+from dhuri.core.body_limit import BodyLimitMiddleware
+from dhuri.core.database import create_database_engine
+from dhuri.core.error_handlers import register_error_handlers
+from dhuri.core.errors import ErrorBody
+from dhuri.core.messaging import MailSender, SmsGateway
+from dhuri.core.runtime import CurrentRuntime, Runtime
+from dhuri.core.settings import Settings
+from dhuri.domains import DOMAINS
+
+
+class Health(BaseModel):
+    service: Literal["dhuri"] = "dhuri"
+    status: Literal["ok"] = "ok"
+
+
+def create_app(
+    settings: Settings | None = None,
+    mail_sender: MailSender | None = None,
+    sms_gateway: SmsGateway | None = None,
+) -> FastAPI:
+    """Build the server. Without `settings`, it reads them from the environment."""
+    app = create_api()
+    settings = settings or Settings()
+    engine = create_database_engine(settings.database_url.get_secret_value())
+    app.state.runtime = Runtime(settings, engine, DOMAINS, mail_sender, sms_gateway)
+    return app
+
+
+def create_api() -> FastAPI:
+    """Build the routes and middleware, which need no settings."""
+    app = FastAPI(
+        title="Dhuri",
+        version="0.1.0",
+        lifespan=manage_lifespan,
+        responses={"4XX": {"model": ErrorBody, "description": "The request was refused."}},
+        generate_unique_id_function=lambda route: route.name,
+        # These pages load scripts from a public CDN, which an on-premise server cannot reach.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
+    app.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(app)
+    app.add_api_route("/health", check_health, tags=["Server"])
+    for domain in DOMAINS:
+        for router in domain.routers:
+            app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.runtime.engine.dispose()
+
+
+def check_health(runtime: CurrentRuntime) -> Health:
+    """Succeed when the database accepts a connection."""
+    with runtime.engine.connect():
+        return Health()

@@ -1,0 +1,1 @@
+"""Creates a company with its default rows."""

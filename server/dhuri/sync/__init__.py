@@ -1,0 +1,1 @@
+"""The offline protocol: operation replay, pulls and the event stream."""

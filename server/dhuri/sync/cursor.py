@@ -1,0 +1,58 @@
+"""The position of a device in the change feed."""
+
+import hashlib
+from functools import cache
+from uuid import UUID
+
+from pydantic import BaseModel, Field
+
+from dhuri.core.caller import Caller
+from dhuri.core.context import ReadContext
+from dhuri.core.entities import ENTITIES, Entity
+from dhuri.core.permissions import PERMISSIONS
+from dhuri.sync.schemas import CallerAccess
+
+MAX_REVISION = 2**62
+
+
+class SyncCursor(BaseModel):
+    """A pull sends the revisions in (`since`, `until`], one table after another."""
+
+    fingerprint: str
+    since: int = Field(0, ge=0, le=MAX_REVISION)
+    until: int | None = Field(None, ge=0, le=MAX_REVISION)
+    """None between pulls. The first page fixes it, so that later pages continue the same range."""
+    table_name: str = ""
+    last_row: tuple[int, UUID] | None = None
+    """The (revision, id) of the last row sent from `table_name`."""
+
+
+def list_synced_entities() -> list[Entity]:
+    return [entity for _, entity in sorted(ENTITIES.items()) if entity.is_synced]
+
+
+def describe_access(caller: Caller) -> CallerAccess:
+    return CallerAccess(
+        user_id=caller.user_id,
+        is_owner=caller.is_owner,
+        role_ids=sorted(caller.role_ids),
+        permissions=sorted(PERMISSIONS if caller.is_owner else caller.permission_keys),
+        branch_ids=None if caller.branch_ids is None else sorted(caller.branch_ids),
+    )
+
+
+def calculate_fingerprint(context: ReadContext, access: CallerAccess) -> str:
+    """Hash everything whose change invalidates a cache: the epoch, the access and the schema."""
+    text = f"{context.company.sync_epoch}{access.model_dump_json()}{calculate_schema_hash()}"
+    return hashlib.sha256(text.encode()).hexdigest()[:16]
+
+
+@cache
+def calculate_schema_hash() -> str:
+    column_names = [
+        str(column)
+        for entity in list_synced_entities()
+        for model in (entity.model, *entity.children.values())
+        for column in model.__table__.c
+    ]
+    return hashlib.sha256(" ".join(column_names).encode()).hexdigest()

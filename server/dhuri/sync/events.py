@@ -1,0 +1,111 @@
+"""Announces a company's new revisions. Each worker polls the database, so no broker is needed."""
+
+import asyncio
+import json
+import logging
+import time
+from collections import defaultdict
+from collections.abc import AsyncIterator, Collection, Iterator
+from contextlib import contextmanager, suppress
+from dataclasses import dataclass
+from functools import cache
+from uuid import UUID
+
+from fastapi.concurrency import run_in_threadpool
+from sqlalchemy import Engine
+from sqlalchemy.exc import SQLAlchemyError
+from sqlmodel import col, select
+from sse_starlette import ServerSentEvent
+
+from dhuri.core.database import open_session
+from dhuri.core.tenancy import Company, DeviceSession, User
+
+POLL_INTERVAL_SECONDS = 0.15
+HEARTBEAT_INTERVAL_SECONDS = 20
+MAX_STREAM_SECONDS = 15 * 60
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(eq=False)
+class Subscription:
+    company_id: UUID
+    session_id: UUID
+    changed: asyncio.Event
+    revision: int | None = 0
+    """None once the user is deactivated or the device session has ended."""
+
+
+class RevisionPoller:
+    """Serves all of a worker's streams with one query per interval, and none when idle."""
+
+    def __init__(self, engine: Engine) -> None:
+        self.engine = engine
+        self.subscriptions: set[Subscription] = set()
+        self.task: asyncio.Task[None] | None = None
+
+    @contextmanager
+    def open_subscription(self, company_id: UUID, session_id: UUID) -> Iterator[Subscription]:
+        subscription = Subscription(company_id, session_id, asyncio.Event())
+        self.subscriptions.add(subscription)
+        if self.task is None or self.task.done():
+            self.task = asyncio.create_task(self.poll_revisions())
+        try:
+            yield subscription
+        finally:
+            self.subscriptions.discard(subscription)
+
+    async def poll_revisions(self) -> None:
+        while subscriptions := list(self.subscriptions):
+            try:
+                await self.update_subscriptions(subscriptions)
+            except SQLAlchemyError as error:
+                logger.warning("revision poll failed: %s", error)
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+    async def update_subscriptions(self, subscriptions: Collection[Subscription]) -> None:
+        session_ids = {subscription.session_id for subscription in subscriptions}
+        revisions = await run_in_threadpool(self.fetch_revisions, session_ids)
+        for subscription in subscriptions:
+            revision = revisions[subscription.session_id].get(subscription.company_id)
+            if revision != subscription.revision:
+                subscription.revision = revision
+                subscription.changed.set()
+
+    def fetch_revisions(self, session_ids: Collection[UUID]) -> dict[UUID, dict[UUID, int]]:
+        """Return, by device session, the revision of each company that it may still read."""
+        statement = (
+            select(DeviceSession.id, Company.id, Company.latest_revision)
+            .join(User, col(User.auth_subject) == DeviceSession.auth_subject)
+            .join(Company, col(Company.id) == User.company_id)
+            .where(col(DeviceSession.id).in_(session_ids), User.active)
+        )
+        revisions: dict[UUID, dict[UUID, int]] = defaultdict(dict)
+        with open_session(self.engine) as session:
+            for session_id, company_id, revision in session.exec(statement):
+                revisions[session_id][company_id] = revision
+        return revisions
+
+
+@cache
+def get_poller(engine: Engine) -> RevisionPoller:
+    return RevisionPoller(engine)
+
+
+async def stream_revisions(
+    engine: Engine, company_id: UUID, session_id: UUID
+) -> AsyncIterator[ServerSentEvent]:
+    """Send the current revision on every change, and again as a heartbeat.
+
+    The stream ends with an `end` event, because react-native-sse reports no normal end of stream.
+    """
+    deadline = time.monotonic() + MAX_STREAM_SECONDS
+    with get_poller(engine).open_subscription(company_id, session_id) as subscription:
+        while time.monotonic() < deadline:
+            with suppress(TimeoutError):
+                await asyncio.wait_for(subscription.changed.wait(), HEARTBEAT_INTERVAL_SECONDS)
+            subscription.changed.clear()
+            if subscription.revision is None:
+                break
+            yield ServerSentEvent(json.dumps({"revision": subscription.revision}))
+    yield ServerSentEvent("{}", event="end")

@@ -1,0 +1,117 @@
+"""Builds one page of `GET /sync` from one database snapshot."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, Table, and_, or_
+from sqlmodel import col, select
+
+from dhuri.core.context import ReadContext
+from dhuri.core.cursors import decode_cursor, encode_cursor
+from dhuri.core.dates import get_current_time
+from dhuri.core.entities import ENTITIES
+from dhuri.core.limits import MAX_PAGE_SIZE
+from dhuri.core.models import Operation
+from dhuri.core.records import fetch_records
+from dhuri.core.tables import Record
+from dhuri.sync.cursor import (
+    SyncCursor,
+    calculate_fingerprint,
+    describe_access,
+    list_synced_entities,
+)
+from dhuri.sync.history import select_cached_records
+from dhuri.sync.schemas import SyncPage
+from dhuri.sync.tombstones import TOMBSTONES, list_deletions, select_tombstones
+
+
+def pull_changes(context: ReadContext, cursor_text: str | None, limit: int) -> SyncPage:
+    access = describe_access(context.caller)
+    fingerprint = calculate_fingerprint(context, access)
+    latest_revision = context.company.latest_revision
+    cursor = decode_cursor(SyncCursor, cursor_text) if cursor_text else SyncCursor(fingerprint="")
+    # A cursor ahead of the company means that the database was rolled back to a copy.
+    is_reset = cursor.fingerprint != fingerprint or cursor.since > latest_revision
+    if is_reset:
+        cursor = SyncCursor(fingerprint=fingerprint)
+    until = cursor.until = cursor.until or latest_revision
+
+    changes, next_cursor = fetch_changed_rows(context, cursor, limit)
+    deletions = list_deletions(context, changes.pop(TOMBSTONES.name, []))
+    is_range_complete = next_cursor is None
+    return SyncPage.model_construct(
+        changes=changes,
+        deletions=deletions,
+        applied_op_ids=list_applied_op_ids(context, cursor) if is_range_complete else [],
+        cursor=encode_cursor(next_cursor or SyncCursor(fingerprint=fingerprint, since=until)),
+        # A row that changed between two pages left the range, and the next range delivers it.
+        has_more=not is_range_complete or until < latest_revision,
+        is_reset=is_reset,
+        revision=until,
+        access=access,
+        server_time=get_current_time(),
+    )
+
+
+def fetch_changed_rows(
+    context: ReadContext, cursor: SyncCursor, limit: int
+) -> tuple[dict[str, list[Record]], SyncCursor | None]:
+    """Return up to `limit` rows by table name, and the cursor to continue from if any remain."""
+    rows_by_table_name = {}
+    remaining_count = limit
+    for table_name in list_pending_table_names(context, cursor):
+        if table_name == TOMBSTONES.name:
+            statement = limit_to_range(select_tombstones(context), TOMBSTONES, cursor)
+            rows = context.fetch_rows(statement.limit(remaining_count))
+        else:
+            entity = ENTITIES[table_name]
+            statement = select_cached_records(context, entity, is_full_pull=cursor.since == 0)
+            statement = limit_to_range(statement, entity.table, cursor)
+            rows = fetch_records(context, entity, statement.limit(remaining_count))
+
+        if rows:
+            rows_by_table_name[table_name] = rows
+        remaining_count -= len(rows)
+        if remaining_count == 0:
+            position = {
+                "table_name": table_name,
+                "last_row": (rows[-1]["revision"], rows[-1]["id"]),
+            }
+            return rows_by_table_name, cursor.model_copy(update=position)
+    return rows_by_table_name, None
+
+
+def list_pending_table_names(context: ReadContext, cursor: SyncCursor) -> list[str]:
+    """Return the tables that changed after `cursor.since`, from the cursor's own table onward."""
+    names = [
+        entity.name for entity in list_synced_entities() if entity.is_viewable_by(context.caller)
+    ]
+    if cursor.since:
+        names.append(TOMBSTONES.name)
+    if cursor.table_name in names:
+        names = names[names.index(cursor.table_name) :]
+    return [name for name in names if context.company.entity_revisions.get(name, 0) > cursor.since]
+
+
+def limit_to_range(statement: Select[Any], table: Table, cursor: SyncCursor) -> Select[Any]:
+    revision, row_id = table.c.revision, table.c.id
+    statement = statement.where(revision > cursor.since, revision <= cursor.until)
+    if cursor.last_row and cursor.table_name == table.name:
+        last_revision, last_id = cursor.last_row
+        is_after = or_(revision > last_revision, and_(revision == last_revision, row_id > last_id))
+        statement = statement.where(is_after)
+    return statement.order_by(revision, row_id)
+
+
+def list_applied_op_ids(context: ReadContext, cursor: SyncCursor) -> list[UUID]:
+    """Return the newest MAX_PAGE_SIZE ids. A device learns of older ones by sending them again."""
+    statement = (
+        select(Operation.client_op_id)
+        .where(
+            Operation.user_id == context.caller.user_id,
+            col(Operation.revision).between(cursor.since + 1, cursor.until),
+        )
+        .order_by(col(Operation.revision).desc())
+        .limit(MAX_PAGE_SIZE)
+    )
+    return list(context.session.exec(statement))

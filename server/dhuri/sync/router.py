@@ -1,0 +1,38 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Query, Request, Response
+from sse_starlette import EventSourceResponse
+
+from dhuri.core.access import Reader, allow_member_read
+from dhuri.core.authentication import DecodedClaims, read_token_claims
+from dhuri.core.limits import MAX_PAGE_SIZE
+from dhuri.core.runtime import CurrentRuntime
+from dhuri.sync import events, pull, replay
+from dhuri.sync.schemas import OperationResult, PendingOp, SyncPage
+
+router = APIRouter(tags=["Sync"])
+
+MemberReader = Annotated[Reader, allow_member_read()]
+
+
+@router.post("/ops", response_model=OperationResult, dependencies=[Depends(read_token_claims)])
+async def replay_operation(body: PendingOp, request: Request, runtime: CurrentRuntime) -> Response:
+    """Run a company write route at most once. That route checks `X-Company-Id` and permission."""
+    return await replay.replay_operation(request, runtime.domains, body)
+
+
+@router.get("/sync", response_model=SyncPage)
+def pull_changes(
+    reader: MemberReader,
+    since: Annotated[str | None, Query(max_length=1000)] = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
+) -> Response:
+    """Return the changes after the cursor `since`. Without it, start a full pull."""
+    return reader.run_query(pull.pull_changes, since, limit)
+
+
+@router.get("/events", response_class=EventSourceResponse)
+async def stream_events(reader: MemberReader, claims: DecodedClaims) -> EventSourceResponse:
+    """Stream `{revision}` as server-sent events. A device pulls when it is behind."""
+    engine, company_id = reader.runtime.engine, reader.caller.company_id
+    return EventSourceResponse(events.stream_revisions(engine, company_id, claims.session_id))

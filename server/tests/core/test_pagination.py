@@ -1,0 +1,22 @@
+from tests.support.factories import create_item
+
+
+def test_next_cursor_continues_after_the_last_record(owner):
+    for sku in ("C", "A", "B"):
+        create_item(owner, sku=sku)
+    first_page = owner.get_json("/items", limit=2)
+
+    second_page = owner.get_json("/items", limit=2, cursor=first_page["next_cursor"])
+
+    assert [item["sku"] for item in first_page["items"] + second_page["items"]] == ["A", "B", "C"]
+    assert second_page["next_cursor"] is None
+
+
+def test_malformed_cursor_is_refused(owner):
+    assert owner.get("/items", cursor="not-a-cursor").status_code == 422
+
+
+def test_page_size_above_the_limit_is_refused(owner):
+    assert owner.get("/items", limit=1001).json()["field_errors"] == {
+        "limit": "Enter 1000 or less."
+    }

@@ -1,0 +1,119 @@
+"""HTTP clients that act as one user of one company."""
+
+from dataclasses import dataclass, replace
+from uuid import UUID, uuid4
+
+from fastapi.testclient import TestClient
+
+from dhuri.auth.models import Identity
+from dhuri.auth.sessions import start_session
+from dhuri.companies.roles import get_default_role
+from dhuri.core.caller import build_system_caller
+from dhuri.core.database import open_session
+from dhuri.core.identifiers import generate_id
+from dhuri.core.tenancy import Role, User
+from dhuri.core.transaction import open_write_context
+from dhuri.invariants import find_invariant_violations
+
+
+@dataclass(frozen=True)
+class CompanyClient:
+    http: TestClient
+    access_token: str
+    company_id: str
+    branch_id: str
+    location_id: str
+    user_id: str = ""
+
+    @property
+    def engine(self):
+        return self.http.app.state.runtime.engine
+
+    @property
+    def headers(self):
+        return {"Authorization": f"Bearer {self.access_token}", "X-Company-Id": self.company_id}
+
+    def request(self, method, path, body=None, **options):
+        return self.http.request(method, path, json=body, headers=self.headers, **options)
+
+    def get(self, path, **params):
+        return self.request("GET", path, params=params)
+
+    def post(self, path, body=None):
+        return self.request("POST", path, body)
+
+    def patch(self, path, body):
+        return self.request("PATCH", path, body)
+
+    def delete(self, path):
+        return self.request("DELETE", path)
+
+    def get_json(self, path, **params):
+        return read_success(self.get(path, **params))
+
+    def post_json(self, path, body=None):
+        return read_success(self.post(path, body))
+
+    def patch_json(self, path, body):
+        return read_success(self.patch(path, body))
+
+    def list_records(self, path, **params):
+        return self.get_json(path, **params)["items"]
+
+    def send_operation(self, method, path, body=None, client_op_id=None):
+        operation = {"method": method, "path": path, "body": body}
+        return self.post("/ops", {"client_op_id": client_op_id or str(uuid4()), **operation})
+
+    def open_write_context(self):
+        return open_write_context(self.engine, build_system_caller(UUID(self.company_id)))
+
+    def find_invariant_violations(self):
+        return find_invariant_violations(self.engine, UUID(self.company_id))
+
+
+def read_success(response):
+    assert response.is_success, response.text
+    return response.json()
+
+
+def create_signed_in_identity(http):
+    """Return (auth_subject, access_token), without the cost of hashing a password."""
+    runtime = http.app.state.runtime
+    identity = Identity(name="Test User", email=f"{uuid4().hex}@example.com")
+    with open_session(runtime.engine) as session, session.begin():
+        session.add(identity)
+        tokens = start_session(session, runtime.settings, identity.id, device_id="")
+    return identity.id, tokens.access_token
+
+
+def create_company(http, **overrides):
+    """Create a Gujarat company with one branch and one store, and return its owner's client."""
+    _, access_token = create_signed_in_identity(http)
+    owner = CompanyClient(http, access_token, *(str(generate_id()) for _ in range(3)))
+    body = {
+        "id": owner.company_id,
+        "name": "Test Engineering",
+        "gstin": "24AAACT2727Q1Z2",
+        "state_code": "24",
+        "fy_start": "2026-04-01",
+        "valuation": "FIFO",
+        "branch": {"id": owner.branch_id, "name": "Rajkot plant"},
+        "location": {"id": owner.location_id, "name": "Main store", "type": "warehouse"},
+    }
+    owner.post_json("/companies", body | overrides)
+    return replace(owner, user_id=owner.list_records("/users")[0]["id"])
+
+
+def add_user(owner, role_key=None, permissions=(), branch_ids=None):
+    """Add a user with a default role or with exactly `permissions`, and return their client."""
+    auth_subject, access_token = create_signed_in_identity(owner.http)
+    with owner.open_write_context() as context:
+        if role_key:
+            role = get_default_role(context, role_key)
+        else:
+            role = context.add_row(Role(name=uuid4().hex, permissions=list(permissions)))
+        user = User(
+            auth_subject=auth_subject, name="Member", role_ids=[str(role.id)], branch_ids=branch_ids
+        )
+        context.add_row(user)
+    return replace(owner, access_token=access_token, user_id=str(user.id))

@@ -1,0 +1,55 @@
+import json
+import socket
+from dataclasses import replace
+from threading import Thread
+from uuid import UUID
+
+import httpx
+import pytest
+import uvicorn
+
+from dhuri.core.tenancy import User
+from dhuri.main import create_app
+from tests.support.clients import add_user, create_company
+from tests.support.factories import create_item
+
+
+@pytest.fixture(scope="module")
+def events_url(settings):
+    """A second worker on a real socket. TestClient cannot read a response that never ends."""
+    server = uvicorn.Server(uvicorn.Config(create_app(settings), log_level="warning"))
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        thread = Thread(target=server.run, args=([listener],))
+        thread.start()
+        yield f"http://127.0.0.1:{listener.getsockname()[1]}/events"
+        server.should_exit = True
+        thread.join()
+
+
+def read_event_data(response):
+    return (json.loads(line[5:]) for line in response.iter_lines() if line.startswith("data:"))
+
+
+def test_stream_announces_a_write_made_through_another_worker(owner, events_url):
+    with httpx.stream("GET", events_url, headers=owner.headers, timeout=30) as response:
+        events = read_event_data(response)
+        next(events)
+
+        item = create_item(owner)
+
+        assert next(events) == {"revision": item["revision"]}
+
+
+def test_stream_ends_when_its_user_is_deactivated(owner, events_url):
+    keeper = add_user(owner, "store_keeper")
+    with httpx.stream("GET", events_url, headers=keeper.headers, timeout=30) as response:
+        with owner.open_write_context() as context:
+            context.get_row(User, UUID(keeper.user_id)).active = False
+
+        assert "event: end" in list(response.iter_lines())
+
+
+def test_stream_of_another_company_is_not_found(owner):
+    stranger = replace(create_company(owner.http), company_id=owner.company_id)
+
+    assert stranger.get("/events").status_code == 404

@@ -1,0 +1,124 @@
+from uuid import UUID, uuid4
+
+from dhuri.core.tenancy import User
+from dhuri.sync import history
+from tests.support.clients import add_user, create_company
+from tests.support.factories import create_branch, create_item, create_stocked_item, move_stock
+
+
+def pull_remaining_pages(client, first_page, limit):
+    pages = [first_page]
+    while pages[-1]["has_more"]:
+        pages.append(client.get_json("/sync", since=pages[-1]["cursor"], limit=limit))
+    return pages
+
+
+def list_item_names(pages):
+    return [item["name"] for page in pages for item in page["changes"].get("items", [])]
+
+
+def test_full_pull_returns_records_as_the_entity_route_does(owner):
+    item = create_item(owner)
+
+    assert owner.get_json("/sync")["changes"]["items"] == [item]
+
+
+def test_pull_returns_only_the_changes_after_the_cursor(owner):
+    create_item(owner)
+    cursor = owner.get_json("/sync")["cursor"]
+    item = create_item(owner)
+
+    assert owner.get_json("/sync", since=cursor)["changes"] == {"items": [item]}
+
+
+def test_pages_deliver_rows_of_one_revision_exactly_once(owner):
+    expected_ids = [account["id"] for account in owner.list_records("/accounts")]
+
+    pages = pull_remaining_pages(owner, owner.get_json("/sync", limit=20), limit=20)
+
+    pulled_ids = [row["id"] for page in pages for row in page["changes"].get("accounts", [])]
+    assert sorted(pulled_ids) == sorted(expected_ids)
+
+
+def test_row_changed_between_two_pages_arrives_before_the_pull_ends(owner):
+    cursor = owner.get_json("/sync")["cursor"]
+    create_item(owner, name="First")
+    second_item = create_item(owner, name="Second")
+    first_page = owner.get_json("/sync", since=cursor, limit=1)
+    owner.patch_json(f"/items/{second_item['id']}", {"name": "Renamed"})
+
+    pages = pull_remaining_pages(owner, first_page, limit=1)
+
+    assert list_item_names(pages) == ["First", "Renamed"]
+
+
+def test_pull_lists_the_operations_that_it_covers(owner):
+    cursor, client_op_id = owner.get_json("/sync")["cursor"], str(uuid4())
+    owner.send_operation("POST", "/items", {"sku": "A", "name": "Bolt"}, client_op_id)
+
+    assert owner.get_json("/sync", since=cursor)["applied_op_ids"] == [client_op_id]
+
+
+def test_used_up_layer_arrives_as_a_deletion(owner):
+    item = create_stocked_item(owner, qty=5)
+    first_page = owner.get_json("/sync")
+    move_stock(owner, item, -5)
+
+    deletions = owner.get_json("/sync", since=first_page["cursor"])["deletions"]
+
+    assert deletions == {"stock_layers": [first_page["changes"]["stock_layers"][0]["id"]]}
+
+
+def test_full_pull_holds_only_the_newest_closed_records(owner, monkeypatch):
+    monkeypatch.setattr(history, "CLOSED_RECORD_LIMIT", 2)
+    item = create_stocked_item(owner, qty=1)
+    move_stock(owner, item, 2)
+    move_stock(owner, item, 3)
+
+    moves = owner.get_json("/sync")["changes"]["stock_moves"]
+
+    assert [move["qty"] for move in moves] == ["2.000", "3.000"]
+
+
+def test_pull_holds_nothing_of_another_company(owner):
+    create_item(create_company(owner.http))
+
+    assert "items" not in owner.get_json("/sync")["changes"]
+
+
+def test_pull_omits_entities_without_their_view_permission(owner):
+    item = create_stocked_item(owner, qty=5)
+
+    assert item["id"] not in add_user(owner, "employee").get("/sync").text
+
+
+def test_pull_omits_stock_of_another_branch(owner):
+    create_stocked_item(owner, qty=5)
+    keeper = add_user(owner, "store_keeper", branch_ids=[create_branch(owner)["id"]])
+
+    changes = keeper.get_json("/sync")["changes"]
+
+    assert changes.keys().isdisjoint({"stock_balances", "stock_layers", "stock_moves"})
+
+
+def test_pull_omits_cost_without_the_cost_permission(owner):
+    create_stocked_item(owner, qty=1, unit_cost="731.17", purchase_rate="731.17")
+
+    assert "731.17" not in add_user(owner, "store_keeper").get("/sync").text
+
+
+def test_change_of_branches_resets_the_cache(owner):
+    keeper = add_user(owner, "store_keeper")
+    cursor = keeper.get_json("/sync")["cursor"]
+    with owner.open_write_context() as context:
+        context.get_row(User, UUID(keeper.user_id)).branch_ids = [owner.branch_id]
+
+    assert keeper.get_json("/sync", since=cursor)["is_reset"] is True
+
+
+def test_new_sync_epoch_resets_the_cache(owner):
+    cursor = owner.get_json("/sync")["cursor"]
+    with owner.open_write_context() as context:
+        context.company.sync_epoch = uuid4()
+
+    assert owner.get_json("/sync", since=cursor)["is_reset"] is True
