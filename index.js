@@ -1,0 +1,9 @@
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import {defaultServerUrl, name as appName} from './app.json';
+import App from './src/App';
+import {nativeAdapters} from './src/services/native';
+
+const Root = () => <App adapters={nativeAdapters} defaultServerUrl={defaultServerUrl} />;
+
+AppRegistry.registerComponent(appName, () => Root);

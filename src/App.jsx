@@ -1,0 +1,44 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {useState} from 'react';
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {PersistGate} from 'redux-persist/integration/react';
+import ConfirmProvider from './components/ConfirmProvider';
+import ToastHost from './components/ToastHost';
+import {AdaptersContext} from './hooks/useAdapters';
+import {createStore} from './redux/store';
+import RootNavigator from './routes/RootNavigator';
+import {navigationRef} from './routes/navigationRef';
+import {colors} from './theme';
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: {...DefaultTheme.colors, background: colors.page},
+};
+
+const App = ({adapters, defaultServerUrl}) => {
+  const [{store, persistor}] = useState(() => createStore(adapters, defaultServerUrl));
+  return (
+    <AdaptersContext value={adapters}>
+      <Provider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <StatusBar barStyle="light-content" />
+            <PersistGate persistor={persistor}>
+              <ConfirmProvider>
+                <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME}>
+                  <RootNavigator />
+                </NavigationContainer>
+              </ConfirmProvider>
+            </PersistGate>
+            <ToastHost />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </Provider>
+    </AdaptersContext>
+  );
+};
+
+export default App;

@@ -1,0 +1,71 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {colors, radii, sizes, spacing} from '../theme';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** One choice among `options`. The chips wrap, or scroll across the page with `isScrollable`. */
+const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, !isScrollable && styles.wrapping]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}>
+            <View style={[styles.chip, isSelected && styles.selected]}>
+              <Text variant="label" color={isSelected ? 'onDark' : 'text'}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+
+  return isScrollable ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}>
+      {chips}
+    </ScrollView>
+  ) : (
+    chips
+  );
+};
+
+const styles = StyleSheet.create({
+  strip: {flexGrow: 0, flexShrink: 0, marginBottom: -spacing.sm, zIndex: 1},
+  stripContent: {
+    backgroundColor: colors.page,
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 10,
+  },
+  group: {columnGap: spacing.sm, flexDirection: 'row'},
+  wrapping: {flexWrap: 'wrap', marginVertical: -spacing.xs},
+  target: {justifyContent: 'center', minHeight: sizes.touchTarget},
+  chip: {
+    alignItems: 'center',
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: 13,
+    paddingVertical: spacing.sm,
+  },
+  selected: {backgroundColor: colors.primary, borderColor: colors.primary},
+});
+
+export default ChipGroup;

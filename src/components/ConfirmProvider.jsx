@@ -1,0 +1,81 @@
+import {useCallback, useState} from 'react';
+import {Modal, StyleSheet, View} from 'react-native';
+import {ConfirmContext} from '../hooks/useConfirm';
+import {colors, radii, spacing} from '../theme';
+import Button from './Button';
+import Columns from './Columns';
+import Text from './Text';
+
+/** Shows the dialog of `useConfirm`. */
+const ConfirmProvider = ({children}) => {
+  const [question, setQuestion] = useState(null);
+
+  const confirm = useCallback(
+    options => new Promise(resolve => setQuestion({...options, resolve})),
+    [],
+  );
+
+  const handleAnswer = isConfirmed => {
+    setQuestion(null);
+    question.resolve(isConfirmed);
+  };
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {question && (
+        <Modal
+          transparent
+          statusBarTranslucent
+          navigationBarTranslucent
+          animationType="fade"
+          aria-label={question.title}
+          onRequestClose={() => handleAnswer(false)}>
+          <View style={styles.backdrop}>
+            <View style={styles.dialog}>
+              <Text variant="title" role="heading">
+                {question.title}
+              </Text>
+              <Text color="secondaryText" style={styles.message}>
+                {question.message}
+              </Text>
+              <Columns>
+                <Button
+                  variant="secondary"
+                  label={question.cancelLabel ?? 'Go back'}
+                  onPress={() => handleAnswer(false)}
+                />
+                <Button
+                  variant={question.isDestructive ? 'danger' : 'primary'}
+                  label={question.confirmLabel}
+                  onPress={() => handleAnswer(true)}
+                />
+              </Columns>
+            </View>
+          </View>
+        </Modal>
+      )}
+    </ConfirmContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  backdrop: {
+    alignItems: 'center',
+    backgroundColor: colors.backdrop,
+    flex: 1,
+    justifyContent: 'center',
+    padding: spacing.lg,
+  },
+  dialog: {
+    backgroundColor: colors.card,
+    borderRadius: radii.sheet,
+    gap: spacing.sm,
+    maxWidth: 420,
+    padding: 20,
+    width: '100%',
+  },
+  message: {marginBottom: spacing.md},
+});
+
+export default ConfirmProvider;

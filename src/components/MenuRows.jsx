@@ -1,0 +1,29 @@
+import {useNavigation} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+import ListRow from './ListRow';
+import RowGroup from './RowGroup';
+
+const MenuRow = ({entry: {label, description, icon, screen, params, selectCount}}) => {
+  const navigation = useNavigation();
+  const count = useSelector(state => selectCount?.(state));
+  return (
+    <ListRow
+      title={label}
+      subtitle={description}
+      icon={icon}
+      badge={count ? {label: String(count), tone: 'warning'} : undefined}
+      onPress={() => navigation.navigate(screen, params)}
+    />
+  );
+};
+
+/** Rows for menu `entries` of `{label, description, icon, screen, params, selectCount}`. */
+const MenuRows = ({entries}) => (
+  <RowGroup>
+    {entries.map(entry => (
+      <MenuRow key={entry.label} entry={entry} />
+    ))}
+  </RowGroup>
+);
+
+export default MenuRows;

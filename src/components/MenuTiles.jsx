@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {radii, spacing, surfaces} from '../theme';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** Icon tiles for menu `entries` of `{label, icon, screen, params}`. */
+const MenuTiles = ({entries, columnCount = 3, isCompact}) => {
+  const navigation = useNavigation();
+  const width = `${100 / Math.min(columnCount, entries.length)}%`;
+
+  return entries.length > 0 ? (
+    <View style={styles.grid}>
+      {entries.map(({label, icon, screen, params}) => (
+        <View key={label} style={[styles.cell, {width}]}>
+          <Touchable
+            onPress={() => navigation.navigate(screen, params)}
+            style={[styles.tile, isCompact && styles.compactTile]}>
+            <Icon name={icon} size={30} />
+            <Text variant="label" align="center">
+              {label}
+            </Text>
+          </Touchable>
+        </View>
+      ))}
+    </View>
+  ) : null;
+};
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2},
+  cell: {padding: spacing.md / 2},
+  tile: {
+    ...surfaces.card,
+    alignItems: 'center',
+    borderRadius: radii.tile,
+    flexGrow: 1,
+    gap: spacing.sm,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xl,
+  },
+  compactTile: {gap: spacing.xs, paddingVertical: 10},
+});
+
+export default MenuTiles;

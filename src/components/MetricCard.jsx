@@ -1,0 +1,39 @@
+import {StyleSheet} from 'react-native';
+import {useBreakpoint} from '../hooks/useBreakpoint';
+import {spacing, surfaces} from '../theme';
+import IconBox from './IconBox';
+import Stack from './Stack';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** A dashboard figure inside a `<Grid>`: two to a row on a phone, four on a tablet. */
+const MetricCard = ({label, value, detail, icon, tone, onPress}) => {
+  const {isTablet} = useBreakpoint();
+  return (
+    <Touchable onPress={onPress} style={[styles.card, isTablet && styles.tabletCard]}>
+      <Stack isRow gap="xs">
+        <Text variant="caption" style={styles.label}>
+          {label}
+        </Text>
+        <IconBox name={icon} tone={tone} size={28} />
+      </Stack>
+      <Text variant="title">{value}</Text>
+      <Text variant="caption">{detail}</Text>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    ...surfaces.card,
+    flexBasis: '40%',
+    flexGrow: 1,
+    gap: 2,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  tabletCard: {flexBasis: '21%'},
+  label: {flex: 1},
+});
+
+export default MetricCard;

@@ -1,0 +1,51 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useNavigation} from '@react-navigation/native';
+import {useContext, useState} from 'react';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsInDetailPane} from '../hooks/useDetailPane';
+import {colors, spacing, surfaces} from '../theme';
+import ScreenHeader from './ScreenHeader';
+
+/**
+ * The frame of every screen: the gradient header, the body and an optional `footer` of buttons.
+ * `actions` stand at the right of the title, and `header` below it. On a tablet a pushed screen
+ * keeps a readable width unless `isWide`.
+ */
+const Screen = ({title, subtitle, actions, header, footer, isWide, children}) => {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isEmbedded = useIsInDetailPane() || isInTab;
+  const [canGoBack] = useState(() => navigation.canGoBack());
+  const columnStyle = !isEmbedded && !isWide && surfaces.readableColumn;
+  const bottomInset = {paddingBottom: isEmbedded ? 0 : insets.bottom};
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        actions={actions}
+        contentStyle={columnStyle}
+        onBack={canGoBack && !isEmbedded ? navigation.goBack : undefined}>
+        {header}
+      </ScreenHeader>
+      <View style={[styles.body, columnStyle, !footer && bottomInset]}>{children}</View>
+      {footer ? (
+        <View style={[styles.footer, bottomInset]}>
+          <View style={[styles.footerContent, columnStyle]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: {backgroundColor: colors.page, flex: 1},
+  body: {flex: 1},
+  footer: {backgroundColor: colors.card, borderTopColor: colors.border, borderTopWidth: 1},
+  footerContent: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+});
+
+export default Screen;

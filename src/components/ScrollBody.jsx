@@ -1,0 +1,15 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {spacing} from '../theme';
+
+/** A screen's scrolling column of cards or fields, with the page margin. */
+const ScrollBody = ({children, ...props}) => (
+  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} {...props}>
+    {children}
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, gap: spacing.md, padding: spacing.lg},
+});
+
+export default ScrollBody;

@@ -1,0 +1,75 @@
+import {KeyboardAvoidingView, Modal, Pressable, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radii, spacing} from '../theme';
+import ConfirmProvider from './ConfirmProvider';
+import IconButton from './IconButton';
+import ScrollBody from './ScrollBody';
+import Stack from './Stack';
+import Text from './Text';
+import ToastHost from './ToastHost';
+
+/**
+ * A bottom sheet, open for as long as it is mounted. Its children scroll. With `isFullHeight` they
+ * fill it instead, for a list that scrolls by itself.
+ *
+ * It hosts its own dialogs and toasts, because a native modal covers those of the app's root.
+ */
+const Sheet = ({title, onClose, footer, isFullHeight, children}) => {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}>
+      <ConfirmProvider>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.backdrop, {paddingTop: insets.top + spacing.xl}]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View
+            style={[
+              styles.sheet,
+              isFullHeight && styles.fullHeight,
+              {paddingBottom: insets.bottom},
+            ]}>
+            <Stack isRow style={styles.header}>
+              <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </Stack>
+            {isFullHeight ? children : <ScrollBody>{children}</ScrollBody>}
+            {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
+          </View>
+        </KeyboardAvoidingView>
+      </ConfirmProvider>
+      <ToastHost />
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  backdrop: {
+    alignItems: 'center',
+    backgroundColor: colors.backdrop,
+    flex: 1,
+    justifyContent: 'flex-end',
+  },
+  sheet: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    flexShrink: 1,
+    maxWidth: 600,
+    width: '100%',
+  },
+  fullHeight: {flex: 1},
+  header: {paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.sm},
+  title: {flex: 1},
+  footer: {padding: spacing.lg, paddingTop: spacing.sm},
+});
+
+export default Sheet;

@@ -1,0 +1,32 @@
+import {StyleSheet, View} from 'react-native';
+import {radii, spacing, tones} from '../theme';
+import Icon from './Icon';
+import Text from './Text';
+
+export const WAITING_TO_SYNC_BADGE = {label: 'Waiting to sync', tone: 'info'};
+
+/** `tone` is a key of `tones`. */
+const StatusBadge = ({label, tone = 'neutral', icon}) => {
+  const {color, backgroundColor} = tones[tone];
+  return (
+    <View style={[styles.badge, {backgroundColor}]}>
+      {icon && <Icon name={icon} size={15} color={color} />}
+      <Text variant="badge" numberOfLines={1} style={{color}}>
+        {label}
+      </Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    borderRadius: radii.pill,
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+  },
+});
+
+export default StatusBadge;

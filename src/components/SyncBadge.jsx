@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {selectFailedOps, selectPendingOps} from '../redux/selectors/queue';
+import {selectSyncStatus} from '../redux/selectors/session';
+import {SyncStatus} from '../services/sync/syncStatus';
+import {sizes} from '../theme';
+import {joinDetails} from '../utils/text';
+import StatusBadge from './StatusBadge';
+import Touchable from './Touchable';
+
+const describeSyncState = (status, pendingCount, failedCount) => {
+  if (failedCount > 0) {
+    return {label: `${failedCount} failed`, tone: 'danger', icon: 'alert-circle-outline'};
+  }
+  if (status === SyncStatus.STORAGE_FAILED) {
+    return {label: 'Storage full', tone: 'danger', icon: 'alert-circle-outline'};
+  }
+  if (status === SyncStatus.OFFLINE) {
+    return {
+      label: joinDetails('Offline', pendingCount),
+      tone: 'warning',
+      icon: 'cloud-off-outline',
+    };
+  }
+  if (pendingCount > 0 || status === SyncStatus.CONNECTING) {
+    return {
+      label: joinDetails('Syncing', pendingCount),
+      tone: 'onDark',
+      icon: 'cloud-sync-outline',
+    };
+  }
+  return {label: 'Synced', tone: 'onDark', icon: 'cloud-check-outline'};
+};
+
+const SyncBadge = () => {
+  const navigation = useNavigation();
+  const status = useSelector(selectSyncStatus);
+  const pendingCount = useSelector(state => selectPendingOps(state).length);
+  const failedCount = useSelector(state => selectFailedOps(state).length);
+  const badge = describeSyncState(status, pendingCount, failedCount);
+
+  return (
+    <Touchable
+      aria-label={`Sync status: ${badge.label}`}
+      onPress={() => navigation.navigate('SyncQueue')}
+      style={styles.target}>
+      <StatusBadge {...badge} />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  target: {justifyContent: 'center', minHeight: sizes.touchTarget},
+});
+
+export default SyncBadge;

@@ -1,0 +1,45 @@
+import {StyleSheet, Switch, View} from 'react-native';
+import {chartColors, colors, sizes, spacing} from '../../theme';
+import Stack from '../Stack';
+import Text from '../Text';
+import FieldMessage from './FieldMessage';
+import {useField} from './useField';
+
+const TRACK_COLORS = {false: colors.strongBorder, true: chartColors.green};
+
+const SwitchField = ({name, label, hint, onChange}) => {
+  const field = useField({name});
+
+  const handleChange = isOn => {
+    field.onChange(isOn);
+    onChange?.(isOn);
+  };
+
+  return (
+    <View>
+      <Stack isRow style={styles.row}>
+        <Stack isFlexible gap="none">
+          <Text variant="strong" aria-hidden>
+            {label}
+          </Text>
+          {hint ? <Text variant="caption">{hint}</Text> : null}
+        </Stack>
+        <Switch
+          aria-label={label}
+          value={field.value}
+          onValueChange={handleChange}
+          trackColor={TRACK_COLORS}
+          thumbColor={colors.card}
+          hitSlop={spacing.md}
+        />
+      </Stack>
+      <FieldMessage error={field.error} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs},
+});
+
+export default SwitchField;

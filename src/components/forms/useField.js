@@ -1,0 +1,30 @@
+import {createContext, useContext, useEffect} from 'react';
+import {useController} from 'react-hook-form';
+
+/** Opens the collapsed section that a field is in. */
+export const RevealSectionContext = createContext(null);
+
+const isBlank = value => String(value ?? '').trim() === '';
+
+/**
+ * Binds a field to its form. `validate(value, formValues)` runs only on a non-blank value, and
+ * returns a user-facing message or undefined.
+ */
+export const useField = ({name, isRequired, requiredMessage = 'Fill this in.', validate}) => {
+  const validateValue = (value, formValues) => {
+    if (isBlank(value)) {
+      return isRequired ? requiredMessage : undefined;
+    }
+    return validate?.(value, formValues);
+  };
+  const {field, fieldState} = useController({name, rules: {validate: validateValue}});
+  const revealSection = useContext(RevealSectionContext);
+
+  useEffect(() => {
+    if (fieldState.error) {
+      revealSection?.();
+    }
+  }, [fieldState.error, revealSection]);
+
+  return {...field, error: fieldState.error?.message};
+};

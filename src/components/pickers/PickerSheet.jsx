@@ -1,0 +1,62 @@
+import {FlashList} from '@shopify/flash-list';
+import {useDeferredValue, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme';
+import {searchByName} from '../../utils/search';
+import Divider from '../Divider';
+import EmptyState from '../EmptyState';
+import SearchBar from '../SearchBar';
+import Sheet from '../Sheet';
+
+/** A searchable list of records in a sheet. `renderFooter(query)` adds buttons such as Create. */
+const PickerSheet = ({
+  title,
+  records,
+  search = searchByName,
+  searchPlaceholder = 'Name',
+  renderRow,
+  renderFooter,
+  onClose,
+}) => {
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(() => search(records, deferredQuery), [search, records, deferredQuery]);
+
+  return (
+    <Sheet title={title} isFullHeight onClose={onClose} footer={renderFooter?.(query.trim())}>
+      <View style={styles.search}>
+        <SearchBar
+          isOnLight
+          value={query}
+          onChangeText={setQuery}
+          placeholder={searchPlaceholder}
+        />
+      </View>
+      <View style={styles.results}>
+        {matches.length > 0 ? (
+          <FlashList
+            key={deferredQuery}
+            data={matches}
+            renderItem={({item}) => renderRow(item)}
+            keyExtractor={record => record.id}
+            ItemSeparatorComponent={Divider}
+            keyboardShouldPersistTaps="handled"
+          />
+        ) : (
+          <EmptyState
+            icon="magnify"
+            title={query ? 'Nothing matches' : 'Nothing to choose yet'}
+            message={query ? 'Check the spelling.' : 'What you add will be listed here.'}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  results: {flex: 1, overflow: 'hidden'},
+});
+
+export default PickerSheet;

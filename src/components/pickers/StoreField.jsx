@@ -1,0 +1,26 @@
+import {useSelector} from 'react-redux';
+import {selectUserBranches, selectUserStores} from '../../redux/selectors/company';
+import {joinDetails} from '../../utils/text';
+import SelectField from '../forms/SelectField';
+
+/** Chooses one of the user's warehouses, factories and shops, optionally within `branchId`. */
+const StoreField = ({name, label = 'Location', branchId, ...props}) => {
+  const branches = useSelector(selectUserBranches);
+  const stores = useSelector(selectUserStores).filter(
+    store => !branchId || store.branch_id === branchId,
+  );
+
+  // Two branches often each have a "Main store".
+  const describeStore = store => {
+    const hasNamesake = stores.some(other => other !== store && other.name === store.name);
+    return joinDetails(
+      store.name,
+      hasNamesake && branches.find(({id}) => id === store.branch_id).name,
+    );
+  };
+  const options = stores.map(store => ({value: store.id, label: describeStore(store)}));
+
+  return <SelectField name={name} label={label} options={options} isRequired {...props} />;
+};
+
+export default StoreField;

@@ -1,0 +1,119 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAdapters} from '../../hooks/useAdapters';
+import {useIsAppActive} from '../../hooks/useIsAppActive';
+import {chartColors, colors, radii, spacing} from '../../theme';
+import IconButton from '../IconButton';
+import Stack from '../Stack';
+import StatusBadge from '../StatusBadge';
+import TypedCodeEntry from './TypedCodeEntry';
+
+// A label that stays in view counts once. It counts again after it has been away this long.
+const REPEAT_GAP_MS = 1200;
+
+/**
+ * A viewfinder that calls `onCode(text)` once per scan, and falls back to typing without a camera.
+ * It fills its parent. `toolbar` stands left of its buttons, and `caption` below the frame.
+ */
+const BarcodeScanner = ({onCode, isPaused, toolbar, caption, topInset = 0}) => {
+  const {camera, device} = useAdapters();
+  const {BarcodeCamera, useCameraStatus} = camera;
+  const permissionStatus = useCameraStatus();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const [hasCameraError, setHasCameraError] = useState(false);
+  const [prefersTyping, setPrefersTyping] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const lastSeenTimesRef = useRef(new Map());
+  const cameraStatus = hasCameraError ? 'unavailable' : permissionStatus;
+  const isScanning = cameraStatus === 'granted' && !prefersTyping;
+
+  const handleBarcode = code => {
+    const isRepeat = Date.now() - lastSeenTimesRef.current.get(code) < REPEAT_GAP_MS;
+    if (isRepeat || !isPaused) {
+      lastSeenTimesRef.current.set(code, Date.now());
+    }
+    if (!isRepeat && !isPaused) {
+      device.vibrateBriefly();
+      onCode(code);
+    }
+  };
+
+  return (
+    <View style={[styles.scanner, {paddingTop: topInset}]}>
+      {isScanning && (
+        <BarcodeCamera
+          isActive={isFocused && isAppActive}
+          isTorchOn={isTorchOn}
+          onBarcode={handleBarcode}
+          onError={() => setHasCameraError(true)}
+        />
+      )}
+      <Stack isRow gap="none" style={styles.toolbar}>
+        <Stack isRow isFlexible gap="xs">
+          {toolbar}
+        </Stack>
+        {isScanning && (
+          <IconButton
+            icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
+            label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
+            color="onDark"
+            onPress={() => setIsTorchOn(!isTorchOn)}
+          />
+        )}
+        {cameraStatus === 'granted' && (
+          <IconButton
+            icon={prefersTyping ? 'barcode-scan' : 'keyboard-outline'}
+            label={prefersTyping ? 'Use the camera' : 'Type the code'}
+            color="onDark"
+            onPress={() => setPrefersTyping(!prefersTyping)}
+          />
+        )}
+      </Stack>
+      <View style={styles.viewport}>
+        {isScanning ? (
+          <>
+            <View style={styles.frame}>
+              <View style={styles.scanLine} />
+            </View>
+            <StatusBadge
+              tone="onDark"
+              icon={caption ? 'check' : undefined}
+              label={caption || 'Point the camera at a code'}
+            />
+          </>
+        ) : (
+          <TypedCodeEntry cameraStatus={cameraStatus} onCode={onCode} />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  scanner: {backgroundColor: colors.viewfinder, flex: 1, overflow: 'hidden'},
+  toolbar: {padding: spacing.xs, paddingTop: spacing.md},
+  viewport: {
+    alignItems: 'center',
+    flex: 1,
+    gap: spacing.lg,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    paddingBottom: spacing.xl,
+  },
+  frame: {
+    borderColor: colors.onDark,
+    borderRadius: radii.tile,
+    borderWidth: 3,
+    flexShrink: 1,
+    height: 164,
+    justifyContent: 'center',
+    maxWidth: 360,
+    paddingHorizontal: spacing.lg,
+    width: '78%',
+  },
+  scanLine: {backgroundColor: chartColors.green, height: 2},
+});
+
+export default BarcodeScanner;

@@ -1,0 +1,59 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectIsOffline, selectRevision} from '../redux/selectors/session';
+import {fetchQueryResult, readStoredQueryResult} from '../redux/thunks/server';
+
+const MIN_REFETCH_INTERVAL_MS = 2000;
+
+/**
+ * Reads something that only the server can compute, such as a report. It shows the last stored
+ * result at once, and fetches again when the company's data changes. A null `request` waits.
+ *
+ * Returns `{data, fetchedAt, error, refetch}`. `<QueryResult>` renders each state.
+ */
+export const useServerQuery = request => {
+  const dispatch = useDispatch();
+  const isFocused = useIsFocused();
+  const revision = useSelector(selectRevision);
+  const isOffline = useSelector(selectIsOffline);
+  const requestJson = request && JSON.stringify(request);
+  const [statesByRequest, setStatesByRequest] = useState({});
+  const lastFetchRef = useRef({});
+
+  const mergeState = useCallback(
+    merge => setStatesByRequest(states => ({...states, [requestJson]: merge(states[requestJson])})),
+    [requestJson],
+  );
+
+  const refetch = useCallback(async () => {
+    lastFetchRef.current = {requestJson, startedAt: Date.now()};
+    try {
+      const result = await dispatch(fetchQueryResult(JSON.parse(requestJson)));
+      mergeState(() => result);
+    } catch (error) {
+      mergeState(state => ({...state, error}));
+    }
+  }, [dispatch, mergeState, requestJson]);
+
+  useEffect(() => {
+    if (requestJson) {
+      dispatch(readStoredQueryResult(JSON.parse(requestJson))).then(storedResult =>
+        mergeState(state => ({...storedResult, ...state})),
+      );
+    }
+  }, [dispatch, mergeState, requestJson]);
+
+  useEffect(() => {
+    if (!requestJson || !isFocused) {
+      return undefined;
+    }
+    const lastFetch = lastFetchRef.current;
+    const isRepeat = lastFetch.requestJson === requestJson;
+    const delayMs = isRepeat ? lastFetch.startedAt + MIN_REFETCH_INTERVAL_MS - Date.now() : 0;
+    const timer = setTimeout(refetch, Math.max(delayMs, 0));
+    return () => clearTimeout(timer);
+  }, [refetch, requestJson, isFocused, revision, isOffline]);
+
+  return {...statesByRequest[requestJson], refetch};
+};

@@ -1,0 +1,53 @@
+import {createAction} from '@reduxjs/toolkit';
+import {cacheReplaced, changesPulled, companyClosed} from './syncActions';
+
+// Confirmed records: `{[entity]: Map<id, record>}`. This is a plain reducer, because Immer would
+// traverse and freeze tens of thousands of records on each change.
+
+/** Adds records from an entity route that the cache does not hold. They last until a restart. */
+export const olderRecordsFetched = createAction('entities/olderRecordsFetched');
+
+const indexById = records => {
+  const recordsById = new Map();
+  records.forEach(record => recordsById.set(record.id, record));
+  return recordsById;
+};
+
+const applyPages = (state, pages) => {
+  const changedTables = {};
+  const getChangedTable = entity => (changedTables[entity] ??= new Map(state[entity]));
+  for (const {changes, deletions} of pages) {
+    for (const [entity, records] of Object.entries(changes)) {
+      records.forEach(record => getChangedTable(entity).set(record.id, record));
+    }
+    for (const [entity, ids] of Object.entries(deletions)) {
+      ids.forEach(id => getChangedTable(entity).delete(id));
+    }
+  }
+  return {...state, ...changedTables};
+};
+
+const reduceEntities = (state = {}, {type, payload}) => {
+  switch (type) {
+    case cacheReplaced.type:
+      return Object.fromEntries(
+        Object.entries(payload.recordsByEntity).map(([entity, records]) => [
+          entity,
+          indexById(records),
+        ]),
+      );
+    case changesPulled.type:
+      return applyPages(state, payload.pages);
+    case olderRecordsFetched.type: {
+      const {entity, records} = payload;
+      const missingRecords = records.filter(record => !state[entity]?.has(record.id));
+      return applyPages(state, [{changes: {[entity]: missingRecords}, deletions: {}}]);
+    }
+    case companyClosed.type:
+      return {};
+    default:
+      return state;
+  }
+};
+
+export default reduceEntities;

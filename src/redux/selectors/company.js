@@ -1,0 +1,64 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {sortByName, sortRecords} from '../../utils/collections';
+import {isStore} from '../../utils/stock';
+import {createRecordSelectors} from './records';
+import {selectAccess} from './session';
+
+const companies = createRecordSelectors('companies');
+const branches = createRecordSelectors('branches');
+const locations = createRecordSelectors('locations');
+const roles = createRecordSelectors('roles');
+const users = createRecordSelectors('users');
+
+// Ids are UUID v7, so this is the order of creation, which the server's defaults also use.
+const sortById = records => sortRecords(records, record => record.id);
+
+export const selectCompany = state => companies.selectById(state, state.session.companyId);
+
+export const selectBranch = branches.selectById;
+
+export const selectAllBranches = createSelector([branches.selectAll], sortById);
+
+/** Selects the branches that the user may work in. */
+export const selectUserBranches = createSelector(
+  [selectAllBranches, selectAccess],
+  (allBranches, {branch_ids}) =>
+    allBranches.filter(branch => branch_ids === null || branch_ids.includes(branch.id)),
+);
+
+/** Selects the branch chosen on Home, or undefined for all of the user's branches. */
+export const selectBranchFilter = state =>
+  selectUserBranches(state).find(branch => branch.id === state.session.branchId);
+
+/** Selects the branch that a new record belongs to by default. */
+export const selectDefaultBranch = state =>
+  selectBranchFilter(state) ?? selectUserBranches(state)[0];
+
+export const selectLocation = locations.selectById;
+
+export const selectLocationsById = locations.selectMap;
+
+export const selectAllLocations = createSelector([locations.selectAll], sortById);
+
+/** Selects the warehouses, factories and shops of the user's branches. */
+export const selectUserStores = createSelector(
+  [selectAllLocations, selectUserBranches],
+  (allLocations, userBranches) =>
+    allLocations.filter(
+      location =>
+        isStore(location) && userBranches.some(branch => branch.id === location.branch_id),
+    ),
+);
+
+export const selectDefaultStore = state => {
+  const stores = selectUserStores(state);
+  return stores.find(store => store.branch_id === selectDefaultBranch(state).id) ?? stores[0];
+};
+
+export const selectRole = roles.selectById;
+
+export const selectRoles = createSelector([roles.selectAll], sortByName);
+
+export const selectUser = users.selectById;
+
+export const selectUsers = createSelector([users.selectAll], sortByName);

@@ -1,0 +1,39 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {groupRecords, sortByName} from '../../utils/collections';
+import {sumDecimals} from '../../utils/decimal';
+import {createRecordSelectors} from './records';
+
+const parties = createRecordSelectors('parties');
+const balances = createRecordSelectors('party_balances');
+
+export const selectParty = parties.selectById;
+
+export const selectPartiesById = parties.selectMap;
+
+export const selectAllParties = createSelector([parties.selectAll], sortByName);
+
+export const selectActiveParties = createSelector([selectAllParties], allParties =>
+  allParties.filter(party => !party.archived),
+);
+
+/** Selects one row per party and branch: `{party_id, branch_id, receivable, payable}`. */
+export const selectPartyBalanceRows = balances.selectAll;
+
+const sumBalanceRows = rows => {
+  const receivable = sumDecimals(rows.map(row => row.receivable));
+  const payable = sumDecimals(rows.map(row => row.payable));
+  return {receivable, payable, net: receivable.minus(payable)};
+};
+
+const NO_BALANCE = sumBalanceRows([]);
+
+const selectBalancesByPartyId = createSelector([balances.selectAll], rows => {
+  const rowsByPartyId = groupRecords(rows, row => row.party_id);
+  return new Map(
+    [...rowsByPartyId].map(([partyId, partyRows]) => [partyId, sumBalanceRows(partyRows)]),
+  );
+});
+
+/** Selects `{receivable, payable, net}`. A positive `net` is owed to the company. */
+export const selectPartyBalance = (state, partyId) =>
+  selectBalancesByPartyId(state).get(partyId) ?? NO_BALANCE;

@@ -1,0 +1,60 @@
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+import {collectBlockedIds, isFailed} from '../../services/sync/pendingOps';
+import {groupRecords} from '../../utils/collections';
+
+/** Makes a selector return its previous array when the new one has the same elements. */
+export const KEEP_EQUAL_RESULT = {
+  memoize: lruMemoize,
+  memoizeOptions: {resultEqualityCheck: shallowEqual},
+};
+
+export const selectPendingOps = state => state.pendingOps;
+
+export const selectFailedOps = createSelector(
+  [selectPendingOps],
+  operations => operations.filter(isFailed),
+  KEEP_EQUAL_RESULT,
+);
+
+export const selectBlockedOpIds = createSelector([selectPendingOps], collectBlockedIds);
+
+// Stable while operations only move from queued to sending, so a replay recomputes no figures.
+const selectActiveChangeLists = createSelector(
+  [selectPendingOps, selectBlockedOpIds],
+  (operations, blockedIds) =>
+    operations
+      .filter(operation => !blockedIds.has(operation.client_op_id))
+      .map(operation => operation.optimistic_changes),
+  KEEP_EQUAL_RESULT,
+);
+
+export const selectChangesByEntity = createSelector([selectActiveChangeLists], changeLists =>
+  groupRecords(changeLists.flat(), change => change.entity),
+);
+
+const selectWaitingRecordIds = createSelector(
+  [selectActiveChangeLists],
+  changeLists => new Set(changeLists.flat().map(change => change.id)),
+);
+
+/** Returns whether a queued operation affects the record. */
+export const selectIsWaitingToSync = (state, recordId) =>
+  selectWaitingRecordIds(state).has(recordId);
+
+/** Returns the first failed operation that would have affected the record, or undefined. */
+export const selectFailedOpOfRecord = (state, recordId) =>
+  selectFailedOps(state).find(operation =>
+    operation.optimistic_changes.some(change => change.id === recordId),
+  );
+
+/** Returns `state` as it would be without `operation`, to build that operation's replacement. */
+export const omitPendingOp = (state, operation) =>
+  operation
+    ? {
+        ...state,
+        pendingOps: state.pendingOps.filter(
+          ({client_op_id}) => client_op_id !== operation.client_op_id,
+        ),
+      }
+    : state;

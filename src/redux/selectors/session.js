@@ -1,0 +1,25 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {SyncStatus} from '../../services/sync/syncStatus';
+
+export const selectSession = state => state.session;
+
+export const selectSync = state => state.sync;
+
+export const selectSyncStatus = state => state.sync.status;
+
+export const selectIsOffline = state => state.sync.status === SyncStatus.OFFLINE;
+
+export const selectIsCacheReady = state => state.sync.isCacheReady;
+
+export const selectRevision = state => state.sync.revision;
+
+export const selectClockOffsetMs = state => state.sync.clockOffsetMs;
+
+/** Selects `{user_id, is_owner, role_ids, permissions, branch_ids}` of the signed-in user. */
+export const selectAccess = state => state.sync.access;
+
+/** Selects `hasPermission(...keys)`: true if the user holds any of them, or if none is given. */
+export const selectPermissionCheck = createSelector([selectAccess], access => {
+  const heldKeys = new Set(access.permissions);
+  return (...keys) => keys.length === 0 || keys.some(key => heldKeys.has(key));
+});

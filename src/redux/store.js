@@ -1,0 +1,34 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {persistReducer, persistStore} from 'redux-persist';
+import reduceEntities from './entitiesSlice';
+import pendingOpsReducer from './pendingOpsSlice';
+import sessionReducer, {initialSession} from './sessionSlice';
+import syncReducer from './syncSlice';
+import {restoreSession} from './thunks/session';
+
+/** Builds the store, and reopens the stored session as soon as it is rehydrated. */
+export const createStore = (adapters, defaultServerUrl = '') => {
+  // Thunks receive this as their third argument, and fill it in on sign-in.
+  const services = {adapters, apiClient: null, syncEngine: null, syncListener: null};
+  // With its default timeout, redux-persist overwrites a row that it reads too slowly.
+  const persistConfig = {key: 'session', version: 1, storage: adapters.storage, timeout: 0};
+
+  const store = configureStore({
+    reducer: {
+      entities: reduceEntities,
+      pendingOps: pendingOpsReducer,
+      session: persistReducer(persistConfig, sessionReducer),
+      sync: syncReducer,
+    },
+    preloadedState: {session: {...initialSession, serverUrl: defaultServerUrl}},
+    // Both development checks traverse the whole cache after every action.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        immutableCheck: false,
+        serializableCheck: false,
+        thunk: {extraArgument: services},
+      }),
+  });
+  const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
+  return {store, persistor};
+};

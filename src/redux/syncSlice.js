@@ -1,0 +1,47 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {SyncStatus} from '../services/sync/syncStatus';
+import {cacheReplaced, changesPulled, companyClosed} from './syncActions';
+
+const initialState = {
+  status: SyncStatus.CONNECTING,
+  isCacheReady: false,
+  downloadedRecordCount: 0,
+  revision: 0,
+  syncedAt: null,
+  clockOffsetMs: 0,
+  access: {user_id: null, is_owner: false, role_ids: [], permissions: [], branch_ids: []},
+};
+
+const applyCheckpoint = (state, checkpoint) => {
+  state.revision = checkpoint.revision;
+  state.syncedAt = checkpoint.synced_at;
+  state.clockOffsetMs = checkpoint.clock_offset_ms;
+};
+
+const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    statusChanged(state, {payload}) {
+      state.status = payload;
+    },
+    recordsDownloaded(state, {payload}) {
+      state.downloadedRecordCount += payload;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(companyClosed, () => initialState)
+      .addCase(changesPulled, (state, {payload}) => applyCheckpoint(state, payload.checkpoint))
+      .addCase(cacheReplaced, (state, {payload: {checkpoint}}) => {
+        // A change of access always rebuilds the cache, so only this action carries a new one.
+        if (checkpoint.is_complete) {
+          applyCheckpoint(state, checkpoint);
+          state.access = checkpoint.access;
+          state.isCacheReady = true;
+        }
+      }),
+});
+
+export const {statusChanged, recordsDownloaded} = syncSlice.actions;
+export default syncSlice.reducer;

@@ -1,0 +1,36 @@
+import {olderRecordsFetched} from '../entitiesSlice';
+
+/** Calls the server now, for work that cannot be queued. Rejects with an ApiError. */
+export const sendServerRequest =
+  request =>
+  (_, getState, {apiClient}) =>
+    apiClient.sendRequest(request, getState().session.companyId);
+
+const getQueryKey = request => JSON.stringify([request.path, request.query, request.body]);
+
+/** Resolves to `{data, fetchedAt}`, and keeps that as the result to show offline. */
+export const fetchQueryResult =
+  request =>
+  async (dispatch, _, {syncEngine}) => {
+    const data = await dispatch(sendServerRequest(request));
+    const result = {data, fetchedAt: new Date().toISOString()};
+    // Full storage must not hide a result that has arrived.
+    await syncEngine.cache.saveQueryResult(getQueryKey(request), result).catch(() => {});
+    return result;
+  };
+
+/** Resolves to the last `{data, fetchedAt}` of `request`, or to null. */
+export const readStoredQueryResult =
+  request =>
+  (_, __, {syncEngine}) =>
+    syncEngine.cache.readQueryResult(getQueryKey(request)).catch(() => null);
+
+/** Fetches a page or one record from an entity route into the store, and returns the response. */
+export const fetchOlderRecords = (entity, request) => async (dispatch, _, services) => {
+  const {syncEngine} = services;
+  const response = await dispatch(sendServerRequest(request));
+  if (services.syncEngine === syncEngine) {
+    dispatch(olderRecordsFetched({entity, records: response.id ? [response] : response.items}));
+  }
+  return response;
+};

@@ -1,0 +1,80 @@
+import {createApiClient} from '../../services/api/createApiClient';
+import {buildRequest} from '../../services/api/requests';
+import {sendRequest} from '../../services/api/sendRequest';
+import {profileLoaded, signedOut} from '../sessionSlice';
+import {closeCompany, openCompany} from './company';
+
+const getConnection = (state, {adapters}) => ({
+  serverUrl: state.session.serverUrl,
+  deviceId: adapters.device.getDeviceId(),
+});
+
+/** The queue stays in storage, and is sent when the same user signs in again. */
+const endSession =
+  ({isSessionExpired}) =>
+  (dispatch, _, services) => {
+    services.apiClient = null;
+    dispatch(signedOut({isSessionExpired}));
+    dispatch(closeCompany());
+    return services.adapters.tokenStore.clearTokens();
+  };
+
+const connectApiClient = tokens => (dispatch, getState, services) => {
+  const isCurrentClient = () => services.apiClient === apiClient;
+  const apiClient = createApiClient({
+    connection: getConnection(getState(), services),
+    tokens,
+    onTokensRotated: rotatedTokens =>
+      isCurrentClient() && services.adapters.tokenStore.writeTokens(rotatedTokens),
+    onSessionExpired: () => isCurrentClient() && dispatch(endSession({isSessionExpired: true})),
+  });
+  services.apiClient = apiClient;
+};
+
+/** Sends a request that needs no sign-in. */
+export const sendPublicRequest = request => (_, getState, services) =>
+  sendRequest(getConnection(getState(), services), request);
+
+export const refreshProfile = () => async (dispatch, _, services) => {
+  const profile = await services.apiClient.sendRequest(buildRequest('GET', '/auth/profile'));
+  dispatch(profileLoaded(profile));
+  return profile;
+};
+
+/** Signs in with any request that returns a token pair, and opens the user's only company. */
+export const signIn = request => async (dispatch, _, services) => {
+  const tokens = await dispatch(sendPublicRequest(request));
+  await services.adapters.tokenStore.writeTokens(tokens);
+  dispatch(connectApiClient(tokens));
+  const {memberships} = await dispatch(refreshProfile());
+  if (memberships.length === 1) {
+    await dispatch(openCompany(memberships[0].company_id));
+  }
+};
+
+/** Reopens the stored session without waiting for the network. */
+export const restoreSession = () => async (dispatch, getState, services) => {
+  const {profile, companyId} = getState().session;
+  if (!profile) {
+    return;
+  }
+  const tokens = await services.adapters.tokenStore.readTokens().catch(() => null);
+  if (!tokens) {
+    dispatch(signedOut({isSessionExpired: true}));
+    return;
+  }
+  dispatch(connectApiClient(tokens));
+  if (companyId) {
+    await dispatch(openCompany(companyId));
+  }
+};
+
+/** Also deletes the open company's cache, because phones on a shop floor are shared. */
+export const signOut =
+  () =>
+  async (dispatch, _, {apiClient, syncEngine}) => {
+    // Signing out must work offline, where the server's session is left to expire.
+    apiClient.sendRequest(buildRequest('POST', '/auth/logout')).catch(() => {});
+    await dispatch(endSession({isSessionExpired: false}));
+    await syncEngine?.cache.clearCache();
+  };

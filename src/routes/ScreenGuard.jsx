@@ -1,0 +1,32 @@
+import {ErrorBoundary} from 'react-error-boundary';
+import EmptyState from '../components/EmptyState';
+import Screen from '../components/Screen';
+import {usePermission} from '../hooks/usePermission';
+
+const CrashedScreen = ({resetErrorBoundary}) => (
+  <Screen title="Something went wrong">
+    <EmptyState
+      icon="alert-circle-outline"
+      title="This screen could not be shown"
+      message="Everything that you saved is safe."
+      actionLabel="Try again"
+      onAction={resetErrorBoundary}
+    />
+  </Screen>
+);
+
+/** Replaces a screen that the user may not open, or that throws while it renders. */
+const ScreenGuard = ({permissions = [], children}) =>
+  usePermission(...permissions) ? (
+    <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>
+  ) : (
+    <Screen title="Not available">
+      <EmptyState
+        icon="lock-outline"
+        title="Your role does not include this"
+        message="Ask your company's admin if you need it."
+      />
+    </Screen>
+  );
+
+export default ScreenGuard;

@@ -1,0 +1,28 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useBreakpoint} from '../hooks/useBreakpoint';
+import {useMenu} from '../hooks/useMenu';
+import ScreenGuard from './ScreenGuard';
+import TabBar from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+const renderTabBar = props => <TabBar {...props} />;
+
+const renderGuardedTab = ({children}) => <ScreenGuard>{children}</ScreenGuard>;
+
+const TabNavigator = () => {
+  const tabs = useMenu('tabs');
+  const {isTablet} = useBreakpoint();
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderGuardedTab}
+      screenOptions={{headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom'}}>
+      {tabs.map(({name, icon, component}) => (
+        <Tabs.Screen key={name} name={name} component={component} options={{icon}} />
+      ))}
+    </Tabs.Navigator>
+  );
+};
+
+export default TabNavigator;

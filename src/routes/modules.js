@@ -1,0 +1,25 @@
+import {groupRecords, sortRecords} from '../utils/collections';
+import homeRoutes from './homeRoutes';
+import inventoryRoutes from './inventoryRoutes';
+import moreRoutes from './moreRoutes';
+import partyRoutes from './partyRoutes';
+
+// Each module's route file lists its screens, and the entries that it adds to the menus of shared
+// screens. docs/architecture.md describes the menus. An entry shows when the user holds any of its
+// `permissions`, in ascending `order`.
+const MODULES = [homeRoutes, inventoryRoutes, moreRoutes, partyRoutes];
+
+export const SCREENS = MODULES.flatMap(module => module.screens);
+
+const menuEntries = MODULES.flatMap(module =>
+  Object.entries(module.menus).flatMap(([menu, entries]) =>
+    entries.map(entry => ({...entry, menu})),
+  ),
+);
+
+export const MENUS = Object.fromEntries(
+  groupRecords(
+    sortRecords(menuEntries, entry => entry.order ?? Infinity),
+    entry => entry.menu,
+  ),
+);

@@ -1,0 +1,75 @@
+import {useDispatch, useSelector} from 'react-redux';
+import Button from '../../components/Button';
+import Columns from '../../components/Columns';
+import EmptyState from '../../components/EmptyState';
+import ScreenHeader from '../../components/ScreenHeader';
+import ScrollBody from '../../components/ScrollBody';
+import Skeleton from '../../components/Skeleton';
+import Stack from '../../components/Stack';
+import {selectSession, selectSync} from '../../redux/selectors/session';
+import {leaveCompany, openCompany} from '../../redux/thunks/company';
+import {signOut} from '../../redux/thunks/session';
+import {SyncStatus} from '../../services/sync/syncStatus';
+import {formatCount} from '../../utils/numberFormat';
+
+const PROBLEMS = {
+  [SyncStatus.OFFLINE]: {
+    icon: 'cloud-off-outline',
+    title: 'Waiting for a connection',
+    message: 'Dhuri needs the network once to download this company. After that it works offline.',
+  },
+  [SyncStatus.ACCESS_DENIED]: {
+    icon: 'lock-outline',
+    title: 'You no longer have access',
+    message: "Ask the company's admin. Work that has not synced stays on this phone.",
+  },
+  [SyncStatus.STORAGE_FAILED]: {
+    icon: 'alert-circle-outline',
+    title: "The phone's storage cannot be used",
+    message: 'Free up some space and try again. Work that has not synced is kept.',
+  },
+};
+
+/** Shown while a company's cache loads or downloads for the first time. */
+const CompanyLoadingScreen = () => {
+  const dispatch = useDispatch();
+  const {profile, companyId} = useSelector(selectSession);
+  const {status, downloadedRecordCount} = useSelector(selectSync);
+  const membership = profile?.memberships.find(({company_id}) => company_id === companyId);
+  const problem = PROBLEMS[status];
+  const progress = downloadedRecordCount
+    ? `Downloaded ${formatCount(downloadedRecordCount, 'record')}`
+    : 'Opening…';
+
+  return (
+    <Stack isFlexible gap="none">
+      <ScreenHeader
+        title={membership?.company_name ?? 'Dhuri'}
+        subtitle={problem ? undefined : progress}
+      />
+      <ScrollBody>
+        {problem ? (
+          <Stack>
+            <EmptyState
+              {...problem}
+              actionLabel="Try again"
+              onAction={() => dispatch(openCompany(companyId))}
+            />
+            <Columns>
+              <Button
+                variant="secondary"
+                label="Switch company"
+                onPress={() => dispatch(leaveCompany())}
+              />
+              <Button variant="secondary" label="Sign out" onPress={() => dispatch(signOut())} />
+            </Columns>
+          </Stack>
+        ) : (
+          <Skeleton rowCount={8} />
+        )}
+      </ScrollBody>
+    </Stack>
+  );
+};
+
+export default CompanyLoadingScreen;

@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {shallowEqual, useSelector} from 'react-redux';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import Section from '../../../components/Section';
+import {useMenu} from '../../../hooks/useMenu';
+
+const COLLAPSED_ROW_COUNT = 5;
+
+/** Lists the `{id, title, subtitle, icon, tone, screen, params}` rows that modules select. */
+const AttentionSection = () => {
+  const navigation = useNavigation();
+  const sources = useMenu('attentionRows');
+  const rows = useSelector(
+    state => sources.flatMap(source => source.selectRows(state)),
+    shallowEqual,
+  );
+  const [isExpanded, setIsExpanded] = useState(false);
+  const handleToggle =
+    rows.length > COLLAPSED_ROW_COUNT ? () => setIsExpanded(!isExpanded) : undefined;
+
+  return (
+    <Section
+      title="Needs you"
+      actionLabel={isExpanded ? 'See fewer' : 'See all'}
+      onAction={handleToggle}>
+      <RowGroup>
+        {rows.length === 0 && (
+          <ListRow
+            icon="check"
+            iconTone="success"
+            title="You are all caught up"
+            subtitle="Anything that is due or waiting shows here."
+          />
+        )}
+        {(isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)).map(row => (
+          <ListRow
+            key={row.id}
+            title={row.title}
+            subtitle={row.subtitle}
+            icon={row.icon}
+            iconTone={row.tone}
+            onPress={() => navigation.navigate(row.screen, row.params)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+};
+
+export default AttentionSection;

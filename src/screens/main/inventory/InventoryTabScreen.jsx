@@ -1,0 +1,80 @@
+import {useDeferredValue, useState} from 'react';
+import {useSelector} from 'react-redux';
+import ChipGroup from '../../../components/ChipGroup';
+import HeaderButton from '../../../components/HeaderButton';
+import Screen from '../../../components/Screen';
+import SearchBar from '../../../components/SearchBar';
+import SyncBadge from '../../../components/SyncBadge';
+import {useTabSections} from '../../../hooks/useMenu';
+import {usePermission} from '../../../hooks/usePermission';
+import {selectLocation} from '../../../redux/selectors/company';
+import {selectActiveItems} from '../../../redux/selectors/items';
+import {selectTotalStockValue} from '../../../redux/selectors/stock';
+import {formatCompactMoney, formatCount} from '../../../utils/numberFormat';
+import {joinDetails} from '../../../utils/text';
+import InventoryFilterSheet, {ITEM_VIEW_LABELS} from './InventoryFilterSheet';
+
+/** The filter lives in the route's parameters, so that Home can open the tab already filtered. */
+const InventoryTabScreen = ({navigation, route}) => {
+  const {locationId = null, itemView = 'active'} = route.params ?? {};
+  const {section, chipProps} = useTabSections('inventorySections');
+  const itemCount = useSelector(state => selectActiveItems(state).length);
+  const stockValue = useSelector(selectTotalStockValue);
+  const location = useSelector(state => selectLocation(state, locationId));
+  const canViewCost = usePermission('stock.view_cost');
+  const canCreateItem = usePermission('item.create');
+  const [query, setQuery] = useState('');
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const deferredQuery = useDeferredValue(query);
+  const {component: SectionContent, searchPlaceholder, hasFilter} = section;
+  const filterSummary = hasFilter
+    ? joinDetails(itemView !== 'active' && ITEM_VIEW_LABELS[itemView], location?.name)
+    : '';
+  const totals = joinDetails(
+    formatCount(itemCount, 'item'),
+    canViewCost && formatCompactMoney(stockValue),
+  );
+
+  const actions = (
+    <>
+      <SyncBadge />
+      {canCreateItem && (
+        <HeaderButton
+          icon="plus"
+          label="Add an item"
+          onPress={() => navigation.navigate('ItemForm')}
+        />
+      )}
+    </>
+  );
+  const searchBar = (
+    <SearchBar
+      value={query}
+      onChangeText={setQuery}
+      placeholder={searchPlaceholder}
+      hasActiveFilter={Boolean(filterSummary)}
+      onFilterPress={hasFilter ? () => setIsFilterOpen(true) : undefined}
+    />
+  );
+
+  return (
+    <Screen
+      title="Inventory"
+      subtitle={filterSummary || totals}
+      actions={actions}
+      header={searchBar}>
+      <ChipGroup {...chipProps} label="Inventory sections" isScrollable />
+      <SectionContent query={deferredQuery} locationId={locationId} itemView={itemView} />
+      {isFilterOpen && (
+        <InventoryFilterSheet
+          locationId={locationId}
+          itemView={itemView}
+          onChange={navigation.setParams}
+          onClose={() => setIsFilterOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default InventoryTabScreen;

@@ -1,0 +1,79 @@
+import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+import ListDetailLayout from '../../../components/ListDetailLayout';
+import ListRow from '../../../components/ListRow';
+import RecordList from '../../../components/RecordList';
+import {useDetailPane} from '../../../hooks/useDetailPane';
+import {usePermission} from '../../../hooks/usePermission';
+import {selectAllLocations, selectBranch, selectUserStores} from '../../../redux/selectors/company';
+import {selectBalancesByLocationId, selectLocationTotals} from '../../../redux/selectors/stock';
+import {formatCount, formatRupees} from '../../../utils/numberFormat';
+import {searchByName} from '../../../utils/search';
+import {isStore} from '../../../utils/stock';
+import LocationStockScreen from './LocationStockScreen';
+
+const LOCATION_ICONS = {
+  warehouse: 'warehouse',
+  factory: 'factory',
+  shop: 'storefront-outline',
+  rejection: 'close-octagon-outline',
+  work_in_progress: 'progress-wrench',
+  in_transit: 'truck-fast-outline',
+  subcontractor: 'truck-outline',
+  customer_owned: 'account-box-outline',
+};
+
+const LocationRow = ({location, ...rowProps}) => {
+  const branch = useSelector(state => selectBranch(state, location.branch_id));
+  const {itemCount, value} = useSelector(state => selectLocationTotals(state, location.id));
+  const canViewCost = usePermission('stock.view_cost');
+  return (
+    <ListRow
+      icon={LOCATION_ICONS[location.type]}
+      title={location.name}
+      subtitle={branch.name}
+      value={formatCount(itemCount, 'item')}
+      valueDetail={canViewCost ? formatRupees(value) : undefined}
+      {...rowProps}
+    />
+  );
+};
+
+/** Lists the user's stores, then each virtual location that holds stock. */
+const LocationListSection = ({query}) => {
+  const stores = useSelector(selectUserStores);
+  const allLocations = useSelector(selectAllLocations);
+  const balancesByLocationId = useSelector(selectBalancesByLocationId);
+  const {paneParams, openDetail} = useDetailPane('LocationStock');
+  const locations = useMemo(() => {
+    const virtualLocations = allLocations.filter(
+      location => !isStore(location) && balancesByLocationId.has(location.id),
+    );
+    return searchByName([...stores, ...virtualLocations], query);
+  }, [stores, allLocations, balancesByLocationId, query]);
+
+  const renderRow = location => (
+    <LocationRow
+      location={location}
+      isSelected={location.id === paneParams?.locationId}
+      onPress={() => openDetail({locationId: location.id})}
+    />
+  );
+
+  return (
+    <ListDetailLayout detailScreen={LocationStockScreen} paneParams={paneParams}>
+      <RecordList
+        records={locations}
+        renderRow={renderRow}
+        isFiltered={Boolean(query)}
+        empty={{
+          icon: 'warehouse',
+          title: 'No locations yet',
+          message: 'An admin adds them under More, then Admin.',
+        }}
+      />
+    </ListDetailLayout>
+  );
+};
+
+export default LocationListSection;

@@ -1,0 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+import RecordList from '../../../components/RecordList';
+import StockMoveRow from '../../../components/records/StockMoveRow';
+import {useOlderRecords} from '../../../hooks/useOlderRecords';
+import {usePermission} from '../../../hooks/usePermission';
+import {selectStockMoves} from '../../../redux/selectors/stock';
+import {buildRequest} from '../../../services/api/requests';
+import {useFilteredItems} from './useFilteredItems';
+
+const renderRow = move => <StockMoveRow move={move} showsItem />;
+
+const MoveListSection = ({query, locationId, itemView}) => {
+  const navigation = useNavigation();
+  const allMoves = useSelector(selectStockMoves);
+  const items = useFilteredItems(itemView, query);
+  const canMoveStock = usePermission('stock.move');
+  const olderRecords = useOlderRecords(
+    'stock_moves',
+    buildRequest('GET', '/stock-moves', {query: {location_id: locationId}}),
+  );
+  const filtersByItem = Boolean(query) || itemView !== 'active';
+  const moves = useMemo(() => {
+    const itemIds = filtersByItem && new Set(items.map(item => item.id));
+    return allMoves.filter(
+      move =>
+        (!itemIds || itemIds.has(move.item_id)) && (!locationId || move.location_id === locationId),
+    );
+  }, [allMoves, items, filtersByItem, locationId]);
+
+  return (
+    <RecordList
+      records={moves}
+      renderRow={renderRow}
+      olderRecords={olderRecords}
+      isFiltered={filtersByItem || Boolean(locationId)}
+      empty={{
+        icon: 'swap-vertical',
+        title: 'No movements yet',
+        message: 'Every stock in, out and transfer shows here.',
+      }}
+      createLabel="Move stock"
+      onCreate={canMoveStock ? () => navigation.navigate('Scan') : undefined}
+    />
+  );
+};
+
+export default MoveListSection;

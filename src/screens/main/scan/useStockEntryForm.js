@@ -1,0 +1,84 @@
+import {useStore} from 'react-redux';
+import {useOperationForm} from '../../../hooks/useOperationForm';
+import {usePermission} from '../../../hooks/usePermission';
+import {useServerClock} from '../../../hooks/useServerClock';
+import {
+  createStockCount,
+  createStockMove,
+  createStockTransfer,
+} from '../../../redux/operations/stock';
+import {selectDefaultStore, selectLocation} from '../../../redux/selectors/company';
+import {omitPendingOp} from '../../../redux/selectors/queue';
+import {selectStockBalance} from '../../../redux/selectors/stock';
+import {toRequestDecimal} from '../../../utils/decimal';
+
+const buildStockOperation = (state, item, values, at) => {
+  const qty = toRequestDecimal(values.qty);
+  const unitCost = toRequestDecimal(values.unit_cost);
+  const entry = {
+    item,
+    location: selectLocation(state, values.location_id),
+    balance: selectStockBalance(state, item.id, values.location_id),
+    qty,
+    at,
+    details: {
+      batch_number: values.batch_number.trim().toUpperCase(),
+      narration: values.narration.trim(),
+    },
+  };
+  switch (values.action) {
+    case 'in': {
+      const inflowDetails = {
+        expiry_date: values.expiry_date || null,
+        is_opening_stock: values.is_opening_stock,
+      };
+      return createStockMove({...entry, unitCost, details: {...entry.details, ...inflowDetails}});
+    }
+    case 'out':
+      return createStockMove({...entry, qty: `-${qty}`});
+    case 'transfer':
+      return createStockTransfer({
+        ...entry,
+        destination: selectLocation(state, values.to_location_id),
+      });
+    default:
+      return createStockCount({...entry, unitCost});
+  }
+};
+
+/** The form behind stock in, stock out, transfer and count. */
+export const useStockEntryForm = ({item, initialValues, onSaved}) => {
+  const store = useStore();
+  const getTimestamp = useServerClock();
+  const canMoveStock = usePermission('stock.move');
+
+  const editor = useOperationForm({
+    getDefaultValues: () => ({
+      action: canMoveStock ? 'in' : 'count',
+      qty: '',
+      location_id: selectDefaultStore(store.getState())?.id ?? '',
+      to_location_id: '',
+      unit_cost: '',
+      batch_number: '',
+      expiry_date: '',
+      narration: '',
+      is_opening_stock: false,
+      ...initialValues,
+    }),
+    buildOperation: values => {
+      // An edited entry keeps its time, because a count is compared with the stock at that time.
+      const editedBody = editor.editedOperation?.body;
+      const at = editedBody?.at ?? editedBody?.counted_at ?? getTimestamp();
+      return buildStockOperation(
+        omitPendingOp(store.getState(), editor.editedOperation),
+        item,
+        values,
+        at,
+      );
+    },
+    successMessage: 'Stock saved',
+    editorRoute: {screen: 'StockEntry', params: {itemId: item.id}},
+    onSaved,
+  });
+  return editor;
+};

@@ -1,0 +1,64 @@
+import {StyleSheet, View} from 'react-native';
+import Button from '../../../components/Button';
+import Columns from '../../../components/Columns';
+import ListRow from '../../../components/ListRow';
+import Notice from '../../../components/Notice';
+import Stack from '../../../components/Stack';
+import {OperationState, isFailed} from '../../../services/sync/pendingOps';
+import {spacing, surfaces} from '../../../theme';
+import {formatTimestamp} from '../../../utils/dates';
+import {joinDetails} from '../../../utils/text';
+import {useOperationActions} from './useOperationActions';
+
+const getWaitingBadge = (operation, isHeldBack) => {
+  if (operation.state === OperationState.SENDING) {
+    return {label: 'Sending', tone: 'info'};
+  }
+  return isHeldBack ? {label: 'On hold', tone: 'warning'} : {label: 'Waiting'};
+};
+
+const describeError = ({message, field_errors}) =>
+  [...new Set([message, ...Object.values(field_errors)])].join(' ');
+
+/** A failed operation always shows its actions. An unsent one shows them when `isExpanded`. */
+const OperationCard = ({operation, isHeldBack, isExpanded, onToggle}) => {
+  const {handleDiscard, handleEdit, handleRetry, handleFallback} = useOperationActions(operation);
+  const {summary, error, editor, fallback} = operation;
+  const hasFailed = isFailed(operation);
+  const isUnsent = operation.state === OperationState.QUEUED;
+
+  return (
+    <View style={surfaces.card}>
+      <ListRow
+        title={summary.title}
+        subtitle={joinDetails(summary.detail, formatTimestamp(operation.created_at))}
+        icon={summary.icon}
+        iconTone={hasFailed ? 'danger' : 'neutral'}
+        badge={hasFailed ? undefined : getWaitingBadge(operation, isHeldBack)}
+        onPress={isUnsent ? onToggle : undefined}
+      />
+      {(hasFailed || (isUnsent && isExpanded)) && (
+        <Stack style={styles.actions}>
+          {hasFailed && <Notice tone="danger" message={describeError(error)} />}
+          {isUnsent && isHeldBack && (
+            <Notice tone="warning" message="This waits for a failed change that it depends on." />
+          )}
+          <Columns gap="sm">
+            <Button variant="secondary" label="Discard" onPress={handleDiscard} />
+            {editor && <Button variant="secondary" label="Edit" onPress={handleEdit} />}
+            {hasFailed && <Button label="Retry" onPress={handleRetry} />}
+          </Columns>
+          {hasFailed && fallback && (
+            <Button variant="secondary" label={fallback.label} onPress={handleFallback} />
+          )}
+        </Stack>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: {padding: spacing.lg, paddingTop: 0},
+});
+
+export default OperationCard;

@@ -1,0 +1,91 @@
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import Notice from '../../../components/Notice';
+import RecordList from '../../../components/RecordList';
+import Screen from '../../../components/Screen';
+import Section from '../../../components/Section';
+import SyncBadge from '../../../components/SyncBadge';
+import {
+  selectBlockedOpIds,
+  selectFailedOps,
+  selectPendingOps,
+} from '../../../redux/selectors/queue';
+import {selectSync} from '../../../redux/selectors/session';
+import {requestSync} from '../../../redux/thunks/queue';
+import {isFailed} from '../../../services/sync/pendingOps';
+import {SyncStatus} from '../../../services/sync/syncStatus';
+import {formatTimeAgo} from '../../../utils/dates';
+import OperationCard from './OperationCard';
+
+const STATUS_NOTICES = {
+  [SyncStatus.OFFLINE]: {
+    tone: 'warning',
+    icon: 'cloud-off-outline',
+    message: 'You are offline. Your changes go out by themselves when the network is back.',
+  },
+  [SyncStatus.STORAGE_FAILED]: {
+    tone: 'danger',
+    icon: 'alert-circle-outline',
+    message:
+      "The phone's storage is full, so syncing has paused. Free up some space. Nothing is lost.",
+  },
+};
+
+const SyncQueueScreen = () => {
+  const dispatch = useDispatch();
+  const {status, syncedAt} = useSelector(selectSync);
+  const failedOps = useSelector(selectFailedOps);
+  const waitingOps = useSelector(selectPendingOps).filter(operation => !isFailed(operation));
+  const blockedIds = useSelector(selectBlockedOpIds);
+  const [expandedId, setExpandedId] = useState(null);
+  const rows = [...failedOps, ...waitingOps].map(operation => ({
+    id: operation.client_op_id,
+    operation,
+  }));
+
+  const renderRow = ({id, operation}) => {
+    const card = (
+      <OperationCard
+        operation={operation}
+        isHeldBack={blockedIds.has(id)}
+        isExpanded={id === expandedId}
+        onToggle={() => setExpandedId(id === expandedId ? null : id)}
+      />
+    );
+    if (operation === failedOps[0]) {
+      return <Section title="Needs your attention">{card}</Section>;
+    }
+    if (operation === waitingOps[0]) {
+      return (
+        <Section
+          title="Saved on this phone"
+          actionLabel="Sync now"
+          onAction={() => dispatch(requestSync())}>
+          {card}
+        </Section>
+      );
+    }
+    return card;
+  };
+
+  return (
+    <Screen
+      title="Sync queue"
+      subtitle={`Last synced ${formatTimeAgo(syncedAt)}`}
+      actions={<SyncBadge />}>
+      <RecordList
+        records={rows}
+        renderRow={renderRow}
+        hasSeparateCards
+        header={STATUS_NOTICES[status] && <Notice {...STATUS_NOTICES[status]} />}
+        empty={{
+          icon: 'cloud-check-outline',
+          title: 'Nothing is waiting',
+          message: 'Every change from this phone has reached the server.',
+        }}
+      />
+    </Screen>
+  );
+};
+
+export default SyncQueueScreen;

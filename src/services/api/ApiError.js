@@ -1,0 +1,49 @@
+/** @typedef {import('./schema').components['schemas']['ErrorBody']} ErrorBody */
+
+export const ErrorKind = {
+  /** No answer from a Dhuri server: no network, a timeout, or a captive portal's page. */
+  UNREACHABLE: 'unreachable',
+  /** A 5xx or 429. The same request may succeed later. */
+  TRANSIENT: 'transient',
+  /** The refresh token was refused. */
+  SESSION_EXPIRED: 'session_expired',
+  /** The user was deactivated in, or removed from, the company. */
+  ACCESS_DENIED: 'access_denied',
+  /** Any other 4xx: the server refused this request. */
+  REJECTED: 'rejected',
+};
+
+/** A failed API call. `message` is user-facing. */
+export class ApiError extends Error {
+  constructor(kind, message, {status, code, fieldErrors = {}} = {}) {
+    super(message);
+    this.name = 'ApiError';
+    this.kind = kind;
+    this.status = status;
+    this.code = code;
+    this.fieldErrors = fieldErrors;
+  }
+}
+
+export const buildUnreachableError = () =>
+  new ApiError(ErrorKind.UNREACHABLE, 'The server cannot be reached. Check your connection.');
+
+const getErrorKind = (status, code) => {
+  if (status >= 500 || status === 429) {
+    return ErrorKind.TRANSIENT;
+  }
+  return code === 'company_access_denied' ? ErrorKind.ACCESS_DENIED : ErrorKind.REJECTED;
+};
+
+/** @param {{status: number, data: ErrorBody}} response */
+export const buildResponseError = ({status, data}) => {
+  // Without the API's error body, the answer came from a proxy and says nothing about the request.
+  if (typeof data?.code !== 'string' || typeof data.message !== 'string') {
+    return buildUnreachableError();
+  }
+  return new ApiError(getErrorKind(status, data.code), data.message, {
+    status,
+    code: data.code,
+    fieldErrors: data.field_errors,
+  });
+};

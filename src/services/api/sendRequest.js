@@ -1,0 +1,43 @@
+import axios from 'axios';
+import {buildResponseError, buildUnreachableError} from './ApiError';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/**
+ * Sends one request and resolves to its JSON body. Rejects with an ApiError.
+ *
+ * @param {{serverUrl: string, deviceId: string, accessToken?: string, companyId?: string,
+ *   timeoutMs?: number}} connection
+ * @param {import('./requests').ApiRequest} request
+ */
+export const sendRequest = async (connection, request) => {
+  let response;
+  try {
+    response = await axios.request({
+      baseURL: connection.serverUrl,
+      url: request.path,
+      method: request.method,
+      params: request.query,
+      data: request.body,
+      headers: buildHeaders(connection),
+      timeout: request.timeoutMs ?? connection.timeoutMs ?? REQUEST_TIMEOUT_MS,
+      validateStatus: null,
+    });
+  } catch {
+    throw buildUnreachableError();
+  }
+  if (response.status >= 300) {
+    throw buildResponseError(response);
+  }
+  // A Wi-Fi sign-in page answers 200 with HTML.
+  if (typeof response.data !== 'object') {
+    throw buildUnreachableError();
+  }
+  return response.data;
+};
+
+export const buildHeaders = ({deviceId, accessToken, companyId}) => ({
+  'X-Device-Id': deviceId,
+  ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
+  ...(companyId && {'X-Company-Id': companyId}),
+});

@@ -1,0 +1,65 @@
+import {colors} from '../../theme';
+import {STATE_NAMES} from '../../utils/gstCodes';
+import {formatAddress, formatPhone, joinDetails} from '../../utils/text';
+import {html, trustMarkup} from './html';
+
+const BASE_STYLES = `
+  @page { margin: 12mm; }
+  * { box-sizing: border-box; }
+  body { margin: 0; color: ${colors.text}; font: 10.5px/1.45 Roboto, -apple-system, 'Noto Sans', sans-serif;
+    overflow-wrap: break-word; -webkit-print-color-adjust: exact; }
+  h1, h2, h3, p { margin: 0; }
+  h1, h2 { font-size: 18px; line-height: 1.25; }
+  h3 { color: ${colors.secondaryText}; font-size: 9px; letter-spacing: 0.06em; text-transform: uppercase; }
+  header { display: flex; justify-content: space-between; gap: 24px; padding-bottom: 10px;
+    border-bottom: 2px solid ${colors.primary}; }
+  header > :last-child { flex-shrink: 0; max-width: 50%; text-align: right; }
+  section, table { margin-top: 12px; }
+  section, tr { break-inside: avoid; }
+  table { width: 100%; border-collapse: collapse; }
+  th, td { padding: 5px 6px; border-bottom: 1px solid ${colors.border}; text-align: left; vertical-align: top; }
+  th { background: ${colors.page}; font-size: 9.5px; }
+  .columns { display: flex; gap: 24px; }
+  .columns > * { flex: 1; min-width: 0; }
+  .amount { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
+  .secondary { color: ${colors.secondaryText}; }
+  .total td { border-top: 1px solid ${colors.primary}; font-weight: 700; }
+`;
+
+/** Returns a complete HTML document for `adapters.files.sharePdf`. `body` is `html` markup. */
+export const renderPage = ({title, body, styles = ''}) =>
+  String(
+    html`<!doctype html>
+      <html lang="en">
+        <head>
+          <meta charset="utf-8" />
+          <meta
+            http-equiv="Content-Security-Policy"
+            content="default-src 'none'; style-src 'unsafe-inline'; img-src data:" />
+          <title>${title}</title>
+          <style>
+            ${trustMarkup(BASE_STYLES + styles)}
+          </style>
+        </head>
+        <body>
+          ${body}
+        </body>
+      </html>`,
+  );
+
+/** The heading of every PDF. With `branch`, it shows that branch's address and GSTIN. */
+export const renderLetterhead = ({company, branch, title, details}) => {
+  const {gstin, state_code} = branch ?? company;
+  return html`<header>
+    <div>
+      <h1>${company.name}</h1>
+      <p>${formatAddress(branch?.address ? branch : company)}</p>
+      <p>${joinDetails(gstin && `GSTIN ${gstin}`, `${STATE_NAMES[state_code]} (${state_code})`)}</p>
+      <p class="secondary">${joinDetails(formatPhone(company.phone), company.email)}</p>
+    </div>
+    <div>
+      <h2>${title}</h2>
+      ${details}
+    </div>
+  </header>`;
+};

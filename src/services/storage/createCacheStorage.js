@@ -1,0 +1,96 @@
+import {groupRecords, sortDescending} from '../../utils/collections';
+import {listKeys, readEntries, removeKeys, writeEntries} from './batches';
+import {createShardedTable} from './createShardedTable';
+
+export const CLOSED_RECORD_LIMIT = 2000;
+const MAX_QUERY_RESULT_LENGTH = 150_000;
+
+/** `is_complete` turns true when the first full pull ends. */
+const EMPTY_CHECKPOINT = {cursor: undefined, revision: 0, applied_op_ids: [], is_complete: false};
+
+const pruneClosedRecords = table => {
+  const closedRecords = table.listRecords().filter(record => record.history_group);
+  for (const group of groupRecords(closedRecords, record => record.history_group).values()) {
+    sortDescending(group, record => record.revision)
+      .slice(CLOSED_RECORD_LIMIT)
+      .forEach(record => table.deleteRecord(record.id));
+  }
+};
+
+/** Persists confirmed records with the checkpoint (cursor and applied operations) they match. */
+export const createCacheStorage = (storage, prefix) => {
+  const checkpointKey = `${prefix}checkpoint`;
+  const shardPrefix = `${prefix}shard|`;
+  const queryPrefix = `${prefix}query|`;
+  const tables = new Map();
+  let checkpoint = EMPTY_CHECKPOINT;
+
+  const getTable = entity => {
+    if (!tables.has(entity)) {
+      tables.set(entity, createShardedTable());
+    }
+    return tables.get(entity);
+  };
+
+  const clearCache = async () => {
+    tables.clear();
+    checkpoint = EMPTY_CHECKPOINT;
+    // The checkpoint goes first, so that an interruption cannot leave a cursor without its rows.
+    await storage.removeItem(checkpointKey);
+    await removeKeys(storage, await listKeys(storage, prefix));
+  };
+
+  const readStoredCache = async () => {
+    checkpoint = JSON.parse(await storage.getItem(checkpointKey)) ?? EMPTY_CHECKPOINT;
+    for (const [key, text] of await readEntries(storage, shardPrefix)) {
+      const [entity, shardIndex] = key.slice(shardPrefix.length).split('|');
+      getTable(entity).loadShard(Number(shardIndex), JSON.parse(text));
+    }
+    tables.forEach(pruneClosedRecords);
+  };
+
+  return {
+    clearCache,
+
+    /** An unreadable cache is discarded, and the next pull rebuilds it. */
+    loadCache: () => readStoredCache().catch(clearCache),
+
+    getCheckpoint: () => checkpoint,
+
+    getRecordsByEntity: () =>
+      Object.fromEntries([...tables].map(([entity, table]) => [entity, table.listRecords()])),
+
+    /** Writes the changed shards and `nextCheckpoint` together, with the checkpoint last. */
+    async savePages(pages, nextCheckpoint) {
+      for (const {changes, deletions} of pages) {
+        for (const [entity, records] of Object.entries(changes)) {
+          records.forEach(getTable(entity).putRecord);
+        }
+        for (const [entity, ids] of Object.entries(deletions)) {
+          ids.forEach(getTable(entity).deleteRecord);
+        }
+      }
+      const shardEntries = [...tables].flatMap(([entity, table]) =>
+        table
+          .serializeDirtyShards()
+          .map(([index, text]) => [`${shardPrefix}${entity}|${index}`, text]),
+      );
+      await writeEntries(storage, [
+        ...shardEntries,
+        [checkpointKey, JSON.stringify(nextCheckpoint)],
+      ]);
+      tables.forEach(table => table.markSaved());
+      checkpoint = nextCheckpoint;
+    },
+
+    readQueryResult: async queryKey => JSON.parse(await storage.getItem(queryPrefix + queryKey)),
+
+    /** A result too large for one row is not kept, and neither is its outdated predecessor. */
+    saveQueryResult(queryKey, result) {
+      const text = JSON.stringify(result);
+      return text.length <= MAX_QUERY_RESULT_LENGTH
+        ? storage.setItem(queryPrefix + queryKey, text)
+        : storage.removeItem(queryPrefix + queryKey);
+    },
+  };
+};

@@ -1,0 +1,120 @@
+import {sortRecords} from '../../utils/collections';
+import {generateId} from '../../utils/ids';
+import {readEntries, removeKeys} from '../storage/batches';
+import {listWrittenIds} from './optimisticChanges';
+import {OperationState, collectWithDependants, findDependencyIds} from './pendingOps';
+
+export class OperationAlreadySentError extends Error {}
+
+/**
+ * The durable, ordered queue. Each operation has its own storage key, and `operations` changes
+ * only after the write succeeds.
+ */
+export const createOperationQueue = (storage, prefix) => {
+  /** @type {import('./pendingOps').PendingOp[]} */
+  let operations = [];
+  let lastTask = Promise.resolve();
+
+  // Changes run one at a time, so that Discard cannot interleave with the start of a send.
+  const runExclusively = task => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => {});
+    return result;
+  };
+
+  const findOperation = id => operations.find(operation => operation.client_op_id === id);
+
+  const requireUnsent = id => {
+    const operation = findOperation(id);
+    if (!operation || operation.state === OperationState.SENDING) {
+      throw new OperationAlreadySentError(`operation ${id} has been sent`);
+    }
+    return operation;
+  };
+
+  const saveOperation = async operation => {
+    await storage.setItem(prefix + operation.client_op_id, JSON.stringify(operation));
+    const index = operations.indexOf(findOperation(operation.client_op_id));
+    operations = index === -1 ? [...operations, operation] : operations.with(index, operation);
+    return operation;
+  };
+
+  const buildOperation = (
+    {request, optimistic_changes = [], ...details},
+    dependencyCandidates,
+  ) => ({
+    ...request,
+    ...details,
+    created_at: new Date().toISOString(),
+    state: OperationState.QUEUED,
+    optimistic_changes,
+    record_ids: listWrittenIds(optimistic_changes),
+    depends_on: findDependencyIds(request, dependencyCandidates),
+  });
+
+  const excludeOperations = ids => operations.filter(operation => !ids.has(operation.client_op_id));
+
+  const deleteStoredOperations = ids =>
+    removeKeys(
+      storage,
+      [...ids].map(id => prefix + id),
+    );
+
+  return {
+    getOperations: () => operations,
+
+    loadOperations: () =>
+      runExclusively(async () => {
+        const entries = await readEntries(storage, prefix);
+        const storedOperations = entries.map(([, text]) => JSON.parse(text));
+        operations = sortRecords(storedOperations, operation => operation.sequence);
+      }),
+
+    addOperation: draft =>
+      runExclusively(() =>
+        saveOperation({
+          ...buildOperation(draft, operations),
+          client_op_id: generateId(),
+          sequence: (operations.at(-1)?.sequence ?? 0) + 1,
+        }),
+      ),
+
+    /** Keeps the id and the position, so that its dependants still wait for it. */
+    replaceOperation: (id, draft) =>
+      runExclusively(() => {
+        const {sequence} = requireUnsent(id);
+        const candidates = excludeOperations(collectWithDependants(operations, [id]));
+        return saveOperation({...buildOperation(draft, candidates), client_op_id: id, sequence});
+      }),
+
+    /** Resolves to the updated operation, or to undefined if it has left the queue. */
+    setOperationState: (id, state, error) =>
+      runExclusively(() => {
+        const operation = findOperation(id);
+        return !operation || operation.state === state
+          ? operation
+          : saveOperation({...operation, state, error});
+      }),
+
+    retryOperation: id =>
+      runExclusively(() =>
+        saveOperation({...requireUnsent(id), state: OperationState.QUEUED, error: undefined}),
+      ),
+
+    discardOperation: id =>
+      runExclusively(async () => {
+        const ids = collectWithDependants(operations, [id]);
+        ids.forEach(requireUnsent);
+        await deleteStoredOperations(ids);
+        operations = excludeOperations(ids);
+      }),
+
+    /** `onRemoved` runs before storage is touched: the cache's checkpoint already lists `ids`. */
+    removeAppliedOperations: (ids, onRemoved) =>
+      runExclusively(() => {
+        operations = ids.length > 0 ? excludeOperations(new Set(ids)) : operations;
+        onRemoved();
+        return deleteStoredOperations(ids);
+      }),
+  };
+};

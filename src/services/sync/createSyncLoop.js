@@ -1,0 +1,109 @@
+import {createEventStream} from './createEventStream';
+import {pullChanges} from './pullChanges';
+import {pushOperations} from './pushOperations';
+import {SyncStatus, getStatusAfterError} from './syncStatus';
+
+const MAX_RETRY_DELAY_MS = 60_000;
+const RECONNECT_DELAY_MS = 5000;
+
+/** Decides when to push and pull: on request, on a server event, and with backoff after an error. */
+export const createSyncLoop = (context, {eventStreamOptions, firstRetryDelayMs = 1000}) => {
+  let status = SyncStatus.CONNECTING;
+  let isConnected = true;
+  let isCycleRequested = false;
+  let announcedRevision = 0;
+  let failureCount = 0;
+  let activeRun = null;
+  let retryTimer;
+
+  const setStatus = nextStatus => {
+    status = nextStatus;
+    context.listener.onStatusChanged(status);
+  };
+
+  const scheduleSync = delayMs => {
+    clearTimeout(retryTimer);
+    if (!context.isStopped) {
+      retryTimer = setTimeout(requestSync, delayMs);
+    }
+  };
+
+  const isBehindServer = () => announcedRevision > context.cache.getCheckpoint().revision;
+
+  const eventStream = createEventStream({
+    ...eventStreamOptions,
+    onRevision: revision => {
+      announcedRevision = revision;
+      if (isBehindServer()) {
+        startRun();
+      }
+    },
+    // The next cycle refreshes an expired token before it reopens the stream.
+    onClosed: () => scheduleSync(RECONNECT_DELAY_MS),
+  });
+
+  const runCycle = async () => {
+    isCycleRequested = false;
+    announcedRevision = 0;
+    // Until a pull proves that the server is reachable, operations stay unsent and editable.
+    const hasUnsentOperations =
+      status === SyncStatus.ONLINE
+        ? await pushOperations(context)
+        : context.queue.getOperations().length > 0;
+    isCycleRequested ||= hasUnsentOperations;
+    await pullChanges(context);
+    failureCount = 0;
+    if (isConnected && !context.isStopped) {
+      setStatus(SyncStatus.ONLINE);
+      eventStream.ensureOpen();
+    }
+  };
+
+  const runCycles = async () => {
+    try {
+      do {
+        await runCycle();
+      } while ((isCycleRequested || isBehindServer()) && isConnected && !context.isStopped);
+    } catch (error) {
+      eventStream.closeStream();
+      setStatus(getStatusAfterError(error));
+      scheduleSync(Math.min(firstRetryDelayMs * 2 ** failureCount, MAX_RETRY_DELAY_MS));
+      failureCount += 1;
+    } finally {
+      activeRun = null;
+    }
+  };
+
+  const startRun = async () => {
+    if (isConnected && !context.isStopped) {
+      activeRun ??= runCycles();
+      await activeRun;
+    }
+  };
+
+  /** Resolves when the attempt ends. A failure shows in the status and never rejects. */
+  const requestSync = () => {
+    isCycleRequested = true;
+    return startRun();
+  };
+
+  return {
+    requestSync,
+
+    setConnected(nextIsConnected) {
+      isConnected = nextIsConnected;
+      eventStream.closeStream();
+      if (isConnected) {
+        requestSync();
+      } else {
+        setStatus(SyncStatus.OFFLINE);
+      }
+    },
+
+    stopLoop() {
+      context.isStopped = true;
+      clearTimeout(retryTimer);
+      eventStream.closeStream();
+    },
+  };
+};

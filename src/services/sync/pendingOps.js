@@ -1,0 +1,67 @@
+/**
+ * What a function in `redux/operations/` returns. The queue turns it into a PendingOp.
+ *
+ * @typedef {object} OperationDraft
+ * @property {import('../api/requests').ApiRequest} request
+ * @property {PendingOp['summary']} summary
+ * @property {PendingOp['optimistic_changes']} [optimistic_changes]
+ * @property {PendingOp['fallback']} [fallback]
+ */
+
+/**
+ * @typedef {object} PendingOp
+ * @property {string} client_op_id
+ * @property {string} method
+ * @property {string} path
+ * @property {object} [body]
+ * @property {string} created_at
+ * @property {number} sequence The position in the queue, independent of the device clock.
+ * @property {'queued' | 'sending' | 'failed'} state
+ * @property {{message: string, code: string, field_errors: object}} [error]
+ * @property {object[]} optimistic_changes See optimisticChanges.js.
+ * @property {string[]} record_ids The records that it creates, changes or deletes.
+ * @property {string[]} depends_on The queued operations whose records it uses.
+ * @property {{title: string, detail: string, icon: string}} summary Its row in the sync queue.
+ * @property {{screen: string, params: object, values: object}} [editor] The form that made it.
+ * @property {{label: string, operation: object}} [fallback] Offered in its place when it fails.
+ */
+
+export const OperationState = {
+  QUEUED: 'queued',
+  /** The server may have applied it, so it can be neither edited nor discarded. */
+  SENDING: 'sending',
+  FAILED: 'failed',
+};
+
+const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+export const isFailed = operation => operation.state === OperationState.FAILED;
+
+export const getOperationId = operation => operation.client_op_id;
+
+/** Returns the ids of the `candidates` that write a record whose id `request` mentions. */
+export const findDependencyIds = (request, candidates) => {
+  const usedIds = new Set(JSON.stringify([request.path, request.body]).match(UUID_PATTERN));
+  return candidates
+    .filter(candidate => candidate.record_ids.some(id => usedIds.has(id)))
+    .map(getOperationId);
+};
+
+/** Returns `rootIds` and the ids of every operation that depends on them, at any depth. */
+export const collectWithDependants = (operations, rootIds) => {
+  const ids = new Set(rootIds);
+  let previousSize = 0;
+  while (ids.size > previousSize) {
+    previousSize = ids.size;
+    for (const operation of operations) {
+      if (operation.depends_on.some(id => ids.has(id))) {
+        ids.add(operation.client_op_id);
+      }
+    }
+  }
+  return ids;
+};
+
+/** Returns the ids of the failed operations and of those that they hold back. */
+export const collectBlockedIds = operations =>
+  collectWithDependants(operations, operations.filter(isFailed).map(getOperationId));

@@ -1,0 +1,54 @@
+import {ErrorKind} from '../api/ApiError';
+import {buildRequest} from '../api/requests';
+import {OperationState, getOperationId, isFailed} from './pendingOps';
+
+// A long queue pauses for a pull after this many operations, so that progress is visible.
+const PUSH_BATCH_SIZE = 100;
+
+const findNextOperation = (operations, acknowledgedIds) => {
+  const unsettledOperations = operations.filter(
+    operation => !acknowledgedIds.has(operation.client_op_id),
+  );
+  const unsettledIds = new Set(unsettledOperations.map(getOperationId));
+  return unsettledOperations.find(
+    operation => !isFailed(operation) && !operation.depends_on.some(id => unsettledIds.has(id)),
+  );
+};
+
+const sendOperation = async ({sendRequest, queue, acknowledgedIds, listener}, operation) => {
+  const {client_op_id, method, path, body} = operation;
+  try {
+    await sendRequest(buildRequest('POST', '/ops', {body: {client_op_id, method, path, body}}));
+    acknowledgedIds.add(client_op_id);
+  } catch (error) {
+    if (error.kind !== ErrorKind.REJECTED) {
+      throw error;
+    }
+    const details = {message: error.message, code: error.code, field_errors: error.fieldErrors};
+    await queue.setOperationState(client_op_id, OperationState.FAILED, details);
+    listener.onQueueChanged(queue.getOperations());
+  }
+};
+
+/**
+ * Sends queued operations in order, skipping those that a failed operation holds back. An accepted
+ * operation stays in the queue until a pull brings its rows. Resolves to whether more may remain.
+ */
+export const pushOperations = async context => {
+  const {queue, acknowledgedIds, listener} = context;
+  for (let sentCount = 0; sentCount < PUSH_BATCH_SIZE; sentCount += 1) {
+    const nextOperation = findNextOperation(queue.getOperations(), acknowledgedIds);
+    if (!nextOperation || context.isStopped) {
+      return false;
+    }
+    const operation = await queue.setOperationState(
+      nextOperation.client_op_id,
+      OperationState.SENDING,
+    );
+    if (operation) {
+      listener.onQueueChanged(queue.getOperations());
+      await sendOperation(context, operation);
+    }
+  }
+  return true;
+};

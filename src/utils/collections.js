@@ -1,0 +1,39 @@
+/** Returns a Map from each key to its records. Hermes has no Map.groupBy. */
+export const groupRecords = (records, getKey) => {
+  const groups = new Map();
+  for (const record of records) {
+    const key = getKey(record);
+    if (groups.has(key)) {
+      groups.get(key).push(record);
+    } else {
+      groups.set(key, [record]);
+    }
+  }
+  return groups;
+};
+
+/** Returns a copy in ascending key order. Each key is computed once. */
+export const sortRecords = (records, getKey) =>
+  records
+    .map(record => ({record, key: getKey(record)}))
+    .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
+    .map(entry => entry.record);
+
+export const sortByName = records => sortRecords(records, record => record.name.toLowerCase());
+
+export const sortDescending = (records, getKey) => sortRecords(records, getKey).reverse();
+
+/** Converts `{value: label}` into the options of a select field or chip group. */
+export const toOptions = labelsByValue =>
+  Object.entries(labelsByValue).map(([value, label]) => ({value, label}));
+
+export const toRecordOptions = records =>
+  records.map(record => ({value: record.id, label: record.name}));
+
+/** Returns the entries of `fields` that differ from `originalFields`. */
+export const pickChangedFields = (fields, originalFields) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(originalFields[name]),
+    ),
+  );

@@ -1,0 +1,40 @@
+import Big from 'big.js';
+
+// Amounts are decimal strings in records and requests, and Big in calculations.
+// Big rounds half up by default, as the server does.
+
+export const ZERO = new Big(0);
+
+const PLAIN_NUMBER_PATTERN = /^-?(\d+\.?\d*|\.\d+)$/;
+const GROUPED_NUMBER_PATTERN = /^-?[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d*)?$/;
+
+/** Converts a stored amount. An absent amount, such as a restricted cost, is zero. */
+export const toDecimal = value => (value ? new Big(value) : ZERO);
+
+/**
+ * Parses typed text, with or without digit grouping. Returns null for anything else, including
+ * "1,5", where the comma may be a decimal separator.
+ */
+export const parseDecimal = text => {
+  const trimmedText = String(text ?? '').trim();
+  const isNumber =
+    PLAIN_NUMBER_PATTERN.test(trimmedText) || GROUPED_NUMBER_PATTERN.test(trimmedText);
+  return isNumber ? new Big(trimmedText.replaceAll(',', '')) : null;
+};
+
+/** Converts a validated field for a request body. An empty field becomes null. */
+export const toRequestDecimal = text => parseDecimal(text)?.toFixed() ?? null;
+
+/** Converts a stored amount for a field: "12.500" becomes "12.5", and null becomes "". */
+export const toFieldText = value =>
+  value === null || value === undefined ? '' : toDecimal(value).toFixed();
+
+export const sumDecimals = values => values.reduce((total, value) => total.plus(value ?? 0), ZERO);
+
+export const roundMoney = value => toDecimal(value).round(2);
+
+export const roundQuantity = value => toDecimal(value).round(3);
+
+/** Returns `part / total` as a number for drawing, and 0 when `total` is zero. */
+export const calculateFraction = (part, total) =>
+  toDecimal(total).eq(0) ? 0 : toDecimal(part).div(total).toNumber();

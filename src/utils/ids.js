@@ -1,0 +1,13 @@
+import {v5 as uuidV5, v7 as uuidV7} from 'uuid';
+
+export const generateId = () => uuidV7();
+
+// The server derives the same ids, so a pending change can address a row before it exists.
+
+export const deriveStockBalanceId = (itemId, locationId, holderId) =>
+  uuidV5(`${locationId}:${holderId ?? ''}`, itemId);
+
+export const derivePartyBalanceId = (partyId, branchId) => uuidV5(branchId, partyId);
+
+export const deriveVirtualLocationId = (branchId, locationType, partyId) =>
+  uuidV5(`${locationType}:${partyId ?? ''}`, branchId);

@@ -1,0 +1,54 @@
+import {toDecimal} from './decimal';
+import {UNITS} from './gstCodes';
+
+// Intl's en-IN output differs between Android and iOS, so digits are grouped here.
+
+const LAKH = 100_000;
+const CRORE = 10_000_000;
+
+const groupDigits = digits => {
+  const [whole, fraction] = digits.split('.');
+  const groupedWhole = whole.replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+  return fraction ? `${groupedWhole}.${fraction}` : groupedWhole;
+};
+
+const formatWithSign = (value, prefix, decimalPlaces) => {
+  const digits = toDecimal(value).abs().toFixed(decimalPlaces);
+  const isNegative = toDecimal(value).lt(0) && Number(digits) !== 0;
+  return `${isNegative ? '−' : ''}${prefix}${groupDigits(digits)}`;
+};
+
+/** "1234.500" becomes "1,234.5". */
+export const formatNumber = value => formatWithSign(value, '');
+
+/** "123456" becomes "₹1,23,456.00". */
+export const formatMoney = amount => formatWithSign(amount, '₹', 2);
+
+/** "123456.40" becomes "₹1,23,456". */
+export const formatRupees = amount => formatWithSign(amount, '₹', 0);
+
+/** "850.0000" becomes "₹850", "62.5" becomes "₹62.50", and "0.1255" keeps every place. */
+export const formatRate = rate => {
+  const decimal = toDecimal(rate);
+  const decimalPlaces = [0, 2].find(places => decimal.round(places).eq(decimal));
+  return formatWithSign(decimal, '₹', decimalPlaces);
+};
+
+/** "1840000" becomes "₹18.4 L", and "21000000" becomes "₹2.1 Cr". */
+export const formatCompactMoney = amount => {
+  const decimal = toDecimal(amount);
+  if (decimal.abs().lt(LAKH)) {
+    return formatRupees(decimal);
+  }
+  const lakhs = decimal.div(LAKH).round(1);
+  return lakhs.abs().lt(100)
+    ? `${formatWithSign(lakhs, '₹')} L`
+    : `${formatWithSign(decimal.div(CRORE).round(1), '₹')} Cr`;
+};
+
+/** ("1450.000", "NOS") becomes "1,450 pcs". */
+export const formatQuantity = (qty, uom) => `${formatNumber(qty)} ${UNITS[uom].symbol}`;
+
+/** (1, "item") becomes "1 item", and (2, "party", "parties") becomes "2 parties". */
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+  `${formatNumber(count)} ${count === 1 ? singular : plural}`;

@@ -1,0 +1,40 @@
+import {sortDescending} from './collections';
+import {countDaysBetween, getBusinessDate} from './dates';
+import {ZERO, toDecimal} from './decimal';
+
+export const VALUATION_LABELS = {FIFO: 'FIFO', WAVG: 'Weighted average', LIFO: 'LIFO'};
+
+export const STORE_TYPE_LABELS = {warehouse: 'Warehouse', factory: 'Factory', shop: 'Shop'};
+
+/** Only stock in a store is available for sale and counts against the reorder level. */
+export const isStore = location => location?.type in STORE_TYPE_LABELS;
+
+export const isLowStock = (item, availableQty) =>
+  !item.is_service && Number(item.reorder_level) > 0 && availableQty.lte(item.reorder_level);
+
+const AGE_BUCKETS = [
+  {label: '0–30 d', maxDayCount: 30},
+  {label: '31–60 d', maxDayCount: 60},
+  {label: '61–90 d', maxDayCount: 90},
+  {label: '90+ d', maxDayCount: Infinity},
+];
+
+/**
+ * Splits `totalQty` by the age of `layers`. Layers exist only on the server, so the quantity of
+ * pending receipts counts as new, and pending issues leave the oldest layers.
+ */
+export const calculateStockAging = (layers, totalQty, today) => {
+  const buckets = AGE_BUCKETS.map(bucket => ({...bucket, qty: ZERO}));
+  let unassignedQty = totalQty;
+  for (const layer of sortDescending(layers, ({received_at}) => received_at)) {
+    const ageInDays = countDaysBetween(getBusinessDate(layer.received_at), today);
+    const bucket = buckets.find(({maxDayCount}) => ageInDays <= maxDayCount);
+    const qty = unassignedQty.lt(layer.qty_remaining)
+      ? unassignedQty
+      : toDecimal(layer.qty_remaining);
+    bucket.qty = bucket.qty.plus(qty);
+    unassignedQty = unassignedQty.minus(qty);
+  }
+  buckets[0].qty = buckets[0].qty.plus(unassignedQty);
+  return buckets;
+};
