@@ -1,4 +1,4 @@
-"""Every domain package, lowest layer first. Importing this module registers all tables."""
+"""Every domain package. Importing this module registers all tables and permissions."""
 
 from dhuri.audit.domain import DOMAIN as AUDIT
 from dhuri.auth.domain import DOMAIN as AUTH

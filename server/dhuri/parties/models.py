@@ -34,6 +34,7 @@ class Party(CompanyRow, table=True):
     type: PartyType = columns.enum_column(PartyType)
     name: str = columns.string_column(120)
     gstin: str | None = columns.string_column(15, default=None)
+    # Decides whether a supplier charges GST. GST returns classify a buyer by `gstin` instead.
     gst_category: GstCategory = columns.enum_column(GstCategory, GstCategory.REGULAR)
     state_code: str = columns.string_column(2)
     pan: str | None = columns.string_column(10, default=None)

@@ -1,0 +1,31 @@
+"""Loads the demo company through the real services, with dates relative to today."""
+
+from dev.server.demo.company import create_demo_company
+from dev.server.demo.inventory import load_inventory
+from dev.server.demo.parties import load_parties
+from dev.server.logins import LOGINS
+from dhuri.auth.identities import find_identity
+from dhuri.core.database import open_session
+from dhuri.core.permissions import RoleKey
+from dhuri.core.runtime import Runtime
+from dhuri.invariants import find_invariant_violations
+
+LOADERS = [
+    load_parties,
+    load_inventory,
+]
+
+
+def load_demo_company(runtime: Runtime) -> None:
+    """Do nothing if the database already has the demo logins."""
+    with open_session(runtime.engine) as session:
+        if find_identity(session, LOGINS["users"][0]["email"]):
+            return
+
+    print("Loading the fictional demo company…", flush=True)
+    demo = create_demo_company(runtime)
+    for load_module in LOADERS:
+        load_module(demo)
+    company_id = demo.callers[RoleKey.OWNER].company_id
+    if violations := find_invariant_violations(runtime.engine, company_id):
+        raise RuntimeError(f"the demo company breaks invariants: {violations}")

@@ -1,0 +1,101 @@
+const {API_URL} = require('../support/config');
+const {expect, test} = require('../support/fixtures');
+
+const enterStock = async (app, item, action, qty) => {
+  await app.openScreen('StockEntry', {itemId: item.id});
+  await app.pressChip(action);
+  await app.fillField('Quantity', qty);
+  await app.pressButton('Save');
+};
+
+/** Leaves the sync queue open on an issue of 5 that failed against a stock of 2. */
+const createFailedIssue = async (app, owner) => {
+  const item = await owner.createItem();
+  await owner.moveStock(item, 2, 10);
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await enterStock(app, item, 'Stock out', '5');
+  await app.expectSyncStatus('Offline · 1');
+  await app.setOffline(false);
+  await app.expectSyncStatus('1 failed');
+  await app.openSyncQueue();
+  return item;
+};
+
+test('acceptance check 5: an offline issue beyond the stock fails with a message', async ({
+  app,
+  owner,
+}) => {
+  await createFailedIssue(app, owner);
+
+  await expect(
+    app.getText('Not enough stock. Main store has 2 pcs of Bearing 6204.'),
+  ).toBeVisible();
+});
+
+test('Retry succeeds after restocking', async ({app, owner}) => {
+  const item = await createFailedIssue(app, owner);
+  await owner.moveStock(item, 4, 10);
+
+  await app.pressButton('Retry');
+
+  await expect.poll(() => owner.getStockQty(item)).toBe(1);
+});
+
+test('Edit reopens the form, and the corrected entry replaces the failed one', async ({
+  app,
+  owner,
+}) => {
+  const item = await createFailedIssue(app, owner);
+
+  await app.pressButton('Edit');
+  await app.fillField('Quantity', '2');
+  await app.pressButton('Save');
+
+  await expect(app.getText('Nothing is waiting')).toBeVisible();
+  expect(await owner.getStockQty(item)).toBe(0);
+});
+
+test('Discard removes the failed entry', async ({app, owner}) => {
+  await createFailedIssue(app, owner);
+
+  await app.pressButton('Discard');
+  await expect(app.getText('Discard this change?')).toBeVisible();
+  await app.pressButton('Discard');
+
+  await expect(app.getText('Nothing is waiting')).toBeVisible();
+});
+
+test('stock entered offline reaches a second device after reconnecting', async ({
+  app,
+  secondApp,
+  owner,
+}) => {
+  const item = await owner.createItem({purchase_rate: 10});
+  await app.signIn(owner.email);
+  await secondApp.signIn(owner.email);
+  await secondApp.openTab('Inventory');
+  await app.setOffline(true);
+  await enterStock(app, item, 'Stock in', '50');
+
+  await app.setOffline(false);
+
+  await expect(secondApp.getRow('Bearing 6204')).toContainText('50 pcs');
+});
+
+test('the app restarts from its cache and queue while the server is unreachable', async ({
+  app,
+  owner,
+  page,
+}) => {
+  const item = await owner.createItem({purchase_rate: 10});
+  await app.signIn(owner.email);
+  await page.route(`${API_URL}/**`, route => route.abort());
+  await enterStock(app, item, 'Stock in', '50');
+  await app.expectSyncStatus('Offline · 1');
+
+  await page.reload();
+  await app.openTab('Inventory');
+
+  await expect(app.getRow('Bearing 6204')).toContainText('50 pcsWaiting to sync');
+});

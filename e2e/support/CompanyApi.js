@@ -1,0 +1,117 @@
+const {randomUUID} = require('node:crypto');
+const {password} = require('../../dev/logins.json');
+const {API_URL} = require('./config');
+
+const sendRequest = async (method, path, body, headers) => {
+  const response = await fetch(API_URL + path, {
+    method,
+    headers: {'Content-Type': 'application/json', ...headers},
+    body: body && JSON.stringify(body),
+  });
+  if (!response.ok) {
+    throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
+  }
+  return response.json();
+};
+
+const createLogin = async query => {
+  const email = `${randomUUID()}@dhuri.test`;
+  await sendRequest('POST', `/dev/logins?${new URLSearchParams({email, ...query})}`);
+  return email;
+};
+
+const fetchAuthorization = async email => {
+  const tokens = await sendRequest('POST', '/auth/login', {identifier: email, password});
+  return {Authorization: `Bearer ${tokens.access_token}`};
+};
+
+/** One user's view of the real API, for arranging data and checking what reached the server. */
+class CompanyApi {
+  /** Creates a Gujarat company with one branch and one store, and returns its owner. */
+  static async createCompany(overrides) {
+    const email = await createLogin();
+    const body = {
+      name: 'Test Engineering',
+      gstin: '24AAACT2727Q1Z2',
+      state_code: '24',
+      branch: {name: 'Rajkot plant'},
+      location: {name: 'Main store'},
+      ...overrides,
+    };
+    await sendRequest('POST', '/companies', body, await fetchAuthorization(email));
+    return CompanyApi.signIn(email);
+  }
+
+  static async signIn(email) {
+    const authorization = await fetchAuthorization(email);
+    const {memberships} = await sendRequest('GET', '/auth/profile', undefined, authorization);
+    const api = new CompanyApi();
+    api.email = email;
+    api.companyId = memberships[0].company_id;
+    api.userId = memberships[0].user_id;
+    api.headers = {...authorization, 'X-Company-Id': api.companyId};
+    const [location] = await api.listRecords('/locations');
+    api.branchId = location.branch_id;
+    api.locationId = location.id;
+    return api;
+  }
+
+  /** `role` is a default role's key, such as "store_keeper". */
+  async addUser(role) {
+    return CompanyApi.signIn(await createLogin({company_id: this.companyId, role}));
+  }
+
+  get(path) {
+    return sendRequest('GET', path, undefined, this.headers);
+  }
+
+  post(path, body = {}) {
+    return sendRequest('POST', path, body, this.headers);
+  }
+
+  patch(path, body) {
+    return sendRequest('PATCH', path, body, this.headers);
+  }
+
+  async listRecords(path) {
+    return (await this.get(path)).items;
+  }
+
+  createItem(overrides) {
+    const sku = randomUUID().slice(0, 8);
+    return this.post('/items', {
+      sku,
+      name: 'Bearing 6204',
+      hsn: '8482',
+      gst_rate: 18,
+      ...overrides,
+    });
+  }
+
+  createParty(overrides) {
+    return this.post('/parties', {
+      type: 'customer',
+      name: 'Sagar Tractors',
+      state_code: '24',
+      ...overrides,
+    });
+  }
+
+  moveStock(item, qty, unitCost) {
+    return this.post('/stock-moves', {
+      item_id: item.id,
+      location_id: this.locationId,
+      qty,
+      unit_cost: unitCost,
+    });
+  }
+
+  async getStockQty(item, locationId = this.locationId) {
+    const balances = await this.listRecords(
+      `/stock-balances?item_id=${item.id}&location_id=${locationId}`,
+    );
+    return Number(balances[0]?.qty ?? 0);
+  }
+}
+
+module.exports = {CompanyApi, createLogin, sendRequest};
