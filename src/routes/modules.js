@@ -1,4 +1,5 @@
 import {groupRecords, sortRecords} from '../utils/collections';
+import accountRoutes from './accountRoutes';
 import homeRoutes from './homeRoutes';
 import inventoryRoutes from './inventoryRoutes';
 import moreRoutes from './moreRoutes';
@@ -7,7 +8,7 @@ import partyRoutes from './partyRoutes';
 // Each module's route file lists its screens, and the entries that it adds to the menus of shared
 // screens. docs/architecture.md describes the menus. An entry shows when the user holds any of its
 // `permissions`, in ascending `order`.
-const MODULES = [homeRoutes, inventoryRoutes, moreRoutes, partyRoutes];
+const MODULES = [accountRoutes, homeRoutes, inventoryRoutes, moreRoutes, partyRoutes];
 
 export const SCREENS = MODULES.flatMap(module => module.screens);
 
