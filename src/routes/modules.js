@@ -4,11 +4,19 @@ import homeRoutes from './homeRoutes';
 import inventoryRoutes from './inventoryRoutes';
 import moreRoutes from './moreRoutes';
 import partyRoutes from './partyRoutes';
+import productionRoutes from './productionRoutes';
 
 // Each module's route file lists its screens, and the entries that it adds to the menus of shared
 // screens. docs/architecture.md describes the menus. An entry shows when the user holds any of its
 // `permissions`, in ascending `order`.
-const MODULES = [accountRoutes, homeRoutes, inventoryRoutes, moreRoutes, partyRoutes];
+const MODULES = [
+  accountRoutes,
+  homeRoutes,
+  inventoryRoutes,
+  moreRoutes,
+  partyRoutes,
+  productionRoutes,
+];
 
 export const SCREENS = MODULES.flatMap(module => module.screens);
 
