@@ -6,13 +6,23 @@ import {selectPermissionCheck} from '../redux/selectors/session';
 /** Holds each menu's entries by menu name. `routes/modules.js` builds it. */
 export const MenusContext = createContext({});
 
-/** Returns the entries of a menu that the user has a permission for. */
+const listVisibleEntries = (menus, menuName, hasPermission) =>
+  (menus[menuName] ?? []).filter(
+    ({permissions = [], submenu}) =>
+      hasPermission(...permissions) &&
+      (!submenu || listVisibleEntries(menus, submenu, hasPermission).length > 0),
+  );
+
+/**
+ * Returns the entries of a menu that the user has a permission for. An entry with a `submenu` also
+ * needs one visible entry in the menu of that name.
+ */
 export const useMenu = menuName => {
-  const entries = useContext(MenusContext)[menuName];
+  const menus = useContext(MenusContext);
   const hasPermission = useSelector(selectPermissionCheck);
   return useMemo(
-    () => (entries ?? []).filter(({permissions = []}) => hasPermission(...permissions)),
-    [entries, hasPermission],
+    () => listVisibleEntries(menus, menuName, hasPermission),
+    [menus, menuName, hasPermission],
   );
 };
 

@@ -1,5 +1,6 @@
 import {groupRecords, sortRecords} from '../utils/collections';
 import accountRoutes from './accountRoutes';
+import adminRoutes from './adminRoutes';
 import homeRoutes from './homeRoutes';
 import inventoryRoutes from './inventoryRoutes';
 import moreRoutes from './moreRoutes';
@@ -11,6 +12,7 @@ import productionRoutes from './productionRoutes';
 // `permissions`, in ascending `order`.
 const MODULES = [
   accountRoutes,
+  adminRoutes,
   homeRoutes,
   inventoryRoutes,
   moreRoutes,
