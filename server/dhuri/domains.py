@@ -3,8 +3,10 @@
 from dhuri.audit.domain import DOMAIN as AUDIT
 from dhuri.auth.domain import DOMAIN as AUTH
 from dhuri.companies.domain import DOMAIN as COMPANIES
+from dhuri.holidays.domain import DOMAIN as HOLIDAYS
 from dhuri.inventory.domain import DOMAIN as INVENTORY
 from dhuri.ledger.domain import DOMAIN as LEDGER
+from dhuri.maintenance.domain import DOMAIN as MAINTENANCE
 from dhuri.onboarding.domain import DOMAIN as ONBOARDING
 from dhuri.parties.domain import DOMAIN as PARTIES
 from dhuri.sync.domain import DOMAIN as SYNC
@@ -14,8 +16,10 @@ DOMAINS = (
     COMPANIES,
     PARTIES,
     LEDGER,
+    MAINTENANCE,
     INVENTORY,
     ONBOARDING,
     AUDIT,
     SYNC,
+    HOLIDAYS,
 )

@@ -1,0 +1,1 @@
+"""Company holidays, which scheduling, attendance and payroll treat as days off."""

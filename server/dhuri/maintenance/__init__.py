@@ -1,0 +1,1 @@
+"""Machines, their recurring maintenance and their breakdowns."""

@@ -1,0 +1,23 @@
+import {useWatch} from 'react-hook-form';
+import {useSelector} from 'react-redux';
+import {selectMachines} from '../../redux/selectors/machines';
+import {toRecordOptions} from '../../utils/collections';
+import SelectField from '../forms/SelectField';
+
+const NO_MACHINE = {value: '', label: 'No machine'};
+
+/** The value is a machine's id, or "". An archived machine is listed only while it is chosen. */
+const MachineField = ({name, label = 'Machine', branchId, isRequired, ...props}) => {
+  const selectedId = useWatch({name});
+  const machines = useSelector(selectMachines).filter(
+    machine =>
+      machine.id === selectedId ||
+      (!machine.archived && (!branchId || machine.branch_id === branchId)),
+  );
+  const options = [...(isRequired ? [] : [NO_MACHINE]), ...toRecordOptions(machines)];
+  return (
+    <SelectField name={name} label={label} options={options} isRequired={isRequired} {...props} />
+  );
+};
+
+export default MachineField;
