@@ -9,6 +9,7 @@ from dhuri.ledger.domain import DOMAIN as LEDGER
 from dhuri.maintenance.domain import DOMAIN as MAINTENANCE
 from dhuri.onboarding.domain import DOMAIN as ONBOARDING
 from dhuri.parties.domain import DOMAIN as PARTIES
+from dhuri.reports.domain import DOMAIN as REPORTS
 from dhuri.sync.domain import DOMAIN as SYNC
 
 DOMAINS = (
@@ -18,6 +19,7 @@ DOMAINS = (
     LEDGER,
     MAINTENANCE,
     INVENTORY,
+    REPORTS,
     ONBOARDING,
     AUDIT,
     SYNC,

@@ -12,6 +12,7 @@ from sqlalchemy import Engine
 
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.messaging import MailSender, SmsGateway
+from dhuri.core.reports import Report
 from dhuri.core.settings import Settings
 
 
@@ -24,6 +25,7 @@ class Domain:
     """Create the default rows of a new company."""
     invariant_checks: Sequence[Callable[[ReadContext], Iterable[str]]] = ()
     """Each yields a description of every violation that it finds."""
+    reports: Sequence[Report] = ()
 
 
 @dataclass(frozen=True)

@@ -97,6 +97,7 @@ class StockMove(StockRow, table=True):
     __table_args__ = (
         Index(None, "item_id", "at"),
         Index(None, "company_id", "at"),
+        Index(None, "company_id", "date"),
         Index(None, "ref_id"),
     )
     restricted_fields = dict.fromkeys(["unit_cost", "value"], STOCK_VIEW_COST)

@@ -127,6 +127,9 @@ def upgrade() -> None:
         op.f("ix_stock_moves_company_id_at"), "stock_moves", ["company_id", "at"], unique=False
     )
     op.create_index(
+        op.f("ix_stock_moves_company_id_date"), "stock_moves", ["company_id", "date"], unique=False
+    )
+    op.create_index(
         op.f("ix_stock_moves_company_id_revision"),
         "stock_moves",
         ["company_id", "revision"],

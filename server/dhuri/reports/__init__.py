@@ -1,0 +1,1 @@
+"""Runs the reports that domains declare, and holds those that span domains."""

@@ -1,0 +1,68 @@
+import pytest
+
+from tests.support.clients import add_user
+from tests.support.factories import create_branch, create_item, create_location, move_stock
+
+JUNE = {"from": "2025-06-01", "to": "2025-06-30"}
+REGISTER_KEYS = ("opening_qty", "in_qty", "out_qty", "qty", "opening_value", "value")
+
+
+@pytest.fixture
+def item(owner):
+    """10 at ₹10 arrive in May. In June 5 at ₹12 arrive, 12 leave and 1 moves to another store."""
+    item = create_item(owner)
+    move_stock(owner, item, 10, unit_cost=10, at="2025-05-10T06:00:00Z")
+    move_stock(owner, item, 5, unit_cost=12, at="2025-06-10T06:00:00Z")
+    move_stock(owner, item, -12, at="2025-06-20T06:00:00Z")
+    transfer = {
+        "from_location_id": owner.location_id,
+        "to_location_id": create_location(owner)["id"],
+    }
+    owner.post_json(
+        "/stock-transfers",
+        transfer | {"item_id": item["id"], "qty": 1, "at": "2025-06-25T06:00:00Z"},
+    )
+    return item
+
+
+@pytest.mark.parametrize(
+    ("as_of", "expected"),
+    [
+        ("2025-05-09", []),
+        ("2025-05-10", [("10.000", "100.00")]),
+        ("2025-06-19", [("15.000", "160.00")]),
+        ("2025-07-01", [("3.000", "36.00")]),
+    ],
+)
+def test_valuation_on_a_date(owner, item, as_of, expected):
+    rows = owner.get_json("/reports/stock-valuation", to=as_of)["rows"]
+
+    assert [(row["qty"], row["value"]) for row in rows] == expected
+
+
+def test_valuation_omits_other_branches(owner, item):
+    viewer = add_user(owner, "accountant", branch_ids=[create_branch(owner)["id"]])
+
+    assert viewer.get_json("/reports/stock-valuation")["rows"] == []
+
+
+def test_register_does_not_count_internal_transfers(owner, item):
+    [row] = owner.get_json("/reports/stock-register", **JUNE)["rows"]
+
+    assert [float(row[key]) for key in REGISTER_KEYS] == [10, 5, 12, 3, 100, 36]
+
+
+def test_register_of_one_location_counts_transfers_out_of_it(owner, item):
+    [row] = owner.get_json("/reports/stock-register", location_id=owner.location_id, **JUNE)["rows"]
+
+    assert [float(row[key]) for key in REGISTER_KEYS] == [10, 5, 13, 2, 100, 24]
+
+
+def test_item_ledger_carries_its_balance_across_pages(owner, item):
+    params = JUNE | {"item_id": item["id"], "limit": 1}
+
+    first = owner.get_json("/reports/item-ledger", **params)
+    second = owner.get_json("/reports/item-ledger", cursor=first["next_cursor"], **params)
+
+    assert [row["balance"] for row in first["rows"] + second["rows"]] == ["15.000", "3.000"]
+    assert (first["row_count"], first["headline"]["value"]) == (4, "3.000")
