@@ -1,19 +1,58 @@
+import datetime
 from collections import defaultdict
 from decimal import Decimal
+from uuid import UUID
 
-from sqlmodel import func, select
+from sqlalchemy import ColumnElement
+from sqlmodel import col, func, select
 
 from dhuri.core.context import ReadContext
+from dhuri.core.dates import get_business_date
+from dhuri.core.entities import ENTITIES_BY_MODEL
 from dhuri.ledger.models import AccountDayTotal, LedgerEntry
+from dhuri.ledger.permissions import STOCK_VIEW_COST
+from dhuri.ledger.schemas import AccountBalances
+
+AmountModel = type[LedgerEntry | AccountDayTotal]
 
 
 def sum_account_balances(
-    context: ReadContext, model: type[LedgerEntry | AccountDayTotal] = AccountDayTotal
+    context: ReadContext, model: AmountModel = AccountDayTotal, *conditions: ColumnElement[bool]
 ) -> defaultdict[str, Decimal]:
-    """Return debit minus credit for each account, over the whole company and all dates."""
+    """Return debit minus credit for each account, by default over every branch and date."""
     statement = (
         select(model.account, func.sum(model.debit - model.credit))
-        .where(model.company_id == context.company.id)
+        .where(model.company_id == context.company.id, *conditions)
         .group_by(model.account)
     )
     return defaultdict(Decimal, context.session.exec(statement).all())
+
+
+def choose_amount_model(context: ReadContext) -> AmountModel:
+    """Day totals include stock cost, so a caller without that permission sums visible entries."""
+    return AccountDayTotal if context.caller.has_permission(STOCK_VIEW_COST) else LedgerEntry
+
+
+def build_amount_filters(
+    context: ReadContext,
+    model: AmountModel,
+    branch_id: UUID | None = None,
+    start_date: datetime.date | None = None,
+    end_date: datetime.date | None = None,
+) -> list[ColumnElement[bool]]:
+    """Match the rows in the caller's scope. Both dates are inclusive."""
+    conditions = [ENTITIES_BY_MODEL[model].build_view_filter(context.caller)]
+    if branch_id:
+        conditions.append(col(model.branch_id) == branch_id)
+    if start_date:
+        conditions.append(col(model.date) >= start_date)
+    if end_date:
+        conditions.append(col(model.date) <= end_date)
+    return conditions
+
+
+def get_visible_balances(context: ReadContext) -> AccountBalances:
+    """Return the balances as of today, so that a post-dated cheque does not count yet."""
+    model = choose_amount_model(context)
+    conditions = build_amount_filters(context, model, end_date=get_business_date())
+    return AccountBalances(balances=sum_account_balances(context, model, *conditions))

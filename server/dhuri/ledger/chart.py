@@ -60,6 +60,20 @@ class AccountCode(StrEnum):
     OTHER_EXPENSES = "other_expenses"
 
 
+STOCK_COST_ACCOUNTS = (
+    AccountCode.INVENTORY,
+    AccountCode.WORK_IN_PROGRESS,
+    AccountCode.STOCK_IN_TRANSIT,
+    AccountCode.STOCK_AT_SUBCONTRACTORS,
+    AccountCode.RECEIVED_NOT_BILLED,
+    AccountCode.COST_OF_GOODS_SOLD,
+    AccountCode.STOCK_ADJUSTMENT,
+    AccountCode.PRICE_DIFFERENCE,
+    AccountCode.PRODUCTION_LOSS,
+    AccountCode.PROCESS_COST_ABSORBED,
+)
+"""Their entries reveal the cost of stock, even outside a stock posting."""
+
 DEFAULT_ACCOUNTS = {
     AccountCode.CASH: ("Cash in hand", AccountGroup.CASH),
     AccountCode.BANK: ("Bank account", AccountGroup.BANK),

@@ -1,10 +1,37 @@
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement, and_, true
 from sqlmodel import col
 
 from dhuri.core.caller import Caller
-from dhuri.core.entities import Entity, register_entity
-from dhuri.ledger.models import Account, AccountDayTotal, LedgerEntry, PartyBalance
-from dhuri.ledger.permissions import LEDGER_VIEW, PARTY_BALANCE_VIEW, STOCK_VIEW_COST
+from dhuri.core.entities import Entity, History, register_entity
+from dhuri.ledger.chart import STOCK_COST_ACCOUNTS
+from dhuri.ledger.models import (
+    MONEY_GROUPS,
+    Account,
+    AccountDayTotal,
+    Journal,
+    JournalKind,
+    JournalLine,
+    LedgerEntry,
+    OpenItem,
+    PartyBalance,
+)
+from dhuri.ledger.permissions import (
+    ACCOUNT_MANAGE,
+    EXPENSE_CREATE,
+    JOURNAL_CREATE,
+    LEDGER_VIEW,
+    PARTY_BALANCE_VIEW,
+    PAYMENT_CREATE,
+    STOCK_VIEW_COST,
+)
+
+WHOLE_CHART_PERMISSIONS = (LEDGER_VIEW, ACCOUNT_MANAGE, JOURNAL_CREATE, EXPENSE_CREATE)
+
+
+def build_account_scope(caller: Caller) -> ColumnElement[bool]:
+    if caller.has_permission(*WHOLE_CHART_PERMISSIONS):
+        return true()
+    return col(Account.group).in_(MONEY_GROUPS)
 
 
 def build_ledger_entry_scope(caller: Caller) -> ColumnElement[bool]:
@@ -13,10 +40,15 @@ def build_ledger_entry_scope(caller: Caller) -> ColumnElement[bool]:
         conditions.append(col(LedgerEntry.party_id).is_not(None))
     if not caller.has_permission(STOCK_VIEW_COST):
         conditions.append(~col(LedgerEntry.is_stock_posting))
+        conditions.append(col(LedgerEntry.account).not_in(STOCK_COST_ACCOUNTS))
     return and_(*conditions)
 
 
-ACCOUNTS = register_entity(Entity(Account, "account", [LEDGER_VIEW]))
+ACCOUNTS = register_entity(
+    Entity(
+        Account, "account", [*WHOLE_CHART_PERMISSIONS, PAYMENT_CREATE], scope=build_account_scope
+    )
+)
 LEDGER_ENTRIES = register_entity(
     Entity(
         LedgerEntry,
@@ -31,4 +63,22 @@ ACCOUNT_DAY_TOTALS = register_entity(
 )
 PARTY_BALANCES = register_entity(
     Entity(PartyBalance, "party balance", [PARTY_BALANCE_VIEW, LEDGER_VIEW])
+)
+OPEN_ITEMS = register_entity(
+    Entity(
+        OpenItem,
+        "open amount",
+        [PARTY_BALANCE_VIEW, LEDGER_VIEW, PAYMENT_CREATE],
+        history=History(is_open=col(OpenItem.open_amount) != 0),
+    )
+)
+JOURNALS = register_entity(
+    Entity(
+        Journal,
+        "journal entry",
+        [LEDGER_VIEW, JOURNAL_CREATE],
+        children={"lines": JournalLine},
+        # Devices keep every opening balance, to warn before one is entered twice.
+        history=History(is_open=col(Journal.kind) == JournalKind.OPENING_BALANCE),
+    )
 )

@@ -7,7 +7,9 @@ from sqlmodel import col, func, select
 from dhuri.core.context import ReadContext
 from dhuri.ledger.balances import sum_account_balances
 from dhuri.ledger.chart import AccountCode
-from dhuri.ledger.models import AccountDayTotal, LedgerEntry, PartyBalance
+from dhuri.ledger.journals import JOURNAL_SERIES
+from dhuri.ledger.models import AccountDayTotal, Journal, LedgerEntry, PartyBalance
+from dhuri.ledger.vouchers import check_voucher_series
 
 NET_DEBIT = func.sum(LedgerEntry.debit - LedgerEntry.credit)
 
@@ -53,3 +55,8 @@ def check_party_balances(context: ReadContext) -> Iterator[str]:
         for differing_party_id, difference in differences.items():
             if difference:
                 yield f"party {differing_party_id}: {account} entries minus balance is {difference}"
+
+
+def check_journal_numbers(context: ReadContext) -> Iterator[str]:
+    for kind, series in JOURNAL_SERIES.items():
+        yield from check_voucher_series(context, Journal, series, col(Journal.kind) == kind)

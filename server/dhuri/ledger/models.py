@@ -1,12 +1,13 @@
 import datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import ClassVar
 from uuid import UUID
 
 from sqlalchemy import Index, UniqueConstraint
 
 from dhuri.core import columns
-from dhuri.core.tables import CompanyRow
+from dhuri.core.tables import ChildRow, CompanyRow
 
 
 class AccountGroup(StrEnum):
@@ -28,8 +29,16 @@ class AccountGroup(StrEnum):
     INDIRECT_EXPENSES = "indirect_expenses"
 
 
+MONEY_GROUPS = (AccountGroup.CASH, AccountGroup.BANK)
+INCOME_GROUPS = (AccountGroup.DIRECT_INCOME, AccountGroup.INDIRECT_INCOME)
+EXPENSE_GROUPS = (AccountGroup.DIRECT_EXPENSES, AccountGroup.INDIRECT_EXPENSES)
+
+
 class Account(CompanyRow, table=True):
-    """`code` is the stable key that ledger entries store. Users see only `name`."""
+    """`code` is the stable key that ledger entries store. Users see only `name`.
+
+    A default account's code is an AccountCode. An added account's code is its id.
+    """
 
     __tablename__ = "accounts"
     __table_args__ = (UniqueConstraint("company_id", "code"),)
@@ -37,6 +46,9 @@ class Account(CompanyRow, table=True):
     code: str = columns.string_column(40)
     name: str = columns.string_column(120)
     group: AccountGroup = columns.enum_column(AccountGroup)
+    bank_account_number: str = columns.string_column(40)
+    bank_ifsc: str = columns.string_column(11)
+    archived: bool = False
 
 
 class LedgerEntry(CompanyRow, table=True):
@@ -89,3 +101,74 @@ class PartyBalance(CompanyRow, table=True):
     branch_id: UUID = columns.reference_column("branches")
     receivable: Decimal = columns.money_column()
     payable: Decimal = columns.money_column()
+
+
+class OpenItem(CompanyRow, table=True):
+    """An amount that a voucher posted to a party, and the part of it that is not allocated yet.
+
+    `id` is that of the payment, expense or journal line. Amounts are positive for a debit.
+    Documents track their own settlement, so they have no row here.
+    """
+
+    __tablename__ = "open_items"
+    __table_args__ = (Index(None, "ref_id"), Index(None, "company_id", "open_amount"))
+    is_audited = False
+
+    party_id: UUID = columns.reference_column("parties")
+    branch_id: UUID = columns.reference_column("branches")
+    account: str = columns.string_column(40)
+    ref_type: str = columns.string_column(40)
+    ref_id: UUID = columns.uuid_column()
+    number: str = columns.string_column(40)
+    date: datetime.date
+    due_date: datetime.date
+    amount: Decimal = columns.money_column()
+    open_amount: Decimal = columns.money_column()
+
+
+class VoucherStatus(StrEnum):
+    POSTED = "posted"
+    REVERSED = "reversed"
+
+
+class Voucher(CompanyRow):
+    """The base of a numbered record that posts when it is saved and is corrected by reversal."""
+
+    ref_type: ClassVar[str]
+
+    number: str = columns.string_column(16)
+    date: datetime.date
+    branch_id: UUID = columns.reference_column("branches")
+    # A cheque number, UTR or other outside reference.
+    reference: str = columns.string_column(120)
+    narration: str = columns.string_column(500)
+    status: VoucherStatus = columns.enum_column(VoucherStatus, VoucherStatus.POSTED)
+    reversed_on: datetime.date | None = None
+    reversal_reason: str = columns.string_column(500)
+
+
+class JournalKind(StrEnum):
+    GENERAL = "general"
+    TRANSFER = "transfer"
+    OPENING_BALANCE = "opening_balance"
+
+
+class Journal(Voucher, table=True):
+    __tablename__ = "journals"
+    __table_args__ = (Index(None, "company_id", "date"),)
+    ref_type = "journal"
+
+    kind: JournalKind = columns.enum_column(JournalKind, JournalKind.GENERAL)
+    total: Decimal = columns.money_column()
+
+
+class JournalLine(ChildRow, table=True):
+    __tablename__ = "journal_lines"
+    parent_field = "journal_id"
+
+    journal_id: UUID = columns.reference_column("journals")
+    account: str = columns.string_column(40)
+    party_id: UUID | None = columns.reference_column("parties")
+    debit: Decimal = columns.money_column()
+    credit: Decimal = columns.money_column()
+    due_date: datetime.date | None = None

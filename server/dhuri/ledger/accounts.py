@@ -1,0 +1,74 @@
+"""Maintains the chart of accounts, and resolves the account codes in requests."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from dhuri.core.context import ReadContext, WriteContext, build_not_found_error
+from dhuri.core.errors import ConflictError, InvalidInputError
+from dhuri.ledger.balances import sum_account_balances
+from dhuri.ledger.chart import DEFAULT_ACCOUNTS
+from dhuri.ledger.entities import ACCOUNTS
+from dhuri.ledger.models import MONEY_GROUPS, Account, AccountGroup
+from dhuri.ledger.schemas import AccountCreate, AccountUpdate
+
+CONTROL_GROUPS = (
+    AccountGroup.SUNDRY_DEBTORS,
+    AccountGroup.SUNDRY_CREDITORS,
+    AccountGroup.STOCK_IN_HAND,
+)
+"""Their totals must equal the party balances and the stock valuation."""
+
+
+def load_accounts_by_code(context: ReadContext) -> dict[str, Account]:
+    accounts = context.session.exec(context.select_company_rows(Account))
+    return {account.code: account for account in accounts}
+
+
+def get_account(context: ReadContext, code: str, field: str = "account") -> Account:
+    account = context.session.exec(context.select_rows(Account).where(Account.code == code)).first()
+    # The column's collation ignores case, and ledger entries must store the exact code.
+    if account is None or account.code != code:
+        raise build_not_found_error(ACCOUNTS, field)
+    return account
+
+
+def require_usable_account(account: Account, groups: Collection[AccountGroup], field: str) -> None:
+    if account.archived:
+        raise ConflictError(f"{account.name} is archived. Choose another account.", field=field)
+    if account.group not in groups:
+        raise InvalidInputError(f"{account.name} cannot be used here.", field=field)
+
+
+def get_money_account(context: ReadContext, code: str, field: str = "account") -> Account:
+    """Resolve `code` to an active cash or bank account."""
+    account = get_account(context, code, field)
+    require_usable_account(account, MONEY_GROUPS, field)
+    return account
+
+
+def create_account(context: WriteContext, body: AccountCreate) -> Account:
+    if body.group in CONTROL_GROUPS:
+        raise InvalidInputError(
+            "This group follows your parties and stock. Choose another.", field="group"
+        )
+    require_unique_name(context, body.id, body.name)
+    return context.add_row(Account(**body.model_dump(), code=str(body.id)))
+
+
+def update_account(context: WriteContext, account_id: UUID, body: AccountUpdate) -> Account:
+    account = context.get_row(Account, account_id)
+    if body.name:
+        require_unique_name(context, account_id, body.name)
+    if body.archived and account.code in DEFAULT_ACCOUNTS:
+        raise ConflictError("A standard account cannot be archived.")
+    if body.archived and sum_account_balances(context)[account.code]:
+        raise ConflictError(f"{account.name} has a balance. Move it to another account first.")
+    return account.sqlmodel_update(body.get_changes())
+
+
+def require_unique_name(context: ReadContext, account_id: UUID, name: str) -> None:
+    statement = context.select_company_rows(Account).where(
+        Account.name == name, Account.id != account_id
+    )
+    if context.session.exec(statement).first():
+        raise ConflictError("Another account has this name.", code="duplicate", field="name")
