@@ -1,5 +1,6 @@
 """Every domain package. Importing this module registers all tables and permissions."""
 
+from dhuri.attachments.domain import DOMAIN as ATTACHMENTS
 from dhuri.audit.domain import DOMAIN as AUDIT
 from dhuri.auth.domain import DOMAIN as AUTH
 from dhuri.companies.domain import DOMAIN as COMPANIES
@@ -15,6 +16,7 @@ from dhuri.sync.domain import DOMAIN as SYNC
 DOMAINS = (
     AUTH,
     COMPANIES,
+    ATTACHMENTS,
     PARTIES,
     LEDGER,
     MAINTENANCE,

@@ -19,6 +19,17 @@ const openBlob = (blob, downloadName) => {
   return link.href;
 };
 
+// Cache Storage stands in for the phone's directories, because it survives a reload.
+const openDirectory = name => window.caches.open(`dhuri-${name}`);
+
+const writeBlob = async (directory, key, blob) =>
+  (await openDirectory(directory)).put(key, new Response(blob));
+
+const findBlobUri = async (directory, key) => {
+  const response = await (await openDirectory(directory)).match(key);
+  return response ? URL.createObjectURL(await response.blob()) : null;
+};
+
 export const files = {
   pickFile: () =>
     new Promise(resolve => {
@@ -35,6 +46,33 @@ export const files = {
   readBytes: async file => new Uint8Array(await (await readBlob(file)).arrayBuffer()),
 
   buildFormPart: async file => new File([await readBlob(file)], file.name, {type: file.mimeType}),
+
+  keepFile: async (key, file) => writeBlob('uploads', key, await readBlob(file)),
+
+  findKeptFile: key => findBlobUri('uploads', key),
+
+  removeKeptFile: async key => (await openDirectory('uploads')).delete(key),
+
+  findDownloadedFile: key => findBlobUri('downloads', key),
+
+  async downloadFile(key, {url, headers}) {
+    const response = await fetch(url, {headers});
+    if (!response.ok) {
+      throw new Error(`GET ${url} returned ${response.status}`);
+    }
+    await writeBlob('downloads', key, await response.blob());
+    return findBlobUri('downloads', key);
+  },
+
+  /** Opens a PDF in a tab, and saves any other file, which could run scripts in one. */
+  openLocalFile: async file =>
+    openBlob(await readBlob(file), file.mimeType === 'application/pdf' ? undefined : file.name),
+
+  async shareLocalFile(file) {
+    const blob = await readBlob(file);
+    sharedFiles.push({...file, size: blob.size});
+    return openBlob(blob, file.name);
+  },
 
   async shareFile(file) {
     sharedFiles.push(file);

@@ -5,13 +5,13 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import insert, update
+from sqlalchemy import insert, select, update
 from sqlalchemy.orm.attributes import instance_state
 from sqlmodel import Session, col
 
 from dhuri.core.audit_trail import AuditTrail
 from dhuri.core.caller import Caller
-from dhuri.core.entities import ENTITIES_BY_MODEL, Entity
+from dhuri.core.entities import ENTITIES, ENTITIES_BY_MODEL, Entity
 from dhuri.core.identifiers import generate_id
 from dhuri.core.models import AuditLog, Tombstone
 from dhuri.core.tables import ChildRow, CompanyRow, Record, TenantRow
@@ -26,6 +26,7 @@ class ChangeTracker:
         self.changed_table_names: set[str] = set()
         self.parent_ids_to_stamp: dict[Entity, set[UUID]] = defaultdict(set)
         self.tombstones: list[Record] = []
+        self.rescoped_ids: set[UUID] = set()
 
     def track_flush(self, session: Session, *_: Any) -> None:
         """Handle the session's `before_flush` event."""
@@ -78,6 +79,8 @@ class ChangeTracker:
             self.changed_table_names.add(model.__table__.name)
             if before is not None and (after is None or model.scope_fields & before.keys()):
                 self.add_tombstone(model, values | before)
+                if model.is_audited:
+                    self.rescoped_ids.add(values["id"])
 
     def add_tombstone(self, model: type[CompanyRow], previous_values: Record) -> None:
         self.changed_table_names.add(Tombstone.__table__.name)
@@ -89,8 +92,19 @@ class ChangeTracker:
             }
         )
 
+    def rescope_referring_rows(self, session: Session) -> None:
+        """Stamp and tombstone rows whose scope follows a record that was deleted or rescoped."""
+        for entity in ENTITIES.values():
+            if entity.scope_reference_field and self.rescoped_ids:
+                reference = entity.table.c[entity.scope_reference_field]
+                statement = select(entity.table.c.id).where(reference.in_(self.rescoped_ids))
+                for row_id in session.scalars(statement):
+                    self.parent_ids_to_stamp[entity].add(row_id)
+                    self.add_tombstone(entity.model, {"id": row_id})
+
     def write_bookkeeping(self, session: Session) -> None:
         """Write parent stamps, audit entries, tombstones and the company's new revision."""
+        self.rescope_referring_rows(session)
         connection = session.connection()
         for entity, parent_ids in self.parent_ids_to_stamp.items():
             self.changed_table_names.add(entity.name)

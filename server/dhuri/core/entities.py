@@ -42,6 +42,8 @@ class Entity:
     children: Mapping[str, type[ChildRow]] = field(default_factory=dict)
     history: History | None = None
     is_synced: bool = True
+    scope_reference_field: str | None = None
+    """The column that names another record, when `scope` follows that record's visibility."""
 
     @property
     def table(self) -> Table:

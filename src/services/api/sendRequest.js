@@ -19,7 +19,7 @@ export const sendRequest = async (connection, request) => {
       method: request.method,
       params: request.query,
       data: request.body,
-      headers: buildHeaders(connection),
+      headers: {...buildHeaders(connection), ...request.headers},
       timeout: request.timeoutMs ?? connection.timeoutMs ?? REQUEST_TIMEOUT_MS,
       validateStatus: null,
     });

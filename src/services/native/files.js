@@ -1,5 +1,6 @@
 import {errorCodes, isErrorWithCode, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {toByteArray} from 'base64-js';
+import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {generatePDF} from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
@@ -10,9 +11,32 @@ const PAGE_MARGIN_POINTS = 34;
 
 const toPath = uri => decodeURIComponent(uri.replace(/^file:\/\//, ''));
 
-// Document numbers contain "/". Android's share provider serves only the cache directory.
-const buildSharePath = fileName =>
-  `${BlobUtil.fs.dirs.CacheDir}/${fileName.replace(/[^\w.-]+/g, '-')}`;
+// Document numbers contain "/", and so can the name of a picked file.
+const toPathSegment = fileName => fileName.replace(/^\.+|[^\w.-]+/g, '-');
+
+// Android's share provider serves only the cache directory.
+const buildSharePath = fileName => `${BlobUtil.fs.dirs.CacheDir}/${toPathSegment(fileName)}`;
+
+// iOS moves the app's directories on an update, so callers store a key and never a path.
+const buildKeptPath = key => `${BlobUtil.fs.dirs.DocumentDir}/upload-${toPathSegment(key)}`;
+
+const buildDownloadPath = key => `${BlobUtil.fs.dirs.CacheDir}/download-${toPathSegment(key)}`;
+
+const findFile = async path => ((await BlobUtil.fs.exists(path)) ? `file://${path}` : null);
+
+// On Android, unlink rejects a missing path.
+const removeFile = async path => {
+  if (await BlobUtil.fs.exists(path)) {
+    await BlobUtil.fs.unlink(path);
+  }
+};
+
+// On iOS, cp rejects an existing destination.
+const copyFile = async (uri, path) => {
+  await removeFile(path);
+  await BlobUtil.fs.cp(toPath(uri), path);
+  return path;
+};
 
 const sharePath = async (path, mimeType) => {
   await Share.open({url: `file://${path}`, type: mimeType, failOnCancel: false});
@@ -26,7 +50,7 @@ export const files = {
       const [{uri, name, type, size}] = await pick();
       const fileName = name ?? 'file';
       const [copy] = await keepLocalCopy({
-        files: [{uri, fileName}],
+        files: [{uri, fileName: toPathSegment(fileName)}],
         destination: 'cachesDirectory',
       });
       if (copy.status !== 'success') {
@@ -51,6 +75,44 @@ export const files = {
   /** Resolves to the value that `FormData.append` takes for `file`. */
   buildFormPart: async file => ({uri: file.uri, name: file.name, type: file.mimeType}),
 
+  /** Copies a picked or captured `file` to storage that the system never clears. */
+  keepFile: (key, file) => copyFile(file.uri, buildKeptPath(key)),
+
+  /** Resolves to the URI of the file kept under `key`, or to null. */
+  findKeptFile: key => findFile(buildKeptPath(key)),
+
+  removeKeptFile: key => removeFile(buildKeptPath(key)),
+
+  /** Resolves to the URI of the file downloaded under `key`, or to null. */
+  findDownloadedFile: key => findFile(buildDownloadPath(key)),
+
+  /** Streams `size` bytes from `url` into the cache directory, and resolves to the file's URI. */
+  async downloadFile(key, {url, headers, size}) {
+    // BlobUtil also writes the body of an error response, so only a checked file gets the key.
+    const response = await BlobUtil.config({fileCache: true}).fetch('GET', url, headers);
+    const {status} = response.info();
+    const {size: receivedSize} = await BlobUtil.fs.stat(response.path());
+    if (status !== 200 || receivedSize !== size) {
+      await removeFile(response.path());
+      throw new Error(`GET ${url} returned ${status} with ${receivedSize} of ${size} bytes`);
+    }
+    const path = buildDownloadPath(key);
+    await removeFile(path);
+    await BlobUtil.fs.mv(response.path(), path);
+    return `file://${path}`;
+  },
+
+  /** Shows `{uri, name, mimeType}` in the system's viewer. Rejects if no app can open it. */
+  async openLocalFile({uri, name, mimeType}) {
+    const path = await copyFile(uri, buildSharePath(name));
+    await (Platform.OS === 'ios'
+      ? BlobUtil.ios.presentPreview(path)
+      : BlobUtil.android.actionViewIntent(path, mimeType));
+  },
+
+  shareLocalFile: async ({uri, name, mimeType}) =>
+    sharePath(await copyFile(uri, buildSharePath(name)), mimeType),
+
   /** Opens the share sheet, and resolves to the file's URI. */
   async shareFile({fileName, mimeType, base64}) {
     const path = buildSharePath(fileName);
@@ -70,9 +132,7 @@ export const files = {
       shouldPrintBackgrounds: true,
     });
     const path = buildSharePath(`${fileName}.pdf`);
-    if (await BlobUtil.fs.exists(path)) {
-      await BlobUtil.fs.unlink(path);
-    }
+    await removeFile(path);
     await BlobUtil.fs.mv(filePath, path);
     return sharePath(path, 'application/pdf');
   },

@@ -1,0 +1,1 @@
+"""Files attached to any record, and the company's document library."""

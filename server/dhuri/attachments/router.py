@@ -1,0 +1,78 @@
+from functools import partial
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, BackgroundTasks, Query, Response
+from fastapi.responses import FileResponse
+
+from dhuri.attachments import files
+from dhuri.attachments.entities import DOCUMENT_FILES
+from dhuri.attachments.permissions import ATTACHMENT_CREATE, ATTACHMENT_MANAGE
+from dhuri.attachments.schemas import DocumentFileQuery, DocumentFileUpdate
+from dhuri.attachments.uploads import CurrentStorage, CurrentUpload
+from dhuri.core.access import Reader, Writer, allow_view, allow_write
+from dhuri.core.errors import NotFoundError
+from dhuri.core.pagination import list_page
+from dhuri.core.records import get_record
+from dhuri.core.schemas import DeletedRecord
+from dhuri.core.transaction import open_read_context
+
+router = APIRouter(prefix="/document-files", tags=["Attachments"])
+
+FileReader = Annotated[Reader, allow_view(DOCUMENT_FILES)]
+FileEditor = Annotated[Writer, allow_write(ATTACHMENT_CREATE, ATTACHMENT_MANAGE)]
+
+DOWNLOAD_HEADERS = {
+    # An uploaded HTML or SVG file must not run in a browser, and no proxy may keep a copy.
+    "Content-Security-Policy": "sandbox",
+    "X-Content-Type-Options": "nosniff",
+    "Cache-Control": "private, no-store",
+    # Skips GZipMiddleware: photos and PDFs are already compressed.
+    "Content-Encoding": "identity",
+}
+
+
+@router.get("", response_model=DOCUMENT_FILES.page_schema)
+def list_document_files(
+    query: Annotated[DocumentFileQuery, Query()], reader: FileReader
+) -> Response:
+    return reader.run_query(list_page, DOCUMENT_FILES, query, sort_field="at", is_descending=True)
+
+
+@router.get("/{file_id}", response_model=DOCUMENT_FILES.read_schema)
+def get_document_file(file_id: UUID, reader: FileReader) -> Response:
+    return reader.run_query(get_record, DOCUMENT_FILES, file_id)
+
+
+@router.get("/{file_id}/content", response_class=FileResponse)
+def download_document_file(file_id: UUID, reader: FileReader, storage: CurrentStorage) -> Response:
+    with open_read_context(reader.runtime.engine, reader.caller) as context:
+        record = get_record(context, DOCUMENT_FILES, file_id)
+    path = storage.get_path(record["storage_id"])
+    if not path.is_file():
+        raise NotFoundError("This file is missing from the server's storage.")
+    return FileResponse(
+        path, headers=DOWNLOAD_HEADERS, media_type=record["mime"], filename=record["name"]
+    )
+
+
+# Dependencies start in parameter order and end in reverse, so `upload` does its file I/O while
+# `writer` holds no lock.
+@router.post("", status_code=201, response_model=DOCUMENT_FILES.read_schema)
+def upload_document_file(
+    upload: CurrentUpload, writer: Annotated[Writer, allow_write(ATTACHMENT_CREATE)]
+) -> Response:
+    return writer.run_service(files.create_file, upload.body, upload.storage_id)
+
+
+@router.patch("/{file_id}", response_model=DOCUMENT_FILES.read_schema)
+def rename_document_file(file_id: UUID, body: DocumentFileUpdate, writer: FileEditor) -> Response:
+    return writer.run_service(files.rename_file, file_id, body)
+
+
+@router.delete("/{file_id}", response_model=DeletedRecord)
+def delete_document_file(
+    file_id: UUID, writer: FileEditor, storage: CurrentStorage, background_tasks: BackgroundTasks
+) -> Response:
+    schedule_removal = partial(background_tasks.add_task, storage.remove_content)
+    return writer.run_service(files.delete_file, file_id, schedule_removal)

@@ -1,0 +1,58 @@
+"""Request dependencies that store an upload before its route waits for the company lock."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Form, HTTPException
+
+from dhuri.attachments.models import DocumentFile
+from dhuri.attachments.permissions import ATTACHMENT_CREATE
+from dhuri.attachments.schemas import DocumentFileUpload
+from dhuri.attachments.storage import FileStorage
+from dhuri.core.authentication import CurrentCaller
+from dhuri.core.database import open_session
+from dhuri.core.errors import InvalidInputError
+from dhuri.core.limits import MAX_FILE_BYTES, MEGABYTE
+from dhuri.core.runtime import CurrentRuntime
+
+
+@dataclass(frozen=True)
+class StoredUpload:
+    body: DocumentFileUpload
+    storage_id: UUID
+
+
+async def get_file_storage(runtime: CurrentRuntime, caller: CurrentCaller) -> FileStorage:
+    return FileStorage(runtime.settings.data_directory, caller.company_id)
+
+
+CurrentStorage = Annotated[FileStorage, Depends(get_file_storage)]
+
+
+def store_upload(
+    runtime: CurrentRuntime,
+    caller: CurrentCaller,
+    storage: CurrentStorage,
+    body: Annotated[DocumentFileUpload, Form(media_type="multipart/form-data")],
+) -> Iterator[StoredUpload]:
+    """Write the content, and remove it again if the request is refused or is a repeat."""
+    caller.require_permission(ATTACHMENT_CREATE)
+    if not body.file.size:
+        raise InvalidInputError("This file is empty.", field="file")
+    if body.file.size > MAX_FILE_BYTES:
+        limit_mb = MAX_FILE_BYTES // MEGABYTE
+        raise HTTPException(413, f"This is too large. The limit is {limit_mb} MB.")
+
+    storage_id = storage.write_content(body.file.file)
+    try:
+        yield StoredUpload(body, storage_id)
+    finally:
+        with open_session(runtime.engine) as session:
+            stored_file = session.get(DocumentFile, body.id)
+        if stored_file is None or stored_file.storage_id != storage_id:
+            storage.remove_content(storage_id)
+
+
+CurrentUpload = Annotated[StoredUpload, Depends(store_upload, scope="function")]
