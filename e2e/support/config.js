@@ -14,8 +14,10 @@ const findFreePort = () => {
 };
 
 const findChromium = () => {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
-    ['chromium', 'chromium-browser', 'google-chrome'].map(name => path.join(directory, name)),
+  // The headless shell is lighter than the full browser.
+  const names = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+  const candidates = names.flatMap(name =>
+    process.env.PATH.split(path.delimiter).map(directory => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {

@@ -1,0 +1,15 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import {render} from '@testing-library/react-native';
+import {datePicker} from './datePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+
+test('the picker reports the chosen date without its event', () => {
+  const onSelect = jest.fn();
+  const chosenDate = new Date(2027, 0, 8);
+  render(<datePicker.Picker mode="date" value={new Date(2027, 0, 1)} onSelect={onSelect} />);
+
+  DateTimePicker.mock.lastCall[0].onValueChange({nativeEvent: {}}, chosenDate);
+
+  expect(onSelect).toHaveBeenCalledWith(chosenDate);
+});

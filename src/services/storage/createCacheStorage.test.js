@@ -1,0 +1,67 @@
+import {createMemoryStorage} from '../../../dev/testing/createMemoryStorage';
+import {createCacheStorage} from './createCacheStorage';
+
+const CHECKPOINT = {cursor: 'c', applied_op_ids: [], is_complete: true};
+
+let storage;
+let cache;
+
+const buildRecords = (count, fields) =>
+  Array.from({length: count}, (_, index) => ({id: `id-${index}`, revision: index, ...fields}));
+
+const saveItems = (items, deletedIds = []) =>
+  cache.savePages([{changes: {items}, deletions: {items: deletedIds}}], CHECKPOINT);
+
+const reloadItems = async () => {
+  const reloadedCache = createCacheStorage(storage, 'cache|');
+  await reloadedCache.loadCache();
+  return reloadedCache.getRecordsByEntity().items;
+};
+
+beforeEach(() => {
+  storage = createMemoryStorage();
+  cache = createCacheStorage(storage, 'cache|');
+});
+
+test('a change writes its own shard and the checkpoint in one call', async () => {
+  await saveItems(buildRecords(1000));
+  const setMany = jest.spyOn(storage, 'setMany');
+
+  await saveItems([{id: 'id-0', name: 'Renamed'}]);
+
+  expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual([
+    ['cache|shard|items|0', 'cache|checkpoint'],
+  ]);
+});
+
+test('large records are split over shards that storage accepts', async () => {
+  await saveItems(buildRecords(250, {terms: 'x'.repeat(20_000)}));
+
+  expect(await reloadItems()).toHaveLength(250);
+});
+
+test('a deleted record stays deleted after a reload', async () => {
+  await saveItems(buildRecords(2));
+
+  await saveItems([], ['id-0']);
+
+  expect(await reloadItems()).toEqual([{id: 'id-1', revision: 1}]);
+});
+
+test('a reload drops the oldest closed records and keeps open ones', async () => {
+  await saveItems([{id: 'open', revision: 0}, ...buildRecords(2001, {history_group: 'items'})]);
+
+  const ids = (await reloadItems()).map(item => item.id);
+
+  expect(ids.slice(0, 2)).toEqual(['open', 'id-1']);
+});
+
+test('records of a failed write are stored by the next one', async () => {
+  storage.isFull = true;
+  await expect(saveItems(buildRecords(300))).rejects.toThrow();
+  storage.isFull = false;
+
+  await saveItems([]);
+
+  expect(await reloadItems()).toHaveLength(300);
+});
