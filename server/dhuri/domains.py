@@ -11,6 +11,7 @@ from dhuri.maintenance.domain import DOMAIN as MAINTENANCE
 from dhuri.onboarding.domain import DOMAIN as ONBOARDING
 from dhuri.parties.domain import DOMAIN as PARTIES
 from dhuri.reports.domain import DOMAIN as REPORTS
+from dhuri.statements.domain import DOMAIN as STATEMENTS
 from dhuri.sync.domain import DOMAIN as SYNC
 
 DOMAINS = (
@@ -26,4 +27,5 @@ DOMAINS = (
     AUDIT,
     SYNC,
     HOLIDAYS,
+    STATEMENTS,
 )

@@ -56,6 +56,7 @@ class AccountCode(StrEnum):
     REPAIRS = "repairs"
     BANK_CHARGES = "bank_charges"
     DISCOUNT_ALLOWED = "discount_allowed"
+    DEPRECIATION = "depreciation"
     ROUND_OFF = "round_off"
     OTHER_EXPENSES = "other_expenses"
 
@@ -133,6 +134,7 @@ DEFAULT_ACCOUNTS = {
     AccountCode.REPAIRS: ("Repairs and maintenance", AccountGroup.INDIRECT_EXPENSES),
     AccountCode.BANK_CHARGES: ("Bank charges", AccountGroup.INDIRECT_EXPENSES),
     AccountCode.DISCOUNT_ALLOWED: ("Discount allowed", AccountGroup.INDIRECT_EXPENSES),
+    AccountCode.DEPRECIATION: ("Depreciation", AccountGroup.INDIRECT_EXPENSES),
     AccountCode.ROUND_OFF: ("Round off", AccountGroup.INDIRECT_EXPENSES),
     AccountCode.OTHER_EXPENSES: ("Other expenses", AccountGroup.INDIRECT_EXPENSES),
 }
