@@ -6,6 +6,7 @@ import inventoryRoutes from './inventoryRoutes';
 import moreRoutes from './moreRoutes';
 import partyRoutes from './partyRoutes';
 import productionRoutes from './productionRoutes';
+import reportRoutes from './reportRoutes';
 
 // Each module's route file lists its screens, and the entries that it adds to the menus of shared
 // screens. docs/architecture.md describes the menus. An entry shows when the user holds any of its
@@ -18,6 +19,7 @@ const MODULES = [
   moreRoutes,
   partyRoutes,
   productionRoutes,
+  reportRoutes,
 ];
 
 export const SCREENS = MODULES.flatMap(module => module.screens);

@@ -1,0 +1,97 @@
+const {expect, test} = require('../support/fixtures');
+const {readWorkbook} = require('../support/workbooks');
+
+const createStockedItem = async (owner, overrides) => {
+  const item = await owner.createItem(overrides);
+  await owner.post('/stock-moves', {
+    item_id: item.id,
+    location_id: owner.locationId,
+    qty: 4,
+    unit_cost: '12.5',
+    at: '2024-06-10T06:00:00Z',
+  });
+  return item;
+};
+
+const exportReport = async (app, format) => {
+  await app.pressButton('Export');
+  await app.pressRow(format);
+  return app.takeSharedFile();
+};
+
+test('a report opens from the menu, and a row leads to the item ledger', async ({app, owner}) => {
+  await owner.moveStock(await createStockedItem(owner), -1);
+  await app.signIn(owner.email);
+
+  await app.openTab('More');
+  await app.pressButton('Reports');
+  await app.fillSearch('valuation');
+  await app.pressRow('Stock valuation');
+  await app.pressRow('Average cost');
+
+  await expect(app.getLabelledValue(/^Closing quantity/)).toContainText('to today3');
+});
+
+test('the workbook holds every row, with text, codes and numbers intact', async ({
+  app,
+  owner,
+  page,
+}) => {
+  await createStockedItem(owner, {name: '=1+1', sku: '00420'});
+  await createStockedItem(owner, {name: '<b>Bolt</b>', sku: '1E5'});
+  await page.route(/\/reports\/stock-valuation/, route =>
+    route.continue({
+      url: route
+        .request()
+        .url()
+        .replace(/limit=\d+/, 'limit=1'),
+    }),
+  );
+  await app.signIn(owner.email);
+  await app.openScreen('Report', {name: 'stock-valuation'});
+  await expect(app.getButton('Show more')).toBeVisible();
+
+  const workbook = readWorkbook(await exportReport(app, 'Excel workbook'));
+
+  expect(workbook['Stock valuation']).toEqual([
+    ['Item', 'SKU', 'Unit', 'Quantity', 'Average cost', 'Value'],
+    ['<b>Bolt</b>', '1E5', 'pcs', 4, 12.5, 50],
+    ['=1+1', '00420', 'pcs', 4, 12.5, 50],
+    ['Total', null, null, null, null, 100],
+  ]);
+  await app.pressButton('Show more');
+  await expect(app.getText('00420 · pcs')).toBeVisible();
+});
+
+test('chosen dates and filters reach the export, where dates are dates', async ({app, owner}) => {
+  await createStockedItem(owner);
+  await app.signIn(owner.email);
+  await app.openScreen('Report', {name: 'item-ledger'});
+
+  await app.pressButton('Choose');
+  await app.pressField('Item');
+  await app.pressRow('Bearing 6204');
+  await app.pressButton('Done');
+  await app.pressChip('Pick dates');
+  await app.pickDate('From', '2024-06-01');
+  await app.pressButton('Apply');
+  await expect(app.getText('Stock in')).toBeVisible();
+  const workbook = readWorkbook(await exportReport(app, 'Excel workbook'));
+
+  expect(workbook['Item ledger'][1][0]).toEqual({date: '2024-06-10T00:00:00'});
+  expect(workbook.Filters).toContainEqual(['Item: Bearing 6204']);
+});
+
+test('offline, a report shows and exports its last result', async ({app, owner}) => {
+  await createStockedItem(owner);
+  await app.signIn(owner.email);
+  await app.openScreen('Report', {name: 'stock-valuation'});
+  await expect(app.getText('₹50.00')).toBeVisible();
+  await app.pressButton('Back');
+
+  await app.setOffline(true);
+  await app.openScreen('Report', {name: 'stock-valuation'});
+
+  await expect(app.getText(/Last fetched: Today/)).toBeVisible();
+  expect((await exportReport(app, 'PDF')).html).toContain('₹50.00');
+});

@@ -1,0 +1,77 @@
+import {StyleSheet, View} from 'react-native';
+import PieChart from 'react-native-pie-chart';
+import {chartColors, colors, sizes, spacing} from '../../theme';
+import {sumDecimals} from '../../utils/decimal';
+import {formatCompactValue} from '../../utils/reportValues';
+import Stack from '../Stack';
+import Text from '../Text';
+import Touchable from '../Touchable';
+import ColorDot from './ColorDot';
+
+const {charcoal, blue, green, amber, violet, grey, red} = chartColors;
+const SLICE_COLORS = [charcoal, blue, green, amber, violet, grey, red];
+const EMPTY_RING = [{value: 1, color: colors.divider}];
+const DIAMETER = 140;
+
+const getSliceColor = index => SLICE_COLORS[index % SLICE_COLORS.length];
+
+/** A negative point counts in the total and shows in the legend, but has no slice. */
+const DonutChart = ({chart: {points, type}, getOpener}) => {
+  const slices = points
+    .map((point, index) => ({value: Number(point.values[0]), color: getSliceColor(index)}))
+    .filter(slice => slice.value > 0);
+  const total = sumDecimals(points.map(point => point.values[0]));
+
+  return (
+    <View style={styles.layout}>
+      <View>
+        <PieChart
+          widthAndHeight={DIAMETER}
+          series={slices.length > 0 ? slices : EMPTY_RING}
+          cover={0.7}
+          padAngle={0.02}
+        />
+        <View accessible style={[StyleSheet.absoluteFill, styles.centre]}>
+          <Text variant="caption">Total</Text>
+          <Text variant="strong">{formatCompactValue(total, type)}</Text>
+        </View>
+      </View>
+      <View style={styles.legend}>
+        {points.map((point, index) => (
+          <Touchable key={index} onPress={getOpener?.(point)} style={styles.legendEntry}>
+            <ColorDot color={getSliceColor(index)} />
+            <Stack isFlexible gap="none">
+              <Text variant="caption" numberOfLines={1}>
+                {point.label}
+              </Text>
+              <Text variant="label">{formatCompactValue(point.values[0], type)}</Text>
+            </Stack>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  layout: {
+    alignItems: 'center',
+    columnGap: spacing.xl,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    rowGap: spacing.sm,
+  },
+  centre: {alignItems: 'center', justifyContent: 'center'},
+  legend: {flexBasis: 260, flexDirection: 'row', flexGrow: 1, flexWrap: 'wrap'},
+  legendEntry: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingRight: spacing.sm,
+    width: '50%',
+  },
+});
+
+export default DonutChart;

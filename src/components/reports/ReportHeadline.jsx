@@ -1,0 +1,52 @@
+import {toDecimal} from '../../utils/decimal';
+import {formatCompactValue, formatValue} from '../../utils/reportValues';
+import FigureRow from '../FigureRow';
+import Stack from '../Stack';
+import Text from '../Text';
+
+const MAX_TOTAL_COUNT = 2;
+
+const describeChange = ({value, previous_value, type}) => {
+  const previous = toDecimal(previous_value);
+  const change = toDecimal(value).minus(previous);
+  if (change.eq(0)) {
+    return 'Same as the previous period';
+  }
+  if (previous.eq(0)) {
+    return 'Nothing in the previous period';
+  }
+  const percent = formatValue(change.div(previous).abs().times(100).round(1), 'percent');
+  const previousText = formatCompactValue(previous, type);
+  return `${change.gt(0) ? 'Up' : 'Down'} ${percent} from ${previousText} in the previous period`;
+};
+
+/** The headline figure of `table` for a screen's header, or its last totals if it has none. */
+const ReportHeadline = ({table: {headline, columns, totals}, periodText}) => {
+  const caption = [headline?.label ?? (periodText && 'Figures'), periodText].filter(Boolean);
+  const totalFigures = columns
+    .filter(column => column.key in totals)
+    .slice(-MAX_TOTAL_COUNT)
+    .map(({key, label, type}) => ({label, value: formatValue(totals[key], type)}));
+
+  return (
+    <Stack gap="none">
+      <Text variant="caption" color="onDarkSecondary">
+        {caption.join(', ')}
+      </Text>
+      {headline ? (
+        <Text variant="display" color="onDark" numberOfLines={1} adjustsFontSizeToFit>
+          {formatValue(headline.value, headline.type)}
+        </Text>
+      ) : (
+        <FigureRow isOnDark figures={totalFigures} />
+      )}
+      {headline?.previous_value ? (
+        <Text variant="caption" color="onDarkSecondary">
+          {describeChange(headline)}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+};
+
+export default ReportHeadline;

@@ -1,0 +1,14 @@
+const BATCH_SIZE = 500;
+
+const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve));
+
+/** Maps `rows` without blocking rendering, and reports the completed fraction after each batch. */
+export const mapInBatches = async (rows, mapRow, onProgress) => {
+  const results = [];
+  while (results.length < rows.length) {
+    results.push(...rows.slice(results.length, results.length + BATCH_SIZE).map(mapRow));
+    onProgress?.(results.length / rows.length);
+    await yieldToEventLoop();
+  }
+  return results;
+};
