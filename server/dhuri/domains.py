@@ -4,15 +4,18 @@ from dhuri.attachments.domain import DOMAIN as ATTACHMENTS
 from dhuri.audit.domain import DOMAIN as AUDIT
 from dhuri.auth.domain import DOMAIN as AUTH
 from dhuri.companies.domain import DOMAIN as COMPANIES
+from dhuri.documents.domain import DOMAIN as DOCUMENTS
 from dhuri.holidays.domain import DOMAIN as HOLIDAYS
 from dhuri.inventory.domain import DOMAIN as INVENTORY
 from dhuri.ledger.domain import DOMAIN as LEDGER
 from dhuri.maintenance.domain import DOMAIN as MAINTENANCE
 from dhuri.onboarding.domain import DOMAIN as ONBOARDING
 from dhuri.parties.domain import DOMAIN as PARTIES
+from dhuri.pricing.domain import DOMAIN as PRICING
 from dhuri.reports.domain import DOMAIN as REPORTS
 from dhuri.statements.domain import DOMAIN as STATEMENTS
 from dhuri.sync.domain import DOMAIN as SYNC
+from dhuri.tds.domain import DOMAIN as TDS
 
 DOMAINS = (
     AUTH,
@@ -22,6 +25,9 @@ DOMAINS = (
     LEDGER,
     MAINTENANCE,
     INVENTORY,
+    TDS,
+    PRICING,
+    DOCUMENTS,
     REPORTS,
     ONBOARDING,
     AUDIT,

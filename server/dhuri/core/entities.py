@@ -3,7 +3,7 @@
 Entity routes, `GET /sync`, id checks in services and the audit log all filter through it.
 """
 
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass, field
 from functools import cached_property
 
@@ -13,7 +13,7 @@ from sqlalchemy import ColumnElement, Table, and_, false, or_, true
 from dhuri.core.caller import Caller
 from dhuri.core.permissions import Permission
 from dhuri.core.read_schemas import build_page_schema, build_read_schema
-from dhuri.core.tables import ChildRow, CompanyRow, TenantRow
+from dhuri.core.tables import ChildRow, CompanyRow, Record, TenantRow
 
 ScopeBuilder = Callable[[Caller], ColumnElement[bool]]
 
@@ -30,6 +30,28 @@ class History:
     """The limit applies to each value of this column separately, such as a document's kind."""
 
 
+@dataclass(frozen=True)
+class RowRestriction:
+    """Fields that need `permission` on some rows only, as a rate is a cost only on a purchase."""
+
+    permission: Permission
+    field_names: frozenset[str]
+    """Fields of the record or of its children."""
+    selector_field: str
+    unrestricted_values: frozenset[str]
+    """A row is restricted unless its `selector_field` has one of these values."""
+
+    def redact_record(self, caller: Caller, record: Record, child_names: Iterable[str]) -> None:
+        """A partial record without `selector_field`, as in an audit entry, is restricted."""
+        is_unrestricted = record.get(self.selector_field) in self.unrestricted_values
+        if is_unrestricted or caller.has_permission(self.permission):
+            return
+        children = [child for name in child_names for child in record.get(name, ())]
+        for values in (record, *children):
+            for name in self.field_names:
+                values.pop(name, None)
+
+
 @dataclass(frozen=True, eq=False)
 class Entity:
     model: type[CompanyRow]
@@ -42,6 +64,7 @@ class Entity:
     children: Mapping[str, type[ChildRow]] = field(default_factory=dict)
     history: History | None = None
     is_synced: bool = True
+    row_restriction: RowRestriction | None = None
     scope_reference_field: str | None = None
     """The column that names another record, when `scope` follows that record's visibility."""
 
@@ -55,7 +78,11 @@ class Entity:
 
     @cached_property
     def read_schema(self) -> type[BaseModel]:
-        return build_read_schema(self.model, self.children)
+        restriction = self.row_restriction
+        fields = (
+            dict.fromkeys(restriction.field_names, restriction.permission) if restriction else {}
+        )
+        return build_read_schema(self.model, self.children, fields)
 
     @cached_property
     def page_schema(self) -> type[BaseModel]:

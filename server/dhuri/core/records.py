@@ -50,6 +50,9 @@ def fetch_records(context: ReadContext, entity: Entity, statement: Select[Any]) 
             children_by_parent_id[child[child_model.parent_field]].append(child)
         for record in records:
             record[name] = children_by_parent_id[record["id"]]
+    if entity.row_restriction:
+        for record in records:
+            entity.row_restriction.redact_record(context.caller, record, entity.children)
     return records
 
 

@@ -1,0 +1,1 @@
+"""Quotations, orders, challans, invoices, bills, notes, requisitions and transfers."""

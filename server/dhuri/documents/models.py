@@ -1,0 +1,243 @@
+import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Index
+
+from dhuri.core import columns
+from dhuri.core.tables import ChildRow, CompanyRow
+from dhuri.inventory.models import GstTreatment
+from dhuri.ledger.permissions import STOCK_VIEW_COST
+from dhuri.parties.models import GstCategory
+from dhuri.pricing.models import TradeSide
+
+
+class DocumentKind(StrEnum):
+    QUOTE = "QUOTE"
+    SO = "SO"
+    DELIVERY_CHALLAN = "DELIVERY_CHALLAN"
+    INVOICE = "INVOICE"
+    CREDIT_NOTE = "CREDIT_NOTE"
+    REQUISITION = "REQUISITION"
+    PO = "PO"
+    GOODS_RECEIPT = "GOODS_RECEIPT"
+    PURCHASE_BILL = "PURCHASE_BILL"
+    DEBIT_NOTE = "DEBIT_NOTE"
+    TRANSFER = "TRANSFER"
+
+
+class DocumentStatus(StrEnum):
+    DRAFT = "draft"
+    SUBMITTED = "submitted"
+    APPROVED = "approved"
+    PARTIALLY_DONE = "partially_done"
+    DONE = "done"
+    CANCELLED = "cancelled"
+
+
+class Document(CompanyRow, table=True):
+    __tablename__ = "documents"
+    __table_args__ = (
+        Index(None, "company_id", "kind", "date"),
+        Index(None, "company_id", "status", "kind"),
+        Index(None, "party_id", "supplier_bill_number"),
+        Index(None, "origin_id"),
+        Index(None, "lead_id"),
+    )
+    scope_fields = frozenset({"branch_id", "to_branch_id", "approver_role_id"})
+
+    kind: DocumentKind = columns.enum_column(DocumentKind)
+    status: DocumentStatus = columns.enum_column(DocumentStatus, DocumentStatus.DRAFT)
+    number: str = columns.string_column(40)
+    # False for a draft number, and for the original number of an opening document.
+    has_series_number: bool = False
+    date: datetime.date
+    due_date: datetime.date
+    # The delivery date of an order or requisition, or the last day on which a quotation is valid.
+    promised_date: datetime.date | None = None
+    branch_id: UUID = columns.reference_column("branches")
+    branch_gstin: str | None = columns.string_column(15, default=None)
+    from_location_id: UUID | None = columns.reference_column("locations")
+    to_location_id: UUID | None = columns.reference_column("locations")
+    # On a transfer: the receiving branch, which the other party_ fields then describe.
+    to_branch_id: UUID | None = columns.reference_column("branches")
+
+    party_id: UUID | None = columns.reference_column("parties")
+    party_name: str = columns.string_column(120)
+    party_gstin: str | None = columns.string_column(15, default=None)
+    party_state_code: str = columns.string_column(2)
+    gst_category: GstCategory = columns.enum_column(GstCategory, GstCategory.REGULAR)
+    billing_address: dict[str, Any] | None = columns.json_column(lambda: None)
+    shipping_address: dict[str, Any] | None = columns.json_column(lambda: None)
+
+    place_of_supply: str = columns.string_column(2)
+    is_inter_state: bool = False
+    is_tax_inclusive: bool = False
+    is_reverse_charge: bool = False
+    # A zero-rated SEZ or export sale under a letter of undertaking.
+    is_under_lut: bool = False
+    is_stock_return: bool = False
+    # A balance from earlier books: no stock and no tax, outside GST returns and sales figures.
+    is_opening: bool = False
+    is_closed_short: bool = False
+
+    subtotal: Decimal = columns.money_column()
+    cgst: Decimal = columns.money_column()
+    sgst: Decimal = columns.money_column()
+    igst: Decimal = columns.money_column()
+    round_off: Decimal = columns.money_column()
+    total: Decimal = columns.money_column()
+    tds: Decimal = columns.money_column()
+    settled_amount: Decimal = columns.money_column()
+    # On a note: the part of `settled_amount` that its approval set against `source_doc_id`.
+    applied_amount: Decimal = columns.money_column()
+
+    # The first source. Each line names its own.
+    source_doc_id: UUID | None = columns.uuid_column()
+    # The record of a higher package, such as a job card, that generated the document.
+    origin_type: str = columns.string_column(40)
+    origin_id: UUID | None = columns.uuid_column()
+    lead_id: UUID | None = columns.uuid_column()
+    salesperson_id: UUID | None = columns.reference_column("users")
+    created_by_id: UUID | None = columns.uuid_column()
+    # While submitted: the role whose approval is due, and the roles that follow it.
+    approver_role_id: UUID | None = columns.uuid_column()
+    next_approver_role_ids: list[str] = columns.json_column(list)
+
+    order_reference: str = columns.string_column(120)
+    supplier_bill_number: str = columns.string_column(40)
+    supplier_bill_date: datetime.date | None = None
+    terms: str = columns.text_column()
+    notes: str = columns.string_column(500)
+
+    transport: dict[str, Any] | None = columns.json_column(lambda: None)
+    shipping_bill: dict[str, Any] | None = columns.json_column(lambda: None)
+    eway_bill_number: str = columns.string_column(14)
+    eway_bill_date: datetime.date | None = None
+    irn: str = columns.string_column(64)
+    irn_ack_number: str = columns.string_column(40)
+    irn_ack_date: datetime.date | None = None
+    signed_qr: str = columns.text_column()
+
+    @property
+    def outstanding_amount(self) -> Decimal:
+        return self.total - self.tds - self.settled_amount
+
+
+class DocumentLine(ChildRow, table=True):
+    """`qty` and `rate` are in `uom`. Every other quantity is in the item's own unit."""
+
+    __tablename__ = "document_lines"
+    __table_args__ = (Index(None, "source_document_id"),)
+    parent_field = "document_id"
+    restricted_fields = dict.fromkeys(["cleared_value"], STOCK_VIEW_COST)
+    unaudited_fields = frozenset(
+        {"converted_qty", "delivered_qty", "billed_qty", "adjusted_taxable", "cleared_value"}
+    )
+
+    document_id: UUID = columns.reference_column("documents")
+    # None on a charge that is not in the item list, such as freight.
+    item_id: UUID | None = columns.reference_column("items")
+    name: str = columns.string_column(120)
+    description: str = columns.string_column(500)
+    hsn: str = columns.string_column(8)
+    is_service: bool = False
+    uom: str = columns.string_column(3)
+    unit_ratio: Decimal = columns.quantity_column(default=Decimal(1))
+    qty: Decimal = columns.quantity_column()
+    base_qty: Decimal = columns.quantity_column()
+    batch_number: str = columns.string_column(40)
+    expiry_date: datetime.date | None = None
+
+    rate: Decimal = columns.rate_column()
+    discount_pct: Decimal = columns.percent_column()
+    gst_rate: Decimal = columns.percent_column()
+    gst_treatment: GstTreatment = columns.enum_column(GstTreatment, GstTreatment.TAXABLE)
+    taxable: Decimal = columns.money_column()
+    cgst: Decimal = columns.money_column()
+    sgst: Decimal = columns.money_column()
+    igst: Decimal = columns.money_column()
+    tax: Decimal = columns.money_column()
+
+    source_document_id: UUID | None = columns.uuid_column()
+    source_line_id: UUID | None = columns.uuid_column()
+    # Taken by later documents, drafts included. On an invoice or a bill: the returned quantity.
+    converted_qty: Decimal = columns.quantity_column()
+    # On an order or a transfer: shipped or received. Drafts do not count, here or in `billed_qty`.
+    delivered_qty: Decimal = columns.quantity_column()
+    billed_qty: Decimal = columns.quantity_column()
+    # The value of the rate-difference notes against the line, drafts included.
+    adjusted_taxable: Decimal = columns.money_column()
+
+    # Replaces the default income or expense account. Only a calling service sets it.
+    account: str = columns.string_column(40)
+    # On a bill: the accrual that the line clears. On a goods receipt: what bills have cleared.
+    cleared_value: Decimal | None = columns.money_column(default=None)
+
+
+class DocumentAction(StrEnum):
+    SUBMITTED = "submitted"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    WITHDRAWN = "withdrawn"
+    RECEIVED = "received"
+    CLOSED = "closed"
+    CANCELLED = "cancelled"
+
+
+class DocumentEvent(ChildRow, table=True):
+    """One step of a document's history. `role_id` is the level that approved or rejected."""
+
+    __tablename__ = "document_events"
+    parent_field = "document_id"
+    is_immutable = True
+
+    document_id: UUID = columns.reference_column("documents")
+    action: DocumentAction = columns.enum_column(DocumentAction)
+    user_id: UUID | None = columns.uuid_column()
+    role_id: UUID | None = columns.uuid_column()
+    reason: str = columns.string_column(500)
+    at: datetime.datetime = columns.timestamp_column()
+
+
+class Workflow(CompanyRow, table=True):
+    """One approval level. A document passes every level that its total exceeds, lowest first."""
+
+    __tablename__ = "workflows"
+
+    doc_kind: DocumentKind = columns.enum_column(DocumentKind)
+    approve_above: Decimal = columns.money_column()
+    approver_role_id: UUID = columns.reference_column("roles")
+
+
+class SalesDayTotal(CompanyRow, table=True):
+    """A branch's invoices of one date, less its credit notes."""
+
+    __tablename__ = "sales_day_totals"
+    is_audited = False
+
+    branch_id: UUID = columns.reference_column("branches")
+    date: datetime.date
+    subtotal: Decimal = columns.money_column()
+    total: Decimal = columns.money_column()
+    invoice_count: int = 0
+
+
+class LastRate(CompanyRow, table=True):
+    """The newest rate at which a branch traded an item with a party."""
+
+    __tablename__ = "last_rates"
+    is_audited = False
+
+    branch_id: UUID = columns.reference_column("branches")
+    party_id: UUID = columns.reference_column("parties")
+    item_id: UUID = columns.uuid_column()
+    side: TradeSide = columns.enum_column(TradeSide)
+    # Before GST and discount, for one `uom`.
+    rate: Decimal = columns.rate_column()
+    uom: str = columns.string_column(3)
+    discount_pct: Decimal = columns.percent_column()
+    date: datetime.date
+    document_id: UUID = columns.uuid_column()

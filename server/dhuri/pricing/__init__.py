@@ -1,0 +1,1 @@
+"""Price lists with quantity breaks. This package sits between `inventory` and `documents`."""

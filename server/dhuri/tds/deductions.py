@@ -1,0 +1,137 @@
+"""Deduction records, shared by bills and expenses. The calling service posts the ledger lines."""
+
+from datetime import date
+from decimal import Decimal
+from uuid import UUID
+
+from sqlmodel import col, extract, func, select
+
+from dhuri.core.context import ReadContext, WriteContext
+from dhuri.core.dates import get_year_start
+from dhuri.core.money import HUNDRED, ZERO, round_to_rupee
+from dhuri.ledger.posting import PostingSource
+from dhuri.parties.models import Party, TdsMode
+from dhuri.tds.calculation import PeriodTotals, calculate_taxed_amount, find_pan
+from dhuri.tds.models import TdsDeduction, ThresholdPeriod
+from dhuri.tds.rates import get_rate_in_force
+
+AMOUNT_FIELDS = {"base_amount", "taxed_amount", "amount"}
+
+
+def estimate_tds(
+    context: ReadContext, party: Party, base_amount: Decimal, business_date: date
+) -> Decimal:
+    """Return what `deduct_tds` would deduct now, without recording it."""
+    deduction = build_deduction(context, party, base_amount, business_date, party.tds_section)
+    return deduction.amount if deduction else ZERO
+
+
+def deduct_tds(
+    context: WriteContext,
+    source: PostingSource,
+    party: Party,
+    branch_id: UUID,
+    base_amount: Decimal,
+    section: str | None = None,
+) -> Decimal:
+    """Record `base_amount` under `section`, by default the party's, and return the tax on it."""
+    section = section or party.tds_section
+    deduction = build_deduction(context, party, base_amount, source.date, section)
+    if deduction is None:
+        return ZERO
+    deduction.sqlmodel_update(build_source_values(source) | {"branch_id": branch_id})
+    return context.add_row(deduction).amount
+
+
+def reverse_tds(context: WriteContext, ref_id: UUID) -> None:
+    """Cancel the deductions of the record `ref_id`."""
+    context.add_rows(
+        [
+            TdsDeduction(
+                **deduction.model_dump(exclude={"id", *AMOUNT_FIELDS}),
+                **{name: -getattr(deduction, name) for name in AMOUNT_FIELDS},
+            )
+            for deduction in list_deductions(context, ref_id)
+        ]
+    )
+
+
+def reduce_tds_base(
+    context: WriteContext, source: PostingSource, bill_id: UUID, base_amount: Decimal
+) -> None:
+    """Take a debit note's value out of the threshold total. Tax already deducted stays."""
+    for deduction in list_deductions(context, bill_id):
+        values = deduction.model_dump(exclude={"id", *AMOUNT_FIELDS}) | build_source_values(source)
+        context.add_row(TdsDeduction(**values, base_amount=-base_amount))
+
+
+def build_source_values(source: PostingSource) -> dict[str, object]:
+    return {
+        "ref_type": source.ref_type,
+        "ref_id": source.ref_id,
+        "ref_number": source.ref_number,
+        "date": source.date,
+    }
+
+
+def list_deductions(context: ReadContext, ref_id: UUID) -> list[TdsDeduction]:
+    statement = context.select_company_rows(TdsDeduction).where(TdsDeduction.ref_id == ref_id)
+    return list(context.session.exec(statement))
+
+
+def build_deduction(
+    context: ReadContext,
+    party: Party,
+    base_amount: Decimal,
+    business_date: date,
+    section: str | None,
+) -> TdsDeduction | None:
+    if section is None:
+        return None
+    pan = find_pan(party.pan, party.gstin)
+    rate = get_rate_in_force(context, section, pan, business_date)
+    deduction = TdsDeduction(
+        party_id=party.id,
+        pan=pan,
+        section=rate.section,
+        current_section=rate.current_section,
+        payment_code=rate.payment_code,
+        date=business_date,
+        base_amount=base_amount,
+        taxed_amount=base_amount,
+        rate=rate.rate if pan else rate.no_pan_rate,
+    )
+    if party.tds_mode == TdsMode.ABOVE_THRESHOLD:
+        totals = sum_period_deductions(context, deduction, rate.threshold_period)
+        deduction.taxed_amount = calculate_taxed_amount(rate, base_amount, totals)
+    deduction.amount = round_to_rupee(deduction.taxed_amount * deduction.rate / HUNDRED)
+    if deduction.amount > base_amount:
+        # A small bill cannot bear all the tax on earlier ones. The next bill bears the rest.
+        deduction.amount = round_to_rupee(base_amount // 1)
+        deduction.taxed_amount = round_to_rupee(deduction.amount * HUNDRED / deduction.rate)
+    return deduction
+
+
+def sum_period_deductions(
+    context: ReadContext, deduction: TdsDeduction, period: ThresholdPeriod
+) -> PeriodTotals:
+    """Sum over every branch, and over every party that shares the deductee's PAN."""
+    is_same_deductee = col(TdsDeduction.party_id) == deduction.party_id
+    if deduction.pan:
+        is_same_deductee |= col(TdsDeduction.pan) == deduction.pan
+    year_start = get_year_start(deduction.date)
+    statement = select(
+        func.sum(TdsDeduction.base_amount), func.sum(TdsDeduction.taxed_amount)
+    ).where(
+        TdsDeduction.company_id == context.company.id,
+        is_same_deductee,
+        TdsDeduction.section == deduction.section,
+        TdsDeduction.date >= year_start,
+        TdsDeduction.date < year_start.replace(year=year_start.year + 1),
+    )
+    if period == ThresholdPeriod.MONTH:
+        statement = statement.where(
+            extract("month", col(TdsDeduction.date)) == deduction.date.month
+        )
+    base_amount, taxed_amount = context.session.exec(statement).one()
+    return PeriodTotals(base_amount or ZERO, taxed_amount or ZERO)
