@@ -23,7 +23,7 @@ def build_read_schema(
             description = f"Absent from some records without the permission `{permission.key}`."
             fields[name] = (model_field.annotation, Field(None, description=description))
         elif name not in model.private_fields and name != "company_id":
-            fields[name] = (model_field.annotation, ...)
+            fields[model_field.serialization_alias or name] = (model_field.annotation, ...)
     for name, child_model in children.items():
         child_schema = build_read_schema(child_model, {}, row_restricted_fields)
         fields[name] = (GenericAlias(list, child_schema), ...)
