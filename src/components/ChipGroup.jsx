@@ -3,21 +3,31 @@ import {colors, radii, sizes, spacing} from '../theme';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** One choice among `options`. The chips wrap, or scroll across the page with `isScrollable`. */
+/**
+ * One choice among `options`, or several when `value` is an array. The chips wrap, or scroll across
+ * the page with `isScrollable`.
+ */
 const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
+  const isMultiple = Array.isArray(value);
+
+  const toggleValue = optionValue =>
+    value.includes(optionValue)
+      ? value.filter(other => other !== optionValue)
+      : [...value, optionValue];
+
   const chips = (
     <View
-      role="radiogroup"
+      role={isMultiple ? 'group' : 'radiogroup'}
       aria-label={label}
       style={[styles.group, !isScrollable && styles.wrapping]}>
       {options.map(option => {
-        const isSelected = option.value === value;
+        const isSelected = isMultiple ? value.includes(option.value) : option.value === value;
         return (
           <Touchable
             key={String(option.value)}
-            role="radio"
+            role={isMultiple ? 'checkbox' : 'radio'}
             aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => onChange(isMultiple ? toggleValue(option.value) : option.value)}
             style={styles.target}>
             <View style={[styles.chip, isSelected && styles.selected]}>
               <Text variant="label" color={isSelected ? 'onDark' : 'text'}>

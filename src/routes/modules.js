@@ -1,6 +1,7 @@
 import {groupRecords, sortRecords} from '../utils/collections';
 import accountRoutes from './accountRoutes';
 import adminRoutes from './adminRoutes';
+import attachmentRoutes from './attachmentRoutes';
 import homeRoutes from './homeRoutes';
 import inventoryRoutes from './inventoryRoutes';
 import moreRoutes from './moreRoutes';
@@ -14,6 +15,7 @@ import reportRoutes from './reportRoutes';
 const MODULES = [
   accountRoutes,
   adminRoutes,
+  attachmentRoutes,
   homeRoutes,
   inventoryRoutes,
   moreRoutes,

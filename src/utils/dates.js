@@ -39,3 +39,25 @@ export const formatTimestamp = timestamp =>
 
 /** Returns "2 minutes ago". */
 export const formatTimeAgo = timestamp => dayjs(timestamp).fromNow();
+
+/** Returns the business clock time of `timestamp` as "HH:mm". */
+export const getClockTime = timestamp => toBusinessClock(timestamp).format('HH:mm');
+
+/** Returns the timestamp of a business `date` and a `clockTime` such as "09:30". */
+export const buildTimestamp = (date, clockTime) =>
+  dayjs.utc(`${date} ${clockTime}`).subtract(BUSINESS_OFFSET_MINUTES, 'minute').toISOString();
+
+/** "14:30" becomes "2:30 pm". */
+export const formatClockTime = clockTime => dayjs.utc(`2000-01-01 ${clockTime}`).format('h:mm a');
+
+/** 45 becomes "45 min", 120 becomes "2 h", and 150 becomes "2 h 30 min". */
+export const formatDuration = minuteCount => {
+  const minutes = Math.round(minuteCount) % 60;
+  const hours = Math.floor(Math.round(minuteCount) / 60);
+  return [hours && `${hours} h`, (minutes || !hours) && `${minutes} min`].filter(Boolean).join(' ');
+};
+
+/** The values are ISO weekday numbers: 1 is Monday. */
+export const WEEKDAY_OPTIONS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'].map(
+  (label, index) => ({value: index + 1, label}),
+);

@@ -47,7 +47,7 @@ export const files = {
   /** Resolves to `{uri, name, mimeType, size}`, or to null if the user cancels. */
   async pickFile() {
     try {
-      const [{uri, name, type, size}] = await pick();
+      const [{uri, name, type}] = await pick();
       const fileName = name ?? 'file';
       const [copy] = await keepLocalCopy({
         files: [{uri, fileName: toPathSegment(fileName)}],
@@ -56,6 +56,8 @@ export const files = {
       if (copy.status !== 'success') {
         throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
       }
+      // The picker's own size is null for some Android providers.
+      const {size} = await BlobUtil.fs.stat(toPath(copy.localUri));
       return {
         uri: copy.localUri,
         name: fileName,

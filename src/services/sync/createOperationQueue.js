@@ -8,9 +8,9 @@ export class OperationAlreadySentError extends Error {}
 
 /**
  * The durable, ordered queue. Each operation has its own storage key, and `operations` changes
- * only after the write succeeds.
+ * only after the write succeeds. `onDeleted(operation)` runs once an operation has left storage.
  */
-export const createOperationQueue = (storage, prefix) => {
+export const createOperationQueue = (storage, prefix, onDeleted) => {
   /** @type {import('./pendingOps').PendingOp[]} */
   let operations = [];
   let lastTask = Promise.resolve();
@@ -104,17 +104,23 @@ export const createOperationQueue = (storage, prefix) => {
     discardOperation: id =>
       runExclusively(async () => {
         const ids = collectWithDependants(operations, [id]);
-        ids.forEach(requireUnsent);
+        const discardedOperations = [...ids].map(requireUnsent);
         await deleteStoredOperations(ids);
         operations = excludeOperations(ids);
+        discardedOperations.forEach(onDeleted);
       }),
 
     /** `onRemoved` runs before storage is touched: the cache's checkpoint already lists `ids`. */
     removeAppliedOperations: (ids, onRemoved) =>
-      runExclusively(() => {
-        operations = ids.length > 0 ? excludeOperations(new Set(ids)) : operations;
+      runExclusively(async () => {
+        const appliedIds = new Set(ids);
+        const appliedOperations = operations.filter(({client_op_id}) =>
+          appliedIds.has(client_op_id),
+        );
+        operations = ids.length > 0 ? excludeOperations(appliedIds) : operations;
         onRemoved();
-        return deleteStoredOperations(ids);
+        await deleteStoredOperations(ids);
+        appliedOperations.forEach(onDeleted);
       }),
   };
 };

@@ -20,12 +20,16 @@ export const createSyncEngine = ({
   const {serverUrl} = apiClient;
   const prefixes = buildKeyPrefixes({serverUrl, authSubject, companyId});
   const cache = createCacheStorage(adapters.storage, prefixes.cache);
-  const queue = createOperationQueue(adapters.storage, prefixes.queue);
+  // A copy that cannot be removed wastes only storage, so it must not stop the queue.
+  const releaseUpload = ({upload}) =>
+    upload && adapters.files.removeKeptFile(upload.key).catch(() => {});
+  const queue = createOperationQueue(adapters.storage, prefixes.queue, releaseUpload);
 
   const context = {
     cache,
     queue,
     listener,
+    files: adapters.files,
     sendRequest: request => apiClient.sendRequest(request, companyId),
     // Operations that the server has accepted, and whose rows no pull has brought yet.
     acknowledgedIds: new Set(),

@@ -6,6 +6,7 @@
  * @property {PendingOp['summary']} summary
  * @property {PendingOp['optimistic_changes']} [optimistic_changes]
  * @property {PendingOp['fallback']} [fallback]
+ * @property {PendingOp['upload']} [upload]
  */
 
 /**
@@ -24,6 +25,7 @@
  * @property {{title: string, detail: string, icon: string}} summary Its row in the sync queue.
  * @property {{screen: string, params: object, values: object}} [editor] The form that made it.
  * @property {{label: string, operation: object}} [fallback] Offered in its place when it fails.
+ * @property {{key: string, size: number}} [upload] The kept file that is sent with `body`.
  */
 
 export const OperationState = {

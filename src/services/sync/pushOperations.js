@@ -1,8 +1,9 @@
 import {ErrorKind} from '../api/ApiError';
 import {buildRequest} from '../api/requests';
+import {sendUpload} from '../attachments/sendUpload';
 import {OperationState, getOperationId, isFailed} from './pendingOps';
 
-// A long queue pauses for a pull after this many operations, so that progress is visible.
+// The queue pauses for a pull after this many operations, or one upload, so that progress shows.
 const PUSH_BATCH_SIZE = 100;
 
 const findNextOperation = (operations, acknowledgedIds) => {
@@ -10,15 +11,22 @@ const findNextOperation = (operations, acknowledgedIds) => {
     operation => !acknowledgedIds.has(operation.client_op_id),
   );
   const unsettledIds = new Set(unsettledOperations.map(getOperationId));
-  return unsettledOperations.find(
-    operation => !isFailed(operation) && !operation.depends_on.some(id => unsettledIds.has(id)),
+  const isSendable = operation =>
+    !isFailed(operation) && !operation.depends_on.some(id => unsettledIds.has(id));
+  // Uploads go last, so that a large file does not delay stock moves and invoices.
+  return (
+    unsettledOperations.find(operation => !operation.upload && isSendable(operation)) ??
+    unsettledOperations.find(isSendable)
   );
 };
 
-const sendOperation = async ({sendRequest, queue, acknowledgedIds, listener}, operation) => {
+const sendOperation = async (context, operation) => {
+  const {sendRequest, queue, acknowledgedIds, listener} = context;
   const {client_op_id, method, path, body} = operation;
   try {
-    await sendRequest(buildRequest('POST', '/ops', {body: {client_op_id, method, path, body}}));
+    await (operation.upload
+      ? sendUpload(context, operation)
+      : sendRequest(buildRequest('POST', '/ops', {body: {client_op_id, method, path, body}})));
     acknowledgedIds.add(client_op_id);
   } catch (error) {
     if (error.kind !== ErrorKind.REJECTED) {
@@ -48,6 +56,9 @@ export const pushOperations = async context => {
     if (operation) {
       listener.onQueueChanged(queue.getOperations());
       await sendOperation(context, operation);
+    }
+    if (operation?.upload) {
+      break;
     }
   }
   return true;
