@@ -12,6 +12,7 @@ from dhuri.maintenance.domain import DOMAIN as MAINTENANCE
 from dhuri.onboarding.domain import DOMAIN as ONBOARDING
 from dhuri.parties.domain import DOMAIN as PARTIES
 from dhuri.pricing.domain import DOMAIN as PRICING
+from dhuri.production.domain import DOMAIN as PRODUCTION
 from dhuri.reports.domain import DOMAIN as REPORTS
 from dhuri.statements.domain import DOMAIN as STATEMENTS
 from dhuri.sync.domain import DOMAIN as SYNC
@@ -28,6 +29,7 @@ DOMAINS = (
     TDS,
     PRICING,
     DOCUMENTS,
+    PRODUCTION,
     REPORTS,
     ONBOARDING,
     AUDIT,

@@ -1,0 +1,1 @@
+"""BOMs, work orders and the shop floor."""

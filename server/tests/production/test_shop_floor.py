@@ -1,0 +1,133 @@
+from decimal import Decimal
+from uuid import UUID
+
+import pytest
+
+from dhuri.core.permissions import RoleKey
+from dhuri.production.subcontracting import report_subcontracted_work
+from tests.production.factories import (
+    build_action_path,
+    create_released_order,
+    create_shaft_bom,
+    produce_lot,
+    run_action,
+)
+from tests.support.clients import add_user
+from tests.support.factories import create_party, get_account_balances
+
+TURNING = {"process": "Turning", "setup_minutes": 30, "run_minutes": 3, "rate": 600}
+
+
+@pytest.fixture
+def bom(owner, steel):
+    return create_shaft_bom(owner, steel, operations=[TURNING])
+
+
+def send_entry(client, order, action, time=None, **body):
+    path = build_action_path(order, f"operations/{order['operations'][0]['id']}/{action}")
+    return client.post(path, body | {"at": time and f"2026-10-01T{time}:00Z"})
+
+
+def test_run_time_is_the_time_recorded_on_the_device_without_pauses(owner, order):
+    send_entry(owner, order, "start", "04:00")
+    send_entry(owner, order, "pause", "04:50", reason="Tool change")
+    send_entry(owner, order, "start", "05:10")
+
+    [operation] = send_entry(owner, order, "finish", "05:50").json()["operations"]
+
+    assert (operation["actual_minutes"], operation["cost"]) == ("90.000", "900.00")
+    time_logs = owner.list_records("/operation-time-logs")
+    assert [(log["minutes"], log["pause_reason"]) for log in time_logs] == [
+        ("40.000", ""),
+        ("50.000", "Tool change"),
+    ]
+
+
+def test_end_before_start_logs_no_negative_time(owner, order):
+    send_entry(owner, order, "start", "04:00")
+
+    [operation] = send_entry(owner, order, "finish", "03:58").json()["operations"]
+
+    assert operation["actual_minutes"] == "0.000"
+
+
+def test_time_belongs_to_the_starter_and_counts_to_their_author(owner, order):
+    operator = add_user(owner, RoleKey.SUPERVISOR)
+    send_entry(operator, order, "start")
+
+    send_entry(owner, order, "finish", good_qty=9, rejected_qty=1)
+
+    assert owner.list_records("/operation-time-logs")[0]["user_id"] == operator.user_id
+    assert owner.list_records("/operation-counts")[0]["user_id"] == owner.user_id
+
+
+def test_pause_needs_a_reason(owner, order):
+    send_entry(owner, order, "start")
+
+    assert list(send_entry(owner, order, "pause").json()["field_errors"]) == ["reason"]
+
+
+def test_running_operation_cannot_start_again(owner, order):
+    send_entry(owner, order, "start")
+
+    assert send_entry(owner, order, "start").json()["code"] == "invalid_status"
+
+
+def test_store_keeper_cannot_start_an_operation(owner, order):
+    assert send_entry(add_user(owner, RoleKey.STORE_KEEPER), order, "start").status_code == 403
+
+
+@pytest.mark.parametrize(
+    ("good_qty", "expected_status_code"), [(4, 200), (5, 409), (-6, 200), (-7, 409), (0, 422)]
+)
+def test_counts_stay_between_zero_and_the_order_quantity(
+    owner, order, good_qty, expected_status_code
+):
+    send_entry(owner, order, "record-count", good_qty=6)
+
+    response = send_entry(owner, order, "record-count", good_qty=good_qty)
+
+    assert response.status_code == expected_status_code
+
+
+def test_operation_without_logged_time_costs_its_standard_time(owner, order):
+    assert produce_lot(owner, order, 10)["output_value"] == "1700.00"
+
+
+@pytest.mark.parametrize("good_qty", [10, 0])
+def test_logged_time_is_shared_between_lots(owner, order, good_qty):
+    send_entry(owner, order, "start", "04:00")
+    send_entry(owner, order, "finish", "05:30", good_qty=good_qty)
+
+    output_values = [produce_lot(owner, order, qty)["output_value"] for qty in (4, 6)]
+
+    assert output_values == ["800.00", "2000.00"]
+
+
+def test_cancellation_stops_a_running_operation_and_writes_off_its_cost(owner, order):
+    send_entry(owner, order, "start", "04:00")
+
+    order = run_action(owner, order, "cancel", at="2026-10-01T04:30:00Z")
+
+    assert order["operations"][0]["status"] == "finished"
+    assert get_account_balances(owner)["production_loss"] == 300
+
+
+def test_job_card_cost_replaces_the_bom_rate(owner, steel):
+    subcontractor = create_party(owner, type="subcontractor")
+    plating = {"process": "Plating", "subcontractor_id": subcontractor["id"], "rate": 3}
+    order = create_released_order(owner, create_shaft_bom(owner, steel, operations=[plating]))
+    with owner.open_write_context() as context:
+        report_subcontracted_work(
+            context,
+            UUID(order["id"]),
+            UUID(order["operations"][0]["id"]),
+            cost=Decimal(45),
+            good_qty=Decimal(10),
+            rejected_qty=Decimal(0),
+            is_finished=True,
+        )
+
+    order = produce_lot(owner, order, 10)
+
+    assert (order["output_value"], order["operations"][0]["status"]) == ("1145.00", "finished")
