@@ -2,8 +2,10 @@ import {groupRecords, sortRecords} from '../utils/collections';
 import accountRoutes from './accountRoutes';
 import adminRoutes from './adminRoutes';
 import attachmentRoutes from './attachmentRoutes';
+import holidayRoutes from './holidayRoutes';
 import homeRoutes from './homeRoutes';
 import inventoryRoutes from './inventoryRoutes';
+import maintenanceRoutes from './maintenanceRoutes';
 import moreRoutes from './moreRoutes';
 import partyRoutes from './partyRoutes';
 import productionRoutes from './productionRoutes';
@@ -16,8 +18,10 @@ const MODULES = [
   accountRoutes,
   adminRoutes,
   attachmentRoutes,
+  holidayRoutes,
   homeRoutes,
   inventoryRoutes,
+  maintenanceRoutes,
   moreRoutes,
   partyRoutes,
   productionRoutes,

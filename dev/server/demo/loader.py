@@ -1,7 +1,9 @@
 """Loads the demo company through the real services, with dates relative to today."""
 
 from dev.server.demo.company import create_demo_company
+from dev.server.demo.holidays import load_holidays
 from dev.server.demo.inventory import load_inventory
+from dev.server.demo.maintenance import load_maintenance
 from dev.server.demo.parties import load_parties
 from dev.server.logins import LOGINS
 from dhuri.auth.identities import find_identity
@@ -13,6 +15,8 @@ from dhuri.invariants import find_invariant_violations
 LOADERS = [
     load_parties,
     load_inventory,
+    load_holidays,
+    load_maintenance,
 ]
 
 

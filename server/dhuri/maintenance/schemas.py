@@ -34,7 +34,7 @@ def validate_clock_time(value: datetime.time) -> datetime.time:
 
 
 ClockTime = Annotated[datetime.time, AfterValidator(validate_clock_time)]
-WorkingHours = Annotated[Decimal, Field(ge=1, le=24, decimal_places=2)]
+WorkingHours = Annotated[Decimal, Field(ge=1, le=24, decimal_places=3)]
 Weekdays = Annotated[
     list[Annotated[int, Field(ge=1, le=7)]],
     Field(min_length=1, max_length=7, description="ISO weekday numbers: 1 is Monday."),

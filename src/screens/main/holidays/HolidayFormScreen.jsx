@@ -1,0 +1,85 @@
+import {useSelector} from 'react-redux';
+import HeaderButton from '../../../components/HeaderButton';
+import MissingRecordScreen from '../../../components/MissingRecordScreen';
+import DateField from '../../../components/forms/DateField';
+import FormScreen from '../../../components/forms/FormScreen';
+import SelectField from '../../../components/forms/SelectField';
+import TextField from '../../../components/forms/TextField';
+import {useConfirm} from '../../../hooks/useConfirm';
+import {useRecordForm} from '../../../hooks/useRecordForm';
+import {useSaveOperation} from '../../../hooks/useSaveOperation';
+import {createHoliday, deleteHoliday, updateHoliday} from '../../../redux/operations/holidays';
+import {selectUserBranches} from '../../../redux/selectors/company';
+import {selectHoliday, selectHolidays} from '../../../redux/selectors/holidays';
+import {selectAccess} from '../../../redux/selectors/session';
+import {toRecordOptions} from '../../../utils/collections';
+import {formatDate} from '../../../utils/dates';
+
+const ALL_BRANCHES = {value: '', label: 'All branches'};
+
+const HolidayFormScreen = ({navigation, route}) => {
+  const holidayId = route.params?.holidayId;
+  const holiday = useSelector(state => selectHoliday(state, holidayId));
+  const holidays = useSelector(selectHolidays);
+  const branches = useSelector(selectUserBranches);
+  const hasAllBranches = useSelector(selectAccess).branch_ids === null;
+  const confirm = useConfirm();
+  const saveOperation = useSaveOperation();
+  const branchOptions = [...(hasAllBranches ? [ALL_BRANCHES] : []), ...toRecordOptions(branches)];
+  const newHoliday = {name: '', date: '', branch_id: branchOptions[0]?.value};
+  const editor = useRecordForm({
+    record: holiday,
+    toFormValues: ({name, date, branch_id} = newHoliday) => ({
+      name,
+      date,
+      branch_id: branch_id ?? '',
+    }),
+    toBody: ({name, date, branch_id}) => ({name: name.trim(), date, branch_id: branch_id || null}),
+    buildCreate: createHoliday,
+    buildUpdate: updateHoliday,
+    successMessage: 'Holiday saved',
+  });
+
+  const validateDate = (date, {id, branch_id}) => {
+    const duplicate = holidays.find(
+      other => other.id !== id && other.date === date && other.branch_id === (branch_id || null),
+    );
+    return duplicate && `This day is already a holiday: ${duplicate.name}.`;
+  };
+
+  const handleRemove = async () => {
+    const isConfirmed = await confirm({
+      title: `Remove ${holiday.name}?`,
+      message: `${formatDate(holiday.date)} becomes a working day.`,
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      editor.form.reset();
+      if (await saveOperation(deleteHoliday(holiday), 'Holiday removed')) {
+        navigation.goBack();
+      }
+    }
+  };
+
+  if (holidayId && !holiday) {
+    return <MissingRecordScreen title="Edit holiday" recordId={holidayId} />;
+  }
+  return (
+    <FormScreen
+      title={holiday ? 'Edit holiday' : 'New holiday'}
+      actions={
+        holiday && (
+          <HeaderButton icon="trash-can-outline" label="Remove holiday" onPress={handleRemove} />
+        )
+      }
+      editor={editor}
+      saveLabel="Save holiday">
+      <TextField name="name" label="Name" placeholder="Diwali" isRequired />
+      <DateField name="date" label="Date" validate={validateDate} isRequired />
+      <SelectField name="branch_id" label="Closed at" options={branchOptions} />
+    </FormScreen>
+  );
+};
+
+export default HolidayFormScreen;

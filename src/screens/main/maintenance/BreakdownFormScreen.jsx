@@ -1,0 +1,52 @@
+import {useSelector} from 'react-redux';
+import MissingRecordScreen from '../../../components/MissingRecordScreen';
+import FormScreen from '../../../components/forms/FormScreen';
+import TextField from '../../../components/forms/TextField';
+import {useOperationForm} from '../../../hooks/useOperationForm';
+import {useServerClock} from '../../../hooks/useServerClock';
+import {reportBreakdown} from '../../../redux/operations/maintenance';
+import {selectMachine} from '../../../redux/selectors/machines';
+import {generateId} from '../../../utils/ids';
+import {toEventTimeValues, toEventTimestamp} from '../../../utils/maintenance';
+import {MAX_LENGTHS} from '../../../utils/validation';
+import EventTimeFields from './EventTimeFields';
+import {useMachineHistory} from './useMachineHistory';
+
+const BreakdownFormScreen = ({route}) => {
+  const {machineId} = route.params;
+  const machine = useSelector(state => selectMachine(state, machineId));
+  const lastRepaired = useMachineHistory(machineId).breakdowns.find(({ended_at}) => ended_at);
+  const getTimestamp = useServerClock();
+  const editor = useOperationForm({
+    getDefaultValues: () => ({
+      id: generateId(),
+      description: '',
+      ...toEventTimeValues(getTimestamp()),
+    }),
+    buildOperation: values =>
+      reportBreakdown(machine, {
+        id: values.id,
+        machine_id: machineId,
+        description: values.description.trim(),
+        started_at: toEventTimestamp(values),
+      }),
+    successMessage: 'Breakdown reported',
+  });
+
+  return machine ? (
+    <FormScreen title="Report breakdown" subtitle={machine.name} editor={editor}>
+      <TextField
+        name="description"
+        label="What went wrong"
+        maxLength={MAX_LENGTHS.note}
+        isRequired
+        multiline
+      />
+      <EventTimeFields label="Stopped" earliestTimestamp={lastRepaired?.ended_at} />
+    </FormScreen>
+  ) : (
+    <MissingRecordScreen title="Report breakdown" recordId={machineId} />
+  );
+};
+
+export default BreakdownFormScreen;

@@ -1,0 +1,18 @@
+import {StyleSheet, View} from 'react-native';
+import ListRow from '../../../components/ListRow';
+import Text from '../../../components/Text';
+import {spacing} from '../../../theme/index';
+
+/** A row whose `notes` show in full, because an entry has no screen of its own. */
+const HistoryEntry = ({notes, ...rowProps}) => (
+  <View>
+    <ListRow {...rowProps} />
+    {notes ? <Text style={styles.notes}>{notes}</Text> : null}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  notes: {paddingBottom: spacing.md, paddingHorizontal: spacing.lg},
+});
+
+export default HistoryEntry;

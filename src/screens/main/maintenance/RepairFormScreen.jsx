@@ -1,0 +1,43 @@
+import {useSelector} from 'react-redux';
+import MissingRecordScreen from '../../../components/MissingRecordScreen';
+import RowGroup from '../../../components/RowGroup';
+import FormScreen from '../../../components/forms/FormScreen';
+import TextField from '../../../components/forms/TextField';
+import {useOperationForm} from '../../../hooks/useOperationForm';
+import {useServerClock} from '../../../hooks/useServerClock';
+import {resolveBreakdown} from '../../../redux/operations/maintenance';
+import {selectBreakdown, selectMachine} from '../../../redux/selectors/machines';
+import {toEventTimeValues, toEventTimestamp} from '../../../utils/maintenance';
+import {MAX_LENGTHS} from '../../../utils/validation';
+import BreakdownRow from './BreakdownRow';
+import EventTimeFields from './EventTimeFields';
+
+const RepairFormScreen = ({route}) => {
+  const {breakdownId} = route.params;
+  const breakdown = useSelector(state => selectBreakdown(state, breakdownId));
+  const machine = useSelector(state => selectMachine(state, breakdown?.machine_id));
+  const getTimestamp = useServerClock();
+  const editor = useOperationForm({
+    getDefaultValues: () => ({repair_notes: '', ...toEventTimeValues(getTimestamp())}),
+    buildOperation: values =>
+      resolveBreakdown(breakdown, machine, {
+        ended_at: toEventTimestamp(values),
+        repair_notes: values.repair_notes.trim(),
+      }),
+    successMessage: 'Marked repaired',
+  });
+
+  return machine ? (
+    <FormScreen title="Machine repaired" subtitle={machine.name} editor={editor}>
+      <RowGroup>
+        <BreakdownRow breakdown={breakdown} />
+      </RowGroup>
+      <EventTimeFields label="Repaired" earliestTimestamp={breakdown.started_at} />
+      <TextField name="repair_notes" label="What was done" maxLength={MAX_LENGTHS.note} multiline />
+    </FormScreen>
+  ) : (
+    <MissingRecordScreen title="Machine repaired" recordId={breakdownId} />
+  );
+};
+
+export default RepairFormScreen;
