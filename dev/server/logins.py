@@ -4,7 +4,7 @@ import json
 from pathlib import Path
 from uuid import UUID
 
-from dhuri.auth.identities import create_identity
+from dhuri.auth.identities import add_identity
 from dhuri.auth.models import Identity
 from dhuri.auth.schemas import Registration
 from dhuri.companies.roles import get_default_role
@@ -19,9 +19,9 @@ LOGINS = json.loads((Path(__file__).parents[1] / "logins.json").read_text())
 
 
 def create_login(runtime: Runtime, name: str, email: str, phone: str | None = None) -> Identity:
-    registration = Registration(name=name, email=email, phone=phone, password=LOGINS["password"])
+    identity = Identity(name=name, email=email, phone=phone, is_verified=True, is_self_registered=True)
     with open_session(runtime.engine) as session, session.begin():
-        return create_identity(session, registration)
+        return add_identity(session, identity, LOGINS["password"])
 
 
 def add_company_user(runtime: Runtime, company_id: UUID, identity: Identity, role: RoleKey) -> User:

@@ -5,14 +5,16 @@ from contextlib import asynccontextmanager
 from typing import Literal
 
 from fastapi import FastAPI
+from fastapi.concurrency import run_in_threadpool
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic import BaseModel
 
+from dhuri.companies.profile import refresh_deployment_fields
 from dhuri.core.body_limit import BodyLimitMiddleware
 from dhuri.core.database import create_database_engine
 from dhuri.core.error_handlers import register_error_handlers
 from dhuri.core.errors import ErrorBody
-from dhuri.core.messaging import MailSender, SmsGateway
+from dhuri.core.messaging import MailSender, SmsGateway, build_mail_sender, build_sms_gateway
 from dhuri.core.runtime import CurrentRuntime, Runtime
 from dhuri.core.settings import Settings
 from dhuri.domains import DOMAINS
@@ -28,11 +30,11 @@ def create_app(
     mail_sender: MailSender | None = None,
     sms_gateway: SmsGateway | None = None,
 ) -> FastAPI:
-    """Build the server. Without `settings`, it reads them from the environment."""
+    """Build the server. `settings` default to the environment, and each sender to `settings`."""
     app = create_api()
     settings = settings or Settings()
     engine = create_database_engine(settings.database_url.get_secret_value())
-    app.state.runtime = Runtime(settings, engine, DOMAINS, mail_sender, sms_gateway)
+    app.state.runtime = Runtime(settings, engine, DOMAINS, mail_sender or build_mail_sender(settings), sms_gateway or build_sms_gateway(settings))
     return app
 
 
@@ -60,6 +62,7 @@ def create_api() -> FastAPI:
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    await run_in_threadpool(refresh_deployment_fields, app.state.runtime)
     yield
     app.state.runtime.engine.dispose()
 

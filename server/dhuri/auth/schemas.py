@@ -1,4 +1,5 @@
-from typing import Annotated, Self
+import re
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import AfterValidator, BaseModel, Field, StringConstraints, model_validator
@@ -12,13 +13,22 @@ from dhuri.core.identifier_types import (
 from dhuri.core.schemas import Name, RequestModel
 
 
+def is_email(identifier: str) -> bool:
+    return "@" in identifier
+
+
 def normalize_identifier(text: str) -> str:
-    return normalize_email(text) if "@" in text else normalize_phone(text)
+    return normalize_email(text) if is_email(text) else normalize_phone(text)
+
+
+def normalize_code(text: str) -> str:
+    return re.sub(r"[\s-]", "", text).upper()
 
 
 Identifier = Annotated[str, Field(max_length=254), AfterValidator(normalize_identifier)]
 Password = Annotated[str, StringConstraints(strip_whitespace=False, max_length=200)]
 NewPassword = Annotated[Password, Field(min_length=8)]
+TypedCode = Annotated[str, Field(min_length=1, max_length=40), AfterValidator(normalize_code)]
 
 
 class Registration(RequestModel):
@@ -26,6 +36,9 @@ class Registration(RequestModel):
     email: OptionalEmail = None
     phone: OptionalPhone = None
     password: NewPassword
+    code: TypedCode | None = Field(
+        None, description="The one-time code for `email`, or else `phone`. The first needs none."
+    )
 
     @model_validator(mode="after")
     def require_identifier(self) -> Self:
@@ -37,6 +50,33 @@ class Registration(RequestModel):
 class PasswordLogin(RequestModel):
     identifier: Identifier
     password: Password
+
+
+class CodeRequest(RequestModel):
+    identifier: Identifier
+
+
+class CodeLogin(CodeRequest):
+    code: TypedCode
+
+
+class PasswordReset(CodeLogin):
+    password: NewPassword
+
+
+class PasswordChange(RequestModel):
+    current_password: Password = Field("", description="Empty for an identity without a password.")
+    password: NewPassword
+
+
+class CodeReceipt(BaseModel):
+    """The same whether or not an account exists."""
+
+    expires_in_seconds: int
+
+
+class SignInOptions(BaseModel):
+    registration: Literal["first", "code", "invitation"]
 
 
 class TokenRefresh(RequestModel):
@@ -59,4 +99,6 @@ class Profile(BaseModel):
     name: str
     email: str | None
     phone: str | None
+    has_password: bool
+    can_create_company: bool
     memberships: list[Membership]

@@ -49,6 +49,17 @@ def end_session(session: Session, session_id: UUID) -> None:
     session.exec(delete(DeviceSession).where(col(DeviceSession.id) == session_id))
 
 
+def end_all_sessions(
+    session: Session, auth_subject: UUID, kept_session_id: UUID | None = None
+) -> None:
+    session.exec(
+        delete(DeviceSession).where(
+            col(DeviceSession.auth_subject) == auth_subject,
+            col(DeviceSession.id).is_distinct_from(kept_session_id),
+        )
+    )
+
+
 def issue_tokens(settings: Settings, device_session: DeviceSession) -> TokenPair:
     claims = TokenClaims(device_session.auth_subject, device_session.id)
     refresh_token = encode_token(settings, TokenType.REFRESH, claims)

@@ -37,7 +37,7 @@ class AuditLog(CompanyRow, table=True):
     """One transaction's change to one record. An update holds only the changed fields."""
 
     __tablename__ = "audit_logs"
-    __table_args__ = (Index(None, "entity_id"),)
+    __table_args__ = (Index(None, "entity_id"), Index(None, "company_id", "at"))
     is_immutable = True
 
     user_id: UUID | None = columns.uuid_column()

@@ -39,6 +39,9 @@ class Company(CompanyRow, table=True):
     bank_account_number: str = columns.string_column(40)
     bank_ifsc: str = columns.string_column(11)
     upi_id: str = columns.string_column(120)
+    # Copies of the server's settings, which the server refreshes when it starts.
+    deployment: str = columns.string_column(6, default="onprem")
+    api_base_url: str = columns.string_column(200)
 
     latest_revision: int = columns.big_integer_column()
     # The last revision that changed each table, so that a pull queries only those that changed.
@@ -59,8 +62,11 @@ class User(CompanyRow, table=True):
     """An identity's membership of one company. `auth_subject` is None until the person joins."""
 
     __tablename__ = "users"
-    __table_args__ = (UniqueConstraint("auth_subject", "company_id"),)
-    restricted_fields = dict.fromkeys(["auth_subject", "phone", "email"], USER_MANAGE)
+    __table_args__ = (UniqueConstraint("auth_subject", "company_id"), Index(None, "access_code_hash"))
+    restricted_fields = dict.fromkeys(
+        ["auth_subject", "phone", "email", "access_code_expires_at", "signed_out_at"], USER_MANAGE
+    )
+    private_fields = frozenset({"access_code_hash"})
 
     auth_subject: UUID | None = columns.uuid_column()
     name: str = columns.string_column(120)
@@ -70,6 +76,10 @@ class User(CompanyRow, table=True):
     # None grants every branch, including those created later.
     branch_ids: list[str] | None = columns.json_column(lambda: None)
     active: bool = True
+    # The code that an admin hands over: an invitation, or a password reset once the person joined.
+    access_code_hash: str | None = columns.string_column(64, default=None)
+    access_code_expires_at: datetime | None = columns.optional_timestamp_column()
+    signed_out_at: datetime | None = columns.optional_timestamp_column()
 
 
 class DeviceSession(SQLModel, table=True):

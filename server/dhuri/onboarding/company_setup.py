@@ -1,5 +1,8 @@
 from uuid import UUID
 
+from dhuri.auth.identities import can_create_company
+from dhuri.companies.profile import get_deployment_fields
+from dhuri.core.database import open_session
 from dhuri.auth.models import Identity
 from dhuri.companies.branches import create_branch
 from dhuri.companies.entities import COMPANIES
@@ -24,7 +27,15 @@ def create_company(
 ) -> Record:
     """Create a company with every domain's default rows, owned by `auth_subject`."""
     require_gstin_in_state(body.gstin, body.state_code)
-    company = Company(**body.model_dump(exclude={"branch", "location"}), sync_epoch=generate_id())
+    with open_session(runtime.engine) as session:
+        identity = session.get_one(Identity, auth_subject)
+        if not can_create_company(session, runtime.settings, identity):
+            raise PermissionDeniedError("Only the owner of a company can add another one here.")
+    company = Company(
+        **body.model_dump(exclude={"branch", "location"}),
+        **get_deployment_fields(runtime.settings),
+        sync_epoch=generate_id(),
+    )
     owner_id = generate_id()
     caller = Caller(company.id, owner_id, is_owner=True, device_id=device_id)
 
@@ -34,7 +45,7 @@ def create_company(
         for domain in runtime.domains:
             for seed_company in domain.company_seeders:
                 seed_company(context)
-        add_owner(context, owner_id, context.session.get_one(Identity, auth_subject))
+        add_owner(context, owner_id, identity)
         return get_record(context, COMPANIES, company.id)
 
 

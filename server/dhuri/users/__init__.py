@@ -1,0 +1,1 @@
+"""Manages a company's users, their roles, and the codes with which they join."""

@@ -1,0 +1,4 @@
+from dhuri.core.runtime import Domain
+from dhuri.users import join_router, role_router, user_router
+
+DOMAIN = Domain(routers=[user_router.router, role_router.router, join_router.router])
