@@ -6,7 +6,6 @@ from uuid import UUID
 
 from dhuri.auth.identities import add_identity
 from dhuri.auth.models import Identity
-from dhuri.auth.schemas import Registration
 from dhuri.companies.roles import get_default_role
 from dhuri.core.caller import build_system_caller
 from dhuri.core.database import open_session
@@ -19,7 +18,9 @@ LOGINS = json.loads((Path(__file__).parents[1] / "logins.json").read_text())
 
 
 def create_login(runtime: Runtime, name: str, email: str, phone: str | None = None) -> Identity:
-    identity = Identity(name=name, email=email, phone=phone, is_verified=True, is_self_registered=True)
+    identity = Identity(
+        name=name, email=email, phone=phone, is_verified=True, is_self_registered=True
+    )
     with open_session(runtime.engine) as session, session.begin():
         return add_identity(session, identity, LOGINS["password"])
 

@@ -17,6 +17,7 @@ from dhuri.reports.domain import DOMAIN as REPORTS
 from dhuri.statements.domain import DOMAIN as STATEMENTS
 from dhuri.sync.domain import DOMAIN as SYNC
 from dhuri.tds.domain import DOMAIN as TDS
+from dhuri.users.domain import DOMAIN as USERS
 
 DOMAINS = (
     AUTH,
@@ -36,4 +37,5 @@ DOMAINS = (
     SYNC,
     HOLIDAYS,
     STATEMENTS,
+    USERS,
 )

@@ -34,7 +34,13 @@ def create_app(
     app = create_api()
     settings = settings or Settings()
     engine = create_database_engine(settings.database_url.get_secret_value())
-    app.state.runtime = Runtime(settings, engine, DOMAINS, mail_sender or build_mail_sender(settings), sms_gateway or build_sms_gateway(settings))
+    app.state.runtime = Runtime(
+        settings,
+        engine,
+        DOMAINS,
+        mail_sender or build_mail_sender(settings),
+        sms_gateway or build_sms_gateway(settings),
+    )
     return app
 
 

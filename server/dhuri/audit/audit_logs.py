@@ -1,7 +1,10 @@
+from datetime import timedelta
+
 from dhuri.audit.entities import AUDIT_LOGS
 from dhuri.audit.schemas import AuditLogQuery
 from dhuri.core.caller import Caller
 from dhuri.core.context import ReadContext
+from dhuri.core.dates import get_day_start
 from dhuri.core.entities import ENTITIES, Entity
 from dhuri.core.pagination import Page, list_page
 from dhuri.core.records import list_hidden_fields
@@ -9,7 +12,14 @@ from dhuri.core.tables import Record, TenantRow
 
 
 def list_audit_logs(context: ReadContext, query: AuditLogQuery) -> Page:
-    page = list_page(context, AUDIT_LOGS, query, sort_field="revision", is_descending=True)
+    conditions = []
+    if query.start_date:
+        conditions.append(AUDIT_LOGS.table.c.at >= get_day_start(query.start_date))
+    if query.end_date:
+        conditions.append(AUDIT_LOGS.table.c.at < get_day_start(query.end_date + timedelta(days=1)))
+    page = list_page(
+        context, AUDIT_LOGS, query, *conditions, sort_field="revision", is_descending=True
+    )
     for entry in page["items"]:
         for values in filter(None, (entry["before"], entry["after"])):
             redact_values(context.caller, ENTITIES[entry["entity"]], values)
@@ -21,6 +31,8 @@ def redact_values(caller: Caller, entity: Entity, values: Record) -> None:
     for name, child_model in entity.children.items():
         for child_values in values.get(name, ()):
             remove_hidden_fields(caller, child_model, child_values)
+    if entity.row_restriction:
+        entity.row_restriction.redact_record(caller, values, entity.children)
 
 
 def remove_hidden_fields(caller: Caller, model: type[TenantRow], values: Record) -> None:

@@ -56,7 +56,9 @@ def change_password(session: Session, claims: TokenClaims, body: PasswordChange)
     identity = session.get_one(Identity, claims.auth_subject, with_for_update=True)
     # A reset may have ended this session while the request waited for the lock.
     require_device_session(session, claims)
-    if identity.password_hash and not is_password_correct(identity.password_hash, body.current_password):
+    if identity.password_hash and not is_password_correct(
+        identity.password_hash, body.current_password
+    ):
         raise InvalidInputError("This is not your current password.", field="current_password")
     identity.password_hash = hash_password(body.password)
     end_all_sessions(session, identity.id, kept_session_id=claims.session_id)

@@ -11,10 +11,11 @@ from dhuri.auth.schemas import Membership, Profile, is_email
 from dhuri.core.caller import build_user_caller
 from dhuri.core.errors import ConflictError
 from dhuri.core.settings import Settings
+from dhuri.core.tables import Record
 from dhuri.core.tenancy import Company, User
 
 
-def build_contact_fields(identifier: str) -> dict[str, str | None]:
+def build_contact_fields(identifier: str) -> Record:
     """Return `email` and `phone` of an identity that has only `identifier`."""
     if is_email(identifier):
         return {"email": identifier, "phone": None}
@@ -34,7 +35,9 @@ def add_identity(session: Session, identity: Identity, password: str) -> Identit
     try:
         session.flush()
     except IntegrityError as error:
-        raise ConflictError("This phone or e-mail already has an account. Sign in instead.") from error
+        raise ConflictError(
+            "This phone or e-mail already has an account. Sign in instead."
+        ) from error
     return identity
 
 

@@ -42,7 +42,9 @@ class MessageQueue:
             logger.error("code delivery failed: %s", error)
 
 
-async def get_message_queue(runtime: CurrentRuntime, background_tasks: BackgroundTasks) -> MessageQueue:
+async def get_message_queue(
+    runtime: CurrentRuntime, background_tasks: BackgroundTasks
+) -> MessageQueue:
     return MessageQueue(runtime, background_tasks)
 
 

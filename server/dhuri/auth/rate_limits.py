@@ -68,8 +68,11 @@ class RateLimiter:
         """Return the counter's key, or raise RateLimitError if the attempt exceeds `limit`."""
         now = get_current_time()
         key_hash = calculate_keyed_hash(self.runtime.settings, f"{limit.name}:{subject}")
-        attempt_count, expires_at = col(RateLimitCounter.attempt_count), col(RateLimitCounter.expires_at)
-        # MySQL assigns in order, so `expires_at` must be last for both conditions to see its old value.
+        attempt_count, expires_at = (
+            col(RateLimitCounter.attempt_count),
+            col(RateLimitCounter.expires_at),
+        )
+        # MySQL assigns in order, and both conditions need the old `expires_at`, so it comes last.
         assignments = [
             ("attempt_count", case((expires_at > now, attempt_count + 1), else_=1)),
             ("expires_at", case((expires_at > now, expires_at), else_=now + limit.window)),

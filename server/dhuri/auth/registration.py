@@ -42,14 +42,19 @@ def register_first_identity(runtime: Runtime, body: Registration) -> Identity:
         raise PermissionDeniedError(INVITATION_REQUIRED_MESSAGE) from error
 
 
-def register_verified_identity(runtime: Runtime, limiter: RateLimiter, body: Registration) -> Identity:
+def register_verified_identity(
+    runtime: Runtime, limiter: RateLimiter, body: Registration
+) -> Identity:
     """Store only the identifier that the code proves."""
     identifier = body.email or body.phone
     if not (identifier and body.code):
         raise InvalidInputError("Enter the code that was sent to you.", field="code")
     consume_code(runtime, limiter, identifier, body.code)
     identity = Identity(
-        name=body.name, **build_contact_fields(identifier), is_self_registered=True, is_verified=True
+        name=body.name,
+        **build_contact_fields(identifier),
+        is_self_registered=True,
+        is_verified=True,
     )
     with open_session(runtime.engine) as session, session.begin():
         return add_identity(session, identity, body.password)

@@ -4,8 +4,17 @@ from dhuri.auth import credentials, identities, one_time_codes, registration, se
 from dhuri.auth.messages import CurrentMessageQueue
 from dhuri.auth.rate_limits import PASSWORD_FAILURES_PER_IDENTIFIER, CurrentRateLimiter
 from dhuri.auth.schemas import (
-    CodeLogin, CodeReceipt, CodeRequest, PasswordChange, PasswordLogin, PasswordReset, Profile,
-    Registration, SignInOptions, TokenPair, TokenRefresh,
+    CodeLogin,
+    CodeReceipt,
+    CodeRequest,
+    PasswordChange,
+    PasswordLogin,
+    PasswordReset,
+    Profile,
+    Registration,
+    SignInOptions,
+    TokenPair,
+    TokenRefresh,
 )
 from dhuri.core.authentication import DeviceId, SignedInClaims
 from dhuri.core.database import open_session
@@ -22,7 +31,10 @@ def get_sign_in_options(runtime: CurrentRuntime) -> SignInOptions:
 
 @router.post("/register", status_code=201)
 def register_identity(
-    body: Registration, runtime: CurrentRuntime, limiter: CurrentRateLimiter, device_id: DeviceId = ""
+    body: Registration,
+    runtime: CurrentRuntime,
+    limiter: CurrentRateLimiter,
+    device_id: DeviceId = "",
 ) -> TokenPair:
     identity = registration.register_identity(runtime, limiter, body)
     with open_session(runtime.engine) as session, session.begin():
@@ -31,7 +43,10 @@ def register_identity(
 
 @router.post("/login")
 def sign_in_with_password(
-    body: PasswordLogin, runtime: CurrentRuntime, limiter: CurrentRateLimiter, device_id: DeviceId = ""
+    body: PasswordLogin,
+    runtime: CurrentRuntime,
+    limiter: CurrentRateLimiter,
+    device_id: DeviceId = "",
 ) -> TokenPair:
     with (
         limiter.limit_failures(PASSWORD_FAILURES_PER_IDENTIFIER, body.identifier),
@@ -44,7 +59,10 @@ def sign_in_with_password(
 
 @router.post("/otp/request")
 def request_one_time_code(
-    body: CodeRequest, runtime: CurrentRuntime, limiter: CurrentRateLimiter, messages: CurrentMessageQueue
+    body: CodeRequest,
+    runtime: CurrentRuntime,
+    limiter: CurrentRateLimiter,
+    messages: CurrentMessageQueue,
 ) -> CodeReceipt:
     """Send a code for sign-in, registration or a password reset."""
     limiter.count_message(body.identifier)
@@ -64,7 +82,10 @@ def sign_in_with_code(
 
 @router.post("/password/reset")
 def reset_password(
-    body: PasswordReset, runtime: CurrentRuntime, limiter: CurrentRateLimiter, device_id: DeviceId = ""
+    body: PasswordReset,
+    runtime: CurrentRuntime,
+    limiter: CurrentRateLimiter,
+    device_id: DeviceId = "",
 ) -> TokenPair:
     one_time_codes.consume_code(runtime, limiter, body.identifier, body.code)
     with open_session(runtime.engine) as session, session.begin():
@@ -75,7 +96,10 @@ def reset_password(
 
 @router.post("/password/change")
 def change_password(
-    body: PasswordChange, claims: SignedInClaims, runtime: CurrentRuntime, limiter: CurrentRateLimiter
+    body: PasswordChange,
+    claims: SignedInClaims,
+    runtime: CurrentRuntime,
+    limiter: CurrentRateLimiter,
 ) -> Profile:
     with (
         limiter.limit_failures(PASSWORD_FAILURES_PER_IDENTIFIER, str(claims.auth_subject)),

@@ -1,9 +1,10 @@
-from dhuri.companies.models import Branch, Location, NumberSeries
+from dhuri.companies.models import Branch, CompanyLogo, Location, NumberSeries
 from dhuri.companies.permissions import COMPANY_UPDATE
 from dhuri.core.entities import EVERY_MEMBER, Entity, build_company_wide_scope, register_entity
 from dhuri.core.tenancy import Company, Role, User
 
 COMPANIES = register_entity(Entity(Company, "company", EVERY_MEMBER))
+COMPANY_LOGOS = register_entity(Entity(CompanyLogo, "logo", EVERY_MEMBER))
 BRANCHES = register_entity(Entity(Branch, "branch", EVERY_MEMBER))
 LOCATIONS = register_entity(
     Entity(Location, "location", EVERY_MEMBER, scope=build_company_wide_scope)

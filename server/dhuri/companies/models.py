@@ -2,9 +2,21 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import UniqueConstraint
+from sqlalchemy.dialects import mysql
+from sqlmodel import Field
 
 from dhuri.core import columns
 from dhuri.core.tables import CompanyRow
+
+
+class CompanyLogo(CompanyRow, table=True):
+    """`id` is the company's. The logo is not on the company row, which every request loads."""
+
+    __tablename__ = "company_logos"
+    unaudited_fields = frozenset({"data_uri"})
+
+    file_name: str = columns.string_column(120)
+    data_uri: str = Field(sa_type=mysql.MEDIUMTEXT)
 
 
 class Branch(CompanyRow, table=True):
@@ -40,6 +52,8 @@ class Location(CompanyRow, table=True):
     name: str = columns.string_column(160)
     type: LocationType = columns.enum_column(LocationType)
     party_id: UUID | None = columns.uuid_column()
+    # On an in-transit location: the receiving branch, whose users also see the stock.
+    to_branch_id: UUID | None = columns.reference_column("branches")
 
 
 class NumberSeries(CompanyRow, table=True):

@@ -1,12 +1,10 @@
 """Consecutive numbers such as INV/26-27/0001, per kind, GSTIN and financial year."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date
 from itertools import count
-
-from sqlmodel import col
 
 from dhuri.companies.models import NumberSeries
 from dhuri.core.context import ReadContext, WriteContext
@@ -19,26 +17,56 @@ MAX_NUMBER_LENGTH = 16
 
 @dataclass(frozen=True)
 class SeriesKind:
+    """Defining a kind adds it to `SERIES_KINDS`, and so to the number series settings."""
+
     key: str
+    """Users see it with spaces for underscores, unless there is a `label`."""
     default_prefix: str
+    label: str = ""
+    is_per_gstin: bool = False
+    """False for a kind that is numbered across the company, with a `gstin` of None."""
+
+    def __post_init__(self) -> None:
+        SERIES_KINDS[self.key] = self
+
+
+SERIES_KINDS: dict[str, SeriesKind] = {}
 
 
 def allocate_number(
     context: WriteContext, kind: SeriesKind, gstin: str | None, business_date: date
 ) -> str:
     """Take the next number. A rollback returns it, so the series has no gap."""
+    return allocate_numbers(context, kind, gstin, business_date, number_count=1)[0]
+
+
+def allocate_numbers(
+    context: WriteContext,
+    kind: SeriesKind,
+    gstin: str | None,
+    business_date: date,
+    number_count: int,
+) -> list[str]:
     start_year = get_year_start(business_date, context.company.fy_start.month).year
     series = ensure_series(context, kind, gstin or "", start_year)
-    number = format_number(series.prefix, start_year, series.next_number)
-    series.next_number += 1
-    return number
+    sequences = range(series.next_number, series.next_number + number_count)
+    series.next_number = sequences.stop
+    return [format_number(series.prefix, start_year, sequence) for sequence in sequences]
 
 
 def ensure_series(
     context: WriteContext, kind: SeriesKind, gstin: str, start_year: int
 ) -> NumberSeries:
     statement = context.select_company_rows(NumberSeries).where(NumberSeries.kind == kind.key)
-    all_series = context.session.exec(statement.order_by(col(NumberSeries.start_year))).all()
+    all_series = context.session.exec(statement).all()
+    series = resolve_series(all_series, kind, gstin, start_year)
+    return series if series in context.session else context.add_row(series)
+
+
+def resolve_series(
+    all_series: Sequence[NumberSeries], kind: SeriesKind, gstin: str, start_year: int
+) -> NumberSeries:
+    """Return the match among `all_series` of `kind`, or an unsaved series with the defaults."""
     series_by_year = {series.start_year: series for series in all_series if series.gstin == gstin}
     if start_year in series_by_year:
         return series_by_year[start_year]
@@ -47,9 +75,7 @@ def ensure_series(
         prefix = series_by_year[max(series_by_year)].prefix
     else:
         prefix = choose_unused_prefix(kind.default_prefix, {series.prefix for series in all_series})
-    return context.add_row(
-        NumberSeries(kind=kind.key, gstin=gstin, start_year=start_year, prefix=prefix)
-    )
+    return NumberSeries(kind=kind.key, gstin=gstin, start_year=start_year, prefix=prefix)
 
 
 def choose_unused_prefix(default_prefix: str, used_prefixes: set[str]) -> str:

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from dhuri.companies import branches, locations
-from dhuri.companies.entities import BRANCHES, LOCATIONS, ROLES, USERS
+from dhuri.companies.entities import BRANCHES, LOCATIONS
 from dhuri.companies.permissions import BRANCH_MANAGE
 from dhuri.companies.schemas import BranchCreate, BranchUpdate, LocationCreate, LocationUpdate
 from dhuri.core.access import Reader, Writer, allow_view, allow_write
@@ -47,17 +47,3 @@ def create_location(body: LocationCreate, writer: BranchWriter) -> Response:
 @router.patch("/locations/{location_id}", response_model=LOCATIONS.read_schema)
 def update_location(location_id: UUID, body: LocationUpdate, writer: BranchWriter) -> Response:
     return writer.run_service(locations.update_location, location_id, body)
-
-
-@router.get("/roles", response_model=ROLES.page_schema)
-def list_roles(
-    query: Annotated[PageQuery, Query()], reader: Annotated[Reader, allow_view(ROLES)]
-) -> Response:
-    return reader.run_query(list_page, ROLES, query)
-
-
-@router.get("/users", response_model=USERS.page_schema)
-def list_users(
-    query: Annotated[PageQuery, Query()], reader: Annotated[Reader, allow_view(USERS)]
-) -> Response:
-    return reader.run_query(list_page, USERS, query)

@@ -40,7 +40,9 @@ class SmtpMailSender:
                 if settings.smtp_security == "starttls":
                     connection.starttls(context=tls_context)
                 if settings.smtp_username:
-                    connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
+                    connection.login(
+                        settings.smtp_username, settings.smtp_password.get_secret_value()
+                    )
                 connection.send_message(self.build_message(recipient, subject, body))
         except OSError as error:
             raise DeliveryError(f"SMTP host {settings.smtp_host} failed: {error}") from error
@@ -48,7 +50,9 @@ class SmtpMailSender:
     def open_connection(self, tls_context: ssl.SSLContext) -> smtplib.SMTP:
         host, port = self.settings.smtp_host, self.settings.smtp_port
         if self.settings.smtp_security == "tls":
-            return smtplib.SMTP_SSL(host, port, timeout=DELIVERY_TIMEOUT_SECONDS, context=tls_context)
+            return smtplib.SMTP_SSL(
+                host, port, timeout=DELIVERY_TIMEOUT_SECONDS, context=tls_context
+            )
         return smtplib.SMTP(host, port, timeout=DELIVERY_TIMEOUT_SECONDS)
 
     def build_message(self, recipient: str, subject: str, body: str) -> EmailMessage:

@@ -44,7 +44,9 @@ class Settings(DatabaseSettings):
         if self.smtp_host and not self.smtp_from:
             raise ValueError("SMTP_FROM is required when SMTP_HOST is set")
         if self.smtp_security == "none" and self.smtp_host not in LOOPBACK_HOSTS:
-            raise ValueError(f"SMTP_SECURITY=none needs a loopback SMTP_HOST, got {self.smtp_host!r}")
+            raise ValueError(
+                f"SMTP_SECURITY=none needs a loopback SMTP_HOST, got {self.smtp_host!r}"
+            )
         url = self.sms_gateway_url
         if url and url.scheme != "https" and url.host not in LOOPBACK_HOSTS:
             raise ValueError(f"SMS_GATEWAY_URL must use https for host {url.host!r}")

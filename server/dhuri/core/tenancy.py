@@ -62,7 +62,10 @@ class User(CompanyRow, table=True):
     """An identity's membership of one company. `auth_subject` is None until the person joins."""
 
     __tablename__ = "users"
-    __table_args__ = (UniqueConstraint("auth_subject", "company_id"), Index(None, "access_code_hash"))
+    __table_args__ = (
+        UniqueConstraint("auth_subject", "company_id"),
+        Index(None, "access_code_hash"),
+    )
     restricted_fields = dict.fromkeys(
         ["auth_subject", "phone", "email", "access_code_expires_at", "signed_out_at"], USER_MANAGE
     )

@@ -39,7 +39,9 @@ def issue_access_code(
 
     code = "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
     lifetime = PASSWORD_RESET_LIFETIME if user.auth_subject else INVITATION_LIFETIME
-    access_code = AccessCode(code=f"{code[:5]}-{code[5:]}", expires_at=get_current_time() + lifetime)
+    access_code = AccessCode(
+        code=f"{code[:5]}-{code[5:]}", expires_at=get_current_time() + lifetime
+    )
     user.access_code_hash = calculate_keyed_hash(settings, code)
     user.access_code_expires_at = access_code.expires_at
     if user.auth_subject is None:
@@ -47,7 +49,9 @@ def issue_access_code(
     return access_code
 
 
-def enqueue_invitation(context: WriteContext, messages: MessageQueue, user: User, code: str) -> None:
+def enqueue_invitation(
+    context: WriteContext, messages: MessageQueue, user: User, code: str
+) -> None:
     company = context.company
     server_text = f" Server address: {company.api_base_url}" if company.api_base_url else ""
     for identifier in filter(None, (user.phone, user.email)):

@@ -1,6 +1,10 @@
 from fastapi import APIRouter
 
-from dhuri.auth.rate_limits import CODE_FAILURES_PER_IDENTIFIER, PASSWORD_FAILURES_PER_IDENTIFIER, CurrentRateLimiter
+from dhuri.auth.rate_limits import (
+    CODE_FAILURES_PER_IDENTIFIER,
+    PASSWORD_FAILURES_PER_IDENTIFIER,
+    CurrentRateLimiter,
+)
 from dhuri.auth.schemas import Membership, TokenPair
 from dhuri.core.authentication import DeviceId, SignedInClaims
 from dhuri.core.runtime import CurrentRuntime
@@ -12,7 +16,10 @@ router = APIRouter(prefix="/auth", tags=["Sign-in"])
 
 @router.post("/join")
 def sign_in_with_access_code(
-    body: AccessCodeLogin, runtime: CurrentRuntime, limiter: CurrentRateLimiter, device_id: DeviceId = ""
+    body: AccessCodeLogin,
+    runtime: CurrentRuntime,
+    limiter: CurrentRateLimiter,
+    device_id: DeviceId = "",
 ) -> TokenPair:
     """Redeem an admin's invitation or password reset code."""
     with limiter.limit_failures(PASSWORD_FAILURES_PER_IDENTIFIER, body.identifier):

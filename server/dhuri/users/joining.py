@@ -17,7 +17,11 @@ from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.runtime import Runtime
 from dhuri.core.tenancy import User
 from dhuri.core.transaction import open_write_context
-from dhuri.users.access_codes import build_invalid_code_error, get_user_by_code, require_single_company
+from dhuri.users.access_codes import (
+    build_invalid_code_error,
+    get_user_by_code,
+    require_single_company,
+)
 from dhuri.users.schemas import AccessCodeLogin
 from dhuri.users.users import revoke_access_code
 
@@ -34,17 +38,23 @@ def sign_in_with_access_code(runtime: Runtime, body: AccessCodeLogin, device_id:
         return start_session(context.session, runtime.settings, identity.id, device_id)
 
 
-def accept_invitation(runtime: Runtime, auth_subject: UUID, code: str, device_id: str) -> Membership:
+def accept_invitation(
+    runtime: Runtime, auth_subject: UUID, code: str, device_id: str
+) -> Membership:
     """Join as the signed-in identity, whichever phone or e-mail was invited."""
     with redeem_access_code(runtime, code, device_id) as (context, user):
         if user.auth_subject:
             raise build_invalid_code_error()
         link_identity(context, user, context.session.get_one(Identity, auth_subject))
-        return Membership(company_id=context.company.id, company_name=context.company.name, user_id=user.id)
+        return Membership(
+            company_id=context.company.id, company_name=context.company.name, user_id=user.id
+        )
 
 
 @contextmanager
-def redeem_access_code(runtime: Runtime, code: str, device_id: str) -> Iterator[tuple[WriteContext, User]]:
+def redeem_access_code(
+    runtime: Runtime, code: str, device_id: str
+) -> Iterator[tuple[WriteContext, User]]:
     """Yield the code's user in a write transaction. The code is used up if the block succeeds."""
     with open_session(runtime.engine) as session:
         user = get_user_by_code(session, runtime.settings, code)
@@ -79,6 +89,10 @@ def resolve_invited_identity(context: WriteContext, user: User, body: AccessCode
 
 
 def link_identity(context: WriteContext, user: User, identity: Identity) -> None:
-    if context.session.exec(context.select_rows(User).where(User.auth_subject == identity.id)).first():
+    if context.session.exec(
+        context.select_rows(User).where(User.auth_subject == identity.id)
+    ).first():
         raise ConflictError(f"You are already a user of {context.company.name}.", field="code")
-    user.sqlmodel_update({"auth_subject": identity.id, "phone": identity.phone, "email": identity.email})
+    user.sqlmodel_update(
+        {"auth_subject": identity.id, "phone": identity.phone, "email": identity.email}
+    )

@@ -41,7 +41,9 @@ def delete_role(context: WriteContext, role_id: UUID) -> DeletedRecord:
         raise ConflictError("A built-in role cannot be deleted.")
     for user in context.session.exec(context.select_rows(User)):
         if str(role.id) in user.role_ids:
-            raise ConflictError(f"{user.name} has this role. Change their roles first.", code="in_use")
+            raise ConflictError(
+                f"{user.name} has this role. Change their roles first.", code="in_use"
+            )
     context.delete_row(role)
     return DeletedRecord(id=role_id)
 

@@ -51,4 +51,6 @@ def issue_access_code(
 ) -> Response:
     """Return a code for `POST /auth/join`: an invitation, or a password reset after joining."""
     limiter.count_message(str(user_id))
-    return writer.run_service(access_codes.issue_access_code, writer.runtime.settings, messages, user_id)
+    return writer.run_service(
+        access_codes.issue_access_code, writer.runtime.settings, messages, user_id
+    )

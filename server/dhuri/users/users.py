@@ -26,10 +26,10 @@ def get_manageable_user(context: ReadContext, user_id: UUID) -> User:
 
 def create_user(context: WriteContext, body: UserCreate) -> User:
     """Add a user who has no access until they redeem an access code."""
-    user = User(id=body.id, **resolve_changes(context, body))
+    user = context.add_row(User(id=body.id, **resolve_changes(context, body)))
     require_grantable_access(context, user)
     require_unique_contact(context, user)
-    return context.add_row(user)
+    return user
 
 
 def update_user(context: WriteContext, user_id: UUID, body: UserUpdate) -> User:
@@ -69,14 +69,17 @@ def resolve_changes(context: ReadContext, body: UserUpdate) -> Record:
     if body.role_ids:
         changes["role_ids"] = sorted(map(str, context.get_rows(Role, body.role_ids, "role_ids")))
     if body.branch_ids:
-        changes["branch_ids"] = sorted(map(str, context.get_rows(Branch, body.branch_ids, "branch_ids")))
+        changes["branch_ids"] = sorted(
+            map(str, context.get_rows(Branch, body.branch_ids, "branch_ids"))
+        )
     return changes
 
 
 def require_grantable_access(context: ReadContext, user: User) -> None:
     if not has_access_of(context, user):
         raise PermissionDeniedError(
-            "You can give only the permissions and branches that you have yourself.", field="role_ids"
+            "You can give only the permissions and branches that you have yourself.",
+            field="role_ids",
         )
 
 

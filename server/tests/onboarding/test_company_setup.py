@@ -1,3 +1,8 @@
+import pytest
+
+from tests.support.accounts import join_company
+
+
 def test_new_company_has_the_six_default_roles(owner):
     assert {role["name"] for role in owner.list_records("/roles")} == {
         "Owner/Admin",
@@ -23,3 +28,12 @@ def test_gstin_of_another_state_is_refused(owner):
     assert response.json()["field_errors"] == {
         "gstin": "This GSTIN is registered in Maharashtra, not Gujarat."
     }
+
+
+@pytest.mark.parametrize(("role_key", "expected_status"), [("owner", 201), ("accountant", 403)])
+def test_invited_person_may_add_a_company_only_as_an_owner(owner, role_key, expected_status):
+    member, _ = join_company(owner, role_key)
+
+    response = member.post("/companies", {"name": "Second Works", "state_code": "24"})
+
+    assert response.status_code == expected_status

@@ -79,7 +79,9 @@ def read_success(response):
 def create_signed_in_identity(http):
     """Return (auth_subject, access_token), without the cost of hashing a password."""
     runtime = http.app.state.runtime
-    identity = Identity(name="Test User", email=f"{uuid4().hex}@example.com", is_self_registered=True)
+    identity = Identity(
+        name="Test User", email=f"{uuid4().hex}@example.com", is_self_registered=True
+    )
     with open_session(runtime.engine) as session, session.begin():
         session.add(identity)
         tokens = start_session(session, runtime.settings, identity.id, device_id="")

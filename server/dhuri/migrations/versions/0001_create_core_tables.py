@@ -27,6 +27,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
+        op.f("ix_audit_logs_company_id_at"), "audit_logs", ["company_id", "at"], unique=False
+    )
+    op.create_index(
         op.f("ix_audit_logs_company_id_revision"),
         "audit_logs",
         ["company_id", "revision"],
@@ -53,6 +56,8 @@ def upgrade() -> None:
         sa.Column("bank_account_number", sa.String(40), nullable=False),
         sa.Column("bank_ifsc", sa.String(11), nullable=False),
         sa.Column("upi_id", sa.String(120), nullable=False),
+        sa.Column("deployment", sa.String(6), nullable=False),
+        sa.Column("api_base_url", sa.String(200), nullable=False),
         sa.Column("latest_revision", sa.BigInteger(), nullable=False),
         sa.Column("entity_revisions", sa.JSON(none_as_null=True), nullable=False),
         sa.Column("sync_epoch", sa.BINARY(16), nullable=False),
@@ -132,11 +137,15 @@ def upgrade() -> None:
         sa.Column("role_ids", sa.JSON(none_as_null=True), nullable=False),
         sa.Column("branch_ids", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("access_code_hash", sa.String(64), nullable=True),
+        sa.Column("access_code_expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("signed_out_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint(
             "auth_subject", "company_id", name=op.f("uq_users_auth_subject_company_id")
         ),
     )
+    op.create_index(op.f("ix_users_access_code_hash"), "users", ["access_code_hash"], unique=False)
     op.create_index(
         op.f("ix_users_company_id_revision"), "users", ["company_id", "revision"], unique=False
     )

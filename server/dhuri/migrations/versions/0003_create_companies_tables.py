@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import mysql
 
 revision = "0003"
 down_revision = "0002"
@@ -24,6 +25,21 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_branches_company_id_revision"),
         "branches",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
+        "company_logos",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("file_name", sa.String(120), nullable=False),
+        sa.Column("data_uri", mysql.MEDIUMTEXT(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_company_logos_company_id_revision"),
+        "company_logos",
         ["company_id", "revision"],
         unique=False,
     )
@@ -62,8 +78,12 @@ def upgrade() -> None:
         sa.Column("name", sa.String(160), nullable=False),
         sa.Column("type", sa.String(32), nullable=False),
         sa.Column("party_id", sa.BINARY(16), nullable=True),
+        sa.Column("to_branch_id", sa.BINARY(16), nullable=True),
         sa.ForeignKeyConstraint(
             ["branch_id"], ["branches.id"], name=op.f("fk_locations_branch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_branch_id"], ["branches.id"], name=op.f("fk_locations_to_branch_id")
         ),
         sa.PrimaryKeyConstraint("id"),
     )

@@ -1,0 +1,141 @@
+"""Turns the field names and JSON values of audit entries into user-facing text."""
+
+import re
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Any
+
+from sqlalchemy import Enum, Numeric, Table
+
+from dhuri.core.dates import BUSINESS_TIMEZONE, format_date
+from dhuri.core.gst_codes import STATE_NAMES, UNIT_LABELS
+from dhuri.core.money import format_decimal, format_money, round_money
+
+UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
+DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d(T[\d:.]+(Z|[+-]\d\d:\d\d))?")
+
+ACRONYMS = frozenset(
+    {"bom", "cgst", "esi", "esic", "fifo", "gst", "gstin", "hsn", "ifsc", "igst", "irn", "lifo"}
+    | {"pan", "pf", "po", "pt", "qc", "sez", "sgst", "sku", "sms", "tds", "uan", "upi", "utr"}
+)
+EXPANSIONS = {
+    "doj": "date of joining",
+    "fy": "financial year",
+    "params": "checks",
+    "pct": "%",
+    "pincode": "PIN code",
+    "qty": "quantity",
+    "ref": "reference",
+    "so": "sales order",
+    "uom": "unit",
+    "wavg": "weighted average",
+}
+FIELD_LABELS = {
+    "access_code_expires_at": "Invitation or reset code valid until",
+    "api_base_url": "Server address",
+    "at": "Time",
+    "branch_ids": "Branches",
+    "role_ids": "Roles",
+}
+VALUE_LABELS: Mapping[str, Mapping[str, str]] = {
+    "deployment": {"cloud": "Cloud", "onprem": "On premise"},
+    "place_of_supply": STATE_NAMES,
+    "pt_state": STATE_NAMES,
+    "state_code": STATE_NAMES,
+    "uom": UNIT_LABELS,
+}
+"""By the ending of a field's name."""
+
+PERCENT_PRECISION = 7
+QUANTITY_SCALE = 3
+
+
+def capitalize_text(text: str) -> str:
+    return text[:1].upper() + text[1:]
+
+
+def describe_key(key: str) -> str:
+    """Convert `gst_rate` to "GST rate", and `PURCHASE_BILL` to "Purchase bill"."""
+    words = (
+        word.upper() if word in ACRONYMS else EXPANSIONS.get(word, word)
+        for word in key.lower().split("_")
+    )
+    return capitalize_text(" ".join(words))
+
+
+def describe_field(name: str) -> str:
+    return FIELD_LABELS.get(name) or describe_key(re.sub(r"^is_|_ids?$|(?<=state)_code$", "", name))
+
+
+def describe_number(value: Decimal, column_type: Numeric[Any]) -> str:
+    if column_type.precision == PERCENT_PRECISION:
+        return f"{format_decimal(value)}%"
+    if column_type.scale == QUANTITY_SCALE:
+        return format_decimal(value)
+    return format_money(value) if value == round_money(value) else f"₹{format_decimal(value)}"
+
+
+def describe_date(text: str) -> str:
+    """Format an ISO date or timestamp. Typed text that only resembles one is kept."""
+    try:
+        if "T" not in text:
+            return format_date(date.fromisoformat(text))
+        moment = datetime.fromisoformat(text).astimezone(BUSINESS_TIMEZONE)
+    except (ValueError, OverflowError):
+        return text
+    clock_text = f"{moment:%I:%M %p}".removeprefix("0").lower()
+    return f"{format_date(moment.date())}, {clock_text}"
+
+
+@dataclass(frozen=True)
+class ValueFormatter:
+    names_by_id: Mapping[str, str]
+    account_names: Mapping[str, str]
+    """By account code."""
+
+    def describe_column(self, table: Table, name: str, value: Any) -> str:
+        column_type = table.c[name].type if name in table.c else None
+        if value is None:
+            return ""
+        if isinstance(column_type, Numeric):
+            return describe_number(Decimal(value), column_type)
+        if isinstance(column_type, Enum) or name in ("kind", "ref_type"):
+            return describe_key(value)
+        return self.describe_value(name, value)
+
+    def describe_value(self, name: str, value: Any) -> str:
+        match value:
+            case None:
+                return ""
+            case bool():
+                return "Yes" if value else "No"
+            case list():
+                return "; ".join(
+                    filter(None, (self.describe_value(name, entry) for entry in value))
+                )
+            case dict():
+                texts = {key: self.describe_value(key, entry) for key, entry in value.items()}
+                return ", ".join(
+                    f"{self.describe_json_key(key)}: {text}" for key, text in texts.items() if text
+                )
+        return self.describe_text(name, str(value))
+
+    def describe_json_key(self, key: str) -> str:
+        return (
+            self.names_by_id.get(key, "Other")
+            if UUID_PATTERN.fullmatch(key)
+            else describe_field(key)
+        )
+
+    def describe_text(self, name: str, text: str) -> str:
+        """An id whose record has no visible name becomes empty."""
+        if UUID_PATTERN.fullmatch(text):
+            return self.names_by_id.get(text, "")
+        if DATE_PATTERN.fullmatch(text):
+            return describe_date(text)
+        for ending, labels in {**VALUE_LABELS, "account": self.account_names}.items():
+            if name.endswith(ending):
+                return labels.get(text, text)
+        return text

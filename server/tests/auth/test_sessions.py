@@ -1,0 +1,40 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+import time_machine
+
+from tests.support.accounts import get_profile, join_company, sign_in
+
+
+@pytest.fixture
+def tokens(owner):
+    _, email = join_company(owner)
+    return sign_in(owner.http, email).json()
+
+
+def refresh_tokens(http, tokens):
+    return http.post("/auth/refresh", json={"refresh_token": tokens["refresh_token"]})
+
+
+def test_access_token_expires_after_15_minutes(http, tokens):
+    with time_machine.travel(datetime.now(UTC) + timedelta(minutes=16)):
+        assert get_profile(http, tokens).status_code == 401
+
+
+def test_refresh_tolerates_a_lost_response(http, tokens):
+    refresh_tokens(http, tokens)
+
+    assert refresh_tokens(http, tokens).status_code == 200
+
+
+def test_refresh_token_is_void_once_its_successor_is_used(http, tokens):
+    refresh_tokens(http, refresh_tokens(http, tokens).json())
+
+    assert refresh_tokens(http, tokens).status_code == 401
+
+
+def test_logout_voids_both_tokens(http, tokens):
+    http.post("/auth/logout", headers={"Authorization": f"Bearer {tokens['access_token']}"})
+
+    assert get_profile(http, tokens).status_code == 401
+    assert refresh_tokens(http, tokens).status_code == 401
