@@ -11,6 +11,7 @@ from dhuri.ledger.domain import DOMAIN as LEDGER
 from dhuri.maintenance.domain import DOMAIN as MAINTENANCE
 from dhuri.onboarding.domain import DOMAIN as ONBOARDING
 from dhuri.parties.domain import DOMAIN as PARTIES
+from dhuri.payments.domain import DOMAIN as PAYMENTS
 from dhuri.pricing.domain import DOMAIN as PRICING
 from dhuri.production.domain import DOMAIN as PRODUCTION
 from dhuri.reports.domain import DOMAIN as REPORTS
@@ -31,6 +32,7 @@ DOMAINS = (
     PRICING,
     DOCUMENTS,
     PRODUCTION,
+    PAYMENTS,
     REPORTS,
     ONBOARDING,
     AUDIT,

@@ -72,8 +72,13 @@ STOCK_COST_ACCOUNTS = (
     AccountCode.PRICE_DIFFERENCE,
     AccountCode.PRODUCTION_LOSS,
     AccountCode.PROCESS_COST_ABSORBED,
+    AccountCode.JOB_WORK_NOT_BILLED,
+    AccountCode.PAYABLE,
+    AccountCode.INPUT_CGST,
+    AccountCode.INPUT_SGST,
+    AccountCode.INPUT_IGST,
 )
-"""Their entries reveal the cost of stock, even outside a stock posting."""
+"""Their entries reveal what stock or a purchase cost, even outside a stock posting."""
 
 DEFAULT_ACCOUNTS = {
     AccountCode.CASH: ("Cash in hand", AccountGroup.CASH),

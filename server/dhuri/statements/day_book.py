@@ -16,17 +16,13 @@ from dhuri.core.reports import (
     ReportResult,
 )
 from dhuri.ledger.balances import build_amount_filters
+from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.entities import LEDGER_ENTRIES
 from dhuri.ledger.models import MONEY_GROUPS, LedgerEntry
-from dhuri.ledger.permissions import LEDGER_VIEW
 from dhuri.parties.entities import PARTIES
-from dhuri.statements.books import SECTION, load_books
-from dhuri.statements.ledgers import (
-    NARRATION_COLUMN,
-    POSTING_COLUMNS,
-    POSTING_REPORT_COLUMNS,
-    describe_posting,
-)
+from dhuri.statements.books import SECTION, STATEMENT_PERMISSIONS, load_books
+from dhuri.statements.ledger_rows import POSTING_COLUMNS, describe_posting
+from dhuri.statements.ledgers import NARRATION_COLUMN, POSTING_REPORT_COLUMNS
 
 entries, parties = LEDGER_ENTRIES.table.c, PARTIES.table.c
 
@@ -39,19 +35,20 @@ def build_day_book(context: ReadContext, params: ReportParams) -> ReportResult:
     end_date = params.end_date
     start_date = end_date.replace(day=1) if params.choices["span"] == "month" else end_date
     money_codes = [account.code for account in books.list_accounts(MONEY_GROUPS)]
+    listed_codes = {account.code for account in books.accounts} - {AccountCode.INTER_BRANCH}
     money_debit = case((entries.account.in_(money_codes), entries.debit - entries.credit), else_=0)
     has_one_party = func.min(entries.party_id) == func.max(entries.party_id)
     statement = (
         select(
             *POSTING_COLUMNS,
             case((has_one_party, func.min(parties.name))).label("party_name"),
-            func.greatest(func.sum(entries.debit), func.sum(entries.credit)).label("amount"),
+            func.sum(entries.debit).label("amount"),
             func.sum(money_debit).label("cash_change"),
         )
         .outerjoin_from(LEDGER_ENTRIES.table, PARTIES.table)
         .where(*build_amount_filters(context, LedgerEntry, params.branch_id, start_date, end_date))
-        # Naming every account lets the date range use the (company_id, account, date) index.
-        .where(entries.account.in_([account.code for account in books.accounts]))
+        # Naming the accounts lets the date range use the (company_id, account, date) index.
+        .where(entries.account.in_(listed_codes))
         .where(~entries.is_stock_posting)
         .group_by(entries.posting_id, *POSTING_COLUMNS)
         .order_by(entries.date, entries.posting_id)
@@ -76,7 +73,7 @@ DAY_BOOK = Report(
     section=SECTION,
     description="Every invoice, bill, payment and journal of a day",
     icon="calendar-text-outline",
-    permissions=[LEDGER_VIEW],
+    permissions=STATEMENT_PERMISSIONS,
     filters=[
         replace(AS_OF_FILTER, label="Day"),
         Filter("choice", "span", "Show", SPAN_OPTIONS, is_required=True),

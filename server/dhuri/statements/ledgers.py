@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, Select, func, select
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
-from dhuri.core.money import ZERO, round_money
+from dhuri.core.dates import get_year_start
 from dhuri.core.reports import (
     BRANCH_FILTER,
     PARTY_FILTER,
@@ -18,64 +18,54 @@ from dhuri.core.reports import (
     Filter,
     Headline,
     Options,
-    RecordLink,
     Report,
     ReportParams,
     ReportResult,
     fetch_report_page,
 )
-from dhuri.core.tables import Record
+from dhuri.ledger.accounts import get_account
 from dhuri.ledger.balances import AmountModel, build_amount_filters, choose_amount_model
 from dhuri.ledger.chart import STOCK_COST_ACCOUNTS
-from dhuri.ledger.entities import LEDGER_ENTRIES
 from dhuri.ledger.models import MONEY_GROUPS, Account, LedgerEntry
 from dhuri.ledger.permissions import LEDGER_VIEW, PARTY_BALANCE_VIEW, STOCK_VIEW_COST
-from dhuri.parties.entities import PARTIES
-from dhuri.statements.books import ONE_DAY, SECTION, build_subtotal_row
-
-entries, parties = LEDGER_ENTRIES.table.c, PARTIES.table.c
-
-POSTING_COLUMNS = (
-    entries.date,
-    entries.ref_type,
-    entries.ref_id,
-    entries.ref_number,
-    entries.narration,
+from dhuri.statements.books import ONE_DAY, PROFIT_GROUPS, SECTION, build_subtotal_row
+from dhuri.statements.ledger_rows import (
+    describe_posting,
+    fetch_balance,
+    fetch_sums,
+    select_account_rows,
+    select_party_rows,
 )
 
 
 def build_account_ledger(context: ReadContext, params: ReportParams) -> ReportResult:
     code = params.choices["account"]
-    party_name = select(parties.name).where(parties.id == entries.party_id).label("party_name")
-    statement = (
-        select(*POSTING_COLUMNS, party_name, (entries.debit - entries.credit).label("amount"))
-        .where(entries.account == code, *build_period_filters(context, params, LedgerEntry))
-        .order_by(entries.date, entries.id)
+    statement = select_account_rows(context, code).where(
+        *build_period_filters(context, params, LedgerEntry)
     )
     model = choose_amount_model(context)
     is_in_account = col(model.account) == code
     turnover_statement = select(func.sum(model.debit), func.sum(model.credit)).where(
         is_in_account, *build_period_filters(context, params, model)
     )
-    opening = fetch_opening_balance(context, params, model, is_in_account)
+    opening_conditions = [is_in_account]
+    if get_account(context, code).group in PROFIT_GROUPS:
+        # Earlier years are carried forward as profit, as in the trial balance.
+        year_start = get_year_start(params.start_date, context.company.fy_start.month)
+        opening_conditions.append(col(model.date) >= year_start)
+    opening = fetch_opening_balance(context, params, model, *opening_conditions)
     return build_ledger(context, params, statement, turnover_statement, opening)
 
 
 def build_party_ledger(context: ReadContext, params: ReportParams) -> ReportResult:
-    """Nets each posting, so that an allocation between two branches adds no rows."""
-    is_of_party = entries.party_id == params.party_id
-    net_debit = func.sum(entries.debit - entries.credit)
-    statement = (
-        select(*POSTING_COLUMNS, net_debit.label("amount"))
-        .where(is_of_party, *build_period_filters(context, params, LedgerEntry))
-        .group_by(entries.posting_id, *POSTING_COLUMNS)
-        .having(net_debit != 0)
-        .order_by(entries.date, entries.posting_id)
+    statement = select_party_rows(context, params.party_id).where(
+        *build_period_filters(context, params, LedgerEntry)
     )
     amount = statement.subquery().c.amount
     turnover_statement = select(
         func.sum(func.greatest(amount, 0)), func.sum(func.greatest(-amount, 0))
     )
+    is_of_party = col(LedgerEntry.party_id) == params.party_id
     opening = fetch_opening_balance(context, params, LedgerEntry, is_of_party)
     return build_ledger(context, params, statement, turnover_statement, opening)
 
@@ -124,30 +114,12 @@ def build_period_filters(
 
 
 def fetch_opening_balance(
-    context: ReadContext, params: ReportParams, model: AmountModel, condition: ColumnElement[bool]
+    context: ReadContext, params: ReportParams, model: AmountModel, *conditions: ColumnElement[bool]
 ) -> Decimal:
-    conditions = build_amount_filters(
+    before_period = build_amount_filters(
         context, model, params.branch_id, end_date=params.start_date - ONE_DAY
     )
-    statement = select(func.sum(model.debit - model.credit)).where(condition, *conditions)
-    return fetch_sums(context, statement)[0]
-
-
-def fetch_sums(context: ReadContext, statement: Select[Any]) -> list[Decimal]:
-    sums = context.session.connection().execute(statement).one()
-    return [round_money(total or ZERO) for total in sums]
-
-
-def describe_posting(posting: Record) -> Record:
-    narration = posting["narration"] or posting["ref_type"].replace("_", " ").capitalize()
-    party_name = posting.get("party_name")
-    return {
-        "date": posting["date"],
-        "name": party_name or narration,
-        "narration": narration if party_name else "",
-        "number": posting["ref_number"],
-        "link": RecordLink(posting["ref_type"], posting["ref_id"]),
-    }
+    return fetch_balance(context, model, *before_period, *conditions)
 
 
 def list_account_options(context: ReadContext) -> Options:

@@ -1,0 +1,111 @@
+"""Queries for the rows of a party's or an account's ledger. `amount` is positive for a debit."""
+
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, exists, func, select
+from sqlmodel import col
+
+from dhuri.core.context import ReadContext
+from dhuri.core.money import ZERO, round_money
+from dhuri.core.reports import RecordLink
+from dhuri.core.tables import Record
+from dhuri.ledger.accounts import get_account
+from dhuri.ledger.balances import AmountModel, build_amount_filters, choose_amount_model
+from dhuri.ledger.chart import STOCK_COST_ACCOUNTS, AccountCode
+from dhuri.ledger.entities import LEDGER_ENTRIES
+from dhuri.ledger.models import LedgerEntry
+from dhuri.ledger.permissions import LEDGER_VIEW, STOCK_VIEW_COST
+from dhuri.parties.entities import PARTIES
+from dhuri.parties.models import Party
+from dhuri.statements.schemas import LedgerRow, LedgerRowPage, RecentLedgerQuery
+
+entries, parties = LEDGER_ENTRIES.table.c, PARTIES.table.c
+
+POSTING_COLUMNS = tuple(entries["date", "ref_type", "ref_id", "ref_number", "narration"])
+
+
+def select_account_rows(
+    context: ReadContext, code: str, is_descending: bool = False
+) -> Select[Any]:
+    if code in STOCK_COST_ACCOUNTS:
+        context.caller.require_permission(STOCK_VIEW_COST)
+    party_name = select(parties.name).where(parties.id == entries.party_id).label("party_name")
+    return (
+        select(*POSTING_COLUMNS, party_name, (entries.debit - entries.credit).label("amount"))
+        .where(entries.account == code, LEDGER_ENTRIES.build_view_filter(context.caller))
+        .order_by(*build_sort_keys("id", is_descending))
+    )
+
+
+def select_party_rows(
+    context: ReadContext, party_id: UUID | None, is_descending: bool = False
+) -> Select[Any]:
+    """Net each posting, so that an allocation between two branches adds no rows."""
+    is_of_party = entries.party_id == party_id
+    # A ledger without its hidden purchases would show wrong balances.
+    has_purchases = exists().where(is_of_party, entries.account == AccountCode.PAYABLE.value)
+    if not context.caller.has_permission(STOCK_VIEW_COST) and context.session.scalar(
+        select(has_purchases)
+    ):
+        context.caller.require_permission(STOCK_VIEW_COST)
+    net_debit = func.sum(entries.debit - entries.credit)
+    return (
+        select(*POSTING_COLUMNS, net_debit.label("amount"))
+        .where(is_of_party, LEDGER_ENTRIES.build_view_filter(context.caller))
+        .group_by(entries.posting_id, *POSTING_COLUMNS)
+        .having(net_debit != 0)
+        .order_by(*build_sort_keys("posting_id", is_descending))
+    )
+
+
+def build_sort_keys(id_field: str, is_descending: bool) -> list[ColumnElement[Any]]:
+    return [column.desc() if is_descending else column for column in entries["date", id_field]]
+
+
+def list_recent_rows(context: ReadContext, query: RecentLedgerQuery) -> LedgerRowPage:
+    if query.party_id:
+        party = context.get_row(Party, query.party_id, "party_id")
+        statement = select_party_rows(context, party.id, is_descending=True)
+        balance = fetch_balance(context, LedgerEntry, entries.party_id == party.id)
+    else:
+        context.caller.require_permission(LEDGER_VIEW)
+        code = get_account(context, query.account or "").code
+        statement = select_account_rows(context, code, is_descending=True)
+        model = choose_amount_model(context)
+        balance = fetch_balance(context, model, col(model.account) == code)
+
+    rows = []
+    for posting in context.fetch_rows(statement.limit(query.limit)):
+        rows.append(
+            LedgerRow(**describe_posting(posting), amount=posting["amount"], balance=balance)
+        )
+        balance -= posting["amount"]
+    return LedgerRowPage(items=rows)
+
+
+def fetch_balance(
+    context: ReadContext, model: AmountModel, *conditions: ColumnElement[bool]
+) -> Decimal:
+    statement = select(func.sum(model.debit - model.credit))
+    return fetch_sums(context, statement.where(*build_amount_filters(context, model), *conditions))[
+        0
+    ]
+
+
+def fetch_sums(context: ReadContext, statement: Select[Any]) -> list[Decimal]:
+    sums = context.session.connection().execute(statement).one()
+    return [round_money(total or ZERO) for total in sums]
+
+
+def describe_posting(posting: Record) -> Record:
+    narration = posting["narration"] or posting["ref_type"].replace("_", " ").capitalize()
+    party_name = posting.get("party_name")
+    return {
+        "date": posting["date"],
+        "name": party_name or narration,
+        "narration": narration if party_name else "",
+        "number": posting["ref_number"],
+        "link": RecordLink(posting["ref_type"], posting["ref_id"]),
+    }
