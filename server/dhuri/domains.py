@@ -14,6 +14,7 @@ from dhuri.parties.domain import DOMAIN as PARTIES
 from dhuri.payments.domain import DOMAIN as PAYMENTS
 from dhuri.pricing.domain import DOMAIN as PRICING
 from dhuri.production.domain import DOMAIN as PRODUCTION
+from dhuri.quality.domain import DOMAIN as QUALITY
 from dhuri.reports.domain import DOMAIN as REPORTS
 from dhuri.statements.domain import DOMAIN as STATEMENTS
 from dhuri.sync.domain import DOMAIN as SYNC
@@ -33,6 +34,7 @@ DOMAINS = (
     DOCUMENTS,
     PRODUCTION,
     PAYMENTS,
+    QUALITY,
     REPORTS,
     ONBOARDING,
     AUDIT,

@@ -15,6 +15,12 @@ def list_attachable_entities() -> list[Entity]:
     ]
 
 
+def build_record_filter(entity: Entity, caller: Caller) -> ColumnElement[bool]:
+    """Match the rows of `entity` whose files the caller may see."""
+    file_filter = entity.file_scope(caller) if entity.file_scope else true()
+    return and_(entity.build_view_filter(caller), file_filter)
+
+
 def build_file_scope(caller: Caller) -> ColumnElement[bool]:
     """Match files whose record the caller can see. Only owners see those of deleted records."""
     if caller.is_owner:
@@ -26,7 +32,7 @@ def build_file_scope(caller: Caller) -> ColumnElement[bool]:
         *(
             and_(
                 col(DocumentFile.ref_entity) == entity.name,
-                exists().where(entity.table.c.id == ref_id, entity.build_view_filter(caller)),
+                exists().where(entity.table.c.id == ref_id, build_record_filter(entity, caller)),
             )
             for entity in list_attachable_entities()
             if entity.is_viewable_by(caller)

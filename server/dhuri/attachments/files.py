@@ -2,16 +2,17 @@ from collections.abc import Callable
 from uuid import UUID
 
 from pydantic.alias_generators import to_snake
+from sqlalchemy import select
 
-from dhuri.attachments.entities import list_attachable_entities
+from dhuri.attachments.entities import build_record_filter, list_attachable_entities
 from dhuri.attachments.file_names import normalize_mime, sanitize_file_name
 from dhuri.attachments.models import DocumentFile
 from dhuri.attachments.permissions import ATTACHMENT_MANAGE, LIBRARY_VIEW
 from dhuri.attachments.schemas import DocumentFileUpdate, DocumentFileUpload
-from dhuri.core.context import ReadContext, WriteContext
+from dhuri.core.context import ReadContext, WriteContext, build_not_found_error
 from dhuri.core.dates import resolve_entry_time
+from dhuri.core.entities import Entity
 from dhuri.core.errors import InvalidInputError
-from dhuri.core.records import get_record
 from dhuri.core.schemas import DeletedRecord
 
 
@@ -42,11 +43,22 @@ def resolve_ref_entity(context: ReadContext, body: DocumentFileUpload) -> str | 
     if not (body.ref_type and body.ref_id):
         missing_field = "ref_id" if body.ref_type else "ref_type"
         raise InvalidInputError("Choose the record that this file is for.", field=missing_field)
+    entity = get_attachable_entity(body.ref_type, body.ref_entity)
+    id_column = entity.table.c.id
+    statement = select(id_column).where(
+        id_column == body.ref_id, build_record_filter(entity, context.caller)
+    )
+    if not context.fetch_rows(statement):
+        raise build_not_found_error(entity, "ref_id")
+    return entity.name
+
+
+def get_attachable_entity(ref_type: str, entity_name: str | None) -> Entity:
+    """Without `entity_name`, `ref_type` must be the model's name in snake case."""
     for entity in list_attachable_entities():
-        is_default = not body.ref_entity and to_snake(entity.model.__name__) == body.ref_type
-        if is_default or entity.name == body.ref_entity:
-            get_record(context, entity, body.ref_id)
-            return entity.name
+        is_default = not entity_name and to_snake(entity.model.__name__) == ref_type
+        if is_default or entity.name == entity_name:
+            return entity
     raise InvalidInputError("Files cannot be attached to this kind of record.", field="ref_type")
 
 

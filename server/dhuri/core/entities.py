@@ -67,6 +67,8 @@ class Entity:
     row_restriction: RowRestriction | None = None
     scope_reference_field: str | None = None
     """The column that names another record, when `scope` follows that record's visibility."""
+    file_scope: ScopeBuilder | None = None
+    """Narrows who may see and add the files attached to a row."""
 
     @property
     def table(self) -> Table:

@@ -1,0 +1,1 @@
+"""QC checklists and inspections of work orders, goods receipts and job cards."""
