@@ -1,8 +1,8 @@
-import {useSelector} from 'react-redux';
-import {selectClockOffsetMs} from '../redux/selectors/session';
+import {useStore} from 'react-redux';
+import {getServerTimestamp} from '../redux/selectors/session';
 
 /** Returns `getTimestamp()`: the device time corrected by its known offset from the server. */
 export const useServerClock = () => {
-  const clockOffsetMs = useSelector(selectClockOffsetMs);
-  return () => new Date(Date.now() + clockOffsetMs).toISOString();
+  const store = useStore();
+  return () => getServerTimestamp(store.getState());
 };

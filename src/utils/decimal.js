@@ -31,6 +31,9 @@ export const toFieldText = value =>
 
 export const sumDecimals = values => values.reduce((total, value) => total.plus(value ?? 0), ZERO);
 
+export const findMinimum = (first, second) =>
+  toDecimal(toDecimal(first).lt(second) ? first : second);
+
 export const roundMoney = value => toDecimal(value).round(2);
 
 export const roundQuantity = value => toDecimal(value).round(3);

@@ -11,3 +11,5 @@ export const derivePartyBalanceId = (partyId, branchId) => uuidV5(branchId, part
 
 export const deriveVirtualLocationId = (branchId, locationType, partyId) =>
   uuidV5(`${locationType}:${partyId ?? ''}`, branchId);
+
+export const deriveSalesDayTotalId = (branchId, date) => uuidV5(date, branchId);

@@ -1,6 +1,6 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-import {collectBlockedIds, isFailed} from '../../services/sync/pendingOps';
+import {collectBlockedIds, collectWithDependants, isFailed} from '../../services/sync/pendingOps';
 import {groupRecords} from '../../utils/collections';
 
 /** Makes a selector return its previous array when the new one has the same elements. */
@@ -48,13 +48,14 @@ export const selectFailedOpOfRecord = (state, recordId) =>
     operation.optimistic_changes.some(change => change.id === recordId),
   );
 
-/** Returns `state` as it would be without `operation`, to build that operation's replacement. */
-export const omitPendingOp = (state, operation) =>
-  operation
-    ? {
-        ...state,
-        pendingOps: state.pendingOps.filter(
-          ({client_op_id}) => client_op_id !== operation.client_op_id,
-        ),
-      }
-    : state;
+/** Returns `state` without `operation` and its dependants, to build that operation's replacement. */
+export const omitPendingOp = (state, operation) => {
+  if (!operation) {
+    return state;
+  }
+  const omittedIds = collectWithDependants(state.pendingOps, [operation.client_op_id]);
+  return {
+    ...state,
+    pendingOps: state.pendingOps.filter(({client_op_id}) => !omittedIds.has(client_op_id)),
+  };
+};

@@ -15,6 +15,10 @@ export const selectRevision = state => state.sync.revision;
 
 export const selectClockOffsetMs = state => state.sync.clockOffsetMs;
 
+/** Returns the device time, corrected by its known offset from the server. */
+export const getServerTimestamp = state =>
+  new Date(Date.now() + selectClockOffsetMs(state)).toISOString();
+
 /** Selects `{user_id, is_owner, role_ids, permissions, branch_ids}` of the signed-in user. */
 export const selectAccess = state => state.sync.access;
 

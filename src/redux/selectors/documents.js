@@ -1,0 +1,90 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {groupRecords, sortDescending, sortRecords} from '../../utils/collections';
+import {
+  ALL_KINDS,
+  DOCUMENT_KINDS,
+  getCreatePermission,
+  listViewPermissions,
+} from '../../utils/documentKinds';
+import {isOpen, listSourceIds} from '../../utils/documents';
+import {createRecordSelectors} from './records';
+import {selectPermissionCheck} from './session';
+
+const documents = createRecordSelectors('documents');
+
+const NO_DOCUMENTS = [];
+
+export const selectDocument = documents.selectById;
+
+export const selectUnsortedDocuments = documents.selectAll;
+
+// Ids are UUID v7, so documents of one date keep their order of creation.
+const sortNewestFirst = records => sortDescending(records, ({date, id}) => date + id);
+
+/** Selects every cached document, newest first. */
+export const selectDocuments = createSelector([documents.selectAll], sortNewestFirst);
+
+/** The cache holds every open document, so these can be summed. */
+export const selectOpenDocuments = createSelector([documents.selectAll], allDocuments =>
+  allDocuments.filter(isOpen),
+);
+
+export const selectPartyDocuments = createSelector(
+  [documents.selectAll, (_, partyId) => partyId],
+  (allDocuments, partyId) =>
+    sortNewestFirst(allDocuments.filter(document => document.party_id === partyId)),
+);
+
+/** Returns the `{document, line}` that `line` was converted from, or undefined. */
+export const selectLineSource = (state, {source_document_id, source_line_id}) => {
+  const document = source_document_id && selectDocument(state, source_document_id);
+  const line = document?.lines.find(({id}) => id === source_line_id);
+  return line && {document, line};
+};
+
+const selectLinksBySourceId = createSelector([documents.selectAll], allDocuments => {
+  const links = allDocuments
+    .filter(document => document.source_doc_id)
+    .flatMap(target => listSourceIds(target).map(sourceId => ({sourceId, target})));
+  return groupRecords(links, link => link.sourceId);
+});
+
+/** Selects the cached documents that were converted from one document. */
+export const selectTargetDocuments = createSelector(
+  [(state, documentId) => selectLinksBySourceId(state).get(documentId)],
+  links => links?.map(link => link.target) ?? NO_DOCUMENTS,
+);
+
+/** Selects the ids of a document's sources and targets at any depth, and its own, oldest first. */
+export const selectDocumentChainIds = createSelector(
+  [documents.selectMap, selectLinksBySourceId, (_, documentId) => documentId],
+  (documentsById, linksBySourceId, documentId) => {
+    const listAncestorIds = id => {
+      const sourceIds = documentsById.has(id) ? listSourceIds(documentsById.get(id)) : [];
+      return [...sourceIds.flatMap(listAncestorIds), ...sourceIds];
+    };
+    const listDescendantIds = id =>
+      (linksBySourceId.get(id) ?? []).flatMap(({target}) => [
+        target.id,
+        ...listDescendantIds(target.id),
+      ]);
+    const ids = new Set([
+      ...listAncestorIds(documentId),
+      documentId,
+      ...listDescendantIds(documentId),
+    ]);
+    return sortRecords([...ids], id => id);
+  },
+);
+
+export const selectViewableKinds = createSelector([selectPermissionCheck], hasPermission =>
+  ALL_KINDS.filter(kind => hasPermission(...listViewPermissions(kind))),
+);
+
+export const selectCreatableKinds = createSelector([selectPermissionCheck], hasPermission =>
+  ALL_KINDS.filter(kind => hasPermission(getCreatePermission(kind))),
+);
+
+/** The amounts of every kind but a sale reveal what the stock costs. */
+export const selectCanViewAmounts = (state, kind) =>
+  DOCUMENT_KINDS[kind].side === 'sales' || selectPermissionCheck(state)('stock.view_cost');

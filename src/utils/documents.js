@@ -1,0 +1,87 @@
+import {toDecimal} from './decimal';
+import {
+  BILL_KINDS,
+  DOCUMENT_KINDS,
+  NOTE_KINDS,
+  POSTING_KINDS,
+  SETTLED_KINDS,
+} from './documentKinds';
+import {isTaxed} from './documentTotals';
+import {createSearch} from './search';
+
+export const PENDING_NUMBER = 'Pending #';
+
+/** In the order of each kind's `progressLabels`. */
+export const ISSUED_STATUSES = ['approved', 'partially_done', 'done'];
+
+export const isIssued = document => ISSUED_STATUSES.includes(document.status);
+
+export const isOpen = document =>
+  document.status === 'approved' || document.status === 'partially_done';
+
+/** A purchase or stock document reaches a user who may not see cost without its amounts. */
+export const hasAmounts = document => document.total !== undefined;
+
+/** A requisition, or a transfer within one GSTIN, shows quantities only. */
+export const isPriced = document =>
+  hasAmounts(document) && (DOCUMENT_KINDS[document.kind].side !== null || isTaxed(document));
+
+/** A note for a difference in rate moves no stock, and leaves the quantity returnable. */
+export const isRateDifference = document =>
+  NOTE_KINDS.has(document.kind) && !document.is_stock_return;
+
+export const getOutstandingAmount = document =>
+  toDecimal(document.total)
+    .minus(document.tds ?? 0)
+    .minus(document.settled_amount ?? 0);
+
+/** Returns the quantity, in the item's own unit, that no later document has taken. */
+export const getUnconvertedQty = line => toDecimal(line.base_qty).minus(line.converted_qty);
+
+/** Returns the quantity of an order or transfer line, in the item's own unit, still to arrive. */
+export const getUndeliveredQty = line => toDecimal(line.base_qty).minus(line.delivered_qty);
+
+/** Returns the payment date of a bill, the delivery date of an order, or a quotation's last day. */
+export const getDeadline = document => {
+  if (BILL_KINDS.has(document.kind)) {
+    return document.due_date;
+  }
+  return POSTING_KINDS.has(document.kind) ? null : document.promised_date;
+};
+
+export const isOverdue = (document, today) =>
+  isOpen(document) && (getDeadline(document) ?? today) < today;
+
+export const listSourceIds = document => [
+  ...new Set(document.lines.map(line => line.source_document_id).filter(Boolean)),
+];
+
+const measureProgress = document => {
+  if (SETTLED_KINDS.has(document.kind)) {
+    return {
+      isStarted: Number(document.settled_amount) > 0,
+      isComplete: hasAmounts(document) && getOutstandingAmount(document).lte(0),
+    };
+  }
+  const field = document.kind === 'TRANSFER' ? 'delivered_qty' : 'converted_qty';
+  return {
+    isStarted: document.lines.some(line => Number(line[field]) > 0),
+    isComplete: document.lines.every(line => toDecimal(line[field]).gte(line.base_qty)),
+  };
+};
+
+/** Returns an issued `document` with the status that its converted, received or settled part gives. */
+export const applyProgressStatus = document => {
+  const {isStarted, isComplete} = measureProgress(document);
+  if (isComplete || document.is_closed_short) {
+    return {...document, status: 'done'};
+  }
+  return {...document, status: isStarted ? 'partially_done' : 'approved'};
+};
+
+export const searchDocuments = createSearch(document => [
+  document.number,
+  document.party_name,
+  document.order_reference,
+  document.supplier_bill_number,
+]);
