@@ -2,14 +2,17 @@ import {groupRecords, sortRecords} from '../utils/collections';
 import accountRoutes from './accountRoutes';
 import adminRoutes from './adminRoutes';
 import attachmentRoutes from './attachmentRoutes';
+import expenseRoutes from './expenseRoutes';
 import holidayRoutes from './holidayRoutes';
 import homeRoutes from './homeRoutes';
 import inventoryRoutes from './inventoryRoutes';
 import maintenanceRoutes from './maintenanceRoutes';
 import moreRoutes from './moreRoutes';
 import partyRoutes from './partyRoutes';
+import paymentRoutes from './paymentRoutes';
 import productionRoutes from './productionRoutes';
 import reportRoutes from './reportRoutes';
+import tdsDepositRoutes from './tdsDepositRoutes';
 
 // Each module's route file lists its screens, and the entries that it adds to the menus of shared
 // screens. docs/architecture.md describes the menus. An entry shows when the user holds any of its
@@ -18,14 +21,17 @@ const MODULES = [
   accountRoutes,
   adminRoutes,
   attachmentRoutes,
+  expenseRoutes,
   holidayRoutes,
   homeRoutes,
   inventoryRoutes,
   maintenanceRoutes,
   moreRoutes,
   partyRoutes,
+  paymentRoutes,
   productionRoutes,
   reportRoutes,
+  tdsDepositRoutes,
 ];
 
 export const SCREENS = MODULES.flatMap(module => module.screens);

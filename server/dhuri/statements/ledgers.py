@@ -139,8 +139,8 @@ POSTING_REPORT_COLUMNS = (
 )
 NARRATION_COLUMN = Column("narration", "Details")
 AMOUNT_COLUMNS = (
-    Column("debit", "Debit", ColumnType.MONEY),
-    Column("credit", "Credit", ColumnType.MONEY),
+    Column("debit", "Debit", ColumnType.MONEY, is_key_figure=True),
+    Column("credit", "Credit", ColumnType.MONEY, is_key_figure=True),
     Column("balance", "Balance", ColumnType.BALANCE),
 )
 

@@ -1,0 +1,69 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {sortRecords} from '../../utils/collections';
+import {sumDecimals} from '../../utils/decimal';
+import {convertDocument, convertOpenItem, isDebt, isSettleable} from '../../utils/openAmounts';
+import {selectDocument, selectOpenDocuments} from './documents';
+import {selectPartyBalanceRows} from './parties';
+import {createRecordSelectors} from './records';
+
+const openItems = createRecordSelectors('open_items');
+
+const selectId = (_, id) => id;
+
+export const selectVoucherOpenItems = createSelector(
+  [openItems.selectAll, selectId],
+  (items, voucherId) => items.filter(item => item.ref_id === voucherId),
+);
+
+/** Selects a document or an open item as an open amount, even when it is fully settled. */
+export const selectOpenAmount = createSelector(
+  [selectDocument, openItems.selectById],
+  (document, openItem) => {
+    if (document) {
+      return isSettleable(document) ? convertDocument(document) : undefined;
+    }
+    return openItem && convertOpenItem(openItem);
+  },
+);
+
+const listOutstanding = (documents, items) =>
+  [...documents.filter(isSettleable).map(convertDocument), ...items.map(convertOpenItem)].filter(
+    ({outstanding}) => outstanding.gt(0),
+  );
+
+/** Selects everything that is outstanding with one party, oldest first. */
+export const selectPartyOpenAmounts = createSelector(
+  [selectOpenDocuments, openItems.selectAll, selectId],
+  (documents, items, partyId) => {
+    const isOfParty = record => record.party_id === partyId;
+    return sortRecords(
+      listOutstanding(documents.filter(isOfParty), items.filter(isOfParty)),
+      ({date, id}) => date + id,
+    );
+  },
+);
+
+/** Selects `{total, overdue}` under `receivable` and under `payable`, as of `today`. */
+export const selectOutstandingTotals = createSelector(
+  [selectOpenDocuments, openItems.selectAll, selectPartyBalanceRows, (_, today) => today],
+  (documents, items, balanceRows, today) => {
+    const isPastDue = record => record.due_date < today;
+    const overdueDebts = listOutstanding(
+      documents.filter(isPastDue),
+      items.filter(isPastDue),
+    ).filter(isDebt);
+    const sumAccount = account => ({
+      total: sumDecimals(balanceRows.map(row => row[account])),
+      overdue: sumDecimals(
+        overdueDebts.filter(debt => debt.account === account).map(debt => debt.outstanding),
+      ),
+    });
+    return {receivable: sumAccount('receivable'), payable: sumAccount('payable')};
+  },
+);
+
+/** Selects the ids of the advances, unpaid expenses and unsettled journal lines. */
+export const selectUnsettledItemIds = createSelector(
+  [openItems.selectAll],
+  items => new Set(items.filter(item => Number(item.open_amount) !== 0).map(item => item.id)),
+);

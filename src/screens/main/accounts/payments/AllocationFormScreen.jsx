@@ -1,0 +1,74 @@
+import {useSelector} from 'react-redux';
+import EmptyState from '../../../../components/EmptyState';
+import FigureRow from '../../../../components/FigureRow';
+import MissingRecordScreen from '../../../../components/MissingRecordScreen';
+import FormScreen from '../../../../components/forms/FormScreen';
+import {useOperationForm} from '../../../../hooks/useOperationForm';
+import {allocateOpenAmount} from '../../../../redux/operations/allocations';
+import {selectOpenAmount, selectPartyOpenAmounts} from '../../../../redux/selectors/openAmounts';
+import {selectParty} from '../../../../redux/selectors/parties';
+import {selectPayment} from '../../../../redux/selectors/payments';
+import {showErrorToast} from '../../../../services/toasts';
+import {formatMoney} from '../../../../utils/numberFormat';
+import {planAllocations} from '../../../../utils/openAmounts';
+import {joinDetails} from '../../../../utils/text';
+import AllocationFields from './AllocationFields';
+import {useBaseState} from './useBaseState';
+
+/** Applies an advance, a note or a journal line. The route may preselect `targetId`. */
+const AllocationFormScreen = ({route}) => {
+  const {sourceId, targetId} = route.params;
+  const getBaseState = useBaseState();
+  const source = useSelector(state => selectOpenAmount(getBaseState(state), sourceId));
+  const payment = useSelector(state => selectPayment(getBaseState(state), sourceId));
+  const party = useSelector(state => selectParty(state, source?.party_id));
+  const openAmounts = useSelector(state => selectPartyOpenAmounts(getBaseState(state), party?.id));
+  const targets = openAmounts.filter(openAmount => openAmount.sign !== source.sign);
+
+  const buildOperation = values => {
+    const allocations = planAllocations(source.outstanding, targets, values);
+    if (allocations.length === 0) {
+      showErrorToast('Choose what to set it against.');
+      return undefined;
+    }
+    return allocateOpenAmount(source, payment, allocations);
+  };
+
+  const editor = useOperationForm({
+    getDefaultValues: () => ({
+      allocation_mode: targetId ? 'manual' : 'oldest_first',
+      allocations: targetId ? [{target_id: targetId, amount: ''}] : [],
+    }),
+    buildOperation,
+    successMessage: 'Allocation saved',
+  });
+
+  if (!source) {
+    return <MissingRecordScreen title="Allocate" recordId={sourceId} />;
+  }
+  return (
+    <FormScreen
+      title={`Allocate ${source.label.toLowerCase()}`}
+      subtitle={joinDetails(source.number, party?.name)}
+      header={
+        <FigureRow
+          figures={[{label: 'To allocate', value: formatMoney(source.outstanding)}]}
+          isOnDark
+        />
+      }
+      editor={editor}
+      saveLabel="Save allocation">
+      {targets.length > 0 ? (
+        <AllocationFields targets={targets} availableAmount={source.outstanding} />
+      ) : (
+        <EmptyState
+          icon="check-all"
+          title="Nothing is outstanding"
+          message="Allocate this after the party's next invoice or bill."
+        />
+      )}
+    </FormScreen>
+  );
+};
+
+export default AllocationFormScreen;

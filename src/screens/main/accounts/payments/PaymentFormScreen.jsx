@@ -1,0 +1,125 @@
+import {useFormContext, useWatch} from 'react-hook-form';
+import {useSelector, useStore} from 'react-redux';
+import Columns from '../../../../components/Columns';
+import ChoiceField from '../../../../components/forms/ChoiceField';
+import CollapsibleSection from '../../../../components/forms/CollapsibleSection';
+import DecimalField from '../../../../components/forms/DecimalField';
+import FormScreen from '../../../../components/forms/FormScreen';
+import SelectField from '../../../../components/forms/SelectField';
+import TextField from '../../../../components/forms/TextField';
+import MoneyAccountField from '../../../../components/pickers/MoneyAccountField';
+import PartyField from '../../../../components/pickers/PartyField';
+import {selectAccountsByCode} from '../../../../redux/selectors/accounts';
+import {selectPartyOpenAmounts} from '../../../../redux/selectors/openAmounts';
+import {toOptions} from '../../../../utils/collections';
+import {sumDecimals} from '../../../../utils/decimal';
+import {formatMoney} from '../../../../utils/numberFormat';
+import {PAYMENT_DIRECTIONS, PAYMENT_MODE_LABELS, getGrossAmount} from '../../../../utils/payments';
+import BranchAndNoteFields from '../vouchers/BranchAndNoteFields';
+import PostingDateField from '../vouchers/PostingDateField';
+import {useVoucherForm} from '../vouchers/useVoucherForm';
+import AllocationFields from './AllocationFields';
+import {
+  buildPaymentOperation,
+  buildPaymentValues,
+  listPaymentTargets,
+  toPaymentAmounts,
+} from './paymentFormValues';
+import {useBaseState} from './useBaseState';
+
+const DIRECTION_OPTIONS = toOptions({in: 'Money in', out: 'Money out'});
+const MODE_OPTIONS = toOptions(PAYMENT_MODE_LABELS);
+
+const ModeAndAccountFields = ({isReceipt}) => {
+  const {getValues, setValue} = useFormContext();
+  const accountsByCode = useSelector(selectAccountsByCode);
+
+  const handleModeChange = mode => {
+    // The default cash and bank accounts have the same codes as their groups.
+    const group = mode === 'cash' ? 'cash' : 'bank';
+    if (accountsByCode.get(getValues('account'))?.group !== group) {
+      setValue('account', group);
+    }
+  };
+
+  return (
+    <Columns>
+      <SelectField
+        name="mode"
+        label="Mode"
+        options={MODE_OPTIONS}
+        onChange={handleModeChange}
+        isRequired
+      />
+      <MoneyAccountField name="account" label={isReceipt ? 'Received in' : 'Paid from'} />
+    </Columns>
+  );
+};
+
+const PaymentFormScreen = ({route}) => {
+  const store = useStore();
+  const getBaseState = useBaseState();
+  const editor = useVoucherForm({
+    refType: 'payment',
+    getDefaultValues: () => buildPaymentValues(store.getState(), route.params?.targetId),
+    buildOperation: (values, voucherBody) =>
+      buildPaymentOperation(getBaseState(store.getState()), values, voucherBody),
+    successMessage: 'Payment saved',
+  });
+  const values = useWatch({control: editor.form.control});
+  const openAmounts = useSelector(state =>
+    selectPartyOpenAmounts(getBaseState(state), values.party_id),
+  );
+  const targets = listPaymentTargets(openAmounts, values.direction);
+  const outstanding = sumDecimals(targets.map(target => target.outstanding));
+  const isReceipt = values.direction === 'in';
+
+  const clearAllocations = () => editor.form.setValue('allocations', []);
+
+  return (
+    <FormScreen
+      title={isReceipt ? 'Receive payment' : 'Make payment'}
+      editor={editor}
+      saveLabel="Save payment">
+      <ChoiceField
+        name="direction"
+        label="Direction"
+        options={DIRECTION_OPTIONS}
+        onChange={clearAllocations}
+        isLabelHidden
+      />
+      <PartyField
+        name="party_id"
+        type={PAYMENT_DIRECTIONS[values.direction].partyType}
+        label={isReceipt ? 'Received from' : 'Paid to'}
+        hint={values.party_id ? `${formatMoney(outstanding)} outstanding` : undefined}
+        onChange={clearAllocations}
+        isRequired
+      />
+      <Columns>
+        <DecimalField name="amount" label="Amount" format="money" isPositive isRequired />
+        <PostingDateField />
+      </Columns>
+      <ModeAndAccountFields isReceipt={isReceipt} />
+      <TextField name="reference" label="Cheque or UTR number" autoCapitalize="characters" />
+      <CollapsibleSection
+        title="Deductions and note"
+        summary={isReceipt ? 'TDS withheld, discount, branch' : 'Discount, branch'}>
+        <Columns>
+          {isReceipt && <DecimalField name="tds" label="TDS withheld" format="money" />}
+          <DecimalField name="discount" label="Discount" format="money" />
+        </Columns>
+        <BranchAndNoteFields />
+      </CollapsibleSection>
+      {values.party_id && (
+        <AllocationFields
+          targets={targets}
+          availableAmount={getGrossAmount(toPaymentAmounts(values))}
+          allowsAdvance
+        />
+      )}
+    </FormScreen>
+  );
+};
+
+export default PaymentFormScreen;

@@ -1,0 +1,62 @@
+import {createPayment} from '../../../../redux/operations/payments';
+import {selectOpenAmount, selectPartyOpenAmounts} from '../../../../redux/selectors/openAmounts';
+import {selectParty} from '../../../../redux/selectors/parties';
+import {toFieldText, toRequestDecimal} from '../../../../utils/decimal';
+import {planAllocations} from '../../../../utils/openAmounts';
+import {PAYMENT_DIRECTIONS, getGrossAmount} from '../../../../utils/payments';
+
+/** `targetId` is the invoice, bill or expense that the payment is recorded from. */
+export const buildPaymentValues = (state, targetId) => {
+  const values = {
+    direction: 'in',
+    party_id: null,
+    amount: '',
+    tds: '',
+    discount: '',
+    mode: 'bank_transfer',
+    account: 'bank',
+    allocation_mode: 'oldest_first',
+    allocations: [],
+  };
+  const target = selectOpenAmount(state, targetId);
+  return target
+    ? {
+        ...values,
+        direction: target.sign > 0 ? 'in' : 'out',
+        party_id: target.party_id,
+        branch_id: target.branch_id,
+        amount: toFieldText(target.outstanding),
+        allocation_mode: 'manual',
+        allocations: [{target_id: target.id, amount: ''}],
+      }
+    : values;
+};
+
+/** Only a customer withholds TDS from a payment. */
+export const toPaymentAmounts = ({direction, amount, tds, discount}) => ({
+  amount: toRequestDecimal(amount) ?? '0',
+  tds: (direction === 'in' ? toRequestDecimal(tds) : null) ?? '0',
+  discount: toRequestDecimal(discount) ?? '0',
+});
+
+export const listPaymentTargets = (openAmounts, direction) =>
+  openAmounts.filter(openAmount => openAmount.sign === PAYMENT_DIRECTIONS[direction].sign);
+
+export const buildPaymentOperation = (state, values, voucherBody) => {
+  const {party_id, direction, mode, account} = values;
+  const amounts = toPaymentAmounts(values);
+  const targets = listPaymentTargets(selectPartyOpenAmounts(state, party_id), direction);
+  return createPayment(
+    {
+      ...voucherBody,
+      ...amounts,
+      party_id,
+      direction,
+      mode,
+      account,
+      allocate_oldest_first: values.allocation_mode === 'oldest_first',
+    },
+    selectParty(state, party_id),
+    planAllocations(getGrossAmount(amounts), targets, values),
+  );
+};

@@ -1,0 +1,29 @@
+import {useSelector} from 'react-redux';
+import {usePermission} from '../../../hooks/usePermission';
+import {useServerQuery} from '../../../hooks/useServerQuery';
+import {selectMoneyAccounts} from '../../../redux/selectors/accounts';
+import {buildRequest} from '../../../services/api/requests';
+import {formatTimestamp} from '../../../utils/dates';
+import {sumDecimals} from '../../../utils/decimal';
+
+const BALANCES_REQUEST = buildRequest('GET', '/account-balances');
+
+/**
+ * Returns `balances` (debit minus credit by account code) and `moneyTotal` (cash and bank), which
+ * are undefined until the server has answered once. `staleMessage` is set while it cannot answer.
+ */
+export const useAccountBalances = () => {
+  const canViewLedger = usePermission('ledger.view');
+  const moneyAccounts = useSelector(selectMoneyAccounts);
+  const {data, error, fetchedAt} = useServerQuery(canViewLedger ? BALANCES_REQUEST : null);
+  const balances = data?.balances;
+  const staleMessage = data
+    ? `Balances last fetched: ${formatTimestamp(fetchedAt)}`
+    : 'Balances need a connection';
+
+  return {
+    balances,
+    moneyTotal: balances && sumDecimals(moneyAccounts.map(account => balances[account.code])),
+    staleMessage: error ? staleMessage : undefined,
+  };
+};

@@ -1,0 +1,87 @@
+import {useDeferredValue, useMemo, useState} from 'react';
+import ChipGroup from '../../../../components/ChipGroup';
+import ListDetailLayout from '../../../../components/ListDetailLayout';
+import RecordList from '../../../../components/RecordList';
+import Screen from '../../../../components/Screen';
+import SearchBar from '../../../../components/SearchBar';
+import SyncBadge from '../../../../components/SyncBadge';
+import {useDetailPane} from '../../../../hooks/useDetailPane';
+import {isReversed} from '../../../../utils/accounts';
+import {formatCount} from '../../../../utils/numberFormat';
+import {createSearch} from '../../../../utils/search';
+
+const ALL_VIEW = {value: 'all', label: 'All', isInView: () => true};
+const REVERSED_VIEW = {value: 'reversed', label: 'Reversed', isInView: isReversed};
+
+/**
+ * The list screen of one kind of voucher, with its detail beside it on a tablet.
+ *
+ * - `views` holds chips of `{value, label, isInView(voucher)}`. "All" and "Reversed" are added.
+ * - `getSearchFields(voucher)` returns what is searched besides the number, reference and note.
+ * - `detail` is `{screen, component, idParam}`.
+ * - `renderRow(voucher, rowProps)` returns a VoucherRow. Other props go to RecordList.
+ */
+const VoucherListLayout = ({
+  title,
+  vouchers,
+  views = [],
+  getSearchFields,
+  searchPlaceholder,
+  detail,
+  renderRow,
+  ...listProps
+}) => {
+  const {paneParams, openDetail} = useDetailPane(detail.screen);
+  const [query, setQuery] = useState('');
+  const [viewValue, setViewValue] = useState(ALL_VIEW.value);
+  const deferredQuery = useDeferredValue(query);
+  const searchVouchers = useMemo(
+    () =>
+      createSearch(voucher => [
+        voucher.number,
+        voucher.reference,
+        voucher.narration,
+        ...getSearchFields(voucher),
+      ]),
+    [getSearchFields],
+  );
+  const allViews = [ALL_VIEW, ...views, REVERSED_VIEW];
+  const view = allViews.find(({value}) => value === viewValue);
+  const records = searchVouchers(vouchers.filter(view.isInView), deferredQuery);
+
+  const renderVoucher = voucher =>
+    renderRow(voucher, {
+      isSelected: voucher.id === paneParams?.[detail.idParam],
+      onPress: () => openDetail({[detail.idParam]: voucher.id}),
+    });
+
+  return (
+    <Screen
+      title={title}
+      subtitle={formatCount(records.length, 'entry', 'entries')}
+      actions={<SyncBadge />}
+      header={<SearchBar value={query} onChangeText={setQuery} placeholder={searchPlaceholder} />}
+      isWide>
+      <ChipGroup
+        label="Show"
+        options={allViews}
+        value={viewValue}
+        onChange={setViewValue}
+        isScrollable
+      />
+      <ListDetailLayout
+        detailScreen={detail.component}
+        paneParams={paneParams}
+        isEmpty={vouchers.length === 0}>
+        <RecordList
+          records={records}
+          renderRow={renderVoucher}
+          isFiltered={vouchers.length > 0}
+          {...listProps}
+        />
+      </ListDetailLayout>
+    </Screen>
+  );
+};
+
+export default VoucherListLayout;

@@ -1,0 +1,88 @@
+import {colors} from '../../theme';
+import {isReversed} from '../../utils/accounts';
+import {formatAmountInWords} from '../../utils/amountInWords';
+import {formatDate} from '../../utils/dates';
+import {toDecimal} from '../../utils/decimal';
+import {formatMoney} from '../../utils/numberFormat';
+import {PAYMENT_DIRECTIONS, formatPaymentMode, getUnallocatedAmount} from '../../utils/payments';
+import {formatAddress, joinDetails} from '../../utils/text';
+import {html} from './html';
+import {renderLetterhead, renderPage} from './page';
+
+const WORDING = {
+  in: {title: 'Payment receipt', partyLabel: 'Received with thanks from'},
+  out: {title: 'Payment advice', partyLabel: 'Paid to'},
+};
+
+const STYLES = `
+  .sum { padding: 12px; border-radius: 8px; background: ${colors.page}; }
+  .reversed { color: ${colors.danger}; font-size: 13px; font-weight: 700; }
+  .signature { margin-top: 24px; text-align: right; }
+  .signature p + p { margin-top: 36px; }
+`;
+
+const renderAmountRow = (label, amount, className) =>
+  toDecimal(amount).eq(0)
+    ? null
+    : html`<tr class="${className}">
+        <td>${label}</td>
+        <td class="amount">${formatMoney(amount)}</td>
+      </tr>`;
+
+const renderSettlementTable = payment =>
+  html`<table>
+    <thead>
+      <tr>
+        <th>Set against</th>
+        <th class="amount">Amount</th>
+      </tr>
+    </thead>
+    <tbody>
+      ${payment.allocations.map(line => renderAmountRow(line.number, line.amount))}
+      ${renderAmountRow('On account', getUnallocatedAmount(payment))}
+      ${renderAmountRow('Less TDS deducted', toDecimal(payment.tds).neg())}
+      ${renderAmountRow('Less discount', toDecimal(payment.discount).neg())}
+      ${renderAmountRow(PAYMENT_DIRECTIONS[payment.direction].label, payment.amount, 'total')}
+    </tbody>
+  </table>`;
+
+/** Returns the argument of `sharePdf`. */
+export const buildPaymentPdf = ({payment, party, company, branch}) => {
+  const {title, partyLabel} = WORDING[payment.direction];
+  const number = payment.number || 'Provisional: not numbered yet';
+  const details = html`<p><b>${number}</b></p>
+    <p>${formatDate(payment.date)}</p>`;
+  const reversal =
+    isReversed(payment) &&
+    `Reversed on ${formatDate(payment.reversed_on)}: ${payment.reversal_reason}`;
+  const body = html`${renderLetterhead({company, branch, title, details})}
+    ${reversal && html`<section class="reversed">${reversal}</section>`}
+    <section class="columns">
+      <div>
+        <h3>${partyLabel}</h3>
+        <p><b>${party.name}</b></p>
+        <p>${formatAddress(party)}</p>
+        <p>${party.gstin && `GSTIN ${party.gstin}`}</p>
+      </div>
+      <div>
+        <h3>Paid by</h3>
+        <p>${joinDetails(formatPaymentMode(payment.mode), payment.reference)}</p>
+        <p class="secondary">
+          ${payment.mode === 'cheque' && 'Subject to the cheque being cleared.'}
+        </p>
+      </div>
+    </section>
+    <section class="sum">
+      <h2>${formatMoney(payment.amount)}</h2>
+      <p>${formatAmountInWords(payment.amount)}</p>
+    </section>
+    ${!reversal && renderSettlementTable(payment)}
+    <section class="signature">
+      <p>For <b>${company.name}</b></p>
+      <p class="secondary">Authorised signatory</p>
+    </section>`;
+  return {
+    fileName: `${title} ${payment.number}`.trim(),
+    html: renderPage({title, body, styles: STYLES}),
+  };
+};
