@@ -6,6 +6,7 @@ from dhuri.auth.domain import DOMAIN as AUTH
 from dhuri.companies.domain import DOMAIN as COMPANIES
 from dhuri.documents.domain import DOMAIN as DOCUMENTS
 from dhuri.holidays.domain import DOMAIN as HOLIDAYS
+from dhuri.hr.domain import DOMAIN as HR
 from dhuri.inventory.domain import DOMAIN as INVENTORY
 from dhuri.ledger.domain import DOMAIN as LEDGER
 from dhuri.maintenance.domain import DOMAIN as MAINTENANCE
@@ -28,6 +29,7 @@ DOMAINS = (
     PARTIES,
     LEDGER,
     MAINTENANCE,
+    HR,
     INVENTORY,
     TDS,
     PRICING,

@@ -22,6 +22,7 @@ class Caller:
     branch_ids: frozenset[UUID] | None = None
     """None grants every branch."""
     device_id: str = ""
+    scope_version: int = 0
 
     def has_permission(self, *alternatives: Permission) -> bool:
         """Return whether the caller holds at least one of `alternatives`."""
@@ -61,6 +62,7 @@ def build_user_caller(session: Session, user: User, device_id: str = "") -> Call
         permission_keys=frozenset(key for _, _, keys in roles for key in keys),
         branch_ids=None if has_all_branches else frozenset(map(UUID, user.branch_ids or ())),
         device_id=device_id,
+        scope_version=user.scope_version,
     )
 
 

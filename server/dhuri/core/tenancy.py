@@ -70,6 +70,7 @@ class User(CompanyRow, table=True):
         ["auth_subject", "phone", "email", "access_code_expires_at", "signed_out_at"], USER_MANAGE
     )
     private_fields = frozenset({"access_code_hash"})
+    unaudited_fields = frozenset({"scope_version"})
 
     auth_subject: UUID | None = columns.uuid_column()
     name: str = columns.string_column(120)
@@ -79,6 +80,8 @@ class User(CompanyRow, table=True):
     # None grants every branch, including those created later.
     branch_ids: list[str] | None = columns.json_column(lambda: None)
     active: bool = True
+    # Incremented when existing rows enter or leave the user's scope, to rebuild their caches.
+    scope_version: int = 0
     # The code that an admin hands over: an invitation, or a password reset once the person joined.
     access_code_hash: str | None = columns.string_column(64, default=None)
     access_code_expires_at: datetime | None = columns.optional_timestamp_column()

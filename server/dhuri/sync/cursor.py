@@ -43,7 +43,8 @@ def describe_access(caller: Caller) -> CallerAccess:
 
 def calculate_fingerprint(context: ReadContext, access: CallerAccess) -> str:
     """Hash everything whose change invalidates a cache: the epoch, the access and the schema."""
-    text = f"{context.company.sync_epoch}{access.model_dump_json()}{calculate_schema_hash()}"
+    epoch = f"{context.company.sync_epoch}{context.caller.scope_version}"
+    text = f"{epoch}{access.model_dump_json()}{calculate_schema_hash()}"
     return hashlib.sha256(text.encode()).hexdigest()[:16]
 
 

@@ -137,6 +137,7 @@ def upgrade() -> None:
         sa.Column("role_ids", sa.JSON(none_as_null=True), nullable=False),
         sa.Column("branch_ids", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("scope_version", sa.Integer(), nullable=False),
         sa.Column("access_code_hash", sa.String(64), nullable=True),
         sa.Column("access_code_expires_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("signed_out_at", mysql.DATETIME(fsp=6), nullable=True),

@@ -1,0 +1,1 @@
+"""Employees, pay terms, shifts, attendance and leave."""
