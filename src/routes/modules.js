@@ -8,6 +8,7 @@ import homeRoutes from './homeRoutes';
 import inventoryRoutes from './inventoryRoutes';
 import maintenanceRoutes from './maintenanceRoutes';
 import moreRoutes from './moreRoutes';
+import myAccountRoutes from './myAccountRoutes';
 import partyRoutes from './partyRoutes';
 import paymentRoutes from './paymentRoutes';
 import productionRoutes from './productionRoutes';
@@ -27,6 +28,7 @@ const MODULES = [
   inventoryRoutes,
   maintenanceRoutes,
   moreRoutes,
+  myAccountRoutes,
   partyRoutes,
   paymentRoutes,
   productionRoutes,

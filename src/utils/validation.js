@@ -64,6 +64,11 @@ export const validateHsn = createPatternValidator(
 
 export const validatePincode = createPatternValidator(/^[1-9]\d{5}$/, 'A PIN code has 6 digits.');
 
+export const validateUpiId = createPatternValidator(
+  /^[\w.-]+@[a-z][a-z\d.]*$/i,
+  'A UPI ID looks like name@bank.',
+);
+
 export const validateIfsc = createPatternValidator(
   /^[A-Z]{4}0[A-Z0-9]{6}$/i,
   'An IFSC looks like HDFC0001234.',

@@ -1,5 +1,6 @@
 """Loads the demo company through the real services, with dates relative to today."""
 
+from dev.server.demo.admin import load_admin
 from dev.server.demo.company import create_demo_company
 from dev.server.demo.holidays import load_holidays
 from dev.server.demo.inventory import load_inventory
@@ -15,6 +16,7 @@ from dhuri.invariants import find_invariant_violations
 LOADERS = [
     load_parties,
     load_inventory,
+    load_admin,
     load_holidays,
     load_maintenance,
 ]

@@ -5,14 +5,16 @@ import SearchSelectField from './SearchSelectField';
 import TextField from './TextField';
 
 /** Edits `state_code`, `address`, `city` and `pincode`, optionally under a path such as "a.0.". */
-const AddressFields = ({namePrefix = ''}) => (
+const AddressFields = ({namePrefix = '', hasState = true}) => (
   <>
-    <SearchSelectField
-      name={`${namePrefix}state_code`}
-      label="State"
-      options={STATE_OPTIONS}
-      isRequired
-    />
+    {hasState && (
+      <SearchSelectField
+        name={`${namePrefix}state_code`}
+        label="State"
+        options={STATE_OPTIONS}
+        isRequired
+      />
+    )}
     <TextField
       name={`${namePrefix}address`}
       label="Address"

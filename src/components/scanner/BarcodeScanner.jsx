@@ -16,7 +16,7 @@ const REPEAT_GAP_MS = 1200;
  * A viewfinder that calls `onCode(text)` once per scan, and falls back to typing without a camera.
  * It fills its parent. `toolbar` stands left of its buttons, and `caption` below the frame.
  */
-const BarcodeScanner = ({onCode, isPaused, toolbar, caption, topInset = 0}) => {
+const BarcodeScanner = ({onCode, isPaused, toolbar, caption, inputLabel, topInset = 0}) => {
   const {camera, device} = useAdapters();
   const {BarcodeCamera, useCameraStatus} = camera;
   const permissionStatus = useCameraStatus();
@@ -84,7 +84,7 @@ const BarcodeScanner = ({onCode, isPaused, toolbar, caption, topInset = 0}) => {
             />
           </>
         ) : (
-          <TypedCodeEntry cameraStatus={cameraStatus} onCode={onCode} />
+          <TypedCodeEntry label={inputLabel} cameraStatus={cameraStatus} onCode={onCode} />
         )}
       </View>
     </View>

@@ -2,7 +2,7 @@ import Sheet from '../Sheet';
 import BarcodeScanner from './BarcodeScanner';
 
 /** Scans one code, and closes. */
-const ScanSheet = ({title = 'Scan', onCode, onClose}) => {
+const ScanSheet = ({title = 'Scan', inputLabel, onCode, onClose}) => {
   const handleCode = code => {
     onClose();
     onCode(code);
@@ -10,7 +10,7 @@ const ScanSheet = ({title = 'Scan', onCode, onClose}) => {
 
   return (
     <Sheet title={title} isFullHeight onClose={onClose}>
-      <BarcodeScanner onCode={handleCode} />
+      <BarcodeScanner inputLabel={inputLabel} onCode={handleCode} />
     </Sheet>
   );
 };

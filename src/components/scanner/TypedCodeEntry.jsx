@@ -15,7 +15,7 @@ const HINTS = {
 };
 
 /** Also receives a hardware scanner, which types a code and presses Enter. */
-const TypedCodeEntry = ({cameraStatus, onCode}) => {
+const TypedCodeEntry = ({label = 'Barcode or SKU', cameraStatus, onCode}) => {
   const {device} = useAdapters();
   const [code, setCode] = useState('');
 
@@ -31,8 +31,8 @@ const TypedCodeEntry = ({cameraStatus, onCode}) => {
       <Text color="onDarkSecondary">{HINTS[cameraStatus]}</Text>
       <Stack isRow>
         <TextInput
-          aria-label="Barcode or SKU"
-          placeholder="Barcode or SKU"
+          aria-label={label}
+          placeholder={label}
           placeholderTextColor={colors.onDarkSecondary}
           value={code}
           onChangeText={setCode}

@@ -5,6 +5,8 @@ import {createRecordSelectors} from './records';
 import {selectAccess} from './session';
 
 const companies = createRecordSelectors('companies');
+const logos = createRecordSelectors('company_logos');
+const numberSeries = createRecordSelectors('number_series');
 const branches = createRecordSelectors('branches');
 const locations = createRecordSelectors('locations');
 const roles = createRecordSelectors('roles');
@@ -13,7 +15,20 @@ const users = createRecordSelectors('users');
 // Ids are UUID v7, so this is the order of creation, which the server's defaults also use.
 const sortById = records => sortRecords(records, record => record.id);
 
-export const selectCompany = state => companies.selectById(state, state.session.companyId);
+/** Selects the open company, with its `logo` as a data URI if it has one. */
+export const selectCompany = createSelector(
+  [
+    state => companies.selectById(state, state.session.companyId),
+    state => logos.selectById(state, state.session.companyId),
+  ],
+  (company, logo) => (logo ? {...company, logo: logo.data_uri} : company),
+);
+
+/** Selects the server address to give to other phones. */
+export const selectPublicServerUrl = state =>
+  selectCompany(state).api_base_url || state.session.serverUrl;
+
+export const selectNumberSeriesById = numberSeries.selectMap;
 
 export const selectBranch = branches.selectById;
 

@@ -1,7 +1,7 @@
 import {createApiClient} from '../../services/api/createApiClient';
 import {buildRequest} from '../../services/api/requests';
 import {sendRequest} from '../../services/api/sendRequest';
-import {profileLoaded, signedOut} from '../sessionSlice';
+import {profileLoaded, serverChanged, signedOut} from '../sessionSlice';
 import {closeCompany, openCompany} from './company';
 
 const getConnection = (state, {adapters}) => ({
@@ -35,9 +35,26 @@ const connectApiClient = tokens => (dispatch, getState, services) => {
 export const sendPublicRequest = request => (_, getState, services) =>
   sendRequest(getConnection(getState(), services), request);
 
+/** Resolves to false, and keeps the current address, unless a Dhuri server answers at the new one. */
+export const connectToServer = serverUrl => async (dispatch, getState, services) => {
+  const connection = {...getConnection(getState(), services), serverUrl};
+  const health = await sendRequest(connection, buildRequest('GET', '/health')).catch(() => null);
+  const isDhuriServer = health?.service === 'dhuri';
+  if (isDhuriServer) {
+    dispatch(serverChanged(serverUrl));
+  }
+  return isDhuriServer;
+};
+
+export const requestOneTimeCode = identifier =>
+  sendPublicRequest(buildRequest('POST', '/auth/otp/request', {body: {identifier}}));
+
 export const refreshProfile = () => async (dispatch, _, services) => {
-  const profile = await services.apiClient.sendRequest(buildRequest('GET', '/auth/profile'));
-  dispatch(profileLoaded(profile));
+  const {apiClient} = services;
+  const profile = await apiClient.sendRequest(buildRequest('GET', '/auth/profile'));
+  if (services.apiClient === apiClient) {
+    dispatch(profileLoaded(profile));
+  }
   return profile;
 };
 

@@ -1,14 +1,40 @@
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Gradient from '../../components/Gradient';
+import IconButton from '../../components/IconButton';
 import Logo from '../../components/Logo';
+import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import {colors, radii, spacing, surfaces} from '../../theme';
 
 const CARD_OVERLAP = 40;
 
-/** The brand header above a card. `footer` holds the links below the card. */
-const AuthLayout = ({title, footer, children}) => {
+const Brand = () => (
+  <View style={[styles.column, styles.brand]}>
+    <View style={styles.logoBox}>
+      <Logo />
+    </View>
+    <Text variant="display" color="onDark">
+      Dhuri
+    </Text>
+    <Text color="onDarkSecondary" style={styles.tagline}>
+      Stock, production and accounts, with or without a network.
+    </Text>
+  </View>
+);
+
+const BackBar = ({onBack}) => (
+  <Stack isRow gap="sm" style={[styles.column, styles.backBar]}>
+    <IconButton icon="arrow-left" label="Back" color="onDark" onPress={onBack} />
+    <Logo size={26} />
+    <Text variant="title" color="onDark">
+      Dhuri
+    </Text>
+  </Stack>
+);
+
+/** The brand header above a card, or a short one with `onBack`. `footer` holds the links below. */
+const AuthLayout = ({title, message, onBack, footer, children}) => {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -16,25 +42,16 @@ const AuthLayout = ({title, footer, children}) => {
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, {paddingBottom: insets.bottom}]}>
-        <View style={[styles.hero, {paddingTop: insets.top + 64}]}>
+        <View style={[styles.hero, {paddingTop: insets.top}]}>
           <Gradient />
-          <View style={[styles.column, styles.brand]}>
-            <View style={styles.logoBox}>
-              <Logo />
-            </View>
-            <Text variant="display" color="onDark">
-              Dhuri
-            </Text>
-            <Text color="onDarkSecondary" style={styles.tagline}>
-              Stock, production and accounts, with or without a network.
-            </Text>
-          </View>
+          {onBack ? <BackBar onBack={onBack} /> : <Brand />}
         </View>
         <View style={[styles.column, styles.body]}>
           <View style={styles.card}>
             <Text variant="title" role="heading">
               {title}
             </Text>
+            {message ? <Text color="secondaryText">{message}</Text> : null}
             {children}
           </View>
           {footer}
@@ -49,7 +66,8 @@ const styles = StyleSheet.create({
   content: {flexGrow: 1},
   hero: {backgroundColor: colors.primary, paddingBottom: CARD_OVERLAP + 32},
   column: {alignSelf: 'center', maxWidth: 480, width: '100%'},
-  brand: {gap: spacing.xs, paddingHorizontal: spacing.xl},
+  brand: {gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: 56},
+  backBar: {paddingLeft: spacing.xs, paddingTop: spacing.md},
   logoBox: {
     alignSelf: 'flex-start',
     backgroundColor: colors.onDarkSurface,

@@ -19,6 +19,7 @@ const BASE_STYLES = `
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 5px 6px; border-bottom: 1px solid ${colors.border}; text-align: left; vertical-align: top; }
   th { background: ${colors.page}; font-size: 9.5px; }
+  .logo { display: block; max-width: 160px; max-height: 48px; margin-bottom: 6px; }
   .columns { display: flex; gap: 24px; }
   .columns > * { flex: 1; min-width: 0; }
   .amount { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
@@ -52,6 +53,7 @@ export const renderLetterhead = ({company, branch, title, details}) => {
   const {gstin, state_code} = branch ?? company;
   return html`<header>
     <div>
+      ${company.logo && html`<img class="logo" src="${company.logo}" alt="" />`}
       <h1>${company.name}</h1>
       <p>${formatAddress(branch?.address ? branch : company)}</p>
       <p>${joinDetails(gstin && `GSTIN ${gstin}`, `${STATE_NAMES[state_code]} (${state_code})`)}</p>

@@ -1,0 +1,130 @@
+const {randomUUID} = require('node:crypto');
+const {expect, test} = require('../support/fixtures');
+
+test('an invited store keeper joins with the code and gets that role', async ({
+  app,
+  secondApp,
+  owner,
+}) => {
+  const email = `${randomUUID()}@dhuri.test`;
+  await app.signIn(owner.email);
+  await app.openTab('More');
+  await app.pressRow('Admin');
+  await app.pressRow('Invite people');
+  await app.pressButton('Invite user');
+  await app.fillField('Name', 'Meena');
+  await app.fillField('Phone or e-mail', email);
+  await app.getText('Store keeper').click();
+  await app.pressButton('Save user');
+  await app.pressButton('Get invitation code');
+  const code = await app.getText(/^\w{5}-\w{5}$/).textContent();
+
+  await secondApp.launchApp();
+  await secondApp.pressButton('Join your company');
+  await secondApp.fillField('Code from your admin', code);
+  await secondApp.fillField('Phone or e-mail', email);
+  await secondApp.fillField('Password', 'her-own-password');
+  await secondApp.pressButton('Join');
+
+  await expect(secondApp.getRow('Scan')).toBeVisible();
+  await secondApp.openTab('More');
+  await expect(secondApp.getRow('My account')).toBeVisible();
+  await expect(secondApp.getRow('Admin')).toBeHidden();
+});
+
+test('removing permissions hides the action and the data on a connected phone', async ({
+  app,
+  secondApp,
+  owner,
+}) => {
+  await owner.moveStock(await owner.createItem(), 5, 123);
+  await secondApp.signIn((await owner.addUser('sales')).email);
+  await secondApp.openTab('Inventory');
+  await expect(secondApp.getRow('Bearing 6204')).toContainText('₹615');
+  await expect(secondApp.getButton('Scan')).toBeVisible();
+  await app.signIn(owner.email);
+
+  await app.openScreen('RoleList');
+  await app.pressRow('Purchase/Sales staff');
+  await app.pressButton('Edit permissions');
+  await app.getText('Stock').click();
+  await app.getText('See stock and movements').click();
+  await app.pressButton('Save role');
+
+  await expect(secondApp.getRow('Bearing 6204')).not.toContainText('₹615');
+  await expect(secondApp.getButton('Scan')).toBeHidden();
+});
+
+test('turning off access closes the company on a connected phone', async ({
+  app,
+  secondApp,
+  owner,
+}) => {
+  const keeper = await owner.addUser('store_keeper');
+  await secondApp.signIn(keeper.email);
+  await app.signIn(owner.email);
+
+  await app.openScreen('UserDetail', {userId: keeper.userId});
+  await app.pressRow('Turn off access');
+  await app.pressButton('Turn off');
+
+  await expect(secondApp.getText('You no longer have access')).toBeVisible();
+});
+
+test('a branch and its location are added offline', async ({app, owner}) => {
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+
+  await app.openScreen('BranchList');
+  await app.pressButton('New branch');
+  await app.fillField('Branch name', 'Morbi depot');
+  await app.pressButton('Save branch');
+  await app.fillField('Location name', 'Morbi godown');
+  await app.pressButton('Save location');
+  await expect(app.getRow('Morbi godown')).toBeVisible();
+  await app.setOffline(false);
+
+  await app.expectSyncStatus('Synced');
+  const locations = await owner.listRecords('/locations');
+  expect(locations.map(location => location.name)).toContain('Morbi godown');
+});
+
+test('a number series takes a prefix and a starting number before its first use', async ({
+  app,
+  owner,
+}) => {
+  await app.signIn(owner.email);
+
+  await app.openScreen('NumberSeriesList');
+  await app.pressRow('Next: WO/');
+  await app.fillField('Prefix', 'mfg');
+  await app.fillField('Starting number', '418');
+  await app.pressButton('Save');
+
+  await expect(app.getRow(/Next: MFG\/\d\d-\d\d\/0418/)).toContainText('Not used yet');
+});
+
+test('a chosen logo is stored and shown', async ({app, page, owner}, testInfo) => {
+  const logoPath = testInfo.outputPath('logo.png');
+  await app.signIn(owner.email);
+  await page.screenshot({path: logoPath});
+
+  await app.openScreen('CompanyProfile');
+  await app.pickFile('Choose logo', logoPath);
+
+  await expect(app.getField('Company logo')).toBeVisible();
+  expect((await owner.get('/company/logo')).file_name).toBe('logo.png');
+});
+
+test('the history of a party shows a change before and after', async ({app, owner}) => {
+  const party = await owner.createParty();
+  await owner.patch(`/parties/${party.id}`, {state_code: '27'});
+  await app.signIn(owner.email);
+
+  await app.openScreen('PartyDetail', {partyId: party.id});
+  await app.pressRow('Who changed this');
+  await app.pressRow('Party changed');
+
+  await expect(app.getLabelledValue('Before')).toContainText('Gujarat');
+  await expect(app.getLabelledValue('After')).toContainText('Maharashtra');
+});

@@ -1,0 +1,22 @@
+import MyAccountScreen from '../screens/main/account/MyAccountScreen';
+import PasswordChangeScreen from '../screens/main/account/PasswordChangeScreen';
+import {selectPasswordAttentionRows} from '../screens/main/account/attentionRows';
+
+export default {
+  screens: [
+    {name: 'MyAccount', component: MyAccountScreen},
+    {name: 'PasswordChange', component: PasswordChangeScreen},
+  ],
+  menus: {
+    moreRows: [
+      {
+        label: 'My account',
+        description: 'Password, companies, sign out',
+        icon: 'account-outline',
+        screen: 'MyAccount',
+        order: 90,
+      },
+    ],
+    attentionRows: [{selectRows: selectPasswordAttentionRows, order: 5}],
+  },
+};
