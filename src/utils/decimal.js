@@ -41,3 +41,14 @@ export const roundQuantity = value => toDecimal(value).round(3);
 /** Returns `part / total` as a number for drawing, and 0 when `total` is zero. */
 export const calculateFraction = (part, total) =>
   toDecimal(total).eq(0) ? 0 : toDecimal(part).div(total).toNumber();
+
+export const clampToZero = value => (value.lt(0) ? ZERO : value);
+
+/** Returns a copy of `record` with each of `deltas` added to the amount of the same name. */
+export const addDeltas = (record, deltas) => {
+  const adjustedRecord = {...record};
+  for (const [name, delta] of Object.entries(deltas)) {
+    adjustedRecord[name] = toDecimal(record[name]).plus(delta).toFixed();
+  }
+  return adjustedRecord;
+};

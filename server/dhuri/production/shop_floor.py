@@ -8,7 +8,7 @@ from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import get_business_date, resolve_entry_time
 from dhuri.core.errors import ConflictError, InvalidInputError, NotFoundError
 from dhuri.core.gst_codes import format_quantity
-from dhuri.core.money import round_quantity
+from dhuri.core.money import ZERO, round_quantity
 from dhuri.core.tables import Record
 from dhuri.production.costing import calculate_accrued_cost
 from dhuri.production.models import (
@@ -110,7 +110,7 @@ def add_count(
     body: OperationCountEntry,
 ) -> None:
     uncounted_qty = order.qty - operation.good_qty - operation.rejected_qty
-    if body.good_qty + body.rejected_qty > max(uncounted_qty, 0):
+    if body.good_qty + body.rejected_qty > max(uncounted_qty, ZERO):
         order_qty = format_quantity(order.qty, order.uom)
         message = f"The counts of an operation cannot exceed the order's {order_qty}."
         raise ConflictError(message, field="good_qty")

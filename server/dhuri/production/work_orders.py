@@ -5,9 +5,9 @@ from uuid import UUID
 
 from dhuri.companies.branches import get_branch_or_default
 from dhuri.companies.locations import get_default_location
-from dhuri.companies.numbering import SeriesKind, ensure_series, format_number
+from dhuri.companies.numbering import SeriesKind, allocate_numbers
 from dhuri.core.context import ReadContext, WriteContext
-from dhuri.core.dates import get_business_date, get_year_start
+from dhuri.core.dates import get_business_date
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.gst_codes import format_quantity
 from dhuri.inventory.models import Item
@@ -36,7 +36,7 @@ def create_work_orders(context: WriteContext, bodies: Sequence[WorkOrderCreate])
     }
     today = get_business_date()
     # One series serves every GSTIN, because a work order is not a tax document.
-    numbers = allocate_numbers(context, len(bodies))
+    numbers = allocate_numbers(context, WORK_ORDER_SERIES, None, today, len(bodies))
 
     orders = []
     for body, number in zip(bodies, numbers, strict=True):
@@ -96,14 +96,6 @@ def release_work_order(context: WriteContext, work_order_id: UUID) -> WorkOrder:
     rescale_order(context, order)
     ORDER_TRANSITIONS.change_status(order, WorkOrderStatus.RELEASED)
     return order
-
-
-def allocate_numbers(context: WriteContext, number_count: int) -> list[str]:
-    start_year = get_year_start(get_business_date(), context.company.fy_start.month).year
-    series = ensure_series(context, WORK_ORDER_SERIES, "", start_year)
-    sequences = range(series.next_number, series.next_number + number_count)
-    series.next_number = sequences.stop
-    return [format_number(series.prefix, start_year, sequence) for sequence in sequences]
 
 
 def get_default_store_id(context: ReadContext) -> UUID:

@@ -8,12 +8,14 @@ import Text from '../Text';
 import {useField} from './useField';
 
 /** A large quantity between minus and plus buttons, for use with one hand or with gloves. */
-const QuantityStepper = ({name, label = 'Quantity', caption, isPositive = true}) => {
+const QuantityStepper = ({name, label = 'Quantity', caption, isPositive = true, validate}) => {
   const field = useField({
     name,
     isRequired: true,
     requiredMessage: 'Enter a quantity.',
-    validate: text => validateDecimal(text, {...DECIMAL_FORMATS.quantity, isPositive}),
+    validate: (text, formValues) =>
+      validateDecimal(text, {...DECIMAL_FORMATS.quantity, isPositive}) ??
+      validate?.(text, formValues),
   });
 
   const handleStep = step => {

@@ -6,15 +6,23 @@ import SearchBar from '../../../components/SearchBar';
 import SyncBadge from '../../../components/SyncBadge';
 import {useTabSections} from '../../../hooks/useMenu';
 import {selectBranchFilter} from '../../../redux/selectors/company';
+import {selectOpenWorkOrders} from '../../../redux/selectors/workOrders';
+import {formatCount} from '../../../utils/numberFormat';
+import {joinDetails} from '../../../utils/text';
 
 /** A section with a `searchPlaceholder` gets a search bar, and its text as `query`. */
 const ProductionTabScreen = () => {
   const {section, chipProps} = useTabSections('productionSections');
   const branch = useSelector(selectBranchFilter);
+  const openOrderCount = useSelector(state => selectOpenWorkOrders(state).length);
   const [queriesBySection, setQueriesBySection] = useState({});
   const deferredQueries = useDeferredValue(queriesBySection);
   const {key, component: SectionContent, searchPlaceholder} = section;
 
+  const subtitle = joinDetails(
+    branch?.name,
+    openOrderCount > 0 && formatCount(openOrderCount, 'open work order'),
+  );
   const searchBar = searchPlaceholder && (
     <SearchBar
       value={queriesBySection[key] ?? ''}
@@ -24,7 +32,11 @@ const ProductionTabScreen = () => {
   );
 
   return (
-    <Screen title="Production" subtitle={branch?.name} actions={<SyncBadge />} header={searchBar}>
+    <Screen
+      title="Production"
+      subtitle={subtitle || undefined}
+      actions={<SyncBadge />}
+      header={searchBar}>
       <ChipGroup {...chipProps} label="Production sections" isScrollable />
       <SectionContent query={deferredQueries[key] ?? ''} />
     </Screen>

@@ -10,6 +10,7 @@ import Text from '../../../components/Text';
 import {useItemPicker} from '../../../components/pickers/useItemPicker';
 import BarcodeScanner from '../../../components/scanner/BarcodeScanner';
 import {useCreateInPlace} from '../../../hooks/useCreateInPlace';
+import {useMenu} from '../../../hooks/useMenu';
 import {usePermission} from '../../../hooks/usePermission';
 import {selectItem, selectItemByScannedCode} from '../../../redux/selectors/items';
 import {colors, radii} from '../../../theme';
@@ -30,6 +31,7 @@ const ScanScreen = ({navigation, route}) => {
   const store = useStore();
   const insets = useSafeAreaInsets();
   const canCreateItem = usePermission('item.create');
+  const recordLinks = useMenu('recordLinks');
   const [scan, setScan] = useState(NO_SCAN);
   // The action and the locations carry over to the next item.
   const [carriedValues, setCarriedValues] = useState(route.params?.initialValues);
@@ -37,8 +39,16 @@ const ScanScreen = ({navigation, route}) => {
 
   const handleItem = chosenItem =>
     setScan({code: chosenItem.barcode ?? chosenItem.sku, itemId: chosenItem.id});
-  const handleCode = code =>
-    setScan({code, itemId: selectItemByScannedCode(store.getState(), code)?.id});
+  const handleCode = code => {
+    const state = store.getState();
+    const itemId = selectItemByScannedCode(state, code)?.id;
+    const link = !itemId && recordLinks.find(entry => entry.selectByScannedCode?.(state, code));
+    if (link) {
+      navigation.replace(link.screen, {[link.idParam]: link.selectByScannedCode(state, code).id});
+    } else {
+      setScan({code, itemId});
+    }
+  };
   const handleSaved = ({action, location_id, to_location_id}) => {
     setCarriedValues({action, location_id, to_location_id});
     setScan(NO_SCAN);
