@@ -13,6 +13,7 @@ export const DECIMAL_FORMATS = {
   quantity: {decimalPlaces: 3, max: '999999999'},
   rate: {decimalPlaces: 4, max: '9999999999'},
   unitCost: {decimalPlaces: 6, max: '9999999999'},
+  measurement: {decimalPlaces: 4, max: '9999999999'},
   percent: {decimalPlaces: 3, max: '100'},
   dayCount: {decimalPlaces: 0, max: '3650'},
   integer: {decimalPlaces: 0, max: '999999'},

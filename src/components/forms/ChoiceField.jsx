@@ -5,8 +5,17 @@ import FieldMessage from './FieldMessage';
 import {useField} from './useField';
 
 /** Two to five options as chips. */
-const ChoiceField = ({name, label, options, hint, isLabelHidden, isRequired, onChange}) => {
-  const field = useField({name, isRequired, requiredMessage: 'Choose one.'});
+const ChoiceField = ({
+  name,
+  label,
+  options,
+  hint,
+  isLabelHidden,
+  isRequired,
+  validate,
+  onChange,
+}) => {
+  const field = useField({name, isRequired, validate, requiredMessage: 'Choose one.'});
 
   const handleChange = value => {
     field.onChange(value);
