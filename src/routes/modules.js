@@ -2,10 +2,13 @@ import {groupRecords, sortRecords} from '../utils/collections';
 import accountRoutes from './accountRoutes';
 import adminRoutes from './adminRoutes';
 import attachmentRoutes from './attachmentRoutes';
+import attendanceRoutes from './attendanceRoutes';
 import expenseRoutes from './expenseRoutes';
 import holidayRoutes from './holidayRoutes';
 import homeRoutes from './homeRoutes';
+import hrRoutes from './hrRoutes';
 import inventoryRoutes from './inventoryRoutes';
+import leaveRoutes from './leaveRoutes';
 import maintenanceRoutes from './maintenanceRoutes';
 import moreRoutes from './moreRoutes';
 import myAccountRoutes from './myAccountRoutes';
@@ -22,10 +25,13 @@ const MODULES = [
   accountRoutes,
   adminRoutes,
   attachmentRoutes,
+  attendanceRoutes,
   expenseRoutes,
   holidayRoutes,
   homeRoutes,
+  hrRoutes,
   inventoryRoutes,
+  leaveRoutes,
   maintenanceRoutes,
   moreRoutes,
   myAccountRoutes,

@@ -21,6 +21,19 @@ export const addDays = (date, dayCount) => dayjs.utc(date).add(dayCount, 'day').
 export const countDaysBetween = (startDate, endDate) =>
   dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
 
+/** Returns the dates from `startDate` to `endDate` inclusive. */
+export const listDates = (startDate, endDate) =>
+  Array.from({length: countDaysBetween(startDate, endDate) + 1}, (_, offset) =>
+    addDays(startDate, offset),
+  );
+
+/** Returns the first day of the month that is `monthOffset` months after that of `date`. */
+export const getMonthStart = (date, monthOffset = 0) =>
+  dayjs.utc(date).startOf('month').add(monthOffset, 'month').format(DATE_FORMAT);
+
+/** Monday is 1, and Sunday is 7. */
+export const getIsoWeekday = date => dayjs.utc(date).day() || 7;
+
 export const formatDate = (date, format = 'D MMM YYYY') => dayjs.utc(date).format(format);
 
 /** Returns "Today", "Yesterday", "Tomorrow", "6 Jan", or "6 Dec 2026" for another year. */

@@ -13,3 +13,7 @@ export const deriveVirtualLocationId = (branchId, locationType, partyId) =>
   uuidV5(`${locationType}:${partyId ?? ''}`, branchId);
 
 export const deriveSalesDayTotalId = (branchId, date) => uuidV5(date, branchId);
+
+export const deriveAttendanceId = (employeeId, date) => uuidV5(date, employeeId);
+
+export const deriveRosterEntryId = (assignmentId, employeeId) => uuidV5(employeeId, assignmentId);

@@ -3,6 +3,7 @@
 from dev.server.demo.admin import load_admin
 from dev.server.demo.company import create_demo_company
 from dev.server.demo.holidays import load_holidays
+from dev.server.demo.hr import load_hr
 from dev.server.demo.inventory import load_inventory
 from dev.server.demo.maintenance import load_maintenance
 from dev.server.demo.parties import load_parties
@@ -19,6 +20,7 @@ LOADERS = [
     load_admin,
     load_holidays,
     load_maintenance,
+    load_hr,
 ]
 
 

@@ -46,6 +46,8 @@ EMPLOYEES = register_entity(
         "employee",
         EVERY_MEMBER,
         scope=lambda caller: build_employee_filter(caller, *TEAM_PERMISSIONS),
+        # Offer letters, passbooks and identity documents are as confidential as pay.
+        file_scope=lambda caller: build_employee_filter(caller, EMPLOYEE_VIEW_PAY),
     )
 )
 PAY_REVISIONS = register_entity(

@@ -1,0 +1,127 @@
+const {expect, test} = require('../support/fixtures');
+
+const createEmployee = (owner, overrides) =>
+  owner.post('/employees', {
+    code: 'E-001',
+    name: 'Ravi Patel',
+    doj: '2025-04-01',
+    basic: 15000,
+    weekly_offs: [],
+    ...overrides,
+  });
+
+const signInAsEmployee = async (app, owner) => {
+  const worker = await owner.addUser('employee');
+  await createEmployee(owner, {user_id: worker.userId});
+  await app.signIn(worker.email);
+};
+
+const pollAttendance = owner => expect.poll(() => owner.listRecords('/attendance'));
+
+test('an employee added offline can be marked before syncing', async ({app, owner}) => {
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await app.openTab('More');
+  await app.pressButton('HR');
+  await app.pressRow('People, joining and exit');
+  await app.pressButton('New employee');
+  await app.fillField('Name', 'Meena Joshi');
+  await app.fillField('Basic', '12,400');
+  await app.pressButton('Add an allowance');
+  await app.fillField('Allowance', 'HRA');
+  await app.fillField('Amount a month', '18600');
+  await app.pressButton('Save employee');
+  await expect(app.getText('₹31,000 a month')).toBeVisible();
+  await app.openScreen('DaySheet');
+  await app.pressButton('Mark Meena Joshi present');
+
+  await app.setOffline(false);
+
+  await pollAttendance(owner).toMatchObject([{status: 'present'}]);
+  expect(await owner.listRecords('/employees')).toMatchObject([{basic: '12400.00'}]);
+});
+
+test('punches made offline reach the server as one day', async ({app, owner}) => {
+  await signInAsEmployee(app, owner);
+  await app.setOffline(true);
+  await app.pressButton('Punch in');
+  await expect(app.getText(/^In since/)).toBeVisible();
+  await app.pressButton('Punch out');
+  await expect(app.getText(/^Out at/)).toBeVisible();
+
+  await app.setOffline(false);
+
+  await pollAttendance(owner).toMatchObject([{source: 'phone', out_time: expect.any(String)}]);
+});
+
+test("approved leave reaches the employee's balance and attendance", async ({
+  app,
+  secondApp,
+  owner,
+}) => {
+  await signInAsEmployee(app, owner);
+  await app.pressButton('Take leave');
+  await app.pressChip('First half');
+  await app.pressButton('Send for approval');
+  await secondApp.signIn(owner.email);
+
+  await secondApp.pressRow('Approve leave for Ravi Patel');
+  await secondApp.pressButton('Approve');
+
+  await pollAttendance(owner).toMatchObject([{status: 'half', is_leave_paid: true}]);
+  await expect(app.getLabelledValue('Casual leave')).toContainText('6.5 of 7');
+});
+
+test('an approved correction sets the times of the day', async ({app, secondApp, owner}) => {
+  await signInAsEmployee(app, owner);
+  await app.pressButton('Calendar');
+  await app.pressButton('Previous month');
+  await app.pressButton('Ask for a correction');
+  await app.pickDate('In', '09:05');
+  await app.pickDate('Out', '19:05');
+  await app.fillField('Reason', 'The device was off');
+  await app.pressButton('Send for approval');
+  await secondApp.signIn(owner.email);
+
+  await secondApp.pressRow('Correct attendance for Ravi Patel');
+  await secondApp.pressButton('Approve');
+
+  await expect(app.getLabelledValue('Overtime')).toContainText('1 h');
+});
+
+test('a supervisor marks one absence and the rest present', async ({app, owner}) => {
+  await createEmployee(owner);
+  await createEmployee(owner, {code: 'E-002', name: 'Meena Joshi'});
+  await app.signIn((await owner.addUser('supervisor')).email);
+  await app.openScreen('DaySheet');
+
+  await app.pressButton('Mark Ravi Patel absent');
+  await app.pressButton('Mark 1 remaining');
+  await app.pressButton('All present');
+
+  await pollAttendance(owner).toHaveLength(2);
+  await expect(app.getRow('Ravi Patel')).toContainText('Absent');
+  await expect(app.getRow('Meena Joshi')).toContainText('Present');
+});
+
+test('a new night shift is assigned in the roster', async ({app, owner}) => {
+  await createEmployee(owner);
+  await app.signIn(owner.email);
+  await app.openScreen('ShiftForm');
+  await app.fillField('Name', 'Night');
+  await app.pickDate('Starts', '22:00');
+  await app.pickDate('Ends', '06:00');
+  await app.pressButton('Save shift');
+  await app.expectSyncStatus('Synced');
+
+  await app.openScreen('Roster');
+  await app.pressButton('Assign shift');
+  await app.pressField('Employees');
+  await app.pressButton('Choose all');
+  await app.pressButton('Done');
+  await app.selectOption('Shift', 'Night · 10 pm to 6 am');
+  await app.pressButton('Save roster');
+
+  await expect(app.getRow('Ravi Patel')).toContainText('22:00');
+  await expect.poll(() => owner.listRecords('/roster-entries')).toHaveLength(1);
+});

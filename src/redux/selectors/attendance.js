@@ -1,0 +1,43 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {sortDescending} from '../../utils/collections';
+import {isEmployedOn} from '../../utils/hr';
+import {selectBranchEmployees, selectScheduleLookup} from './employees';
+import {createRecordSelectors} from './records';
+
+const attendance = createRecordSelectors('attendance');
+const corrections = createRecordSelectors('attendance_corrections');
+const locks = createRecordSelectors('attendance_locks');
+
+/**
+ * Selects `getDay(employee, date)`, which returns `{id, employee, date, row, shift, dayOffName,
+ * state}`. `state` is a key of DAY_BADGES.
+ */
+export const selectDayLookup = createSelector(
+  [attendance.selectAll, selectScheduleLookup],
+  (rows, getSchedule) => {
+    const rowsByKey = new Map(rows.map(row => [`${row.employee_id}:${row.date}`, row]));
+    return (employee, date) => {
+      const id = `${employee.id}:${date}`;
+      const row = rowsByKey.get(id);
+      const schedule = getSchedule(employee);
+      const dayOffName = schedule.getDayOffName(date);
+      const state = row?.status ?? (dayOffName ? 'off' : 'unmarked');
+      return {id, employee, date, row, shift: schedule.getShift(date), dayOffName, state};
+    };
+  },
+);
+
+export const selectTeamDays = createSelector(
+  [selectBranchEmployees, selectDayLookup, (_, date) => date],
+  (employees, getDay, date) =>
+    employees
+      .filter(employee => isEmployedOn(employee, date))
+      .map(employee => getDay(employee, date)),
+);
+
+export const selectIsMonthLocked = (state, date) =>
+  locks.selectAll(state).some(lock => date.startsWith(lock.month));
+
+export const selectCorrections = createSelector([corrections.selectAll], allCorrections =>
+  sortDescending(allCorrections, correction => correction.date),
+);

@@ -1,0 +1,63 @@
+import AttendanceCalendarScreen from '../screens/main/hr/attendance/AttendanceCalendarScreen';
+import AttendanceFormScreen from '../screens/main/hr/attendance/AttendanceFormScreen';
+import CorrectionFormScreen from '../screens/main/hr/attendance/CorrectionFormScreen';
+import CorrectionListScreen from '../screens/main/hr/attendance/CorrectionListScreen';
+import DaySheetScreen from '../screens/main/hr/attendance/DaySheetScreen';
+import {
+  selectCorrectionAttentionRows,
+  selectCorrectionsToApprove,
+  selectMissedPunchRows,
+} from '../screens/main/hr/attentionRows';
+import {TEAM_PERMISSIONS} from '../screens/main/hr/permissions';
+import PunchCard from '../screens/main/hr/selfService/PunchCard';
+
+const MARK = ['attendance.mark'];
+const PUNCH = ['attendance.punch'];
+
+export default {
+  screens: [
+    {name: 'DaySheet', component: DaySheetScreen, permissions: TEAM_PERMISSIONS},
+    {name: 'AttendanceCalendar', component: AttendanceCalendarScreen},
+    {name: 'AttendanceForm', component: AttendanceFormScreen, permissions: MARK},
+    {name: 'Corrections', component: CorrectionListScreen, permissions: MARK},
+    {name: 'CorrectionForm', component: CorrectionFormScreen, permissions: PUNCH},
+  ],
+  menus: {
+    hrRows: [
+      {
+        label: 'Day sheet',
+        description: "Mark the team's attendance",
+        icon: 'calendar-check-outline',
+        screen: 'DaySheet',
+        permissions: TEAM_PERMISSIONS,
+        order: 20,
+      },
+      {
+        label: 'Corrections',
+        description: 'Missed punches to approve',
+        icon: 'clock-edit-outline',
+        screen: 'Corrections',
+        selectCount: state => selectCorrectionsToApprove(state).length,
+        permissions: MARK,
+        order: 35,
+      },
+      {
+        label: 'Attendance register',
+        description: 'A month, employee by employee',
+        icon: 'file-chart-outline',
+        screen: 'Report',
+        params: {name: 'attendance-register'},
+        permissions: ['employee.view'],
+        order: 55,
+      },
+    ],
+    moreSections: [{key: 'punch', component: PunchCard, order: 10}],
+    selfServiceTiles: [
+      {label: 'Calendar', icon: 'calendar-month-outline', screen: 'AttendanceCalendar', order: 10},
+    ],
+    attentionRows: [
+      {selectRows: selectCorrectionAttentionRows, permissions: MARK, order: 45},
+      {selectRows: selectMissedPunchRows, permissions: PUNCH, order: 46},
+    ],
+  },
+};

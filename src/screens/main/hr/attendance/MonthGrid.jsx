@@ -1,0 +1,77 @@
+import {StyleSheet, View} from 'react-native';
+import Icon from '../../../../components/Icon';
+import Text from '../../../../components/Text';
+import Touchable from '../../../../components/Touchable';
+import {colors, radii, spacing, surfaces, tones} from '../../../../theme/index';
+import {WEEKDAY_OPTIONS, formatDate, getBusinessDate, getIsoWeekday} from '../../../../utils/dates';
+import {DAY_BADGES, hasNoOutTime, isEmployedOn} from '../../../../utils/hr';
+
+const STATE_SYMBOLS = {present: 'P', half: '½', absent: 'A', leave: 'L', off: 'Off'};
+const COLUMN_PERCENT = 14.28;
+
+const DayCell = ({day, isSelected, onPress}) => {
+  const state = isEmployedOn(day.employee, day.date) ? day.state : 'unmarked';
+  const {label, tone} = DAY_BADGES[state];
+  const {color, backgroundColor} = tones[tone];
+  const isFlagged = day.row && hasNoOutTime(day.row) && day.date < getBusinessDate();
+
+  return (
+    <Touchable
+      aria-label={`${formatDate(day.date, 'D MMMM')}: ${isFlagged ? 'No out-punch' : label}`}
+      onPress={onPress}
+      style={styles.column}>
+      <View
+        style={[
+          styles.cell,
+          state !== 'unmarked' && {backgroundColor},
+          isSelected && styles.selected,
+        ]}>
+        <Text variant="label" style={{color}}>
+          {formatDate(day.date, 'D')}
+        </Text>
+        {isFlagged ? (
+          <Icon name="alert-circle" size={16} color={colors.warning} />
+        ) : (
+          <Text variant="badge" style={{color}}>
+            {STATE_SYMBOLS[state] ?? ' '}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+};
+
+const MonthGrid = ({days, selectedDate, onSelect}) => (
+  <View style={styles.grid}>
+    {WEEKDAY_OPTIONS.map(({label}) => (
+      <Text key={label} variant="caption" align="center" aria-hidden style={styles.column}>
+        {label}
+      </Text>
+    ))}
+    <View style={{width: `${(getIsoWeekday(days[0].date) - 1) * COLUMN_PERCENT}%`}} />
+    {days.map(day => (
+      <DayCell
+        key={day.date}
+        day={day}
+        isSelected={day.date === selectedDate}
+        onPress={() => onSelect(day.date)}
+      />
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  grid: {...surfaces.card, flexDirection: 'row', flexWrap: 'wrap', padding: spacing.sm},
+  column: {padding: 2, width: `${COLUMN_PERCENT}%`},
+  cell: {
+    alignItems: 'center',
+    borderColor: colors.transparent,
+    borderRadius: radii.field,
+    borderWidth: 2,
+    justifyContent: 'center',
+    minHeight: 44,
+  },
+  selected: {borderColor: colors.primary},
+});
+
+export default MonthGrid;

@@ -1,0 +1,90 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {selectCorrections, selectDayLookup} from '../../../redux/selectors/attendance';
+import {
+  selectDecisionCheck,
+  selectEmployeesById,
+  selectOwnEmployee,
+  selectScheduleLookup,
+} from '../../../redux/selectors/employees';
+import {selectLeaveRequests} from '../../../redux/selectors/leave';
+import {addDays, formatRelativeDate, listDates} from '../../../utils/dates';
+import {
+  countLeaveDays,
+  describeLeavePeriod,
+  describePunchTimes,
+  formatDays,
+  hasNoOutTime,
+  isPending,
+} from '../../../utils/hr';
+import {joinDetails} from '../../../utils/text';
+
+const CORRECTION_REMINDER_DAY_COUNT = 7;
+
+const listDecidableRequests = (requests, canDecideFor, employeesById) =>
+  requests.filter(
+    request =>
+      isPending(request) &&
+      canDecideFor(request.employee_id) &&
+      employeesById.has(request.employee_id),
+  );
+
+export const selectLeaveToApprove = createSelector(
+  [selectLeaveRequests, selectDecisionCheck, selectEmployeesById],
+  listDecidableRequests,
+);
+
+export const selectCorrectionsToApprove = createSelector(
+  [selectCorrections, selectDecisionCheck, selectEmployeesById],
+  listDecidableRequests,
+);
+
+export const selectLeaveAttentionRows = createSelector(
+  [selectLeaveToApprove, selectEmployeesById],
+  (requests, employeesById) =>
+    requests.map(request => ({
+      id: request.id,
+      title: `Approve leave for ${employeesById.get(request.employee_id).name}`,
+      subtitle: joinDetails(describeLeavePeriod(request), formatDays(countLeaveDays(request))),
+      icon: 'calendar-remove-outline',
+      tone: 'warning',
+      screen: 'LeaveRequests',
+    })),
+);
+
+export const selectCorrectionAttentionRows = createSelector(
+  [selectCorrectionsToApprove, selectEmployeesById],
+  (corrections, employeesById) =>
+    corrections.map(correction => ({
+      id: correction.id,
+      title: `Correct attendance for ${employeesById.get(correction.employee_id).name}`,
+      subtitle: joinDetails(formatRelativeDate(correction.date), describePunchTimes(correction)),
+      icon: 'clock-edit-outline',
+      tone: 'warning',
+      screen: 'Corrections',
+    })),
+);
+
+/** Selects the user's own recent days that ended with no out-punch and have no correction. */
+export const selectMissedPunchRows = createSelector(
+  [selectOwnEmployee, selectDayLookup, selectScheduleLookup, selectCorrections],
+  (employee, getDay, getSchedule, corrections) => {
+    if (!employee) {
+      return [];
+    }
+    const workDate = getSchedule(employee).getWorkDate(new Date().toISOString());
+    const hasCorrection = date =>
+      corrections.some(other => other.employee_id === employee.id && other.date === date);
+    return listDates(addDays(workDate, -CORRECTION_REMINDER_DAY_COUNT), addDays(workDate, -1))
+      .map(date => getDay(employee, date))
+      .filter(({row, date}) => row && hasNoOutTime(row) && !hasCorrection(date))
+      .map(({id, date}) => ({
+        id,
+        title: 'You did not punch out',
+        subtitle: `${formatRelativeDate(date)} · ask for a correction`,
+        icon: 'clock-alert-outline',
+        tone: 'warning',
+        screen: 'CorrectionForm',
+        params: {employeeId: employee.id, date},
+      }));
+  },
+);

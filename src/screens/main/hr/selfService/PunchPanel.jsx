@@ -1,0 +1,73 @@
+import {useEffect, useReducer} from 'react';
+import {useSelector} from 'react-redux';
+import Button from '../../../../components/Button';
+import Stack from '../../../../components/Stack';
+import Text from '../../../../components/Text';
+import {useIsAppActive} from '../../../../hooks/useIsAppActive';
+import {useSaveOperation} from '../../../../hooks/useSaveOperation';
+import {useServerClock} from '../../../../hooks/useServerClock';
+import {recordPunch} from '../../../../redux/operations/attendance';
+import {selectDayLookup} from '../../../../redux/selectors/attendance';
+import {selectScheduleLookup} from '../../../../redux/selectors/employees';
+import {formatTime} from '../../../../utils/dates';
+import {DAY_BADGES, describeShiftHours, isEmployedOn} from '../../../../utils/hr';
+import {joinDetails} from '../../../../utils/text';
+
+const CLOCK_INTERVAL_MS = 60_000;
+
+const describeDay = ({row, state, dayOffName}) => {
+  if (row?.out_time) {
+    return `Out at ${formatTime(row.out_time)}`;
+  }
+  if (row?.in_time) {
+    return `In since ${formatTime(row.in_time)}`;
+  }
+  return row ? DAY_BADGES[state].label : (dayOffName ?? 'Not in yet');
+};
+
+/** The current shift and the punch button, for a dark background. */
+const PunchPanel = ({employee}) => {
+  const getDay = useSelector(selectDayLookup);
+  const schedule = useSelector(selectScheduleLookup)(employee);
+  const getTimestamp = useServerClock();
+  const saveOperation = useSaveOperation();
+  const [, refreshClock] = useReducer(tickCount => tickCount + 1, 0);
+  const isAppActive = useIsAppActive();
+
+  useEffect(() => {
+    const timer = isAppActive ? setInterval(refreshClock, CLOCK_INTERVAL_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [isAppActive]);
+
+  const getDayAt = timestamp => getDay(employee, schedule.getWorkDate(timestamp));
+
+  const handlePunch = () => {
+    const at = getTimestamp();
+    return saveOperation(recordPunch(getDayAt(at), at), `Punched at ${formatTime(at)}`);
+  };
+
+  const day = getDayAt(getTimestamp());
+  const outLabel = day.row?.out_time ? 'Punch again' : 'Punch out';
+
+  return (
+    <Stack isRow>
+      <Stack isFlexible gap="none">
+        <Text variant="caption" color="onDarkSecondary">
+          {joinDetails(day.shift.name, describeShiftHours(day.shift))}
+        </Text>
+        <Text variant="title" color="onDark">
+          {describeDay(day)}
+        </Text>
+      </Stack>
+      {isEmployedOn(employee, day.date) && day.state !== 'absent' && (
+        <Button
+          variant="secondary"
+          label={day.row?.in_time ? outLabel : 'Punch in'}
+          onPress={handlePunch}
+        />
+      )}
+    </Stack>
+  );
+};
+
+export default PunchPanel;

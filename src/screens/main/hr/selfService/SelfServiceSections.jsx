@@ -1,0 +1,28 @@
+import {useSelector} from 'react-redux';
+import MenuTiles from '../../../../components/MenuTiles';
+import Notice from '../../../../components/Notice';
+import {useMenu} from '../../../../hooks/useMenu';
+import {selectOwnEmployee} from '../../../../redux/selectors/employees';
+import MonthTotalsCard from '../attendance/MonthTotalsCard';
+import LeaveBalanceSection from '../leave/LeaveBalanceSection';
+
+/** The user's own actions, attendance and leave. */
+const SelfServiceSections = () => {
+  const employee = useSelector(selectOwnEmployee);
+  const tiles = useMenu('selfServiceTiles');
+  return employee ? (
+    <>
+      <MenuTiles entries={tiles} columnCount={4} isCompact />
+      <MonthTotalsCard employee={employee} />
+      <LeaveBalanceSection employee={employee} />
+    </>
+  ) : (
+    <Notice
+      tone="info"
+      icon="account-question-outline"
+      message="To punch in and apply for leave, ask HR to link your sign-in to your employee record."
+    />
+  );
+};
+
+export default SelfServiceSections;

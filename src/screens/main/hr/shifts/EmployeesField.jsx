@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import Button from '../../../../components/Button';
+import Columns from '../../../../components/Columns';
+import Icon from '../../../../components/Icon';
+import ListRow from '../../../../components/ListRow';
+import ChosenValueFrame from '../../../../components/forms/ChosenValueFrame';
+import {useField} from '../../../../components/forms/useField';
+import PickerSheet from '../../../../components/pickers/PickerSheet';
+import {selectBranchEmployees} from '../../../../redux/selectors/employees';
+import {getBusinessDate} from '../../../../utils/dates';
+import {
+  EMPLOYEE_SEARCH_HINT,
+  describeEmployee,
+  hasLeft,
+  searchEmployees,
+} from '../../../../utils/hr';
+import {formatCount} from '../../../../utils/numberFormat';
+
+/** Chooses several employees. The value is a list of ids. */
+const EmployeesField = ({name, label}) => {
+  const field = useField({name, isRequired: true, requiredMessage: 'Choose at least one.'});
+  const [isOpen, setIsOpen] = useState(false);
+  const today = getBusinessDate();
+  const chosenIds = new Set(field.value);
+  const employees = useSelector(selectBranchEmployees).filter(
+    employee => !hasLeft(employee, today) || chosenIds.has(employee.id),
+  );
+  const firstName = employees.find(employee => chosenIds.has(employee.id))?.name;
+
+  const handleClose = () => setIsOpen(false);
+
+  const handleToggle = ({id}) =>
+    field.onChange(
+      chosenIds.has(id) ? field.value.filter(other => other !== id) : [...chosenIds, id],
+    );
+
+  const handleChooseAll = query => {
+    const matchingIds = searchEmployees(employees, query).map(employee => employee.id);
+    field.onChange([...new Set([...chosenIds, ...matchingIds])]);
+  };
+
+  const renderRow = employee => (
+    <ListRow
+      title={employee.name}
+      subtitle={describeEmployee(employee)}
+      badge={
+        chosenIds.has(employee.id) ? {label: 'Chosen', tone: 'success', icon: 'check'} : undefined
+      }
+      accessory={!chosenIds.has(employee.id) && <Icon name="plus" />}
+      onPress={() => handleToggle(employee)}
+    />
+  );
+
+  const renderFooter = query => (
+    <Columns>
+      <Button variant="secondary" label="Choose all" onPress={() => handleChooseAll(query)} />
+      <Button label="Done" onPress={handleClose} />
+    </Columns>
+  );
+
+  return (
+    <>
+      <ChosenValueFrame
+        label={label}
+        error={field.error}
+        text={chosenIds.size > 1 ? formatCount(chosenIds.size, 'employee') : firstName}
+        onPress={() => setIsOpen(true)}
+        onClear={() => field.onChange([])}
+      />
+      {isOpen && (
+        <PickerSheet
+          title={label}
+          records={employees}
+          search={searchEmployees}
+          searchPlaceholder={EMPLOYEE_SEARCH_HINT}
+          renderRow={renderRow}
+          renderFooter={renderFooter}
+          onClose={handleClose}
+        />
+      )}
+    </>
+  );
+};
+
+export default EmployeesField;

@@ -1,0 +1,124 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import Grid from '../../../../components/Grid';
+import RecordList from '../../../../components/RecordList';
+import Screen from '../../../../components/Screen';
+import Stack from '../../../../components/Stack';
+import StatusBadge from '../../../../components/StatusBadge';
+import SyncBadge from '../../../../components/SyncBadge';
+import Text from '../../../../components/Text';
+import Touchable from '../../../../components/Touchable';
+import {useOlderRecords} from '../../../../hooks/useOlderRecords';
+import {selectDayLookup} from '../../../../redux/selectors/attendance';
+import {selectAllShifts, selectBranchEmployees} from '../../../../redux/selectors/employees';
+import {buildRequest} from '../../../../services/api/requests';
+import {spacing, tones} from '../../../../theme/index';
+import {
+  addDays,
+  formatDate,
+  getBusinessDate,
+  getIsoWeekday,
+  listDates,
+} from '../../../../utils/dates';
+import {hasLeft, isEmployedOn} from '../../../../utils/hr';
+import PeriodStepper from '../PeriodStepper';
+
+const DAYS_PER_WEEK = 7;
+const SHIFT_TONES = ['success', 'info', 'warning', 'danger'];
+
+const getWeekStart = date => addDays(date, 1 - getIsoWeekday(date));
+
+const RosterCell = ({day, getShiftTone}) => {
+  const isWorking =
+    !day.dayOffName && day.state !== 'leave' && isEmployedOn(day.employee, day.date);
+  const {color, backgroundColor} = tones[isWorking ? getShiftTone(day.shift) : 'neutral'];
+  return (
+    <View style={[styles.cell, {backgroundColor}]}>
+      <Text variant="badge" style={{color}}>
+        {formatDate(day.date, 'dd')}
+      </Text>
+      <Text variant="badge" style={{color}} numberOfLines={1} adjustsFontSizeToFit>
+        {isWorking ? day.shift.start_time.slice(0, 5) : 'Off'}
+      </Text>
+    </View>
+  );
+};
+
+const RosterScreen = ({navigation}) => {
+  const allEmployees = useSelector(selectBranchEmployees);
+  const shifts = useSelector(selectAllShifts);
+  const getDay = useSelector(selectDayLookup);
+  const olderRecords = useOlderRecords('roster_entries', buildRequest('GET', '/roster-entries'));
+  const [startDate, setStartDate] = useState(() => getWeekStart(getBusinessDate()));
+  const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
+  const employees = allEmployees.filter(
+    employee => employee.doj <= endDate && !hasLeft(employee, startDate),
+  );
+
+  const getShiftTone = shift => SHIFT_TONES[shifts.indexOf(shift) % SHIFT_TONES.length];
+
+  const openForm = employeeIds => {
+    const today = getBusinessDate();
+    const isThisWeek = startDate <= today && today <= endDate;
+    navigation.navigate('RosterForm', {
+      employeeIds,
+      startDate: isThisWeek ? today : startDate,
+      endDate,
+    });
+  };
+
+  const renderRow = employee => (
+    <Touchable onPress={() => openForm([employee.id])} style={styles.row}>
+      <Text variant="strong">{employee.name}</Text>
+      <Stack isRow gap="xs">
+        {listDates(startDate, endDate).map(date => (
+          <RosterCell key={date} day={getDay(employee, date)} getShiftTone={getShiftTone} />
+        ))}
+      </Stack>
+    </Touchable>
+  );
+
+  const legend = (
+    <Grid>
+      {shifts
+        .filter(shift => !shift.archived)
+        .map(shift => (
+          <StatusBadge key={shift.id} label={shift.name} tone={getShiftTone(shift)} />
+        ))}
+    </Grid>
+  );
+
+  return (
+    <Screen
+      title="Roster"
+      actions={<SyncBadge />}
+      header={
+        <PeriodStepper
+          label={`${formatDate(startDate, 'D MMM')} to ${formatDate(endDate)}`}
+          unit="week"
+          onStep={step => setStartDate(addDays(startDate, step * DAYS_PER_WEEK))}
+        />
+      }>
+      <RecordList
+        records={employees}
+        renderRow={renderRow}
+        header={legend}
+        olderRecords={olderRecords}
+        empty={{
+          icon: 'calendar-sync-outline',
+          title: 'Nobody to roster',
+          message: 'Employees show here from their joining date.',
+        }}
+        floatingAction={{label: 'Assign shift', onPress: () => openForm([])}}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {gap: spacing.sm, padding: spacing.md},
+  cell: {alignItems: 'center', borderRadius: spacing.sm, flex: 1, paddingVertical: spacing.xs},
+});
+
+export default RosterScreen;
