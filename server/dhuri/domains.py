@@ -3,10 +3,12 @@
 from dhuri.attachments.domain import DOMAIN as ATTACHMENTS
 from dhuri.audit.domain import DOMAIN as AUDIT
 from dhuri.auth.domain import DOMAIN as AUTH
+from dhuri.banking.domain import DOMAIN as BANKING
 from dhuri.companies.domain import DOMAIN as COMPANIES
 from dhuri.documents.domain import DOMAIN as DOCUMENTS
 from dhuri.holidays.domain import DOMAIN as HOLIDAYS
 from dhuri.hr.domain import DOMAIN as HR
+from dhuri.imports.domain import DOMAIN as IMPORTS
 from dhuri.inventory.domain import DOMAIN as INVENTORY
 from dhuri.ledger.domain import DOMAIN as LEDGER
 from dhuri.maintenance.domain import DOMAIN as MAINTENANCE
@@ -37,8 +39,10 @@ DOMAINS = (
     PRODUCTION,
     PAYMENTS,
     QUALITY,
+    BANKING,
     REPORTS,
     ONBOARDING,
+    IMPORTS,
     AUDIT,
     SYNC,
     HOLIDAYS,

@@ -42,7 +42,7 @@ class Column:
     is_summed: bool = False
     """Adds the sum of the unstyled rows to `totals`, unless the builder supplies that total."""
     is_key_figure: bool = False
-    """A phone shows the last visible such column at the right of the row."""
+    """A phone shows the last such column that has a value at the right of the row."""
     permission: Permission | None = None
     """Without it, the column is absent from `columns`, `rows` and `totals`."""
 

@@ -14,17 +14,17 @@ import Text from '../Text';
 const ReportListRow = ({columns, row}) => {
   const formatCell = column => formatValue(row[column.key], column.type);
   const titleColumn = findTitleColumn(columns);
-  const otherColumns = columns.filter(column => column !== titleColumn);
+  const filledColumns = columns.filter(
+    column => column !== titleColumn && !isBlankValue(row[column.key]),
+  );
   const keyColumn =
-    otherColumns.findLast(column => column.is_key_figure) ?? otherColumns.findLast(isNumericColumn);
-  const filledColumns = otherColumns.filter(
-    column => column !== keyColumn && !isBlankValue(row[column.key]),
-  );
-  const figureColumns = filledColumns.filter(isNumericColumn);
+    filledColumns.findLast(column => column.is_key_figure) ??
+    filledColumns.findLast(isNumericColumn);
+  const otherColumns = filledColumns.filter(column => column !== keyColumn);
+  const figureColumns = otherColumns.filter(isNumericColumn);
   const details = joinDetails(
-    ...filledColumns.filter(column => !isNumericColumn(column)).map(formatCell),
+    ...otherColumns.filter(column => !isNumericColumn(column)).map(formatCell),
   );
-  const keyFigure = keyColumn && formatCell(keyColumn);
 
   return (
     <Stack isFlexible gap="xs">
@@ -35,12 +35,12 @@ const ReportListRow = ({columns, row}) => {
           </Text>
           {details ? <Text variant="caption">{details}</Text> : null}
         </Stack>
-        {keyFigure ? (
+        {keyColumn ? (
           <View style={styles.keyFigure}>
             <Text variant="strong" isAmount>
-              {keyFigure}
+              {formatCell(keyColumn)}
             </Text>
-            {otherColumns.filter(isNumericColumn).length > 1 && (
+            {columns.filter(isNumericColumn).length > 1 && (
               <Text variant="caption">{keyColumn.label}</Text>
             )}
           </View>

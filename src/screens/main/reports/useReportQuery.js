@@ -5,7 +5,8 @@ import {sendServerRequest} from '../../../redux/thunks/server';
 import {buildRequest} from '../../../services/api/requests';
 import {showErrorToast} from '../../../services/toasts';
 
-const PAGE_SIZE = 300;
+// The first page must fit the cache, which keeps it for offline use.
+const PAGE_SIZE = 200;
 const EXPORT_TIMEOUT_MS = 120_000;
 
 /**

@@ -1,0 +1,18 @@
+from sqlmodel import col
+
+from dhuri.banking.models import BankImport, BankMatch, BankTxn
+from dhuri.banking.permissions import BANK_RECONCILE
+from dhuri.core.entities import Entity, History, register_entity
+
+BANK_IMPORTS = register_entity(
+    Entity(BankImport, "statement import", [BANK_RECONCILE], history=History())
+)
+BANK_TXNS = register_entity(
+    Entity(
+        BankTxn,
+        "bank entry",
+        [BANK_RECONCILE],
+        children={"matches": BankMatch},
+        history=History(is_open=~col(BankTxn.is_matched)),
+    )
+)

@@ -1,0 +1,152 @@
+"""Matches statement rows to ledger entries. A match posts nothing."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from decimal import Decimal
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlmodel import col
+
+from dhuri.banking.models import BankMatch, BankTxn
+from dhuri.banking.schemas import MatchList, MatchResult
+from dhuri.core.context import ReadContext, WriteContext, build_not_found_error
+from dhuri.core.errors import ConflictError, InvalidInputError
+from dhuri.core.money import format_money, sum_decimals
+from dhuri.core.tables import Record
+from dhuri.ledger.entities import LEDGER_ENTRIES
+from dhuri.payments.models import Expense, Payment
+
+ledger = LEDGER_ENTRIES.table.c
+
+
+class MatchableEntry(NamedTuple):
+    id: UUID
+    account: str
+    ref_type: str
+    ref_id: UUID
+    ref_number: str
+    amount: Decimal
+    bank_txn_id: UUID | None
+
+
+def create_matches(context: WriteContext, body: MatchList) -> MatchResult:
+    """Store all of `body.matches` or none, with a query count that does not depend on them."""
+    txns = context.get_rows(BankTxn, [match.bank_txn_id for match in body.matches])
+    entry_lists = resolve_entries(context, body, txns)
+    ref_ids = {entry.ref_id for entries in entry_lists for entry in entries}
+    vouchers = load_bank_vouchers(context, ref_ids)
+
+    records: dict[UUID, Record] = {}
+    for match, entries in zip(body.matches, entry_lists, strict=True):
+        txn = txns[match.bank_txn_id]
+        validate_match(txn, entries, records.keys())
+        txn.is_matched = True
+        for position, entry in enumerate(entries):
+            records[entry.id] = {
+                "bank_txn_id": txn.id,
+                "position": position,
+                "entry_id": entry.id,
+                "ref_type": entry.ref_type,
+                "ref_id": entry.ref_id,
+                "ref_number": entry.ref_number,
+            }
+            if voucher := vouchers.get(entry.ref_id):
+                link_voucher(txn, voucher)
+    context.insert_records(BankMatch, list(records.values()))
+    return MatchResult(matched_count=len(body.matches))
+
+
+def unmatch_txn(context: WriteContext, txn_id: UUID) -> BankTxn:
+    txn = context.get_row(BankTxn, txn_id)
+    matches = context.list_children(BankMatch, txn.id)
+    entries = get_entries(context, {match.entry_id for match in matches}).values()
+    for voucher in load_bank_vouchers(context, {entry.ref_id for entry in entries}).values():
+        if voucher.bank_txn_id == txn.id:
+            voucher.bank_txn_id = None
+    context.replace_children(BankMatch, txn.id, [])
+    return txn.sqlmodel_update({"is_matched": False, "matched_payment_id": None})
+
+
+def resolve_entries(
+    context: ReadContext, body: MatchList, txns: dict[UUID, BankTxn]
+) -> list[list[MatchableEntry]]:
+    """Return the entries of each match. A `ref_id` gives those that run in the row's direction."""
+    entries_by_id = get_entries(
+        context, {entry_id for match in body.matches for entry_id in match.entry_ids}
+    )
+    ref_ids = [match.ref_id for match in body.matches if match.ref_id]
+    entries_by_ref_id: dict[UUID | None, list[MatchableEntry]] = defaultdict(list)
+    for entry in list_entries(context, ledger.ref_id.in_(ref_ids)):
+        entries_by_ref_id[entry.ref_id].append(entry)
+
+    entry_lists = []
+    for match in body.matches:
+        txn = txns[match.bank_txn_id]
+        entries = [entries_by_id[entry_id] for entry_id in match.entry_ids]
+        entries += [
+            entry
+            for entry in entries_by_ref_id[match.ref_id]
+            if entry.account == txn.account and entry.amount * txn.amount > 0
+        ]
+        entry_lists.append(list(dict.fromkeys(entries)))
+    return entry_lists
+
+
+def get_entries(context: ReadContext, entry_ids: set[UUID]) -> dict[UUID, MatchableEntry]:
+    entries = list_entries(context, ledger.id.in_(entry_ids))
+    if len(entries) < len(entry_ids):
+        raise build_not_found_error(LEDGER_ENTRIES)
+    return {entry.id: entry for entry in entries}
+
+
+def list_entries(context: ReadContext, condition: ColumnElement[bool]) -> list[MatchableEntry]:
+    statement = (
+        select(ledger.id, ledger.account, ledger.ref_type, ledger.ref_id, ledger.ref_number)
+        .add_columns((ledger.debit - ledger.credit).label("amount"), col(BankMatch.bank_txn_id))
+        .outerjoin_from(LEDGER_ENTRIES.table, BankMatch.__table__)
+        .where(LEDGER_ENTRIES.build_view_filter(context.caller), condition)
+    )
+    return [MatchableEntry(**record) for record in context.fetch_rows(statement)]
+
+
+def validate_match(
+    txn: BankTxn, entries: Sequence[MatchableEntry], taken_entry_ids: Collection[UUID]
+) -> None:
+    if txn.is_matched:
+        raise ConflictError(
+            f"The bank entry of {format_money(txn.amount)} is already matched.",
+            code="already_matched",
+        )
+    for entry in entries:
+        name = entry.ref_number or "This entry"
+        if entry.account != txn.account:
+            raise InvalidInputError(f"{name} was not posted to this bank account.")
+        if entry.bank_txn_id or entry.id in taken_entry_ids:
+            raise ConflictError(
+                f"{name} is already matched to another bank entry.", code="already_matched"
+            )
+    total = sum_decimals(entry.amount for entry in entries)
+    if total != txn.amount:
+        raise InvalidInputError(
+            f"The bank shows {format_money(txn.amount)}, but the chosen entries in this account "
+            f"come to {format_money(total)}.",
+            code="amount_mismatch",
+        )
+
+
+def load_bank_vouchers(context: ReadContext, ref_ids: set[UUID]) -> dict[UUID, Payment | Expense]:
+    """Load the records among `ref_ids` that have a `bank_txn_id`."""
+    vouchers: list[Payment | Expense] = [
+        *context.session.exec(context.select_rows(Payment).where(col(Payment.id).in_(ref_ids))),
+        *context.session.exec(context.select_rows(Expense).where(col(Expense.id).in_(ref_ids))),
+    ]
+    return {voucher.id: voucher for voucher in vouchers}
+
+
+def link_voucher(txn: BankTxn, voucher: Payment | Expense) -> None:
+    # A bounced cheque is matched twice, and keeps the first of its two rows.
+    voucher.bank_txn_id = voucher.bank_txn_id or txn.id
+    if isinstance(voucher, Payment):
+        txn.matched_payment_id = txn.matched_payment_id or voucher.id
