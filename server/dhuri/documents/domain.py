@@ -1,4 +1,12 @@
 from dhuri.core.runtime import Domain
-from dhuri.documents.router import router
+from dhuri.documents import router, workflow_router
+from dhuri.documents.invariants import (
+    check_converted_quantities,
+    check_document_numbers,
+    check_sales_totals,
+)
 
-DOMAIN = Domain(routers=[router])
+DOMAIN = Domain(
+    routers=[router.router, workflow_router.router],
+    invariant_checks=[check_document_numbers, check_converted_quantities, check_sales_totals],
+)

@@ -1,9 +1,30 @@
+from functools import partial
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, select
+
+from dhuri.companies.models import Location
+from dhuri.core.caller import Caller
 from dhuri.core.entities import Entity, History, register_entity
-from dhuri.inventory.models import Item, StockBalance, StockCount, StockLayer, StockMove
+from dhuri.inventory.models import Item, StockBalance, StockCount, StockLayer, StockMove, StockRow
 from dhuri.inventory.permissions import ITEM_VIEW, STOCK_VIEW
 
+
+def build_stock_scope(model: type[StockRow], caller: Caller) -> ColumnElement[bool]:
+    """Match the stock of the caller's branches, and the stock in transit to them."""
+    in_own_branch = caller.build_branch_filter(col(model.branch_id))
+    if caller.branch_ids is None:
+        return in_own_branch
+    inbound_ids = select(Location.id).where(caller.build_branch_filter(col(Location.to_branch_id)))
+    return in_own_branch | col(model.location_id).in_(inbound_ids)
+
+
 ITEMS = register_entity(Entity(Item, "item", [ITEM_VIEW]))
-STOCK_BALANCES = register_entity(Entity(StockBalance, "stock balance", [STOCK_VIEW]))
-STOCK_LAYERS = register_entity(Entity(StockLayer, "stock layer", [STOCK_VIEW]))
+STOCK_BALANCES = register_entity(
+    Entity(StockBalance, "stock balance", [STOCK_VIEW], partial(build_stock_scope, StockBalance))
+)
+STOCK_LAYERS = register_entity(
+    Entity(StockLayer, "stock layer", [STOCK_VIEW], partial(build_stock_scope, StockLayer))
+)
 STOCK_MOVES = register_entity(Entity(StockMove, "stock movement", [STOCK_VIEW], history=History()))
 STOCK_COUNTS = register_entity(Entity(StockCount, "stock count", [STOCK_VIEW], history=History()))

@@ -47,10 +47,18 @@ class Inflow(MovementBase):
     """False when `value` is not a new cost, as on a return or a reversal."""
 
 
+@dataclass(frozen=True)
+class ReversedInflow:
+    entered_at: datetime
+    value: Decimal
+
+
 @dataclass(frozen=True, kw_only=True)
 class Outflow(MovementBase):
     debit_account: str
     excludes_expired: bool = False
+    reversed_inflow: ReversedInflow | None = None
+    """Takes back exactly that inflow if it is still intact, so that a wrong cost leaves with it."""
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -183,6 +183,10 @@ def take_stock(pool: StockPool, movement: Movement, unexpired_on: date | None) -
             code="not_enough_stock",
             field=movement.error_field,
         )
+    if isinstance(movement, Outflow) and (inflow := movement.reversed_inflow):
+        inflow_layers = [layer for layer in layers if layer.received_at == inflow.entered_at]
+        if sum_decimals(layer.qty for layer in inflow_layers) >= movement.qty:
+            return pool.take_from_layers(inflow_layers, movement.qty, inflow.value)
     return pool.take_from_layers(layers, movement.qty)
 
 

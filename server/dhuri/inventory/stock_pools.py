@@ -39,8 +39,13 @@ class StockPool:
             self.qty += part.qty
             self.value += part.value
 
-    def take_from_layers(self, layers: Sequence[Layer], qty: Decimal) -> list[Layer]:
+    def take_from_layers(
+        self, layers: Sequence[Layer], qty: Decimal, original_value: Decimal | None = None
+    ) -> list[Layer]:
+        """Under WAVG, `original_value` replaces the average if the rest keeps some value."""
         average_cost = calculate_share(self.value, qty, self.qty)
+        if original_value is not None and qty < self.qty and original_value < self.value:
+            average_cost = original_value
         consumption = consume_layers(layers, qty, self.method, average_cost)
         for remainder in consumption.remainders:
             self.put_layer(remainder)

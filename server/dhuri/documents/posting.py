@@ -1,0 +1,62 @@
+"""`issue_document` is the only place where a document becomes approved and takes effect."""
+
+from datetime import datetime
+
+from dhuri.core.context import WriteContext
+from dhuri.core.money import ZERO
+from dhuri.documents.kinds import NON_POSTING_KINDS, NOTE_KINDS, SETTLED_KINDS
+from dhuri.documents.last_rates import record_last_rates
+from dhuri.documents.ledger_lines import build_ledger_lines
+from dhuri.documents.links import record_fulfilment
+from dhuri.documents.loading import LoadedDocument, build_posting_source
+from dhuri.documents.models import Document, DocumentKind, DocumentStatus
+from dhuri.documents.numbering import assign_series_number
+from dhuri.documents.sales_totals import add_to_sales_total
+from dhuri.documents.settlement import settle_document
+from dhuri.documents.statuses import DOCUMENT_TRANSITIONS
+from dhuri.documents.stock import post_document_stock
+from dhuri.documents.transfers import dispatch_transfer
+from dhuri.ledger.posting import post_ledger_lines
+from dhuri.parties.models import Party
+from dhuri.tds.deductions import deduct_tds, reduce_tds_base
+
+
+def issue_document(context: WriteContext, loaded: LoadedDocument, entered_at: datetime) -> None:
+    document = loaded.document
+    if not document.is_opening:
+        assign_series_number(context, document)
+    DOCUMENT_TRANSITIONS.change_status(document, DocumentStatus.APPROVED)
+
+    if document.kind == DocumentKind.TRANSFER:
+        dispatch_transfer(context, loaded, entered_at)
+    elif not document.is_opening:
+        record_fulfilment(context, loaded, sign=1)
+        post_document_stock(context, loaded, entered_at)
+        record_tds(context, document)
+        add_to_sales_total(context, document, sign=1)
+        record_last_rates(context, document, loaded.lines)
+    if document.kind not in NON_POSTING_KINDS:
+        ledger_lines = build_ledger_lines(document, loaded.lines)
+        post_ledger_lines(context, build_posting_source(document), ledger_lines)
+    if document.kind in SETTLED_KINDS:
+        start_settlement(loaded)
+
+
+def record_tds(context: WriteContext, document: Document) -> None:
+    source = build_posting_source(document)
+    if document.kind == DocumentKind.PURCHASE_BILL and document.party_id:
+        party = context.get_row(Party, document.party_id)
+        document.tds = deduct_tds(context, source, party, document.branch_id, document.subtotal)
+    if document.kind == DocumentKind.DEBIT_NOTE and document.source_doc_id:
+        reduce_tds_base(context, source, document.source_doc_id, document.subtotal)
+
+
+def start_settlement(loaded: LoadedDocument) -> None:
+    """Set a note against what is outstanding on its source. A total of zero is done at once."""
+    document = loaded.document
+    amount = ZERO
+    if document.kind in NOTE_KINDS and document.source_doc_id:
+        source = loaded.sources.documents[document.source_doc_id]
+        amount = document.applied_amount = min(document.total, source.outstanding_amount)
+        settle_document(source, amount)
+    settle_document(document, amount)

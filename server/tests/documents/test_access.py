@@ -1,0 +1,74 @@
+from decimal import Decimal
+
+from tests.support.clients import add_user, create_company
+from tests.support.documents import (
+    build_document,
+    build_line,
+    build_source_line,
+    convert_document,
+    request_action,
+    submit_document,
+)
+from tests.support.factories import (
+    create_item,
+    get_stock,
+)
+
+
+def test_each_kind_has_its_own_permissions(owner, customer, item):
+    store_keeper = add_user(owner, "store_keeper")
+    order = submit_document(owner, "SO", customer, [build_line(item)])
+    invoice = submit_document(owner, "INVOICE", customer, [build_line(item)])
+
+    assert [document["kind"] for document in store_keeper.list_records("/documents")] == ["SO"]
+    assert request_action(store_keeper, invoice, "cancel").status_code == 404
+    assert request_action(store_keeper, order, "cancel").status_code == 403
+    assert request_action(store_keeper, order, "convert", kind="INVOICE").status_code == 403
+    assert convert_document(store_keeper, order, "DELIVERY_CHALLAN")["status"] == "approved"
+    assert add_user(owner, "employee").get("/documents").status_code == 403
+
+
+def test_another_branch_and_another_company_reach_nothing(http, owner, customer, item, depot_store):
+    order = submit_document(owner, "SO", customer, [build_line(item)])
+    bodies = [
+        build_document("INVOICE", customer, [build_source_line(order)]),
+        build_document("INVOICE", customer, [build_line(item)], branch_id=owner.branch_id),
+        build_document("INVOICE", customer, [build_line(item)], from_location_id=owner.location_id),
+    ]
+
+    for outsider in (
+        add_user(owner, "sales", branch_ids=[depot_store["branch_id"]]),
+        create_company(http),
+    ):
+        assert outsider.get(f"/documents/{order['id']}").status_code == 404
+        assert {"documents", "last_rates"}.isdisjoint(outsider.get_json("/sync")["changes"])
+        assert [outsider.post("/documents", body).status_code for body in bodies] == [404] * 3
+
+
+def test_goods_are_received_at_the_ordered_rate_without_revealing_it(owner, supplier):
+    item = create_item(owner)
+    order = submit_document(owner, "PO", supplier, [build_line(item, 1, "777.25")])
+    receiver = add_user(
+        owner, permissions=["purchase_order.view", "goods_receipt.create", "audit.view"]
+    )
+
+    draft = convert_document(receiver, order, "GOODS_RECEIPT", submit=False)
+    responses = [
+        request_action(receiver, draft, "submit"),
+        *(receiver.get(path) for path in ("/documents", "/sync", "/last-rates", "/audit-logs")),
+    ]
+
+    assert get_stock(owner, item) == (1, Decimal("777.25"))
+    assert {"subtotal", "cgst", "total"}.isdisjoint(draft)
+    assert [(response.status_code, "777.25" in response.text) for response in responses] == [
+        (200, False)
+    ] * 5
+
+
+def test_sales_amounts_need_no_cost_permission(owner, customer, item):
+    cashier = add_user(owner, permissions=["invoice.create"])
+
+    invoice = submit_document(cashier, "INVOICE", customer, [build_line(item)])
+
+    assert invoice["total"] == "1180.00"
+    assert request_action(cashier, invoice, "cancel").status_code == 403
