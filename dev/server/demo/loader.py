@@ -2,11 +2,13 @@
 
 from dev.server.demo.admin import load_admin
 from dev.server.demo.company import create_demo_company
+from dev.server.demo.documents import load_documents
 from dev.server.demo.holidays import load_holidays
 from dev.server.demo.hr import load_hr
 from dev.server.demo.inventory import load_inventory
 from dev.server.demo.maintenance import load_maintenance
 from dev.server.demo.parties import load_parties
+from dev.server.demo.pricing import load_pricing
 from dev.server.logins import LOGINS
 from dhuri.auth.identities import find_identity
 from dhuri.core.database import open_session
@@ -21,6 +23,8 @@ LOADERS = [
     load_holidays,
     load_maintenance,
     load_hr,
+    load_pricing,
+    load_documents,
 ]
 
 
