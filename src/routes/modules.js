@@ -15,6 +15,7 @@ import myAccountRoutes from './myAccountRoutes';
 import partyRoutes from './partyRoutes';
 import paymentRoutes from './paymentRoutes';
 import productionRoutes from './productionRoutes';
+import qualityRoutes from './qualityRoutes';
 import reportRoutes from './reportRoutes';
 import tdsDepositRoutes from './tdsDepositRoutes';
 
@@ -38,6 +39,7 @@ const MODULES = [
   partyRoutes,
   paymentRoutes,
   productionRoutes,
+  qualityRoutes,
   reportRoutes,
   tdsDepositRoutes,
 ];

@@ -1,0 +1,132 @@
+const {expect, test} = require('../support/fixtures');
+
+/** Creates an order of 10 shafts, each of 2 kg of steel, whose output waits for QC. */
+const createWaitingOrder = async (owner, steelQty = 100) => {
+  const steel = await owner.createItem({name: 'Steel bar', uom: 'KGS'});
+  const shaft = await owner.createItem({name: 'Shaft'});
+  await owner.moveStock(steel, steelQty, 50);
+  const bom = await owner.post('/boms', {
+    item_id: shaft.id,
+    output_qty: 1,
+    lines: [{item_id: steel.id, qty: 2}],
+  });
+  const order = await owner.post('/work-orders', {
+    bom_id: bom.id,
+    qty: 10,
+    location_id: owner.locationId,
+  });
+  await owner.post(`/work-orders/${order.id}/release`);
+  await owner.post(`/work-orders/${order.id}/record-output`, {qty: 10});
+  return {shaft};
+};
+
+const openQcSection = async (app, owner) => {
+  await app.signIn(owner.email);
+  await app.openTab('Production');
+  await app.pressChip('QC');
+};
+
+test('output is inspected offline against a new checklist, with a photo', async ({app, owner}) => {
+  const {shaft} = await createWaitingOrder(owner);
+  await openQcSection(app, owner);
+  await app.setOffline(true);
+  await app.pressButton('Checklists');
+  await app.pressButton('New checklist');
+  await app.pressRow('Shaft');
+  await app.fillField('What to check', 'Runout');
+  await app.fillField('Maximum', '0.05');
+  await app.pressButton('Save checklist');
+  await expect(app.getText('1 check')).toBeVisible();
+  await app.pressButton('Back');
+
+  await app.pressRow('To inspect');
+  await app.fillField('Rejected', '2');
+  await app.fillField('Measured Runout', '0.08');
+  await app.pressButton('Take photo');
+  await app.pressButton('Capture');
+  await app.pressButton('Save inspection');
+  await expect(app.getText('Nothing is waiting')).toBeVisible();
+  await app.expectSyncStatus('Offline · 3');
+  await app.setOffline(false);
+
+  await expect
+    .poll(() => owner.listRecords('/document-files'))
+    .toMatchObject([{ref_type: 'qc_inspection'}]);
+  expect(await owner.listRecords('/qc-inspections')).toMatchObject([
+    {accepted_qty: '8.000', rejected_qty: '2.000', params: [{measured_value: '0.08', pass: false}]},
+  ]);
+  expect(await owner.getStockQty(shaft)).toBe(8);
+});
+
+test('accepted plus rejected cannot exceed the output', async ({app, owner}) => {
+  await createWaitingOrder(owner);
+  await openQcSection(app, owner);
+  await app.pressRow('To inspect');
+
+  await app.fillField('Accepted', '9');
+  await app.fillField('Rejected', '2');
+  await app.pressButton('Save inspection');
+
+  await expect(app.getText('Accepted plus rejected cannot exceed 10 pcs.')).toBeVisible();
+});
+
+test('a failed check with no rejects is confirmed as a deviation', async ({app, owner}) => {
+  await createWaitingOrder(owner);
+  await openQcSection(app, owner);
+  await app.pressRow('To inspect');
+
+  await app.pressButton('Add a check');
+  await app.fillField('What was checked', 'Finish');
+  await app.pressChip('Fail');
+  await app.pressButton('Save inspection');
+  await app.pressButton('Accept');
+
+  await expect(app.getRow('Shaft')).toContainText('Deviation');
+});
+
+test('an inspection refused for a short component is edited to a smaller lot', async ({
+  app,
+  owner,
+}) => {
+  const {shaft} = await createWaitingOrder(owner, 12);
+  await openQcSection(app, owner);
+  await app.pressRow('To inspect');
+  await app.pressButton('Save inspection');
+  await app.expectSyncStatus('1 failed');
+  await app.openSyncQueue();
+  await expect(app.getText(/Steel bar/)).toBeVisible();
+
+  await app.pressButton('Edit');
+  await app.fillField('Accepted', '6');
+  await app.pressButton('Save inspection');
+
+  await expect.poll(() => owner.getStockQty(shaft)).toBe(6);
+});
+
+test('rejects of a goods receipt show at the rejection location before they sync', async ({
+  app,
+  owner,
+}) => {
+  const item = await owner.createItem();
+  const supplier = await owner.createParty({type: 'supplier'});
+  const receipt = await owner.post('/documents', {
+    kind: 'GOODS_RECEIPT',
+    party_id: supplier.id,
+    lines: [{item_id: item.id, qty: 100, rate: 60}],
+    submit: true,
+  });
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await app.openScreen('DocumentDetail', {documentId: receipt.id});
+
+  await app.pressMenuAction('Inspect goods');
+  await app.pressRow('To inspect');
+  await app.fillField('Rejected', '5');
+  await app.pressButton('Save inspection');
+
+  await expect(app.getText('Inspected')).toBeVisible();
+  await app.openScreen('ItemDetail', {itemId: item.id});
+  await expect(app.getText('Rejected stock')).toBeVisible();
+  await app.setOffline(false);
+  await expect.poll(() => owner.getStockQty(item)).toBe(95);
+});

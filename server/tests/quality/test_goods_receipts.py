@@ -1,0 +1,101 @@
+import pytest
+
+from tests.production.factories import get_stock_by_location_type
+from tests.support.clients import add_user
+from tests.support.factories import create_branch, create_item, create_party, move_stock
+
+
+def build_line(item, **overrides):
+    return {"item_id": item["id"], "qty": 100, "rate": 60} | overrides
+
+
+def create_receipt(client, *lines, **overrides):
+    supplier = create_party(client, type="supplier")
+    body = {"kind": "GOODS_RECEIPT", "party_id": supplier["id"], "lines": lines, "submit": True}
+    return client.post_json("/documents", body | overrides)
+
+
+def send_inspection(client, receipt, accepted_qty=95, rejected_qty=5, **overrides):
+    quantities = {"accepted_qty": accepted_qty, "rejected_qty": rejected_qty}
+    reference = {"ref_type": "document", "ref_id": receipt["id"]}
+    return client.post("/qc-inspections", reference | quantities | overrides)
+
+
+@pytest.fixture
+def item(owner):
+    return create_item(owner)
+
+
+@pytest.fixture
+def receipt(owner, item):
+    return create_receipt(owner, build_line(item))
+
+
+def test_rejects_move_to_the_rejection_location_with_their_cost(owner, item, receipt):
+    send_inspection(owner, receipt, accepted_qty=95, rejected_qty=5)
+
+    stock = get_stock_by_location_type(owner, item["id"])
+    assert stock == {"warehouse": (95, 5700), "rejection": (5, 300)}
+
+
+def test_lots_together_cannot_exceed_the_received_quantity(owner, receipt):
+    send_inspection(owner, receipt, accepted_qty=55, rejected_qty=5)
+
+    response = send_inspection(owner, receipt, accepted_qty=40, rejected_qty=1)
+
+    assert response.status_code == 409
+    assert response.json()["message"].endswith("which is 40 pcs.")
+
+
+def test_quantities_are_in_the_unit_of_the_item(owner):
+    item = create_item(owner, alternate_units=[{"uom": "BOX", "ratio": 9}])
+    receipt = create_receipt(owner, build_line(item, uom="BOX", qty=2, rate=90))
+
+    send_inspection(owner, receipt, accepted_qty=17, rejected_qty=1)
+
+    assert get_stock_by_location_type(owner, item["id"])["rejection"] == (1, 10)
+
+
+def test_rejects_leave_the_received_batch(owner):
+    item = create_item(owner, is_batch_tracked=True)
+    move_stock(owner, item, 10, unit_cost=1, batch_number="OLD")
+    receipt = create_receipt(owner, build_line(item, batch_number="NEW"))
+
+    send_inspection(owner, receipt)
+
+    assert get_stock_by_location_type(owner, item["id"])["rejection"] == (5, 300)
+
+
+def test_receipt_of_several_items_needs_a_line(owner, item):
+    receipt = create_receipt(owner, build_line(create_item(owner)), build_line(item))
+
+    ambiguous_response = send_inspection(owner, receipt)
+    response = send_inspection(owner, receipt, ref_line_id=receipt["lines"][1]["id"])
+
+    assert ambiguous_response.status_code == 422
+    assert response.json()["item_id"] == item["id"]
+
+
+def test_rejects_that_have_left_the_store_are_refused(owner, item, receipt):
+    move_stock(owner, item, -98)
+
+    assert send_inspection(owner, receipt).json()["code"] == "not_enough_stock"
+
+
+def test_empty_lot_is_refused(owner, receipt):
+    assert send_inspection(owner, receipt, accepted_qty=0, rejected_qty=0).status_code == 422
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_status"), [({"submit": False}, 409), ({"kind": "PO"}, 422)]
+)
+def test_only_an_issued_goods_receipt_is_inspected(owner, item, overrides, expected_status):
+    document = create_receipt(owner, build_line(item), **overrides)
+
+    assert send_inspection(owner, document).status_code == expected_status
+
+
+def test_receipt_of_another_branch_is_not_found(owner, receipt):
+    supervisor = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+
+    assert send_inspection(supervisor, receipt).status_code == 404

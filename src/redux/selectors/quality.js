@@ -1,0 +1,67 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {groupRecords, sortByName, sortDescending} from '../../utils/collections';
+import {getUninspectedLineQty, listInspectableLines} from '../../utils/quality';
+import {getUninspectedQty} from '../../utils/workOrders';
+import {selectDocument} from './documents';
+import {selectItemsById} from './items';
+import {createRecordSelectors} from './records';
+import {selectWorkOrder} from './workOrders';
+
+const NO_INSPECTIONS = [];
+
+const inspections = createRecordSelectors('qc_inspections');
+const templates = createRecordSelectors('qc_templates');
+
+export const selectInspection = inspections.selectById;
+
+/** Selects the newest first. */
+export const selectInspections = createSelector([inspections.selectAll], allInspections =>
+  sortDescending(allInspections, inspection => Date.parse(inspection.at)),
+);
+
+const selectInspectionsByRefId = createSelector([selectInspections], allInspections =>
+  groupRecords(allInspections, inspection => inspection.ref_id),
+);
+
+export const selectRecordInspections = (state, recordId) =>
+  selectInspectionsByRefId(state).get(recordId) ?? NO_INSPECTIONS;
+
+export const selectItemTemplate = (state, itemId) =>
+  templates.selectAll(state).find(template => template.item_id === itemId);
+
+/** Selects each template with the `name` of its item. */
+export const selectNamedTemplates = createSelector(
+  [templates.selectAll, selectItemsById],
+  (allTemplates, itemsById) =>
+    sortByName(
+      allTemplates
+        .filter(template => itemsById.has(template.item_id))
+        .map(template => ({...template, name: itemsById.get(template.item_id).name})),
+    ),
+);
+
+const selectWorkOrderLot = (state, {refId}) => {
+  const order = selectWorkOrder(state, refId);
+  return order && {record: order, itemId: order.item_id, qty: getUninspectedQty(order)};
+};
+
+const selectReceiptLot = (state, {refId, refLineId}) => {
+  const receipt = selectDocument(state, refId);
+  const line =
+    receipt && listInspectableLines(receipt).find(({id}) => !refLineId || id === refLineId);
+  const qty = line && getUninspectedLineQty(line, selectRecordInspections(state, refId));
+  return line && {record: receipt, line, itemId: line.item_id, qty};
+};
+
+const LOT_SELECTORS = {
+  work_order: selectWorkOrderLot,
+  document: selectReceiptLot,
+  job_card: (_, {itemId}) => ({itemId}),
+};
+
+/**
+ * Selects what waits for QC on `reference`, which is `{refType, refId, refLineId, itemId}`. Returns
+ * `{record, line, itemId, qty}`. A job card has only `itemId`, because its QC moves no stock.
+ */
+export const selectInspectionLot = (state, reference) =>
+  LOT_SELECTORS[reference.refType](state, reference);

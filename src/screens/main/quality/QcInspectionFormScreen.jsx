@@ -1,0 +1,114 @@
+import {useState} from 'react';
+import {useSelector, useStore} from 'react-redux';
+import EmptyState from '../../../components/EmptyState';
+import MissingRecordScreen from '../../../components/MissingRecordScreen';
+import Screen from '../../../components/Screen';
+import FormScreen from '../../../components/forms/FormScreen';
+import TextField from '../../../components/forms/TextField';
+import {useAttachFile} from '../../../hooks/useAttachFile';
+import {useConfirm} from '../../../hooks/useConfirm';
+import {useOperationForm} from '../../../hooks/useOperationForm';
+import {usePermission} from '../../../hooks/usePermission';
+import {useServerClock} from '../../../hooks/useServerClock';
+import {createInspection} from '../../../redux/operations/quality';
+import {selectItem} from '../../../redux/selectors/items';
+import {selectInspectionLot, selectItemTemplate} from '../../../redux/selectors/quality';
+import {omitPendingOp} from '../../../redux/selectors/queue';
+import {showErrorToast} from '../../../services/toasts';
+import {getLotQty} from '../../../utils/quality';
+import {joinDetails} from '../../../utils/text';
+import {MAX_LENGTHS} from '../../../utils/validation';
+import ChecklistFields from './ChecklistFields';
+import InspectionFilesField from './InspectionFilesField';
+import LotQuantityFields from './LotQuantityFields';
+import {toInspectionBody, toInspectionFormValues} from './inspectionFormValues';
+
+const DEVIATION_QUESTION = {
+  title: 'Accept with a failed check?',
+  message: 'A check failed, but nothing is rejected. The lot will be marked as a deviation.',
+  confirmLabel: 'Accept',
+};
+
+/** The route's parameters are the `reference` of `selectInspectionLot`. */
+const QcInspectionFormScreen = ({navigation, route}) => {
+  const {refType, refId, editedOperationId} = route.params;
+  const store = useStore();
+  const confirm = useConfirm();
+  const attachFile = useAttachFile();
+  const getTimestamp = useServerClock();
+  const canAttach = usePermission('attachment.create');
+
+  const getState = () => {
+    const state = store.getState();
+    return omitPendingOp(state, editedOperationId && {client_op_id: editedOperationId});
+  };
+  const [lot] = useState(() => selectInspectionLot(getState(), route.params));
+  const item = useSelector(state => selectItem(state, lot?.itemId));
+
+  const buildOperation = async values => {
+    const body = toInspectionBody(values);
+    if (!lot.qty && body.params.length === 0) {
+      return showErrorToast('Add at least one check.');
+    }
+    const isDeviation = lot.qty && body.rejected_qty === '0' && body.params.some(({pass}) => !pass);
+    if (isDeviation && !(await confirm(DEVIATION_QUESTION))) {
+      return undefined;
+    }
+    const state = getState();
+    const currentLot = selectInspectionLot(state, route.params);
+    if (!currentLot || currentLot.qty?.lt(getLotQty(body))) {
+      return showErrorToast('That quantity is no longer waiting. Someone may have inspected it.');
+    }
+    return createInspection(state, currentLot, {
+      ...body,
+      ref_type: refType,
+      ref_id: refId,
+      ref_line_id: lot.line?.id,
+      item_id: lot.itemId,
+      at: getTimestamp(),
+    });
+  };
+
+  const handleSaved = ({id, files}) => {
+    const reference = {ref_type: 'qc_inspection', ref_entity: 'qc_inspections', ref_id: id};
+    files.forEach(file => attachFile(file, reference));
+    navigation.goBack();
+  };
+
+  const editor = useOperationForm({
+    getDefaultValues: () =>
+      toInspectionFormValues(lot, selectItemTemplate(getState(), lot?.itemId)),
+    buildOperation,
+    successMessage: 'Inspection saved',
+    onSaved: handleSaved,
+  });
+
+  if (!lot) {
+    return <MissingRecordScreen title="QC inspection" recordId={refId} />;
+  }
+  if (lot.qty?.lte(0)) {
+    return (
+      <Screen title="QC inspection">
+        <EmptyState
+          icon="check-decagram-outline"
+          title="Nothing is waiting for QC"
+          message="Everything recorded so far has been inspected."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      title="QC inspection"
+      subtitle={joinDetails(item?.name, lot.record?.number)}
+      editor={editor}
+      saveLabel="Save inspection">
+      {lot.qty && <LotQuantityFields waitingQty={lot.qty} uom={item?.uom} />}
+      <ChecklistFields />
+      <TextField name="notes" label="Notes" maxLength={MAX_LENGTHS.note} multiline />
+      {canAttach && !editedOperationId && <InspectionFilesField />}
+    </FormScreen>
+  );
+};
+
+export default QcInspectionFormScreen;

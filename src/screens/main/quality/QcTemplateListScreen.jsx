@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import ListRow from '../../../components/ListRow';
+import RecordList from '../../../components/RecordList';
+import Screen from '../../../components/Screen';
+import SearchBar from '../../../components/SearchBar';
+import SyncBadge from '../../../components/SyncBadge';
+import {useItemPicker} from '../../../components/pickers/useItemPicker';
+import {selectNamedTemplates} from '../../../redux/selectors/quality';
+import {formatCount} from '../../../utils/numberFormat';
+import {searchByName} from '../../../utils/search';
+
+const EMPTY_STATE = {
+  icon: 'format-list-checks',
+  title: 'No checklists yet',
+  message: 'List what to check on an item, and its inspections start with that list.',
+};
+
+const QcTemplateListScreen = ({navigation}) => {
+  const templates = useSelector(selectNamedTemplates);
+  const [query, setQuery] = useState('');
+  const openTemplate = itemId => navigation.push('QcTemplateForm', {itemId});
+  const {openPicker, pickerElement} = useItemPicker({
+    onSelect: item => openTemplate(item.id),
+    isSelectable: item => !item.is_service,
+  });
+
+  const renderRow = template => (
+    <ListRow
+      title={template.name}
+      subtitle={template.params.map(parameter => parameter.name).join(', ')}
+      icon="format-list-checks"
+      badge={{label: formatCount(template.params.length, 'check')}}
+      onPress={() => openTemplate(template.item_id)}
+    />
+  );
+
+  return (
+    <Screen
+      title="QC checklists"
+      actions={<SyncBadge />}
+      header={<SearchBar value={query} onChangeText={setQuery} placeholder="Item name" />}>
+      <RecordList
+        records={searchByName(templates, query)}
+        renderRow={renderRow}
+        isFiltered={Boolean(query)}
+        empty={EMPTY_STATE}
+        createLabel="New checklist"
+        onCreate={openPicker}
+      />
+      {pickerElement}
+    </Screen>
+  );
+};
+
+export default QcTemplateListScreen;
