@@ -9,6 +9,7 @@ from dev.server.demo.inventory import load_inventory
 from dev.server.demo.maintenance import load_maintenance
 from dev.server.demo.parties import load_parties
 from dev.server.demo.pricing import load_pricing
+from dev.server.demo.production import load_production
 from dev.server.logins import LOGINS
 from dhuri.auth.identities import find_identity
 from dhuri.core.database import open_session
@@ -25,6 +26,7 @@ LOADERS = [
     load_hr,
     load_pricing,
     load_documents,
+    load_production,
 ]
 
 

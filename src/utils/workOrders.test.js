@@ -1,0 +1,43 @@
+import {formatPlannedDates, getUnissuedQty, isOrderLate, suggestOutputQty} from './workOrders';
+
+test.each([
+  ['released', '2099-01-10', null, false],
+  ['released', '2020-01-10', null, true],
+  ['planned', '2099-01-10', '2099-01-09', true],
+  ['released', '2020-01-10', '2099-01-09', false],
+  ['completed', '2020-01-10', null, false],
+])('isOrderLate for %s, ending %s, due %s is %s', (status, planned_end, due_date, expected) => {
+  expect(isOrderLate({status, planned_end, due_date})).toBe(expected);
+});
+
+test.each([
+  ['in_progress', '11', '17'],
+  ['in_progress', '25', '20'],
+  ['qc', '11', '6'],
+  ['cancelled', '11', '0'],
+])('getUnissuedQty in status %s with %s pending is %s', (status, pending_qty, expected) => {
+  const material = {required_qty: '22', issued_qty: '5', consumed_qty: '0', pending_qty};
+
+  expect(getUnissuedQty({status}, material).toFixed()).toBe(expected);
+});
+
+test('the suggested lot includes the pieces rejected at every operation', () => {
+  const operations = [
+    {good_qty: '80', rejected_qty: '2'},
+    {good_qty: '50', rejected_qty: '1'},
+  ];
+
+  expect(suggestOutputQty({qty: '100', recorded_qty: '20', operations}).toFixed()).toBe('33');
+});
+
+test('the suggested lot is the rest of the order when nothing is counted', () => {
+  expect(suggestOutputQty({qty: '100', recorded_qty: '20', operations: []}).toFixed()).toBe('80');
+});
+
+test.each([
+  ['2027-01-06', '2027-01-06', '6 Jan'],
+  ['2027-01-06', '2027-01-11', '6–11 Jan'],
+  ['2027-01-30', '2027-02-02', '30 Jan–2 Feb'],
+])('formatPlannedDates from %s to %s is %s', (planned_start, planned_end, expected) => {
+  expect(formatPlannedDates({planned_start, planned_end})).toBe(expected);
+});
