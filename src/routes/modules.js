@@ -3,6 +3,7 @@ import accountRoutes from './accountRoutes';
 import adminRoutes from './adminRoutes';
 import attachmentRoutes from './attachmentRoutes';
 import attendanceRoutes from './attendanceRoutes';
+import bankingRoutes from './bankingRoutes';
 import expenseRoutes from './expenseRoutes';
 import holidayRoutes from './holidayRoutes';
 import homeRoutes from './homeRoutes';
@@ -27,6 +28,7 @@ const MODULES = [
   adminRoutes,
   attachmentRoutes,
   attendanceRoutes,
+  bankingRoutes,
   expenseRoutes,
   holidayRoutes,
   homeRoutes,

@@ -1,6 +1,7 @@
 """Loads the demo company through the real services, with dates relative to today."""
 
 from dev.server.demo.admin import load_admin
+from dev.server.demo.banking import load_banking
 from dev.server.demo.company import create_demo_company
 from dev.server.demo.documents import load_documents
 from dev.server.demo.holidays import load_holidays
@@ -27,6 +28,7 @@ LOADERS = [
     load_pricing,
     load_documents,
     load_production,
+    load_banking,
 ]
 
 

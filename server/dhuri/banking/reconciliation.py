@@ -33,7 +33,7 @@ def build_reconciliation(context: ReadContext, account: str) -> Reconciliation:
     span = select_txns(context, account, func.min(txns.date), func.max(txns.date), func.count())
     first_date, last_date, row_count = context.session.connection().execute(span).one()
     if not row_count:
-        return Reconciliation(summary=None, entries=[], suggestions=[])
+        return Reconciliation(summary=None, entries=[], suggestions=[], checked_txn_ids=[])
 
     rows = list_unmatched_rows(context, account)
     entries = list_unmatched_entries(context, account, first_date)
@@ -59,7 +59,10 @@ def build_reconciliation(context: ReadContext, account: str) -> Reconciliation:
         bank_balance=bank_balance,
     )
     return Reconciliation(
-        summary=summary, entries=entries, suggestions=suggest_matches(rows, entries)
+        summary=summary,
+        entries=entries,
+        suggestions=suggest_matches(rows, entries),
+        checked_txn_ids=[row.id for row in rows],
     )
 
 

@@ -97,3 +97,4 @@ class Reconciliation(BaseModel):
     summary: ReconciliationSummary | None = Field(description="Null before the first import.")
     entries: list[BookEntry] = Field(description="The unmatched ledger entries, oldest first.")
     suggestions: list[Suggestion]
+    checked_txn_ids: list[UUID] = Field(description="The rows that `suggestions` was sought for.")

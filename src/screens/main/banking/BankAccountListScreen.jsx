@@ -1,0 +1,66 @@
+import {useSelector} from 'react-redux';
+import ListRow from '../../../components/ListRow';
+import Notice from '../../../components/Notice';
+import RecordList from '../../../components/RecordList';
+import Screen from '../../../components/Screen';
+import {usePermission} from '../../../hooks/usePermission';
+import {selectAccountTxns, selectBankAccounts} from '../../../redux/selectors/banking';
+import {formatDate} from '../../../utils/dates';
+import {describeBankAccount} from './bankText';
+
+const NO_ACCOUNTS = {
+  icon: 'bank-outline',
+  title: 'No bank accounts yet',
+  message: 'Add a bank account to import its statements.',
+};
+
+const BankAccountRow = ({account, onPress}) => {
+  const txns = useSelector(state => selectAccountTxns(state, account.code));
+  const lastTxn = txns.at(-1);
+  const openCount = txns.filter(txn => !txn.is_matched).length;
+  const badge = openCount
+    ? {label: `${openCount} to match`, tone: 'warning'}
+    : {label: 'All matched', tone: 'success'};
+  return (
+    <ListRow
+      icon="bank-outline"
+      title={describeBankAccount(account)}
+      subtitle={lastTxn ? `Up to ${formatDate(lastTxn.date)}` : 'No statement yet'}
+      badge={lastTxn && badge}
+      onPress={onPress}
+    />
+  );
+};
+
+const BankAccountListScreen = ({navigation}) => {
+  const accounts = useSelector(selectBankAccounts);
+  const canManageAccounts = usePermission('account.manage');
+
+  const handleCreate = () => navigation.navigate('AccountForm', {initialValues: {group: 'bank'}});
+
+  return (
+    <Screen title="Bank reconciliation" subtitle="Choose an account">
+      <RecordList
+        records={accounts}
+        renderRow={account => (
+          <BankAccountRow
+            account={account}
+            onPress={() => navigation.navigate('BankReconciliation', {accountCode: account.code})}
+          />
+        )}
+        header={
+          <Notice
+            tone="info"
+            icon="information-outline"
+            message="Download the statement from net banking as Excel or CSV. Dhuri finds each entry in your books."
+          />
+        }
+        empty={NO_ACCOUNTS}
+        createLabel="Add bank account"
+        onCreate={canManageAccounts ? handleCreate : undefined}
+      />
+    </Screen>
+  );
+};
+
+export default BankAccountListScreen;

@@ -1,0 +1,83 @@
+import ListRow from '../../../components/ListRow';
+import RecordList from '../../../components/RecordList';
+import {useRecordOpener} from '../../../hooks/useMenu';
+import {useOlderRecords} from '../../../hooks/useOlderRecords';
+import {buildRequest} from '../../../services/api/requests';
+import {formatRelativeDate} from '../../../utils/dates';
+import {joinDetails} from '../../../utils/text';
+import OpenTxnCard from './OpenTxnCard';
+import {describeEntry, describeSource, describeTxn} from './bankText';
+
+const ALL_MATCHED = {
+  icon: 'check-circle-outline',
+  title: 'Everything is matched',
+  message: 'Import the next statement when you have it.',
+};
+
+const NONE_MATCHED = {
+  icon: 'link-variant',
+  title: 'Nothing matched yet',
+  message: 'Bank entries move here as you match them.',
+};
+
+const NONE_OUTSTANDING = {
+  icon: 'bank-check',
+  title: 'The bank has everything',
+  message: 'Cheques and deposits that have not cleared are listed here.',
+};
+
+export const OpenTxnList = ({openRows, listBookActions, onOpen}) => (
+  <RecordList
+    hasSeparateCards
+    records={openRows}
+    renderRow={row => (
+      <OpenTxnCard
+        row={row}
+        bookAction={listBookActions(row.txn)[0]}
+        onFind={() => onOpen(row.txn)}
+      />
+    )}
+    empty={ALL_MATCHED}
+  />
+);
+
+export const MatchedTxnList = ({accountCode, matchedTxns, onOpen}) => {
+  const olderRecords = useOlderRecords(
+    'bank_txns',
+    buildRequest('GET', '/bank-txns', {query: {account: accountCode, is_matched: true}}),
+  );
+
+  const renderTxn = txn => {
+    const sources = txn.matches.map(match => describeSource({...match, amount: txn.amount}));
+    return (
+      <ListRow
+        {...describeTxn(txn)}
+        subtitle={joinDetails(formatRelativeDate(txn.date), ...sources)}
+        onPress={() => onOpen(txn)}
+      />
+    );
+  };
+
+  return (
+    <RecordList
+      records={matchedTxns}
+      renderRow={renderTxn}
+      empty={NONE_MATCHED}
+      olderRecords={olderRecords}
+    />
+  );
+};
+
+/** Entries before the first statement can be matched, but are not known to be outstanding. */
+export const OutstandingEntryList = ({entries, summary}) => {
+  const getOpener = useRecordOpener();
+  return (
+    <RecordList
+      records={entries.filter(entry => !entry.is_cancelled && entry.date >= summary.first_date)}
+      renderRow={entry => (
+        <ListRow {...describeEntry(entry)} onPress={getOpener(entry.ref_type, entry.ref_id)} />
+      )}
+      empty={NONE_OUTSTANDING}
+    />
+  );
+};

@@ -1,0 +1,51 @@
+import {formatRelativeDate} from '../../../utils/dates';
+import {formatCount, formatRate} from '../../../utils/numberFormat';
+import {joinDetails} from '../../../utils/text';
+
+const SOURCE_LABELS = {
+  expense: 'Expense',
+  journal: 'Journal',
+  tds_deposit: 'TDS deposit',
+  payroll_run: 'Salaries',
+};
+
+export const isMoneyIn = ({amount}) => Number(amount) > 0;
+
+export const formatEntryCount = count => formatCount(count, 'entry', 'entries');
+
+/** Returns the `value` and `valueColor` of a ListRow: "+₹1,18,000" in green, or "−₹17.70". */
+export const describeAmount = record => ({
+  value: `${isMoneyIn(record) ? '+' : ''}${formatRate(record.amount)}`,
+  valueColor: isMoneyIn(record) ? 'success' : undefined,
+});
+
+/** Returns the ListRow props of a statement row. */
+export const describeTxn = txn => ({
+  title: txn.narration || (isMoneyIn(txn) ? 'Money in' : 'Money out'),
+  subtitle: joinDetails(formatRelativeDate(txn.date), txn.reference),
+  ...describeAmount(txn),
+});
+
+/** Returns "Receipt RC/26-27/0310". */
+export const describeSource = entry => {
+  const paymentLabel = isMoneyIn(entry) ? 'Receipt' : 'Payment';
+  return `${SOURCE_LABELS[entry.ref_type] ?? paymentLabel} ${entry.ref_number}`.trim();
+};
+
+/** Returns the ListRow props of a ledger entry. */
+export const describeEntry = entry => {
+  const name = entry.party_name || entry.narration;
+  return {
+    title: name || describeSource(entry),
+    subtitle: joinDetails(
+      formatRelativeDate(entry.date),
+      name && describeSource(entry),
+      entry.reference,
+    ),
+    ...describeAmount(entry),
+  };
+};
+
+/** Returns "Current account ··4410". */
+export const describeBankAccount = ({name, bank_account_number}) =>
+  bank_account_number ? `${name} ··${bank_account_number.slice(-4)}` : name;
