@@ -6,16 +6,21 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** Icon tiles for menu `entries` of `{label, icon, screen, params}`. */
-const MenuTiles = ({entries, columnCount = 3, isCompact}) => {
+const MenuTiles = ({entries, columnCount = 3, isCompact, onOpen}) => {
   const navigation = useNavigation();
   const width = `${100 / Math.min(columnCount, entries.length)}%`;
+
+  const handleOpen = (screen, params) => {
+    onOpen?.();
+    navigation.navigate(screen, params);
+  };
 
   return entries.length > 0 ? (
     <View style={styles.grid}>
       {entries.map(({label, icon, screen, params}) => (
         <View key={label} style={[styles.cell, {width}]}>
           <Touchable
-            onPress={() => navigation.navigate(screen, params)}
+            onPress={() => handleOpen(screen, params)}
             style={[styles.tile, isCompact && styles.compactTile]}>
             <Icon name={icon} size={30} />
             <Text variant="label" align="center">

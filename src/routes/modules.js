@@ -4,6 +4,7 @@ import adminRoutes from './adminRoutes';
 import attachmentRoutes from './attachmentRoutes';
 import attendanceRoutes from './attendanceRoutes';
 import bankingRoutes from './bankingRoutes';
+import documentRoutes from './documentRoutes';
 import expenseRoutes from './expenseRoutes';
 import holidayRoutes from './holidayRoutes';
 import homeRoutes from './homeRoutes';
@@ -29,6 +30,7 @@ const MODULES = [
   attachmentRoutes,
   attendanceRoutes,
   bankingRoutes,
+  documentRoutes,
   expenseRoutes,
   holidayRoutes,
   homeRoutes,

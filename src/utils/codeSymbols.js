@@ -4,6 +4,9 @@ import createQrCode from 'qrcode-generator';
 // A symbol is `{path, width, height}`: an SVG path of the dark modules, and the size in modules
 // including the quiet zone. Screens and PDFs draw the same symbol.
 
+/** What the largest QR code holds at error correction level M. */
+export const MAX_QR_BYTE_COUNT = 2331;
+
 const QR_QUIET_ZONE = 4;
 const BARCODE_QUIET_ZONE = 10;
 const PRINTABLE_ASCII_PATTERN = /^[ -~]+$/;

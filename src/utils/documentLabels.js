@@ -1,7 +1,9 @@
 import {formatDate, getBusinessDate} from './dates';
 import {DOCUMENT_KINDS} from './documentKinds';
+import {listTaxRows} from './documentTotals';
 import {ISSUED_STATUSES, getDeadline, isOverdue} from './documents';
 import {STATE_NAMES} from './gstCodes';
+import {formatMoney} from './numberFormat';
 import {formatAddress, joinDetails} from './text';
 
 export const TRANSPORT_MODE_LABELS = {road: 'Road', rail: 'Rail', air: 'Air', ship: 'Ship'};
@@ -47,6 +49,19 @@ export const describeBatch = line =>
     line.batch_number && `Batch ${line.batch_number}`,
     line.expiry_date && `expires ${formatDate(line.expiry_date)}`,
   );
+
+/** Returns the `{label, value}` rows that lead up to the total. */
+export const listTotalRows = document => {
+  const roundOff = Number(document.round_off);
+  return [
+    {label: 'Taxable value', value: formatMoney(document.subtotal)},
+    ...listTaxRows(document).map(({label, amount}) => ({label, value: formatMoney(amount)})),
+    roundOff !== 0 && {
+      label: 'Round off',
+      value: `${roundOff > 0 ? '+' : ''}${formatMoney(document.round_off)}`,
+    },
+  ].filter(Boolean);
+};
 
 const formatReference = (number, date) => number && joinDetails(number, date && formatDate(date));
 

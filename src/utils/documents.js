@@ -30,6 +30,13 @@ export const isPriced = document =>
 export const isRateDifference = document =>
   NOTE_KINDS.has(document.kind) && !document.is_stock_return;
 
+/** A note reverses the tax of its source, so it cannot have tax terms of its own. */
+export const hasInheritedTaxTerms = document =>
+  NOTE_KINDS.has(document.kind) && Boolean(document.source_doc_id);
+
+export const isInLockedPeriod = ({kind, date}, {lock_date}) =>
+  POSTING_KINDS.has(kind) && Boolean(lock_date) && date <= lock_date;
+
 export const getOutstandingAmount = document =>
   toDecimal(document.total)
     .minus(document.tds ?? 0)

@@ -8,6 +8,16 @@ import ItemPickerSheet from './ItemPickerSheet';
 
 const includeEveryItem = () => true;
 
+/** Returns the usable item with `code`. Otherwise it tells the user why, and returns undefined. */
+export const findScannedItem = (state, code, isSelectable = includeEveryItem) => {
+  const item = selectItemByScannedCode(state, code);
+  if (item && !item.archived && isSelectable(item)) {
+    return item;
+  }
+  showErrorToast(item ? `${item.name} cannot be used here.` : `No item has the code ${code}.`);
+  return undefined;
+};
+
 /**
  * Chooses an item by search, by scan or by creating one, and calls `onSelect(item)`. Render
  * `pickerElement` anywhere in the screen. `isSelectable(item)` should be a stable function.
@@ -21,12 +31,8 @@ export const useItemPicker = ({onSelect, isSelectable = includeEveryItem, locati
   const openScanner = () => setOpenSheet('scanner');
 
   const handleCode = code => {
-    const item = selectItemByScannedCode(store.getState(), code);
-    if (!item) {
-      showErrorToast(`No item has the code ${code}.`);
-    } else if (item.archived || !isSelectable(item)) {
-      showErrorToast(`${item.name} cannot be used here.`);
-    } else {
+    const item = findScannedItem(store.getState(), code, isSelectable);
+    if (item) {
       onSelect(item);
     }
   };

@@ -42,6 +42,12 @@ export const selectLineSource = (state, {source_document_id, source_line_id}) =>
   return line && {document, line};
 };
 
+/** Returns the cached documents that `document` was converted from. */
+export const listSourceDocuments = (state, document) =>
+  listSourceIds(document)
+    .map(id => selectDocument(state, id))
+    .filter(Boolean);
+
 const selectLinksBySourceId = createSelector([documents.selectAll], allDocuments => {
   const links = allDocuments
     .filter(document => document.source_doc_id)

@@ -1,0 +1,43 @@
+const {expect} = require('@playwright/test');
+
+/** Opens the editor of the kind with `label`, through the Orders tab. */
+const startDocument = async (app, label) => {
+  await app.openTab('Orders');
+  await app.pressButton('New document');
+  await app.pressButton(label);
+};
+
+const chooseParty = async (app, name) => {
+  await app.pressRow(/Choose a (customer|supplier)/);
+  await app.fillSearch(name);
+  await app.pressRow(name);
+};
+
+const fillFields = async (app, textByLabel) => {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await app.fillField(label, text);
+  }
+};
+
+const addLine = async (app, itemName, textByLabel) => {
+  await app.pressButton('Add item');
+  await app.fillSearch(itemName);
+  await app.pressRow(itemName);
+  await fillFields(app, textByLabel);
+  await app.pressButton('Add');
+};
+
+const editLine = async (app, itemName, textByLabel) => {
+  await app.pressRow(itemName);
+  await fillFields(app, textByLabel);
+  await app.pressButton('Update');
+};
+
+/** Submits the open editor, and waits until it has closed. */
+const submitEditor = async app => {
+  await expect(app.getButton('Save draft')).toBeVisible();
+  await app.pressButton('Submit');
+  await expect(app.getButton('Save draft')).toBeHidden();
+};
+
+module.exports = {addLine, chooseParty, editLine, startDocument, submitEditor};

@@ -1,0 +1,18 @@
+import {useMemo, useSyncExternalStore} from 'react';
+import {useStore} from 'react-redux';
+import {omitPendingOp, selectPendingOps} from '../redux/selectors/queue';
+
+/**
+ * Returns the whole state, for a screen whose operations read many entities. A form that edits a
+ * queued operation passes its id, and gets the state without that operation.
+ */
+export const useStoreState = editedOperationId => {
+  const store = useStore();
+  const state = useSyncExternalStore(store.subscribe, store.getState);
+  return useMemo(() => {
+    const operation = selectPendingOps(state).find(
+      ({client_op_id}) => client_op_id === editedOperationId,
+    );
+    return omitPendingOp(state, operation);
+  }, [state, editedOperationId]);
+};

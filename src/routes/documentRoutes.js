@@ -1,0 +1,95 @@
+import DocumentDetailScreen from '../screens/main/documents/detail/DocumentDetailScreen';
+import DocumentEditorScreen from '../screens/main/documents/editor/DocumentEditorScreen';
+import DocumentReferencesScreen from '../screens/main/documents/editor/DocumentReferencesScreen';
+import TransferReceiptScreen from '../screens/main/documents/editor/TransferReceiptScreen';
+import ReceivablesCard from '../screens/main/documents/home/ReceivablesCard';
+import SalesHeader from '../screens/main/documents/home/SalesHeader';
+import {selectDocumentAttentionRows} from '../screens/main/documents/home/attentionRows';
+import DocumentListScreen from '../screens/main/documents/list/DocumentListScreen';
+import PartyDocumentsSection from '../screens/main/documents/list/PartyDocumentsSection';
+import {
+  ALL_KINDS,
+  DOCUMENT_KINDS,
+  getCreatePermission,
+  getKindNoun,
+  listViewPermissions,
+} from '../utils/documentKinds';
+
+const VIEW = ALL_KINDS.flatMap(listViewPermissions);
+const CREATE = ALL_KINDS.map(getCreatePermission);
+const VIEW_INVOICES = listViewPermissions('INVOICE');
+
+const buildPartyAction = kind => ({
+  label: `New ${getKindNoun(kind)}`,
+  icon: DOCUMENT_KINDS[kind].icon,
+  screen: 'DocumentEditor',
+  getParams: party => ({kind, initialBody: {party_id: party.id}}),
+  isAvailable: party =>
+    !party.archived && (party.type === 'customer') === (DOCUMENT_KINDS[kind].side === 'sales'),
+  isInFooter: kind === 'INVOICE',
+  permissions: [getCreatePermission(kind)],
+  order: 20,
+});
+
+export default {
+  screens: [
+    {name: 'DocumentList', component: DocumentListScreen, permissions: VIEW},
+    {name: 'DocumentDetail', component: DocumentDetailScreen, permissions: VIEW},
+    {name: 'DocumentEditor', component: DocumentEditorScreen, permissions: CREATE},
+    {name: 'DocumentReferences', component: DocumentReferencesScreen, permissions: CREATE},
+    {name: 'TransferReceipt', component: TransferReceiptScreen, permissions: ['transfer.create']},
+  ],
+  menus: {
+    tabs: [
+      {
+        name: 'Orders',
+        icon: 'file-document-outline',
+        component: DocumentListScreen,
+        permissions: VIEW,
+        order: 30,
+      },
+    ],
+    quickActions: [
+      {
+        label: 'Invoice',
+        icon: 'receipt-text-plus-outline',
+        screen: 'DocumentEditor',
+        params: {kind: 'INVOICE'},
+        permissions: ['invoice.create'],
+        order: 20,
+      },
+    ],
+    homeHeader: [{key: 'sales', component: SalesHeader, permissions: VIEW_INVOICES, order: 10}],
+    homeCards: [
+      {key: 'receivables', component: ReceivablesCard, permissions: VIEW_INVOICES, order: 10},
+    ],
+    attentionRows: [{selectRows: selectDocumentAttentionRows, permissions: CREATE, order: 30}],
+    partySections: [
+      {key: 'documents', component: PartyDocumentsSection, permissions: VIEW, order: 20},
+    ],
+    partyActions: ['QUOTE', 'SO', 'INVOICE', 'PO', 'PURCHASE_BILL'].map(buildPartyAction),
+    itemActions: [
+      {
+        label: 'Reorder',
+        screen: 'DocumentEditor',
+        getParams: item => ({
+          kind: 'PO',
+          initialBody: {party_id: item.preferred_supplier_id ?? null, lines: [{item_id: item.id}]},
+        }),
+        isAvailable: item => !item.archived && !item.is_service && !item.is_manufactured,
+        isInFooter: true,
+        permissions: ['purchase_order.create'],
+        order: 10,
+      },
+    ],
+    recordLinks: [
+      {
+        refType: 'document',
+        entity: 'documents',
+        screen: 'DocumentDetail',
+        idParam: 'documentId',
+        permissions: VIEW,
+      },
+    ],
+  },
+};

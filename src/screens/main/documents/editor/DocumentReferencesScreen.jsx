@@ -1,0 +1,140 @@
+import Columns from '../../../../components/Columns';
+import MissingRecordScreen from '../../../../components/MissingRecordScreen';
+import Section from '../../../../components/Section';
+import DateField from '../../../../components/forms/DateField';
+import FormScreen from '../../../../components/forms/FormScreen';
+import TextField from '../../../../components/forms/TextField';
+import {useRecordForm} from '../../../../hooks/useRecordForm';
+import {useStoreState} from '../../../../hooks/useStoreState';
+import {updateDocumentReferences} from '../../../../redux/operations/documents';
+import {selectDocument} from '../../../../redux/selectors/documents';
+import {MAX_QR_BYTE_COUNT} from '../../../../utils/codeSymbols';
+import {DOCUMENT_KINDS} from '../../../../utils/documentKinds';
+import {isZeroRatedCategory} from '../../../../utils/documentTotals';
+import {MAX_LENGTHS, createPatternValidator} from '../../../../utils/validation';
+import TransportFields from './TransportFields';
+import {toTransportBody, toTransportValues} from './documentFormValues';
+
+const E_INVOICE_KINDS = ['INVOICE', 'CREDIT_NOTE', 'TRANSFER'];
+
+// The portal prints an e-way bill number in groups of four digits.
+const validateEwayBillNumber = createPatternValidator(
+  /^(\d *){12}((\d *){2})?$/,
+  'An e-way bill number has 12 or 14 digits.',
+);
+
+const validateIrn = createPatternValidator(/^[0-9a-f]{64}$/i, 'An IRN has 64 letters and digits.');
+
+const toFormValues = document => ({
+  transport: toTransportValues(document.transport),
+  eway_bill_number: document.eway_bill_number ?? '',
+  eway_bill_date: document.eway_bill_date ?? '',
+  irn: document.irn ?? '',
+  irn_ack_number: document.irn_ack_number ?? '',
+  irn_ack_date: document.irn_ack_date ?? '',
+  signed_qr: document.signed_qr ?? '',
+  shipping_bill: {
+    number: '',
+    port_code: '',
+    ...document.shipping_bill,
+    date: document.shipping_bill?.date ?? '',
+  },
+});
+
+const toBody = ({shipping_bill, ...values}) => ({
+  ...values,
+  transport: toTransportBody(values.transport),
+  eway_bill_number: values.eway_bill_number.replaceAll(' ', ''),
+  eway_bill_date: values.eway_bill_date || null,
+  irn_ack_date: values.irn_ack_date || null,
+  shipping_bill: Object.values(shipping_bill).some(Boolean)
+    ? {...shipping_bill, date: shipping_bill.date || null}
+    : null,
+});
+
+const ReferencesForm = ({state, document}) => {
+  const editor = useRecordForm({
+    record: document,
+    toFormValues,
+    toBody,
+    buildUpdate: (record, body) => updateDocumentReferences(state, record, body),
+    successMessage: 'References saved',
+  });
+  const isExport =
+    DOCUMENT_KINDS[document.kind].side === 'sales' && isZeroRatedCategory(document.gst_category);
+
+  return (
+    <FormScreen editor={editor} title="Transport and references" subtitle={document.number}>
+      <TransportFields />
+      <Columns>
+        <TextField
+          name="eway_bill_number"
+          label="E-way bill number"
+          inputMode="numeric"
+          validate={validateEwayBillNumber}
+        />
+        <DateField name="eway_bill_date" label="E-way bill date" placeholder="None" />
+      </Columns>
+      {E_INVOICE_KINDS.includes(document.kind) && (
+        <Section title="E-invoice">
+          <TextField
+            name="irn"
+            label="IRN"
+            autoCapitalize="none"
+            autoCorrect={false}
+            validate={validateIrn}
+          />
+          <Columns>
+            <TextField
+              name="irn_ack_number"
+              label="Ack number"
+              inputMode="numeric"
+              maxLength={MAX_LENGTHS.code}
+            />
+            <DateField name="irn_ack_date" label="Ack date" placeholder="None" />
+          </Columns>
+          <TextField
+            name="signed_qr"
+            label="Signed QR text"
+            autoCapitalize="none"
+            autoCorrect={false}
+            maxLength={MAX_QR_BYTE_COUNT}
+          />
+        </Section>
+      )}
+      {isExport && (
+        <Section title="Shipping bill">
+          <Columns>
+            <TextField
+              name="shipping_bill.number"
+              label="Shipping bill number"
+              maxLength={MAX_LENGTHS.code}
+            />
+            <DateField name="shipping_bill.date" label="Shipping bill date" placeholder="None" />
+          </Columns>
+          <TextField
+            name="shipping_bill.port_code"
+            label="Port code"
+            autoCapitalize="characters"
+            maxLength={MAX_LENGTHS.code}
+          />
+        </Section>
+      )}
+    </FormScreen>
+  );
+};
+
+/** What becomes known only after a document is issued. None of it changes an amount. */
+const DocumentReferencesScreen = ({route}) => {
+  const {documentId, editedOperationId} = route.params;
+  const state = useStoreState(editedOperationId);
+  const document = selectDocument(state, documentId);
+
+  return document ? (
+    <ReferencesForm state={state} document={document} />
+  ) : (
+    <MissingRecordScreen title="Document" recordId={documentId} />
+  );
+};
+
+export default DocumentReferencesScreen;

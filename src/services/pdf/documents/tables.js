@@ -1,0 +1,80 @@
+import {groupRecords} from '../../../utils/collections';
+import {describeBatch} from '../../../utils/documentLabels';
+import {sumLineAmounts} from '../../../utils/documentTotals';
+import {formatMoney, formatNumber, formatQuantity, formatRate} from '../../../utils/numberFormat';
+import {joinDetails} from '../../../utils/text';
+import {html} from '../html';
+
+/** A column is `{label, getValue(row, index), className}`. A falsy column is skipped. */
+const renderTable = (columnList, rows) => {
+  const columns = columnList.filter(Boolean).map(column => ({className: 'amount', ...column}));
+  const renderRow = (row, index) =>
+    html`<tr class="${row.isTotal && 'total'}">
+      ${columns.map(({className, getValue}) => html`<td class="${className}">${getValue(row, index)}</td>`)}
+    </tr>`;
+  return html`<table>
+    <thead>
+      <tr>
+        ${columns.map(({className, label}) => html`<th class="${className}">${label}</th>`)}
+      </tr>
+    </thead>
+    <tbody>
+      ${rows.map(renderRow)}
+    </tbody>
+  </table>`;
+};
+
+const formatPercent = value => `${formatNumber(value)}%`;
+
+const renderDescription = line =>
+  html`<b>${line.name}</b>
+    <p class="secondary">${joinDetails(line.description, describeBatch(line))}</p>`;
+
+export const renderLineTable = ({lines, is_tax_inclusive}, showsPrices) => {
+  const hasAny = field => showsPrices && lines.some(line => Number(line[field]) > 0);
+  const columns = [
+    {label: '#', className: 'code', getValue: (_, index) => index + 1},
+    {label: 'Description', className: 'description', getValue: renderDescription},
+    {label: 'HSN/SAC', className: 'code', getValue: line => line.hsn},
+    {
+      label: 'Quantity',
+      getValue: line =>
+        line.item_id ? formatQuantity(line.qty, line.uom) : formatNumber(line.qty),
+    },
+    showsPrices && {
+      label: is_tax_inclusive ? 'Rate with GST' : 'Rate',
+      getValue: line => formatRate(line.rate),
+    },
+    hasAny('discount_pct') && {
+      label: 'Discount',
+      getValue: line => Number(line.discount_pct) > 0 && formatPercent(line.discount_pct),
+    },
+    hasAny('tax') && {label: 'GST', getValue: line => formatPercent(line.gst_rate)},
+    showsPrices && {label: 'Taxable value', getValue: line => formatMoney(line.taxable)},
+  ];
+  return renderTable(columns, lines);
+};
+
+export const renderHsnSummary = ({lines, is_inter_state}) => {
+  const groups = groupRecords(lines, line => `${line.hsn}:${Number(line.gst_rate)}`);
+  const rows = [...groups.values()].map(group => ({
+    hsn: group[0].hsn,
+    gstRate: Number(group[0].gst_rate),
+    ...sumLineAmounts(group),
+  }));
+  const taxFields = is_inter_state ? ['igst'] : ['cgst', 'sgst'];
+  const columns = [
+    {label: 'HSN/SAC', className: 'code', getValue: row => row.hsn},
+    {label: 'Taxable value', getValue: row => formatMoney(row.taxable)},
+    ...taxFields.flatMap(field => [
+      {
+        label: `${field.toUpperCase()} rate`,
+        getValue: row => !row.isTotal && formatPercent(row.gstRate / taxFields.length),
+      },
+      {label: field.toUpperCase(), getValue: row => formatMoney(row[field])},
+    ]),
+  ];
+  return html`<section>
+    ${renderTable(columns, [...rows, {hsn: 'Total', isTotal: true, ...sumLineAmounts(lines)}])}
+  </section>`;
+};
