@@ -1,3 +1,5 @@
+const path = require('node:path');
+const {ROOT_DIRECTORY} = require('../support/config');
 const {test} = require('../support/fixtures');
 
 test('employees', async ({app, signInToDemo, captureScreen}) => {
@@ -42,6 +44,21 @@ test('shifts and attendance', async ({app, signInToDemo, captureScreen}) => {
   await captureScreen('hr-attendance-form', 'Save attendance');
 });
 
+test('biometric import and register', async ({app, signInToDemo, captureScreen}) => {
+  await signInToDemo();
+  await app.openScreen('PunchImport');
+  await captureScreen('hr-import', 'Choose file');
+  await app.pickFile(
+    'Choose file',
+    path.join(ROOT_DIRECTORY, 'src/services/imports/fixtures/biometric/essl_daily_report.csv'),
+  );
+  await captureScreen('hr-import-preview', 'Import punches');
+  await app.openScreen('UnmatchedDeviceIds');
+  await captureScreen('hr-import-unmatched', 'Device ID 31');
+  await app.openScreen('Report', {name: 'attendance-register'});
+  await captureScreen('hr-register', 'Working days');
+});
+
 test('leave', async ({app, signInToDemo, captureScreen}) => {
   await signInToDemo();
   await app.openScreen('LeaveRequests');
@@ -57,6 +74,11 @@ test('leave', async ({app, signInToDemo, captureScreen}) => {
 test("an employee's own app", async ({app, signInToDemo, captureScreen}) => {
   await signInToDemo('employee');
   await captureScreen('hr-own-home', 'Casual leave');
+  await app.pressButton('Calendar');
+  await app.pressButton('Ask for a correction');
+  await captureScreen('hr-own-correction-form', 'Send for approval');
+  await app.openScreen('SelfService');
+  await captureScreen('hr-own-work', 'Casual leave');
   await app.pressButton('See leave');
   await captureScreen('hr-own-leave', 'Earned leave');
   await app.pressButton('Apply for leave');

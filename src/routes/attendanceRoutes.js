@@ -8,9 +8,12 @@ import {
   selectCorrectionsToApprove,
   selectMissedPunchRows,
 } from '../screens/main/hr/attentionRows';
+import PunchImportScreen from '../screens/main/hr/biometric/PunchImportScreen';
+import UnmatchedDeviceIdsScreen from '../screens/main/hr/biometric/UnmatchedDeviceIdsScreen';
 import {TEAM_PERMISSIONS} from '../screens/main/hr/permissions';
 import PunchCard from '../screens/main/hr/selfService/PunchCard';
 
+const IMPORT = ['attendance.import'];
 const MARK = ['attendance.mark'];
 const PUNCH = ['attendance.punch'];
 
@@ -21,6 +24,8 @@ export default {
     {name: 'AttendanceForm', component: AttendanceFormScreen, permissions: MARK},
     {name: 'Corrections', component: CorrectionListScreen, permissions: MARK},
     {name: 'CorrectionForm', component: CorrectionFormScreen, permissions: PUNCH},
+    {name: 'PunchImport', component: PunchImportScreen, permissions: IMPORT},
+    {name: 'UnmatchedDeviceIds', component: UnmatchedDeviceIdsScreen, permissions: IMPORT},
   ],
   menus: {
     hrRows: [
@@ -40,6 +45,22 @@ export default {
         selectCount: state => selectCorrectionsToApprove(state).length,
         permissions: MARK,
         order: 35,
+      },
+      {
+        label: 'Biometric import',
+        description: "Punches from the device's file",
+        icon: 'fingerprint',
+        screen: 'PunchImport',
+        permissions: IMPORT,
+        order: 50,
+      },
+      {
+        label: 'Device IDs to match',
+        description: 'Punches that have no employee',
+        icon: 'account-question-outline',
+        screen: 'UnmatchedDeviceIds',
+        permissions: IMPORT,
+        order: 52,
       },
       {
         label: 'Attendance register',

@@ -87,5 +87,5 @@ export const formatDays = days => `${formatNumber(days)} ${days > 0 && days <= 1
 export const countLeaveDays = ({dates, day_part}, year = '') =>
   dates.filter(date => date.startsWith(year)).length * (day_part === 'full' ? 1 : 0.5);
 
-export const describeLeavePeriod = ({from, to}) =>
+export const describeDateRange = ({from, to}) =>
   [...new Set([from, to])].map(formatRelativeDate).join(' – ');

@@ -73,9 +73,8 @@ def match_punches(
 
 
 def omit_locked_days(
-    context: ReadContext, days_by_punch: dict[PunchKey, EmployeeDay]
+    days_by_punch: dict[PunchKey, EmployeeDay], locked_months: set[str]
 ) -> dict[PunchKey, EmployeeDay]:
-    locked_months = load_locked_months(context)
     return {
         punch: key
         for punch, key in days_by_punch.items()
@@ -89,8 +88,13 @@ def import_punches(context: WriteContext, body: PunchImport) -> PunchImportResul
     punches = select_new_punches(context, branch.id, body)
     employees = list_enrolled_employees(context, branch.id)
     matched_days = match_punches(context, employees, punches)
-    open_days = omit_locked_days(context, matched_days)
-    unmatched_punches = punches - matched_days.keys()
+    locked_months = load_locked_months(context)
+    open_days = omit_locked_days(matched_days, locked_months)
+    unmatched_punches = [
+        punch
+        for punch in punches - matched_days.keys()
+        if get_month(get_business_date(punch.at)) not in locked_months
+    ]
 
     employee_ids: dict[PunchKey, UUID | None] = dict.fromkeys(unmatched_punches)
     employee_ids.update({punch: key.employee_id for punch, key in open_days.items()})
@@ -104,7 +108,7 @@ def import_punches(context: WriteContext, body: PunchImport) -> PunchImportResul
         applied_count=len(open_days),
         duplicate_count=len(body.punches) - len(punches),
         unmatched_count=len(unmatched_punches),
-        locked_count=len(matched_days) - len(open_days),
+        locked_count=len(punches) - len(records),
     )
 
 
@@ -151,7 +155,8 @@ def reassign_punches(
         return
     rows = list_stored_punches(context, employee.branch_id, employee.device_user_id, old_id)
     rows_by_punch = {PunchKey(row.device_user_id, row.at): row for row in rows}
-    open_days = omit_locked_days(context, match_punches(context, [employee], rows_by_punch))
+    matched_days = match_punches(context, [employee], rows_by_punch)
+    open_days = omit_locked_days(matched_days, load_locked_months(context))
     for punch in open_days:
         rows_by_punch[punch].employee_id = new_id
     write_attendance(context, [employee], {key: {} for key in open_days.values()})

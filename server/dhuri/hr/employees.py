@@ -16,7 +16,7 @@ from dhuri.hr.models import CONFIDENTIAL_FIELDS, Employee, Shift
 from dhuri.hr.pay import add_pay_revision, load_pay_history, revise_basic
 from dhuri.hr.periods import ONE_DAY
 from dhuri.hr.permissions import EMPLOYEE_VIEW_PAY
-from dhuri.hr.scopes import reset_affected_caches
+from dhuri.hr.scopes import require_other_employee, reset_affected_caches
 from dhuri.hr.shifts import get_shift_or_default, preserve_past_schedule
 
 # The linked user receives the employee's payslips, so linking one discloses pay.
@@ -49,6 +49,9 @@ def update_employee(context: WriteContext, employee_id: UUID, body: EmployeeUpda
     updated = Employee(**employee.model_dump() | changes)
     for branch_id in {previous.branch_id, updated.branch_id}:
         get_branch(context, branch_id)
+    if updated.user_id != previous.user_id:
+        # Unlinked, a manager could approve their own leave.
+        require_other_employee(context.caller, previous, "unlink your sign-in")
     context.get_row(Shift, updated.shift_id, "shift_id")
     validate_employee(context, updated)
     require_unlocked_employment_change(context, previous, updated)

@@ -1,6 +1,7 @@
 import pytest
 
 from dhuri.hr.models import CONFIDENTIAL_FIELDS
+from tests.attachments.factories import attach_file
 from tests.hr.factories import (
     add_linked_user,
     build_leave,
@@ -66,6 +67,29 @@ def test_linking_a_user_needs_the_pay_permission(owner, employee):
     response = clerk.patch(f"/employees/{employee['id']}", {"user_id": clerk.user_id})
 
     assert response.status_code == 403
+
+
+def test_manager_cannot_unlink_their_own_user(owner):
+    accountant, own = add_linked_user(owner, "accountant")
+
+    assert accountant.patch(f"/employees/{own['id']}", {"user_id": None}).status_code == 403
+
+
+@pytest.mark.parametrize(
+    ("role_key", "expected_status"), [("employee", 404), ("supervisor", 404), ("accountant", 200)]
+)
+def test_document_of_another_employee_needs_the_pay_permission(
+    owner, employee, role_key, expected_status
+):
+    document_file = attach_file(owner, "employee", employee)
+
+    assert add_user(owner, role_key).get(document_file["file_uri"]).status_code == expected_status
+
+
+def test_employee_opens_their_own_document(owner):
+    worker, own = add_linked_user(owner)
+
+    assert worker.get(attach_file(owner, "employee", own)["file_uri"]).status_code == 200
 
 
 def test_supervisor_cannot_mark_another_branch(owner, employee):

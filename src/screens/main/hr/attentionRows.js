@@ -10,7 +10,7 @@ import {selectLeaveRequests} from '../../../redux/selectors/leave';
 import {addDays, formatRelativeDate, listDates} from '../../../utils/dates';
 import {
   countLeaveDays,
-  describeLeavePeriod,
+  describeDateRange,
   describePunchTimes,
   formatDays,
   hasNoOutTime,
@@ -44,7 +44,7 @@ export const selectLeaveAttentionRows = createSelector(
     requests.map(request => ({
       id: request.id,
       title: `Approve leave for ${employeesById.get(request.employee_id).name}`,
-      subtitle: joinDetails(describeLeavePeriod(request), formatDays(countLeaveDays(request))),
+      subtitle: joinDetails(describeDateRange(request), formatDays(countLeaveDays(request))),
       icon: 'calendar-remove-outline',
       tone: 'warning',
       screen: 'LeaveRequests',

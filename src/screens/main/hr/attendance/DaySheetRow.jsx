@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import IconBox from '../../../../components/IconBox';
 import ListRow from '../../../../components/ListRow';
 import Stack from '../../../../components/Stack';
@@ -34,6 +34,7 @@ const DaySheetRow = ({day, canMark, ...rowProps}) => {
           title={day.employee.name}
           subtitle={describeDay(day)}
           badge={hasButtons ? undefined : DAY_BADGES[day.state]}
+          accessory={<View />}
           {...rowProps}
         />
       </Stack>

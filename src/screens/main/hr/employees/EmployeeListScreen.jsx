@@ -18,12 +18,12 @@ import {getBusinessDate} from '../../../../utils/dates';
 import {
   DAY_BADGES,
   EMPLOYEE_SEARCH_HINT,
-  describeEmployee,
   hasLeft,
   isEmployedOn,
   searchEmployees,
 } from '../../../../utils/hr';
 import {formatCount} from '../../../../utils/numberFormat';
+import {joinDetails} from '../../../../utils/text';
 import EmployeeDetailScreen from './EmployeeDetailScreen';
 
 const CURRENT_VIEW = 'current';
@@ -51,7 +51,7 @@ const EmployeeRow = ({employee, today, ...rowProps}) => {
   return (
     <ListRow
       title={employee.name}
-      subtitle={describeEmployee(employee)}
+      subtitle={joinDetails(employee.code, employee.designation || employee.department)}
       badge={isWaiting ? WAITING_TO_SYNC_BADGE : badge}
       {...rowProps}
     />

@@ -11,7 +11,7 @@ import {createLeaveRequest} from '../../../../redux/operations/leave';
 import {selectScheduleLookup} from '../../../../redux/selectors/employees';
 import {selectActiveLeaveTypes, selectLeaveRequests} from '../../../../redux/selectors/leave';
 import {toOptions} from '../../../../utils/collections';
-import {addDays, getBusinessDate} from '../../../../utils/dates';
+import {addDays, getBusinessDate, listDates} from '../../../../utils/dates';
 import {DAY_PART_LABELS, countLeaveDays, formatDays, validatePeriod} from '../../../../utils/hr';
 import {generateId} from '../../../../utils/ids';
 import {MAX_LENGTHS} from '../../../../utils/validation';
@@ -25,7 +25,8 @@ const LeaveRequestFormScreen = ({employee}) => {
   const leaveTypes = useSelector(selectActiveLeaveTypes);
   const requests = useSelector(selectLeaveRequests);
   const schedule = useSelector(selectScheduleLookup)(employee);
-  const tomorrow = addDays(getBusinessDate(), 1);
+  const comingDates = listDates(addDays(getBusinessDate(), 1), addDays(getBusinessDate(), 7));
+  const defaultDate = comingDates.find(date => !schedule.getDayOffName(date)) ?? comingDates[0];
 
   const toDraft = values => buildLeaveDraft(values, schedule);
 
@@ -34,8 +35,8 @@ const LeaveRequestFormScreen = ({employee}) => {
       id: generateId(),
       employee_id: employee.id,
       type: leaveTypes[0]?.code ?? '',
-      from: tomorrow,
-      to: tomorrow,
+      from: defaultDate,
+      to: defaultDate,
       day_part: 'full',
       reason: '',
     }),

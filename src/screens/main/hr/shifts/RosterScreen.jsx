@@ -32,6 +32,7 @@ const getWeekStart = date => addDays(date, 1 - getIsoWeekday(date));
 const RosterCell = ({day, getShiftTone}) => {
   const isWorking =
     !day.dayOffName && day.state !== 'leave' && isEmployedOn(day.employee, day.date);
+  const offLabel = day.state === 'leave' ? 'Leave' : 'Off';
   const {color, backgroundColor} = tones[isWorking ? getShiftTone(day.shift) : 'neutral'];
   return (
     <View style={[styles.cell, {backgroundColor}]}>
@@ -39,7 +40,7 @@ const RosterCell = ({day, getShiftTone}) => {
         {formatDate(day.date, 'dd')}
       </Text>
       <Text variant="badge" style={{color}} numberOfLines={1} adjustsFontSizeToFit>
-        {isWorking ? day.shift.start_time.slice(0, 5) : 'Off'}
+        {isWorking ? day.shift.start_time.slice(0, 5) : offLabel}
       </Text>
     </View>
   );
