@@ -27,7 +27,7 @@ const enterSale = async (app, label) => {
 };
 
 const pollDocuments = (owner, query = '') =>
-  expect.poll(() => owner.listRecords(`/documents${query}`), {timeout: 30000});
+  expect.poll(() => owner.listRecords(`/documents${query}`));
 
 test('acceptance check 2: an invoice within the state has CGST and SGST', async ({app, owner}) => {
   await arrangeSale(owner);
@@ -67,6 +67,10 @@ test('acceptance check 6: an offline order gets one number after a double retry'
   await submitEditor(app);
   await expect(app.getText(/^Pending #/)).toBeVisible();
   let sendCount = 0;
+  // A pull would confirm the order, and make the retries unnecessary.
+  await page.route(`${API_URL}/sync*`, route =>
+    sendCount <= 2 ? route.abort() : route.continue(),
+  );
   await page.route(`${API_URL}/ops`, async route => {
     const response = await route.fetch();
     await (++sendCount <= 2 ? route.abort() : route.fulfill({response}));
@@ -74,7 +78,7 @@ test('acceptance check 6: an offline order gets one number after a double retry'
 
   await app.setOffline(false);
 
-  await expect(app.getText(/^SO\/\d\d-\d\d\/0001/)).toBeVisible({timeout: 30000});
+  await expect(app.getText(/^SO\/\d\d-\d\d\/0001/)).toBeVisible();
   expect(sendCount).toBe(3);
   expect(await owner.listRecords('/documents')).toHaveLength(1);
 });

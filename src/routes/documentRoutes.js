@@ -68,20 +68,6 @@ export default {
       {key: 'documents', component: PartyDocumentsSection, permissions: VIEW, order: 20},
     ],
     partyActions: ['QUOTE', 'SO', 'INVOICE', 'PO', 'PURCHASE_BILL'].map(buildPartyAction),
-    itemActions: [
-      {
-        label: 'Reorder',
-        screen: 'DocumentEditor',
-        getParams: item => ({
-          kind: 'PO',
-          initialBody: {party_id: item.preferred_supplier_id ?? null, lines: [{item_id: item.id}]},
-        }),
-        isAvailable: item => !item.archived && !item.is_service && !item.is_manufactured,
-        isInFooter: true,
-        permissions: ['purchase_order.create'],
-        order: 10,
-      },
-    ],
     recordLinks: [
       {
         refType: 'document',

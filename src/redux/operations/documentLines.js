@@ -101,7 +101,7 @@ export const createLineBuilder = (state, header, storedLines = []) => {
       description: resolveField('description', ''),
       is_service: item?.is_service ?? true,
       batch_number: resolveField('batch_number', ''),
-      expiry_date: resolveField('expiry_date', null),
+      expiry_date: (input.batch_number ? input : template)?.expiry_date ?? null,
       gst_rate: resolveField('gst_rate', item?.gst_rate ?? '0'),
       gst_treatment: item?.gst_treatment ?? 'taxable',
       source_document_id: input.source_document_id ?? null,

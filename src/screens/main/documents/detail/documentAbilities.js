@@ -27,9 +27,11 @@ export const getDocumentAbilities = (state, document) => {
   const canReverse =
     isIssued(document) && !hasArrived && selectPermissionCheck(state)('document.cancel');
   const isClosable = isOpen(document) && !SETTLED_KINDS.has(kind) && kind !== 'GOODS_RECEIPT';
+  const lacksParty = DOCUMENT_KINDS[kind].side !== null && !document.party_id;
   const isConvertible = BILL_KINDS.has(kind) ? isIssued(document) : isOpen(document);
   return {
     canEdit: canChange && status === 'draft',
+    canSubmit: canChange && status === 'draft' && !lacksParty,
     canWithdraw: canChange && status === 'submitted',
     canApprove:
       status === 'submitted' && selectAccess(state).role_ids.includes(document.approver_role_id),

@@ -119,7 +119,7 @@ export const useDocumentActions = document => {
   }));
   const nextSteps = [
     abilities.canEdit && {label: 'Edit', onPress: () => openEditor({documentId})},
-    abilities.canEdit && {
+    abilities.canSubmit && {
       label: 'Submit',
       onPress: () => runOperation(submitDocument, 'submitted'),
     },

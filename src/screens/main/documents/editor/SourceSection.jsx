@@ -48,7 +48,7 @@ const describeSources = sources =>
 const SourceSection = ({preview}) => {
   const {state, document} = preview;
   const {kind, party_id, branch_id, to_location_id} = document;
-  const {getValues, setValue} = useFormContext();
+  const {clearErrors, getValues, setValue} = useFormContext();
   const [sheetSources, setSheetSources] = useState(null);
   const convertibleDocuments = useMemo(
     () => listConvertibleDocuments(state, {kind, party_id, branch_id, to_location_id}),
@@ -64,7 +64,10 @@ const SourceSection = ({preview}) => {
       `Add items from ${countByKind(unusedDocuments)}`,
   ].filter(Boolean);
 
-  const setLines = lines => setValue('lines', lines, {shouldDirty: true});
+  const setLines = lines => {
+    setValue('lines', lines, {shouldDirty: true});
+    clearErrors('lines');
+  };
 
   const handleLinesChange = lines => {
     const firstSource = sheetSources.find(({id}) => id === listSourceIds({lines})[0]);
