@@ -1,6 +1,7 @@
 """Loads the demo company through the real services, with dates relative to today."""
 
 from dev.server.demo.admin import load_admin
+from dev.server.demo.attachments import load_attachments
 from dev.server.demo.banking import load_banking
 from dev.server.demo.company import create_demo_company
 from dev.server.demo.documents import load_documents
@@ -11,6 +12,7 @@ from dev.server.demo.maintenance import load_maintenance
 from dev.server.demo.parties import load_parties
 from dev.server.demo.pricing import load_pricing
 from dev.server.demo.production import load_production
+from dev.server.demo.quality import load_quality
 from dev.server.logins import LOGINS
 from dhuri.auth.identities import find_identity
 from dhuri.core.database import open_session
@@ -28,7 +30,9 @@ LOADERS = [
     load_pricing,
     load_documents,
     load_production,
+    load_quality,
     load_banking,
+    load_attachments,
 ]
 
 
