@@ -20,7 +20,7 @@ export const applyOperationRate = ({rate, rate_basis}, qty, minutes) =>
     ? toDecimal(rate).times(qty)
     : toDecimal(rate).times(toDecimal(minutes)).div(MINUTES_PER_HOUR);
 
-export const getItemCost = item => toDecimal(item.latest_cost ?? item.purchase_rate);
+export const getItemCost = item => toDecimal(item?.latest_cost ?? item?.purchase_rate);
 
 /** Set-up is paid once an order, so it is no part of a unit's rolled-up cost. */
 export const calculateSetupCost = bom =>

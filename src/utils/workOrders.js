@@ -51,7 +51,7 @@ export const getUnrecordedQty = order => toDecimal(order.qty).minus(order.record
 
 export const getCountedQty = operation => sumDecimals([operation.good_qty, operation.rejected_qty]);
 
-const getShopFloorRejectedQty = order =>
+export const getShopFloorRejectedQty = order =>
   sumDecimals(order.operations.map(operation => operation.rejected_qty));
 
 /** Suggests the next lot: what the shop floor has counted out, else the rest of the order. */

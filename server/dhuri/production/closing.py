@@ -18,7 +18,12 @@ from dhuri.production.order_posting import OrderPosting, start_posting
 from dhuri.production.output import undo_output
 from dhuri.production.schemas import WorkOrderClosure
 from dhuri.production.shop_floor import change_operation_status
-from dhuri.production.statuses import OPEN_STATUSES, ORDER_TRANSITIONS, get_active_order
+from dhuri.production.statuses import (
+    OPEN_STATUSES,
+    ORDER_TRANSITIONS,
+    end_production,
+    get_active_order,
+)
 
 
 def complete_short(context: WriteContext, work_order_id: UUID, body: WorkOrderClosure) -> WorkOrder:
@@ -26,7 +31,7 @@ def complete_short(context: WriteContext, work_order_id: UUID, body: WorkOrderCl
     order = get_active_order(context, work_order_id)
     if not order.recorded_qty:
         raise ConflictError("Nothing has been made, so cancel this work order instead.")
-    ORDER_TRANSITIONS.change_status(order, WorkOrderStatus.QC)
+    end_production(order, body.at)
     posting = record_closure(context, order, body)
     complete_if_inspected(posting, context.list_children(WorkOrderOperation, order.id))
     return order
@@ -80,7 +85,7 @@ def close_order(
 
 
 def stop_operations(posting: OrderPosting, operations: Sequence[WorkOrderOperation]) -> None:
-    """Finish the operations that were started and left unfinished."""
+    """Finish the operations that were left unfinished. The wait for QC is not machine time."""
     for operation in operations:
         if operation.status in (OperationStatus.RUNNING, OperationStatus.PAUSED):
             change_operation_status(
@@ -88,5 +93,5 @@ def stop_operations(posting: OrderPosting, operations: Sequence[WorkOrderOperati
                 posting.order,
                 operation,
                 OperationStatus.FINISHED,
-                posting.entered_at,
+                posting.order.production_ended_at or posting.entered_at,
             )

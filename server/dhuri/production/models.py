@@ -124,6 +124,8 @@ class WorkOrder(CompanyRow, table=True):
     rejected_qty: Decimal = columns.quantity_column()
     output_value: Decimal = columns.money_column()
     written_off_value: Decimal = columns.money_column()
+    # When the order last entered status QC.
+    production_ended_at: datetime.datetime | None = columns.optional_timestamp_column()
     closing_reason: str = columns.string_column(500)
     closed_at: datetime.datetime | None = columns.optional_timestamp_column()
 

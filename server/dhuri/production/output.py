@@ -12,7 +12,7 @@ from dhuri.production.models import WorkOrder, WorkOrderOperation, WorkOrderStat
 from dhuri.production.order_posting import load_materials
 from dhuri.production.schemas import OutputEntry
 from dhuri.production.statuses import (
-    ORDER_TRANSITIONS,
+    end_production,
     get_active_order,
     mark_order_started,
     resume_production,
@@ -42,7 +42,7 @@ def record_output(context: WriteContext, work_order_id: UUID, body: OutputEntry)
     order.recorded_qty += body.qty
     mark_order_started(order)
     if order.recorded_qty == order.qty:
-        ORDER_TRANSITIONS.change_status(order, WorkOrderStatus.QC)
+        end_production(order, body.at)
     update_operation_costs(context, order)
     return order
 

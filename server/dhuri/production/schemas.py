@@ -132,7 +132,7 @@ class ConsumptionLine(RequestModel):
     qty: Quantity
 
 
-class OutputEntry(RequestModel):
+class OutputEntry(ProductionEntry):
     qty: PositiveQuantity
     consumption: list[ConsumptionLine] = Field(
         [],

@@ -1,6 +1,8 @@
+from datetime import datetime
 from uuid import UUID
 
 from dhuri.core.context import ReadContext
+from dhuri.core.dates import resolve_entry_time
 from dhuri.core.transitions import TransitionTable
 from dhuri.production.models import OperationStatus, WorkOrder, WorkOrderStatus
 
@@ -44,8 +46,14 @@ def mark_order_started(order: WorkOrder) -> None:
         ORDER_TRANSITIONS.change_status(order, WorkOrderStatus.IN_PROGRESS)
 
 
+def end_production(order: WorkOrder, at: datetime | None) -> None:
+    ORDER_TRANSITIONS.change_status(order, WorkOrderStatus.QC)
+    order.production_ended_at = resolve_entry_time(at)
+
+
 def resume_production(order: WorkOrder) -> None:
     """Let an order that was waiting only for QC take more output."""
     if order.status == WorkOrderStatus.QC:
         ORDER_TRANSITIONS.change_status(order, WorkOrderStatus.IN_PROGRESS)
+        order.production_ended_at = None
         order.closing_reason = ""

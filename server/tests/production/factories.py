@@ -1,7 +1,6 @@
 from decimal import Decimal
-from uuid import UUID
 
-from dhuri.production.receipts import receive_output
+from tests.support.clients import read_success
 from tests.support.factories import create_item, create_stocked_item
 
 
@@ -55,9 +54,15 @@ def get_order(client, order):
     return client.get_json(f"/work-orders/{order['id']}")
 
 
+def send_inspection(client, order, accepted_qty, rejected_qty=0):
+    quantities = {"accepted_qty": accepted_qty, "rejected_qty": rejected_qty}
+    return client.post(
+        "/qc-inspections", {"ref_type": "work_order", "ref_id": order["id"]} | quantities
+    )
+
+
 def inspect_output(client, order, accepted_qty, rejected_qty=0):
-    with client.open_write_context() as context:
-        receive_output(context, UUID(order["id"]), Decimal(accepted_qty), Decimal(rejected_qty))
+    read_success(send_inspection(client, order, accepted_qty, rejected_qty))
     return get_order(client, order)
 
 

@@ -2,7 +2,6 @@ from decimal import Decimal
 
 import pytest
 
-from dhuri.core.errors import ConflictError
 from tests.production.factories import (
     build_action_path,
     build_line,
@@ -16,6 +15,7 @@ from tests.production.factories import (
     issue_material,
     produce_lot,
     run_action,
+    send_inspection,
 )
 from tests.support.factories import create_item, get_account_balances
 
@@ -40,11 +40,12 @@ def test_short_component_is_named_and_nothing_is_posted(owner):
     steel = create_steel(owner, qty=20)
     order = create_released_order(owner, create_shaft_bom(owner, steel))
     issue_material(owner, order, steel, 12)
+    run_action(owner, order, "record-output", qty=10)
     move_count = len(owner.list_records("/stock-moves"))
 
-    with pytest.raises(ConflictError, match="Main store has 8 kg of Steel bar"):
-        produce_lot(owner, order, 10)
+    response = send_inspection(owner, order, 10)
 
+    assert response.json()["message"] == "Not enough stock. Main store has 8 kg of Steel bar."
     assert len(owner.list_records("/stock-moves")) == move_count
     assert get_order(owner, order)["status"] == "qc"
 
@@ -52,8 +53,9 @@ def test_short_component_is_named_and_nothing_is_posted(owner):
 def test_accepted_plus_rejected_cannot_exceed_the_output(owner, order):
     run_action(owner, order, "record-output", qty=6)
 
-    with pytest.raises(ConflictError, match="waiting for QC, which is 6 pcs"):
-        inspect_output(owner, order, accepted_qty=5, rejected_qty=2)
+    response = send_inspection(owner, order, accepted_qty=5, rejected_qty=2)
+
+    assert response.json()["message"].endswith("waiting for QC, which is 6 pcs.")
 
 
 def test_output_cannot_exceed_the_order(owner, order):

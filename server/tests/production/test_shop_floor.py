@@ -9,6 +9,7 @@ from tests.production.factories import (
     build_action_path,
     create_released_order,
     create_shaft_bom,
+    inspect_output,
     produce_lot,
     run_action,
 )
@@ -111,6 +112,15 @@ def test_cancellation_stops_a_running_operation_and_writes_off_its_cost(owner, o
 
     assert order["operations"][0]["status"] == "finished"
     assert get_account_balances(owner)["production_loss"] == 300
+
+
+def test_operation_left_running_is_not_charged_for_the_wait_for_qc(owner, order):
+    send_entry(owner, order, "start", "04:00")
+    run_action(owner, order, "record-output", qty=10, at="2026-10-01T04:45:00Z")
+
+    [operation] = inspect_output(owner, order, 10)["operations"]
+
+    assert operation["actual_minutes"] == "45.000"
 
 
 def test_job_card_cost_replaces_the_bom_rate(owner, steel):

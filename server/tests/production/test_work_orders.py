@@ -17,7 +17,7 @@ from tests.production.factories import (
     run_action,
 )
 from tests.support.clients import add_user
-from tests.support.factories import create_branch, create_item, create_location
+from tests.support.factories import create_branch, create_item, create_location, create_party
 
 
 def count_creation_queries(client, bom, order_count):
@@ -28,6 +28,27 @@ def count_creation_queries(client, bom, order_count):
         event.listen(connection, "after_cursor_execute", lambda *args: statements.append(args))
         create_work_orders(context, bodies)
     return len(statements)
+
+
+def create_sales_document(client, bom, kind):
+    lines = [{"item_id": bom["item_id"], "qty": 10, "rate": 200}]
+    body = {"kind": kind, "party_id": create_party(client)["id"], "lines": lines}
+    return client.post_json("/documents", body | {"branch_id": client.branch_id, "submit": True})
+
+
+def test_order_takes_the_number_and_line_of_its_sales_order(owner, bom):
+    sales_order = create_sales_document(owner, bom, "SO")
+
+    order = create_order(owner, bom, sales_order_id=sales_order["id"])
+
+    assert order["sales_order_number"] == sales_order["number"]
+    assert order["sales_order_line_id"] == sales_order["lines"][0]["id"]
+
+
+def test_quotation_is_not_a_sales_order(owner, bom):
+    body = build_order(owner, bom, sales_order_id=create_sales_document(owner, bom, "QUOTE")["id"])
+
+    assert list(owner.post("/work-orders", body).json()["field_errors"]) == ["sales_order_id"]
 
 
 def test_planned_order_has_its_materials_and_operations(owner, steel):

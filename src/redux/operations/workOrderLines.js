@@ -72,7 +72,7 @@ export const rescaleLines = (state, order) => {
   return {
     materials: order.materials.map(material => {
       const qty = scaleLine(material);
-      const cost = roundMoney(qty.times(getItemCost(selectItem(state, material.item_id) ?? {})));
+      const cost = roundMoney(qty.times(getItemCost(selectItem(state, material.item_id))));
       return {...material, required_qty: qty.toFixed(), planned_cost: cost.toFixed()};
     }),
     by_products: order.by_products.map(line => ({

@@ -107,6 +107,7 @@ def upgrade() -> None:
         sa.Column("rejected_qty", sa.Numeric(precision=18, scale=3), nullable=False),
         sa.Column("output_value", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("written_off_value", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("production_ended_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("closing_reason", sa.String(500), nullable=False),
         sa.Column("closed_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(["bom_id"], ["boms.id"], name=op.f("fk_work_orders_bom_id")),

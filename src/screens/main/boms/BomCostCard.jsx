@@ -4,16 +4,14 @@ import DetailLine from '../../../components/DetailLine';
 import Text from '../../../components/Text';
 import {selectCostRollup} from '../../../redux/selectors/boms';
 import {calculateSetupCost} from '../../../utils/boms';
-import {formatMoney, formatQuantity} from '../../../utils/numberFormat';
+import {formatMoney} from '../../../utils/numberFormat';
 import CostBreakdown from '../production/CostBreakdown';
 
-const BomCostCard = ({bom, uom}) => {
+const BomCostCard = ({bom}) => {
   const {material, process, byProducts, total} = useSelector(selectCostRollup).getBomCost(bom);
   const setupCost = calculateSetupCost(bom);
   return (
-    <Card
-      title={`Cost of ${formatQuantity(1, uom)}`}
-      accessory={<Text variant="title">{formatMoney(total)}</Text>}>
+    <Card title="Cost per unit" accessory={<Text variant="title">{formatMoney(total)}</Text>}>
       <CostBreakdown
         parts={[
           {label: 'Material', amount: material},

@@ -100,7 +100,7 @@ const BomDetailScreen = ({navigation, route}) => {
         {bom.archived && (
           <Notice tone="warning" icon="archive-outline" message="This BOM is archived." />
         )}
-        {canViewCost && <BomCostCard bom={bom} uom={item.uom} />}
+        {canViewCost && <BomCostCard bom={bom} />}
         <Section title={`Components for ${outputQty}`}>
           <BomTree bom={bom} />
         </Section>

@@ -23,9 +23,9 @@ import {toBomBody, toBomFormValues} from './bomFormValues';
 const findByProductError = (itemId, finishedItemId) =>
   itemId === finishedItemId ? 'The finished item cannot be its own by-product.' : undefined;
 
-const CostPreview = ({uom}) => {
+const CostPreview = () => {
   const bom = toBomBody(useWatch(), true);
-  return bom.lines.length > 0 && Number(bom.output_qty) > 0 && <BomCostCard bom={bom} uom={uom} />;
+  return bom.lines.length > 0 && Number(bom.output_qty) > 0 && <BomCostCard bom={bom} />;
 };
 
 const BomFormScreen = ({navigation, route}) => {
@@ -105,7 +105,7 @@ const BomFormScreen = ({navigation, route}) => {
           )
         }
       </BomItemLines>
-      {canViewCost && item && <CostPreview uom={item.uom} />}
+      {canViewCost && <CostPreview />}
       <CollapsibleSection summary="Version name, default, notes">
         <TextField name="name" label="Version name" hint="Tells the BOMs of one item apart." />
         <SwitchField

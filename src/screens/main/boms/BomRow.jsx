@@ -5,7 +5,7 @@ import {usePermission} from '../../../hooks/usePermission';
 import {selectCostRollup} from '../../../redux/selectors/boms';
 import {selectItem} from '../../../redux/selectors/items';
 import {selectIsWaitingToSync} from '../../../redux/selectors/queue';
-import {formatCount, formatMoney, formatQuantity} from '../../../utils/numberFormat';
+import {formatCount, formatMoney} from '../../../utils/numberFormat';
 import {joinDetails} from '../../../utils/text';
 
 const BomRow = ({bom, ...rowProps}) => {
@@ -23,7 +23,7 @@ const BomRow = ({bom, ...rowProps}) => {
         bom.operations.length > 0 && formatCount(bom.operations.length, 'operation'),
       )}
       value={canViewCost ? formatMoney(getBomCost(bom).total) : undefined}
-      valueDetail={canViewCost ? `for ${formatQuantity(1, item.uom)}` : undefined}
+      valueDetail={canViewCost ? 'per unit' : undefined}
       badge={isWaiting ? WAITING_TO_SYNC_BADGE : archivedBadge}
       {...rowProps}
     />

@@ -7,7 +7,7 @@ import {useServerClock} from '../../../hooks/useServerClock';
 import {cancelWorkOrder, completeWorkOrderShort} from '../../../redux/operations/workOrders';
 import {formatNumber, formatQuantity} from '../../../utils/numberFormat';
 import {MAX_LENGTHS} from '../../../utils/validation';
-import {describeOrder, getUninspectedQty} from '../../../utils/workOrders';
+import {describeOrder, getShopFloorRejectedQty, getUninspectedQty} from '../../../utils/workOrders';
 import MaterialQuantityField from './MaterialQuantityField';
 import WorkOrderLoader from './WorkOrderLoader';
 import {buildBlankTexts, toMaterialLines} from './materialFormValues';
@@ -49,6 +49,9 @@ const ClosureForm = ({order, getState, closure}) => {
       }),
     successMessage,
   });
+  const unrecordedRejectQty = getShopFloorRejectedQty(order)
+    .minus(order.rejected_qty)
+    .minus(closure === CANCELLATION ? 0 : getUninspectedQty(order));
 
   return (
     <FormScreen title={title} subtitle={describeOrder(order)} editor={editor} saveLabel={title}>
@@ -57,6 +60,13 @@ const ClosureForm = ({order, getState, closure}) => {
         icon="alert-outline"
         message={`${describeConsequence(order)} Unused material goes back to the store.`}
       />
+      {unrecordedRejectQty.gt(0) && (
+        <Notice
+          tone="danger"
+          icon="alert-circle-outline"
+          message={`${formatQuantity(unrecordedRejectQty, order.uom)} rejected on the shop floor did not go through QC. Enter what they used under Spoiled material.`}
+        />
+      )}
       <TextField name="reason" label="Reason" maxLength={MAX_LENGTHS.note} isRequired multiline />
       {order.status !== 'planned' && (
         <CollapsibleSection title="Spoiled material" summary="Written off instead of returned">

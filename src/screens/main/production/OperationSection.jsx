@@ -4,11 +4,9 @@ import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
 import {selectWorkplaceName} from '../../../redux/selectors/shopFloor';
-import {joinDetails} from '../../../utils/text';
 import {
   OPERATION_STATUS_BADGES,
   describeCounts,
-  getCountedQty,
   getOperationIcon,
   isOrderInProduction,
 } from '../../../utils/workOrders';
@@ -21,10 +19,7 @@ const OperationRow = ({order, operation}) => {
     <ListRow
       icon={getOperationIcon(operation)}
       title={operation.process}
-      subtitle={joinDetails(
-        workplaceName,
-        getCountedQty(operation).gt(0) && describeCounts(operation),
-      )}
+      subtitle={[workplaceName, describeCounts(operation)].filter(Boolean).join('\n')}
       badge={isUntracked ? undefined : OPERATION_STATUS_BADGES[operation.status]}
       onPress={() =>
         navigation.push('Operation', {workOrderId: order.id, operationId: operation.id})

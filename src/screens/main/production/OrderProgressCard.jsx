@@ -1,6 +1,7 @@
 import {useSelector} from 'react-redux';
 import Card from '../../../components/Card';
 import FigureRow from '../../../components/FigureRow';
+import Notice from '../../../components/Notice';
 import Stack from '../../../components/Stack';
 import StatusBadge from '../../../components/StatusBadge';
 import Text from '../../../components/Text';
@@ -51,15 +52,18 @@ const OrderProgressCard = ({order}) => {
       <SegmentedBar segments={segments} />
       <FigureRow
         figures={[
-          uninspectedQty.gt(0) && {
-            label: 'For QC',
-            value: formatQuantity(uninspectedQty, order.uom),
-          },
           {label: 'Rejected', value: formatQuantity(order.rejected_qty, order.uom)},
           machine && {label: 'Machine', value: machine.name},
           {label: 'Planned', value: formatPlannedDates(order)},
         ]}
       />
+      {uninspectedQty.gt(0) && (
+        <Notice
+          tone="warning"
+          icon="clipboard-search-outline"
+          message={`${formatQuantity(uninspectedQty, order.uom)} waiting for QC`}
+        />
+      )}
     </Card>
   );
 };

@@ -5,6 +5,7 @@ import CollapsibleSection from '../../../components/forms/CollapsibleSection';
 import FormScreen from '../../../components/forms/FormScreen';
 import QuantityStepper from '../../../components/forms/QuantityStepper';
 import {useOperationForm} from '../../../hooks/useOperationForm';
+import {useServerClock} from '../../../hooks/useServerClock';
 import {recordOutput} from '../../../redux/operations/workOrders';
 import {scaleBomQty} from '../../../utils/boms';
 import {parseDecimal, toRequestDecimal} from '../../../utils/decimal';
@@ -34,13 +35,18 @@ const ConsumptionFields = ({order}) => {
 };
 
 const OutputForm = ({order}) => {
+  const getTimestamp = useServerClock();
   const editor = useOperationForm({
     getDefaultValues: () => ({
       qty: suggestOutputQty(order).toFixed(),
       quantities: buildBlankTexts(order.materials),
     }),
     buildOperation: ({qty, quantities}) =>
-      recordOutput(order, {qty: toRequestDecimal(qty), consumption: toMaterialLines(quantities)}),
+      recordOutput(order, {
+        qty: toRequestDecimal(qty),
+        consumption: toMaterialLines(quantities),
+        at: getTimestamp(),
+      }),
     successMessage: 'Output recorded',
   });
   const unrecordedQty = getUnrecordedQty(order);

@@ -69,7 +69,7 @@ const OrderCost = ({order}) => {
             message="Costs are incomplete until this phone syncs."
           />
         )}
-        <Card title={`Cost of ${formatQuantity(1, order.uom)}`}>
+        <Card title="Cost per unit">
           <FigureRow
             figures={[
               Number(order.produced_qty) > 0 &&

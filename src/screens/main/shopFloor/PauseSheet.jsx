@@ -13,7 +13,7 @@ const COMMON_REASONS = [
   {label: 'Shift over', icon: 'clock-outline'},
   {label: 'Tool change', icon: 'tools'},
   {label: 'No material', icon: 'package-variant-closed'},
-  {label: 'Machine problem', icon: 'alert-outline'},
+  {label: 'Breakdown', icon: 'alert-outline'},
   {label: 'Power cut', icon: 'flash-off'},
 ];
 
