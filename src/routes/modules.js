@@ -1,8 +1,10 @@
 import {groupRecords, sortRecords} from '../utils/collections';
 import accountRoutes from './accountRoutes';
 import adminRoutes from './adminRoutes';
+import approvalRoutes from './approvalRoutes';
 import attachmentRoutes from './attachmentRoutes';
 import attendanceRoutes from './attendanceRoutes';
+import automationRoutes from './automationRoutes';
 import bankingRoutes from './bankingRoutes';
 import documentRoutes from './documentRoutes';
 import expenseRoutes from './expenseRoutes';
@@ -16,10 +18,12 @@ import moreRoutes from './moreRoutes';
 import myAccountRoutes from './myAccountRoutes';
 import partyRoutes from './partyRoutes';
 import paymentRoutes from './paymentRoutes';
+import pricingRoutes from './pricingRoutes';
 import productionRoutes from './productionRoutes';
 import qualityRoutes from './qualityRoutes';
 import reportRoutes from './reportRoutes';
 import tdsDepositRoutes from './tdsDepositRoutes';
+import tdsRoutes from './tdsRoutes';
 
 // Each module's route file lists its screens, and the entries that it adds to the menus of shared
 // screens. docs/architecture.md describes the menus. An entry shows when the user holds any of its
@@ -27,8 +31,10 @@ import tdsDepositRoutes from './tdsDepositRoutes';
 const MODULES = [
   accountRoutes,
   adminRoutes,
+  approvalRoutes,
   attachmentRoutes,
   attendanceRoutes,
+  automationRoutes,
   bankingRoutes,
   documentRoutes,
   expenseRoutes,
@@ -42,10 +48,12 @@ const MODULES = [
   myAccountRoutes,
   partyRoutes,
   paymentRoutes,
+  pricingRoutes,
   productionRoutes,
   qualityRoutes,
   reportRoutes,
   tdsDepositRoutes,
+  tdsRoutes,
 ];
 
 export const SCREENS = MODULES.flatMap(module => module.screens);

@@ -1,0 +1,121 @@
+import {useState} from 'react';
+import {useSelector, useStore} from 'react-redux';
+import ChipGroup from '../../../components/ChipGroup';
+import ListDetailLayout from '../../../components/ListDetailLayout';
+import ReasonSheet from '../../../components/ReasonSheet';
+import RecordList from '../../../components/RecordList';
+import Screen from '../../../components/Screen';
+import SyncBadge from '../../../components/SyncBadge';
+import {useConfirm} from '../../../hooks/useConfirm';
+import {useDetailPane} from '../../../hooks/useDetailPane';
+import {useSaveOperation} from '../../../hooks/useSaveOperation';
+import {approveDocument, rejectDocument} from '../../../redux/operations/documents';
+import {selectApprovalQueues} from '../../../redux/selectors/approvals';
+import {groupRecords} from '../../../utils/collections';
+import {DOCUMENT_KINDS, getKindNoun} from '../../../utils/documentKinds';
+import {hasAmounts} from '../../../utils/documents';
+import {formatCount, formatMoney} from '../../../utils/numberFormat';
+import {joinDetails} from '../../../utils/text';
+import DocumentDetailScreen from '../documents/detail/DocumentDetailScreen';
+import ApprovalCard from './ApprovalCard';
+
+const OTHERS_GROUP = 'others';
+
+const buildGroup = (value, label, documents) => ({
+  value,
+  label: `${label} ${documents.length}`,
+  documents,
+});
+
+const listGroups = ({own, others}) => [
+  buildGroup('own', 'For you', own),
+  ...[...groupRecords(own, document => document.kind)].map(([kind, documents]) =>
+    buildGroup(kind, `${DOCUMENT_KINDS[kind].label}s`, documents),
+  ),
+  ...(others.length > 0 ? [buildGroup(OTHERS_GROUP, 'With others', others)] : []),
+];
+
+const ApprovalInboxScreen = ({navigation, route}) => {
+  const store = useStore();
+  const queues = useSelector(selectApprovalQueues);
+  const confirm = useConfirm();
+  const saveOperation = useSaveOperation();
+  const {paneParams, openDetail} = useDetailPane('DocumentDetail');
+  const [rejectedDocument, setRejectedDocument] = useState(null);
+  const groups = listGroups(queues);
+  const group = groups.find(({value}) => value === route.params?.group) ?? groups[0];
+
+  // The next card takes the approved card's position, so a double tap would approve it unseen.
+  const handleApprove = async document => {
+    const isConfirmed = await confirm({
+      title: `Approve this ${getKindNoun(document.kind)}?`,
+      message: joinDetails(
+        document.number,
+        document.party_name,
+        hasAmounts(document) && formatMoney(document.total),
+      ),
+      confirmLabel: 'Yes, approve',
+    });
+    if (isConfirmed) {
+      await saveOperation(approveDocument(store.getState(), document), 'Approved');
+    }
+  };
+
+  const handleReject = reason =>
+    saveOperation(rejectDocument(store.getState(), rejectedDocument, reason), 'Rejected');
+
+  const renderCard = document => (
+    <ApprovalCard
+      document={document}
+      isSelected={document.id === paneParams?.documentId}
+      onOpen={() => openDetail({documentId: document.id})}
+      onApprove={group.value === OTHERS_GROUP ? undefined : handleApprove}
+      onReject={setRejectedDocument}
+    />
+  );
+
+  return (
+    <Screen
+      title="Approvals"
+      subtitle={`${formatCount(queues.own.length, 'document')} waiting for you`}
+      actions={<SyncBadge />}
+      isWide>
+      {groups.length > 1 && (
+        <ChipGroup
+          label="Group"
+          options={groups}
+          value={group.value}
+          onChange={value => navigation.setParams({group: value})}
+          isScrollable
+        />
+      )}
+      <ListDetailLayout
+        detailScreen={DocumentDetailScreen}
+        paneParams={paneParams}
+        isEmpty={group.documents.length === 0}>
+        <RecordList
+          records={group.documents}
+          renderRow={renderCard}
+          empty={{
+            icon: 'check-decagram-outline',
+            title: 'Nothing to approve',
+            message: 'Documents that need your approval will appear here.',
+          }}
+          hasSeparateCards
+        />
+      </ListDetailLayout>
+      {rejectedDocument && (
+        <ReasonSheet
+          title={`Reject ${rejectedDocument.number}?`}
+          message="It goes back to draft, with your reason."
+          confirmLabel="Reject"
+          isDestructive
+          onConfirm={handleReject}
+          onClose={() => setRejectedDocument(null)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default ApprovalInboxScreen;

@@ -1,0 +1,45 @@
+import {ZERO} from './decimal';
+import {getUndeliveredQty, isIssued} from './documents';
+import {MAX_LINE_COUNT} from './validation';
+
+// A draft purchase order counts, so that acting on a suggestion removes it.
+const isCounted = document =>
+  !document.is_closed_short &&
+  (document.kind === 'PO' ? document.status !== 'cancelled' : isIssued(document));
+
+/** Returns a Map from item id to the quantity still to be delivered on orders of `kind`. */
+export const sumUndeliveredQuantities = (documents, kind) => {
+  const qtyByItemId = new Map();
+  const orders = documents.filter(document => document.kind === kind && isCounted(document));
+  for (const line of orders.flatMap(order => order.lines)) {
+    qtyByItemId.set(line.item_id, getUndeliveredQty(line).plus(qtyByItemId.get(line.item_id) ?? 0));
+  }
+  return qtyByItemId;
+};
+
+/** `qty` is the reorder level plus open sales orders, less stock and open purchase orders. */
+export const buildReorderSuggestion = ({item, stockQty, demandQty = ZERO, supplyQty = ZERO}) => {
+  const shortfall = demandQty
+    .plus(item.reorder_level ?? 0)
+    .minus(stockQty)
+    .minus(supplyQty);
+  return {
+    id: item.id,
+    item,
+    stockQty,
+    demandQty,
+    supplyQty,
+    qty: shortfall.gt(0) ? shortfall : ZERO,
+  };
+};
+
+/** Returns the bodies of one supplier's draft orders: one, unless it would exceed the line limit. */
+export const buildPurchaseOrderBodies = (supplierId, suggestions) =>
+  Array.from({length: Math.ceil(suggestions.length / MAX_LINE_COUNT)}, (_, index) => ({
+    party_id: supplierId,
+    lines: suggestions
+      .slice(index * MAX_LINE_COUNT, (index + 1) * MAX_LINE_COUNT)
+      .map(({item, qty}) => ({item_id: item.id, qty: qty.toFixed()})),
+  }));
+
+export const isPurchasedItem = item => !item.archived && !item.is_service && !item.is_manufactured;
