@@ -17,7 +17,7 @@ const createWaitingOrder = async (owner, steelQty = 100) => {
   });
   await owner.post(`/work-orders/${order.id}/release`);
   await owner.post(`/work-orders/${order.id}/record-output`, {qty: 10});
-  return {shaft};
+  return {order, shaft};
 };
 
 const openQcSection = async (app, owner) => {
@@ -129,4 +129,24 @@ test('rejects of a goods receipt show at the rejection location before they sync
   await expect(app.getText('Rejected stock')).toBeVisible();
   await app.setOffline(false);
   await expect.poll(() => owner.getStockQty(item)).toBe(95);
+});
+
+test('reworked rejects are transferred back to the store', async ({app, owner}) => {
+  const {order, shaft} = await createWaitingOrder(owner);
+  await owner.post('/qc-inspections', {
+    ref_type: 'work_order',
+    ref_id: order.id,
+    accepted_qty: 8,
+    rejected_qty: 2,
+  });
+  await app.signIn(owner.email);
+  await app.openScreen('StockEntry', {itemId: shaft.id});
+
+  await app.pressChip('Transfer');
+  await app.selectOption('From', 'Rejected stock');
+  await app.selectOption('To', 'Main store');
+  await app.fillField('Quantity', '1');
+  await app.pressButton('Save');
+
+  await expect.poll(() => owner.getStockQty(shaft)).toBe(9);
 });

@@ -26,7 +26,7 @@ def create_file(context: WriteContext, body: DocumentFileUpload, storage_id: UUI
             ref_id=body.ref_id,
             name=sanitize_file_name(body.name or body.file.filename or ""),
             mime=normalize_mime(body.mime or body.file.content_type or ""),
-            size_bytes=body.file.size,
+            size_bytes=body.size_bytes,
             file_uri=f"/document-files/{body.id}/content",
             storage_id=storage_id,
             user_id=context.caller.user_id,

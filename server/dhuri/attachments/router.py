@@ -1,4 +1,3 @@
-from functools import partial
 from typing import Annotated
 from uuid import UUID
 
@@ -74,5 +73,7 @@ def rename_document_file(file_id: UUID, body: DocumentFileUpdate, writer: FileEd
 def delete_document_file(
     file_id: UUID, writer: FileEditor, storage: CurrentStorage, background_tasks: BackgroundTasks
 ) -> Response:
-    schedule_removal = partial(background_tasks.add_task, storage.remove_content)
+    def schedule_removal(storage_id: UUID) -> None:
+        background_tasks.add_task(storage.remove_content, storage_id)
+
     return writer.run_service(files.delete_file, file_id, schedule_removal)

@@ -20,6 +20,10 @@ class DocumentFileUpload(CreateModel):
     ref_id: UUID | None = None
     at: Timestamp | None = None
 
+    @property
+    def size_bytes(self) -> int:
+        return self.file.size or 0
+
 
 class DocumentFileUpdate(RequestModel):
     name: Name

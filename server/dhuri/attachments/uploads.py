@@ -39,9 +39,9 @@ def store_upload(
 ) -> Iterator[StoredUpload]:
     """Write the content, and remove it again if the request is refused or is a repeat."""
     caller.require_permission(ATTACHMENT_CREATE)
-    if not body.file.size:
+    if not body.size_bytes:
         raise InvalidInputError("This file is empty.", field="file")
-    if body.file.size > MAX_FILE_BYTES:
+    if body.size_bytes > MAX_FILE_BYTES:
         limit_mb = MAX_FILE_BYTES // MEGABYTE
         raise HTTPException(413, f"This is too large. The limit is {limit_mb} MB.")
 

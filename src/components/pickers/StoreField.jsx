@@ -1,12 +1,23 @@
 import {useSelector} from 'react-redux';
-import {selectUserBranches, selectUserStores} from '../../redux/selectors/company';
+import {
+  selectAllLocations,
+  selectUserBranches,
+  selectUserStores,
+} from '../../redux/selectors/company';
 import {joinDetails} from '../../utils/text';
 import SelectField from '../forms/SelectField';
 
-/** Chooses one of the user's warehouses, factories and shops, optionally within `branchId`. */
-const StoreField = ({name, label = 'Location', branchId, ...props}) => {
+/**
+ * Chooses one of the user's warehouses, factories and shops, optionally within `branchId`.
+ * `includesRejected` adds the rejection locations, for scrapping or returning what QC rejected.
+ */
+const StoreField = ({name, label = 'Location', branchId, includesRejected, ...props}) => {
   const branches = useSelector(selectUserBranches);
-  const stores = useSelector(selectUserStores).filter(
+  const rejectionLocations = useSelector(selectAllLocations).filter(
+    ({type, branch_id}) =>
+      includesRejected && type === 'rejection' && branches.some(({id}) => id === branch_id),
+  );
+  const stores = [...useSelector(selectUserStores), ...rejectionLocations].filter(
     store => !branchId || store.branch_id === branchId,
   );
 

@@ -1,13 +1,12 @@
 import ListRow from '../../../components/ListRow';
 import {describeTaskStatus, formatInterval} from '../../../utils/maintenance';
-import {joinDetails} from '../../../utils/text';
 
 const MaintenanceTaskRow = ({task, ...props}) => {
   const badge = describeTaskStatus(task);
   return (
     <ListRow
       title={task.title}
-      subtitle={joinDetails(task.machine?.name, formatInterval(task.interval_days))}
+      subtitle={[task.machine?.name, formatInterval(task.interval_days)].filter(Boolean).join('\n')}
       icon="wrench-outline"
       iconTone={badge.tone}
       badge={badge}

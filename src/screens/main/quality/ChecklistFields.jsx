@@ -4,7 +4,7 @@ import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
 import Section from '../../../components/Section';
 import Stack from '../../../components/Stack';
-import Text from '../../../components/Text';
+import StatusBadge from '../../../components/StatusBadge';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import DecimalField from '../../../components/forms/DecimalField';
 import FieldButton from '../../../components/forms/FieldButton';
@@ -15,6 +15,8 @@ import {MAX_PARAMETER_COUNT, evaluateMeasurement, formatLimits} from '../../../u
 import {toCheckValues} from './inspectionFormValues';
 
 const RESULT_OPTIONS = toOptions({pass: 'Pass', fail: 'Fail'});
+
+const RESULT_TONES = {pass: 'success', fail: 'danger'};
 
 const CheckFields = ({check, prefix, onRemove}) => {
   const {setValue} = useFormContext();
@@ -36,7 +38,9 @@ const CheckFields = ({check, prefix, onRemove}) => {
   return (
     <Card
       title={check.isFromTemplate && check.name}
-      accessory={<Text variant="caption">{limits}</Text>}>
+      accessory={
+        limits ? <StatusBadge label={limits} tone={RESULT_TONES[measuredResult]} /> : null
+      }>
       {!check.isFromTemplate && (
         <TextField
           name={`${prefix}name`}

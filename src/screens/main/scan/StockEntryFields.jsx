@@ -77,7 +77,11 @@ const StockEntryFields = ({item, editedOperation}) => {
         />
       )}
       <Columns>
-        <StoreField name="location_id" label={action === 'transfer' ? 'From' : 'Location'} />
+        <StoreField
+          name="location_id"
+          label={action === 'transfer' ? 'From' : 'Location'}
+          includesRejected
+        />
         {action === 'transfer' && (
           <StoreField
             name="to_location_id"
