@@ -1,5 +1,6 @@
 """Loads the demo company through the real services, with dates relative to today."""
 
+from dev.server.demo.accounts import load_accounts
 from dev.server.demo.admin import load_admin
 from dev.server.demo.attachments import load_attachments
 from dev.server.demo.banking import load_banking
@@ -10,6 +11,7 @@ from dev.server.demo.hr import load_hr
 from dev.server.demo.inventory import load_inventory
 from dev.server.demo.maintenance import load_maintenance
 from dev.server.demo.parties import load_parties
+from dev.server.demo.payments import load_payments
 from dev.server.demo.pricing import load_pricing
 from dev.server.demo.production import load_production
 from dev.server.demo.quality import load_quality
@@ -31,6 +33,8 @@ LOADERS = [
     load_documents,
     load_production,
     load_quality,
+    load_payments,
+    load_accounts,
     load_banking,
     load_attachments,
 ]

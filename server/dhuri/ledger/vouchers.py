@@ -39,6 +39,8 @@ def build_posting_source(voucher: Voucher, *labels: str) -> PostingSource:
 def build_open_item(
     voucher: Voucher, open_item_id: UUID, line: LedgerLine, due_date: datetime.date | None = None
 ) -> OpenItem:
+    if line.party_id is None:
+        raise ValueError(f"line must have a party_id: {line}")
     return OpenItem(
         id=open_item_id,
         party_id=line.party_id,

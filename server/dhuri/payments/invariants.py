@@ -13,7 +13,7 @@ from dhuri.ledger.models import PartyBalance, VoucherStatus
 from dhuri.ledger.vouchers import check_voucher_series
 from dhuri.payments.entities import PAYMENTS
 from dhuri.payments.expenses import EXPENSE_SERIES
-from dhuri.payments.models import Expense, Payment, PaymentAllocation, TdsDeposit
+from dhuri.payments.models import Expense, Payment, PaymentAllocation, SetOff, TdsDeposit
 from dhuri.payments.open_amounts import select_outstanding_rows
 from dhuri.payments.payments import PAYMENT_SERIES
 from dhuri.payments.tds_deposits import TDS_DEPOSIT_SERIES
@@ -38,22 +38,31 @@ def check_open_items(context: ReadContext) -> Iterator[str]:
 
 
 def check_payment_allocations(context: ReadContext) -> Iterator[str]:
-    payments, allocations = PAYMENTS.table.c, PaymentAllocation.__table__.c
-    allocated = (
-        select(func.coalesce(func.sum(allocations.amount), 0))
-        .where(allocations.payment_id == payments.id)
-        .scalar_subquery()
-    )
-    unallocated = func.abs(OPEN_ITEMS.table.c.open_amount)
-    difference = payments.amount + payments.tds + payments.discount - allocated - unallocated
-    statement = select(payments.number, difference.label("difference")).where(
+    payments, items = PAYMENTS.table.c, OPEN_ITEMS.table.c
+    used_amount = payments.amount + payments.tds + payments.discount - func.abs(items.open_amount)
+    statement = select(payments.id, payments.number, used_amount.label("used_amount")).where(
         payments.company_id == context.company.id,
         payments.status == VoucherStatus.POSTED,
-        OPEN_ITEMS.table.c.id == payments.id,
-        difference != 0,
+        items.id == payments.id,
     )
+    allocated_amounts = sum_allocations(context)
     for row in context.fetch_rows(statement):
-        yield f"payment {row['number']}: {row['difference']} is neither allocated nor open"
+        if difference := row["used_amount"] - allocated_amounts[row["id"]]:
+            yield f"payment {row['number']}: {difference} is neither allocated nor open"
+
+
+def sum_allocations(context: ReadContext) -> defaultdict[UUID, Decimal]:
+    """Return what is allocated from or to each open item, by its id."""
+    amounts: defaultdict[UUID, Decimal] = defaultdict(Decimal)
+    for table, id_fields in (
+        (PaymentAllocation.__table__, ("payment_id", "open_item_id")),
+        (SetOff.__table__, ("source_id", "target_id")),
+    ):
+        statement = select(table.c.amount, *table.c[id_fields])
+        for row in context.fetch_rows(statement.where(table.c.company_id == context.company.id)):
+            for id_field in id_fields:
+                amounts[row[id_field]] += row["amount"]
+    return amounts
 
 
 def check_voucher_numbers(context: ReadContext) -> Iterator[str]:

@@ -59,7 +59,6 @@ class SetOff(CompanyRow, table=True):
 
     __tablename__ = "set_offs"
 
-    party_id: UUID = columns.reference_column("parties")
     branch_id: UUID = columns.reference_column("branches")
     date: datetime.date
     source_id: UUID = columns.uuid_column()

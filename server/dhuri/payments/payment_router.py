@@ -4,11 +4,11 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from dhuri.core.access import Reader, Writer, allow_view, allow_write
-from dhuri.core.pagination import list_page
+from dhuri.core.pagination import PageQuery, list_page
 from dhuri.core.records import get_record
 from dhuri.core.schemas import DeletedRecord
 from dhuri.ledger.permissions import PAYMENT_CREATE
-from dhuri.ledger.schemas import PartyPageQuery, VoucherReversal
+from dhuri.ledger.schemas import VoucherReversal
 from dhuri.payments import payments, set_offs
 from dhuri.payments.entities import PAYMENTS, SET_OFFS
 from dhuri.payments.permissions import PAYMENT_REVERSE
@@ -61,7 +61,7 @@ def reverse_payment(
 
 
 @router.get("/set-offs", response_model=SET_OFFS.page_schema)
-def list_set_offs(query: Annotated[PartyPageQuery, Query()], reader: PaymentReader) -> Response:
+def list_set_offs(query: Annotated[PageQuery, Query()], reader: PaymentReader) -> Response:
     return reader.run_query(list_page, SET_OFFS, query, sort_field="date", is_descending=True)
 
 

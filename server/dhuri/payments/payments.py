@@ -154,10 +154,14 @@ def add_allocations(
     lines = context.list_children(PaymentAllocation, source.row.id)
     for allocation in allocations:
         row = allocation.target.row
-        target_field = "document_id" if isinstance(row, Document) else "open_item_id"
-        lines.append(
-            PaymentAllocation(number=row.number, amount=allocation.amount, **{target_field: row.id})
+        is_document = isinstance(row, Document)
+        line = PaymentAllocation(
+            document_id=row.id if is_document else None,
+            open_item_id=None if is_document else row.id,
+            number=row.number,
+            amount=allocation.amount,
         )
+        lines.append(line)
     context.replace_children(PaymentAllocation, source.row.id, lines)
 
 

@@ -24,7 +24,6 @@ def create_set_offs(context: WriteContext, body: SetOffCreate) -> list[SetOff]:
     set_offs = [
         SetOff(
             id=line.id,
-            party_id=source.row.party_id,
             branch_id=source.row.branch_id,
             date=set_off_date,
             source_id=source.row.id,

@@ -48,7 +48,6 @@ export const addTargetNumbers = (lines, allocations) =>
 
 const buildSetOffRecord = (source, line) => ({
   id: line.id,
-  party_id: source.party_id,
   branch_id: source.branch_id,
   source_id: source.id,
   source_number: source.number,

@@ -1,4 +1,5 @@
 import {buildRequest} from '../../services/api/requests';
+import {updateRecord} from '../../services/sync/optimisticChanges';
 import {formatVoucherNumber, getPartyAccount} from '../../utils/accounts';
 import {formatMoney} from '../../utils/numberFormat';
 import {convertOpenItem} from '../../utils/openAmounts';
@@ -54,5 +55,6 @@ export const reversePayment = (state, payment, body) => ({
   optimistic_changes: [
     ...buildReversalChanges(state, 'payments', payment, body),
     ...buildTargetReleaseChanges(state, payment),
+    updateRecord('payments', payment.id, {allocations: []}),
   ],
 });

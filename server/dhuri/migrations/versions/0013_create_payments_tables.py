@@ -99,7 +99,6 @@ def upgrade() -> None:
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("company_id", sa.BINARY(16), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.Column("party_id", sa.BINARY(16), nullable=False),
         sa.Column("branch_id", sa.BINARY(16), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("source_id", sa.BINARY(16), nullable=False),
@@ -108,7 +107,6 @@ def upgrade() -> None:
         sa.Column("target_number", sa.String(40), nullable=False),
         sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_set_offs_branch_id")),
-        sa.ForeignKeyConstraint(["party_id"], ["parties.id"], name=op.f("fk_set_offs_party_id")),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(

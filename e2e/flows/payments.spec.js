@@ -1,0 +1,122 @@
+const {expect, test} = require('../support/fixtures');
+
+const issueInvoice = (owner, party, total) =>
+  owner.post('/documents', {
+    kind: 'INVOICE',
+    party_id: party.id,
+    lines: [{name: 'Machining', qty: 1, rate: total, gst_rate: 0}],
+    submit: true,
+  });
+
+const recordReceipt = (owner, party, amount, overrides) =>
+  owner.post('/payments', {
+    party_id: party.id,
+    direction: 'in',
+    amount,
+    mode: 'cheque',
+    ...overrides,
+  });
+
+const getSettledAmount = async (owner, invoice) =>
+  (await owner.get(`/documents/${invoice.id}`)).settled_amount;
+
+const openParty = async app => {
+  await app.openTab('More');
+  await app.pressRow('Parties');
+  await app.pressRow('Sagar Tractors');
+  await expect(app.getText('Contacts')).toBeVisible();
+};
+
+test('acceptance check 10: a user without payment.create sees no payment button on a party', async ({
+  app,
+  secondApp,
+  owner,
+}) => {
+  const party = await owner.createParty();
+  await issueInvoice(owner, party, 1000);
+  const salesperson = await owner.addUser('sales');
+  await app.signIn(salesperson.email);
+  await secondApp.signIn(owner.email);
+
+  await openParty(app);
+  await openParty(secondApp);
+
+  await expect(secondApp.getButton('Receive payment')).toBeVisible();
+  await expect(app.getButton(/payment/i)).toHaveCount(0);
+  await expect(recordReceipt(salesperson, party, 100)).rejects.toThrow('403');
+});
+
+test('a receipt from the party settles the oldest invoice first, and is shared as a PDF', async ({
+  app,
+  owner,
+}) => {
+  const party = await owner.createParty();
+  await issueInvoice(owner, party, 300);
+  const newerInvoice = await issueInvoice(owner, party, 1000);
+  await app.signIn(owner.email);
+  await openParty(app);
+
+  await app.pressButton('Receive payment');
+  await app.fillField('Amount', '500');
+  await app.pressButton('Save payment');
+  await expect(app.getText(/^RC\/.*\/0001 · /)).toBeVisible();
+  await app.pressButton('Share receipt');
+
+  expect(await getSettledAmount(owner, newerInvoice)).toBe('200.00');
+  expect((await app.takeSharedFile()).html).toMatch(/five hundred/i);
+});
+
+test('an offline payment that another device has overtaken fails, and Edit corrects it', async ({
+  app,
+  owner,
+}) => {
+  const party = await owner.createParty();
+  const invoice = await issueInvoice(owner, party, 1000);
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await app.openScreen('PaymentForm', {targetId: invoice.id});
+  await app.pressButton('Save payment');
+  await recordReceipt(owner, party, 400, {allocate_oldest_first: true});
+
+  await app.setOffline(false);
+  await expect(app.getText(/has only ₹600.00 outstanding/)).toBeVisible();
+  await app.pressButton('Fix it in the sync queue');
+  await app.pressButton('Edit');
+  await expect(app.getText(/₹400.00 stays on account/)).toBeVisible();
+  await app.pressButton('Save payment');
+
+  await expect.poll(() => getSettledAmount(owner, invoice)).toBe('1000.00');
+});
+
+test('an advance is applied to a later invoice, and the allocation can be removed', async ({
+  app,
+  owner,
+}) => {
+  const party = await owner.createParty();
+  const advance = await recordReceipt(owner, party, 250);
+  const invoice = await issueInvoice(owner, party, 1000);
+  await app.signIn(owner.email);
+  await app.openScreen('PaymentDetail', {paymentId: advance.id});
+
+  await app.pressRow('Set the remaining ₹250.00');
+  await app.pressButton('Save allocation');
+  await expect.poll(() => getSettledAmount(owner, invoice)).toBe('250.00');
+  await app.pressButton(`Remove allocation ${invoice.number}`);
+  await app.pressButton('Remove');
+
+  await expect.poll(() => getSettledAmount(owner, invoice)).toBe('0.00');
+});
+
+test('a bounced cheque makes the invoice outstanding again', async ({app, owner}) => {
+  const party = await owner.createParty();
+  const invoice = await issueInvoice(owner, party, 1000);
+  const cheque = await recordReceipt(owner, party, 1000, {allocate_oldest_first: true});
+  await app.signIn(owner.email);
+  await app.openScreen('PaymentDetail', {paymentId: cheque.id});
+
+  await app.pressMenuAction('Bounced or wrong');
+  await app.fillField('Reason', 'Insufficient funds');
+  await app.pressButton('Reverse');
+
+  await expect.poll(() => getSettledAmount(owner, invoice)).toBe('0.00');
+});
