@@ -1,7 +1,7 @@
 """Matches statement rows to ledger entries. A match posts nothing."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
@@ -16,7 +16,10 @@ from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.money import format_money, sum_decimals
 from dhuri.core.tables import Record
 from dhuri.ledger.entities import LEDGER_ENTRIES
+from dhuri.ledger.models import Voucher
 from dhuri.payments.models import Expense, Payment
+
+LINKED_VOUCHER_MODELS: Sequence[type[Voucher]] = (Payment, Expense)
 
 ledger = LEDGER_ENTRIES.table.c
 
@@ -34,17 +37,20 @@ class MatchableEntry(NamedTuple):
 def create_matches(context: WriteContext, body: MatchList) -> MatchResult:
     """Store all of `body.matches` or none, with a query count that does not depend on them."""
     txns = context.get_rows(BankTxn, [match.bank_txn_id for match in body.matches])
-    entry_lists = resolve_entries(context, body, txns)
-    ref_ids = {entry.ref_id for entries in entry_lists for entry in entries}
-    vouchers = load_bank_vouchers(context, ref_ids)
+    if len(txns) < len(body.matches):
+        raise InvalidInputError("The same bank entry appears twice.", field="matches")
 
-    records: dict[UUID, Record] = {}
-    for match, entries in zip(body.matches, entry_lists, strict=True):
+    records_by_entry_id: dict[UUID, Record] = {}
+    txn_changes: list[tuple[BankTxn, Record]] = []
+    for match, entries in zip(body.matches, resolve_entries(context, body, txns), strict=True):
         txn = txns[match.bank_txn_id]
-        validate_match(txn, entries, records.keys())
-        txn.is_matched = True
+        validate_match(txn, entries, records_by_entry_id.keys())
+        payment_id = next(
+            (entry.ref_id for entry in entries if entry.ref_type == Payment.ref_type), None
+        )
+        txn_changes.append((txn, {"is_matched": True, "matched_payment_id": payment_id}))
         for position, entry in enumerate(entries):
-            records[entry.id] = {
+            records_by_entry_id[entry.id] = {
                 "bank_txn_id": txn.id,
                 "position": position,
                 "entry_id": entry.id,
@@ -52,9 +58,11 @@ def create_matches(context: WriteContext, body: MatchList) -> MatchResult:
                 "ref_id": entry.ref_id,
                 "ref_number": entry.ref_number,
             }
-            if voucher := vouchers.get(entry.ref_id):
-                link_voucher(txn, voucher)
-    context.insert_records(BankMatch, list(records.values()))
+
+    records = list(records_by_entry_id.values())
+    context.insert_records(BankMatch, records)
+    context.update_rows(BankTxn, txn_changes)
+    relink_vouchers(context, {record["ref_id"]: record["bank_txn_id"] for record in records}, None)
     return MatchResult(matched_count=len(body.matches))
 
 
@@ -62,9 +70,7 @@ def unmatch_txn(context: WriteContext, txn_id: UUID) -> BankTxn:
     txn = context.get_row(BankTxn, txn_id)
     matches = context.list_children(BankMatch, txn.id)
     entries = get_entries(context, {match.entry_id for match in matches}).values()
-    for voucher in load_bank_vouchers(context, {entry.ref_id for entry in entries}).values():
-        if voucher.bank_txn_id == txn.id:
-            voucher.bank_txn_id = None
+    relink_vouchers(context, {entry.ref_id: None for entry in entries}, txn.id)
     context.replace_children(BankMatch, txn.id, [])
     return txn.sqlmodel_update({"is_matched": False, "matched_payment_id": None})
 
@@ -136,17 +142,22 @@ def validate_match(
         )
 
 
-def load_bank_vouchers(context: ReadContext, ref_ids: set[UUID]) -> dict[UUID, Payment | Expense]:
-    """Load the records among `ref_ids` that have a `bank_txn_id`."""
-    vouchers: list[Payment | Expense] = [
-        *context.session.exec(context.select_rows(Payment).where(col(Payment.id).in_(ref_ids))),
-        *context.session.exec(context.select_rows(Expense).where(col(Expense.id).in_(ref_ids))),
-    ]
-    return {voucher.id: voucher for voucher in vouchers}
+def relink_vouchers(
+    context: WriteContext,
+    txn_ids_by_ref_id: Mapping[UUID, UUID | None],
+    current_txn_id: UUID | None,
+) -> None:
+    """Set `bank_txn_id` on the payments and expenses where it is `current_txn_id`.
 
-
-def link_voucher(txn: BankTxn, voucher: Payment | Expense) -> None:
-    # A bounced cheque is matched twice, and keeps the first of its two rows.
-    voucher.bank_txn_id = voucher.bank_txn_id or txn.id
-    if isinstance(voucher, Payment):
-        txn.matched_payment_id = txn.matched_payment_id or voucher.id
+    A bounced cheque is matched twice, and so keeps the first of its two rows.
+    """
+    for model in LINKED_VOUCHER_MODELS:
+        columns = model.__table__.c
+        statement = context.select_rows(model).where(
+            columns.id.in_(txn_ids_by_ref_id), columns.bank_txn_id == current_txn_id
+        )
+        changes = [
+            (voucher, {"bank_txn_id": txn_ids_by_ref_id[voucher.id]})
+            for voucher in context.session.exec(statement)
+        ]
+        context.update_rows(model, changes)

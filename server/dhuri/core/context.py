@@ -6,7 +6,7 @@ from itertools import count
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, delete, insert
+from sqlalchemy import Executable, case, delete, insert, literal, update
 from sqlalchemy.dialects import mysql
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
@@ -134,6 +134,32 @@ class WriteContext(ReadContext):
         if records:
             self.tracker.track_bulk_write(model, records)
             self.execute_bulk(insert(model.__table__), records)
+
+    def update_rows(self, model: type[RowT], changes: Sequence[tuple[RowT, Record]]) -> None:
+        """Give each row its new values with one statement, where a flush would send one per row.
+
+        All the values have the same keys.
+        """
+        if not changes:
+            return
+        columns = model.__table__.c
+        values_by_id = {row.id: values for row, values in changes}
+        assignments = {
+            name: case(
+                *(
+                    (literal(row_id, columns.id.type), literal(values[name], columns[name].type))
+                    for row_id, values in values_by_id.items()
+                ),
+                value=columns.id,
+            )
+            for name in changes[0][1]
+        }
+        statement = update(model.__table__).where(columns.id.in_(values_by_id))
+        self.execute_bulk(statement.values(revision=self.revision, **assignments), None)
+        for row, values in changes:
+            before = {name: getattr(row, name) for name in values}
+            self.tracker.track_change(model, vars(row) | values, before, values)
+            self.session.expire(row)
 
     def upsert_records(self, model: type[CompanyRow], records: Sequence[Record]) -> None:
         """Insert or overwrite rows of a derived table. Their ids must not come from a request."""

@@ -1,7 +1,13 @@
+from datetime import date
+from decimal import Decimal
+from uuid import UUID, uuid4
+
 import pytest
 
+from dhuri.ledger.posting import LedgerLine, PostingSource, post_ledger_lines
 from tests.banking.factories import get_reconciliation, import_rows, list_txns
 from tests.support.clients import add_user
+from tests.support.database import record_queries
 from tests.support.factories import create_branch, create_party, run_concurrently
 
 
@@ -156,3 +162,44 @@ def test_summary_explains_the_gap_between_books_and_bank(owner, txns):
         "unexplained": "0.00",
         "bank_balance": "98843.91",
     }
+
+
+def test_match_is_synced_and_audited_on_the_payment(owner, txns):
+    payment = create_payment(owner, 118000)
+    cursor = owner.get_json("/sync")["cursor"]
+
+    send_match(owner, txns[0], ref_id=payment["id"])
+
+    assert owner.get_json("/sync", since=cursor)["changes"].keys() >= {"payments", "bank_txns"}
+    audit_logs = owner.list_records("/audit-logs", entity_id=payment["id"])
+    assert {"bank_txn_id": txns[0]["id"]} in [audit_log["after"] for audit_log in audit_logs]
+
+
+def test_query_count_does_not_grow_with_the_matches(owner, txns):
+    matches = [
+        {"bank_txn_id": txn["id"], "ref_id": create_payment(owner, txn["amount"])["id"]}
+        for txn in (txns[0], txns[2], txns[6])
+    ]
+
+    with record_queries(owner.engine) as single_match_queries:
+        owner.post_json("/bank-matches", {"matches": matches[:1]})
+    with record_queries(owner.engine) as double_match_queries:
+        owner.post_json("/bank-matches", {"matches": matches[1:]})
+
+    assert len(double_match_queries) == len(single_match_queries)
+    assert list_txns(owner)[6]["matched_payment_id"] == matches[2]["ref_id"]
+
+
+def test_posting_of_any_other_record_is_suggested_and_matched(owner, txns):
+    amount, branch_id = Decimal("45250.50"), UUID(owner.branch_id)
+    with owner.open_write_context() as context:
+        source = PostingSource("payroll_run", uuid4(), date(2025, 12, 3))
+        lines = [
+            LedgerLine("other_expenses", amount, branch_id),
+            LedgerLine("bank", -amount, branch_id),
+        ]
+        post_ledger_lines(context, source, lines)
+
+    owner.post_json("/bank-matches", {"matches": get_reconciliation(owner)["suggestions"]})
+
+    assert [match["ref_type"] for match in list_txns(owner)[1]["matches"]] == ["payroll_run"]

@@ -1,6 +1,7 @@
 import io
 import zipfile
 from datetime import date, datetime, time
+from pathlib import Path
 
 import openpyxl
 import pytest
@@ -62,3 +63,11 @@ def test_truncated_workbook_is_refused(owner):
 
     assert response.status_code == 422
     assert "could not be read" in response.json()["message"]
+
+
+def test_excel_97_workbook_is_read(owner):
+    content = (Path(__file__).parent / "fixtures/excel97.xls").read_bytes()
+
+    [sheet] = upload_workbook(owner, content).json()["sheets"]
+
+    assert sheet["rows"][1] == ["2026-12-03", "000417", "45250.5"]
