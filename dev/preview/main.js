@@ -8,8 +8,11 @@ import './preview.css';
 // End-to-end tests and screenshots reach these through the page.
 window.dhuriPreview = {navigationRef, sharedFiles};
 
+// A test sets `window.dhuriServerUrl` to '' to start as a release build does.
+const defaultServerUrl = window.dhuriServerUrl ?? import.meta.env.VITE_API_URL;
+
 AppRegistry.registerComponent('Dhuri', () => App);
 AppRegistry.runApplication('Dhuri', {
   rootTag: document.getElementById('root'),
-  initialProps: {adapters: browserAdapters, defaultServerUrl: import.meta.env.VITE_API_URL},
+  initialProps: {adapters: browserAdapters, defaultServerUrl},
 });

@@ -130,3 +130,24 @@ test('an address without a Dhuri server is refused at the field', async ({app}) 
 
   await expect(app.getText(/No Dhuri server answers/)).toBeVisible();
 });
+
+test('a build without an address asks for one before sign-in', async ({app, page}) => {
+  await page.addInitScript(() => (window.dhuriServerUrl = ''));
+  await app.launchApp();
+
+  await app.fillField('Server address', API_URL);
+  await app.pressButton('Connect');
+  await app.pressButton('Continue');
+
+  await expect(app.getButton('Sign in')).toBeVisible();
+});
+
+test('the company picker signs out', async ({app, owner}) => {
+  await owner.post('/companies', {name: 'Second Works', state_code: '24'});
+  await app.launchApp();
+  await submitSignIn(app, owner.email, password);
+
+  await app.pressButton('Sign out');
+
+  await expect(app.getButton('Sign in')).toBeVisible();
+});

@@ -56,7 +56,7 @@ export default {
     adminRows: [
       {
         label: 'Users',
-        description: 'Invite people, and manage their access',
+        description: 'Invite people and manage access',
         icon: 'account-multiple-outline',
         screen: 'UserList',
         permissions: MANAGE_USERS,

@@ -24,7 +24,7 @@ from dhuri.core.tables import ChildRow, Record
 from dhuri.ledger.models import Account
 
 INTERNAL_FIELDS = frozenset(
-    {"id", "position", "sequence", "key", "sha256", "mime", "file_uri", "ref_id"}
+    {"id", "position", "sequence", "priority", "key", "sha256", "mime", "file_uri", "ref_id"}
 )
 UNSET_TEXTS = frozenset({"", "No", "0", "0%", "₹0.00"})
 """Values that are left out of the description of a whole record."""

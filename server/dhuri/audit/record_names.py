@@ -4,7 +4,7 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Table, select, union_all
+from sqlalchemy import ColumnElement, Table, func, select, union_all
 
 from dhuri.core.caller import Caller
 from dhuri.core.context import ReadContext
@@ -47,8 +47,13 @@ def find_name_column(table: Table) -> ColumnElement[Any] | None:
 
 def build_name_expression(table: Table, caller: Caller) -> ColumnElement[Any] | None:
     """A row with no name, such as a stock move, takes that of a record that it refers to."""
-    if (name_column := find_name_column(table)) is not None:
-        return name_column
+    own_name, referenced_name = find_name_column(table), build_referenced_name(table, caller)
+    if own_name is None:
+        return referenced_name
+    return func.coalesce(func.nullif(own_name, ""), referenced_name)
+
+
+def build_referenced_name(table: Table, caller: Caller) -> ColumnElement[Any] | None:
     for column in sorted(table.c, key=lambda column: column.name not in SUBJECT_FIELDS):
         for foreign_key in column.foreign_keys:
             target = ENTITIES.get(foreign_key.column.table.name)

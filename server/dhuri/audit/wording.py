@@ -1,13 +1,14 @@
 """Turns the field names and JSON values of audit entries into user-facing text."""
 
+import calendar
 import re
 from collections.abc import Mapping
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date, datetime, time
 from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import Enum, Numeric, Table
+from sqlalchemy import Enum, Numeric, Table, Time
 
 from dhuri.core.dates import BUSINESS_TIMEZONE, format_date
 from dhuri.core.gst_codes import STATE_NAMES, UNIT_LABELS
@@ -21,6 +22,7 @@ ACRONYMS = frozenset(
     | {"pan", "pf", "po", "pt", "qc", "sez", "sgst", "sku", "sms", "tds", "uan", "upi", "utr"}
 )
 EXPANSIONS = {
+    "doc": "document",
     "doj": "date of joining",
     "fy": "financial year",
     "params": "checks",
@@ -37,14 +39,20 @@ FIELD_LABELS = {
     "api_base_url": "Server address",
     "at": "Time",
     "branch_ids": "Branches",
+    "device_user_id": "Biometric ID",
+    "email": "E-mail",
     "role_ids": "Roles",
+    "upi_id": "UPI ID",
 }
+WEEKDAY_NAMES = {str(number): name for number, name in enumerate(calendar.day_name, start=1)}
 VALUE_LABELS: Mapping[str, Mapping[str, str]] = {
     "deployment": {"cloud": "Cloud", "onprem": "On premise"},
     "place_of_supply": STATE_NAMES,
     "pt_state": STATE_NAMES,
     "state_code": STATE_NAMES,
     "uom": UNIT_LABELS,
+    "weekdays": WEEKDAY_NAMES,
+    "weekly_offs": WEEKDAY_NAMES,
 }
 """By the ending of a field's name."""
 
@@ -85,8 +93,11 @@ def describe_date(text: str) -> str:
         moment = datetime.fromisoformat(text).astimezone(BUSINESS_TIMEZONE)
     except (ValueError, OverflowError):
         return text
-    clock_text = f"{moment:%I:%M %p}".removeprefix("0").lower()
-    return f"{format_date(moment.date())}, {clock_text}"
+    return f"{format_date(moment.date())}, {describe_time(moment.time())}"
+
+
+def describe_time(clock_time: time) -> str:
+    return f"{clock_time:%I:%M %p}".removeprefix("0").lower()
 
 
 @dataclass(frozen=True)
@@ -101,7 +112,9 @@ class ValueFormatter:
             return ""
         if isinstance(column_type, Numeric):
             return describe_number(Decimal(value), column_type)
-        if isinstance(column_type, Enum) or name in ("kind", "ref_type"):
+        if isinstance(column_type, Time):
+            return describe_time(time.fromisoformat(value))
+        if isinstance(column_type, Enum) or name in ("kind", "type", "ref_type", "ref_entity"):
             return describe_key(value)
         return self.describe_value(name, value)
 

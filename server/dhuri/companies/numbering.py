@@ -47,6 +47,8 @@ def allocate_numbers(
     business_date: date,
     number_count: int,
 ) -> list[str]:
+    if gstin and not kind.is_per_gstin:
+        raise ValueError(f"series kind {kind.key!r} needs is_per_gstin=True to take gstin {gstin}")
     start_year = get_year_start(business_date, context.company.fy_start.month).year
     series = ensure_series(context, kind, gstin or "", start_year)
     sequences = range(series.next_number, series.next_number + number_count)

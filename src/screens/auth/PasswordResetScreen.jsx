@@ -34,7 +34,7 @@ const PasswordResetScreen = ({navigation, route}) => {
       message={
         isCodeSent
           ? `If ${identifier} has an account, a code is on its way.`
-          : 'We will send a code to your phone or e-mail.'
+          : 'We will send you a code to set a new one.'
       }
       onBack={navigation.goBack}
       footer={

@@ -19,7 +19,7 @@ const AdminScreen = () => {
   const branches = useSelector(selectAllBranches);
   const rows = useMenu('adminRows');
   const figures = [
-    {label: 'Active users', value: users.filter(user => user.active).length},
+    {label: 'Users', value: users.filter(user => user.active).length},
     {label: 'Roles', value: roles.length},
     {label: 'Branches', value: branches.length},
   ];

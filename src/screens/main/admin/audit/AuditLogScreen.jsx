@@ -31,7 +31,10 @@ const AuditLogScreen = ({route}) => {
       ? {entity_id: recordId}
       : {...period, user_id: user?.id, entity: filters.entity || undefined},
   );
-  const filterText = joinDetails(user && `By ${user.name}`, filters.entity && 'One kind of record');
+  const filterText = joinDetails(
+    user && `By ${user.name}`,
+    filters.entity && (query.data?.items[0]?.entity_label ?? 'One kind of record'),
+  );
 
   const renderRow = entry => (
     <ListRow

@@ -31,11 +31,7 @@ const RoleListScreen = ({navigation}) => {
   );
 
   return (
-    <Screen
-      title="Roles"
-      subtitle="What each kind of user may see and do"
-      actions={<SyncBadge />}
-      isWide>
+    <Screen title="Roles" subtitle="Who may see and do what" actions={<SyncBadge />} isWide>
       <ListDetailLayout detailScreen={RoleDetailScreen} paneParams={paneParams}>
         <RecordList
           records={roles}
