@@ -12,25 +12,8 @@ const TIME_TOKEN_PATTERN = /\d[\d:.]*(?:\s*[ap]\.?m\b)?/gi;
 const BRACKETED_TEXT_PATTERN = /\(.*?\)/g;
 const ZERO_TIME_PATTERN = /^0?0:00(:00)?$/;
 const NUMBERED_HEADING_PATTERN = /^(punch|in|out)?[\s_]*(time)?[\s_-]*\d+$/i;
-const BLOCK_HEADING_PATTERN = /^(?:attendance )?date\b[\s:]*(.*)$/i;
+const DATE_LABEL_PATTERN = /^(attendance )?date\b[\s:]*/i;
 const NO_OUT_PUNCH_PATTERN = /no\s*out\s*punch/i;
-
-/** Returns the date text of a row such as "Attendance Date :, 01-Dec-2026", or undefined. */
-const findBlockDateText = ({cells}) => {
-  const [label = '', nextCell = ''] = cells.filter(Boolean);
-  const match = label.match(BLOCK_HEADING_PATTERN);
-  return match ? match[1] || nextCell : undefined;
-};
-
-/** In a report with a block per date, gives each row its block's date and drops the headings. */
-const applyBlockDates = ({titleRows, rows}) => {
-  let date = titleRows.map(findBlockDateText).findLast(text => text !== undefined) ?? '';
-  return rows.flatMap(row => {
-    const blockDate = findBlockDateText(row);
-    date = blockDate ?? date;
-    return blockDate === undefined ? {...row, values: {...row.values, date}} : [];
-  });
-};
 
 /** Returns the cells of a row that hold its punches, in order. */
 const listTimeCells = ({values, cells}, {headings, mapping: {columns}}) => {
@@ -50,6 +33,29 @@ const listTimeCells = ({values, cells}, {headings, mapping: {columns}}) => {
   }
   const hasNoOutPunch = outTime && cells.some(cell => NO_OUT_PUNCH_PATTERN.test(cell));
   return [inTime, hasNoOutPunch ? '' : outTime, ...furtherCells].filter(Boolean);
+};
+
+// Digits alone are an id here, although `findDate` takes some as a spreadsheet's day number.
+const isDateText = text =>
+  /\D/.test(text) && Boolean(findDate(text) ?? findDate(text, 'month_first'));
+
+/**
+ * Returns the date text of a row such as "Attendance Date :, 01-Dec-2026", or undefined for another
+ * row. A label without a readable date gives "", so that its block cannot inherit the last date.
+ */
+const findBlockDateText = ({cells}) =>
+  cells.map(cell => cell.replace(DATE_LABEL_PATTERN, '')).find(isDateText) ??
+  (cells.some(cell => DATE_LABEL_PATTERN.test(cell)) ? '' : undefined);
+
+/** In a report with a block per date, gives each row its block's date and drops the headings. */
+const applyBlockDates = table => {
+  let date = table.titleRows.map(findBlockDateText).findLast(text => text !== undefined) ?? '';
+  return table.rows.flatMap(row => {
+    const hasTimes = listTimeCells(row, table).some(cell => /\d:\d/.test(cell));
+    const blockDate = hasTimes ? undefined : findBlockDateText(row);
+    date = blockDate ?? date;
+    return blockDate === undefined ? {...row, values: {...row.values, date}} : [];
+  });
 };
 
 /** Returns "YYYY-MM-DDTHH:mm:ss" for each time. One before its predecessor is on the next day. */

@@ -45,6 +45,7 @@ test.each([
   ['one cell of times', 'device_user_id,date,punch_times\n7,31/12/2026,9:55 PM 6:05 AM'],
   ['unquoted times', 'device_user_id,date,punch_times\n7,31/12/2026,21:55,06:05'],
   ['numbered columns', 'User ID,Date,Punch 1,Punch 2,Total\n7.0,31-Dec-26,21.55,6.05,08:10'],
+  ['a date above each block', '31-Dec-2026\nID,Time\n7,21:55\n01-Jan-2027,Date:\n7,06:05'],
   ['no header', '7,2026-12-31,21:55,06:05'],
   ['a row a punch', 'ID,Date,Time\n7,2026-12-31,21:55\n7,2027-01-01,06:05'],
   ['dates in the time column', 'ID,Time\n7,31.12.2026 21:55\n7,01.01.2027 06:05'],
@@ -63,6 +64,14 @@ test('an out time that the report marks as not punched is dropped', async () => 
   const content = `${IN_OUT_HEADER},status\n7,2026-12-01,09:10,18:00,Present (No OutPunch)`;
 
   expect((await readPunchFile(content)).punches).toEqual(['7 2026-12-01T09:10']);
+});
+
+test('a block with an unreadable date does not inherit the date before it', async () => {
+  const content = 'Date:,01-Dec-2026\nID,Time\n7,09:00\nDate:,####\n7,09:05';
+
+  expect((await readPunchFile(content)).problems).toEqual([
+    {line: 5, message: 'The date is missing.'},
+  ]);
 });
 
 test('a lone 00:00 is a warning', async () => {
