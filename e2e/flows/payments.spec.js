@@ -1,3 +1,4 @@
+const {addLine, chooseParty, startDocument, submitEditor} = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
 
 const issueInvoice = (owner, party, total) =>
@@ -119,4 +120,47 @@ test('a bounced cheque makes the invoice outstanding again', async ({app, owner}
   await app.pressButton('Reverse');
 
   await expect.poll(() => getSettledAmount(owner, invoice)).toBe('0.00');
+});
+
+test('an invoice that has not synced is paid offline', async ({app, owner}) => {
+  await owner.createParty();
+  await owner.moveStock(await owner.createItem({sale_rate: 100}), 10, 50);
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await startDocument(app, 'Invoice');
+  await chooseParty(app, 'Sagar Tractors');
+  await addLine(app, 'Bearing 6204', {Quantity: '10'});
+  await submitEditor(app);
+
+  await app.pressButton('Receive payment');
+  await app.pressButton('Save payment');
+  await expect(app.getButton('Remove allocation Pending #')).toBeVisible();
+  await app.setOffline(false);
+
+  await expect
+    .poll(() => owner.listRecords('/documents'))
+    .toMatchObject([{status: 'done', settled_amount: '1180.00'}]);
+});
+
+test('an amount allocated by hand cannot exceed the invoice or the payment', async ({
+  app,
+  owner,
+}) => {
+  const party = await owner.createParty();
+  await issueInvoice(owner, party, 300);
+  const invoice = await issueInvoice(owner, party, 1000);
+  await app.signIn(owner.email);
+  await app.openScreen('PaymentForm', {initialValues: {party_id: party.id, amount: '500'}});
+  await app.pressChip('Choose');
+  await app.getText(invoice.number).click();
+
+  await app.fillField(`Amount for ${invoice.number}`, '1001');
+  await app.pressButton('Save payment');
+  await expect(app.getText('Only ₹1,000.00 is outstanding.')).toBeVisible();
+  await app.fillField(`Amount for ${invoice.number}`, '501');
+  await expect(app.getText('Only ₹500.00 can be allocated in all.')).toBeVisible();
+  await app.fillField(`Amount for ${invoice.number}`, '450');
+  await app.pressButton('Save payment');
+
+  await expect.poll(() => getSettledAmount(owner, invoice)).toBe('450.00');
 });

@@ -14,8 +14,8 @@ export default {
     accountRows: [
       {
         label: 'TDS',
-        description: 'Register, deposits and quarterly export',
-        icon: 'bank-check',
+        description: 'Register, challans and export',
+        icon: 'sack-percent',
         screen: 'TdsDepositList',
         permissions: VIEW,
         order: 60,

@@ -34,6 +34,7 @@ export const convertDocument = document => {
     ...pickSharedFields(document),
     label,
     icon,
+    reference: document.supplier_bill_number,
     ref_type: 'document',
     ref_id: document.id,
     account: side === 'sales' ? 'receivable' : 'payable',
@@ -46,6 +47,7 @@ export const convertDocument = document => {
 export const convertOpenItem = openItem => ({
   ...pickSharedFields(openItem),
   ...OPEN_ITEM_APPEARANCES[openItem.ref_type],
+  reference: openItem.reference,
   ref_type: openItem.ref_type,
   ref_id: openItem.ref_id,
   account: openItem.account,

@@ -16,7 +16,7 @@ from dhuri.payments.payments import create_payment, reverse_payment
 from dhuri.payments.schemas import PaymentCreate
 
 UNPAID_INTERVAL = 11
-PART_PAID_INTERVAL = 13
+PART_PAID_INTERVAL = 6
 
 
 def load_payments(demo: DemoCompany) -> None:

@@ -120,6 +120,8 @@ class OpenItem(CompanyRow, table=True):
     ref_type: str = columns.string_column(40)
     ref_id: UUID = columns.uuid_column()
     number: str = columns.string_column(40)
+    # What the party knows it by, such as their own bill number.
+    reference: str = columns.string_column(120)
     date: datetime.date
     due_date: datetime.date
     amount: Decimal = columns.money_column()

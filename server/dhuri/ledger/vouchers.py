@@ -18,6 +18,7 @@ from dhuri.ledger.posting import LedgerLine, PostingSource, reverse_ledger_lines
 from dhuri.ledger.schemas import VoucherReversal
 
 MAX_NARRATION_LENGTH = 500
+NARRATION_SEPARATOR = " · "
 
 VOUCHER_TRANSITIONS = TransitionTable("entry", {VoucherStatus.POSTED: [VoucherStatus.REVERSED]})
 
@@ -30,7 +31,9 @@ def add_voucher(context: WriteContext, voucher: Voucher, series: SeriesKind) -> 
 
 def build_posting_source(voucher: Voucher, *labels: str) -> PostingSource:
     """The ledger's narration joins `labels` with the voucher's own reference and narration."""
-    narration = " · ".join(filter(None, [*labels, voucher.reference, voucher.narration]))
+    narration = NARRATION_SEPARATOR.join(
+        filter(None, [*labels, voucher.reference, voucher.narration])
+    )
     return PostingSource(
         voucher.ref_type, voucher.id, voucher.date, voucher.number, narration[:MAX_NARRATION_LENGTH]
     )
@@ -49,6 +52,7 @@ def build_open_item(
         ref_type=voucher.ref_type,
         ref_id=voucher.id,
         number=voucher.number,
+        reference=voucher.reference,
         date=voucher.date,
         due_date=due_date or voucher.date,
         amount=line.amount,
@@ -76,7 +80,7 @@ def reverse_voucher(context: WriteContext, voucher: Voucher, body: VoucherRevers
             )
         open_item.open_amount = ZERO
 
-    narration = f"Reversed · {body.reason}"[:MAX_NARRATION_LENGTH]
+    narration = f"Reversed{NARRATION_SEPARATOR}{body.reason}"[:MAX_NARRATION_LENGTH]
     reverse_ledger_lines(
         context,
         PostingSource(voucher.ref_type, voucher.id, reversal_date, voucher.number, narration),

@@ -4,12 +4,15 @@ from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
+from sqlmodel import col, func, select
+
 from dhuri.companies.branches import get_branch_or_default
 from dhuri.companies.models import Branch
 from dhuri.companies.numbering import SeriesKind
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import get_year_start
 from dhuri.core.errors import ConflictError, InvalidInputError
+from dhuri.documents.models import Document, DocumentKind, DocumentStatus
 from dhuri.ledger.accounts import get_account, get_money_account, require_usable_account
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.models import EXPENSE_GROUPS, AccountGroup, VoucherStatus
@@ -58,7 +61,9 @@ def create_expense(context: WriteContext, body: ExpenseCreate) -> Expense:
     elif party:
         party_line = LedgerLine(AccountCode.PAYABLE, -net_amount, branch.id, party.id)
         due_date = expense.supplier_bill_date + timedelta(days=party.credit_days)
-        context.add_row(build_open_item(expense, expense.id, party_line, due_date))
+        open_item = build_open_item(expense, expense.id, party_line, due_date)
+        open_item.reference = expense.supplier_bill_number
+        context.add_row(open_item)
         lines.append(party_line)
     post_ledger_lines(context, source, lines)
     return expense
@@ -103,16 +108,25 @@ def require_new_bill(context: ReadContext, expense: Expense) -> None:
         if expense.supplier_gstin
         else Expense.party_id == expense.party_id
     )
-    statement = context.select_company_rows(Expense).where(
+    year_end = year_start.replace(year=year_start.year + 1) - timedelta(days=1)
+    expense_numbers = select(Expense.number).where(
+        Expense.company_id == context.company.id,
         is_same_supplier,
         Expense.supplier_bill_number == expense.supplier_bill_number,
-        Expense.supplier_bill_date >= year_start,
-        Expense.supplier_bill_date < year_start.replace(year=year_start.year + 1),
+        col(Expense.supplier_bill_date).between(year_start, year_end),
         Expense.status == VoucherStatus.POSTED,
     )
-    if duplicate := context.session.exec(statement).first():
+    bill_numbers = select(Document.number).where(
+        Document.company_id == context.company.id,
+        Document.kind == DocumentKind.PURCHASE_BILL,
+        Document.party_id == expense.party_id,
+        Document.supplier_bill_number == expense.supplier_bill_number,
+        func.coalesce(Document.supplier_bill_date, Document.date).between(year_start, year_end),
+        Document.status != DocumentStatus.CANCELLED,
+    )
+    if number := context.session.scalar(expense_numbers.union(bill_numbers)):
         raise ConflictError(
-            f"This bill is already entered as {duplicate.number}.",
+            f"This bill is already entered as {number}.",
             code="duplicate",
             field="supplier_bill_number",
         )

@@ -76,7 +76,7 @@ def create_payment(context: WriteContext, body: PaymentCreate) -> Payment:
     payment.branch_id = get_branch_or_default(context, branch_id).id
     payment.account = account.code
     add_voucher(context, payment, PAYMENT_SERIES[payment.direction])
-    open_item = post_payment(context, payment, party_account)
+    open_item = post_payment(context, payment, party, party_account)
     add_allocations(context, OpenAmount(open_item), allocations)
     return payment
 
@@ -127,7 +127,9 @@ def plan_allocations(context: ReadContext, body: PaymentCreate) -> list[Allocati
     )
 
 
-def post_payment(context: WriteContext, payment: Payment, party_account: str) -> OpenItem:
+def post_payment(
+    context: WriteContext, payment: Payment, party: Party, party_account: str
+) -> OpenItem:
     sign, branch_id = MONEY_SIGNS[payment.direction], payment.branch_id
     discount_account = AccountCode.DISCOUNT_ALLOWED if sign > 0 else AccountCode.DISCOUNT_RECEIVED
     party_line = LedgerLine(
@@ -139,9 +141,8 @@ def post_payment(context: WriteContext, payment: Payment, party_account: str) ->
         LedgerLine(discount_account, sign * payment.discount, branch_id),
         party_line,
     ]
-    post_ledger_lines(
-        context, build_posting_source(payment, PAYMENT_LABELS[payment.direction]), lines
-    )
+    source = build_posting_source(payment, PAYMENT_LABELS[payment.direction], party.name)
+    post_ledger_lines(context, source, lines)
     return context.add_row(build_open_item(payment, payment.id, party_line))
 
 

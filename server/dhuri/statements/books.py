@@ -70,7 +70,7 @@ class Books:
         return self.fetch_movements(None, end_date)
 
     def fetch_monthly_movements(self) -> Mapping[date, Balances]:
-        """Return the movements of each month of the period that has any, by its last day."""
+        """Return the movements by month end, from the first month that has any to the last."""
         month_end = func.last_day(AccountDayTotal.date)
         net_debit = func.sum(AccountDayTotal.debit - AccountDayTotal.credit)
         statement = (
@@ -82,7 +82,10 @@ class Books:
         movements: dict[date, dict[str, Decimal]] = defaultdict(lambda: defaultdict(Decimal))
         for end_date, account, amount in self.context.session.exec(statement):
             movements[end_date][account] = amount
-        return movements
+        month_ends = list(movements)[:1]
+        while month_ends and month_ends[-1] < max(movements):
+            month_ends.append((month_ends[-1] + timedelta(days=32)).replace(day=1) - ONE_DAY)
+        return {end_date: movements[end_date] for end_date in month_ends}
 
     def build_amount_rows(
         self, balances: Balances, groups: Collection[AccountGroup], sign: int
@@ -110,7 +113,13 @@ def format_group(group: AccountGroup) -> str:
 
 def build_account_row(account: Account, **values: object) -> Record:
     link = ReportLink("account-ledger", {"account": account.code})
-    return {"name": account.name, "group": format_group(account.group), "link": link, **values}
+    group = format_group(account.group)
+    return {
+        "name": account.name,
+        "group": "" if group == account.name else group,
+        "link": link,
+        **values,
+    }
 
 
 def build_heading_row(name: str) -> Record:

@@ -22,7 +22,7 @@ from dhuri.ledger.models import MONEY_GROUPS, LedgerEntry
 from dhuri.parties.entities import PARTIES
 from dhuri.statements.books import SECTION, STATEMENT_PERMISSIONS, load_books
 from dhuri.statements.ledger_rows import POSTING_COLUMNS, describe_posting
-from dhuri.statements.ledgers import NARRATION_COLUMN, POSTING_REPORT_COLUMNS
+from dhuri.statements.ledgers import POSTING_REPORT_COLUMNS
 
 entries, parties = LEDGER_ENTRIES.table.c, PARTIES.table.c
 
@@ -81,7 +81,6 @@ DAY_BOOK = Report(
     ],
     columns=[
         *POSTING_REPORT_COLUMNS,
-        NARRATION_COLUMN,
         Column("money_in", "Money in", ColumnType.MONEY, is_summed=True),
         Column("money_out", "Money out", ColumnType.MONEY, is_summed=True),
         Column("amount", "Amount", ColumnType.MONEY, is_summed=True),

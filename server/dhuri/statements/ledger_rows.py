@@ -17,6 +17,7 @@ from dhuri.ledger.chart import STOCK_COST_ACCOUNTS, AccountCode
 from dhuri.ledger.entities import LEDGER_ENTRIES
 from dhuri.ledger.models import LedgerEntry
 from dhuri.ledger.permissions import LEDGER_VIEW, STOCK_VIEW_COST
+from dhuri.ledger.vouchers import NARRATION_SEPARATOR
 from dhuri.parties.entities import PARTIES
 from dhuri.parties.models import Party
 from dhuri.statements.schemas import LedgerRow, LedgerRowPage, RecentLedgerQuery
@@ -24,6 +25,7 @@ from dhuri.statements.schemas import LedgerRow, LedgerRowPage, RecentLedgerQuery
 entries, parties = LEDGER_ENTRIES.table.c, PARTIES.table.c
 
 POSTING_COLUMNS = tuple(entries["date", "ref_type", "ref_id", "ref_number", "narration"])
+PARTY_NAME = select(parties.name).where(parties.id == entries.party_id).label("party_name")
 
 
 def select_account_rows(
@@ -31,9 +33,8 @@ def select_account_rows(
 ) -> Select[Any]:
     if code in STOCK_COST_ACCOUNTS:
         context.caller.require_permission(STOCK_VIEW_COST)
-    party_name = select(parties.name).where(parties.id == entries.party_id).label("party_name")
     return (
-        select(*POSTING_COLUMNS, party_name, (entries.debit - entries.credit).label("amount"))
+        select(*POSTING_COLUMNS, PARTY_NAME, (entries.debit - entries.credit).label("amount"))
         .where(entries.account == code, LEDGER_ENTRIES.build_view_filter(context.caller))
         .order_by(*build_sort_keys("id", is_descending))
     )
@@ -52,9 +53,9 @@ def select_party_rows(
         context.caller.require_permission(STOCK_VIEW_COST)
     net_debit = func.sum(entries.debit - entries.credit)
     return (
-        select(*POSTING_COLUMNS, net_debit.label("amount"))
+        select(*POSTING_COLUMNS, PARTY_NAME, net_debit.label("amount"))
         .where(is_of_party, LEDGER_ENTRIES.build_view_filter(context.caller))
-        .group_by(entries.posting_id, *POSTING_COLUMNS)
+        .group_by(entries.posting_id, entries.party_id, *POSTING_COLUMNS)
         .having(net_debit != 0)
         .order_by(*build_sort_keys("posting_id", is_descending))
     )
@@ -78,9 +79,8 @@ def list_recent_rows(context: ReadContext, query: RecentLedgerQuery) -> LedgerRo
 
     rows = []
     for posting in context.fetch_rows(statement.limit(query.limit)):
-        rows.append(
-            LedgerRow(**describe_posting(posting), amount=posting["amount"], balance=balance)
-        )
+        description = describe_posting(posting, shows_party=not query.party_id)
+        rows.append(LedgerRow(**description, amount=posting["amount"], balance=balance))
         balance -= posting["amount"]
     return LedgerRowPage(items=rows)
 
@@ -99,13 +99,17 @@ def fetch_sums(context: ReadContext, statement: Select[Any]) -> list[Decimal]:
     return [round_money(total or ZERO) for total in sums]
 
 
-def describe_posting(posting: Record) -> Record:
+def describe_posting(posting: Record, shows_party: bool = True) -> Record:
+    """Split the party's name and the narration into a title and details, without repetition."""
     narration = posting["narration"] or posting["ref_type"].replace("_", " ").capitalize()
-    party_name = posting.get("party_name")
+    party_name = posting["party_name"]
+    parts = [part for part in narration.split(NARRATION_SEPARATOR) if part != party_name]
+    if party_name and (shows_party or not parts):
+        parts.insert(0, party_name)
     return {
         "date": posting["date"],
-        "name": party_name or narration,
-        "narration": narration if party_name else "",
+        "name": parts[0],
+        "narration": NARRATION_SEPARATOR.join(parts[1:]),
         "number": posting["ref_number"],
         "link": RecordLink(posting["ref_type"], posting["ref_id"]),
     }

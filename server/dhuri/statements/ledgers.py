@@ -67,7 +67,7 @@ def build_party_ledger(context: ReadContext, params: ReportParams) -> ReportResu
     )
     is_of_party = col(LedgerEntry.party_id) == params.party_id
     opening = fetch_opening_balance(context, params, LedgerEntry, is_of_party)
-    return build_ledger(context, params, statement, turnover_statement, opening)
+    return build_ledger(context, params, statement, turnover_statement, opening, shows_party=False)
 
 
 def build_ledger(
@@ -76,6 +76,7 @@ def build_ledger(
     statement: Select[Any],
     turnover_statement: Select[Any],
     opening: Decimal,
+    shows_party: bool = True,
 ) -> ReportResult:
     """Page through `statement`. The opening balance is row 0, so entries are offset by one."""
     balance = opening
@@ -93,7 +94,8 @@ def build_ledger(
     for posting in postings:
         balance += posting["amount"]
         side = "debit" if posting["amount"] > 0 else "credit"
-        rows.append(describe_posting(posting) | {side: abs(posting["amount"]), "balance": balance})
+        figures = {side: abs(posting["amount"]), "balance": balance}
+        rows.append(describe_posting(posting, shows_party) | figures)
 
     debit, credit = fetch_sums(context, turnover_statement)
     closing = opening + debit - credit
@@ -136,8 +138,8 @@ POSTING_REPORT_COLUMNS = (
     Column("date", "Date", ColumnType.DATE),
     Column("name", "Particulars"),
     Column("number", "Number", ColumnType.CODE),
+    Column("narration", "Details"),
 )
-NARRATION_COLUMN = Column("narration", "Details")
 AMOUNT_COLUMNS = (
     Column("debit", "Debit", ColumnType.MONEY, is_key_figure=True),
     Column("credit", "Credit", ColumnType.MONEY, is_key_figure=True),
@@ -156,7 +158,7 @@ ACCOUNT_LEDGER = Report(
         PERIOD_FILTER,
         BRANCH_FILTER,
     ],
-    columns=[*POSTING_REPORT_COLUMNS, NARRATION_COLUMN, *AMOUNT_COLUMNS],
+    columns=[*POSTING_REPORT_COLUMNS, *AMOUNT_COLUMNS],
     build=build_account_ledger,
 )
 PARTY_LEDGER = Report(

@@ -1,3 +1,5 @@
+from itertools import dropwhile
+
 from dhuri.core.context import ReadContext
 from dhuri.core.reports import (
     BRANCH_FILTER,
@@ -82,6 +84,7 @@ def build_monthly_chart(books: Books) -> Chart:
         )
         for month_end, movements in books.fetch_monthly_movements().items()
     ]
+    points = list(dropwhile(lambda point: not any(point.values), points))
     return Chart("bar", "By month", ["Income", "Expenses"], points)
 
 
@@ -95,7 +98,7 @@ PROFIT_LOSS = Report(
     filters=[PERIOD_FILTER, BRANCH_FILTER],
     columns=[
         Column("name", "Particulars"),
-        Column("amount", "Amount", ColumnType.MONEY, is_key_figure=True),
+        Column("amount", "This period", ColumnType.MONEY, is_key_figure=True),
         Column("previous", "Previous period", ColumnType.MONEY),
     ],
     build=build_profit_loss,

@@ -17,6 +17,7 @@ class RecentLedgerQuery(BaseModel):
 class LedgerRow(BaseModel):
     date: datetime.date
     name: str
+    narration: str
     number: str
     link: RecordLink
     amount: Decimal = Field(description="Positive for a debit, as is `balance`.")

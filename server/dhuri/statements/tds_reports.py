@@ -191,7 +191,7 @@ TDS_REGISTER = Report(
 )
 TDS_QUARTERLY = Report(
     name="tds-quarterly",
-    title="Quarterly TDS statement",
+    title="Quarterly TDS",
     section="TDS",
     description="Each deduction with its challan, to export for the return",
     icon="file-export-outline",

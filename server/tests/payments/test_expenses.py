@@ -13,6 +13,7 @@ from tests.support.vouchers import (
     build_expense,
     create_expense,
     create_payment,
+    issue_untaxed_document,
     list_open_amounts,
     request_reversal,
 )
@@ -105,6 +106,16 @@ def test_repeated_bill_number_is_refused(owner, contractor):
     owner.post_json("/expenses", body)
 
     assert read_error(owner.post("/expenses", body)) == (409, "duplicate", "supplier_bill_number")
+
+
+def test_bill_already_entered_as_a_purchase_bill_is_refused(owner, contractor):
+    issue_untaxed_document(owner, contractor, 100, "PURCHASE_BILL", supplier_bill_number="A-1")
+
+    response = owner.post(
+        "/expenses", build_expense(100, party_id=contractor["id"], supplier_bill_number="a-1")
+    )
+
+    assert response.json()["message"] == "This bill is already entered as PB/26-27/0001."
 
 
 @pytest.mark.parametrize(

@@ -62,6 +62,12 @@ def test_recent_rows_are_newest_first(owner, customer):
     ]
 
 
+def test_bank_ledger_names_the_party_of_a_payment(owner, customer):
+    [row] = owner.list_records("/recent-ledger-rows", account="bank")
+
+    assert read_fields(row, "name", "narration") == ("Payment received", "Sagar Tractors")
+
+
 def test_sales_role_cannot_read_an_account_ledger(owner):
     assert add_user(owner, "sales").get("/recent-ledger-rows", account="bank").status_code == 403
 

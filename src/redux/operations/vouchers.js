@@ -29,6 +29,7 @@ export const buildOpenItem = (refType, voucher, line) => ({
   ref_type: refType,
   ref_id: voucher.id,
   number: '',
+  reference: voucher.supplier_bill_number ?? voucher.reference,
   date: voucher.date,
   due_date: line.due_date ?? voucher.date,
   amount: line.amount.toFixed(),

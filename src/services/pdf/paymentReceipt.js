@@ -4,7 +4,12 @@ import {formatAmountInWords} from '../../utils/amountInWords';
 import {formatDate} from '../../utils/dates';
 import {toDecimal} from '../../utils/decimal';
 import {formatMoney} from '../../utils/numberFormat';
-import {PAYMENT_DIRECTIONS, formatPaymentMode, getUnallocatedAmount} from '../../utils/payments';
+import {
+  PAYMENT_DIRECTIONS,
+  formatPaymentMode,
+  getTargetId,
+  getUnallocatedAmount,
+} from '../../utils/payments';
 import {formatAddress, joinDetails} from '../../utils/text';
 import {html} from './html';
 import {renderLetterhead, renderPage} from './page';
@@ -29,7 +34,7 @@ const renderAmountRow = (label, amount, className) =>
         <td class="amount">${formatMoney(amount)}</td>
       </tr>`;
 
-const renderSettlementTable = payment =>
+const renderSettlementTable = (payment, getReference) =>
   html`<table>
     <thead>
       <tr>
@@ -38,7 +43,7 @@ const renderSettlementTable = payment =>
       </tr>
     </thead>
     <tbody>
-      ${payment.allocations.map(line => renderAmountRow(line.number, line.amount))}
+      ${payment.allocations.map(line => renderAmountRow(joinDetails(getReference(getTargetId(line)), line.number), line.amount))}
       ${renderAmountRow('On account', getUnallocatedAmount(payment))}
       ${renderAmountRow('Less TDS deducted', toDecimal(payment.tds).neg())}
       ${renderAmountRow('Less discount', toDecimal(payment.discount).neg())}
@@ -46,8 +51,8 @@ const renderSettlementTable = payment =>
     </tbody>
   </table>`;
 
-/** Returns the argument of `sharePdf`. */
-export const buildPaymentPdf = ({payment, party, company, branch}) => {
+/** Returns the argument of `sharePdf`. `getReference(targetId)` gives the party's bill number. */
+export const buildPaymentPdf = ({payment, party, company, branch, getReference}) => {
   const {title, partyLabel} = WORDING[payment.direction];
   const number = payment.number || 'Provisional: not numbered yet';
   const details = html`<p><b>${number}</b></p>
@@ -76,7 +81,7 @@ export const buildPaymentPdf = ({payment, party, company, branch}) => {
       <h2>${formatMoney(payment.amount)}</h2>
       <p>${formatAmountInWords(payment.amount)}</p>
     </section>
-    ${!reversal && renderSettlementTable(payment)}
+    ${!reversal && renderSettlementTable(payment, getReference)}
     <section class="signature">
       <p>For <b>${company.name}</b></p>
       <p class="secondary">Authorised signatory</p>

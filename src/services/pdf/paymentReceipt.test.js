@@ -16,6 +16,7 @@ const PAYMENT = {
 const renderReceipt = (overrides, partyName = 'Sagar Tractors') =>
   buildPaymentPdf({
     payment: {...PAYMENT, ...overrides},
+    getReference: () => '',
     party: {name: partyName},
     company: {name: 'Test Engineering', state_code: '24'},
   }).html;

@@ -138,6 +138,7 @@ def upgrade() -> None:
         sa.Column("ref_type", sa.String(40), nullable=False),
         sa.Column("ref_id", sa.BINARY(16), nullable=False),
         sa.Column("number", sa.String(40), nullable=False),
+        sa.Column("reference", sa.String(120), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("due_date", sa.Date(), nullable=False),
         sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),

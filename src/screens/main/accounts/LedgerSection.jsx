@@ -5,7 +5,7 @@ import {useRecordOpener} from '../../../hooks/useMenu';
 import {useServerQuery} from '../../../hooks/useServerQuery';
 import {buildRequest} from '../../../services/api/requests';
 import {formatBalance} from '../../../utils/accounts';
-import {formatRelativeDate} from '../../../utils/dates';
+import {formatDate} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 import QueryRows from './QueryRows';
 
@@ -15,7 +15,7 @@ const LedgerRow = ({row}) => {
   return (
     <ListRow
       title={row.name}
-      subtitle={joinDetails(formatRelativeDate(row.date), row.number)}
+      subtitle={`${joinDetails(formatDate(row.date, 'D MMM'), row.number)}\n${row.narration}`.trim()}
       value={formatBalance(row.amount)}
       valueDetail={`Bal. ${formatBalance(row.balance)}`}
       onPress={getOpener(row.link.ref_type, row.link.id)}

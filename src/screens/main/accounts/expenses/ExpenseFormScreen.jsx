@@ -16,7 +16,7 @@ import {useGstinConfirmation} from '../../../../hooks/useGstinConfirmation';
 import {createExpense} from '../../../../redux/operations/expenses';
 import {selectBranch} from '../../../../redux/selectors/company';
 import {selectParty} from '../../../../redux/selectors/parties';
-import {selectTdsSectionOptions} from '../../../../redux/selectors/tdsSections';
+import {selectTdsSectionOptions} from '../../../../redux/selectors/tdsRates';
 import {EXPENSE_ENTRY_GROUPS} from '../../../../utils/accounts';
 import {calculateExpense} from '../../../../utils/expenses';
 import {GST_RATE_OPTIONS} from '../../../../utils/gstCodes';

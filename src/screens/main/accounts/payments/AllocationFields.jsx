@@ -1,5 +1,6 @@
 import {useFieldArray, useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
+import CheckRow from '../../../../components/CheckRow';
 import Notice from '../../../../components/Notice';
 import RowGroup from '../../../../components/RowGroup';
 import ChoiceField from '../../../../components/forms/ChoiceField';
@@ -10,7 +11,7 @@ import {parseDecimal, sumDecimals} from '../../../../utils/decimal';
 import {formatMoney, formatNumber} from '../../../../utils/numberFormat';
 import {planAllocations} from '../../../../utils/openAmounts';
 import {sumAllocations} from '../../../../utils/payments';
-import OpenAmountRow from './OpenAmountRow';
+import OpenAmountRow, {describeOpenAmount} from './OpenAmountRow';
 
 const MODE_LABELS = {oldest_first: 'Oldest first', manual: 'Choose'};
 
@@ -49,12 +50,7 @@ const ManualRows = ({targets, plan, availableAmount}) => {
       isChosen ? remove(index) : append({target_id: target.id, amount: ''}, {shouldFocus: false});
     return (
       <View key={target.id}>
-        <OpenAmountRow
-          openAmount={target}
-          icon={isChosen ? 'checkbox-marked-outline' : 'checkbox-blank-outline'}
-          iconTone={isChosen ? 'success' : 'neutral'}
-          onPress={handleToggle}
-        />
+        <CheckRow {...describeOpenAmount(target)} isChecked={isChosen} onPress={handleToggle} />
         {isChosen && (
           <AmountField
             key={fields[index].fieldKey}

@@ -19,15 +19,19 @@ const describeStatus = openAmount => {
     : {valueDetail: `Due ${formatDate(openAmount.due_date, 'D MMM')}`};
 };
 
+/** Returns the props of a ListRow, without an icon. */
+export const describeOpenAmount = openAmount => ({
+  title: openAmount.number,
+  subtitle: joinDetails(
+    openAmount.reference || openAmount.label,
+    formatRelativeDate(openAmount.date),
+  ),
+  value: formatMoney(openAmount.outstanding),
+  ...describeStatus(openAmount),
+});
+
 const OpenAmountRow = ({openAmount, ...rowProps}) => (
-  <ListRow
-    icon={openAmount.icon}
-    title={openAmount.number}
-    subtitle={joinDetails(openAmount.label, formatRelativeDate(openAmount.date))}
-    value={formatMoney(openAmount.outstanding)}
-    {...describeStatus(openAmount)}
-    {...rowProps}
-  />
+  <ListRow icon={openAmount.icon} {...describeOpenAmount(openAmount)} {...rowProps} />
 );
 
 export default OpenAmountRow;

@@ -1,4 +1,4 @@
-import {useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 import Button from '../../../../components/Button';
 import DetailLine from '../../../../components/DetailLine';
 import MissingRecordScreen from '../../../../components/MissingRecordScreen';
@@ -35,6 +35,7 @@ const REVERSAL = {
 
 const PaymentDetailScreen = ({route}) => {
   const {paymentId} = route.params;
+  const store = useStore();
   const payment = useSelector(state => selectPayment(state, paymentId));
   const openAmount = useSelector(state => selectOpenAmount(state, paymentId));
   const party = useSelector(state => selectParty(state, payment?.party_id));
@@ -72,11 +73,12 @@ const PaymentDetailScreen = ({route}) => {
       />
     </>
   );
+  const getReference = targetId => selectOpenAmount(store.getState(), targetId)?.reference;
   const footer = party && (
     <Button
       icon="share-variant-outline"
       label={isReceipt ? 'Share receipt' : 'Share payment advice'}
-      onPress={() => sharePdf(buildPaymentPdf({payment, party, company, branch}))}
+      onPress={() => sharePdf(buildPaymentPdf({payment, party, company, branch, getReference}))}
     />
   );
 

@@ -62,13 +62,15 @@ const VoucherListLayout = ({
       actions={<SyncBadge />}
       header={<SearchBar value={query} onChangeText={setQuery} placeholder={searchPlaceholder} />}
       isWide>
-      <ChipGroup
-        label="Show"
-        options={allViews}
-        value={viewValue}
-        onChange={setViewValue}
-        isScrollable
-      />
+      {views.length > 0 && (
+        <ChipGroup
+          label="Show"
+          options={allViews}
+          value={viewValue}
+          onChange={setViewValue}
+          isScrollable
+        />
+      )}
       <ListDetailLayout
         detailScreen={detail.component}
         paneParams={paneParams}

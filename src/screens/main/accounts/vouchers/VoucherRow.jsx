@@ -3,7 +3,7 @@ import ListRow from '../../../../components/ListRow';
 import {WAITING_TO_SYNC_BADGE} from '../../../../components/StatusBadge';
 import {selectIsWaitingToSync} from '../../../../redux/selectors/queue';
 import {formatVoucherNumber, isReversed} from '../../../../utils/accounts';
-import {formatRelativeDate} from '../../../../utils/dates';
+import {formatDate} from '../../../../utils/dates';
 import {joinDetails} from '../../../../utils/text';
 
 const REVERSED_BADGE = {label: 'Reversed', tone: 'danger'};
@@ -15,7 +15,7 @@ const VoucherRow = ({voucher, badge, ...rowProps}) => {
 
   return (
     <ListRow
-      subtitle={joinDetails(formatRelativeDate(voucher.date), formatVoucherNumber(voucher))}
+      subtitle={joinDetails(formatDate(voucher.date, 'D MMM'), formatVoucherNumber(voucher))}
       badge={isWaiting ? WAITING_TO_SYNC_BADGE : statusBadge}
       {...rowProps}
     />
