@@ -52,7 +52,7 @@ const ColumnMappingSheet = ({
   ];
 
   const describeSample = key => {
-    const sample = sampleRows.find(row => row.values[key])?.values[key];
+    const sample = sampleRows.find(row => /[^-]/.test(row.values[key]))?.values[key];
     return sample && `For example: ${sample.slice(0, MAX_SAMPLE_LENGTH)}`;
   };
 

@@ -52,7 +52,7 @@ export const MatchedTxnList = ({accountCode, matchedTxns, onOpen}) => {
     return (
       <ListRow
         {...describeTxn(txn)}
-        subtitle={joinDetails(formatRelativeDate(txn.date), ...sources)}
+        subtitle={`${formatRelativeDate(txn.date)}\n${joinDetails(...sources)}`}
         onPress={() => onOpen(txn)}
       />
     );
@@ -69,11 +69,14 @@ export const MatchedTxnList = ({accountCode, matchedTxns, onOpen}) => {
 };
 
 /** Entries before the first statement can be matched, but are not known to be outstanding. */
-export const OutstandingEntryList = ({entries, summary}) => {
+export const OutstandingEntryList = ({entries, openRows, summary}) => {
   const getOpener = useRecordOpener();
+  const suggestedIds = new Set(openRows.flatMap(row => row.suggestion?.entry_ids ?? []));
+  const isOutstanding = entry =>
+    !entry.is_cancelled && !suggestedIds.has(entry.id) && entry.date >= summary.first_date;
   return (
     <RecordList
-      records={entries.filter(entry => !entry.is_cancelled && entry.date >= summary.first_date)}
+      records={entries.filter(isOutstanding)}
       renderRow={entry => (
         <ListRow {...describeEntry(entry)} onPress={getOpener(entry.ref_type, entry.ref_id)} />
       )}

@@ -30,11 +30,8 @@ const BalanceCard = ({summary}) => {
   return (
     <Card title={`As on ${formatDate(summary.last_date)}`}>
       <DetailLine isTotal label="In your books" value={formatMoney(summary.book_balance)} />
-      <DetailLine
-        label="Not yet in the bank"
-        value={formatMoney(toDecimal(summary.not_in_bank).neg())}
-      />
-      <DetailLine label="Not yet in your books" value={formatMoney(summary.not_in_books)} />
+      <DetailLine label="Less unmatched in your books" value={formatMoney(summary.not_in_bank)} />
+      <DetailLine label="Add unmatched in the bank" value={formatMoney(summary.not_in_books)} />
       {hasUnexplained && (
         <DetailLine
           label="Unexplained"

@@ -29,19 +29,17 @@ export const describeTxn = txn => ({
 /** Returns "Receipt RC/26-27/0310". */
 export const describeSource = entry => {
   const paymentLabel = isMoneyIn(entry) ? 'Receipt' : 'Payment';
-  return `${SOURCE_LABELS[entry.ref_type] ?? paymentLabel} ${entry.ref_number}`.trim();
+  const label = entry.ref_type === 'payment' ? paymentLabel : SOURCE_LABELS[entry.ref_type];
+  return `${label ?? 'Entry'} ${entry.ref_number}`.trim();
 };
 
 /** Returns the ListRow props of a ledger entry. */
 export const describeEntry = entry => {
   const name = entry.party_name || entry.narration;
+  const details = joinDetails(formatRelativeDate(entry.date), entry.reference);
   return {
     title: name || describeSource(entry),
-    subtitle: joinDetails(
-      formatRelativeDate(entry.date),
-      name && describeSource(entry),
-      entry.reference,
-    ),
+    subtitle: name ? `${describeSource(entry)}\n${details}` : details,
     ...describeAmount(entry),
   };
 };
