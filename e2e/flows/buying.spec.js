@@ -143,3 +143,29 @@ test('a transfer to another GSTIN is taxed, and arrives as far as it is received
   await expect.poll(() => owner.getStockQty(item, godown.id)).toBe(8);
   expect(await owner.getStockQty(item)).toBe(10);
 });
+
+test('a rejected order is corrected, submitted again and approved, all offline', async ({
+  app,
+  owner,
+}) => {
+  const role = (await owner.listRecords('/roles')).find(({key}) => key === 'owner');
+  await owner.post('/workflows', {doc_kind: 'PO', approve_above: 100, approver_role_id: role.id});
+  const order = await postOrder(owner, {item_id: (await owner.createItem()).id, qty: 10, rate: 50});
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await app.openScreen('DocumentDetail', {documentId: order.id});
+  await app.pressButton('Reject');
+  await app.fillField('Reason', 'Rate too high');
+  await app.pressButton('Reject');
+  await expect(app.getText('Rejected: Rate too high')).toBeVisible();
+  await app.pressButton('Edit');
+  await editLine(app, ITEM_NAME, {Rate: '40'});
+  await submitEditor(app);
+  await app.pressButton('Approve');
+
+  await app.setOffline(false);
+
+  await expect
+    .poll(() => owner.get(`/documents/${order.id}`))
+    .toMatchObject({status: 'approved', total: '472.00'});
+});

@@ -67,13 +67,14 @@ test('acceptance check 6: an offline order gets one number after a double retry'
   await submitEditor(app);
   await expect(app.getText(/^Pending #/)).toBeVisible();
   let sendCount = 0;
-  // A pull would confirm the order, and make the retries unnecessary.
-  await page.route(`${API_URL}/sync*`, route =>
-    sendCount <= 2 ? route.abort() : route.continue(),
-  );
+  // Two sends are lost. The third reaches the server twice, and its response is lost.
   await page.route(`${API_URL}/ops`, async route => {
-    const response = await route.fetch();
-    await (++sendCount <= 2 ? route.abort() : route.fulfill({response}));
+    sendCount += 1;
+    if (sendCount === 3) {
+      await route.fetch();
+      await route.fetch();
+    }
+    await route.abort();
   });
 
   await app.setOffline(false);
@@ -257,4 +258,54 @@ test('a sale refused at the credit limit is corrected from the sync queue', asyn
   await submitEditor(app);
 
   await pollDocuments(owner).toMatchObject([{status: 'approved', total: '590.00'}]);
+});
+
+test('a customer and an item are created from within an offline quotation', async ({
+  app,
+  owner,
+}) => {
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await startDocument(app, 'Quotation');
+  await app.pressRow('Choose a customer');
+  await app.fillSearch('Deccan Pumps');
+  await app.pressButton('New customer');
+  await app.pressButton('Save party');
+  await app.pressButton('Add item');
+  await app.fillSearch('Oil seal');
+  await app.pressButton('New item');
+  await app.fillField('SKU', 'OS-1');
+  await app.pressButton('Save item');
+  await app.fillField('Rate', '50');
+  await app.pressButton('Add');
+  await submitEditor(app);
+
+  await app.setOffline(false);
+
+  await pollDocuments(owner).toMatchObject([
+    {party_name: 'Deccan Pumps', subtotal: '50.00', lines: [{name: 'Oil seal'}]},
+  ]);
+});
+
+test('the PDF shows a saved ship-to address and an e-way bill added later', async ({
+  app,
+  owner,
+}) => {
+  await arrangeSale(owner, {
+    shipping_addresses: [{label: 'Unit 2', address: '7 Mill Road', state_code: '24'}],
+  });
+  await app.signIn(owner.email);
+  await enterSale(app, 'Invoice');
+  await app.pressRow('More details');
+  await app.getField('Ship to another address').click();
+  await app.pressChip('Unit 2');
+  await submitEditor(app);
+  await app.pressMenuAction('Transport and references');
+  await app.fillField('E-way bill number', '1010 0000 0001');
+  await app.pressButton('Save');
+  await pollDocuments(owner).toMatchObject([{eway_bill_number: '101000000001'}]);
+
+  await app.pressButton('Share PDF');
+
+  expect((await app.takeSharedFile()).html).toMatch(/7 Mill Road.*101000000001/s);
 });

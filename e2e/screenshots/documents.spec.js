@@ -5,6 +5,19 @@ const {test} = require('../support/fixtures');
 
 const scrollTo = (app, text) => app.getText(text).evaluate(element => element.scrollIntoView());
 
+/** Shares the open document, and writes out/screenshots/pdf/<name>.pdf. */
+const capturePdf = async (app, name) => {
+  await app.pressButton('Share PDF');
+  const {html} = await app.takeSharedFile();
+  const printPage = await app.page.context().newPage();
+  await printPage.setContent(html);
+  await printPage.pdf({
+    path: path.join(ROOT_DIRECTORY, `out/screenshots/pdf/${name}.pdf`),
+    format: 'A4',
+  });
+  await printPage.close();
+};
+
 test('orders', async ({app, signInToDemo, captureScreen}) => {
   await signInToDemo();
   await captureScreen('documents-home', "Today's sales");
@@ -34,6 +47,26 @@ test('invoice editor', async ({app, signInToDemo, captureScreen}) => {
   await app.pressRow('More details');
   await scrollTo(app, 'More details');
   await captureScreen('documents-editor-more-details', 'Rates include GST');
+});
+
+test('a purchase order that awaits approval', async ({app, owner, captureScreen}) => {
+  const role = (await owner.listRecords('/roles')).find(({key}) => key === 'owner');
+  await owner.post('/workflows', {doc_kind: 'PO', approve_above: 50000, approver_role_id: role.id});
+  const supplier = await owner.createParty({type: 'supplier', name: 'Om Steel Traders'});
+  const item = await owner.createItem({name: 'EN8 round bar 32 mm', uom: 'KGS'});
+  const order = await owner.post('/documents', {
+    kind: 'PO',
+    party_id: supplier.id,
+    lines: [{item_id: item.id, qty: 12500000, rate: 66}],
+    submit: true,
+  });
+  await app.signIn(owner.email);
+  await app.openScreen('DocumentDetail', {documentId: order.id});
+  await captureScreen('documents-approval', 'Approve');
+  await app.pressMenuAction('Cancel purchase order');
+  await app.pressButton('Cancel purchase order');
+  await captureScreen('documents-cancelled', 'Cancelled');
+  await capturePdf(app, 'cancelled-purchase-order');
 });
 
 test('a sale from order to invoice', async ({app, owner, captureScreen}) => {
@@ -70,8 +103,10 @@ test('a sale from order to invoice', async ({app, owner, captureScreen}) => {
   await app.openTab('Orders');
   await app.pressRow(order.number);
   await captureScreen('documents-order', 'Pending');
+  await capturePdf(app, 'sales-order');
   await scrollTo(app, 'Linked documents');
   await captureScreen('documents-order-chain', 'Details');
+  await app.openScreen('DocumentDetail', {documentId: order.id});
   await app.pressMenuAction('Make invoice');
   await app.pressRow('From sales order');
   await captureScreen('documents-source-lines', 'Choose items');
@@ -105,6 +140,7 @@ test('a transfer in transit', async ({app, owner, captureScreen}) => {
   await app.signIn(owner.email);
   await app.pressRow('Receive TR/');
   await captureScreen('documents-transfer', 'In transit');
+  await capturePdf(app, 'transfer');
   await app.pressButton('Receive');
   await captureScreen('documents-transfer-receipt', 'Receive stock');
   await app.openScreen('DocumentEditor', {kind: 'PURCHASE_BILL'});
@@ -161,13 +197,6 @@ for (const lineCount of [1, 60]) {
     });
     await app.signIn(owner.email);
     await app.openScreen('DocumentDetail', {documentId: invoice.id});
-    await app.pressButton('Share PDF');
-    const {html} = await app.takeSharedFile();
-    const printPage = await context.newPage();
-    await printPage.setContent(html);
-    await printPage.pdf({
-      path: path.join(ROOT_DIRECTORY, `out/screenshots/pdf/invoice-${lineCount}.pdf`),
-      format: 'A4',
-    });
+    await capturePdf(app, `invoice-${lineCount}`);
   });
 }

@@ -12,6 +12,12 @@ import {WAITING_TO_SYNC_BADGE} from '../StatusBadge';
 
 const SIDE_TONES = {sales: 'success', purchase: 'info'};
 
+// The full label would leave a row too little width for the party's name.
+const getRowBadge = document => ({
+  ...getDocumentBadge(document),
+  ...(document.status === 'submitted' && {label: 'In approval'}),
+});
+
 const selectCounterpartName = (state, document) => {
   if (document.party_id) {
     return document.party_name;
@@ -44,7 +50,7 @@ const DocumentRow = ({document, showsKind, ...rowProps}) => {
           ? formatRupees(document.total)
           : formatCount(document.lines.length, 'item')
       }
-      badge={isWaiting ? WAITING_TO_SYNC_BADGE : getDocumentBadge(document)}
+      badge={isWaiting ? WAITING_TO_SYNC_BADGE : getRowBadge(document)}
       {...rowProps}
     />
   );

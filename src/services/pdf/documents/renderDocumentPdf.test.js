@@ -112,3 +112,9 @@ test('buildUpiLink encodes each value', () => {
     'upi://pay?pa=ab@bank&pn=A%20%26%20B&am=1180.00&cu=INR&tn=INV%2F1',
   );
 });
+
+test('markup in the number of an opening invoice cannot end the style sheet', () => {
+  const page = renderPdf({...buildInvoice(), number: "'}</style><b>"});
+
+  expect(page.match(/<\/style>/g)).toHaveLength(1);
+});

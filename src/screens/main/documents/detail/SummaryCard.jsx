@@ -25,7 +25,10 @@ const SummaryCard = ({document}) => {
     deadline && {label: DEADLINE_LABELS[document.kind], value: formatRelativeDate(deadline)},
     showsSettlement && {label: 'Outstanding', value: formatRate(getOutstandingAmount(document))},
     !showsSettlement &&
-      isPriced(document) && {label: 'Items', value: String(document.lines.length)},
+      isPriced(document) && {
+        label: document.lines.length === 1 ? 'Item' : 'Items',
+        value: String(document.lines.length),
+      },
   ];
 
   return (

@@ -13,7 +13,7 @@ import {selectItem} from '../../../../redux/selectors/items';
 import {toFieldText, toRequestDecimal} from '../../../../utils/decimal';
 import {isPriced} from '../../../../utils/documents';
 import {UNITS} from '../../../../utils/gstCodes';
-import {formatMoney, formatQuantity} from '../../../../utils/numberFormat';
+import {formatMoney, formatNumber, formatQuantity} from '../../../../utils/numberFormat';
 import {joinDetails} from '../../../../utils/text';
 import {MAX_LENGTHS, validateHsn} from '../../../../utils/validation';
 import LinePriceFields from './LinePriceFields';
@@ -53,11 +53,10 @@ const listUnitOptions = item => [
 
 const describeQuantity = (preview, line, item) => {
   const stockQty = findStockQty(preview, line);
+  const {symbol} = UNITS[line.uom];
   return joinDetails(
-    line.uom === item.uom
-      ? UNITS[line.uom].symbol
-      : `${UNITS[line.uom].symbol} = ${formatQuantity(line.base_qty, item.uom)}`,
-    stockQty && `${formatQuantity(stockQty, item.uom)} in stock`,
+    line.uom === item.uom ? symbol : `${symbol} = ${formatQuantity(line.base_qty, item.uom)}`,
+    stockQty && `${formatNumber(stockQty)} in stock`,
   );
 };
 

@@ -2,26 +2,41 @@ import {useFormContext} from 'react-hook-form';
 import Columns from '../../../../components/Columns';
 import SearchSelectField from '../../../../components/forms/SearchSelectField';
 import SelectField from '../../../../components/forms/SelectField';
-import StoreField from '../../../../components/pickers/StoreField';
 import {buildDocumentHeader} from '../../../../redux/operations/documentRecord';
-import {selectUserBranches, selectUserStores} from '../../../../redux/selectors/company';
+import {selectAllLocations, selectUserBranches} from '../../../../redux/selectors/company';
 import {toRecordOptions} from '../../../../utils/collections';
-import {getLocationField} from '../../../../utils/documentKinds';
-import {STATE_OPTIONS} from '../../../../utils/gstCodes';
+import {POSTING_KINDS, getLocationField} from '../../../../utils/documentKinds';
 import {hasInheritedTaxTerms, isRateDifference} from '../../../../utils/documents';
+import {STATE_OPTIONS} from '../../../../utils/gstCodes';
+import {isStore} from '../../../../utils/stock';
 import DocumentDateField from './DocumentDateField';
 
+/** A saved quotation or order is already numbered in the series of its GSTIN. */
+const listBranches = ({state, document, storedDocument}) => {
+  const isNumbered = storedDocument && !POSTING_KINDS.has(document.kind);
+  return selectUserBranches(state).filter(
+    branch => !isNumbered || branch.gstin === storedDocument.branch_gstin,
+  );
+};
+
+/** Returned goods may also come from, or go to, the rejection location. */
+const listLocations = ({state, document}) =>
+  selectAllLocations(state).filter(
+    location =>
+      location.branch_id === document.branch_id &&
+      (isStore(location) || (document.is_stock_return && location.type === 'rejection')),
+  );
+
 /** The date, place of supply, branch and location. A choice with one option is left out. */
-const SupplyFields = ({preview: {state, document}}) => {
-  const {setValue} = useFormContext();
+const SupplyFields = ({preview}) => {
+  const {state, document} = preview;
   const {kind, party_id} = document;
-  const branches = selectUserBranches(state);
+  const {setValue} = useFormContext();
+  const branches = listBranches(preview);
+  const locations = listLocations(preview);
   const locationField = getLocationField(kind);
-  const storeCount = selectUserStores(state).filter(
-    store => store.branch_id === document.branch_id,
-  ).length;
   const showsBranch = branches.length > 1 && !document.source_doc_id;
-  const showsLocation = storeCount > 1 && kind !== 'QUOTE' && !isRateDifference(document);
+  const showsLocation = locations.length > 1 && kind !== 'QUOTE' && !isRateDifference(document);
 
   const handleBranchChange = branchId => {
     const defaults = buildDocumentHeader(state, {kind, party_id, branch_id: branchId});
@@ -53,10 +68,10 @@ const SupplyFields = ({preview: {state, document}}) => {
             />
           )}
           {showsLocation && (
-            <StoreField
+            <SelectField
               name={locationField}
               label={locationField === 'to_location_id' ? 'Receive at' : 'Ship from'}
-              branchId={document.branch_id}
+              options={toRecordOptions(locations)}
             />
           )}
         </Columns>

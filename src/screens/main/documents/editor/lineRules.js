@@ -111,6 +111,10 @@ export const findLineError = (preview, input) => {
   if (input.rate === null && isRateRequired(preview, input)) {
     return 'Enter the rate';
   }
+  const source = isRateDifference(preview.document) && selectLineSource(preview.state, line);
+  if (source && toDecimal(line.taxable).gt(toDecimal(source.line.taxable))) {
+    return 'More than was billed';
+  }
   return !line.batch_number && isBatchRequired(preview, line) ? 'Enter the batch' : undefined;
 };
 

@@ -35,8 +35,20 @@ import {
 } from './documentFilter';
 
 const NO_FILTER = {};
+const COMMON_KINDS = ['INVOICE', 'SO', 'PO', 'PURCHASE_BILL'];
 
 const getPluralLabel = kind => `${DOCUMENT_KINDS[kind].label}s`;
+
+const listKindOptions = viewableKinds => {
+  const kinds = new Set([
+    ...COMMON_KINDS.filter(kind => viewableKinds.includes(kind)),
+    ...viewableKinds,
+  ]);
+  return [
+    {value: null, label: 'All'},
+    ...[...kinds].map(value => ({value, label: getPluralLabel(value)})),
+  ];
+};
 
 const describePeriod = ({dateFrom, dateTo}) =>
   dateFrom && dateFrom === dateTo
@@ -125,10 +137,7 @@ const DocumentListScreen = ({navigation, route}) => {
       <ChipGroup
         isScrollable
         label="Kind of document"
-        options={[
-          {value: null, label: 'All'},
-          ...viewableKinds.map(value => ({value, label: getPluralLabel(value)})),
-        ]}
+        options={listKindOptions(viewableKinds)}
         value={kind}
         onChange={value => navigation.setParams({kind: value})}
       />
