@@ -30,7 +30,7 @@ MONTH_OPTION_COUNT = 60
 DAY_LABELS = {
     "present_days": "Present",
     "paid_leave_days": "Paid leave",
-    "absent_days": "Absent or unpaid leave",
+    "absent_days": "Absent or unpaid",
     "unmarked_days": "Not marked",
 }
 

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {sortDescending} from '../../utils/collections';
-import {isEmployedOn} from '../../utils/hr';
+import {hasNoOutTime, isEmployedOn} from '../../utils/hr';
 import {selectBranchEmployees, selectScheduleLookup} from './employees';
 import {createRecordSelectors} from './records';
 
@@ -10,7 +10,8 @@ const locks = createRecordSelectors('attendance_locks');
 
 /**
  * Selects `getDay(employee, date)`, which returns `{id, employee, date, row, shift, dayOffName,
- * state}`. `state` is a key of DAY_BADGES.
+ * state, hasMissedOut}`. `state` is a key of DAY_BADGES. `hasMissedOut` stays false while an
+ * out-punch can still count for the date.
  */
 export const selectDayLookup = createSelector(
   [attendance.selectAll, selectScheduleLookup],
@@ -22,7 +23,18 @@ export const selectDayLookup = createSelector(
       const schedule = getSchedule(employee);
       const dayOffName = schedule.getDayOffName(date);
       const state = row?.status ?? (dayOffName ? 'off' : 'unmarked');
-      return {id, employee, date, row, shift: schedule.getShift(date), dayOffName, state};
+      const hasMissedOut =
+        Boolean(row) && hasNoOutTime(row) && date < schedule.getWorkDate(new Date().toISOString());
+      return {
+        id,
+        employee,
+        date,
+        row,
+        shift: schedule.getShift(date),
+        dayOffName,
+        state,
+        hasMissedOut,
+      };
     };
   },
 );

@@ -4,16 +4,14 @@ import {
   selectDecisionCheck,
   selectEmployeesById,
   selectOwnEmployee,
-  selectScheduleLookup,
 } from '../../../redux/selectors/employees';
 import {selectLeaveRequests} from '../../../redux/selectors/leave';
-import {addDays, formatRelativeDate, listDates} from '../../../utils/dates';
+import {addDays, formatRelativeDate, getBusinessDate, listDates} from '../../../utils/dates';
 import {
   countLeaveDays,
   describeDateRange,
   describePunchTimes,
   formatDays,
-  hasNoOutTime,
   isPending,
 } from '../../../utils/hr';
 import {joinDetails} from '../../../utils/text';
@@ -66,17 +64,17 @@ export const selectCorrectionAttentionRows = createSelector(
 
 /** Selects the user's own recent days that ended with no out-punch and have no correction. */
 export const selectMissedPunchRows = createSelector(
-  [selectOwnEmployee, selectDayLookup, selectScheduleLookup, selectCorrections],
-  (employee, getDay, getSchedule, corrections) => {
+  [selectOwnEmployee, selectDayLookup, selectCorrections],
+  (employee, getDay, corrections) => {
     if (!employee) {
       return [];
     }
-    const workDate = getSchedule(employee).getWorkDate(new Date().toISOString());
+    const today = getBusinessDate();
     const hasCorrection = date =>
       corrections.some(other => other.employee_id === employee.id && other.date === date);
-    return listDates(addDays(workDate, -CORRECTION_REMINDER_DAY_COUNT), addDays(workDate, -1))
+    return listDates(addDays(today, -CORRECTION_REMINDER_DAY_COUNT), addDays(today, -1))
       .map(date => getDay(employee, date))
-      .filter(({row, date}) => row && hasNoOutTime(row) && !hasCorrection(date))
+      .filter(({hasMissedOut, date}) => hasMissedOut && !hasCorrection(date))
       .map(({id, date}) => ({
         id,
         title: 'You did not punch out',

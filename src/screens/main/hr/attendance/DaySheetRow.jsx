@@ -6,17 +6,17 @@ import Touchable from '../../../../components/Touchable';
 import {useSaveOperation} from '../../../../hooks/useSaveOperation';
 import {markAttendance} from '../../../../redux/operations/attendance';
 import {spacing} from '../../../../theme/index';
-import {formatDuration, getBusinessDate} from '../../../../utils/dates';
-import {DAY_BADGES, describePunchTimes, hasNoOutTime} from '../../../../utils/hr';
+import {formatDuration} from '../../../../utils/dates';
+import {DAY_BADGES, describePunchTimes} from '../../../../utils/hr';
 import {joinDetails} from '../../../../utils/text';
 
 const QUICK_MARK_ICONS = {absent: 'close', present: 'check'};
 
-const describeDay = ({employee, row, shift, dayOffName, date}) =>
+const describeDay = ({employee, row, shift, dayOffName, hasMissedOut}) =>
   row?.in_time
     ? joinDetails(
         describePunchTimes(row),
-        hasNoOutTime(row) && date < getBusinessDate() && 'no out-punch',
+        hasMissedOut && 'no out-punch',
         row.late_minutes && `${formatDuration(row.late_minutes)} late`,
         row.overtime_minutes && `${formatDuration(row.overtime_minutes)} overtime`,
       )
@@ -34,7 +34,7 @@ const DaySheetRow = ({day, canMark, ...rowProps}) => {
           title={day.employee.name}
           subtitle={describeDay(day)}
           badge={hasButtons ? undefined : DAY_BADGES[day.state]}
-          accessory={<View />}
+          accessory={hasButtons && <View />}
           {...rowProps}
         />
       </Stack>

@@ -3,8 +3,8 @@ import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
 import {colors, radii, spacing, surfaces, tones} from '../../../../theme/index';
-import {WEEKDAY_OPTIONS, formatDate, getBusinessDate, getIsoWeekday} from '../../../../utils/dates';
-import {DAY_BADGES, hasNoOutTime, isEmployedOn} from '../../../../utils/hr';
+import {WEEKDAY_OPTIONS, formatDate, getIsoWeekday} from '../../../../utils/dates';
+import {DAY_BADGES, isEmployedOn} from '../../../../utils/hr';
 
 const STATE_SYMBOLS = {present: 'P', half: '½', absent: 'A', leave: 'L', off: 'Off'};
 const COLUMN_PERCENT = 14.28;
@@ -13,11 +13,10 @@ const DayCell = ({day, isSelected, onPress}) => {
   const state = isEmployedOn(day.employee, day.date) ? day.state : 'unmarked';
   const {label, tone} = DAY_BADGES[state];
   const {color, backgroundColor} = tones[tone];
-  const isFlagged = day.row && hasNoOutTime(day.row) && day.date < getBusinessDate();
 
   return (
     <Touchable
-      aria-label={`${formatDate(day.date, 'D MMMM')}: ${isFlagged ? 'No out-punch' : label}`}
+      aria-label={`${formatDate(day.date, 'D MMMM')}: ${day.hasMissedOut ? 'No out-punch' : label}`}
       onPress={onPress}
       style={styles.column}>
       <View
@@ -29,7 +28,7 @@ const DayCell = ({day, isSelected, onPress}) => {
         <Text variant="label" style={{color}}>
           {formatDate(day.date, 'D')}
         </Text>
-        {isFlagged ? (
+        {day.hasMissedOut ? (
           <Icon name="alert-circle" size={16} color={colors.warning} />
         ) : (
           <Text variant="badge" style={{color}}>
