@@ -40,6 +40,7 @@ export const buildLineMoveChanges = (state, document, line, {locationId, ...move
     location: selectLocation(state, locationId),
     at: getServerTimestamp(state),
     batch_number: line.batch_number,
+    expiry_date: line.expiry_date,
     narration: document.party_name,
     ref_type: 'document',
     ref_id: document.id,
