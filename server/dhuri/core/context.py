@@ -2,11 +2,12 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
+from functools import cache
 from itertools import count
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, case, delete, insert, literal, update
+from sqlalchemy import Executable, Table, case, delete, insert, literal, update
 from sqlalchemy.dialects import mysql
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
@@ -34,6 +35,8 @@ class ReadContext:
     session: Session
     caller: Caller
     company: Company
+    resolved_rows: dict[type, dict[UUID, Any]] = field(default_factory=dict, init=False)
+    """What `get_rows` has found in the caller's scope, by model and id."""
 
     def select_rows(self, model: type[RowT]) -> SelectOfScalar[RowT]:
         """Start a query over the rows in the caller's company and scope."""
@@ -50,15 +53,16 @@ class ReadContext:
     def get_rows(
         self, model: type[RowT], row_ids: Iterable[UUID], field: str | None = None
     ) -> dict[UUID, RowT]:
-        """Resolve several ids with one query, as `get_row` does."""
+        """Resolve several ids with at most one query, as `get_row` does."""
         unique_ids = set(row_ids)
-        if not unique_ids:
-            return {}
-        statement = self.select_rows(model).where(col(model.id).in_(unique_ids))
-        rows_by_id = {row.id: row for row in self.session.exec(statement)}
-        if len(rows_by_id) < len(unique_ids):
-            raise build_not_found_error(ENTITIES_BY_MODEL[model], field)
-        return rows_by_id
+        # Bulk statements change a derived table without updating its ORM objects.
+        rows_by_id = self.resolved_rows.setdefault(model, {}) if model.is_audited else {}
+        if missing_ids := unique_ids.difference(rows_by_id):
+            statement = self.select_rows(model).where(col(model.id).in_(missing_ids))
+            rows_by_id.update((row.id, row) for row in self.session.exec(statement))
+            if missing_ids.difference(rows_by_id):
+                raise build_not_found_error(ENTITIES_BY_MODEL[model], field)
+        return {row_id: rows_by_id[row_id] for row_id in sorted(unique_ids)}
 
     def require_reference(self, entity_name: str, row_id: UUID | None, field: str) -> None:
         """Check an optional id of an entity whose package the calling layer may not import."""
@@ -108,6 +112,7 @@ class WriteContext(ReadContext):
         for child_model in ENTITIES_BY_MODEL[type(row)].children.values():
             self.replace_children(child_model, row.id, [])
         self.session.delete(row)
+        self.resolved_rows.pop(type(row), None)
         self.session.flush()
 
     def replace_children(
@@ -165,9 +170,7 @@ class WriteContext(ReadContext):
         """Insert or overwrite rows of a derived table. Their ids must not come from a request."""
         if records:
             self.tracker.track_bulk_write(require_derived_table(model), records)
-            statement = mysql.insert(model.__table__)
-            updates = {name: statement.inserted[name] for name in records[0]}
-            self.execute_bulk(statement.on_duplicate_key_update(updates), records)
+            self.execute_bulk(build_upsert(model.__table__, tuple(records[0])), records)
 
     def increment_records(
         self, model: type[CompanyRow], records: Sequence[Record], amount_fields: Sequence[str]
@@ -175,11 +178,8 @@ class WriteContext(ReadContext):
         """Add `amount_fields` to the rows of a derived table, inserting those that are missing."""
         if records:
             self.tracker.track_bulk_write(require_derived_table(model), records)
-            statement = mysql.insert(model.__table__)
-            stored, inserted = model.__table__.c, statement.inserted
-            updates = {name: stored[name] + inserted[name] for name in amount_fields}
-            updates["revision"] = inserted.revision
-            self.execute_bulk(statement.on_duplicate_key_update(updates), records)
+            statement = build_upsert(model.__table__, ("revision",), tuple(amount_fields))
+            self.execute_bulk(statement, records)
 
     def delete_records(self, model: type[CompanyRow], records: Sequence[Record]) -> None:
         """Delete rows of a derived table. Each record has `id`, and `branch_id` if it has one."""
@@ -191,6 +191,17 @@ class WriteContext(ReadContext):
     def execute_bulk(self, statement: Executable, records: Sequence[Record] | None) -> None:
         self.session.flush()
         self.session.connection().execute(statement, records)
+
+
+@cache
+def build_upsert(
+    table: Table, replaced_fields: tuple[str, ...], added_fields: tuple[str, ...] = ()
+) -> Executable:
+    """Cached, because `inserted` builds an alias of the whole table for each new statement."""
+    statement = mysql.insert(table)
+    replacements = {name: statement.inserted[name] for name in replaced_fields}
+    additions = {name: table.c[name] + statement.inserted[name] for name in added_fields}
+    return statement.on_duplicate_key_update({**replacements, **additions})
 
 
 def require_derived_table(model: type[RowT]) -> type[RowT]:

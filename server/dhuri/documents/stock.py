@@ -1,7 +1,9 @@
 """The stock moves of sales and purchase documents, and their reversal."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from datetime import datetime
+
+from sqlmodel import col
 
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.money import sum_decimals
@@ -13,7 +15,7 @@ from dhuri.documents.sales_returns import iterate_return_inflows
 from dhuri.documents.stock_lines import iterate_stock_lines
 from dhuri.inventory.manual_moves import require_batch_number
 from dhuri.inventory.models import Item, StockMove
-from dhuri.inventory.movements import Inflow, Movement, Outflow, ReversedInflow, StockKey
+from dhuri.inventory.movements import Inflow, Movement, Outflow, ReversedInflow, StockKey, Transfer
 from dhuri.inventory.posting import post_stock_moves
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.posting import LedgerLine, PostingSource, post_ledger_lines
@@ -73,7 +75,10 @@ def reverse_document_stock(
     moves = context.session.exec(statement).all()
     is_sale = document.kind in SALES_KINDS
     account = AccountCode.COST_OF_GOODS_SOLD if is_sale else AccountCode.PRICE_DIFFERENCE
-    post_stock_moves(context, source, [build_reversal(move, account) for move in moves])
+    recalls = list_recall_transfers(context, moves) if document.kind in RECEIPT_KINDS else []
+    post_stock_moves(
+        context, source, [*recalls, *(build_reversal(move, account) for move in moves)]
+    )
 
     if document.kind in RECEIPT_KINDS:
         received_value = sum_decimals(move.value for move in moves)
@@ -82,6 +87,25 @@ def reverse_document_stock(
             LedgerLine(account, -received_value, document.branch_id),
         ]
         post_ledger_lines(context, source, ledger_lines, is_stock_posting=True)
+
+
+def list_recall_transfers(context: ReadContext, receipts: Sequence[StockMove]) -> list[Transfer]:
+    """Bring back what another record, such as an inspection, moved away under a received line."""
+    statement = context.select_company_rows(StockMove).where(
+        col(StockMove.item_id).in_({move.item_id for move in receipts}),
+        col(StockMove.ref_line_id).in_({move.ref_line_id for move in receipts}),
+        StockMove.qty > 0,
+    )
+    return [
+        Transfer(
+            key=StockKey(move.item_id, move.location_id),
+            qty=move.qty,
+            batch_number=move.batch_number,
+            to_location_id=move.counterpart_location_id,
+        )
+        for move in context.session.exec(statement)
+        if move.counterpart_location_id
+    ]
 
 
 def build_reversal(move: StockMove, account: str) -> Movement:

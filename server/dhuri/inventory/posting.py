@@ -109,6 +109,8 @@ class StockPosting:
         parts = take_stock(pool, outflow, self.source.date if outflow.excludes_expired else None)
         self.record_moves(pool, outflow, parts, sign=-1)
         self.add_ledger_line(pool, outflow.debit_account, sum_values(parts))
+        if inflow := outflow.reversed_inflow:
+            discard_latest_cost(pool, calculate_unit_cost(inflow.value, outflow.qty))
         return parts
 
     def apply_transfer(self, pool: StockPool, transfer: Transfer) -> list[Layer]:
@@ -188,6 +190,14 @@ def take_stock(pool: StockPool, movement: Movement, unexpired_on: date | None) -
         if sum_decimals(layer.qty for layer in inflow_layers) >= movement.qty:
             return pool.take_from_layers(inflow_layers, movement.qty, inflow.value)
     return pool.take_from_layers(layers, movement.qty)
+
+
+def discard_latest_cost(pool: StockPool, reversed_unit_cost: Decimal) -> None:
+    """Replace a default cost that came from a reversed inflow with the cost of what is left."""
+    item = pool.item
+    if item.latest_cost == reversed_unit_cost:
+        item.latest_cost = calculate_unit_cost(pool.value, pool.qty) if pool.qty else None
+        item.has_default_cost = item.latest_cost is not None or item.purchase_rate is not None
 
 
 def is_expired(layer: Layer, business_date: date) -> bool:

@@ -45,6 +45,7 @@ def test_cancelling_restores_the_stock_and_every_account(http, valuation, kind):
     assert read_fields(cancelled, "status", "number") == ("cancelled", document["number"])
     assert get_account_balances(owner) == {"inventory": 1000, "stock_adjustment": -1000}
     assert owner.list_records("/last-rates") == []
+    assert owner.get_json(f"/items/{item['id']}")["latest_cost"] == "10.000000"
     assert owner.find_invariant_violations() == []
 
 
@@ -91,9 +92,10 @@ def test_settlement_moves_the_status_in_both_directions(owner, customer, item):
 
 
 def test_a_paid_invoice_needs_a_credit_note_that_stays_open(owner, customer, item):
-    invoice = settle_amount(
-        owner, submit_document(owner, "INVOICE", customer, [build_line(item)]), 1000
-    )
+    invoice = submit_document(owner, "INVOICE", customer, [build_line(item)])
+    payment = {"party_id": customer["id"], "direction": "in", "amount": 1000, "mode": "cash"}
+    allocation = {"document_id": invoice["id"], "amount": 1000}
+    owner.post_json("/payments", payment | {"date": invoice["date"], "allocations": [allocation]})
 
     response = request_action(owner, invoice, "cancel")
     note = convert_document(owner, invoice, "CREDIT_NOTE", is_stock_return=True)

@@ -17,7 +17,7 @@ import {hasAmounts} from '../../../utils/documents';
 import {formatCount, formatMoney} from '../../../utils/numberFormat';
 import {joinDetails} from '../../../utils/text';
 import DocumentDetailScreen from '../documents/detail/DocumentDetailScreen';
-import ApprovalCard from './ApprovalCard';
+import SubmittedDocumentCard from './SubmittedDocumentCard';
 
 const OTHERS_GROUP = 'others';
 
@@ -65,7 +65,7 @@ const ApprovalInboxScreen = ({navigation, route}) => {
     saveOperation(rejectDocument(store.getState(), rejectedDocument, reason), 'Rejected');
 
   const renderCard = document => (
-    <ApprovalCard
+    <SubmittedDocumentCard
       document={document}
       isSelected={document.id === paneParams?.documentId}
       onOpen={() => openDetail({documentId: document.id})}

@@ -2,10 +2,11 @@ import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import Button from '../../../components/Button';
 import CheckRow from '../../../components/CheckRow';
-import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import RecordList from '../../../components/RecordList';
+import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
+import Section from '../../../components/Section';
 import SyncBadge from '../../../components/SyncBadge';
 import {usePartyPicker} from '../../../components/pickers/usePartyPicker';
 import {selectDefaultBranch} from '../../../redux/selectors/company';
@@ -30,7 +31,7 @@ const describeShortfall = ({item, stockQty, demandQty, supplyQty}) =>
 /** Returns the list's rows: each supplier's heading, followed by its suggestions. */
 const listRows = suggestions =>
   [...groupRecords(suggestions, ({item}) => item.preferred_supplier_id ?? NO_SUPPLIER)].flatMap(
-    ([id, group]) => [{id, itemCount: group.length}, ...group],
+    ([id, group]) => [{id}, ...group],
   );
 
 const ReorderScreen = () => {
@@ -58,30 +59,27 @@ const ReorderScreen = () => {
       ? setIsSkippedById({...isSkippedById, [suggestion.id]: isChecked(suggestion)})
       : openPicker();
 
-  const renderHeading = ({id, itemCount}) => {
-    const supplier = id === NO_SUPPLIER ? fallbackSupplier : partiesById.get(id);
-    return (
-      <ListRow
-        title={supplier?.name ?? 'Choose a supplier'}
-        subtitle={joinDetails(
-          formatCount(itemCount, 'item'),
-          id === NO_SUPPLIER && 'no preferred supplier',
-        )}
-        icon="domain"
-        iconTone={supplier ? 'info' : 'warning'}
-        onPress={id === NO_SUPPLIER ? openPicker : undefined}
+  const renderHeading = ({id}) =>
+    id === NO_SUPPLIER ? (
+      <Section
+        title={fallbackSupplier?.name ?? 'No preferred supplier'}
+        actionLabel="Choose a supplier"
+        onAction={openPicker}
       />
+    ) : (
+      <Section title={partiesById.get(id)?.name} />
     );
-  };
 
   const renderSuggestion = suggestion => (
-    <CheckRow
-      title={suggestion.item.name}
-      subtitle={describeShortfall(suggestion)}
-      value={formatQuantity(suggestion.qty, suggestion.item.uom)}
-      isChecked={isChecked(suggestion)}
-      onPress={() => handleToggle(suggestion)}
-    />
+    <RowGroup>
+      <CheckRow
+        title={suggestion.item.name}
+        subtitle={describeShortfall(suggestion)}
+        value={formatQuantity(suggestion.qty, suggestion.item.uom)}
+        isChecked={isChecked(suggestion)}
+        onPress={() => handleToggle(suggestion)}
+      />
+    </RowGroup>
   );
 
   const footer = suggestions.length > 0 && (
@@ -100,6 +98,7 @@ const ReorderScreen = () => {
       footer={footer}>
       <RecordList
         records={rows}
+        hasSeparateCards
         renderRow={row => (row.item ? renderSuggestion(row) : renderHeading(row))}
         header={
           rows.length > 0 && (

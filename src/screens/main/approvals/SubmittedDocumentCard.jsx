@@ -9,7 +9,6 @@ import Text from '../../../components/Text';
 import DocumentRow from '../../../components/records/DocumentRow';
 import {selectRole, selectUser} from '../../../redux/selectors/company';
 import {spacing} from '../../../theme';
-import {formatTimeAgo} from '../../../utils/dates';
 import {formatQuantity} from '../../../utils/numberFormat';
 import {joinDetails} from '../../../utils/text';
 
@@ -17,21 +16,20 @@ const describeLines = ([{name, qty, uom}, ...otherLines]) =>
   joinDetails(name, formatQuantity(qty, uom), otherLines.length > 0 && `${otherLines.length} more`);
 
 /** A submitted document. It shows the decision buttons when it has their handlers. */
-const ApprovalCard = ({document, isSelected, onOpen, onApprove, onReject}) => {
+const SubmittedDocumentCard = ({document, isSelected, onOpen, onApprove, onReject}) => {
   const lastEvent = document.events.at(-1);
   const user = useSelector(state => selectUser(state, lastEvent.user_id));
   const role = useSelector(state => selectRole(state, document.approver_role_id));
 
   return (
     <RowGroup>
-      <DocumentRow document={document} isSelected={isSelected} onPress={onOpen} />
+      <DocumentRow document={document} badge={undefined} isSelected={isSelected} onPress={onOpen} />
       <Stack gap="sm" style={styles.body}>
         <RecordSyncNotice recordId={document.id} />
         <Text>{describeLines(document.lines)}</Text>
         <Text variant="caption">
           {joinDetails(
             user && `${lastEvent.action === 'approved' ? 'Approved' : 'Submitted'} by ${user.name}`,
-            formatTimeAgo(lastEvent.at),
             !onApprove && role && `waiting for ${role.name}`,
           )}
         </Text>
@@ -50,4 +48,4 @@ const styles = StyleSheet.create({
   body: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
 });
 
-export default ApprovalCard;
+export default SubmittedDocumentCard;
