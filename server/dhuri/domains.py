@@ -23,6 +23,7 @@ from dhuri.statements.domain import DOMAIN as STATEMENTS
 from dhuri.sync.domain import DOMAIN as SYNC
 from dhuri.tds.domain import DOMAIN as TDS
 from dhuri.users.domain import DOMAIN as USERS
+from dhuri.warehouse.domain import DOMAIN as WAREHOUSE
 
 DOMAINS = (
     AUTH,
@@ -38,6 +39,7 @@ DOMAINS = (
     DOCUMENTS,
     PRODUCTION,
     PAYMENTS,
+    WAREHOUSE,
     QUALITY,
     BANKING,
     REPORTS,

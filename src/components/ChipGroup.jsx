@@ -1,7 +1,10 @@
+import {useCallback, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, radii, sizes, spacing} from '../theme';
 import Text from './Text';
 import Touchable from './Touchable';
+
+const SELECTED_CHIP_INSET = 160;
 
 /**
  * One choice among `options`, or several when `value` is an array. The chips wrap, or scroll across
@@ -10,6 +13,24 @@ import Touchable from './Touchable';
 const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
   const isMultiple = Array.isArray(value);
 
+  const stripRef = useRef(null);
+  const chipOffsetsRef = useRef(new Map());
+
+  // A link can select a chip that lies beyond the edge of the screen.
+  const scrollToSelection = useCallback(() => {
+    const offset = chipOffsetsRef.current.get(value);
+    if (offset !== undefined) {
+      stripRef.current?.scrollTo({x: Math.max(offset - SELECTED_CHIP_INSET, 0)});
+    }
+  }, [value]);
+  useEffect(scrollToSelection, [scrollToSelection]);
+
+  const handleChipLayout = (option, {nativeEvent}) => {
+    chipOffsetsRef.current.set(option.value, nativeEvent.layout.x);
+    if (option.value === value) {
+      scrollToSelection();
+    }
+  };
   const toggleValue = optionValue =>
     value.includes(optionValue)
       ? value.filter(other => other !== optionValue)
@@ -28,6 +49,7 @@ const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
             role={isMultiple ? 'checkbox' : 'radio'}
             aria-checked={isSelected}
             onPress={() => onChange(isMultiple ? toggleValue(option.value) : option.value)}
+            onLayout={isScrollable ? event => handleChipLayout(option, event) : undefined}
             style={styles.target}>
             <View style={[styles.chip, isSelected && styles.selected]}>
               <Text variant="label" color={isSelected ? 'onDark' : 'text'}>
@@ -42,6 +64,7 @@ const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
 
   return isScrollable ? (
     <ScrollView
+      ref={stripRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

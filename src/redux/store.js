@@ -1,7 +1,9 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
+import {showErrorToast} from '../services/toasts';
 import reduceEntities from './entitiesSlice';
 import pendingOpsReducer from './pendingOpsSlice';
+import scanDraftsReducer from './scanDraftsSlice';
 import sessionReducer, {initialSession} from './sessionSlice';
 import syncReducer from './syncSlice';
 import {restoreSession} from './thunks/session';
@@ -12,11 +14,18 @@ export const createStore = (adapters, defaultServerUrl = '') => {
   const services = {adapters, apiClient: null, syncEngine: null, syncListener: null};
   // With its default timeout, redux-persist overwrites a row that it reads too slowly.
   const persistConfig = {key: 'session', version: 1, storage: adapters.storage, timeout: 0};
+  const scanDraftsConfig = {
+    ...persistConfig,
+    key: 'scanDrafts',
+    writeFailHandler: () =>
+      showErrorToast('The last scan could not be saved. Free up some storage on the phone.'),
+  };
 
   const store = configureStore({
     reducer: {
       entities: reduceEntities,
       pendingOps: pendingOpsReducer,
+      scanDrafts: persistReducer(scanDraftsConfig, scanDraftsReducer),
       session: persistReducer(persistConfig, sessionReducer),
       sync: syncReducer,
     },

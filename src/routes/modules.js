@@ -24,6 +24,7 @@ import qualityRoutes from './qualityRoutes';
 import reportRoutes from './reportRoutes';
 import tdsDepositRoutes from './tdsDepositRoutes';
 import tdsRoutes from './tdsRoutes';
+import warehouseRoutes from './warehouseRoutes';
 
 // Each module's route file lists its screens, and the entries that it adds to the menus of shared
 // screens. docs/architecture.md describes the menus. An entry shows when the user holds any of its
@@ -54,6 +55,7 @@ const MODULES = [
   reportRoutes,
   tdsDepositRoutes,
   tdsRoutes,
+  warehouseRoutes,
 ];
 
 export const SCREENS = MODULES.flatMap(module => module.screens);

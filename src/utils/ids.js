@@ -7,6 +7,8 @@ export const generateId = () => uuidV7();
 export const deriveStockBalanceId = (itemId, locationId, holderId) =>
   uuidV5(`${locationId}:${holderId ?? ''}`, itemId);
 
+export const deriveBinId = (itemId, locationId) => uuidV5(`bin:${locationId}`, itemId);
+
 export const derivePartyBalanceId = (partyId, branchId) => uuidV5(branchId, partyId);
 
 export const deriveVirtualLocationId = (branchId, locationType, partyId) =>

@@ -1,4 +1,4 @@
-import {sortDescending} from './collections';
+import {sortDescending, sortRecords} from './collections';
 import {countDaysBetween, getBusinessDate} from './dates';
 import {ZERO, toDecimal} from './decimal';
 
@@ -9,8 +9,21 @@ export const STORE_TYPE_LABELS = {warehouse: 'Warehouse', factory: 'Factory', sh
 /** Only stock in a store is available for sale and counts against the reorder level. */
 export const isStore = location => location?.type in STORE_TYPE_LABELS;
 
+/** Without a `branchId`, every record matches. */
+export const isInBranch = (record, branchId) => !branchId || record.branch_id === branchId;
+
 export const isLowStock = (item, availableQty) =>
   !item.is_service && Number(item.reorder_level) > 0 && availableQty.lte(item.reorder_level);
+
+export const formatBin = binLabel => binLabel && `Bin ${binLabel}`;
+
+const padNumbers = text => text.replace(/\d+/g, digits => digits.padStart(8, '0'));
+
+/** Sorts `{item, binLabel}` rows with A-2 before A-10. Rows without a bin follow, by name. */
+export const sortByBin = rows =>
+  sortRecords(rows, ({item, binLabel}) =>
+    (binLabel ? `0 ${padNumbers(binLabel)} ${item.name}` : `1 ${item.name}`).toLowerCase(),
+  );
 
 const AGE_BUCKETS = [
   {label: '0–30 d', maxDayCount: 30},

@@ -15,6 +15,7 @@ from dev.server.demo.payments import load_payments
 from dev.server.demo.pricing import load_pricing
 from dev.server.demo.production import load_production
 from dev.server.demo.quality import load_quality
+from dev.server.demo.warehouse import load_warehouse
 from dev.server.logins import LOGINS
 from dhuri.auth.identities import find_identity
 from dhuri.core.database import open_session
@@ -31,6 +32,7 @@ LOADERS = [
     load_hr,
     load_pricing,
     load_documents,
+    load_warehouse,
     load_production,
     load_quality,
     load_payments,

@@ -122,12 +122,20 @@ class StockMove(StockRow, table=True):
 
 class StockCount(CompanyRow, table=True):
     __tablename__ = "stock_counts"
+    __table_args__ = (Index(None, "location_count_id"),)
+    restricted_fields = dict.fromkeys(["difference_value"], STOCK_VIEW_COST)
     is_immutable = True
 
     item_id: UUID = columns.reference_column("items")
     location_id: UUID = columns.reference_column("locations")
     branch_id: UUID = columns.uuid_column()
+    location_count_id: UUID | None = columns.uuid_column()
+    # None covers every batch of the item, and "" only the stock that has no batch.
+    batch_number: str | None = columns.string_column(40, default=None)
     counted_qty: Decimal = columns.quantity_column()
     counted_at: datetime.datetime = columns.timestamp_column()
     # The quantity that the count posted.
     difference_qty: Decimal = columns.quantity_column()
+    difference_value: Decimal = columns.money_column()
+    # True when a later count reached the server first.
+    is_superseded: bool = False

@@ -29,6 +29,8 @@ class MovementBase:
     qty: Decimal
     batch_number: str = ""
     """On an outflow, empty takes the earliest expiry."""
+    is_batch_exact: bool = False
+    """Makes an empty `batch_number` take only the stock that has no batch."""
     ref_line_id: UUID | None = None
     error_field: str = "qty"
     """The request field that a shortage is reported on, such as `lines.3.qty`."""

@@ -15,7 +15,7 @@ from dhuri.core.gst_codes import format_quantity
 from dhuri.core.identifiers import generate_id
 from dhuri.core.money import sum_decimals
 from dhuri.core.tables import Record
-from dhuri.inventory.models import StockMove
+from dhuri.inventory.models import Item, StockMove
 from dhuri.inventory.movements import Inflow, Movement, Outflow, StockKey, Transfer
 from dhuri.inventory.stock_pools import StockPool, load_pools, save_pools
 from dhuri.inventory.valuation import Layer, add_value, calculate_unit_cost
@@ -71,9 +71,7 @@ class StockPosting:
         if movement.qty <= 0:
             raise ValueError(f"qty must be positive, got {movement.qty}")
         pool = self.pools[movement.key]
-        if pool.item.is_service:
-            message = f"{pool.item.name} is a service, so it has no stock."
-            raise InvalidInputError(message, field=movement.error_field)
+        require_stock_item(pool.item, movement.error_field)
 
         first_move_index = len(self.moves)
         match movement:
@@ -167,11 +165,17 @@ class StockPosting:
         self.ledger_lines.append(LedgerLine(account, amount, pool.location.branch_id))
 
 
+def require_stock_item(item: Item, field: str) -> None:
+    if item.is_service:
+        raise InvalidInputError(f"{item.name} is a service, so it has no stock.", field=field)
+
+
 def take_stock(pool: StockPool, movement: Movement, unexpired_on: date | None) -> list[Layer]:
     layers = [layer for layer in pool.layers.values() if layer.qty]
     description = pool.item.name
-    if movement.batch_number:
+    if movement.batch_number or movement.is_batch_exact:
         layers = [layer for layer in layers if layer.batch_number == movement.batch_number]
+    if movement.batch_number:
         description += f" in batch {movement.batch_number}"
     if unexpired_on and any(is_expired(layer, unexpired_on) for layer in layers):
         layers = [layer for layer in layers if not is_expired(layer, unexpired_on)]

@@ -81,6 +81,10 @@ class StockMoveQuery(StockQuery):
     ref_id: UUID | None = None
 
 
+class StockCountQuery(StockQuery):
+    location_count_id: UUID | None = None
+
+
 class StockEntry(CreateModel):
     item_id: UUID
     batch_number: BatchNumber = ""
@@ -104,9 +108,14 @@ class StockTransferCreate(StockEntry):
     qty: PositiveQuantity
 
 
-class StockCountCreate(CreateModel):
+class CountLine(CreateModel):
     item_id: UUID
-    location_id: UUID
+    batch_number: BatchNumber | None = Field(None, description="Default: every batch together.")
+    expiry_date: BusinessDate | None = Field(None, description="For a batch that is not in stock.")
     counted_qty: Quantity
     counted_at: Timestamp | None = None
     unit_cost: UnitCost | None = Field(None, description="For a surplus, as on stock in.")
+
+
+class StockCountCreate(CountLine):
+    location_id: UUID

@@ -9,6 +9,7 @@ from dhuri.inventory.entities import STOCK_BALANCES, STOCK_COUNTS, STOCK_LAYERS,
 from dhuri.inventory.permissions import STOCK_COUNT, STOCK_MOVE, STOCK_VIEW
 from dhuri.inventory.schemas import (
     StockCountCreate,
+    StockCountQuery,
     StockMoveCreate,
     StockMoveQuery,
     StockQuery,
@@ -47,7 +48,7 @@ def create_stock_transfer(body: StockTransferCreate, writer: StockWriter) -> Res
 
 
 @router.get("/stock-counts", response_model=STOCK_COUNTS.page_schema)
-def list_stock_counts(query: Annotated[StockQuery, Query()], reader: StockReader) -> Response:
+def list_stock_counts(query: Annotated[StockCountQuery, Query()], reader: StockReader) -> Response:
     return reader.run_query(
         list_page, STOCK_COUNTS, query, sort_field="counted_at", is_descending=True
     )

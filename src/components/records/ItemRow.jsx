@@ -17,10 +17,10 @@ const getStockBadge = (item, totalQty) => {
   return isLowStock(item, totalQty) ? {label: 'Low', tone: 'warning'} : undefined;
 };
 
-/** An item with its stock at `locationId`, or in all of the user's stores. */
-const ItemRow = ({item, locationId, ...rowProps}) => {
-  const stock = useSelector(state => selectItemStock(state, item.id, locationId));
-  const totalStock = useSelector(state => selectItemStock(state, item.id));
+/** An item with its stock at `locationId`, or in the stores of `branchId` or of every branch. */
+const ItemRow = ({item, locationId, branchId, ...rowProps}) => {
+  const stock = useSelector(state => selectItemStock(state, item.id, locationId, branchId));
+  const totalStock = useSelector(state => selectItemStock(state, item.id, null, branchId));
   const isWaiting = useSelector(state => selectIsItemWaitingToSync(state, item.id));
   const canViewStock = usePermission('stock.view');
   const canViewCost = usePermission('stock.view_cost');

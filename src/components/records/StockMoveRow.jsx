@@ -54,7 +54,7 @@ const StockMoveRow = ({move, showsItem}) => {
         move.batch_number && `Batch ${move.batch_number}`,
         formatRelativeDate(move.date),
       )}
-      valueDetail={canViewCost ? formatMoney(toDecimal(move.value).abs()) : undefined}
+      valueDetail={canViewCost && move.value ? formatMoney(toDecimal(move.value).abs()) : undefined}
       badge={isWaiting ? WAITING_TO_SYNC_BADGE : undefined}
       onPress={
         getOpener(move.ref_type, move.ref_id) ??

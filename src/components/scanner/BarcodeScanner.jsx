@@ -14,9 +14,18 @@ const REPEAT_GAP_MS = 1200;
 
 /**
  * A viewfinder that calls `onCode(text)` once per scan, and falls back to typing without a camera.
- * It fills its parent. `toolbar` stands left of its buttons, and `caption` below the frame.
+ * It fills its parent. `toolbar` stands left of its buttons, and `caption` below the frame. With
+ * `isCompact` the buttons stand in a column beside the frame, for a parent of little height.
  */
-const BarcodeScanner = ({onCode, isPaused, toolbar, caption, inputLabel, topInset = 0}) => {
+const BarcodeScanner = ({
+  onCode,
+  isPaused,
+  isCompact,
+  toolbar,
+  caption,
+  inputLabel,
+  topInset = 0,
+}) => {
   const {camera, device} = useAdapters();
   const {BarcodeCamera, useCameraStatus} = camera;
   const permissionStatus = useCameraStatus();
@@ -41,7 +50,7 @@ const BarcodeScanner = ({onCode, isPaused, toolbar, caption, inputLabel, topInse
   };
 
   return (
-    <View style={[styles.scanner, {paddingTop: topInset}]}>
+    <View style={[styles.scanner, isCompact && styles.compactScanner, {paddingTop: topInset}]}>
       {isScanning && (
         <BarcodeCamera
           isActive={isFocused && isAppActive}
@@ -50,8 +59,8 @@ const BarcodeScanner = ({onCode, isPaused, toolbar, caption, inputLabel, topInse
           onError={() => setHasCameraError(true)}
         />
       )}
-      <Stack isRow gap="none" style={styles.toolbar}>
-        <Stack isRow isFlexible gap="xs">
+      <Stack isRow={!isCompact} gap="none" style={styles.toolbar}>
+        <Stack isRow isFlexible={!isCompact} gap="xs">
           {toolbar}
         </Stack>
         {isScanning && (
@@ -71,7 +80,7 @@ const BarcodeScanner = ({onCode, isPaused, toolbar, caption, inputLabel, topInse
           />
         )}
       </Stack>
-      <View style={styles.viewport}>
+      <View style={[styles.viewport, isCompact && styles.compactViewport]}>
         {isScanning ? (
           <>
             <View style={styles.frame}>
@@ -93,6 +102,7 @@ const BarcodeScanner = ({onCode, isPaused, toolbar, caption, inputLabel, topInse
 
 const styles = StyleSheet.create({
   scanner: {backgroundColor: colors.viewfinder, flex: 1, overflow: 'hidden'},
+  compactScanner: {flexDirection: 'row-reverse'},
   toolbar: {padding: spacing.xs, paddingTop: spacing.md},
   viewport: {
     alignItems: 'center',
@@ -102,6 +112,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingBottom: spacing.xl,
   },
+  compactViewport: {gap: spacing.sm, paddingBottom: spacing.md, paddingTop: spacing.md},
   frame: {
     borderColor: colors.onDark,
     borderRadius: radii.tile,

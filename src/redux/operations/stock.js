@@ -10,7 +10,7 @@ import {buildStockChanges, estimateInflowValue, estimateOutflowValue} from './st
 const describeStock = (item, qty) =>
   `${formatQuantity(toDecimal(qty).abs(), item.uom)} ${item.name}`;
 
-const estimateSignedValue = ({item, balance, unitCost}, signedQty) =>
+export const estimateSignedValue = ({item, balance, unitCost}, signedQty) =>
   signedQty.gt(0)
     ? estimateInflowValue(item, signedQty, unitCost)
     : estimateOutflowValue(balance, signedQty.abs()).neg();
@@ -90,19 +90,21 @@ export const createStockTransfer = ({item, location, destination, balance, qty, 
   };
 };
 
-/** `qty` is the counted quantity. */
-export const createStockCount = entry => {
-  const {item, location, balance, qty, unitCost, at} = entry;
-  const count = {
-    id: generateId(),
-    item_id: item.id,
-    location_id: location.id,
-    counted_qty: qty,
-    counted_at: at,
-  };
-  const difference = toDecimal(qty).minus(balance?.qty ?? 0);
-  const value = estimateSignedValue(entry, difference);
-  const changes = [insertRecord('stock_counts', {...count, difference_qty: difference.toFixed()})];
+/**
+ * Returns the optimistic changes of `line`, a CountLine that exceeds the books by `difference`.
+ * `source` holds the `ref_type` and `ref_id` of the correcting move.
+ */
+export const buildCountChanges = ({item, location, balance, line, difference}, source) => {
+  const value = estimateSignedValue({item, balance, unitCost: line.unit_cost}, difference);
+  const changes = [
+    insertRecord('stock_counts', {
+      ...line,
+      location_id: location.id,
+      location_count_id: source.ref_type === 'location_count' ? source.ref_id : null,
+      difference_qty: difference.toFixed(),
+      difference_value: value.toFixed(),
+    }),
+  ];
   if (!difference.eq(0)) {
     changes.push(
       ...buildStockChanges({
@@ -110,21 +112,49 @@ export const createStockCount = entry => {
         location,
         qty: difference,
         value,
-        at,
-        ref_type: 'stock_count',
+        at: line.counted_at,
+        batch_number: line.batch_number,
+        expiry_date: line.expiry_date,
+        narration: 'Count difference',
+        ...source,
       }),
     );
   }
   if (balance?.needs_recount) {
     changes.push(updateRecord('stock_balances', balance.id, {needs_recount: false}));
   }
+  return changes;
+};
+
+/** `qty` is the counted quantity, and `bookQty` the stock of the batch in `details`, or of all. */
+export const createStockCount = ({
+  item,
+  location,
+  balance,
+  qty,
+  bookQty,
+  unitCost,
+  at,
+  details,
+}) => {
+  const line = {
+    id: generateId(),
+    item_id: item.id,
+    counted_qty: qty,
+    counted_at: at,
+    unit_cost: unitCost,
+    ...details,
+  };
   return {
-    request: buildRequest('POST', '/stock-counts', {body: {...count, unit_cost: unitCost}}),
+    request: buildRequest('POST', '/stock-counts', {body: {...line, location_id: location.id}}),
     summary: {
       title: `Count: ${describeStock(item, qty)}`,
       detail: location.name,
       icon: 'clipboard-check-outline',
     },
-    optimistic_changes: changes,
+    optimistic_changes: buildCountChanges(
+      {item, location, balance, line, difference: toDecimal(qty).minus(bookQty)},
+      {ref_type: 'stock_count', ref_id: line.id},
+    ),
   };
 };

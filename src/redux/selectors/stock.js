@@ -1,8 +1,8 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {groupRecords, sortByName, sortDescending} from '../../utils/collections';
 import {sumDecimals} from '../../utils/decimal';
-import {isLowStock, isStore} from '../../utils/stock';
-import {selectLocationsById} from './company';
+import {isInBranch, isLowStock, isStore} from '../../utils/stock';
+import {selectBranchFilter, selectLocationsById} from './company';
 import {selectUnsortedItems} from './items';
 import {selectIsWaitingToSync} from './queue';
 import {createRecordSelectors} from './records';
@@ -66,29 +66,43 @@ const sumBalances = weakMapMemoize((...itemBalances) => ({
 }));
 
 /**
- * Selects `getStock(itemId, locationId)`, which returns `{qty, value}` at that location or, without
- * one, in all of the user's stores.
+ * Selects `getStock(itemId, locationId, branchId)`, which returns `{qty, value}` at that location
+ * or, without one, in the stores of that branch or of all the user's branches.
  */
 export const selectStockLookup = createSelector(
   [selectBalancesByItemId, selectLocationsById],
-  (balancesByItemId, locationsById) => (itemId, locationId) => {
-    const isIncluded = ({location_id}) =>
-      locationId ? location_id === locationId : isStore(locationsById.get(location_id));
+  (balancesByItemId, locationsById) => (itemId, locationId, branchId) => {
+    const isIncluded = balance =>
+      locationId
+        ? balance.location_id === locationId
+        : isStore(locationsById.get(balance.location_id)) && isInBranch(balance, branchId);
     return sumBalances(...(balancesByItemId.get(itemId) ?? NO_RECORDS).filter(isIncluded));
   },
 );
 
-export const selectItemStock = (state, itemId, locationId) =>
-  selectStockLookup(state)(itemId, locationId);
+export const selectItemStock = (state, itemId, locationId, branchId) =>
+  selectStockLookup(state)(itemId, locationId, branchId);
 
-export const selectTotalStockValue = createSelector([balances.selectAll], allBalances =>
-  sumDecimals(allBalances.map(balance => balance.value)),
+/** Follows the branch chosen on Home. */
+export const selectTotalStockValue = createSelector(
+  [balances.selectAll, selectBranchFilter],
+  (allBalances, branch) =>
+    sumDecimals(
+      allBalances.filter(balance => isInBranch(balance, branch?.id)).map(balance => balance.value),
+    ),
 );
 
+/** Follows the branch chosen on Home, and omits an item that only other branches have stocked. */
 export const selectLowStockItems = createSelector(
-  [selectUnsortedItems, selectStockLookup],
-  (items, getStock) =>
-    sortByName(items.filter(item => !item.archived && isLowStock(item, getStock(item.id).qty))),
+  [selectUnsortedItems, selectStockLookup, selectBalancesByItemId, selectBranchFilter],
+  (items, getStock, balancesByItemId, branch) => {
+    const isStockedInBranch = item =>
+      balancesByItemId.get(item.id)?.some(balance => isInBranch(balance, branch?.id)) ?? true;
+    const isLow = item => isLowStock(item, getStock(item.id, null, branch?.id).qty);
+    return sortByName(
+      items.filter(item => !item.archived && isLow(item) && isStockedInBranch(item)),
+    );
+  },
 );
 
 export const selectIsItemWaitingToSync = (state, itemId) =>
@@ -118,6 +132,7 @@ export const selectItemMoves = createSelector(
   (allMoves, itemId) => allMoves.filter(move => move.item_id === itemId),
 );
 
-export const selectStockCounts = createSelector([counts.selectAll], allCounts =>
-  sortDescending(allCounts, count => Date.parse(count.counted_at)),
-);
+/** Selects a Map from item id to its cached moves, with both ends of each transfer. */
+export const selectMovesByItemId = createSelector([moves.selectAll], groupByItemId);
+
+export const selectStockCounts = counts.selectAll;

@@ -79,9 +79,13 @@ def upgrade() -> None:
         sa.Column("item_id", sa.BINARY(16), nullable=False),
         sa.Column("location_id", sa.BINARY(16), nullable=False),
         sa.Column("branch_id", sa.BINARY(16), nullable=False),
+        sa.Column("location_count_id", sa.BINARY(16), nullable=True),
+        sa.Column("batch_number", sa.String(40), nullable=True),
         sa.Column("counted_qty", sa.Numeric(precision=18, scale=3), nullable=False),
         sa.Column("counted_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("difference_qty", sa.Numeric(precision=18, scale=3), nullable=False),
+        sa.Column("difference_value", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("is_superseded", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_stock_counts_item_id")),
         sa.ForeignKeyConstraint(
             ["location_id"], ["locations.id"], name=op.f("fk_stock_counts_location_id")
@@ -92,6 +96,12 @@ def upgrade() -> None:
         op.f("ix_stock_counts_company_id_revision"),
         "stock_counts",
         ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_counts_location_count_id"),
+        "stock_counts",
+        ["location_count_id"],
         unique=False,
     )
     op.create_table(

@@ -6,11 +6,12 @@ import Section from '../../../components/Section';
 import Sheet from '../../../components/Sheet';
 import {selectUserStores} from '../../../redux/selectors/company';
 import {toOptions, toRecordOptions} from '../../../utils/collections';
+import {isInBranch} from '../../../utils/stock';
 
 export const ITEM_VIEW_LABELS = {active: 'All items', low: 'Low stock', archived: 'Archived'};
 
-const InventoryFilterSheet = ({locationId, itemView, onChange, onClose}) => {
-  const stores = useSelector(selectUserStores);
+const InventoryFilterSheet = ({branchId, locationId, itemView, onChange, onClose}) => {
+  const stores = useSelector(selectUserStores).filter(store => isInBranch(store, branchId));
 
   const handleClear = () => {
     onChange({locationId: null, itemView: 'active'});

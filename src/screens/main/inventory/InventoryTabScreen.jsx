@@ -2,36 +2,42 @@ import {useDeferredValue, useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../components/ChipGroup';
 import HeaderButton from '../../../components/HeaderButton';
+import OverflowMenu from '../../../components/OverflowMenu';
 import Screen from '../../../components/Screen';
 import SearchBar from '../../../components/SearchBar';
 import SyncBadge from '../../../components/SyncBadge';
-import {useTabSections} from '../../../hooks/useMenu';
+import {useMenu, useTabSections} from '../../../hooks/useMenu';
 import {usePermission} from '../../../hooks/usePermission';
-import {selectLocation} from '../../../redux/selectors/company';
+import {selectBranchFilter, selectLocation} from '../../../redux/selectors/company';
 import {selectActiveItems} from '../../../redux/selectors/items';
 import {selectTotalStockValue} from '../../../redux/selectors/stock';
 import {formatCompactMoney, formatCount} from '../../../utils/numberFormat';
+import {isInBranch} from '../../../utils/stock';
 import {joinDetails} from '../../../utils/text';
 import InventoryFilterSheet, {ITEM_VIEW_LABELS} from './InventoryFilterSheet';
 
 /** The filter lives in the route's parameters, so that Home can open the tab already filtered. */
 const InventoryTabScreen = ({navigation, route}) => {
-  const {locationId = null, itemView = 'active'} = route.params ?? {};
+  const {locationId: chosenLocationId, itemView = 'active'} = route.params ?? {};
   const {section, chipProps} = useTabSections('inventorySections');
+  const tools = useMenu('inventoryRows');
   const itemCount = useSelector(state => selectActiveItems(state).length);
   const stockValue = useSelector(selectTotalStockValue);
-  const location = useSelector(state => selectLocation(state, locationId));
+  const chosenLocation = useSelector(state => selectLocation(state, chosenLocationId));
+  const branch = useSelector(selectBranchFilter);
   const canViewCost = usePermission('stock.view_cost');
   const canCreateItem = usePermission('item.create');
   const [query, setQuery] = useState('');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const deferredQuery = useDeferredValue(query);
   const {component: SectionContent, searchPlaceholder, hasFilter} = section;
+  const location = chosenLocation && isInBranch(chosenLocation, branch?.id) ? chosenLocation : null;
+  const locationId = location?.id ?? null;
   const filterSummary = hasFilter
     ? joinDetails(itemView !== 'active' && ITEM_VIEW_LABELS[itemView], location?.name)
     : '';
   const totals = joinDetails(
-    formatCount(itemCount, 'item'),
+    branch?.name ?? formatCount(itemCount, 'item'),
     canViewCost && formatCompactMoney(stockValue),
   );
 
@@ -45,6 +51,12 @@ const InventoryTabScreen = ({navigation, route}) => {
           onPress={() => navigation.navigate('ItemForm')}
         />
       )}
+      <OverflowMenu
+        actions={tools.map(tool => ({
+          ...tool,
+          onPress: () => navigation.navigate(tool.screen, tool.params),
+        }))}
+      />
     </>
   );
   const searchBar = (
@@ -64,9 +76,15 @@ const InventoryTabScreen = ({navigation, route}) => {
       actions={actions}
       header={searchBar}>
       <ChipGroup {...chipProps} label="Inventory sections" isScrollable />
-      <SectionContent query={deferredQuery} locationId={locationId} itemView={itemView} />
+      <SectionContent
+        query={deferredQuery}
+        branchId={branch?.id}
+        locationId={locationId}
+        itemView={itemView}
+      />
       {isFilterOpen && (
         <InventoryFilterSheet
+          branchId={branch?.id}
           locationId={locationId}
           itemView={itemView}
           onChange={navigation.setParams}

@@ -10,7 +10,7 @@ import {selectStockedItemIds} from '../../../redux/selectors/stock';
 import ItemDetailScreen from './ItemDetailScreen';
 import {useFilteredItems} from './useFilteredItems';
 
-const ItemListSection = ({query, locationId, itemView}) => {
+const ItemListSection = ({query, branchId, locationId, itemView}) => {
   const navigation = useNavigation();
   const matchingItems = useFilteredItems(itemView, query);
   const stockedItemIds = useSelector(
@@ -30,6 +30,7 @@ const ItemListSection = ({query, locationId, itemView}) => {
     <ItemRow
       item={item}
       locationId={locationId}
+      branchId={branchId}
       isSelected={item.id === paneParams?.itemId}
       onPress={() => openDetail({itemId: item.id})}
     />

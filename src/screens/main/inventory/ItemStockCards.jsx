@@ -4,6 +4,7 @@ import Card from '../../../components/Card';
 import DetailLine from '../../../components/DetailLine';
 import FigureRow from '../../../components/FigureRow';
 import ListRow from '../../../components/ListRow';
+import MenuSections from '../../../components/MenuSections';
 import Notice from '../../../components/Notice';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
@@ -122,6 +123,7 @@ const RecentMoves = ({item}) => {
 const ItemStockCards = ({item}) => (
   <>
     <LocationCard item={item} />
+    <MenuSections menu="itemStockSections" item={item} />
     <AgingCard item={item} />
     <RecentMoves item={item} />
     <ItemValuationCard item={item} />

@@ -9,7 +9,7 @@ import {selectAllLocations, selectBranch, selectUserStores} from '../../../redux
 import {selectBalancesByLocationId, selectLocationTotals} from '../../../redux/selectors/stock';
 import {formatCount, formatRupees} from '../../../utils/numberFormat';
 import {searchByName} from '../../../utils/search';
-import {isStore} from '../../../utils/stock';
+import {isInBranch, isStore} from '../../../utils/stock';
 import LocationStockScreen from './LocationStockScreen';
 
 const LOCATION_ICONS = {
@@ -40,7 +40,7 @@ const LocationRow = ({location, ...rowProps}) => {
 };
 
 /** Lists the user's stores, then each virtual location that holds stock. */
-const LocationListSection = ({query}) => {
+const LocationListSection = ({query, branchId}) => {
   const stores = useSelector(selectUserStores);
   const allLocations = useSelector(selectAllLocations);
   const balancesByLocationId = useSelector(selectBalancesByLocationId);
@@ -49,8 +49,11 @@ const LocationListSection = ({query}) => {
     const virtualLocations = allLocations.filter(
       location => !isStore(location) && balancesByLocationId.has(location.id),
     );
-    return searchByName([...stores, ...virtualLocations], query);
-  }, [stores, allLocations, balancesByLocationId, query]);
+    const branchLocations = [...stores, ...virtualLocations].filter(
+      location => isInBranch(location, branchId) || location.to_branch_id === branchId,
+    );
+    return searchByName(branchLocations, query);
+  }, [stores, allLocations, balancesByLocationId, branchId, query]);
 
   const renderRow = location => (
     <LocationRow

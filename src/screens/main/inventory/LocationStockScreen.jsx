@@ -1,10 +1,12 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import MissingRecordScreen from '../../../components/MissingRecordScreen';
+import OverflowMenu from '../../../components/OverflowMenu';
 import RecordList from '../../../components/RecordList';
 import Screen from '../../../components/Screen';
 import SearchBar from '../../../components/SearchBar';
 import ItemRow from '../../../components/records/ItemRow';
+import {useRecordActions} from '../../../hooks/useMenu';
 import {usePermission} from '../../../hooks/usePermission';
 import {selectLocation} from '../../../redux/selectors/company';
 import {selectLocationTotals, selectStockedItemIds} from '../../../redux/selectors/stock';
@@ -23,11 +25,18 @@ const LocationStockScreen = ({navigation, route}) => {
   const [query, setQuery] = useState('');
   const activeItems = useFilteredItems('active', query);
   const archivedItems = useFilteredItems('archived', query);
+  const items = [...activeItems, ...archivedItems].filter(item => stockedItemIds.has(item.id));
+  const {overflowActions} = useRecordActions('locationActions', location);
 
   if (!location) {
     return <MissingRecordScreen title="Location" recordId={locationId} />;
   }
 
+  const labelAction = {
+    label: 'Print labels for these items',
+    icon: 'barcode',
+    onPress: () => navigation.push('LabelSheet', {lines: items.map(item => ({item_id: item.id}))}),
+  };
   const renderRow = item => (
     <ItemRow
       item={item}
@@ -40,11 +49,12 @@ const LocationStockScreen = ({navigation, route}) => {
     <Screen
       title={location.name}
       subtitle={joinDetails(formatCount(itemCount, 'item'), canViewCost && formatRupees(value))}
+      actions={<OverflowMenu actions={[...overflowActions, items.length > 0 && labelAction]} />}
       header={
         <SearchBar value={query} onChangeText={setQuery} placeholder="Item in this location" />
       }>
       <RecordList
-        records={[...activeItems, ...archivedItems].filter(item => stockedItemIds.has(item.id))}
+        records={items}
         renderRow={renderRow}
         isFiltered={Boolean(query)}
         empty={{

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import MetricCard from '../../../components/MetricCard';
+import {selectBranchFilter} from '../../../redux/selectors/company';
 import {selectLowStockItems, selectStockLookup} from '../../../redux/selectors/stock';
 import {formatCount, formatNumber} from '../../../utils/numberFormat';
 
@@ -8,7 +9,10 @@ const LowStockCard = () => {
   const navigation = useNavigation();
   const items = useSelector(selectLowStockItems);
   const getStock = useSelector(selectStockLookup);
-  const outOfStockCount = items.filter(item => getStock(item.id).qty.lte(0)).length;
+  const branch = useSelector(selectBranchFilter);
+  const outOfStockCount = items.filter(item =>
+    getStock(item.id, null, branch?.id).qty.lte(0),
+  ).length;
 
   return (
     <MetricCard

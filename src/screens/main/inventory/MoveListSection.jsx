@@ -7,11 +7,12 @@ import {useOlderRecords} from '../../../hooks/useOlderRecords';
 import {usePermission} from '../../../hooks/usePermission';
 import {selectStockMoves} from '../../../redux/selectors/stock';
 import {buildRequest} from '../../../services/api/requests';
+import {isInBranch} from '../../../utils/stock';
 import {useFilteredItems} from './useFilteredItems';
 
 const renderRow = move => <StockMoveRow move={move} showsItem />;
 
-const MoveListSection = ({query, locationId, itemView}) => {
+const MoveListSection = ({query, branchId, locationId, itemView}) => {
   const navigation = useNavigation();
   const allMoves = useSelector(selectStockMoves);
   const items = useFilteredItems(itemView, query);
@@ -25,9 +26,11 @@ const MoveListSection = ({query, locationId, itemView}) => {
     const itemIds = filtersByItem && new Set(items.map(item => item.id));
     return allMoves.filter(
       move =>
-        (!itemIds || itemIds.has(move.item_id)) && (!locationId || move.location_id === locationId),
+        isInBranch(move, branchId) &&
+        (!itemIds || itemIds.has(move.item_id)) &&
+        (!locationId || move.location_id === locationId),
     );
-  }, [allMoves, items, filtersByItem, locationId]);
+  }, [allMoves, items, filtersByItem, branchId, locationId]);
 
   return (
     <RecordList

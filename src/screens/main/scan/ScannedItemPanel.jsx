@@ -8,10 +8,12 @@ import ListRow from '../../../components/ListRow';
 import Stack from '../../../components/Stack';
 import Form from '../../../components/forms/Form';
 import {usePermission} from '../../../hooks/usePermission';
+import {selectBinLabel} from '../../../redux/selectors/bins';
 import {selectLocation} from '../../../redux/selectors/company';
 import {selectItemStock} from '../../../redux/selectors/stock';
 import {spacing} from '../../../theme';
 import {formatQuantity} from '../../../utils/numberFormat';
+import {formatBin} from '../../../utils/stock';
 import {joinDetails} from '../../../utils/text';
 import StockEntryFields from './StockEntryFields';
 import {useStockEntryForm} from './useStockEntryForm';
@@ -25,6 +27,7 @@ const ScannedItemPanel = ({item, initialValues, onSaved, onDismiss}) => {
     canEnterStock ? selectLocation(state, formLocationId) : undefined,
   );
   const stock = useSelector(state => selectItemStock(state, item.id, location?.id));
+  const binLabel = useSelector(state => selectBinLabel(state, item.id, location?.id));
   const stockSummary = `${formatQuantity(stock.qty, item.uom)} in ${location?.name ?? 'stock'}`;
 
   return (
@@ -37,6 +40,7 @@ const ScannedItemPanel = ({item, initialValues, onSaved, onDismiss}) => {
             subtitle={joinDetails(
               item.archived && 'Archived',
               item.is_service ? 'Service' : stockSummary,
+              formatBin(binLabel),
             )}
             onPress={() => navigation.push('ItemDetail', {itemId: item.id})}
           />

@@ -3,25 +3,28 @@ import {useSelector} from 'react-redux';
 import Columns from '../../../components/Columns';
 import Notice from '../../../components/Notice';
 import ChoiceField from '../../../components/forms/ChoiceField';
-import DateField from '../../../components/forms/DateField';
 import DecimalField from '../../../components/forms/DecimalField';
-import QuantityStepper from '../../../components/forms/QuantityStepper';
 import SwitchField from '../../../components/forms/SwitchField';
 import TextField from '../../../components/forms/TextField';
 import StoreField from '../../../components/pickers/StoreField';
 import {usePermission} from '../../../hooks/usePermission';
+import {useStoreState} from '../../../hooks/useStoreState';
+import {selectBookQty} from '../../../redux/selectors/batches';
 import {selectLocationsById} from '../../../redux/selectors/company';
-import {omitPendingOp} from '../../../redux/selectors/queue';
 import {selectStockBalance} from '../../../redux/selectors/stock';
+import {normalizeBatchNumber} from '../../../utils/batches';
 import {toOptions} from '../../../utils/collections';
-import {parseDecimal, toDecimal, toFieldText} from '../../../utils/decimal';
 import {UNITS} from '../../../utils/gstCodes';
 import {formatNumber, formatQuantity} from '../../../utils/numberFormat';
-import {joinDetails} from '../../../utils/text';
+import {getUnitRatio, toBaseQty} from '../../../utils/units';
 import {MAX_LENGTHS} from '../../../utils/validation';
+import BatchFields from './BatchFields';
+import ItemQuantityFields from './ItemQuantityFields';
 
 const MOVE_OPTIONS = toOptions({in: 'Stock in', out: 'Stock out', transfer: 'Transfer'});
 const COUNT_OPTIONS = toOptions({count: 'Count'});
+
+const BATCH_PURPOSES = {in: 'receipt', out: 'issue', transfer: 'issue', count: 'count'};
 
 const describeResult = (action, stockQty, qty) => {
   if (action !== 'count') {
@@ -35,19 +38,22 @@ const describeResult = (action, stockQty, qty) => {
 };
 
 const StockEntryFields = ({item, editedOperation}) => {
-  const [action, qtyText, locationId] = useWatch({name: ['action', 'qty', 'location_id']});
+  const [action, qtyText, uom, locationId, batchText] = useWatch({
+    name: ['action', 'qty', 'uom', 'location_id', 'batch_number'],
+  });
+  const batchNumber = normalizeBatchNumber(batchText);
+  const isSingleBatch = item.is_batch_tracked && (action === 'count' || Boolean(batchNumber));
   const locationsById = useSelector(selectLocationsById);
-  const storedQty = useSelector(
-    state => selectStockBalance(omitPendingOp(state, editedOperation), item.id, locationId)?.qty,
-  );
+  const state = useStoreState(editedOperation?.client_op_id);
   const canMoveStock = usePermission('stock.move');
   const canCountStock = usePermission('stock.count');
   const canViewCost = usePermission('stock.view_cost');
   const branchId = locationsById.get(locationId)?.branch_id;
-  const stockQty = toDecimal(storedQty);
-  const qty = parseDecimal(qtyText);
+  const stockQty = selectBookQty(state, item.id, locationId, isSingleBatch ? batchNumber : null);
+  const qty = toBaseQty(item, qtyText, uom);
   const exceedsStock = Boolean(qty?.gt(stockQty));
   const isOutflow = action === 'out' || action === 'transfer';
+  const defaultCost = item.latest_cost ?? item.purchase_rate;
   const needsCost =
     !item.has_default_cost && (action === 'in' || (action === 'count' && exceedsStock));
 
@@ -64,10 +70,10 @@ const StockEntryFields = ({item, editedOperation}) => {
         isLabelHidden
         options={[...(canMoveStock ? MOVE_OPTIONS : []), ...(canCountStock ? COUNT_OPTIONS : [])]}
       />
-      <QuantityStepper
-        name="qty"
+      <ItemQuantityFields
+        item={item}
         isPositive={action !== 'count'}
-        caption={joinDetails(UNITS[item.uom].symbol, qty && describeResult(action, stockQty, qty))}
+        caption={qty && describeResult(action, stockQty, qty)}
       />
       {isOutflow && exceedsStock && (
         <Notice
@@ -96,27 +102,19 @@ const StockEntryFields = ({item, editedOperation}) => {
         {(needsCost || (action === 'in' && canViewCost)) && (
           <DecimalField
             name="unit_cost"
-            label="Cost per unit"
+            label={uom === item.uom ? 'Cost per unit' : `Cost per ${UNITS[uom].symbol}`}
             format="unitCost"
             isRequired={needsCost}
-            placeholder={toFieldText(item.latest_cost ?? item.purchase_rate)}
+            placeholder={
+              defaultCost ? getUnitRatio(item, uom).times(defaultCost).round(4).toFixed() : ''
+            }
           />
         )}
       </Columns>
-      {item.is_batch_tracked && action !== 'count' && (
-        <Columns>
-          <TextField
-            name="batch_number"
-            label="Batch"
-            autoCapitalize="characters"
-            maxLength={MAX_LENGTHS.code}
-            isRequired={action === 'in'}
-            placeholder={isOutflow ? 'Earliest expiry' : undefined}
-          />
-          {action === 'in' && <DateField name="expiry_date" label="Expiry" placeholder="None" />}
-        </Columns>
+      {item.is_batch_tracked && (
+        <BatchFields item={item} locationId={locationId} purpose={BATCH_PURPOSES[action]} />
       )}
-      {action === 'in' && storedQty === undefined && (
+      {action === 'in' && !selectStockBalance(state, item.id, locationId) && (
         <SwitchField
           name="is_opening_stock"
           label="Opening stock"

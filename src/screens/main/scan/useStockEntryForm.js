@@ -7,14 +7,17 @@ import {
   createStockMove,
   createStockTransfer,
 } from '../../../redux/operations/stock';
+import {selectBookQty} from '../../../redux/selectors/batches';
 import {selectDefaultStore, selectLocation} from '../../../redux/selectors/company';
 import {omitPendingOp} from '../../../redux/selectors/queue';
 import {selectStockBalance} from '../../../redux/selectors/stock';
-import {toRequestDecimal} from '../../../utils/decimal';
+import {toBatchFields} from '../../../utils/batches';
+import {toBaseQty, toBaseUnitCost} from '../../../utils/units';
 
 const buildStockOperation = (state, item, values, at) => {
-  const qty = toRequestDecimal(values.qty);
-  const unitCost = toRequestDecimal(values.unit_cost);
+  const qty = toBaseQty(item, values.qty, values.uom).toFixed();
+  const unitCost = toBaseUnitCost(item, values.unit_cost, values.uom);
+  const batch = toBatchFields(item, values);
   const entry = {
     item,
     location: selectLocation(state, values.location_id),
@@ -22,14 +25,14 @@ const buildStockOperation = (state, item, values, at) => {
     qty,
     at,
     details: {
-      batch_number: values.batch_number.trim().toUpperCase(),
+      batch_number: batch.batch_number ?? '',
       narration: values.narration.trim(),
     },
   };
   switch (values.action) {
     case 'in': {
       const inflowDetails = {
-        expiry_date: values.expiry_date || null,
+        expiry_date: batch.expiry_date,
         is_opening_stock: values.is_opening_stock,
       };
       return createStockMove({...entry, unitCost, details: {...entry.details, ...inflowDetails}});
@@ -41,8 +44,10 @@ const buildStockOperation = (state, item, values, at) => {
         ...entry,
         destination: selectLocation(state, values.to_location_id),
       });
-    default:
-      return createStockCount({...entry, unitCost});
+    default: {
+      const bookQty = selectBookQty(state, item.id, values.location_id, batch.batch_number, at);
+      return createStockCount({...entry, unitCost, bookQty, details: batch});
+    }
   }
 };
 
@@ -56,6 +61,7 @@ export const useStockEntryForm = ({item, initialValues, onSaved}) => {
     getDefaultValues: () => ({
       action: canMoveStock ? 'in' : 'count',
       qty: '',
+      uom: item.uom,
       location_id: selectDefaultStore(store.getState())?.id ?? '',
       to_location_id: '',
       unit_cost: '',

@@ -1,0 +1,1 @@
+"""Location counts, bins and batch traces. The package sits directly above `inventory`."""

@@ -1,0 +1,37 @@
+from dhuri.core.permissions import RoleKey
+from tests.support.clients import add_user
+from tests.support.factories import create_branch, create_item, create_location
+
+
+def set_bin(client, item, label, location_id=None):
+    body = {"item_id": item["id"], "location_id": location_id or client.location_id, "label": label}
+    return client.send_operation("PUT", "/bins", body)
+
+
+def test_item_has_one_bin_per_location(owner):
+    item = create_item(owner)
+
+    set_bin(owner, item, "A-1")
+    set_bin(owner, item, " A-2 ")
+    set_bin(owner, item, "F-9", create_location(owner)["id"])
+
+    assert sorted(record["label"] for record in owner.list_records("/bins")) == ["A-2", "F-9"]
+
+
+def test_label_above_the_length_limit_is_refused(owner):
+    response = set_bin(owner, create_item(owner), "A" * 41)
+
+    assert list(response.json()["field_errors"]) == ["label"]
+
+
+def test_setting_a_bin_needs_its_permission(owner):
+    assert set_bin(add_user(owner, RoleKey.SALES), create_item(owner), "A-1").status_code == 403
+
+
+def test_bins_are_limited_to_the_branches_of_the_user(owner):
+    item = create_item(owner)
+    set_bin(owner, item, "A-1")
+    outsider = add_user(owner, RoleKey.STORE_KEEPER, branch_ids=[create_branch(owner)["id"]])
+
+    assert set_bin(outsider, item, "B-1").status_code == 404
+    assert outsider.list_records("/bins") == []

@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+import ListRow from '../../../../components/ListRow';
+import {selectLocation} from '../../../../redux/selectors/company';
+import {formatBatch, formatExpiry, getExpiryBadge} from '../../../../utils/batches';
+import {formatQuantity} from '../../../../utils/numberFormat';
+import {joinDetails} from '../../../../utils/text';
+
+/** With `showsItem`, the item's name is the title, for a list that mixes items. */
+const BatchRow = ({item, batch, showsItem, ...rowProps}) => {
+  const navigation = useNavigation();
+  const location = useSelector(state => selectLocation(state, batch.location_id));
+  const {batch_number: batchNumber} = batch;
+
+  const openTrace = () => navigation.push('BatchTrace', {itemId: item.id, batchNumber});
+
+  return (
+    <ListRow
+      title={showsItem ? item.name : formatBatch(batchNumber)}
+      subtitle={joinDetails(
+        showsItem && formatBatch(batchNumber),
+        location?.name,
+        formatExpiry(batch),
+      )}
+      value={formatQuantity(batch.qty, item.uom)}
+      badge={getExpiryBadge(batch)}
+      onPress={batchNumber ? openTrace : undefined}
+      {...rowProps}
+    />
+  );
+};
+
+export default BatchRow;
