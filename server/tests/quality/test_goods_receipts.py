@@ -99,3 +99,11 @@ def test_receipt_of_another_branch_is_not_found(owner, receipt):
     supervisor = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
 
     assert send_inspection(supervisor, receipt).status_code == 404
+
+
+def test_cancelling_the_receipt_also_removes_its_rejects(owner, item, receipt):
+    send_inspection(owner, receipt)
+
+    owner.post_json(f"/documents/{receipt['id']}/cancel", {"reason": "Entered twice"})
+
+    assert get_stock_by_location_type(owner, item["id"]) == {}

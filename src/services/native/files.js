@@ -123,13 +123,13 @@ export const files = {
   },
 
   /** Renders `html` on A4 and shares it. `fileName` has no extension. */
-  async sharePdf({fileName, html, isLandscape = false}) {
+  async sharePdf({fileName, html, isLandscape = false, hasMargins = true}) {
     const {filePath} = await generatePDF({
       html,
       fileName: 'document',
       width: isLandscape ? A4_POINTS.height : A4_POINTS.width,
       height: isLandscape ? A4_POINTS.width : A4_POINTS.height,
-      padding: PAGE_MARGIN_POINTS,
+      padding: hasMargins ? PAGE_MARGIN_POINTS : 0,
       bgColor: colors.card,
       shouldPrintBackgrounds: true,
     });

@@ -163,3 +163,11 @@ test.each([
 
   expect(openViewer).toHaveBeenLastCalledWith(...expectedArguments);
 });
+
+test('a PDF without margins gets no padding', async () => {
+  generatePDF.mockResolvedValue({filePath: '/picked/a b.pdf'});
+
+  await files.sharePdf({fileName: 'Labels', html: '', hasMargins: false});
+
+  expect(generatePDF.mock.lastCall[0].padding).toBe(0);
+});
