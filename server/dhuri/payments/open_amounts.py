@@ -22,9 +22,13 @@ from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.entities import OPEN_ITEMS
 from dhuri.ledger.models import OpenItem
 from dhuri.ledger.permissions import STOCK_VIEW_COST
-from dhuri.ledger.posting import LedgerLine, PostingSource
+from dhuri.ledger.posting import PARTY_ACCOUNTS, LedgerLine, PostingSource
 
 DEBIT_KINDS = (DocumentKind.INVOICE, DocumentKind.DEBIT_NOTE)
+KINDS_BY_ACCOUNT = {
+    AccountCode.RECEIVABLE: SETTLED_KINDS & SALES_KINDS,
+    AccountCode.PAYABLE: SETTLED_KINDS - SALES_KINDS,
+}
 
 
 @dataclass(frozen=True)
@@ -115,8 +119,10 @@ def list_oldest_open_amounts(context: ReadContext, party_id: UUID, sign: int) ->
     return [entry for entry in open_amounts if entry.sign == sign and entry.outstanding_amount > 0]
 
 
-def select_outstanding_rows(context: ReadContext) -> Subquery:
-    """Select everything unsettled in the company. `amount` is positive for a debit."""
+def select_outstanding_rows(
+    context: ReadContext, accounts: Collection[AccountCode] = PARTY_ACCOUNTS
+) -> Subquery:
+    """Select everything unsettled on `accounts`. `amount` is positive for a debit."""
     documents, items = DOCUMENTS.table.c, OPEN_ITEMS.table.c
     outstanding = documents.total - documents.tds - documents.settled_amount
     account = case(
@@ -133,7 +139,7 @@ def select_outstanding_rows(context: ReadContext) -> Subquery:
     ).where(
         documents.company_id == context.company.id,
         documents.status.in_(OPEN_STATUSES),
-        documents.kind.in_(SETTLED_KINDS),
+        documents.kind.in_([kind for code in accounts for kind in KINDS_BY_ACCOUNT[code]]),
         outstanding != 0,
     )
     item_statement = select(
@@ -142,5 +148,10 @@ def select_outstanding_rows(context: ReadContext) -> Subquery:
         items.ref_id,
         items.account,
         items.open_amount,
-    ).where(items.company_id == context.company.id, items.open_amount != 0)
+    ).where(
+        items.company_id == context.company.id, items.open_amount != 0, items.account.in_(accounts)
+    )
+    # For `open_amount != 0` MySQL would scan all of the company's items, although few are open.
+    index_hint = "FORCE INDEX (ix_open_items_company_id_open_amount)"
+    item_statement = item_statement.with_hint(OPEN_ITEMS.table, index_hint)
     return union_all(document_statement, item_statement).subquery()

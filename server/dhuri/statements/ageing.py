@@ -12,7 +12,8 @@ from sqlalchemy import Select, case, func, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
-from dhuri.core.money import sum_decimals
+from dhuri.core.limits import MAX_EXPORT_ROW_COUNT
+from dhuri.core.money import ZERO, sum_decimals
 from dhuri.core.permissions import Permission
 from dhuri.core.reports import (
     BRANCH_FILTER,
@@ -28,6 +29,7 @@ from dhuri.core.reports import (
     ReportLink,
     ReportParams,
     ReportResult,
+    require_exportable_row_count,
 )
 from dhuri.core.tables import Record
 from dhuri.ledger.chart import AccountCode
@@ -68,7 +70,7 @@ PAYABLES = PartySide(
 
 
 def select_aged_rows(side: PartySide, context: ReadContext, params: ReportParams) -> Select[Any]:
-    rows, parties = select_outstanding_rows(context).c, PARTIES.table.c
+    rows, parties = select_outstanding_rows(context, [side.account]).c, PARTIES.table.c
     today = get_business_date()
     amount = side.sign * rows.amount
     bucket = case(
@@ -86,7 +88,6 @@ def select_aged_rows(side: PartySide, context: ReadContext, params: ReportParams
         bucket.label("bucket"),
     ).where(
         parties.id == rows.party_id,
-        rows.account == side.account.value,
         params.build_branch_filter(context, rows.branch_id),
     )
     if params.party_id:
@@ -129,13 +130,22 @@ def build_ageing(side: PartySide, context: ReadContext, params: ReportParams) ->
 
 
 def build_bill_list(side: PartySide, context: ReadContext, params: ReportParams) -> ReportResult:
-    statement = select_aged_rows(side, context, params)
-    rows = context.fetch_rows(statement.order_by(*statement.selected_columns["due_date", "ref_id"]))
+    aged = select_aged_rows(side, context, params).subquery()
+    # Window functions return the page, the count and the total from one pass over the union.
+    statement = select(
+        aged, func.count().over().label("row_count"), func.sum(aged.c.amount).over().label("total")
+    ).order_by(aged.c.due_date, aged.c.ref_id, aged.c.party_id)
+    rows = context.fetch_rows(
+        statement.offset(params.offset).limit(params.limit or MAX_EXPORT_ROW_COUNT)
+    )
+    row_count, total = (rows[0]["row_count"], rows[0]["total"]) if rows else (0, ZERO)
+    if params.limit is None:
+        require_exportable_row_count(row_count)
     for row in rows:
         row["age"] = BUCKET_LABELS[row["bucket"]]
         row["link"] = RecordLink(row["ref_type"], row["ref_id"])
-    total = sum_decimals(row["amount"] for row in rows)
-    return ReportResult(rows, headline=Headline(side.headline_label, total))
+    headline = Headline(side.headline_label, total)
+    return ReportResult(rows, {"amount": total}, headline, row_count=row_count)
 
 
 def define_ageing_report(side: PartySide) -> Report:

@@ -1,17 +1,13 @@
 """Projects cash and bank from the due dates of unsettled invoices, bills and other open items."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
 from datetime import date, timedelta
 from decimal import Decimal
-from itertools import groupby
-from operator import itemgetter
 
 from sqlalchemy import func, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
-from dhuri.core.money import ZERO, sum_decimals
 from dhuri.core.reports import (
     BRANCH_FILTER,
     Chart,
@@ -24,7 +20,6 @@ from dhuri.core.reports import (
     ReportParams,
     ReportResult,
 )
-from dhuri.core.tables import Record
 from dhuri.ledger.models import MONEY_GROUPS
 from dhuri.statements.ageing import PAYABLES, RECEIVABLES, PartySide, select_aged_rows
 from dhuri.statements.books import SECTION, STATEMENT_PERMISSIONS, build_subtotal_row, load_books
@@ -71,7 +66,7 @@ def sum_by_week(
     week_index = func.least(func.greatest(weeks_ahead, OVERDUE_INDEX), WEEK_COUNT).label(
         "week_index"
     )
-    statement = (
+    party_weeks = (
         select(
             aged.party_id,
             week_index,
@@ -79,21 +74,18 @@ def sum_by_week(
             func.sum(func.greatest(-aged.amount, 0)).label("advance"),
         )
         .group_by(aged.party_id, week_index)
-        .order_by(aged.party_id, week_index)
+        .subquery()
+    ).c
+    # A party's advances cover its earliest dues.
+    running_due = func.sum(party_weeks.due).over(
+        partition_by=party_weeks.party_id, order_by=party_weeks.week_index
     )
-    amounts: defaultdict[int, Decimal] = defaultdict(Decimal)
-    for _, party_rows in groupby(context.fetch_rows(statement), itemgetter("party_id")):
-        for index, amount in deduct_advances(list(party_rows)):
-            amounts[index] += amount
-    return amounts
-
-
-def deduct_advances(party_rows: Sequence[Record]) -> Iterator[tuple[int, Decimal]]:
-    """Yield (week index, amount). A party's advances cover its earliest dues."""
-    advance = sum_decimals(row["advance"] for row in party_rows)
-    for row in party_rows:
-        yield int(row["week_index"]), max(row["due"] - advance, ZERO)
-        advance = max(advance - row["due"], ZERO)
+    advance = func.sum(party_weeks.advance).over(partition_by=party_weeks.party_id)
+    net_due = func.greatest(func.least(party_weeks.due, running_due - advance), 0)
+    net = select(party_weeks.week_index, net_due.label("amount")).subquery().c
+    statement = select(net.week_index, func.sum(net.amount)).group_by(net.week_index)
+    weekly_amounts = context.session.connection().execute(statement)
+    return defaultdict(Decimal, {int(index): amount for index, amount in weekly_amounts})
 
 
 def describe_week(today: date, week_index: int) -> str:

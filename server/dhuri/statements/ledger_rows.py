@@ -18,14 +18,12 @@ from dhuri.ledger.entities import LEDGER_ENTRIES
 from dhuri.ledger.models import LedgerEntry
 from dhuri.ledger.permissions import LEDGER_VIEW, STOCK_VIEW_COST
 from dhuri.ledger.vouchers import NARRATION_SEPARATOR
-from dhuri.parties.entities import PARTIES
 from dhuri.parties.models import Party
 from dhuri.statements.schemas import LedgerRow, LedgerRowPage, RecentLedgerQuery
 
-entries, parties = LEDGER_ENTRIES.table.c, PARTIES.table.c
+entries = LEDGER_ENTRIES.table.c
 
 POSTING_COLUMNS = tuple(entries["date", "ref_type", "ref_id", "ref_number", "narration"])
-PARTY_NAME = select(parties.name).where(parties.id == entries.party_id).label("party_name")
 
 
 def select_account_rows(
@@ -34,7 +32,7 @@ def select_account_rows(
     if code in STOCK_COST_ACCOUNTS:
         context.caller.require_permission(STOCK_VIEW_COST)
     return (
-        select(*POSTING_COLUMNS, PARTY_NAME, (entries.debit - entries.credit).label("amount"))
+        select(*POSTING_COLUMNS, entries.party_id, (entries.debit - entries.credit).label("amount"))
         .where(entries.account == code, LEDGER_ENTRIES.build_view_filter(context.caller))
         .order_by(*build_sort_keys("id", is_descending))
     )
@@ -53,7 +51,7 @@ def select_party_rows(
         context.caller.require_permission(STOCK_VIEW_COST)
     net_debit = func.sum(entries.debit - entries.credit)
     return (
-        select(*POSTING_COLUMNS, PARTY_NAME, net_debit.label("amount"))
+        select(*POSTING_COLUMNS, entries.party_id, net_debit.label("amount"))
         .where(is_of_party, LEDGER_ENTRIES.build_view_filter(context.caller))
         .group_by(entries.posting_id, entries.party_id, *POSTING_COLUMNS)
         .having(net_debit != 0)
@@ -78,7 +76,7 @@ def list_recent_rows(context: ReadContext, query: RecentLedgerQuery) -> LedgerRo
         balance = fetch_balance(context, model, col(model.account) == code)
 
     rows = []
-    for posting in context.fetch_rows(statement.limit(query.limit)):
+    for posting in add_party_names(context, context.fetch_rows(statement.limit(query.limit))):
         description = describe_posting(posting, shows_party=not query.party_id)
         rows.append(LedgerRow(**description, amount=posting["amount"], balance=balance))
         balance -= posting["amount"]
@@ -97,6 +95,13 @@ def fetch_balance(
 def fetch_sums(context: ReadContext, statement: Select[Any]) -> list[Decimal]:
     sums = context.session.connection().execute(statement).one()
     return [round_money(total or ZERO) for total in sums]
+
+
+def add_party_names(context: ReadContext, postings: list[Record]) -> list[Record]:
+    """Look up one page's parties. A join would make the ledger's row count read every entry."""
+    party_ids = {posting["party_id"] for posting in postings if posting["party_id"]}
+    names = {party.id: party.name for party in context.get_rows(Party, party_ids).values()}
+    return [posting | {"party_name": names.get(posting["party_id"])} for posting in postings]
 
 
 def describe_posting(posting: Record, shows_party: bool = True) -> Record:

@@ -30,6 +30,7 @@ from dhuri.ledger.models import MONEY_GROUPS, Account, LedgerEntry
 from dhuri.ledger.permissions import LEDGER_VIEW, PARTY_BALANCE_VIEW, STOCK_VIEW_COST
 from dhuri.statements.books import ONE_DAY, PROFIT_GROUPS, SECTION, build_subtotal_row
 from dhuri.statements.ledger_rows import (
+    add_party_names,
     describe_posting,
     fetch_balance,
     fetch_sums,
@@ -91,7 +92,7 @@ def build_ledger(
         entry_params = replace(params, limit=params.limit and params.limit - 1)
 
     postings, posting_count = fetch_report_page(context, entry_params, statement)
-    for posting in postings:
+    for posting in add_party_names(context, postings):
         balance += posting["amount"]
         side = "debit" if posting["amount"] > 0 else "credit"
         figures = {side: abs(posting["amount"]), "balance": balance}
