@@ -18,6 +18,7 @@ from dhuri.documents.loading import (
     load_document,
 )
 from dhuri.documents.models import Document, DocumentAction, DocumentKind, DocumentStatus
+from dhuri.documents.origins import release_origin
 from dhuri.documents.permissions import DOCUMENT_CANCEL, KIND_PERMISSIONS
 from dhuri.documents.sales_totals import add_to_sales_total
 from dhuri.documents.schemas import DocumentRemark
@@ -48,6 +49,7 @@ def cancel_document(context: WriteContext, document_id: UUID, body: DocumentRema
     set_approvers(document, [])
 
     release_sources(loaded)
+    release_origin(context, document)
     for source in loaded.sources.documents.values():
         source.is_closed_short = False
     update_source_statuses(loaded.sources)

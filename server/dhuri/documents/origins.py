@@ -1,12 +1,13 @@
 """Lets a higher package generate an invoice or a bill that posts to its own accounts."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
+from dhuri.core.context import WriteContext
 from dhuri.core.errors import ConflictError
-from dhuri.documents.models import DocumentLine
+from dhuri.documents.models import Document, DocumentLine
 
 
 @dataclass(frozen=True)
@@ -46,3 +47,17 @@ def keep_line_accounts(lines: Sequence[DocumentLine], stored_lines: Sequence[Doc
                 field="lines",
             )
         line.account, line.cleared_value = stored.account, stored.cleared_value
+
+
+OriginRelease = Callable[[WriteContext, Document], None]
+ORIGIN_RELEASES: dict[str, OriginRelease] = {}
+
+
+def register_origin_release(ref_type: str, release: OriginRelease) -> None:
+    """Have `release` undo what a cancelled document took from its origin of `ref_type`."""
+    ORIGIN_RELEASES[ref_type] = release
+
+
+def release_origin(context: WriteContext, document: Document) -> None:
+    if release := ORIGIN_RELEASES.get(document.origin_type):
+        release(context, document)
