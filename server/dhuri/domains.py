@@ -5,6 +5,7 @@ from dhuri.audit.domain import DOMAIN as AUDIT
 from dhuri.auth.domain import DOMAIN as AUTH
 from dhuri.banking.domain import DOMAIN as BANKING
 from dhuri.companies.domain import DOMAIN as COMPANIES
+from dhuri.crm.domain import DOMAIN as CRM
 from dhuri.documents.domain import DOMAIN as DOCUMENTS
 from dhuri.holidays.domain import DOMAIN as HOLIDAYS
 from dhuri.hr.domain import DOMAIN as HR
@@ -19,6 +20,7 @@ from dhuri.pricing.domain import DOMAIN as PRICING
 from dhuri.production.domain import DOMAIN as PRODUCTION
 from dhuri.quality.domain import DOMAIN as QUALITY
 from dhuri.reports.domain import DOMAIN as REPORTS
+from dhuri.sales_performance.domain import DOMAIN as SALES_PERFORMANCE
 from dhuri.statements.domain import DOMAIN as STATEMENTS
 from dhuri.sync.domain import DOMAIN as SYNC
 from dhuri.tds.domain import DOMAIN as TDS
@@ -39,6 +41,7 @@ DOMAINS = (
     DOCUMENTS,
     PRODUCTION,
     PAYMENTS,
+    CRM,
     WAREHOUSE,
     QUALITY,
     BANKING,
@@ -48,6 +51,7 @@ DOMAINS = (
     AUDIT,
     SYNC,
     HOLIDAYS,
+    SALES_PERFORMANCE,
     STATEMENTS,
     USERS,
 )

@@ -91,3 +91,6 @@ OptionalPan = Annotated[Pan | None, BlankAsNone]
 Hsn = Annotated[str, require_pattern(r"([0-9]{2}){2,4}", "An HSN code has 4, 6 or 8 digits.")]
 Pincode = Annotated[str, require_pattern(r"[1-9][0-9]{5}", "A PIN code has 6 digits.")]
 Ifsc = Annotated[str, require_pattern(r"[A-Z]{4}0[A-Z0-9]{6}", "An IFSC looks like HDFC0001234.")]
+Month = Annotated[
+    str, Field(min_length=1), require_pattern(r"20[0-9]{2}-(0[1-9]|1[0-2])", "Choose a month.")
+]

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import BaseModel, Field, model_validator
 
-from dhuri.core.identifier_types import GstRate, Hsn, OptionalGstin, require_pattern
+from dhuri.core.identifier_types import GstRate, Hsn, Month, OptionalGstin, require_pattern
 from dhuri.core.limits import MAX_LINE_COUNT
 from dhuri.core.money import ZERO
 from dhuri.core.schemas import (
@@ -23,7 +23,6 @@ from dhuri.ledger.schemas import PartyPageQuery, VoucherCreate
 from dhuri.payments.models import PaymentDirection
 
 RequiredText = Annotated[str, Field(min_length=1)]
-Month = Annotated[RequiredText, require_pattern(r"20[0-9]{2}-(0[1-9]|1[0-2])", "Choose a month.")]
 BsrCode = Annotated[RequiredText, require_pattern(r"[0-9]{7}", "A BSR code has 7 digits.")]
 ChallanNumber = Annotated[
     RequiredText, require_pattern(r"[0-9]{1,5}", "A challan number has up to 5 digits.")

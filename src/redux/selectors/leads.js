@@ -1,0 +1,102 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {groupRecords, sortDescending} from '../../utils/collections';
+import {getBusinessDate} from '../../utils/dates';
+import {
+  LEAD_VIEW_PERMISSIONS,
+  buildStageColumns,
+  createFollowUpClassifier,
+  listBoardLeads,
+  sortByFollowUp,
+} from '../../utils/leads';
+import {selectBranchFilter, selectRoles, selectUsers} from './company';
+import {KEEP_EQUAL_RESULT} from './queue';
+import {createRecordSelectors} from './records';
+import {selectAccess} from './session';
+
+const leads = createRecordSelectors('leads');
+const activities = createRecordSelectors('activities');
+
+const selectToday = () => getBusinessDate();
+
+export const selectLead = leads.selectById;
+
+export const selectLeads = leads.selectAll;
+
+/** Selects the leads of the branch that is chosen on Home. */
+export const selectBranchLeads = createSelector([selectLeads, selectBranchFilter], (all, branch) =>
+  branch ? all.filter(lead => lead.branch_id === branch.id) : all,
+);
+
+export const selectBoardLeads = createSelector([selectBranchLeads, selectToday], listBoardLeads);
+
+export const selectStageColumns = createSelector([selectBoardLeads], buildStageColumns);
+
+const selectFollowUpLeads = createSelector([selectLeads], all =>
+  sortByFollowUp(all.filter(lead => lead.next_follow_up)),
+);
+
+/** Selects the signed-in user's leads that have a `next_follow_up`, earliest first. */
+export const selectOwnFollowUpLeads = createSelector(
+  [selectFollowUpLeads, state => selectAccess(state).user_id],
+  (all, userId) => all.filter(lead => lead.owner_user_id === userId),
+  KEEP_EQUAL_RESULT,
+);
+
+const groupFollowUps = (followUpLeads, today) => ({
+  overdue: [],
+  today: [],
+  upcoming: [],
+  ...Object.fromEntries(groupRecords(followUpLeads, createFollowUpClassifier(today))),
+});
+
+/** Selects `{overdue, today, upcoming}`, each a list of leads. */
+export const selectOwnFollowUps = createSelector(
+  [selectOwnFollowUpLeads, selectToday],
+  groupFollowUps,
+);
+
+export const selectTeamFollowUps = createSelector(
+  [selectFollowUpLeads, selectToday],
+  groupFollowUps,
+);
+
+export const selectDueFollowUpLeads = createSelector([selectOwnFollowUps], ({overdue, today}) => [
+  ...overdue,
+  ...today,
+]);
+
+export const selectPartyLeads = createSelector(
+  [selectLeads, (_, partyId) => partyId],
+  (all, partyId) => sortByFollowUp(all.filter(lead => lead.party_id === partyId)),
+);
+
+export const selectActivity = activities.selectById;
+
+/** Selects a lead's timeline, newest first. */
+export const selectLeadActivities = createSelector(
+  [activities.selectAll, (_, leadId) => leadId],
+  (all, leadId) =>
+    sortDescending(
+      all.filter(activity => activity.lead_id === leadId),
+      activity => Date.parse(activity.at),
+    ),
+);
+
+export const selectPartyActivities = createSelector(
+  [activities.selectAll, selectPartyLeads],
+  (all, partyLeads) => {
+    const leadIds = new Set(partyLeads.map(lead => lead.id));
+    return all.filter(activity => leadIds.has(activity.lead_id));
+  },
+);
+
+/** Selects the active users who can see leads, and so can own one. */
+export const selectSalespeople = createSelector([selectUsers, selectRoles], (users, roles) => {
+  const roleIds = roles
+    .filter(
+      ({key, permissions}) =>
+        key === 'owner' || LEAD_VIEW_PERMISSIONS.some(name => permissions.includes(name)),
+    )
+    .map(role => role.id);
+  return users.filter(user => user.active && user.role_ids.some(id => roleIds.includes(id)));
+});
