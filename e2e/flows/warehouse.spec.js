@@ -6,8 +6,8 @@ const signInStoreKeeper = async (app, owner) => {
   await app.openTab('Inventory');
 };
 
-const createOrder = async (owner, kind, lines) => {
-  const party = await owner.createParty({type: kind === 'PO' ? 'supplier' : 'customer'});
+const submitDocument = async (owner, kind, lines) => {
+  const party = await owner.createParty({type: kind === 'SO' ? 'customer' : 'supplier'});
   return owner.post('/documents', {kind, party_id: party.id, lines, submit: true});
 };
 
@@ -43,7 +43,7 @@ test('a store keeper receives offline, with a wrong item and an excess flagged',
   const bearing = await owner.createItem({sku: 'BEARING'});
   const bolt = await owner.createItem({name: 'Bolt', sku: 'BOLT'});
   const grease = await createGrease(owner);
-  await createOrder(
+  await submitDocument(
     owner,
     'PO',
     [bearing, grease].map(item => ({item_id: item.id, qty: 10, rate: 60})),
@@ -63,7 +63,7 @@ test('a store keeper receives offline, with a wrong item and an excess flagged',
   await app.fillField('Batch', 'g1');
   await app.pickDate('Expiry', '2090-01-31');
   await app.pressButton('Add');
-  await app.pressButton('Create goods receipt');
+  await app.pressButton('Make goods receipt');
   await app.pressButton('Continue');
   await expect(app.getText(/Pending #/)).toBeVisible();
   await expect(app.getText(/₹/)).toBeHidden();
@@ -83,7 +83,7 @@ test('picking shows the bin, refuses an expired batch and creates a challan', as
   const grease = await createGrease(owner);
   await stockBatch(owner, grease, 'OLD', '2020-01-01');
   await stockBatch(owner, grease, 'NEW', '2090-01-01');
-  const order = await createOrder(owner, 'SO', [{item_id: grease.id, qty: 6, rate: 90}]);
+  const order = await submitDocument(owner, 'SO', [{item_id: grease.id, qty: 6, rate: 90}]);
   await signInStoreKeeper(app, owner);
   await app.pressRow('Grease');
   await app.pressMenuAction('Set bin');
@@ -100,7 +100,7 @@ test('picking shows the bin, refuses an expired batch and creates a challan', as
   await expect(app.getText('This batch has expired.')).toBeVisible();
   await app.pressChip('NEW · 10 pcs');
   await app.pressButton('Add');
-  await app.pressButton('Create delivery challan');
+  await app.pressButton('Make delivery challan');
   await expect.poll(() => owner.getStockQty(grease)).toBe(14);
 
   await app.openScreen('BatchTrace', {itemId: grease.id, batchNumber: 'NEW'});
@@ -147,15 +147,45 @@ for (const [policy, expectedQty] of [
   });
 }
 
+test('saving a counted line unchanged keeps an issue made since it was counted', async ({
+  app,
+  owner,
+}) => {
+  const bearing = await owner.createItem({sku: 'BEARING'});
+  await owner.moveStock(bearing, 100, 10);
+  await signInStoreKeeper(app, owner);
+  await app.openScreen('CountScan', {locationId: owner.locationId});
+  await app.scanBarcode('BEARING');
+  await editQuantity(app, 'Bearing 6204', '98');
+  await app.pressButton('Review');
+  await app.pressRow('2 short');
+  await owner.moveStock(bearing, -10);
+
+  await app.pressButton('Update');
+  await app.pressButton('Post count');
+  await app.pressButton('Post');
+
+  await expect.poll(() => owner.getStockQty(bearing)).toBe(88);
+});
+
+test('Home leads to an expired batch', async ({app, owner}) => {
+  await stockBatch(owner, await createGrease(owner), 'OLD', '2020-01-01');
+  await app.signIn(owner.email);
+
+  await app.pressRow('1 batch expired');
+
+  await expect(app.getRow('Batch OLD')).toContainText('Expired');
+});
+
 test('a refused receipt reopens from the sync queue with its scans', async ({app, owner}) => {
   const bearing = await owner.createItem({sku: 'BEARING'});
-  const order = await createOrder(owner, 'PO', [{item_id: bearing.id, qty: 10, rate: 60}]);
+  const order = await submitDocument(owner, 'PO', [{item_id: bearing.id, qty: 10, rate: 60}]);
   await signInStoreKeeper(app, owner);
   await app.setOffline(true);
   await app.openScreen('OrderScan', {orderId: order.id});
   await app.pressRow('Bearing 6204');
   await app.pressButton('Add');
-  await app.pressButton('Create goods receipt');
+  await app.pressButton('Make goods receipt');
   await expect(app.getText(/Pending #/)).toBeVisible();
   const lines = [{source_line_id: order.lines[0].id, qty: 3}];
   await owner.post(`/documents/${order.id}/convert`, {kind: 'GOODS_RECEIPT', lines, submit: true});
@@ -164,7 +194,7 @@ test('a refused receipt reopens from the sync queue with its scans', async ({app
   await app.openScreen('SyncQueue');
   await app.pressButton('Edit');
   await expect(app.getText('3 extra')).toBeVisible();
-  await app.pressButton('Create goods receipt');
+  await app.pressButton('Make goods receipt');
   await app.pressButton('Continue');
 
   await expect.poll(() => owner.getStockQty(bearing)).toBe(10);
@@ -205,6 +235,18 @@ test('the Scan screen takes stock in by the box', async ({app, owner}) => {
   await expect
     .poll(() => owner.listRecords('/stock-balances'))
     .toMatchObject([{qty: '18.000', value: '2000.00'}]);
+});
+
+test('a goods receipt gets one label per piece, with its batch', async ({app, owner}) => {
+  const line = {item_id: (await createGrease(owner)).id, qty: 3, batch_number: 'G1'};
+  const receipt = await submitDocument(owner, 'GOODS_RECEIPT', [line]);
+  await signInStoreKeeper(app, owner);
+
+  await app.openScreen('DocumentDetail', {documentId: receipt.id});
+  await app.pressMenuAction('Print labels');
+  await app.pressButton('Share PDF');
+
+  expect((await app.takeSharedFile()).html.match(/Batch G1/g)).toHaveLength(3);
 });
 
 test('labels start after the used positions and continue on a second sheet', async ({

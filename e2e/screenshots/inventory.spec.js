@@ -46,4 +46,6 @@ test('empty company', async ({app, owner, captureScreen}) => {
   await captureScreen('inventory-empty', 'No items yet');
   await app.openScreen('Scan');
   await captureScreen('scan-camera-denied', 'Allow the camera in Settings');
+  await app.openScreen('CountScan', {locationId: owner.locationId});
+  await captureScreen('warehouse-count-camera-denied', 'Scan the first item');
 });

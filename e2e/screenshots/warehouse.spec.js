@@ -19,7 +19,7 @@ test('receive, pick and count', async ({app, signInToDemo, captureScreen}) => {
   await app.pressButton('Back');
   await app.pressChip('Pick');
   await app.pressRow('SO/');
-  await captureScreen('warehouse-pick', 'Create delivery challan');
+  await captureScreen('warehouse-pick', 'Make delivery challan');
   await app.pressButton('Back');
   await app.pressChip('Counts');
   await app.pressButton('New count');

@@ -21,7 +21,9 @@ export const toBatchFields = (item, {batch_number, expiry_date}) => ({
 export const formatBatch = batchNumber =>
   batchNumber === '' ? 'No batch' : batchNumber && `Batch ${batchNumber}`;
 
-export const formatExpiry = ({expiry_date}) => expiry_date && `Expiry ${formatDate(expiry_date)}`;
+/** Uses no-break spaces, so that a narrow row wraps before the date and not within it. */
+export const formatExpiry = ({expiry_date}) =>
+  expiry_date && `Expiry ${formatDate(expiry_date)}`.replaceAll(' ', '\u00a0');
 
 const countDaysToExpiry = ({expiry_date}) =>
   expiry_date ? countDaysBetween(getBusinessDate(), expiry_date) : Infinity;

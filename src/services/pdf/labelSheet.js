@@ -41,8 +41,9 @@ const buildStyles = (labelsPerSheet, {columnCount, width, height, columnGap}) =>
     .label svg { flex-shrink: 0; }
     .label p { max-width: 100%; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
     .qr { flex-direction: row; justify-content: flex-start; }
-    .qr div { min-width: 0; }
-    .qr p { max-height: 2.4em; white-space: normal; }
+    .qr div { min-width: 0; font-size: 0.85em; }
+    .qr p { white-space: normal; }
+    .qr p:first-child { max-height: 3.6em; }
   `;
 };
 

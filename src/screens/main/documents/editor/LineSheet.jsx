@@ -15,6 +15,7 @@ import {isPriced} from '../../../../utils/documents';
 import {UNITS} from '../../../../utils/gstCodes';
 import {formatMoney, formatNumber, formatQuantity} from '../../../../utils/numberFormat';
 import {joinDetails} from '../../../../utils/text';
+import {listUnitOptions} from '../../../../utils/units';
 import {MAX_LENGTHS, validateHsn} from '../../../../utils/validation';
 import LinePriceFields from './LinePriceFields';
 import {
@@ -42,14 +43,6 @@ const toEditedInput = values => ({
   batch_number: values.batch_number.trim().toUpperCase(),
   expiry_date: values.expiry_date || null,
 });
-
-const listUnitOptions = item => [
-  {value: item.uom, label: UNITS[item.uom].name},
-  ...item.alternate_units.map(({uom, ratio}) => ({
-    value: uom,
-    label: `${UNITS[uom].name} of ${formatQuantity(ratio, item.uom)}`,
-  })),
-];
 
 const describeQuantity = (preview, line, item) => {
   const stockQty = findStockQty(preview, line);

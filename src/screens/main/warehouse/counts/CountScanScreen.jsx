@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import Button from '../../../../components/Button';
 import ChipGroup from '../../../../components/ChipGroup';
 import Columns from '../../../../components/Columns';
@@ -29,6 +29,13 @@ const EMPTY_STATES = {
 
 const isStockItem = item => !item.is_service;
 
+/** The rows cover all of the location's stock, so they are deferred to keep each scan responsive. */
+const useUncountedRows = (draft, locationId) => {
+  const state = useDeferredValue(draft.state);
+  const lines = useDeferredValue(draft.lines);
+  return useMemo(() => listUncountedRows(state, locationId, lines), [state, locationId, lines]);
+};
+
 const CountScanScreen = ({navigation, route}) => {
   const {locationId} = route.params;
   const draft = useScanDraft(locationId);
@@ -39,6 +46,7 @@ const CountScanScreen = ({navigation, route}) => {
     locationId,
   });
   const [view, setView] = useState('counted');
+  const uncountedRows = useUncountedRows(draft, locationId);
   const location = selectLocation(draft.state, locationId);
 
   if (!location) {
@@ -46,7 +54,7 @@ const CountScanScreen = ({navigation, route}) => {
   }
   const rowsByView = {
     counted: listCountedRows(draft.state, locationId, draft.lines),
-    uncounted: listUncountedRows(draft.state, locationId, draft.lines),
+    uncounted: uncountedRows,
   };
   const viewOptions = [
     {value: 'counted', label: `Counted · ${formatNumber(rowsByView.counted.length)}`},

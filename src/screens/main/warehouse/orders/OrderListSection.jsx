@@ -20,7 +20,7 @@ const OrderRow = ({order}) => {
       document={order}
       value={formatCount(listPendingStockLines(order).length, 'item')}
       onPress={() => navigation.push('OrderScan', {orderId: order.id})}
-      {...(scanLines && {badge: {label: 'In progress', tone: 'warning'}})}
+      {...(scanLines && {badge: {label: 'Scan started', tone: 'warning'}})}
     />
   );
 };

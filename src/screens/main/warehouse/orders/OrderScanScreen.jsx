@@ -1,4 +1,5 @@
 import Button from '../../../../components/Button';
+import Card from '../../../../components/Card';
 import EmptyState from '../../../../components/EmptyState';
 import MissingRecordScreen from '../../../../components/MissingRecordScreen';
 import ProgressLine from '../../../../components/ProgressLine';
@@ -30,10 +31,12 @@ const OrderProgress = ({rows, location}) => {
     .map(row => calculateFraction(row.acceptedQty, row.pendingQty));
   const completeCount = fractions.filter(fraction => fraction === 1).length;
   return (
-    <ProgressLine
-      label={`${location.name} · ${completeCount} of ${formatCount(fractions.length, 'item')} complete`}
-      fraction={fractions.reduce((total, fraction) => total + fraction, 0) / fractions.length}
-    />
+    <Card>
+      <ProgressLine
+        label={`${location.name} · ${completeCount} of ${formatCount(fractions.length, 'item')} complete`}
+        fraction={fractions.reduce((total, fraction) => total + fraction, 0) / fractions.length}
+      />
+    </Card>
   );
 };
 
@@ -85,7 +88,7 @@ const OrderScanner = ({order, draft, onSaved}) => {
       describeScan={describeScan}
       footer={
         <Button
-          label={`Create ${getKindNoun(targetKind)}`}
+          label={`Make ${getKindNoun(targetKind)}`}
           disabled={rows.every(row => row.acceptedQty.eq(0))}
           onPress={handleSave}
         />

@@ -11,7 +11,7 @@ export const useScanLineEditor = (draft, locationId, purpose) => {
   const getTimestamp = useServerClock();
   const [sheet, setSheet] = useState(null);
 
-  const addLine = (lines, line) => addScanLine(lines, {...line, at: getTimestamp()});
+  const addLine = (lines, line) => addScanLine(lines, {at: getTimestamp(), ...line});
 
   /** A sale takes the earliest expiry that has stock left. Otherwise the last batch repeats. */
   const suggestBatch = itemId => {
@@ -49,6 +49,12 @@ export const useScanLineEditor = (draft, locationId, purpose) => {
     setSheet(null);
   };
 
+  // A line is compared with the stock at its time, so only a new quantity moves that time.
+  const saveLine = line =>
+    replaceLine(
+      sheet.isStored && line.qty === sheet.line.qty ? {...line, at: sheet.line.at} : line,
+    );
+
   const sheetElement = sheet && (
     <ScanLineSheet
       key={sheet.line.item_id}
@@ -57,7 +63,7 @@ export const useScanLineEditor = (draft, locationId, purpose) => {
       line={sheet.line}
       locationId={locationId}
       purpose={purpose}
-      onSave={replaceLine}
+      onSave={saveLine}
       onRemove={sheet.isStored ? () => replaceLine(null) : undefined}
       onClose={() => setSheet(null)}
     />
