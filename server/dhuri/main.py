@@ -16,6 +16,7 @@ from dhuri.core.error_handlers import register_error_handlers
 from dhuri.core.errors import ErrorBody
 from dhuri.core.messaging import MailSender, SmsGateway, build_mail_sender, build_sms_gateway
 from dhuri.core.runtime import CurrentRuntime, Runtime
+from dhuri.core.scheduler import start_scheduler, stop_scheduler
 from dhuri.core.settings import Settings
 from dhuri.domains import DOMAINS
 
@@ -68,9 +69,12 @@ def create_api() -> FastAPI:
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    await run_in_threadpool(refresh_deployment_fields, app.state.runtime)
+    runtime = app.state.runtime
+    await run_in_threadpool(refresh_deployment_fields, runtime)
+    scheduler = start_scheduler(runtime)
     yield
-    app.state.runtime.engine.dispose()
+    await run_in_threadpool(stop_scheduler, runtime, scheduler)
+    runtime.engine.dispose()
 
 
 def check_health(runtime: CurrentRuntime) -> Health:

@@ -23,6 +23,7 @@ def settings(tmp_path_factory):
             database_url=database_url,
             jwt_secret="test-secret-of-at-least-32-characters",
             data_directory=tmp_path_factory.mktemp("data"),
+            run_scheduled_jobs=False,
         )
 
 

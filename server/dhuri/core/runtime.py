@@ -3,6 +3,8 @@
 from asyncio import Lock
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass, field
+from datetime import timedelta
+from threading import Event
 from typing import Annotated
 from uuid import UUID
 from weakref import WeakValueDictionary
@@ -17,6 +19,18 @@ from dhuri.core.settings import Settings
 
 
 @dataclass(frozen=True)
+class ScheduledJob:
+    """Runs at start-up and then every `interval`, in one worker at a time.
+
+    `run` derives what is due from stored state, so it catches up after an outage and is idempotent.
+    """
+
+    name: str
+    interval: timedelta
+    run: Callable[["Runtime"], object]
+
+
+@dataclass(frozen=True)
 class Domain:
     """What a domain package contributes to the server. Each declares one in `domain.py`."""
 
@@ -26,6 +40,7 @@ class Domain:
     invariant_checks: Sequence[Callable[[ReadContext], Iterable[str]]] = ()
     """Each yields a description of every violation that it finds."""
     reports: Sequence[Report] = ()
+    scheduled_jobs: Sequence[ScheduledJob] = ()
 
 
 @dataclass(frozen=True)
@@ -37,6 +52,8 @@ class Runtime:
     """None when the channel is not configured."""
     sms_gateway: SmsGateway | None
     write_locks: WeakValueDictionary[UUID, Lock] = field(default_factory=WeakValueDictionary)
+    shutdown_event: Event = field(default_factory=Event)
+    """Set when the server stops. A long job checks it between steps."""
 
 
 async def get_runtime(request: Request) -> Runtime:

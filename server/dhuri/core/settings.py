@@ -22,6 +22,7 @@ class Settings(DatabaseSettings):
     # RFC 7518 requires an HS256 key of at least 256 bits.
     jwt_secret: SecretStr = Field(min_length=32)
     allow_signup: bool = False
+    run_scheduled_jobs: bool = True
     deployment: Literal["cloud", "onprem"] = "onprem"
     api_base_url: str = Field("", max_length=200, pattern=r"^(https?://\S+)?$")
 
