@@ -19,3 +19,5 @@ export const deriveSalesDayTotalId = (branchId, date) => uuidV5(date, branchId);
 export const deriveAttendanceId = (employeeId, date) => uuidV5(date, employeeId);
 
 export const deriveRosterEntryId = (assignmentId, employeeId) => uuidV5(employeeId, assignmentId);
+
+export const deriveTargetId = (userId, period) => uuidV5(period, userId);

@@ -9,6 +9,7 @@ from dhuri.documents.approval import set_approvers
 from dhuri.documents.events import record_event
 from dhuri.documents.kinds import BILL_KINDS, KIND_RULES, NON_POSTING_KINDS
 from dhuri.documents.last_rates import delete_last_rates
+from dhuri.documents.lead_progress import reopen_leads
 from dhuri.documents.links import record_fulfilment, release_sources, update_source_statuses
 from dhuri.documents.loading import (
     LoadedDocument,
@@ -109,6 +110,7 @@ def reverse_document(context: WriteContext, loaded: LoadedDocument) -> None:
         reverse_tds(context, document.id)
         add_to_sales_total(context, document, sign=-1)
         delete_last_rates(context, document)
+        reopen_leads(context, document)
     if document.kind not in NON_POSTING_KINDS:
         reverse_ledger_lines(context, source)
     if document.applied_amount and document.source_doc_id:

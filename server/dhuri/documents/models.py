@@ -44,7 +44,6 @@ class Document(CompanyRow, table=True):
         Index(None, "company_id", "status", "kind"),
         Index(None, "party_id", "supplier_bill_number"),
         Index(None, "origin_id"),
-        Index(None, "lead_id"),
     )
     scope_fields = frozenset({"branch_id", "to_branch_id", "approver_role_id"})
 
@@ -99,7 +98,7 @@ class Document(CompanyRow, table=True):
     # The record of a higher package, such as a job card, that generated the document.
     origin_type: str = columns.string_column(40)
     origin_id: UUID | None = columns.uuid_column()
-    lead_id: UUID | None = columns.uuid_column()
+    lead_id: UUID | None = columns.reference_column("leads")
     salesperson_id: UUID | None = columns.reference_column("users")
     created_by_id: UUID | None = columns.uuid_column()
     # While submitted: the role whose approval is due, and the roles that follow it.

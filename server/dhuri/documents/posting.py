@@ -6,6 +6,7 @@ from dhuri.core.context import WriteContext
 from dhuri.core.money import ZERO
 from dhuri.documents.kinds import NON_POSTING_KINDS, NOTE_KINDS, SETTLED_KINDS
 from dhuri.documents.last_rates import record_last_rates
+from dhuri.documents.lead_progress import advance_leads
 from dhuri.documents.ledger_lines import build_ledger_lines
 from dhuri.documents.links import record_fulfilment
 from dhuri.documents.loading import LoadedDocument, build_posting_source
@@ -35,6 +36,7 @@ def issue_document(context: WriteContext, loaded: LoadedDocument, entered_at: da
         record_tds(context, document)
         add_to_sales_total(context, document, sign=1)
         record_last_rates(context, document, loaded.lines)
+        advance_leads(context, loaded, entered_at)
     if document.kind not in NON_POSTING_KINDS:
         ledger_lines = build_ledger_lines(document, loaded.lines)
         post_ledger_lines(context, build_posting_source(document), ledger_lines)

@@ -1,8 +1,7 @@
 from collections import defaultdict
 from decimal import Decimal
-from uuid import UUID, uuid4
+from uuid import uuid4
 
-from dhuri.documents.models import Document
 from tests.support.clients import add_user
 from tests.support.documents import (
     build_document,
@@ -188,14 +187,12 @@ def test_conversion_carries_the_header(owner, customer, item):
 
 
 def test_conversion_carries_the_lead(owner, customer, item):
-    quotation = submit_document(owner, "QUOTE", customer, [build_line(item)])
-    lead_id = uuid4()
-    with owner.open_write_context() as context:
-        context.get_row(Document, UUID(quotation["id"])).lead_id = lead_id
+    lead_id = owner.post_json("/leads", {"name": "Sagar Tractors"})["id"]
+    quotation = submit_document(owner, "QUOTE", customer, [build_line(item)], lead_id=lead_id)
 
     invoice = convert_document(owner, convert_document(owner, quotation, "SO"), "INVOICE")
 
-    assert invoice["lead_id"] == str(lead_id)
+    assert invoice["lead_id"] == lead_id
 
 
 def test_an_order_from_a_requisition_needs_a_supplier_before_submission(owner, item):

@@ -5,6 +5,7 @@ import {BILL_KINDS, DELIVERY_KINDS, NOTE_KINDS, ORDER_KINDS} from '../../utils/d
 import {applyProgressStatus, hasAmounts, isIssued, isRateDifference} from '../../utils/documents';
 import {selectDocument, selectLineSource} from '../selectors/documents';
 import {buildPostingChanges} from './documentPostings';
+import {buildLeadProgressChanges} from './leadProgress';
 
 // A contribution is `{documentId, lineId, field, amount}`: what a document adds to a counter on one
 // of its sources. Without `lineId` the counter is in the source's header.
@@ -85,7 +86,7 @@ const buildSourceChanges = (state, previous, next) => {
 
 /**
  * Returns every optimistic change of a document going from `previous` to `next`: its own record,
- * the progress of its sources, and its postings. `previous` is undefined for a new document.
+ * the progress of its sources and leads, and its postings. A new document has no `previous`.
  */
 export const buildDocumentChanges = (state, previous, next) => {
   const sign = Number(isIssued(next)) - Number(Boolean(previous && isIssued(previous)));
@@ -93,5 +94,6 @@ export const buildDocumentChanges = (state, previous, next) => {
     previous ? buildUpdateChange(previous, next) : insertRecord('documents', next),
     ...buildSourceChanges(state, previous, next),
     ...(sign === 0 ? [] : buildPostingChanges(state, next, sign)),
+    ...buildLeadProgressChanges(state, next, sign),
   ];
 };

@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {groupRecords, sortDescending} from '../../utils/collections';
 import {getBusinessDate} from '../../utils/dates';
+import {listSourceIds} from '../../utils/documents';
 import {
   LEAD_VIEW_PERMISSIONS,
   buildStageColumns,
@@ -9,6 +10,7 @@ import {
   sortByFollowUp,
 } from '../../utils/leads';
 import {selectBranchFilter, selectRoles, selectUsers} from './company';
+import {listSourceDocuments, selectUnsortedDocuments} from './documents';
 import {KEEP_EQUAL_RESULT} from './queue';
 import {createRecordSelectors} from './records';
 import {selectAccess} from './session';
@@ -68,6 +70,24 @@ export const selectDueFollowUpLeads = createSelector([selectOwnFollowUps], ({ove
 export const selectPartyLeads = createSelector(
   [selectLeads, (_, partyId) => partyId],
   (all, partyId) => sortByFollowUp(all.filter(lead => lead.party_id === partyId)),
+);
+
+/** An order that joins several quotations belongs to the lead of each. */
+export const listDocumentLeadIds = (state, document) => {
+  const leadIds = [document, ...listSourceDocuments(state, document)].map(({lead_id}) => lead_id);
+  return [...new Set(leadIds.filter(Boolean))];
+};
+
+/** Selects the documents that name the lead and those converted from them, newest first. */
+export const selectLeadDocuments = createSelector(
+  [selectUnsortedDocuments, (_, leadId) => leadId],
+  (documents, leadId) => {
+    const ids = new Set(documents.filter(({lead_id}) => lead_id === leadId).map(({id}) => id));
+    const isLinked = document =>
+      ids.has(document.id) ||
+      (document.source_doc_id && listSourceIds(document).some(id => ids.has(id)));
+    return sortDescending(documents.filter(isLinked), ({date, id}) => date + id);
+  },
 );
 
 export const selectActivity = activities.selectById;

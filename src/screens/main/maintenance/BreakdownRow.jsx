@@ -1,5 +1,5 @@
+import HistoryEntry from '../../../components/HistoryEntry';
 import {formatDuration, formatTimestamp} from '../../../utils/dates';
-import HistoryEntry from './HistoryEntry';
 
 const BreakdownRow = ({
   breakdown: {description, started_at, ended_at, downtime_minutes, repair_notes},

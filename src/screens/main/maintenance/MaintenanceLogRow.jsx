@@ -1,9 +1,9 @@
 import {useSelector} from 'react-redux';
+import HistoryEntry from '../../../components/HistoryEntry';
 import {selectUser} from '../../../redux/selectors/company';
 import {countDaysBetween, formatRelativeDate} from '../../../utils/dates';
 import {formatCount} from '../../../utils/numberFormat';
 import {joinDetails} from '../../../utils/text';
-import HistoryEntry from './HistoryEntry';
 
 const MaintenanceLogRow = ({log}) => {
   const user = useSelector(state => selectUser(state, log.user_id));

@@ -5,6 +5,7 @@ import AddressFields from '../../../components/forms/AddressFields';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import CollapsibleSection from '../../../components/forms/CollapsibleSection';
 import ContactFields from '../../../components/forms/ContactFields';
+import ContactListFields from '../../../components/forms/ContactListFields';
 import DecimalField from '../../../components/forms/DecimalField';
 import GstinField from '../../../components/forms/GstinField';
 import RepeatedFields from '../../../components/forms/RepeatedFields';
@@ -18,23 +19,6 @@ const REGISTERED_CATEGORY_OPTIONS = ['regular', 'composition', 'sez'].map(value 
   value,
   label: GST_CATEGORY_LABELS[value],
 }));
-
-const NEW_CONTACT = {name: '', designation: '', phone: '', email: ''};
-
-const renderContactFields = namePrefix => (
-  <>
-    <Columns>
-      <TextField
-        name={`${namePrefix}name`}
-        label="Contact name"
-        autoCapitalize="words"
-        isRequired
-      />
-      <TextField name={`${namePrefix}designation`} label="Designation" />
-    </Columns>
-    <ContactFields namePrefix={namePrefix} />
-  </>
-);
 
 const renderShippingAddressFields = namePrefix => (
   <>
@@ -90,13 +74,7 @@ const PartyFields = () => {
           label="E-mail reminders"
           hint="Only if the party has agreed to them"
         />
-        <RepeatedFields
-          name="contacts"
-          entryLabel="Contact"
-          addLabel="Add a contact"
-          newEntry={NEW_CONTACT}>
-          {renderContactFields}
-        </RepeatedFields>
+        <ContactListFields />
         <RepeatedFields
           name="shipping_addresses"
           entryLabel="Shipping address"

@@ -1,7 +1,7 @@
+import {toContactsBody, toContactsFormValues} from '../../../utils/contacts';
 import {toFieldText, toRequestDecimal} from '../../../utils/decimal';
 import {EXPORT_STATE_CODE} from '../../../utils/gstCodes';
 import {normalizeGstin} from '../../../utils/gstin';
-import {formatPhone, normalizePhone} from '../../../utils/text';
 
 export const buildNewParty = stateCode => ({
   type: 'customer',
@@ -16,13 +16,6 @@ export const buildNewParty = stateCode => ({
   tds_mode: 'every_bill',
   email_opt_in: false,
   sms_opt_in: false,
-});
-
-const toContactValues = ({phone, email}) => ({phone: formatPhone(phone), email: email ?? ''});
-
-const toContactBody = ({phone, email}) => ({
-  phone: normalizePhone(phone),
-  email: email.trim().toLowerCase() || null,
 });
 
 /** The form asks only for the special categories. The others follow from the GSTIN and state. */
@@ -43,9 +36,8 @@ export const toPartyFormValues = party => ({
   address: party.address,
   city: party.city,
   pincode: party.pincode,
-  ...toContactValues(party),
+  ...toContactsFormValues(party),
   shipping_addresses: party.shipping_addresses,
-  contacts: party.contacts.map(contact => ({...contact, ...toContactValues(contact)})),
   credit_days: toFieldText(party.credit_days),
   credit_limit: toFieldText(party.credit_limit),
   price_list_id: party.price_list_id ?? '',
@@ -61,8 +53,7 @@ export const toPartyBody = values => ({
   gstin: normalizeGstin(values.gstin) || null,
   gst_category: resolveGstCategory(values),
   pan: values.pan.trim().toUpperCase() || null,
-  ...toContactBody(values),
-  contacts: values.contacts.map(contact => ({...contact, ...toContactBody(contact)})),
+  ...toContactsBody(values),
   credit_days: Number(toRequestDecimal(values.credit_days)),
   credit_limit: toRequestDecimal(values.credit_limit),
   price_list_id: values.price_list_id || null,

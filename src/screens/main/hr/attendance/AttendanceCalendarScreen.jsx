@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
+import PeriodStepper from '../../../../components/PeriodStepper';
 import Screen from '../../../../components/Screen';
 import ScrollBody from '../../../../components/ScrollBody';
 import {usePermission} from '../../../../hooks/usePermission';
@@ -9,7 +10,6 @@ import {selectCorrections, selectIsMonthLocked} from '../../../../redux/selector
 import {selectOwnEmployee} from '../../../../redux/selectors/employees';
 import {formatDate, getBusinessDate, getMonthStart} from '../../../../utils/dates';
 import {isEmployedOn, isPending} from '../../../../utils/hr';
-import PeriodStepper from '../PeriodStepper';
 import {withEmployee} from '../withEmployee';
 import CorrectionCard from './CorrectionCard';
 import DayCard from './DayCard';

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Grid from '../../../../components/Grid';
+import PeriodStepper from '../../../../components/PeriodStepper';
 import RecordList from '../../../../components/RecordList';
 import Screen from '../../../../components/Screen';
 import Stack from '../../../../components/Stack';
@@ -22,7 +23,6 @@ import {
   listDates,
 } from '../../../../utils/dates';
 import {hasLeft, isEmployedOn} from '../../../../utils/hr';
-import PeriodStepper from '../PeriodStepper';
 
 const DAYS_PER_WEEK = 7;
 const SHIFT_TONES = ['success', 'info', 'warning', 'danger'];

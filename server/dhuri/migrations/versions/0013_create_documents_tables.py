@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import mysql
 
-revision = "0011"
-down_revision = "0010"
+revision = "0013"
+down_revision = "0012"
 
 
 def upgrade() -> None:
@@ -143,6 +143,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["from_location_id"], ["locations.id"], name=op.f("fk_documents_from_location_id")
         ),
+        sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_documents_lead_id")),
         sa.ForeignKeyConstraint(["party_id"], ["parties.id"], name=op.f("fk_documents_party_id")),
         sa.ForeignKeyConstraint(
             ["salesperson_id"], ["users.id"], name=op.f("fk_documents_salesperson_id")
@@ -173,7 +174,6 @@ def upgrade() -> None:
         ["company_id", "status", "kind"],
         unique=False,
     )
-    op.create_index(op.f("ix_documents_lead_id"), "documents", ["lead_id"], unique=False)
     op.create_index(op.f("ix_documents_origin_id"), "documents", ["origin_id"], unique=False)
     op.create_index(
         op.f("ix_documents_party_id_supplier_bill_number"),

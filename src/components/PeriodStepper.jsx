@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
-import IconButton from '../../../components/IconButton';
-import Stack from '../../../components/Stack';
-import Text from '../../../components/Text';
-import {colors, radii} from '../../../theme/index';
+import IconButton from './IconButton';
+import Stack from './Stack';
+import Text from './Text';
+import {colors, radii} from '../theme';
 
 /** Steps a screen's header through days, weeks or months. `onStep` receives -1 or 1. */
 const PeriodStepper = ({label, unit, onStep, hasNext = true}) => (

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import ListRow from '../../../components/ListRow';
-import Text from '../../../components/Text';
-import {spacing} from '../../../theme/index';
+import ListRow from './ListRow';
+import Text from './Text';
+import {spacing} from '../theme';
 
 /** A row whose `notes` show in full, because an entry has no screen of its own. */
 const HistoryEntry = ({notes, ...rowProps}) => (
