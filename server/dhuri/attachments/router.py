@@ -47,7 +47,7 @@ def get_document_file(file_id: UUID, reader: FileReader) -> Response:
 def download_document_file(file_id: UUID, reader: FileReader, storage: CurrentStorage) -> Response:
     with open_read_context(reader.runtime.engine, reader.caller) as context:
         record = get_record(context, DOCUMENT_FILES, file_id)
-    path = storage.get_path(record["storage_id"])
+    path = storage.get_path(UUID(record["storage_id"]))
     if not path.is_file():
         raise NotFoundError("This file is missing from the server's storage.")
     return FileResponse(

@@ -6,13 +6,14 @@ Entity routes, `GET /sync`, id checks in services and the audit log all filter t
 from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass, field
 from functools import cached_property
+from typing import Annotated, Any
 
 from pydantic import BaseModel
 from sqlalchemy import ColumnElement, Table, and_, false, or_, true
 
 from dhuri.core.caller import Caller
 from dhuri.core.permissions import Permission
-from dhuri.core.read_schemas import build_page_schema, build_read_schema
+from dhuri.core.read_schemas import DocumentedAs, build_page_schema, build_read_schema
 from dhuri.core.tables import ChildRow, CompanyRow, Record, TenantRow
 
 ScopeBuilder = Callable[[Caller], ColumnElement[bool]]
@@ -79,7 +80,7 @@ class Entity:
         return str(self.table.name)
 
     @cached_property
-    def read_schema(self) -> type[BaseModel]:
+    def read_model(self) -> type[BaseModel]:
         restriction = self.row_restriction
         fields = (
             dict.fromkeys(restriction.field_names, restriction.permission) if restriction else {}
@@ -87,8 +88,13 @@ class Entity:
         return build_read_schema(self.model, self.children, fields)
 
     @cached_property
-    def page_schema(self) -> type[BaseModel]:
-        return build_page_schema(self.model, self.read_schema)
+    def read_schema(self) -> Any:
+        """The `response_model` of a route that returns one record."""
+        return Annotated[Any, DocumentedAs(lambda: self.read_model)]
+
+    @cached_property
+    def page_schema(self) -> Any:
+        return Annotated[Any, DocumentedAs(lambda: build_page_schema(self.model, self.read_model))]
 
     def is_viewable_by(self, caller: Caller) -> bool:
         return not self.view_permissions or caller.has_permission(*self.view_permissions)

@@ -1,12 +1,32 @@
 """Derives OpenAPI response models from tables, so that the two cannot disagree."""
 
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
+from functools import cache
 from types import GenericAlias
 from typing import Any
 
-from pydantic import BaseModel, Field, create_model
+from pydantic import BaseModel, Field, GetJsonSchemaHandler, create_model
+from pydantic.json_schema import JsonSchemaValue
+from pydantic_core import CoreSchema, core_schema
 
 from dhuri.core.tables import ChildRow, RestrictedFields, TenantRow
+
+
+class DocumentedAs:
+    """Annotates a response that routes encode themselves.
+
+    The model is built only for the OpenAPI file, so a serving worker never holds its validators.
+    """
+
+    def __init__(self, build_model: Callable[[], type[BaseModel]]) -> None:
+        self.get_model = cache(build_model)
+
+    def __get_pydantic_json_schema__(
+        self, _: CoreSchema, handler: GetJsonSchemaHandler
+    ) -> JsonSchemaValue:
+        # The handler emits a named definition only for a model nested in another schema.
+        model_schema = self.get_model().__pydantic_core_schema__
+        return handler(core_schema.json_or_python_schema(model_schema, model_schema))
 
 
 def build_read_schema(

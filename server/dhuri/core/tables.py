@@ -26,6 +26,9 @@ RestrictedFields = Mapping[str, Permission]
 class TenantRow(SQLModel):
     """A row that belongs to one company. The write transaction fills in `company_id`."""
 
+    # Table rows are never validated, and unused validators would cost each worker memory.
+    model_config = SQLModel.model_config | {"defer_build": True}
+
     __table__: ClassVar[Table]
 
     restricted_fields: ClassVar[RestrictedFields] = {}

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from dhuri.core.context import WriteContext
 from dhuri.core.dates import resolve_entry_time
 from dhuri.core.entities import ENTITIES
@@ -44,4 +46,4 @@ def inspect_job_card(context: WriteContext, inspection: QcInspection) -> None:
     card = get_record(context, ENTITIES["job_cards"], inspection.ref_id)
     context.require_reference("items", inspection.item_id, "item_id")
     inspection.ref_number = card["number"]
-    inspection.branch_id = card["branch_id"]
+    inspection.branch_id = UUID(card["branch_id"])

@@ -75,7 +75,7 @@ def fetch_changed_rows(
         if remaining_count == 0:
             position = {
                 "table_name": table_name,
-                "last_row": (rows[-1]["revision"], rows[-1]["id"]),
+                "last_row": (rows[-1]["revision"], UUID(str(rows[-1]["id"]))),
             }
             return rows_by_table_name, cursor.model_copy(update=position)
     return rows_by_table_name, None
