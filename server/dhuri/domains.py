@@ -11,6 +11,7 @@ from dhuri.holidays.domain import DOMAIN as HOLIDAYS
 from dhuri.hr.domain import DOMAIN as HR
 from dhuri.imports.domain import DOMAIN as IMPORTS
 from dhuri.inventory.domain import DOMAIN as INVENTORY
+from dhuri.job_work.domain import DOMAIN as JOB_WORK
 from dhuri.ledger.domain import DOMAIN as LEDGER
 from dhuri.maintenance.domain import DOMAIN as MAINTENANCE
 from dhuri.onboarding.domain import DOMAIN as ONBOARDING
@@ -43,6 +44,7 @@ DOMAINS = (
     PAYMENTS,
     CRM,
     WAREHOUSE,
+    JOB_WORK,
     QUALITY,
     BANKING,
     REPORTS,

@@ -18,6 +18,9 @@ export const getBusinessDate = timestamp => toBusinessClock(timestamp).format(DA
 
 export const addDays = (date, dayCount) => dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
 
+export const addMonths = (date, monthCount) =>
+  dayjs.utc(date).add(monthCount, 'month').format(DATE_FORMAT);
+
 export const countDaysBetween = (startDate, endDate) =>
   dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
 

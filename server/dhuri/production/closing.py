@@ -17,7 +17,7 @@ from dhuri.production.models import OperationStatus, WorkOrder, WorkOrderOperati
 from dhuri.production.order_posting import OrderPosting, start_posting
 from dhuri.production.output import undo_output
 from dhuri.production.schemas import WorkOrderClosure
-from dhuri.production.shop_floor import change_operation_status
+from dhuri.production.shop_floor import change_operation_status, require_closed_job_cards
 from dhuri.production.statuses import (
     OPEN_STATUSES,
     ORDER_TRANSITIONS,
@@ -31,9 +31,10 @@ def complete_short(context: WriteContext, work_order_id: UUID, body: WorkOrderCl
     order = get_active_order(context, work_order_id)
     if not order.recorded_qty:
         raise ConflictError("Nothing has been made, so cancel this work order instead.")
+    operations = context.list_children(WorkOrderOperation, order.id)
+    require_closed_job_cards(operations)
     end_production(order, body.at)
-    posting = record_closure(context, order, body)
-    complete_if_inspected(posting, context.list_children(WorkOrderOperation, order.id))
+    complete_if_inspected(record_closure(context, order, body), operations)
     return order
 
 
@@ -72,6 +73,7 @@ def complete_if_inspected(posting: OrderPosting, operations: Sequence[WorkOrderO
 def close_order(
     posting: OrderPosting, operations: Sequence[WorkOrderOperation], status: WorkOrderStatus
 ) -> None:
+    require_closed_job_cards(operations)
     order = posting.order
     ORDER_TRANSITIONS.change_status(order, status)
     order.closed_at = posting.entered_at

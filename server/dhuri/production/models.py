@@ -204,6 +204,9 @@ class WorkOrderOperation(WorkOrderChild, OperationDefinition, table=True):
     rejected_qty: Decimal = columns.quantity_column()
     planned_cost: Decimal = columns.money_column()
     cost: Decimal = columns.money_column()
+    # True while its counts come from job cards, which excludes counting it on the shop floor.
+    has_job_card: bool = False
+    open_job_card_count: int = 0
     # None until a job card reports a cost, which then replaces `rate`.
     job_card_cost: Decimal | None = columns.money_column(default=None)
     # The part of `cost` that has been added to stock or written off.

@@ -25,6 +25,7 @@ from dhuri.production.models import (
 )
 from dhuri.production.order_posting import OrderPosting, start_posting
 from dhuri.production.statuses import get_active_order
+from dhuri.production.subcontracting import require_returned_units
 
 
 def receive_output(
@@ -43,6 +44,7 @@ def receive_output(
     require_uninspected_output(order, lot_qty)
     posting = start_posting(context, order, at)
     operations = context.list_children(WorkOrderOperation, order.id)
+    require_returned_units(order, operations, lot_qty)
     if order.status == WorkOrderStatus.QC:
         stop_operations(posting, operations)
 

@@ -1,5 +1,6 @@
 """Starts, pauses, counts and finishes operations, at the times that the device recorded."""
 
+from collections.abc import Iterable
 from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
@@ -58,6 +59,7 @@ def finish_operation(
 ) -> WorkOrder:
     order = get_active_order(context, work_order_id)
     operation = get_operation(context, order, operation_id)
+    require_closed_job_cards([operation])
     change_operation_status(context, order, operation, OperationStatus.FINISHED, body.at)
     if body.good_qty or body.rejected_qty:
         add_count(context, order, operation, body)
@@ -69,6 +71,13 @@ def get_operation(context: ReadContext, order: WorkOrder, operation_id: UUID) ->
         if operation.id == operation_id:
             return operation
     raise NotFoundError("This operation was not found.")
+
+
+def require_closed_job_cards(operations: Iterable[WorkOrderOperation]) -> None:
+    for operation in operations:
+        if operation.open_job_card_count:
+            message = f"Complete or cancel the job card for {operation.process} first."
+            raise ConflictError(message, code="has_job_card")
 
 
 def change_operation_status(
@@ -109,6 +118,9 @@ def add_count(
     operation: WorkOrderOperation,
     body: OperationCountEntry,
 ) -> None:
+    if operation.has_job_card:
+        message = f"{operation.process} is counted by its job card. Record the return there."
+        raise ConflictError(message, code="has_job_card", field="good_qty")
     uncounted_qty = order.qty - operation.good_qty - operation.rejected_qty
     if body.good_qty + body.rejected_qty > max(uncounted_qty, ZERO):
         order_qty = format_quantity(order.qty, order.uom)

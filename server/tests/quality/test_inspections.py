@@ -1,7 +1,6 @@
 import pytest
 
-from dhuri.core.entities import ENTITIES
-from dhuri.production.entities import WORK_ORDERS
+from tests.job_work.factories import create_outward_card, send_material
 from tests.production.factories import (
     create_released_order,
     create_shaft_bom,
@@ -109,11 +108,10 @@ def test_order_of_another_branch_is_not_found(owner, order):
     assert send_inspection(supervisor, order).status_code == 404
 
 
-def test_job_card_inspection_moves_no_stock(owner, order, steel, monkeypatch):
-    # A job card is read by entity name, so any record with a number and a branch can stand in.
-    monkeypatch.setitem(ENTITIES, "job_cards", WORK_ORDERS)
+def test_job_card_inspection_moves_no_stock(owner, steel):
+    card = send_material(owner, create_outward_card(owner), steel, 40)
 
-    response = send_inspection(owner, order, ref_type="job_card")
+    response = send_inspection(owner, card, ref_type="job_card")
 
-    assert response.json()["ref_number"] == order["number"]
-    assert get_stock(owner, steel) == (100, 5000)
+    assert response.json()["ref_number"] == card["number"]
+    assert get_stock(owner, steel) == (60, 3000)

@@ -225,6 +225,8 @@ def upgrade() -> None:
         sa.Column("rejected_qty", sa.Numeric(precision=18, scale=3), nullable=False),
         sa.Column("planned_cost", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("has_job_card", sa.Boolean(), nullable=False),
+        sa.Column("open_job_card_count", sa.Integer(), nullable=False),
         sa.Column("job_card_cost", sa.Numeric(precision=18, scale=2), nullable=True),
         sa.Column("absorbed_cost", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.ForeignKeyConstraint(

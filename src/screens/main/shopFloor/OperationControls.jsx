@@ -34,7 +34,7 @@ const OperationControls = ({order, operation}) => {
   const [openSheet, setOpenSheet] = useState(null);
   const {status, process, machine_id} = operation;
 
-  if (!canOperate || !isOrderActive(order)) {
+  if (!canOperate || !isOrderActive(order) || operation.has_job_card) {
     return null;
   }
 

@@ -42,7 +42,7 @@ export const renderEndorsement = ({kind, gst_category, is_under_lut}) => {
   );
 };
 
-const renderAddress = (heading, name, address, gstin) =>
+export const renderAddress = (heading, name, address, gstin) =>
   html`<div>
     <h3>${heading}</h3>
     <p class="name">${name}</p>

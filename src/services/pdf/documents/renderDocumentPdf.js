@@ -14,7 +14,13 @@ import {
 import {renderSignature, renderTotals} from './summary';
 import {renderHsnSummary, renderLineTable} from './tables';
 
-const STYLES = `
+export const CHALLAN_COPY_LABELS = [
+  'Original for consignee',
+  'Duplicate for transporter',
+  'Triplicate for consigner',
+];
+
+export const DOCUMENT_STYLES = `
   article + article { break-before: page; }
   .name { font-size: 12px; font-weight: 700; }
   .code { white-space: nowrap; }
@@ -48,9 +54,7 @@ export const listCopyLabels = document => {
       ? ['Original for recipient', 'Duplicate for supplier']
       : ['Original for recipient', 'Duplicate for transporter', 'Triplicate for supplier'];
   }
-  return ['DELIVERY_CHALLAN', 'TRANSFER'].includes(document.kind)
-    ? ['Original for consignee', 'Duplicate for transporter', 'Triplicate for consigner']
-    : [''];
+  return ['DELIVERY_CHALLAN', 'TRANSFER'].includes(document.kind) ? CHALLAN_COPY_LABELS : [''];
 };
 
 /** A document that has no number yet is a draft, because the server may still refuse it. */
@@ -102,7 +106,7 @@ export const renderDocumentPdf = (context, copyLabels) => {
   const watermark = mark && html`<div class="watermark">${mark.word}</div>`;
   return renderPage({
     title: `${getPdfTitle(document)} ${document.number}`,
-    styles: STYLES + buildPageFooterStyle(document),
+    styles: DOCUMENT_STYLES + buildPageFooterStyle(document),
     body: [watermark, copyLabels.map(label => renderCopy(context, label, mark))],
   });
 };

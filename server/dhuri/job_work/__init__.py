@@ -1,0 +1,1 @@
+"""Job cards in both directions, with their challans, bills and reports."""

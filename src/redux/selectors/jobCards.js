@@ -1,0 +1,106 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {groupRecords, sortDescending, sortRecords} from '../../utils/collections';
+import {addMonths} from '../../utils/dates';
+import {sumDecimals, toDecimal} from '../../utils/decimal';
+import {isIssued} from '../../utils/documents';
+import {isCardOpen} from '../../utils/jobCards';
+import {selectBranchFilter} from './company';
+import {selectDocument, selectTargetDocuments} from './documents';
+import {createRecordSelectors} from './records';
+import {selectStockBalances} from './stock';
+
+const jobCards = createRecordSelectors('job_cards');
+const processRates = createRecordSelectors('process_rates');
+const returnLimits = createRecordSelectors('return_limits');
+
+const NO_RECORDS = [];
+const MAX_DATE = '9999-12-31';
+
+export const selectJobCard = jobCards.selectById;
+
+export const selectProcessRate = processRates.selectById;
+
+export const selectReturnLimit = returnLimits.selectById;
+
+const selectAllCards = createSelector([jobCards.selectAll], cards =>
+  sortDescending(cards, card => `${card.date}${card.id}`),
+);
+
+/** Selects the cards of the branch chosen on Home, newest first. */
+export const selectJobCards = createSelector(
+  [selectAllCards, selectBranchFilter],
+  (cards, branch) => cards.filter(card => !branch || card.branch_id === branch.id),
+);
+
+/** Selects the earliest due date first. */
+export const selectOpenJobCards = createSelector([selectJobCards], cards =>
+  sortRecords(cards.filter(isCardOpen), card => card.due_date ?? MAX_DATE),
+);
+
+/** Returns a selector of the records whose `field` equals its second argument. */
+const createGroupSelector = (selectRecords, field) => {
+  const selectGroups = createSelector([selectRecords], records =>
+    groupRecords(records, record => record[field]),
+  );
+  return (state, key) => selectGroups(state).get(key) ?? NO_RECORDS;
+};
+
+export const selectPartyJobCards = createGroupSelector(selectAllCards, 'party_id');
+
+export const selectOrderJobCards = createGroupSelector(selectAllCards, 'work_order_id');
+
+export const selectPartyProcessRates = createGroupSelector(processRates.selectAll, 'party_id');
+
+const selectHeldBalances = createGroupSelector(selectStockBalances, 'holder_id');
+
+/** Selects the book value of the material on `cards`, as a decimal string. */
+export const selectHeldValue = (state, cards) =>
+  sumDecimals(
+    cards.flatMap(card => selectHeldBalances(state, card.id)).map(balance => balance.value),
+  ).toFixed();
+
+/** Selects a decimal string. A document whose cancellation is still queued bills nothing. */
+export const selectUnbilledQty = (state, card) => {
+  const billings = card.billings.filter(
+    ({is_cancelled, document_id}) =>
+      !is_cancelled && selectDocument(state, document_id)?.status !== 'cancelled',
+  );
+  return toDecimal(card.received_qty)
+    .minus(sumDecimals(billings.map(billing => billing.qty)))
+    .toFixed();
+};
+
+export const selectIsBillable = (state, card) => Number(selectUnbilledQty(state, card)) > 0;
+
+/** Selects an inward card's charges as invoiced, less credit notes, as a decimal string. */
+export const selectJobIncome = (state, card) => {
+  const adjustments = card.billings.flatMap(billing => {
+    const invoice = selectDocument(state, billing.document_id);
+    if (!invoice || !isIssued(invoice)) {
+      return [];
+    }
+    const credits = selectTargetDocuments(state, invoice.id)
+      .filter(isIssued)
+      .flatMap(note => note.lines.filter(line => line.source_line_id === billing.id))
+      .map(line => line.taxable);
+    const {taxable} = invoice.lines.find(line => line.id === billing.id);
+    return [toDecimal(taxable).minus(sumDecimals([billing.cost, ...credits]))];
+  });
+  return sumDecimals([card.cost, ...adjustments]).toFixed();
+};
+
+/** Selects the latest effective date first. */
+export const selectReturnLimits = createSelector([returnLimits.selectAll], limits =>
+  sortDescending(limits, limit => limit.effective_from),
+);
+
+export const selectReturnDeadline = (state, goodsType, dispatchDate) => {
+  const limit = selectReturnLimits(state).find(
+    ({goods_type, effective_from}) => goods_type === goodsType && effective_from <= dispatchDate,
+  );
+  return limit ? addMonths(dispatchDate, limit.month_count) : null;
+};
+
+/** A challan carries its card's number as a barcode. */
+export const selectJobCardByScannedCode = (state, code) =>
+  jobCards.selectAll(state).find(card => card.number === code.trim().toUpperCase());

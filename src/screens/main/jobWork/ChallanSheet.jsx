@@ -1,0 +1,97 @@
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import DetailLine from '../../../components/DetailLine';
+import Notice from '../../../components/Notice';
+import Sheet from '../../../components/Sheet';
+import {useRecordOpener} from '../../../hooks/useMenu';
+import {useShare} from '../../../hooks/useShare';
+import {selectBranch, selectCompany} from '../../../redux/selectors/company';
+import {selectItemsById} from '../../../redux/selectors/items';
+import {selectParty} from '../../../redux/selectors/parties';
+import {renderJobChallan} from '../../../services/pdf/jobChallan';
+import {formatDate} from '../../../utils/dates';
+import {
+  describeSettlements,
+  formatJobNumber,
+  listChallanLines,
+  listReturnDetails,
+} from '../../../utils/jobCards';
+import {formatMoney, formatQuantity} from '../../../utils/numberFormat';
+
+const listMaterialDetails = line => [
+  {label: 'Quantity', value: formatQuantity(line.qty, line.uom)},
+  {label: 'Settled', value: formatQuantity(line.settled_qty, line.uom)},
+  {label: 'Value', value: Number(line.taxable_value) > 0 && formatMoney(line.taxable_value)},
+  {label: 'GST time limit', value: line.return_by && formatDate(line.return_by)},
+];
+
+const ChallanSheet = ({state, card, challan, onClose}) => {
+  const {sharePdf} = useShare();
+  const openLinkedCard = useRecordOpener()('job_card', challan.linked_card_id);
+  const itemsById = selectItemsById(state);
+  const linkedParty = selectParty(state, challan.linked_party_id);
+  const title = `${challan.is_issued ? 'Challan' : 'Receipt'} ${formatJobNumber(challan)}`;
+
+  const handleShare = () => {
+    const html = renderJobChallan({
+      card,
+      challan,
+      company: selectCompany(state),
+      branch: selectBranch(state, card.branch_id),
+      party: selectParty(state, card.party_id),
+      linkedParty,
+      itemsById,
+    });
+    return sharePdf({html, fileName: title});
+  };
+
+  const handleOpenLinkedCard = () => {
+    onClose();
+    openLinkedCard();
+  };
+
+  const listDetails = line =>
+    challan.kind === 'material'
+      ? listMaterialDetails(line)
+      : [
+          ...listReturnDetails(line, itemsById),
+          {label: 'Against', value: describeSettlements(card, line)},
+        ];
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button icon="share-variant-outline" label="Share PDF" onPress={handleShare} />}>
+      {!challan.number && (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          message="The PDF is a draft until this syncs and gets its number."
+        />
+      )}
+      {linkedParty && (
+        <Notice
+          tone="info"
+          icon="truck-fast-outline"
+          message={`${challan.kind === 'material' ? 'Came from' : 'Went on to'} ${linkedParty.name}`}
+          onPress={handleOpenLinkedCard}
+        />
+      )}
+      <DetailLine label="Date" value={formatDate(challan.date)} />
+      <DetailLine label="Their challan" value={challan.party_challan_number} />
+      <DetailLine label="Vehicle" value={challan.vehicle_number} />
+      <DetailLine label="Notes" value={challan.notes} />
+      {listChallanLines(card, challan).map(line => (
+        <Card key={line.id} title={line.item_name}>
+          {listDetails(line).map(detail => (
+            <DetailLine key={detail.label} {...detail} />
+          ))}
+          <DetailLine label="Batch" value={line.batch_number} />
+        </Card>
+      ))}
+    </Sheet>
+  );
+};
+
+export default ChallanSheet;

@@ -1,0 +1,42 @@
+import MissingRecordScreen from '../../../components/MissingRecordScreen';
+import FormScreen from '../../../components/forms/FormScreen';
+import {useRecordForm} from '../../../hooks/useRecordForm';
+import {useStoreState} from '../../../hooks/useStoreState';
+import {createJobCard, updateJobCard} from '../../../redux/operations/jobCards';
+import {selectDefaultStore} from '../../../redux/selectors/company';
+import {selectJobCard} from '../../../redux/selectors/jobCards';
+import {selectWorkOrder} from '../../../redux/selectors/workOrders';
+import {describeOrder} from '../../../utils/workOrders';
+import JobCardFields from './JobCardFields';
+import {toJobCardBody, toJobCardFormValues} from './jobCardFormValues';
+
+const JobCardFormScreen = ({navigation, route}) => {
+  const {jobCardId, initialValues, editedOperationId} = route.params ?? {};
+  const state = useStoreState(editedOperationId);
+  const card = selectJobCard(state, jobCardId);
+  const order = selectWorkOrder(state, initialValues?.work_order_id);
+  const editor = useRecordForm({
+    record: card,
+    toFormValues: record => toJobCardFormValues(record, selectDefaultStore(state)?.id ?? ''),
+    toBody: toJobCardBody,
+    buildCreate: body => createJobCard(state, body),
+    buildUpdate: updateJobCard,
+    successMessage: 'Job card saved',
+    onCreated: id => navigation.replace('JobCardDetail', {jobCardId: id}),
+  });
+
+  if (jobCardId && !card) {
+    return <MissingRecordScreen title="Edit job card" recordId={jobCardId} />;
+  }
+  return (
+    <FormScreen
+      title={card ? 'Edit job card' : 'New job card'}
+      subtitle={order ? describeOrder(order) : card?.party_name}
+      editor={editor}
+      saveLabel="Save job card">
+      <JobCardFields card={card} order={order} />
+    </FormScreen>
+  );
+};
+
+export default JobCardFormScreen;

@@ -1,0 +1,111 @@
+import FormScreen from '../../../components/forms/FormScreen';
+import SwitchField from '../../../components/forms/SwitchField';
+import {useOperationForm} from '../../../hooks/useOperationForm';
+import {usePermission} from '../../../hooks/usePermission';
+import {recordJobReturn} from '../../../redux/operations/jobReturns';
+import {selectWorkOrder} from '../../../redux/selectors/workOrders';
+import {showErrorToast} from '../../../services/toasts';
+import {generateId} from '../../../utils/ids';
+import {
+  describeCard,
+  getProcessedQty,
+  getTerms,
+  isOutward,
+  listItemBalances,
+  listOutstandingBalances,
+} from '../../../utils/jobCards';
+import ChallanFields from './ChallanFields';
+import JobCardLoader from './JobCardLoader';
+import NextCardField from './NextCardField';
+import ReturnLineFields from './ReturnLineFields';
+import {
+  buildChallanFormValues,
+  buildReturnLineValues,
+  toChallanBody,
+  toReturnLines,
+} from './challanFormValues';
+
+/** Material comes back as its work order's item, as it did last time, or unchanged. */
+const buildLineValues = (card, order) =>
+  Object.fromEntries(
+    listOutstandingBalances(card).map(({itemId}) => {
+      const lastLine = card.in_lines.findLast(
+        line => line.source_item_id === itemId && Number(line.consumed_qty) > 0,
+      );
+      return [itemId, buildReturnLineValues((order ?? lastLine)?.item_id ?? itemId)];
+    }),
+  );
+
+const JobReturnForm = ({navigation, card, state, isOnward}) => {
+  const order = selectWorkOrder(state, card.work_order_id);
+  const canInspect = usePermission('qc.create');
+
+  const buildOperation = values => {
+    const lines = toReturnLines(values.lines);
+    if (isOnward && !lines.some(line => Number(line.qty) > 0)) {
+      return showErrorToast('Enter the accepted quantity that goes on.');
+    }
+    const body = {...toChallanBody(state, values), lines, opensInspection: undefined};
+    return lines.length > 0
+      ? recordJobReturn(state, card, body)
+      : showErrorToast('Enter at least one quantity.');
+  };
+
+  const handleSaved = ({opensInspection, lines}) => {
+    if (!opensInspection) {
+      return navigation.goBack();
+    }
+    const itemId = toReturnLines(lines).find(line => getProcessedQty(line).gt(0))?.item_id;
+    return navigation.replace('QcInspectionForm', {refType: 'job_card', refId: card.id, itemId});
+  };
+
+  const editor = useOperationForm({
+    getDefaultValues: () => ({
+      ...buildChallanFormValues(state, card),
+      lines: buildLineValues(card, order),
+      next_job_card_id: null,
+      next_challan_id: generateId(),
+      opensInspection: false,
+    }),
+    buildOperation,
+    successMessage: `Material ${isOnward ? 'sent on' : getTerms(card).returnLabel.toLowerCase()}`,
+    onSaved: handleSaved,
+  });
+  const balances = listItemBalances(card).filter(
+    ({itemId}) => editor.form.getValues().lines[itemId],
+  );
+
+  return (
+    <FormScreen
+      title={isOnward ? 'Send onward' : getTerms(card).returnAction}
+      subtitle={describeCard(card)}
+      editor={editor}
+      saveLabel="Save challan">
+      {isOnward && <NextCardField state={state} card={card} />}
+      {balances.map((balance, index) => (
+        <ReturnLineFields
+          key={balance.itemId}
+          balance={balance}
+          isCounted={!order || index === 0}
+        />
+      ))}
+      <ChallanFields card={card} isReceipt={isOutward(card) && !isOnward} />
+      {canInspect && <SwitchField name="opensInspection" label="Fill in a QC checklist next" />}
+    </FormScreen>
+  );
+};
+
+const JobReturnScreen = ({navigation, route}) => (
+  <JobCardLoader route={route}>
+    {(card, state) => (
+      <JobReturnForm
+        navigation={navigation}
+        card={card}
+        state={state}
+        isOnward={route.params.isOnward}
+      />
+    )}
+  </JobCardLoader>
+);
+
+export default JobReturnScreen;

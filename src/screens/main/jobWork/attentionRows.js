@@ -1,0 +1,46 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {selectOpenJobCards} from '../../../redux/selectors/jobCards';
+import {formatDate, getBusinessDate} from '../../../utils/dates';
+import {findDueBadge, findExpiringLine, getTerms, isOutward} from '../../../utils/jobCards';
+import {joinDetails} from '../../../utils/text';
+
+const buildRow = (card, key, fields) => ({
+  id: `${card.id}:${key}`,
+  screen: 'JobCardDetail',
+  params: {jobCardId: card.id},
+  ...fields,
+});
+
+const findLimitRow = (card, today) => {
+  const line = findExpiringLine(card, today);
+  return (
+    line &&
+    buildRow(card, 'limit', {
+      title: `GST time limit ${line.return_by < today ? 'ended' : 'ends'} ${formatDate(line.return_by)}`,
+      subtitle: joinDetails(line.original_challan_number, card.party_name),
+      icon: 'timer-sand',
+      tone: 'danger',
+    })
+  );
+};
+
+const findDueRow = (card, today) => {
+  const badge = findDueBadge(card, today);
+  return (
+    badge &&
+    buildRow(card, 'due', {
+      title: `${card.process} ${isOutward(card) ? 'at' : 'for'} ${card.party_name}`,
+      subtitle: joinDetails(card.number, badge.label),
+      icon: getTerms(card).icon,
+      tone: badge.tone,
+    })
+  );
+};
+
+export const selectJobWorkAttentionRows = createSelector(
+  [selectOpenJobCards, () => getBusinessDate()],
+  (cards, today) =>
+    [findLimitRow, findDueRow].flatMap(findRow =>
+      cards.flatMap(card => findRow(card, today) ?? []),
+    ),
+);

@@ -1,0 +1,146 @@
+import {colors} from '../../theme';
+import {formatDate} from '../../utils/dates';
+import {sumDecimals} from '../../utils/decimal';
+import {formatState} from '../../utils/documentLabels';
+import {
+  describeSettlements,
+  formatJobNumber,
+  getMovedQty,
+  isOutward,
+  listChallanLines,
+  listReturnDetails,
+} from '../../utils/jobCards';
+import {formatMoney, formatQuantity} from '../../utils/numberFormat';
+import {joinDetails} from '../../utils/text';
+import {renderBarcode} from './codes';
+import {renderAddress, renderFact} from './documents/headings';
+import {CHALLAN_COPY_LABELS, DOCUMENT_STYLES} from './documents/renderDocumentPdf';
+import {html} from './html';
+import {renderLetterhead, renderPage} from './page';
+
+const STYLES = `
+  .signatures { margin-top: 56px; }
+  .signatures p { padding-top: 4px; border-top: 1px solid ${colors.primary}; }
+`;
+
+/** A value that is hidden from the user, or was not declared, leaves space to write it in. */
+const formatValue = value => (Number(value) > 0 ? formatMoney(value) : '');
+
+const renderParties = ({card, challan, company, branch, party, linkedParty}) => {
+  const ownAddress = {...(branch.address ? branch : company), state_code: branch.state_code};
+  const partyAddress = {...party, state_code: challan.party_state_code};
+  const ownSide = [company.name, ownAddress, challan.branch_gstin];
+  const partySide = [card.party_name, partyAddress, challan.party_gstin];
+  const [consigner, consignee] = challan.is_issued ? [ownSide, partySide] : [partySide, ownSide];
+  const linkHeading = challan.kind === 'material' ? 'Dispatched from' : 'Sent on to';
+  return html`<section class="columns">
+    ${renderAddress('Consigner', ...consigner)} ${renderAddress('Consignee', ...consignee)}
+    ${linkedParty && renderAddress(linkHeading, linkedParty.name, linkedParty, linkedParty.gstin)}
+  </section>`;
+};
+
+const renderFacts = ({card, challan, branch}, lines) => {
+  const [returnBy] = lines.flatMap(line => line.return_by ?? []).sort();
+  const {party_challan_number, party_challan_date} = challan;
+  const facts = [
+    {label: 'Process', value: card.process},
+    {label: 'Job card', value: joinDetails(formatJobNumber(card), card.work_order_number)},
+    {
+      label: 'Place of supply',
+      value: formatState(challan.is_issued ? challan.party_state_code : branch.state_code),
+    },
+    {
+      label: "Party's challan",
+      value: joinDetails(
+        party_challan_number,
+        party_challan_date && formatDate(party_challan_date),
+      ),
+    },
+    {label: 'Vehicle', value: challan.vehicle_number},
+    {label: 'GST time limit', value: returnBy && formatDate(returnBy)},
+  ];
+  return html`<section class="columns">
+    <div>${facts.filter(fact => fact.value).map(renderFact)}</div>
+    <div class="amount">${card.number && renderBarcode(card.number, 56, 12)}</div>
+  </section>`;
+};
+
+const renderLine = ({card, challan, itemsById}, line, index) => {
+  const details =
+    challan.kind === 'return'
+      ? [
+          ...listReturnDetails(line, itemsById).map(({label, value}) => `${label}: ${value}`),
+          line.settlements.length > 0 && `Against ${describeSettlements(card, line)}`,
+        ]
+      : [challan.linked_card_id && `First sent on ${formatDate(line.original_challan_date)}`];
+  return html`<tr>
+    <td>${index + 1}</td>
+    <td class="description">
+      <b>${line.item_name}</b>
+      <p class="secondary">
+        ${joinDetails(line.batch_number && `Batch ${line.batch_number}`, ...details)}
+      </p>
+    </td>
+    <td>${line.hsn}</td>
+    <td class="amount">${formatQuantity(getMovedQty(line), line.uom)}</td>
+    <td class="amount">${formatValue(line.taxable_value)}</td>
+  </tr>`;
+};
+
+const renderCopy = (context, title, copyLabel) => {
+  const {card, challan, company, branch} = context;
+  const lines = listChallanLines(card, challan);
+  const details = html`<p class="name">${formatJobNumber(challan)}</p>
+    <p>${formatDate(challan.date)}</p>
+    <p class="secondary">${copyLabel}</p>`;
+  const purpose = challan.kind === 'material' ? 'sent for' : 'returned after';
+  return html`<article>
+    ${renderLetterhead({company, branch: {...branch, gstin: challan.branch_gstin}, title, details})}
+    ${!challan.number && html`<section class="banner mark">Draft: not yet numbered</section>`}
+    ${renderParties(context)} ${renderFacts(context, lines)}
+    <table>
+      <thead>
+        <tr>
+          <th>#</th>
+          <th>Description of goods</th>
+          <th>HSN</th>
+          <th class="amount">Quantity</th>
+          <th class="amount">Taxable value</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${lines.map((line, index) => renderLine(context, line, index))}
+        <tr class="total">
+          <td colspan="4">Total</td>
+          <td class="amount">${formatValue(sumDecimals(lines.map(line => line.taxable_value)))}</td>
+        </tr>
+      </tbody>
+    </table>
+    <section>
+      <p class="multiline">${challan.notes}</p>
+      <p class="secondary">
+        Goods of ${isOutward(card) ? company.name : card.party_name}, ${purpose} job work under
+        section 143 of the CGST Act and rule 55. This movement is not a supply.
+      </p>
+    </section>
+    <section class="columns signatures">
+      <p>For ${card.party_name}</p>
+      <p>For ${company.name}, authorised signatory</p>
+    </section>
+  </article>`;
+};
+
+/**
+ * Returns a challan in the three copies of CGST rule 55, or a receipt in one. `context` is
+ * `{card, challan, company, branch, party, linkedParty, itemsById}`.
+ */
+export const renderJobChallan = context => {
+  const {challan} = context;
+  const title = challan.is_issued ? 'Job work challan' : 'Job work receipt';
+  const copyLabels = challan.is_issued ? CHALLAN_COPY_LABELS : [''];
+  return renderPage({
+    title: `${title} ${formatJobNumber(challan)}`,
+    styles: DOCUMENT_STYLES + STYLES,
+    body: copyLabels.map(label => renderCopy(context, title, label)),
+  });
+};
