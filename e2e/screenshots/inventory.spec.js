@@ -26,7 +26,9 @@ test('item', async ({app, signInToDemo, captureScreen}) => {
   await app.pressButton('Move stock');
   await captureScreen('inventory-stock-entry', 'Stock out');
   await app.pressButton('Back');
-  await app.pressMenuAction('Edit item');
+  // On a tablet, the tab's own menu comes first.
+  await app.topLayer.getByRole('button', {name: 'More actions'}).last().click();
+  await app.pressRow('Edit item');
   await captureScreen('inventory-item-form', 'Edit item');
 });
 
