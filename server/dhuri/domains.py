@@ -7,6 +7,7 @@ from dhuri.banking.domain import DOMAIN as BANKING
 from dhuri.companies.domain import DOMAIN as COMPANIES
 from dhuri.crm.domain import DOMAIN as CRM
 from dhuri.documents.domain import DOMAIN as DOCUMENTS
+from dhuri.gst_returns.domain import DOMAIN as GST_RETURNS
 from dhuri.holidays.domain import DOMAIN as HOLIDAYS
 from dhuri.hr.domain import DOMAIN as HR
 from dhuri.imports.domain import DOMAIN as IMPORTS
@@ -47,6 +48,7 @@ DOMAINS = (
     JOB_WORK,
     QUALITY,
     BANKING,
+    GST_RETURNS,
     REPORTS,
     ONBOARDING,
     IMPORTS,

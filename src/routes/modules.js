@@ -8,6 +8,7 @@ import automationRoutes from './automationRoutes';
 import bankingRoutes from './bankingRoutes';
 import documentRoutes from './documentRoutes';
 import expenseRoutes from './expenseRoutes';
+import gstRoutes from './gstRoutes';
 import holidayRoutes from './holidayRoutes';
 import homeRoutes from './homeRoutes';
 import hrRoutes from './hrRoutes';
@@ -39,6 +40,7 @@ const MODULES = [
   bankingRoutes,
   documentRoutes,
   expenseRoutes,
+  gstRoutes,
   holidayRoutes,
   homeRoutes,
   hrRoutes,

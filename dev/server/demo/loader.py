@@ -6,6 +6,7 @@ from dev.server.demo.attachments import load_attachments
 from dev.server.demo.banking import load_banking
 from dev.server.demo.company import create_demo_company
 from dev.server.demo.documents import load_documents
+from dev.server.demo.gst_returns import load_gst_returns
 from dev.server.demo.holidays import load_holidays
 from dev.server.demo.hr import load_hr
 from dev.server.demo.inventory import load_inventory
@@ -38,6 +39,7 @@ LOADERS = [
     load_payments,
     load_accounts,
     load_banking,
+    load_gst_returns,
     load_attachments,
 ]
 

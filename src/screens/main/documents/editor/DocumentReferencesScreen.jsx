@@ -11,11 +11,10 @@ import {selectDocument} from '../../../../redux/selectors/documents';
 import {MAX_QR_BYTE_COUNT} from '../../../../utils/codeSymbols';
 import {DOCUMENT_KINDS} from '../../../../utils/documentKinds';
 import {isZeroRatedCategory} from '../../../../utils/documentTotals';
+import {E_INVOICE_KINDS} from '../../../../utils/gstDocuments';
 import {MAX_LENGTHS, createPatternValidator} from '../../../../utils/validation';
 import TransportFields from './TransportFields';
 import {toTransportBody, toTransportValues} from './documentFormValues';
-
-const E_INVOICE_KINDS = ['INVOICE', 'CREDIT_NOTE', 'TRANSFER'];
 
 // The portal prints an e-way bill number in groups of four digits.
 const validateEwayBillNumber = createPatternValidator(

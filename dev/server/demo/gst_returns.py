@@ -1,0 +1,60 @@
+"""A fictional GSTR-2B for last month. It follows the demo's bills, with a few differences."""
+
+from datetime import timedelta
+
+from dev.server.demo.company import DemoCompany, build_gstin, get_relative_date
+from dhuri.core.context import WriteContext
+from dhuri.core.permissions import RoleKey
+from dhuri.core.tables import Record
+from dhuri.gst_returns.amounts import AMOUNT_FIELDS, TAX_FIELDS
+from dhuri.gst_returns.gstr2b_file import Gstr2bStatement
+from dhuri.gst_returns.gstr2b_imports import import_statements
+from dhuri.gst_returns.gstr2b_reconciliation import list_bills
+from dhuri.gst_returns.inward import select_inward_supplies
+from dhuri.gst_returns.periods import resolve_period
+from dhuri.gst_returns.schemas import ReturnQuery
+
+UNRECORDED_BILL = {
+    "supplier_gstin": build_gstin("24", "AAACZ0099T"),
+    "supplier_name": "Tarang Telecom",
+    "bill_number": "T-5512",
+    "is_reverse_charge": False,
+    "taxable": 2500,
+    "igst": 0,
+    "cgst": 225,
+    "sgst": 225,
+}
+
+
+def load_gst_returns(demo: DemoCompany) -> None:
+    demo.run_service(import_last_month, role=RoleKey.ACCOUNTANT)
+
+
+def import_last_month(context: WriteContext) -> None:
+    today = get_relative_date(0)
+    month_end = today.replace(day=1) - timedelta(days=1)
+    period = resolve_period(context, ReturnQuery(month=f"{month_end:%Y-%m}"))
+    reported_bills = list_bills(context, select_inward_supplies(context, period))
+    for bill in reported_bills[:1]:
+        bill.update({name: bill[name] * 9 / 10 for name in AMOUNT_FIELDS})
+    reported_bills.append({**UNRECORDED_BILL, "bill_date": month_end})
+    statement = Gstr2bStatement.model_validate(
+        {
+            "gstin": period.gstin,
+            "rtnprd": f"{month_end:%m%Y}",
+            "gendt": f"{today:%d-%m-%Y}",
+            "docdata": {"b2b": list(map(format_supplier, reported_bills))},
+        }
+    )
+    import_statements(context, [statement], "Fictional GSTR-2B.json")
+
+
+def format_supplier(bill: Record) -> Record:
+    invoice = {
+        "inum": bill["bill_number"] or bill["number"],
+        "dt": f"{bill['bill_date']:%d-%m-%Y}",
+        "rev": bill["is_reverse_charge"],
+        "txval": bill["taxable"],
+        **{tax: bill[tax] for tax in TAX_FIELDS},
+    }
+    return {"ctin": bill["supplier_gstin"], "trdnm": bill["supplier_name"], "inv": [invoice]}

@@ -1,0 +1,1 @@
+"""GST registers and returns, GSTR-2B matching, and the files for the government portals."""

@@ -1,0 +1,134 @@
+"""Compares a period's GSTR-2B with the books. Nothing is stored, so a correction shows at once."""
+
+from collections.abc import Sequence
+from datetime import date, timedelta
+
+from sqlalchemy import ColumnElement, FromClause, Subquery, or_, select
+from sqlmodel import col
+
+from dhuri.core.context import ReadContext
+from dhuri.core.money import round_money, sum_decimals
+from dhuri.core.tables import Record
+from dhuri.gst_returns.amounts import sum_tax
+from dhuri.gst_returns.entities import GSTR2B_ROWS
+from dhuri.gst_returns.gstr2b_matching import (
+    BILL_TOLERANCE_DAYS,
+    NOTE_TOLERANCE_DAYS,
+    Match,
+    match_rows,
+)
+from dhuri.gst_returns.inward import build_taxed_value_column, select_inward_supplies
+from dhuri.gst_returns.models import Gstr2bImport
+from dhuri.gst_returns.periods import ReturnPeriod, resolve_period
+from dhuri.gst_returns.schemas import Gstr2bStatus, Gstr2bStatusTotal, Gstr2bSummary, ReturnQuery
+
+STATUS_LABELS: dict[str, str] = {
+    Gstr2bStatus.MISMATCHED: "Details differ",
+    Gstr2bStatus.ONLY_IN_BOOKS: "Not in GSTR-2B",
+    Gstr2bStatus.ONLY_IN_GSTR2B: "Not in your books",
+    Gstr2bStatus.SUGGESTED: "Likely match",
+    Gstr2bStatus.MATCHED: "Matched",
+}
+
+portal_rows = GSTR2B_ROWS.table.c
+
+
+def list_imports(context: ReadContext, period: ReturnPeriod) -> Sequence[Gstr2bImport]:
+    month_start = col(Gstr2bImport.month_start)
+    statement = context.select_rows(Gstr2bImport).where(
+        Gstr2bImport.gstin == period.gstin,
+        month_start.between(period.start_date.replace(day=1), period.end_date),
+    )
+    return context.session.exec(statement.order_by(month_start)).all()
+
+
+def reconcile_period(context: ReadContext, period: ReturnPeriod) -> list[Match]:
+    """Return the matches of the period's rows and bills, or none until GSTR-2B is imported."""
+    import_ids = [row.id for row in list_imports(context, period)]
+    if not import_ids:
+        return []
+    is_in_period = portal_rows.import_id.in_(import_ids)
+    rows = list_portal_rows(context, period, is_in_period)
+    bills = list_bills(context, select_inward_supplies(context, period))
+    entries = rows + bills
+    if not entries:
+        return []
+
+    # A supplier can report a bill, and the company can enter it, in another period.
+    is_candidate = build_candidate_filter(GSTR2B_ROWS.table, entries)
+    is_amendment = portal_rows.original_number != ""
+    rows += list_portal_rows(context, period, ~is_in_period & (is_candidate | is_amendment))
+    first_date: date = min(entry["bill_date"] for entry in entries)
+    supplies = select_inward_supplies(
+        context, ReturnPeriod(period.gstin, first_date - timedelta(days=NOTE_TOLERANCE_DAYS))
+    )
+    bills += list_bills(
+        context,
+        supplies,
+        ~supplies.c.date.between(period.start_date, period.end_date),
+        build_candidate_filter(supplies, entries),
+    )
+
+    entry_ids = {entry["id"] for entry in entries}
+    return [
+        match
+        for match in match_rows(remove_amended_rows(rows), bills)
+        if any(entry and entry["id"] in entry_ids for entry in (match.portal_row, match.bill))
+    ]
+
+
+def build_candidate_filter(table: FromClause, entries: Sequence[Record]) -> ColumnElement[bool]:
+    """Match the notes of `table`, and its bills with the number or near the date of an entry."""
+    offsets = range(-BILL_TOLERANCE_DAYS, BILL_TOLERANCE_DAYS + 1)
+    dates = {entry["bill_date"] for entry in entries}
+    return or_(
+        table.c.bill_date.in_(
+            {day + timedelta(days=offset) for day in dates for offset in offsets}
+        ),
+        table.c.bill_number.in_({entry["bill_number"] for entry in entries} - {""}),
+        table.c.taxable < 0,
+    )
+
+
+def list_portal_rows(
+    context: ReadContext, period: ReturnPeriod, condition: ColumnElement[bool]
+) -> list[Record]:
+    statement = select(GSTR2B_ROWS.table).where(
+        portal_rows.company_id == context.company.id, portal_rows.gstin == period.gstin, condition
+    )
+    return context.fetch_rows(statement.order_by(portal_rows.id))
+
+
+def list_bills(
+    context: ReadContext, supplies: Subquery, *conditions: ColumnElement[bool]
+) -> list[Record]:
+    """List the `supplies` that a supplier has to report: those with a GSTIN and with tax."""
+    columns = [column for column in supplies.c if column.name != "taxable"]
+    statement = select(*columns, build_taxed_value_column(supplies).label("taxable")).where(
+        supplies.c.supplier_gstin.is_not(None), supplies.c.igst + supplies.c.cgst != 0, *conditions
+    )
+    return context.fetch_rows(statement.order_by(supplies.c.id))
+
+
+def remove_amended_rows(rows: Sequence[Record]) -> list[Record]:
+    """Keep only the latest version of each document."""
+    latest_rows = {}
+    for row in sorted(rows, key=lambda row: (row["month_start"], row["original_number"])):
+        number = row["original_number"] or row["bill_number"]
+        bill_date = row["original_date"] or row["bill_date"]
+        latest_rows[row["supplier_gstin"], row["kind"], number.upper(), bill_date] = row
+    return list(latest_rows.values())
+
+
+def summarize_reconciliation(context: ReadContext, query: ReturnQuery) -> Gstr2bSummary:
+    period = resolve_period(context, query)
+    matches = reconcile_period(context, period)
+    totals = []
+    for status, label in STATUS_LABELS.items():
+        taxes = [sum_tax(match.entry) for match in matches if match.status == status]
+        tax = round_money(sum_decimals(taxes))
+        totals.append(
+            Gstr2bStatusTotal(status=status, label=label, document_count=len(taxes), tax=tax)
+        )
+    imports = [row.model_dump() for row in list_imports(context, period)]
+    return Gstr2bSummary(imports=imports, totals=totals)

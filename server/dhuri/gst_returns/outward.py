@@ -1,0 +1,154 @@
+"""Selects and classifies outward supplies. A credit note's amounts are negative."""
+
+from enum import StrEnum
+from typing import Any
+
+from sqlalchemy import ColumnElement, String, Subquery, and_, case, or_, select, type_coerce
+
+from dhuri.core.context import ReadContext
+from dhuri.core.gst_codes import EXPORT_STATE_CODE
+from dhuri.documents.models import Document, DocumentKind, DocumentLine
+from dhuri.documents.statuses import ISSUED_STATUSES
+from dhuri.gst_returns.amounts import AMOUNT_FIELDS, TAX_FIELDS
+from dhuri.gst_returns.periods import ReturnPeriod
+from dhuri.gst_returns.settings import build_setting_column
+from dhuri.inventory.models import GstTreatment
+from dhuri.parties.models import GstCategory
+
+documents, lines = Document.__table__.c, DocumentLine.__table__.c
+
+
+class Section(StrEnum):
+    """The keys of the portal's GSTR-1 file."""
+
+    B2B = "b2b"
+    B2CL = "b2cl"
+    B2CS = "b2cs"
+    EXPORTS = "exp"
+    REGISTERED_NOTES = "cdnr"
+    UNREGISTERED_NOTES = "cdnur"
+    NIL = "nil"
+
+
+SECTION_LABELS: dict[str, str] = {
+    Section.B2B: "Registered buyers and SEZ",
+    Section.B2CL: "Large unregistered sales",
+    Section.B2CS: "Other unregistered sales",
+    Section.EXPORTS: "Exports",
+    Section.REGISTERED_NOTES: "Credit notes, registered",
+    Section.UNREGISTERED_NOTES: "Credit notes, unregistered",
+    Section.NIL: "Nil-rated, exempt and non-GST",
+}
+
+OUTWARD_KINDS = (DocumentKind.INVOICE, DocumentKind.CREDIT_NOTE, DocumentKind.TRANSFER)
+IS_CREDIT_NOTE = documents.kind == DocumentKind.CREDIT_NOTE
+# The comparison is NULL, and so matches nothing, when either branch has no GSTIN.
+IS_TAXED_TRANSFER = and_(
+    documents.kind == DocumentKind.TRANSFER, documents.party_gstin != documents.branch_gstin
+)
+IS_EXPORT = or_(
+    documents.place_of_supply == EXPORT_STATE_CODE,
+    and_(documents.gst_category == GstCategory.OVERSEAS, documents.is_under_lut),
+)
+# A line keeps its item's rate under a letter of undertaking, although no tax is charged.
+CHARGED_GST_RATE = case((documents.is_under_lut, 0 * lines.gst_rate), else_=lines.gst_rate)
+HEADER_FIELDS = (
+    "id",
+    "kind",
+    "number",
+    "date",
+    "party_id",
+    "party_name",
+    "party_gstin",
+    "gst_category",
+    "place_of_supply",
+    "is_inter_state",
+    "is_under_lut",
+)
+
+
+def apply_note_sign(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    is_note = documents.kind.in_([DocumentKind.CREDIT_NOTE, DocumentKind.DEBIT_NOTE])
+    return case((is_note, -column), else_=column)
+
+
+def build_period_filter(context: ReadContext, period: ReturnPeriod) -> ColumnElement[bool]:
+    """Match the documents of any kind and status that the GSTIN entered in the period."""
+    return and_(
+        documents.company_id == context.company.id,
+        documents.date.between(period.start_date, period.end_date),
+        documents.branch_gstin == period.gstin,
+        context.caller.build_branch_filter(documents.branch_id),
+        ~documents.is_opening,
+    )
+
+
+def build_outward_filter(context: ReadContext, period: ReturnPeriod) -> ColumnElement[bool]:
+    return and_(
+        build_period_filter(context, period),
+        documents.kind.in_(OUTWARD_KINDS),
+        or_(documents.kind != DocumentKind.TRANSFER, IS_TAXED_TRANSFER),
+        documents.status.in_(ISSUED_STATUSES),
+    )
+
+
+def build_section_column(context: ReadContext) -> ColumnElement[str]:
+    """Return the section of a document's taxable lines. A note follows its invoice."""
+    invoices = Document.__table__.alias("invoices").c
+    exceeds_limit, invoice_exceeds_limit = (
+        row.total
+        > build_setting_column(context, lambda setting: setting.large_invoice_limit, row.date)
+        for row in (documents, invoices)
+    )
+    has_large_invoice = (
+        select(invoices.id)
+        .where(invoices.id == documents.source_doc_id, invoice_exceeds_limit)
+        .exists()
+    )
+    is_registered = or_(
+        documents.party_gstin.is_not(None), documents.gst_category == GstCategory.SEZ
+    )
+    is_large_note = and_(documents.is_inter_state, or_(exceeds_limit, has_large_invoice))
+    note_section = case(
+        (IS_EXPORT, Section.UNREGISTERED_NOTES.value),
+        (is_registered, Section.REGISTERED_NOTES.value),
+        (is_large_note, Section.UNREGISTERED_NOTES.value),
+        else_=Section.B2CS.value,
+    )
+    return case(
+        (IS_CREDIT_NOTE, note_section),
+        (IS_EXPORT, Section.EXPORTS.value),
+        (is_registered, Section.B2B.value),
+        (and_(documents.is_inter_state, exceeds_limit), Section.B2CL.value),
+        else_=Section.B2CS.value,
+    )
+
+
+def select_outward_documents(context: ReadContext, period: ReturnPeriod) -> Subquery:
+    statement = select(
+        *documents[HEADER_FIELDS],
+        apply_note_sign(documents.subtotal).label("taxable"),
+        *(apply_note_sign(documents[name]).label(name) for name in (*TAX_FIELDS, "total")),
+    )
+    return statement.where(build_outward_filter(context, period)).subquery()
+
+
+def select_outward_lines(context: ReadContext, period: ReturnPeriod) -> Subquery:
+    """Select each line with its document's HEADER_FIELDS, and its own `section`."""
+    is_taxable = or_(lines.gst_rate > 0, IS_EXPORT)
+    treatment = case(
+        (is_taxable, GstTreatment.TAXABLE.value),
+        (lines.gst_treatment == GstTreatment.TAXABLE, GstTreatment.NIL_RATED.value),
+        else_=type_coerce(lines.gst_treatment, String),
+    )
+    statement = select(
+        *documents[HEADER_FIELDS],
+        case((is_taxable, build_section_column(context)), else_=Section.NIL.value).label("section"),
+        treatment.label("treatment"),
+        or_(IS_EXPORT, documents.gst_category == GstCategory.SEZ).label("is_zero_rated"),
+        CHARGED_GST_RATE.label("gst_rate"),
+        *(apply_note_sign(lines[name]).label(name) for name in AMOUNT_FIELDS),
+    )
+    return statement.where(
+        lines.document_id == documents.id, build_outward_filter(context, period)
+    ).subquery()
