@@ -1,20 +1,5 @@
+const {createEmployee, signInAsEmployee} = require('../support/employees');
 const {expect, test} = require('../support/fixtures');
-
-const createEmployee = (owner, overrides) =>
-  owner.post('/employees', {
-    code: 'E-001',
-    name: 'Ravi Patel',
-    doj: '2025-04-01',
-    basic: 15000,
-    weekly_offs: [],
-    ...overrides,
-  });
-
-const signInAsEmployee = async (app, owner) => {
-  const worker = await owner.addUser('employee');
-  await createEmployee(owner, {user_id: worker.userId});
-  await app.signIn(worker.email);
-};
 
 const pollAttendance = owner => expect.poll(() => owner.listRecords('/attendance'));
 
@@ -124,4 +109,22 @@ test('a new night shift is assigned in the roster', async ({app, owner}) => {
 
   await expect(app.getRow('Ravi Patel')).toContainText('22:00');
   await expect.poll(() => owner.listRecords('/roster-entries')).toHaveLength(1);
+});
+
+test('leave is approved from the Approvals inbox', async ({app, owner}) => {
+  const employee = await createEmployee(owner);
+  await owner.post('/leave-requests', {
+    employee_id: employee.id,
+    type: 'unpaid',
+    from: '2025-12-02',
+    to: '2025-12-02',
+  });
+  await app.signIn((await owner.addUser('supervisor')).email);
+  await app.openTab('More');
+  await app.pressRow('Orders and leave');
+
+  await app.pressButton('Approve');
+
+  await expect(app.getText('Nothing to approve')).toBeVisible();
+  await pollAttendance(owner).toMatchObject([{status: 'leave'}]);
 });

@@ -18,6 +18,8 @@ from dhuri.maintenance.domain import DOMAIN as MAINTENANCE
 from dhuri.onboarding.domain import DOMAIN as ONBOARDING
 from dhuri.parties.domain import DOMAIN as PARTIES
 from dhuri.payments.domain import DOMAIN as PAYMENTS
+from dhuri.payroll.domain import DOMAIN as PAYROLL
+from dhuri.performance.domain import DOMAIN as PERFORMANCE
 from dhuri.pricing.domain import DOMAIN as PRICING
 from dhuri.production.domain import DOMAIN as PRODUCTION
 from dhuri.quality.domain import DOMAIN as QUALITY
@@ -39,6 +41,7 @@ DOMAINS = (
     HR,
     INVENTORY,
     TDS,
+    PAYROLL,
     PRICING,
     DOCUMENTS,
     PRODUCTION,
@@ -55,6 +58,7 @@ DOMAINS = (
     AUDIT,
     SYNC,
     HOLIDAYS,
+    PERFORMANCE,
     SALES_PERFORMANCE,
     STATEMENTS,
     USERS,

@@ -19,6 +19,8 @@ import moreRoutes from './moreRoutes';
 import myAccountRoutes from './myAccountRoutes';
 import partyRoutes from './partyRoutes';
 import paymentRoutes from './paymentRoutes';
+import payrollRoutes from './payrollRoutes';
+import performanceRoutes from './performanceRoutes';
 import pricingRoutes from './pricingRoutes';
 import productionRoutes from './productionRoutes';
 import qualityRoutes from './qualityRoutes';
@@ -51,6 +53,8 @@ const MODULES = [
   myAccountRoutes,
   partyRoutes,
   paymentRoutes,
+  payrollRoutes,
+  performanceRoutes,
   pricingRoutes,
   productionRoutes,
   qualityRoutes,

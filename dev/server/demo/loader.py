@@ -13,6 +13,8 @@ from dev.server.demo.inventory import load_inventory
 from dev.server.demo.maintenance import load_maintenance
 from dev.server.demo.parties import load_parties
 from dev.server.demo.payments import load_payments
+from dev.server.demo.payroll import load_payroll
+from dev.server.demo.performance import load_performance
 from dev.server.demo.pricing import load_pricing
 from dev.server.demo.production import load_production
 from dev.server.demo.quality import load_quality
@@ -38,9 +40,11 @@ LOADERS = [
     load_quality,
     load_payments,
     load_accounts,
+    load_payroll,
     load_banking,
     load_gst_returns,
     load_attachments,
+    load_performance,
 ]
 
 

@@ -11,38 +11,44 @@ import {useDetailPane} from '../../../hooks/useDetailPane';
 import {useSaveOperation} from '../../../hooks/useSaveOperation';
 import {approveDocument, rejectDocument} from '../../../redux/operations/documents';
 import {selectApprovalQueues} from '../../../redux/selectors/approvals';
+import {selectEmployeesById} from '../../../redux/selectors/employees';
 import {groupRecords} from '../../../utils/collections';
 import {DOCUMENT_KINDS, getKindNoun} from '../../../utils/documentKinds';
 import {hasAmounts} from '../../../utils/documents';
 import {formatCount, formatMoney} from '../../../utils/numberFormat';
 import {joinDetails} from '../../../utils/text';
 import DocumentDetailScreen from '../documents/detail/DocumentDetailScreen';
+import LeaveRequestCard from '../hr/leave/LeaveRequestCard';
 import SubmittedDocumentCard from './SubmittedDocumentCard';
+import {selectInboxLeave} from './inboxSelectors';
 
 const OTHERS_GROUP = 'others';
 
-const buildGroup = (value, label, documents) => ({
+const buildGroup = (value, label, records) => ({
   value,
-  label: `${label} ${documents.length}`,
-  documents,
+  label: `${label} ${records.length}`,
+  records,
 });
 
-const listGroups = ({own, others}) => [
-  buildGroup('own', 'For you', own),
+const listGroups = ({own, others}, leaveRequests) => [
+  buildGroup('own', 'For you', [...own, ...leaveRequests]),
   ...[...groupRecords(own, document => document.kind)].map(([kind, documents]) =>
     buildGroup(kind, `${DOCUMENT_KINDS[kind].label}s`, documents),
   ),
+  ...(leaveRequests.length > 0 ? [buildGroup('leave', 'Leave', leaveRequests)] : []),
   ...(others.length > 0 ? [buildGroup(OTHERS_GROUP, 'With others', others)] : []),
 ];
 
 const ApprovalInboxScreen = ({navigation, route}) => {
   const store = useStore();
   const queues = useSelector(selectApprovalQueues);
+  const leaveRequests = useSelector(selectInboxLeave);
+  const employeesById = useSelector(selectEmployeesById);
   const confirm = useConfirm();
   const saveOperation = useSaveOperation();
   const {paneParams, openDetail} = useDetailPane('DocumentDetail');
   const [rejectedDocument, setRejectedDocument] = useState(null);
-  const groups = listGroups(queues);
+  const groups = listGroups(queues, leaveRequests);
   const group = groups.find(({value}) => value === route.params?.group) ?? groups[0];
 
   // The next card takes the approved card's position, so a double tap would approve it unseen.
@@ -64,7 +70,7 @@ const ApprovalInboxScreen = ({navigation, route}) => {
   const handleReject = reason =>
     saveOperation(rejectDocument(store.getState(), rejectedDocument, reason), 'Rejected');
 
-  const renderCard = document => (
+  const renderDocument = document => (
     <SubmittedDocumentCard
       document={document}
       isSelected={document.id === paneParams?.documentId}
@@ -74,10 +80,17 @@ const ApprovalInboxScreen = ({navigation, route}) => {
     />
   );
 
+  const renderCard = record =>
+    leaveRequests.includes(record) ? (
+      <LeaveRequestCard request={record} employee={employeesById.get(record.employee_id)} />
+    ) : (
+      renderDocument(record)
+    );
+
   return (
     <Screen
       title="Approvals"
-      subtitle={`${formatCount(queues.own.length, 'document')} waiting for you`}
+      subtitle={`${formatCount(groups[0].records.length, 'request')} waiting for you`}
       actions={<SyncBadge />}
       isWide>
       {groups.length > 1 && (
@@ -92,14 +105,14 @@ const ApprovalInboxScreen = ({navigation, route}) => {
       <ListDetailLayout
         detailScreen={DocumentDetailScreen}
         paneParams={paneParams}
-        isEmpty={group.documents.length === 0}>
+        isEmpty={group.records.length === 0}>
         <RecordList
-          records={group.documents}
+          records={group.records}
           renderRow={renderCard}
           empty={{
             icon: 'check-decagram-outline',
             title: 'Nothing to approve',
-            message: 'Documents that need your approval will appear here.',
+            message: 'Documents and leave that need your approval will appear here.',
           }}
           hasSeparateCards
         />

@@ -6,7 +6,8 @@ const SOURCE_LABELS = {
   expense: 'Expense',
   journal: 'Journal',
   tds_deposit: 'TDS deposit',
-  payroll_run: 'Salaries',
+  salary_payment: 'Salaries',
+  employee_advance: 'Advance to an employee',
 };
 
 export const isMoneyIn = ({amount}) => Number(amount) > 0;

@@ -1,4 +1,5 @@
 import {useSelector} from 'react-redux';
+import MenuSections from '../../../../components/MenuSections';
 import MenuTiles from '../../../../components/MenuTiles';
 import Notice from '../../../../components/Notice';
 import {useMenu} from '../../../../hooks/useMenu';
@@ -15,6 +16,7 @@ const SelfServiceSections = () => {
       <MenuTiles entries={tiles} columnCount={4} isCompact />
       <MonthTotalsCard employee={employee} />
       <LeaveBalanceSection employee={employee} />
+      <MenuSections menu="selfServiceSections" employee={employee} />
     </>
   ) : (
     <Notice

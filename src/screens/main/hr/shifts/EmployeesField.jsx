@@ -17,14 +17,14 @@ import {
 } from '../../../../utils/hr';
 import {formatCount} from '../../../../utils/numberFormat';
 
-/** Chooses several employees. The value is a list of ids. */
-const EmployeesField = ({name, label}) => {
+/** Chooses several employees: by default, of those who have not left. The value is a list of ids. */
+const EmployeesField = ({name, label, isEligible}) => {
   const field = useField({name, isRequired: true, requiredMessage: 'Choose at least one.'});
   const [isOpen, setIsOpen] = useState(false);
   const today = getBusinessDate();
   const chosenIds = new Set(field.value);
   const employees = useSelector(selectBranchEmployees).filter(
-    employee => !hasLeft(employee, today) || chosenIds.has(employee.id),
+    employee => (isEligible?.(employee) ?? !hasLeft(employee, today)) || chosenIds.has(employee.id),
   );
   const firstName = employees.find(employee => chosenIds.has(employee.id))?.name;
 

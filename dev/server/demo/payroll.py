@@ -1,0 +1,53 @@
+"""Fictional advances, a paid payroll, and last month's payroll as a draft."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from dev.server.demo.company import DemoCompany
+from dev.server.demo.hr import get_history_start
+from dhuri.core.context import ReadContext
+from dhuri.core.permissions import RoleKey
+from dhuri.hr.models import Employee
+from dhuri.hr.periods import ONE_DAY, get_month
+from dhuri.payroll.advances import create_advance
+from dhuri.payroll.runs import create_run, finalise_run
+from dhuri.payroll.salary_payments import create_salary_payment
+from dhuri.payroll.schemas import (
+    EmployeeAdvanceCreate,
+    PayrollRunCreate,
+    RunFinalisation,
+    SalaryPaymentCreate,
+)
+
+# (employee name, days from the start of last month, amount, instalment, note)
+ADVANCES = [
+    ("Demo Employee", -20, 6000, 1500, "School fees"),
+    ("Chetan Rathod", 11, 2000, 2000, "Bike repair"),
+]
+
+
+def load_payroll(demo: DemoCompany) -> None:
+    last_month_start = get_history_start()
+    employee_ids = demo.run_service(fetch_employee_ids)
+    for name, day_offset, amount, instalment, note in ADVANCES:
+        advance = EmployeeAdvanceCreate(
+            employee_id=employee_ids[name],
+            date=last_month_start + timedelta(days=day_offset),
+            amount=amount,
+            instalment=instalment,
+            narration=note,
+        )
+        demo.run_service(create_advance, advance, role=RoleKey.ACCOUNTANT)
+
+    paid_run = PayrollRunCreate(month=get_month(last_month_start - ONE_DAY))
+    payment = SalaryPaymentCreate(run_id=paid_run.id, date=last_month_start + timedelta(days=4))
+    demo.run_service(create_run, paid_run, role=RoleKey.ACCOUNTANT)
+    demo.run_service(finalise_run, paid_run.id, RunFinalisation())
+    demo.run_service(create_salary_payment, payment, role=RoleKey.ACCOUNTANT)
+    draft_run = PayrollRunCreate(month=get_month(last_month_start))
+    demo.run_service(create_run, draft_run, role=RoleKey.ACCOUNTANT)
+
+
+def fetch_employee_ids(context: ReadContext) -> dict[str, UUID]:
+    employees = context.session.exec(context.select_rows(Employee))
+    return {employee.name: employee.id for employee in employees}

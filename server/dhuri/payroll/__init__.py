@@ -1,0 +1,1 @@
+"""Payroll runs, payslips, statutory deductions, advances and salary payments."""

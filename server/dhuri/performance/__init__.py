@@ -1,0 +1,1 @@
+"""Goals and reviews, beside figures from attendance and the shop floor."""

@@ -1,0 +1,92 @@
+"""Attendance and shop-floor totals. Shop-floor entries reach an employee through their user."""
+
+from collections import defaultdict
+from datetime import date
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, case, func, select
+
+from dhuri.core.context import ReadContext
+from dhuri.core.money import HUNDRED, round_money
+from dhuri.core.tables import Record
+from dhuri.hr.leave_balances import DAYS_BY_PART
+from dhuri.hr.models import Attendance, Employee
+from dhuri.hr.periods import validate_period
+from dhuri.hr.scopes import is_own_record
+from dhuri.hr.summaries import WORKED_DAYS_BY_STATUS
+from dhuri.performance.permissions import PERFORMANCE_MANAGE
+from dhuri.performance.schemas import FiguresQuery, PerformanceFigures
+from dhuri.production.models import OperationCount, OperationTimeLog
+
+employees, attendance = Employee.__table__, Attendance.__table__
+counts, time_logs = OperationCount.__table__, OperationTimeLog.__table__
+
+WORKED_DAYS = case(
+    *((attendance.c.status == status, days) for status, days in WORKED_DAYS_BY_STATUS.items()),
+    else_=0,
+)
+LEAVE_DAYS = case(
+    *((attendance.c.leave_part == part, days) for part, days in DAYS_BY_PART.items()), else_=0
+)
+ATTENDANCE_VALUES: dict[str, ColumnElement[Any]] = {
+    "present_days": WORKED_DAYS,
+    "absent_days": func.greatest(1 - WORKED_DAYS - LEAVE_DAYS, 0),
+    "late_count": case((attendance.c.late_minutes > 0, 1), else_=0),
+    "overtime_minutes": attendance.c.overtime_minutes,
+    "piece_qty": attendance.c.piece_qty,
+}
+COUNT_VALUES: dict[str, ColumnElement[Any]] = {
+    "good_qty": counts.c.good_qty,
+    "rejected_qty": counts.c.rejected_qty,
+}
+TIME_LOG_VALUES: dict[str, ColumnElement[Any]] = {"machine_minutes": time_logs.c.minutes}
+
+# (table, its join to employees, the values to sum by field of PerformanceFigures)
+SOURCES = (
+    (attendance, attendance.c.employee_id == employees.c.id, ATTENDANCE_VALUES),
+    (counts, counts.c.user_id == employees.c.user_id, COUNT_VALUES),
+    (time_logs, time_logs.c.user_id == employees.c.user_id, TIME_LOG_VALUES),
+)
+
+
+def get_employee_figures(context: ReadContext, query: FiguresQuery) -> PerformanceFigures:
+    employee = context.get_row(Employee, query.employee_id, "employee_id")
+    if not is_own_record(context.caller, employee):
+        context.caller.require_permission(PERFORMANCE_MANAGE)
+    validate_period(query.start_date, query.end_date, "end_date")
+    figures = load_figures(context, query.start_date, query.end_date, employees.c.id == employee.id)
+    return figures.get(employee.id, PerformanceFigures())
+
+
+def load_figures(
+    context: ReadContext, start: date, end: date, employee_filter: ColumnElement[bool]
+) -> dict[UUID, PerformanceFigures]:
+    """Return figures by employee id. An employee with no entry in the period is absent."""
+    totals: dict[UUID, Record] = defaultdict(dict)
+    for table, join_condition, values in SOURCES:
+        statement = (
+            select(employees.c.id, *(func.sum(value).label(name) for name, value in values.items()))
+            .join_from(table, employees, join_condition)
+            .where(table.c.company_id == context.company.id, table.c.date.between(start, end))
+            .where(employee_filter)
+            .group_by(employees.c.id)
+        )
+        for row in context.fetch_rows(statement):
+            totals[row.pop("id")].update(row)
+    return {employee_id: build_figures(values) for employee_id, values in totals.items()}
+
+
+def build_figures(totals: Record) -> PerformanceFigures:
+    figures = PerformanceFigures(**totals)
+    figures.attendance_pct = calculate_share_pct(figures.present_days, figures.absent_days)
+    figures.rejection_pct = calculate_share_pct(figures.rejected_qty, figures.good_qty)
+    return figures
+
+
+def calculate_share_pct(part: Decimal, remainder: Decimal) -> Decimal | None:
+    """Return None with no total, or when corrections to an earlier period make a value negative."""
+    if min(part, remainder) < 0 or not part + remainder:
+        return None
+    return round_money(part * HUNDRED / (part + remainder))

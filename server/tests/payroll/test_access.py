@@ -1,0 +1,97 @@
+import pytest
+
+from tests.hr.factories import (
+    add_linked_user,
+    create_employee,
+)
+from tests.payroll.factories import (
+    create_advance,
+    create_finalised_run,
+    create_paid_employee,
+    create_run,
+    get_payslip,
+    send_run_action,
+)
+from tests.support.clients import add_user, create_company
+from tests.support.factories import create_branch
+
+
+def test_employee_receives_their_payslip_only_when_it_is_finalised(owner):
+    worker, _ = add_linked_user(owner)
+    run = create_run(owner)
+    draft_pull = worker.get_json("/sync")
+
+    send_run_action(owner, run, "finalise")
+
+    assert not draft_pull["changes"].get("payslips")
+    assert len(worker.get_json("/sync", since=draft_pull["cursor"])["changes"]["payslips"]) == 1
+
+
+@pytest.mark.parametrize(
+    "role", [{"role_key": "employee"}, {"role_key": "supervisor"}, {"permissions": ["audit.view"]}]
+)
+def test_no_route_shows_a_colleagues_pay(owner, role):
+    member = add_user(owner, **role)
+    create_employee(owner, user_id=member.user_id)
+    colleague = create_paid_employee(owner, 43210)
+    create_advance(owner, colleague, 7654)
+    run = create_finalised_run(owner)
+    owner.post_json("/salary-payments", {"run_id": run["id"]})
+    [payslip] = owner.list_records("/payslips", employee_id=colleague["id"])
+    paths = [
+        *("/sync", "/payslips", f"/payslips/{payslip['id']}", "/payroll-runs", "/salary-payments"),
+        *("/employee-advances", "/ledger-entries", "/audit-logs", "/reports/salary-register"),
+    ]
+
+    text = "".join(member.get(path).text for path in paths)
+
+    assert "15000.00" in text
+    assert [amount for amount in ("43210.00", "7654.00", run["net"]) if amount in text] == []
+
+
+def test_ledger_holds_totals_and_no_name(owner):
+    create_paid_employee(owner, 20000)
+    employee = create_paid_employee(owner, 30000, name="Meena Joshi")
+    create_advance(owner, employee, 500, narration="For Meena")
+    run = create_finalised_run(owner)
+    owner.post_json("/salary-payments", {"run_id": run["id"], "narration": "Meena by cheque"})
+
+    response = add_user(owner, permissions=["ledger.view"]).get("/ledger-entries")
+
+    entries = response.json()["items"]
+    assert [entry["debit"] for entry in entries if entry["account"] == "salaries"] == ["50000.00"]
+    assert "Meena" not in response.text
+
+
+def test_branch_accountant_sees_the_branchs_payslips_and_no_run(owner):
+    create_employee(owner, branch_id=create_branch(owner)["id"])
+    employee = create_employee(owner)
+    accountant = add_user(owner, "accountant", branch_ids=[owner.branch_id])
+    run = create_run(owner)
+
+    assert get_payslip(accountant, run)["employee_id"] == employee["id"]
+    assert len(accountant.get_json("/reports/salary-register")["rows"]) == 1
+    assert accountant.list_records("/payroll-runs") == []
+    assert send_run_action(accountant, run, "finalise").status_code == 404
+    assert accountant.post("/payroll-runs", {"month": "2026-11"}).status_code == 403
+
+
+def test_accountant_of_the_only_branch_runs_payroll(owner):
+    create_employee(owner)
+    accountant = add_user(owner, "accountant", branch_ids=[owner.branch_id])
+
+    assert create_finalised_run(accountant)["status"] == "finalised"
+
+
+def test_preparing_without_the_permission_to_see_pay_is_refused(owner):
+    create_employee(owner)
+    clerk = add_user(owner, permissions=["payroll.prepare"])
+
+    assert clerk.post("/payroll-runs", {"month": "2026-11"}).status_code == 403
+    assert send_run_action(clerk, create_run(owner), "recalculate").status_code == 404
+
+
+def test_run_of_another_company_is_not_found(http, owner):
+    create_employee(owner)
+
+    assert send_run_action(create_company(http), create_run(owner), "finalise").status_code == 404

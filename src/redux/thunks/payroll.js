@@ -1,0 +1,55 @@
+import {fromByteArray} from 'base64-js';
+import {buildRequest} from '../../services/api/requests';
+import {requestSync} from './queue';
+import {sendServerRequest} from './server';
+
+// Only the server calculates pay, so these are not queued. Each rejects with an ApiError.
+
+const PAYROLL_TIMEOUT_MS = 60_000;
+
+/** Syncs before, so that queued attendance is counted, and after, to bring the result. */
+const sendPayrollRequest = request => async dispatch => {
+  await dispatch(requestSync());
+  const response = await dispatch(sendServerRequest({...request, timeoutMs: PAYROLL_TIMEOUT_MS}));
+  await dispatch(requestSync());
+  return response;
+};
+
+export const createPayrollRun = month =>
+  sendPayrollRequest(buildRequest('POST', '/payroll-runs', {body: {month}}));
+
+export const recalculatePayrollRun = run =>
+  sendPayrollRequest(
+    buildRequest('POST', '/payroll-runs/{run_id}/recalculate', {params: {run_id: run.id}}),
+  );
+
+/** The server refuses unless `run` is still its current revision. */
+export const finalisePayrollRun = (run, date) =>
+  sendPayrollRequest(
+    buildRequest('POST', '/payroll-runs/{run_id}/finalise', {
+      params: {run_id: run.id},
+      body: {revision: run.revision, date},
+    }),
+  );
+
+export const deletePayrollRun = run =>
+  sendPayrollRequest(buildRequest('DELETE', '/payroll-runs/{run_id}', {params: {run_id: run.id}}));
+
+export const adjustPayslip = (payslip, body) =>
+  sendPayrollRequest(
+    buildRequest('POST', '/payslips/{payslip_id}/adjust', {params: {payslip_id: payslip.id}, body}),
+  );
+
+/** Resolves to the argument of `shareFile`. */
+export const fetchEcrFile = run => async dispatch => {
+  const {file_name, text} = await dispatch(
+    sendPayrollRequest(
+      buildRequest('GET', '/payroll-runs/{run_id}/pf-ecr', {params: {run_id: run.id}}),
+    ),
+  );
+  return {
+    fileName: file_name,
+    mimeType: 'text/plain',
+    base64: fromByteArray(new TextEncoder().encode(text)),
+  };
+};

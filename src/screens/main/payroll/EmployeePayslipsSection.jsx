@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+import RowGroup from '../../../components/RowGroup';
+import Section from '../../../components/Section';
+import {selectEmployeePayslips, selectOutstandingAdvances} from '../../../redux/selectors/payroll';
+import AdvanceRow from './advances/AdvanceRow';
+import MonthPayslipRow from './payslips/MonthPayslipRow';
+
+/** The latest payslip and the outstanding advances of one employee. */
+const EmployeePayslipsSection = ({employee}) => {
+  const navigation = useNavigation();
+  const [payslip] = useSelector(state => selectEmployeePayslips(state, employee.id));
+  const advances = useSelector(state => selectOutstandingAdvances(state, employee.id));
+  if (!payslip && advances.length === 0) {
+    return null;
+  }
+  return (
+    <Section
+      title="Salary"
+      actionLabel="All payslips"
+      onAction={() => navigation.push('EmployeePayslips', {employeeId: employee.id})}>
+      <RowGroup>
+        {payslip && (
+          <MonthPayslipRow
+            payslip={payslip}
+            onPress={() => navigation.push('Payslip', {payslipId: payslip.id})}
+          />
+        )}
+        {advances.map(advance => (
+          <AdvanceRow
+            key={advance.id}
+            advance={advance}
+            title="Advance"
+            onPress={() => navigation.push('EmployeeAdvance', {advanceId: advance.id})}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+};
+
+export default EmployeePayslipsSection;
