@@ -1,5 +1,5 @@
 const {expect, test} = require('../support/fixtures');
-const {readWorkbook} = require('../support/workbooks');
+const {exportReport, readWorkbook} = require('../support/workbooks');
 
 const createStockedItem = async (owner, overrides) => {
   const item = await owner.createItem(overrides);
@@ -11,12 +11,6 @@ const createStockedItem = async (owner, overrides) => {
     at: '2024-06-10T06:00:00Z',
   });
   return item;
-};
-
-const exportReport = async (app, format) => {
-  await app.pressButton('Export');
-  await app.pressRow(format);
-  return app.takeSharedFile();
 };
 
 test('a report opens from the menu, and a row leads to the item ledger', async ({app, owner}) => {

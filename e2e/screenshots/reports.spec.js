@@ -20,3 +20,42 @@ test('reports', async ({app, signInToDemo, captureScreen}) => {
   await app.pressChip('Last year');
   await captureScreen('reports-empty', 'Nothing to report');
 });
+
+test('analysis reports', async ({app, signInToDemo, captureScreen}) => {
+  await signInToDemo();
+  for (const [name, expectedText] of Object.entries({
+    'sales-by-month': 'By month',
+    'sales-by-item': 'Top items',
+    'purchases-by-party': 'Top suppliers',
+    'sales-register': /^Sales before GST/,
+    'item-margin': 'Margin by item',
+    'pending-sales-orders': 'Pending by party',
+    'inventory-aging': 'Value by age',
+    'slow-movers': 'Tied up in slow stock',
+    'production-output': 'Accepted by item',
+    rejection: 'Rejected by item',
+    downtime: 'Hours by machine',
+  })) {
+    await app.openScreen('Report', {name});
+    await captureScreen(`analysis-${name}`, expectedText);
+    await app.pressButton('Back');
+  }
+});
+
+test('report builder', async ({app, signInToDemo, captureScreen}) => {
+  await signInToDemo();
+  await app.openScreen('Reports');
+  await app.pressRow('Receipts by month');
+  await captureScreen('builder-summary', 'Total');
+  await app.pressButton('Back');
+  await app.pressRow('Stock by location');
+  await captureScreen('builder-groups', / total$/);
+  await app.pressMenuAction('Edit');
+  await captureScreen('builder-form', /^Total of/);
+  await app.pressRow('Add filter');
+  await app.selectOption('Field', 'Counted on');
+  await captureScreen('builder-filter', 'This month');
+  await app.pressButton('Close');
+  await app.getText('Preview').scrollIntoViewIfNeeded();
+  await captureScreen('builder-preview', 'Preview');
+});

@@ -24,4 +24,10 @@ const readWorkbook = sharedFile =>
     }),
   );
 
-module.exports = {readWorkbook};
+const exportReport = async (app, format) => {
+  await app.pressButton('Export');
+  await app.pressRow(format);
+  return app.takeSharedFile();
+};
+
+module.exports = {exportReport, readWorkbook};

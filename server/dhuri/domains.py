@@ -23,6 +23,7 @@ from dhuri.performance.domain import DOMAIN as PERFORMANCE
 from dhuri.pricing.domain import DOMAIN as PRICING
 from dhuri.production.domain import DOMAIN as PRODUCTION
 from dhuri.quality.domain import DOMAIN as QUALITY
+from dhuri.report_builder.domain import DOMAIN as REPORT_BUILDER
 from dhuri.reports.domain import DOMAIN as REPORTS
 from dhuri.sales_performance.domain import DOMAIN as SALES_PERFORMANCE
 from dhuri.statements.domain import DOMAIN as STATEMENTS
@@ -59,6 +60,7 @@ DOMAINS = (
     SYNC,
     HOLIDAYS,
     PERFORMANCE,
+    REPORT_BUILDER,
     SALES_PERFORMANCE,
     STATEMENTS,
     USERS,

@@ -9,10 +9,11 @@ const MIN_REFETCH_INTERVAL_MS = 2000;
 /**
  * Reads something that only the server can compute, such as a report. It shows the last stored
  * result at once, and fetches again when the company's data changes. A null `request` waits.
+ * Without `isStored`, as for a preview, the result takes no space from those kept for offline use.
  *
  * Returns `{data, fetchedAt, error, refetch}`. `<QueryResult>` renders each state.
  */
-export const useServerQuery = request => {
+export const useServerQuery = (request, {isStored = true} = {}) => {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const revision = useSelector(selectRevision);
@@ -29,12 +30,12 @@ export const useServerQuery = request => {
   const refetch = useCallback(async () => {
     lastFetchRef.current = {requestJson, startedAt: Date.now()};
     try {
-      const result = await dispatch(fetchQueryResult(JSON.parse(requestJson)));
+      const result = await dispatch(fetchQueryResult(JSON.parse(requestJson), isStored));
       mergeState(() => result);
     } catch (error) {
       mergeState(state => ({...state, error}));
     }
-  }, [dispatch, mergeState, requestJson]);
+  }, [dispatch, isStored, mergeState, requestJson]);
 
   useEffect(() => {
     if (requestJson) {

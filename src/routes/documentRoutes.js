@@ -2,7 +2,6 @@ import DocumentDetailScreen from '../screens/main/documents/detail/DocumentDetai
 import DocumentEditorScreen from '../screens/main/documents/editor/DocumentEditorScreen';
 import DocumentReferencesScreen from '../screens/main/documents/editor/DocumentReferencesScreen';
 import TransferReceiptScreen from '../screens/main/documents/editor/TransferReceiptScreen';
-import ReceivablesCard from '../screens/main/documents/home/ReceivablesCard';
 import SalesHeader from '../screens/main/documents/home/SalesHeader';
 import {selectDocumentAttentionRows} from '../screens/main/documents/home/attentionRows';
 import DocumentListScreen from '../screens/main/documents/list/DocumentListScreen';
@@ -60,9 +59,6 @@ export default {
       },
     ],
     homeHeader: [{key: 'sales', component: SalesHeader, permissions: VIEW_INVOICES, order: 10}],
-    homeCards: [
-      {key: 'receivables', component: ReceivablesCard, permissions: VIEW_INVOICES, order: 10},
-    ],
     attentionRows: [{selectRows: selectDocumentAttentionRows, permissions: CREATE, order: 30}],
     partySections: [
       {key: 'documents', component: PartyDocumentsSection, permissions: VIEW, order: 20},

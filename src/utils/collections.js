@@ -37,3 +37,7 @@ export const pickChangedFields = (fields, originalFields) =>
       ([name, value]) => JSON.stringify(value) !== JSON.stringify(originalFields[name]),
     ),
   );
+
+/** Without `branch`, returns every record. */
+export const filterByBranch = (records, branch) =>
+  branch ? records.filter(record => record.branch_id === branch.id) : records;

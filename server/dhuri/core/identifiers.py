@@ -4,6 +4,9 @@ import secrets
 import time
 from uuid import UUID
 
+NIL_ID = UUID(int=0)
+"""Stands for "none" in a unique key, where SQL would treat each NULL as distinct."""
+
 
 def generate_id() -> UUID:
     """Return a UUID version 7 (RFC 9562). Its time prefix keeps index inserts sequential."""

@@ -71,8 +71,15 @@ PARTY_FILTER = Filter("party", "party_id", "Party")
 ITEM_FILTER = Filter("item", "item_id", "Item")
 
 
+@dataclass(frozen=True, kw_only=True)
+class PageRange:
+    offset: int = 0
+    limit: int | None = None
+    """None asks for every row, for an export."""
+
+
 @dataclass(frozen=True)
-class ReportParams:
+class ReportParams(PageRange):
     """Validated filters. Every id is within the caller's scope."""
 
     start_date: date
@@ -82,9 +89,6 @@ class ReportParams:
     item_id: UUID | None = None
     choices: Mapping[str, str] = field(default_factory=dict)
     """By filter key. An optional choice that is not set is absent."""
-    offset: int = 0
-    limit: int | None = None
-    """None asks for every row, for an export."""
 
     def build_branch_filter(
         self, context: ReadContext, branch_column: SQLColumnExpression[Any]

@@ -31,6 +31,7 @@ from dhuri.documents.statuses import (
     UNISSUED_STATUSES,
 )
 from dhuri.documents.stock import reverse_document_stock
+from dhuri.documents.trade_totals import reverse_trade
 from dhuri.documents.transfers import return_transit_stock, write_off_transit_stock
 from dhuri.ledger.posting import reverse_ledger_lines
 from dhuri.tds.deductions import reverse_tds
@@ -107,6 +108,7 @@ def reverse_document(context: WriteContext, loaded: LoadedDocument) -> None:
     elif not document.is_opening:
         record_fulfilment(context, loaded, sign=-1)
         reverse_document_stock(context, document, source)
+        reverse_trade(context, document)
         reverse_tds(context, document.id)
         add_to_sales_total(context, document, sign=-1)
         delete_last_rates(context, document)

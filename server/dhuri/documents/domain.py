@@ -5,8 +5,14 @@ from dhuri.documents.invariants import (
     check_document_numbers,
     check_sales_totals,
 )
+from dhuri.documents.trade_totals import check_trade_totals
 
 DOMAIN = Domain(
     routers=[router.router, workflow_router.router],
-    invariant_checks=[check_document_numbers, check_converted_quantities, check_sales_totals],
+    invariant_checks=[
+        check_document_numbers,
+        check_converted_quantities,
+        check_sales_totals,
+        check_trade_totals,
+    ],
 )

@@ -11,6 +11,8 @@ from dhuri.documents.models import (
     DocumentLine,
     LastRate,
     SalesDayTotal,
+    TradeEntry,
+    TradeMonthTotal,
     Workflow,
 )
 from dhuri.documents.permissions import (
@@ -20,7 +22,7 @@ from dhuri.documents.permissions import (
     WORKFLOW_MANAGE,
 )
 from dhuri.documents.statuses import OPEN_STATUSES, UNISSUED_STATUSES
-from dhuri.ledger.permissions import STOCK_VIEW_COST
+from dhuri.ledger.permissions import LEDGER_VIEW, STOCK_VIEW_COST
 from dhuri.pricing.models import TradeSide
 
 TAX_FIELDS = frozenset({"cgst", "sgst", "igst", "tax", "tds"})
@@ -72,6 +74,10 @@ WORKFLOWS = register_entity(
 )
 SALES_DAY_TOTALS = register_entity(
     Entity(SalesDayTotal, "sales total", KIND_PERMISSIONS[DocumentKind.INVOICE])
+)
+TRADE_ENTRIES = register_entity(Entity(TradeEntry, "trade entry", [LEDGER_VIEW], is_synced=False))
+TRADE_MONTH_TOTALS = register_entity(
+    Entity(TradeMonthTotal, "trade total", [LEDGER_VIEW], is_synced=False)
 )
 LAST_RATES = register_entity(
     Entity(

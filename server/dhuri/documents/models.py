@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, UniqueConstraint
 
 from dhuri.core import columns
 from dhuri.core.tables import ChildRow, CompanyRow
@@ -222,6 +222,61 @@ class SalesDayTotal(CompanyRow, table=True):
     subtotal: Decimal = columns.money_column()
     total: Decimal = columns.money_column()
     invoice_count: int = 0
+
+
+class TradeAmounts(CompanyRow):
+    """Invoices or bills, less their notes, before GST. `qty` is in the item's own unit."""
+
+    restricted_fields = dict.fromkeys(["amount", "cost"], STOCK_VIEW_COST)
+    is_audited = False
+
+    side: TradeSide = columns.enum_column(TradeSide)
+    branch_id: UUID = columns.uuid_column()
+    qty: Decimal = columns.quantity_column()
+    amount: Decimal = columns.money_column()
+    # The cost of the goods sold. It is zero on a purchase.
+    cost: Decimal = columns.money_column()
+
+
+class TradeEntry(TradeAmounts, table=True):
+    """One item of one document. A cancellation adds the opposite entry."""
+
+    __tablename__ = "trade_entries"
+    __table_args__ = (
+        Index(None, "company_id", "side", "date"),
+        Index(None, "document_id"),
+        Index(None, "item_id", "date"),
+        Index(None, "party_id", "date"),
+    )
+
+    document_id: UUID = columns.uuid_column()
+    date: datetime.date
+    party_id: UUID = columns.uuid_column()
+    # None for the document's charges that are not in the item list.
+    item_id: UUID | None = columns.uuid_column()
+
+
+class TradeDimension(StrEnum):
+    ITEM = "item"
+    PARTY = "party"
+
+
+TRADE_TOTAL_KEY = ("company_id", "side", "dimension", "key_id", "month", "branch_id")
+
+
+class TradeMonthTotal(TradeAmounts, table=True):
+    """The sum of a month's trade entries for the item or party `key_id`."""
+
+    __tablename__ = "trade_month_totals"
+    __table_args__ = (
+        UniqueConstraint(*TRADE_TOTAL_KEY, name="uq_trade_month_totals_key"),
+        Index("ix_trade_month_totals_covering", *TRADE_TOTAL_KEY, "qty", "amount", "cost"),
+    )
+
+    dimension: TradeDimension = columns.enum_column(TradeDimension)
+    key_id: UUID = columns.uuid_column()
+    # The first day.
+    month: datetime.date
 
 
 class LastRate(CompanyRow, table=True):

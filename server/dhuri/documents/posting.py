@@ -16,6 +16,7 @@ from dhuri.documents.sales_totals import add_to_sales_total
 from dhuri.documents.settlement import settle_document
 from dhuri.documents.statuses import DOCUMENT_TRANSITIONS
 from dhuri.documents.stock import post_document_stock
+from dhuri.documents.trade_totals import record_trade
 from dhuri.documents.transfers import dispatch_transfer
 from dhuri.ledger.posting import post_ledger_lines
 from dhuri.parties.models import Party
@@ -32,7 +33,8 @@ def issue_document(context: WriteContext, loaded: LoadedDocument, entered_at: da
         dispatch_transfer(context, loaded, entered_at)
     elif not document.is_opening:
         record_fulfilment(context, loaded, sign=1)
-        post_document_stock(context, loaded, entered_at)
+        stock_values = post_document_stock(context, loaded, entered_at)
+        record_trade(context, loaded, stock_values)
         record_tds(context, document)
         add_to_sales_total(context, document, sign=1)
         record_last_rates(context, document, loaded.lines)

@@ -1,7 +1,10 @@
 """The stock moves of sales and purchase documents, and their reversal."""
 
+from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
 
 from sqlmodel import col
 
@@ -25,9 +28,14 @@ RECEIPT_KINDS = (Kind.GOODS_RECEIPT, Kind.PURCHASE_BILL)
 
 def post_document_stock(
     context: WriteContext, loaded: LoadedDocument, entered_at: datetime
-) -> None:
+) -> dict[UUID, Decimal]:
+    """Return the value that moved, by item id."""
     movements = list(iterate_movements(context, loaded, entered_at))
-    post_stock_moves(context, build_posting_source(loaded.document), movements)
+    values = post_stock_moves(context, build_posting_source(loaded.document), movements)
+    values_by_item_id: dict[UUID, Decimal] = defaultdict(Decimal)
+    for movement, value in zip(movements, values, strict=True):
+        values_by_item_id[movement.key.item_id] += value
+    return values_by_item_id
 
 
 def iterate_movements(

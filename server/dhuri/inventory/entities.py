@@ -6,7 +6,15 @@ from sqlmodel import col, select
 from dhuri.companies.models import Location
 from dhuri.core.caller import Caller
 from dhuri.core.entities import Entity, History, register_entity
-from dhuri.inventory.models import Item, StockBalance, StockCount, StockLayer, StockMove, StockRow
+from dhuri.inventory.models import (
+    Item,
+    StockBalance,
+    StockCount,
+    StockLayer,
+    StockMonthTotal,
+    StockMove,
+    StockRow,
+)
 from dhuri.inventory.permissions import ITEM_VIEW, STOCK_VIEW
 
 
@@ -27,4 +35,7 @@ STOCK_LAYERS = register_entity(
     Entity(StockLayer, "stock layer", [STOCK_VIEW], partial(build_stock_scope, StockLayer))
 )
 STOCK_MOVES = register_entity(Entity(StockMove, "stock movement", [STOCK_VIEW], history=History()))
+STOCK_MONTH_TOTALS = register_entity(
+    Entity(StockMonthTotal, "stock total", [STOCK_VIEW], is_synced=False)
+)
 STOCK_COUNTS = register_entity(Entity(StockCount, "stock count", [STOCK_VIEW], history=History()))

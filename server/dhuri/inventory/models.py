@@ -120,6 +120,32 @@ class StockMove(StockRow, table=True):
     at: datetime.datetime = columns.timestamp_column()
 
 
+STOCK_TOTAL_KEY = ("company_id", "item_id", "month", "location_id", "counterpart_location_id")
+
+
+class StockMonthTotal(CompanyRow, table=True):
+    """The sum of an item's moves at one location in one month."""
+
+    __tablename__ = "stock_month_totals"
+    __table_args__ = (
+        UniqueConstraint(*STOCK_TOTAL_KEY, name="uq_stock_month_totals_key"),
+        Index("ix_stock_month_totals_covering", *STOCK_TOTAL_KEY, "in_qty", "out_qty", "value"),
+    )
+    restricted_fields = dict.fromkeys(["value"], STOCK_VIEW_COST)
+    is_audited = False
+
+    item_id: UUID = columns.uuid_column()
+    # The first day.
+    month: datetime.date
+    location_id: UUID = columns.uuid_column()
+    branch_id: UUID = columns.uuid_column()
+    # NIL_ID unless the moves are transfers.
+    counterpart_location_id: UUID = columns.uuid_column()
+    in_qty: Decimal = columns.quantity_column()
+    out_qty: Decimal = columns.quantity_column()
+    value: Decimal = columns.money_column()
+
+
 class StockCount(CompanyRow, table=True):
     __tablename__ = "stock_counts"
     __table_args__ = (Index(None, "location_count_id"),)

@@ -16,6 +16,7 @@ from dhuri.core.identifiers import generate_id
 from dhuri.core.money import sum_decimals
 from dhuri.core.tables import Record
 from dhuri.inventory.models import Item, StockMove
+from dhuri.inventory.month_totals import add_to_month_totals
 from dhuri.inventory.movements import Inflow, Movement, Outflow, StockKey, Transfer
 from dhuri.inventory.stock_pools import StockPool, load_pools, save_pools
 from dhuri.inventory.valuation import Layer, add_value, calculate_unit_cost
@@ -54,6 +55,7 @@ def post_stock_moves(
     post_ledger_lines(context, source, posting.ledger_lines, is_stock_posting=True)
     save_pools(context, posting.pools.values())
     context.insert_records(StockMove, posting.moves)
+    add_to_month_totals(context, posting.moves)
     return values
 
 

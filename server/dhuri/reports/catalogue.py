@@ -54,14 +54,17 @@ def describe_report(context: ReadContext, report: Report) -> ReportSummary:
 
 
 def describe_filter(context: ReadContext, report_filter: Filter) -> ReportFilter:
-    options = list_options(context, report_filter)
     return ReportFilter(
         type=report_filter.type,
         key=report_filter.key,
         label=report_filter.label,
-        options=[ReportOption(value=value, label=label) for value, label in options.items()],
+        options=describe_options(list_options(context, report_filter)),
         is_required=report_filter.is_required,
     )
+
+
+def describe_options(options: Options) -> list[ReportOption]:
+    return [ReportOption(value=value, label=label) for value, label in options.items()]
 
 
 def list_options(context: ReadContext, report_filter: Filter) -> Options:

@@ -13,7 +13,7 @@ from dhuri.core.reports import (
     ChartPoint,
     Column,
     Headline,
-    ReportParams,
+    PageRange,
     ReportResult,
     require_exportable_row_count,
 )
@@ -31,7 +31,7 @@ def decode_offset(cursor: str | None) -> int:
 
 
 def build_report_table(
-    caller: Caller, columns: Sequence[Column], result: ReportResult, params: ReportParams
+    caller: Caller, columns: Sequence[Column], result: ReportResult, params: PageRange
 ) -> ReportTable:
     visible_columns = [column for column in columns if is_visible(caller, column)]
     hidden_keys = {column.key for column in columns if not is_visible(caller, column)}

@@ -1,15 +1,14 @@
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useBreakpoint} from '../../hooks/useBreakpoint';
-import {colors, sizes, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import {formatCount} from '../../utils/numberFormat';
 import {buildTotalRows} from '../../utils/reportValues';
 import Button from '../Button';
 import Icon from '../Icon';
 import RecordList from '../RecordList';
-import Touchable from '../Touchable';
 import ChartCard from '../charts/ChartCard';
-import ReportListRow from './ReportListRow';
-import ReportTableRow, {calculateTableWidth} from './ReportTableRow';
+import ReportRow from './ReportRow';
+import {calculateTableWidth} from './ReportTableRow';
 
 const CHEVRON_WIDTH = 22;
 const TABLE_MARGINS = 4 * spacing.lg + CHEVRON_WIDTH;
@@ -29,7 +28,6 @@ const ReportTable = ({table, getOpener, onLoadMore}) => {
   const {width} = useWindowDimensions();
   const {isTablet} = useBreakpoint();
   const hasColumns = isTablet && calculateTableWidth(columns) + TABLE_MARGINS <= width;
-  const Cells = hasColumns ? ReportTableRow : ReportListRow;
   const hasLinks = rows.some(row => getOpener?.(row));
   const totalLabel = onLoadMore && `Total of ${formatCount(table.row_count, 'row')}`;
 
@@ -46,12 +44,11 @@ const ReportTable = ({table, getOpener, onLoadMore}) => {
     }
     const handlePress = row && getOpener?.(row);
     return (
-      <Touchable onPress={handlePress} style={[styles.row, styles[row ? row.style : 'heading']]}>
-        <Cells columns={columns} row={row} />
+      <ReportRow columns={columns} row={row} hasColumns={hasColumns} onPress={handlePress}>
         {hasLinks && (
           <View style={styles.chevron}>{handlePress && <Icon name="chevron-right" />}</View>
         )}
-      </Touchable>
+      </ReportRow>
     );
   };
 
@@ -66,15 +63,6 @@ const ReportTable = ({table, getOpener, onLoadMore}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  heading: {backgroundColor: colors.divider, minHeight: 0, paddingVertical: spacing.sm},
-  subtotal: {backgroundColor: colors.field},
   chevron: {marginLeft: spacing.xs, marginRight: -spacing.sm, width: CHEVRON_WIDTH},
 });
 

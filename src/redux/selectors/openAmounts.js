@@ -1,7 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {sortRecords} from '../../utils/collections';
+import {filterByBranch, sortRecords} from '../../utils/collections';
 import {sumDecimals} from '../../utils/decimal';
 import {convertDocument, convertOpenItem, isDebt, isSettleable} from '../../utils/openAmounts';
+import {selectBranchFilter} from './company';
 import {selectDocument, selectOpenDocuments} from './documents';
 import {selectPartyBalanceRows} from './parties';
 import {createRecordSelectors} from './records';
@@ -43,17 +44,23 @@ export const selectPartyOpenAmounts = createSelector(
   },
 );
 
-/** Selects `{total, overdue}` under `receivable` and under `payable`, as of `today`. */
+/** Selects `{total, overdue}` under `receivable` and `payable`, for the branch chosen on Home. */
 export const selectOutstandingTotals = createSelector(
-  [selectOpenDocuments, openItems.selectAll, selectPartyBalanceRows, (_, today) => today],
-  (documents, items, balanceRows, today) => {
+  [
+    selectOpenDocuments,
+    openItems.selectAll,
+    selectPartyBalanceRows,
+    selectBranchFilter,
+    (_, today) => today,
+  ],
+  (documents, items, balanceRows, branch, today) => {
     const isPastDue = record => record.due_date < today;
     const overdueDebts = listOutstanding(
-      documents.filter(isPastDue),
-      items.filter(isPastDue),
+      filterByBranch(documents, branch).filter(isPastDue),
+      filterByBranch(items, branch).filter(isPastDue),
     ).filter(isDebt);
     const sumAccount = account => ({
-      total: sumDecimals(balanceRows.map(row => row[account])),
+      total: sumDecimals(filterByBranch(balanceRows, branch).map(row => row[account])),
       overdue: sumDecimals(
         overdueDebts.filter(debt => debt.account === account).map(debt => debt.outstanding),
       ),

@@ -1,11 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {groupRecords} from '../../utils/collections';
-import {addDays} from '../../utils/dates';
-import {findMinimum, sumDecimals} from '../../utils/decimal';
-import {getOutstandingAmount, isOverdue} from '../../utils/documents';
+import {filterByBranch, groupRecords} from '../../utils/collections';
+import {addDays, getMonthStart} from '../../utils/dates';
+import {sumDecimals} from '../../utils/decimal';
 import {selectBranchFilter} from './company';
-import {selectOpenDocuments} from './documents';
-import {selectPartyBalanceRows} from './parties';
 import {createRecordSelectors} from './records';
 
 // These figures follow the branch chosen on Home, and include pending operations.
@@ -13,11 +10,9 @@ import {createRecordSelectors} from './records';
 const dayTotals = createRecordSelectors('sales_day_totals');
 
 const DAYS_PER_WEEK = 7;
+const TREND_MONTH_COUNT = 6;
 
 const selectToday = (_, today) => today;
-
-const filterByBranch = (records, branch) =>
-  branch ? records.filter(record => record.branch_id === branch.id) : records;
 
 /** Selects the sales of each day from a week before `today` up to `today`. */
 export const selectDailySales = createSelector(
@@ -31,28 +26,17 @@ export const selectDailySales = createSelector(
   },
 );
 
-/** Selects `{total, overdue}`. A party's unallocated payments reduce both, as far as it owes. */
-export const selectReceivables = createSelector(
-  [selectPartyBalanceRows, selectOpenDocuments, selectBranchFilter, selectToday],
-  (balanceRows, openDocuments, branch, today) => {
-    const groupByPartyId = records =>
-      groupRecords(filterByBranch(records, branch), record => record.party_id);
-    const overdueInvoicesByPartyId = groupByPartyId(
-      openDocuments.filter(document => document.kind === 'INVOICE' && isOverdue(document, today)),
+/** Selects `{month, amount}`, before GST, for the months up to that of `today`. */
+export const selectMonthlySales = createSelector(
+  [dayTotals.selectAll, selectBranchFilter, selectToday],
+  (rows, branch, today) => {
+    const rowsByMonth = groupRecords(
+      filterByBranch(rows, branch),
+      row => `${row.date.slice(0, 7)}-01`,
     );
-    const debts = [...groupByPartyId(balanceRows)]
-      .map(([partyId, rows]) => {
-        const total = sumDecimals(rows.map(row => row.receivable));
-        const invoices = overdueInvoicesByPartyId.get(partyId) ?? [];
-        return {
-          total,
-          overdue: findMinimum(total, sumDecimals(invoices.map(getOutstandingAmount))),
-        };
-      })
-      .filter(debt => debt.total.gt(0));
-    return {
-      total: sumDecimals(debts.map(debt => debt.total)),
-      overdue: sumDecimals(debts.map(debt => debt.overdue)),
-    };
+    return Array.from({length: TREND_MONTH_COUNT}, (_, index) => {
+      const month = getMonthStart(today, index + 1 - TREND_MONTH_COUNT);
+      return {month, amount: sumDecimals((rowsByMonth.get(month) ?? []).map(row => row.subtotal))};
+    });
   },
 );

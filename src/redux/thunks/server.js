@@ -8,14 +8,16 @@ export const sendServerRequest =
 
 const getQueryKey = request => JSON.stringify([request.path, request.query, request.body]);
 
-/** Resolves to `{data, fetchedAt}`, and keeps that as the result to show offline. */
+/** Resolves to `{data, fetchedAt}`, and with `isStored` keeps that as the result to show offline. */
 export const fetchQueryResult =
-  request =>
+  (request, isStored = true) =>
   async (dispatch, _, {syncEngine}) => {
     const data = await dispatch(sendServerRequest(request));
     const result = {data, fetchedAt: new Date().toISOString()};
-    // Full storage must not hide a result that has arrived.
-    await syncEngine.cache.saveQueryResult(getQueryKey(request), result).catch(() => {});
+    if (isStored) {
+      // Full storage must not hide a result that has arrived.
+      await syncEngine.cache.saveQueryResult(getQueryKey(request), result).catch(() => {});
+    }
     return result;
   };
 

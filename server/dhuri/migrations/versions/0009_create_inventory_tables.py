@@ -10,6 +10,50 @@ down_revision = "0008"
 
 def upgrade() -> None:
     op.create_table(
+        "stock_month_totals",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("item_id", sa.BINARY(16), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("location_id", sa.BINARY(16), nullable=False),
+        sa.Column("branch_id", sa.BINARY(16), nullable=False),
+        sa.Column("counterpart_location_id", sa.BINARY(16), nullable=False),
+        sa.Column("in_qty", sa.Numeric(precision=18, scale=3), nullable=False),
+        sa.Column("out_qty", sa.Numeric(precision=18, scale=3), nullable=False),
+        sa.Column("value", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "company_id",
+            "item_id",
+            "month",
+            "location_id",
+            "counterpart_location_id",
+            name="uq_stock_month_totals_key",
+        ),
+    )
+    op.create_index(
+        op.f("ix_stock_month_totals_company_id_revision"),
+        "stock_month_totals",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_stock_month_totals_covering",
+        "stock_month_totals",
+        [
+            "company_id",
+            "item_id",
+            "month",
+            "location_id",
+            "counterpart_location_id",
+            "in_qty",
+            "out_qty",
+            "value",
+        ],
+        unique=False,
+    )
+    op.create_table(
         "items",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("company_id", sa.BINARY(16), nullable=False),

@@ -10,6 +10,89 @@ down_revision = "0013"
 
 def upgrade() -> None:
     op.create_table(
+        "trade_entries",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("side", sa.String(32), nullable=False),
+        sa.Column("branch_id", sa.BINARY(16), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=18, scale=3), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("document_id", sa.BINARY(16), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("party_id", sa.BINARY(16), nullable=False),
+        sa.Column("item_id", sa.BINARY(16), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_trade_entries_company_id_revision"),
+        "trade_entries",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_trade_entries_company_id_side_date"),
+        "trade_entries",
+        ["company_id", "side", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_trade_entries_document_id"), "trade_entries", ["document_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_trade_entries_item_id_date"), "trade_entries", ["item_id", "date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_trade_entries_party_id_date"), "trade_entries", ["party_id", "date"], unique=False
+    )
+    op.create_table(
+        "trade_month_totals",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("side", sa.String(32), nullable=False),
+        sa.Column("branch_id", sa.BINARY(16), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=18, scale=3), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("dimension", sa.String(32), nullable=False),
+        sa.Column("key_id", sa.BINARY(16), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "company_id",
+            "side",
+            "dimension",
+            "key_id",
+            "month",
+            "branch_id",
+            name="uq_trade_month_totals_key",
+        ),
+    )
+    op.create_index(
+        op.f("ix_trade_month_totals_company_id_revision"),
+        "trade_month_totals",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_trade_month_totals_covering",
+        "trade_month_totals",
+        [
+            "company_id",
+            "side",
+            "dimension",
+            "key_id",
+            "month",
+            "branch_id",
+            "qty",
+            "amount",
+            "cost",
+        ],
+        unique=False,
+    )
+    op.create_table(
         "last_rates",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("company_id", sa.BINARY(16), nullable=False),

@@ -5,17 +5,22 @@ import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
 import {useMenu} from '../../../hooks/useMenu';
+import {selectBranchFilter} from '../../../redux/selectors/company';
 
 const COLLAPSED_ROW_COUNT = 5;
 
-/** Lists the `{id, title, subtitle, icon, tone, screen, params}` rows that modules select. */
+/**
+ * Lists the `{id, title, subtitle, icon, tone, screen, params}` rows that modules select. A row with
+ * a `branchId` is hidden while Home shows another branch.
+ */
 const AttentionSection = () => {
   const navigation = useNavigation();
   const sources = useMenu('attentionRows');
+  const branch = useSelector(selectBranchFilter);
   const rows = useSelector(
     state => sources.flatMap(source => source.selectRows(state)),
     shallowEqual,
-  );
+  ).filter(({branchId}) => !branch || !branchId || branchId === branch.id);
   const [isExpanded, setIsExpanded] = useState(false);
   const handleToggle =
     rows.length > COLLAPSED_ROW_COUNT ? () => setIsExpanded(!isExpanded) : undefined;

@@ -5,6 +5,7 @@ import MenuSections from '../../../components/MenuSections';
 import MenuTiles from '../../../components/MenuTiles';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
+import Section from '../../../components/Section';
 import SyncBadge from '../../../components/SyncBadge';
 import {useBreakpoint} from '../../../hooks/useBreakpoint';
 import {useMenu} from '../../../hooks/useMenu';
@@ -13,12 +14,20 @@ import {selectCompany} from '../../../redux/selectors/company';
 import AttentionSection from './AttentionSection';
 import BranchSwitch from './BranchSwitch';
 
+const MAX_UNSPLIT_CARD_COUNT = 6;
+const LEADING_CARD_COUNT = 4;
+
+const renderEntry = ({key, component: Component}) => <Component key={key} />;
+
 const HomeScreen = () => {
   const company = useSelector(selectCompany);
   const refreshProps = useSyncRefresh();
   const quickActionCount = useBreakpoint().isTablet ? 8 : 4;
   const quickActions = useMenu('quickActions').slice(0, quickActionCount);
-  const hasCards = useMenu('homeCards').length > 0;
+  const [header] = useMenu('homeHeader');
+  const cards = useMenu('homeCards').map(renderEntry);
+  // A longer grid would push "Needs you" off the first screen.
+  const splitIndex = cards.length > MAX_UNSPLIT_CARD_COUNT ? LEADING_CARD_COUNT : cards.length;
   const actions = (
     <>
       <SyncBadge />
@@ -31,16 +40,17 @@ const HomeScreen = () => {
       title={company.name}
       subtitle={<BranchSwitch />}
       actions={actions}
-      header={<MenuSections menu="homeHeader" />}>
+      header={header && renderEntry(header)}>
       <ScrollBody refreshControl={<RefreshControl {...refreshProps} />}>
         <MenuTiles entries={quickActions} columnCount={quickActionCount} isCompact />
-        {hasCards && (
-          <Grid>
-            <MenuSections menu="homeCards" />
-          </Grid>
-        )}
+        {cards.length > 0 && <Grid>{cards.slice(0, splitIndex)}</Grid>}
         <AttentionSection />
         <MenuSections menu="homeSections" />
+        {splitIndex < cards.length && (
+          <Section title="More figures">
+            <Grid>{cards.slice(splitIndex)}</Grid>
+          </Section>
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -41,6 +41,7 @@ export const selectLeaveAttentionRows = createSelector(
   (requests, employeesById) =>
     requests.map(request => ({
       id: request.id,
+      branchId: employeesById.get(request.employee_id).branch_id,
       title: `Approve leave for ${employeesById.get(request.employee_id).name}`,
       subtitle: joinDetails(describeDateRange(request), formatDays(countLeaveDays(request))),
       icon: 'calendar-remove-outline',
@@ -54,6 +55,7 @@ export const selectCorrectionAttentionRows = createSelector(
   (corrections, employeesById) =>
     corrections.map(correction => ({
       id: correction.id,
+      branchId: employeesById.get(correction.employee_id).branch_id,
       title: `Correct attendance for ${employeesById.get(correction.employee_id).name}`,
       subtitle: joinDetails(formatRelativeDate(correction.date), describePunchTimes(correction)),
       icon: 'clock-edit-outline',

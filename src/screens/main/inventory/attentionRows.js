@@ -8,8 +8,9 @@ export const selectRecountAttentionRows = createSelector(
   (balances, itemsById, locationsById) =>
     balances
       .filter(balance => itemsById.has(balance.item_id))
-      .map(({id, item_id, location_id}) => ({
+      .map(({id, item_id, location_id, branch_id}) => ({
         id,
+        branchId: branch_id,
         title: `Recount ${itemsById.get(item_id).name}`,
         subtitle: `${locationsById.get(location_id).name} · a movement arrived after the count`,
         icon: 'clipboard-alert-outline',

@@ -6,6 +6,7 @@ import {joinDetails} from '../../../utils/text';
 
 const describeBreakdown = ({id, machine, description}) => ({
   id,
+  branchId: machine.branch_id,
   title: `${machine.name} is broken down`,
   subtitle: description,
   icon: 'engine-off-outline',
@@ -19,6 +20,7 @@ const describeTask = task => {
   const {label, tone} = describeTaskStatus(task);
   return {
     id,
+    branchId: machine.branch_id,
     title,
     subtitle: joinDetails(machine.name, label),
     icon: 'wrench-outline',

@@ -56,7 +56,7 @@ const ReportMenuScreen = () => {
         {entries.length === 0 && (
           <EmptyState
             icon="magnify"
-            title={query ? 'No report matches' : 'No reports for your role'}
+            title={query ? 'No standard report matches' : 'No reports for your role'}
             message={query ? 'Try another word, such as stock.' : 'Ask the owner for access.'}
           />
         )}

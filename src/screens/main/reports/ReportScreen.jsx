@@ -11,6 +11,7 @@ import ReportHeadline from '../../../components/reports/ReportHeadline';
 import ReportTable from '../../../components/reports/ReportTable';
 import {useRecordOpener} from '../../../hooks/useMenu';
 import {selectBranch} from '../../../redux/selectors/company';
+import {buildRequest} from '../../../services/api/requests';
 import {getBusinessDate} from '../../../utils/dates';
 import {describePeriod} from '../../../utils/periods';
 import {joinDetails} from '../../../utils/text';
@@ -34,7 +35,11 @@ const ReportView = ({report, givenFilters}) => {
   const getRecordOpener = useRecordOpener();
   const filters = useReportFilters(report, givenFilters);
   const {dateFilter, missingFilter, values} = filters;
-  const query = useReportQuery(report.name, missingFilter ? null : values);
+  const request = buildRequest('GET', '/reports/{name}', {
+    params: {name: report.name},
+    query: values,
+  });
+  const query = useReportQuery(missingFilter ? null : request);
   const branch = useSelector(state => selectBranch(state, values.branch_id));
   const [isFilterOpen, setIsFilterOpen] = useState(false);
 

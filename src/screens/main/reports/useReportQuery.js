@@ -2,7 +2,6 @@ import {useMemo, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useServerQuery} from '../../../hooks/useServerQuery';
 import {sendServerRequest} from '../../../redux/thunks/server';
-import {buildRequest} from '../../../services/api/requests';
 import {showErrorToast} from '../../../services/toasts';
 
 // The first page must fit the cache, which keeps it for offline use.
@@ -11,19 +10,18 @@ const EXPORT_TIMEOUT_MS = 120_000;
 
 /**
  * Runs a report as `useServerQuery` does, and adds `loadMore` while rows remain and
- * `fetchAllRows`. Null `filters` wait. Later pages are dropped when the first page changes.
+ * `fetchAllRows`. A null `request` waits. Later pages are dropped when the first page changes.
  */
-export const useReportQuery = (name, filters) => {
+export const useReportQuery = request => {
   const dispatch = useDispatch();
-  const buildReportRequest = (query, timeoutMs) =>
-    buildRequest('GET', '/reports/{name}', {
-      params: {name},
-      query: {...filters, limit: PAGE_SIZE, ...query},
-      timeoutMs,
-    });
-  const firstPageQuery = useServerQuery(filters && buildReportRequest());
+  const buildReportRequest = (query, timeoutMs) => ({
+    ...request,
+    query: {...request.query, limit: PAGE_SIZE, ...query},
+    timeoutMs,
+  });
+  const firstPageQuery = useServerQuery(request && buildReportRequest());
   const firstPageJson = useMemo(() => JSON.stringify(firstPageQuery.data), [firstPageQuery.data]);
-  const resultKey = JSON.stringify(filters) + firstPageJson;
+  const resultKey = JSON.stringify(request) + firstPageJson;
   const [extended, setExtended] = useState(null);
   const table = extended?.resultKey === resultKey ? extended.table : firstPageQuery.data;
 
@@ -32,7 +30,10 @@ export const useReportQuery = (name, filters) => {
       const page = await dispatch(
         sendServerRequest(buildReportRequest({cursor: table.next_cursor})),
       );
-      setExtended({resultKey, table: {...page, rows: [...table.rows, ...page.rows]}});
+      setExtended({
+        resultKey,
+        table: {...page, chart: table.chart, rows: [...table.rows, ...page.rows]},
+      });
     } catch (error) {
       showErrorToast(error.message);
     }

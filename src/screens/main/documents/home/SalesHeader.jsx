@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
-import Stack from '../../../../components/Stack';
 import Text from '../../../../components/Text';
-import Touchable from '../../../../components/Touchable';
 import Sparkline from '../../../../components/charts/Sparkline';
 import {selectBranchFilter} from '../../../../redux/selectors/company';
 import {selectDailySales} from '../../../../redux/selectors/salesFigures';
 import {formatDate, getBusinessDate} from '../../../../utils/dates';
 import {formatNumber, formatRupees} from '../../../../utils/numberFormat';
+import HeaderFigure from '../../home/HeaderFigure';
 
 const SalesComparison = ({todaySales, lastWeekSales, weekday}) => {
   const percent =
@@ -41,24 +40,19 @@ const SalesHeader = () => {
     });
 
   return (
-    <Touchable onPress={handlePress}>
-      <Stack isRow>
-        <Stack isFlexible gap="none">
-          <Text variant="caption" color="onDarkSecondary">
-            Today's sales
-          </Text>
-          <Text variant="display" color="onDark" numberOfLines={1} adjustsFontSizeToFit>
-            {formatRupees(todaySales)}
-          </Text>
-          <SalesComparison
-            todaySales={todaySales}
-            lastWeekSales={dailySales[0]}
-            weekday={formatDate(today, 'dddd')}
-          />
-        </Stack>
-        <Sparkline values={dailySales.map(Number)} />
-      </Stack>
-    </Touchable>
+    <HeaderFigure
+      label="Today's sales"
+      value={formatRupees(todaySales)}
+      detail={
+        <SalesComparison
+          todaySales={todaySales}
+          lastWeekSales={dailySales[0]}
+          weekday={formatDate(today, 'dddd')}
+        />
+      }
+      onPress={handlePress}>
+      <Sparkline values={dailySales.map(Number)} />
+    </HeaderFigure>
   );
 };
 

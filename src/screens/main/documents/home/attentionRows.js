@@ -7,6 +7,7 @@ import {formatCount} from '../../../../utils/numberFormat';
 
 const buildRow = (document, fields) => ({
   id: document.id,
+  branchId: document.branch_id,
   screen: 'DocumentDetail',
   params: {documentId: document.id},
   ...fields,
@@ -40,6 +41,7 @@ export const selectDocumentAttentionRows = createSelector(
       ),
       ...incomingTransfers.map(transfer =>
         buildRow(transfer, {
+          branchId: transfer.to_branch_id,
           title: `Receive ${transfer.number}`,
           subtitle: `${formatCount(transfer.lines.length, 'item')} on the way to ${transfer.party_name}`,
           icon: 'truck-outline',

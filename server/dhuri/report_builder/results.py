@@ -1,0 +1,181 @@
+"""Runs a definition as a plain list, as a list in groups, or as one row for each group."""
+
+from collections.abc import Iterator
+from decimal import Decimal
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, func
+
+from dhuri.core.context import ReadContext
+from dhuri.core.dates import format_date
+from dhuri.core.money import format_decimal
+from dhuri.core.reports import (
+    Column,
+    ColumnType,
+    PageRange,
+    RecordLink,
+    ReportResult,
+    RowStyle,
+    require_exportable_row_count,
+)
+from dhuri.core.tables import ChildRow, Record
+from dhuri.report_builder.field_types import ReportField
+from dhuri.report_builder.filters import nullify_blank
+from dhuri.report_builder.models import DateGrouping
+from dhuri.report_builder.plans import QueryPlan, build_plan
+from dhuri.report_builder.schemas import Operator, ReportDefinition, ReportResultQuery
+from dhuri.reports.pages import fetch_totalled_page
+from dhuri.reports.periods import build_month_start, get_month_end
+from dhuri.reports.schemas import ReportTable
+from dhuri.reports.tables import build_report_table, decode_offset
+
+GROUP_KEY = "group_value"
+COUNT_COLUMN = Column("record_count", "Count", ColumnType.QUANTITY)
+
+
+def run_definition(
+    context: ReadContext, definition: ReportDefinition, query: ReportResultQuery
+) -> ReportTable:
+    plan = build_plan(context, definition)
+    page = PageRange()
+    if not query.all_rows:
+        page = PageRange(offset=decode_offset(query.cursor), limit=query.limit)
+    if plan.group_field is None:
+        return build_list_table(context, plan, page)
+    if definition.is_summary:
+        return build_summary_table(context, plan, plan.group_field, page)
+
+    table = build_list_table(context, plan, page)
+    statement = select_groups(plan, plan.group_field).order_by(order_groups(plan, plan.group_field))
+    # Every group has a row, so the page cannot reach beyond this many groups.
+    groups = context.fetch_rows(statement.limit(page.offset + len(table.rows)))
+    table.rows = list(iterate_grouped_rows(plan, plan.group_field, groups, table.rows, page.offset))
+    return table
+
+
+def build_list_table(context: ReadContext, plan: QueryPlan, page: PageRange) -> ReportTable:
+    [totals] = context.fetch_rows(plan.source.add_columns(*list_aggregates(plan)))
+    row_count = totals.pop(COUNT_COLUMN.key)
+    if page.limit is None:
+        require_exportable_row_count(row_count)
+
+    values = (field.expression.label(field.key) for field in plan.fields)
+    statement = plan.source.add_columns(plan.dataset.entity.table.c.id.label("record_id"), *values)
+    rows = context.fetch_rows(
+        statement.order_by(*iterate_row_order(plan)).offset(page.offset).limit(page.limit)
+    )
+    choice_fields = [field for field in plan.fields if field.options]
+    for row in rows:
+        row.update((field.key, field.format_value(row[field.key])) for field in choice_fields)
+        if plan.dataset.ref_type:
+            row["link"] = RecordLink(plan.dataset.ref_type, row["record_id"])
+
+    known_totals = {key: total for key, total in totals.items() if total is not None}
+    result = ReportResult(rows, known_totals, row_count=row_count)
+    return build_report_table(context.caller, list_columns(plan), result, page)
+
+
+def list_columns(plan: QueryPlan) -> list[Column]:
+    """A grouped list names its groups in its first text column, and gains one if it has none."""
+    columns = [field.describe_column() for field in plan.fields]
+    if plan.group_field and all(column.type != ColumnType.TEXT for column in columns):
+        return [Column(GROUP_KEY, "Group"), *columns]
+    return columns
+
+
+def iterate_row_order(plan: QueryPlan) -> Iterator[ColumnElement[Any]]:
+    if plan.group_field:
+        yield order_groups(plan, plan.group_field)
+    if plan.sort_field:
+        yield apply_direction(plan, plan.sort_field.expression)
+    yield plan.dataset.entity.table.c.id.desc()
+    if issubclass(plan.dataset.model, ChildRow):
+        yield plan.dataset.model.__table__.c.position
+
+
+def apply_direction(plan: QueryPlan, expression: ColumnElement[Any]) -> ColumnElement[Any]:
+    return expression.desc() if plan.definition.is_descending else expression
+
+
+def is_monthly(plan: QueryPlan, field: ReportField) -> bool:
+    return field.type == ColumnType.DATE and plan.definition.date_grouping == DateGrouping.MONTH
+
+
+def build_group_value(plan: QueryPlan, field: ReportField) -> ColumnElement[Any]:
+    value = build_month_start(field.expression) if is_monthly(plan, field) else nullify_blank(field)
+    return value.label(GROUP_KEY)
+
+
+def order_groups(plan: QueryPlan, field: ReportField) -> ColumnElement[Any]:
+    value = build_group_value(plan, field)
+    return apply_direction(plan, value) if plan.sort_field is field else value
+
+
+def list_aggregates(plan: QueryPlan) -> list[ColumnElement[Any]]:
+    sums = (func.sum(field.expression).label(field.key) for field in plan.summed_fields)
+    return [func.count().label(COUNT_COLUMN.key), *sums]
+
+
+def select_groups(plan: QueryPlan, field: ReportField) -> Select[Any]:
+    columns = (build_group_value(plan, field), *list_aggregates(plan))
+    return plan.source.add_columns(*columns).group_by(GROUP_KEY)
+
+
+def format_group_value(plan: QueryPlan, field: ReportField, value: Any) -> str:
+    if value is None:
+        return "Not set"
+    if field.type == ColumnType.DATE:
+        return f"{value:%b %Y}" if is_monthly(plan, field) else format_date(value)
+    return format_decimal(value) if isinstance(value, Decimal) else str(field.format_value(value))
+
+
+def iterate_grouped_rows(
+    plan: QueryPlan, field: ReportField, groups: list[Record], rows: list[Record], offset: int
+) -> Iterator[Record]:
+    """Add the heading and subtotal of each group that starts or ends within the page `rows`."""
+    title_key = next(column.key for column in list_columns(plan) if column.type == ColumnType.TEXT)
+    end_index = -offset
+    for group in groups:
+        start_index, end_index = end_index, end_index + group.pop(COUNT_COLUMN.key)
+        if end_index <= 0 or start_index >= len(rows):
+            continue
+        label = format_group_value(plan, field, group.pop(GROUP_KEY))
+        if start_index >= 0:
+            yield {title_key: label, "style": RowStyle.HEADING}
+        yield from rows[max(start_index, 0) : end_index]
+        if end_index <= len(rows) and plan.summed_fields:
+            yield group | {title_key: f"{label} total", "style": RowStyle.SUBTOTAL}
+
+
+def build_summary_table(
+    context: ReadContext, plan: QueryPlan, field: ReportField, page: PageRange
+) -> ReportTable:
+    """Groups are ordered by the sum of the sort field when it is a totalled column."""
+    groups = select_groups(plan, field).subquery()
+    order = [apply_direction(plan, groups.c[GROUP_KEY])]
+    if plan.sort_field and plan.sort_field in plan.summed_fields:
+        order.insert(0, apply_direction(plan, groups.c[plan.sort_field.key]))
+    figures = [COUNT_COLUMN, *(summed.describe_column() for summed in plan.summed_fields)]
+    total_keys = [column.key for column in figures]
+
+    result = fetch_totalled_page(context, page, groups.select().order_by(*order), total_keys)
+    for row in result.rows:
+        row["link"] = {"filters": list_group_filters(plan, field, row[GROUP_KEY])}
+        row[GROUP_KEY] = format_group_value(plan, field, row[GROUP_KEY])
+    title = Column(GROUP_KEY, "Month" if is_monthly(plan, field) else field.label)
+    return build_report_table(context.caller, [title, *figures], result, page)
+
+
+def list_group_filters(plan: QueryPlan, field: ReportField, value: Any) -> list[Record]:
+    """Return the filters that select the rows of the group `value`."""
+    operands: dict[Operator, Any] = {Operator.EQUALS: str(value)}
+    if value is None:
+        operands = {Operator.IS_EMPTY: ""}
+    elif field.options:
+        operands = {Operator.ONE_OF: [value]}
+    elif is_monthly(plan, field):
+        operands = {Operator.AT_LEAST: value, Operator.AT_MOST: get_month_end(value)}
+    return [
+        {"field": field.key, "operator": operator, "value": operand}
+        for operator, operand in operands.items()
+    ]

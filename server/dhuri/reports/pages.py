@@ -1,0 +1,55 @@
+"""Pages an aggregate in SQL, so that a report of 20,000 items sends one page to Python."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import Select, func
+
+from dhuri.core.context import ReadContext
+from dhuri.core.limits import MAX_EXPORT_ROW_COUNT
+from dhuri.core.money import ZERO, sum_decimals
+from dhuri.core.reports import (
+    Chart,
+    ChartPoint,
+    Column,
+    PageRange,
+    ReportResult,
+    require_exportable_row_count,
+)
+from dhuri.reports.tables import MAX_DONUT_POINT_COUNT
+
+
+def fetch_totalled_page(
+    context: ReadContext, page: PageRange, statement: Select[Any], total_keys: Sequence[str]
+) -> ReportResult:
+    """Return a page of the ordered `statement`, with totals over all its rows from the same pass.
+
+    `statement` selects from its aggregate as a subquery, and has no GROUP BY of its own.
+    """
+    columns = statement.selected_columns
+    sums = (func.sum(columns[key]).over().label(f"total_{key}") for key in total_keys)
+    statement = statement.add_columns(func.count().over().label("row_count"), *sums)
+    limit = page.limit or MAX_EXPORT_ROW_COUNT
+    rows = context.fetch_rows(statement.offset(page.offset).limit(limit))
+    first_row = rows[0] if rows else {}
+    row_count = first_row.get("row_count", 0)
+    if page.limit is None:
+        require_exportable_row_count(row_count)
+    totals = {key: first_row.get(f"total_{key}") or ZERO for key in total_keys}
+    return ReportResult(rows, totals, row_count=row_count)
+
+
+def build_share_chart(
+    title: str, result: ReportResult, page: PageRange, label_key: str, value_column: Column
+) -> Chart | None:
+    """Chart the first page of a result that is ordered by `value_column`, largest first."""
+    if page.offset:
+        return None
+    key = value_column.key
+    rows = result.rows[: MAX_DONUT_POINT_COUNT - 1]
+    points = [ChartPoint(row[label_key], [row[key]], row.get("link")) for row in rows]
+    if remainder := result.totals[key] - sum_decimals(row[key] for row in rows):
+        points.append(ChartPoint("Others", [remainder]))
+    return Chart(
+        "donut", title, [value_column.label], points, value_column.type, value_column.permission
+    )

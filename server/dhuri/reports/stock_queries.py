@@ -1,0 +1,102 @@
+"""Stock on any date, worked back from today's balances through the monthly totals."""
+
+from collections.abc import Iterator
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, Subquery, case, func, select
+
+from dhuri.companies.entities import LOCATIONS
+from dhuri.core.context import ReadContext
+from dhuri.core.dates import get_business_date
+from dhuri.core.reports import Filter, Options, ReportParams
+from dhuri.inventory.entities import STOCK_BALANCES, STOCK_MONTH_TOTALS, STOCK_MOVES
+from dhuri.inventory.posting import STOCK_ACCOUNTS
+from dhuri.reports.aggregates import SumPart, Sums, add_parts
+from dhuri.reports.periods import ONE_DAY, split_period
+
+# Later than every `BusinessDate`.
+MAX_MOVE_DATE = date(2100, 12, 31)
+
+locations, balances = LOCATIONS.table.c, STOCK_BALANCES.table.c
+moves, month_totals = STOCK_MOVES.table.c, STOCK_MONTH_TOTALS.table.c
+
+
+def select_own_locations(context: ReadContext) -> Select[Any]:
+    """Select the caller's locations that hold the company's stock, as opposed to customers'."""
+    return select(locations.id, locations.name).where(
+        locations.company_id == context.company.id,
+        locations.type.in_(STOCK_ACCOUNTS),
+        context.caller.build_branch_filter(locations.branch_id),
+    )
+
+
+def list_location_options(context: ReadContext) -> Options:
+    rows = context.fetch_rows(select_own_locations(context).order_by(locations.name))
+    return {str(row["id"]): row["name"] for row in rows}
+
+
+LOCATION_FILTER = Filter("choice", "location_id", "Location", list_location_options)
+
+
+class StockQueries:
+    """Builds queries over the locations and the item that a report's filters choose."""
+
+    def __init__(self, context: ReadContext, params: ReportParams) -> None:
+        statement = select_own_locations(context).where(
+            params.build_branch_filter(context, locations.branch_id)
+        )
+        if location_id := params.choices.get("location_id"):
+            statement = statement.where(locations.id == UUID(location_id))
+        self.location_ids = [row["id"] for row in context.fetch_rows(statement)]
+        self.company_id = context.company.id
+        self.item_id = params.item_id
+
+    def build_conditions(self, columns: Any) -> list[ColumnElement[bool]]:
+        conditions = [
+            columns.company_id == self.company_id,
+            columns.location_id.in_(self.location_ids),
+        ]
+        return [*conditions, columns.item_id == self.item_id] if self.item_id else conditions
+
+    def select_closing_stock(self, end_date: date) -> Subquery:
+        """Select `item_id`, `qty` and `value` at the end of `end_date`."""
+        return add_parts(list(self.iterate_closing_parts(end_date)))
+
+    def select_register(self, start_date: date, end_date: date) -> Subquery:
+        """Select the closing stock, and the period's `in_qty`, `out_qty` and `net_value`."""
+        period_parts = [
+            (statement, {key: sums[key] for key in ("in_qty", "out_qty", "net_value")})
+            for statement, sums in self.iterate_movement_parts(start_date, end_date)
+        ]
+        return add_parts([*self.iterate_closing_parts(end_date), *period_parts])
+
+    def select_item_groups(self, columns: Any) -> Select[Any]:
+        statement = select(columns.item_id).where(*self.build_conditions(columns))
+        return statement.group_by(columns.item_id)
+
+    def iterate_closing_parts(self, end_date: date) -> Iterator[SumPart]:
+        current_sums: Sums = {key: func.sum(balances[key]) for key in ("qty", "value")}
+        yield self.select_item_groups(balances), current_sums
+        for statement, sums in self.iterate_movement_parts(end_date + ONE_DAY, MAX_MOVE_DATE):
+            yield statement, {"qty": -sums["net_qty"], "value": -sums["net_value"]}
+
+    def iterate_movement_parts(self, start_date: date, end_date: date) -> Iterator[SumPart]:
+        for part in split_period(start_date, end_date, get_business_date()):
+            columns = month_totals if part.is_whole_months else moves
+            amounts: Sums = {"net_value": columns.value}
+            if part.is_whole_months:
+                amounts |= {"in_qty": columns.in_qty, "out_qty": columns.out_qty}
+                amounts["net_qty"] = columns.in_qty - columns.out_qty
+            else:
+                amounts |= {"in_qty": func.greatest(columns.qty, 0), "net_qty": columns.qty}
+                amounts["out_qty"] = func.greatest(-columns.qty, 0)
+            # A transfer between two of the chosen locations is neither inward nor outward.
+            is_internal = columns.counterpart_location_id.in_(self.location_ids)
+            for key in ("in_qty", "out_qty"):
+                amounts[key] = case((is_internal, 0), else_=amounts[key])
+
+            is_in_part = part.build_condition(columns["month" if part.is_whole_months else "date"])
+            sums = {key: part.sign * func.sum(amount) for key, amount in amounts.items()}
+            yield self.select_item_groups(columns).where(is_in_part), sums

@@ -1,0 +1,183 @@
+from datetime import date
+
+import pytest
+
+from dhuri.report_builder.filters import PERIOD_OPTIONS, build_date_ranges
+from tests.report_builder.factories import build_filter, fetch_result, request_result
+from tests.support.clients import add_user, create_company
+from tests.support.documents import read_error
+from tests.support.factories import create_item, create_location, create_stocked_item, move_stock
+from tests.support.reports import read_cells
+from tests.support.trade_month import record_trade_month
+
+INVOICES = [
+    build_filter("kind", "one_of", ["INVOICE"]),
+    build_filter("status", "one_of", ["approved", "partially_done", "done"]),
+]
+GROUPED_STOCK = [
+    ("Main store", None, "heading"),
+    ("Bolt 100%", "4.000", None),
+    ("Nut", "6.000", None),
+    ("Main store total", "10.000", "subtotal"),
+    ("Shop floor", None, "heading"),
+    ("Bolt 100%", "1.000", None),
+    ("Shop floor total", "1.000", "subtotal"),
+]
+
+
+@pytest.fixture(scope="module")
+def trader(http):
+    client = create_company(http)
+    record_trade_month(client)
+    return client
+
+
+@pytest.fixture(scope="module")
+def stockist(http):
+    client = create_company(http)
+    create_stocked_item(client, 6, name="Nut", sku="N-1", barcode="890")
+    bolt = create_stocked_item(client, 4, name="Bolt 100%", sku="00420")
+    move_stock(client, bolt, 1, unit_cost=10, location_id=create_location(client)["id"])
+    return client
+
+
+def test_lists_related_names_with_totals(stockist):
+    columns = ["sku", "location", "unit", "qty"]
+
+    table = fetch_result(stockist, "stock_balances", columns, sort_by="qty", is_descending=True)
+
+    assert read_cells(table, *columns) == [
+        ("N-1", "Main store", "pcs", "6.000"),
+        ("00420", "Main store", "pcs", "4.000"),
+        ("00420", "Shop floor", "pcs", "1.000"),
+    ]
+    assert table["totals"] == {"qty": "11.000"}
+
+
+@pytest.mark.parametrize("limit", [1, 2, 100])
+def test_pages_hold_each_heading_and_subtotal_once(stockist, limit):
+    cells, cursor = [], ""
+    while cursor is not None:
+        params = {"limit": limit, "cursor": cursor}
+        page = fetch_result(
+            stockist, "stock_balances", ["item", "qty"], params, group_by="location", sort_by="item"
+        )
+        cells += read_cells(page, "item", "qty", "style")
+        cursor = page["next_cursor"]
+
+    assert cells == GROUPED_STOCK
+
+
+def test_export_ignores_the_page_limit(stockist):
+    table = fetch_result(stockist, "stock_balances", ["item"], {"limit": 1, "all_rows": True})
+
+    assert len(table["rows"]) == 3
+
+
+@pytest.mark.parametrize(
+    ("field_filter", "expected"),
+    [
+        (build_filter("name", "contains", "%"), ["Bolt 100%"]),
+        (build_filter("name", "contains", "' OR 1=1 --"), []),
+        (build_filter("name", "equals", "nut"), ["Nut"]),
+        (build_filter("barcode", "not_equals", "890"), ["Bolt 100%"]),
+        (build_filter("barcode", "is_empty"), ["Bolt 100%"]),
+        (build_filter("barcode", "is_not_empty"), ["Nut"]),
+        (build_filter("gst_rate", "at_least", 18), ["Bolt 100%", "Nut"]),
+        (build_filter("gst_rate", "greater_than", "18"), []),
+        (build_filter("archived", "one_of", ["no"]), ["Bolt 100%", "Nut"]),
+    ],
+)
+def test_filter_selects_rows(stockist, field_filter, expected):
+    table = fetch_result(stockist, "items", ["name"], filters=[field_filter], sort_by="name")
+
+    assert [row["name"] for row in table["rows"]] == expected
+
+
+def test_summary_groups_dates_by_month(trader):
+    table = fetch_result(
+        trader,
+        "documents",
+        ["number", "subtotal"],
+        filters=INVOICES,
+        group_by="date",
+        is_summary=True,
+    )
+
+    assert read_cells(table, "group_value", "record_count", "subtotal") == [
+        ("Jun 2026", 3, "115500.00")
+    ]
+
+
+def test_summary_sorts_groups_by_their_total(trader):
+    layout = {"group_by": "party", "is_summary": True, "sort_by": "taxable", "is_descending": True}
+
+    table = fetch_result(trader, "document_lines", ["taxable"], filters=INVOICES, **layout)
+
+    assert read_cells(table, "group_value", "taxable") == [
+        ("Deccan Pumps", "80000.00"),
+        ("Sagar Tractors", "30000.00"),
+        ("Counter sales", "5500.00"),
+    ]
+
+
+@pytest.mark.parametrize("group_by", ["date", "kind", "party", "party_gstin", "is_opening"])
+def test_summary_row_links_to_its_own_rows(trader, group_by):
+    groups = fetch_result(trader, "documents", ["total"], group_by=group_by, is_summary=True)
+
+    tables = [fetch_result(trader, "documents", ["total"], **row["link"]) for row in groups["rows"]]
+
+    actual = [(table["row_count"], table["totals"]["total"]) for table in tables]
+    assert actual == read_cells(groups, "record_count", "total")
+
+
+def test_timestamp_is_reported_as_its_business_date(owner):
+    move_stock(owner, create_item(owner), 1, unit_cost=1, at="2026-05-31T19:00:00Z")
+
+    table = fetch_result(owner, "stock_layers", ["received_at"])
+
+    assert read_cells(table, "received_at") == [("2026-06-01",)]
+
+
+def test_relative_periods_follow_the_financial_year():
+    date_ranges = build_date_ranges(date(2027, 1, 8), year_start_month=4)
+
+    assert date_ranges.keys() == PERIOD_OPTIONS.keys()
+    assert date_ranges["last_month"] == (date(2026, 12, 1), date(2026, 12, 31))
+    assert date_ranges["last_year"] == (date(2025, 4, 1), date(2026, 3, 31))
+
+
+@pytest.mark.parametrize("role_key", [None, "accountant"])
+def test_every_listed_field_can_be_shown_and_grouped(trader, role_key):
+    client = add_user(trader, role_key, branch_ids=[trader.branch_id]) if role_key else trader
+    for dataset in client.list_records("/report-datasets"):
+        keys = [field["key"] for field in dataset["fields"]]
+        for columns in (keys[:20], keys[-20:]):
+            table = fetch_result(
+                client, dataset["name"], columns, group_by=keys[0], sort_by=keys[1]
+            )
+
+            assert [column["key"] for column in table["columns"]][-len(columns) :] == columns
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_field"),
+    [
+        ({"entity": "identities"}, "entity"),
+        ({"columns": ["name", "company_id"]}, "columns"),
+        ({"columns": []}, "columns"),
+        ({"group_by": "id"}, "group_by"),
+        ({"group_by": "reorder_level"}, "group_by"),
+        ({"sort_by": "name; DROP TABLE items"}, "sort_by"),
+        ({"filters": [build_filter("revision", "equals", "1")]}, "filters.0.field"),
+        ({"filters": [build_filter("name", "at_least", "1")]}, "filters.0.operator"),
+        ({"filters": [build_filter("sale_rate", "at_least", "NaN")]}, "filters.0.value"),
+        ({"filters": [build_filter("sale_rate", "at_least", "1e999")]}, "filters.0.value"),
+        ({"filters": [build_filter("name", "equals", ["a"])]}, "filters.0.value"),
+        ({"filters": [build_filter("uom", "one_of", ["XYZ"])]}, "filters.0.value"),
+    ],
+)
+def test_invalid_definition_gets_422(stockist, overrides, expected_field):
+    response = request_result(stockist, **{"entity": "items", "columns": ["name"]} | overrides)
+
+    assert read_error(response) == (422, "invalid_input", expected_field)

@@ -1,0 +1,28 @@
+import {describeFilters} from './definitions';
+
+const DATASET = {
+  fields: [
+    {key: 'date', label: 'Date', type: 'date', options: [{value: 'today', label: 'Today'}]},
+    {key: 'total', label: 'Total', type: 'money', options: []},
+    {
+      key: 'kind',
+      label: 'Kind',
+      type: 'text',
+      options: [
+        {value: 'SO', label: 'Sales order'},
+        {value: 'INVOICE', label: 'Invoice'},
+      ],
+    },
+  ],
+};
+
+test.each([
+  ['date', 'in_period', 'today', ['Date: Today']],
+  ['date', 'at_least', '2027-01-08', ['Date: On or after 8 Jan 2027']],
+  ['total', 'at_least', '150000', ['Total: At least ₹1,50,000.00']],
+  ['total', 'is_empty', '', ['Total: Is blank']],
+  ['kind', 'one_of', ['INVOICE', 'SO'], ['Kind: Sales order, Invoice']],
+  ['cost', 'equals', '5', []],
+])('describes the filter %s %s', (field, operator, value, expected) => {
+  expect(describeFilters(DATASET, [{field, operator, value}])).toEqual(expected);
+});
