@@ -6,6 +6,7 @@ import attachmentRoutes from './attachmentRoutes';
 import attendanceRoutes from './attendanceRoutes';
 import automationRoutes from './automationRoutes';
 import bankingRoutes from './bankingRoutes';
+import crmRoutes from './crmRoutes';
 import documentRoutes from './documentRoutes';
 import expenseRoutes from './expenseRoutes';
 import gstRoutes from './gstRoutes';
@@ -40,6 +41,7 @@ const MODULES = [
   attendanceRoutes,
   automationRoutes,
   bankingRoutes,
+  crmRoutes,
   documentRoutes,
   expenseRoutes,
   gstRoutes,

@@ -39,6 +39,11 @@ export const ACTIVITY_TYPES = {
   note: {label: 'Note', icon: 'note-text-outline'},
 };
 
+export const ACTIVITY_TYPE_OPTIONS = Object.entries(ACTIVITY_TYPES).map(([value, {label}]) => ({
+  value,
+  label,
+}));
+
 export const FOLLOW_UP_GROUPS = {
   overdue: {label: 'Overdue', tone: 'danger'},
   today: {label: 'Today', tone: 'warning'},

@@ -5,6 +5,7 @@ from dev.server.demo.admin import load_admin
 from dev.server.demo.attachments import load_attachments
 from dev.server.demo.banking import load_banking
 from dev.server.demo.company import create_demo_company
+from dev.server.demo.crm import load_crm
 from dev.server.demo.documents import load_documents
 from dev.server.demo.gst_returns import load_gst_returns
 from dev.server.demo.holidays import load_holidays
@@ -44,6 +45,7 @@ LOADERS = [
     load_payroll,
     load_banking,
     load_gst_returns,
+    load_crm,
     load_attachments,
     load_performance,
     load_report_builder,

@@ -18,9 +18,13 @@ UNIQUE_CONTACT_LABELS = {"phone": "phone number", "email": "e-mail address"}
 
 
 def create_lead(context: WriteContext, body: LeadCreate) -> Lead:
+    owner_user_id = body.owner_user_id or context.caller.user_id
+    if owner_user_id is None:
+        raise InvalidInputError("Choose an owner.", field="owner_user_id")
     lead = Lead(
+        id=body.id,
         branch_id=get_branch_or_default(context, body.branch_id).id,
-        owner_user_id=context.caller.user_id,
+        owner_user_id=owner_user_id,
         created_at=resolve_entry_time(body.at),
     )
     return save_lead(context, lead, body)
