@@ -14,6 +14,7 @@ import holidayRoutes from './holidayRoutes';
 import homeRoutes from './homeRoutes';
 import hrRoutes from './hrRoutes';
 import inventoryRoutes from './inventoryRoutes';
+import jobWorkRoutes from './jobWorkRoutes';
 import leaveRoutes from './leaveRoutes';
 import maintenanceRoutes from './maintenanceRoutes';
 import moreRoutes from './moreRoutes';
@@ -49,6 +50,7 @@ const MODULES = [
   homeRoutes,
   hrRoutes,
   inventoryRoutes,
+  jobWorkRoutes,
   leaveRoutes,
   maintenanceRoutes,
   moreRoutes,

@@ -109,3 +109,23 @@ export const getShortageBadge = shortQty =>
 /** `field` is "cost" or "planned_cost". */
 export const sumOrderCost = (order, field) =>
   sumDecimals([...order.materials, ...order.operations].map(line => line[field]));
+
+/** Returns why the order cannot close yet, or undefined. */
+export const findOpenJobCardError = order => {
+  const operation = order.operations.find(({open_job_card_count}) => open_job_card_count > 0);
+  return operation && `Complete or cancel the job card for ${operation.process} first.`;
+};
+
+/** Returns why an open job card keeps QC from taking a lot of `lotQty`, or undefined. */
+export const findSubcontractedLotError = (order, lotQty) => {
+  const inspectedQty = getInspectedQty(order).plus(lotQty);
+  const operation = order.operations.find(
+    ({open_job_card_count, good_qty, rejected_qty}) =>
+      open_job_card_count > 0 && inspectedQty.minus(rejected_qty).gt(good_qty),
+  );
+  if (operation) {
+    return `Not all of these are back from ${operation.process}. Record the return on its job card first.`;
+  }
+  const isLastLot = order.status === 'qc' && inspectedQty.eq(order.recorded_qty);
+  return isLastLot ? findOpenJobCardError(order) : undefined;
+};

@@ -1,4 +1,10 @@
-import {formatPlannedDates, getUnissuedQty, isOrderLate, suggestOutputQty} from './workOrders';
+import {
+  formatPlannedDates,
+  getUnissuedQty,
+  isOrderLate,
+  suggestOutputQty,
+  findSubcontractedLotError,
+} from './workOrders';
 
 test.each([
   ['released', '2099-01-10', null, false],
@@ -40,4 +46,26 @@ test.each([
   ['2027-01-30', '2027-02-02', '30 Jan–2 Feb'],
 ])('formatPlannedDates from %s to %s is %s', (planned_start, planned_end, expected) => {
   expect(formatPlannedDates({planned_start, planned_end})).toBe(expected);
+});
+
+test.each([
+  ['5', '5', undefined],
+  ['5', '6', 'Not all of these are back from Plating. Record the return on its job card first.'],
+  ['10', '10', 'Complete or cancel the job card for Plating first.'],
+])('with %s of 10 back on an open job card, a lot of %s gives: %s', (goodQty, lotQty, error) => {
+  const operation = {
+    process: 'Plating',
+    open_job_card_count: 1,
+    good_qty: goodQty,
+    rejected_qty: '0',
+  };
+  const order = {
+    status: 'qc',
+    recorded_qty: '10',
+    produced_qty: '0',
+    rejected_qty: '0',
+    operations: [operation],
+  };
+
+  expect(findSubcontractedLotError(order, lotQty)).toBe(error);
 });

@@ -11,6 +11,7 @@ from dev.server.demo.gst_returns import load_gst_returns
 from dev.server.demo.holidays import load_holidays
 from dev.server.demo.hr import load_hr
 from dev.server.demo.inventory import load_inventory
+from dev.server.demo.job_work import load_job_work
 from dev.server.demo.maintenance import load_maintenance
 from dev.server.demo.parties import load_parties
 from dev.server.demo.payments import load_payments
@@ -40,6 +41,7 @@ LOADERS = [
     load_warehouse,
     load_production,
     load_quality,
+    load_job_work,
     load_payments,
     load_accounts,
     load_payroll,

@@ -53,7 +53,10 @@ def calculate_accrued_cost(order: WorkOrder, operation: WorkOrderOperation) -> D
 
 def calculate_lot_cost(order: WorkOrder, operation: WorkOrderOperation, qty: Decimal) -> Decimal:
     """Return the share of the operation's unabsorbed cost that the next `qty` units carry."""
-    if order.status == WorkOrderStatus.QC:
+    if operation.open_job_card_count:
+        # The cards have charged only for the units that are back.
+        sharing_qty = operation.good_qty + operation.rejected_qty
+    elif order.status == WorkOrderStatus.QC:
         sharing_qty = order.recorded_qty
     elif has_timed_whole_order(operation):
         sharing_qty = order.qty

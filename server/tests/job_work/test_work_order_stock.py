@@ -15,6 +15,7 @@ from tests.production.factories import (
     create_steel,
     get_order,
     get_stock_by_location_type,
+    inspect_output,
     issue_material,
     produce_lot,
     run_action,
@@ -132,6 +133,13 @@ def test_qc_takes_only_units_that_are_back(owner, order, order_card, steel, shaf
     run_action(owner, order, "record-output", qty=6)
 
     assert read_error(send_inspection(owner, order, 6)) == (409, "has_job_card", "accepted_qty")
+
+
+def test_lot_carries_the_whole_charge_for_its_units(owner, order, order_card, steel, shaft):
+    record_return(owner, order_card, shaft, 5, **build_usage(steel, 11))
+    run_action(owner, order, "record-output", qty=10)
+
+    assert inspect_output(owner, order, 5)["output_value"] == "585.00"
 
 
 def test_returns_cannot_exceed_the_order_quantity(owner, order_card, steel, shaft):

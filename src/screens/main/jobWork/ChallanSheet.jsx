@@ -4,6 +4,7 @@ import DetailLine from '../../../components/DetailLine';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import {useRecordOpener} from '../../../hooks/useMenu';
+import {usePermission} from '../../../hooks/usePermission';
 import {useShare} from '../../../hooks/useShare';
 import {selectBranch, selectCompany} from '../../../redux/selectors/company';
 import {selectItemsById} from '../../../redux/selectors/items';
@@ -13,6 +14,7 @@ import {formatDate} from '../../../utils/dates';
 import {
   describeSettlements,
   formatJobNumber,
+  isOutward,
   listChallanLines,
   listReturnDetails,
 } from '../../../utils/jobCards';
@@ -28,6 +30,7 @@ const listMaterialDetails = line => [
 const ChallanSheet = ({state, card, challan, onClose}) => {
   const {sharePdf} = useShare();
   const openLinkedCard = useRecordOpener()('job_card', challan.linked_card_id);
+  const canViewCost = usePermission('stock.view_cost');
   const itemsById = selectItemsById(state);
   const linkedParty = selectParty(state, challan.linked_party_id);
   const title = `${challan.is_issued ? 'Challan' : 'Receipt'} ${formatJobNumber(challan)}`;
@@ -68,6 +71,12 @@ const ChallanSheet = ({state, card, challan, onClose}) => {
           tone="warning"
           icon="cloud-off-outline"
           message="The PDF is a draft until this syncs and gets its number."
+        />
+      )}
+      {challan.is_issued && isOutward(card) && !canViewCost && (
+        <Notice
+          icon="eye-off-outline"
+          message="Your PDF leaves the value blank. Have it filled in, or printed by the office."
         />
       )}
       {linkedParty && (

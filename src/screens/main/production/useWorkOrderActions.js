@@ -9,8 +9,10 @@ import {selectBranch, selectCompany, selectLocation} from '../../../redux/select
 import {selectPermissionCheck} from '../../../redux/selectors/session';
 import {selectWorkplaceName} from '../../../redux/selectors/shopFloor';
 import {renderWorkOrderSheet} from '../../../services/pdf/workOrderSheet';
+import {showErrorToast} from '../../../services/toasts';
 import {formatQuantity} from '../../../utils/numberFormat';
 import {
+  findOpenJobCardError,
   getHeldQty,
   getInspectedQty,
   getUninspectedQty,
@@ -51,6 +53,11 @@ export const useWorkOrderActions = order => {
 
   const createOpener = (screen, params) => () =>
     navigation.push(screen, {workOrderId: order.id, ...params});
+
+  const createClosureOpener = params => {
+    const error = findOpenJobCardError(order);
+    return error ? () => showErrorToast(error) : createOpener('WorkOrderClosure', params);
+  };
 
   const handleUndoOutput = async () => {
     const isConfirmed = await confirm({
@@ -109,14 +116,14 @@ export const useWorkOrderActions = order => {
       Number(order.recorded_qty) > 0 && {
         label: 'Complete short',
         icon: 'flag-checkered',
-        onPress: createOpener('WorkOrderClosure'),
+        onPress: createClosureOpener(),
       },
     canClose &&
       getInspectedQty(order).eq(0) && {
         label: 'Cancel work order',
         icon: 'close-circle-outline',
         isDestructive: true,
-        onPress: createOpener('WorkOrderClosure', {isCancellation: true}),
+        onPress: createClosureOpener({isCancellation: true}),
       },
   ];
   return {footerActions: footerActions.filter(Boolean), overflowActions};

@@ -18,6 +18,7 @@ import {showErrorToast} from '../../../services/toasts';
 import {getLotQty} from '../../../utils/quality';
 import {joinDetails} from '../../../utils/text';
 import {MAX_LENGTHS} from '../../../utils/validation';
+import {findSubcontractedLotError} from '../../../utils/workOrders';
 import ChecklistFields from './ChecklistFields';
 import InspectionFilesField from './InspectionFilesField';
 import LotQuantityFields from './LotQuantityFields';
@@ -58,6 +59,11 @@ const QcInspectionFormScreen = ({navigation, route}) => {
     const currentLot = selectInspectionLot(state, route.params);
     if (!currentLot || currentLot.qty?.lt(getLotQty(body))) {
       return showErrorToast('That quantity is no longer waiting. Someone may have inspected it.');
+    }
+    const jobCardError =
+      refType === 'work_order' && findSubcontractedLotError(currentLot.record, getLotQty(body));
+    if (jobCardError) {
+      return showErrorToast(jobCardError);
     }
     return createInspection(state, currentLot, {
       ...body,

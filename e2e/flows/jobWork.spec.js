@@ -1,0 +1,205 @@
+const {expect, test} = require('../support/fixtures');
+
+const DAY_MS = 86_400_000;
+
+const createCasting = async (owner, unitCost = 50) => {
+  const casting = await owner.createItem({name: 'Casting'});
+  await owner.moveStock(casting, 1000, unitCost);
+  return casting;
+};
+
+const createJobWorker = (owner, name = 'Girnar CNC') =>
+  owner.createParty({type: 'subcontractor', name, gstin: '24AABCG1111A1Z5'});
+
+const createSentCard = async (owner, item, qty, header) => {
+  const card = await owner.post('/job-cards', {
+    subcontractor_id: (await createJobWorker(owner)).id,
+    process: 'Machining',
+    rate_per_unit: 18,
+  });
+  const lines = [{item_id: item.id, qty}];
+  return owner.post(`/job-cards/${card.id}/record-material`, {lines, ...header});
+};
+
+const enterCard = async (app, partyLabel, partyName, process, rate) => {
+  await app.pressField(partyLabel);
+  await app.pressRow(partyName);
+  await app.fillField('Process', process);
+  await app.fillField('Rate per unit', rate);
+  await app.pressButton('Save job card');
+};
+
+const enterMaterial = async (app, itemName, qty) => {
+  await app.pressButton('Add item');
+  await app.pressRow(itemName);
+  await app.fillField('Quantity', qty);
+  await app.pressButton(/^(Save challan|Take from stock)$/);
+};
+
+const enterReturn = async (app, quantitiesByLabel) => {
+  for (const [label, qty] of Object.entries(quantitiesByLabel)) {
+    await app.fillField(label, qty);
+  }
+  await app.pressButton('Save challan');
+};
+
+const pollRecords = (owner, path) => expect.poll(() => owner.listRecords(path));
+
+for (const isOffline of [false, true]) {
+  test(`acceptance check 8: 100 pcs return at ₹3 for ₹300, ${isOffline ? 'offline' : 'online'}`, async ({
+    app,
+    owner,
+  }) => {
+    await createCasting(owner);
+    await createJobWorker(owner);
+    await app.signIn((await owner.addUser('supervisor')).email);
+    await app.setOffline(isOffline);
+
+    await app.pressButton('Job card');
+    await enterCard(app, 'Job worker', 'Girnar CNC', 'Machining', '3');
+    await app.pressButton('Send material');
+    await enterMaterial(app, 'Casting', '100');
+    await app.pressButton('Record return');
+    await enterReturn(app, {Accepted: '100'});
+
+    await expect(app.getText('Job card completed')).toBeVisible();
+    await expect(app.getLabelledValue('Process cost')).toContainText('₹300.00');
+    await app.setOffline(false);
+    await pollRecords(owner, '/job-cards').toMatchObject([{status: 'completed', cost: '300.00'}]);
+  });
+}
+
+test('castings sent onward offline come back at ₹233.10 and are billed', async ({app, owner}) => {
+  const casting = await createCasting(owner, '209.10');
+  const card = await createSentCard(owner, casting, 1000);
+  await createJobWorker(owner, 'Aji Electroplating');
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await app.openScreen('JobCardDetail', {jobCardId: card.id});
+
+  await app.pressMenuAction('Send onward');
+  await app.pressField('Next job card');
+  await app.pressButton('New job card');
+  await enterCard(app, 'Job worker', 'Aji Electroplating', 'Plating', '6');
+  await enterReturn(app, {Accepted: '600'});
+  await expect(app.getLabelledValue('With them')).toContainText('400 pcs');
+  await app.pressRow('On to Aji Electroplating');
+  await app.pressRow('Went on to');
+  await app.pressButton('Record return');
+  await enterReturn(app, {Accepted: '600'});
+  await app.pressButton('Enter bill');
+  await app.fillField('Their bill no.', 'AE/88');
+  await app.pressButton('Submit bill');
+  await app.setOffline(false);
+
+  await pollRecords(owner, '/documents').toMatchObject([{status: 'approved', total: '4248.00'}]);
+  await pollRecords(owner, `/stock-balances?location_id=${owner.locationId}`).toMatchObject([
+    {qty: '600.000', value: '139860.00'},
+  ]);
+});
+
+test("a customer's cloth is delivered with a loss and invoiced for ₹12,096", async ({
+  app,
+  owner,
+}) => {
+  const cloth = await owner.createItem({name: 'Grey cloth', uom: 'MTR'});
+  await owner.moveStock(cloth, 200, 40);
+  await owner.moveStock(await owner.createItem({name: 'Blue dye', uom: 'KGS'}), 10, 300);
+  await owner.createParty({name: 'Surat Sarees'});
+  await app.signIn(owner.email);
+
+  await app.pressButton('Job card');
+  await app.pressChip('We do the work');
+  await app.selectOption('GST on the work', '5%');
+  await enterCard(app, 'Customer', 'Surat Sarees', 'Dyeing', '12');
+  await app.pressButton('Receive material');
+  await enterMaterial(app, 'Grey cloth', '1000');
+  await app.pressMenuAction('Use our material');
+  await enterMaterial(app, 'Blue dye', '5');
+  await app.pressButton('Deliver');
+  await enterReturn(app, {Accepted: '960', 'Lost in process': '40'});
+  await expect(app.getLabelledValue('Margin')).toContainText('₹10,020.00');
+  await app.pressButton('Raise invoice');
+  await app.pressButton('Submit invoice');
+
+  await pollRecords(owner, '/documents').toMatchObject([{kind: 'INVOICE', total: '12096.00'}]);
+  expect(await owner.getStockQty(cloth)).toBe(200);
+});
+
+test('a return above the balance is refused with the balance', async ({app, owner}) => {
+  const card = await createSentCard(owner, await createCasting(owner), 100);
+  await app.signIn((await owner.addUser('store_keeper')).email);
+  await app.openScreen('JobCardDetail', {jobCardId: card.id});
+
+  await app.pressButton('Record return');
+  await enterReturn(app, {Accepted: '99', Rejected: '2'});
+
+  await expect(app.getText('The balance is only 100 pcs.')).toBeVisible();
+});
+
+test('Home warns of the one-year limit, and cancelling recovers the material', async ({
+  app,
+  owner,
+}) => {
+  const casting = await createCasting(owner);
+  const date = new Date(Date.now() - 350 * DAY_MS).toISOString().slice(0, 10);
+  await createSentCard(owner, casting, 100, {date});
+  await app.signIn(owner.email);
+
+  await app.pressRow('GST time limit ends');
+  await app.pressMenuAction('Cancel job card');
+  await app.fillField('Reason', 'Never started');
+  await app.pressButton('Cancel job card');
+
+  await expect.poll(() => owner.getStockQty(casting)).toBe(1000);
+});
+
+test("a work order's card, entered offline, adds its cost to the output", async ({app, owner}) => {
+  const casting = await createCasting(owner);
+  const flange = await owner.createItem({name: 'Flange'});
+  const bom = await owner.post('/boms', {
+    item_id: flange.id,
+    output_qty: 1,
+    lines: [{item_id: casting.id, qty: 1}],
+    operations: [{process: 'Boring', subcontractor_id: (await createJobWorker(owner)).id, rate: 4}],
+  });
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await app.openScreen('WorkOrderForm', {initialValues: {bom_id: bom.id}});
+  await app.fillField('Quantity', '10');
+  await app.pressButton('Save work order');
+  await app.pressButton('Release to the shop floor');
+
+  await app.pressRow('New job card');
+  await app.fillField('Rate per unit', '5');
+  await app.pressButton('Save job card');
+  await app.pressButton('Send material');
+  await enterMaterial(app, 'Casting', '10');
+  await app.pressButton('Record return');
+  await enterReturn(app, {Accepted: '10', 'Material used': '10'});
+  await expect(app.getText('Job card completed')).toBeVisible();
+  await app.pressButton('Back');
+  await app.pressButton('Record output');
+  await app.fillField('Quantity', '10');
+  await app.pressButton('Send to QC');
+  await app.pressButton('QC');
+  await app.pressButton('Save inspection');
+  await app.setOffline(false);
+
+  await pollRecords(owner, '/work-orders').toMatchObject([
+    {status: 'completed', output_value: '550.00'},
+  ]);
+});
+
+test('the accountant exports ITC-04 with the challans sent', async ({app, owner}) => {
+  const card = await createSentCard(owner, await createCasting(owner), 100);
+  await app.signIn((await owner.addUser('accountant')).email);
+  await app.openScreen('Itc04');
+
+  await app.pressButton('Export JSON');
+
+  const content = JSON.parse(atob((await app.takeSharedFile()).base64));
+  expect(content.m2jw).toMatchObject([
+    {chnum: card.challans[0].number, itms: [{qty: 100, txval: 5000}]},
+  ]);
+});
