@@ -13,6 +13,7 @@ from dhuri.core.permissions import RoleKey
 from dhuri.core.runtime import CurrentRuntime
 from dhuri.core.settings import Settings
 from dhuri.main import create_app
+from dhuri.reminders.jobs import deliver_company_messages, queue_company_reminders
 
 DATABASE_URL = os.environ.get("DATABASE_URL", "mysql://root@127.0.0.1:3306/dhuri_dev")
 DATA_DIRECTORY = Path(__file__).parents[1] / "data"
@@ -45,6 +46,11 @@ def build_test_router(sender: FakeMessageSender) -> APIRouter:
     @router.get("/messages")
     def list_sent_messages(recipient: str) -> list[SentMessage]:
         return [message for message in sender.messages if message.recipient == recipient]
+
+    @router.post("/reminder-passes")
+    def run_reminder_pass(runtime: CurrentRuntime, company_id: UUID) -> None:
+        queue_company_reminders(runtime, company_id)
+        deliver_company_messages(runtime, company_id)
 
     @router.post("/logins")
     def create_test_login(

@@ -1,5 +1,6 @@
 """Who is acting, and what they may do."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
@@ -10,6 +11,9 @@ from sqlmodel import Session, select
 from dhuri.core.errors import NotFoundError, PermissionDeniedError
 from dhuri.core.permissions import Permission, RoleKey
 from dhuri.core.tenancy import Role, User
+
+RoleGrant = tuple[UUID, RoleKey | None, list[str]]
+"""A role's (id, key, permissions)."""
 
 
 @dataclass(frozen=True)
@@ -47,11 +51,17 @@ def build_system_caller(company_id: UUID) -> Caller:
     return Caller(company_id, user_id=None, is_owner=True)
 
 
+def list_role_grants(session: Session, company_id: UUID) -> Sequence[RoleGrant]:
+    statement = select(Role.id, Role.key, Role.permissions).where(Role.company_id == company_id)
+    return session.exec(statement).all()
+
+
 def build_user_caller(session: Session, user: User, device_id: str = "") -> Caller:
-    statement = select(Role.id, Role.key, Role.permissions).where(
-        Role.company_id == user.company_id
-    )
-    roles = [role for role in session.exec(statement) if str(role[0]) in user.role_ids]
+    return build_caller(user, list_role_grants(session, user.company_id), device_id)
+
+
+def build_caller(user: User, company_roles: Sequence[RoleGrant], device_id: str = "") -> Caller:
+    roles = [role for role in company_roles if str(role[0]) in user.role_ids]
     is_owner = any(role_key == RoleKey.OWNER for _, role_key, _ in roles)
     has_all_branches = is_owner or user.branch_ids is None
     return Caller(

@@ -13,10 +13,15 @@ import httpx
 from dhuri.core.settings import Settings
 
 DELIVERY_TIMEOUT_SECONDS = 15
+REJECTED_HTTP_STATUSES = (httpx.codes.BAD_REQUEST, httpx.codes.UNPROCESSABLE_ENTITY)
 
 
 class DeliveryError(Exception):
     """The message was not accepted for delivery. Sending it again may succeed."""
+
+
+class MessageRejectedError(DeliveryError):
+    """The recipient or the content was refused permanently, so a retry would fail too."""
 
 
 class MailSender(Protocol):
@@ -44,6 +49,10 @@ class SmtpMailSender:
                         settings.smtp_username, settings.smtp_password.get_secret_value()
                     )
                 connection.send_message(self.build_message(recipient, subject, body))
+        except smtplib.SMTPRecipientsRefused as error:
+            raise build_smtp_error(*next(iter(error.recipients.values()))) from error
+        except smtplib.SMTPDataError as error:
+            raise build_smtp_error(error.smtp_code, error.smtp_error) from error
         except OSError as error:
             raise DeliveryError(f"SMTP host {settings.smtp_host} failed: {error}") from error
 
@@ -61,11 +70,19 @@ class SmtpMailSender:
         message["From"] = self.settings.smtp_from
         message["To"] = recipient
         # A subject can quote a name that contains a line break, which a header cannot.
-        message["Subject"] = " ".join(subject.split())
+        # EmailMessage would also decode "=?" as the start of an RFC 2047 encoded word.
+        message["Subject"] = " ".join(subject.split()).replace("=?", "= ?")
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
         message.set_content(body, cte="quoted-printable")
         return message
+
+
+def build_smtp_error(code: int, reply: bytes | str) -> DeliveryError:
+    """RFC 5321 makes a 5xx reply permanent, and a 4xx reply transient."""
+    error_type = MessageRejectedError if code >= 500 else DeliveryError
+    text = reply.decode(errors="replace") if isinstance(reply, bytes) else reply
+    return error_type(f"SMTP server replied {code} {text}")
 
 
 @dataclass(frozen=True)
@@ -92,7 +109,9 @@ class HttpSmsGateway:
         except httpx.HTTPError as error:
             raise DeliveryError(f"SMS gateway request failed: {type(error).__name__}") from error
         if not response.is_success:
-            raise DeliveryError(f"SMS gateway returned status {response.status_code}")
+            is_rejected = response.status_code in REJECTED_HTTP_STATUSES
+            error_type = MessageRejectedError if is_rejected else DeliveryError
+            raise error_type(f"SMS gateway returned status {response.status_code}")
 
 
 def build_mail_sender(settings: Settings) -> MailSender | None:

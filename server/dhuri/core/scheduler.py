@@ -1,7 +1,7 @@
 """Runs the domains' scheduled jobs in background threads of each worker."""
 
 import logging
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager
 from hashlib import sha256
 from uuid import UUID
@@ -16,6 +16,8 @@ from dhuri.core.runtime import Runtime, ScheduledJob
 from dhuri.core.tenancy import Company
 
 logger = logging.getLogger(__name__)
+
+CompanyFunction = Callable[[Runtime, UUID], object]
 
 
 def start_scheduler(runtime: Runtime) -> BackgroundScheduler:
@@ -62,10 +64,16 @@ def acquire_named_lock(engine: Engine, name: str) -> Iterator[bool]:
             connection.execute(select(func.release_lock(lock_name)))
 
 
-def run_for_each_company(runtime: Runtime, function: Callable[[Runtime, UUID], object]) -> None:
-    """Call `function` with each company's id. An exception is logged and skips only that one."""
+def run_for_each_company(runtime: Runtime, function: CompanyFunction) -> None:
     with open_session(runtime.engine) as session:
         company_ids = session.exec(select(Company.id)).all()
+    run_for_companies(runtime, company_ids, function)
+
+
+def run_for_companies(
+    runtime: Runtime, company_ids: Iterable[UUID], function: CompanyFunction
+) -> None:
+    """Call `function` with each id. An exception is logged, and skips only that company."""
     for company_id in company_ids:
         if runtime.shutdown_event.is_set():
             return

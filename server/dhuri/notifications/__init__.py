@@ -1,0 +1,1 @@
+"""The outbox for e-mail and SMS, and each user's inbox."""

@@ -1,0 +1,1 @@
+"""Decides which reminders are due, and writes their text."""
