@@ -3,10 +3,11 @@ import App from '../../src/App';
 import {navigationRef} from '../../src/routes/navigationRef';
 import {browserAdapters} from './adapters';
 import {sharedFiles} from './adapters/files';
+import {notificationCenter} from './adapters/notifications';
 import './preview.css';
 
 // End-to-end tests and screenshots reach these through the page.
-window.dhuriPreview = {navigationRef, sharedFiles};
+window.dhuriPreview = {navigationRef, notificationCenter, sharedFiles};
 
 // A test sets `window.dhuriServerUrl` to '' to start as a release build does.
 const defaultServerUrl = window.dhuriServerUrl ?? import.meta.env.VITE_API_URL;

@@ -46,6 +46,7 @@ export const createFakeAdapters = () => ({
   device: {getDeviceId: () => 'test-device'},
   eventSource: createFakeEventSource(),
   network: createFakeNetwork(),
+  notifications: {clearNotifications: async () => {}},
   storage: createMemoryStorage(),
   tokenStore: createMemoryTokenStore(),
 });

@@ -15,6 +15,7 @@ from dhuri.inventory.domain import DOMAIN as INVENTORY
 from dhuri.job_work.domain import DOMAIN as JOB_WORK
 from dhuri.ledger.domain import DOMAIN as LEDGER
 from dhuri.maintenance.domain import DOMAIN as MAINTENANCE
+from dhuri.notifications.domain import DOMAIN as NOTIFICATIONS
 from dhuri.onboarding.domain import DOMAIN as ONBOARDING
 from dhuri.parties.domain import DOMAIN as PARTIES
 from dhuri.payments.domain import DOMAIN as PAYMENTS
@@ -23,6 +24,7 @@ from dhuri.performance.domain import DOMAIN as PERFORMANCE
 from dhuri.pricing.domain import DOMAIN as PRICING
 from dhuri.production.domain import DOMAIN as PRODUCTION
 from dhuri.quality.domain import DOMAIN as QUALITY
+from dhuri.reminders.domain import DOMAIN as REMINDERS
 from dhuri.report_builder.domain import DOMAIN as REPORT_BUILDER
 from dhuri.reports.domain import DOMAIN as REPORTS
 from dhuri.sales_performance.domain import DOMAIN as SALES_PERFORMANCE
@@ -36,6 +38,7 @@ DOMAINS = (
     AUTH,
     COMPANIES,
     ATTACHMENTS,
+    NOTIFICATIONS,
     PARTIES,
     LEDGER,
     MAINTENANCE,
@@ -54,6 +57,7 @@ DOMAINS = (
     BANKING,
     GST_RETURNS,
     REPORTS,
+    REMINDERS,
     ONBOARDING,
     IMPORTS,
     AUDIT,

@@ -26,6 +26,7 @@ import performanceRoutes from './performanceRoutes';
 import pricingRoutes from './pricingRoutes';
 import productionRoutes from './productionRoutes';
 import qualityRoutes from './qualityRoutes';
+import reminderRoutes from './reminderRoutes';
 import reportRoutes from './reportRoutes';
 import tdsDepositRoutes from './tdsDepositRoutes';
 import tdsRoutes from './tdsRoutes';
@@ -62,6 +63,7 @@ const MODULES = [
   pricingRoutes,
   productionRoutes,
   qualityRoutes,
+  reminderRoutes,
   reportRoutes,
   tdsDepositRoutes,
   tdsRoutes,

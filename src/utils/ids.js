@@ -21,3 +21,9 @@ export const deriveAttendanceId = (employeeId, date) => uuidV5(date, employeeId)
 export const deriveRosterEntryId = (assignmentId, employeeId) => uuidV5(employeeId, assignmentId);
 
 export const deriveTargetId = (userId, period) => uuidV5(period, userId);
+
+export const deriveOutboxMessageId = (reminderId, branchId, channel) =>
+  uuidV5(`${branchId}:${channel}`, reminderId);
+
+export const deriveNotificationPreferenceId = (companyId, userId) =>
+  uuidV5(`notification_preference:${userId}`, companyId);

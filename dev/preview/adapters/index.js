@@ -4,6 +4,7 @@ import {datePicker} from './datePicker';
 import {eventSource} from './eventSource';
 import {files} from './files';
 import {network} from './network';
+import {notifications} from './notifications';
 
 const TOKENS_KEY = 'dhuri.tokens';
 
@@ -15,6 +16,7 @@ export const browserAdapters = {
   eventSource,
   files,
   network,
+  notifications,
   storage: createAsyncStorage('dhuri'),
   tokenStore: {
     readTokens: async () => JSON.parse(localStorage.getItem(TOKENS_KEY)),

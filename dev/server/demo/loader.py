@@ -20,6 +20,7 @@ from dev.server.demo.performance import load_performance
 from dev.server.demo.pricing import load_pricing
 from dev.server.demo.production import load_production
 from dev.server.demo.quality import load_quality
+from dev.server.demo.reminders import load_reminders
 from dev.server.demo.report_builder import load_report_builder
 from dev.server.demo.warehouse import load_warehouse
 from dev.server.logins import LOGINS
@@ -49,6 +50,7 @@ LOADERS = [
     load_gst_returns,
     load_crm,
     load_attachments,
+    load_reminders,
     load_performance,
     load_report_builder,
 ]

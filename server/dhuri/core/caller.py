@@ -12,7 +12,7 @@ from dhuri.core.errors import NotFoundError, PermissionDeniedError
 from dhuri.core.permissions import Permission, RoleKey
 from dhuri.core.tenancy import Role, User
 
-RoleGrant = tuple[UUID, RoleKey | None, list[str]]
+RoleGrant = tuple[UUID, str | None, Sequence[str]]
 """A role's (id, key, permissions)."""
 
 

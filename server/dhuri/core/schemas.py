@@ -1,6 +1,6 @@
 """Base models and field types for request bodies. Each type fits the column of the same name."""
 
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time
 from decimal import Decimal
 from typing import Annotated, Any
 from uuid import UUID
@@ -29,6 +29,12 @@ class CreateModel(RequestModel):
 
 class DeletedRecord(BaseModel):
     id: UUID
+
+
+def validate_clock_time(value: time) -> time:
+    if value.tzinfo or value.second or value.microsecond:
+        raise ValueError("Enter hours and minutes only, such as 09:00.")
+    return value
 
 
 # The rounding validators only normalise the scale: extra decimal places are rejected first.
@@ -66,6 +72,7 @@ Reason = Annotated[str, Field(min_length=1, max_length=500)]
 LongText = Annotated[str, Field(max_length=4000)]
 
 BusinessDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2100, 1, 1))]
+ClockTime = Annotated[time, AfterValidator(validate_clock_time)]
 Timestamp = Annotated[
     AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), le=datetime(2100, 1, 1, tzinfo=UTC))
 ]

@@ -1,9 +1,8 @@
-from datetime import time
 from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from dhuri.core.identifier_types import (
     BlankAsNone,
@@ -19,6 +18,7 @@ from dhuri.core.pagination import PageQuery
 from dhuri.core.schemas import (
     OMITTED,
     BusinessDate,
+    ClockTime,
     Code,
     CreateModel,
     Money,
@@ -30,14 +30,6 @@ from dhuri.hr.models import ExitReason, Gender, OvertimeRule, PayBasis
 
 SUNDAY = 7
 
-
-def validate_clock_time(value: time) -> time:
-    if value.tzinfo or value.second or value.microsecond:
-        raise ValueError("Enter a time such as 09:00.")
-    return value
-
-
-ClockTime = Annotated[time, AfterValidator(validate_clock_time)]
 MinuteCount = Annotated[int, Field(ge=0, le=24 * 60)]
 Weekdays = Annotated[list[Annotated[int, Field(ge=1, le=7)]], Field(max_length=7)]
 EmployeeIds = Annotated[list[UUID], Field(min_length=1, max_length=MAX_PAGE_SIZE)]

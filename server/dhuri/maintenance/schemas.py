@@ -1,4 +1,3 @@
-import datetime
 from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
@@ -10,6 +9,7 @@ from dhuri.core.pagination import PageQuery
 from dhuri.core.schemas import (
     OMITTED,
     BusinessDate,
+    ClockTime,
     CreateModel,
     Name,
     Note,
@@ -26,14 +26,6 @@ from dhuri.maintenance.models import (
 
 MAX_TASK_MINUTES = 7 * 24 * 60
 
-
-def validate_clock_time(value: datetime.time) -> datetime.time:
-    if value.tzinfo or value.second or value.microsecond:
-        raise ValueError("Enter hours and minutes only, such as 09:00.")
-    return value
-
-
-ClockTime = Annotated[datetime.time, AfterValidator(validate_clock_time)]
 WorkingHours = Annotated[Decimal, Field(ge=1, le=24, decimal_places=3)]
 Weekdays = Annotated[
     list[Annotated[int, Field(ge=1, le=7)]],

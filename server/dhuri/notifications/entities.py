@@ -4,7 +4,7 @@ from sqlmodel import col
 from dhuri.core.caller import Caller
 from dhuri.core.entities import EVERY_MEMBER, Entity, History, register_entity
 from dhuri.notifications.models import Notification, NotificationPreference, OutboxMessage
-from dhuri.notifications.permissions import REMINDER_VIEW, REMINDER_SEND
+from dhuri.notifications.permissions import REMINDER_SEND, REMINDER_VIEW
 
 
 def build_message_scope(caller: Caller) -> ColumnElement[bool]:

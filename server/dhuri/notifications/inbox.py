@@ -29,7 +29,6 @@ def update_preference(
     preference = context.session.exec(context.select_rows(NotificationPreference)).first()
     if preference is None:
         user_id = context.caller.user_id
-        preference = NotificationPreference(
-            id=uuid5(context.company.id, f"notification_preference:{user_id}"), user_id=user_id
-        )
+        preference_id = uuid5(context.company.id, f"notification_preference:{user_id}")
+        preference = NotificationPreference(id=preference_id).sqlmodel_update({"user_id": user_id})
     return context.add_row(preference.sqlmodel_update(body.get_changes()))

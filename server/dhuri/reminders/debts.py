@@ -1,8 +1,8 @@
 """What a party still has to pay, after the credits that nobody has allocated yet."""
 
+import datetime
 from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
@@ -21,7 +21,8 @@ class Debt:
     branch_id: UUID
     ref_id: UUID
     number: str
-    due_date: date
+    date: datetime.date
+    due_date: datetime.date
     amount: Decimal
 
 
@@ -38,7 +39,7 @@ def select_debts(
     )
     balances = (
         select(
-            *rows["party_id", "branch_id", "ref_id", "number", "due_date"],
+            *rows["party_id", "branch_id", "ref_id", "number", "date", "due_date"],
             func.least(rows.amount, balance).label("amount"),
         )
         .where(rows.party_id.in_(party_ids))

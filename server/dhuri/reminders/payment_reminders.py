@@ -4,21 +4,16 @@ from datetime import date, timedelta
 from uuid import UUID, uuid5
 
 from sqlalchemy import func, or_, select
-from sqlmodel import col
 
-from dhuri.core.context import ReadContext, WriteContext
-from dhuri.core.dates import get_business_date, get_current_time, get_day_start
-from dhuri.core.errors import ConflictError, InvalidInputError
-from dhuri.core.money import sum_decimals
+from dhuri.core.context import ReadContext
+from dhuri.core.dates import get_business_date, get_day_start
 from dhuri.core.tables import Record
-from dhuri.documents.models import Document, DocumentKind
 from dhuri.notifications.consent import get_consented_address
-from dhuri.notifications.models import Channel, OutboxMessage, ReminderKind
+from dhuri.notifications.models import Channel, OutboxMessage
 from dhuri.parties.models import Party
-from dhuri.reminders.debts import Debt, list_party_debts, select_debts
+from dhuri.reminders.debts import select_debts
 from dhuri.reminders.models import NotificationRule
 from dhuri.reminders.schedule import build_step_age, get_schedule_date
-from dhuri.reminders.schemas import PaymentReminderCreate
 
 MessageKey = tuple[UUID, UUID, Channel]
 """(party_id, branch_id, channel)"""
@@ -39,7 +34,8 @@ def plan_payment_messages(context: ReadContext, rule: NotificationRule) -> list[
     totals = (
         select(debts.party_id, debts.branch_id)
         .add_columns(func.min(step_age).label("step_age"), func.sum(debts.amount).label("amount"))
-        .where(step_age.is_not(None))
+        # The receipt for a cash sale is entered after its invoice, so its own day is skipped.
+        .where(step_age.is_not(None), debts.date < schedule_date)
         .group_by(debts.party_id, debts.branch_id)
         .subquery()
     )

@@ -1,10 +1,18 @@
-from datetime import time
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from dhuri.core.schemas import OMITTED, CreateModel, LongText, Name, Reason, RequestModel
+from dhuri.core.schemas import (
+    OMITTED,
+    ClockTime,
+    CreateModel,
+    DayCount,
+    LongText,
+    Name,
+    Note,
+    RequestModel,
+)
 from dhuri.notifications.models import Channel
 
 MAX_DAY_OFFSET = 365
@@ -21,13 +29,13 @@ Channels = Annotated[list[Channel], Field(max_length=len(Channel)), SortedUnique
 class NotificationRuleUpdate(RequestModel):
     is_enabled: bool = OMITTED
     day_offsets: DayOffsets = OMITTED
-    repeat_days: Annotated[int, Field(ge=0, le=MAX_DAY_OFFSET)] = OMITTED
-    send_time: time = OMITTED
+    repeat_days: DayCount = OMITTED
+    send_time: ClockTime = OMITTED
     role_ids: Annotated[list[UUID], Field(max_length=100), SortedUnique] = OMITTED
     channels: Channels = OMITTED
     subject_template: Name = OMITTED
     body_template: Annotated[LongText, Field(min_length=1)] = OMITTED
-    sms_template: Reason = OMITTED
+    sms_template: Annotated[Note, Field(min_length=1)] = OMITTED
 
 
 class PaymentReminderCreate(CreateModel):

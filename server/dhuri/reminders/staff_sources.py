@@ -90,7 +90,9 @@ def find_follow_ups(scan: RuleScan) -> Iterator[StaffReminder]:
             "lead",
             row,
             row["next_follow_up"].isoformat(),
-            [lead_owner] if lead_owner and lead_owner.caller.has_branch(row["branch_id"]) else company_owners,
+            [lead_owner]
+            if lead_owner and lead_owner.caller.has_branch(row["branch_id"])
+            else company_owners,
             lead=row["name"],
             activity=ACTIVITY_LABELS.get(row["follow_up_type"], row["follow_up_type"].capitalize()),
             due_time=format_timestamp(row["next_follow_up"]),

@@ -1,24 +1,25 @@
 import json
-import socket
 import ssl
 from datetime import UTC, datetime, timedelta
-from email import message_from_bytes, policy
 from http.server import BaseHTTPRequestHandler, HTTPServer
 from ipaddress import ip_address
 from threading import Thread
 from urllib.parse import parse_qs
 
 import pytest
-from aiosmtpd.controller import Controller
 from cryptography import x509
 from cryptography.hazmat.primitives import hashes, serialization
 from cryptography.hazmat.primitives.asymmetric import ec
 from pydantic import ValidationError
 
-from dhuri.core.messaging import DeliveryError, build_mail_sender, build_sms_gateway
+from dhuri.core.messaging import (
+    DeliveryError,
+    MessageRejectedError,
+    build_mail_sender,
+    build_sms_gateway,
+)
 from dhuri.core.settings import Settings
-
-HOST = "127.0.0.1"
+from tests.support.mail import HOST, MailListener
 
 
 def build_settings(**fields):
@@ -49,35 +50,21 @@ def certificate_path(tmp_path):
     return path
 
 
-class MailHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 - aiosmtpd's hook name
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-
 @pytest.fixture(params=["starttls", "tls"])
 def mail_server(request, certificate_path):
     """Yields the server's settings fields and the list of messages that it receives."""
     tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
     tls_context.load_cert_chain(certificate_path)
-    with socket.create_server((HOST, 0)) as listener:
-        port = listener.getsockname()[1]
     tls_option = "ssl_context" if request.param == "tls" else "tls_context"
-    controller = Controller(MailHandler(), HOST, port, **{tls_option: tls_context})
-    controller.start()
-    fields = {"smtp_host": HOST, "smtp_port": port, "smtp_security": request.param}
-    yield fields | {"smtp_from": "Works <erp@example.com>"}, controller.handler.messages
-    controller.stop()
+    with MailListener(**{tls_option: tls_context}) as listener:
+        yield listener.build_settings_fields(request.param), listener.messages
 
 
 class SmsHandler(BaseHTTPRequestHandler):
     def do_POST(self):
         body = self.rfile.read(int(self.headers["Content-Length"])).decode()
         self.server.requests.append((self.headers["Authorization"], body))
-        self.send_response(200 if self.path == "/send" else 503)
+        self.send_response({"/send": 200, "/reject": 400}.get(self.path, 503))
         self.end_headers()
 
 
@@ -144,6 +131,13 @@ def test_gateway_error_status_is_a_delivery_error(sms_server):
 
     with pytest.raises(DeliveryError, match="503"):
         build_sms_gateway(build_settings(sms_gateway_url=url)).send_sms("+919825000000", "Hello")
+
+
+def test_gateway_status_400_is_a_permanent_rejection(sms_server):
+    settings = build_settings(sms_gateway_url=f"{sms_server[0]}/reject")
+
+    with pytest.raises(MessageRejectedError, match="400"):
+        build_sms_gateway(settings).send_sms("+919825000000", "Hello")
 
 
 @pytest.mark.parametrize(

@@ -7,8 +7,8 @@ import {useField} from './useField';
 
 const TRACK_COLORS = {false: colors.strongBorder, true: chartColors.green};
 
-const SwitchField = ({name, label, hint, onChange}) => {
-  const field = useField({name});
+const SwitchField = ({name, label, hint, validate, onChange}) => {
+  const field = useField({name, validate});
 
   const handleChange = isOn => {
     field.onChange(isOn);

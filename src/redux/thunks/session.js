@@ -16,7 +16,8 @@ const endSession =
     services.apiClient = null;
     dispatch(signedOut({isSessionExpired}));
     dispatch(closeCompany());
-    return services.adapters.tokenStore.clearTokens();
+    const {notifications, tokenStore} = services.adapters;
+    return Promise.all([tokenStore.clearTokens(), notifications.clearNotifications()]);
   };
 
 const connectApiClient = tokens => (dispatch, getState, services) => {
@@ -78,6 +79,7 @@ export const restoreSession = () => async (dispatch, getState, services) => {
   const tokens = await services.adapters.tokenStore.readTokens().catch(() => null);
   if (!tokens) {
     dispatch(signedOut({isSessionExpired: true}));
+    await services.adapters.notifications.clearNotifications();
     return;
   }
   dispatch(connectApiClient(tokens));

@@ -5,6 +5,7 @@ import {device} from './device';
 import {eventSource} from './eventSource';
 import {files} from './files';
 import {network} from './network';
+import {notifications} from './notifications';
 import {tokenStore} from './tokenStore';
 
 /** Everything that the app needs from the phone. Code under `src/` gets it from `useAdapters`. */
@@ -15,6 +16,7 @@ export const nativeAdapters = {
   eventSource,
   files,
   network,
+  notifications,
   storage: createAsyncStorage('dhuri'),
   tokenStore,
 };

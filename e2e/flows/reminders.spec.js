@@ -1,0 +1,157 @@
+const {randomUUID} = require('node:crypto');
+const {sendRequest} = require('../support/CompanyApi');
+const {expect, test} = require('../support/fixtures');
+
+const runReminderPass = api => api.post(`/dev/reminder-passes?company_id=${api.companyId}`);
+
+const listSentMessages = recipient =>
+  sendRequest('GET', `/dev/messages?${new URLSearchParams({recipient})}`);
+
+const createUnpaidInvoice = async (api, email_opt_in) => {
+  const party = await api.createParty({email: `${randomUUID()}@dhuri.test`, email_opt_in});
+  const invoice = await api.post('/documents', {
+    kind: 'INVOICE',
+    party_id: party.id,
+    lines: [{name: 'Machining', qty: 1, rate: 1000, gst_rate: 18}],
+    submit: true,
+  });
+  return {party, invoice};
+};
+
+const listScheduled = page => page.evaluate(() => window.dhuriPreview.notificationCenter.scheduled);
+
+test('a reminder requested offline is sent once after reconnecting', async ({app, owner}) => {
+  const {party, invoice} = await createUnpaidInvoice(owner, true);
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await app.openScreen('DocumentDetail', {documentId: invoice.id});
+
+  await app.pressMenuAction('Remind now');
+  await app.pressButton('Send reminder');
+  await expect(app.getButton('Send reminder')).toBeHidden();
+  await app.openScreen('PartyHistory', {partyId: party.id});
+  await expect(app.getRow('Payment reminder')).toContainText('Waiting');
+  await app.setOffline(false);
+  await expect.poll(() => owner.listRecords('/outbox-messages')).toHaveLength(1);
+  await runReminderPass(owner);
+
+  await expect(app.getRow('Payment reminder')).toContainText('Sent');
+  expect(await listSentMessages(party.email)).toMatchObject([
+    {subject: 'Payment reminder from Test Engineering: ₹1,180.00'},
+  ]);
+});
+
+test('a party that has not agreed cannot be reminded', async ({app, owner}) => {
+  const {party} = await createUnpaidInvoice(owner, false);
+  await app.signIn(owner.email);
+  await app.openScreen('PartyDetail', {partyId: party.id});
+
+  await app.pressMenuAction('Remind now');
+
+  await expect(app.getText('Reminders are off for this party')).toBeVisible();
+  await expect(app.getButton('Send reminder')).toBeHidden();
+});
+
+test('a rule refuses an unknown placeholder, then saves its days and text', async ({
+  app,
+  owner,
+}) => {
+  await app.signIn(owner.email);
+  await app.openScreen('Admin');
+  await app.pressRow('Notification rules');
+  await app.pressRow('Payment reminders');
+
+  await app.fillField('Days after due', '10, 5');
+  await app.fillField('Subject', 'Please pay {amont}');
+  await app.pressButton('Save rule');
+  await expect(app.getText(/amont} cannot be filled in/)).toBeVisible();
+  await app.fillField('Subject', 'Please pay {amount}');
+  await app.pressButton('Save rule');
+
+  await expect(app.getRow('Payment reminders')).toContainText('5, 10 days after');
+  await expect
+    .poll(() => owner.listRecords('/notification-rules'))
+    .toContainEqual(
+      expect.objectContaining({
+        day_offsets: [-3, 0, 5, 10],
+        subject_template: 'Please pay {amount}',
+      }),
+    );
+});
+
+test('the bell counts due work, and a notification opens its subject', async ({app, owner}) => {
+  await owner.post('/leads', {name: 'Deccan Pumps', next_follow_up: '2026-01-05T05:00:00Z'});
+  await owner.createItem({reorder_level: 5});
+  await runReminderPass(owner);
+  await app.signIn(owner.email);
+
+  await app.pressButton('Notifications, 2 unread');
+  await app.pressRow('Low stock: 1 item');
+  await expect(app.getText('Bearing 6204')).toBeVisible();
+  await app.openTab('Home');
+  await app.pressButton('Notifications, 1 unread');
+  await app.pressRow('Follow up with Deccan Pumps');
+
+  await expect(app.getText('Deccan Pumps')).toBeVisible();
+  await expect.poll(() => owner.listRecords('/notifications?is_read=false')).toEqual([]);
+});
+
+test('a user who turns on copies gets a follow-up by e-mail', async ({app, owner}) => {
+  await app.signIn(owner.email);
+  await app.pressButton('Notifications');
+  await app.pressButton('Notification settings');
+
+  await app.getField('By e-mail').click();
+  await app.pressButton('Save settings');
+  await expect.poll(() => owner.listRecords('/notification-preferences')).toHaveLength(1);
+  await owner.post('/leads', {name: 'Deccan Pumps', next_follow_up: '2026-01-05T05:00:00Z'});
+  await runReminderPass(owner);
+
+  await expect
+    .poll(() => listSentMessages(owner.email))
+    .toMatchObject([{subject: 'Follow up with Deccan Pumps'}]);
+});
+
+test('a local notification opens its task, and follows an offline change', async ({
+  app,
+  owner,
+  page,
+}) => {
+  const machine = await owner.post('/machines', {name: 'Lathe', location_id: owner.locationId});
+  const task = await owner.post('/maintenance-tasks', {
+    machine_id: machine.id,
+    title: 'Change the oil',
+    interval_days: 30,
+    next_due: '2090-01-05',
+  });
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  const [{data, title}] = await listScheduled(page);
+  expect(title).toBe('Maintenance due on Lathe');
+
+  await page.evaluate(
+    pressed => window.dhuriPreview.notificationCenter.pressListener(pressed),
+    data,
+  );
+  await expect(app.getButton('Mark done')).toBeVisible();
+  await app.openScreen('MaintenanceTaskForm', {taskId: task.id});
+  await app.pickDate('Next due', '2090-02-01');
+  await app.pressButton('Save task');
+
+  await expect
+    .poll(async () => (await listScheduled(page))[0].timestampMs)
+    .toBe(Date.parse('2090-02-01T03:30:00Z'));
+});
+
+test('signing out clears the local notifications', async ({app, owner, page}) => {
+  await owner.post('/leads', {name: 'Deccan Pumps', next_follow_up: '2090-01-05T05:00:00Z'});
+  await app.signIn(owner.email);
+  expect(await listScheduled(page)).toMatchObject([{title: 'Follow up with Deccan Pumps'}]);
+
+  await app.openScreen('MyAccount');
+  await app.pressRow('Sign out');
+  await expect(app.getText('Sign out?')).toBeVisible();
+  await app.pressButton('Sign out');
+
+  await expect.poll(() => listScheduled(page)).toEqual([]);
+});

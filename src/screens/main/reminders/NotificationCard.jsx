@@ -1,0 +1,25 @@
+import Card from '../../../components/Card';
+import IconBox from '../../../components/IconBox';
+import Stack from '../../../components/Stack';
+import StatusBadge from '../../../components/StatusBadge';
+import Text from '../../../components/Text';
+import {formatTimestamp} from '../../../utils/dates';
+import {REMINDER_KINDS} from '../../../utils/reminders';
+
+const NotificationCard = ({notification: {kind, subject, body, is_read, created_at}, onPress}) => (
+  <Card onPress={onPress}>
+    <Stack isRow>
+      <IconBox name={REMINDER_KINDS[kind].icon} tone={is_read ? 'neutral' : 'info'} />
+      <Stack isFlexible gap="none">
+        <Text variant={is_read ? 'body' : 'strong'}>{subject}</Text>
+        <Text variant="caption" color={is_read ? 'secondaryText' : 'text'}>
+          {body}
+        </Text>
+        <Text variant="caption">{formatTimestamp(created_at)}</Text>
+      </Stack>
+      {!is_read && <StatusBadge label="New" tone="info" />}
+    </Stack>
+  </Card>
+);
+
+export default NotificationCard;

@@ -1,0 +1,45 @@
+import {useSelector} from 'react-redux';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import ScrollBody from '../../../components/ScrollBody';
+import Section from '../../../components/Section';
+import SyncBadge from '../../../components/SyncBadge';
+import {selectNotificationRules} from '../../../redux/selectors/reminders';
+import {REMINDER_KINDS, describeSchedule} from '../../../utils/reminders';
+import ChannelNotice from './ChannelNotice';
+
+const NotificationRuleListScreen = ({navigation}) => {
+  const rules = useSelector(selectNotificationRules);
+  const enabledCount = rules.filter(rule => rule.is_enabled).length;
+
+  const renderRow = rule => (
+    <ListRow
+      key={rule.id}
+      title={rule.name}
+      subtitle={describeSchedule(rule)}
+      icon={REMINDER_KINDS[rule.kind].icon}
+      badge={rule.is_enabled ? {label: 'On', tone: 'success'} : {label: 'Off'}}
+      onPress={() => navigation.navigate('NotificationRuleForm', {ruleId: rule.id})}
+    />
+  );
+
+  return (
+    <Screen
+      title="Notification rules"
+      subtitle={`${enabledCount} of ${rules.length} on`}
+      actions={<SyncBadge />}>
+      <ScrollBody>
+        <ChannelNotice />
+        <Section title="To customers">
+          <RowGroup>{rules.filter(rule => rule.kind === 'payment').map(renderRow)}</RowGroup>
+        </Section>
+        <Section title="To your team">
+          <RowGroup>{rules.filter(rule => rule.kind !== 'payment').map(renderRow)}</RowGroup>
+        </Section>
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+export default NotificationRuleListScreen;
