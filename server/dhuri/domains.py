@@ -21,6 +21,7 @@ from dhuri.parties.domain import DOMAIN as PARTIES
 from dhuri.payments.domain import DOMAIN as PAYMENTS
 from dhuri.payroll.domain import DOMAIN as PAYROLL
 from dhuri.performance.domain import DOMAIN as PERFORMANCE
+from dhuri.planning.domain import DOMAIN as PLANNING
 from dhuri.pricing.domain import DOMAIN as PRICING
 from dhuri.production.domain import DOMAIN as PRODUCTION
 from dhuri.quality.domain import DOMAIN as QUALITY
@@ -55,6 +56,7 @@ DOMAINS = (
     JOB_WORK,
     QUALITY,
     BANKING,
+    PLANNING,
     GST_RETURNS,
     REPORTS,
     REMINDERS,

@@ -23,6 +23,7 @@ import partyRoutes from './partyRoutes';
 import paymentRoutes from './paymentRoutes';
 import payrollRoutes from './payrollRoutes';
 import performanceRoutes from './performanceRoutes';
+import planningRoutes from './planningRoutes';
 import pricingRoutes from './pricingRoutes';
 import productionRoutes from './productionRoutes';
 import qualityRoutes from './qualityRoutes';
@@ -60,6 +61,7 @@ const MODULES = [
   paymentRoutes,
   payrollRoutes,
   performanceRoutes,
+  planningRoutes,
   pricingRoutes,
   productionRoutes,
   qualityRoutes,

@@ -17,6 +17,7 @@ from dev.server.demo.parties import load_parties
 from dev.server.demo.payments import load_payments
 from dev.server.demo.payroll import load_payroll
 from dev.server.demo.performance import load_performance
+from dev.server.demo.planning import load_planning
 from dev.server.demo.pricing import load_pricing
 from dev.server.demo.production import load_production
 from dev.server.demo.quality import load_quality
@@ -43,6 +44,7 @@ LOADERS = [
     load_production,
     load_quality,
     load_job_work,
+    load_planning,
     load_payments,
     load_accounts,
     load_payroll,

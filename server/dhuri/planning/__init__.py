@@ -1,0 +1,1 @@
+"""The material plan and the machine schedule."""

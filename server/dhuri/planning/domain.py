@@ -1,0 +1,4 @@
+from dhuri.core.runtime import Domain
+from dhuri.planning.router import router
+
+DOMAIN = Domain(routers=[router])

@@ -1,0 +1,128 @@
+from tests.planning.factories import (
+    build_operation,
+    build_operation_path,
+    create_routed_order,
+    get_intervals,
+    send_move,
+)
+from tests.production.factories import get_order, run_action
+from tests.support.clients import add_user
+from tests.support.documents import read_error, read_fields
+from tests.support.factories import create_branch, create_item, create_stocked_item
+
+
+def run_schedule(client, **body):
+    return client.post_json("/schedule/run", body or None)
+
+
+def test_earliest_due_date_runs_first_and_late_order_is_counted(owner, lathe):
+    later = create_routed_order(owner, build_operation(lathe, 60), due_date="2030-01-08")
+    sooner = create_routed_order(owner, build_operation(lathe, 42), due_date="2030-01-07")
+
+    result = run_schedule(owner)
+
+    assert result == {"order_count": 2, "late_order_count": 1}
+    assert get_intervals(owner, sooner) == [("07 09:00", "07 16:00")]
+    assert get_intervals(owner, later) == [("07 16:00", "09 10:00")]
+
+
+def test_operations_follow_each_other_and_set_planned_dates(owner, lathe):
+    plating = {"process": "Plating", "is_subcontracted": True, "lead_time_days": 2}
+    packing = {"process": "Packing", "run_minutes": 3}
+    order = create_routed_order(
+        owner, build_operation(lathe, 12), plating, packing, planned_start="2030-02-01"
+    )
+
+    run_schedule(owner)
+
+    assert get_intervals(owner, order) == [
+        ("07 09:00", "07 11:00"),
+        ("07 11:00", "09 11:00"),
+        ("09 11:00", "09 11:30"),
+    ]
+    planned_dates = read_fields(get_order(owner, order), "planned_start", "planned_end")
+    assert planned_dates == ("2030-01-07", "2030-01-09")
+
+
+def test_holiday_and_maintenance_delay_work(owner, lathe):
+    owner.post_json("/holidays", {"date": "2030-01-07", "name": "Founders' day"})
+    task = {"title": "Oil", "interval_days": 30, "duration_minutes": 90, "next_due": "2030-01-08"}
+    owner.post_json("/maintenance-tasks", task | {"machine_id": lathe["id"]})
+    order = create_routed_order(owner, build_operation(lathe, 6))
+
+    run_schedule(owner)
+
+    assert get_intervals(owner, order) == [("08 10:30", "08 11:30")]
+
+
+def test_broken_machine_gets_no_work_today(owner, lathe):
+    owner.post_json("/breakdowns", {"machine_id": lathe["id"], "description": "Belt"})
+    order = create_routed_order(owner, build_operation(lathe, 6))
+
+    run_schedule(owner)
+
+    assert get_intervals(owner, order) == [("08 09:00", "08 10:00")]
+
+
+def test_running_operation_keeps_machine_for_remaining_pieces(owner, lathe):
+    running = run_action(owner, create_routed_order(owner, build_operation(lathe, 30)), "release")
+    owner.post_json(build_operation_path(running, 0, "start"))
+    owner.post_json(build_operation_path(running, 0, "record-count"), {"good_qty": 6})
+    urgent = create_routed_order(owner, build_operation(lathe, 6), due_date="2030-01-07")
+
+    run_schedule(owner)
+
+    assert get_intervals(owner, running) == [("07 09:00", "07 11:00")]
+    assert get_intervals(owner, urgent) == [("07 11:00", "07 12:00")]
+
+
+def test_order_waits_for_its_sub_assembly(owner, lathe, grinder):
+    hub = create_item(owner)
+    parent = create_routed_order(owner, build_operation(grinder, 6), component=hub)
+    create_routed_order(owner, build_operation(lathe, 18), item=hub)
+
+    run_schedule(owner)
+
+    assert get_intervals(owner, parent) == [("07 12:00", "07 13:00")]
+
+
+def test_order_does_not_wait_for_sub_assembly_in_stock(owner, lathe, grinder):
+    hub = create_stocked_item(owner, 10)
+    create_routed_order(owner, build_operation(lathe, 18), item=hub)
+    parent = create_routed_order(owner, build_operation(grinder, 6), component=hub)
+
+    run_schedule(owner)
+
+    assert get_intervals(owner, parent) == [("07 09:00", "07 10:00")]
+
+
+def test_current_sequence_resolves_overlap_in_favour_of_moved_operation(owner, lathe):
+    first = create_routed_order(owner, build_operation(lathe, 12), due_date="2030-01-08")
+    moved = create_routed_order(owner, build_operation(lathe, 6), due_date="2030-01-20")
+    run_schedule(owner)
+    send_move(owner, moved, 0, "2030-01-07 09:00")
+
+    run_schedule(owner, priority="current_sequence")
+
+    assert get_intervals(owner, moved) == [("07 09:00", "07 10:00")]
+    assert get_intervals(owner, first) == [("07 10:00", "07 12:00")]
+
+
+def test_work_beyond_horizon_is_refused_with_machine_name(owner, lathe):
+    create_routed_order(owner, build_operation(lathe, 600), qty=1000)
+
+    response = owner.post("/schedule/run")
+
+    assert read_error(response) == (409, "horizon_exceeded")
+    assert "Lathe" in response.json()["message"]
+
+
+def test_branch_without_orders_schedules_nothing(owner):
+    assert run_schedule(owner) == {"order_count": 0, "late_order_count": 0}
+
+
+def test_scheduling_needs_permission_and_branch(owner):
+    outsider = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+
+    assert add_user(owner, "store_keeper").post("/schedule/run").status_code == 403
+    assert outsider.post("/schedule/run", {"branch_id": owner.branch_id}).status_code == 404

@@ -1,0 +1,35 @@
+import {buildRequest} from '../../services/api/requests';
+import {getBusinessDate} from '../../utils/dates';
+import {calculateMove} from '../../utils/machineSchedule';
+import {toEpochMinutes} from '../../utils/workCalendar';
+import {selectCalendarLookup} from '../selectors/machineSchedule';
+import {getServerTimestamp} from '../selectors/session';
+import {buildOrderSummary, changeOrder} from './workOrders';
+
+/** Returns the fields of the job's order after the move, or null past the calendar's horizon. */
+export const previewMove = (state, {order, operation}, body) => {
+  const timestamp = getServerTimestamp(state);
+  return calculateMove(order, operation.id, body, {
+    getCalendar: selectCalendarLookup(state, order.branch_id, getBusinessDate(timestamp)),
+    now: toEpochMinutes(timestamp),
+  });
+};
+
+/**
+ * Returns null where `previewMove` does.
+ *
+ * @param {import('../../services/api/schema').components['schemas']['OperationMove']} body
+ */
+export const moveOperation = (state, job, body) => {
+  const fields = previewMove(state, job, body);
+  return (
+    fields && {
+      request: buildRequest('POST', '/work-orders/{work_order_id}/operations/{operation_id}/move', {
+        params: {work_order_id: job.order.id, operation_id: job.operation.id},
+        body,
+      }),
+      summary: buildOrderSummary(`${job.operation.process} moved`, job.order),
+      optimistic_changes: [changeOrder(job.order, fields)],
+    }
+  );
+};

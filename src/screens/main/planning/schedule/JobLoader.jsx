@@ -1,0 +1,25 @@
+import {useSelector} from 'react-redux';
+import EmptyState from '../../../../components/EmptyState';
+import Screen from '../../../../components/Screen';
+import {selectJob} from '../../../../redux/selectors/machineSchedule';
+import {selectWorkOrder} from '../../../../redux/selectors/workOrders';
+
+/** Renders `children(job)` for the route's `workOrderId` and `operationId`. */
+const JobLoader = ({route: {params}, children}) => {
+  const job = useSelector(state =>
+    selectJob(state, selectWorkOrder(state, params.workOrderId)?.branch_id, params.operationId),
+  );
+  return job ? (
+    children(job)
+  ) : (
+    <Screen title="Schedule">
+      <EmptyState
+        icon="calendar-check-outline"
+        title="No longer on the schedule"
+        message="This job has finished, or its work order has changed."
+      />
+    </Screen>
+  );
+};
+
+export default JobLoader;
