@@ -43,6 +43,8 @@ class MonthSummary:
     """Covers only the days from joining to exit."""
 
     employee: Employee
+    pay_history: Sequence[Pay]
+    """Every revision, including those of other months."""
     pay_periods: list[PayPeriod] = field(default_factory=list)
     present_days: Decimal = ZERO
     paid_leave_days: Decimal = ZERO
@@ -110,7 +112,7 @@ def summarize_employee(
     rows_by_date: Mapping[date, Record],
     employed_dates: Sequence[date],
 ) -> MonthSummary:
-    summary = MonthSummary(schedule.employee)
+    summary = MonthSummary(schedule.employee, pay_history)
     for day in employed_dates:
         pay = find_pay(pay_history, day)
         if not summary.pay_periods or summary.pay_periods[-1].pay is not pay:

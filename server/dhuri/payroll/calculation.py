@@ -10,7 +10,7 @@ from dhuri.core.dates import get_year_start
 from dhuri.core.money import ZERO, round_money, sum_decimals
 from dhuri.core.tables import Record
 from dhuri.hr.models import Employee
-from dhuri.hr.pay import Pay, find_pay
+from dhuri.hr.pay import find_pay
 from dhuri.hr.periods import ONE_DAY, get_month, get_month_range
 from dhuri.hr.summaries import MonthSummary
 from dhuri.payroll import contributions
@@ -29,7 +29,6 @@ class PayslipInputs:
     end: date
     rates: MonthRates
     summary: MonthSummary
-    pay_history: Sequence[Pay]
     payslips_by_month: Mapping[str, Record]
     """The employee's finalised payslips of the other months of the tax year."""
     advances: Sequence[EmployeeAdvance]
@@ -125,7 +124,9 @@ def is_esi_covered(inputs: PayslipInputs, earnings: Earnings) -> bool:
         return True
     first_day = max(get_half_year_start(inputs.start), inputs.employee.doj)
     later_pays = [
-        pay for pay in inputs.pay_history if first_day < pay.revision.effective_from <= inputs.end
+        pay
+        for pay in inputs.summary.pay_history
+        if first_day < pay.revision.effective_from <= inputs.end
     ]
     wages = (
         calculate_monthly_wage(
@@ -134,7 +135,7 @@ def is_esi_covered(inputs: PayslipInputs, earnings: Earnings) -> bool:
             inputs.rates.working_time,
             piece_rate_wage=earnings.regular_esi_wage,
         )
-        for pay in (find_pay(inputs.pay_history, first_day), *later_pays)
+        for pay in (find_pay(inputs.summary.pay_history, first_day), *later_pays)
     )
     return min(wages) <= inputs.rates.esi.wage_limit
 
@@ -170,7 +171,7 @@ def project_year(inputs: PayslipInputs, earnings: Earnings) -> YearProjection:
             projection.deducted_tax += payslip["tds"]
             projection.month_count += 1
         elif first_day <= last_day:
-            pay = find_pay(inputs.pay_history, last_day)
+            pay = find_pay(inputs.summary.pay_history, last_day)
             wage = calculate_monthly_wage(
                 pay, pay.components, inputs.rates.working_time, earnings.regular_pay
             )

@@ -11,7 +11,6 @@ from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import get_current_time, get_year_start
 from dhuri.core.money import round_money, sum_decimals
 from dhuri.core.tables import Record
-from dhuri.hr.pay import load_pay_histories
 from dhuri.hr.periods import get_month, get_month_range
 from dhuri.hr.summaries import summarize_month
 from dhuri.payroll.advances import load_outstanding_advances
@@ -32,7 +31,6 @@ def calculate_payslips(context: ReadContext, run: PayrollRun) -> list[PayslipCal
     start, end = get_month_range(run.month)
     rates = load_month_rates(context, run.month)
     summaries = {summary.employee.id: summary for summary in summarize_month(context, run.month)}
-    pay_histories = load_pay_histories(context, summaries)
     year_payslips = load_year_payslips(context, start)
     advances = load_outstanding_advances(context, end)
     adjustments = {row.employee_id: row for row in list_adjustments(context, run)}
@@ -43,7 +41,6 @@ def calculate_payslips(context: ReadContext, run: PayrollRun) -> list[PayslipCal
                 end=end,
                 rates=rates,
                 summary=summary,
-                pay_history=pay_histories[employee_id],
                 payslips_by_month=year_payslips[employee_id],
                 advances=advances[employee_id],
                 adjustment=adjustments.get(employee_id),

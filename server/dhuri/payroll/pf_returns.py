@@ -54,7 +54,8 @@ def build_ecr_file(context: ReadContext, run_id: UUID) -> EcrFile:
             code="missing_uan",
         )
     return EcrFile(
-        file_name=f"ECR{run.month.replace('-', '')}.txt", text="\n".join(map(format_ecr_line, rows))
+        file_name=f"ECR{run.month.replace('-', '')}.txt",
+        content="\n".join(map(format_ecr_line, rows)),
     )
 
 

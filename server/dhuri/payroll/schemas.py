@@ -114,4 +114,4 @@ class RunReview(BaseModel):
 
 class EcrFile(BaseModel):
     file_name: str
-    text: str
+    content: str

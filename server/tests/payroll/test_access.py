@@ -1,5 +1,6 @@
 import pytest
 
+from tests.attachments.factories import attach_file
 from tests.hr.factories import (
     add_linked_user,
     create_employee,
@@ -47,6 +48,15 @@ def test_no_route_shows_a_colleagues_pay(owner, role):
 
     assert "15000.00" in text
     assert [amount for amount in ("43210.00", "7654.00", run["net"]) if amount in text] == []
+
+
+def test_employee_sees_no_file_of_a_run_or_of_a_colleagues_advance(owner):
+    worker, employee = add_linked_user(owner)
+    own_file = attach_file(owner, "employee_advance", create_advance(owner, employee, 500))
+    attach_file(owner, "employee_advance", create_advance(owner, create_employee(owner), 500))
+    attach_file(owner, "payroll_run", create_finalised_run(owner))
+
+    assert [file["id"] for file in worker.list_records("/document-files")] == [own_file["id"]]
 
 
 def test_ledger_holds_totals_and_no_name(owner):

@@ -27,7 +27,7 @@ def test_ecr_has_eleven_fields_a_member(owner):
     ecr = owner.get_json(f"/payroll-runs/{create_finalised_run(owner)['id']}/pf-ecr")
 
     assert (
-        ecr["text"].replace("#~#", "|")
+        ecr["content"].replace("#~#", "|")
         == "100000000001|RAVI PATEL|30000|25000|25000|25000|3000|2083|917|1|0"
     )
 
@@ -39,7 +39,7 @@ def test_ecr_needs_a_uan_which_can_be_added_after_finalising(owner):
 
     owner.patch_json(f"/employees/{employee['id']}", {"uan": "100000000001"})
 
-    assert owner.get_json(path)["text"].startswith("100000000001#~#")
+    assert owner.get_json(path)["content"].startswith("100000000001#~#")
 
 
 def test_esi_sheet_rounds_days_up_and_explains_zero_days(owner):

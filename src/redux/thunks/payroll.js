@@ -1,5 +1,5 @@
-import {fromByteArray} from 'base64-js';
 import {buildRequest} from '../../services/api/requests';
+import {buildPortalFile} from '../../services/exports/portalFile';
 import {requestSync} from './queue';
 import {sendServerRequest} from './server';
 
@@ -42,14 +42,10 @@ export const adjustPayslip = (payslip, body) =>
 
 /** Resolves to the argument of `shareFile`. */
 export const fetchEcrFile = run => async dispatch => {
-  const {file_name, text} = await dispatch(
+  const file = await dispatch(
     sendPayrollRequest(
       buildRequest('GET', '/payroll-runs/{run_id}/pf-ecr', {params: {run_id: run.id}}),
     ),
   );
-  return {
-    fileName: file_name,
-    mimeType: 'text/plain',
-    base64: fromByteArray(new TextEncoder().encode(text)),
-  };
+  return {...buildPortalFile(file), mimeType: 'text/plain'};
 };
