@@ -1,6 +1,7 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
 import {showErrorToast} from '../services/toasts';
+import checklistReducer from './checklistSlice';
 import reduceEntities from './entitiesSlice';
 import pendingOpsReducer from './pendingOpsSlice';
 import scanDraftsReducer from './scanDraftsSlice';
@@ -23,6 +24,7 @@ export const createStore = (adapters, defaultServerUrl = '') => {
 
   const store = configureStore({
     reducer: {
+      checklist: persistReducer({...persistConfig, key: 'checklist'}, checklistReducer),
       entities: reduceEntities,
       pendingOps: pendingOpsReducer,
       scanDrafts: persistReducer(scanDraftsConfig, scanDraftsReducer),

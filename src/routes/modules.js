@@ -13,6 +13,7 @@ import gstRoutes from './gstRoutes';
 import holidayRoutes from './holidayRoutes';
 import homeRoutes from './homeRoutes';
 import hrRoutes from './hrRoutes';
+import importRoutes from './importRoutes';
 import inventoryRoutes from './inventoryRoutes';
 import jobWorkRoutes from './jobWorkRoutes';
 import leaveRoutes from './leaveRoutes';
@@ -51,6 +52,7 @@ const MODULES = [
   holidayRoutes,
   homeRoutes,
   hrRoutes,
+  importRoutes,
   inventoryRoutes,
   jobWorkRoutes,
   leaveRoutes,

@@ -1,1 +1,1 @@
-"""Converts uploaded files that the app cannot read itself into rows of text."""
+"""Converts uploaded files into rows of text, and imports master data and opening entries."""

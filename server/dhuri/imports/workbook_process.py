@@ -12,23 +12,26 @@ from decimal import Decimal
 from python_calamine import (
     CalamineError,
     CalamineWorkbook,
+    CellError,
     PasswordError,
     SheetTypeEnum,
     SheetVisibleEnum,
 )
 
-if sys.platform == "linux":
-    import resource
+from dhuri.imports.process_limits import (
+    EXIT_ENCRYPTED,
+    EXIT_TOO_LARGE,
+    EXIT_UNREADABLE,
+    limit_memory,
+)
 
-EXIT_UNREADABLE = 1
-EXIT_TOO_LARGE = 10
-EXIT_ENCRYPTED = 11
 MAX_CELL_COUNT = 2_000_000
 MAX_CHARACTER_COUNT = 30_000_000
-MAX_MEMORY_BYTES = 768 * 1024 * 1024
 
 
 def format_cell(value: object) -> str:
+    if isinstance(value, CellError):
+        return value.value
     # Excel shows 15 significant digits. The rest is binary noise, as in 0.1 + 0.2.
     return f"{Decimal(f'{value:.15g}'):f}" if isinstance(value, float) else str(value)
 
@@ -46,7 +49,8 @@ def read_sheets(content: bytes) -> list[dict[str, object]]:
         cell_count += (last_row_index + 1) * (last_column_index + 1)
         if cell_count > MAX_CELL_COUNT:
             raise OverflowError(f"cell_count {cell_count} exceeds {MAX_CELL_COUNT}")
-        rows = [list(map(format_cell, row)) for row in sheet.to_python(skip_empty_area=False)]
+        values = sheet.to_python(skip_empty_area=False, preserve_errors=True)
+        rows = [list(map(format_cell, row)) for row in values]
         character_count += sum(len(cell) for row in rows for cell in row)
         if character_count > MAX_CHARACTER_COUNT:
             raise OverflowError(f"character_count {character_count} exceeds {MAX_CHARACTER_COUNT}")
@@ -55,9 +59,7 @@ def read_sheets(content: bytes) -> list[dict[str, object]]:
 
 
 if __name__ == "__main__":
-    if sys.platform == "linux":
-        resource.setrlimit(resource.RLIMIT_AS, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
-        resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
+    limit_memory()
     try:
         sys.stdout.write(json.dumps({"sheets": read_sheets(sys.stdin.buffer.read())}))
     except PasswordError:

@@ -36,6 +36,12 @@ def test_cells_become_text(owner):
     assert sheet["rows"] == [["00420", "633900000103", "0.3", "2026-12-01", "2026-12-01 08:58:00"]]
 
 
+def test_an_error_cell_is_not_read_as_blank(owner):
+    [sheet] = upload_workbook(owner, build_workbook({"A1": "#N/A"})).json()["sheets"]
+
+    assert sheet["rows"] == [["#N/A"]]
+
+
 def test_leading_empty_rows_and_columns_keep_their_positions(owner):
     [sheet] = upload_workbook(owner, build_workbook({"B2": time(9, 5)})).json()["sheets"]
 

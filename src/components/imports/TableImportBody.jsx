@@ -25,7 +25,14 @@ const NO_RECORDS = {
  * record. `tableImport` comes from `useTableImport`, `intro` is `{icon, title, message}`, and
  * `children` stand above the preview once it has records.
  */
-const TableImportBody = ({tableImport, intro, renderRecord, children}) => {
+const TableImportBody = ({
+  tableImport,
+  intro,
+  introFooter,
+  problemsTitle = 'Could not be read',
+  renderRecord,
+  children,
+}) => {
   const {table, records, fileError, mappingError, pickFile, changeLayout} = tableImport;
   const [isMappingOpen, setIsMappingOpen] = useState(false);
   const entries = useMemo(
@@ -43,6 +50,7 @@ const TableImportBody = ({tableImport, intro, renderRecord, children}) => {
           actionIcon="file-upload-outline"
           onAction={pickFile}
         />
+        {introFooter}
       </ScrollBody>
     );
   }
@@ -86,7 +94,7 @@ const TableImportBody = ({tableImport, intro, renderRecord, children}) => {
           />
         </Card>
       )}
-      <LineMessages title="Could not be read" tone="danger" messages={tableImport.problems} />
+      <LineMessages title={problemsTitle} tone="danger" messages={tableImport.problems} />
       <LineMessages title="To check" tone="warning" messages={tableImport.warnings} />
       {records.length > 0 && children}
       <LineMessages

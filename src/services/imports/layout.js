@@ -26,7 +26,7 @@ const MIN_RECOGNISED_COLUMN_COUNT = 2;
 
 const normalizeHeading = text => text.toLowerCase().replace(/[\s!-/:-@[-`{-~]/g, '');
 
-const stripBrackets = text => text.replace(/\(.*?\)|\[.*?\]|₹/g, '');
+const stripBrackets = text => text.normalize('NFKC').replace(/\(.*?\)|\[.*?\]|₹/g, '');
 
 const buildHeaderKey = cells => cells.map(normalizeHeading).join('|').replace(/\|+$/, '');
 

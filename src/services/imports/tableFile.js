@@ -13,29 +13,37 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 // The extension says little: banks name tab-separated text ".xls".
 const WORKBOOK_SIGNATURES = ['PK\x03\x04', '\xD0\xCF\x11\xE0'];
 const PDF_SIGNATURE = '%PDF';
+const XML_PROLOG_BYTE_COUNT = 512;
 const MARKUP_PATTERN = /^\s*<[!?a-z]/i;
 const RULE_PATTERN = /^[\s*=_-]*$/;
 
-const convertWorkbook = async (file, {files, sendRequest}) => {
+const convertOnServer = async (request, file, {files, sendRequest}) => {
   const body = new FormData();
   body.append('file', await files.buildFormPart(file));
-  const {sheets} = await sendRequest(
-    buildRequest('POST', '/imports/workbook', {body, timeoutMs: UPLOAD_TIMEOUT_MS}),
-  );
-  return sheets.map(({name, rows}) => ({
+  const {sheets} = await sendRequest({...request, body, timeoutMs: UPLOAD_TIMEOUT_MS});
+  return sheets.map(({name, rows, line_numbers}) => ({
     name,
-    rows: rows.map((cells, index) => ({line: index + 1, cells})),
+    rows: rows.map((cells, index) => ({line: line_numbers?.[index] ?? index + 1, cells})),
   }));
 };
+
+// Dropping zero bytes finds the root tag in UTF-16 too, without decoding megabytes on the phone.
+const isTallyExport = bytes =>
+  String.fromCharCode(...bytes.subarray(0, XML_PROLOG_BYTE_COUNT).filter(Boolean)).includes(
+    '<ENVELOPE',
+  );
 
 const readSheets = async (file, services) => {
   const bytes = await services.files.readBytes(file);
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
   if (WORKBOOK_SIGNATURES.includes(signature)) {
-    return convertWorkbook(file, services);
+    return convertOnServer(buildRequest('POST', '/imports/workbook'), file, services);
   }
   if (signature === PDF_SIGNATURE) {
     throw new ImportError('This is a PDF. Download the file as Excel or CSV instead.');
+  }
+  if (isTallyExport(bytes)) {
+    return convertOnServer(buildRequest('POST', '/imports/tally-masters'), file, services);
   }
   const text = new TextDecoder(detect(bytes)).decode(bytes);
   if (MARKUP_PATTERN.test(text)) {
@@ -58,7 +66,7 @@ const cleanRows = rows =>
     .filter(({cells}) => !RULE_PATTERN.test(cells.join('')));
 
 /**
- * Resolves to the non-empty sheets of a picked CSV, text, XLS or XLSX file, each `{name, rows}`. A
+ * Resolves to the non-empty sheets of a picked text, Excel or Tally file, each `{name, rows}`. A
  * row is `{line, cells}` with trimmed text cells. Blank rows and ruled lines are left out.
  *
  * @param {{files: object, sendRequest: Function}} services

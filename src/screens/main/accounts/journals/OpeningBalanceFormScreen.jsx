@@ -12,6 +12,7 @@ import {createJournal} from '../../../../redux/operations/journals';
 import {selectAccountByCode} from '../../../../redux/selectors/accounts';
 import {selectCompany} from '../../../../redux/selectors/company';
 import {selectOpeningBalance} from '../../../../redux/selectors/journals';
+import {selectOpeningDocuments} from '../../../../redux/selectors/openingDocuments';
 import {selectParty} from '../../../../redux/selectors/parties';
 import {
   ACCOUNT_GROUPS,
@@ -87,6 +88,9 @@ const OpeningBalanceFormScreen = ({route}) => {
   const enteredBalance = useSelector(state =>
     selectOpeningBalance(state, isParty ? partyId : accountCode),
   );
+  const hasOpeningDocuments = useSelector(selectOpeningDocuments).some(
+    document => isParty && document.party_id === partyId,
+  );
 
   return (
     <FormScreen
@@ -117,6 +121,13 @@ const OpeningBalanceFormScreen = ({route}) => {
           tone="warning"
           icon="alert-outline"
           message={`${formatBalance(enteredBalance)} is entered already, and this adds to it. To correct that entry, reverse it under Journals.`}
+        />
+      )}
+      {hasOpeningDocuments && (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          message="This party's unpaid invoices or bills are imported already. Enter only what they do not cover."
         />
       )}
       <ChoiceField

@@ -1,0 +1,50 @@
+"""Finds the stored records that a file refers to by code or by name."""
+
+import re
+import unicodedata
+from collections import defaultdict
+from collections.abc import Collection
+
+from sqlmodel import col, or_
+
+from dhuri.core.context import ReadContext
+from dhuri.core.errors import InvalidInputError, NotFoundError
+from dhuri.core.gst_codes import UNIT_LABELS
+from dhuri.inventory.models import Item
+
+LATIN_ACCENT_PATTERN = re.compile("[\u0300-\u036f]")
+
+
+def build_match_key(text: str) -> str:
+    """Ignore case and accents, as the database's collation does."""
+    return LATIN_ACCENT_PATTERN.sub("", unicodedata.normalize("NFKD", text)).casefold()
+
+
+class ItemLookup:
+    """Loads with one query the items that have any of `references` as their SKU or name."""
+
+    def __init__(self, context: ReadContext, references: Collection[str]) -> None:
+        statement = context.select_rows(Item).where(
+            or_(col(Item.sku).in_(references), col(Item.name).in_(references))
+        )
+        self.items_by_sku: dict[str, Item] = {}
+        self.items_by_name: dict[str, list[Item]] = defaultdict(list)
+        for item in context.session.exec(statement):
+            self.items_by_sku[build_match_key(item.sku)] = item
+            self.items_by_name[build_match_key(item.name)].append(item)
+
+    def get_item(self, reference: str, uom: str | None = None) -> Item:
+        item = self.items_by_sku.get(build_match_key(reference)) or self.get_named_item(reference)
+        if uom and UNIT_LABELS[uom] != UNIT_LABELS[item.uom]:
+            raise InvalidInputError(
+                f"{item.name} is counted in {UNIT_LABELS[item.uom]}, not {UNIT_LABELS[uom]}."
+            )
+        return item
+
+    def get_named_item(self, name: str) -> Item:
+        items = self.items_by_name[build_match_key(name)]
+        if not items:
+            raise NotFoundError(f'There is no item "{name}". Import or add it first.')
+        if len(items) > 1:
+            raise InvalidInputError(f'Several items are named "{name}". Use the item code.')
+        return items[0]

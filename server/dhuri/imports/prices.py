@@ -1,0 +1,61 @@
+from sqlmodel import col, func, select
+
+from dhuri.core.context import WriteContext
+from dhuri.core.errors import ConflictError, InvalidInputError
+from dhuri.imports.matching import ItemLookup
+from dhuri.imports.rows import collect_outcomes
+from dhuri.imports.schemas import ImportOutcome, PriceImport, PriceImportRow, RowStatus
+from dhuri.pricing.models import PriceList, PriceListLine
+from dhuri.pricing.permissions import PRICE_LIST_MANAGE
+from dhuri.pricing.price_lists import create_price_list
+from dhuri.pricing.schemas import MAX_PRICE_LINE_COUNT, PriceListCreate
+
+
+def import_prices(context: WriteContext, body: PriceImport) -> ImportOutcome:
+    """Add or change one rate per row. The list keeps the rates that the rows do not name."""
+    context.caller.require_permission(PRICE_LIST_MANAGE)
+    price_list = ensure_price_list(context, body)
+    lookup = ItemLookup(context, {row.item for row in body.rows if isinstance(row, PriceImportRow)})
+    is_in_list = col(PriceListLine.price_list_id) == price_list.id
+    stored_count = context.session.exec(select(func.count()).where(is_in_list)).one()
+    statement = context.select_company_rows(PriceListLine).where(
+        is_in_list,
+        col(PriceListLine.item_id).in_([item.id for item in lookup.items_by_sku.values()]),
+    )
+    lines_by_break = {
+        (line.item_id, line.min_qty): line for line in context.session.exec(statement)
+    }
+    new_lines: list[PriceListLine] = []
+
+    def import_row(row: PriceImportRow) -> RowStatus:
+        item = lookup.get_item(row.item, row.uom)
+        if line := lines_by_break.get((item.id, row.min_qty)):
+            status = RowStatus.EXISTING if line.rate == row.rate else RowStatus.UPDATED
+            line.rate = row.rate
+            return status
+        position = stored_count + len(new_lines)
+        if position >= MAX_PRICE_LINE_COUNT:
+            raise InvalidInputError(f"A price list holds at most {MAX_PRICE_LINE_COUNT:,} rates.")
+        line = PriceListLine(
+            price_list_id=price_list.id,
+            position=position,
+            item_id=item.id,
+            min_qty=row.min_qty,
+            rate=row.rate,
+        )
+        lines_by_break[item.id, row.min_qty] = line
+        new_lines.append(line)
+        return RowStatus.ADDED
+
+    outcome = collect_outcomes(body.rows, import_row)
+    context.add_rows(new_lines)
+    return outcome
+
+
+def ensure_price_list(context: WriteContext, body: PriceImport) -> PriceList:
+    statement = context.select_rows(PriceList).where(PriceList.name == body.name)
+    price_list = context.session.exec(statement).first()
+    if price_list and price_list.side != body.side:
+        message = f"{price_list.name} is a {price_list.side} price list. Choose another name."
+        raise ConflictError(message, field="name")
+    return price_list or create_price_list(context, PriceListCreate(name=body.name, side=body.side))
