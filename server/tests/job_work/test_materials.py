@@ -113,6 +113,7 @@ def test_no_other_route_accepts_the_location_of_a_card(owner, cloth, create_card
         ("/stock-moves", line | {"location_id": held_id, "qty": -1}),
         ("/stock-moves", line | {"location_id": held_id}),
         ("/stock-counts", {"item_id": cloth["id"], "location_id": held_id, "counted_qty": 0}),
+        ("/location-counts", entry | {"lines": [line | {"counted_qty": 0}]}),
         ("/stock-transfers", line | outbound),
         ("/stock-transfers", line | inbound),
         *(

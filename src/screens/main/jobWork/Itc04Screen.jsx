@@ -1,4 +1,3 @@
-import {fromByteArray} from 'base64-js';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import Button from '../../../components/Button';
@@ -14,6 +13,7 @@ import {useServerQuery} from '../../../hooks/useServerQuery';
 import {useShare} from '../../../hooks/useShare';
 import {selectUserBranches} from '../../../redux/selectors/company';
 import {buildRequest} from '../../../services/api/requests';
+import {buildPortalFile} from '../../../services/exports/portalFile';
 import {addMonths, getBusinessDate} from '../../../utils/dates';
 import {formatCount} from '../../../utils/numberFormat';
 
@@ -43,12 +43,7 @@ const Itc04Return = ({navigation, gstins}) => {
   const query = {gstin, ...periodOptions.find(({value}) => value === periodKey).query};
   const result = useServerQuery(buildRequest('GET', '/itc-04', {query}));
 
-  const handleExport = () =>
-    shareFile({
-      fileName: result.data.file_name,
-      mimeType: 'application/json',
-      base64: fromByteArray(new TextEncoder().encode(result.data.content)),
-    });
+  const handleExport = () => shareFile(buildPortalFile(result.data));
 
   const renderTables = ({start_date, end_date, row_counts}) => (
     <ScrollBody>
