@@ -1,4 +1,4 @@
-"""Maintenance commands: `python -m dhuri --help`."""
+"""The server and its maintenance commands: `python -m dhuri --help`."""
 
 import json
 from pathlib import Path
@@ -6,11 +6,19 @@ from typing import Annotated
 from uuid import UUID
 
 import typer
+import uvicorn
 from sqlalchemy import Engine
 from sqlmodel import select
 
+from dhuri.auth.credentials import assign_random_password
+from dhuri.auth.identities import find_identity
+from dhuri.backups.archive import RestoreError
+from dhuri.backups.restore import restore_company
+from dhuri.backups.schemas import BackupKind
+from dhuri.backups.storage import MANUAL_RETENTION_COUNT, BackupStorage
 from dhuri.core.database import create_database_engine, open_session
-from dhuri.core.settings import DatabaseSettings
+from dhuri.core.request_logging import LOG_CONFIG
+from dhuri.core.settings import DatabaseSettings, Settings
 from dhuri.core.tenancy import Company
 from dhuri.invariants import find_invariant_violations
 from dhuri.main import create_api
@@ -21,6 +29,25 @@ cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_
 
 def connect_to_database() -> Engine:
     return create_database_engine(DatabaseSettings().database_url.get_secret_value())
+
+
+@cli.command("serve")
+def serve_api(host: str = "127.0.0.1", port: int = 8000, worker_count: int = 2) -> None:
+    """Serve the API over plain HTTP, for an HTTPS proxy to publish."""
+    # Invalid settings must end this process with their own message, before any worker starts.
+    Settings()
+    uvicorn.run(
+        "dhuri.main:create_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        log_config=LOG_CONFIG,
+        access_log=False,
+        # Longer than Caddy's 2 minutes, so that the proxy never reuses a closing connection.
+        timeout_keep_alive=130,
+        timeout_graceful_shutdown=8,
+    )
 
 
 @cli.command("migrate")
@@ -51,6 +78,45 @@ def verify_invariants(
         for violation in violations:
             typer.echo(f"  {violation}")
     raise typer.Exit(1 if violation_count else 0)
+
+
+@cli.command()
+def create_backups() -> None:
+    """Back up every company into DATA_DIRECTORY, and print the paths."""
+    engine = connect_to_database()
+    with open_session(engine) as session:
+        companies = session.exec(select(Company.id, Company.name)).all()
+    for company_id, name in companies:
+        storage = BackupStorage(engine, DatabaseSettings().data_directory, company_id)
+        backup = storage.create_backup(BackupKind.MANUAL, MANUAL_RETENTION_COUNT)
+        typer.echo(f"{name}: {storage.get_path(backup)}")
+
+
+@cli.command()
+def restore_backup(
+    backup_path: Annotated[Path, typer.Argument(exists=True, dir_okay=False)],
+) -> None:
+    """Load the ZIP at BACKUP_PATH into a server that lacks its company."""
+    try:
+        result = restore_company(connect_to_database(), Settings(), backup_path)
+    except RestoreError as error:
+        typer.echo(f"Nothing was restored: {error}", err=True)
+        raise typer.Exit(1) from error
+    manifest = result.manifest
+    typer.echo(f"Restored {manifest.company_name} as of {manifest.created_at:%Y-%m-%d %H:%M} UTC.")
+    for instruction in result.owner_instructions:
+        typer.echo(f"Owner {instruction}")
+
+
+@cli.command()
+def reset_password(identifier: str) -> None:
+    """Print a new password for IDENTIFIER: an e-mail address, or a phone number with +91."""
+    with open_session(connect_to_database()) as session, session.begin():
+        identity = find_identity(session, identifier)
+        if identity is None:
+            raise typer.BadParameter(f"no account has identifier {identifier!r}")
+        password = assign_random_password(session, identity)
+    typer.echo(f"{identity.name}: sign in with password {password}")
 
 
 @cli.command()

@@ -3,6 +3,7 @@
 from dhuri.attachments.domain import DOMAIN as ATTACHMENTS
 from dhuri.audit.domain import DOMAIN as AUDIT
 from dhuri.auth.domain import DOMAIN as AUTH
+from dhuri.backups.domain import DOMAIN as BACKUPS
 from dhuri.banking.domain import DOMAIN as BANKING
 from dhuri.companies.domain import DOMAIN as COMPANIES
 from dhuri.crm.domain import DOMAIN as CRM
@@ -64,6 +65,7 @@ DOMAINS = (
     IMPORTS,
     AUDIT,
     SYNC,
+    BACKUPS,
     HOLIDAYS,
     PERFORMANCE,
     REPORT_BUILDER,

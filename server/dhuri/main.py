@@ -1,4 +1,4 @@
-"""The application factory: `uvicorn dhuri.main:create_app --factory`."""
+"""The application factory, which `python -m dhuri serve` runs under uvicorn."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -15,6 +15,7 @@ from dhuri.core.database import create_database_engine
 from dhuri.core.error_handlers import register_error_handlers
 from dhuri.core.errors import ErrorBody
 from dhuri.core.messaging import MailSender, SmsGateway, build_mail_sender, build_sms_gateway
+from dhuri.core.request_logging import RequestLoggingMiddleware
 from dhuri.core.runtime import CurrentRuntime, Runtime
 from dhuri.core.scheduler import start_scheduler, stop_scheduler
 from dhuri.core.settings import Settings
@@ -59,6 +60,7 @@ def create_api() -> FastAPI:
     )
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
     app.add_api_route("/health", check_health, tags=["Server"])
     for domain in DOMAINS:

@@ -5,6 +5,7 @@ import approvalRoutes from './approvalRoutes';
 import attachmentRoutes from './attachmentRoutes';
 import attendanceRoutes from './attendanceRoutes';
 import automationRoutes from './automationRoutes';
+import backupRoutes from './backupRoutes';
 import bankingRoutes from './bankingRoutes';
 import crmRoutes from './crmRoutes';
 import documentRoutes from './documentRoutes';
@@ -44,6 +45,7 @@ const MODULES = [
   attachmentRoutes,
   attendanceRoutes,
   automationRoutes,
+  backupRoutes,
   bankingRoutes,
   crmRoutes,
   documentRoutes,

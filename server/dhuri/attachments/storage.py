@@ -4,7 +4,7 @@ import os
 import shutil
 from dataclasses import dataclass
 from pathlib import Path
-from typing import BinaryIO
+from typing import IO
 from uuid import UUID
 
 from dhuri.core.identifiers import generate_id
@@ -18,9 +18,9 @@ class FileStorage:
     def get_path(self, storage_id: UUID) -> Path:
         return self.data_directory / "attachments" / str(self.company_id) / str(storage_id)
 
-    def write_content(self, source: BinaryIO) -> UUID:
+    def write_content(self, source: IO[bytes], storage_id: UUID | None = None) -> UUID:
         """Copy `source` to a new file, and return its storage_id once it is on disk."""
-        storage_id = generate_id()
+        storage_id = storage_id or generate_id()
         path = self.get_path(storage_id)
         path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
         try:

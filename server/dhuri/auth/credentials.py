@@ -1,5 +1,7 @@
 """Checks and changes the ways in which an identity signs in."""
 
+import secrets
+
 from sqlmodel import Session
 
 from dhuri.auth.hashing import hash_password, is_password_correct
@@ -62,3 +64,11 @@ def change_password(session: Session, claims: TokenClaims, body: PasswordChange)
         raise InvalidInputError("This is not your current password.", field="current_password")
     identity.password_hash = hash_password(body.password)
     end_all_sessions(session, identity.id, kept_session_id=claims.session_id)
+
+
+def assign_random_password(session: Session, identity: Identity) -> str:
+    """Reset the password to 64 random bits, for the server's operator to hand over."""
+    password = "-".join(secrets.token_hex(2) for _ in range(4))
+    reset_password(session, identity, password)
+    identity.is_verified = False
+    return password

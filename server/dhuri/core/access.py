@@ -18,6 +18,7 @@ from dhuri.core.authentication import CurrentCaller
 from dhuri.core.caller import Caller
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.entities import ENTITIES_BY_MODEL, Entity
+from dhuri.core.errors import PermissionDeniedError
 from dhuri.core.idempotency import (
     AlreadyAppliedError,
     OperationKey,
@@ -118,6 +119,12 @@ class ReadRule(AccessRule):
         return Reader(runtime, caller)
 
 
+class OwnerReadRule(ReadRule):
+    def check_caller(self, caller: Caller) -> None:
+        if not caller.is_owner:
+            raise PermissionDeniedError("Only an owner can do this.")
+
+
 class WriteRule(AccessRule):
     async def __call__(
         self,
@@ -151,6 +158,11 @@ def allow_view(entity: Entity) -> Any:
 def allow_member_read() -> Any:
     """Admit every active user. The route's query must apply permissions itself."""
     return Depends(ReadRule(()))
+
+
+def allow_owner_read() -> Any:
+    """Admit only owners, for data that bypasses every scope. No role can be granted this."""
+    return Depends(OwnerReadRule(()))
 
 
 def allow_write(permission: Permission, *alternatives: Permission) -> Any:

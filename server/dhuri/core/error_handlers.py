@@ -10,6 +10,7 @@ from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
 from dhuri.core.errors import ApiError, ErrorBody
+from dhuri.core.request_logging import REQUEST_ID_HEADER, current_request_id
 
 # Keys are pydantic error types; placeholders come from each error's `ctx`.
 VALIDATION_MESSAGES = {
@@ -49,7 +50,9 @@ def build_error_response(
     status_code: int, code: str, message: str, field_errors: dict[str, str] | None = None
 ) -> JSONResponse:
     body = ErrorBody(code=code, message=message, field_errors=field_errors or {})
-    return JSONResponse(body.model_dump(), status_code)
+    # The response to an unexpected error is sent from outside RequestLoggingMiddleware.
+    headers = {REQUEST_ID_HEADER: current_request_id.get()}
+    return JSONResponse(body.model_dump(), status_code, headers)
 
 
 def register_error_handlers(app: FastAPI) -> None:

@@ -23,6 +23,7 @@ class Settings(DatabaseSettings):
     jwt_secret: SecretStr = Field(min_length=32)
     allow_signup: bool = False
     run_scheduled_jobs: bool = True
+    backup_retention_count: int = Field(14, ge=1)
     deployment: Literal["cloud", "onprem"] = "onprem"
     api_base_url: str = Field("", max_length=200, pattern=r"^(https?://\S+)?$")
 

@@ -2,14 +2,26 @@
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Engine
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from sqlalchemy import Connection, Engine
 
 
-def build_alembic_config(engine: Engine) -> Config:
+def build_alembic_config(engine: Engine | None = None) -> Config:
     config = Config(attributes={"engine": engine})
     config.set_main_option("script_location", "dhuri:migrations")
     return config
 
 
-def upgrade_database(engine: Engine) -> None:
-    command.upgrade(build_alembic_config(engine), "head")
+def upgrade_database(engine: Engine, revision: str = "head") -> None:
+    command.upgrade(build_alembic_config(engine), revision)
+
+
+def list_schema_revisions() -> list[str]:
+    """Return this release's revisions, newest first."""
+    scripts = ScriptDirectory.from_config(build_alembic_config())
+    return [script.revision for script in scripts.walk_revisions()]
+
+
+def get_schema_revision(connection: Connection) -> str:
+    return MigrationContext.configure(connection).get_current_revision() or "base"

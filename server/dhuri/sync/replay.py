@@ -9,6 +9,7 @@ from fastapi.routing import APIRoute
 
 from dhuri.core.access import JSON_MEDIA_TYPE, WriteRule, find_access_rule
 from dhuri.core.errors import InvalidInputError
+from dhuri.core.request_logging import REQUEST_ID_HEADER, current_request_id
 from dhuri.core.runtime import Domain
 from dhuri.sync.schemas import PendingOp
 
@@ -28,6 +29,7 @@ async def replay_operation(
 
     headers = {name: request.headers[name] for name in FORWARDED_HEADERS if name in request.headers}
     headers |= {"content-type": JSON_MEDIA_TYPE, "idempotency-key": str(operation.client_op_id)}
+    headers[REQUEST_ID_HEADER] = current_request_id.get()
     forwarded_request = httpx.Request(
         operation.method,
         f"http://localhost{operation.path}",

@@ -37,6 +37,13 @@ def issue_access_code(
     if user.auth_subject:
         require_single_company(context.session, user)
 
+    access_code = assign_access_code(settings, user)
+    if user.auth_subject is None:
+        enqueue_invitation(context, messages, user, access_code.code)
+    return access_code
+
+
+def assign_access_code(settings: Settings, user: User) -> AccessCode:
     code = "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
     lifetime = PASSWORD_RESET_LIFETIME if user.auth_subject else INVITATION_LIFETIME
     access_code = AccessCode(
@@ -44,8 +51,6 @@ def issue_access_code(
     )
     user.access_code_hash = calculate_keyed_hash(settings, code)
     user.access_code_expires_at = access_code.expires_at
-    if user.auth_subject is None:
-        enqueue_invitation(context, messages, user, access_code.code)
     return access_code
 
 

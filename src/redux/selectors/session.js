@@ -22,8 +22,14 @@ export const getServerTimestamp = state =>
 /** Selects `{user_id, is_owner, role_ids, permissions, branch_ids}` of the signed-in user. */
 export const selectAccess = state => state.sync.access;
 
+/** A permission key that owners hold and that no role can be granted. */
+export const OWNER_PERMISSION = 'owner';
+
 /** Selects `hasPermission(...keys)`: true if the user holds any of them, or if none is given. */
 export const selectPermissionCheck = createSelector([selectAccess], access => {
   const heldKeys = new Set(access.permissions);
+  if (access.is_owner) {
+    heldKeys.add(OWNER_PERMISSION);
+  }
   return (...keys) => keys.length === 0 || keys.some(key => heldKeys.has(key));
 });

@@ -1,0 +1,1 @@
+"""Company backups: the ZIP format, nightly copies and restore."""

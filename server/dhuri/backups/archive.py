@@ -1,0 +1,78 @@
+"""The layout of a backup ZIP. Every release must read every earlier `format_version`."""
+
+from collections.abc import Iterable, Iterator, Sequence
+from typing import Literal
+from uuid import UUID
+from zipfile import ZipFile
+
+from pydantic import AwareDatetime, BaseModel, Field, ValidationError
+from pydantic_core import from_json, to_json
+
+from dhuri.core.tables import Record
+
+FORMAT_VERSION = 1
+MANIFEST_NAME = "manifest.json"
+
+
+class RestoreError(Exception):
+    """The backup was refused, and neither the database nor the data directory has changed."""
+
+
+class ManifestHeader(BaseModel):
+    """The fields that no format version may change."""
+
+    format: Literal["dhuri-backup"]
+    format_version: int
+
+
+class BackupManifest(ManifestHeader):
+    schema_revision: str = Field(description="The Alembic revision of the source database.")
+    created_at: AwareDatetime
+    company_id: UUID
+    company_name: str
+    company_revision: int
+    row_counts: dict[str, int] = Field(description="By table name.")
+    attachment_count: int
+    missing_storage_ids: list[UUID] = Field(description="Attachments that were not on disk.")
+
+
+def get_table_member_name(table_name: str) -> str:
+    return f"{table_name}.json"
+
+
+def get_attachment_member_name(storage_id: UUID) -> str:
+    return f"attachments/{storage_id}"
+
+
+def read_manifest(archive: ZipFile) -> BackupManifest:
+    try:
+        content = archive.read(MANIFEST_NAME)
+        header = ManifestHeader.model_validate_json(content)
+    except (KeyError, ValidationError) as error:
+        raise RestoreError(f"not a Dhuri backup: no valid {MANIFEST_NAME}") from error
+    if header.format_version > FORMAT_VERSION:
+        raise RestoreError(
+            f"format_version {header.format_version} is newer than {FORMAT_VERSION}; "
+            "upgrade the server"
+        )
+    return BackupManifest.model_validate_json(content)
+
+
+def write_records(archive: ZipFile, table_name: str, batches: Iterable[Sequence[Record]]) -> int:
+    """Write a JSON array with one record on each line, and return the record count."""
+    record_count = 0
+    with archive.open(get_table_member_name(table_name), "w", force_zip64=True) as member:
+        member.write(b"[")
+        for records in batches:
+            member.write(b",\n" if record_count else b"\n")
+            member.write(b",\n".join(to_json(record, bytes_mode="base64") for record in records))
+            record_count += len(records)
+        member.write(b"\n]\n")
+    return record_count
+
+
+def read_records(archive: ZipFile, table_name: str) -> Iterator[Record]:
+    with archive.open(get_table_member_name(table_name)) as member:
+        for line in member:
+            if line not in (b"[\n", b"]\n"):
+                yield from_json(line.rstrip(b",\n"))
