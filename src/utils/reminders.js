@@ -22,7 +22,7 @@ export const REMINDER_KINDS = {
   },
   maintenance: {icon: 'wrench-outline'},
   approval: {
-    icon: 'check-decagram-outline',
+    icon: 'stamper',
     timing: 'When a document starts waiting',
     isImmediate: true,
     audience: 'It goes to everyone in the role that must approve.',

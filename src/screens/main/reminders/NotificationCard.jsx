@@ -10,14 +10,16 @@ const NotificationCard = ({notification: {kind, subject, body, is_read, created_
   <Card onPress={onPress}>
     <Stack isRow>
       <IconBox name={REMINDER_KINDS[kind].icon} tone={is_read ? 'neutral' : 'info'} />
-      <Stack isFlexible gap="none">
+      <Stack isFlexible gap="xs">
         <Text variant={is_read ? 'body' : 'strong'}>{subject}</Text>
         <Text variant="caption" color={is_read ? 'secondaryText' : 'text'}>
           {body}
         </Text>
-        <Text variant="caption">{formatTimestamp(created_at)}</Text>
+        <Stack isRow gap="sm">
+          <Text variant="caption">{formatTimestamp(created_at)}</Text>
+          {!is_read && <StatusBadge label="New" tone="info" />}
+        </Stack>
       </Stack>
-      {!is_read && <StatusBadge label="New" tone="info" />}
     </Stack>
   </Card>
 );

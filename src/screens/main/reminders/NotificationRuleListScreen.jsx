@@ -1,10 +1,13 @@
 import {useSelector} from 'react-redux';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import Card from '../../../components/Card';
+import IconBox from '../../../components/IconBox';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import Section from '../../../components/Section';
+import Stack from '../../../components/Stack';
+import StatusBadge from '../../../components/StatusBadge';
 import SyncBadge from '../../../components/SyncBadge';
+import Text from '../../../components/Text';
 import {selectNotificationRules} from '../../../redux/selectors/reminders';
 import {REMINDER_KINDS, describeSchedule} from '../../../utils/reminders';
 import ChannelNotice from './ChannelNotice';
@@ -13,15 +16,19 @@ const NotificationRuleListScreen = ({navigation}) => {
   const rules = useSelector(selectNotificationRules);
   const enabledCount = rules.filter(rule => rule.is_enabled).length;
 
-  const renderRow = rule => (
-    <ListRow
+  const renderCard = rule => (
+    <Card
       key={rule.id}
-      title={rule.name}
-      subtitle={describeSchedule(rule)}
-      icon={REMINDER_KINDS[rule.kind].icon}
-      badge={rule.is_enabled ? {label: 'On', tone: 'success'} : {label: 'Off'}}
-      onPress={() => navigation.navigate('NotificationRuleForm', {ruleId: rule.id})}
-    />
+      onPress={() => navigation.navigate('NotificationRuleForm', {ruleId: rule.id})}>
+      <Stack isRow>
+        <IconBox name={REMINDER_KINDS[rule.kind].icon} />
+        <Stack isFlexible gap="none">
+          <Text variant="strong">{rule.name}</Text>
+          <Text variant="caption">{describeSchedule(rule)}</Text>
+        </Stack>
+        {rule.is_enabled ? <StatusBadge label="On" tone="success" /> : <StatusBadge label="Off" />}
+      </Stack>
+    </Card>
   );
 
   return (
@@ -32,10 +39,10 @@ const NotificationRuleListScreen = ({navigation}) => {
       <ScrollBody>
         <ChannelNotice />
         <Section title="To customers">
-          <RowGroup>{rules.filter(rule => rule.kind === 'payment').map(renderRow)}</RowGroup>
+          {rules.filter(rule => rule.kind === 'payment').map(renderCard)}
         </Section>
         <Section title="To your team">
-          <RowGroup>{rules.filter(rule => rule.kind !== 'payment').map(renderRow)}</RowGroup>
+          {rules.filter(rule => rule.kind !== 'payment').map(renderCard)}
         </Section>
       </ScrollBody>
     </Screen>
