@@ -1,5 +1,5 @@
 import {selectDueFollowUpLeads} from '../redux/selectors/leads';
-import CrmScreen from '../screens/main/crm/CrmScreen';
+import CrmOverviewScreen from '../screens/main/crm/CrmOverviewScreen';
 import {selectFollowUpAttentionRows} from '../screens/main/crm/attentionRows';
 import LeadBoardScreen from '../screens/main/crm/board/LeadBoardScreen';
 import FollowUpFormScreen from '../screens/main/crm/followUps/FollowUpFormScreen';
@@ -22,7 +22,7 @@ const VIEW_TARGETS = ['target.view', 'target.manage'];
 
 export default {
   screens: [
-    {name: 'Crm', component: CrmScreen},
+    {name: 'Crm', component: CrmOverviewScreen},
     {name: 'LeadBoard', component: LeadBoardScreen, permissions: VIEW},
     {name: 'LeadDetail', component: LeadDetailScreen, permissions: VIEW},
     {name: 'LeadForm', component: LeadFormScreen, permissions: ['lead.create', ...UPDATE]},

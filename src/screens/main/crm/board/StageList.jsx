@@ -10,6 +10,8 @@ import {LEAD_STAGES} from '../../../../utils/leads';
 // The default would keep a lead that is moved to the top out of view.
 const KEEP_SCROLL_OFFSET = {disabled: true};
 const FLOATING_ACTION_CLEARANCE = 88;
+// Off-screen cards mount before the board's first frames, in up to five lists at once.
+const DRAW_DISTANCE = 100;
 
 const getLeadId = lead => lead.id;
 
@@ -22,6 +24,7 @@ const StageList = ({column: {stage, leads}, renderCard, footer}) => {
         data={leads}
         renderItem={({item}) => <View style={styles.card}>{renderCard(item)}</View>}
         keyExtractor={getLeadId}
+        drawDistance={DRAW_DISTANCE}
         ListEmptyComponent={
           <Stack gap="sm" style={styles.empty}>
             <IconBox name={LEAD_STAGES[stage].icon} />

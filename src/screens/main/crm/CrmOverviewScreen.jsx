@@ -56,7 +56,7 @@ const PipelineCard = ({columns, onPress}) => {
   );
 };
 
-const CrmScreen = ({navigation}) => {
+const CrmOverviewScreen = ({navigation}) => {
   const company = useSelector(selectCompany);
   const branch = useSelector(selectBranchFilter);
   const columns = useSelector(selectStageColumns);
@@ -109,4 +109,4 @@ const CrmScreen = ({navigation}) => {
   );
 };
 
-export default CrmScreen;
+export default CrmOverviewScreen;
