@@ -1,4 +1,4 @@
-import {toDecimal} from '../../utils/decimal';
+import {addDeltas} from '../../utils/decimal';
 
 // An optimistic change is plain data that says how an operation will affect one cached record.
 // Selectors apply the changes over the confirmed records, so a failed operation needs no undo.
@@ -36,14 +36,6 @@ export const listWrittenIds = changes =>
         .flat();
       return [change.id, ...lines.map(line => line?.id).filter(Boolean)];
     });
-
-const addDeltas = (record, deltas) => {
-  const adjustedRecord = {...record};
-  for (const [name, delta] of Object.entries(deltas)) {
-    adjustedRecord[name] = toDecimal(record[name]).plus(delta).toFixed();
-  }
-  return adjustedRecord;
-};
 
 /** Returns a copy of `recordsById`, a Map, with `changes` applied in order. */
 export const applyChanges = (recordsById, changes) => {
