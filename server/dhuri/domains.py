@@ -7,6 +7,7 @@ from dhuri.backups.domain import DOMAIN as BACKUPS
 from dhuri.banking.domain import DOMAIN as BANKING
 from dhuri.companies.domain import DOMAIN as COMPANIES
 from dhuri.crm.domain import DOMAIN as CRM
+from dhuri.custom_fields.domain import DOMAIN as CUSTOM_FIELDS
 from dhuri.documents.domain import DOMAIN as DOCUMENTS
 from dhuri.gst_returns.domain import DOMAIN as GST_RETURNS
 from dhuri.holidays.domain import DOMAIN as HOLIDAYS
@@ -66,6 +67,7 @@ DOMAINS = (
     AUDIT,
     SYNC,
     BACKUPS,
+    CUSTOM_FIELDS,
     HOLIDAYS,
     PERFORMANCE,
     REPORT_BUILDER,

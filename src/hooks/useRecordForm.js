@@ -1,5 +1,8 @@
 import {useRoute} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+import {selectActiveFields} from '../redux/selectors/customFields';
 import {pickChangedFields} from '../utils/collections';
+import {pickCustomChanges, toCustomFormValues} from '../utils/customFields';
 import {generateId} from '../utils/ids';
 import {useOperationForm} from './useOperationForm';
 
@@ -10,6 +13,7 @@ import {useOperationForm} from './useOperationForm';
  * The route may pass `initialValues`, and a picker passes `newRecordId` to get the record back.
  *
  * @param {object} options
+ * @param {string} [options.customFieldEntity] The `entity` of the form's `<CustomFields>`.
  * @param {(record?: object) => object} options.toFormValues
  * @param {(values: object) => object} options.toBody
  * @param {(body: object) => object} options.buildCreate
@@ -19,6 +23,7 @@ import {useOperationForm} from './useOperationForm';
  */
 export const useRecordForm = ({
   record,
+  customFieldEntity,
   toFormValues,
   toBody,
   buildCreate,
@@ -28,11 +33,14 @@ export const useRecordForm = ({
   onCreated,
 }) => {
   const {initialValues, newRecordId} = useRoute().params ?? {};
+  const customFields = useSelector(state => selectActiveFields(state, customFieldEntity));
 
   const getDefaultValues = () => ({
     id: record?.id ?? newRecordId ?? generateId(),
     originalBody: record ? toBody(toFormValues(record)) : null,
+    originalCustom: record?.custom ?? {},
     ...toFormValues(record),
+    custom: toCustomFormValues(customFields, record?.custom),
     ...initialValues,
   });
 
@@ -40,10 +48,12 @@ export const useRecordForm = ({
     if (confirmSave && !(await confirmSave(values))) {
       return undefined;
     }
-    const {id, originalBody, ...fields} = values;
+    const {id, originalBody, originalCustom, custom, ...fields} = values;
+    const customChanges = pickCustomChanges(customFields, custom, originalCustom);
+    const customBody = Object.keys(customChanges).length > 0 && {custom: customChanges};
     return record
-      ? buildUpdate(record, pickChangedFields(toBody(fields), originalBody))
-      : buildCreate({id, ...toBody(fields)});
+      ? buildUpdate(record, {...pickChangedFields(toBody(fields), originalBody), ...customBody})
+      : buildCreate({id, ...toBody(fields), ...customBody});
   };
 
   const opensNewRecord = onCreated && !record && !newRecordId;

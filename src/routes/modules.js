@@ -8,6 +8,7 @@ import automationRoutes from './automationRoutes';
 import backupRoutes from './backupRoutes';
 import bankingRoutes from './bankingRoutes';
 import crmRoutes from './crmRoutes';
+import customFieldRoutes from './customFieldRoutes';
 import documentRoutes from './documentRoutes';
 import expenseRoutes from './expenseRoutes';
 import gstRoutes from './gstRoutes';
@@ -48,6 +49,7 @@ const MODULES = [
   backupRoutes,
   bankingRoutes,
   crmRoutes,
+  customFieldRoutes,
   documentRoutes,
   expenseRoutes,
   gstRoutes,

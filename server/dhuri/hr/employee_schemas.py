@@ -26,6 +26,7 @@ from dhuri.core.schemas import (
     RequestModel,
     ShortText,
 )
+from dhuri.custom_fields.schemas import CustomValues
 from dhuri.hr.models import ExitReason, Gender, OvertimeRule, PayBasis
 
 SUNDAY = 7
@@ -88,6 +89,7 @@ class EmployeeUpdate(RequestModel):
     bank_name: ShortText = ""
     bank_account_number: AccountNumber = ""
     bank_ifsc: Ifsc = ""
+    custom: CustomValues = Field({})
 
 
 class EmployeeCreate(EmployeeUpdate, CreateModel):

@@ -5,6 +5,7 @@ from dhuri.companies.branches import get_branch, get_branch_or_default
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.tenancy import User
+from dhuri.custom_fields.values import CustomFieldSet
 from dhuri.hr.device_punches import (
     list_enrolled_employees,
     normalize_device_user_id,
@@ -28,6 +29,7 @@ def create_employee(context: WriteContext, body: EmployeeCreate) -> Employee:
     branch = get_branch_or_default(context, body.branch_id)
     employee = Employee(**body.model_dump(exclude={"pay"}))
     employee.branch_id = branch.id
+    employee.custom = CustomFieldSet(context, Employee).build_values(body.custom)
     employee.shift_id = get_shift_or_default(context, body.shift_id).id
     if "pt_state" not in body.model_fields_set:
         employee.pt_state = branch.state_code
@@ -44,6 +46,7 @@ def update_employee(context: WriteContext, employee_id: UUID, body: EmployeeUpda
     require_field_access(context, body)
     employee = context.get_row(Employee, employee_id)
     changes = body.get_changes(exclude={"basic"})
+    changes["custom"] = CustomFieldSet(context, Employee).merge_values(employee.custom, body.custom)
     # Detached copies: a query would flush an invalid change to the row itself.
     previous = Employee(**employee.model_dump())
     updated = Employee(**employee.model_dump() | changes)

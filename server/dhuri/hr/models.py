@@ -86,6 +86,7 @@ class Employee(CompanyRow, table=True):
     bank_name: str = columns.string_column(120)
     bank_account_number: str = columns.string_column(40)
     bank_ifsc: str = columns.string_column(11)
+    custom: dict[str, str] = columns.json_column(dict)
 
     def is_employed_on(self, day: datetime.date) -> bool:
         return self.doj <= day <= (self.exit_date or datetime.date.max)

@@ -8,6 +8,7 @@ from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.money import ZERO
+from dhuri.custom_fields.values import CustomFieldSet
 from dhuri.job_work.models import JobCard, JobCardStatus, JobDirection
 from dhuri.job_work.process_rates import find_process_rate
 from dhuri.job_work.schemas import JobCardCreate, JobCardUpdate
@@ -43,7 +44,8 @@ def create_job_card(context: WriteContext, body: JobCardCreate) -> JobCard:
         rate = process_rate.rate if process_rate else ZERO
 
     card = JobCard(
-        **body.model_dump(exclude={"date", "location_id", "rate_per_unit"}),
+        **body.model_dump(exclude={"date", "location_id", "rate_per_unit", "custom"}),
+        custom=CustomFieldSet(context, JobCard).build_values(body.custom),
         number=allocate_number(context, JOB_CARD_SERIES, None, card_date),
         date=card_date,
         branch_id=store.branch_id,
@@ -87,7 +89,8 @@ def update_job_card(context: WriteContext, job_card_id: UUID, body: JobCardUpdat
     if card.received_qty and body.rate_per_unit not in (None, card.rate_per_unit):
         message = "Work is already costed at this rate. Enter the new rate when you bill it."
         raise ConflictError(message, field="rate_per_unit")
-    return card.sqlmodel_update(body.get_changes())
+    card.custom = CustomFieldSet(context, JobCard).merge_values(card.custom, body.custom)
+    return card.sqlmodel_update(body.get_changes(exclude={"custom"}))
 
 
 def get_open_card(context: ReadContext, job_card_id: UUID, field: str | None = None) -> JobCard:

@@ -74,6 +74,7 @@ class JobCard(CompanyRow, table=True):
     written_off_value: Decimal = columns.money_column()
     closed_on: datetime.date | None = None
     closing_reason: str = columns.string_column(500)
+    custom: dict[str, str] = columns.json_column(dict)
 
     @property
     def is_outward(self) -> bool:

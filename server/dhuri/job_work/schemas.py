@@ -22,6 +22,7 @@ from dhuri.core.schemas import (
     RequestModel,
     Timestamp,
 )
+from dhuri.custom_fields.schemas import CustomValues
 from dhuri.inventory.schemas import BatchNumber
 from dhuri.job_work.models import GoodsType, JobCardStatus, JobDirection
 
@@ -36,6 +37,7 @@ class JobCardUpdate(RequestModel):
     hsn: Hsn = OMITTED
     gst_rate: GstRate = OMITTED
     notes: Note = OMITTED
+    custom: CustomValues = Field({})
 
 
 class JobCardCreate(CreateModel):
@@ -55,6 +57,7 @@ class JobCardCreate(CreateModel):
     work_order_id: UUID | None = None
     operation_id: UUID | None = None
     notes: Note = ""
+    custom: CustomValues = Field({})
 
 
 class JobCardEntry(RequestModel):

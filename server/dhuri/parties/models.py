@@ -53,3 +53,4 @@ class Party(CompanyRow, table=True):
     email_opt_in: bool = False
     sms_opt_in: bool = False
     archived: bool = False
+    custom: dict[str, str] = columns.json_column(dict)

@@ -22,6 +22,7 @@ from dhuri.core.schemas import (
     RequestModel,
     ShortText,
 )
+from dhuri.custom_fields.schemas import CustomValues
 from dhuri.parties.models import GstCategory, PartyType, TdsMode
 
 
@@ -62,6 +63,7 @@ class PartyUpdate(RequestModel):
     email_opt_in: bool = False
     sms_opt_in: bool = False
     archived: bool = False
+    custom: CustomValues = Field({})
 
 
 class PartyCreate(PartyUpdate, CreateModel):

@@ -128,6 +128,7 @@ class WorkOrder(CompanyRow, table=True):
     production_ended_at: datetime.datetime | None = columns.optional_timestamp_column()
     closing_reason: str = columns.string_column(500)
     closed_at: datetime.datetime | None = columns.optional_timestamp_column()
+    custom: dict[str, str] = columns.json_column(dict)
 
     @property
     def inspected_qty(self) -> Decimal:

@@ -25,6 +25,7 @@ from dhuri.core.schemas import (
     Timestamp,
 )
 from dhuri.core.tables import Record
+from dhuri.custom_fields.schemas import CustomValues
 from dhuri.inventory.schemas import BatchNumber
 from dhuri.production.models import RateBasis, WorkOrderStatus
 
@@ -94,6 +95,7 @@ class WorkOrderUpdate(RequestModel):
     batch_number: BatchNumber = Field("", description="Default for a batch item: the number.")
     expiry_date: BusinessDate | None = None
     notes: Note = ""
+    custom: CustomValues = Field({})
 
 
 class WorkOrderCreate(WorkOrderUpdate, CreateModel):

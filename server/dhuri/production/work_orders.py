@@ -10,6 +10,7 @@ from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.gst_codes import format_quantity
+from dhuri.custom_fields.values import CustomFieldSet
 from dhuri.inventory.models import Item
 from dhuri.maintenance.models import Machine
 from dhuri.production.bom_copy import copy_boms, rescale_order
@@ -23,7 +24,9 @@ WORK_ORDER_SERIES = SeriesKind("work_order", "WO")
 
 
 def create_work_order(context: WriteContext, body: WorkOrderCreate) -> WorkOrder:
-    return create_work_orders(context, [body])[0]
+    """Create an order that a user entered, which unlike a planned one has custom values."""
+    custom = CustomFieldSet(context, WorkOrder).build_values(body.custom)
+    return create_work_orders(context, [body.model_copy(update={"custom": custom})])[0]
 
 
 def create_work_orders(context: WriteContext, bodies: Sequence[WorkOrderCreate]) -> list[WorkOrder]:
@@ -81,7 +84,8 @@ def update_work_order(
         message = f"Enter more than the {recorded_qty} already made, or complete the order short."
         raise ConflictError(message, field="qty")
 
-    order.sqlmodel_update(body.get_changes())
+    order.custom = CustomFieldSet(context, WorkOrder).merge_values(order.custom, body.custom)
+    order.sqlmodel_update(body.get_changes(exclude={"custom"}))
     if order.status == WorkOrderStatus.PLANNED:
         copy_boms(context, [order])
     elif is_resized:

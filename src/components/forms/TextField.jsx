@@ -53,7 +53,7 @@ const TextField = ({
           ref={inputRef}
           aria-label={label}
           aria-invalid={Boolean(field.error)}
-          value={field.value}
+          value={field.value ?? ''}
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -38,6 +38,7 @@ const BLANK_HEADER = {
   supplier_bill_date: null,
   terms: '',
   notes: '',
+  custom: {},
 };
 
 const INHERITED_FIELDS = [
@@ -70,6 +71,7 @@ const pickFields = (record, names) => Object.fromEntries(names.map(name => [name
 /** Returns the header fields that a document of `kind` takes from its first source. */
 export const buildInheritedFields = (kind, source) => ({
   ...pickFields(source, source.party_id ? INHERITED_FIELDS : ['branch_id', 'promised_date']),
+  custom: source.custom,
   transport: NOTE_KINDS.has(kind) ? null : source.transport,
   [kind === 'TRANSFER' ? 'to_location_id' : getLocationField(kind)]:
     source[getLocationField(source.kind)],

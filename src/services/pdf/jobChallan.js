@@ -39,7 +39,7 @@ const renderParties = ({card, challan, company, branch, party, linkedParty}) => 
   </section>`;
 };
 
-const renderFacts = ({card, challan, branch}, lines) => {
+const renderFacts = ({card, challan, branch, customValues = []}, lines) => {
   const [returnBy] = lines.flatMap(line => line.return_by ?? []).sort();
   const {party_challan_number, party_challan_date} = challan;
   const facts = [
@@ -58,6 +58,7 @@ const renderFacts = ({card, challan, branch}, lines) => {
     },
     {label: 'Vehicle', value: challan.vehicle_number},
     {label: 'GST time limit', value: returnBy && formatDate(returnBy)},
+    ...customValues,
   ];
   return html`<section class="columns">
     <div>${facts.filter(fact => fact.value).map(renderFact)}</div>
@@ -132,7 +133,7 @@ const renderCopy = (context, title, copyLabel) => {
 
 /**
  * Returns a challan in the three copies of CGST rule 55, or a receipt in one. `context` is
- * `{card, challan, company, branch, party, linkedParty, itemsById}`.
+ * `{card, challan, company, branch, party, linkedParty, itemsById, customValues}`.
  */
 export const renderJobChallan = context => {
   const {challan} = context;

@@ -36,7 +36,14 @@ const renderTable = (headings, blankHeadings, rows) =>
   </table>`;
 
 /** The sheet travels with the job, so it shows no cost. `getWorkplace(operation)` is a name. */
-export const renderWorkOrderSheet = ({company, branch, store, order, getWorkplace}) => {
+export const renderWorkOrderSheet = ({
+  company,
+  branch,
+  store,
+  order,
+  getWorkplace,
+  customValues,
+}) => {
   const number = formatOrderNumber(order);
   const details = html`<p>${joinDetails(number, getStatusBadge(order).label)}</p>
     ${order.number ? renderBarcode(order.number, 64, 14) : renderQrCode(order.id, 24)}`;
@@ -62,6 +69,7 @@ export const renderWorkOrderSheet = ({company, branch, store, order, getWorkplac
         <h2>${formatQuantity(order.qty, order.uom)}</h2>
         <p><strong>${order.item_name}</strong></p>
         <p>${order.batch_number && `Batch ${order.batch_number}`}</p>
+        ${customValues.map(({label, value}) => html`<p>${label}: ${value}</p>`)}
       </div>
       <div>
         <h3>Planned</h3>

@@ -37,6 +37,13 @@ export const listWrittenIds = changes =>
       return [change.id, ...lines.map(line => line?.id).filter(Boolean)];
     });
 
+/** As on the server, `custom` is merged by key, and every other field is replaced. */
+const mergeFields = (record, fields) => ({
+  ...record,
+  ...fields,
+  ...(fields.custom && {custom: {...record?.custom, ...fields.custom}}),
+});
+
 /** Returns a copy of `recordsById`, a Map, with `changes` applied in order. */
 export const applyChanges = (recordsById, changes) => {
   const records = new Map(recordsById);
@@ -47,7 +54,7 @@ export const applyChanges = (recordsById, changes) => {
     } else if (type === 'adjust') {
       records.set(id, addDeltas(record ?? fields, deltas));
     } else if (record || type === 'insert') {
-      records.set(id, {...record, ...fields});
+      records.set(id, mergeFields(record, fields));
     }
   }
   return records;

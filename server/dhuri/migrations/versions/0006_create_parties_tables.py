@@ -34,6 +34,7 @@ def upgrade() -> None:
         sa.Column("email_opt_in", sa.Boolean(), nullable=False),
         sa.Column("sms_opt_in", sa.Boolean(), nullable=False),
         sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("custom", sa.JSON(none_as_null=True), nullable=False),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(

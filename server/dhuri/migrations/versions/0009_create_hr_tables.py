@@ -94,6 +94,7 @@ def upgrade() -> None:
         sa.Column("bank_name", sa.String(120), nullable=False),
         sa.Column("bank_account_number", sa.String(40), nullable=False),
         sa.Column("bank_ifsc", sa.String(11), nullable=False),
+        sa.Column("custom", sa.JSON(none_as_null=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["branch_id"], ["branches.id"], name=op.f("fk_employees_branch_id")
         ),

@@ -110,6 +110,7 @@ def upgrade() -> None:
         sa.Column("production_ended_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("closing_reason", sa.String(500), nullable=False),
         sa.Column("closed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("custom", sa.JSON(none_as_null=True), nullable=False),
         sa.ForeignKeyConstraint(["bom_id"], ["boms.id"], name=op.f("fk_work_orders_bom_id")),
         sa.ForeignKeyConstraint(
             ["branch_id"], ["branches.id"], name=op.f("fk_work_orders_branch_id")

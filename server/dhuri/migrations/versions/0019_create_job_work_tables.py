@@ -85,6 +85,7 @@ def upgrade() -> None:
         sa.Column("written_off_value", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("closed_on", sa.Date(), nullable=True),
         sa.Column("closing_reason", sa.String(500), nullable=False),
+        sa.Column("custom", sa.JSON(none_as_null=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["branch_id"], ["branches.id"], name=op.f("fk_job_cards_branch_id")
         ),

@@ -1,5 +1,6 @@
 import {useSelector} from 'react-redux';
 import MissingRecordScreen from '../../../components/MissingRecordScreen';
+import CustomFields from '../../../components/forms/CustomFields';
 import FormScreen from '../../../components/forms/FormScreen';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createItem, updateItem} from '../../../redux/operations/items';
@@ -12,6 +13,7 @@ const ItemFormScreen = ({navigation, route}) => {
   const item = useSelector(state => selectItem(state, itemId));
   const editor = useRecordForm({
     record: item,
+    customFieldEntity: 'items',
     toFormValues: toItemFormValues,
     toBody: toItemBody,
     buildCreate: createItem,
@@ -26,6 +28,7 @@ const ItemFormScreen = ({navigation, route}) => {
   return (
     <FormScreen title={item ? 'Edit item' : 'New item'} editor={editor} saveLabel="Save item">
       <ItemFields />
+      <CustomFields entity="items" />
     </FormScreen>
   );
 };

@@ -7,6 +7,7 @@ import {useRecordOpener} from '../../../hooks/useMenu';
 import {usePermission} from '../../../hooks/usePermission';
 import {useShare} from '../../../hooks/useShare';
 import {selectBranch, selectCompany} from '../../../redux/selectors/company';
+import {listPrintedValues} from '../../../redux/selectors/customFields';
 import {selectItemsById} from '../../../redux/selectors/items';
 import {selectParty} from '../../../redux/selectors/parties';
 import {renderJobChallan} from '../../../services/pdf/jobChallan';
@@ -44,6 +45,7 @@ const ChallanSheet = ({state, card, challan, onClose}) => {
       party: selectParty(state, card.party_id),
       linkedParty,
       itemsById,
+      customValues: listPrintedValues(state, 'job_cards', card),
     });
     return sharePdf({html, fileName: title});
   };

@@ -1,4 +1,5 @@
 import MissingRecordScreen from '../../../components/MissingRecordScreen';
+import CustomFields from '../../../components/forms/CustomFields';
 import FormScreen from '../../../components/forms/FormScreen';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {useStoreState} from '../../../hooks/useStoreState';
@@ -17,6 +18,7 @@ const JobCardFormScreen = ({navigation, route}) => {
   const order = selectWorkOrder(state, initialValues?.work_order_id);
   const editor = useRecordForm({
     record: card,
+    customFieldEntity: 'job_cards',
     toFormValues: record => toJobCardFormValues(record, selectDefaultStore(state)?.id ?? ''),
     toBody: toJobCardBody,
     buildCreate: body => createJobCard(state, body),
@@ -35,6 +37,7 @@ const JobCardFormScreen = ({navigation, route}) => {
       editor={editor}
       saveLabel="Save job card">
       <JobCardFields card={card} order={order} />
+      <CustomFields entity="job_cards" />
     </FormScreen>
   );
 };

@@ -1,5 +1,6 @@
 import {useSelector} from 'react-redux';
 import MissingRecordScreen from '../../../components/MissingRecordScreen';
+import CustomFields from '../../../components/forms/CustomFields';
 import FormScreen from '../../../components/forms/FormScreen';
 import {useGstinConfirmation} from '../../../hooks/useGstinConfirmation';
 import {useRecordForm} from '../../../hooks/useRecordForm';
@@ -16,6 +17,7 @@ const PartyFormScreen = ({navigation, route}) => {
   const confirmGstin = useGstinConfirmation();
   const editor = useRecordForm({
     record: party,
+    customFieldEntity: 'parties',
     toFormValues: record => toPartyFormValues(record ?? buildNewParty(branch.state_code)),
     toBody: toPartyBody,
     buildCreate: createParty,
@@ -31,6 +33,7 @@ const PartyFormScreen = ({navigation, route}) => {
   return (
     <FormScreen title={party ? 'Edit party' : 'New party'} editor={editor} saveLabel="Save party">
       <PartyFields />
+      <CustomFields entity="parties" />
     </FormScreen>
   );
 };

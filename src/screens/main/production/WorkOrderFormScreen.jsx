@@ -1,5 +1,6 @@
 import {useSelector, useStore} from 'react-redux';
 import MissingRecordScreen from '../../../components/MissingRecordScreen';
+import CustomFields from '../../../components/forms/CustomFields';
 import FormScreen from '../../../components/forms/FormScreen';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createWorkOrder, updateWorkOrder} from '../../../redux/operations/workOrders';
@@ -16,6 +17,7 @@ const WorkOrderFormScreen = ({navigation, route}) => {
   const defaultStore = useSelector(selectDefaultStore);
   const editor = useRecordForm({
     record: order,
+    customFieldEntity: 'work_orders',
     toFormValues: record => toWorkOrderFormValues(record, defaultStore?.id ?? ''),
     toBody: toWorkOrderBody,
     buildCreate: body => createWorkOrder(store.getState(), body),
@@ -34,6 +36,7 @@ const WorkOrderFormScreen = ({navigation, route}) => {
       editor={editor}
       saveLabel="Save work order">
       <WorkOrderFields order={order} />
+      <CustomFields entity="work_orders" />
     </FormScreen>
   );
 };

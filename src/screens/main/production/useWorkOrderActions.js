@@ -6,6 +6,7 @@ import {useSaveOperation} from '../../../hooks/useSaveOperation';
 import {useShare} from '../../../hooks/useShare';
 import {releaseWorkOrder, undoOutput} from '../../../redux/operations/workOrders';
 import {selectBranch, selectCompany, selectLocation} from '../../../redux/selectors/company';
+import {listPrintedValues} from '../../../redux/selectors/customFields';
 import {selectPermissionCheck} from '../../../redux/selectors/session';
 import {selectWorkplaceName} from '../../../redux/selectors/shopFloor';
 import {renderWorkOrderSheet} from '../../../services/pdf/workOrderSheet';
@@ -31,6 +32,7 @@ const useShareSheet = order => {
       branch: selectBranch(state, order.branch_id),
       store: selectLocation(state, order.location_id),
       order,
+      customValues: listPrintedValues(state, 'work_orders', order),
       getWorkplace: operation => selectWorkplaceName(state, operation),
     });
     return sharePdf({html, fileName: `Work order ${order.number ?? order.item_name}`});

@@ -73,7 +73,7 @@ const renderAddresses = ({document, company, branch, toLocation}) => {
   ];
 };
 
-const listFacts = ({document, fromLocation, toLocation, sources}) =>
+const listFacts = ({document, fromLocation, toLocation, sources, customValues = []}) =>
   [
     document.billing_address && {
       label: 'Place of supply',
@@ -92,6 +92,7 @@ const listFacts = ({document, fromLocation, toLocation, sources}) =>
       value: `${source.number} · ${formatDate(source.date)}`,
     })),
     ...listDocumentReferences(document),
+    ...customValues,
   ].filter(Boolean);
 
 export const renderFact = ({label, value}) =>

@@ -88,7 +88,7 @@ const renderCopy = (context, copyLabel, mark) => {
     renderEndorsement(document),
     renderParties(context),
     renderEInvoice(document),
-    renderLineTable(document, showsPrices),
+    renderLineTable(document, showsPrices, context.lineCustomValues),
     showsPrices && renderTotals(context, !mark),
     hasHsnSummary && renderHsnSummary(document),
     renderSignature(context),
@@ -98,7 +98,7 @@ const renderCopy = (context, copyLabel, mark) => {
 
 /**
  * Returns the A4 page of any kind of document, once for each of `copyLabels`. `context` is
- * `{document, company, branch, fromLocation, toLocation, sources}`.
+ * `{document, company, branch, fromLocation, toLocation, sources, customValues, lineCustomValues}`.
  */
 export const renderDocumentPdf = (context, copyLabels) => {
   const {document} = context;

@@ -26,15 +26,20 @@ const renderTable = (columnList, rows) => {
 
 const formatPercent = value => `${formatNumber(value)}%`;
 
-const renderDescription = line =>
+const renderDescription = (line, customValues = []) =>
   html`<b>${line.name}</b>
-    <p class="secondary">${joinDetails(line.description, describeBatch(line))}</p>`;
+    <p class="secondary">${joinDetails(line.description, describeBatch(line))}</p>
+    ${customValues.map(({label, value}) => html`<p class="secondary">${label}: ${value}</p>`)}`;
 
-export const renderLineTable = ({lines, is_tax_inclusive}, showsPrices) => {
+export const renderLineTable = ({lines, is_tax_inclusive}, showsPrices, lineCustomValues = []) => {
   const hasAny = field => showsPrices && lines.some(line => Number(line[field]) > 0);
   const columns = [
     {label: '#', className: 'code', getValue: (_, index) => index + 1},
-    {label: 'Description', className: 'description', getValue: renderDescription},
+    {
+      label: 'Description',
+      className: 'description',
+      getValue: (line, index) => renderDescription(line, lineCustomValues[index]),
+    },
     {label: 'HSN/SAC', className: 'code', getValue: line => line.hsn},
     {
       label: 'Quantity',

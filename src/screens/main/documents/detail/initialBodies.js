@@ -1,5 +1,6 @@
 import {buildSourceLineInput} from '../../../../redux/operations/documentLines';
 import {toRequestBody} from '../../../../redux/operations/documentRecord';
+import {pickReusableValues} from '../../../../utils/customFields';
 import {getUnconvertedQty} from '../../../../utils/documents';
 
 // Each function returns the `initialBody` of an editor that starts from `document`.
@@ -13,7 +14,7 @@ export const buildConversionBody = document => ({
 });
 
 /** A duplicate has none of the original's dates, references, batches and links. */
-export const buildDuplicateBody = document => {
+export const buildDuplicateBody = (document, customFields) => {
   const body = toRequestBody(document);
   return {
     ...body,
@@ -25,6 +26,7 @@ export const buildDuplicateBody = document => {
     order_reference: '',
     transport: null,
     lead_id: null,
+    custom: pickReusableValues(customFields, document.custom),
     lines: body.lines.map(line => ({
       ...line,
       id: null,

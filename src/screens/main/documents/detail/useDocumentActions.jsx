@@ -13,6 +13,7 @@ import {
   submitDocument,
   withdrawDocument,
 } from '../../../../redux/operations/documents';
+import {selectActiveFields} from '../../../../redux/selectors/customFields';
 import {showErrorToast} from '../../../../services/toasts';
 import {
   BILL_KINDS,
@@ -73,6 +74,7 @@ export const useDocumentActions = document => {
   const [promptName, setPromptName] = useState(null);
   const {id: documentId, kind} = document;
   const abilities = getDocumentAbilities(state, document);
+  const customFields = selectActiveFields(state, 'documents', kind);
   const prompt = buildReasonPrompts(document)[promptName];
 
   const runOperation = (buildOperation, verb, reason) =>
@@ -82,6 +84,17 @@ export const useDocumentActions = document => {
 
   const openConversion = targetKind =>
     openEditor({kind: targetKind, initialBody: buildConversionBody(document)});
+
+  const handleSubmit = () => {
+    const blankField = customFields.find(
+      field => field.is_required && !document.custom?.[field.id],
+    );
+    if (!blankField) {
+      return runOperation(submitDocument, 'submitted');
+    }
+    showErrorToast(`Fill in ${blankField.name} first.`);
+    return openEditor({documentId});
+  };
 
   const handleClose = () => {
     const error = findClosingError(state, document);
@@ -119,10 +132,7 @@ export const useDocumentActions = document => {
   }));
   const nextSteps = [
     abilities.canEdit && {label: 'Edit', onPress: () => openEditor({documentId})},
-    abilities.canSubmit && {
-      label: 'Submit',
-      onPress: () => runOperation(submitDocument, 'submitted'),
-    },
+    abilities.canSubmit && {label: 'Submit', onPress: handleSubmit},
     abilities.canApprove && {label: 'Reject', onPress: () => setPromptName('reject')},
     abilities.canApprove && {
       label: 'Approve',
@@ -149,7 +159,7 @@ export const useDocumentActions = document => {
     abilities.canDuplicate && {
       label: 'Duplicate',
       icon: 'content-copy',
-      onPress: () => openEditor({initialBody: buildDuplicateBody(document)}),
+      onPress: () => openEditor({initialBody: buildDuplicateBody(document, customFields)}),
     },
     abilities.canWithdraw && {
       label: 'Withdraw to draft',

@@ -1,7 +1,10 @@
 import {useStore} from 'react-redux';
 import {useShare} from '../../../../hooks/useShare';
 import {selectBranch, selectCompany, selectLocation} from '../../../../redux/selectors/company';
+import {listPrintedValues} from '../../../../redux/selectors/customFields';
 import {listSourceDocuments} from '../../../../redux/selectors/documents';
+import {selectItem} from '../../../../redux/selectors/items';
+import {selectParty} from '../../../../redux/selectors/parties';
 import {
   listCopyLabels,
   renderDocumentPdf,
@@ -24,6 +27,13 @@ export const useDocumentSharing = document => {
       fromLocation: selectLocation(state, document.from_location_id),
       toLocation: selectLocation(state, document.to_location_id),
       sources: listSourceDocuments(state, document),
+      customValues: [
+        ...listPrintedValues(state, 'documents', document),
+        ...listPrintedValues(state, 'parties', selectParty(state, document.party_id)),
+      ],
+      lineCustomValues: document.lines.map(line =>
+        listPrintedValues(state, 'items', selectItem(state, line.item_id)),
+      ),
     };
     const fileName = `${DOCUMENT_KINDS[document.kind].label} ${document.number === PENDING_NUMBER ? 'draft' : document.number}`;
     return sharePdf({fileName, html: renderDocumentPdf(context, labels)});

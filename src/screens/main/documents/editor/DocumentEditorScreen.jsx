@@ -5,12 +5,15 @@ import MissingRecordScreen from '../../../../components/MissingRecordScreen';
 import Stack from '../../../../components/Stack';
 import StatusBadge from '../../../../components/StatusBadge';
 import Text from '../../../../components/Text';
+import CustomFields from '../../../../components/forms/CustomFields';
 import FormScreen from '../../../../components/forms/FormScreen';
 import {useOperationForm} from '../../../../hooks/useOperationForm';
 import {useStoreState} from '../../../../hooks/useStoreState';
 import {createDocument, updateDocument} from '../../../../redux/operations/documents';
 import {selectBranch} from '../../../../redux/selectors/company';
+import {selectActiveFields} from '../../../../redux/selectors/customFields';
 import {selectDocument} from '../../../../redux/selectors/documents';
+import {toCustomBody} from '../../../../utils/customFields';
 import {DOCUMENT_KINDS, NOTE_KINDS, getKindNoun} from '../../../../utils/documentKinds';
 import {PENDING_NUMBER, isPriced} from '../../../../utils/documents';
 import {generateId} from '../../../../utils/ids';
@@ -39,7 +42,8 @@ const DocumentForm = ({navigation, params, state, storedDocument}) => {
   });
 
   const buildOperation = (values, submit) => {
-    const body = {...toDocumentBody(values), submit};
+    const custom = toCustomBody(selectActiveFields(state, 'documents', kind), values.custom);
+    const body = {...toDocumentBody(values), custom, submit};
     return storedDocument
       ? updateDocument(state, storedDocument, body)
       : createDocument(state, body);
@@ -90,6 +94,7 @@ const DocumentForm = ({navigation, params, state, storedDocument}) => {
       actions={<StatusBadge label="Draft" tone="onDark" />}
       footer={footer}>
       <Editor preview={preview} />
+      <CustomFields entity="documents" documentKind={kind} />
     </FormScreen>
   );
 };

@@ -4,7 +4,9 @@ import {
   buildInheritedFields,
   toRequestBody,
 } from '../../../../redux/operations/documentRecord';
+import {selectActiveFields} from '../../../../redux/selectors/customFields';
 import {selectParty} from '../../../../redux/selectors/parties';
+import {toCustomFormValues} from '../../../../utils/customFields';
 import {addDays} from '../../../../utils/dates';
 import {toFieldText, toRequestDecimal} from '../../../../utils/decimal';
 
@@ -67,6 +69,7 @@ export const toDocumentFormValues = (state, body) => {
       document.supplier_bill_date ?? (document.kind === 'PURCHASE_BILL' ? document.date : ''),
     salesperson_id: document.salesperson_id ?? '',
     transport: toTransportValues(document.transport),
+    custom: toCustomFormValues(selectActiveFields(state, 'documents', body.kind), document.custom),
     lines: document.lines.map((line, index) => ({
       ...toLineInput(line),
       rate: body.lines[index].rate ?? null,
@@ -76,9 +79,13 @@ export const toDocumentFormValues = (state, body) => {
 
 /** Returns the values that an editor takes from its first `source`, except those that are blank. */
 export const toInheritedFormValues = (kind, source) => {
-  const {shipping_address, transport, ...fields} = buildInheritedFields(kind, source);
+  const {shipping_address, transport, custom = {}, ...fields} = buildInheritedFields(kind, source);
+  const entries = [
+    ...Object.entries(fields),
+    ...Object.entries(custom).map(([id, value]) => [`custom.${id}`, value]),
+  ];
   return {
-    ...Object.fromEntries(Object.entries(fields).filter(([, value]) => (value ?? '') !== '')),
+    ...Object.fromEntries(entries.filter(([, value]) => (value ?? '') !== '')),
     ...(shipping_address && toShippingValues(shipping_address)),
     ...(transport && {transport: toTransportValues(transport)}),
   };

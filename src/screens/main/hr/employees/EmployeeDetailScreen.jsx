@@ -5,6 +5,7 @@ import OverflowMenu from '../../../../components/OverflowMenu';
 import RecordSyncNotice from '../../../../components/RecordSyncNotice';
 import Screen from '../../../../components/Screen';
 import ScrollBody from '../../../../components/ScrollBody';
+import CustomValuesCard from '../../../../components/records/CustomValuesCard';
 import {useConfirm} from '../../../../hooks/useConfirm';
 import {useSaveOperation} from '../../../../hooks/useSaveOperation';
 import {unmapDeviceUser} from '../../../../redux/operations/employees';
@@ -87,13 +88,15 @@ const EmployeeDetailScreen = ({navigation, employee}) => {
         {canViewPay && <PaySection employee={employee} />}
         <MenuSections menu="employeeSections" employee={employee} />
         <EmployeeFactCards employee={employee} />
-        {(isOwnRecord || canViewPay) && (
+        {isOwnRecord || canViewPay ? (
           <MenuSections
             menu="recordSections"
             entity="employees"
             refType="employee"
             record={employee}
           />
+        ) : (
+          <CustomValuesCard entity="employees" record={employee} />
         )}
       </ScrollBody>
     </Screen>

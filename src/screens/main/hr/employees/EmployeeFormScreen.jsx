@@ -3,6 +3,7 @@ import Columns from '../../../../components/Columns';
 import MissingRecordScreen from '../../../../components/MissingRecordScreen';
 import ChoiceField from '../../../../components/forms/ChoiceField';
 import CollapsibleSection from '../../../../components/forms/CollapsibleSection';
+import CustomFields from '../../../../components/forms/CustomFields';
 import DateField from '../../../../components/forms/DateField';
 import FormScreen from '../../../../components/forms/FormScreen';
 import SelectField from '../../../../components/forms/SelectField';
@@ -48,6 +49,7 @@ const EmployeeFormScreen = ({navigation, route}) => {
 
   const editor = useRecordForm({
     record: employee,
+    customFieldEntity: 'employees',
     toFormValues: record => (record ? toEmployeeFormValues(record) : buildNewValues()),
     toBody: values => toEmployeeBody(values, canViewPay),
     buildCreate: createEmployee,
@@ -116,6 +118,7 @@ const EmployeeFormScreen = ({navigation, route}) => {
           maxLength={MAX_LENGTHS.code}
         />
       </CollapsibleSection>
+      <CustomFields entity="employees" />
     </FormScreen>
   );
 };

@@ -1,0 +1,119 @@
+import {useWatch} from 'react-hook-form';
+import {useSelector} from 'react-redux';
+import MissingRecordScreen from '../../../components/MissingRecordScreen';
+import ChoiceField from '../../../components/forms/ChoiceField';
+import FormScreen from '../../../components/forms/FormScreen';
+import SelectField from '../../../components/forms/SelectField';
+import SwitchField from '../../../components/forms/SwitchField';
+import TextField from '../../../components/forms/TextField';
+import {useRecordForm} from '../../../hooks/useRecordForm';
+import {createCustomField, updateCustomField} from '../../../redux/operations/customFields';
+import {selectCustomField, selectCustomFields} from '../../../redux/selectors/customFields';
+import {
+  CUSTOM_FIELD_ENTITIES,
+  CUSTOM_FIELD_TYPES,
+  MAX_CUSTOM_FIELD_COUNT,
+} from '../../../utils/customFields';
+import {DOCUMENT_KINDS} from '../../../utils/documentKinds';
+import {joinDetails} from '../../../utils/text';
+import {MAX_LENGTHS} from '../../../utils/validation';
+import {toFieldBody, toFieldFormValues, validateOptions} from './customFieldFormValues';
+
+const listOptions = entriesByValue =>
+  Object.entries(entriesByValue).map(([value, {label}]) => ({value, label}));
+
+const CustomFieldFormScreen = ({route}) => {
+  const customFieldId = route.params?.customFieldId;
+  const field = useSelector(state => selectCustomField(state, customFieldId));
+  const allFields = useSelector(selectCustomFields);
+  const editor = useRecordForm({
+    record: field,
+    toFormValues: toFieldFormValues,
+    toBody: toFieldBody,
+    buildCreate: createCustomField,
+    buildUpdate: updateCustomField,
+    successMessage: 'Field saved',
+  });
+  const {control} = editor.form;
+  const [id, entity, type] = useWatch({control, name: ['id', 'entity', 'type']});
+  const {label: entityLabel, printHint} = CUSTOM_FIELD_ENTITIES[entity];
+  const otherFields = allFields.filter(other => other.entity === entity && other.id !== id);
+
+  const validateEntity = () =>
+    otherFields.length >= MAX_CUSTOM_FIELD_COUNT
+      ? `${entityLabel} can have at most ${MAX_CUSTOM_FIELD_COUNT} custom fields.`
+      : undefined;
+
+  const validateName = (name, {is_retired}) => {
+    const isDuplicate = otherFields.some(
+      other => !other.is_retired && other.name.toLowerCase() === name.trim().toLowerCase(),
+    );
+    return isDuplicate && !is_retired ? 'There is already a field with this name.' : undefined;
+  };
+
+  if (customFieldId && !field) {
+    return <MissingRecordScreen title="Edit field" recordId={customFieldId} />;
+  }
+  return (
+    <FormScreen
+      title={field ? 'Edit field' : 'New field'}
+      subtitle={field && joinDetails(entityLabel, CUSTOM_FIELD_TYPES[type].label)}
+      editor={editor}
+      saveLabel="Save field">
+      {!field && (
+        <SelectField
+          name="entity"
+          label="Add to"
+          options={listOptions(CUSTOM_FIELD_ENTITIES)}
+          hint="Everyone who can see a record can see this field on it."
+          validate={validateEntity}
+        />
+      )}
+      <TextField
+        name="name"
+        label="Field name"
+        maxLength={MAX_LENGTHS.code}
+        validate={validateName}
+        isRequired
+      />
+      {!field && (
+        <ChoiceField
+          name="type"
+          label="Type"
+          options={listOptions(CUSTOM_FIELD_TYPES)}
+          hint="The type cannot be changed later."
+        />
+      )}
+      {type === 'select' && (
+        <TextField
+          name="options"
+          label="Choices"
+          hint="One on each line. Records keep a choice that you remove."
+          maxLength={MAX_LENGTHS.longText}
+          validate={validateOptions}
+          multiline
+          isRequired
+        />
+      )}
+      {entity === 'documents' && (
+        <ChoiceField
+          name="document_kinds"
+          label="Only on"
+          options={listOptions(DOCUMENT_KINDS)}
+          hint="With none chosen, the field is on all of them."
+        />
+      )}
+      <SwitchField name="is_required" label="Required" hint="The form is not saved without it." />
+      {printHint && <SwitchField name="is_printed" label="Print on PDFs" hint={printHint} />}
+      {field && (
+        <SwitchField
+          name="is_retired"
+          label="Retired"
+          hint="The field leaves forms and PDFs. Records and reports keep its values."
+        />
+      )}
+    </FormScreen>
+  );
+};
+
+export default CustomFieldFormScreen;
