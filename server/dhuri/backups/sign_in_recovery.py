@@ -33,7 +33,7 @@ def recreate_identity(session: Session, user: User, is_new_server: bool) -> Iden
 
     If another identity has the phone or e-mail, the user is unlinked and needs an invitation.
     """
-    if user.auth_subject is None or session.get(Identity, user.auth_subject):
+    if user.auth_subject is None or session.get(Identity, user.auth_subject) is not None:
         return None
     identifiers = list(filter(None, (user.email, user.phone)))
     if not identifiers or any(find_identity(session, identifier) for identifier in identifiers):

@@ -1,3 +1,4 @@
+import json
 import re
 from contextlib import contextmanager
 from dataclasses import dataclass, replace
@@ -76,6 +77,11 @@ def build_zip(members):
         for name, content in members.items():
             archive.writestr(name, content)
     return output.getvalue()
+
+
+def edit_manifest(members, **changes):
+    manifest = json.loads(members["manifest.json"]) | changes
+    return build_zip(members | {"manifest.json": json.dumps(manifest)})
 
 
 def fetch_company_rows(engine, company_id):

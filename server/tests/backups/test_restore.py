@@ -9,7 +9,13 @@ from dhuri.auth.identities import add_identity
 from dhuri.auth.models import Identity
 from dhuri.core.database import open_session
 from tests.attachments.factories import CONTENT, send_upload
-from tests.backups.servers import build_zip, download_backup, fetch_company_rows, read_members
+from tests.backups.servers import (
+    build_zip,
+    download_backup,
+    edit_manifest,
+    fetch_company_rows,
+    read_members,
+)
 from tests.support.accounts import PASSWORD, issue_access_code, join_company, redeem_code, sign_in
 from tests.support.clients import create_company, read_success
 from tests.support.factories import build_stock_move, create_stocked_item
@@ -85,11 +91,6 @@ def test_attachment_lost_from_disk_does_not_prevent_a_restore(owner, target, set
     restored = target.restore_and_sign_in(owner, download_backup(owner))
 
     assert restored.list_records("/document-files") == [document_file]
-
-
-def edit_manifest(members, **changes):
-    manifest = json.loads(members["manifest.json"]) | changes
-    return build_zip(members | {"manifest.json": json.dumps(manifest)})
 
 
 def remove_items(members):
