@@ -36,7 +36,7 @@ export default {
     ],
     quickActions: [
       buildDocumentAction('QUOTE', 50),
-      buildDocumentAction('SO', 51),
+      {...buildDocumentAction('SO', 51), label: 'Order'},
       {
         label: 'Expense',
         icon: 'wallet-outline',

@@ -261,6 +261,7 @@ class TradeDimension(StrEnum):
     PARTY = "party"
 
 
+TRADE_TOTAL_INDEX = "ix_trade_month_totals_covering"
 TRADE_TOTAL_KEY = ("company_id", "side", "dimension", "key_id", "month", "branch_id")
 
 
@@ -270,7 +271,7 @@ class TradeMonthTotal(TradeAmounts, table=True):
     __tablename__ = "trade_month_totals"
     __table_args__ = (
         UniqueConstraint(*TRADE_TOTAL_KEY, name="uq_trade_month_totals_key"),
-        Index("ix_trade_month_totals_covering", *TRADE_TOTAL_KEY, "qty", "amount", "cost"),
+        Index(TRADE_TOTAL_INDEX, *TRADE_TOTAL_KEY, "qty", "amount", "cost"),
     )
 
     dimension: TradeDimension = columns.enum_column(TradeDimension)

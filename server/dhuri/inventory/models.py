@@ -120,6 +120,7 @@ class StockMove(StockRow, table=True):
     at: datetime.datetime = columns.timestamp_column()
 
 
+STOCK_TOTAL_INDEX = "ix_stock_month_totals_covering"
 STOCK_TOTAL_KEY = ("company_id", "item_id", "month", "location_id", "counterpart_location_id")
 
 
@@ -129,7 +130,7 @@ class StockMonthTotal(CompanyRow, table=True):
     __tablename__ = "stock_month_totals"
     __table_args__ = (
         UniqueConstraint(*STOCK_TOTAL_KEY, name="uq_stock_month_totals_key"),
-        Index("ix_stock_month_totals_covering", *STOCK_TOTAL_KEY, "in_qty", "out_qty", "value"),
+        Index(STOCK_TOTAL_INDEX, *STOCK_TOTAL_KEY, "in_qty", "out_qty", "value"),
     )
     restricted_fields = dict.fromkeys(["value"], STOCK_VIEW_COST)
     is_audited = False

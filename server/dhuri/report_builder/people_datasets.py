@@ -1,5 +1,7 @@
 from dhuri.crm.models import Activity, Lead, Target
 from dhuri.hr.models import Attendance, Employee, LeaveRequest, PayComponent
+from dhuri.payroll.models import EmployeeAdvance, PayrollRun, Payslip, SalaryPayment
+from dhuri.performance.models import Goal, PerformanceReview
 from dhuri.report_builder.fields import Dataset
 
 HR_DATASETS = (
@@ -30,6 +32,43 @@ HR_DATASETS = (
         "employee effective_from name amount",
         "is_pf_wage is_esi_wage",
         "employee employee_code department effective_from pay_basis",
+    ),
+    Dataset(
+        Payslip,
+        "Payslips",
+        "month employee gross net",
+        "employee_code department designation branch status paid_days unpaid_days "
+        "overtime_minutes pf esi pt tds advance_recovery employer_pf employer_esi",
+        ref_type="payslip",
+    ),
+    Dataset(
+        PayrollRun,
+        "Payroll runs",
+        "name status gross net",
+        "month employee_count pf esi pt tds employer_pf employer_esi paid_amount posted_on",
+        ref_type="payroll_run",
+    ),
+    Dataset(
+        SalaryPayment,
+        "Salary payments",
+        "date number account amount",
+        "status reference",
+        ref_type="salary_payment",
+    ),
+    Dataset(
+        EmployeeAdvance,
+        "Employee advances",
+        "date employee amount recovered_amount",
+        "number status employee_code department instalment account branch",
+        ref_type="employee_advance",
+    ),
+    Dataset(Goal, "Goals", "employee title target status", "metric start_date end_date department"),
+    Dataset(
+        PerformanceReview,
+        "Performance reviews",
+        "employee start_date end_date status",
+        "department strengths improvements",
+        ref_type="performance_review",
     ),
 )
 

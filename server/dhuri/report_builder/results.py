@@ -4,10 +4,11 @@ from collections.abc import Iterator
 from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, func
+from sqlalchemy import ColumnElement, Select, func, literal, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import format_date
+from dhuri.core.limits import MAX_EXPORT_ROW_COUNT
 from dhuri.core.money import format_decimal
 from dhuri.core.reports import (
     Column,
@@ -54,25 +55,51 @@ def run_definition(
 
 
 def build_list_table(context: ReadContext, plan: QueryPlan, page: PageRange) -> ReportTable:
-    [totals] = context.fetch_rows(plan.source.add_columns(*list_aggregates(plan)))
-    row_count = totals.pop(COUNT_COLUMN.key)
+    row_count, totals = fetch_list_totals(context, plan)
     if page.limit is None:
         require_exportable_row_count(row_count)
 
-    values = (field.expression.label(field.key) for field in plan.fields)
-    statement = plan.source.add_columns(plan.dataset.entity.table.c.id.label("record_id"), *values)
-    rows = context.fetch_rows(
-        statement.order_by(*iterate_row_order(plan)).offset(page.offset).limit(page.limit)
-    )
+    rows = fetch_list_rows(context, plan, page)
     choice_fields = [field for field in plan.fields if field.options]
     for row in rows:
         row.update((field.key, field.format_value(row[field.key])) for field in choice_fields)
         if plan.dataset.ref_type:
             row["link"] = RecordLink(plan.dataset.ref_type, row["record_id"])
 
-    known_totals = {key: total for key, total in totals.items() if total is not None}
-    result = ReportResult(rows, known_totals, row_count=row_count)
+    result = ReportResult(rows, totals, row_count=row_count)
     return build_report_table(context.caller, list_columns(plan), result, page)
+
+
+def fetch_list_rows(context: ReadContext, plan: QueryPlan, page: PageRange) -> list[Record]:
+    """Page the ids first, so that related names are looked up only for the rows returned."""
+    row_id, record_id = plan.dataset.model.__table__.c.id, plan.dataset.entity.table.c.id
+    source, order = plan.source, list(iterate_row_order(plan))
+    if row_id is not record_id and page.limit and not (plan.group_field or plan.sort_field):
+        # No index orders a join by both tables, so sort only the lines of the newest parents.
+        newest_ids = source.add_columns(record_id).order_by(record_id.desc())
+        if last_rows := context.fetch_rows(newest_ids.offset(page.offset + page.limit).limit(1)):
+            source = source.where(record_id >= last_rows[0]["id"])
+    page_ids = (
+        source.add_columns(row_id).order_by(*order).offset(page.offset).limit(page.limit).subquery()
+    )
+
+    values = (field.expression.label(field.key) for field in plan.fields)
+    statement = plan.dataset.select_rows(context.caller).join(page_ids, page_ids.c.id == row_id)
+    return context.fetch_rows(
+        statement.add_columns(record_id.label("record_id"), *values).order_by(*order)
+    )
+
+
+def fetch_list_totals(context: ReadContext, plan: QueryPlan) -> tuple[int, Record]:
+    """Counting stops one row past `MAX_EXPORT_ROW_COUNT`, and such a list has no totals."""
+    values = (field.expression.label(field.key) for field in plan.summed_fields)
+    rows = plan.source.add_columns(literal(1), *values).limit(MAX_EXPORT_ROW_COUNT + 1).subquery()
+    sums = (func.sum(rows.c[field.key]).label(field.key) for field in plan.summed_fields)
+    [totals] = context.fetch_rows(select(func.count().label("row_count"), *sums).select_from(rows))
+    row_count = totals.pop("row_count")
+    if row_count > MAX_EXPORT_ROW_COUNT:
+        return row_count, {}
+    return row_count, {key: total for key, total in totals.items() if total is not None}
 
 
 def list_columns(plan: QueryPlan) -> list[Column]:
@@ -151,7 +178,7 @@ def build_summary_table(
     context: ReadContext, plan: QueryPlan, field: ReportField, page: PageRange
 ) -> ReportTable:
     """Groups are ordered by the sum of the sort field when it is a totalled column."""
-    groups = select_groups(plan, field).subquery()
+    groups = select_groups(plan, field).cte()
     order = [apply_direction(plan, groups.c[GROUP_KEY])]
     if plan.sort_field and plan.sort_field in plan.summed_fields:
         order.insert(0, apply_direction(plan, groups.c[plan.sort_field.key]))

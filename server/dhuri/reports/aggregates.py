@@ -3,14 +3,19 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, Subquery, func, literal, select, union_all
+from sqlalchemy import CTE, ColumnElement, Select, Table, func, literal, select, union_all
 
 Sums = dict[str, ColumnElement[Any]]
 SumPart = tuple[Select[Any], Sums]
 """A grouped query that selects only its key, and its aggregates by label."""
 
 
-def add_parts(parts: Sequence[SumPart]) -> Subquery:
+def force_index(statement: Select[Any], table: Table, index_name: str) -> Select[Any]:
+    """MySQL prefers a totals table's unique key to its covering index, and then reads each row."""
+    return statement.with_hint(table, f"FORCE INDEX ({index_name})")
+
+
+def add_parts(parts: Sequence[SumPart]) -> CTE:
     """Select the key and each sum over all `parts`. A sum that a part lacks is zero there."""
     labels = list(dict.fromkeys(label for _, sums in parts for label in sums))
     statements = (
@@ -19,4 +24,4 @@ def add_parts(parts: Sequence[SumPart]) -> Subquery:
     )
     rows = union_all(*statements).subquery().c
     totals = (func.sum(rows[label]).label(label) for label in labels)
-    return select(rows[0], *totals).group_by(rows[0]).subquery()
+    return select(rows[0], *totals).group_by(rows[0]).cte()

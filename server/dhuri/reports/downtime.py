@@ -47,7 +47,7 @@ def select_downtime(context: ReadContext, params: ReportParams) -> Select[Any]:
         .where(breakdowns.company_id == context.company.id, seconds > 0)
         .where(params.build_branch_filter(context, breakdowns.branch_id))
         .group_by(machines.id, machines.name)
-        .subquery()
+        .cte()
     )
     return select(sums).order_by(sums.c.hours.desc(), sums.c.id)
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import Select, func
+from sqlalchemy import Select, func, select, true
 
 from dhuri.core.context import ReadContext
 from dhuri.core.limits import MAX_EXPORT_ROW_COUNT
@@ -22,13 +22,16 @@ from dhuri.reports.tables import MAX_DONUT_POINT_COUNT
 def fetch_totalled_page(
     context: ReadContext, page: PageRange, statement: Select[Any], total_keys: Sequence[str]
 ) -> ReportResult:
-    """Return a page of the ordered `statement`, with totals over all its rows from the same pass.
+    """Return a page of the ordered `statement`, with totals over all its rows.
 
-    `statement` selects from its aggregate as a subquery, and has no GROUP BY of its own.
+    The query contains `statement` twice, so a costly part of it should be a CTE, which MySQL
+    materialises once. A window function would buffer every row again for each total.
     """
-    columns = statement.selected_columns
-    sums = (func.sum(columns[key]).over().label(f"total_{key}") for key in total_keys)
-    statement = statement.add_columns(func.count().over().label("row_count"), *sums)
+    columns = statement.order_by(None).subquery().c
+    sums = (func.sum(columns[key]).label(f"total_{key}") for key in total_keys)
+    summary = select(func.count().label("row_count"), *sums).subquery()
+    source = statement.columns_clause_froms[0]
+    statement = statement.select_from(source.join(summary, true())).add_columns(*summary.c)
     limit = page.limit or MAX_EXPORT_ROW_COUNT
     rows = context.fetch_rows(statement.offset(page.offset).limit(limit))
     first_row = rows[0] if rows else {}

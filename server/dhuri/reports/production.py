@@ -75,7 +75,7 @@ def fetch_item_figures(
         select(inspections.item_id, func.count().label("lot_count"), *list_figures())
         .where(*build_conditions(context, params))
         .group_by(inspections.item_id)
-        .subquery()
+        .cte()
     )
     statement = select(sums).order_by(sums.c[ranked_column.key].desc())
     result = fetch_item_page(context, params, statement, QTY_KEYS, "inspection-register")

@@ -4,7 +4,7 @@ from dataclasses import replace
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Subquery, case, func, select
+from sqlalchemy import CTE, ColumnElement, case, func, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date, get_day_start
@@ -46,7 +46,7 @@ WINDOW_FILTER = Filter(
 balances, layers = STOCK_BALANCES.table.c, STOCK_LAYERS.table.c
 
 
-def select_cumulative_ages(context: ReadContext, params: ReportParams) -> Subquery:
+def select_cumulative_ages(context: ReadContext, params: ReportParams) -> CTE:
     """Select by item `qty_from_N` and `value_from_N`: the stock that is at least N days old."""
     queries, today = StockQueries(context, params), get_business_date()
     layer_sums = []
@@ -75,7 +75,7 @@ def select_cumulative_ages(context: ReadContext, params: ReportParams) -> Subque
         select(balances.item_id, *(func.sum(amount).label(key) for key, amount in amounts.items()))
         .join_from(pools, STOCK_BALANCES.table, balances.id == pools.c.balance_id)
         .group_by(balances.item_id)
-        .subquery()
+        .cte()
     )
 
 

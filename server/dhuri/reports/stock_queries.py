@@ -5,15 +5,16 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Subquery, case, func, select
+from sqlalchemy import CTE, ColumnElement, Select, case, func, select
 
 from dhuri.companies.entities import LOCATIONS
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.reports import Filter, Options, ReportParams
 from dhuri.inventory.entities import STOCK_BALANCES, STOCK_MONTH_TOTALS, STOCK_MOVES
+from dhuri.inventory.models import STOCK_TOTAL_INDEX
 from dhuri.inventory.posting import STOCK_ACCOUNTS
-from dhuri.reports.aggregates import SumPart, Sums, add_parts
+from dhuri.reports.aggregates import SumPart, Sums, add_parts, force_index
 from dhuri.reports.periods import ONE_DAY, split_period
 
 # Later than every `BusinessDate`.
@@ -60,11 +61,11 @@ class StockQueries:
         ]
         return [*conditions, columns.item_id == self.item_id] if self.item_id else conditions
 
-    def select_closing_stock(self, end_date: date) -> Subquery:
+    def select_closing_stock(self, end_date: date) -> CTE:
         """Select `item_id`, `qty` and `value` at the end of `end_date`."""
         return add_parts(list(self.iterate_closing_parts(end_date)))
 
-    def select_register(self, start_date: date, end_date: date) -> Subquery:
+    def select_register(self, start_date: date, end_date: date) -> CTE:
         """Select the closing stock, and the period's `in_qty`, `out_qty` and `net_value`."""
         period_parts = [
             (statement, {key: sums[key] for key in ("in_qty", "out_qty", "net_value")})
@@ -99,4 +100,7 @@ class StockQueries:
 
             is_in_part = part.build_condition(columns["month" if part.is_whole_months else "date"])
             sums = {key: part.sign * func.sum(amount) for key, amount in amounts.items()}
-            yield self.select_item_groups(columns).where(is_in_part), sums
+            statement = self.select_item_groups(columns).where(is_in_part)
+            if part.is_whole_months:
+                statement = force_index(statement, STOCK_MONTH_TOTALS.table, STOCK_TOTAL_INDEX)
+            yield statement, sums

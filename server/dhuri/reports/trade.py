@@ -6,7 +6,7 @@ from decimal import Decimal
 from functools import partial
 from typing import Any
 
-from sqlalchemy import Select, Subquery, func, or_, select
+from sqlalchemy import CTE, ColumnElement, Select, case, func, or_, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
@@ -106,7 +106,7 @@ def build_monthly_trend(side: Side, context: ReadContext, params: ReportParams) 
     return ReportResult(rows, headline=headline, chart=chart)
 
 
-def select_ranked_rows(sums: Subquery) -> Select[Any]:
+def select_ranked_rows(sums: CTE) -> Select[Any]:
     key, qty, amount, previous = sums.c
     return (
         select(key, func.nullif(qty, 0).label("qty"), amount)
@@ -151,13 +151,15 @@ def build_register(side: Side, context: ReadContext, params: ReportParams) -> Re
         ~documents.is_opening,
         params.build_branch_filter(context, documents.branch_id),
     ]
-    amount = select(func.sum(entries.amount)).where(entries.document_id == documents.id)
+    sign = case((documents.kind == side.note_kind, -1), else_=1)
+    amount: ColumnElement[Any] = sign * documents.subtotal
     if params.party_id:
         conditions.append(documents.party_id == params.party_id)
     if params.item_id:
         is_item = entries.item_id == params.item_id
         conditions.append(documents.id.in_(select(entries.document_id).where(is_item)))
-        amount = amount.where(is_item)
+        item_amount = select(func.sum(entries.amount)).where(entries.document_id == documents.id)
+        amount = item_amount.where(is_item).scalar_subquery()
     statement = (
         select(documents.id, documents.date, documents.number)
         .add_columns(documents.party_name.label("party"), amount.label("amount"))

@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from typing import Any, Literal
 
-from sqlalchemy import ColumnElement, Subquery, func, literal, select
+from sqlalchemy import CTE, ColumnElement, func, literal, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
@@ -12,9 +12,9 @@ from dhuri.core.identifiers import NIL_ID
 from dhuri.core.reports import ReportParams
 from dhuri.core.tables import Record
 from dhuri.documents.entities import TRADE_ENTRIES, TRADE_MONTH_TOTALS
-from dhuri.documents.models import TradeDimension
+from dhuri.documents.models import TRADE_TOTAL_INDEX, TradeDimension
 from dhuri.pricing.models import TradeSide
-from dhuri.reports.aggregates import SumPart, Sums, add_parts
+from dhuri.reports.aggregates import SumPart, Sums, add_parts, force_index
 from dhuri.reports.periods import ONE_DAY, PeriodPart, build_month_start, split_period
 
 Grouping = Literal["month", "item", "party"]
@@ -65,14 +65,17 @@ class TradeQueries:
                 key = build_entry_key(grouping)
                 conditions.append(period.build_condition(columns.date))
             sums: Sums = {name: period.sign * func.sum(columns[name]) for name in amount_keys}
-            yield select(key.label(label)).where(*conditions).group_by(key), sums
+            statement = select(key.label(label)).where(*conditions).group_by(key)
+            if period.is_whole_months:
+                statement = force_index(statement, TRADE_MONTH_TOTALS.table, TRADE_TOTAL_INDEX)
+            yield statement, sums
 
     def select_sums(
         self, params: ReportParams, grouping: Grouping, amount_keys: Sequence[str]
-    ) -> Subquery:
+    ) -> CTE:
         return add_parts(list(self.iterate_parts(params, grouping, amount_keys)))
 
-    def select_comparison(self, params: ReportParams, grouping: Grouping) -> Subquery:
+    def select_comparison(self, params: ReportParams, grouping: Grouping) -> CTE:
         """Select `qty` and `amount`, with the previous period's amount as `previous`."""
         previous_parts = [
             (statement, {"previous": sums["amount"]})

@@ -98,6 +98,16 @@ def test_rows_of_other_branches_are_absent(company, entity):
     assert fetch_result(viewer, entity, ["branch"])["row_count"] == 0
 
 
+def test_payslips_of_others_need_the_pay_permission(company):
+    run = company.post_json("/payroll-runs", {"month": "2026-06"})
+    company.post_json(f"/payroll-runs/{run['id']}/finalise")
+
+    table = fetch_result(add_user(company, "supervisor"), "payslips", ["employee", "net"])
+
+    assert (table["rows"], table["totals"]) == ([], {})
+    assert fetch_result(company, "payslips", ["net"])["row_count"] == 1
+
+
 def test_rows_of_other_companies_are_absent(company, owner):
     assert fetch_result(owner, "document_lines", ["name"])["row_count"] == 0
 

@@ -5,8 +5,14 @@ import pytest
 from dhuri.report_builder.filters import PERIOD_OPTIONS, build_date_ranges
 from tests.report_builder.factories import build_filter, fetch_result, request_result
 from tests.support.clients import add_user, create_company
-from tests.support.documents import read_error
-from tests.support.factories import create_item, create_location, create_stocked_item, move_stock
+from tests.support.documents import build_charge, create_draft, read_error
+from tests.support.factories import (
+    create_item,
+    create_location,
+    create_party,
+    create_stocked_item,
+    move_stock,
+)
 from tests.support.reports import read_cells
 from tests.support.trade_month import record_trade_month
 
@@ -66,6 +72,25 @@ def test_pages_hold_each_heading_and_subtotal_once(stockist, limit):
         cursor = page["next_cursor"]
 
     assert cells == GROUPED_STOCK
+
+
+def test_list_past_the_row_limit_has_no_partial_totals(stockist, monkeypatch):
+    monkeypatch.setattr("dhuri.report_builder.results.MAX_EXPORT_ROW_COUNT", 1)
+
+    table = fetch_result(stockist, "stock_balances", ["qty"], {"limit": 1})
+
+    assert (table["row_count"], table["totals"]) == (2, {})
+
+
+def test_lines_keep_their_order_across_pages(owner):
+    lines = [build_charge(1, name=name) for name in "ABCD"]
+    create_draft(owner, "QUOTE", create_party(owner), lines)
+
+    first_page = fetch_result(owner, "document_lines", ["name"], {"limit": 2})
+    params = {"limit": 2, "cursor": first_page["next_cursor"]}
+    rows = first_page["rows"] + fetch_result(owner, "document_lines", ["name"], params)["rows"]
+
+    assert [row["name"] for row in rows] == ["A", "B", "C", "D"]
 
 
 def test_export_ignores_the_page_limit(stockist):

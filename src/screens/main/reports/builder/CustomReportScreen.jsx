@@ -12,10 +12,15 @@ import {useRecordOpener} from '../../../../hooks/useMenu';
 import {useSaveOperation} from '../../../../hooks/useSaveOperation';
 import {deleteReportDef} from '../../../../redux/operations/reportDefs';
 import {selectCanEditReportDef, selectReportDef} from '../../../../redux/selectors/reportDefs';
-import {formatCount} from '../../../../utils/numberFormat';
 import {joinDetails} from '../../../../utils/text';
 import {useReportQuery} from '../useReportQuery';
-import {buildResultRequest, describeFilters, toDefinition, toFormValues} from './definitions';
+import {
+  buildResultRequest,
+  describeFilters,
+  describeRowCount,
+  toDefinition,
+  toFormValues,
+} from './definitions';
 import {useDatasets} from './useDatasets';
 
 const useReportDefActions = reportDef => {
@@ -90,10 +95,7 @@ const CustomReportView = ({reportDef, groupFilters}) => {
       actions={actions}
       header={
         query.data && (
-          <ReportHeadline
-            table={query.data}
-            periodText={formatCount(query.data.row_count, 'row')}
-          />
+          <ReportHeadline table={query.data} periodText={describeRowCount(query.data)} />
         )
       }>
       <QueryResult query={query}>

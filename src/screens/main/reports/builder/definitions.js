@@ -1,8 +1,10 @@
 import {buildRequest} from '../../../../services/api/requests';
+import {formatCount} from '../../../../utils/numberFormat';
 import {formatValue} from '../../../../utils/reportValues';
 
 export const MAX_COLUMN_COUNT = 20;
 export const MAX_FILTER_COUNT = 10;
+const MAX_TOTALLED_ROW_COUNT = 100_000;
 
 const OPERATOR_LABELS = {
   contains: 'Contains',
@@ -38,6 +40,11 @@ export const describeFilters = (dataset, filters) =>
     const field = findField(dataset, filter.field);
     return field ? [`${field.label}: ${describeCondition(field, filter)}`] : [];
   });
+
+export const describeRowCount = ({row_count}) =>
+  row_count > MAX_TOTALLED_ROW_COUNT
+    ? `over ${formatCount(MAX_TOTALLED_ROW_COUNT, 'row')}. For totals, add a filter or choose Totals only.`
+    : formatCount(row_count, 'row');
 
 /** Returns the ReportDefinition within a saved report or within the form's values. */
 export const toDefinition = values => ({

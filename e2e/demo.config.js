@@ -1,0 +1,3 @@
+const {buildConfig} = require('./support/config');
+
+module.exports = {...buildConfig({hasDemoCompany: true}), testDir: 'demo'};
