@@ -203,3 +203,53 @@ test('the accountant exports ITC-04 with the challans sent', async ({app, owner}
     {chnum: card.challans[0].number, itms: [{qty: 100, txval: 5000}]},
   ]);
 });
+
+test('a wrong return is reversed, which reopens its card', async ({app, owner}) => {
+  const casting = await createCasting(owner);
+  const card = await createSentCard(owner, casting, 100);
+  await owner.post(`/job-cards/${card.id}/record-return`, {
+    lines: [{item_id: casting.id, qty: 100}],
+  });
+  await app.signIn((await owner.addUser('supervisor')).email);
+  await app.openScreen('JobCardDetail', {jobCardId: card.id});
+
+  await app.pressRow('JR/');
+  await app.pressButton('Reverse');
+  await app.fillField('Reason', 'Only 10 came');
+  await app.pressButton('Reverse challan');
+  await expect(app.getText('Reversed: Only 10 came')).toBeVisible();
+  await app.pressButton('Close');
+
+  await expect(app.getLabelledValue('With them')).toContainText('100 pcs');
+});
+
+test('a store keeper cannot share a challan without its value', async ({app, owner}) => {
+  const card = await createSentCard(owner, await createCasting(owner), 100);
+  await app.signIn((await owner.addUser('store_keeper')).email);
+  await app.openScreen('JobCardDetail', {jobCardId: card.id});
+
+  await app.pressRow('JW/');
+
+  await expect(app.getText(/Ask a supervisor or the office/)).toBeVisible();
+  await expect(app.getButton('Share PDF')).toBeHidden();
+});
+
+test("a job card's QC checklist is filled in offline", async ({app, owner}) => {
+  const casting = await createCasting(owner);
+  const card = await createSentCard(owner, casting, 100);
+  await owner.post('/qc-templates', {item_id: casting.id, params: [{name: 'Bore'}]});
+  await app.signIn((await owner.addUser('supervisor')).email);
+  await app.setOffline(true);
+  await app.openScreen('JobCardDetail', {jobCardId: card.id});
+  await app.pressButton('Record return');
+  await enterReturn(app, {Accepted: '60'});
+
+  await app.pressMenuAction('QC checklist');
+  await app.pressChip('Pass');
+  await app.pressButton('Save inspection');
+  await app.setOffline(false);
+
+  await pollRecords(owner, '/qc-inspections').toMatchObject([
+    {ref_number: card.number, params: [{name: 'Bore', pass: true}]},
+  ]);
+});

@@ -160,3 +160,22 @@ test('a store keeper sees the schedule but cannot change it', async ({app, owner
   await expect(app.getText('Order finishes')).toBeVisible();
   await expect(app.getButton('Move to another machine')).toBeHidden();
 });
+
+test("a start date edited offline moves the order's operations", async ({app, owner}) => {
+  const order = await (await createPlant(owner)).createOrder();
+  await owner.post('/schedule/run');
+  await openSection(app, owner, 'Schedule');
+  await expect(app.getButton(/^Shaft · Turning/)).toBeVisible();
+  await app.setOffline(true);
+
+  await app.openScreen('WorkOrderForm', {workOrderId: order.id});
+  await app.pickDate('Start', getRelativeDate(20));
+  await app.pressButton('Save work order');
+
+  await expect(app.getRow('Lathe')).toBeVisible();
+  await expect(app.getButton(/^Shaft · Turning/)).toBeHidden();
+  await app.setOffline(false);
+  await expect
+    .poll(async () => Date.parse((await getOperation(owner, order)).scheduled_start))
+    .toBe(Date.parse(`${getRelativeDate(20)}T00:00+05:30`));
+});

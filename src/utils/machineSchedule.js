@@ -1,4 +1,4 @@
-import {countDaysBetween, formatTimestamp, getBusinessDate} from './dates';
+import {buildTimestamp, countDaysBetween, formatTimestamp, getBusinessDate} from './dates';
 import {toDecimal} from './decimal';
 import {formatCount} from './numberFormat';
 import {
@@ -110,6 +110,21 @@ export const calculateMove = (order, operationId, body, timing) => {
     operation => changedOperations.get(operation.id) ?? operation,
   );
   return {operations, ...calculatePlannedDates({...order, operations})};
+};
+
+const listWaitingOperations = order => listOpenOperations(order).filter(isOperationMovable);
+
+export const hasScheduledWork = order =>
+  listWaitingOperations(order).some(operation => operation.scheduled_start);
+
+/** As `calculateMove`, for all waiting operations of a scheduled `order` from `planned_start`. */
+export const calculateOrderMove = (order, timing) => {
+  const waitingOperations = listWaitingOperations(order);
+  const operations = order.operations.map(operation =>
+    waitingOperations.includes(operation) ? {...operation, scheduled_start: null} : operation,
+  );
+  const body = {scheduled_start: buildTimestamp(order.planned_start, '00:00')};
+  return calculateMove({...order, operations}, waitingOperations[0].id, body, timing);
 };
 
 /** Adds `isOverloaded` to one machine's `jobs`, which are intervals sorted by start. */

@@ -21,6 +21,20 @@ def build_record_filter(entity: Entity, caller: Caller) -> ColumnElement[bool]:
     return and_(entity.build_view_filter(caller), file_filter)
 
 
+def build_content_filter(entity: Entity, caller: Caller) -> ColumnElement[bool]:
+    """A file can show the amounts that are redacted from its record, as a supplier's bill does.
+
+    On such a record, match only the files that the caller uploaded.
+    """
+    restriction = entity.row_restriction
+    if restriction is None or caller.has_permission(restriction.permission):
+        return true()
+    return or_(
+        entity.table.c[restriction.selector_field].in_(restriction.unrestricted_values),
+        col(DocumentFile.user_id) == caller.user_id,
+    )
+
+
 def build_file_scope(caller: Caller) -> ColumnElement[bool]:
     """Match files whose record the caller can see. Only owners see those of deleted records."""
     if caller.is_owner:
@@ -32,7 +46,11 @@ def build_file_scope(caller: Caller) -> ColumnElement[bool]:
         *(
             and_(
                 col(DocumentFile.ref_entity) == entity.name,
-                exists().where(entity.table.c.id == ref_id, build_record_filter(entity, caller)),
+                exists().where(
+                    entity.table.c.id == ref_id,
+                    build_record_filter(entity, caller),
+                    build_content_filter(entity, caller),
+                ),
             )
             for entity in list_attachable_entities()
             if entity.is_viewable_by(caller)

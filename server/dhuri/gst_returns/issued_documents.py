@@ -3,7 +3,7 @@
 from enum import IntEnum
 from itertools import groupby
 
-from sqlalchemy import case, false, literal, select
+from sqlalchemy import case, literal, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.tables import Record
@@ -52,7 +52,7 @@ def list_issued_numbers(context: ReadContext, period: ReturnPeriod) -> list[Reco
     )
     challans, cards = JobChallan.__table__.c, JobCard.__table__.c
     challan_numbers = select(
-        literal(Nature.JOB_WORK_CHALLAN.value), challans.number, false()
+        literal(Nature.JOB_WORK_CHALLAN.value), challans.number, challans.is_reversed
     ).where(
         challans.company_id == context.company.id,
         challans.date.between(period.start_date, period.end_date),

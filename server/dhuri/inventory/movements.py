@@ -51,7 +51,8 @@ class Inflow(MovementBase):
 
 @dataclass(frozen=True)
 class ReversedInflow:
-    entered_at: datetime
+    entered_at: datetime | None
+    """None for the arrival of a transfer, whose layers keep their earlier receipt times."""
     value: Decimal
 
 

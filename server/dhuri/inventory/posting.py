@@ -19,7 +19,7 @@ from dhuri.inventory.models import Item, StockMove
 from dhuri.inventory.month_totals import add_to_month_totals
 from dhuri.inventory.movements import Inflow, Movement, Outflow, StockKey, Transfer
 from dhuri.inventory.stock_pools import StockPool, load_pools, save_pools
-from dhuri.inventory.valuation import Layer, add_value, calculate_unit_cost
+from dhuri.inventory.valuation import Layer, add_value, calculate_unit_cost, find_transferred_layers
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.posting import LedgerLine, PostingSource, post_ledger_lines
 
@@ -192,7 +192,10 @@ def take_stock(pool: StockPool, movement: Movement, unexpired_on: date | None) -
             field=movement.error_field,
         )
     if isinstance(movement, Outflow) and (inflow := movement.reversed_inflow):
-        inflow_layers = [layer for layer in layers if layer.received_at == inflow.entered_at]
+        if inflow.entered_at:
+            inflow_layers = [layer for layer in layers if layer.received_at == inflow.entered_at]
+        else:
+            inflow_layers = find_transferred_layers(layers, movement.qty, inflow.value, pool.method)
         if sum_decimals(layer.qty for layer in inflow_layers) >= movement.qty:
             return pool.take_from_layers(inflow_layers, movement.qty, inflow.value)
     return pool.take_from_layers(layers, movement.qty)

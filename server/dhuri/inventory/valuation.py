@@ -65,6 +65,24 @@ def sort_for_outflow(layers: Sequence[Layer], method: ValuationMethod) -> list[L
     )
 
 
+def find_transferred_layers(
+    layers: Sequence[Layer], qty: Decimal, value: Decimal, method: ValuationMethod
+) -> list[Layer]:
+    """Return the newest consecutively created layers that total `qty` and `value`, or none."""
+    newest_first = sorted(layers, key=lambda layer: layer.id, reverse=True)
+    start_index, total_qty, total_value = 0, ZERO, ZERO
+    for end_index, layer in enumerate(newest_first, 1):
+        total_qty += layer.qty
+        total_value += layer.value
+        while total_qty > qty:
+            total_qty -= newest_first[start_index].qty
+            total_value -= newest_first[start_index].value
+            start_index += 1
+        if total_qty == qty and (method == ValuationMethod.WAVG or total_value == value):
+            return newest_first[start_index:end_index]
+    return []
+
+
 def add_value(layers: Sequence[Layer], amount: Decimal) -> list[Layer]:
     """Spread `amount` over `layers` in proportion to their quantities."""
     shares = allocate_amount(amount, [layer.qty for layer in layers])

@@ -7,7 +7,7 @@ from dhuri.core.access import Reader, Writer, allow_read, allow_view, allow_writ
 from dhuri.core.pagination import list_page
 from dhuri.core.records import get_record
 from dhuri.documents.entities import DOCUMENTS
-from dhuri.job_work import billing, cards, materials, permissions, returns
+from dhuri.job_work import billing, cards, challan_values, materials, permissions, returns, reversal
 from dhuri.job_work.entities import JOB_CARDS
 from dhuri.job_work.itc04_export import Itc04Export, Itc04Query, build_itc04_export
 from dhuri.job_work.schemas import (
@@ -17,9 +17,11 @@ from dhuri.job_work.schemas import (
     JobCardCreate,
     JobCardQuery,
     JobCardUpdate,
+    JobChallanReversal,
     JobConsumptionEntry,
     JobMaterialEntry,
     JobReturnEntry,
+    JobValueDeclaration,
 )
 
 router = APIRouter(tags=["Job work"])
@@ -79,6 +81,22 @@ def complete_job_card(job_card_id: UUID, body: Completion, writer: ClosureWriter
 @router.post("/job-cards/{job_card_id}/cancel", response_model=JOB_CARDS.read_schema)
 def cancel_job_card(job_card_id: UUID, body: Cancellation, writer: ClosureWriter) -> Response:
     return writer.run_service(returns.cancel_job_card, job_card_id, body)
+
+
+@router.post("/job-cards/{job_card_id}/declare-values", response_model=JOB_CARDS.read_schema)
+def declare_job_values(
+    job_card_id: UUID, body: JobValueDeclaration, writer: MoveWriter
+) -> Response:
+    return writer.run_service(challan_values.declare_values, job_card_id, body)
+
+
+@router.post(
+    "/job-cards/{job_card_id}/challans/{challan_id}/reverse", response_model=JOB_CARDS.read_schema
+)
+def reverse_job_challan(
+    job_card_id: UUID, challan_id: UUID, body: JobChallanReversal, writer: ClosureWriter
+) -> Response:
+    return writer.run_service(reversal.reverse_challan, job_card_id, challan_id, body)
 
 
 @router.post("/job-work-bills", status_code=201, response_model=DOCUMENTS.read_schema)

@@ -118,6 +118,9 @@ class JobChallan(JobCardChild, table=True):
     # On both challans of a move between two subcontractors: the card at the other end.
     linked_card_id: UUID | None = columns.uuid_column()
     linked_party_id: UUID | None = columns.uuid_column()
+    # A reversed challan keeps its number, and has no lines.
+    is_reversed: bool = False
+    reversal_reason: str = columns.string_column(500)
 
 
 class JobCardItemLine(JobCardChild):

@@ -11,7 +11,7 @@ JOB_CARD_MOVE = SECTION.define_permission(
     "job_card.move", "Send and receive job work material", (*SUPERVISORS, RoleKey.STORE_KEEPER)
 )
 JOB_CARD_CLOSE = SECTION.define_permission(
-    "job_card.close", "Complete and cancel job cards", SUPERVISORS
+    "job_card.close", "Close job cards and reverse challans", SUPERVISORS
 )
 PROCESS_RATE_MANAGE = SECTION.define_permission(
     "process_rate.manage", "Set job work rates", (*SUPERVISORS, RoleKey.ACCOUNTANT)

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.gst_codes import format_quantity
-from dhuri.core.money import round_money, sum_decimals
+from dhuri.core.money import ZERO, round_money, sum_decimals
 from dhuri.inventory.models import Item
 from dhuri.inventory.valuation import calculate_share
 from dhuri.job_work.allocation import allocate_in_order, serialize_parts
@@ -77,5 +77,7 @@ def accrue_cost(card: JobCard, line: JobReturnLine) -> None:
     """Cost `line` as a difference of running totals, so that rounding does not accumulate."""
     card.received_qty += line.processed_qty
     card.rejected_qty += line.rejected_qty
-    line.cost = round_money(card.received_qty * card.rate_per_unit) - card.cost
+    if line.processed_qty:
+        # A reversed return can leave `card.cost` one paisa above the rounded total.
+        line.cost = max(round_money(card.received_qty * card.rate_per_unit) - card.cost, ZERO)
     card.cost += line.cost

@@ -19,6 +19,7 @@ from dhuri.core.schemas import (
     PositiveQuantity,
     Quantity,
     Rate,
+    Reason,
     RequestModel,
     Timestamp,
 )
@@ -118,6 +119,19 @@ class JobCardCancellation(ChallanEntry):
 
 class JobCardCompletion(JobCardCancellation):
     is_balance_lost: bool = Field(False, description="Declares the outstanding material lost.")
+
+
+class JobChallanReversal(RequestModel):
+    reason: Reason
+
+
+class JobLineValue(RequestModel):
+    line_id: UUID
+    taxable_value: Money
+
+
+class JobValueDeclaration(RequestModel):
+    lines: list[JobLineValue] = Field(min_length=1, max_length=MAX_LINE_COUNT)
 
 
 class JobBillLine(CreateModel):

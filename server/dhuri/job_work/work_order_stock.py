@@ -13,7 +13,7 @@ from dhuri.production.materials import load_held_quantities, require_components,
 from dhuri.production.order_posting import OrderPosting, start_posting
 from dhuri.production.schemas import MaterialMoveLine
 from dhuri.production.statuses import get_active_order, mark_order_started
-from dhuri.production.subcontracting import report_subcontracted_work
+from dhuri.production.subcontracting import report_subcontracted_work, withdraw_subcontracted_work
 
 
 def find_order_posting(posting: CardPosting) -> OrderPosting | None:
@@ -44,7 +44,9 @@ def issue_missing_components(
 
 
 def record_order_loss(order_posting: OrderPosting, line: JobReturnLine, value: Decimal) -> None:
-    order_posting.materials[line.source_item_id].consumed_qty += line.loss_qty
+    # The source item of a line with only scrap need not be a component.
+    if line.loss_qty:
+        order_posting.materials[line.source_item_id].consumed_qty += line.loss_qty
     order_posting.order.written_off_value += value
 
 
@@ -57,11 +59,28 @@ def report_processed_lines(
             message = f"Count this work as {order.item_name}, which {order.number} makes."
             raise InvalidInputError(message, field=f"lines.{index}.item_id")
     if any(line.processed_qty for line in lines):
-        report_subcontracted_work(
-            order_posting.context,
-            order.id,
-            operation_id,
-            cost=sum_decimals(line.cost for line in lines),
-            good_qty=sum_decimals(line.qty for line in lines),
-            rejected_qty=sum_decimals(line.rejected_qty for line in lines),
-        )
+        report_subcontracted_work(order_posting.context, order.id, operation_id, **sum_work(lines))
+
+
+def withdraw_return_lines(
+    order_posting: OrderPosting,
+    operation_id: UUID,
+    lines: Sequence[JobReturnLine],
+    lost_value: Decimal,
+) -> None:
+    """Undo `report_processed_lines` and `record_order_loss`."""
+    context, order = order_posting.context, order_posting.order
+    order.written_off_value -= lost_value
+    for line in lines:
+        if line.loss_qty:
+            order_posting.materials[line.source_item_id].consumed_qty -= line.loss_qty
+    if any(line.processed_qty for line in lines):
+        withdraw_subcontracted_work(context, order.id, operation_id, **sum_work(lines))
+
+
+def sum_work(lines: Sequence[JobReturnLine]) -> dict[str, Decimal]:
+    return {
+        "cost": sum_decimals(line.cost for line in lines),
+        "good_qty": sum_decimals(line.qty for line in lines),
+        "rejected_qty": sum_decimals(line.rejected_qty for line in lines),
+    }

@@ -1,16 +1,18 @@
-"""Moves one operation by hand."""
+"""Moves one operation by hand, or all of an order's when its start date is edited."""
 
-from datetime import timedelta
+from collections.abc import Sequence
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from dhuri.core.context import WriteContext
-from dhuri.core.dates import get_current_time
+from dhuri.core.dates import get_current_time, get_day_start
 from dhuri.core.errors import ConflictError, InvalidInputError, NotFoundError
 from dhuri.maintenance.models import Machine
 from dhuri.planning.jobs import SCHEDULED_STATUSES, build_job, load_calendars, update_planned_dates
 from dhuri.planning.schemas import OperationMove
 from dhuri.planning.sequencing import book_job
 from dhuri.planning.work_calendar import HORIZON_DAYS
+from dhuri.production.date_listeners import register_start_date_listener
 from dhuri.production.models import OperationStatus, WorkOrder, WorkOrderOperation
 from dhuri.production.statuses import OPERATION_TRANSITIONS, ORDER_TRANSITIONS
 
@@ -23,8 +25,7 @@ def move_operation(
     Other orders neither move nor block it, so an offline move has the result that the device
     showed. The app marks any overlap as an overload.
     """
-    now = get_current_time()
-    if body.scheduled_start > now + timedelta(days=HORIZON_DAYS):
+    if body.scheduled_start > get_current_time() + timedelta(days=HORIZON_DAYS):
         raise InvalidInputError("Choose a date within two years.", field="scheduled_start")
     order = context.get_row(WorkOrder, work_order_id)
     ORDER_TRANSITIONS.require_status(order, *SCHEDULED_STATUSES)
@@ -37,8 +38,34 @@ def move_operation(
         assign_machine(order, moved, context.get_row(Machine, body.machine_id, "machine_id"))
 
     routing = [row for row in operations if row.status != OperationStatus.FINISHED]
+    book_operations(context, order, routing, moved, body.scheduled_start)
+    return order
+
+
+def move_order_operations(context: WriteContext, order: WorkOrder) -> None:
+    """Book the waiting operations of a scheduled order one after another from `planned_start`."""
+    operations = context.list_children(WorkOrderOperation, order.id)
+    routing = [row for row in operations if row.status != OperationStatus.FINISHED]
+    waiting_operations = [row for row in routing if row.status != OperationStatus.RUNNING]
+    is_scheduled = any(operation.scheduled_start for operation in waiting_operations)
+    if is_scheduled and order.status in SCHEDULED_STATUSES:
+        for operation in waiting_operations:
+            operation.scheduled_start = None
+        start = get_day_start(order.planned_start)
+        book_operations(context, order, routing, waiting_operations[0], start)
+
+
+def book_operations(
+    context: WriteContext,
+    order: WorkOrder,
+    routing: Sequence[WorkOrderOperation],
+    moved: WorkOrderOperation,
+    requested_start: datetime,
+) -> None:
+    """Book `moved`, and each later operation of `routing` that is unscheduled or too early."""
+    now = get_current_time()
     calendars = load_calendars(context, order.branch_id, {row.machine_id for row in routing})
-    earliest_start = max(body.scheduled_start, now)
+    earliest_start = max(requested_start, now)
     moved.scheduled_start = None
     for operation in routing:
         is_movable = (
@@ -50,7 +77,6 @@ def move_operation(
             operation.scheduled_start, operation.scheduled_end = book_job(job, earliest_start, [])
         earliest_start = max(earliest_start, operation.scheduled_end or now)
     update_planned_dates(order, routing)
-    return order
 
 
 def assign_machine(order: WorkOrder, operation: WorkOrderOperation, machine: Machine) -> None:
@@ -61,3 +87,6 @@ def assign_machine(order: WorkOrder, operation: WorkOrderOperation, machine: Mac
     if machine.archived:
         raise ConflictError(f"{machine.name} is archived.", field="machine_id")
     operation.machine_id = machine.id
+
+
+register_start_date_listener(move_order_operations)

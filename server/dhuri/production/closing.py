@@ -76,8 +76,9 @@ def close_order(
     require_closed_job_cards(operations)
     order = posting.order
     ORDER_TRANSITIONS.change_status(order, status)
-    order.closed_at = posting.entered_at
     stop_operations(posting, operations)
+    # Set after the last run is logged, because `closed_at` fixes the operations' costs.
+    order.closed_at = posting.entered_at
     unabsorbed_cost = ZERO
     for operation in operations:
         unabsorbed_cost += operation.cost - operation.absorbed_cost

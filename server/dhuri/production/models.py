@@ -196,6 +196,8 @@ class WorkOrderOperation(WorkOrderChild, OperationDefinition, table=True):
     scheduled_end: datetime.datetime | None = columns.optional_timestamp_column()
     status: OperationStatus = columns.enum_column(OperationStatus, OperationStatus.PENDING)
     status_changed_at: datetime.datetime | None = columns.optional_timestamp_column()
+    # A start that synced after the order closed. It leaves `status` unchanged.
+    late_run_started_at: datetime.datetime | None = columns.optional_timestamp_column()
     # The user who last started it.
     operator_id: UUID | None = columns.uuid_column()
     pause_reason: str = columns.string_column(500)

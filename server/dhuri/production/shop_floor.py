@@ -26,11 +26,14 @@ from dhuri.production.statuses import OPERATION_TRANSITIONS, get_active_order, m
 def start_operation(
     context: WriteContext, work_order_id: UUID, operation_id: UUID, body: ProductionEntry
 ) -> WorkOrder:
-    order = get_active_order(context, work_order_id)
+    order = get_entry_order(context, work_order_id, body.at)
     operation = get_operation(context, order, operation_id)
     if operation.is_subcontracted:
         raise ConflictError(f"{operation.process} is done by a subcontractor, so it is not timed.")
-    change_operation_status(context, order, operation, OperationStatus.RUNNING, body.at)
+    if order.closed_at:
+        operation.late_run_started_at = resolve_change_time(operation, body.at)
+    else:
+        change_operation_status(context, order, operation, OperationStatus.RUNNING, body.at)
     operation.operator_id = context.caller.user_id
     return order
 
@@ -38,9 +41,9 @@ def start_operation(
 def pause_operation(
     context: WriteContext, work_order_id: UUID, operation_id: UUID, body: OperationPause
 ) -> WorkOrder:
-    order = get_active_order(context, work_order_id)
+    order = get_entry_order(context, work_order_id, body.at)
     operation = get_operation(context, order, operation_id)
-    change_operation_status(context, order, operation, OperationStatus.PAUSED, body.at, body.reason)
+    end_run(context, order, operation, OperationStatus.PAUSED, body.at, body.reason)
     return order
 
 
@@ -49,7 +52,7 @@ def record_count(
 ) -> WorkOrder:
     if not (body.good_qty or body.rejected_qty):
         raise InvalidInputError("Enter a good or a rejected count.", field="good_qty")
-    order = get_active_order(context, work_order_id)
+    order = get_entry_order(context, work_order_id, body.at)
     add_count(context, order, get_operation(context, order, operation_id), body)
     return order
 
@@ -57,13 +60,19 @@ def record_count(
 def finish_operation(
     context: WriteContext, work_order_id: UUID, operation_id: UUID, body: OperationCountEntry
 ) -> WorkOrder:
-    order = get_active_order(context, work_order_id)
+    order = get_entry_order(context, work_order_id, body.at)
     operation = get_operation(context, order, operation_id)
     require_closed_job_cards([operation])
-    change_operation_status(context, order, operation, OperationStatus.FINISHED, body.at)
+    end_run(context, order, operation, OperationStatus.FINISHED, body.at)
     if body.good_qty or body.rejected_qty:
         add_count(context, order, operation, body)
     return order
+
+
+def get_entry_order(context: ReadContext, work_order_id: UUID, at: datetime | None) -> WorkOrder:
+    """An entry with `at` was recorded on a device, and may sync after its order has closed."""
+    order = context.get_row(WorkOrder, work_order_id)
+    return order if at and order.closed_at else get_active_order(context, work_order_id)
 
 
 def get_operation(context: ReadContext, order: WorkOrder, operation_id: UUID) -> WorkOrderOperation:
@@ -80,6 +89,24 @@ def require_closed_job_cards(operations: Iterable[WorkOrderOperation]) -> None:
             raise ConflictError(message, code="has_job_card")
 
 
+def end_run(
+    context: WriteContext,
+    order: WorkOrder,
+    operation: WorkOrderOperation,
+    status: OperationStatus,
+    at: datetime | None,
+    pause_reason: str = "",
+) -> None:
+    """Apply a pause or a finish. QC or another device may have finished the operation first."""
+    if started_at := operation.late_run_started_at:
+        ended_at = max(resolve_entry_time(at), started_at)
+        log_run(context, order, operation, started_at, ended_at, pause_reason)
+        operation.late_run_started_at = None
+        operation.status, operation.status_changed_at = OperationStatus.FINISHED, ended_at
+    elif not (order.closed_at or (at and operation.status == OperationStatus.FINISHED)):
+        change_operation_status(context, order, operation, status, at, pause_reason)
+
+
 def change_operation_status(
     context: WriteContext,
     order: WorkOrder,
@@ -89,27 +116,48 @@ def change_operation_status(
     pause_reason: str = "",
 ) -> None:
     """Change the status, and log the run that the change ends."""
-    entered_at = resolve_entry_time(at)
-    previous_change_at = operation.status_changed_at or entered_at
-    # Two devices' clocks can disagree, and runs must neither overlap nor be negative.
-    changed_at = max(entered_at, previous_change_at)
+    changed_at = resolve_change_time(operation, at)
+    previous_change_at = operation.status_changed_at or changed_at
     was_running = operation.status == OperationStatus.RUNNING
     OPERATION_TRANSITIONS.change_status(operation, status)
     operation.status_changed_at = changed_at
     operation.pause_reason = pause_reason
     mark_order_started(order)
     if was_running:
-        time_log = OperationTimeLog(
-            **build_entry_record(order, operation, previous_change_at),
-            user_id=operation.operator_id,
-            started_at=previous_change_at,
-            ended_at=changed_at,
-            minutes=count_minutes(changed_at - previous_change_at),
-            pause_reason=pause_reason,
-        )
-        operation.actual_minutes += time_log.minutes
+        log_run(context, order, operation, previous_change_at, changed_at, pause_reason)
+
+
+def resolve_change_time(operation: WorkOrderOperation, at: datetime | None) -> datetime:
+    """Two devices' clocks can disagree, and runs must neither overlap nor be negative."""
+    entered_at = resolve_entry_time(at)
+    return max(entered_at, operation.status_changed_at or entered_at)
+
+
+def log_run(
+    context: WriteContext,
+    order: WorkOrder,
+    operation: WorkOrderOperation,
+    started_at: datetime,
+    ended_at: datetime,
+    pause_reason: str,
+) -> None:
+    time_log = OperationTimeLog(
+        **build_entry_record(order, operation, started_at),
+        user_id=operation.operator_id,
+        started_at=started_at,
+        ended_at=ended_at,
+        minutes=count_minutes(ended_at - started_at),
+        pause_reason=pause_reason,
+    )
+    operation.actual_minutes += time_log.minutes
+    update_operation_cost(order, operation)
+    context.add_row(time_log)
+
+
+def update_operation_cost(order: WorkOrder, operation: WorkOrderOperation) -> None:
+    """The cost of a closed order is posted, so a late entry leaves it unchanged."""
+    if not order.closed_at:
         operation.cost = calculate_accrued_cost(order, operation)
-        context.add_row(time_log)
 
 
 def add_count(
@@ -130,7 +178,7 @@ def add_count(
     operation.rejected_qty += body.rejected_qty
     if operation.good_qty < 0 or operation.rejected_qty < 0:
         raise ConflictError("That takes off more than was counted.", field="good_qty")
-    operation.cost = calculate_accrued_cost(order, operation)
+    update_operation_cost(order, operation)
     mark_order_started(order)
 
     counted_at = resolve_entry_time(body.at)

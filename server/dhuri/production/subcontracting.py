@@ -80,6 +80,29 @@ def report_subcontracted_work(
     operation.cost = calculate_accrued_cost(order, operation)
 
 
+def withdraw_subcontracted_work(
+    context: WriteContext,
+    work_order_id: UUID,
+    operation_id: UUID,
+    *,
+    cost: Decimal,
+    good_qty: Decimal,
+    rejected_qty: Decimal,
+) -> None:
+    """Undo one call of `report_subcontracted_work`, unless QC has received its units."""
+    order = get_active_order(context, work_order_id)
+    operation = get_operation(context, order, operation_id)
+    operation.good_qty -= good_qty
+    operation.rejected_qty -= rejected_qty
+    remaining_qty = operation.good_qty + operation.rejected_qty
+    remaining_cost = (operation.job_card_cost or ZERO) - cost
+    if order.inspected_qty > remaining_qty or operation.absorbed_cost > remaining_cost:
+        message = f"These pieces have been through QC on {order.number}."
+        raise ConflictError(message, code="already_inspected")
+    operation.job_card_cost = remaining_cost if remaining_qty else None
+    operation.cost = calculate_accrued_cost(order, operation)
+
+
 def require_returned_units(
     order: WorkOrder, operations: Iterable[WorkOrderOperation], lot_qty: Decimal
 ) -> None:

@@ -14,6 +14,7 @@ from dhuri.custom_fields.values import CustomFieldSet
 from dhuri.inventory.models import Item
 from dhuri.maintenance.models import Machine
 from dhuri.production.bom_copy import copy_boms, rescale_order
+from dhuri.production.date_listeners import notify_start_date_change
 from dhuri.production.materials import get_store
 from dhuri.production.models import Bom, WorkOrder, WorkOrderStatus
 from dhuri.production.sales_orders import link_sales_orders
@@ -78,6 +79,7 @@ def update_work_order(
     # A detached copy is validated, so that autoflush cannot write an unchecked id.
     changed_order = WorkOrder(**order.model_dump() | body.get_changes())
     validate_orders(context, [changed_order])
+    is_moved = changed_order.planned_start != order.planned_start
     is_resized = changed_order.qty != order.qty
     if is_resized and changed_order.qty <= order.recorded_qty:
         recorded_qty = format_quantity(order.recorded_qty, order.uom)
@@ -91,6 +93,8 @@ def update_work_order(
     elif is_resized:
         rescale_order(context, order)
         resume_production(order)
+    if is_moved:
+        notify_start_date_change(context, order)
     return order
 
 

@@ -3,7 +3,7 @@ import pytest
 from tests.attachments.factories import attach_file, send_upload
 from tests.production.factories import create_machine
 from tests.support.clients import add_user, create_company
-from tests.support.factories import create_branch
+from tests.support.factories import create_branch, create_item, create_party
 
 HIDDEN = {"list": False, "sync": False, "record": 404, "content": 404}
 VISIBLE = {"list": True, "sync": True, "record": 200, "content": 200}
@@ -89,3 +89,30 @@ def test_synced_file_follows_its_record_to_another_branch(owner):
     assert old_branch_page["deletions"]["document_files"] == [file_id]
     assert [record["id"] for record in new_branch_page["changes"]["document_files"]] == [file_id]
     assert "document_files" not in new_branch_page["deletions"]
+
+
+@pytest.fixture
+def goods_receipt(owner):
+    lines = [{"item_id": create_item(owner)["id"], "qty": 1, "rate": 60}]
+    party_id = create_party(owner, type="supplier")["id"]
+    body = {"kind": "GOODS_RECEIPT", "party_id": party_id, "lines": lines}
+    return owner.post_json("/documents", body)
+
+
+@pytest.mark.parametrize(
+    ("role", "expected_visibility"), [("store_keeper", HIDDEN), ("accountant", VISIBLE)]
+)
+def test_file_of_a_purchase_needs_the_cost_permission(
+    owner, goods_receipt, role, expected_visibility
+):
+    supplier_bill = attach_file(owner, "document", goods_receipt)
+
+    assert describe_visibility(add_user(owner, role), supplier_bill) == expected_visibility
+
+
+def test_store_keeper_sees_their_own_file_on_a_purchase(owner, goods_receipt):
+    store_keeper = add_user(owner, "store_keeper")
+
+    photo = attach_file(store_keeper, "document", goods_receipt)
+
+    assert describe_visibility(store_keeper, photo) == VISIBLE

@@ -1,3 +1,4 @@
+from tests.support.clients import read_success
 from tests.support.factories import create_party
 
 
@@ -68,3 +69,12 @@ def build_bill(*cards, **line_fields):
 
 def bill_cards(client, *cards, **line_fields):
     return client.post_json("/job-work-bills", build_bill(*cards, **line_fields))
+
+
+def request_reversal(client, card, challan_index=-1):
+    action = f"challans/{card['challans'][challan_index]['id']}/reverse"
+    return request_card_action(client, card, action, reason="Wrong quantity")
+
+
+def reverse_challan(client, card, challan_index=-1):
+    return read_success(request_reversal(client, card, challan_index))

@@ -4,6 +4,8 @@ from tests.job_work.factories import (
     create_job_worker,
     record_return,
     request_return,
+    request_reversal,
+    reverse_challan,
     run_card_action,
     send_material,
     send_onward,
@@ -172,3 +174,24 @@ def test_card_cancelled_without_work_returns_the_operation_to_the_shop_floor(
     request_operation_action(owner, order, "record-count", good_qty=4)
 
     assert get_order(owner, order)["operations"][0]["cost"] == "16.00"
+
+
+def test_reversed_return_leaves_the_operation_and_accounts_as_before(
+    owner, order, order_card, shaft, steel
+):
+    expected_balances = get_account_balances(owner)
+    material_fields = {"source_item_id": steel["id"], "consumed_qty": 20, "loss_qty": 2}
+
+    reverse_challan(owner, record_return(owner, order_card, shaft, 10, **material_fields))
+
+    operation = get_order(owner, order)["operations"][0]
+    fields = read_fields(operation, "good_qty", "job_card_cost", "open_job_card_count")
+    assert fields == ("0.000", None, 1)
+    assert get_account_balances(owner) == expected_balances
+
+
+def test_inspected_return_is_not_reversed(owner, order, order_card, shaft, steel):
+    card = record_return(owner, order_card, shaft, 10, source_item_id=steel["id"], consumed_qty=22)
+    produce_lot(owner, order, 4)
+
+    assert request_reversal(owner, card).status_code == 409

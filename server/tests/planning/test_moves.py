@@ -71,3 +71,29 @@ def test_move_needs_permission_and_branch(owner, order):
 
     assert send_move(store_keeper, order, 0, "2030-01-09 09:00").status_code == 403
     assert send_move(outsider, order, 0, "2030-01-09 09:00").status_code == 404
+
+
+def set_start_date(client, order, start_date):
+    body = {"planned_start": start_date, "planned_end": start_date}
+    return client.patch_json(f"/work-orders/{order['id']}", body)
+
+
+def test_edited_start_date_moves_the_operations_to_the_next_working_day(owner, order):
+    edited = set_start_date(owner, order, "2030-01-13")
+
+    assert get_intervals(owner, order) == [("14 09:00", "14 11:00"), ("14 11:00", "14 12:00")]
+    assert read_fields(edited, "planned_start", "planned_end") == ("2030-01-14", "2030-01-14")
+
+
+def test_earlier_start_date_advances_every_operation(owner, order):
+    set_start_date(owner, order, "2030-01-10")
+
+    set_start_date(owner, order, "2030-01-08")
+
+    assert get_intervals(owner, order) == [("08 09:00", "08 11:00"), ("08 11:00", "08 12:00")]
+
+
+def test_edited_start_date_leaves_an_unscheduled_order_unscheduled(owner, lathe):
+    order = create_routed_order(owner, build_operation(lathe, 12))
+
+    assert set_start_date(owner, order, "2030-01-10")["operations"][0]["scheduled_start"] is None

@@ -116,3 +116,49 @@ def test_operation_left_running_is_not_charged_for_the_wait_for_qc(owner, order)
     [operation] = inspect_output(owner, order, 10)["operations"]
 
     assert operation["actual_minutes"] == "45.000"
+
+
+@pytest.fixture
+def completed_order(owner, order):
+    return produce_lot(owner, order, 10)
+
+
+def test_entries_synced_after_completion_keep_their_time_and_counts(owner, completed_order):
+    send_entry(owner, completed_order, "start", "04:00")
+    send_entry(owner, completed_order, "pause", "04:50", reason="Tool change")
+    send_entry(owner, completed_order, "record-count", "04:55", good_qty=4)
+    send_entry(owner, completed_order, "start", "05:10")
+
+    response = send_entry(owner, completed_order, "finish", "05:50", good_qty=6)
+
+    [operation] = response.json()["operations"]
+    assert (operation["actual_minutes"], operation["good_qty"]) == ("90.000", "10.000")
+    assert len(owner.list_records("/operation-time-logs")) == 2
+
+
+def test_entries_synced_after_completion_leave_the_cost_unchanged(owner, completed_order):
+    send_entry(owner, completed_order, "start", "04:00")
+
+    order = send_entry(owner, completed_order, "finish", "05:30", good_qty=10).json()
+
+    assert (order["output_value"], order["operations"][0]["cost"]) == ("1700.00", "600.00")
+
+
+def test_start_synced_after_completion_leaves_nothing_running(owner, completed_order):
+    order = send_entry(owner, completed_order, "start", "04:00").json()
+
+    assert (order["status"], order["operations"][0]["status"]) == ("completed", "pending")
+
+
+def test_finish_of_a_run_that_completion_stopped_adds_only_its_counts(owner, order):
+    send_entry(owner, order, "start", "04:00")
+    run_action(owner, order, "record-output", qty=10, at="2026-10-01T04:45:00Z")
+    inspect_output(owner, order, 10)
+
+    [operation] = send_entry(owner, order, "finish", "04:50", good_qty=10).json()["operations"]
+
+    assert (operation["actual_minutes"], operation["good_qty"]) == ("45.000", "10.000")
+
+
+def test_entry_without_a_device_time_is_refused_after_completion(owner, completed_order):
+    assert send_entry(owner, completed_order, "start").json()["code"] == "invalid_status"

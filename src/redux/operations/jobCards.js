@@ -124,3 +124,21 @@ export const createJobBill = (state, body) => {
     optimistic_changes: [...optimistic_changes, ...cardChanges],
   };
 };
+
+/** @param {Schemas['JobValueDeclaration']} body */
+export const declareJobValues = (card, body) => {
+  const valuesByLineId = new Map(body.lines.map(line => [line.line_id, line.taxable_value]));
+  const applyValue = line =>
+    valuesByLineId.has(line.id) ? {...line, taxable_value: valuesByLineId.get(line.id)} : line;
+  const options = buildCardOptions(card, body);
+  return {
+    request: buildRequest('POST', '/job-cards/{job_card_id}/declare-values', options),
+    summary: buildCardSummary('Challan value added', card),
+    optimistic_changes: [
+      changeCard(card, {
+        out_lines: card.out_lines.map(applyValue),
+        in_lines: card.in_lines.map(applyValue),
+      }),
+    ],
+  };
+};

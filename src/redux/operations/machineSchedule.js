@@ -1,19 +1,11 @@
 import {buildRequest} from '../../services/api/requests';
-import {getBusinessDate} from '../../utils/dates';
 import {calculateMove} from '../../utils/machineSchedule';
-import {toEpochMinutes} from '../../utils/workCalendar';
-import {selectCalendarLookup} from '../selectors/machineSchedule';
-import {getServerTimestamp} from '../selectors/session';
+import {selectMoveTiming} from '../selectors/moveTiming';
 import {buildOrderSummary, changeOrder} from './workOrders';
 
 /** Returns the fields of the job's order after the move, or null past the calendar's horizon. */
-export const previewMove = (state, {order, operation}, body) => {
-  const timestamp = getServerTimestamp(state);
-  return calculateMove(order, operation.id, body, {
-    getCalendar: selectCalendarLookup(state, order.branch_id, getBusinessDate(timestamp)),
-    now: toEpochMinutes(timestamp),
-  });
-};
+export const previewMove = (state, {order, operation}, body) =>
+  calculateMove(order, operation.id, body, selectMoveTiming(state, order.branch_id));
 
 /**
  * Returns null where `previewMove` does.

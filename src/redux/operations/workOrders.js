@@ -2,6 +2,7 @@ import {buildRequest} from '../../services/api/requests';
 import {insertRecord, updateRecord} from '../../services/sync/optimisticChanges';
 import {scaleBomQty} from '../../utils/boms';
 import {addDeltas, toDecimal} from '../../utils/decimal';
+import {calculateOrderMove, hasScheduledWork} from '../../utils/machineSchedule';
 import {formatQuantity} from '../../utils/numberFormat';
 import {joinDetails} from '../../utils/text';
 import {getInspectedQty, getUninspectedQty} from '../../utils/workOrders';
@@ -9,6 +10,7 @@ import {selectBom} from '../selectors/boms';
 import {selectLocation} from '../selectors/company';
 import {selectDocument} from '../selectors/documents';
 import {selectItem} from '../selectors/items';
+import {selectMoveTiming} from '../selectors/moveTiming';
 import {copyBom, rescaleLines} from './workOrderLines';
 import {applyMaterialFlows, consumeMaterials} from './workOrderStock';
 
@@ -80,11 +82,16 @@ export const updateWorkOrder = (state, order, body) => {
   const bom = order.status === 'planned' && selectBom(state, order.bom_id);
   const resizedFields = body.qty && {...rescaleLines(state, changedOrder), ...markResumed(order)};
   const derivedFields = bom ? copyBom(state, changedOrder, bom) : resizedFields;
+  const editedOrder = {...changedOrder, ...derivedFields};
+  const movedFields =
+    editedOrder.planned_start !== order.planned_start &&
+    hasScheduledWork(editedOrder) &&
+    calculateOrderMove(editedOrder, selectMoveTiming(state, order.branch_id));
   const params = getOrderParams(order);
   return {
     request: buildRequest('PATCH', '/work-orders/{work_order_id}', {params, body}),
     summary: buildOrderSummary('Work order changed', order),
-    optimistic_changes: [changeOrder(order, {...body, ...derivedFields})],
+    optimistic_changes: [changeOrder(order, {...body, ...derivedFields, ...movedFields})],
   };
 };
 

@@ -4,6 +4,7 @@ import {getUninspectedLineQty, listInspectableLines} from '../../utils/quality';
 import {getUninspectedQty} from '../../utils/workOrders';
 import {selectDocument} from './documents';
 import {selectItemsById} from './items';
+import {selectJobCard} from './jobCards';
 import {createRecordSelectors} from './records';
 import {selectWorkOrder} from './workOrders';
 
@@ -53,15 +54,20 @@ const selectReceiptLot = (state, {refId, refLineId}) => {
   return line && {record: receipt, line, itemId: line.item_id, qty};
 };
 
+const selectJobCardLot = (state, {refId, itemId}) => {
+  const card = selectJobCard(state, refId);
+  return card && {record: card, itemId};
+};
+
 const LOT_SELECTORS = {
   work_order: selectWorkOrderLot,
   document: selectReceiptLot,
-  job_card: (_, {itemId}) => ({itemId}),
+  job_card: selectJobCardLot,
 };
 
 /**
  * Selects what waits for QC on `reference`, which is `{refType, refId, refLineId, itemId}`. Returns
- * `{record, line, itemId, qty}`. A job card has only `itemId`, because its QC moves no stock.
+ * `{record, line, itemId, qty}`. A job card has no `qty`, because its QC moves no stock.
  */
 export const selectInspectionLot = (state, reference) =>
   LOT_SELECTORS[reference.refType](state, reference);

@@ -1,19 +1,12 @@
 import {buildRequest} from '../../services/api/requests';
 import {buildPortalFile} from '../../services/exports/portalFile';
-import {requestSync} from './queue';
-import {sendServerRequest} from './server';
+import {sendBetweenSyncs} from './syncedRequests';
 
 // Only the server calculates pay, so these are not queued. Each rejects with an ApiError.
 
 const PAYROLL_TIMEOUT_MS = 60_000;
 
-/** Syncs before, so that queued attendance is counted, and after, to bring the result. */
-const sendPayrollRequest = request => async dispatch => {
-  await dispatch(requestSync());
-  const response = await dispatch(sendServerRequest({...request, timeoutMs: PAYROLL_TIMEOUT_MS}));
-  await dispatch(requestSync());
-  return response;
-};
+const sendPayrollRequest = request => sendBetweenSyncs({...request, timeoutMs: PAYROLL_TIMEOUT_MS});
 
 export const createPayrollRun = month =>
   sendPayrollRequest(buildRequest('POST', '/payroll-runs', {body: {month}}));

@@ -219,6 +219,7 @@ def upgrade() -> None:
         sa.Column("scheduled_end", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("status_changed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("late_run_started_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("operator_id", sa.BINARY(16), nullable=True),
         sa.Column("pause_reason", sa.String(500), nullable=False),
         sa.Column("actual_minutes", sa.Numeric(precision=18, scale=3), nullable=False),

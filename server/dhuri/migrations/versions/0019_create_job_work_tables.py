@@ -156,6 +156,8 @@ def upgrade() -> None:
         sa.Column("notes", sa.String(500), nullable=False),
         sa.Column("linked_card_id", sa.BINARY(16), nullable=True),
         sa.Column("linked_party_id", sa.BINARY(16), nullable=True),
+        sa.Column("is_reversed", sa.Boolean(), nullable=False),
+        sa.Column("reversal_reason", sa.String(500), nullable=False),
         sa.ForeignKeyConstraint(
             ["job_card_id"], ["job_cards.id"], name=op.f("fk_job_challans_job_card_id")
         ),

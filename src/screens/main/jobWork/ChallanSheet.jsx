@@ -1,5 +1,7 @@
+import {useState} from 'react';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import Columns from '../../../components/Columns';
 import DetailLine from '../../../components/DetailLine';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
@@ -20,6 +22,12 @@ import {
   listReturnDetails,
 } from '../../../utils/jobCards';
 import {formatMoney, formatQuantity} from '../../../utils/numberFormat';
+import ChallanReversalSheet from './ChallanReversalSheet';
+import ChallanValueSheet from './ChallanValueSheet';
+
+const HIDDEN_VALUE_MESSAGE =
+  'A challan must show the value of the goods. Ask a supervisor or the office to print this one.';
+const MISSING_VALUE_MESSAGE = 'A challan must show the value of the goods before it is shared.';
 
 const listMaterialDetails = line => [
   {label: 'Quantity', value: formatQuantity(line.qty, line.uom)},
@@ -32,6 +40,16 @@ const ChallanSheet = ({state, card, challan, onClose}) => {
   const {sharePdf} = useShare();
   const openLinkedCard = useRecordOpener()('job_card', challan.linked_card_id);
   const canViewCost = usePermission('stock.view_cost');
+  const canMove = usePermission('job_card.move');
+  const canClose = usePermission('job_card.close');
+  const [openForm, setOpenForm] = useState(null);
+  const lines = listChallanLines(card, challan);
+  const isValueHidden = challan.is_issued && isOutward(card) && !canViewCost;
+  // CGST rule 55 requires a taxable value on every line of a challan that the company issues.
+  const unvaluedLines = lines.filter(
+    line => challan.is_issued && (isValueHidden || !Number(line.taxable_value)),
+  );
+  const isOnwardArrival = challan.kind === 'material' && challan.linked_card_id;
   const itemsById = selectItemsById(state);
   const linkedParty = selectParty(state, challan.linked_party_id);
   const title = `${challan.is_issued ? 'Challan' : 'Receipt'} ${formatJobNumber(challan)}`;
@@ -63,11 +81,44 @@ const ChallanSheet = ({state, card, challan, onClose}) => {
           {label: 'Against', value: describeSettlements(card, line)},
         ];
 
+  const closeForm = () => setOpenForm(null);
+  if (openForm === 'reversal') {
+    return <ChallanReversalSheet card={card} challan={challan} onClose={closeForm} />;
+  }
+  if (openForm === 'value') {
+    return <ChallanValueSheet card={card} lines={unvaluedLines} onClose={closeForm} />;
+  }
+
+  const buttons = [
+    canClose &&
+      challan.number &&
+      !isOnwardArrival && {
+        label: 'Reverse',
+        variant: 'secondary',
+        onPress: () => setOpenForm('reversal'),
+      },
+    unvaluedLines.length > 0 &&
+      canMove &&
+      !isValueHidden && {label: 'Add value', onPress: () => setOpenForm('value')},
+    unvaluedLines.length === 0 && {
+      label: 'Share PDF',
+      icon: 'share-variant-outline',
+      onPress: handleShare,
+    },
+  ].filter(Boolean);
+  const footer = !challan.is_reversed && buttons.length > 0 && (
+    <Columns gap="sm">
+      {buttons.map(button => (
+        <Button key={button.label} {...button} />
+      ))}
+    </Columns>
+  );
+
   return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      footer={<Button icon="share-variant-outline" label="Share PDF" onPress={handleShare} />}>
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      {challan.is_reversed && (
+        <Notice icon="close-circle-outline" message={`Reversed: ${challan.reversal_reason}`} />
+      )}
       {!challan.number && (
         <Notice
           tone="warning"
@@ -75,10 +126,11 @@ const ChallanSheet = ({state, card, challan, onClose}) => {
           message="The PDF is a draft until this syncs and gets its number."
         />
       )}
-      {challan.is_issued && isOutward(card) && !canViewCost && (
+      {unvaluedLines.length > 0 && (
         <Notice
-          icon="eye-off-outline"
-          message="Your PDF leaves the value blank. Have it filled in, or printed by the office."
+          tone="warning"
+          icon="alert-outline"
+          message={isValueHidden ? HIDDEN_VALUE_MESSAGE : MISSING_VALUE_MESSAGE}
         />
       )}
       {linkedParty && (
@@ -93,7 +145,7 @@ const ChallanSheet = ({state, card, challan, onClose}) => {
       <DetailLine label="Their challan" value={challan.party_challan_number} />
       <DetailLine label="Vehicle" value={challan.vehicle_number} />
       <DetailLine label="Notes" value={challan.notes} />
-      {listChallanLines(card, challan).map(line => (
+      {lines.map(line => (
         <Card key={line.id} title={line.item_name}>
           {listDetails(line).map(detail => (
             <DetailLine key={detail.label} {...detail} />

@@ -47,7 +47,9 @@ const describeChallan = (state, card, challan) => {
     iconTone: challan.is_issued ? 'info' : 'success',
     title: linkedParty ? `${linkLabel} ${linkedParty.name}` : label,
     detail: formatJobNumber(challan),
-    ...describeLines(listChallanLines(card, challan)),
+    ...(challan.is_reversed
+      ? {badge: {label: 'Reversed'}}
+      : describeLines(listChallanLines(card, challan))),
   };
 };
 

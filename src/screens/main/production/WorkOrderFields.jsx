@@ -18,6 +18,7 @@ import {selectStockLookup} from '../../../redux/selectors/stock';
 import {scaleBomQty} from '../../../utils/boms';
 import {parseDecimal} from '../../../utils/decimal';
 import {UNITS} from '../../../utils/gstCodes';
+import {hasScheduledWork} from '../../../utils/machineSchedule';
 import {formatQuantity} from '../../../utils/numberFormat';
 import {MAX_LENGTHS} from '../../../utils/validation';
 import {getShortageBadge} from '../../../utils/workOrders';
@@ -60,6 +61,7 @@ const WorkOrderFields = ({order}) => {
   const canViewStock = usePermission('stock.view');
   const branchId = locationsById.get(locationId)?.branch_id;
   const qty = parseDecimal(qtyText);
+  const isScheduled = order && hasScheduledWork(order);
 
   const validateQty = text =>
     order && !parseDecimal(text).eq(order.qty) && parseDecimal(text).lte(order.recorded_qty)
@@ -92,8 +94,16 @@ const WorkOrderFields = ({order}) => {
         validate={validateQty}
       />
       <Columns>
-        <DateField name="planned_start" label="Start" isRequired onChange={handleStartChange} />
-        <DateField name="planned_end" label="End" isRequired validate={validateEndDate} />
+        <DateField
+          name="planned_start"
+          label="Start"
+          hint={isScheduled ? 'Its operations and its end move with this date.' : undefined}
+          isRequired
+          onChange={handleStartChange}
+        />
+        {!isScheduled && (
+          <DateField name="planned_end" label="End" isRequired validate={validateEndDate} />
+        )}
       </Columns>
       <StoreField
         name="location_id"
