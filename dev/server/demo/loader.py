@@ -6,6 +6,7 @@ from dev.server.demo.attachments import load_attachments
 from dev.server.demo.banking import load_banking
 from dev.server.demo.company import create_demo_company
 from dev.server.demo.crm import load_crm
+from dev.server.demo.custom_fields import load_custom_fields
 from dev.server.demo.documents import load_documents
 from dev.server.demo.gst_returns import load_gst_returns
 from dev.server.demo.holidays import load_holidays
@@ -53,6 +54,7 @@ LOADERS = [
     load_crm,
     load_attachments,
     load_reminders,
+    load_custom_fields,
     load_performance,
     load_report_builder,
 ]

@@ -13,6 +13,7 @@ from dhuri.crm.entities import LEADS
 from dhuri.crm.models import OPEN_STAGES, Activity, Lead, LeadStage
 from dhuri.crm.schemas import LeadCreate, LeadUpdate
 from dhuri.crm.stages import change_stage
+from dhuri.custom_fields.values import CustomFieldSet
 
 UNIQUE_CONTACT_LABELS = {"phone": "phone number", "email": "e-mail address"}
 
@@ -26,6 +27,7 @@ def create_lead(context: WriteContext, body: LeadCreate) -> Lead:
         branch_id=get_branch_or_default(context, body.branch_id).id,
         owner_user_id=owner_user_id,
         created_at=resolve_entry_time(body.at),
+        custom=CustomFieldSet(context, Lead).build_values(body.custom),
     )
     return save_lead(context, lead, body)
 
@@ -33,7 +35,9 @@ def create_lead(context: WriteContext, body: LeadCreate) -> Lead:
 def update_lead(context: WriteContext, lead_id: UUID, body: LeadUpdate) -> Lead:
     if body.branch_id:
         get_branch(context, body.branch_id)
-    return save_lead(context, context.get_row(Lead, lead_id), body)
+    lead = context.get_row(Lead, lead_id)
+    lead.custom = CustomFieldSet(context, Lead).merge_values(lead.custom, body.custom)
+    return save_lead(context, lead, body)
 
 
 def delete_lead(context: WriteContext, lead_id: UUID) -> DeletedRecord:
@@ -52,7 +56,7 @@ def save_lead(context: WriteContext, lead: Lead, body: LeadUpdate) -> Lead:
     if not body.allow_duplicate:
         require_unused_contact(context, lead, body)
     lead.sqlmodel_update(
-        body.get_changes(exclude={"stage", "lost_reason", "at", "allow_duplicate"})
+        body.get_changes(exclude={"stage", "lost_reason", "at", "allow_duplicate", "custom"})
     )
     if body.owner_user_id or body.branch_id:
         require_owner_access(context, lead)

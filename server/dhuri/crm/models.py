@@ -76,6 +76,7 @@ class Lead(CompanyRow, table=True):
     lost_reason: str = columns.string_column(500)
     # The approved sales order that won the lead.
     order_id: UUID | None = columns.uuid_column()
+    custom: dict[str, str] = columns.json_column(dict)
 
 
 class Activity(CompanyRow, table=True):

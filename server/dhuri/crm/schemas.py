@@ -18,6 +18,7 @@ from dhuri.core.schemas import (
     Timestamp,
 )
 from dhuri.crm.models import ActivityType, LeadSource, LeadStage
+from dhuri.custom_fields.schemas import CustomValues
 from dhuri.parties.schemas import PartyContact
 
 
@@ -47,6 +48,7 @@ class LeadUpdate(FollowUpFields):
     allow_duplicate: bool = Field(
         False, description="Saves even if an open lead has the same `phone` or `email`."
     )
+    custom: CustomValues = Field({})
 
 
 class LeadCreate(LeadUpdate, CreateModel):

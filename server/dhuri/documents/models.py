@@ -119,6 +119,7 @@ class Document(CompanyRow, table=True):
     irn_ack_number: str = columns.string_column(40)
     irn_ack_date: datetime.date | None = None
     signed_qr: str = columns.text_column()
+    custom: dict[str, str] = columns.json_column(dict)
 
     @property
     def outstanding_amount(self) -> Decimal:

@@ -11,6 +11,7 @@ from sqlmodel import col, func, or_, select
 
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError
+from dhuri.custom_fields.values import CustomFieldSet
 from dhuri.imports.matching import build_match_key
 from dhuri.imports.rows import collect_outcomes
 from dhuri.imports.schemas import ImportOutcome, ItemImport, ItemImportRow, RowStatus
@@ -83,11 +84,12 @@ def import_items(context: WriteContext, body: ItemImport) -> ImportOutcome:
     index = ItemIndex(context, [row for row in body.rows if isinstance(row, ItemImportRow)])
     stocked_ids = load_stocked_ids(context, [item.id for item in index.items_by_sku.values()])
     unused_skus = generate_skus(context, index)
+    custom_fields = CustomFieldSet(context, Item)
     new_records, inflows = [], []
 
     def import_row(row: ItemImportRow) -> RowStatus:
         stored_item = index.find_item(row)
-        item = stored_item or build_item(context, row)
+        item = stored_item or build_item(context, custom_fields, row)
         inflow = None
         if row.opening_stock and item.id not in stocked_ids:
             context.caller.require_permission(STOCK_MOVE)
@@ -114,7 +116,7 @@ def import_items(context: WriteContext, body: ItemImport) -> ImportOutcome:
     return outcome
 
 
-def build_item(context: ReadContext, row: ItemImportRow) -> Item:
+def build_item(context: ReadContext, custom_fields: CustomFieldSet, row: ItemImportRow) -> Item:
     """Return a plain object with an Item's fields, which a bulk insert needs no ORM state for."""
     context.require_reference("parties", row.preferred_supplier_id, "preferred_supplier_id")
     values = row.model_dump(exclude={"line", "opening_stock"})
@@ -122,6 +124,7 @@ def build_item(context: ReadContext, row: ItemImportRow) -> Item:
         Item,
         SimpleNamespace(**values, latest_cost=None, has_default_cost=row.purchase_rate is not None),
     )
+    item.custom = custom_fields.build_values(row.custom)
     validate_item(item)
     return item
 

@@ -4,6 +4,7 @@ from sqlmodel import col, select
 
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError, InvalidInputError
+from dhuri.custom_fields.values import CustomFieldSet
 from dhuri.inventory.models import GstTreatment, Item, StockBalance
 from dhuri.inventory.schemas import ItemCreate, ItemUpdate
 from dhuri.parties.models import Party
@@ -15,6 +16,7 @@ UPC_A_LENGTH = 12
 def create_item(context: WriteContext, body: ItemCreate) -> Item:
     validate_references(context, body.id, body)
     item = Item(**body.model_dump(), has_default_cost=body.purchase_rate is not None)
+    item.custom = CustomFieldSet(context, Item).build_values(body.custom)
     validate_item(item)
     return context.add_row(item)
 
@@ -23,6 +25,7 @@ def update_item(context: WriteContext, item_id: UUID, body: ItemUpdate) -> Item:
     item = context.get_row(Item, item_id)
     validate_references(context, item_id, body)
     changes = body.get_changes()
+    changes["custom"] = CustomFieldSet(context, Item).merge_values(item.custom, body.custom)
     for field in FIELDS_FIXED_BY_STOCK:
         is_changed = field in changes and changes[field] != getattr(item, field)
         if is_changed and has_stock_history(context, item_id):

@@ -48,6 +48,7 @@ class Item(CompanyRow, table=True):
     is_service: bool = False
     is_batch_tracked: bool = False
     archived: bool = False
+    custom: dict[str, str] = columns.json_column(dict)
 
 
 class StockRow(CompanyRow):

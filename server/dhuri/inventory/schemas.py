@@ -23,6 +23,7 @@ from dhuri.core.schemas import (
     Timestamp,
     UnitCost,
 )
+from dhuri.custom_fields.schemas import CustomValues
 from dhuri.inventory.models import GstTreatment
 
 
@@ -59,6 +60,7 @@ class ItemUpdate(RequestModel):
     is_service: bool = False
     is_batch_tracked: bool = False
     archived: bool = False
+    custom: CustomValues = Field({})
 
 
 class ItemCreate(ItemUpdate, CreateModel):

@@ -77,6 +77,7 @@ def upgrade() -> None:
         sa.Column("is_service", sa.Boolean(), nullable=False),
         sa.Column("is_batch_tracked", sa.Boolean(), nullable=False),
         sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("custom", sa.JSON(none_as_null=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["preferred_supplier_id"], ["parties.id"], name=op.f("fk_items_preferred_supplier_id")
         ),

@@ -35,6 +35,7 @@ def upgrade() -> None:
         sa.Column("closed_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("lost_reason", sa.String(500), nullable=False),
         sa.Column("order_id", sa.BINARY(16), nullable=True),
+        sa.Column("custom", sa.JSON(none_as_null=True), nullable=False),
         sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_leads_branch_id")),
         sa.ForeignKeyConstraint(
             ["owner_user_id"], ["users.id"], name=op.f("fk_leads_owner_user_id")

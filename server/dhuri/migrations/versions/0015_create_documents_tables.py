@@ -220,6 +220,7 @@ def upgrade() -> None:
         sa.Column("irn_ack_number", sa.String(40), nullable=False),
         sa.Column("irn_ack_date", sa.Date(), nullable=True),
         sa.Column("signed_qr", sa.Text(), nullable=False),
+        sa.Column("custom", sa.JSON(none_as_null=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["branch_id"], ["branches.id"], name=op.f("fk_documents_branch_id")
         ),

@@ -1,6 +1,6 @@
 import {useCallback, useMemo} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {useSelector} from 'react-redux';
+import {shallowEqual, useSelector} from 'react-redux';
 import EmptyState from '../../../components/EmptyState';
 import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
@@ -8,6 +8,8 @@ import Screen from '../../../components/Screen';
 import TableImportBody from '../../../components/imports/TableImportBody';
 import {useTableImport} from '../../../hooks/useTableImport';
 import {selectDefaultBranch, selectDefaultStore} from '../../../redux/selectors/company';
+import {selectActiveFields} from '../../../redux/selectors/customFields';
+import {addCustomColumns} from '../../../services/imports/masters/customColumns';
 import {getBusinessDate} from '../../../utils/dates';
 import ImportFooter from './ImportFooter';
 import ImportOptions from './ImportOptions';
@@ -48,7 +50,15 @@ const UnusedColumnsNotice = ({table: {headings, mapping}}) => {
 
 const ImportScreen = ({route}) => {
   const kind = IMPORT_KINDS[route.params.kind];
-  const {importer} = kind;
+  // A kind that has custom fields is named after its entity.
+  const customFields = useSelector(
+    state => selectActiveFields(state, route.params.kind),
+    shallowEqual,
+  );
+  const importer = useMemo(
+    () => addCustomColumns(kind.importer, customFields),
+    [kind, customFields],
+  );
   const {id: branchId, state_code: stateCode} = useSelector(selectDefaultBranch);
   const store = useSelector(selectDefaultStore);
   const form = useForm({
@@ -94,7 +104,7 @@ const ImportScreen = ({route}) => {
         <TableImportBody
           tableImport={{...tableImport, records: summary.records, problems: summary.problems}}
           intro={buildIntro(kind)}
-          introFooter={<TemplateCard kind={kind} />}
+          introFooter={<TemplateCard kind={kind} fields={fields} />}
           problemsTitle="Cannot be imported"
           renderRecord={record => (
             <ListRow {...kind.describeRecord(record)} badge={STATUS_BADGES[record.status]} />

@@ -4,9 +4,9 @@ import Text from '../../../components/Text';
 import {useShare} from '../../../hooks/useShare';
 import {buildWorkbookFile} from '../../../services/exports/workbook';
 
-const TemplateCard = ({kind}) => {
+const TemplateCard = ({kind, fields}) => {
   const {shareFile} = useShare();
-  const columns = kind.importer.fields.filter(field => !field.isOmittedFromTemplate);
+  const columns = fields.filter(field => !field.isOmittedFromTemplate);
 
   const handleShare = async () => {
     const sheets = [{name: kind.label, columns, rows: [], totals: {}}];

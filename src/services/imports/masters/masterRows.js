@@ -31,7 +31,7 @@ export const combineWords = (firstWords, secondWords) =>
   firstWords.flatMap(first => secondWords.map(second => `${first} ${second}`));
 
 /** Returns `readCell(key, parse)`: undefined for a blank cell, and errors that name the field. */
-const createCellReader =
+export const createCellReader =
   (fields, values) =>
   (key, parse = parseText) => {
     try {

@@ -1,5 +1,6 @@
 import {useSelector, useStore} from 'react-redux';
 import MissingRecordScreen from '../../../../components/MissingRecordScreen';
+import CustomFields from '../../../../components/forms/CustomFields';
 import FormScreen from '../../../../components/forms/FormScreen';
 import {useConfirm} from '../../../../hooks/useConfirm';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
@@ -35,6 +36,7 @@ const LeadFormScreen = ({navigation, route}) => {
 
   const editor = useRecordForm({
     record: lead,
+    customFieldEntity: 'leads',
     toFormValues: record =>
       toLeadFormValues(record ?? {branch_id: branch.id, owner_user_id: userId}),
     toBody: toLeadBody,
@@ -50,6 +52,7 @@ const LeadFormScreen = ({navigation, route}) => {
   return (
     <FormScreen title={lead ? 'Edit lead' : 'New lead'} editor={editor} saveLabel="Save lead">
       <LeadFields isNew={!lead} />
+      <CustomFields entity="leads" />
     </FormScreen>
   );
 };
