@@ -169,3 +169,38 @@ test('a rejected order is corrected, submitted again and approved, all offline',
     .poll(() => owner.get(`/documents/${order.id}`))
     .toMatchObject({status: 'approved', total: '472.00'});
 });
+
+test('QC rejects are returned by a debit note from the rejection location', async ({
+  app,
+  owner,
+}) => {
+  const item = await owner.createItem();
+  const order = await postOrder(owner, {item_id: item.id, qty: 100, rate: 60});
+  const receipt = await owner.post(`/documents/${order.id}/convert`, {
+    kind: 'GOODS_RECEIPT',
+    submit: true,
+  });
+  await owner.post('/qc-inspections', {
+    ref_type: 'document',
+    ref_id: receipt.id,
+    accepted_qty: 95,
+    rejected_qty: 5,
+  });
+  const bill = await owner.post(`/documents/${receipt.id}/convert`, {
+    kind: 'PURCHASE_BILL',
+    submit: true,
+  });
+  await app.signIn((await owner.addUser('accountant')).email);
+  await app.openTab('Orders');
+  await app.pressRow(bill.number);
+
+  await app.pressMenuAction('Return or rate difference');
+  await app.selectOption('Ship from', 'Rejected stock');
+  await editLine(app, ITEM_NAME, {Quantity: '5'});
+  await submitEditor(app);
+
+  await expect
+    .poll(() => owner.listRecords('/documents?kind=DEBIT_NOTE'))
+    .toMatchObject([{total: '354.00', status: 'done'}]);
+  expect(await owner.getStockQty(item)).toBe(95);
+});

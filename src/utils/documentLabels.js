@@ -1,7 +1,13 @@
 import {formatDate, getBusinessDate} from './dates';
-import {DOCUMENT_KINDS} from './documentKinds';
+import {DELIVERY_KINDS, DOCUMENT_KINDS, ORDER_KINDS} from './documentKinds';
 import {listTaxRows} from './documentTotals';
-import {ISSUED_STATUSES, getDeadline, isOverdue} from './documents';
+import {
+  ISSUED_STATUSES,
+  getDeadline,
+  getUnbilledQty,
+  getUndeliveredQty,
+  isOverdue,
+} from './documents';
 import {STATE_NAMES} from './gstCodes';
 import {formatMoney} from './numberFormat';
 import {formatAddress, joinDetails} from './text';
@@ -24,6 +30,18 @@ const UNISSUED_BADGES = {
 };
 const PROGRESS_TONES = ['info', 'warning', 'success'];
 
+/** An unissued target already makes its source done, before anything is delivered or billed. */
+export const findPendingTargetLabel = ({kind, status, is_closed_short, lines}) => {
+  if (status !== 'done' || is_closed_short) {
+    return undefined;
+  }
+  if (DELIVERY_KINDS.has(kind) && lines.some(line => getUnbilledQty(line).gt(0))) {
+    return 'Bill pending';
+  }
+  const isUndelivered = ORDER_KINDS.has(kind) && lines.some(line => getUndeliveredQty(line).gt(0));
+  return isUndelivered ? 'Delivery pending' : undefined;
+};
+
 /** Returns the props of the document's StatusBadge. */
 export const getDocumentBadge = document => {
   if (document.status in UNISSUED_BADGES) {
@@ -34,6 +52,10 @@ export const getDocumentBadge = document => {
   }
   if (isOverdue(document, getBusinessDate())) {
     return {label: document.kind === 'QUOTE' ? 'Expired' : 'Overdue', tone: 'danger'};
+  }
+  const pendingLabel = findPendingTargetLabel(document);
+  if (pendingLabel) {
+    return {label: pendingLabel, tone: 'warning'};
   }
   const index = ISSUED_STATUSES.indexOf(document.status);
   return {label: DOCUMENT_KINDS[document.kind].progressLabels[index], tone: PROGRESS_TONES[index]};
@@ -72,6 +94,7 @@ export const listDocumentReferences = document => {
   return [
     {label: DEADLINE_LABELS[document.kind], value: deadline && formatDate(deadline)},
     {label: 'Order reference', value: document.order_reference},
+    {label: 'Country of destination', value: document.destination_country},
     {
       label: "Supplier's bill",
       value: formatReference(document.supplier_bill_number, document.supplier_bill_date),

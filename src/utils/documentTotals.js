@@ -25,7 +25,10 @@ export const isTaxed = terms => {
   }
   switch (DOCUMENT_KINDS[terms.kind].side) {
     case 'sales':
-      return !(terms.is_under_lut && isZeroRatedCategory(terms.gst_category));
+      return (
+        Boolean(terms.branch_gstin) &&
+        !(terms.is_under_lut && isZeroRatedCategory(terms.gst_category))
+      );
     case 'purchase':
       return terms.is_reverse_charge || ['regular', 'sez'].includes(terms.gst_category);
     default:

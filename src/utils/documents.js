@@ -26,6 +26,13 @@ export const hasAmounts = document => document.total !== undefined;
 export const isPriced = document =>
   hasAmounts(document) && (DOCUMENT_KINDS[document.kind].side !== null || isTaxed(document));
 
+/** A branch without a GSTIN may not charge GST. */
+export const isUnregisteredSale = document =>
+  DOCUMENT_KINDS[document.kind].side === 'sales' && !document.branch_gstin;
+
+export const isExportSale = document =>
+  DOCUMENT_KINDS[document.kind].side === 'sales' && document.gst_category === 'overseas';
+
 /** A note for a difference in rate moves no stock, and leaves the quantity returnable. */
 export const isRateDifference = document =>
   NOTE_KINDS.has(document.kind) && !document.is_stock_return;
@@ -47,6 +54,9 @@ export const getUnconvertedQty = line => toDecimal(line.base_qty).minus(line.con
 
 /** Returns the quantity of an order or transfer line, in the item's own unit, still to arrive. */
 export const getUndeliveredQty = line => toDecimal(line.base_qty).minus(line.delivered_qty);
+
+/** Returns the quantity of a challan or receipt line, in the item's own unit, on no issued bill. */
+export const getUnbilledQty = line => toDecimal(line.base_qty).minus(line.billed_qty);
 
 /** Returns the payment date of a bill, the delivery date of an order, or a quotation's last day. */
 export const getDeadline = document => {

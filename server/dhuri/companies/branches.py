@@ -29,13 +29,18 @@ def create_branch(context: WriteContext, body: BranchCreate) -> Branch:
     company = context.company
     branch = Branch(**body.model_dump())
     branch.state_code = body.state_code or (body.gstin or company.state_code)[:2]
-    if branch.gstin is None and branch.state_code == company.state_code:
-        branch.gstin = company.gstin
-    require_gstin_in_state(branch.gstin, branch.state_code)
+    resolve_branch_gstin(context, branch)
     return context.add_row(branch)
 
 
 def update_branch(context: WriteContext, branch_id: UUID, body: BranchUpdate) -> Branch:
     branch = get_branch(context, branch_id).sqlmodel_update(body.get_changes())
-    require_gstin_in_state(branch.gstin, branch.state_code)
+    resolve_branch_gstin(context, branch)
     return branch
+
+
+def resolve_branch_gstin(context: ReadContext, branch: Branch) -> None:
+    """The company's GSTIN covers its whole state, so a branch there never has a `gstin` of None."""
+    if branch.gstin is None and branch.state_code == context.company.state_code:
+        branch.gstin = context.company.gstin
+    require_gstin_in_state(branch.gstin, branch.state_code)

@@ -25,7 +25,7 @@ def submit_draft(
     """Submit a draft, and issue it unless its total exceeds a workflow's `approve_above`."""
     document = loaded.document
     if party:
-        require_available_credit(context, document, party)
+        require_available_credit(context, loaded, party)
     role_ids = list_approver_role_ids(context, document)
     record_event(context, document, DocumentAction.SUBMITTED)
     DOCUMENT_TRANSITIONS.change_status(document, DocumentStatus.SUBMITTED)

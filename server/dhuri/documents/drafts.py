@@ -2,10 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import col, func
-
 from dhuri.core.context import ReadContext, WriteContext
-from dhuri.core.dates import get_year_start
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.documents.approval import submit_draft
 from dhuri.documents.headers import apply_header, inherit_header
@@ -35,6 +32,7 @@ from dhuri.documents.schemas import (
     DocumentUpdate,
 )
 from dhuri.documents.statuses import UNISSUED_STATUSES
+from dhuri.documents.supplier_bills import require_unused_supplier_bill_number
 from dhuri.documents.totals import TaxTerms, calculate_line_amounts, calculate_totals
 from dhuri.tds.deductions import estimate_tds
 
@@ -163,25 +161,3 @@ def require_complete_header(document: Document) -> None:
         raise InvalidInputError("Choose a party.", field="party_id")
     if document.from_location_id == document.to_location_id:
         raise InvalidInputError("Choose two different locations.", field="to_location_id")
-
-
-def require_unused_supplier_bill_number(context: ReadContext, document: Document) -> None:
-    if document.kind != DocumentKind.PURCHASE_BILL or not document.supplier_bill_number:
-        return
-    year_start = get_year_start(document.supplier_bill_date or document.date)
-    bill_date = func.coalesce(Document.supplier_bill_date, Document.date)
-    statement = context.select_company_rows(Document).where(
-        Document.party_id == document.party_id,
-        Document.supplier_bill_number == document.supplier_bill_number,
-        Document.kind == DocumentKind.PURCHASE_BILL,
-        Document.status != DocumentStatus.CANCELLED,
-        col(Document.id) != document.id,
-        bill_date >= year_start,
-        bill_date < year_start.replace(year=year_start.year + 1),
-    )
-    if context.session.exec(statement).first():
-        raise ConflictError(
-            f"Bill {document.supplier_bill_number} of {document.party_name} is already entered.",
-            code="duplicate",
-            field="supplier_bill_number",
-        )

@@ -23,6 +23,7 @@ INHERITED_FIELDS = {
     "from_location_id",
     "to_location_id",
     "shipping_address",
+    "destination_country",
     "is_tax_inclusive",
     "is_reverse_charge",
     "is_under_lut",
@@ -33,8 +34,9 @@ INHERITED_FIELDS = {
     "supplier_bill_date",
     "terms",
 }
-# A note reverses the tax of its source, whatever has happened to the party since.
+# A note reverses the tax of its source, whatever has happened to either registration since.
 NOTE_TAX_FIELDS = {
+    "branch_gstin",
     "party_gstin",
     "party_state_code",
     "gst_category",
@@ -160,10 +162,12 @@ def fill_defaults(kind: DocumentKind, values: Record, branch: Branch, party: Par
     if values["due_date"] < values["date"]:
         raise InvalidInputError("The due date cannot be before the date.", field="due_date")
 
-    default_state_code = branch.state_code
-    if party and kind in SALES_KINDS:
-        is_export = party.gst_category == GstCategory.OVERSEAS
-        default_state_code = EXPORT_STATE_CODE if is_export else party.state_code
+    customer = party if kind in SALES_KINDS else None
+    if customer and customer.gst_category == GstCategory.OVERSEAS:
+        default_state_code = EXPORT_STATE_CODE
+    else:
+        default_state_code = (customer or branch).state_code
+        values["destination_country"] = ""
     values["place_of_supply"] = values["place_of_supply"] or default_state_code
 
 

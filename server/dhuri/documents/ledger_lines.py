@@ -5,6 +5,7 @@ from decimal import Decimal
 
 from dhuri.documents.kinds import NOTE_KINDS, SALES_KINDS, SETTLED_KINDS
 from dhuri.documents.models import Document, DocumentKind, DocumentLine
+from dhuri.documents.purchase_costs import calculate_line_cost
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.posting import PARTY_ACCOUNTS, LedgerLine
 
@@ -60,13 +61,15 @@ def iterate_bill_debits(document: Document, lines: Sequence[DocumentLine]) -> De
     yield AccountCode.PAYABLE, document.tds - document.total
     yield AccountCode.TDS_PAYABLE, -document.tds
     yield AccountCode.ROUND_OFF, document.round_off
-    yield from iterate_tax_debits(document, INPUT_ACCOUNTS, sign=1)
+    if document.branch_gstin:
+        yield from iterate_tax_debits(document, INPUT_ACCOUNTS, sign=1)
     if document.is_reverse_charge:
         yield from iterate_tax_debits(document, REVERSE_CHARGE_ACCOUNTS, sign=-1)
     for line in lines:
-        value = line.taxable if line.cleared_value is None else line.cleared_value
+        cost = calculate_line_cost(document, line)
+        value = cost if line.cleared_value is None else line.cleared_value
         yield line.account or get_purchase_account(document, line), value
-        yield AccountCode.PRICE_DIFFERENCE, line.taxable - value
+        yield AccountCode.PRICE_DIFFERENCE, cost - value
 
 
 def get_purchase_account(document: Document, line: DocumentLine) -> str:

@@ -9,6 +9,7 @@ from dhuri.core.money import ZERO, round_quantity, sum_decimals
 from dhuri.documents.kinds import BILL_KINDS, DELIVERY_KINDS, KIND_RULES, NOTE_KINDS, ORDER_KINDS
 from dhuri.documents.loading import LoadedDocument, Sources, load_sources
 from dhuri.documents.models import Document, DocumentKind, DocumentLine
+from dhuri.documents.purchase_costs import calculate_line_cost
 from dhuri.documents.statuses import ISSUED_STATUSES, update_progress
 from dhuri.inventory.valuation import calculate_share
 
@@ -101,7 +102,7 @@ def record_fulfilment(context: ReadContext, loaded: LoadedDocument, sign: int) -
         if source.kind in ORDER_KINDS:
             source_line.delivered_qty += sign * line.base_qty
         if source.kind == DocumentKind.GOODS_RECEIPT and not line.is_service:
-            clear_receipt_value(line, source_line, sign)
+            clear_receipt_value(line, source, source_line, sign)
         if is_bill:
             source_line.billed_qty += sign * line.base_qty
         if source.kind in DELIVERY_KINDS and source_line.source_line_id:
@@ -112,12 +113,14 @@ def record_fulfilment(context: ReadContext, loaded: LoadedDocument, sign: int) -
         orders.lines[order_line_id].billed_qty += sign * qty
 
 
-def clear_receipt_value(line: DocumentLine, receipt_line: DocumentLine, sign: int) -> None:
+def clear_receipt_value(
+    line: DocumentLine, receipt: Document, receipt_line: DocumentLine, sign: int
+) -> None:
     """The last bill clears the remainder, so "received, not billed" ends at exactly zero."""
     cleared_value = receipt_line.cleared_value or ZERO
     if line.cleared_value is None:
         line.cleared_value = calculate_share(
-            receipt_line.taxable - cleared_value,
+            calculate_line_cost(receipt, receipt_line) - cleared_value,
             line.base_qty,
             receipt_line.base_qty - receipt_line.billed_qty,
         )

@@ -72,6 +72,8 @@ class Document(CompanyRow, table=True):
     shipping_address: dict[str, Any] | None = columns.json_column(lambda: None)
 
     place_of_supply: str = columns.string_column(2)
+    # Empty unless the document is an export sale.
+    destination_country: str = columns.string_column(120)
     is_inter_state: bool = False
     is_tax_inclusive: bool = False
     is_reverse_charge: bool = False

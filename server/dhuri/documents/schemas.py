@@ -104,6 +104,7 @@ class DocumentUpdate(DocumentSubmit):
     due_date: BusinessDate | None = None
     promised_date: BusinessDate | None = None
     place_of_supply: StateCode | None = None
+    destination_country: ShortText = ""
     from_location_id: UUID | None = None
     to_location_id: UUID | None = None
     shipping_address: DocumentAddress | None = None

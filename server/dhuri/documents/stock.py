@@ -14,6 +14,7 @@ from dhuri.documents.kinds import DELIVERY_KINDS, SALES_KINDS
 from dhuri.documents.loading import LoadedDocument, build_posting_source
 from dhuri.documents.models import Document
 from dhuri.documents.models import DocumentKind as Kind
+from dhuri.documents.purchase_costs import calculate_line_cost
 from dhuri.documents.sales_returns import iterate_return_inflows
 from dhuri.documents.stock_lines import iterate_stock_lines
 from dhuri.inventory.manual_moves import require_batch_number
@@ -62,7 +63,7 @@ def iterate_movements(
             require_batch_number(items[fields["key"].item_id], line.batch_number, batch_field)
             yield Inflow(
                 **fields,
-                value=line.taxable,
+                value=calculate_line_cost(document, line),
                 credit_account=AccountCode.RECEIVED_NOT_BILLED,
                 expiry_date=line.expiry_date,
             )

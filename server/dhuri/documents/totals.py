@@ -52,7 +52,8 @@ class TaxTerms:
         if self.is_opening:
             return False
         if self.kind in SALES_KINDS:
-            return not (self.is_under_lut and self.gst_category in ZERO_RATED_CATEGORIES)
+            is_zero_rated = self.is_under_lut and self.gst_category in ZERO_RATED_CATEGORIES
+            return bool(self.branch_gstin) and not is_zero_rated
         if self.kind in PURCHASE_KINDS:
             return self.is_reverse_charge or self.gst_category in TAX_CHARGING_CATEGORIES
         are_both_registered = bool(self.branch_gstin and self.party_gstin)

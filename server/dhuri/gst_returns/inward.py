@@ -11,7 +11,6 @@ from sqlalchemy import (
     literal,
     or_,
     select,
-    true,
     union_all,
 )
 
@@ -61,7 +60,7 @@ PURCHASE_COLUMNS: Columns = {
         documents.gst_category == GstCategory.OVERSEAS,
         documents.party_state_code == EXPORT_STATE_CODE,
     ),
-    "has_input_credit": true(),
+    "has_input_credit": documents.branch_gstin.is_not(None),
     "taxable": apply_note_sign(documents.subtotal),
     **{name: apply_note_sign(documents[name]) for name in (*TAX_FIELDS, "total")},
 }

@@ -4,15 +4,19 @@ from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import col, or_, select
+from sqlmodel.sql.expression import SelectOfScalar
 
 from dhuri.companies.branches import get_branch_or_default
 from dhuri.companies.models import Branch
 from dhuri.companies.numbering import SeriesKind
 from dhuri.core.context import ReadContext, WriteContext
-from dhuri.core.dates import get_year_start
-from dhuri.core.errors import ConflictError, InvalidInputError
-from dhuri.documents.models import Document, DocumentKind, DocumentStatus
+from dhuri.core.errors import InvalidInputError
+from dhuri.documents.supplier_bills import (
+    SupplierBill,
+    register_duplicate_query,
+    require_new_supplier_bill,
+)
 from dhuri.ledger.accounts import get_account, get_money_account, require_usable_account
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.models import EXPENSE_GROUPS, AccountGroup, VoucherStatus
@@ -45,7 +49,7 @@ def create_expense(context: WriteContext, body: ExpenseCreate) -> Expense:
         raise InvalidInputError("Choose the supplier.", field="party_id")
 
     expense = build_expense(body, branch, party)
-    require_new_bill(context, expense)
+    require_new_supplier_bill(context, build_supplier_bill(expense))
     add_voucher(context, expense, EXPENSE_SERIES)
     source = build_posting_source(expense, account.name, expense.supplier_name)
     if party and body.deducts_tds:
@@ -98,38 +102,25 @@ def build_expense(body: ExpenseCreate, branch: Branch, party: Party | None) -> E
     )
 
 
-def require_new_bill(context: ReadContext, expense: Expense) -> None:
-    """Refuse a bill number that the same supplier has already used in the year."""
-    if not expense.supplier_bill_number or not (expense.supplier_gstin or expense.party_id):
-        return
-    year_start = get_year_start(expense.supplier_bill_date)
-    is_same_supplier = (
-        Expense.supplier_gstin == expense.supplier_gstin
-        if expense.supplier_gstin
-        else Expense.party_id == expense.party_id
+def build_supplier_bill(expense: Expense) -> SupplierBill:
+    return SupplierBill(
+        record_id=expense.id,
+        party_id=expense.party_id,
+        supplier_gstin=expense.supplier_gstin,
+        number=expense.supplier_bill_number,
+        bill_date=expense.supplier_bill_date,
     )
-    year_end = year_start.replace(year=year_start.year + 1) - timedelta(days=1)
-    expense_numbers = select(Expense.number).where(
+
+
+def select_duplicate_expenses(context: ReadContext, bill: SupplierBill) -> SelectOfScalar[str]:
+    supplier_keys = {"party_id": bill.party_id, "supplier_gstin": bill.supplier_gstin}
+    return select(Expense.number).where(
         Expense.company_id == context.company.id,
-        is_same_supplier,
-        Expense.supplier_bill_number == expense.supplier_bill_number,
-        col(Expense.supplier_bill_date).between(year_start, year_end),
+        or_(*(getattr(Expense, name) == value for name, value in supplier_keys.items() if value)),
+        Expense.supplier_bill_number == bill.number,
+        col(Expense.supplier_bill_date).between(*bill.get_year_bounds()),
         Expense.status == VoucherStatus.POSTED,
     )
-    bill_numbers = select(Document.number).where(
-        Document.company_id == context.company.id,
-        Document.kind == DocumentKind.PURCHASE_BILL,
-        Document.party_id == expense.party_id,
-        Document.supplier_bill_number == expense.supplier_bill_number,
-        func.coalesce(Document.supplier_bill_date, Document.date).between(year_start, year_end),
-        Document.status != DocumentStatus.CANCELLED,
-    )
-    if number := context.session.scalar(expense_numbers.union(bill_numbers)):
-        raise ConflictError(
-            f"This bill is already entered as {number}.",
-            code="duplicate",
-            field="supplier_bill_number",
-        )
 
 
 def build_cost_lines(expense: Expense) -> list[LedgerLine]:
@@ -148,3 +139,6 @@ def build_cost_lines(expense: Expense) -> list[LedgerLine]:
         if expense.is_reverse_charge:
             amounts.append((reverse_charge_account, -tax))
     return [LedgerLine(account, amount, expense.branch_id) for account, amount in amounts]
+
+
+register_duplicate_query(select_duplicate_expenses)

@@ -63,3 +63,9 @@ def test_deployment_fields_follow_the_settings_of_the_latest_start(http, setting
 
     assert (before["deployment"], before["api_base_url"]) == ("cloud", "https://erp.example.com")
     assert (after["deployment"], after["api_base_url"]) == ("onprem", "")
+
+
+def test_clearing_the_gstin_of_a_branch_in_the_company_state_restores_the_company_gstin(owner):
+    branch = owner.patch_json(f"/branches/{owner.branch_id}", {"gstin": None})
+
+    assert branch["gstin"] == "24AAACT2727Q1Z2"

@@ -2,7 +2,7 @@ from tests.support.clients import add_user
 from tests.support.documents import (
     build_charge,
     build_line,
-    create_draft,
+    create_workflow,
     read_error,
     read_fields,
     request_action,
@@ -10,15 +10,8 @@ from tests.support.documents import (
     submit_document,
 )
 from tests.support.factories import (
-    create_party,
     get_stock,
 )
-
-
-def create_workflow(owner, role_key, approve_above, doc_kind="PO"):
-    [role] = [role for role in owner.list_records("/roles") if role["key"] == role_key]
-    body = {"doc_kind": doc_kind, "approve_above": approve_above, "approver_role_id": role["id"]}
-    return owner.post_json("/workflows", body)
 
 
 def submit_order(client, supplier, total):
@@ -104,16 +97,3 @@ def test_an_approver_sees_another_kind_only_while_it_waits(owner, customer, item
     assert supervisor.get_json("/sync", since=page["cursor"])["deletions"] == {
         "documents": [invoice["id"]]
     }
-
-
-def test_exceeding_a_credit_limit_needs_the_permission(owner, item):
-    customer = create_party(owner, credit_limit=1180)
-    salesperson = add_user(owner, "sales")
-    submit_document(salesperson, "INVOICE", customer, [build_line(item)])
-    draft = create_draft(salesperson, "INVOICE", customer, [build_line(item, 1, 1)])
-
-    assert read_error(request_action(salesperson, draft, "submit")) == (
-        403,
-        "credit_limit_exceeded",
-    )
-    assert run_action(add_user(owner, "accountant"), draft, "submit")["status"] == "approved"

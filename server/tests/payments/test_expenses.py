@@ -2,6 +2,8 @@ import pytest
 
 from tests.support.clients import add_user
 from tests.support.documents import (
+    build_charge,
+    build_document,
     create_supplier,
     read_error,
     read_fields,
@@ -116,6 +118,32 @@ def test_bill_already_entered_as_a_purchase_bill_is_refused(owner, contractor):
     )
 
     assert response.json()["message"] == "This bill is already entered as PB/26-27/0001."
+
+
+@pytest.mark.parametrize(
+    ("expense_field", "party_field"), [("party_id", "id"), ("supplier_gstin", "gstin")]
+)
+def test_purchase_bill_already_entered_as_an_expense_is_refused(owner, expense_field, party_field):
+    supplier = create_supplier(owner, gstin="24AAAFO1111A1Z5")
+    fields = {expense_field: supplier[party_field], "supplier_bill_number": "A-1"}
+    expense = owner.post_json("/expenses", build_expense(100, **fields))
+    body = build_document(
+        "PURCHASE_BILL",
+        supplier,
+        [build_charge(100)],
+        supplier_bill_number="a-1",
+        date=expense["date"],
+    )
+
+    assert read_error(owner.post("/documents", body)) == (409, "duplicate", "supplier_bill_number")
+
+
+def test_expense_without_a_party_matches_a_purchase_bill_by_gstin(owner):
+    supplier = create_supplier(owner, gstin="24AAAFO1111A1Z5")
+    issue_untaxed_document(owner, supplier, 100, "PURCHASE_BILL", supplier_bill_number="A-1")
+    body = build_expense(100, supplier_gstin=supplier["gstin"], supplier_bill_number="A-1")
+
+    assert read_error(owner.post("/expenses", body)) == (409, "duplicate", "supplier_bill_number")
 
 
 @pytest.mark.parametrize(

@@ -2,7 +2,8 @@ import pytest
 
 from tests.production.factories import get_stock_by_location_type
 from tests.support.clients import add_user
-from tests.support.factories import create_branch, create_item, create_party, move_stock
+from tests.support.documents import build_source_line, convert_document
+from tests.support.factories import create_branch, create_item, create_party, get_stock, move_stock
 
 
 def build_line(item, **overrides):
@@ -107,3 +108,21 @@ def test_cancelling_the_receipt_also_removes_its_rejects(owner, item, receipt):
     owner.post_json(f"/documents/{receipt['id']}/cancel", {"reason": "Entered twice"})
 
     assert get_stock_by_location_type(owner, item["id"]) == {}
+
+
+def test_a_debit_note_returns_rejects_from_the_rejection_location(owner, item, receipt):
+    send_inspection(owner, receipt)
+    bill = convert_document(owner, receipt, "PURCHASE_BILL")
+    [location] = [row for row in owner.list_records("/locations") if row["type"] == "rejection"]
+
+    note = convert_document(
+        owner,
+        bill,
+        "DEBIT_NOTE",
+        is_stock_return=True,
+        from_location_id=location["id"],
+        lines=[build_source_line(bill, 5)],
+    )
+
+    assert note["total"] == "354.00"
+    assert (get_stock(owner, item), get_stock(owner, item, location["id"])) == ((95, 5700), (0, 0))

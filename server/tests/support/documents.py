@@ -60,3 +60,9 @@ def read_error(response):
     """Return (status code, error code, *fields in error)."""
     body = response.json()
     return response.status_code, body.get("code"), *body.get("field_errors", ())
+
+
+def create_workflow(owner, role_key, approve_above, doc_kind="PO"):
+    [role] = [role for role in owner.list_records("/roles") if role["key"] == role_key]
+    body = {"doc_kind": doc_kind, "approve_above": approve_above, "approver_role_id": role["id"]}
+    return owner.post_json("/workflows", body)

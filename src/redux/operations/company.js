@@ -54,21 +54,28 @@ export const updateNumberSeries = (series, {prefix, starting_number}) => {
   };
 };
 
+const resolveBranchGstin = (company, {gstin, state_code}) =>
+  gstin ?? (state_code === company.state_code ? company.gstin : null);
+
 /** @param {Schemas['BranchCreate']} body */
-export const createBranch = (company, body) => {
-  const defaultGstin = body.state_code === company.state_code ? company.gstin : null;
-  return {
-    request: buildRequest('POST', '/branches', {body}),
-    summary: {title: 'New branch', detail: body.name, icon: BRANCH_ICON},
-    optimistic_changes: [insertRecord('branches', {...body, gstin: body.gstin ?? defaultGstin})],
-  };
-};
+export const createBranch = (company, body) => ({
+  request: buildRequest('POST', '/branches', {body}),
+  summary: {title: 'New branch', detail: body.name, icon: BRANCH_ICON},
+  optimistic_changes: [
+    insertRecord('branches', {...body, gstin: resolveBranchGstin(company, body)}),
+  ],
+});
 
 /** @param {Schemas['BranchUpdate']} body */
-export const updateBranch = (branch, body) => ({
+export const updateBranch = (company, branch, body) => ({
   request: buildRequest('PATCH', '/branches/{branch_id}', {params: {branch_id: branch.id}, body}),
   summary: {title: 'Branch changed', detail: branch.name, icon: BRANCH_ICON},
-  optimistic_changes: [updateRecord('branches', branch.id, body)],
+  optimistic_changes: [
+    updateRecord('branches', branch.id, {
+      ...body,
+      gstin: resolveBranchGstin(company, {...branch, ...body}),
+    }),
+  ],
 });
 
 /** @param {Schemas['LocationCreate']} body */

@@ -47,13 +47,17 @@ export const buildLineMoveChanges = (state, document, line, {locationId, ...move
     ...move,
   });
 
+/** Without `document.branch_gstin` there is no input credit, so the cost includes `line.tax`. */
+const calculateLineCost = (document, line) =>
+  toDecimal(line.taxable).plus(document.branch_gstin ? 0 : toDecimal(line.tax));
+
 const listLineMoves = (state, document, line) => {
   const {kind, from_location_id, to_location_id} = document;
   const qty = toDecimal(line.base_qty);
   if (getLocationField(kind) === 'to_location_id') {
     const value = NOTE_KINDS.has(kind)
       ? estimateInflowValue(selectItem(state, line.item_id), qty)
-      : toDecimal(line.taxable);
+      : calculateLineCost(document, line);
     return [{locationId: to_location_id, qty, value}];
   }
   const value = estimateOutflowValue(

@@ -23,6 +23,7 @@ const BLANK_HEADER = {
   due_date: null,
   promised_date: null,
   place_of_supply: null,
+  destination_country: '',
   from_location_id: null,
   to_location_id: null,
   shipping_address: null,
@@ -45,6 +46,7 @@ const INHERITED_FIELDS = [
   'party_id',
   'branch_id',
   'place_of_supply',
+  'destination_country',
   'shipping_address',
   'is_tax_inclusive',
   'is_reverse_charge',
@@ -55,8 +57,9 @@ const INHERITED_FIELDS = [
   'terms',
 ];
 
-// A note takes these from its source, even if the party's registration has changed since.
+// A note takes these from its source, even if either registration has changed since.
 const TAX_TERM_FIELDS = [
+  'branch_gstin',
   'party_gstin',
   'party_state_code',
   'gst_category',
@@ -121,7 +124,7 @@ export const buildDocumentHeader = (state, body) => {
     date,
     due_date: fields.due_date ?? addDays(date, party?.credit_days ?? 0),
     branch_id: branch.id,
-    branch_gstin: branch.gstin,
+    branch_gstin: fields.has_series_number ? fields.branch_gstin : branch.gstin,
     to_branch_id: receivingBranch?.id ?? null,
     place_of_supply:
       (fields.party_id && fields.place_of_supply) ?? getDefaultPlaceOfSupply(kind, branch, party),

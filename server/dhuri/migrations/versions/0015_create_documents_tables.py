@@ -183,6 +183,7 @@ def upgrade() -> None:
         sa.Column("billing_address", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("shipping_address", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("place_of_supply", sa.String(2), nullable=False),
+        sa.Column("destination_country", sa.String(120), nullable=False),
         sa.Column("is_inter_state", sa.Boolean(), nullable=False),
         sa.Column("is_tax_inclusive", sa.Boolean(), nullable=False),
         sa.Column("is_reverse_charge", sa.Boolean(), nullable=False),

@@ -1,7 +1,7 @@
 import {colors} from '../../../theme';
 import {formatDate} from '../../../utils/dates';
 import {SETTLED_KINDS} from '../../../utils/documentKinds';
-import {PENDING_NUMBER, hasAmounts, isIssued} from '../../../utils/documents';
+import {PENDING_NUMBER, hasAmounts, isIssued, isUnregisteredSale} from '../../../utils/documents';
 import {html} from '../html';
 import {renderLetterhead, renderPage} from '../page';
 import {
@@ -73,6 +73,7 @@ const renderCopy = (context, copyLabel, mark) => {
   const hasHsnSummary =
     showsPrices &&
     !document.is_opening &&
+    !isUnregisteredSale(document) &&
     (SETTLED_KINDS.has(document.kind) || isTaxInvoice(document));
   const letterhead = renderLetterhead({
     company,
@@ -85,7 +86,7 @@ const renderCopy = (context, copyLabel, mark) => {
   const sections = [
     letterhead,
     mark && html`<section class="banner mark">${mark.banner}</section>`,
-    renderEndorsement(document),
+    !isUnregisteredSale(document) && renderEndorsement(document),
     renderParties(context),
     renderEInvoice(document),
     renderLineTable(document, showsPrices, context.lineCustomValues),

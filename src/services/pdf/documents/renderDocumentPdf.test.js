@@ -118,3 +118,18 @@ test('markup in the number of an opening invoice cannot end the style sheet', ()
 
   expect(page.match(/<\/style>/g)).toHaveLength(1);
 });
+
+test('an export invoice names the country of destination', () => {
+  const parties = [{...PARTY, gstin: null, gst_category: 'overseas', state_code: '96'}];
+
+  const page = renderPdf(buildInvoice({parties}, {destination_country: 'Kenya'}));
+
+  expect(extractText(page)).toContain('Country of destination Kenya');
+});
+
+test('an invoice of a branch without a GSTIN shows no tax', () => {
+  const text = extractText(renderPdf(buildInvoice({branches: [{...BRANCH, gstin: null}]})));
+
+  expect(text).toContain('Total ₹1,000.00');
+  expect(text).not.toMatch(/Tax invoice|CGST/);
+});

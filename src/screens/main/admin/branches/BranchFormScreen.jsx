@@ -32,7 +32,7 @@ const BranchFormScreen = ({navigation, route}) => {
       gstin: normalizeGstin(values.gstin) || null,
     }),
     buildCreate: body => createBranch(company, body),
-    buildUpdate: updateBranch,
+    buildUpdate: (record, body) => updateBranch(company, record, body),
     confirmSave: values => confirmGstin(values.gstin, branch?.gstin),
     successMessage: 'Branch saved',
     onCreated: branchId => navigation.replace('LocationForm', {branchId}),
@@ -44,13 +44,7 @@ const BranchFormScreen = ({navigation, route}) => {
       editor={editor}
       saveLabel="Save branch">
       <TextField name="name" label="Branch name" autoCapitalize="words" isRequired />
-      <GstinField
-        hint={
-          branch
-            ? undefined
-            : "If empty, a branch in the company's state takes the company's GSTIN."
-        }
-      />
+      <GstinField hint="If empty, a branch in the company's state takes the company's GSTIN. Without one it charges no GST." />
       <AddressFields />
       {branch && <HistoryLink record={branch} />}
     </FormScreen>

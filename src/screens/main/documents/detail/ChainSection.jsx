@@ -9,6 +9,7 @@ import {useOlderRecords} from '../../../../hooks/useOlderRecords';
 import {selectDocumentChainIds, selectTargetDocuments} from '../../../../redux/selectors/documents';
 import {buildRequest} from '../../../../services/api/requests';
 import {sumDecimals} from '../../../../utils/decimal';
+import {isRateDifference} from '../../../../utils/documents';
 import {useDocument} from './useDocument';
 
 const ChainRow = ({documentId, isCurrent}) => {
@@ -34,6 +35,7 @@ const ChainRow = ({documentId, isCurrent}) => {
 /** The cached targets account for less than has been converted when older ones are on the server. */
 const selectHasUncachedTargets = (state, document) => {
   const targetLines = selectTargetDocuments(state, document.id)
+    .filter(target => target.status !== 'cancelled' && !isRateDifference(target))
     .flatMap(target => target.lines)
     .filter(line => line.source_document_id === document.id);
   return sumDecimals(targetLines.map(line => line.base_qty)).lt(

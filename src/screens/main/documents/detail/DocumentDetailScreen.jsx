@@ -14,6 +14,7 @@ import Stack from '../../../../components/Stack';
 import StatusStepper from '../../../../components/StatusStepper';
 import {selectBranch, selectRole} from '../../../../redux/selectors/company';
 import {DOCUMENT_KINDS} from '../../../../utils/documentKinds';
+import {findPendingTargetLabel} from '../../../../utils/documentLabels';
 import {isIssued, isPriced} from '../../../../utils/documents';
 import {formatMoney} from '../../../../utils/numberFormat';
 import {joinDetails} from '../../../../utils/text';
@@ -37,7 +38,7 @@ const DocumentStepper = ({document}) => {
   return document.status in STEP_INDEXES ? (
     <StatusStepper
       steps={['Draft', 'Submitted', 'Approved', lastStep]}
-      currentIndex={STEP_INDEXES[document.status]}
+      currentIndex={STEP_INDEXES[findPendingTargetLabel(document) ? 'approved' : document.status]}
     />
   ) : null;
 };

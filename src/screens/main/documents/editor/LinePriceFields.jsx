@@ -9,7 +9,11 @@ import {formatDate} from '../../../../utils/dates';
 import {toFieldText} from '../../../../utils/decimal';
 import {DOCUMENT_KINDS} from '../../../../utils/documentKinds';
 import {getIncludedGstRate} from '../../../../utils/documentTotals';
-import {hasInheritedTaxTerms, isRateDifference} from '../../../../utils/documents';
+import {
+  hasInheritedTaxTerms,
+  isRateDifference,
+  isUnregisteredSale,
+} from '../../../../utils/documents';
 import {GST_RATE_OPTIONS, UNITS} from '../../../../utils/gstCodes';
 import {formatNumber, formatRate} from '../../../../utils/numberFormat';
 import {isRateRequired} from './lineRules';
@@ -42,7 +46,10 @@ const LinePriceFields = ({preview, input}) => {
   const priceListName =
     usesListRate &&
     selectRateLookup(state)({side, party, item, baseQty: defaultLine.base_qty})?.priceListName;
-  const hasFixedGstRate = hasInheritedTaxTerms(document) || defaultLine.gst_treatment !== 'taxable';
+  const hasFixedGstRate =
+    hasInheritedTaxTerms(document) ||
+    isUnregisteredSale(document) ||
+    defaultLine.gst_treatment !== 'taxable';
 
   return (
     <>

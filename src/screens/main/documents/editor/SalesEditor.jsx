@@ -5,7 +5,7 @@ import {selectUsers} from '../../../../redux/selectors/company';
 import {selectParty} from '../../../../redux/selectors/parties';
 import {toRecordOptions} from '../../../../utils/collections';
 import {isZeroRatedCategory} from '../../../../utils/documentTotals';
-import {hasInheritedTaxTerms} from '../../../../utils/documents';
+import {hasInheritedTaxTerms, isExportSale, isUnregisteredSale} from '../../../../utils/documents';
 import TotalsCard from '../TotalsCard';
 import DeadlineField from './DeadlineField';
 import LinesSection from './LinesSection';
@@ -15,16 +15,27 @@ import ShippingFields from './ShippingFields';
 import SourceSection from './SourceSection';
 import SupplyFields from './SupplyFields';
 
+// An export invoice must name the country, and an order can become one without an editor.
+const DESTINATION_KINDS = ['SO', 'INVOICE'];
+
 /** A quotation, sales order, delivery challan, invoice or credit note. */
 const SalesEditor = ({preview}) => {
   const {state, document} = preview;
   const salespeople = selectUsers(state).filter(user => user.active);
-  const hasOwnTaxTerms = !hasInheritedTaxTerms(document);
+  const hasOwnTaxTerms = !hasInheritedTaxTerms(document) && !isUnregisteredSale(document);
 
   return (
     <>
       <PartySection preview={preview} type="customer" />
       <SupplyFields preview={preview} />
+      {isExportSale(document) && (
+        <TextField
+          name="destination_country"
+          label="Country of destination"
+          autoCapitalize="words"
+          isRequired={DESTINATION_KINDS.includes(document.kind) && !document.is_opening}
+        />
+      )}
       {hasOwnTaxTerms && isZeroRatedCategory(document.gst_category) && (
         <SwitchField
           name="is_under_lut"

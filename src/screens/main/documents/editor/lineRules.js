@@ -8,7 +8,7 @@ import {listSourceDocuments, selectLineSource} from '../../../../redux/selectors
 import {selectItem} from '../../../../redux/selectors/items';
 import {selectPermissionCheck} from '../../../../redux/selectors/session';
 import {selectItemStock} from '../../../../redux/selectors/stock';
-import {sumDecimals, toDecimal} from '../../../../utils/decimal';
+import {clampToZero, sumDecimals, toDecimal} from '../../../../utils/decimal';
 import {DOCUMENT_KINDS, getLocationField} from '../../../../utils/documentKinds';
 import {getUnconvertedQty, isPriced, isRateDifference} from '../../../../utils/documents';
 import {generateId} from '../../../../utils/ids';
@@ -128,11 +128,23 @@ export const findStockQty = ({state, document}, line) => {
     : undefined;
 };
 
+/** Returns the stock of the item of `line` that the document's preceding lines take. */
+const sumPrecedingOutflowQty = ({state, document}, line) => {
+  const outflowLines = document.lines.filter(
+    other => other.item_id === line.item_id && selectLineMovesStock(state, document, other),
+  );
+  const index = outflowLines.findIndex(({id}) => id === line.id);
+  return sumDecimals(outflowLines.slice(0, index).map(({base_qty}) => base_qty));
+};
+
 /** Only a warning, because the phone's stock may be out of date. The server decides. */
 export const findStockWarning = (preview, line) => {
   const stockQty = findStockQty(preview, line);
-  if (!stockQty?.lt(line.base_qty)) {
+  const remainingQty =
+    stockQty && clampToZero(stockQty.minus(sumPrecedingOutflowQty(preview, line)));
+  if (!remainingQty?.lt(line.base_qty)) {
     return undefined;
   }
-  return `Short by ${formatQuantity(stockQty.minus(line.base_qty).abs(), selectItem(preview.state, line.item_id).uom)}`;
+  const shortQty = toDecimal(line.base_qty).minus(remainingQty);
+  return `Short by ${formatQuantity(shortQty, selectItem(preview.state, line.item_id).uom)}`;
 };

@@ -29,6 +29,8 @@ export const useDocumentPreview = ({control}, state, storedDocument) => {
   const headerJson = JSON.stringify({
     ...Object.fromEntries(WATCHED_HEADER_FIELDS.map((name, index) => [name, headerValues[index]])),
     is_opening: storedDocument?.is_opening,
+    has_series_number: storedDocument?.has_series_number,
+    branch_gstin: storedDocument?.branch_gstin,
     source_doc_id: listSourceIds({lines: inputs})[0] ?? null,
   });
 
