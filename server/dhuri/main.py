@@ -11,6 +11,7 @@ from pydantic import BaseModel
 
 from dhuri.companies.profile import refresh_deployment_fields
 from dhuri.core.body_limit import BodyLimitMiddleware
+from dhuri.core.cache_control import NoStoreMiddleware
 from dhuri.core.database import create_database_engine
 from dhuri.core.error_handlers import register_error_handlers
 from dhuri.core.errors import ErrorBody
@@ -60,6 +61,7 @@ def create_api() -> FastAPI:
     )
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
     app.add_api_route("/health", check_health, tags=["Server"])
