@@ -73,6 +73,25 @@ test("a party's opening balance appears in its ledger and in the shared PDF", as
   expect((await app.takeSharedFile()).html).toContain('1,200.00 Cr');
 });
 
+test('a party with an opening invoice takes no opening balance', async ({app, owner}) => {
+  const party = await owner.createParty();
+  await owner.post('/documents', {
+    kind: 'INVOICE',
+    party_id: party.id,
+    number: 'OLD-9',
+    is_opening: true,
+    lines: [{name: 'Opening balance', qty: 1, rate: 7000}],
+    submit: true,
+  });
+  await app.openScreen('OpeningBalanceForm', {partyId: party.id});
+  await expect(app.getText(/are imported already/)).toBeVisible();
+
+  await app.fillField('Amount', '7000');
+  await app.pressButton('Save opening balance');
+
+  await expect(app.getText('This balance would count twice.')).toBeVisible();
+});
+
 test('a profit and loss figure leads to its entry, and the entry to its expense', async ({
   app,
   owner,

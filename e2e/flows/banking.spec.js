@@ -86,6 +86,37 @@ test('unknown headings are mapped once and remembered', async ({app, owner}) => 
   await expect(app.getText(/^Line 3: "x" is not a number/)).toBeVisible();
 });
 
+test('a statement with misread signs imports only after its columns are corrected', async ({
+  app,
+  owner,
+}) => {
+  await openReconciliation(app, owner);
+  await chooseFile(
+    app,
+    buildCsvFile(['Date,Amount,Flag,Balance', '15/12/2025,100,C,100', '16/12/2025,10,D,90']),
+  );
+  await expect(app.getText(/^Line 3: It reads as money in/)).toBeVisible();
+  await expect(app.getButton(/^Import \d/)).toBeHidden();
+
+  await app.pressRow('It reads as money in');
+  await app.selectOption('Dr or Cr of the amount', '3. Flag');
+  await app.pressButton('Done');
+  await app.pressButton('Import 2 entries');
+
+  await expect.poll(() => listTxns(owner)).toMatchObject([{amount: '100.00'}, {amount: '-10.00'}]);
+});
+
+test('an accountant of one branch is told why there is no statement', async ({app, owner}) => {
+  await owner.post('/branches', {name: 'Morbi depot'});
+  const accountant = await owner.addUser('accountant');
+  await owner.patch(`/users/${accountant.userId}`, {branch_ids: [owner.branchId]});
+  await app.signIn(accountant.email);
+
+  await app.openScreen('BankAccountList');
+
+  await expect(app.getText('A bank statement covers every branch')).toBeVisible();
+});
+
 test('exact matches are accepted together, and a likely one is left to the user', async ({
   app,
   owner,

@@ -73,12 +73,15 @@ export const useTableImport = ({fields, parseTable, savedMappings}) => {
     if (problems.length + warnings.length === 0) {
       return true;
     }
+    const sentences = [
+      problems.length > 0 &&
+        `${formatCount(problems.length, 'line')} could not be read, and will be left out.`,
+      warnings.length > 0 &&
+        `The file has ${formatCount(warnings.length, 'line')} to check. Line ${warnings[0].line}: ${warnings[0].message}`,
+    ];
     return confirm({
       title: `Import ${formatCount(result.records.length, 'row')}?`,
-      message:
-        problems.length > 0
-          ? `${formatCount(problems.length, 'line')} could not be read, and will be left out.`
-          : `The file has ${formatCount(warnings.length, 'line')} to check.`,
+      message: sentences.filter(Boolean).join(' '),
       confirmLabel: 'Import anyway',
     });
   };

@@ -12,6 +12,7 @@ from dhuri.banking.entities import BANK_TXNS
 from dhuri.banking.models import BankMatch
 from dhuri.banking.schemas import Reconciliation, ReconciliationSummary
 from dhuri.banking.suggestions import CHEQUE_VALIDITY_DAYS, BankRow, BookEntry, suggest_matches
+from dhuri.companies.scopes import require_all_branches
 from dhuri.core.context import ReadContext
 from dhuri.core.entities import ENTITIES
 from dhuri.core.money import ZERO, sum_decimals
@@ -27,8 +28,9 @@ ENTRY_AMOUNT = ledger.debit - ledger.credit
 
 
 def build_reconciliation(context: ReadContext, account: str) -> Reconciliation:
-    # Without it the book balance would be summed from only a part of the entries.
+    # Without both, the book balance would be summed from only a part of the entries.
     context.caller.require_permission(LEDGER_VIEW)
+    require_all_branches(context, "A bank statement")
     get_account(context, account)
     span = select_txns(context, account, func.min(txns.date), func.max(txns.date), func.count())
     first_date, last_date, row_count = context.session.connection().execute(span).one()

@@ -2,15 +2,17 @@
 
 from uuid import UUID
 
+from sqlalchemy import func, select
+
 from dhuri.companies.branches import get_branch_or_default
 from dhuri.companies.numbering import SeriesKind
 from dhuri.core.context import ReadContext, WriteContext, build_not_found_error
 from dhuri.core.entities import ENTITIES
-from dhuri.core.errors import InvalidInputError
+from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.money import format_money, sum_decimals
 from dhuri.ledger.accounts import load_accounts_by_code, require_usable_account
 from dhuri.ledger.chart import AccountCode
-from dhuri.ledger.entities import ACCOUNTS
+from dhuri.ledger.entities import ACCOUNTS, LEDGER_ENTRIES
 from dhuri.ledger.models import (
     MONEY_GROUPS,
     Account,
@@ -38,6 +40,41 @@ JOURNAL_LABELS = {
     JournalKind.TRANSFER: "Transfer",
     JournalKind.OPENING_BALANCE: "Opening balance",
 }
+
+
+def create_manual_journal(context: WriteContext, body: JournalCreate) -> Journal:
+    if body.kind == JournalKind.OPENING_BALANCE:
+        require_no_opening_documents(context, body)
+    return create_journal(context, body)
+
+
+def require_no_opening_documents(context: ReadContext, body: JournalCreate) -> None:
+    """Refuse a party whose opening invoices, bills or notes already carry its balance.
+
+    An imported balance is the party's total, so the importer offsets those documents. A typed
+    amount may be the total or one more bill, and the two cannot be told apart.
+    """
+    party_entries, opening_entries = LEDGER_ENTRIES.table.c, LEDGER_ENTRIES.table.alias().c
+    statement = (
+        select(party_entries.ref_number)
+        .where(
+            party_entries.company_id == context.company.id,
+            party_entries.party_id.in_([line.party_id for line in body.lines if line.party_id]),
+            party_entries.ref_type == "document",
+            opening_entries.company_id == context.company.id,
+            opening_entries.account == AccountCode.OPENING_BALANCE.value,
+            opening_entries.ref_id == party_entries.ref_id,
+        )
+        .group_by(party_entries.ref_id, party_entries.ref_number)
+        # The entries of a cancelled document sum to zero.
+        .having(func.sum(party_entries.debit - party_entries.credit) != 0)
+    )
+    if context.fetch_rows(statement.limit(1)):
+        raise ConflictError(
+            "This party's unpaid invoices or bills are imported already, so an opening balance "
+            "would count them twice.",
+            code="has_opening_documents",
+        )
 
 
 def create_journal(context: WriteContext, body: JournalCreate) -> Journal:

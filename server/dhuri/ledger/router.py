@@ -66,7 +66,7 @@ def get_journal(journal_id: UUID, reader: JournalReader) -> Response:
 
 @router.post("/journals", status_code=201, response_model=JOURNALS.read_schema)
 def create_journal(body: JournalCreate, writer: JournalWriter) -> Response:
-    return writer.run_service(journals.create_journal, body)
+    return writer.run_service(journals.create_manual_journal, body)
 
 
 @router.post("/journals/{journal_id}/reverse", response_model=JOURNALS.read_schema)

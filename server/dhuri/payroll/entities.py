@@ -1,7 +1,7 @@
-from sqlalchemy import ColumnElement, and_, exists, false, or_, true
+from sqlalchemy import ColumnElement, and_, false, or_, true
 from sqlmodel import col
 
-from dhuri.companies.models import Branch
+from dhuri.companies.scopes import build_all_branches_scope
 from dhuri.core.caller import Caller
 from dhuri.core.entities import EVERY_MEMBER, Entity, History, register_entity
 from dhuri.hr.entities import register_employee_entity
@@ -29,12 +29,7 @@ def build_run_scope(caller: Caller) -> ColumnElement[bool]:
     """A run totals the pay of every branch, so the caller must have every branch."""
     if not caller.has_permission(EMPLOYEE_VIEW_PAY):
         return false()
-    if caller.branch_ids is None:
-        return true()
-    other_branch = exists().where(
-        col(Branch.company_id) == caller.company_id, ~caller.build_branch_filter(col(Branch.id))
-    )
-    return ~other_branch.correlate(None)
+    return build_all_branches_scope(caller)
 
 
 def build_payslip_scope(caller: Caller) -> ColumnElement[bool]:

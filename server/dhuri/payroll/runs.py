@@ -2,11 +2,10 @@
 
 from uuid import UUID
 
-from sqlmodel import select
-
+from dhuri.companies.scopes import require_all_branches
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import format_date, get_business_date
-from dhuri.core.errors import ConflictError, InvalidInputError, PermissionDeniedError
+from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.money import format_money
 from dhuri.core.schemas import DeletedRecord
 from dhuri.core.transitions import TransitionTable
@@ -14,7 +13,6 @@ from dhuri.hr.locks import lock_month
 from dhuri.hr.periods import get_month_range
 from dhuri.hr.permissions import EMPLOYEE_VIEW_PAY
 from dhuri.payroll.advances import recover_advances
-from dhuri.payroll.entities import build_run_scope
 from dhuri.payroll.models import PayrollRun, Payslip, PayslipAdjustment, RunStatus
 from dhuri.payroll.payslips import (
     calculate_payslips,
@@ -36,8 +34,7 @@ def get_draft_run(context: ReadContext, run_id: UUID) -> PayrollRun:
 
 def create_run(context: WriteContext, body: PayrollRunCreate) -> PayrollRun:
     context.caller.require_permission(EMPLOYEE_VIEW_PAY)
-    if not context.session.exec(select(build_run_scope(context.caller))).one():
-        raise PermissionDeniedError("Payroll covers every branch, so you need access to them all.")
+    require_all_branches(context, "Payroll")
     start, _ = get_month_range(body.month)
     run = PayrollRun(id=body.id, month=body.month, name=f"{start:%B %Y}")
     statement = context.select_company_rows(PayrollRun).where(PayrollRun.month == run.month)

@@ -2,7 +2,7 @@ import pytest
 
 from tests.banking.factories import STATEMENT, get_reconciliation, import_rows, list_txns
 from tests.support.clients import add_user
-from tests.support.factories import run_concurrently
+from tests.support.factories import create_branch, run_concurrently
 
 ROWS_WITHOUT_BALANCE = [row | {"balance": None} for row in STATEMENT]
 
@@ -95,3 +95,36 @@ def test_statement_is_hidden_from_sales(owner):
     assert seller.get("/bank-txns").status_code == 403
     assert seller.get("/bank-reconciliation", account="bank").status_code == 403
     assert not seller.get_json("/sync")["changes"].get("bank_txns")
+
+
+@pytest.fixture
+def branch_accountant(owner):
+    return add_user(owner, "accountant", branch_ids=[create_branch(owner)["id"]])
+
+
+def test_statement_is_hidden_without_every_branch(owner, branch_accountant):
+    import_rows(owner)
+
+    changes = branch_accountant.get_json("/sync")["changes"]
+
+    assert not changes.get("bank_txns")
+    assert not changes.get("bank_imports")
+    assert list_txns(branch_accountant) == []
+    assert branch_accountant.get("/bank-reconciliation", account="bank").status_code == 403
+
+
+def test_statement_cannot_be_changed_without_every_branch(owner, branch_accountant):
+    import_rows(owner)
+    import_id = list_txns(owner)[0]["import_id"]
+    body = {"account": "bank", "rows": STATEMENT}
+
+    assert branch_accountant.post("/bank-imports", body).status_code == 403
+    assert branch_accountant.delete(f"/bank-imports/{import_id}").status_code == 404
+
+
+def test_user_assigned_to_the_only_branch_can_reconcile(owner):
+    accountant = add_user(owner, "accountant", branch_ids=[owner.branch_id])
+
+    import_rows(accountant)
+
+    assert len(list_txns(accountant)) == get_reconciliation(accountant)["summary"]["row_count"] == 8

@@ -1,5 +1,6 @@
 from tests.support.clients import add_user
 from tests.support.documents import read_error
+from tests.support.factories import create_branch
 from tests.support.vouchers import build_journal, lock_books
 
 
@@ -24,6 +25,13 @@ def test_future_lock_date_is_refused(owner):
 
 
 def test_accountant_of_one_branch_cannot_lock_the_company(owner):
+    create_branch(owner)
     accountant = add_user(owner, "accountant", branch_ids=[owner.branch_id])
 
     assert lock_books(accountant, "2026-06-30").status_code == 403
+
+
+def test_accountant_of_the_only_branch_can_lock_the_company(owner):
+    accountant = add_user(owner, "accountant", branch_ids=[owner.branch_id])
+
+    assert lock_books(accountant, "2026-06-30").status_code == 200

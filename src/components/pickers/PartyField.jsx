@@ -6,8 +6,16 @@ import {useField} from '../forms/useField';
 import {usePartyPicker} from './usePartyPicker';
 
 /** The value is a party's id, or null. `onChange` receives the party. */
-const PartyField = ({name, type, label = PARTY_TYPE_LABELS[type], hint, isRequired, onChange}) => {
-  const field = useField({name, isRequired, requiredMessage: 'Choose a party.'});
+const PartyField = ({
+  name,
+  type,
+  label = PARTY_TYPE_LABELS[type],
+  hint,
+  isRequired,
+  validate,
+  onChange,
+}) => {
+  const field = useField({name, isRequired, validate, requiredMessage: 'Choose a party.'});
   const party = useSelector(state => selectParty(state, field.value));
 
   const handleSelect = selectedParty => {

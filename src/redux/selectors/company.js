@@ -41,6 +41,9 @@ export const selectUserBranches = createSelector(
     allBranches.filter(branch => branch_ids === null || branch_ids.includes(branch.id)),
 );
 
+export const selectHasEveryBranch = state =>
+  selectUserBranches(state).length === selectAllBranches(state).length;
+
 /** Selects the branch chosen on Home, or undefined for all of the user's branches. */
 export const selectBranchFilter = state =>
   selectUserBranches(state).find(branch => branch.id === state.session.branchId);

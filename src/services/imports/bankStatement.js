@@ -130,12 +130,32 @@ const findBalanceGaps = transactions => {
   for (const {amount, balance, line} of transactions) {
     const expected = runningBalance?.plus(amount);
     if (expected && balance && !expected.eq(balance)) {
-      const message = `The balance is ${formatMoney(balance)}, but the rows before it give ${formatMoney(expected)}.`;
-      gaps.push({line, message});
+      const isInverted = runningBalance.minus(amount).eq(balance);
+      gaps.push({line, amount, balance, expected, isInverted});
     }
     runningBalance = balance ? toDecimal(balance) : expected;
   }
   return gaps;
+};
+
+const describeGap = ({amount, balance, expected, isInverted}) => {
+  if (!isInverted) {
+    return `The balance is ${formatMoney(balance)}, but the rows before it give ${formatMoney(expected)}.`;
+  }
+  return toDecimal(amount).gt(0)
+    ? 'It reads as money in, but the balance falls by that amount.'
+    : 'It reads as money out, but the balance rises by that amount.';
+};
+
+/** A missing or reordered row can look inverted by chance, so only a majority of `gaps` counts. */
+const requireConsistentSigns = gaps => {
+  const invertedGaps = gaps.filter(gap => gap.isInverted);
+  if (invertedGaps.length > gaps.length / 2) {
+    const [gap] = invertedGaps;
+    throw new ImportError(
+      `Line ${gap.line}: ${describeGap(gap)} Check the columns for money in, money out and Dr or Cr. If the balance is an overdraft with no Dr or minus, leave its column out.`,
+    );
+  }
 };
 
 const orderOldestFirst = transactions => {
@@ -149,7 +169,7 @@ const orderOldestFirst = transactions => {
 
 /**
  * Reads a table of BANK_FIELDS. `records` is oldest first, with money out negative, and `warnings`
- * names each line where the running balance breaks.
+ * names each line where the running balance breaks. Throws if the balances contradict the signs.
  */
 export const parseBankStatement = table => {
   const {columns} = table.mapping;
@@ -167,5 +187,8 @@ export const parseBankStatement = table => {
     return isTransaction && !isSummary(row, rows[index - 1]) ? parseTransaction(row, table) : null;
   });
   const records = orderOldestFirst(result.records);
-  return {...result, records, warnings: findBalanceGaps(records)};
+  const gaps = findBalanceGaps(records);
+  requireConsistentSigns(gaps);
+  const warnings = gaps.map(gap => ({line: gap.line, message: describeGap(gap)}));
+  return {...result, records, warnings};
 };

@@ -77,6 +77,37 @@ test('a missing row breaks the running balance', async () => {
   ]);
 });
 
+test.each([
+  [
+    'swapped columns',
+    [HEADER, '13/12/2026,A,100,,100', '14/12/2026,B,50,,150'],
+    'Line 3: It reads as money out, but the balance rises by that amount.',
+  ],
+  [
+    'an unmapped Dr/Cr column',
+    [
+      'Date,Amount,Flag,Balance',
+      '13/12/2026,100,C,100',
+      '14/12/2026,5,C,105',
+      '15/12/2026,10,D,95',
+    ],
+    'Line 4: It reads as money in, but the balance falls by that amount.',
+  ],
+])('a statement with %s is refused', async (_, lines, expectedMessage) => {
+  await expect(readLines(...lines)).rejects.toThrow(expectedMessage);
+});
+
+test('a reordered day gives warnings, and is not refused for its signs', async () => {
+  const {warnings} = await readLines(
+    HEADER,
+    '13/12/2026,A,,100,100',
+    '14/12/2026,C,10,,80',
+    '14/12/2026,B,10,,90',
+  );
+
+  expect(warnings.map(warning => warning.line)).toEqual([3, 4]);
+});
+
 test('the balance decides the order of a single day', async () => {
   const {records} = await readLines(HEADER, '13/12/2026,B,10,,90', '13/12/2026,A,,100,100');
 

@@ -1,10 +1,12 @@
 import {useSelector} from 'react-redux';
+import EmptyState from '../../../components/EmptyState';
 import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import RecordList from '../../../components/RecordList';
 import Screen from '../../../components/Screen';
 import {usePermission} from '../../../hooks/usePermission';
 import {selectAccountTxns, selectBankAccounts} from '../../../redux/selectors/banking';
+import {selectHasEveryBranch} from '../../../redux/selectors/company';
 import {formatDate} from '../../../utils/dates';
 import {describeBankAccount} from './bankText';
 
@@ -34,9 +36,22 @@ const BankAccountRow = ({account, onPress}) => {
 
 const BankAccountListScreen = ({navigation}) => {
   const accounts = useSelector(selectBankAccounts);
+  const hasEveryBranch = useSelector(selectHasEveryBranch);
   const canManageAccounts = usePermission('account.manage');
 
   const handleCreate = () => navigation.navigate('AccountForm', {initialValues: {group: 'bank'}});
+
+  if (!hasEveryBranch) {
+    return (
+      <Screen title="Bank reconciliation">
+        <EmptyState
+          icon="source-branch"
+          title="A bank statement covers every branch"
+          message="Ask the owner for access to all branches. The bank account's ledger shows the entries of your own."
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen title="Bank reconciliation" subtitle="Choose an account">

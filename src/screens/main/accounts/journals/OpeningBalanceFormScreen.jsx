@@ -104,6 +104,7 @@ const OpeningBalanceFormScreen = ({route}) => {
           name="party_id"
           type="customer"
           label="Party"
+          validate={() => (hasOpeningDocuments ? 'This balance would count twice.' : undefined)}
           onChange={party => setValue('side', getPartySide(party))}
           isRequired
         />
@@ -127,7 +128,7 @@ const OpeningBalanceFormScreen = ({route}) => {
         <Notice
           tone="warning"
           icon="alert-outline"
-          message="This party's unpaid invoices or bills are imported already. Enter only what they do not cover."
+          message="This party's unpaid invoices or bills are imported already. Import a missing one too, or add it as a journal against Opening balances."
         />
       )}
       <ChoiceField

@@ -8,7 +8,7 @@ import Screen from '../../../../components/Screen';
 import SyncBadge from '../../../../components/SyncBadge';
 import {useDetailPane} from '../../../../hooks/useDetailPane';
 import {usePermission} from '../../../../hooks/usePermission';
-import {selectAllBranches, selectUserBranches} from '../../../../redux/selectors/company';
+import {selectHasEveryBranch} from '../../../../redux/selectors/company';
 import {selectPayrollRuns} from '../../../../redux/selectors/payroll';
 import {sumDecimals, toDecimal} from '../../../../utils/decimal';
 import {formatCount, formatRupees} from '../../../../utils/numberFormat';
@@ -40,9 +40,7 @@ const listFigures = runs => {
 
 const PayrollListScreen = () => {
   const runs = useSelector(selectPayrollRuns);
-  const hasEveryBranch = useSelector(
-    state => selectUserBranches(state).length === selectAllBranches(state).length,
-  );
+  const hasEveryBranch = useSelector(selectHasEveryBranch);
   const canPrepare = usePermission('payroll.prepare') && hasEveryBranch;
   const {paneParams, openDetail} = useDetailPane('PayrollRun');
   const [isCreating, setIsCreating] = useState(false);

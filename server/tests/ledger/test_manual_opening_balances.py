@@ -1,0 +1,57 @@
+import pytest
+
+from tests.imports.factories import import_rows
+from tests.support.documents import run_action
+from tests.support.factories import create_party, get_account_balances
+
+INVOICE = {"party": "Namuna", "number": "88", "date": "2026-06-10", "amount": 10000}
+
+
+@pytest.fixture
+def party(owner):
+    return create_party(owner, name="Namuna")
+
+
+def import_document(client, kind="INVOICE"):
+    assert import_rows(client, "opening-documents", INVOICE | {"kind": kind}) == ["added"]
+
+
+def send_opening_balance(client, party):
+    lines = [
+        {"account": "receivable", "party_id": party["id"], "debit": 10000},
+        {"account": "opening_balance", "credit": 10000},
+    ]
+    return client.post("/journals", {"kind": "opening_balance", "lines": lines})
+
+
+@pytest.mark.parametrize(
+    ("kind", "expected_balance"), [("INVOICE", -10000), ("PURCHASE_BILL", 10000)]
+)
+def test_balance_after_opening_documents_is_refused(owner, party, kind, expected_balance):
+    import_document(owner, kind)
+
+    response = send_opening_balance(owner, party)
+
+    assert response.status_code == 409
+    assert get_account_balances(owner)["opening_balance"] == expected_balance
+
+
+def test_balance_after_a_cancelled_opening_document_is_posted(owner, party):
+    import_document(owner)
+    run_action(owner, owner.list_records("/documents")[0], "cancel")
+
+    assert send_opening_balance(owner, party).status_code == 201
+
+
+@pytest.mark.usefixtures("party")
+def test_balance_of_another_party_is_posted(owner):
+    import_document(owner)
+
+    assert send_opening_balance(owner, create_party(owner, name="Udaharan")).status_code == 201
+
+
+def test_old_bills_can_be_entered_one_by_one(owner, party):
+    send_opening_balance(owner, party)
+    send_opening_balance(owner, party)
+
+    assert get_account_balances(owner)["receivable"] == 20000
