@@ -1,5 +1,4 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useState} from 'react';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -18,8 +17,15 @@ const NAVIGATION_THEME = {
   colors: {...DefaultTheme.colors, background: colors.page},
 };
 
+// Android remounts the root in the same JavaScript runtime when it recreates the activity. A second
+// store would run a second sync engine on the same storage.
+let sharedStore;
+
+const getSharedStore = (adapters, defaultServerUrl) =>
+  (sharedStore ??= createStore(adapters, defaultServerUrl));
+
 const App = ({adapters, defaultServerUrl}) => {
-  const [{store, persistor}] = useState(() => createStore(adapters, defaultServerUrl));
+  const {store, persistor} = getSharedStore(adapters, defaultServerUrl);
   return (
     <AdaptersContext value={adapters}>
       <Provider store={store}>

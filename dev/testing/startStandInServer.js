@@ -37,18 +37,21 @@ const createApi = state => {
   };
 
   const buildSyncPage = since => ({
-    changes: {stock_balances: [...state.balances.values()]},
+    changes: {...state.recordsByEntity, stock_balances: [...state.balances.values()]},
     deletions: {},
     applied_op_ids: state.appliedOps.slice(Number(since)).map(operation => operation.client_op_id),
     cursor: String(state.appliedOps.length),
     has_more: false,
     is_reset: since === null,
     revision: state.appliedOps.length,
-    access: {permissions: [], role_ids: [], branch_ids: null},
+    access: {permissions: state.permissions, role_ids: [], branch_ids: null},
     server_time: new Date(Date.now() + state.clockOffsetMs).toISOString(),
   });
 
-  return (url, authorization, body) => {
+  return (url, authorization = '', body) => {
+    if (url.pathname === '/health') {
+      return [200, {service: 'dhuri'}];
+    }
     if (url.pathname === '/auth/login') {
       return [200, issueTokens(body.identifier)];
     }
@@ -58,6 +61,9 @@ const createApi = state => {
     const [user, generation] = authorization.replace('Bearer ', '').split(':');
     if (Number(generation) !== state.tokenGeneration) {
       return UNAUTHENTICATED;
+    }
+    if (state.isAccessDenied) {
+      return buildError(403, 'company_access_denied', 'You no longer have access.');
     }
     if (url.pathname === '/ops') {
       return applyOperation(user, body);
@@ -81,6 +87,7 @@ const FAULTS = {
   },
   endlessDelay: (_, handleRequest) => handleRequest(),
   serverError: response => sendJson(response, buildError(500, 'server_error', 'Server error.')),
+  unavailable: response => sendJson(response, buildError(503, 'unavailable', 'Server busy.')),
   rateLimit: response => sendJson(response, buildError(429, 'rate_limited', 'Too many requests.')),
   captivePortal: response => response.writeHead(200).end('<html>Sign in to Wi-Fi</html>'),
   proxyRefusal: response => response.writeHead(403).end('<html>Forbidden</html>'),
@@ -91,6 +98,9 @@ export const startStandInServer = async () => {
   const state = {
     appliedOps: [],
     balances: new Map(),
+    recordsByEntity: {},
+    permissions: [],
+    isAccessDenied: false,
     opFaults: [],
     tokenGeneration: 0,
     isRefreshAllowed: true,

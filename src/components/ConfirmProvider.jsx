@@ -1,9 +1,10 @@
 import {useCallback, useState} from 'react';
-import {Modal, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ConfirmContext} from '../hooks/useConfirm';
 import {colors, radii, spacing} from '../theme';
 import Button from './Button';
 import Columns from './Columns';
+import OverlayModal, {waitForModalDismissal} from './OverlayModal';
 import Text from './Text';
 
 /** Shows the dialog of `useConfirm`. */
@@ -15,8 +16,9 @@ const ConfirmProvider = ({children}) => {
     [],
   );
 
-  const handleAnswer = isConfirmed => {
+  const handleAnswer = async isConfirmed => {
     setQuestion(null);
+    await waitForModalDismissal();
     question.resolve(isConfirmed);
   };
 
@@ -24,13 +26,7 @@ const ConfirmProvider = ({children}) => {
     <ConfirmContext value={confirm}>
       {children}
       {question && (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          animationType="fade"
-          aria-label={question.title}
-          onRequestClose={() => handleAnswer(false)}>
+        <OverlayModal aria-label={question.title} onRequestClose={() => handleAnswer(false)}>
           <View style={styles.backdrop}>
             <View style={styles.dialog}>
               <Text variant="title" role="heading">
@@ -53,7 +49,7 @@ const ConfirmProvider = ({children}) => {
               </Columns>
             </View>
           </View>
-        </Modal>
+        </OverlayModal>
       )}
     </ConfirmContext>
   );

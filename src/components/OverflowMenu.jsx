@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import HeaderButton from './HeaderButton';
 import ListRow from './ListRow';
+import {waitForModalDismissal} from './OverlayModal';
 import RowGroup from './RowGroup';
 import Sheet from './Sheet';
 
@@ -9,8 +10,9 @@ const OverflowMenu = ({actions}) => {
   const [isOpen, setIsOpen] = useState(false);
   const availableActions = actions.filter(Boolean);
 
-  const handleAction = action => {
+  const handleAction = async action => {
     setIsOpen(false);
+    await waitForModalDismissal();
     action.onPress();
   };
 

@@ -1,8 +1,9 @@
-import {KeyboardAvoidingView, Modal, Pressable, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, spacing} from '../theme';
 import ConfirmProvider from './ConfirmProvider';
 import IconButton from './IconButton';
+import OverlayModal from './OverlayModal';
 import ScrollBody from './ScrollBody';
 import Stack from './Stack';
 import Text from './Text';
@@ -17,13 +18,7 @@ import ToastHost from './ToastHost';
 const Sheet = ({title, onClose, footer, isFullHeight, children}) => {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}>
+    <OverlayModal aria-label={title} onRequestClose={onClose}>
       <ConfirmProvider>
         <KeyboardAvoidingView
           behavior="padding"
@@ -47,7 +42,7 @@ const Sheet = ({title, onClose, footer, isFullHeight, children}) => {
         </KeyboardAvoidingView>
       </ConfirmProvider>
       <ToastHost />
-    </Modal>
+    </OverlayModal>
   );
 };
 

@@ -9,7 +9,7 @@ import {waitForState} from '../../dev/testing/waitForState';
 import {buildRequest} from '../services/api/requests';
 import {OperationAlreadySentError} from '../services/sync/createOperationQueue';
 import {generateId} from '../utils/ids';
-import {createItem} from './operations/items';
+import {createItem, updateItem} from './operations/items';
 import {createStockMove} from './operations/stock';
 import {selectFailedOps, selectPendingOps} from './selectors/queue';
 import {
@@ -21,7 +21,7 @@ import {
 } from './selectors/session';
 import {selectStockBalance} from './selectors/stock';
 import {createStore} from './store';
-import {closeCompany} from './thunks/company';
+import {closeCompany, openCompany} from './thunks/company';
 import {discardOperation, enqueueOperation, requestSync, retryOperation} from './thunks/queue';
 import {signIn, signOut} from './thunks/session';
 
@@ -36,6 +36,9 @@ const getShownQty = () => selectStockBalance(store.getState(), ITEM.id, LOCATION
 const getPendingOps = () => selectPendingOps(store.getState());
 const listAppliedQuantities = () => server.appliedOps.map(operation => operation.body.qty);
 
+const listCacheKeys = () =>
+  [...adapters.storage.values.keys()].filter(key => key.startsWith('cache'));
+
 const queueMove = qty =>
   store.dispatch(
     enqueueOperation(
@@ -45,6 +48,13 @@ const queueMove = qty =>
 
 const waitForQueueLength = length =>
   waitForState(store, state => selectPendingOps(state).length === length);
+
+const syncUntilFaultsEnd = async () => {
+  while (server.opFaults.length > 0) {
+    await store.dispatch(requestSync());
+  }
+  await store.dispatch(requestSync());
+};
 
 const signInAs = async identifier => {
   await store.dispatch(signIn(buildRequest('POST', '/auth/login', {body: {identifier}})));
@@ -96,6 +106,38 @@ describe('delivery', () => {
     await waitForQueueLength(0);
 
     expect(listAppliedQuantities()).toEqual(['5']);
+  });
+
+  test('an outage of any length fails no operation', async () => {
+    server.opFaults.push(...Array(10).fill('unavailable'));
+    await queueMove('5');
+
+    await syncUntilFaultsEnd();
+
+    expect(listAppliedQuantities()).toEqual(['5']);
+  });
+
+  test('an operation that always gets a 500 fails and stops blocking the queue', async () => {
+    server.opFaults.push(...Array(7).fill('serverError'));
+    await queueMove('5');
+    await queueMove('2');
+
+    await syncUntilFaultsEnd();
+
+    expect(listAppliedQuantities()).toEqual(['2']);
+    expect(getPendingOps()).toMatchObject([{state: 'failed', body: {qty: '5'}}]);
+  });
+
+  test('the retry delay doubles while pulls succeed and pushes fail', async () => {
+    const setTimeoutSpy = jest.spyOn(global, 'setTimeout');
+    server.opFaults.push(...Array(4).fill('rateLimit'));
+    await queueMove('5');
+
+    await syncUntilFaultsEnd();
+
+    const delays = setTimeoutSpy.mock.calls.map(([, delayMs]) => delayMs);
+    setTimeoutSpy.mockRestore();
+    expect(delays).toEqual(expect.arrayContaining([1000, 2000, 4000, 8000]));
   });
 
   test('a request with no answer times out after 15 s and is not applied twice', async () => {
@@ -204,6 +246,28 @@ describe('rejection', () => {
     expect(getPendingOps()).toEqual([]);
   });
 
+  test('discarding an edit keeps the operations that only use the edited record', async () => {
+    adapters.network.setConnected(false);
+    await store.dispatch(enqueueOperation(updateItem(ITEM, {name: 'Ball bearing'})));
+    await queueMove('5');
+
+    await store.dispatch(discardOperation(getPendingOps()[0].client_op_id));
+    adapters.network.setConnected(true);
+    await waitForQueueLength(0);
+
+    expect(server.appliedOps.map(operation => operation.path)).toEqual(['/stock-moves']);
+  });
+
+  test('discarding an edit discards later changes of the same record', async () => {
+    adapters.network.setConnected(false);
+    await store.dispatch(enqueueOperation(updateItem(ITEM, {uom: 'KGS'})));
+    await store.dispatch(enqueueOperation(updateItem(ITEM, {sale_rate: '90'})));
+
+    await store.dispatch(discardOperation(getPendingOps()[0].client_op_id));
+
+    expect(getPendingOps()).toEqual([]);
+  });
+
   test('an operation that may have reached the server cannot be discarded', async () => {
     server.opFaults.push('droppedResponse');
     await queueMove('5');
@@ -248,10 +312,45 @@ describe('session', () => {
     expect(server.appliedOps).toEqual([]);
   });
 
-  test('signing out removes the cache from the phone', async () => {
+  test('signing out removes the cache of every company', async () => {
+    await store.dispatch(openCompany(generateId()));
+    await store.dispatch(requestSync());
+
     await store.dispatch(signOut());
 
-    expect([...adapters.storage.values.keys()].filter(key => key.startsWith('cache'))).toEqual([]);
+    expect(listCacheKeys()).toEqual([]);
+  });
+
+  test('a session that the server ends removes the cache', async () => {
+    server.tokenGeneration += 1;
+    server.isRefreshAllowed = false;
+
+    await store.dispatch(requestSync());
+    await new Promise(setImmediate);
+
+    expect(listCacheKeys()).toEqual([]);
+  });
+
+  test('a deactivated user does not regain the cache by going offline', async () => {
+    server.isAccessDenied = true;
+    await store.dispatch(requestSync());
+
+    adapters.network.setConnected(false);
+
+    expect(selectIsCacheReady(store.getState())).toBe(false);
+    expect(listCacheKeys()).toEqual([]);
+  });
+
+  test('a reactivated user gets the cache back and sends the queue', async () => {
+    server.isAccessDenied = true;
+    await queueMove('5');
+    await store.dispatch(requestSync());
+    server.isAccessDenied = false;
+
+    await store.dispatch(requestSync());
+
+    expect(selectIsCacheReady(store.getState())).toBe(true);
+    expect(listAppliedQuantities()).toEqual(['5']);
   });
 });
 

@@ -24,6 +24,9 @@ const syncSlice = createSlice({
   reducers: {
     statusChanged(state, {payload}) {
       state.status = payload;
+      if (payload === SyncStatus.ACCESS_DENIED) {
+        state.isCacheReady = false;
+      }
     },
     recordsDownloaded(state, {payload}) {
       state.downloadedRecordCount += payload;

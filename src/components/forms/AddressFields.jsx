@@ -5,7 +5,7 @@ import SearchSelectField from './SearchSelectField';
 import TextField from './TextField';
 
 /** Edits `state_code`, `address`, `city` and `pincode`, optionally under a path such as "a.0.". */
-const AddressFields = ({namePrefix = '', hasState = true}) => (
+const AddressFields = ({namePrefix = '', hasState = true, isAddressRequired}) => (
   <>
     {hasState && (
       <SearchSelectField
@@ -19,6 +19,7 @@ const AddressFields = ({namePrefix = '', hasState = true}) => (
       name={`${namePrefix}address`}
       label="Address"
       maxLength={MAX_LENGTHS.note}
+      isRequired={isAddressRequired}
       multiline
     />
     <Columns>

@@ -16,7 +16,7 @@ export const retryOperation =
   (_, __, {syncEngine}) =>
     syncEngine.retryOperation(operationId);
 
-/** Also discards the operations that depend on it. */
+/** Also discards the operations that cannot be sent without it. */
 export const discardOperation =
   operationId =>
   (_, __, {syncEngine}) =>

@@ -11,10 +11,12 @@ const getQueryKey = request => JSON.stringify([request.path, request.query, requ
 /** Resolves to `{data, fetchedAt}`, and with `isStored` keeps that as the result to show offline. */
 export const fetchQueryResult =
   (request, isStored = true) =>
-  async (dispatch, _, {syncEngine}) => {
+  async (dispatch, _, services) => {
+    const {syncEngine} = services;
     const data = await dispatch(sendServerRequest(request));
     const result = {data, fetchedAt: new Date().toISOString()};
-    if (isStored) {
+    // A response that outlives its sync engine must not refill a cache that sign-out deleted.
+    if (isStored && services.syncEngine === syncEngine) {
       // Full storage must not hide a result that has arrived.
       await syncEngine.cache.saveQueryResult(getQueryKey(request), result).catch(() => {});
     }

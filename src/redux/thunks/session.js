@@ -1,6 +1,7 @@
 import {createApiClient} from '../../services/api/createApiClient';
 import {buildRequest} from '../../services/api/requests';
 import {sendRequest} from '../../services/api/sendRequest';
+import {clearAllCaches} from '../../services/storage/createCacheStorage';
 import {profileLoaded, serverChanged, signedOut} from '../sessionSlice';
 import {closeCompany, openCompany} from './company';
 
@@ -9,15 +10,22 @@ const getConnection = (state, {adapters}) => ({
   deviceId: adapters.device.getDeviceId(),
 });
 
-/** The queue stays in storage, and is sent when the same user signs in again. */
+/**
+ * Deletes every cache, because a phone may be shared or lost. The queue stays in storage, and is
+ * sent when the same user signs in again.
+ */
 const endSession =
   ({isSessionExpired}) =>
   (dispatch, _, services) => {
     services.apiClient = null;
     dispatch(signedOut({isSessionExpired}));
     dispatch(closeCompany());
-    const {notifications, tokenStore} = services.adapters;
-    return Promise.all([tokenStore.clearTokens(), notifications.clearNotifications()]);
+    const {notifications, storage, tokenStore} = services.adapters;
+    return Promise.all([
+      clearAllCaches(storage),
+      tokenStore.clearTokens(),
+      notifications.clearNotifications(),
+    ]);
   };
 
 const connectApiClient = tokens => (dispatch, getState, services) => {
@@ -78,8 +86,7 @@ export const restoreSession = () => async (dispatch, getState, services) => {
   }
   const tokens = await services.adapters.tokenStore.readTokens().catch(() => null);
   if (!tokens) {
-    dispatch(signedOut({isSessionExpired: true}));
-    await services.adapters.notifications.clearNotifications();
+    await dispatch(endSession({isSessionExpired: true}));
     return;
   }
   dispatch(connectApiClient(tokens));
@@ -88,12 +95,10 @@ export const restoreSession = () => async (dispatch, getState, services) => {
   }
 };
 
-/** Also deletes the open company's cache, because phones on a shop floor are shared. */
 export const signOut =
   () =>
-  async (dispatch, _, {apiClient, syncEngine}) => {
+  async (dispatch, _, {apiClient}) => {
     // Signing out must work offline, where the server's session is left to expire.
     apiClient.sendRequest(buildRequest('POST', '/auth/logout')).catch(() => {});
     await dispatch(endSession({isSessionExpired: false}));
-    await syncEngine?.cache.clearCache();
   };

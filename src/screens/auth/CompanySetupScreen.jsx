@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useDispatch} from 'react-redux';
 import Columns from '../../components/Columns';
 import Section from '../../components/Section';
@@ -50,6 +51,8 @@ const CompanySetupScreen = () => {
     },
   });
   useUnsavedChangesGuard(form.formState.isDirty);
+  // GST rule 46 requires the supplier's address on a tax invoice.
+  const hasGstin = useWatch({control: form.control, name: 'gstin'}).trim() !== '';
 
   return (
     <FormScreen
@@ -59,7 +62,7 @@ const CompanySetupScreen = () => {
       saveLabel="Create company">
       <TextField name="name" label="Company name" autoCapitalize="words" isRequired />
       <GstinField />
-      <AddressFields />
+      <AddressFields isAddressRequired={hasGstin} />
       <Section title="Accounts">
         <AccountingFields />
       </Section>

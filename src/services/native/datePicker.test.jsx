@@ -13,3 +13,16 @@ test('the picker reports the chosen date without its event', () => {
 
   expect(onSelect).toHaveBeenCalledWith(chosenDate);
 });
+
+test('a new render keeps the handlers that Android reopens its dialog on', () => {
+  const value = new Date(2027, 0, 1);
+  const buildPicker = () => (
+    <datePicker.Picker mode="date" value={value} onSelect={jest.fn()} onDismiss={jest.fn()} />
+  );
+  const {rerender} = render(buildPicker());
+  const [firstProps] = DateTimePicker.mock.lastCall;
+
+  rerender(buildPicker());
+
+  expect(DateTimePicker.mock.lastCall[0]).toEqual(firstProps);
+});

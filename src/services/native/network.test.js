@@ -1,8 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 import {network} from './network';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 
@@ -27,6 +29,14 @@ test('a change of signal strength is not reported', () => {
   ];
 
   expect(reportStates(states)).toEqual([true, false]);
+});
+
+test('returning to the foreground reads the connection again', () => {
+  const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+
+  handleAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test('the reachability probe is turned off', () => {

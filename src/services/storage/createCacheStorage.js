@@ -1,8 +1,10 @@
 import {groupRecords, sortDescending} from '../../utils/collections';
 import {listKeys, readEntries, removeKeys, writeEntries} from './batches';
 import {createShardedTable} from './createShardedTable';
+import {CACHE_KEY_PREFIX} from './keys';
 
 export const CLOSED_RECORD_LIMIT = 2000;
+const CHECKPOINT_NAME = 'checkpoint';
 const MAX_QUERY_RESULT_LENGTH = 150_000;
 
 /** `is_complete` turns true when the first full pull ends. */
@@ -17,9 +19,22 @@ const pruneClosedRecords = table => {
   }
 };
 
+const deleteCacheKeys = async (storage, prefix) => {
+  const keys = await listKeys(storage, prefix);
+  // Checkpoints go first, so that an interruption cannot leave a cursor without its rows.
+  await removeKeys(
+    storage,
+    keys.filter(key => key.endsWith(CHECKPOINT_NAME)),
+  );
+  await removeKeys(storage, keys);
+};
+
+/** Deletes the cache of every server, user and company. Queues stay. */
+export const clearAllCaches = storage => deleteCacheKeys(storage, CACHE_KEY_PREFIX);
+
 /** Persists confirmed records with the checkpoint (cursor and applied operations) they match. */
 export const createCacheStorage = (storage, prefix) => {
-  const checkpointKey = `${prefix}checkpoint`;
+  const checkpointKey = prefix + CHECKPOINT_NAME;
   const shardPrefix = `${prefix}shard|`;
   const queryPrefix = `${prefix}query|`;
   const tables = new Map();
@@ -35,9 +50,7 @@ export const createCacheStorage = (storage, prefix) => {
   const clearCache = async () => {
     tables.clear();
     checkpoint = EMPTY_CHECKPOINT;
-    // The checkpoint goes first, so that an interruption cannot leave a cursor without its rows.
-    await storage.removeItem(checkpointKey);
-    await removeKeys(storage, await listKeys(storage, prefix));
+    await deleteCacheKeys(storage, prefix);
   };
 
   const readStoredCache = async () => {

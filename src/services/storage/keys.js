@@ -1,3 +1,5 @@
+export const CACHE_KEY_PREFIX = 'cache.v1|';
+
 /**
  * Returns the storage key prefixes of one user in one company on one server. The version in
  * `queue` is the stored format's: changing it needs a migration, because a queue cannot be
@@ -5,5 +7,5 @@
  */
 export const buildKeyPrefixes = ({serverUrl, authSubject, companyId}) => {
   const scope = `${serverUrl}|${authSubject}|${companyId}|`;
-  return {queue: `queue.v1|${scope}`, cache: `cache.v1|${scope}`};
+  return {queue: `queue.v1|${scope}`, cache: CACHE_KEY_PREFIX + scope};
 };

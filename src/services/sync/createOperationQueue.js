@@ -2,7 +2,12 @@ import {sortRecords} from '../../utils/collections';
 import {generateId} from '../../utils/ids';
 import {readEntries, removeKeys} from '../storage/batches';
 import {listWrittenIds} from './optimisticChanges';
-import {OperationState, collectWithDependants, findDependencyIds} from './pendingOps';
+import {
+  OperationState,
+  collectDiscardedIds,
+  collectWithDependants,
+  findDependencyIds,
+} from './pendingOps';
 
 export class OperationAlreadySentError extends Error {}
 
@@ -103,7 +108,7 @@ export const createOperationQueue = (storage, prefix, onDeleted) => {
 
     discardOperation: id =>
       runExclusively(async () => {
-        const ids = collectWithDependants(operations, [id]);
+        const ids = collectDiscardedIds(operations, id);
         const discardedOperations = [...ids].map(requireUnsent);
         await deleteStoredOperations(ids);
         operations = excludeOperations(ids);

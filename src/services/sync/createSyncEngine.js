@@ -9,14 +9,7 @@ import {createSyncLoop} from './createSyncLoop';
  * `listener` receives the state to show: `onCacheReplaced`, `onChangesPulled`, `onQueueChanged`,
  * `onDownloadProgress` and `onStatusChanged`.
  */
-export const createSyncEngine = ({
-  adapters,
-  apiClient,
-  authSubject,
-  companyId,
-  listener,
-  firstRetryDelayMs,
-}) => {
+export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, listener}) => {
   const {serverUrl} = apiClient;
   const prefixes = buildKeyPrefixes({serverUrl, authSubject, companyId});
   const cache = createCacheStorage(adapters.storage, prefixes.cache);
@@ -33,15 +26,13 @@ export const createSyncEngine = ({
     sendRequest: request => apiClient.sendRequest(request, companyId),
     // Operations that the server has accepted, and whose rows no pull has brought yet.
     acknowledgedIds: new Set(),
+    serverErrorCountById: new Map(),
     isStopped: false,
   };
   const loop = createSyncLoop(context, {
-    firstRetryDelayMs,
-    eventStreamOptions: {
-      eventSource: adapters.eventSource,
-      url: `${serverUrl}/events`,
-      getHeaders: () => apiClient.getHeaders(companyId),
-    },
+    eventSource: adapters.eventSource,
+    url: `${serverUrl}/events`,
+    getHeaders: () => apiClient.getHeaders(companyId),
   });
   let unsubscribe;
 

@@ -3,11 +3,12 @@ import {pullChanges} from './pullChanges';
 import {pushOperations} from './pushOperations';
 import {SyncStatus, getStatusAfterError} from './syncStatus';
 
+const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 const RECONNECT_DELAY_MS = 5000;
 
 /** Decides when to push and pull: on request, on a server event, and with backoff after an error. */
-export const createSyncLoop = (context, {eventStreamOptions, firstRetryDelayMs = 1000}) => {
+export const createSyncLoop = (context, eventStreamOptions) => {
   let status = SyncStatus.CONNECTING;
   let isConnected = true;
   let isCycleRequested = false;
@@ -52,7 +53,6 @@ export const createSyncLoop = (context, {eventStreamOptions, firstRetryDelayMs =
         : context.queue.getOperations().length > 0;
     isCycleRequested ||= hasUnsentOperations;
     await pullChanges(context);
-    failureCount = 0;
     if (isConnected && !context.isStopped) {
       setStatus(SyncStatus.ONLINE);
       eventStream.ensureOpen();
@@ -64,10 +64,16 @@ export const createSyncLoop = (context, {eventStreamOptions, firstRetryDelayMs =
       do {
         await runCycle();
       } while ((isCycleRequested || isBehindServer()) && isConnected && !context.isStopped);
+      // A pull alone must not reset the backoff, because the push that follows it can fail again.
+      failureCount = 0;
     } catch (error) {
       eventStream.closeStream();
       setStatus(getStatusAfterError(error));
-      scheduleSync(Math.min(firstRetryDelayMs * 2 ** failureCount, MAX_RETRY_DELAY_MS));
+      if (status === SyncStatus.ACCESS_DENIED) {
+        // The next attempt repeats a deletion that storage refuses.
+        await context.cache.clearCache().catch(() => {});
+      }
+      scheduleSync(Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
       failureCount += 1;
     } finally {
       activeRun = null;

@@ -1,3 +1,5 @@
+import {listWrittenIds} from './optimisticChanges';
+
 /**
  * What a function in `redux/operations/` returns. The queue turns it into a PendingOp.
  *
@@ -41,9 +43,11 @@ export const isFailed = operation => operation.state === OperationState.FAILED;
 
 export const getOperationId = operation => operation.client_op_id;
 
+const collectMentionedIds = value => new Set(JSON.stringify(value).match(UUID_PATTERN));
+
 /** Returns the ids of the `candidates` that write a record whose id `request` mentions. */
 export const findDependencyIds = (request, candidates) => {
-  const usedIds = new Set(JSON.stringify([request.path, request.body]).match(UUID_PATTERN));
+  const usedIds = collectMentionedIds([request.path, request.body]);
   return candidates
     .filter(candidate => candidate.record_ids.some(id => usedIds.has(id)))
     .map(getOperationId);
@@ -62,6 +66,32 @@ export const collectWithDependants = (operations, rootIds) => {
     }
   }
   return ids;
+};
+
+/** Returns whether `operation` uses a record that `dependency` creates, or changes the same one. */
+const requiresDependency = (operation, dependency) => {
+  const usedIds = collectMentionedIds([operation.path, operation.body]);
+  const changedIds = collectMentionedIds([operation.path, operation.record_ids]);
+  const inserts = dependency.optimistic_changes.filter(change => change.type === 'insert');
+  return (
+    listWrittenIds(inserts).some(id => usedIds.has(id)) ||
+    dependency.record_ids.some(id => changedIds.has(id))
+  );
+};
+
+/**
+ * Returns `rootId` and the ids of the operations that cannot be sent without it. An invoice that
+ * only waits for an edit of its item is not one of them.
+ */
+export const collectDiscardedIds = (operations, rootId) => {
+  const operationsById = new Map(operations.map(operation => [operation.client_op_id, operation]));
+  const requiredDependencies = operations.map(operation => ({
+    client_op_id: operation.client_op_id,
+    depends_on: operation.depends_on.filter(
+      id => operationsById.has(id) && requiresDependency(operation, operationsById.get(id)),
+    ),
+  }));
+  return collectWithDependants(requiredDependencies, [rootId]);
 };
 
 /** Returns the ids of the failed operations and of those that they hold back. */

@@ -5,6 +5,7 @@ import {OperationState, getOperationId, isFailed} from './pendingOps';
 
 // The queue pauses for a pull after this many operations, or one upload, so that progress shows.
 const PUSH_BATCH_SIZE = 100;
+const MAX_SERVER_ERROR_COUNT = 7;
 
 const findNextOperation = (operations, acknowledgedIds) => {
   const unsettledOperations = operations.filter(
@@ -20,6 +21,19 @@ const findNextOperation = (operations, acknowledgedIds) => {
   );
 };
 
+/**
+ * Counts a 500 from the operation's own route, and returns whether that used its last attempt.
+ * Without a limit, one such operation would block the queue forever. An outage has no limit.
+ */
+const countServerError = ({serverErrorCountById}, id, error) => {
+  if (error.code !== 'server_error') {
+    return false;
+  }
+  const errorCount = (serverErrorCountById.get(id) ?? 0) + 1;
+  serverErrorCountById.set(id, errorCount);
+  return errorCount >= MAX_SERVER_ERROR_COUNT;
+};
+
 const sendOperation = async (context, operation) => {
   const {sendRequest, queue, acknowledgedIds, listener} = context;
   const {client_op_id, method, path, body} = operation;
@@ -29,7 +43,8 @@ const sendOperation = async (context, operation) => {
       : sendRequest(buildRequest('POST', '/ops', {body: {client_op_id, method, path, body}})));
     acknowledgedIds.add(client_op_id);
   } catch (error) {
-    if (error.kind !== ErrorKind.REJECTED) {
+    const isLastAttempt = countServerError(context, client_op_id, error);
+    if (error.kind !== ErrorKind.REJECTED && !isLastAttempt) {
       throw error;
     }
     const details = {message: error.message, code: error.code, field_errors: error.fieldErrors};

@@ -4,12 +4,15 @@ import {useConfirm} from '../../../hooks/useConfirm';
 import {showQueueError} from '../../../hooks/useSaveOperation';
 import {selectPendingOps} from '../../../redux/selectors/queue';
 import {discardOperation, replaceOperation, retryOperation} from '../../../redux/thunks/queue';
-import {collectWithDependants} from '../../../services/sync/pendingOps';
+import {collectDiscardedIds, collectWithDependants} from '../../../services/sync/pendingOps';
+import {formatCount} from '../../../utils/numberFormat';
 
 const MAX_NAMED_DEPENDANT_COUNT = 5;
 
 const describeDiscard = (operation, operations) => {
-  const discardedIds = collectWithDependants(operations, [operation.client_op_id]);
+  const discardedIds = collectDiscardedIds(operations, operation.client_op_id);
+  const releasedCount =
+    collectWithDependants(operations, [operation.client_op_id]).size - discardedIds.size;
   discardedIds.delete(operation.client_op_id);
   const titles = operations
     .filter(({client_op_id}) => discardedIds.has(client_op_id))
@@ -20,6 +23,8 @@ const describeDiscard = (operation, operations) => {
     titles.length > 0 && '\nThese depend on it, and go too:',
     ...titles.slice(0, MAX_NAMED_DEPENDANT_COUNT),
     unnamedCount > 0 && `• and ${unnamedCount} more`,
+    releasedCount > 0 &&
+      `\n${formatCount(releasedCount, 'other change')} waited for it, and will be sent without it.`,
   ]
     .filter(Boolean)
     .join('\n');

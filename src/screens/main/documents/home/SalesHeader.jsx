@@ -5,8 +5,11 @@ import Sparkline from '../../../../components/charts/Sparkline';
 import {selectBranchFilter} from '../../../../redux/selectors/company';
 import {selectDailySales} from '../../../../redux/selectors/salesFigures';
 import {formatDate, getBusinessDate} from '../../../../utils/dates';
-import {formatNumber, formatRupees} from '../../../../utils/numberFormat';
+import {formatCompactMoney, formatNumber, formatRupees} from '../../../../utils/numberFormat';
 import HeaderFigure from '../../home/HeaderFigure';
+
+// A larger amount does not fit beside the sparkline at 360 dp.
+const MAX_UNABBREVIATED_SALES = '9999999';
 
 const SalesComparison = ({todaySales, lastWeekSales, weekday}) => {
   const percent =
@@ -30,6 +33,7 @@ const SalesHeader = () => {
   const dailySales = useSelector(state => selectDailySales(state, today));
   const branchId = useSelector(selectBranchFilter)?.id;
   const todaySales = dailySales.at(-1);
+  const formatSales = todaySales.gt(MAX_UNABBREVIATED_SALES) ? formatCompactMoney : formatRupees;
 
   const handlePress = () =>
     navigation.navigate('DocumentList', {
@@ -42,7 +46,7 @@ const SalesHeader = () => {
   return (
     <HeaderFigure
       label="Today's sales"
-      value={formatRupees(todaySales)}
+      value={formatSales(todaySales)}
       detail={
         <SalesComparison
           todaySales={todaySales}
