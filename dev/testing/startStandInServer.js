@@ -42,7 +42,7 @@ const createApi = state => {
     applied_op_ids: state.appliedOps.slice(Number(since)).map(operation => operation.client_op_id),
     cursor: String(state.appliedOps.length),
     has_more: false,
-    is_reset: since === null,
+    is_reset: since === null || Number(since) > state.appliedOps.length,
     revision: state.appliedOps.length,
     access: {permissions: state.permissions, role_ids: [], branch_ids: null},
     server_time: new Date(Date.now() + state.clockOffsetMs).toISOString(),

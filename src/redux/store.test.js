@@ -8,7 +8,7 @@ import {startStandInServer} from '../../dev/testing/startStandInServer';
 import {waitForState} from '../../dev/testing/waitForState';
 import {buildRequest} from '../services/api/requests';
 import {OperationAlreadySentError} from '../services/sync/createOperationQueue';
-import {generateId} from '../utils/ids';
+import {deriveStockBalanceId, generateId} from '../utils/ids';
 import {createItem, updateItem} from './operations/items';
 import {createStockMove} from './operations/stock';
 import {selectFailedOps, selectPendingOps} from './selectors/queue';
@@ -302,6 +302,31 @@ describe('session', () => {
     await signInAs('keeper');
 
     expect(listAppliedQuantities()).toEqual(['5']);
+  });
+
+  test('a server restored from a backup rebuilds the cache and receives the queue', async () => {
+    const itemId = generateId();
+    const id = deriveStockBalanceId(itemId, LOCATION.id);
+    const getLostQty = () => selectStockBalance(store.getState(), itemId, LOCATION.id)?.qty;
+    server.balances.set(id, {
+      id,
+      item_id: itemId,
+      location_id: LOCATION.id,
+      holder_id: null,
+      qty: '9',
+    });
+    await queueMove('1');
+    await queueMove('2');
+    await waitForQueueLength(0);
+    expect(getLostQty()).toBe('9');
+    await expireSession();
+    Object.assign(server, {appliedOps: [], balances: new Map()});
+
+    await signInAs('keeper');
+    await waitForQueueLength(0);
+
+    expect(getShownQty()).toBe('5');
+    expect(getLostQty()).toBeUndefined();
   });
 
   test('the queue is never sent as another user', async () => {
