@@ -253,3 +253,25 @@ test("a job card's QC checklist is filled in offline", async ({app, owner}) => {
     {ref_number: card.number, params: [{name: 'Bore', pass: true}]},
   ]);
 });
+
+test('a delivery challan is shared once its missing value is added', async ({app, owner}) => {
+  const lines = [{item_id: (await owner.createItem({name: 'Grey cloth'})).id, qty: 100}];
+  const customer = await owner.createParty();
+  const card = await owner.post('/job-cards', {
+    direction: 'inward',
+    customer_id: customer.id,
+    process: 'Dyeing',
+  });
+  await owner.post(`/job-cards/${card.id}/record-material`, {lines});
+  await owner.post(`/job-cards/${card.id}/record-return`, {lines});
+  await app.signIn((await owner.addUser('store_keeper')).email);
+  await app.openScreen('JobCardDetail', {jobCardId: card.id});
+
+  await app.pressRow('JW/');
+  await app.pressButton('Add value');
+  await app.fillField('Grey cloth', '4000');
+  await app.pressButton('Save value');
+  await app.pressButton('Share PDF');
+
+  expect((await app.takeSharedFile()).html).toContain('₹4,000.00');
+});

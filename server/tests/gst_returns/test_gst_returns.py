@@ -8,7 +8,12 @@ from tests.gst_returns.mixed_month import (
     get_summary,
     run_report,
 )
-from tests.job_work.factories import create_inward_card, create_outward_card, send_material
+from tests.job_work.factories import (
+    create_inward_card,
+    create_outward_card,
+    reverse_challan,
+    send_material,
+)
 from tests.support.clients import add_user
 from tests.support.database import record_queries
 from tests.support.documents import (
@@ -155,6 +160,15 @@ def test_only_job_work_challans_that_the_company_issues_are_counted(owner):
 
     assert nature["doc_num"] == 9
     assert [read_fields(row, "from", "totnum") for row in nature["docs"]] == [("JW/26-27/0001", 1)]
+
+
+def test_reversed_job_work_challan_is_counted_as_cancelled(owner):
+    item, card = create_stocked_item(owner, 10), create_outward_card(owner)
+    reverse_challan(owner, send_material(owner, card, item, 5, date="2026-06-15"))
+
+    [nature] = get_return(owner, "gstr1")["doc_issue"]["doc_det"]
+
+    assert [read_fields(row, "totnum", "cancel") for row in nature["docs"]] == [(1, 1)]
 
 
 def test_number_of_another_month_splits_the_range(owner):

@@ -20,6 +20,7 @@ from tests.support.factories import (
     get_stock,
     move_stock,
 )
+from tests.support.vouchers import lock_books
 
 
 def test_reversed_dispatch_returns_the_stock(owner, card, casting):
@@ -129,3 +130,10 @@ def test_challan_is_not_reversed_twice(owner, card):
 
 def test_store_keeper_cannot_reverse(owner, card):
     assert request_reversal(add_user(owner, "store_keeper"), card).status_code == 403
+
+
+def test_challan_in_the_locked_books_is_not_reversed(owner, casting):
+    card = send_material(owner, create_outward_card(owner), casting, 100, date="2026-06-15")
+    lock_books(owner, "2026-06-30")
+
+    assert request_reversal(owner, card).json()["code"] == "period_locked"

@@ -23,7 +23,7 @@ const STYLES = `
   .signatures p { padding-top: 4px; border-top: 1px solid ${colors.primary}; }
 `;
 
-/** A value that is hidden from the user, or was not declared, leaves space to write it in. */
+/** Only a receipt is rendered with a value that is hidden from the user or was not declared. */
 const formatValue = value => (Number(value) > 0 ? formatMoney(value) : '');
 
 const renderParties = ({card, challan, company, branch, party, linkedParty}) => {

@@ -32,7 +32,6 @@ const MISSING_VALUE_MESSAGE = 'A challan must show the value of the goods before
 const listMaterialDetails = line => [
   {label: 'Quantity', value: formatQuantity(line.qty, line.uom)},
   {label: 'Settled', value: formatQuantity(line.settled_qty, line.uom)},
-  {label: 'Value', value: Number(line.taxable_value) > 0 && formatMoney(line.taxable_value)},
   {label: 'GST time limit', value: line.return_by && formatDate(line.return_by)},
 ];
 
@@ -150,6 +149,10 @@ const ChallanSheet = ({state, card, challan, onClose}) => {
           {listDetails(line).map(detail => (
             <DetailLine key={detail.label} {...detail} />
           ))}
+          <DetailLine
+            label="Value"
+            value={Number(line.taxable_value) > 0 && formatMoney(line.taxable_value)}
+          />
           <DetailLine label="Batch" value={line.batch_number} />
         </Card>
       ))}

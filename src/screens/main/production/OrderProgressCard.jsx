@@ -1,3 +1,4 @@
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Card from '../../../components/Card';
 import FigureRow from '../../../components/FigureRow';
@@ -42,10 +43,10 @@ const OrderProgressCard = ({order}) => {
     <Card>
       <Stack isRow>
         <Stack isFlexible>
-          <Text variant="display">
-            {formatNumber(getMadeQty(order))}
-            <Text variant="caption"> of {formatQuantity(order.qty, order.uom)} made</Text>
-          </Text>
+          <View style={styles.quantityRow}>
+            <Text variant="display">{formatNumber(getMadeQty(order))} </Text>
+            <Text variant="caption">of {formatQuantity(order.qty, order.uom)} made</Text>
+          </View>
         </Stack>
         <StatusBadge {...getTimelinessBadge(order)} />
       </Stack>
@@ -67,5 +68,9 @@ const OrderProgressCard = ({order}) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  quantityRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline'},
+});
 
 export default OrderProgressCard;
