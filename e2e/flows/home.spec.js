@@ -37,6 +37,29 @@ test('figures update live, and follow the branch switch offline', async ({app, o
   await expectFigures(app, ['₹0', '₹0', '₹0', '0 orders']);
 });
 
+test('the first-run checklist is on the first screen of a new company', async ({app, owner}) => {
+  await app.signIn(owner.email);
+
+  await expect(app.getRow('Bring in your items')).toBeInViewport({ratio: 1});
+});
+
+test('approvals follow the branch switch', async ({app, owner}) => {
+  await owner.post('/branches', {name: 'Morbi depot', state_code: '24'});
+  const role = (await owner.listRecords('/roles')).find(({key}) => key === 'owner');
+  await owner.post('/workflows', {doc_kind: 'SO', approve_above: 0, approver_role_id: role.id});
+  await recordSale(owner);
+  await app.signIn(owner.email);
+  await app.pressButton('Branch: All branches');
+  await app.pressRow('Rajkot plant');
+  await expect(app.getText('1 sales order to approve')).toBeVisible();
+
+  await app.pressButton('Branch: Rajkot plant');
+  await app.pressRow('Morbi depot');
+
+  await expect(app.getButton('Branch: Morbi depot')).toBeVisible();
+  await expect(app.getText('1 sales order to approve')).toBeHidden();
+});
+
 test('each figure opens the records behind it', async ({app, owner}) => {
   await recordSale(owner);
   await app.signIn(owner.email);

@@ -20,7 +20,7 @@ export default {
         order: 70,
       },
     ],
-    homeSections: [
+    homeLeadingSections: [
       {key: 'setupChecklist', component: SetupChecklist, permissions: ['company.update'], order: 1},
     ],
   },

@@ -42,6 +42,7 @@ const HomeScreen = () => {
       actions={actions}
       header={header && renderEntry(header)}>
       <ScrollBody refreshControl={<RefreshControl {...refreshProps} />}>
+        <MenuSections menu="homeLeadingSections" />
         <MenuTiles entries={quickActions} columnCount={quickActionCount} isCompact />
         {cards.length > 0 && <Grid>{cards.slice(0, splitIndex)}</Grid>}
         <AttentionSection />

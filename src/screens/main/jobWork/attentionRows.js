@@ -6,6 +6,7 @@ import {joinDetails} from '../../../utils/text';
 
 const buildRow = (card, key, fields) => ({
   id: `${card.id}:${key}`,
+  branchId: card.branch_id,
   screen: 'JobCardDetail',
   params: {jobCardId: card.id},
   ...fields,
