@@ -9,6 +9,7 @@ from dhuri.core.caller import Caller
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.errors import InvalidInputError, PermissionDeniedError
+from dhuri.documents.statuses import UNISSUED_STATUSES
 from dhuri.report_builder.datasets import DATASETS, DATASETS_BY_SECTION
 from dhuri.report_builder.field_types import ReportField
 from dhuri.report_builder.fields import Dataset
@@ -27,6 +28,10 @@ from dhuri.report_builder.schemas import (
     ReportDefinition,
 )
 from dhuri.reports.catalogue import describe_options
+
+VOID_STATUSES = {"cancelled", "reversed"}
+# A new report filters these out, so that its totals agree with the books.
+EXCLUDED_STATUSES = {*VOID_STATUSES, *UNISSUED_STATUSES}
 
 
 @dataclass(frozen=True)
@@ -63,11 +68,19 @@ def describe_dataset(caller: Caller, section: str, dataset: Dataset) -> DatasetS
         section=section,
         fields=[describe_field(field) for field in fields.values() if field.is_visible],
         default_columns=[key for key in dataset.default_keys.split() if fields[key].is_visible],
-        default_filters=[
-            FieldFilter(field=key, operator=Operator.IN_PERIOD, value="this_month")
-            for key in dataset.period_key.split()
-        ],
+        default_filters=list_default_filters(dataset, fields.get("status")),
     )
+
+
+def list_default_filters(dataset: Dataset, status_field: ReportField | None) -> list[FieldFilter]:
+    filters = [
+        FieldFilter(field=key, operator=Operator.IN_PERIOD, value="this_month")
+        for key in dataset.period_key.split()
+    ]
+    if status_field and VOID_STATUSES & status_field.options.keys():
+        statuses = [status for status in status_field.options if status not in EXCLUDED_STATUSES]
+        filters.append(FieldFilter(field="status", operator=Operator.ONE_OF, value=statuses))
+    return filters
 
 
 def describe_field(field: ReportField) -> DatasetField:

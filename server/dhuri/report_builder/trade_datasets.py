@@ -11,8 +11,8 @@ TRADE_DATASETS = (
     Dataset(
         Document,
         "Invoices, orders and other documents",
-        "date number party total",
-        "kind status subtotal cgst sgst igst round_off tds settled_amount due_date promised_date "
+        "date number party kind total",
+        "status subtotal cgst sgst igst round_off tds settled_amount due_date promised_date "
         "branch salesperson party_gstin party_city place_of_supply order_reference "
         "supplier_bill_number supplier_bill_date eway_bill_number is_reverse_charge is_opening",
         ref_type="document",
@@ -21,7 +21,7 @@ TRADE_DATASETS = (
     Dataset(
         DocumentLine,
         "Lines of invoices, orders and other documents",
-        "date number name qty taxable",
+        "date number name kind qty taxable",
         "item sku hsn uom base_qty rate discount_pct gst_rate cgst sgst igst tax batch_number "
         "delivered_qty billed_qty",
         "date number kind status party party_city branch salesperson promised_date",
