@@ -1,4 +1,4 @@
-import {parseDecimal, toDecimal} from './decimal';
+import {parseDecimal, roundMoney, toDecimal} from './decimal';
 import {UNITS} from './gstCodes';
 import {formatQuantity} from './numberFormat';
 import {DECIMAL_FORMATS} from './validation';
@@ -25,3 +25,13 @@ export const toBaseUnitCost = (item, costText, uom) =>
     ?.div(getUnitRatio(item, uom))
     .round(DECIMAL_FORMATS.unitCost.decimalPlaces)
     .toFixed() ?? null;
+
+/**
+ * Returns the rate of `unitRatio` stock units, without the rounding error of `baseRate`: 590 for 12
+ * is stored as 49.1667, which must scale back to 590 and not to 590.0004.
+ */
+export const scaleRate = (baseRate, unitRatio) => {
+  const rate = baseRate.times(unitRatio);
+  const roundedRates = roundMoney(baseRate).eq(baseRate) ? [] : [rate.round(0), roundMoney(rate)];
+  return roundedRates.find(rounded => rounded.div(unitRatio).round(4).eq(baseRate)) ?? rate;
+};

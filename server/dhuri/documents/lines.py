@@ -19,7 +19,7 @@ from dhuri.inventory.models import GstTreatment, Item
 from dhuri.ledger.chart import AccountCode
 from dhuri.parties.models import Party
 from dhuri.pricing.models import TradeSide
-from dhuri.pricing.rates import RateTable, load_rate_table
+from dhuri.pricing.rates import RateTable, load_rate_table, scale_rate
 
 CHARGE_UOM = "OTH"
 ITEM_FIELDS = ("name", "hsn", "is_service", "gst_treatment", "gst_rate")
@@ -158,7 +158,7 @@ class LineBuilder:
             if KIND_RULES[self.document.kind].side and not request.source:
                 raise request.build_error("rate", f"Enter the rate of {values['name']}.")
             return ZERO
-        rate = base_rate * values["unit_ratio"]
+        rate = scale_rate(base_rate, values["unit_ratio"])
         return round_rate(rate * tax_factor if self.document.is_tax_inclusive else rate)
 
     def find_source_rate(self, request: LineRequest, tax_factor: Decimal) -> Decimal | None:

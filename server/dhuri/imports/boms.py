@@ -4,7 +4,14 @@ from dhuri.core.context import WriteContext
 from dhuri.core.errors import ConflictError
 from dhuri.imports.matching import ItemLookup
 from dhuri.imports.rows import import_in_savepoints
-from dhuri.imports.schemas import BomImport, BomImportRow, ImportOutcome, RowStatus
+from dhuri.imports.schemas import (
+    BomImport,
+    BomImportComponent,
+    BomImportRow,
+    ImportOutcome,
+    RowStatus,
+)
+from dhuri.imports.units import convert_quantity
 from dhuri.production.boms import create_bom
 from dhuri.production.models import Bom, BomLine
 from dhuri.production.permissions import BOM_CREATE
@@ -19,14 +26,7 @@ def import_boms(context: WriteContext, body: BomImport) -> ImportOutcome:
 def import_bom(context: WriteContext, row: BomImportRow) -> RowStatus:
     lookup = ItemLookup(context, {row.product, *(entry.item for entry in row.components)})
     product = lookup.get_item(row.product)
-    lines = [
-        BomLineInput(
-            item_id=lookup.get_item(entry.item, entry.uom).id,
-            qty=entry.qty,
-            scrap_pct=entry.scrap_pct,
-        )
-        for entry in row.components
-    ]
+    lines = [build_bom_line(lookup, component) for component in row.components]
     bom = BomCreate(item_id=product.id, name=row.name, output_qty=row.output_qty, lines=lines)
     statement = context.select_rows(Bom).where(
         Bom.item_id == product.id, Bom.name == row.name, ~col(Bom.archived)
@@ -44,3 +44,9 @@ def import_bom(context: WriteContext, row: BomImportRow) -> RowStatus:
             f"{product.name} already has a different BOM. Edit that one, or give this one a name."
         )
     return RowStatus.EXISTING
+
+
+def build_bom_line(lookup: ItemLookup, component: BomImportComponent) -> BomLineInput:
+    item = lookup.get_item(component.item)
+    qty = convert_quantity(item, component.qty, component.uom)
+    return BomLineInput(item_id=item.id, qty=qty, scrap_pct=component.scrap_pct)

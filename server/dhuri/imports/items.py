@@ -94,7 +94,7 @@ def import_items(context: WriteContext, body: ItemImport) -> ImportOutcome:
         if row.opening_stock and item.id not in stocked_ids:
             context.caller.require_permission(STOCK_MOVE)
             require_open_period(context, body.date)
-            inflow = build_inflow(item, store.id, row.opening_stock)
+            inflow = build_inflow(item, store.id, row.opening_stock, row.uom)
             inflows.append(inflow)
             stocked_ids.add(item.id)
         if stored_item:

@@ -9,7 +9,6 @@ from sqlmodel import col, or_
 
 from dhuri.core.context import ReadContext
 from dhuri.core.errors import InvalidInputError, NotFoundError
-from dhuri.core.gst_codes import UNIT_LABELS
 from dhuri.inventory.models import Item
 
 LATIN_ACCENT_PATTERN = re.compile("[\u0300-\u036f]")
@@ -33,13 +32,8 @@ class ItemLookup:
             self.items_by_sku[build_match_key(item.sku)] = item
             self.items_by_name[build_match_key(item.name)].append(item)
 
-    def get_item(self, reference: str, uom: str | None = None) -> Item:
-        item = self.items_by_sku.get(build_match_key(reference)) or self.get_named_item(reference)
-        if uom and UNIT_LABELS[uom] != UNIT_LABELS[item.uom]:
-            raise InvalidInputError(
-                f"{item.name} is counted in {UNIT_LABELS[item.uom]}, not {UNIT_LABELS[uom]}."
-            )
-        return item
+    def get_item(self, reference: str) -> Item:
+        return self.items_by_sku.get(build_match_key(reference)) or self.get_named_item(reference)
 
     def get_named_item(self, name: str) -> Item:
         items = self.items_by_name[build_match_key(name)]

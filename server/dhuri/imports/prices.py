@@ -5,6 +5,7 @@ from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.imports.matching import ItemLookup
 from dhuri.imports.rows import collect_outcomes
 from dhuri.imports.schemas import ImportOutcome, PriceImport, PriceImportRow, RowStatus
+from dhuri.imports.units import convert_quantity, convert_rate
 from dhuri.pricing.models import PriceList, PriceListLine
 from dhuri.pricing.permissions import PRICE_LIST_MANAGE
 from dhuri.pricing.price_lists import create_price_list
@@ -28,10 +29,12 @@ def import_prices(context: WriteContext, body: PriceImport) -> ImportOutcome:
     new_lines: list[PriceListLine] = []
 
     def import_row(row: PriceImportRow) -> RowStatus:
-        item = lookup.get_item(row.item, row.uom)
-        if line := lines_by_break.get((item.id, row.min_qty)):
-            status = RowStatus.EXISTING if line.rate == row.rate else RowStatus.UPDATED
-            line.rate = row.rate
+        item = lookup.get_item(row.item)
+        min_qty = convert_quantity(item, row.min_qty, row.uom)
+        rate = convert_rate(item, row.rate, row.uom)
+        if line := lines_by_break.get((item.id, min_qty)):
+            status = RowStatus.EXISTING if line.rate == rate else RowStatus.UPDATED
+            line.rate = rate
             return status
         position = stored_count + len(new_lines)
         if position >= MAX_PRICE_LINE_COUNT:
@@ -40,10 +43,10 @@ def import_prices(context: WriteContext, body: PriceImport) -> ImportOutcome:
             price_list_id=price_list.id,
             position=position,
             item_id=item.id,
-            min_qty=row.min_qty,
-            rate=row.rate,
+            min_qty=min_qty,
+            rate=rate,
         )
-        lines_by_break[item.id, row.min_qty] = line
+        lines_by_break[item.id, min_qty] = line
         new_lines.append(line)
         return RowStatus.ADDED
 

@@ -120,7 +120,7 @@ class ItemImport(ImportRequest[ItemImportRow], OpeningDate):
 
 class ItemReference(RequestModel):
     item: Name = Field(description="The item's SKU or its name.")
-    uom: UnitCode | None = Field(None, description="If given, it must be the item's own unit.")
+    uom: UnitCode | None = Field(None, description="One of the item's units.")
 
 
 class StockImportRow(ItemReference, OpeningStock, ImportRow):

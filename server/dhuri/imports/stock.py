@@ -24,6 +24,7 @@ from dhuri.imports.schemas import (
     StockImport,
     StockImportRow,
 )
+from dhuri.imports.units import convert_quantity
 from dhuri.inventory.manual_moves import require_batch_number, resolve_unit_cost
 from dhuri.inventory.models import Item, StockMove
 from dhuri.inventory.movements import Inflow, StockKey
@@ -45,20 +46,21 @@ def import_stock(context: WriteContext, body: StockImport) -> ImportOutcome:
     inflows = []
 
     def import_row(row: StockImportRow) -> RowStatus:
-        item = lookup.get_item(row.item, row.uom)
+        item = lookup.get_item(row.item)
+        qty = convert_quantity(item, row.qty, row.uom)
         store = stores_by_name.get(build_match_key(row.location))
         if store is None:
             raise NotFoundError(f'This branch has no location "{row.location}". Add it first.')
         quantities = moved_quantities[item.id, store.id, row.batch_number]
-        if row.qty in quantities:
+        if qty in quantities:
             return RowStatus.EXISTING
         # Stock that came in without a batch may be the same goods that the file lists by batch.
         if quantities or moved_quantities[item.id, store.id, ""]:
             raise ConflictError(
                 f"{item.name} already has stock entries at {store.name}. Correct it with a count."
             )
-        inflows.append(build_inflow(item, store.id, row))
-        quantities.add(row.qty)
+        inflows.append(build_inflow(item, store.id, row, row.uom))
+        quantities.add(qty)
         return RowStatus.ADDED
 
     outcome = collect_outcomes(body.rows, import_row)
@@ -93,15 +95,18 @@ def load_moved_quantities(
     return quantities
 
 
-def build_inflow(item: Item, location_id: UUID, stock: OpeningStock) -> Inflow:
+def build_inflow(item: Item, location_id: UUID, stock: OpeningStock, uom: str | None) -> Inflow:
     require_stock_item(item, "qty")
     require_batch_number(item, stock.batch_number)
+    qty = convert_quantity(item, stock.qty, uom)
     value = stock.value
     if value is None:
-        value = round_money(stock.qty * resolve_unit_cost(item, stock.unit_cost))
+        # `stock.unit_cost` is per `uom`, and the item's default cost is per stock unit.
+        costed_qty = qty if stock.unit_cost is None else stock.qty
+        value = round_money(costed_qty * resolve_unit_cost(item, stock.unit_cost))
     return Inflow(
         key=StockKey(item.id, location_id),
-        qty=stock.qty,
+        qty=qty,
         value=value,
         credit_account=AccountCode.OPENING_BALANCE,
         batch_number=stock.batch_number,

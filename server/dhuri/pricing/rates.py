@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
+from dhuri.core.money import round_money, round_rate, round_to_rupee
 from dhuri.inventory.models import Item
 from dhuri.pricing.models import PriceList, PriceListLine, TradeSide
 
@@ -44,3 +45,16 @@ def load_rate_table(
         for line in context.session.exec(statement):
             lines_by_item_id[line.item_id].append(line)
     return RateTable(side, lines_by_item_id)
+
+
+def scale_rate(base_rate: Decimal, unit_ratio: Decimal) -> Decimal:
+    """Return the rate of `unit_ratio` stock units, without the rounding error of `base_rate`.
+
+    590 for 12 is stored as 49.1667, which must scale back to 590 and not to 590.0004.
+    """
+    rate = base_rate * unit_ratio
+    if base_rate != round_money(base_rate):
+        for rounded_rate in (round_to_rupee(rate), round_money(rate)):
+            if round_rate(rounded_rate / unit_ratio) == base_rate:
+                return rounded_rate
+    return rate

@@ -3,6 +3,7 @@ import {DOCUMENT_KINDS} from '../../utils/documentKinds';
 import {calculateLineAmounts, getIncludedGstRate} from '../../utils/documentTotals';
 import {getUnconvertedQty, isRateDifference} from '../../utils/documents';
 import {generateId} from '../../utils/ids';
+import {scaleRate} from '../../utils/units';
 import {selectCanViewAmounts, selectLineSource} from '../selectors/documents';
 import {selectItemsById} from '../selectors/items';
 import {selectParty} from '../selectors/parties';
@@ -58,9 +59,11 @@ const resolveQuantity = (input, {item, template, source}) => {
   return {qty, uom, unit_ratio: unitRatio, base_qty: toDecimal(qty).times(unitRatio).toFixed(3)};
 };
 
+const getTaxFactor = (header, line) =>
+  getIncludedGstRate(header, line.gst_rate).times('0.01').plus(1);
+
 /** Returns what a rate per item's own unit, before GST, is multiplied by to give the line's rate. */
-const getRateFactor = (header, line) =>
-  getIncludedGstRate(header, line.gst_rate).times('0.01').plus(1).times(line.unit_ratio);
+const getRateFactor = (header, line) => getTaxFactor(header, line).times(line.unit_ratio);
 
 /**
  * Returns `buildLine(input)`, which completes a line of the document `header` as the server does.
@@ -83,7 +86,8 @@ export const createLineBuilder = (state, header, storedLines = []) => {
       source && (source.document.party_id || !item)
         ? toDecimal(source.line.rate).div(getRateFactor(source.document, source.line))
         : item && findListRate({side, party, item, baseQty: line.base_qty})?.rate;
-    return toDecimal(baseRate).times(getRateFactor(header, line)).toFixed(4);
+    const rate = scaleRate(toDecimal(baseRate), line.unit_ratio);
+    return rate.times(getTaxFactor(header, line)).toFixed(4);
   };
 
   return input => {

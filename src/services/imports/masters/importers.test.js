@@ -81,7 +81,7 @@ describe('items', () => {
     ]);
   });
 
-  test.each([{Stock: '-4'}, {Unit: 'Box', 'Alt unit': 'Nos', Conversion: '12'}])(
+  test.each([{Stock: '-4'}, {Unit: 'Box', 'Alt unit': 'Nos'}])(
     '%j is left out with a warning',
     async cells => {
       expect(await parseNamedRow(ITEM_IMPORTER, cells)).toMatchObject({
@@ -90,6 +90,25 @@ describe('items', () => {
       });
     },
   );
+
+  test('12 pieces to a box makes the piece the stock unit, at the same stock value', async () => {
+    const units = {Unit: 'Box', 'Alt unit': 'Nos', Conversion: '12'};
+    const figures = {Stock: '5', Cost: '100', Price: '590', 'Min qty': '2'};
+
+    expect(await parseNamedRow(ITEM_IMPORTER, {...units, ...figures})).toMatchObject({
+      records: [
+        {
+          uom: 'NOS',
+          alternate_units: [{uom: 'BOX', ratio: '12'}],
+          sale_rate: '49.1667',
+          purchase_rate: '8.3333',
+          reorder_level: '24',
+          opening_stock: {qty: '60', value: '500'},
+        },
+      ],
+      warnings: [{line: 2, message: expect.stringContaining('1 box = 12 pcs')}],
+    });
+  });
 
   test('a total is recognised in any column', async () => {
     const {records} = await parseLines(ITEM_IMPORTER, 'Stock,Name', '5,Total oil', '5 Nos,Total');

@@ -1,8 +1,7 @@
 import {toDecimal} from '../../../utils/decimal';
 import {buildRequest} from '../../api/requests';
-import {parseAmount} from '../numberCells';
 import {parseCode, parseDayCount, parseNumber, parseRate, parseYesNo} from './cells';
-import {parseGst, parseHsn, parseUnit} from './gstCells';
+import {parseGst, parseHsn} from './gstCells';
 import {
   COST_NAMES,
   ITEM_NAME_FIELD,
@@ -20,6 +19,7 @@ import {
   parseMasterRows,
   requireValue,
 } from './masterRows';
+import {addSecondaryUnit} from './secondaryUnits';
 
 const FIELDS = [
   SKU_FIELD,
@@ -47,23 +47,6 @@ const FIELDS = [
   defineField('type', 'Item type', ['Product type', 'Type']),
 ];
 
-/** The file counts secondary units in one `uom`. An item stores the inverse, to three decimals. */
-const readAlternateUnits = (readCell, uom, addWarning) => {
-  const secondaryUom = readCell('alternate_units', parseUnit);
-  if (!secondaryUom || secondaryUom === uom) {
-    return [];
-  }
-  const count = toDecimal(readCell('ratio', parseAmount));
-  const ratio = count.gt(0) && toDecimal(1).div(count).round(3);
-  if (ratio && ratio.times(count).round(6).eq(1)) {
-    return [{uom: secondaryUom, ratio: ratio.toFixed()}];
-  }
-  addWarning(
-    `The secondary unit is left out, because one ${secondaryUom} is not an exact part of one ${uom}. Make the smaller unit the main one.`,
-  );
-  return [];
-};
-
 const readSaleRate = (readCell, gstRate) => {
   const rate = readCell('sale_rate', parseRate);
   return rate && readCell('isTaxInclusive', parseYesNo)
@@ -78,7 +61,7 @@ const parseItem = (readCell, addWarning, dateOrder) => {
   if (toDecimal(qty).lt(0)) {
     addWarning('The stock is negative, so the item comes in without stock.');
   }
-  return {
+  const item = {
     sku: readCell('sku', parseCode),
     name: requireValue(readCell('name'), 'item name'),
     uom,
@@ -89,11 +72,12 @@ const parseItem = (readCell, addWarning, dateOrder) => {
     reorder_level: readCell('reorder_level', parseNumber),
     lead_time_days: readCell('lead_time_days', parseDayCount),
     barcode: readCell('barcode', parseCode),
-    alternate_units: readAlternateUnits(readCell, uom, addWarning),
+    alternate_units: [],
     is_service: readCell('type', text => /^services?$/i.test(text)),
     is_batch_tracked: Boolean(stockDetails.batch_number),
     opening_stock: toDecimal(qty).gt(0) ? {qty, ...stockDetails} : undefined,
   };
+  return addSecondaryUnit(item, readCell, addWarning);
 };
 
 /** @type {import('./masterRows').Importer} */
