@@ -140,10 +140,10 @@ export const markOverloads = jobs => {
 /** Returns the working minutes of `calendar` in `period`, and the minutes that `jobs` take. */
 export const calculateLoad = (calendar, jobs, period) => {
   const load = {capacityMinutes: 0, bookedMinutes: 0};
-  for (const window of calendar.windows.filter(other => isOverlapping(other, period))) {
-    load.capacityMinutes += measureOverlap(window, period);
+  for (const workWindow of calendar.windows.filter(other => isOverlapping(other, period))) {
+    load.capacityMinutes += measureOverlap(workWindow, period);
     for (const job of jobs) {
-      load.bookedMinutes += measureOverlap(window, period, job);
+      load.bookedMinutes += measureOverlap(workWindow, period, job);
     }
   }
   return load;

@@ -75,14 +75,14 @@ export const buildWorkCalendar = (machine, tasks, holidayDates, today) => {
 export const findWorkInterval = (calendar, earliestStart, minutes) => {
   let start;
   let remainingMinutes = minutes;
-  for (const window of calendar.windows) {
-    const windowStart = Math.max(window.start, Math.ceil(earliestStart));
-    if (windowStart < window.end) {
+  for (const workWindow of calendar.windows) {
+    const windowStart = Math.max(workWindow.start, Math.ceil(earliestStart));
+    if (windowStart < workWindow.end) {
       start ??= windowStart;
-      if (windowStart + remainingMinutes <= window.end) {
+      if (windowStart + remainingMinutes <= workWindow.end) {
         return {start, end: windowStart + remainingMinutes};
       }
-      remainingMinutes -= window.end - windowStart;
+      remainingMinutes -= workWindow.end - windowStart;
     }
   }
   return null;
