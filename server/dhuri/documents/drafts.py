@@ -4,6 +4,7 @@ from uuid import UUID
 
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError, InvalidInputError
+from dhuri.custom_fields.values import CustomFieldSet
 from dhuri.documents.approval import submit_draft
 from dhuri.documents.headers import apply_header, inherit_header
 from dhuri.documents.kinds import (
@@ -37,11 +38,14 @@ from dhuri.documents.totals import TaxTerms, calculate_line_amounts, calculate_t
 from dhuri.tds.deductions import estimate_tds
 
 
-def create_document(context: WriteContext, body: DocumentCreate) -> Document:
+def create_document(context: WriteContext, body: DocumentCreate, origin_type: str = "") -> Document:
+    """`origin_type` names the process that generated `body`, if no user entered it."""
     context.caller.require_permission(KIND_PERMISSIONS[body.kind].create)
     if body.is_opening:
         context.caller.require_permission(OPENING_DOCUMENT_CREATE)
-    return save_draft(context, start_document(context, body), [], body)
+    document = start_document(context, body)
+    document.origin_type = origin_type
+    return save_draft(context, document, [], body)
 
 
 def create_generated_document(
@@ -110,6 +114,7 @@ def save_draft(
     # A draft made from a requisition gets its supplier or its store in a later edit.
     if body.submit or not source:
         require_complete_header(document)
+    apply_custom_values(context, document, body)
     require_unused_supplier_bill_number(context, document)
     lines = build_lines(context, document, party, terms, sources, entries)
     if origin:
@@ -147,6 +152,14 @@ def load_draft_sources(
     for source in context.get_rows(Document, new_document_ids, "lines").values():
         require_convertible(source, document.kind)
     return sources
+
+
+def apply_custom_values(context: ReadContext, document: Document, body: DocumentUpdate) -> None:
+    """A converted, generated or opening document may never have passed through a form."""
+    fields = CustomFieldSet(context, Document, document.kind)
+    document.custom = fields.merge_values(document.custom, body.custom)
+    if body.submit and not (document.source_doc_id or document.origin_type or document.is_opening):
+        fields.require_values(document.custom)
 
 
 def apply_totals(document: Document, lines: list[DocumentLine], terms: TaxTerms) -> None:

@@ -16,7 +16,7 @@ from dhuri.documents.schemas import DocumentUpdate
 from dhuri.documents.totals import ZERO_RATED_CATEGORIES, TaxTerms
 from dhuri.parties.models import GstCategory, Party
 
-HEADER_FIELDS = set(DocumentUpdate.model_fields) - {"lines", "submit", "at"}
+HEADER_FIELDS = set(DocumentUpdate.model_fields) - {"lines", "submit", "at", "custom"}
 INHERITED_FIELDS = {
     "party_id",
     "branch_id",
@@ -33,6 +33,7 @@ INHERITED_FIELDS = {
     "supplier_bill_number",
     "supplier_bill_date",
     "terms",
+    "custom",
 }
 # A note reverses the tax of its source, whatever has happened to either registration since.
 NOTE_TAX_FIELDS = {

@@ -23,6 +23,7 @@ from dhuri.core.schemas import (
     ShortText,
     Timestamp,
 )
+from dhuri.custom_fields.schemas import CustomValues
 from dhuri.documents.models import DocumentKind, DocumentStatus
 from dhuri.inventory.schemas import BatchNumber
 from dhuri.pricing.models import TradeSide
@@ -122,6 +123,7 @@ class DocumentUpdate(DocumentSubmit):
     notes: Note = ""
     lines: DocumentLines = OMITTED
     submit: bool = Field(False, description="Saves and submits in one transaction.")
+    custom: CustomValues = Field({})
 
 
 class DocumentConvert(DocumentUpdate, CreateModel):

@@ -125,7 +125,7 @@ def create_requisitions(
                 lines=[build_requisition_line(proposal) for proposal in batch],
                 submit=True,
             )
-            requisition_ids.append(create_document(context, body).id)
+            requisition_ids.append(create_document(context, body, origin_type="material_plan").id)
     return requisition_ids
 
 
