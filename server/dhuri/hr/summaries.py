@@ -1,30 +1,45 @@
 """Totals a month's attendance for payroll and the attendance register."""
 
-from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass, field
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, func, select
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
 from dhuri.core.money import ZERO, sum_decimals
-from dhuri.core.tables import Record
+from dhuri.core.record_json import build_json_array
 from dhuri.hr.leave_balances import DAYS_BY_PART, HALF_DAY
-from dhuri.hr.models import Attendance, AttendanceStatus, Employee, PayBasis
+from dhuri.hr.models import Attendance, AttendanceStatus, DayPart, Employee, PayBasis
 from dhuri.hr.pairing import ONE_MINUTE
 from dhuri.hr.pay import Pay, find_pay, load_pay_histories
 from dhuri.hr.periods import get_month_range, list_dates
 from dhuri.hr.schedules import Schedule, calculate_shift_length, load_schedules
 
 WORKED_DAYS_BY_STATUS = {AttendanceStatus.PRESENT: Decimal(1), AttendanceStatus.HALF: HALF_DAY}
-SUMMARY_FIELDS = (
-    *("employee_id", "date", "status", "worked_minutes", "late_minutes", "overtime_minutes"),
-    *("manual_overtime_minutes", "piece_qty", "leave_part", "is_leave_paid"),
-)
+
+
+class AttendanceDay(NamedTuple):
+    """The fields of `Attendance` that a summary reads."""
+
+    date: date
+    status: AttendanceStatus
+    in_time: datetime | None
+    worked_minutes: int | None
+    late_minutes: int
+    overtime_minutes: int
+    manual_overtime_minutes: int | None
+    piece_qty: Decimal
+    leave_part: DayPart | None
+    is_leave_paid: bool
+
+
+ATTENDANCE_DAYS_ADAPTER = TypeAdapter(list[AttendanceDay])
 
 
 @dataclass
@@ -88,31 +103,38 @@ def summarize_month(
         summarize_employee(
             schedules[employee.id],
             pay_histories[employee.id],
-            rows_by_employee_id[employee.id],
+            rows_by_employee_id.get(employee.id, []),
             list_dates(max(start, employee.doj), min(end, employee.exit_date or end)),
         )
         for employee in employees
     ]
 
 
-def load_attendance(context: ReadContext, start: date, end: date) -> dict[UUID, dict[date, Record]]:
+def load_attendance(
+    context: ReadContext, start: date, end: date
+) -> dict[UUID, list[AttendanceDay]]:
+    """Read one JSON array per employee, because PyMySQL decodes each field of a row in Python."""
     columns = Attendance.__table__.c
-    statement = select(
-        *(columns[name] for name in SUMMARY_FIELDS), columns.in_time.is_not(None).label("has_in")
-    ).where(columns.company_id == context.company.id, columns.date.between(start, end))
-    rows_by_employee_id: dict[UUID, dict[date, Record]] = defaultdict(dict)
-    for row in context.fetch_rows(statement):
-        rows_by_employee_id[row["employee_id"]][row["date"]] = row
-    return rows_by_employee_id
+    day_json = build_json_array(columns[name] for name in AttendanceDay._fields)
+    statement = (
+        select(columns.employee_id, func.json_arrayagg(day_json).label("days"))
+        .where(columns.company_id == context.company.id, columns.date.between(start, end))
+        .group_by(columns.employee_id)
+    )
+    return {
+        row["employee_id"]: ATTENDANCE_DAYS_ADAPTER.validate_json(row["days"])
+        for row in context.fetch_rows(statement)
+    }
 
 
 def summarize_employee(
     schedule: Schedule,
     pay_history: Sequence[Pay],
-    rows_by_date: Mapping[date, Record],
+    rows: Sequence[AttendanceDay],
     employed_dates: Sequence[date],
 ) -> MonthSummary:
     summary = MonthSummary(schedule.employee, pay_history)
+    rows_by_date = {row.date: row for row in rows}
     for day in employed_dates:
         pay = find_pay(pay_history, day)
         if not summary.pay_periods or summary.pay_periods[-1].pay is not pay:
@@ -128,28 +150,29 @@ def summarize_employee(
     return summary
 
 
-def get_worked_days(row: Record | None) -> Decimal:
-    return WORKED_DAYS_BY_STATUS.get(row["status"], ZERO) if row else ZERO
+def get_worked_days(row: AttendanceDay | None) -> Decimal:
+    return WORKED_DAYS_BY_STATUS.get(row.status, ZERO) if row else ZERO
 
 
-def add_recorded_work(summary: MonthSummary, row: Record) -> None:
+def add_recorded_work(summary: MonthSummary, row: AttendanceDay) -> None:
     period = summary.pay_periods[-1]
     summary.present_days += get_worked_days(row)
-    summary.late_count += row["late_minutes"] > 0
-    if row["status"] == AttendanceStatus.LEAVE:
-        if row["has_in"]:
-            summary.punched_leave_dates.append(row["date"])
+    summary.late_count += row.late_minutes > 0
+    if row.status == AttendanceStatus.LEAVE:
+        if row.in_time:
+            summary.punched_leave_dates.append(row.date)
         return
-    period.overtime_minutes += row["overtime_minutes"]
-    period.piece_qty += row["piece_qty"]
-    if row["has_in"] and row["worked_minutes"] is None:
-        summary.missing_out_dates.append(row["date"])
+    period.overtime_minutes += row.overtime_minutes
+    period.piece_qty += row.piece_qty
+    if row.in_time and row.worked_minutes is None:
+        summary.missing_out_dates.append(row.date)
 
 
-def add_working_day(summary: MonthSummary, row: Record | None, day: date) -> None:
+def add_working_day(summary: MonthSummary, row: AttendanceDay | None, day: date) -> None:
     period = summary.pay_periods[-1]
     if row:
-        paid_leave_days = DAYS_BY_PART[row["leave_part"]] if row["is_leave_paid"] else ZERO
+        leave_days = DAYS_BY_PART[row.leave_part] if row.leave_part else ZERO
+        paid_leave_days = leave_days if row.is_leave_paid else ZERO
         summary.paid_leave_days += paid_leave_days
         paid_days = get_worked_days(row) + paid_leave_days
         summary.absent_days += 1 - paid_days
@@ -160,7 +183,7 @@ def add_working_day(summary: MonthSummary, row: Record | None, day: date) -> Non
     summary.unpaid_days += 1 - paid_days
 
 
-def add_day_off(summary: MonthSummary, row: Record | None, shift_minutes: int) -> None:
+def add_day_off(summary: MonthSummary, row: AttendanceDay | None, shift_minutes: int) -> None:
     """Monthly pay already covers a day off, so work on it is overtime. Others earn the day."""
     period = summary.pay_periods[-1]
     worked_days = get_worked_days(row)
@@ -169,9 +192,8 @@ def add_day_off(summary: MonthSummary, row: Record | None, shift_minutes: int) -
         period.paid_days += worked_days
         return
     period.paid_days += 1
-    if row and worked_days and row["manual_overtime_minutes"] is None:
-        has_times = row["worked_minutes"] is not None
-        marked_minutes = 0 if row["has_in"] else int(shift_minutes * worked_days)
+    if row and worked_days and row.manual_overtime_minutes is None:
+        marked_minutes = 0 if row.in_time else int(shift_minutes * worked_days)
         period.overtime_minutes += (
-            min(row["worked_minutes"], shift_minutes) if has_times else marked_minutes
+            marked_minutes if row.worked_minutes is None else min(row.worked_minutes, shift_minutes)
         )
