@@ -13,7 +13,11 @@ const MAX_DAY_LIST_LENGTH = 5;
  * `isImmediate` kinds ignore the rule's `send_time`.
  */
 export const REMINDER_KINDS = {
-  payment: {icon: 'cash-clock', audience: 'Only parties who have agreed to reminders get them.'},
+  payment: {
+    icon: 'cash-clock',
+    audience:
+      'Only parties who have agreed to reminders get them. An SMS goes between 9 am and 9 pm.',
+  },
   follow_up: {
     icon: 'phone-outline',
     timing: 'At the time of the follow-up',

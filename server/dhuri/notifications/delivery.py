@@ -7,17 +7,17 @@ dies in between, the lease expires and the message is sent again.
 import logging
 from collections.abc import Callable, Collection
 from dataclasses import asdict, dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import ColumnElement, and_, or_, true
 from sqlmodel import col, select
 
 from dhuri.core.caller import build_system_caller
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.database import open_session
-from dhuri.core.dates import get_current_time
+from dhuri.core.dates import BUSINESS_TIMEZONE, get_current_time
 from dhuri.core.messaging import DeliveryError, MessageRejectedError
 from dhuri.core.runtime import Runtime
 from dhuri.core.transaction import open_read_context, open_write_context
@@ -28,6 +28,8 @@ logger = logging.getLogger(__name__)
 
 LEASE_DURATION = timedelta(minutes=10)
 MAX_RETRY_DELAY_MINUTES = 60
+PARTY_SMS_HOURS = range(9, 21)
+MANUAL_REQUEST_MAX_AGE = timedelta(minutes=10)
 ATTEMPTED_STATUSES = (MessageStatus.SENT, MessageStatus.RETRYING, MessageStatus.FAILED)
 
 
@@ -70,7 +72,20 @@ def build_due_filter(runtime: Runtime) -> ColumnElement[bool]:
         messages.channel.in_(list_configured_channels(runtime)),
     )
     is_unleased = or_(messages.lease_expires_at.is_(None), messages.lease_expires_at <= now)
-    return and_(or_(is_scheduled, is_newly_configured), is_unleased)
+    return and_(or_(is_scheduled, is_newly_configured), is_unleased, build_quiet_hours_filter(now))
+
+
+def build_quiet_hours_filter(now: datetime) -> ColumnElement[bool]:
+    """Outside PARTY_SMS_HOURS, exclude an SMS to a party unless a user has just requested it."""
+    if now.astimezone(BUSINESS_TIMEZONE).hour in PARTY_SMS_HOURS:
+        return true()
+    messages = OutboxMessage.__table__.c
+    is_recent_request = and_(
+        messages.requested_by_id.is_not(None),
+        messages.status == MessageStatus.QUEUED,
+        messages.next_attempt_at > now - MANUAL_REQUEST_MAX_AGE,
+    )
+    return or_(messages.channel != Channel.SMS, messages.party_id.is_(None), is_recent_request)
 
 
 def list_due_company_ids(runtime: Runtime) -> list[UUID]:
