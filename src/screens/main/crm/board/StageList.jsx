@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import IconBox from '../../../../components/IconBox';
 import Stack from '../../../../components/Stack';
@@ -12,16 +13,19 @@ const KEEP_SCROLL_OFFSET = {disabled: true};
 const FLOATING_ACTION_CLEARANCE = 88;
 // Off-screen cards mount before the board's first frames, in up to five lists at once.
 const DRAW_DISTANCE = 100;
+// FlashList mounts and measures this many cards per synchronous pass, until the viewport is full.
+const INITIAL_CARD_COUNT = 2;
 
 const getLeadId = lead => lead.id;
 
 /** The virtualised cards of one stage. `footer` stands below them. */
 const StageList = ({column: {stage, leads}, renderCard, footer}) => {
   const refreshProps = useSyncRefresh();
+  const isInitialRender = useDeferredValue(false, true);
   return (
     <View role="group" aria-label={`${LEAD_STAGES[stage].label} leads`} style={styles.list}>
       <FlashList
-        data={leads}
+        data={isInitialRender ? leads.slice(0, INITIAL_CARD_COUNT) : leads}
         renderItem={({item}) => <View style={styles.card}>{renderCard(item)}</View>}
         keyExtractor={getLeadId}
         drawDistance={DRAW_DISTANCE}
