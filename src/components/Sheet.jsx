@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   },
   fullHeight: {flex: 1},
   header: {paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.sm},
-  title: {flex: 1},
+  title: {flex: 1, minWidth: 0},
   footer: {padding: spacing.lg, paddingTop: spacing.sm},
 });
 

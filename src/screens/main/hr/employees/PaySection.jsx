@@ -29,12 +29,16 @@ const describeOvertime = revision =>
     fixed_rate: `${formatRate(revision.overtime_hourly_rate)} an hour`,
   })[revision.overtime_rule];
 
-const PayLines = ({revision}) => (
+const PayLines = ({employee, revision}) => (
   <>
     {revision.components.map(({name, amount, is_pf_wage, is_esi_wage}, index) => (
       <DetailLine
         key={index}
-        label={joinDetails(name, is_pf_wage && 'PF', is_esi_wage && 'ESI')}
+        label={joinDetails(
+          name,
+          employee.pf && is_pf_wage && 'PF',
+          employee.esi && is_esi_wage && 'ESI',
+        )}
         value={formatMoney(amount)}
       />
     ))}
@@ -66,7 +70,7 @@ const PaySection = ({employee}) => {
         <Card
           title={describeTotal(current)}
           accessory={<StatusBadge label="Current" tone="success" />}>
-          <PayLines revision={current} />
+          <PayLines employee={employee} revision={current} />
         </Card>
       )}
       {revisions.length > 1 && (
@@ -96,7 +100,7 @@ const PaySection = ({employee}) => {
           }
           onClose={() => setOpenRevision(null)}>
           <Card title={describeTotal(openRevision)}>
-            <PayLines revision={openRevision} />
+            <PayLines employee={employee} revision={openRevision} />
           </Card>
         </Sheet>
       )}
