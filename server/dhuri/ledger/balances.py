@@ -10,7 +10,7 @@ from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.entities import ENTITIES_BY_MODEL
 from dhuri.ledger.models import AccountDayTotal, LedgerEntry
-from dhuri.ledger.permissions import STOCK_VIEW_COST
+from dhuri.ledger.restrictions import list_hidden_accounts
 from dhuri.ledger.schemas import AccountBalances
 
 AmountModel = type[LedgerEntry | AccountDayTotal]
@@ -29,8 +29,8 @@ def sum_account_balances(
 
 
 def choose_amount_model(context: ReadContext) -> AmountModel:
-    """Day totals include stock cost, so a caller without that permission sums visible entries."""
-    return AccountDayTotal if context.caller.has_permission(STOCK_VIEW_COST) else LedgerEntry
+    """Day totals include stock cost and pay, so a restricted caller sums visible entries."""
+    return LedgerEntry if list_hidden_accounts(context.caller) else AccountDayTotal
 
 
 def build_amount_filters(

@@ -61,6 +61,20 @@ class AccountCode(StrEnum):
     OTHER_EXPENSES = "other_expenses"
 
 
+PAYROLL_ACCOUNTS = (
+    AccountCode.SALARIES,
+    AccountCode.EMPLOYER_CONTRIBUTIONS,
+    AccountCode.EMPLOYEE_ADVANCES,
+    AccountCode.SALARY_PAYABLE,
+    AccountCode.SALARY_TDS_PAYABLE,
+    AccountCode.PF_PAYABLE,
+    AccountCode.ESI_PAYABLE,
+    AccountCode.PT_PAYABLE,
+    # Receives a branch's net pay when another branch pays its salaries.
+    AccountCode.INTER_BRANCH,
+)
+"""A branch's entry on one of these can be a single employee's amount."""
+
 STOCK_COST_ACCOUNTS = (
     AccountCode.INVENTORY,
     AccountCode.WORK_IN_PROGRESS,

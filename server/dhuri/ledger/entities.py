@@ -3,7 +3,6 @@ from sqlmodel import col
 
 from dhuri.core.caller import Caller
 from dhuri.core.entities import Entity, History, register_entity
-from dhuri.ledger.chart import STOCK_COST_ACCOUNTS
 from dhuri.ledger.models import (
     MONEY_GROUPS,
     Account,
@@ -24,6 +23,7 @@ from dhuri.ledger.permissions import (
     PAYMENT_CREATE,
     STOCK_VIEW_COST,
 )
+from dhuri.ledger.restrictions import list_hidden_accounts
 
 WHOLE_CHART_PERMISSIONS = (LEDGER_VIEW, ACCOUNT_MANAGE, JOURNAL_CREATE, EXPENSE_CREATE)
 
@@ -40,7 +40,8 @@ def build_ledger_entry_scope(caller: Caller) -> ColumnElement[bool]:
         conditions.append(col(LedgerEntry.party_id).is_not(None))
     if not caller.has_permission(STOCK_VIEW_COST):
         conditions.append(~col(LedgerEntry.is_stock_posting))
-        conditions.append(col(LedgerEntry.account).not_in(STOCK_COST_ACCOUNTS))
+    if hidden_accounts := list_hidden_accounts(caller):
+        conditions.append(col(LedgerEntry.account).not_in(hidden_accounts))
     return and_(*conditions)
 
 

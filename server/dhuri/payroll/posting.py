@@ -1,4 +1,4 @@
-"""What payroll posts: totals and no names, because the ledger does not need EMPLOYEE_VIEW_PAY."""
+"""What payroll posts: totals and no names, because the cash book needs no EMPLOYEE_VIEW_PAY."""
 
 from collections.abc import Iterator, Sequence
 from datetime import date

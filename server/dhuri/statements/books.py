@@ -14,6 +14,7 @@ from dhuri.core.dates import get_year_start
 from dhuri.core.money import round_money, sum_decimals
 from dhuri.core.reports import ReportLink, ReportParams, RowStyle
 from dhuri.core.tables import Record
+from dhuri.hr.permissions import EMPLOYEE_VIEW_PAY
 from dhuri.ledger.accounts import load_accounts_by_code
 from dhuri.ledger.balances import build_amount_filters, sum_account_balances
 from dhuri.ledger.models import (
@@ -32,8 +33,8 @@ SECTION = "Accounts"
 ONE_DAY = timedelta(days=1)
 PROFIT_GROUPS = (*INCOME_GROUPS, *EXPENSE_GROUPS)
 
-# A statement balances, so a hidden stock line could be derived from the other lines.
-STATEMENT_PERMISSIONS = (LEDGER_VIEW, STOCK_VIEW_COST)
+# A statement balances, so a hidden stock or payroll line could be derived from the other lines.
+STATEMENT_PERMISSIONS = (LEDGER_VIEW, STOCK_VIEW_COST, EMPLOYEE_VIEW_PAY)
 
 
 @dataclass(frozen=True)

@@ -13,10 +13,11 @@ from dhuri.core.reports import RecordLink
 from dhuri.core.tables import Record
 from dhuri.ledger.accounts import get_account
 from dhuri.ledger.balances import AmountModel, build_amount_filters, choose_amount_model
-from dhuri.ledger.chart import STOCK_COST_ACCOUNTS, AccountCode
+from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.entities import LEDGER_ENTRIES
 from dhuri.ledger.models import LedgerEntry
 from dhuri.ledger.permissions import LEDGER_VIEW, STOCK_VIEW_COST
+from dhuri.ledger.restrictions import PERMISSIONS_BY_ACCOUNT
 from dhuri.ledger.vouchers import NARRATION_SEPARATOR
 from dhuri.parties.models import Party
 from dhuri.statements.schemas import LedgerRow, LedgerRowPage, RecentLedgerQuery
@@ -29,8 +30,8 @@ POSTING_COLUMNS = tuple(entries["date", "ref_type", "ref_id", "ref_number", "nar
 def select_account_rows(
     context: ReadContext, code: str, is_descending: bool = False
 ) -> Select[Any]:
-    if code in STOCK_COST_ACCOUNTS:
-        context.caller.require_permission(STOCK_VIEW_COST)
+    if permission := PERMISSIONS_BY_ACCOUNT.get(code):
+        context.caller.require_permission(permission)
     return (
         select(*POSTING_COLUMNS, entries.party_id, (entries.debit - entries.credit).label("amount"))
         .where(entries.account == code, LEDGER_ENTRIES.build_view_filter(context.caller))

@@ -25,9 +25,9 @@ from dhuri.core.reports import (
 )
 from dhuri.ledger.accounts import get_account
 from dhuri.ledger.balances import AmountModel, build_amount_filters, choose_amount_model
-from dhuri.ledger.chart import STOCK_COST_ACCOUNTS
 from dhuri.ledger.models import MONEY_GROUPS, Account, LedgerEntry
-from dhuri.ledger.permissions import LEDGER_VIEW, PARTY_BALANCE_VIEW, STOCK_VIEW_COST
+from dhuri.ledger.permissions import LEDGER_VIEW, PARTY_BALANCE_VIEW
+from dhuri.ledger.restrictions import list_hidden_accounts
 from dhuri.statements.books import ONE_DAY, PROFIT_GROUPS, SECTION, build_subtotal_row
 from dhuri.statements.ledger_rows import (
     add_party_names,
@@ -130,8 +130,7 @@ def list_account_options(context: ReadContext) -> Options:
     statement = context.select_rows(Account).order_by(
         col(Account.group).not_in(MONEY_GROUPS), Account.name
     )
-    if not context.caller.has_permission(STOCK_VIEW_COST):
-        statement = statement.where(col(Account.code).not_in(STOCK_COST_ACCOUNTS))
+    statement = statement.where(col(Account.code).not_in(list_hidden_accounts(context.caller)))
     return {account.code: account.name for account in context.session.exec(statement)}
 
 

@@ -66,11 +66,41 @@ def test_ledger_holds_totals_and_no_name(owner):
     run = create_finalised_run(owner)
     owner.post_json("/salary-payments", {"run_id": run["id"], "narration": "Meena by cheque"})
 
-    response = add_user(owner, permissions=["ledger.view"]).get("/ledger-entries")
+    response = owner.get("/ledger-entries")
 
     entries = response.json()["items"]
     assert [entry["debit"] for entry in entries if entry["account"] == "salaries"] == ["50000.00"]
     assert "Meena" not in response.text
+
+
+def add_bookkeeper(owner):
+    return add_user(owner, permissions=["ledger.view", "stock.view_cost"])
+
+
+def test_ledger_without_the_pay_permission_shows_only_the_total_paid(owner):
+    create_paid_employee(owner, 20000)
+    create_paid_employee(owner, 30000, branch_id=create_branch(owner)["id"], pt_state="24")
+    run = create_finalised_run(owner)
+    owner.post_json("/salary-payments", {"run_id": run["id"], "branch_id": owner.branch_id})
+    bookkeeper = add_bookkeeper(owner)
+
+    entries = bookkeeper.list_records("/ledger-entries")
+
+    assert [(entry["account"], entry["credit"]) for entry in entries] == [("bank", "49600.00")]
+    assert bookkeeper.get_json("/account-balances")["balances"] == {"bank": "-49600.00"}
+
+
+@pytest.mark.parametrize("account", ["salaries", "employee_advances", "inter_branch"])
+def test_payroll_account_ledger_needs_the_pay_permission(owner, account):
+    bookkeeper = add_bookkeeper(owner)
+
+    assert bookkeeper.get("/reports/account-ledger", account=account).status_code == 422
+    assert bookkeeper.get("/recent-ledger-rows", account=account).status_code == 403
+
+
+@pytest.mark.parametrize("report_name", ["trial-balance", "day-book"])
+def test_statement_needs_the_pay_permission(owner, report_name):
+    assert add_bookkeeper(owner).get(f"/reports/{report_name}").status_code == 403
 
 
 def test_branch_accountant_sees_the_branchs_payslips_and_no_run(owner):

@@ -50,6 +50,7 @@ const AccountsScreen = () => {
   const canViewLedger = usePermission('ledger.view');
   const canViewBalances = usePermission('party.view_balance');
   const canViewCost = usePermission('stock.view_cost');
+  const canViewPay = usePermission('employee.view_pay');
   const {isTablet} = useBreakpoint();
 
   return (
@@ -61,7 +62,9 @@ const AccountsScreen = () => {
       <ScrollBody>
         <MenuTiles entries={actions} columnCount={4} isCompact />
         {canViewBalances && <OutstandingCards />}
-        {canViewCost && <MenuTiles entries={statements} columnCount={isTablet ? 6 : 3} isCompact />}
+        {canViewCost && canViewPay && (
+          <MenuTiles entries={statements} columnCount={isTablet ? 6 : 3} isCompact />
+        )}
         <MenuRows entries={rows} />
       </ScrollBody>
     </Screen>
