@@ -4,6 +4,7 @@ Access rules are part of each field's SQL expression, so columns, filters, sorti
 totals all see the same values that the entity's own routes would return.
 """
 
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from typing import Any, NamedTuple
 
@@ -13,6 +14,8 @@ from dhuri.core.caller import Caller
 from dhuri.core.entities import ENTITIES, ENTITIES_BY_MODEL, Entity
 from dhuri.core.records import list_hidden_fields
 from dhuri.core.tables import ChildRow, TenantRow
+from dhuri.custom_fields.models import CustomField
+from dhuri.report_builder.custom_fields import build_custom_field
 from dhuri.report_builder.field_types import ReportField, build_field, build_label
 
 
@@ -89,13 +92,18 @@ class Dataset:
             return statement.join(parent_table, is_parent)
         return statement
 
-    def build_fields(self, caller: Caller) -> dict[str, ReportField]:
+    def build_fields(
+        self, caller: Caller, custom_fields: Sequence[CustomField]
+    ) -> dict[str, ReportField]:
+        """A child model gets the `custom_fields` of its parent."""
         parent_keys = self.parent_keys.split()
         keys = [*self.default_keys.split(), *parent_keys, *self.other_keys.split()]
-        return {
+        fields = {
             key: resolve_field(caller, self.entity.model if key in parent_keys else self.model, key)
             for key in dict.fromkeys(keys)
         }
+        own_fields = (field for field in custom_fields if field.entity == self.entity.name)
+        return fields | {field.key: field for field in map(build_custom_field, own_fields)}
 
 
 def resolve_field(caller: Caller, model: type[TenantRow], key: str) -> ReportField:

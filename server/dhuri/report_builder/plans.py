@@ -1,5 +1,6 @@
 """Describes the datasets, and resolves a definition against them, for one caller."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
@@ -9,6 +10,8 @@ from dhuri.core.caller import Caller
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.errors import InvalidInputError, PermissionDeniedError
+from dhuri.custom_fields.definitions import load_custom_fields
+from dhuri.custom_fields.models import CustomField
 from dhuri.documents.statuses import UNISSUED_STATUSES
 from dhuri.report_builder.datasets import DATASETS, DATASETS_BY_SECTION
 from dhuri.report_builder.field_types import ReportField
@@ -51,8 +54,9 @@ class QueryPlan:
 
 
 def list_datasets(context: ReadContext) -> DatasetSummaryPage:
+    custom_fields = load_custom_fields(context)
     summaries = [
-        describe_dataset(context.caller, section, dataset)
+        describe_dataset(context.caller, section, dataset, custom_fields)
         for section, datasets in DATASETS_BY_SECTION.items()
         for dataset in datasets
         if dataset.entity.is_viewable_by(context.caller)
@@ -60,8 +64,10 @@ def list_datasets(context: ReadContext) -> DatasetSummaryPage:
     return DatasetSummaryPage(items=summaries)
 
 
-def describe_dataset(caller: Caller, section: str, dataset: Dataset) -> DatasetSummary:
-    fields = dataset.build_fields(caller)
+def describe_dataset(
+    caller: Caller, section: str, dataset: Dataset, custom_fields: Sequence[CustomField]
+) -> DatasetSummary:
+    fields = dataset.build_fields(caller, custom_fields)
     return DatasetSummary(
         name=dataset.name,
         label=dataset.label,
@@ -97,7 +103,7 @@ def describe_field(field: ReportField) -> DatasetField:
 def build_plan(context: ReadContext, definition: ReportDefinition) -> QueryPlan:
     """A hidden column is omitted. A hidden field in any other part would shape the result: 403."""
     dataset = get_dataset(context.caller, definition.entity)
-    fields = dataset.build_fields(context.caller)
+    fields = dataset.build_fields(context.caller, load_custom_fields(context))
     criteria: list[ReportField] = []
 
     def get_field(key: str, path: str) -> ReportField:
