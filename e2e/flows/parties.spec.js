@@ -1,11 +1,12 @@
 const {expect, test} = require('../support/fixtures');
 
-const saveNewParty = async (app, gstin) => {
+const saveNewParty = async (app, gstin, address = 'Plot 9, MIDC') => {
   await app.openTab('More');
   await app.pressRow('Parties');
   await app.pressButton('New party');
   await app.fillField('Name', 'Deccan Pumps');
   await app.fillField('GSTIN', gstin);
+  await app.fillField('Address', address);
   await app.pressButton('Save party');
 };
 
@@ -17,6 +18,12 @@ test('a new party takes its state from its GSTIN', async ({app, owner}) => {
   await expect
     .poll(() => owner.listRecords('/parties'))
     .toMatchObject([{gstin: '27AAACT2727Q1ZW', state_code: '27'}]);
+});
+
+test('a registered party needs the address that its invoices must show', async ({app}) => {
+  await saveNewParty(app, '27AAACT2727Q1ZW', '');
+
+  await expect(app.getText('Fill this in.')).toBeVisible();
 });
 
 test('a malformed GSTIN is reported at its field', async ({app}) => {

@@ -17,6 +17,7 @@ from dhuri.documents import (
 )
 from dhuri.documents.entities import DOCUMENTS, LAST_RATES, SALES_DAY_TOTALS
 from dhuri.documents.models import DocumentKind
+from dhuri.documents.opening_documents import create_requested_document
 from dhuri.documents.permissions import CREATE_PERMISSIONS, KIND_PERMISSIONS, VIEW_PERMISSIONS
 from dhuri.documents.schemas import (
     DocumentConvert,
@@ -52,7 +53,7 @@ def get_document(document_id: UUID, reader: DocumentReader) -> Response:
 
 @router.post("/documents", status_code=201, response_model=DOCUMENTS.read_schema)
 def create_document(body: DocumentCreate, writer: DocumentWriter) -> Response:
-    return writer.run_service(drafts.create_document, body)
+    return writer.run_service(create_requested_document, body)
 
 
 @router.patch("/documents/{document_id}", response_model=DOCUMENTS.read_schema)

@@ -55,3 +55,13 @@ def test_old_bills_can_be_entered_one_by_one(owner, party):
     send_opening_balance(owner, party)
 
     assert get_account_balances(owner)["receivable"] == 20000
+
+
+def test_opening_document_after_a_balance_is_refused(owner, party):
+    send_opening_balance(owner, party)
+    line = {"name": "Old invoice", "qty": 1, "rate": 10000}
+    body = {"kind": "INVOICE", "party_id": party["id"], "is_opening": True, "number": "OLD-1"}
+
+    response = owner.post("/documents", body | {"lines": [line], "submit": True})
+
+    assert response.json()["code"] == "has_opening_balance"

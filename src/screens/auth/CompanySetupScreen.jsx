@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useWatch} from 'react-hook-form';
 import {useDispatch} from 'react-redux';
 import Columns from '../../components/Columns';
 import Section from '../../components/Section';
@@ -51,8 +50,6 @@ const CompanySetupScreen = () => {
     },
   });
   useUnsavedChangesGuard(form.formState.isDirty);
-  // GST rule 46 requires the supplier's address on a tax invoice.
-  const hasGstin = useWatch({control: form.control, name: 'gstin'}).trim() !== '';
 
   return (
     <FormScreen
@@ -62,7 +59,7 @@ const CompanySetupScreen = () => {
       saveLabel="Create company">
       <TextField name="name" label="Company name" autoCapitalize="words" isRequired />
       <GstinField />
-      <AddressFields isAddressRequired={hasGstin} />
+      <AddressFields />
       <Section title="Accounts">
         <AccountingFields />
       </Section>
