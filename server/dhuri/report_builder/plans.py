@@ -12,8 +12,8 @@ from dhuri.core.dates import get_business_date
 from dhuri.core.errors import InvalidInputError, PermissionDeniedError
 from dhuri.custom_fields.definitions import load_custom_fields
 from dhuri.custom_fields.models import CustomField
-from dhuri.documents.statuses import UNISSUED_STATUSES
 from dhuri.report_builder.datasets import DATASETS, DATASETS_BY_SECTION
+from dhuri.report_builder.default_filters import iterate_default_filters
 from dhuri.report_builder.field_types import ReportField
 from dhuri.report_builder.fields import Dataset
 from dhuri.report_builder.filters import (
@@ -26,15 +26,9 @@ from dhuri.report_builder.schemas import (
     DatasetField,
     DatasetSummary,
     DatasetSummaryPage,
-    FieldFilter,
-    Operator,
     ReportDefinition,
 )
 from dhuri.reports.catalogue import describe_options
-
-VOID_STATUSES = {"cancelled", "reversed"}
-# A new report filters these out, so that its totals agree with the books.
-EXCLUDED_STATUSES = {*VOID_STATUSES, *UNISSUED_STATUSES}
 
 
 @dataclass(frozen=True)
@@ -74,19 +68,8 @@ def describe_dataset(
         section=section,
         fields=[describe_field(field) for field in fields.values() if field.is_visible],
         default_columns=[key for key in dataset.default_keys.split() if fields[key].is_visible],
-        default_filters=list_default_filters(dataset, fields.get("status")),
+        default_filters=list(iterate_default_filters(caller, dataset, fields)),
     )
-
-
-def list_default_filters(dataset: Dataset, status_field: ReportField | None) -> list[FieldFilter]:
-    filters = [
-        FieldFilter(field=key, operator=Operator.IN_PERIOD, value="this_month")
-        for key in dataset.period_key.split()
-    ]
-    if status_field and VOID_STATUSES & status_field.options.keys():
-        statuses = [status for status in status_field.options if status not in EXCLUDED_STATUSES]
-        filters.append(FieldFilter(field="status", operator=Operator.ONE_OF, value=statuses))
-    return filters
 
 
 def describe_field(field: ReportField) -> DatasetField:

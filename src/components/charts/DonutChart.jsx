@@ -41,7 +41,7 @@ const DonutChart = ({chart: {points, type}, getOpener}) => {
           <Touchable key={index} onPress={getOpener?.(point)} style={styles.legendEntry}>
             <ColorDot color={getSliceColor(index)} />
             <Stack isFlexible gap="none">
-              <Text variant="caption" numberOfLines={1}>
+              <Text variant="caption" numberOfLines={2}>
                 {point.label}
               </Text>
               <Text variant="label">{formatCompactValue(point.values[0], type)}</Text>
@@ -67,9 +67,11 @@ const styles = StyleSheet.create({
   legendEntry: {
     alignItems: 'center',
     flexDirection: 'row',
+    flexGrow: 1,
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
     width: '50%',
   },
 });

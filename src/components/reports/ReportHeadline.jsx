@@ -22,7 +22,7 @@ const describeChange = ({value, previous_value, type}) => {
 
 /** The headline figure of `table` for a screen's header, or its last totals if it has none. */
 const ReportHeadline = ({table: {headline, columns, totals}, periodText}) => {
-  const caption = [headline?.label ?? (periodText && 'Figures'), periodText].filter(Boolean);
+  const caption = [headline?.label, periodText].filter(Boolean).join(', ');
   const totalFigures = columns
     .filter(column => column.key in totals)
     .slice(-MAX_TOTAL_COUNT)
@@ -31,7 +31,7 @@ const ReportHeadline = ({table: {headline, columns, totals}, periodText}) => {
   return (
     <Stack gap="none">
       <Text variant="caption" color="onDarkSecondary">
-        {caption.join(', ')}
+        {caption.charAt(0).toUpperCase() + caption.slice(1)}
       </Text>
       {headline ? (
         <Text variant="display" color="onDark" numberOfLines={1} adjustsFontSizeToFit>
