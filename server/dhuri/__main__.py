@@ -21,7 +21,7 @@ from dhuri.core.request_logging import LOG_CONFIG
 from dhuri.core.settings import DatabaseSettings, Settings
 from dhuri.core.tenancy import Company
 from dhuri.invariants import find_invariant_violations
-from dhuri.main import create_api
+from dhuri.main import build_openapi
 from dhuri.migrations.runner import upgrade_database
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
@@ -122,7 +122,7 @@ def reset_password(identifier: str) -> None:
 @cli.command()
 def export_openapi(output_path: Path) -> None:
     """Write the API's OpenAPI description to OUTPUT_PATH."""
-    output_path.write_text(json.dumps(create_api().openapi(), indent=1) + "\n")
+    output_path.write_text(json.dumps(build_openapi(), indent=1) + "\n")
 
 
 if __name__ == "__main__":

@@ -38,6 +38,7 @@ from dhuri.users.domain import DOMAIN as USERS
 from dhuri.warehouse.domain import DOMAIN as WAREHOUSE
 
 DOMAINS = (
+    SYNC,
     AUTH,
     COMPANIES,
     ATTACHMENTS,
@@ -65,7 +66,6 @@ DOMAINS = (
     ONBOARDING,
     IMPORTS,
     AUDIT,
-    SYNC,
     BACKUPS,
     CUSTOM_FIELDS,
     HOLIDAYS,

@@ -2,13 +2,14 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import Literal
+from functools import cache
+from typing import Any
 
 from fastapi import FastAPI
 from fastapi.concurrency import run_in_threadpool
 from fastapi.middleware.gzip import GZipMiddleware
-from pydantic import BaseModel
 
+from dhuri import health
 from dhuri.companies.profile import refresh_deployment_fields
 from dhuri.core.body_limit import BodyLimitMiddleware
 from dhuri.core.cache_control import NoStoreMiddleware
@@ -17,15 +18,12 @@ from dhuri.core.error_handlers import register_error_handlers
 from dhuri.core.errors import ErrorBody
 from dhuri.core.messaging import MailSender, SmsGateway, build_mail_sender, build_sms_gateway
 from dhuri.core.request_logging import RequestLoggingMiddleware
-from dhuri.core.runtime import CurrentRuntime, Runtime
+from dhuri.core.runtime import Runtime
 from dhuri.core.scheduler import start_scheduler, stop_scheduler
 from dhuri.core.settings import Settings
 from dhuri.domains import DOMAINS
 
-
-class Health(BaseModel):
-    service: Literal["dhuri"] = "dhuri"
-    status: Literal["ok"] = "ok"
+ROUTERS = [health.router, *(router for domain in DOMAINS for router in domain.routers)]
 
 
 def create_app(
@@ -49,26 +47,30 @@ def create_app(
 
 def create_api() -> FastAPI:
     """Build the routes and middleware, which need no settings."""
-    app = FastAPI(
-        title="Dhuri",
-        version="0.1.0",
-        lifespan=manage_lifespan,
-        responses={"4XX": {"model": ErrorBody, "description": "The request was refused."}},
-        generate_unique_id_function=lambda route: route.name,
-        # These pages load scripts from a public CDN, which an on-premise server cannot reach.
-        docs_url=None,
-        redoc_url=None,
-    )
+    # The docs pages load scripts from a public CDN, which an on-premise server cannot reach.
+    app = FastAPI(lifespan=manage_lifespan, docs_url=None, redoc_url=None)
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
-    app.add_api_route("/health", check_health, tags=["Server"])
-    for domain in DOMAINS:
-        for router in domain.routers:
-            app.include_router(router)
+    # include_router would keep a second copy of every route's dependencies in each worker.
+    app.routes.extend(route for router in ROUTERS for route in router.routes)
+    app.openapi = build_openapi  # type: ignore[method-assign]
     return app
+
+
+@cache
+def build_openapi() -> dict[str, Any]:
+    api = FastAPI(
+        title="Dhuri",
+        version="0.1.0",
+        responses={"4XX": {"model": ErrorBody, "description": "The request was refused."}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    for router in ROUTERS:
+        api.include_router(router)
+    return api.openapi()
 
 
 @asynccontextmanager
@@ -79,9 +81,3 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     yield
     await run_in_threadpool(stop_scheduler, runtime, scheduler)
     runtime.engine.dispose()
-
-
-def check_health(runtime: CurrentRuntime) -> Health:
-    """Succeed when the database accepts a connection."""
-    with runtime.engine.connect():
-        return Health()

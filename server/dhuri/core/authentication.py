@@ -5,6 +5,7 @@ from uuid import UUID
 
 from fastapi import Depends, Header
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam
 from sqlmodel import Session, select
 
 from dhuri.core.caller import Caller, load_caller
@@ -13,6 +14,8 @@ from dhuri.core.errors import AuthenticationError
 from dhuri.core.runtime import CurrentRuntime
 from dhuri.core.tenancy import DeviceSession
 from dhuri.core.tokens import SESSION_ENDED_MESSAGE, TokenClaims, TokenType, decode_token
+
+DEVICE_SESSION = select(DeviceSession.id).where(DeviceSession.id == bindparam("id"))
 
 DeviceId = Annotated[str, Header(alias="X-Device-Id", max_length=100)]
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
@@ -28,8 +31,7 @@ DecodedClaims = Annotated[TokenClaims, Depends(read_token_claims)]
 
 
 def require_device_session(session: Session, claims: TokenClaims) -> None:
-    statement = select(DeviceSession.id).where(DeviceSession.id == claims.session_id)
-    if session.exec(statement).first() is None:
+    if session.exec(DEVICE_SESSION, params={"id": claims.session_id}).first() is None:
         raise AuthenticationError(SESSION_ENDED_MESSAGE)
 
 

@@ -5,12 +5,17 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, true
 from sqlmodel import Session, select
 
 from dhuri.core.errors import NotFoundError, PermissionDeniedError
 from dhuri.core.permissions import Permission, RoleKey
 from dhuri.core.tenancy import Role, User
+
+# Every request runs this, so it is built once.
+COMPANY_USER = select(User).where(
+    User.company_id == bindparam("company_id"), User.auth_subject == bindparam("auth_subject")
+)
 
 RoleGrant = tuple[UUID, str | None, Sequence[str]]
 """A role's (id, key, permissions)."""
@@ -77,8 +82,8 @@ def build_caller(user: User, company_roles: Sequence[RoleGrant], device_id: str 
 
 
 def load_caller(session: Session, company_id: UUID, auth_subject: UUID, device_id: str) -> Caller:
-    statement = select(User).where(User.company_id == company_id, User.auth_subject == auth_subject)
-    user = session.exec(statement).first()
+    params = {"company_id": company_id, "auth_subject": auth_subject}
+    user = session.exec(COMPANY_USER, params=params).first()
     if user is None:
         raise NotFoundError("This company was not found.", code="company_access_denied")
     if not user.active:

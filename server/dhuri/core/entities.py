@@ -104,7 +104,7 @@ class Entity:
         in_company = self.table.c.company_id == caller.company_id
         if self.scope:
             return and_(in_company, self.scope(caller))
-        if "branch_id" not in self.table.c:
+        if caller.branch_ids is None or "branch_id" not in self.table.c:
             return in_company
         branch_id = self.table.c.branch_id
         return and_(in_company, or_(caller.build_branch_filter(branch_id), branch_id.is_(None)))

@@ -39,10 +39,11 @@ def pull_changes(context: ReadContext, cursor_text: str | None, limit: int) -> S
     changes, next_cursor = fetch_changed_rows(context, cursor, limit)
     deletions = list_deletions(context, changes.pop(TOMBSTONES.name, []))
     is_range_complete = next_cursor is None
+    covers_operations = is_range_complete and until > cursor.since
     return SyncPage.model_construct(
         changes=changes,
         deletions=deletions,
-        applied_op_ids=list_applied_op_ids(context, cursor) if is_range_complete else [],
+        applied_op_ids=list_applied_op_ids(context, cursor) if covers_operations else [],
         cursor=encode_cursor(next_cursor or SyncCursor(fingerprint=fingerprint, since=until)),
         # A row that changed between two pages left the range, and the next range delivers it.
         has_more=not is_range_complete or until < latest_revision,

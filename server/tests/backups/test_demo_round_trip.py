@@ -4,8 +4,10 @@ from importlib import import_module
 from pathlib import Path
 
 import pytest
+import time_machine
 
 from dhuri.backups.export import list_private_columns
+from dhuri.core.dates import get_current_time
 from tests.backups.servers import download_backup, fetch_company_rows, start_empty_server
 from tests.support.accounts import get_profile, sign_in
 from tests.support.clients import CompanyClient, read_success
@@ -58,5 +60,7 @@ def test_restored_demo_company_has_equal_rows_attachments_and_reports(settings, 
         for table_name, expected_rows in read_comparable_rows(owner, revision).items():
             assert restored_rows[table_name] == expected_rows, table_name
         assert read_attachments(restored) == read_attachments(owner) != {}
-        assert read_reports(restored) == read_reports(owner) != {}
+        # The downtime of an open breakdown grows with the clock.
+        with time_machine.travel(get_current_time(), tick=False):
+            assert read_reports(restored) == read_reports(owner) != {}
         assert restored.find_invariant_violations() == []
