@@ -6,8 +6,8 @@ const {test} = require('../support/fixtures');
 const scrollTo = (app, text) => app.getText(text).evaluate(element => element.scrollIntoView());
 
 /** Shares the open document, and writes out/screenshots/pdf/<name>.pdf. */
-const capturePdf = async (app, name) => {
-  await app.pressButton('Share PDF');
+const capturePdf = async (app, name, {isInMenu} = {}) => {
+  await (isInMenu ? app.pressMenuAction('Share PDF') : app.pressButton('Share PDF'));
   const {html} = await app.takeSharedFile();
   const printPage = await app.page.context().newPage();
   await printPage.setContent(html);
@@ -103,7 +103,7 @@ test('a sale from order to invoice', async ({app, owner, captureScreen}) => {
   await app.openTab('Orders');
   await app.pressRow(order.number);
   await captureScreen('documents-order', 'Pending');
-  await capturePdf(app, 'sales-order');
+  await capturePdf(app, 'sales-order', {isInMenu: true});
   await scrollTo(app, 'Linked documents');
   await captureScreen('documents-order-chain', 'Details');
   await app.openScreen('DocumentDetail', {documentId: order.id});

@@ -42,6 +42,28 @@ test('analysis reports', async ({app, signInToDemo, captureScreen}) => {
   }
 });
 
+test('report filters', async ({app, signInToDemo, captureScreen}) => {
+  const api = await signInToDemo();
+  for (const name of ['receivables-ageing', 'payables-ageing', 'inventory-aging']) {
+    await app.openScreen('Report', {name});
+    await app.pressChip('Last month');
+    await captureScreen(`filters-${name}`, /, as on \d/);
+    await app.pressButton('Back');
+  }
+  await app.openScreen('Report', {name: 'pending-sales-orders'});
+  await app.pressChip('This year');
+  await captureScreen('filters-pending-orders-period', /^Pending, before GST, .* to today$/);
+  await app.pressChip('All dates');
+  await captureScreen('filters-pending-orders', 'Pending, before GST, as on today');
+  await app.pressButton('Back');
+  await app.openScreen('Report', {name: 'cash-forecast', filters: {weeks: '26'}});
+  await captureScreen('filters-cash-forecast', 'Expected in 26 weeks');
+  await app.pressButton('Back');
+  const [branch] = await api.listRecords('/branches');
+  await app.openScreen('Report', {name: 'target-achievement', filters: {branch_id: branch.id}});
+  await captureScreen('filters-target-achievement', /^Branch sales before GST/);
+});
+
 test('report builder', async ({app, signInToDemo, captureScreen}) => {
   await signInToDemo();
   await app.openScreen('Reports');

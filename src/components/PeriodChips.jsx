@@ -9,6 +9,7 @@ import DateField from './forms/DateField';
 import Form from './forms/Form';
 
 const CUSTOM_CHIP_INDEX = 3;
+const ALL_DATES_PRESET = {label: 'All dates', period: {}};
 
 const validateEndDate = (to, {from}) =>
   from && to < from ? 'Choose a date on or after the first day.' : undefined;
@@ -33,9 +34,13 @@ const PeriodSheet = ({title, period, isAsOf, onSelect, onClose}) => {
   );
 };
 
-/** Chooses a period `{from, to}`, or only `to` with `isAsOf`. An absent `to` means today. */
-const PeriodChips = ({value, onChange, isAsOf}) => {
-  const presets = usePeriodPresets({isAsOf});
+/**
+ * Chooses a period `{from, to}`, or only `to` with `isAsOf`. An absent `to` means today.
+ * `isOptional` adds a chip that clears both dates.
+ */
+const PeriodChips = ({value, onChange, isAsOf, isOptional}) => {
+  const datedPresets = usePeriodPresets({isAsOf});
+  const presets = isOptional ? [ALL_DATES_PRESET, ...datedPresets] : datedPresets;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const customLabel = isAsOf ? 'Pick date' : 'Pick dates';
   const labels = presets.map(({label}) => label).toSpliced(CUSTOM_CHIP_INDEX, 0, customLabel);

@@ -1,6 +1,6 @@
 """A fictional GSTR-2B for last month. It follows the demo's bills, with a few differences."""
 
-from datetime import timedelta
+from datetime import date, timedelta
 
 from dev.server.demo.company import DemoCompany, build_gstin, get_relative_date
 from dhuri.core.context import WriteContext
@@ -13,6 +13,8 @@ from dhuri.gst_returns.gstr2b_reconciliation import list_bills
 from dhuri.gst_returns.inward import select_inward_supplies
 from dhuri.gst_returns.periods import resolve_period
 from dhuri.gst_returns.schemas import ReturnQuery
+from dhuri.payments.expenses import create_expense
+from dhuri.payments.schemas import ExpenseCreate
 
 UNRECORDED_BILL = {
     "supplier_gstin": build_gstin("24", "AAACZ0099T"),
@@ -33,10 +35,12 @@ def load_gst_returns(demo: DemoCompany) -> None:
 def import_last_month(context: WriteContext) -> None:
     today = get_relative_date(0)
     month_end = today.replace(day=1) - timedelta(days=1)
+    mismatched_expense = create_expense(context, build_mismatched_expense(month_end))
     period = resolve_period(context, ReturnQuery(month=f"{month_end:%Y-%m}"))
     reported_bills = list_bills(context, select_inward_supplies(context, period))
-    for bill in reported_bills[:1]:
-        bill.update({name: bill[name] * 9 / 10 for name in AMOUNT_FIELDS})
+    for bill in reported_bills:
+        if bill["id"] == mismatched_expense.id:
+            bill.update({name: bill[name] * 9 / 10 for name in AMOUNT_FIELDS})
     reported_bills.append({**UNRECORDED_BILL, "bill_date": month_end})
     statement = Gstr2bStatement.model_validate(
         {
@@ -47,6 +51,19 @@ def import_last_month(context: WriteContext) -> None:
         }
     )
     import_statements(context, [statement], "Fictional GSTR-2B.json")
+
+
+def build_mismatched_expense(month_end: date) -> ExpenseCreate:
+    """Dated `month_end`, so that last month has a mismatch on any load date."""
+    return ExpenseCreate(
+        amount=2360,
+        gst_rate=18,
+        supplier_name="Sample Stationers",
+        supplier_gstin=build_gstin("24", "AAAFZ0098S"),
+        supplier_bill_number="SS-318",
+        date=month_end,
+        narration="Printed challan books",
+    )
 
 
 def format_supplier(bill: Record) -> Record:

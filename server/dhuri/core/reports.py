@@ -47,7 +47,7 @@ class Column:
     """Without it, the column is absent from `columns`, `rows` and `totals`."""
 
 
-FilterType = Literal["period", "as_of", "branch", "party", "item", "choice"]
+FilterType = Literal["period", "optional_period", "as_of", "branch", "party", "item", "choice"]
 Options = Mapping[str, str]
 """User-facing labels by value."""
 
@@ -65,6 +65,8 @@ class Filter:
 
 PERIOD_FILTER = Filter("period", "from", "Period")
 """`from` and `to`. The default is the financial year up to today."""
+OPTIONAL_PERIOD_FILTER = Filter("optional_period", "from", "Period")
+"""`from` and `to`. The default is every date, future dates included."""
 AS_OF_FILTER = Filter("as_of", "to", "As on")
 BRANCH_FILTER = Filter("branch", "branch_id", "Branch")
 PARTY_FILTER = Filter("party", "party_id", "Party")

@@ -1,12 +1,13 @@
 """Finds the reports that a caller may run, and validates their filters."""
 
 from collections.abc import Sequence
+from datetime import date
 
 from dhuri.companies.branches import get_branch
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date, get_year_start
 from dhuri.core.errors import InvalidInputError, NotFoundError
-from dhuri.core.reports import Filter, Options, Report, ReportParams
+from dhuri.core.reports import OPTIONAL_PERIOD_FILTER, Filter, Options, Report, ReportParams
 from dhuri.core.runtime import Domain
 from dhuri.reports.schemas import (
     ReportFilter,
@@ -72,9 +73,17 @@ def list_options(context: ReadContext, report_filter: Filter) -> Options:
     return options(context) if callable(options) else options
 
 
-def resolve_params(context: ReadContext, report: Report, query: ReportQuery) -> ReportParams:
+def resolve_dates(context: ReadContext, report: Report, query: ReportQuery) -> tuple[date, date]:
     end_date = query.end_date or get_business_date()
-    start_date = query.start_date or get_year_start(end_date, context.company.fy_start.month)
+    if query.start_date:
+        return query.start_date, end_date
+    if OPTIONAL_PERIOD_FILTER in report.filters:
+        return date.min, query.end_date or date.max
+    return get_year_start(end_date, context.company.fy_start.month), end_date
+
+
+def resolve_params(context: ReadContext, report: Report, query: ReportQuery) -> ReportParams:
+    start_date, end_date = resolve_dates(context, report, query)
     if start_date > end_date:
         raise InvalidInputError("The period must start on or before its last day.", field="from")
     if query.branch_id:

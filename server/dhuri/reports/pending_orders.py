@@ -12,6 +12,7 @@ from dhuri.core.money import sum_decimals
 from dhuri.core.reports import (
     BRANCH_FILTER,
     ITEM_FILTER,
+    OPTIONAL_PERIOD_FILTER,
     PARTY_FILTER,
     Chart,
     ChartPoint,
@@ -67,6 +68,7 @@ def select_pending_lines(
         .join(DocumentLine.__table__, lines.document_id == documents.id)
         .where(documents.kind == kind, documents.status.in_(ISSUED_STATUSES))
         .where(~documents.is_closed_short, pending_base_qty > 0)
+        .where(documents.date.between(params.start_date, params.end_date))
         .where(params.build_branch_filter(context, documents.branch_id))
     )
     if params.party_id:
@@ -120,7 +122,7 @@ def define_pending_report(kind: DocumentKind, section: str, description: str) ->
         description=description,
         icon="clipboard-clock-outline",
         permissions=[KIND_PERMISSIONS[kind].view],
-        filters=[BRANCH_FILTER, PARTY_FILTER, ITEM_FILTER, DELIVERY_FILTER],
+        filters=[OPTIONAL_PERIOD_FILTER, BRANCH_FILTER, PARTY_FILTER, ITEM_FILTER, DELIVERY_FILTER],
         columns=[
             Column("item", "Item"),
             Column("party", "Party"),

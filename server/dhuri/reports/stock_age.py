@@ -1,7 +1,8 @@
-"""Inventory aging and slow movers. Both describe today's stock."""
+"""Inventory aging on any date, and today's slow movers."""
 
+from collections.abc import Mapping
 from dataclasses import replace
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 
 from sqlalchemy import CTE, ColumnElement, case, func, select
@@ -9,6 +10,7 @@ from sqlalchemy import CTE, ColumnElement, case, func, select
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date, get_day_start
 from dhuri.core.reports import (
+    AS_OF_FILTER,
     BRANCH_FILTER,
     ITEM_FILTER,
     Chart,
@@ -25,6 +27,7 @@ from dhuri.core.tenancy import ValuationMethod
 from dhuri.inventory.entities import STOCK_BALANCES, STOCK_LAYERS
 from dhuri.inventory.permissions import STOCK_VIEW
 from dhuri.ledger.permissions import STOCK_VIEW_COST
+from dhuri.reports.dated_stock_age import select_replayed_ages
 from dhuri.reports.item_rows import ITEM_COLUMNS, fetch_item_page
 from dhuri.reports.pages import build_share_chart
 from dhuri.reports.stock import QTY_COLUMN, VALUE_COLUMN, build_value_headline
@@ -47,11 +50,20 @@ balances, layers = STOCK_BALANCES.table.c, STOCK_LAYERS.table.c
 
 
 def select_cumulative_ages(context: ReadContext, params: ReportParams) -> CTE:
+    cutoffs = {age: get_day_start(params.end_date - timedelta(days=age - 1)) for age in AGE_LIMITS}
+    if params.end_date == get_business_date():
+        return select_current_ages(context, params, cutoffs)
+    return select_replayed_ages(context, params, cutoffs)
+
+
+def select_current_ages(
+    context: ReadContext, params: ReportParams, cutoffs: Mapping[int, datetime]
+) -> CTE:
     """Select by item `qty_from_N` and `value_from_N`: the stock that is at least N days old."""
-    queries, today = StockQueries(context, params), get_business_date()
+    queries = StockQueries(context, params)
     layer_sums = []
-    for age in AGE_LIMITS:
-        is_old = layers.received_at < get_day_start(today - timedelta(days=age - 1))
+    for age, cutoff in cutoffs.items():
+        is_old = layers.received_at < cutoff
         for name in ("qty", "value"):
             amount = case((is_old, layers[f"{name}_remaining"]), else_=0)
             layer_sums.append(func.sum(amount).label(f"{name}_from_{age}"))
@@ -138,10 +150,10 @@ STOCK_AGE_REPORTS = (
         name="inventory-aging",
         title="Inventory aging",
         section="Stock",
-        description="How long today's stock has been with you",
+        description="How long the stock has been with you",
         icon="timer-sand",
         permissions=[STOCK_VIEW],
-        filters=[BRANCH_FILTER, LOCATION_FILTER, ITEM_FILTER, AGE_FILTER],
+        filters=[AS_OF_FILTER, BRANCH_FILTER, LOCATION_FILTER, ITEM_FILTER, AGE_FILTER],
         columns=[
             *ITEM_COLUMNS,
             *(

@@ -38,19 +38,20 @@ def build_sales_filter(
 
 
 def sum_sales_by_user(
-    context: ReadContext, start_date: date, end_date: date
+    context: ReadContext, sales_filter: ColumnElement[bool]
 ) -> dict[UUID | None, Decimal]:
     """The key None holds the sales that name no salesperson."""
     statement = (
         select(DOCUMENT.salesperson_id, func.sum(SIGNED_SUBTOTAL).label("amount"))
-        .where(build_sales_filter(context, start_date, end_date))
+        .where(sales_filter)
         .group_by(DOCUMENT.salesperson_id)
     )
     return {row["salesperson_id"]: row["amount"] for row in context.fetch_rows(statement)}
 
 
 def list_achievements(context: ReadContext, query: AchievementQuery) -> AchievementPage:
-    amounts = sum_sales_by_user(context, query.date_from, query.date_to)
+    sales_filter = build_sales_filter(context, query.date_from, query.date_to)
+    amounts = sum_sales_by_user(context, sales_filter)
     return AchievementPage(
         items=[Achievement(user_id=user_id, amount=amount) for user_id, amount in amounts.items()]
     )

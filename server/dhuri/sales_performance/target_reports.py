@@ -1,14 +1,17 @@
 from collections import defaultdict
+from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
 from sqlmodel import col
 
+from dhuri.companies.models import Branch
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.money import ZERO, round_money, sum_decimals
 from dhuri.core.reports import (
+    BRANCH_FILTER,
     PERIOD_FILTER,
     Chart,
     ChartPoint,
@@ -42,12 +45,42 @@ from dhuri.sales_performance.salespeople import (
     load_user_names,
 )
 
-SERIES = ["Achieved", "Target"]
+
+@dataclass(frozen=True)
+class SalesScope:
+    sales_filter: ColumnElement[bool]
+    headline_label: str
+    has_targets: bool = True
+
+    def build_chart(self, title: str, points: list[ChartPoint]) -> Chart:
+        """Each of `points` has the achieved amount and then the target."""
+        if self.has_targets:
+            return Chart("bar", title, ["Achieved", "Target"], points)
+        sales_points = [ChartPoint(point.label, point.values[:1], point.link) for point in points]
+        return Chart("bar", title, ["Achieved"], sales_points)
+
+
+def resolve_sales_scope(context: ReadContext, params: ReportParams) -> SalesScope:
+    """A target has no branch, so a `branch_id` that narrows the caller's sales omits targets."""
+    sales_filter = build_sales_filter(context, params.start_date, params.end_date)
+    branches = context.session.exec(context.select_company_rows(Branch)).all()
+    visible_count = sum(context.caller.has_branch(branch.id) for branch in branches)
+    if params.branch_id and visible_count > 1:
+        return SalesScope(
+            sales_filter & (DOCUMENT.branch_id == params.branch_id),
+            "Branch sales before GST (targets show under All branches)",
+            has_targets=False,
+        )
+    if visible_count < len(branches):
+        return SalesScope(sales_filter, "Sales before GST in your branches (targets cover all)")
+    return SalesScope(sales_filter, "Sales before GST")
 
 
 def list_prorated_targets(
-    context: ReadContext, params: ReportParams
+    context: ReadContext, params: ReportParams, scope: SalesScope
 ) -> list[tuple[Target, Decimal]]:
+    if not scope.has_targets:
+        return []
     start_date, end_date, today = params.start_date, params.end_date, get_business_date()
     statement = context.select_rows(Target).where(
         col(Target.period).between(get_month(start_date), get_month(end_date))
@@ -70,9 +103,10 @@ def compare_with_target(achieved: Decimal, target: Decimal) -> Record:
 
 
 def build_target_achievement(context: ReadContext, params: ReportParams) -> ReportResult:
-    sales = sum_sales_by_user(context, params.start_date, params.end_date)
+    scope = resolve_sales_scope(context, params)
+    sales = sum_sales_by_user(context, scope.sales_filter)
     targets: dict[UUID | None, Decimal] = defaultdict(Decimal)
-    for target, amount in list_prorated_targets(context, params):
+    for target, amount in list_prorated_targets(context, params, scope):
         targets[target.user_id] += amount
     totals = compare_with_target(sum_decimals(sales.values()), sum_decimals(targets.values()))
 
@@ -91,12 +125,13 @@ def build_target_achievement(context: ReadContext, params: ReportParams) -> Repo
         ChartPoint(row["salesperson"], [row["achieved"], row.get("target", ZERO)], row.get("link"))
         for row in rows[:CHART_USER_COUNT]
     ]
-    headline = Headline("Sales before GST", totals["achieved"])
-    return ReportResult(rows, totals, headline, Chart("bar", "Highest sales", SERIES, points))
+    headline = Headline(scope.headline_label, totals["achieved"])
+    return ReportResult(rows, totals, headline, scope.build_chart("Highest sales", points))
 
 
 def build_salesperson_sales(context: ReadContext, params: ReportParams) -> ReportResult:
-    sales_filter = build_sales_filter(context, params.start_date, params.end_date)
+    scope = resolve_sales_scope(context, params)
+    sales_filter = scope.sales_filter
     if user_id := get_chosen_user_id(params):
         sales_filter &= DOCUMENT.salesperson_id == user_id
     statement = (
@@ -105,19 +140,19 @@ def build_salesperson_sales(context: ReadContext, params: ReportParams) -> Repor
         .order_by(DOCUMENT.date.desc(), DOCUMENT.id.desc())
     )
     rows, row_count = fetch_report_page(context, params, statement)
-    points = list_month_points(context, params, sales_filter)
+    points = list_month_points(context, params, scope, sales_filter)
     total = sum_decimals(point.values[0] for point in points)
     return ReportResult(
         [row | {"link": RecordLink("document", row["id"])} for row in rows],
         {"amount": total},
-        Headline("Sales before GST", total),
-        Chart("bar", "By month", SERIES, points),
+        Headline(scope.headline_label, total),
+        scope.build_chart("By month", points),
         row_count,
     )
 
 
 def list_month_points(
-    context: ReadContext, params: ReportParams, sales_filter: ColumnElement[bool]
+    context: ReadContext, params: ReportParams, scope: SalesScope, sales_filter: ColumnElement[bool]
 ) -> list[ChartPoint]:
     month_column = func.left(DOCUMENT.date, len("YYYY-MM")).label("month")
     statement = (
@@ -127,7 +162,7 @@ def list_month_points(
     )
     sales = {row["month"]: row["amount"] for row in context.fetch_rows(statement)}
     targets: dict[str, Decimal] = defaultdict(Decimal)
-    for target, amount in list_prorated_targets(context, params):
+    for target, amount in list_prorated_targets(context, params, scope):
         targets[target.period] += amount
 
     points = []
@@ -150,7 +185,7 @@ TARGET_ACHIEVEMENT = Report(
     section="CRM",
     description="Each salesperson's sales against the target",
     permissions=[TARGET_VIEW],
-    filters=[PERIOD_FILTER],
+    filters=[PERIOD_FILTER, BRANCH_FILTER],
     columns=[
         Column("salesperson", "Salesperson"),
         Column("target", "Target", ColumnType.MONEY),
@@ -171,7 +206,7 @@ SALESPERSON_SALES: Report = Report(
         KIND_PERMISSIONS[DocumentKind.INVOICE].view,
         KIND_PERMISSIONS[DocumentKind.CREDIT_NOTE].view,
     ],
-    filters=[PERIOD_FILTER, SALESPERSON_FILTER],
+    filters=[PERIOD_FILTER, BRANCH_FILTER, SALESPERSON_FILTER],
     columns=[
         Column("date", "Date", ColumnType.DATE),
         Column("number", "Number", ColumnType.CODE),

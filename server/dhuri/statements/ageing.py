@@ -1,4 +1,4 @@
-"""What parties owe and are owed today, by age and by bill."""
+"""What parties owe and are owed on a date, by age and by bill."""
 
 from collections import defaultdict
 from dataclasses import dataclass
@@ -8,7 +8,7 @@ from functools import partial
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, case, func, select
+from sqlalchemy import Select, Subquery, case, func, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
@@ -16,6 +16,7 @@ from dhuri.core.limits import MAX_EXPORT_ROW_COUNT
 from dhuri.core.money import ZERO, sum_decimals
 from dhuri.core.permissions import Permission
 from dhuri.core.reports import (
+    AS_OF_FILTER,
     BRANCH_FILTER,
     PARTY_FILTER,
     Chart,
@@ -35,6 +36,7 @@ from dhuri.core.tables import Record
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.permissions import PARTY_BALANCE_VIEW, STOCK_VIEW_COST
 from dhuri.parties.entities import PARTIES
+from dhuri.payments.dated_amounts import DatedAmountQueries
 from dhuri.payments.open_amounts import select_outstanding_rows
 from dhuri.statements.books import SECTION
 
@@ -69,27 +71,31 @@ PAYABLES = PartySide(
 )
 
 
+def select_unsettled_rows(side: PartySide, context: ReadContext, params: ReportParams) -> Subquery:
+    """Today reads only the open records. Any other date reads the account's history."""
+    if params.end_date != get_business_date():
+        return DatedAmountQueries(context, params, side.account).select_outstanding_rows()
+    rows = select_outstanding_rows(context, [side.account])
+    return select(rows).where(params.build_branch_filter(context, rows.c.branch_id)).subquery()
+
+
 def select_aged_rows(side: PartySide, context: ReadContext, params: ReportParams) -> Select[Any]:
-    rows, parties = select_outstanding_rows(context, [side.account]).c, PARTIES.table.c
-    today = get_business_date()
+    rows, parties = select_unsettled_rows(side, context, params).c, PARTIES.table.c
     amount = side.sign * rows.amount
     bucket = case(
         (amount < 0, "unallocated"),
         *(
-            (rows.due_date >= today - timedelta(days=day_count), key)
+            (rows.due_date >= params.end_date - timedelta(days=day_count), key)
             for key, day_count in MAX_OVERDUE_DAYS.items()
         ),
         else_="days_over_90",
     )
     statement = select(
         parties.name,
-        *rows["party_id", "number", "date", "due_date", "ref_type", "ref_id"],
+        *rows["party_id", "number", "due_date", "ref_type", "ref_id"],
         amount.label("amount"),
         bucket.label("bucket"),
-    ).where(
-        parties.id == rows.party_id,
-        params.build_branch_filter(context, rows.branch_id),
-    )
+    ).where(parties.id == rows.party_id)
     if params.party_id:
         statement = statement.where(rows.party_id == params.party_id)
     if age := params.choices.get(AGE_FILTER.key):
@@ -156,7 +162,7 @@ def define_ageing_report(side: PartySide) -> Report:
         description="Each party's balance by days overdue",
         icon="chart-donut",
         permissions=side.permissions,
-        filters=[AGE_FILTER, BRANCH_FILTER],
+        filters=[AS_OF_FILTER, AGE_FILTER, BRANCH_FILTER],
         columns=[
             Column("name", "Party"),
             *(
@@ -177,7 +183,7 @@ def define_bill_report(side: PartySide) -> Report:
         description=f"Unpaid {side.bill_noun} and advances, by due date",
         icon="file-clock-outline",
         permissions=side.permissions,
-        filters=[PARTY_FILTER, AGE_FILTER, BRANCH_FILTER],
+        filters=[AS_OF_FILTER, PARTY_FILTER, AGE_FILTER, BRANCH_FILTER],
         columns=[
             Column("name", "Party"),
             Column("number", "Number", ColumnType.CODE),

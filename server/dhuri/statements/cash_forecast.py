@@ -1,6 +1,7 @@
 """Projects cash and bank from the due dates of unsettled invoices, bills and other open items."""
 
 from collections import defaultdict
+from dataclasses import replace
 from datetime import date, timedelta
 from decimal import Decimal
 
@@ -14,6 +15,7 @@ from dhuri.core.reports import (
     ChartPoint,
     Column,
     ColumnType,
+    Filter,
     Headline,
     Report,
     ReportLink,
@@ -24,46 +26,53 @@ from dhuri.ledger.models import MONEY_GROUPS
 from dhuri.statements.ageing import PAYABLES, RECEIVABLES, PartySide, select_aged_rows
 from dhuri.statements.books import SECTION, STATEMENT_PERMISSIONS, build_subtotal_row, load_books
 
-WEEK_COUNT = 8
+HORIZON_FILTER = Filter(
+    "choice",
+    "weeks",
+    "Period",
+    {str(week_count): f"Next {week_count} weeks" for week_count in (8, 2, 4, 13, 26)},
+    is_required=True,
+)
 OVERDUE_INDEX = -1
 
 
 def build_cash_forecast(context: ReadContext, params: ReportParams) -> ReportResult:
+    today, week_count = get_business_date(), int(params.choices[HORIZON_FILTER.key])
+    params = replace(params, end_date=today)
     books = load_books(context, params)
-    today = get_business_date()
     balance = books.sum_groups(books.fetch_balances(today), MONEY_GROUPS)
-    receipts = sum_by_week(RECEIVABLES, context, params)
-    payments = sum_by_week(PAYABLES, context, params)
+    receipts = sum_by_week(RECEIVABLES, context, params, week_count)
+    payments = sum_by_week(PAYABLES, context, params, week_count)
 
     rows = [build_subtotal_row("Cash and bank today", balance=balance)]
     points = [ChartPoint("Today", [balance])]
-    for week_index in range(OVERDUE_INDEX, WEEK_COUNT + 1):
+    for week_index in range(OVERDUE_INDEX, week_count + 1):
         change = receipts[week_index] - payments[week_index]
         balance += change
         link = ReportLink("outstanding-bills" if change < 0 else "outstanding-invoices")
-        if 0 <= week_index < WEEK_COUNT:
+        if 0 <= week_index < week_count:
             week_end = today + timedelta(weeks=week_index, days=6)
             points.append(ChartPoint(format_day(week_end), [balance], link))
         if receipts[week_index] or payments[week_index]:
             amounts = {"receipts": receipts[week_index], "payments": payments[week_index]}
-            name = describe_week(today, week_index)
+            name = describe_week(today, week_index, week_count)
             rows.append({"name": name, "balance": balance, "link": link, **amounts})
 
     return ReportResult(
         rows,
         {"balance": balance},
-        Headline(f"Expected in {WEEK_COUNT} weeks", points[-1].values[0]),
+        Headline(f"Expected in {week_count} weeks", points[-1].values[0]),
         Chart("line", "If everything is paid when due", ["Cash and bank"], points),
     )
 
 
 def sum_by_week(
-    side: PartySide, context: ReadContext, params: ReportParams
+    side: PartySide, context: ReadContext, params: ReportParams, week_count: int
 ) -> defaultdict[int, Decimal]:
-    """Week 0 starts today. OVERDUE_INDEX holds the past, and WEEK_COUNT everything later."""
+    """Week 0 starts today. OVERDUE_INDEX holds the past, and `week_count` everything later."""
     aged = select_aged_rows(side, context, params).subquery().c
     weeks_ahead = func.floor(func.datediff(aged.due_date, get_business_date()) / 7)
-    week_index = func.least(func.greatest(weeks_ahead, OVERDUE_INDEX), WEEK_COUNT).label(
+    week_index = func.least(func.greatest(weeks_ahead, OVERDUE_INDEX), week_count).label(
         "week_index"
     )
     party_weeks = (
@@ -88,10 +97,10 @@ def sum_by_week(
     return defaultdict(Decimal, {int(index): amount for index, amount in weekly_amounts})
 
 
-def describe_week(today: date, week_index: int) -> str:
+def describe_week(today: date, week_index: int, week_count: int) -> str:
     if week_index == OVERDUE_INDEX:
         return "Overdue"
-    if week_index == WEEK_COUNT:
+    if week_index == week_count:
         return "Later"
     week_start = today + timedelta(weeks=week_index)
     return f"{format_day(week_start)} to {format_day(week_start + timedelta(days=6))}"
@@ -108,7 +117,7 @@ CASH_FORECAST = Report(
     description="Cash and bank in the coming weeks, from due dates",
     icon="chart-timeline-variant",
     permissions=STATEMENT_PERMISSIONS,
-    filters=[BRANCH_FILTER],
+    filters=[HORIZON_FILTER, BRANCH_FILTER],
     columns=[
         Column("name", "Due"),
         Column("receipts", "To receive", ColumnType.MONEY, is_summed=True),

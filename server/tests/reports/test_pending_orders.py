@@ -1,5 +1,8 @@
+from datetime import timedelta
+
 import pytest
 
+from dhuri.core.dates import get_business_date
 from tests.support.clients import add_user
 from tests.support.documents import (
     build_line,
@@ -49,3 +52,15 @@ def test_purchase_orders_have_no_value_without_the_cost_permission(owner):
 
     assert read_cells(table, "pending_qty", "value") == [("10.000", None)]
     assert (table["totals"], table["headline"], table["chart"]) == ({}, None, None)
+
+
+def test_period_filters_by_order_date_and_defaults_to_every_date(owner):
+    party, item = create_party(owner), create_stocked_item(owner, 1)
+    future_date = str(get_business_date() + timedelta(days=1))
+    for qty, order_date in ((1, "2026-03-31"), (2, "2026-06-30"), (4, future_date)):
+        submit_document(owner, "SO", party, [build_line(item, qty)], date=order_date)
+
+    assert [
+        owner.get_json("/reports/pending-sales-orders", **period)["totals"]["value"]
+        for period in ({}, {"from": "2026-04-01", "to": "2026-06-30"}, {"to": "2026-06-29"})
+    ] == ["700.00", "200.00", "100.00"]

@@ -2,9 +2,10 @@ from datetime import timedelta
 
 import pytest
 
-from dhuri.core.dates import get_current_time
+from dhuri.core.dates import get_business_date, get_current_time
 from tests.support.clients import add_user, create_company
-from tests.support.factories import create_item, move_stock
+from tests.support.documents import build_line, submit_document
+from tests.support.factories import create_item, create_location, create_party, move_stock
 from tests.support.reports import read_cells
 
 
@@ -59,3 +60,62 @@ def test_store_keeper_gets_no_values(owner, name):
 
     assert response.json()["row_count"] == 1
     assert "777.77" not in response.text
+
+
+def get_past_date(age_days):
+    return str(get_business_date() - timedelta(days=age_days))
+
+
+@pytest.mark.parametrize(
+    ("valuation", "expected_cells"),
+    [
+        ("FIFO", ("10.000", "6.000", "260.00", "60.00")),
+        ("LIFO", ("6.000", "10.000", "220.00", "100.00")),
+        ("WAVG", ("10.000", "6.000", "240.00", "90.00")),
+    ],
+)
+def test_aging_on_a_past_date_restores_consumed_layers(http, valuation, expected_cells):
+    owner = create_company(http, valuation=valuation)
+    item = create_item(owner)
+    move_stock_earlier(owner, item, 10, 141, unit_cost=10)
+    move_stock_earlier(owner, item, 10, 80, unit_cost=20)
+    move_stock_earlier(owner, item, -4, 50)
+    move_stock_earlier(owner, item, -16, 49)
+
+    table = owner.get_json("/reports/inventory-aging", to=get_past_date(50))
+    valuation_table = owner.get_json("/reports/stock-valuation", to=get_past_date(50))
+
+    assert read_cells(table, "qty_0", "qty_91", "value", "value_91") == [expected_cells]
+    assert table["totals"]["value"] == valuation_table["totals"]["value"]
+    assert owner.get_json("/reports/inventory-aging", to=get_past_date(49))["rows"] == []
+
+
+def test_aging_on_a_past_date_keeps_the_receipt_date_through_a_transfer(owner):
+    item, location = create_item(owner), create_location(owner)
+    move_stock_earlier(owner, item, 3, 200, unit_cost=10)
+    move_stock_earlier(owner, item, 5, 50, unit_cost=20)
+    transfer = {"from_location_id": owner.location_id, "to_location_id": location["id"]}
+    transferred_at = (get_current_time() - timedelta(days=20)).isoformat()
+    owner.post_json(
+        "/stock-transfers", transfer | {"item_id": item["id"], "qty": 4, "at": transferred_at}
+    )
+
+    table = owner.get_json(
+        "/reports/inventory-aging", to=get_past_date(10), location_id=location["id"]
+    )
+
+    assert read_cells(table, "qty_0", "qty_31", "qty_91", "value", "value_91") == [
+        (None, "1.000", "3.000", "50.00", "30.00")
+    ]
+
+
+def test_aging_equals_the_valuation_when_a_sale_is_dated_before_its_receipt(owner):
+    item = create_item(owner)
+    move_stock_earlier(owner, item, 1, 120, unit_cost=10)
+    move_stock(owner, item, 5, unit_cost=10)
+    lines = [build_line(item, 3)]
+    submit_document(owner, "INVOICE", create_party(owner), lines, date=get_past_date(20))
+
+    for name in ("inventory-aging", "stock-valuation"):
+        table = owner.get_json(f"/reports/{name}", to=get_past_date(10))
+        assert read_cells(table, "qty", "value") == [("-2.000", "-20.00")]

@@ -10,7 +10,7 @@ from tests.support.documents import (
     run_action,
     submit_document,
 )
-from tests.support.factories import create_branch, create_party
+from tests.support.factories import create_branch, create_location, create_party
 from tests.support.leads import set_target
 
 JUNE = {"from": "2026-06-01", "to": "2026-06-30"}
@@ -98,3 +98,36 @@ def test_achievement_covers_only_the_callers_branches(owner):
     )
 
     assert manager.get_json("/reports/target-achievement", **JUNE)["rows"] == []
+
+
+def test_branch_filter_omits_the_company_wide_target(owner, salesperson):
+    branch = create_branch(owner)
+    create_location(owner, branch_id=branch["id"])
+    submit_invoice(owner, 500, branch_id=branch["id"], salesperson_id=salesperson.user_id)
+
+    summary = owner.get_json("/reports/target-achievement", **JUNE, branch_id=branch["id"])
+    detail = owner.get_json("/reports/salesperson-sales", **JUNE, branch_id=branch["id"])
+
+    assert (summary["totals"], detail["totals"]) == ({"achieved": "500.00"}, {"amount": "500.00"})
+    for report in (summary, detail):
+        assert report["chart"]["points"][0]["values"] == ["500.00"]
+        assert "targets show under All branches" in report["headline"]["label"]
+
+
+def test_filter_on_the_only_branch_keeps_the_target(owner, salesperson):
+    report = owner.get_json("/reports/target-achievement", **JUNE, branch_id=owner.branch_id)
+
+    assert read_fields(report["totals"], "target", "achieved") == ("10000.00", "8000.00")
+    assert report["headline"]["label"] == "Sales before GST"
+
+
+def test_headline_tells_a_branch_user_that_targets_cover_every_branch(owner, salesperson):
+    create_branch(owner)
+    manager = add_user(
+        owner, permissions=["target.view", "target.manage"], branch_ids=[owner.branch_id]
+    )
+
+    report = manager.get_json("/reports/target-achievement", **JUNE)
+
+    assert report["totals"]["target"] == "10000.00"
+    assert report["headline"]["label"] == "Sales before GST in your branches (targets cover all)"

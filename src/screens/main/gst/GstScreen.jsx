@@ -51,7 +51,10 @@ const GstScreen = ({navigation, route}) => {
   const summaryQuery = useServerQuery(buildRequest('GET', '/gst/summary', {query: returnQuery}));
   const summary = summaryQuery.data;
   const filters = summary && {gstin: summary.gstin, from: summary.start_date, to: summary.end_date};
-  const problemsQuery = useReportQuery('gst-problems', filters);
+  const problemsQuery = useReportQuery(
+    filters &&
+      buildRequest('GET', '/reports/{name}', {params: {name: 'gst-problems'}, query: filters}),
+  );
   const period = resolveReturnPeriod(month, isQuarterly);
   const SectionBody = SECTIONS[section];
 

@@ -81,6 +81,7 @@ const ReportView = ({report, givenFilters}) => {
         <PeriodChips
           value={values}
           isAsOf={dateFilter.type === 'as_of'}
+          isOptional={dateFilter.type === 'optional_period'}
           onChange={filters.changeValues}
         />
       )}

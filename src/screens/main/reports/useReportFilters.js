@@ -11,7 +11,7 @@ import {selectParty} from '../../../redux/selectors/parties';
 
 const RECORD_SELECTORS = {branch: selectBranch, party: selectParty, item: selectItem};
 
-const isDateFilter = ({type}) => type === 'period' || type === 'as_of';
+const isDateFilter = ({type}) => ['period', 'optional_period', 'as_of'].includes(type);
 
 const selectValueLabel = (state, {type, options}, value) => {
   if (type === 'branch' && !value) {
@@ -34,11 +34,11 @@ export const useReportFilters = (report, givenValues = {}) => {
   const dateFilter = report.filters.find(isDateFilter);
   const fieldFilters = report.filters.filter(filter => !isDateFilter(filter));
 
-  const values = {
-    from:
-      dateFilter?.type === 'period' ? (givenValues.from ?? defaultPreset.period.from) : undefined,
-    to: dateFilter && givenValues.to,
+  const startDatesByType = {
+    period: givenValues.from ?? defaultPreset.period.from,
+    optional_period: givenValues.from,
   };
+  const values = {from: startDatesByType[dateFilter?.type], to: dateFilter && givenValues.to};
   const chosenValues = {branch_id: homeBranch?.id, ...givenValues};
   for (const {key, options, is_required} of fieldFilters) {
     values[key] = chosenValues[key] || (is_required && options[0]?.value) || null;
