@@ -103,10 +103,10 @@ test('a sale from order to invoice', async ({app, owner, captureScreen}) => {
   await app.openTab('Orders');
   await app.pressRow(order.number);
   await captureScreen('documents-order', 'Pending');
-  await capturePdf(app, 'sales-order', {isInMenu: true});
   await scrollTo(app, 'Linked documents');
   await captureScreen('documents-order-chain', 'Details');
   await app.openScreen('DocumentDetail', {documentId: order.id});
+  await capturePdf(app, 'sales-order', {isInMenu: true});
   await app.pressMenuAction('Make invoice');
   await app.pressRow('From sales order');
   await captureScreen('documents-source-lines', 'Choose items');
