@@ -37,6 +37,9 @@ class DocumentStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+DOCUMENT_TAX_INDEX = "ix_documents_tax_covering"
+
+
 class Document(CompanyRow, table=True):
     __tablename__ = "documents"
     __table_args__ = (
@@ -44,6 +47,12 @@ class Document(CompanyRow, table=True):
         Index(None, "company_id", "status", "kind"),
         Index(None, "party_id", "supplier_bill_number"),
         Index(None, "origin_id"),
+        # Covers the counts and totals of the registers, and the tax history of a set-off.
+        Index(
+            DOCUMENT_TAX_INDEX,
+            *("company_id", "kind", "date", "status", "branch_id", "branch_gstin", "party_id"),
+            *("party_gstin", "is_opening", "is_reverse_charge", "subtotal", "igst", "cgst", "sgst"),
+        ),
     )
     scope_fields = frozenset({"branch_id", "to_branch_id", "approver_role_id"})
 
@@ -132,7 +141,16 @@ class DocumentLine(ChildRow, table=True):
     """`qty` and `rate` are in `uom`. Every other quantity is in the item's own unit."""
 
     __tablename__ = "document_lines"
-    __table_args__ = (Index(None, "source_document_id"),)
+    __table_args__ = (
+        Index(None, "source_document_id"),
+        # Covers the GST returns. It replaces the implicit index of the `document_id` foreign key.
+        Index(
+            "ix_document_lines_tax_covering",
+            *("document_id", "id", "item_id", "source_document_id", "hsn", "uom", "name"),
+            *("is_service", "gst_rate", "gst_treatment", "qty"),
+            *("taxable", "igst", "cgst", "sgst", "tax"),
+        ),
+    )
     parent_field = "document_id"
     restricted_fields = dict.fromkeys(["cleared_value"], STOCK_VIEW_COST)
     unaudited_fields = frozenset(

@@ -2,14 +2,20 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, Subquery, and_, case, column, func, or_, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.tables import Record
 from dhuri.documents.kinds import NOTE_KINDS
 from dhuri.documents.models import DocumentLine
 from dhuri.gst_returns.amounts import AMOUNT_FIELDS, build_amount_sums
-from dhuri.gst_returns.outward import CHARGED_GST_RATE, IS_EXPORT, apply_note_sign, documents, lines
+from dhuri.gst_returns.outward import (
+    IS_EXPORT,
+    build_charged_rate_column,
+    documents,
+    lines,
+    select_from_tax_index,
+)
 from dhuri.gst_returns.settings import build_setting_column
 from dhuri.inventory.models import Item
 
@@ -49,31 +55,43 @@ def describe_short_hsn(line: Record) -> str:
     return f"{line['name']} needs an HSN code of {line['digit_count']} digits or more."
 
 
+def select_line_sums(context: ReadContext, document_filter: ColumnElement[bool]) -> Subquery:
+    """Sum the stored amounts, so that signs and units are applied per group and not per line."""
+    keys = (
+        build_hsn_column(context).label("reported_hsn"),
+        and_(documents.party_gstin.is_not(None), ~IS_EXPORT).label("is_registered"),
+        documents.kind.in_(NOTE_KINDS).label("is_note"),
+        *documents["is_stock_return", "is_under_lut"],
+        *lines["uom", "gst_rate", "is_service"],
+    )
+    sums = (func.sum(lines[name]).label(name) for name in ("qty", *AMOUNT_FIELDS))
+    statement = select_from_tax_index(*keys, func.min(lines.name).label("name"), *sums).where(
+        lines.document_id == documents.id, document_filter
+    )
+    # ONLY_FULL_GROUP_BY accepts an expression that contains a subquery only by its label.
+    return statement.group_by(*(column(key.name) for key in keys)).subquery()
+
+
 def sum_by_hsn(context: ReadContext, document_filter: ColumnElement[bool]) -> list[Record]:
     """Sum the lines of the matching documents by `is_registered`, `hsn`, `uom` and `gst_rate`."""
-    has_no_quantity = or_(
-        lines.is_service, and_(documents.kind.in_(NOTE_KINDS), ~documents.is_stock_return)
-    )
-    rows = (
-        select(
-            and_(documents.party_gstin.is_not(None), ~IS_EXPORT).label("is_registered"),
-            build_hsn_column(context).label("hsn"),
-            lines.name,
-            lines.uom.label("line_uom"),
-            CHARGED_GST_RATE.label("gst_rate"),
-            case((~has_no_quantity, apply_note_sign(lines.qty)), else_=0).label("qty"),
-            *(apply_note_sign(lines[name]).label(name) for name in AMOUNT_FIELDS),
-        )
-        .where(lines.document_id == documents.id, document_filter)
-        .subquery()
-    )
-    is_service = rows.c.hsn.startswith(SERVICE_HSN_PREFIX)
-    uom = case((is_service, SERVICE_UNIT_CODE), else_=rows.c.line_uom).label("uom")
-    keys = (rows.c.hsn, uom, rows.c.gst_rate, rows.c.is_registered)
+    sums = select_line_sums(context, document_filter).c
+    is_service = sums.reported_hsn.startswith(SERVICE_HSN_PREFIX)
+    has_no_quantity = or_(is_service, sums.is_service, and_(sums.is_note, ~sums.is_stock_return))
+    sign = case((sums.is_note, -1), else_=1)
+    rows = select(
+        sums.is_registered,
+        sums.reported_hsn.label("hsn"),
+        sums.name,
+        case((is_service, SERVICE_UNIT_CODE), else_=sums.uom).label("uom"),
+        build_charged_rate_column(sums.is_under_lut, sums.gst_rate).label("gst_rate"),
+        case((has_no_quantity, 0), else_=sign * sums.qty).label("qty"),
+        *((sign * sums[name]).label(name) for name in AMOUNT_FIELDS),
+    ).subquery()
+    keys = rows.c["hsn", "uom", "gst_rate", "is_registered"]
     statement = select(
         *keys,
         func.min(rows.c.name).label("name"),
-        func.sum(case((~is_service, rows.c.qty), else_=0)).label("qty"),
+        func.sum(rows.c.qty).label("qty"),
         *build_amount_sums(rows),
     )
     return context.fetch_rows(statement.group_by(*keys).order_by(*keys))

@@ -1,10 +1,10 @@
 """Selects inward supplies: bills, debit notes (negative), taxed transfers and expenses with GST."""
 
+from collections.abc import Collection
 from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
-    Select,
     Subquery,
     case,
     func,
@@ -27,6 +27,7 @@ from dhuri.gst_returns.outward import (
     build_period_filter,
     documents,
     lines,
+    select_from_tax_index,
 )
 from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.inventory.models import GstTreatment
@@ -64,6 +65,7 @@ PURCHASE_COLUMNS: Columns = {
     "taxable": apply_note_sign(documents.subtotal),
     **{name: apply_note_sign(documents[name]) for name in (*TAX_FIELDS, "total")},
 }
+SUPPLY_FIELDS = tuple(PURCHASE_COLUMNS)
 TRANSFER_COLUMNS: Columns = PURCHASE_COLUMNS | {
     "supplier_name": branches.name,
     "supplier_gstin": documents.branch_gstin,
@@ -78,15 +80,18 @@ EXPENSE_COLUMNS: Columns = {
 }
 
 
-def select_columns(columns: Columns) -> Select[Any]:
-    return select(*(columns[name].label(name) for name in PURCHASE_COLUMNS))
+def select_inward_supplies(
+    context: ReadContext, period: ReturnPeriod, field_names: Collection[str] = SUPPLY_FIELDS
+) -> Subquery:
+    """MySQL materialises every column of a union, so an aggregate passes only its `field_names`."""
 
+    def label_columns(columns: Columns) -> list[ColumnElement[Any]]:
+        return [columns[name].label(name) for name in field_names]
 
-def select_inward_supplies(context: ReadContext, period: ReturnPeriod) -> Subquery:
-    purchases = select_columns(PURCHASE_COLUMNS).where(
+    purchases = select_from_tax_index(*label_columns(PURCHASE_COLUMNS)).where(
         build_period_filter(context, period), IS_ISSUED_PURCHASE
     )
-    transfers = select_columns(TRANSFER_COLUMNS).where(
+    transfers = select(*label_columns(TRANSFER_COLUMNS)).where(
         documents.company_id == context.company.id,
         IS_TAXED_TRANSFER,
         documents.date.between(period.start_date, period.end_date),
@@ -95,7 +100,7 @@ def select_inward_supplies(context: ReadContext, period: ReturnPeriod) -> Subque
         context.caller.build_branch_filter(documents.to_branch_id),
         branches.id == documents.branch_id,
     )
-    taxed_expenses = select_columns(EXPENSE_COLUMNS).where(
+    taxed_expenses = select(*label_columns(EXPENSE_COLUMNS)).where(
         expenses.company_id == context.company.id,
         expenses.date.between(period.start_date, period.end_date),
         expenses.branch_gstin == period.gstin,

@@ -14,6 +14,7 @@ from dhuri.gst_returns.outward import (
     OUTWARD_KINDS,
     build_period_filter,
     documents,
+    select_from_tax_index,
 )
 from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.job_work.models import JobCard, JobChallan
@@ -43,7 +44,7 @@ def list_issued_numbers(context: ReadContext, period: ReturnPeriod) -> list[Reco
         else_=Nature.OTHER_CHALLAN.value,
     )
     is_cancelled = documents.status == DocumentStatus.CANCELLED
-    document_numbers = select(
+    document_numbers = select_from_tax_index(
         nature.label("nature"), documents.number, is_cancelled.label("is_cancelled")
     ).where(
         build_period_filter(context, period),

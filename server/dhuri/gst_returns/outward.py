@@ -3,11 +3,12 @@
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import ColumnElement, String, Subquery, and_, case, or_, select, type_coerce
+from sqlalchemy import ColumnElement, Select, String, Subquery, and_, case, or_, select, type_coerce
 
 from dhuri.core.context import ReadContext
 from dhuri.core.gst_codes import EXPORT_STATE_CODE
-from dhuri.documents.models import Document, DocumentKind, DocumentLine
+from dhuri.core.index_hints import force_index
+from dhuri.documents.models import DOCUMENT_TAX_INDEX, Document, DocumentKind, DocumentLine
 from dhuri.documents.statuses import ISSUED_STATUSES
 from dhuri.gst_returns.amounts import AMOUNT_FIELDS, TAX_FIELDS
 from dhuri.gst_returns.periods import ReturnPeriod
@@ -50,8 +51,6 @@ IS_EXPORT = or_(
     documents.place_of_supply == EXPORT_STATE_CODE,
     and_(documents.gst_category == GstCategory.OVERSEAS, documents.is_under_lut),
 )
-# A line keeps its item's rate under a letter of undertaking, although no tax is charged.
-CHARGED_GST_RATE = case((documents.is_under_lut, 0 * lines.gst_rate), else_=lines.gst_rate)
 HEADER_FIELDS = (
     "id",
     "kind",
@@ -70,6 +69,18 @@ HEADER_FIELDS = (
 def apply_note_sign(column: ColumnElement[Any]) -> ColumnElement[Any]:
     is_note = documents.kind.in_([DocumentKind.CREDIT_NOTE, DocumentKind.DEBIT_NOTE])
     return case((is_note, -column), else_=column)
+
+
+def build_charged_rate_column(
+    is_under_lut: ColumnElement[bool], gst_rate: ColumnElement[Any]
+) -> ColumnElement[Any]:
+    """A line keeps its item's rate under a letter of undertaking, although no tax is charged."""
+    return case((is_under_lut, 0 * gst_rate), else_=gst_rate)
+
+
+def select_from_tax_index(*columns: ColumnElement[Any]) -> Select[Any]:
+    """Start a query of `documents` that has conditions on `company_id`, `kind` and `date`."""
+    return force_index(select(*columns), Document.__table__, DOCUMENT_TAX_INDEX)
 
 
 def build_period_filter(context: ReadContext, period: ReturnPeriod) -> ColumnElement[bool]:
@@ -125,7 +136,7 @@ def build_section_column(context: ReadContext) -> ColumnElement[str]:
 
 
 def select_outward_documents(context: ReadContext, period: ReturnPeriod) -> Subquery:
-    statement = select(
+    statement = select_from_tax_index(
         *documents[HEADER_FIELDS],
         apply_note_sign(documents.subtotal).label("taxable"),
         *(apply_note_sign(documents[name]).label(name) for name in (*TAX_FIELDS, "total")),
@@ -146,7 +157,7 @@ def select_outward_lines(context: ReadContext, period: ReturnPeriod) -> Subquery
         case((is_taxable, build_section_column(context)), else_=Section.NIL.value).label("section"),
         treatment.label("treatment"),
         or_(IS_EXPORT, documents.gst_category == GstCategory.SEZ).label("is_zero_rated"),
-        CHARGED_GST_RATE.label("gst_rate"),
+        build_charged_rate_column(documents.is_under_lut, lines.gst_rate).label("gst_rate"),
         *(apply_note_sign(lines[name]).label(name) for name in AMOUNT_FIELDS),
     )
     return statement.where(

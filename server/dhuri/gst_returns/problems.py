@@ -1,18 +1,18 @@
 """What to correct or check before filing. Each problem links to the record that resolves it."""
 
-from collections.abc import Iterator
 from dataclasses import replace
 from decimal import Decimal
-from enum import StrEnum
+from typing import Any
 
-from sqlalchemy import ColumnElement, and_, case, func, select
+from sqlalchemy import ColumnElement, Select, and_, case, func, select, true
 
 from dhuri.core.context import ReadContext
-from dhuri.core.reports import RecordLink
-from dhuri.core.tables import Record
+from dhuri.core.limits import MAX_EXPORT_ROW_COUNT
+from dhuri.core.reports import PageRange, ReportResult, require_exportable_row_count
 from dhuri.documents.kinds import SETTLED_KINDS
 from dhuri.documents.models import Document, DocumentKind, DocumentStatus
 from dhuri.documents.statuses import ISSUED_STATUSES, UNISSUED_STATUSES
+from dhuri.gst_returns.checks import Check, ProblemCollector, Severity
 from dhuri.gst_returns.gstr2b_reconciliation import reconcile_period
 from dhuri.gst_returns.hsn import build_digit_count_column, build_hsn_column, describe_short_hsn
 from dhuri.gst_returns.inward import select_inward_supplies
@@ -23,6 +23,7 @@ from dhuri.gst_returns.outward import (
     build_period_filter,
     documents,
     lines,
+    select_from_tax_index,
 )
 from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.gst_returns.schemas import Gstr2bStatus
@@ -31,13 +32,10 @@ from dhuri.parties.models import GstCategory, Party
 
 GSTIN_RADIX = 36
 DOCUMENT_COLUMNS = documents["id", "number", "date", "party_name"]
-
-
-class Severity(StrEnum):
-    """The values are user-facing."""
-
-    ERROR = "Fix"
-    WARNING = "Check"
+CREDIT_FIELDS = (
+    *("id", "ref_type", "number", "date", "supplier_name", "supplier_gstin", "bill_number"),
+    *("place_of_supply", "has_input_credit", "is_reverse_charge", "igst", "cgst"),
+)
 
 
 def has_valid_check_character(gstin: str) -> bool:
@@ -46,25 +44,24 @@ def has_valid_check_character(gstin: str) -> bool:
     return sum(sum(divmod(product, GSTIN_RADIX)) for product in products) % GSTIN_RADIX == 0
 
 
-def list_problems(context: ReadContext, period: ReturnPeriod) -> list[Record]:
-    problems = [
-        *iterate_document_problems(context, period),
-        *iterate_hsn_problems(context, period),
-        *iterate_credit_problems(context, period),
-        *iterate_gstr2b_problems(context, period),
-    ]
-    return sorted(problems, key=lambda row: (row["severity"] != Severity.ERROR, row["date"]))
+def list_invalid_gstins(context: ReadContext, statement: Select[Any]) -> list[str]:
+    """`statement` selects one GSTIN column."""
+    gstins = context.session.scalars(statement.distinct())
+    return [gstin for gstin in gstins if gstin and not has_valid_check_character(gstin)]
 
 
-def build_problem(row: Record, severity: Severity, message: str) -> Record:
-    return {
-        "message": message,
-        "severity": severity,
-        "number": row["number"],
-        "date": row["date"],
-        "party_name": row.get("party_name") or row.get("supplier_name"),
-        "link": RecordLink(row.get("ref_type", "document"), row["id"]),
-    }
+def fetch_problem_page(context: ReadContext, period: ReturnPeriod, page: PageRange) -> ReportResult:
+    """Return errors before warnings, each in date order."""
+    problems = ProblemCollector(context, page.offset + (page.limit or MAX_EXPORT_ROW_COUNT))
+    check_unreported_documents(problems, period)
+    check_outward_documents(problems, period)
+    check_hsn_codes(problems, period)
+    check_input_credit(problems, period)
+    check_gstr2b_matches(problems, period)
+    if page.limit is None:
+        require_exportable_row_count(problems.row_count)
+    rows = sorted(problems.rows, key=lambda row: (row["severity"] != Severity.ERROR, row["date"]))
+    return ReportResult(rows[page.offset : problems.row_limit], row_count=problems.row_count)
 
 
 def build_missing_eway_bill_filter(context: ReadContext, state_code: str) -> ColumnElement[bool]:
@@ -98,11 +95,36 @@ def build_missing_eway_bill_filter(context: ReadContext, state_code: str) -> Col
     )
 
 
-def iterate_document_problems(context: ReadContext, period: ReturnPeriod) -> Iterator[Record]:
-    is_in_period = build_period_filter(context, period)
+def check_unreported_documents(problems: ProblemCollector, period: ReturnPeriod) -> None:
+    is_in_period = build_period_filter(problems.context, period)
+    is_settled_kind = documents.kind.in_(SETTLED_KINDS)
+    period_documents = select(*DOCUMENT_COLUMNS).where(is_in_period)
+    unregistered_documents = select_from_tax_index(*DOCUMENT_COLUMNS).where(
+        build_period_filter(problems.context, replace(period, gstin=None))
+    )
+    warnings = {
+        "Not approved yet, so it is left out of the return.": period_documents.where(
+            is_settled_kind, documents.status.in_(UNISSUED_STATUSES)
+        ),
+        "Cancelled here. Cancel its IRN on the portal too.": period_documents.where(
+            documents.status == DocumentStatus.CANCELLED, documents.irn != ""
+        ),
+        "Its GST is in no return: the branch had no GSTIN.": unregistered_documents.where(
+            is_settled_kind,
+            documents.status.in_(ISSUED_STATUSES),
+            documents.igst + documents.cgst > 0,
+        ),
+    }
+    for message, statement in warnings.items():
+        problems.run_checks(statement, [Check(Severity.WARNING, message, true())])
+
+
+def check_outward_documents(problems: ProblemCollector, period: ReturnPeriod) -> None:
+    context = problems.context
     is_outward = build_outward_filter(context, period)
-    gstins = context.session.scalars(select(documents.party_gstin).where(is_outward).distinct())
-    invalid_gstins = [gstin for gstin in gstins if gstin and not has_valid_check_character(gstin)]
+    invalid_gstins = list_invalid_gstins(
+        context, select_from_tax_index(documents.party_gstin).where(is_outward)
+    )
     has_gstin = documents.party_gstin.is_not(None)
     has_goods = (
         select(lines.id).where(lines.document_id == documents.id, ~lines.is_service).exists()
@@ -116,69 +138,47 @@ def iterate_document_problems(context: ReadContext, period: ReturnPeriod) -> Ite
     needs_irn = build_setting_column(
         context, lambda setting: setting.is_e_invoice_required, documents.date
     )
-    errors = {
-        "The buyer's GSTIN has a typing mistake.": [
-            is_outward,
+    shipping_bill_number = func.coalesce(documents.shipping_bill["number"].as_string(), "")
+    checks = [
+        Check(
+            Severity.ERROR,
+            "The buyer's GSTIN has a typing mistake.",
             documents.party_gstin.in_(invalid_gstins),
-        ],
-        "An SEZ buyer needs a GSTIN.": [
-            is_outward,
-            documents.gst_category == GstCategory.SEZ,
-            ~has_gstin,
-        ],
-        "The e-invoice has no IRN yet.": [
-            is_outward,
-            needs_irn,
-            has_gstin | IS_EXPORT,
-            documents.irn == "",
-        ],
-    }
-    warnings = {
-        "Not approved yet, so it is left out of the return.": [
-            is_in_period,
-            documents.kind.in_(SETTLED_KINDS),
-            documents.status.in_(UNISSUED_STATUSES),
-        ],
-        "Reported as unregistered, but the buyer now has a GSTIN.": [
-            is_outward,
-            ~has_gstin,
-            ~IS_EXPORT,
-            is_now_registered,
-        ],
-        "The export has no shipping bill.": [
-            is_outward,
-            IS_EXPORT,
-            ~IS_CREDIT_NOTE,
-            func.coalesce(documents.shipping_bill["number"].as_string(), "") == "",
-            has_goods,
-        ],
-        "The goods are above the limit and have no e-way bill.": [
-            is_outward,
-            build_missing_eway_bill_filter(context, period.state_code),
-            has_goods,
-        ],
-        "Cancelled here. Cancel its IRN on the portal too.": [
-            is_in_period,
-            documents.status == DocumentStatus.CANCELLED,
-            documents.irn != "",
-        ],
-        "Its GST is in no return: the branch had no GSTIN.": [
-            build_period_filter(context, replace(period, gstin=None)),
-            documents.kind.in_(SETTLED_KINDS),
-            documents.status.in_(ISSUED_STATUSES),
-            documents.igst + documents.cgst > 0,
-        ],
-    }
-    for severity, checks in ((Severity.ERROR, errors), (Severity.WARNING, warnings)):
-        for message, conditions in checks.items():
-            for row in context.fetch_rows(select(*DOCUMENT_COLUMNS).where(*conditions)):
-                yield build_problem(row, severity, message)
+        ),
+        Check(
+            Severity.ERROR,
+            "An SEZ buyer needs a GSTIN.",
+            and_(documents.gst_category == GstCategory.SEZ, ~has_gstin),
+        ),
+        Check(
+            Severity.ERROR,
+            "The e-invoice has no IRN yet.",
+            and_(needs_irn, has_gstin | IS_EXPORT, documents.irn == ""),
+        ),
+        Check(
+            Severity.WARNING,
+            "Reported as unregistered, but the buyer now has a GSTIN.",
+            and_(~has_gstin, ~IS_EXPORT, is_now_registered),
+        ),
+        Check(
+            Severity.WARNING,
+            "The export has no shipping bill.",
+            and_(IS_EXPORT, ~IS_CREDIT_NOTE, shipping_bill_number == "", has_goods),
+        ),
+        Check(
+            Severity.WARNING,
+            "The goods are above the limit and have no e-way bill.",
+            and_(build_missing_eway_bill_filter(context, period.state_code), has_goods),
+        ),
+    ]
+    problems.run_checks(select_from_tax_index(*DOCUMENT_COLUMNS).where(is_outward), checks)
 
 
-def iterate_hsn_problems(context: ReadContext, period: ReturnPeriod) -> Iterator[Record]:
-    """Yield one problem for each item, and one for each document with such a charge."""
+def check_hsn_codes(problems: ProblemCollector, period: ReturnPeriod) -> None:
+    """Add one problem for each item with a short code, and for each document with such a charge."""
+    context = problems.context
     digit_count = build_digit_count_column(context)
-    statement = select(
+    statement = select_from_tax_index(
         *DOCUMENT_COLUMNS, lines.item_id, lines.name, digit_count.label("digit_count")
     ).where(
         lines.document_id == documents.id,
@@ -189,34 +189,44 @@ def iterate_hsn_problems(context: ReadContext, period: ReturnPeriod) -> Iterator
     for row in rows.values():
         if row["item_id"]:
             row.update(ref_type="item", id=row["item_id"])
-        yield build_problem(row, Severity.ERROR, describe_short_hsn(row))
+        problems.add_problem(row, Severity.ERROR, describe_short_hsn(row))
 
 
-def iterate_credit_problems(context: ReadContext, period: ReturnPeriod) -> Iterator[Record]:
-    supplies = select_inward_supplies(context, period)
-    statement = select(supplies).where(
-        supplies.c.has_input_credit,
-        ~supplies.c.is_reverse_charge,
-        supplies.c.igst + supplies.c.cgst > 0,
+def check_input_credit(problems: ProblemCollector, period: ReturnPeriod) -> None:
+    supplies = select_inward_supplies(problems.context, period, CREDIT_FIELDS).c
+    gstins = select_inward_supplies(problems.context, period, ["supplier_gstin"])
+    statement = select(*supplies).where(
+        supplies.has_input_credit, ~supplies.is_reverse_charge, supplies.igst + supplies.cgst > 0
     )
-    for row in context.fetch_rows(statement):
-        if not row["supplier_gstin"]:
-            yield build_problem(row, Severity.ERROR, "Credit needs the supplier's GSTIN.")
-        elif not has_valid_check_character(row["supplier_gstin"]):
-            yield build_problem(row, Severity.WARNING, "The supplier's GSTIN has a typing mistake.")
-        if not row["bill_number"]:
-            yield build_problem(row, Severity.WARNING, "The supplier's bill number is missing.")
-        if row["place_of_supply"] != period.state_code:
-            message = "Supplied in another state, so credit may be refused."
-            yield build_problem(row, Severity.WARNING, message)
+    checks = [
+        Check(
+            Severity.ERROR,
+            "Credit needs the supplier's GSTIN.",
+            func.coalesce(supplies.supplier_gstin, "") == "",
+        ),
+        Check(
+            Severity.WARNING,
+            "The supplier's GSTIN has a typing mistake.",
+            supplies.supplier_gstin.in_(list_invalid_gstins(problems.context, select(gstins))),
+        ),
+        Check(
+            Severity.WARNING, "The supplier's bill number is missing.", supplies.bill_number == ""
+        ),
+        Check(
+            Severity.WARNING,
+            "Supplied in another state, so credit may be refused.",
+            supplies.place_of_supply != period.state_code,
+        ),
+    ]
+    problems.run_checks(statement, checks)
 
 
-def iterate_gstr2b_problems(context: ReadContext, period: ReturnPeriod) -> Iterator[Record]:
-    for match in reconcile_period(context, period):
+def check_gstr2b_matches(problems: ProblemCollector, period: ReturnPeriod) -> None:
+    for match in reconcile_period(problems.context, period):
         if not match.bill or not match.bill["has_input_credit"]:
             continue
         if match.status == Gstr2bStatus.ONLY_IN_BOOKS:
             message = "The supplier has not reported this in GSTR-2B."
-            yield build_problem(match.bill, Severity.WARNING, message)
+            problems.add_problem(match.bill, Severity.WARNING, message)
         elif match.status == Gstr2bStatus.MISMATCHED:
-            yield build_problem(match.bill, Severity.WARNING, f"{match.remark}.")
+            problems.add_problem(match.bill, Severity.WARNING, f"{match.remark}.")

@@ -2,7 +2,7 @@
 
 from functools import partial
 
-from sqlalchemy import Subquery, select
+from sqlalchemy import ColumnElement, Subquery, func, select, true
 
 from dhuri.core.context import ReadContext
 from dhuri.core.reports import (
@@ -15,9 +15,9 @@ from dhuri.core.reports import (
     Report,
     ReportParams,
     ReportResult,
-    fetch_report_page,
+    require_exportable_row_count,
 )
-from dhuri.gst_returns.amounts import build_amount_sums, sum_amounts, sum_tax
+from dhuri.gst_returns.amounts import AMOUNT_FIELDS, build_amount_sums, sum_amounts, sum_tax
 from dhuri.gst_returns.gstr2b_reconciliation import STATUS_LABELS, reconcile_period
 from dhuri.gst_returns.hsn import sum_by_hsn
 from dhuri.gst_returns.inward import IS_ISSUED_PURCHASE, select_inward_supplies
@@ -32,7 +32,7 @@ from dhuri.gst_returns.outward import (
 )
 from dhuri.gst_returns.periods import ReturnPeriod, list_registrations
 from dhuri.gst_returns.permissions import RETURN_PERMISSIONS
-from dhuri.gst_returns.problems import list_problems
+from dhuri.gst_returns.problems import fetch_problem_page
 from dhuri.gst_returns.report_columns import (
     AMOUNT_COLUMNS,
     BUYER_COLUMNS,
@@ -51,14 +51,27 @@ def get_period(params: ReportParams) -> ReturnPeriod:
     return ReturnPeriod(params.choices["gstin"], params.start_date, params.end_date)
 
 
-def fetch_register(context: ReadContext, params: ReportParams, entries: Subquery) -> ReportResult:
-    conditions = [entries.c.party_id == params.party_id] if params.party_id else []
-    statement = select(entries).where(*conditions).order_by(*entries.c["date", "number", "id"])
-    rows, row_count = fetch_report_page(context, params, statement)
+def fetch_register(
+    context: ReadContext, params: ReportParams, entries: Subquery, amounts: Subquery | None = None
+) -> ReportResult:
+    """`amounts` is a cheaper source of the totals: `party_id` and AMOUNT_FIELDS of `entries`."""
+
+    def build_party_filter(source: Subquery) -> ColumnElement[bool]:
+        return source.c.party_id == params.party_id if params.party_id else true()
+
+    amounts = entries if amounts is None else amounts
+    summary = select(func.count().label("row_count"), *build_amount_sums(amounts))
+    [totals] = context.fetch_rows(summary.where(build_party_filter(amounts)))
+    row_count = totals.pop("row_count")
+    if params.limit is None:
+        require_exportable_row_count(row_count)
+
+    statement = select(entries).where(build_party_filter(entries))
+    statement = statement.order_by(*entries.c["date", "number", "id"])
+    rows = context.fetch_rows(statement.offset(params.offset).limit(params.limit))
     for row in rows:
         row["link"] = RecordLink(row.get("ref_type", "document"), row["id"])
         row["place_of_supply"] = format_state(row["place_of_supply"])
-    [totals] = context.fetch_rows(select(*build_amount_sums(entries)).where(*conditions))
     return ReportResult(rows, totals, Headline("GST", sum_tax(totals)), row_count=row_count)
 
 
@@ -73,7 +86,9 @@ def build_sales_register(context: ReadContext, params: ReportParams) -> ReportRe
 
 
 def build_purchase_register(context: ReadContext, params: ReportParams) -> ReportResult:
-    result = fetch_register(context, params, select_inward_supplies(context, get_period(params)))
+    period = get_period(params)
+    amounts = select_inward_supplies(context, period, ("party_id", *AMOUNT_FIELDS))
+    result = fetch_register(context, params, select_inward_supplies(context, period), amounts)
     for row in result.rows:
         remarks = {
             "Reverse charge": row["is_reverse_charge"],
@@ -99,7 +114,7 @@ def build_issued_documents(context: ReadContext, params: ReportParams) -> Report
 
 
 def build_problem_list(context: ReadContext, params: ReportParams) -> ReportResult:
-    return ReportResult(list_problems(context, get_period(params)))
+    return fetch_problem_page(context, get_period(params), params)
 
 
 def build_gstr2b_comparison(context: ReadContext, params: ReportParams) -> ReportResult:

@@ -61,7 +61,9 @@ def calculate_period_set_off(context: ReadContext, period: ReturnPeriod) -> list
     """Set off every period in turn, so that each opens with what the previous one left."""
     history = replace(period, start_date=date.min)
     month_count = period.end_date.month - period.start_date.month + 1
-    inward = select_inward_supplies(context, history)
+    inward = select_inward_supplies(
+        context, history, ("date", "is_reverse_charge", "has_input_credit", *TAX_FIELDS)
+    )
     series = [
         sum_tax_by_month(context, rows, *conditions, month_count=month_count)
         for rows, conditions in (

@@ -3,16 +3,11 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import CTE, ColumnElement, Select, Table, func, literal, select, union_all
+from sqlalchemy import CTE, ColumnElement, Select, func, literal, select, union_all
 
 Sums = dict[str, ColumnElement[Any]]
 SumPart = tuple[Select[Any], Sums]
 """A grouped query that selects only its key, and its aggregates by label."""
-
-
-def force_index(statement: Select[Any], table: Table, index_name: str) -> Select[Any]:
-    """MySQL prefers a totals table's unique key to its covering index, and then reads each row."""
-    return statement.with_hint(table, f"FORCE INDEX ({index_name})")
 
 
 def add_parts(parts: Sequence[SumPart]) -> CTE:

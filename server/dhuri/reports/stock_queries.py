@@ -10,11 +10,12 @@ from sqlalchemy import CTE, ColumnElement, Select, case, func, select
 from dhuri.companies.entities import LOCATIONS
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
+from dhuri.core.index_hints import force_index
 from dhuri.core.reports import Filter, Options, ReportParams
 from dhuri.inventory.entities import STOCK_BALANCES, STOCK_MONTH_TOTALS, STOCK_MOVES
 from dhuri.inventory.models import STOCK_TOTAL_INDEX
 from dhuri.inventory.posting import STOCK_ACCOUNTS
-from dhuri.reports.aggregates import SumPart, Sums, add_parts, force_index
+from dhuri.reports.aggregates import SumPart, Sums, add_parts
 from dhuri.reports.periods import ONE_DAY, split_period
 
 # Later than every `BusinessDate`.

@@ -10,6 +10,7 @@ from sqlalchemy import CTE, ColumnElement, Select, case, func, or_, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
+from dhuri.core.index_hints import force_index
 from dhuri.core.money import HUNDRED, ZERO, round_money, sum_decimals
 from dhuri.core.permissions import Permission
 from dhuri.core.reports import (
@@ -31,7 +32,7 @@ from dhuri.core.reports import (
 )
 from dhuri.core.tables import Record
 from dhuri.documents.entities import DOCUMENTS
-from dhuri.documents.models import DocumentKind
+from dhuri.documents.models import DOCUMENT_TAX_INDEX, DocumentKind
 from dhuri.documents.permissions import KIND_PERMISSIONS
 from dhuri.documents.statuses import ISSUED_STATUSES
 from dhuri.ledger.permissions import STOCK_VIEW_COST
@@ -166,6 +167,8 @@ def build_register(side: Side, context: ReadContext, params: ReportParams) -> Re
         .where(*conditions)
         .order_by(documents.date.desc(), documents.id.desc())
     )
+    if not (params.party_id or params.item_id):
+        statement = force_index(statement, DOCUMENTS.table, DOCUMENT_TAX_INDEX)
     rows, row_count = fetch_report_page(context, params, statement)
     for row in rows:
         row["link"] = RecordLink("document", row["id"])

@@ -223,6 +223,25 @@ def test_problems_link_to_their_records_with_errors_first(owner):
     ]
 
 
+def test_problem_pages_continue_across_checks_and_dates(owner):
+    customer = create_party(owner, gstin="27AAPFU0939F1ZA", state_code="27")
+    supplier = create_supplier(owner)
+    for day in (1, 3, 3, 5):
+        issue_service_invoice(owner, customer, 100, date=f"2026-06-0{day}")
+    for day in (2, 4):
+        lines = [build_charge(100)]
+        submit_document(owner, "PURCHASE_BILL", supplier, lines, date=f"2026-06-0{day}")
+
+    pages = [run_report(owner, "gst-problems", limit=1)]
+    while cursor := pages[-1]["next_cursor"]:
+        pages.append(run_report(owner, "gst-problems", limit=1, cursor=cursor))
+
+    rows = [row for page in pages for row in page["rows"]]
+    assert [page["row_count"] for page in pages] == [8] * 8
+    assert [int(row["date"][-2:]) for row in rows] == [1, 2, 3, 3, 4, 5, 2, 4]
+    assert rows == run_report(owner, "gst-problems")["rows"]
+
+
 def test_stored_references_clear_their_problems(owner):
     save_settings(owner, is_e_invoice_required=True)
     customer = create_party(owner, state_code="96", gst_category="overseas")

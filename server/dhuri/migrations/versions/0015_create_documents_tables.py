@@ -266,6 +266,27 @@ def upgrade() -> None:
         ["party_id", "supplier_bill_number"],
         unique=False,
     )
+    op.create_index(
+        "ix_documents_tax_covering",
+        "documents",
+        [
+            "company_id",
+            "kind",
+            "date",
+            "status",
+            "branch_id",
+            "branch_gstin",
+            "party_id",
+            "party_gstin",
+            "is_opening",
+            "is_reverse_charge",
+            "subtotal",
+            "igst",
+            "cgst",
+            "sgst",
+        ],
+        unique=False,
+    )
     op.create_table(
         "document_events",
         sa.Column("id", sa.BINARY(16), nullable=False),
@@ -326,5 +347,28 @@ def upgrade() -> None:
         op.f("ix_document_lines_source_document_id"),
         "document_lines",
         ["source_document_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_document_lines_tax_covering",
+        "document_lines",
+        [
+            "document_id",
+            "id",
+            "item_id",
+            "source_document_id",
+            "hsn",
+            "uom",
+            "name",
+            "is_service",
+            "gst_rate",
+            "gst_treatment",
+            "qty",
+            "taxable",
+            "igst",
+            "cgst",
+            "sgst",
+            "tax",
+        ],
         unique=False,
     )
