@@ -12,6 +12,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from dhuri.core.context import ReadContext
 from dhuri.core.errors import ConflictError, NotFoundError
+from dhuri.core.index_hints import force_index
 from dhuri.core.money import format_money
 from dhuri.documents.entities import DOCUMENTS
 from dhuri.documents.kinds import SALES_KINDS, SETTLED_KINDS
@@ -152,6 +153,6 @@ def select_outstanding_rows(
         items.company_id == context.company.id, items.open_amount != 0, items.account.in_(accounts)
     )
     # For `open_amount != 0` MySQL would scan all of the company's items, although few are open.
-    index_hint = "FORCE INDEX (ix_open_items_company_id_open_amount)"
-    item_statement = item_statement.with_hint(OPEN_ITEMS.table, index_hint)
+    index_name = "ix_open_items_company_id_open_amount"
+    item_statement = force_index(item_statement, OPEN_ITEMS.table, index_name)
     return union_all(document_statement, item_statement).subquery()

@@ -54,6 +54,8 @@ class StockQueries:
         self.location_ids = [row["id"] for row in context.fetch_rows(statement)]
         self.company_id = context.company.id
         self.item_id = params.item_id
+        date_statement = select(func.max(moves.date)).where(moves.company_id == self.company_id)
+        self.latest_move_date: date = context.session.scalar(date_statement) or date.min
 
     def build_conditions(self, columns: Any) -> list[ColumnElement[bool]]:
         conditions = [
@@ -81,6 +83,8 @@ class StockQueries:
     def iterate_closing_parts(self, end_date: date) -> Iterator[SumPart]:
         current_sums: Sums = {key: func.sum(balances[key]) for key in ("qty", "value")}
         yield self.select_item_groups(balances), current_sums
+        if self.latest_move_date <= end_date:
+            return
         for statement, sums in self.iterate_movement_parts(end_date + ONE_DAY, MAX_MOVE_DATE):
             yield statement, {"qty": -sums["net_qty"], "value": -sums["net_value"]}
 
