@@ -1,5 +1,6 @@
 """The application factory, which `python -m dhuri serve` runs under uvicorn."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from functools import cache
@@ -77,7 +78,11 @@ def build_openapi() -> dict[str, Any]:
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime = app.state.runtime
     await run_in_threadpool(refresh_deployment_fields, runtime)
+    # Bulk writes trigger full collections, which would each traverse every route and model.
+    gc.collect()
+    gc.freeze()
     scheduler = start_scheduler(runtime)
     yield
+    gc.unfreeze()
     await run_in_threadpool(stop_scheduler, runtime, scheduler)
     runtime.engine.dispose()

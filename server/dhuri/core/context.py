@@ -2,12 +2,12 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
-from functools import cache
+from functools import cache, lru_cache
 from itertools import count
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, Table, case, delete, insert, literal, update
+from sqlalchemy import Executable, Table, bindparam, case, delete, insert, update
 from sqlalchemy.dialects import mysql
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
@@ -147,20 +147,12 @@ class WriteContext(ReadContext):
         """
         if not changes:
             return
-        columns = model.__table__.c
-        values_by_id = {row.id: values for row, values in changes}
-        assignments = {
-            name: case(
-                *(
-                    (literal(row_id, columns.id.type), literal(values[name], columns[name].type))
-                    for row_id, values in values_by_id.items()
-                ),
-                value=columns.id,
-            )
-            for name in changes[0][1]
-        }
-        statement = update(model.__table__).where(columns.id.in_(values_by_id))
-        self.execute_bulk(statement.values(revision=self.revision, **assignments), None)
+        parameters: Record = {"revision": self.revision}
+        for index, (row, values) in enumerate(changes):
+            parameters[f"id_{index}"] = row.id
+            parameters.update({f"{name}_{index}": value for name, value in values.items()})
+        statement = build_case_update(model.__table__, tuple(changes[0][1]), len(changes))
+        self.execute_bulk(statement, [parameters])
         for row, values in changes:
             before = {name: getattr(row, name) for name in values}
             self.tracker.track_change(model, vars(row) | values, before, values)
@@ -191,6 +183,23 @@ class WriteContext(ReadContext):
     def execute_bulk(self, statement: Executable, records: Sequence[Record] | None) -> None:
         self.session.flush()
         self.session.connection().execute(statement, records)
+
+
+@lru_cache(maxsize=4)
+def build_case_update(table: Table, field_names: tuple[str, ...], row_count: int) -> Executable:
+    """Build an UPDATE with the parameters `id_{index}` and `{field_name}_{index}` for each row.
+
+    Cached, because the batches of a bulk write repeat a statement with thousands of parameters.
+    """
+    parameters = {
+        name: [bindparam(f"{name}_{index}", type_=table.c[name].type) for index in range(row_count)]
+        for name in ("id", *field_names)
+    }
+    assignments = {
+        name: case(*zip(parameters["id"], parameters[name], strict=True), value=table.c.id)
+        for name in field_names
+    }
+    return update(table).where(table.c.id.in_(parameters["id"])).values(assignments)
 
 
 @cache

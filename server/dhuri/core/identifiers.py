@@ -11,6 +11,7 @@ NIL_ID = UUID(int=0)
 def generate_id() -> UUID:
     """Return a UUID version 7 (RFC 9562). Its time prefix keeps index inserts sequential."""
     milliseconds = time.time_ns() // 1_000_000
-    high_bits = milliseconds << 16 | 0x7 << 12 | secrets.randbits(12)
-    low_bits = 0b10 << 62 | secrets.randbits(62)
+    high_random_bits, low_random_bits = divmod(secrets.randbits(12 + 62), 1 << 62)
+    high_bits = milliseconds << 16 | 0x7 << 12 | high_random_bits
+    low_bits = 0b10 << 62 | low_random_bits
     return UUID(int=high_bits << 64 | low_bits)

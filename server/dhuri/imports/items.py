@@ -7,7 +7,7 @@ from types import SimpleNamespace
 from typing import cast
 from uuid import UUID
 
-from sqlmodel import col, func, or_, select
+from sqlmodel import col, func, select
 
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError
@@ -36,15 +36,14 @@ class ItemIndex:
         barcodes = [
             code for row in rows if row.barcode for code in list_equivalent_barcodes(row.barcode)
         ]
-        statement = context.select_rows(Item).where(
-            or_(
-                col(Item.sku).in_([row.sku for row in rows]),
-                col(Item.name).in_([row.name for row in rows]),
-                col(Item.barcode).in_(barcodes),
-            )
-        )
-        for item in context.session.exec(statement):
-            self.add_item(item)
+        # Joined with OR, these conditions make MySQL scan all of the company's items.
+        for condition in (
+            col(Item.sku).in_([row.sku for row in rows]),
+            col(Item.barcode).in_(barcodes),
+            col(Item.name).in_([row.name for row in rows]),
+        ):
+            for item in context.session.exec(context.select_rows(Item).where(condition)):
+                self.add_item(item)
 
     def add_item(self, item: Item) -> None:
         self.items_by_sku[build_match_key(item.sku)] = item

@@ -23,6 +23,7 @@ class Item(CompanyRow, table=True):
     __table_args__ = (
         UniqueConstraint("company_id", "sku"),
         UniqueConstraint("company_id", "barcode"),
+        Index(None, "company_id", "name"),
     )
     restricted_fields = dict.fromkeys(["purchase_rate", "latest_cost"], STOCK_VIEW_COST)
     unaudited_fields = frozenset({"latest_cost", "has_default_cost"})

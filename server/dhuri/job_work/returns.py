@@ -1,7 +1,7 @@
 """Settles a card's material: by a return or delivery, by a declared loss, or by cancellation."""
 
 from collections import defaultdict
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from decimal import Decimal
 from uuid import UUID
 
@@ -121,6 +121,8 @@ def settle_entries(
     entries: Sequence[JobReturnInput],
     items: Mapping[UUID, Item],
 ) -> list[JobReturnLine]:
+    # Loaded before the card changes, because the query would autoflush an extra UPDATE.
+    challans = posting.context.list_children(JobChallan, posting.card.id)
     outstanding_lines = group_outstanding_lines(material_lines)
     lines, settled_lines = [], []
     for index, entry in enumerate(entries):
@@ -129,13 +131,16 @@ def settle_entries(
         settled_lines += settle_material(posting.card, line, item_lines, f"lines.{index}.qty")
         accrue_cost(posting.card, line)
         lines.append(line)
-    require_earlier_challans(posting, {material.challan_id for material in settled_lines})
+    settled_ids = {material.challan_id for material in settled_lines}
+    require_earlier_challans(
+        posting, [challan for challan in challans if challan.id in settled_ids]
+    )
     return lines
 
 
-def require_earlier_challans(posting: CardPosting, challan_ids: Collection[UUID]) -> None:
-    for challan in posting.context.list_children(JobChallan, posting.card.id):
-        if challan.id in challan_ids and challan.date > posting.date:
+def require_earlier_challans(posting: CardPosting, challans: Sequence[JobChallan]) -> None:
+    for challan in challans:
+        if challan.date > posting.date:
             message = f"The date cannot be before {challan.number}, of {format_date(challan.date)}."
             raise InvalidInputError(message, field="date")
 

@@ -85,6 +85,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_id", "barcode", name=op.f("uq_items_company_id_barcode")),
         sa.UniqueConstraint("company_id", "sku", name=op.f("uq_items_company_id_sku")),
     )
+    op.create_index(op.f("ix_items_company_id_name"), "items", ["company_id", "name"], unique=False)
     op.create_index(
         op.f("ix_items_company_id_revision"), "items", ["company_id", "revision"], unique=False
     )
