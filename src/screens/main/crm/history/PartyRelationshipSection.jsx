@@ -2,16 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import ListRow from '../../../../components/ListRow';
 import RowGroup from '../../../../components/RowGroup';
-import {useMenu} from '../../../../hooks/useMenu';
 import {selectPartyLeads} from '../../../../redux/selectors/leads';
-import {joinDetails} from '../../../../utils/text';
 import LeadRow from '../leads/LeadRow';
 
 const SHOWN_LEAD_COUNT = 3;
 
 const PartyRelationshipSection = ({party}) => {
   const navigation = useNavigation();
-  const sources = useMenu('partyHistorySources');
   const leads = useSelector(state => selectPartyLeads(state, party.id));
   const openLeads = leads.filter(lead => !lead.closed_at);
 
@@ -23,7 +20,7 @@ const PartyRelationshipSection = ({party}) => {
       <ListRow
         icon="timeline-text-outline"
         title="Relationship history"
-        subtitle={joinDetails(...sources.map(source => source.label))}
+        subtitle="All dealings, newest first"
         onPress={() => navigation.push('PartyHistory', {partyId: party.id})}
       />
     </RowGroup>
