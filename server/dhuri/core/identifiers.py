@@ -1,7 +1,7 @@
 """Row identifiers."""
 
 import secrets
-import time
+from time import time_ns
 from uuid import UUID
 
 NIL_ID = UUID(int=0)
@@ -9,9 +9,11 @@ NIL_ID = UUID(int=0)
 
 
 def generate_id() -> UUID:
-    """Return a UUID version 7 (RFC 9562). Its time prefix keeps index inserts sequential."""
-    milliseconds = time.time_ns() // 1_000_000
-    high_random_bits, low_random_bits = divmod(secrets.randbits(12 + 62), 1 << 62)
-    high_bits = milliseconds << 16 | 0x7 << 12 | high_random_bits
-    low_bits = 0b10 << 62 | low_random_bits
+    """Return a UUID version 7 with the sub-millisecond precision of RFC 9562 section 6.2.
+
+    Rows made in one transaction therefore sort by id in the order in which they were made.
+    """
+    milliseconds, nanoseconds = divmod(time_ns(), 1_000_000)
+    high_bits = milliseconds << 16 | 0x7 << 12 | nanoseconds * 4096 // 1_000_000
+    low_bits = 0b10 << 62 | secrets.randbits(62)
     return UUID(int=high_bits << 64 | low_bits)

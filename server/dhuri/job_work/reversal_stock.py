@@ -28,7 +28,7 @@ def reverse_stock_moves(
         StockMove.ref_id == posting.card.id,
         col(StockMove.ref_line_id).in_([line.id for line in lines]),
     )
-    moves = context.session.exec(statement).all()
+    moves = context.session.exec(statement.order_by(col(StockMove.id))).all()
     movements = [build_opposite_movement(move) for move in moves]
     post_stock_moves(context, build_reversal_source(posting, challan), movements)
     return sum_decimals(move.value for move in moves)
