@@ -1,4 +1,4 @@
-import {useEffect, useImperativeHandle} from 'react';
+import {useEffect, useImperativeHandle, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {
@@ -9,6 +9,7 @@ import {
   usePhotoOutput,
 } from 'react-native-vision-camera';
 import {useBarcodeScannerOutput} from 'react-native-vision-camera-barcode-scanner';
+import ExclusiveCamera from './ExclusiveCamera';
 
 // The scanner rebuilds its output whenever this array's identity changes.
 const BARCODE_FORMATS = ['all-formats'];
@@ -25,31 +26,44 @@ const PHOTO_OPTIONS = {
 const useCameraStatus = () => {
   const backCamera = useCameraDevice('back');
   const {hasPermission, canRequestPermission, requestPermission} = useCameraPermission();
+  // After a first refusal on Android, `canRequestPermission` stays true.
+  const [isRequestAnswered, setIsRequestAnswered] = useState(false);
 
   useEffect(() => {
     if (canRequestPermission) {
-      requestPermission();
+      requestPermission().then(() => setIsRequestAnswered(true));
     }
   }, [canRequestPermission, requestPermission]);
 
   if (hasPermission) {
     return backCamera ? 'granted' : 'unavailable';
   }
-  return canRequestPermission ? 'pending' : 'denied';
+  return canRequestPermission && !isRequestAnswered ? 'pending' : 'denied';
 };
 
-const BackCamera = ({output, isActive, isTorchOn, onError}) => {
-  const backCamera = useCameraDevice('back');
+const BackCamera = ({output, isTorchOn, onError}) => {
+  const device = useCameraDevice('back');
+  // CameraX rejects a torch request before the session starts, and when a newer request supersedes
+  // it. Both rejections reach `onError`, although the camera still works.
+  const [isStarted, setIsStarted] = useState(false);
   const torchMode = isTorchOn ? 'on' : 'off';
 
-  return backCamera ? (
+  const handleError = error => {
+    if (!error.message.includes('OperationCanceledException')) {
+      onError(error);
+    }
+  };
+
+  return device ? (
     <Camera
       style={StyleSheet.absoluteFill}
-      device={backCamera}
-      isActive={isActive}
+      device={device}
+      isActive
       outputs={[output]}
-      torchMode={backCamera.hasTorch && isActive ? torchMode : undefined}
-      onError={onError}
+      torchMode={device.hasTorch && isStarted ? torchMode : undefined}
+      onStarted={() => setIsStarted(true)}
+      onStopped={() => setIsStarted(false)}
+      onError={handleError}
     />
   ) : null;
 };
@@ -79,4 +93,18 @@ const PhotoCamera = ({ref, ...props}) => {
   return <BackCamera output={output} {...props} />;
 };
 
-export const camera = {useCameraStatus, BarcodeCamera, PhotoCamera};
+/** Adds the prop `isActive`. An inactive camera holds no session and no output. */
+const withActivation =
+  CameraComponent =>
+  ({isActive, ...props}) =>
+    isActive ? (
+      <ExclusiveCamera>
+        <CameraComponent {...props} />
+      </ExclusiveCamera>
+    ) : null;
+
+export const camera = {
+  useCameraStatus,
+  BarcodeCamera: withActivation(BarcodeCamera),
+  PhotoCamera: withActivation(PhotoCamera),
+};

@@ -1,5 +1,6 @@
-import {render, renderHook} from '@testing-library/react-native';
+import {act, render, renderHook, screen, waitFor} from '@testing-library/react-native';
 import {createRef} from 'react';
+import {View} from 'react-native';
 import {
   Camera,
   useCameraDevice,
@@ -21,6 +22,8 @@ jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: jest.fn(),
 }));
 
+const getSessionProps = () => screen.UNSAFE_getByType(Camera).props;
+
 beforeEach(() => useCameraDevice.mockReturnValue({hasTorch: true}));
 
 test.each([
@@ -35,13 +38,22 @@ test.each([
 });
 
 test('the first use asks for permission', () => {
-  const requestPermission = jest.fn();
+  const requestPermission = jest.fn(() => new Promise(() => {}));
   useCameraPermission.mockReturnValue({canRequestPermission: true, requestPermission});
 
   const {result} = renderHook(camera.useCameraStatus);
 
   expect(result.current).toBe('pending');
   expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('a refusal after which Android could ask again is a denial', async () => {
+  const requestPermission = async () => false;
+  useCameraPermission.mockReturnValue({canRequestPermission: true, requestPermission});
+
+  const {result} = renderHook(camera.useCameraStatus);
+
+  await waitFor(() => expect(result.current).toBe('denied'));
 });
 
 test('only a frame with a readable code is reported', () => {
@@ -59,8 +71,54 @@ test('a camera without a torch gets no torch mode', () => {
   useCameraDevice.mockReturnValue({hasTorch: false});
 
   render(<camera.BarcodeCamera isActive isTorchOn />);
+  act(getSessionProps().onStarted);
 
-  expect(Camera.mock.lastCall[0].torchMode).toBeUndefined();
+  expect(getSessionProps().torchMode).toBeUndefined();
+});
+
+test('the torch mode is set only after the session starts', () => {
+  render(<camera.BarcodeCamera isActive isTorchOn />);
+  expect(getSessionProps().torchMode).toBeUndefined();
+
+  act(getSessionProps().onStarted);
+
+  expect(getSessionProps().torchMode).toBe('on');
+});
+
+test.each([
+  ['androidx.camera.core.CameraControl$OperationCanceledException: Camera is not active.', 0],
+  ['Camera is disabled', 1],
+])('the error "%s" is reported %i times', (message, expectedCount) => {
+  const onError = jest.fn();
+  render(<camera.BarcodeCamera isActive onError={onError} />);
+
+  getSessionProps().onError(new Error(message));
+
+  expect(onError).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('an inactive camera has no session', () => {
+  render(<camera.BarcodeCamera isActive={false} />);
+
+  expect(screen.UNSAFE_queryByType(Camera)).toBeNull();
+});
+
+test('a second camera has the only session until it closes', () => {
+  useBarcodeScannerOutput.mockReturnValue('barcode output');
+  usePhotoOutput.mockReturnValue('photo output');
+  const renderCameras = hasPhotoCamera => (
+    <View>
+      <camera.BarcodeCamera isActive />
+      {hasPhotoCamera && <camera.PhotoCamera isActive />}
+    </View>
+  );
+  render(renderCameras(false));
+
+  screen.rerender(renderCameras(true));
+  expect(getSessionProps().outputs).toEqual(['photo output']);
+
+  screen.rerender(renderCameras(false));
+  expect(getSessionProps().outputs).toEqual(['barcode output']);
 });
 
 test('a captured photo is a JPEG file with its size', async () => {

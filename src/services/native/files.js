@@ -78,7 +78,13 @@ export const files = {
   buildFormPart: async file => ({uri: file.uri, name: file.name, type: file.mimeType}),
 
   /** Copies a picked or captured `file` to storage that the system never clears. */
-  keepFile: (key, file) => copyFile(file.uri, buildKeptPath(key)),
+  async keepFile(key, file) {
+    const path = await copyFile(file.uri, buildKeptPath(key));
+    // AsyncStorage excludes the queue from iCloud backups, so a restored copy would be orphaned.
+    if (Platform.OS === 'ios') {
+      await BlobUtil.ios.excludeFromBackupKey(path);
+    }
+  },
 
   /** Resolves to the URI of the file kept under `key`, or to null. */
   findKeptFile: key => findFile(buildKeptPath(key)),

@@ -41,7 +41,7 @@ jest.mock('react-native-blob-util', () => {
     fs,
     config: jest.fn(),
     android: {actionViewIntent: jest.fn()},
-    ios: {presentPreview: jest.fn()},
+    ios: {excludeFromBackupKey: jest.fn(), presentPreview: jest.fn()},
   };
 });
 
@@ -97,6 +97,12 @@ test('a kept file is outside the cache directory', async () => {
 
   expect(await files.findKeptFile('1.pdf')).toBe('file:///documents/upload-1.pdf');
   expect(mockDisk.get('/documents/upload-1.pdf')).toBe('drawing');
+});
+
+test('a kept file is excluded from iCloud backups', async () => {
+  await files.keepFile('2.pdf', DRAWING);
+
+  expect(BlobUtil.ios.excludeFromBackupKey).toHaveBeenCalledWith('/documents/upload-2.pdf');
 });
 
 test('removing a kept file is idempotent', async () => {
