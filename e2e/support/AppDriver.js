@@ -77,6 +77,12 @@ class AppDriver {
     return this.getField(label).fill(text);
   }
 
+  async fillFields(textByLabel) {
+    for (const [label, text] of Object.entries(textByLabel)) {
+      await this.fillField(label, text);
+    }
+  }
+
   fillSearch(text) {
     return this.topLayer.getByRole('searchbox').first().fill(text);
   }

@@ -13,23 +13,17 @@ const chooseParty = async (app, name) => {
   await app.pressRow(name);
 };
 
-const fillFields = async (app, textByLabel) => {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await app.fillField(label, text);
-  }
-};
-
 const addLine = async (app, itemName, textByLabel) => {
   await app.pressButton('Add item');
   await app.fillSearch(itemName);
   await app.pressRow(itemName);
-  await fillFields(app, textByLabel);
+  await app.fillFields(textByLabel);
   await app.pressButton('Add');
 };
 
 const editLine = async (app, itemName, textByLabel) => {
   await app.pressRow(itemName);
-  await fillFields(app, textByLabel);
+  await app.fillFields(textByLabel);
   await app.pressButton('Update');
 };
 
