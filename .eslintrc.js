@@ -13,7 +13,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   env: {es2022: true},
-  globals: {TextEncoder: 'readonly'},
+  globals: {TextEncoder: 'readonly', performance: 'readonly'},
   ignorePatterns: ['out/', 'server/', 'src/services/api/schema.d.ts'],
   rules: {'react/react-in-jsx-scope': 'off'},
   overrides: [

@@ -9,19 +9,22 @@ import {joinDetails} from '../utils/text';
 import StatusBadge from './StatusBadge';
 import Touchable from './Touchable';
 
+const DISCONNECTED_BADGES = {
+  [SyncStatus.OFFLINE]: {label: 'Offline', icon: 'cloud-off-outline'},
+  [SyncStatus.SERVER_UNAVAILABLE]: {label: 'Server down', icon: 'server-off'},
+  [SyncStatus.CAPTIVE_PORTAL]: {label: 'Wi-Fi sign-in', icon: 'wifi-lock'},
+};
+
 const describeSyncState = (status, pendingCount, failedCount) => {
-  if (failedCount > 0) {
-    return {label: `${failedCount} failed`, tone: 'danger', icon: 'alert-circle-outline'};
-  }
   if (status === SyncStatus.STORAGE_FAILED) {
     return {label: 'Storage full', tone: 'danger', icon: 'alert-circle-outline'};
   }
-  if (status === SyncStatus.OFFLINE) {
-    return {
-      label: joinDetails('Offline', pendingCount),
-      tone: 'warning',
-      icon: 'cloud-off-outline',
-    };
+  if (failedCount > 0) {
+    return {label: `${failedCount} failed`, tone: 'danger', icon: 'alert-circle-outline'};
+  }
+  if (status in DISCONNECTED_BADGES) {
+    const {label, icon} = DISCONNECTED_BADGES[status];
+    return {label: joinDetails(label, pendingCount), tone: 'warning', icon};
   }
   if (pendingCount > 0 || status === SyncStatus.CONNECTING) {
     return {

@@ -3,7 +3,7 @@ import {uploadFile} from '../redux/operations/attachments';
 import {selectAccess} from '../redux/selectors/session';
 import {enqueueUpload} from '../redux/thunks/attachments';
 import {showErrorToast, showSuccessToast} from '../services/toasts';
-import {useServerClock} from './useServerClock';
+import {getCurrentTimestamp} from '../utils/clock';
 
 /**
  * Returns `attachFile(file, reference, successMessage)`, which keeps `file` on the phone and queues
@@ -12,12 +12,11 @@ import {useServerClock} from './useServerClock';
 export const useAttachFile = () => {
   const dispatch = useDispatch();
   const userId = useSelector(selectAccess).user_id;
-  const getTimestamp = useServerClock();
 
   return async (file, reference, successMessage) => {
     try {
       await dispatch(
-        enqueueUpload(uploadFile({file, reference, userId, at: getTimestamp()}), file),
+        enqueueUpload(uploadFile({file, reference, userId, at: getCurrentTimestamp()}), file),
       );
     } catch {
       showErrorToast(`${file.name} could not be saved. Free up some storage and attach it again.`);

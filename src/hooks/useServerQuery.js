@@ -28,7 +28,7 @@ export const useServerQuery = (request, {isStored = true} = {}) => {
   );
 
   const refetch = useCallback(async () => {
-    lastFetchRef.current = {requestJson, startedAt: Date.now()};
+    lastFetchRef.current = {requestJson, startedAt: performance.now()};
     try {
       const result = await dispatch(fetchQueryResult(JSON.parse(requestJson), isStored));
       mergeState(() => result);
@@ -51,7 +51,9 @@ export const useServerQuery = (request, {isStored = true} = {}) => {
     }
     const lastFetch = lastFetchRef.current;
     const isRepeat = lastFetch.requestJson === requestJson;
-    const delayMs = isRepeat ? lastFetch.startedAt + MIN_REFETCH_INTERVAL_MS - Date.now() : 0;
+    const delayMs = isRepeat
+      ? lastFetch.startedAt + MIN_REFETCH_INTERVAL_MS - performance.now()
+      : 0;
     const timer = setTimeout(refetch, Math.max(delayMs, 0));
     return () => clearTimeout(timer);
   }, [refetch, requestJson, isFocused, revision, isOffline]);

@@ -15,7 +15,6 @@ const initialState = {
 const applyCheckpoint = (state, checkpoint) => {
   state.revision = checkpoint.revision;
   state.syncedAt = checkpoint.synced_at;
-  state.clockOffsetMs = checkpoint.clock_offset_ms;
 };
 
 const syncSlice = createSlice({
@@ -27,6 +26,9 @@ const syncSlice = createSlice({
       if (payload === SyncStatus.ACCESS_DENIED) {
         state.isCacheReady = false;
       }
+    },
+    clockOffsetMeasured(state, {payload}) {
+      state.clockOffsetMs = payload;
     },
     recordsDownloaded(state, {payload}) {
       state.downloadedRecordCount += payload;
@@ -46,5 +48,5 @@ const syncSlice = createSlice({
       }),
 });
 
-export const {statusChanged, recordsDownloaded} = syncSlice.actions;
+export const {statusChanged, clockOffsetMeasured, recordsDownloaded} = syncSlice.actions;
 export default syncSlice.reducer;

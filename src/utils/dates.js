@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import utc from 'dayjs/plugin/utc';
+import {getCurrentTimeMs} from './clock';
 
 dayjs.extend(relativeTime);
 dayjs.extend(utc);
@@ -11,7 +12,8 @@ dayjs.extend(utc);
 const BUSINESS_OFFSET_MINUTES = 330;
 const DATE_FORMAT = 'YYYY-MM-DD';
 
-const toBusinessClock = timestamp => dayjs.utc(timestamp).add(BUSINESS_OFFSET_MINUTES, 'minute');
+const toBusinessClock = (timestamp = getCurrentTimeMs()) =>
+  dayjs.utc(timestamp).add(BUSINESS_OFFSET_MINUTES, 'minute');
 
 /** Returns the business date of `timestamp`, or today's. */
 export const getBusinessDate = timestamp => toBusinessClock(timestamp).format(DATE_FORMAT);
@@ -54,7 +56,10 @@ export const formatTimestamp = timestamp =>
   `${formatRelativeDate(getBusinessDate(timestamp))}, ${formatTime(timestamp)}`;
 
 /** Returns "2 minutes ago". */
-export const formatTimeAgo = timestamp => dayjs(timestamp).fromNow();
+export const formatTimeAgo = timestamp => dayjs(timestamp).from(getCurrentTimeMs());
+
+/** Returns "5 hours" or "a year", whatever the sign of `durationMs`. */
+export const formatApproximateDuration = durationMs => dayjs(0).from(Math.abs(durationMs), true);
 
 /** Returns the business clock time of `timestamp` as "HH:mm". */
 export const getClockTime = timestamp => toBusinessClock(timestamp).format('HH:mm');

@@ -1,6 +1,17 @@
 import {v5 as uuidV5, v7 as uuidV7} from 'uuid';
+import {getCurrentTimeMs} from './clock';
 
-export const generateId = () => uuidV7();
+let generatedIdCount = 0;
+
+/** Ids sort in the order of creation, also when the device clock is wrong. */
+export const generateId = () => {
+  generatedIdCount += 1;
+  return uuidV7({msecs: getCurrentTimeMs(), seq: generatedIdCount});
+};
+
+/** Returns the time at which `generateId` returned `id`. */
+export const getIdTimestamp = id =>
+  new Date(parseInt(id.replace('-', '').slice(0, 12), 16)).toISOString();
 
 // The server derives the same ids, so a pending change can address a row before it exists.
 

@@ -39,9 +39,9 @@ const BarcodeScanner = ({
   const isScanning = cameraStatus === 'granted' && !prefersTyping;
 
   const handleBarcode = code => {
-    const isRepeat = Date.now() - lastSeenTimesRef.current.get(code) < REPEAT_GAP_MS;
+    const isRepeat = performance.now() - lastSeenTimesRef.current.get(code) < REPEAT_GAP_MS;
     if (isRepeat || !isPaused) {
-      lastSeenTimesRef.current.set(code, Date.now());
+      lastSeenTimesRef.current.set(code, performance.now());
     }
     if (!isRepeat && !isPaused) {
       device.vibrateBriefly();

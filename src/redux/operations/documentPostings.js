@@ -1,4 +1,5 @@
 import {adjustRecord} from '../../services/sync/optimisticChanges';
+import {getCurrentTimestamp} from '../../utils/clock';
 import {toDecimal} from '../../utils/decimal';
 import {
   BILL_KINDS,
@@ -14,7 +15,6 @@ import {deriveSalesDayTotalId} from '../../utils/ids';
 import {selectLocation} from '../selectors/company';
 import {selectDocument} from '../selectors/documents';
 import {selectItem} from '../selectors/items';
-import {getServerTimestamp} from '../selectors/session';
 import {selectStockBalance} from '../selectors/stock';
 import {adjustPartyBalance} from './parties';
 import {buildStockChanges, estimateInflowValue, estimateOutflowValue} from './stockChanges';
@@ -38,7 +38,7 @@ export const buildLineMoveChanges = (state, document, line, {locationId, ...move
   buildStockChanges({
     itemId: line.item_id,
     location: selectLocation(state, locationId),
-    at: getServerTimestamp(state),
+    at: getCurrentTimestamp(),
     batch_number: line.batch_number,
     expiry_date: line.expiry_date,
     narration: document.party_name,

@@ -1,4 +1,5 @@
 import {listApproverRoleIds} from '../../utils/approvals';
+import {getCurrentTimestamp} from '../../utils/clock';
 import {findMinimum} from '../../utils/decimal';
 import {NOTE_KINDS, POSTING_KINDS} from '../../utils/documentKinds';
 import {
@@ -9,7 +10,7 @@ import {
 } from '../../utils/documents';
 import {generateId} from '../../utils/ids';
 import {selectDocument} from '../selectors/documents';
-import {getServerTimestamp, selectAccess} from '../selectors/session';
+import {selectAccess} from '../selectors/session';
 import {selectWorkflows} from '../selectors/workflows';
 
 // Each function returns a document as the server will leave it.
@@ -22,7 +23,7 @@ export const appendEvent = (state, document, event) => ({
     {
       id: generateId(),
       user_id: selectAccess(state).user_id,
-      at: getServerTimestamp(state),
+      at: getCurrentTimestamp(),
       ...event,
     },
   ],

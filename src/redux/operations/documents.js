@@ -1,10 +1,10 @@
 import {buildRequest} from '../../services/api/requests';
+import {getCurrentTimestamp} from '../../utils/clock';
 import {toDecimal} from '../../utils/decimal';
 import {DOCUMENT_KINDS} from '../../utils/documentKinds';
 import {PENDING_NUMBER, applyProgressStatus, hasAmounts} from '../../utils/documents';
 import {formatRupees} from '../../utils/numberFormat';
 import {joinDetails} from '../../utils/text';
-import {getServerTimestamp} from '../selectors/session';
 import {selectItemBalances} from '../selectors/stock';
 import {buildDocumentChanges} from './documentChanges';
 import {buildLineMoveChanges} from './documentPostings';
@@ -46,7 +46,7 @@ const buildSaveOperation = (state, {previous, draft, submit, buildSaveRequest}) 
   if (!submit) {
     return draftOperation;
   }
-  const request = buildSaveRequest({submit, at: getServerTimestamp(state)});
+  const request = buildSaveRequest({submit, at: getCurrentTimestamp()});
   return {
     ...buildOperation(state, {request, previous, next: applySubmission(state, draft)}),
     fallback: {label: 'Keep as draft', operation: draftOperation},
@@ -88,7 +88,7 @@ export const submitDocument = (state, document) =>
     request: buildRequest(
       'POST',
       '/documents/{document_id}/submit',
-      buildRequestOptions(document, {at: getServerTimestamp(state)}),
+      buildRequestOptions(document, {at: getCurrentTimestamp()}),
     ),
     previous: document,
     next: applySubmission(state, document),
@@ -204,7 +204,7 @@ const buildArrivalChanges = (state, transfer, line, qty) => {
 
 /** @param {Schemas['TransferReceiptLine'][]} receiptLines */
 export const receiveTransfer = (state, transfer, receiptLines) => {
-  const at = getServerTimestamp(state);
+  const at = getCurrentTimestamp();
   const qtyByLineId = new Map(receiptLines.map(({line_id, qty}) => [line_id, qty]));
   const lines = transfer.lines.map(line => ({
     ...line,

@@ -1,11 +1,12 @@
 import {insertRecord, updateRecord} from '../../services/sync/optimisticChanges';
+import {getCurrentTimestamp} from '../../utils/clock';
 import {toDecimal} from '../../utils/decimal';
 import {DOCUMENT_KINDS} from '../../utils/documentKinds';
 import {isIssued} from '../../utils/documents';
 import {generateId} from '../../utils/ids';
 import {OPEN_STAGES} from '../../utils/leads';
 import {listDocumentLeadIds, selectLead, selectLeadDocuments} from '../selectors/leads';
-import {getServerTimestamp, selectAccess} from '../selectors/session';
+import {selectAccess} from '../selectors/session';
 
 export const NO_FOLLOW_UP = {next_follow_up: null, follow_up_note: ''};
 
@@ -14,7 +15,7 @@ export const buildStageChanges = (state, lead, stage, note = '') => {
   if (stage === lead.stage) {
     return [];
   }
-  const at = getServerTimestamp(state);
+  const at = getCurrentTimestamp();
   return [
     updateRecord('leads', lead.id, {
       stage,

@@ -1,7 +1,8 @@
 import {buildRequest} from '../../services/api/requests';
 import {deleteRecord, insertRecord, updateRecord} from '../../services/sync/optimisticChanges';
+import {getCurrentTimestamp} from '../../utils/clock';
 import {LEAD_STAGES} from '../../utils/leads';
-import {getServerTimestamp, selectAccess} from '../selectors/session';
+import {selectAccess} from '../selectors/session';
 import {NO_FOLLOW_UP, buildStageChanges} from './leadProgress';
 
 /** @typedef {import('../../services/api/schema').components['schemas']} Schemas */
@@ -23,7 +24,7 @@ const addDuplicateFallback = (buildOperation, body) => {
 
 /** @param {Schemas['LeadCreate']} fields */
 export const createLead = (state, fields) => {
-  const at = getServerTimestamp(state);
+  const at = getCurrentTimestamp();
   const lead = {...fields, stage: 'new', created_at: at, closed_at: null, order_id: null};
   const buildOperation = body => ({
     request: buildRequest('POST', '/leads', {body}),
@@ -47,7 +48,7 @@ export const moveLead = (state, lead, stage, lostReason) => ({
   request: buildUpdateRequest(lead, {
     stage,
     lost_reason: lostReason,
-    at: getServerTimestamp(state),
+    at: getCurrentTimestamp(),
   }),
   summary: buildSummary(`Lead moved to ${LEAD_STAGES[stage].label}`, lead),
   optimistic_changes: buildStageChanges(state, lead, stage, lostReason),
@@ -61,7 +62,7 @@ export const deleteLead = lead => ({
 
 /** @param {Schemas['ActivityCreate']} fields */
 export const createActivity = (state, lead, fields) => {
-  const body = {...fields, lead_id: lead.id, at: getServerTimestamp(state)};
+  const body = {...fields, lead_id: lead.id, at: getCurrentTimestamp()};
   const {next_follow_up, follow_up_type, follow_up_note, ...activity} = body;
   const followUpChange = updateRecord(
     'leads',

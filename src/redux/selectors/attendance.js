@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {getCurrentTimestamp} from '../../utils/clock';
 import {sortDescending} from '../../utils/collections';
 import {hasNoOutTime, isEmployedOn} from '../../utils/hr';
 import {selectBranchEmployees, selectScheduleLookup} from './employees';
@@ -24,7 +25,7 @@ export const selectDayLookup = createSelector(
       const dayOffName = schedule.getDayOffName(date);
       const state = row?.status ?? (dayOffName ? 'off' : 'unmarked');
       const hasMissedOut =
-        Boolean(row) && hasNoOutTime(row) && date < schedule.getWorkDate(new Date().toISOString());
+        Boolean(row) && hasNoOutTime(row) && date < schedule.getWorkDate(getCurrentTimestamp());
       return {
         id,
         employee,

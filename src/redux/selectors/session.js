@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {SyncStatus} from '../../services/sync/syncStatus';
+import {DISCONNECTED_STATUSES} from '../../services/sync/syncStatus';
 
 export const selectSession = state => state.session;
 
@@ -7,17 +7,13 @@ export const selectSync = state => state.sync;
 
 export const selectSyncStatus = state => state.sync.status;
 
-export const selectIsOffline = state => state.sync.status === SyncStatus.OFFLINE;
+export const selectIsOffline = state => DISCONNECTED_STATUSES.has(state.sync.status);
 
 export const selectIsCacheReady = state => state.sync.isCacheReady;
 
 export const selectRevision = state => state.sync.revision;
 
 export const selectClockOffsetMs = state => state.sync.clockOffsetMs;
-
-/** Returns the device time, corrected by its known offset from the server. */
-export const getServerTimestamp = state =>
-  new Date(Date.now() + selectClockOffsetMs(state)).toISOString();
 
 /** Selects `{user_id, is_owner, role_ids, permissions, branch_ids}` of the signed-in user. */
 export const selectAccess = state => state.sync.access;

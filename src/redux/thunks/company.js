@@ -3,7 +3,7 @@ import {SyncStatus} from '../../services/sync/syncStatus';
 import {queueChanged} from '../pendingOpsSlice';
 import {companySelected} from '../sessionSlice';
 import {cacheReplaced, changesPulled, companyClosed} from '../syncActions';
-import {recordsDownloaded, statusChanged} from '../syncSlice';
+import {clockOffsetMeasured, recordsDownloaded, statusChanged} from '../syncSlice';
 
 /** A listener that has been replaced dispatches nothing, so a late reply cannot cross companies. */
 const createSyncListener = (dispatch, services) => {
@@ -15,6 +15,7 @@ const createSyncListener = (dispatch, services) => {
   const listener = {
     onCacheReplaced: forwardAs(cacheReplaced),
     onChangesPulled: forwardAs(changesPulled),
+    onClockOffsetMeasured: forwardAs(clockOffsetMeasured),
     onDownloadProgress: forwardAs(recordsDownloaded),
     onQueueChanged: forwardAs(queueChanged),
     onStatusChanged: forwardAs(statusChanged),

@@ -1,3 +1,4 @@
+import {getCurrentTimestamp} from '../../utils/clock';
 import {olderRecordsFetched} from '../entitiesSlice';
 
 /** Calls the server now, for work that cannot be queued. Rejects with an ApiError. */
@@ -14,7 +15,7 @@ export const fetchQueryResult =
   async (dispatch, _, services) => {
     const {syncEngine} = services;
     const data = await dispatch(sendServerRequest(request));
-    const result = {data, fetchedAt: new Date().toISOString()};
+    const result = {data, fetchedAt: getCurrentTimestamp()};
     // A response that outlives its sync engine must not refill a cache that sign-out deleted.
     if (isStored && services.syncEngine === syncEngine) {
       // Full storage must not hide a result that has arrived.

@@ -28,13 +28,14 @@ const endSession =
     ]);
   };
 
+/** `tokens` is a token pair with the `auth_subject` of its user. */
 const connectApiClient = tokens => (dispatch, getState, services) => {
   const isCurrentClient = () => services.apiClient === apiClient;
   const apiClient = createApiClient({
     connection: getConnection(getState(), services),
     tokens,
     onTokensRotated: rotatedTokens =>
-      isCurrentClient() && services.adapters.tokenStore.writeTokens(rotatedTokens),
+      isCurrentClient() && services.adapters.tokenStore.writeTokens({...tokens, ...rotatedTokens}),
     onSessionExpired: () => isCurrentClient() && dispatch(endSession({isSessionExpired: true})),
   });
   services.apiClient = apiClient;
@@ -68,11 +69,15 @@ export const refreshProfile = () => async (dispatch, _, services) => {
 };
 
 /** Signs in with any request that returns a token pair, and opens the user's only company. */
-export const signIn = request => async (dispatch, _, services) => {
-  const tokens = await dispatch(sendPublicRequest(request));
+export const signIn = request => async (dispatch, getState, services) => {
+  const tokenPair = await dispatch(sendPublicRequest(request));
+  const connection = {...getConnection(getState(), services), accessToken: tokenPair.access_token};
+  const profile = await sendRequest(connection, buildRequest('GET', '/auth/profile'));
+  const {auth_subject, memberships} = profile;
+  const tokens = {...tokenPair, auth_subject};
   await services.adapters.tokenStore.writeTokens(tokens);
   dispatch(connectApiClient(tokens));
-  const {memberships} = await dispatch(refreshProfile());
+  dispatch(profileLoaded(profile));
   if (memberships.length === 1) {
     await dispatch(openCompany(memberships[0].company_id));
   }
@@ -85,7 +90,9 @@ export const restoreSession = () => async (dispatch, getState, services) => {
     return;
   }
   const tokens = await services.adapters.tokenStore.readTokens().catch(() => null);
-  if (!tokens) {
+  // Full storage can keep an earlier user's profile, whose queue these tokens must not send.
+  // Tokens stored by version 0.1.0 have no `auth_subject`.
+  if (!tokens || (tokens.auth_subject ?? profile.auth_subject) !== profile.auth_subject) {
     await dispatch(endSession({isSessionExpired: true}));
     return;
   }

@@ -18,6 +18,16 @@ const PROBLEMS = {
     title: 'Waiting for a connection',
     message: 'Dhuri needs the network once to download this company. After that it works offline.',
   },
+  [SyncStatus.SERVER_UNAVAILABLE]: {
+    icon: 'server-off',
+    title: 'The server is not available',
+    message: 'The download continues by itself when the server is back.',
+  },
+  [SyncStatus.CAPTIVE_PORTAL]: {
+    icon: 'wifi-lock',
+    title: 'This Wi-Fi needs a sign-in',
+    message: 'Sign in to it in a browser, or use mobile data.',
+  },
   [SyncStatus.ACCESS_DENIED]: {
     icon: 'lock-outline',
     title: 'You no longer have access',

@@ -23,8 +23,14 @@ export const createApiClient = ({connection, tokens, onTokensRotated, onSessionE
 
   const rotateTokens = async () => {
     const body = {refresh_token: currentTokens.refresh_token};
-    currentTokens = await sendRequest(connection, buildRequest('POST', '/auth/refresh', {body}));
-    await onTokensRotated(currentTokens);
+    const newTokens = await sendRequest(connection, buildRequest('POST', '/auth/refresh', {body}));
+    try {
+      await onTokensRotated(newTokens);
+      currentTokens = newTokens;
+    } catch {
+      // Using a refresh token that is not stored would void the one that a restart reads.
+      currentTokens = {...newTokens, refresh_token: body.refresh_token};
+    }
   };
 
   // Concurrent requests share one refresh, because each refresh invalidates older tokens.

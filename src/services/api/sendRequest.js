@@ -1,7 +1,11 @@
 import axios from 'axios';
-import {buildResponseError, buildUnreachableError} from './ApiError';
+import {buildCaptivePortalError, buildResponseError, buildUnreachableError} from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** A Wi-Fi sign-in page answers 200 with HTML, or 511 as RFC 6585 asks. */
+const isCaptivePortalResponse = ({status, data}) =>
+  status === 511 || (status < 400 && typeof data === 'string' && /^\s*</.test(data));
 
 /**
  * Sends one request and resolves to its JSON body. Rejects with an ApiError.
@@ -26,10 +30,13 @@ export const sendRequest = async (connection, request) => {
   } catch {
     throw buildUnreachableError();
   }
+  if (isCaptivePortalResponse(response)) {
+    throw buildCaptivePortalError();
+  }
   if (response.status >= 300) {
     throw buildResponseError(response);
   }
-  // A Wi-Fi sign-in page answers 200 with HTML.
+  // axios returns an empty or truncated body as a string.
   if (typeof response.data !== 'object') {
     throw buildUnreachableError();
   }

@@ -25,6 +25,7 @@ beforeEach(() => {
     files: {findKeptFile: async key => `file:///${key}`, buildFormPart: async file => file.uri},
     sendRequest: jest.fn(),
     acknowledgedIds: new Set(),
+    serverErrorCountById: new Map(),
     listener: {onQueueChanged() {}},
   };
 });

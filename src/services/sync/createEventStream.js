@@ -1,5 +1,15 @@
-// The server sends a heartbeat every 20 seconds.
+// The server sends the current revision at once, and a heartbeat every 20 seconds.
+const FIRST_MESSAGE_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 50_000;
+
+/** Returns undefined for other text, such as a line of a captive portal that starts with "data". */
+const parseRevision = data => {
+  try {
+    return JSON.parse(data).revision;
+  } catch {
+    return undefined;
+  }
+};
 
 /** Listens to `GET /events`. It never reconnects by itself: `onClosed` leaves that to its owner. */
 export const createEventStream = ({eventSource, url, getHeaders, onRevision, onClosed}) => {
@@ -17,19 +27,24 @@ export const createEventStream = ({eventSource, url, getHeaders, onRevision, onC
     onClosed();
   };
 
-  const restartIdleTimer = () => {
+  const restartIdleTimer = timeoutMs => {
     clearTimeout(idleTimer);
-    idleTimer = setTimeout(handleClosed, IDLE_TIMEOUT_MS);
+    idleTimer = setTimeout(handleClosed, timeoutMs);
   };
 
   const handleMessage = data => {
-    restartIdleTimer();
-    onRevision(JSON.parse(data).revision);
+    const revision = parseRevision(data);
+    if (revision === undefined) {
+      handleClosed();
+    } else {
+      restartIdleTimer(IDLE_TIMEOUT_MS);
+      onRevision(revision);
+    }
   };
 
   const ensureOpen = () => {
     if (!closeConnection) {
-      restartIdleTimer();
+      restartIdleTimer(FIRST_MESSAGE_TIMEOUT_MS);
       closeConnection = eventSource.openStream(url, {
         headers: getHeaders(),
         onMessage: handleMessage,

@@ -1,3 +1,4 @@
+import {getCurrentTimestamp} from '../../utils/clock';
 import {sortRecords} from '../../utils/collections';
 import {generateId} from '../../utils/ids';
 import {readEntries, removeKeys} from '../storage/batches';
@@ -7,7 +8,9 @@ import {
   collectDiscardedIds,
   collectWithDependants,
   findDependencyIds,
+  getOperationId,
 } from './pendingOps';
+import {parseStoredOperation} from './parseStoredOperation';
 
 export class OperationAlreadySentError extends Error {}
 
@@ -18,6 +21,8 @@ export class OperationAlreadySentError extends Error {}
 export const createOperationQueue = (storage, prefix, onDeleted) => {
   /** @type {import('./pendingOps').PendingOp[]} */
   let operations = [];
+  // Applied operations that are still in storage, because their deletion has not succeeded yet.
+  let undeletedOperations = [];
   let lastTask = Promise.resolve();
 
   // Changes run one at a time, so that Discard cannot interleave with the start of a send.
@@ -44,13 +49,19 @@ export const createOperationQueue = (storage, prefix, onDeleted) => {
     return operation;
   };
 
+  const updateOperation = (id, buildFields) =>
+    runExclusively(() => {
+      const operation = findOperation(id);
+      return operation && saveOperation({...operation, ...buildFields(operation)});
+    });
+
   const buildOperation = (
     {request, optimistic_changes = [], ...details},
     dependencyCandidates,
   ) => ({
     ...request,
     ...details,
-    created_at: new Date().toISOString(),
+    created_at: getCurrentTimestamp(),
     state: OperationState.QUEUED,
     optimistic_changes,
     record_ids: listWrittenIds(optimistic_changes),
@@ -59,19 +70,24 @@ export const createOperationQueue = (storage, prefix, onDeleted) => {
 
   const excludeOperations = ids => operations.filter(operation => !ids.has(operation.client_op_id));
 
-  const deleteStoredOperations = ids =>
-    removeKeys(
-      storage,
-      [...ids].map(id => prefix + id),
-    );
+  const deleteStoredOperations = async deletedOperations => {
+    const keys = deletedOperations.map(operation => prefix + operation.client_op_id);
+    // Dependants go first, so that an interruption between batches releases none of them.
+    await removeKeys(storage, keys.reverse());
+    deletedOperations.forEach(onDeleted);
+  };
 
   return {
     getOperations: () => operations,
 
+    listStoredIds: () => [...undeletedOperations, ...operations].map(getOperationId),
+
     loadOperations: () =>
       runExclusively(async () => {
         const entries = await readEntries(storage, prefix);
-        const storedOperations = entries.map(([, text]) => JSON.parse(text));
+        const storedOperations = entries.map(([key, text]) =>
+          parseStoredOperation(key.slice(prefix.length), text),
+        );
         operations = sortRecords(storedOperations, operation => operation.sequence);
       }),
 
@@ -87,19 +103,25 @@ export const createOperationQueue = (storage, prefix, onDeleted) => {
     /** Keeps the id and the position, so that its dependants still wait for it. */
     replaceOperation: (id, draft) =>
       runExclusively(() => {
-        const {sequence} = requireUnsent(id);
+        const {sequence, attempt} = requireUnsent(id);
         const candidates = excludeOperations(collectWithDependants(operations, [id]));
-        return saveOperation({...buildOperation(draft, candidates), client_op_id: id, sequence});
+        return saveOperation({
+          ...buildOperation(draft, candidates),
+          client_op_id: id,
+          sequence,
+          attempt,
+        });
       }),
 
     /** Resolves to the updated operation, or to undefined if it has left the queue. */
-    setOperationState: (id, state, error) =>
-      runExclusively(() => {
-        const operation = findOperation(id);
-        return !operation || operation.state === state
-          ? operation
-          : saveOperation({...operation, state, error});
-      }),
+    beginAttempt: id =>
+      updateOperation(id, ({attempt = 0}) => ({
+        state: OperationState.SENDING,
+        attempt: attempt + 1,
+      })),
+
+    failOperation: (id, error) =>
+      updateOperation(id, () => ({state: OperationState.FAILED, error})),
 
     retryOperation: id =>
       runExclusively(() =>
@@ -109,10 +131,8 @@ export const createOperationQueue = (storage, prefix, onDeleted) => {
     discardOperation: id =>
       runExclusively(async () => {
         const ids = collectDiscardedIds(operations, id);
-        const discardedOperations = [...ids].map(requireUnsent);
-        await deleteStoredOperations(ids);
+        await deleteStoredOperations([...ids].map(requireUnsent));
         operations = excludeOperations(ids);
-        discardedOperations.forEach(onDeleted);
       }),
 
     /** `onRemoved` runs before storage is touched: the cache's checkpoint already lists `ids`. */
@@ -122,10 +142,11 @@ export const createOperationQueue = (storage, prefix, onDeleted) => {
         const appliedOperations = operations.filter(({client_op_id}) =>
           appliedIds.has(client_op_id),
         );
-        operations = ids.length > 0 ? excludeOperations(appliedIds) : operations;
+        operations = appliedOperations.length > 0 ? excludeOperations(appliedIds) : operations;
+        undeletedOperations = [...undeletedOperations, ...appliedOperations];
         onRemoved();
-        await deleteStoredOperations(ids);
-        appliedOperations.forEach(onDeleted);
+        await deleteStoredOperations(undeletedOperations);
+        undeletedOperations = [];
       }),
   };
 };

@@ -1,27 +1,47 @@
+import {getClockState, restoreClockState} from '../../utils/clock';
 import {createCacheStorage} from '../storage/createCacheStorage';
 import {buildKeyPrefixes} from '../storage/keys';
+import {createGuardedStorage} from './createGuardedStorage';
 import {createOperationQueue} from './createOperationQueue';
 import {createSyncLoop} from './createSyncLoop';
+
+const CLOCK_KEY = 'clock.v1';
 
 /**
  * Keeps one user's cache and queue for one company in step with the server.
  *
  * `listener` receives the state to show: `onCacheReplaced`, `onChangesPulled`, `onQueueChanged`,
- * `onDownloadProgress` and `onStatusChanged`.
+ * `onDownloadProgress`, `onStatusChanged` and `onClockOffsetMeasured`.
  */
 export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, listener}) => {
   const {serverUrl} = apiClient;
   const prefixes = buildKeyPrefixes({serverUrl, authSubject, companyId});
-  const cache = createCacheStorage(adapters.storage, prefixes.cache);
+  const storage = createGuardedStorage(adapters.storage, () => !context.isStopped);
+  const cache = createCacheStorage(storage, prefixes.cache);
   // A copy that cannot be removed wastes only storage, so it must not stop the queue.
   const releaseUpload = ({upload}) =>
     upload && adapters.files.removeKeptFile(upload.key).catch(() => {});
-  const queue = createOperationQueue(adapters.storage, prefixes.queue, releaseUpload);
+  const queue = createOperationQueue(storage, prefixes.queue, releaseUpload);
+
+  // Every pull measures the clock again, so a failure to load or save it must not stop the queue.
+  const loadClockState = () =>
+    storage
+      .getItem(CLOCK_KEY)
+      .then(JSON.parse)
+      .then(restoreClockState)
+      .catch(() => {});
+
+  const saveClockState = () => {
+    const clockState = getClockState();
+    listener.onClockOffsetMeasured(clockState.offset_ms);
+    storage.setItem(CLOCK_KEY, JSON.stringify(clockState)).catch(() => {});
+  };
 
   const context = {
     cache,
     queue,
     listener,
+    saveClockState,
     files: adapters.files,
     sendRequest: request => apiClient.sendRequest(request, companyId),
     // Operations that the server has accepted, and whose rows no pull has brought yet.
@@ -37,7 +57,7 @@ export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, l
   let unsubscribe;
 
   const startEngine = async () => {
-    await Promise.all([cache.loadCache(), queue.loadOperations()]);
+    await Promise.all([cache.loadCache(), queue.loadOperations(), loadClockState()]);
     const checkpoint = cache.getCheckpoint();
     await queue.removeAppliedOperations(checkpoint.applied_op_ids, () =>
       listener.onCacheReplaced({
@@ -55,6 +75,7 @@ export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, l
   const changeQueue = async pendingChange => {
     await pendingChange;
     listener.onQueueChanged(queue.getOperations());
+    saveClockState();
     loop.requestSync();
   };
 

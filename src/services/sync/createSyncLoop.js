@@ -1,3 +1,4 @@
+import {isClockSyncStale} from '../../utils/clock';
 import {createEventStream} from './createEventStream';
 import {pullChanges} from './pullChanges';
 import {pushOperations} from './pushOperations';
@@ -19,6 +20,7 @@ export const createSyncLoop = (context, eventStreamOptions) => {
 
   const setStatus = nextStatus => {
     status = nextStatus;
+    context.saveClockState();
     context.listener.onStatusChanged(status);
   };
 
@@ -35,7 +37,7 @@ export const createSyncLoop = (context, eventStreamOptions) => {
     ...eventStreamOptions,
     onRevision: revision => {
       announcedRevision = revision;
-      if (isBehindServer()) {
+      if (isBehindServer() || isClockSyncStale()) {
         startRun();
       }
     },

@@ -20,6 +20,7 @@ import {listWrittenIds} from './optimisticChanges';
  * @property {string} created_at
  * @property {number} sequence The position in the queue, independent of the device clock.
  * @property {'queued' | 'sending' | 'failed'} state
+ * @property {number} [attempt] Counts its sends, so that the server can refuse a delayed earlier one.
  * @property {{message: string, code: string, field_errors: object}} [error]
  * @property {object[]} optimistic_changes See optimisticChanges.js.
  * @property {string[]} record_ids The records that it creates, changes or deletes.

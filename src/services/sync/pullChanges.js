@@ -1,23 +1,24 @@
+import {synchronizeClock} from '../../utils/clock';
 import {buildRequest} from '../api/requests';
-import {getOperationId} from './pendingOps';
 
 /** @typedef {import('../api/schema').components['schemas']['SyncPage']} SyncPage */
 
-// Network delay makes a smaller measured offset noise.
-const MIN_CLOCK_OFFSET_MS = 2000;
-
 /** @param {SyncPage} page */
-const buildCheckpoint = (page, appliedOpIds) => {
-  const clockOffsetMs = Date.parse(page.server_time) - Date.now();
-  return {
-    cursor: page.cursor,
-    revision: page.revision,
-    access: page.access,
-    applied_op_ids: appliedOpIds,
-    is_complete: !page.has_more,
-    synced_at: new Date().toISOString(),
-    clock_offset_ms: Math.abs(clockOffsetMs) < MIN_CLOCK_OFFSET_MS ? 0 : clockOffsetMs,
-  };
+const buildCheckpoint = (page, appliedOpIds) => ({
+  cursor: page.cursor,
+  revision: page.revision,
+  access: page.access,
+  applied_op_ids: appliedOpIds,
+  is_complete: !page.has_more,
+  synced_at: page.server_time,
+});
+
+/** @returns {Promise<SyncPage>} */
+const fetchPage = async (sendRequest, cursor) => {
+  const startedAtMs = performance.now();
+  const page = await sendRequest(buildRequest('GET', '/sync', {query: {since: cursor}}));
+  synchronizeClock(Date.parse(page.server_time), performance.now() - startedAtMs);
+  return page;
 };
 
 /**
@@ -29,16 +30,15 @@ const buildCheckpoint = (page, appliedOpIds) => {
  */
 export const pullChanges = async context => {
   const {sendRequest, cache, queue, acknowledgedIds, listener} = context;
-  const coveredIds = new Set(acknowledgedIds);
+  // The server lists an id only once, so each checkpoint keeps it until it has left storage.
+  const coveredIds = new Set([...acknowledgedIds, ...cache.getCheckpoint().applied_op_ids]);
+  const listAppliedIds = () => queue.listStoredIds().filter(id => coveredIds.has(id));
   let cursor = cache.getCheckpoint().cursor;
   let unsavedPages = [];
   let page;
 
   do {
-    page = await sendRequest(buildRequest('GET', '/sync', {query: {since: cursor}}));
-    if (context.isStopped) {
-      return;
-    }
+    page = await fetchPage(sendRequest, cursor);
     if (page.is_reset) {
       await cache.clearCache();
       unsavedPages = [];
@@ -46,7 +46,7 @@ export const pullChanges = async context => {
     cursor = page.cursor;
     page.applied_op_ids.forEach(id => coveredIds.add(id));
     if (page.has_more && !cache.getCheckpoint().is_complete) {
-      await cache.savePages([page], buildCheckpoint(page, []));
+      await cache.savePages([page], buildCheckpoint(page, listAppliedIds()));
       listener.onDownloadProgress(Object.values(page.changes).flat().length);
     } else {
       unsavedPages.push(page);
@@ -54,10 +54,7 @@ export const pullChanges = async context => {
   } while (page.has_more);
 
   const isFullPull = !cache.getCheckpoint().is_complete;
-  const appliedIds = queue
-    .getOperations()
-    .map(getOperationId)
-    .filter(id => coveredIds.has(id));
+  const appliedIds = listAppliedIds();
   const checkpoint = buildCheckpoint(page, appliedIds);
   await cache.savePages(unsavedPages, checkpoint);
 

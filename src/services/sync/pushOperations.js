@@ -1,7 +1,7 @@
 import {ErrorKind} from '../api/ApiError';
 import {buildRequest} from '../api/requests';
 import {sendUpload} from '../attachments/sendUpload';
-import {OperationState, getOperationId, isFailed} from './pendingOps';
+import {getOperationId, isFailed} from './pendingOps';
 
 // The queue pauses for a pull after this many operations, or one upload, so that progress shows.
 const PUSH_BATCH_SIZE = 100;
@@ -36,11 +36,13 @@ const countServerError = ({serverErrorCountById}, id, error) => {
 
 const sendOperation = async (context, operation) => {
   const {sendRequest, queue, acknowledgedIds, listener} = context;
-  const {client_op_id, method, path, body} = operation;
+  const {client_op_id, attempt, method, path, body} = operation;
   try {
     await (operation.upload
       ? sendUpload(context, operation)
-      : sendRequest(buildRequest('POST', '/ops', {body: {client_op_id, method, path, body}})));
+      : sendRequest(
+          buildRequest('POST', '/ops', {body: {client_op_id, attempt, method, path, body}}),
+        ));
     acknowledgedIds.add(client_op_id);
   } catch (error) {
     const isLastAttempt = countServerError(context, client_op_id, error);
@@ -48,7 +50,8 @@ const sendOperation = async (context, operation) => {
       throw error;
     }
     const details = {message: error.message, code: error.code, field_errors: error.fieldErrors};
-    await queue.setOperationState(client_op_id, OperationState.FAILED, details);
+    await queue.failOperation(client_op_id, details);
+    context.serverErrorCountById.delete(client_op_id);
     listener.onQueueChanged(queue.getOperations());
   }
 };
@@ -64,10 +67,7 @@ export const pushOperations = async context => {
     if (!nextOperation || context.isStopped) {
       return false;
     }
-    const operation = await queue.setOperationState(
-      nextOperation.client_op_id,
-      OperationState.SENDING,
-    );
+    const operation = await queue.beginAttempt(nextOperation.client_op_id);
     if (operation) {
       listener.onQueueChanged(queue.getOperations());
       await sendOperation(context, operation);

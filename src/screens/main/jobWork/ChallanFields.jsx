@@ -4,8 +4,8 @@ import CollapsibleSection from '../../../components/forms/CollapsibleSection';
 import DateField from '../../../components/forms/DateField';
 import TextField from '../../../components/forms/TextField';
 import StoreField from '../../../components/pickers/StoreField';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {selectCompany} from '../../../redux/selectors/company';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {formatDate, getBusinessDate} from '../../../utils/dates';
 import {MAX_LENGTHS} from '../../../utils/validation';
 
@@ -16,10 +16,9 @@ const validatePartyDate = (date, values) =>
 
 export const EntryDateField = () => {
   const lockDate = useSelector(selectCompany).lock_date ?? '';
-  const getTimestamp = useServerClock();
 
   const validateDate = date => {
-    if (date > getBusinessDate(getTimestamp())) {
+    if (date > getBusinessDate(getCurrentTimestamp())) {
       return 'The date cannot be in the future.';
     }
     return date > lockDate ? undefined : `The books are locked up to ${formatDate(lockDate)}.`;

@@ -14,8 +14,8 @@ import {
   selectPartyJobCards,
   selectUnbilledQty,
 } from '../../../redux/selectors/jobCards';
-import {getServerTimestamp} from '../../../redux/selectors/session';
 import {showErrorToast} from '../../../services/toasts';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {getBusinessDate} from '../../../utils/dates';
 import {toFieldText, toRequestDecimal} from '../../../utils/decimal';
 import {hasAmounts} from '../../../utils/documents';
@@ -95,7 +95,7 @@ const JobBillForm = ({navigation, card, state}) => {
   const editor = useOperationForm({
     getDefaultValues: () => buildFormValues(state, card),
     buildOperation: values => {
-      const body = {...toRequestBody(values), at: getServerTimestamp(state)};
+      const body = {...toRequestBody(values), at: getCurrentTimestamp()};
       return body.lines.length > 0
         ? createJobBill(state, body)
         : showErrorToast('Choose at least one job card.');

@@ -1,4 +1,4 @@
-import {getServerTimestamp} from '../../../redux/selectors/session';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {getBusinessDate} from '../../../utils/dates';
 import {ZERO, parseDecimal, sumDecimals} from '../../../utils/decimal';
 import {generateId} from '../../../utils/ids';
@@ -6,7 +6,7 @@ import {getSettledQty} from '../../../utils/jobCards';
 
 export const buildChallanFormValues = (state, card) => ({
   id: generateId(),
-  date: getBusinessDate(getServerTimestamp(state)),
+  date: getBusinessDate(getCurrentTimestamp()),
   location_id: card.location_id,
   party_challan_number: '',
   party_challan_date: '',
@@ -16,7 +16,7 @@ export const buildChallanFormValues = (state, card) => ({
 
 export const toChallanBody = (state, values) => ({
   ...values,
-  at: getServerTimestamp(state),
+  at: getCurrentTimestamp(),
   party_challan_number: values.party_challan_number.trim(),
   party_challan_date: values.party_challan_date || null,
 });

@@ -3,9 +3,9 @@ import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
 import {useOperationForm} from '../../../hooks/useOperationForm';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {reportBreakdown} from '../../../redux/operations/maintenance';
 import {selectMachine} from '../../../redux/selectors/machines';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {generateId} from '../../../utils/ids';
 import {toEventTimeValues, toEventTimestamp} from '../../../utils/maintenance';
 import {MAX_LENGTHS} from '../../../utils/validation';
@@ -16,12 +16,11 @@ const BreakdownFormScreen = ({route}) => {
   const {machineId} = route.params;
   const machine = useSelector(state => selectMachine(state, machineId));
   const lastRepaired = useMachineHistory(machineId).breakdowns.find(({ended_at}) => ended_at);
-  const getTimestamp = useServerClock();
   const editor = useOperationForm({
     getDefaultValues: () => ({
       id: generateId(),
       description: '',
-      ...toEventTimeValues(getTimestamp()),
+      ...toEventTimeValues(getCurrentTimestamp()),
     }),
     buildOperation: values =>
       reportBreakdown(machine, {

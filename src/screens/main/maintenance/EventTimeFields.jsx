@@ -1,19 +1,17 @@
 import Columns from '../../../components/Columns';
 import DateField from '../../../components/forms/DateField';
-import {useServerClock} from '../../../hooks/useServerClock';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {formatTimestamp} from '../../../utils/dates';
 import {countMinutesBetween, toEventTimestamp} from '../../../utils/maintenance';
 
 /** The `date` and `time` of `toEventTimeValues`, from `earliestTimestamp` up to now. */
 const EventTimeFields = ({label, earliestTimestamp}) => {
-  const getTimestamp = useServerClock();
-
   const validateTime = (_, values) => {
     const eventTime = Date.parse(toEventTimestamp(values));
     if (eventTime < Date.parse(earliestTimestamp)) {
       return `Choose a time after ${formatTimestamp(earliestTimestamp)}.`;
     }
-    return countMinutesBetween(getTimestamp(), eventTime) > 0
+    return countMinutesBetween(getCurrentTimestamp(), eventTime) > 0
       ? 'This time is still to come.'
       : undefined;
   };

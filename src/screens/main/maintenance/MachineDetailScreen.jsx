@@ -10,10 +10,10 @@ import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import {useArchiveAction} from '../../../hooks/useArchiveAction';
 import {usePermission} from '../../../hooks/usePermission';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {updateMachine} from '../../../redux/operations/maintenance';
 import {selectLocation} from '../../../redux/selectors/company';
 import {selectMachine, selectOpenBreakdownsByMachineId} from '../../../redux/selectors/machines';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {formatDuration, formatTimestamp} from '../../../utils/dates';
 import {
   DOWNTIME_DAY_COUNT,
@@ -33,7 +33,6 @@ const MachineDetailScreen = ({navigation, route}) => {
   const canUpdate = usePermission('machine.update');
   const canRecord = usePermission('maintenance.record');
   const archiveAction = useArchiveAction(machine, updateMachine, 'machine');
-  const getTimestamp = useServerClock();
 
   if (!machine) {
     return <MissingRecordScreen title="Machine" recordId={machineId} />;
@@ -42,7 +41,7 @@ const MachineDetailScreen = ({navigation, route}) => {
     {label: 'Status', value: describeMachineStatus(machine, Boolean(openBreakdown)).label},
     {
       label: `Downtime, last ${DOWNTIME_DAY_COUNT} days`,
-      value: formatDuration(calculateRecentDowntime(breakdowns, getTimestamp())),
+      value: formatDuration(calculateRecentDowntime(breakdowns, getCurrentTimestamp())),
     },
   ];
   const editAction = {

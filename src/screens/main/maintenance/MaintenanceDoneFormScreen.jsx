@@ -5,9 +5,9 @@ import DateField from '../../../components/forms/DateField';
 import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
 import {useOperationForm} from '../../../hooks/useOperationForm';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {completeMaintenanceTask} from '../../../redux/operations/maintenance';
 import {selectMaintenanceTask} from '../../../redux/selectors/maintenance';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {formatDate, getBusinessDate} from '../../../utils/dates';
 import {generateId} from '../../../utils/ids';
 import {calculateCompletionChanges} from '../../../utils/maintenance';
@@ -19,9 +19,12 @@ const validateDate = date =>
 const MaintenanceDoneFormScreen = ({route}) => {
   const {taskId} = route.params;
   const task = useSelector(state => selectMaintenanceTask(state, taskId));
-  const getTimestamp = useServerClock();
   const editor = useOperationForm({
-    getDefaultValues: () => ({id: generateId(), date: getBusinessDate(getTimestamp()), notes: ''}),
+    getDefaultValues: () => ({
+      id: generateId(),
+      date: getBusinessDate(getCurrentTimestamp()),
+      notes: '',
+    }),
     buildOperation: values =>
       completeMaintenanceTask(task, {...values, notes: values.notes.trim()}),
     successMessage: 'Marked done',

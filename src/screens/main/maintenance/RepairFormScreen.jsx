@@ -4,9 +4,9 @@ import RowGroup from '../../../components/RowGroup';
 import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
 import {useOperationForm} from '../../../hooks/useOperationForm';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {resolveBreakdown} from '../../../redux/operations/maintenance';
 import {selectBreakdown, selectMachine} from '../../../redux/selectors/machines';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {toEventTimeValues, toEventTimestamp} from '../../../utils/maintenance';
 import {MAX_LENGTHS} from '../../../utils/validation';
 import BreakdownRow from './BreakdownRow';
@@ -16,9 +16,8 @@ const RepairFormScreen = ({route}) => {
   const {breakdownId} = route.params;
   const breakdown = useSelector(state => selectBreakdown(state, breakdownId));
   const machine = useSelector(state => selectMachine(state, breakdown?.machine_id));
-  const getTimestamp = useServerClock();
   const editor = useOperationForm({
-    getDefaultValues: () => ({repair_notes: '', ...toEventTimeValues(getTimestamp())}),
+    getDefaultValues: () => ({repair_notes: '', ...toEventTimeValues(getCurrentTimestamp())}),
     buildOperation: values =>
       resolveBreakdown(breakdown, machine, {
         ended_at: toEventTimestamp(values),

@@ -3,8 +3,8 @@ import CollapsibleSection from '../../../components/forms/CollapsibleSection';
 import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
 import {useOperationForm} from '../../../hooks/useOperationForm';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {cancelWorkOrder, completeWorkOrderShort} from '../../../redux/operations/workOrders';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {formatNumber, formatQuantity} from '../../../utils/numberFormat';
 import {MAX_LENGTHS} from '../../../utils/validation';
 import {describeOrder, getShopFloorRejectedQty, getUninspectedQty} from '../../../utils/workOrders';
@@ -38,14 +38,13 @@ const SHORT_COMPLETION = {
 
 const ClosureForm = ({order, getState, closure}) => {
   const {title, successMessage, buildOperation, describeConsequence} = closure;
-  const getTimestamp = useServerClock();
   const editor = useOperationForm({
     getDefaultValues: () => ({reason: '', quantities: buildBlankTexts(order.materials)}),
     buildOperation: ({reason, quantities}) =>
       buildOperation(getState(), order, {
         reason: reason.trim(),
         losses: toMaterialLines(quantities),
-        at: getTimestamp(),
+        at: getCurrentTimestamp(),
       }),
     successMessage,
   });

@@ -10,11 +10,11 @@ import StoreField from '../../../components/pickers/StoreField';
 import ScanSheet from '../../../components/scanner/ScanSheet';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {usePermission} from '../../../hooks/usePermission';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {issueMaterial, returnMaterial} from '../../../redux/operations/workOrders';
 import {selectItem, selectItemByScannedCode} from '../../../redux/selectors/items';
 import {selectItemStock} from '../../../redux/selectors/stock';
 import {showErrorToast, showSuccessToast} from '../../../services/toasts';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {clampToZero, parseDecimal} from '../../../utils/decimal';
 import {formatQuantity} from '../../../utils/numberFormat';
 import {joinDetails} from '../../../utils/text';
@@ -77,7 +77,6 @@ const MaterialFields = ({order, material, isReturn}) => {
 
 const MaterialMoveForm = ({order, getState, isReturn}) => {
   const {title, storeLabel, successMessage, buildOperation, getFullQty} = isReturn ? RETURN : ISSUE;
-  const getTimestamp = useServerClock();
   const [isScannerOpen, setIsScannerOpen] = useState(false);
   const editor = useOperationForm({
     getDefaultValues: () => ({
@@ -90,7 +89,7 @@ const MaterialMoveForm = ({order, getState, isReturn}) => {
         .filter(line => Number(line.qty) > 0)
         .map(line => ({...line, batch_number: batch_numbers[line.item_id].trim()}));
       return lines.length > 0
-        ? buildOperation(getState(), order, {lines, location_id, at: getTimestamp()})
+        ? buildOperation(getState(), order, {lines, location_id, at: getCurrentTimestamp()})
         : showErrorToast('Enter the quantity of at least one material.');
     },
     successMessage,

@@ -5,9 +5,9 @@ import CollapsibleSection from '../../../components/forms/CollapsibleSection';
 import FormScreen from '../../../components/forms/FormScreen';
 import QuantityStepper from '../../../components/forms/QuantityStepper';
 import {useOperationForm} from '../../../hooks/useOperationForm';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {recordOutput} from '../../../redux/operations/workOrders';
 import {scaleBomQty} from '../../../utils/boms';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {parseDecimal, toRequestDecimal} from '../../../utils/decimal';
 import {formatNumber, formatQuantity} from '../../../utils/numberFormat';
 import {describeOrder, getUnrecordedQty, suggestOutputQty} from '../../../utils/workOrders';
@@ -35,7 +35,6 @@ const ConsumptionFields = ({order}) => {
 };
 
 const OutputForm = ({order}) => {
-  const getTimestamp = useServerClock();
   const editor = useOperationForm({
     getDefaultValues: () => ({
       qty: suggestOutputQty(order).toFixed(),
@@ -45,7 +44,7 @@ const OutputForm = ({order}) => {
       recordOutput(order, {
         qty: toRequestDecimal(qty),
         consumption: toMaterialLines(quantities),
-        at: getTimestamp(),
+        at: getCurrentTimestamp(),
       }),
     successMessage: 'Output recorded',
   });

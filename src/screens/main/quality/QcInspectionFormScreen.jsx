@@ -9,12 +9,12 @@ import {useAttachFile} from '../../../hooks/useAttachFile';
 import {useConfirm} from '../../../hooks/useConfirm';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {usePermission} from '../../../hooks/usePermission';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {createInspection} from '../../../redux/operations/quality';
 import {selectItem} from '../../../redux/selectors/items';
 import {selectInspectionLot, selectItemTemplate} from '../../../redux/selectors/quality';
 import {omitPendingOp} from '../../../redux/selectors/queue';
 import {showErrorToast} from '../../../services/toasts';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {getLotQty} from '../../../utils/quality';
 import {joinDetails} from '../../../utils/text';
 import {MAX_LENGTHS} from '../../../utils/validation';
@@ -36,7 +36,6 @@ const QcInspectionFormScreen = ({navigation, route}) => {
   const store = useStore();
   const confirm = useConfirm();
   const attachFile = useAttachFile();
-  const getTimestamp = useServerClock();
   const canAttach = usePermission('attachment.create');
 
   const getState = () => {
@@ -71,7 +70,7 @@ const QcInspectionFormScreen = ({navigation, route}) => {
       ref_id: refId,
       ref_line_id: lot.line?.id,
       item_id: lot.itemId,
-      at: getTimestamp(),
+      at: getCurrentTimestamp(),
     });
   };
 

@@ -14,11 +14,11 @@ import {useRecordOpener} from '../../../hooks/useMenu';
 import {useOlderRecord} from '../../../hooks/useOlderRecords';
 import {usePermission} from '../../../hooks/usePermission';
 import {useSaveOperation} from '../../../hooks/useSaveOperation';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {cancelOutboxMessage, retryOutboxMessage} from '../../../redux/operations/reminders';
 import {selectUser} from '../../../redux/selectors/company';
 import {selectOutboxMessage} from '../../../redux/selectors/reminders';
 import {buildRequest} from '../../../services/api/requests';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {formatTimestamp} from '../../../utils/dates';
 import {formatMoney, formatNumber} from '../../../utils/numberFormat';
 import {CHANNELS, MESSAGE_BADGES, hasDeliveryProblem} from '../../../utils/reminders';
@@ -43,7 +43,6 @@ const MessageDetailScreen = ({route}) => {
   const requester = useSelector(state => selectUser(state, message?.requested_by_id));
   const canSend = usePermission('reminder.send');
   const getOpener = useRecordOpener();
-  const getTimestamp = useServerClock();
   const saveOperation = useSaveOperation();
   const request = buildRequest('GET', '/outbox-messages/{message_id}', {
     params: {message_id: messageId},
@@ -59,7 +58,7 @@ const MessageDetailScreen = ({route}) => {
   const handleOpen = getOpener(message.ref_type, message.ref_id);
   const handleRetry = () => saveOperation(retryOutboxMessage(message), 'It will be tried again');
   const handleCancel = () =>
-    saveOperation(cancelOutboxMessage(message, getTimestamp()), 'Message cancelled');
+    saveOperation(cancelOutboxMessage(message, getCurrentTimestamp()), 'Message cancelled');
 
   const actions = [
     handleOpen && {

@@ -6,10 +6,10 @@ import Section from '../../../components/Section';
 import CheckListField from '../../../components/forms/CheckListField';
 import FormScreen from '../../../components/forms/FormScreen';
 import {useOperationForm} from '../../../hooks/useOperationForm';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {sendPaymentReminder} from '../../../redux/operations/reminders';
 import {selectOutboxMessages} from '../../../redux/selectors/reminders';
 import {selectAccess} from '../../../redux/selectors/session';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {formatDate, formatRelativeDate, getBusinessDate} from '../../../utils/dates';
 import {sumDecimals} from '../../../utils/decimal';
 import {generateId} from '../../../utils/ids';
@@ -28,14 +28,13 @@ const PaymentReminderForm = ({party, documentId, debts}) => {
   const lastMessage = useSelector(selectOutboxMessages).find(
     message => message.party_id === party.id && message.status === 'sent',
   );
-  const getTimestamp = useServerClock();
   const channels = listConsentedChannels(party);
   const editor = useOperationForm({
     getDefaultValues: () => ({id: generateId(), channels}),
     buildOperation: values =>
       sendPaymentReminder(
         {...values, party_id: party.id, document_id: documentId},
-        {party, debts, userId, timestamp: getTimestamp()},
+        {party, debts, userId, timestamp: getCurrentTimestamp()},
       ),
     successMessage: 'Reminder queued for sending',
   });

@@ -1,7 +1,6 @@
 import {useStore} from 'react-redux';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {usePermission} from '../../../hooks/usePermission';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {
   createStockCount,
   createStockMove,
@@ -12,6 +11,7 @@ import {selectDefaultStore, selectLocation} from '../../../redux/selectors/compa
 import {omitPendingOp} from '../../../redux/selectors/queue';
 import {selectStockBalance} from '../../../redux/selectors/stock';
 import {toBatchFields} from '../../../utils/batches';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {toBaseQty, toBaseUnitCost} from '../../../utils/units';
 
 const buildStockOperation = (state, item, values, at) => {
@@ -54,7 +54,6 @@ const buildStockOperation = (state, item, values, at) => {
 /** The form behind stock in, stock out, transfer and count. */
 export const useStockEntryForm = ({item, initialValues, onSaved}) => {
   const store = useStore();
-  const getTimestamp = useServerClock();
   const canMoveStock = usePermission('stock.move');
 
   const editor = useOperationForm({
@@ -74,7 +73,7 @@ export const useStockEntryForm = ({item, initialValues, onSaved}) => {
     buildOperation: values => {
       // An edited entry keeps its time, because a count is compared with the stock at that time.
       const editedBody = editor.editedOperation?.body;
-      const at = editedBody?.at ?? editedBody?.counted_at ?? getTimestamp();
+      const at = editedBody?.at ?? editedBody?.counted_at ?? getCurrentTimestamp();
       return buildStockOperation(
         omitPendingOp(store.getState(), editor.editedOperation),
         item,

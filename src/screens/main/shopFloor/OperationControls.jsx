@@ -6,7 +6,6 @@ import Columns from '../../../components/Columns';
 import {useConfirm} from '../../../hooks/useConfirm';
 import {usePermission} from '../../../hooks/usePermission';
 import {useSaveOperation} from '../../../hooks/useSaveOperation';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {
   finishOperation,
   pauseOperation,
@@ -16,6 +15,7 @@ import {
 import {selectAccess} from '../../../redux/selectors/session';
 import {selectStartWarning} from '../../../redux/selectors/shopFloor';
 import {spacing} from '../../../theme';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {isOrderActive} from '../../../utils/workOrders';
 import CountSheet from './CountSheet';
 import PauseSheet from './PauseSheet';
@@ -28,7 +28,6 @@ const OperationControls = ({order, operation}) => {
   const store = useStore();
   const confirm = useConfirm();
   const saveOperation = useSaveOperation();
-  const getTimestamp = useServerClock();
   const userId = useSelector(selectAccess).user_id;
   const canOperate = usePermission('shop_floor.operate');
   const [openSheet, setOpenSheet] = useState(null);
@@ -40,7 +39,7 @@ const OperationControls = ({order, operation}) => {
 
   const saveEntry = (buildOperation, body, successMessage) =>
     saveOperation(
-      buildOperation({order, operation, userId}, {...body, at: getTimestamp()}),
+      buildOperation({order, operation, userId}, {...body, at: getCurrentTimestamp()}),
       successMessage,
     );
 

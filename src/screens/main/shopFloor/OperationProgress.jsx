@@ -3,8 +3,8 @@ import {useEffect, useReducer} from 'react';
 import FigureRow from '../../../components/FigureRow';
 import Notice from '../../../components/Notice';
 import SegmentedBar from '../../../components/charts/SegmentedBar';
-import {useServerClock} from '../../../hooks/useServerClock';
 import {chartColors} from '../../../theme';
+import {getCurrentTimestamp} from '../../../utils/clock';
 import {formatDuration} from '../../../utils/dates';
 import {calculateFraction} from '../../../utils/decimal';
 import {formatNumber} from '../../../utils/numberFormat';
@@ -14,7 +14,6 @@ const CLOCK_INTERVAL_MS = 15_000;
 
 /** Returns the operation's time so far, and renders again as a running operation's time grows. */
 const useElapsedMinutes = operation => {
-  const getTimestamp = useServerClock();
   const [, refreshClock] = useReducer(tickCount => tickCount + 1, 0);
   const isTicking = useIsFocused() && operation.status === 'running';
 
@@ -23,7 +22,7 @@ const useElapsedMinutes = operation => {
     return () => clearInterval(timer);
   }, [isTicking]);
 
-  return Number(operation.actual_minutes) + getRunningMinutes(operation, getTimestamp());
+  return Number(operation.actual_minutes) + getRunningMinutes(operation, getCurrentTimestamp());
 };
 
 const OperationProgress = ({order, operation}) => {

@@ -4,6 +4,7 @@ import Columns from '../../../components/Columns';
 import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import Stack from '../../../components/Stack';
+import {isCorrupt} from '../../../services/sync/parseStoredOperation';
 import {OperationState, isFailed} from '../../../services/sync/pendingOps';
 import {spacing, surfaces} from '../../../theme';
 import {formatTimestamp} from '../../../utils/dates';
@@ -46,7 +47,7 @@ const OperationCard = ({operation, isHeldBack, isExpanded, onToggle}) => {
           <Columns gap="sm">
             <Button variant="secondary" label="Discard" onPress={handleDiscard} />
             {editor && <Button variant="secondary" label="Edit" onPress={handleEdit} />}
-            {hasFailed && <Button label="Retry" onPress={handleRetry} />}
+            {hasFailed && !isCorrupt(operation) && <Button label="Retry" onPress={handleRetry} />}
           </Columns>
           {hasFailed && fallback && (
             <Button variant="secondary" label={fallback.label} onPress={handleFallback} />

@@ -4,6 +4,7 @@ import Notice from '../../../components/Notice';
 import RecordList from '../../../components/RecordList';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
+import Stack from '../../../components/Stack';
 import SyncBadge from '../../../components/SyncBadge';
 import {
   selectBlockedOpIds,
@@ -13,27 +14,18 @@ import {
 import {selectSync} from '../../../redux/selectors/session';
 import {requestSync} from '../../../redux/thunks/queue';
 import {isFailed} from '../../../services/sync/pendingOps';
-import {SyncStatus} from '../../../services/sync/syncStatus';
 import {formatTimeAgo} from '../../../utils/dates';
 import OperationCard from './OperationCard';
+import {selectSyncProblems} from './syncProblems';
 
-const STATUS_NOTICES = {
-  [SyncStatus.OFFLINE]: {
-    tone: 'warning',
-    icon: 'cloud-off-outline',
-    message: 'You are offline. Your changes go out by themselves when the network is back.',
-  },
-  [SyncStatus.STORAGE_FAILED]: {
-    tone: 'danger',
-    icon: 'alert-circle-outline',
-    message:
-      "The phone's storage is full, so syncing has paused. Free up some space. Nothing is lost.",
-  },
-};
+const renderProblem = ({tone, icon, title, advice}) => (
+  <Notice key={icon} tone={tone} icon={icon} message={`${title}. ${advice}`} />
+);
 
 const SyncQueueScreen = () => {
   const dispatch = useDispatch();
-  const {status, syncedAt} = useSelector(selectSync);
+  const {syncedAt} = useSelector(selectSync);
+  const problems = useSelector(selectSyncProblems);
   const failedOps = useSelector(selectFailedOps);
   const waitingOps = useSelector(selectPendingOps).filter(operation => !isFailed(operation));
   const blockedIds = useSelector(selectBlockedOpIds);
@@ -77,7 +69,7 @@ const SyncQueueScreen = () => {
         records={rows}
         renderRow={renderRow}
         hasSeparateCards
-        header={STATUS_NOTICES[status] && <Notice {...STATUS_NOTICES[status]} />}
+        header={problems.length > 0 && <Stack gap="sm">{problems.map(renderProblem)}</Stack>}
         empty={{
           icon: 'cloud-check-outline',
           title: 'Nothing is waiting',

@@ -2,17 +2,16 @@ import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useConfirm} from '../../../../hooks/useConfirm';
 import {useSaveOperation} from '../../../../hooks/useSaveOperation';
-import {useServerClock} from '../../../../hooks/useServerClock';
 import {signOutUser, updateUser} from '../../../../redux/operations/users';
 import {issueAccessCode} from '../../../../redux/thunks/admin';
 import {showErrorToast} from '../../../../services/toasts';
+import {getCurrentTimestamp} from '../../../../utils/clock';
 
 /** Returns an admin's handlers for `user`, and the `accessCode` to show after one is issued. */
 export const useUserActions = user => {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const saveOperation = useSaveOperation();
-  const getTimestamp = useServerClock();
   const [accessCode, setAccessCode] = useState(null);
 
   const handleSignOut = async () => {
@@ -24,7 +23,7 @@ export const useUserActions = user => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await saveOperation(signOutUser(user, getTimestamp()), 'Sign-out saved');
+      await saveOperation(signOutUser(user, getCurrentTimestamp()), 'Sign-out saved');
     }
   };
 

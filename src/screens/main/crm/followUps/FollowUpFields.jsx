@@ -4,7 +4,7 @@ import Columns from '../../../../components/Columns';
 import DateField from '../../../../components/forms/DateField';
 import SelectField from '../../../../components/forms/SelectField';
 import TextField from '../../../../components/forms/TextField';
-import {useServerClock} from '../../../../hooks/useServerClock';
+import {getCurrentTimestamp} from '../../../../utils/clock';
 import {addDays, getBusinessDate} from '../../../../utils/dates';
 import {ACTIVITY_TYPE_OPTIONS} from '../../../../utils/leads';
 import {toFollowUpBody} from './followUpFormValues';
@@ -24,10 +24,11 @@ const listDateOptions = () => [
 const FollowUpFields = () => {
   const {setValue} = useFormContext();
   const date = useWatch({name: 'follow_up_date'});
-  const getTimestamp = useServerClock();
 
   const validateTime = (_, values) =>
-    toFollowUpBody(values).next_follow_up < getTimestamp() ? 'This time has passed.' : undefined;
+    toFollowUpBody(values).next_follow_up < getCurrentTimestamp()
+      ? 'This time has passed.'
+      : undefined;
 
   return (
     <>

@@ -1,3 +1,4 @@
+import {getCurrentTimeMs} from '../../../../utils/clock';
 import {addDays, buildTimestamp, getBusinessDate, getClockTime} from '../../../../utils/dates';
 
 const DEFAULT_FOLLOW_UP_TIME = '10:00';
@@ -18,7 +19,9 @@ export const toFollowUpValues = ({next_follow_up, follow_up_type, follow_up_note
     follow_up_type,
     follow_up_note,
   }),
-  ...(Date.parse(next_follow_up) > Date.now() && {follow_up_date: getBusinessDate(next_follow_up)}),
+  ...(Date.parse(next_follow_up) > getCurrentTimeMs() && {
+    follow_up_date: getBusinessDate(next_follow_up),
+  }),
 });
 
 export const toFollowUpBody = ({

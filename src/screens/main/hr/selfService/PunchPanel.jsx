@@ -5,10 +5,10 @@ import Stack from '../../../../components/Stack';
 import Text from '../../../../components/Text';
 import {useIsAppActive} from '../../../../hooks/useIsAppActive';
 import {useSaveOperation} from '../../../../hooks/useSaveOperation';
-import {useServerClock} from '../../../../hooks/useServerClock';
 import {recordPunch} from '../../../../redux/operations/attendance';
 import {selectDayLookup} from '../../../../redux/selectors/attendance';
 import {selectScheduleLookup} from '../../../../redux/selectors/employees';
+import {getCurrentTimestamp} from '../../../../utils/clock';
 import {formatTime} from '../../../../utils/dates';
 import {DAY_BADGES, describeShiftHours, isEmployedOn} from '../../../../utils/hr';
 import {joinDetails} from '../../../../utils/text';
@@ -29,7 +29,6 @@ const describeDay = ({row, state, dayOffName}) => {
 const PunchPanel = ({employee}) => {
   const getDay = useSelector(selectDayLookup);
   const schedule = useSelector(selectScheduleLookup)(employee);
-  const getTimestamp = useServerClock();
   const saveOperation = useSaveOperation();
   const [, refreshClock] = useReducer(tickCount => tickCount + 1, 0);
   const isAppActive = useIsAppActive();
@@ -42,11 +41,11 @@ const PunchPanel = ({employee}) => {
   const getDayAt = timestamp => getDay(employee, schedule.getWorkDate(timestamp));
 
   const handlePunch = () => {
-    const at = getTimestamp();
+    const at = getCurrentTimestamp();
     return saveOperation(recordPunch(getDayAt(at), at), `Punched at ${formatTime(at)}`);
   };
 
-  const day = getDayAt(getTimestamp());
+  const day = getDayAt(getCurrentTimestamp());
   const outLabel = day.row?.out_time ? 'Punch again' : 'Punch out';
 
   return (

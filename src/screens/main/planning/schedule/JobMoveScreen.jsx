@@ -10,7 +10,7 @@ import {useOperationForm} from '../../../../hooks/useOperationForm';
 import {useStoreState} from '../../../../hooks/useStoreState';
 import {moveOperation, previewMove} from '../../../../redux/operations/machineSchedule';
 import {selectSchedule} from '../../../../redux/selectors/machineSchedule';
-import {getServerTimestamp} from '../../../../redux/selectors/session';
+import {getCurrentTimestamp} from '../../../../utils/clock';
 import {
   buildTimestamp,
   formatDuration,
@@ -79,7 +79,7 @@ const JobMoveForm = ({job}) => {
   const state = useStoreState();
   const editor = useOperationForm({
     getDefaultValues: () => {
-      const start = operation.scheduled_start ?? getServerTimestamp(state);
+      const start = operation.scheduled_start ?? getCurrentTimestamp();
       return {
         machine_id: operation.machine_id ?? '',
         date: getBusinessDate(start),

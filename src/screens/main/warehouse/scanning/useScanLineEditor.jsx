@@ -1,17 +1,16 @@
 import {useState} from 'react';
-import {useServerClock} from '../../../../hooks/useServerClock';
 import {listLocationBatches} from '../../../../redux/selectors/batches';
 import {selectItem} from '../../../../redux/selectors/items';
 import {isExpired} from '../../../../utils/batches';
+import {getCurrentTimestamp} from '../../../../utils/clock';
 import {addScanLine, findScanLine, removeScanLine} from '../../../../utils/scanLines';
 import ScanLineSheet from './ScanLineSheet';
 
 /** Adds to and edits the lines of `draft`. `purpose` is that of BatchFields. */
 export const useScanLineEditor = (draft, locationId, purpose) => {
-  const getTimestamp = useServerClock();
   const [sheet, setSheet] = useState(null);
 
-  const addLine = (lines, line) => addScanLine(lines, {at: getTimestamp(), ...line});
+  const addLine = (lines, line) => addScanLine(lines, {at: getCurrentTimestamp(), ...line});
 
   /** A sale takes the earliest expiry that has stock left. Otherwise the last batch repeats. */
   const suggestBatch = itemId => {

@@ -1,0 +1,45 @@
+import {getIdTimestamp} from '../../utils/ids';
+import {OperationState, isFailed} from './pendingOps';
+
+const CORRUPT_ENTRY_CODE = 'corrupt_entry';
+
+/** A corrupt operation has no request, so it can only be discarded. */
+export const isCorrupt = operation => operation.error?.code === CORRUPT_ENTRY_CODE;
+
+const buildCorruptOperation = id => ({
+  client_op_id: id,
+  created_at: getIdTimestamp(id),
+  sequence: 0,
+  state: OperationState.FAILED,
+  error: {
+    code: CORRUPT_ENTRY_CODE,
+    message:
+      "The phone's storage damaged this change, so it cannot be sent. Check what you entered at this time, enter it again, then discard this.",
+    field_errors: {},
+  },
+  optimistic_changes: [],
+  record_ids: [],
+  depends_on: [],
+  summary: {title: 'Damaged change', detail: '', icon: 'file-alert-outline'},
+});
+
+const isWellFormed = (operation, id) =>
+  operation.client_op_id === id &&
+  Number.isInteger(operation.sequence) &&
+  Object.values(OperationState).includes(operation.state) &&
+  [operation.method, operation.path, operation.summary.title].every(Boolean) &&
+  [operation.optimistic_changes, operation.record_ids, operation.depends_on].every(Array.isArray) &&
+  (!isFailed(operation) || Boolean(operation.error.field_errors));
+
+/**
+ * Returns the PendingOp that is stored as `text`. A corrupt entry becomes a failed operation, so
+ * that the user sees it, it holds back its dependants, and the rest of the queue is still sent.
+ */
+export const parseStoredOperation = (id, text) => {
+  try {
+    const operation = JSON.parse(text);
+    return isWellFormed(operation, id) ? operation : buildCorruptOperation(id);
+  } catch {
+    return buildCorruptOperation(id);
+  }
+};
