@@ -34,6 +34,7 @@ from dhuri.documents.stock import reverse_document_stock
 from dhuri.documents.trade_totals import reverse_trade
 from dhuri.documents.transfers import return_transit_stock, write_off_transit_stock
 from dhuri.ledger.posting import reverse_ledger_lines
+from dhuri.tds.debit_notes import restore_bill_tds
 from dhuri.tds.deductions import reverse_tds
 
 CLOSABLE_KINDS = NON_POSTING_KINDS | {DocumentKind.DELIVERY_CHALLAN, DocumentKind.TRANSFER}
@@ -110,6 +111,8 @@ def reverse_document(context: WriteContext, loaded: LoadedDocument) -> None:
         reverse_document_stock(context, document, source)
         reverse_trade(context, document)
         reverse_tds(context, document.id)
+        if document.kind == DocumentKind.DEBIT_NOTE and document.source_doc_id:
+            restore_bill_tds(context, document.id, document.source_doc_id)
         add_to_sales_total(context, document, sign=-1)
         delete_last_rates(context, document)
         reopen_leads(context, document)

@@ -7,7 +7,8 @@ from dhuri.core.errors import ConflictError
 from dhuri.documents.drafts import create_document
 from dhuri.documents.models import Document
 from dhuri.documents.schemas import DocumentCreate
-from dhuri.ledger.models import Journal, JournalKind, OpenItem, VoucherStatus
+from dhuri.ledger.models import Journal
+from dhuri.ledger.opening_items import IS_OPENING_BALANCE, list_journal_items
 
 
 def create_requested_document(context: WriteContext, body: DocumentCreate) -> Document:
@@ -23,13 +24,6 @@ def create_requested_document(context: WriteContext, body: DocumentCreate) -> Do
 
 
 def has_opening_balance(context: ReadContext, body: DocumentCreate) -> bool:
-    statement = (
-        context.select_company_rows(OpenItem)
-        .join(Journal, col(Journal.id) == OpenItem.ref_id)
-        .where(
-            OpenItem.party_id == body.party_id,
-            Journal.kind == JournalKind.OPENING_BALANCE,
-            Journal.status == VoucherStatus.POSTED,
-        )
-    )
-    return context.session.exec(statement.limit(1)).first() is not None
+    """Return whether the party has an opening total, or an old bill with the same number."""
+    condition = IS_OPENING_BALANCE & col(Journal.reference).in_(["", body.number])
+    return bool(body.party_id and list_journal_items(context, body.party_id, condition))

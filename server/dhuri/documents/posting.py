@@ -20,7 +20,8 @@ from dhuri.documents.trade_totals import record_trade
 from dhuri.documents.transfers import dispatch_transfer
 from dhuri.ledger.posting import post_ledger_lines
 from dhuri.parties.models import Party
-from dhuri.tds.deductions import deduct_tds, reduce_tds_base
+from dhuri.tds.debit_notes import reduce_bill_tds
+from dhuri.tds.deductions import deduct_tds
 
 
 def issue_document(context: WriteContext, loaded: LoadedDocument, entered_at: datetime) -> None:
@@ -52,7 +53,7 @@ def record_tds(context: WriteContext, document: Document) -> None:
         party = context.get_row(Party, document.party_id)
         document.tds = deduct_tds(context, source, party, document.branch_id, document.subtotal)
     if document.kind == DocumentKind.DEBIT_NOTE and document.source_doc_id:
-        reduce_tds_base(context, source, document.source_doc_id, document.subtotal)
+        document.tds = reduce_bill_tds(context, source, document.source_doc_id, document.subtotal)
 
 
 def start_settlement(loaded: LoadedDocument) -> None:
@@ -61,6 +62,8 @@ def start_settlement(loaded: LoadedDocument) -> None:
     amount = ZERO
     if document.kind in NOTE_KINDS and document.source_doc_id:
         source = loaded.sources.documents[document.source_doc_id]
-        amount = document.applied_amount = min(document.total, source.outstanding_amount)
+        amount = document.applied_amount = min(
+            document.outstanding_amount, source.outstanding_amount
+        )
         settle_document(source, amount)
     settle_document(document, amount)

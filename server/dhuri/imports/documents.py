@@ -1,5 +1,7 @@
 """Imports unpaid invoices, bills and notes as opening documents, which carry no tax or stock."""
 
+import re
+
 from sqlmodel import col, or_
 
 from dhuri.companies.branches import get_branch_or_default
@@ -14,7 +16,9 @@ from dhuri.imports.opening_balances import offset_opening_documents
 from dhuri.imports.parties import find_party
 from dhuri.imports.rows import import_in_savepoints
 from dhuri.imports.schemas import DocumentImport, DocumentImportRow, ImportOutcome, RowStatus
+from dhuri.ledger.opening_items import IS_OLD_BILL, list_journal_items
 from dhuri.parties.models import Party
+from dhuri.payments.open_amounts import DEBIT_KINDS
 
 
 def import_documents(context: WriteContext, body: DocumentImport) -> ImportOutcome:
@@ -30,6 +34,8 @@ def import_documents(context: WriteContext, body: DocumentImport) -> ImportOutco
                 raise ConflictError(
                     f"{row.number} is already entered, with another date or amount."
                 )
+            return RowStatus.EXISTING
+        if is_typed_old_bill(context, party, row):
             return RowStatus.EXISTING
 
         document = DocumentCreate(
@@ -60,3 +66,22 @@ def find_document(context: ReadContext, party: Party, row: DocumentImportRow) ->
     year_start = get_year_start(row.date)
     documents = context.session.exec(statement).all()
     return next((entry for entry in documents if get_year_start(entry.date) == year_start), None)
+
+
+def is_typed_old_bill(context: ReadContext, party: Party, row: DocumentImportRow) -> bool:
+    """A typed number may be shortened: "412" matches "KAP/0412" if the amounts are equal."""
+    amount = row.amount if row.kind in DEBIT_KINDS else -row.amount
+    for item in list_journal_items(context, party.id, IS_OLD_BILL):
+        typed_parts, row_parts = split_number(item.reference), split_number(row.number)
+        if item.amount == amount and set(typed_parts) <= set(row_parts):
+            return True
+        if typed_parts == row_parts and item.amount * amount > 0:
+            raise ConflictError(
+                f"{row.number} is already entered as {item.number}, with another amount."
+            )
+    return False
+
+
+def split_number(number: str) -> list[str]:
+    """Return the runs of letters and of digits, without case and leading zeros."""
+    return [part.lstrip("0") for part in re.findall(r"\d+|[^\W\d_]+", number.casefold())]

@@ -4,11 +4,9 @@ The opening balance is the party's total, and the documents itemise it. An offse
 much of the balance as the documents carry, whichever of the two was imported first.
 """
 
-from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
 from sqlmodel import col, func, select
 
 from dhuri.core.context import ReadContext, WriteContext
@@ -17,7 +15,8 @@ from dhuri.documents.models import Document
 from dhuri.documents.statuses import ISSUED_STATUSES
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.journals import create_journal
-from dhuri.ledger.models import Journal, JournalKind, OpenItem, VoucherStatus
+from dhuri.ledger.models import Journal
+from dhuri.ledger.opening_items import IS_OPENING_TOTAL, list_journal_items
 from dhuri.ledger.schemas import JournalCreate, JournalLineCreate
 from dhuri.payments.allocation import choose_allocation_date, distribute_amount
 from dhuri.payments.open_amounts import DEBIT_KINDS, OpenAmount
@@ -25,20 +24,7 @@ from dhuri.payments.schemas import AllocationCreate, SetOffCreate
 from dhuri.payments.set_offs import create_set_offs
 
 OFFSET_REFERENCE = "Opening balance split into invoices and bills"
-IS_BALANCE = col(Journal.kind) == JournalKind.OPENING_BALANCE
 IS_OFFSET = col(Journal.reference) == OFFSET_REFERENCE
-
-
-def list_journal_items(
-    context: ReadContext, party_id: UUID, condition: ColumnElement[bool]
-) -> Sequence[OpenItem]:
-    """Return the party's lines, in every branch, of the posted journals that match `condition`."""
-    statement = (
-        context.select_company_rows(OpenItem)
-        .join(Journal, col(Journal.id) == OpenItem.ref_id)
-        .where(OpenItem.party_id == party_id, Journal.status == VoucherStatus.POSTED, condition)
-    )
-    return context.session.exec(statement.order_by(col(OpenItem.id))).all()
 
 
 def build_opening_lines(party_id: UUID, account: str, amount: Decimal) -> list[JournalLineCreate]:
@@ -63,7 +49,7 @@ def sum_opening_documents(context: ReadContext, party_id: UUID) -> Decimal:
 
 def offset_opening_documents(context: WriteContext, party_id: UUID) -> None:
     """Post the offset that the party's opening documents still lack. A repeat posts nothing."""
-    balances = list_journal_items(context, party_id, IS_BALANCE)
+    balances = list_journal_items(context, party_id, IS_OPENING_TOTAL)
     if not balances:
         return
     offsets = list_journal_items(context, party_id, IS_OFFSET)

@@ -2,17 +2,13 @@ from dhuri.companies.branches import get_branch_or_default
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.money import sum_decimals
-from dhuri.imports.opening_balances import (
-    IS_BALANCE,
-    build_opening_lines,
-    list_journal_items,
-    offset_opening_documents,
-)
+from dhuri.imports.opening_balances import build_opening_lines, offset_opening_documents
 from dhuri.imports.rows import import_in_savepoints
 from dhuri.imports.schemas import ImportOutcome, PartyImport, PartyImportRow, RowStatus
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.journals import create_journal
 from dhuri.ledger.models import JournalKind
+from dhuri.ledger.opening_items import IS_OPENING_BALANCE, list_journal_items
 from dhuri.ledger.permissions import JOURNAL_CREATE
 from dhuri.ledger.schemas import JournalCreate
 from dhuri.parties.models import Party, PartyType
@@ -52,20 +48,23 @@ def find_party(context: ReadContext, name: str, gstin: str | None) -> Party | No
 def import_opening_balance(
     context: WriteContext, body: PartyImport, party: Party, row: PartyImportRow
 ) -> RowStatus:
+    """Post the part of the row's balance that the party's typed old bills do not hold."""
     context.caller.require_permission(JOURNAL_CREATE)
-    if balances := list_journal_items(context, party.id, IS_BALANCE):
-        if sum_decimals(item.amount for item in balances) != row.opening_balance:
-            raise ConflictError(
-                f"{party.name} already has a different opening balance. Reverse that entry first."
-            )
+    items = list_journal_items(context, party.id, IS_OPENING_BALANCE)
+    amount = row.opening_balance - sum_decimals(item.amount for item in items)
+    if not amount:
         return RowStatus.EXISTING
+    if any(not item.reference for item in items):
+        raise ConflictError(
+            f"{party.name} already has a different opening balance. Reverse that entry first."
+        )
 
     account = AccountCode.RECEIVABLE if party.type == PartyType.CUSTOMER else AccountCode.PAYABLE
     journal = JournalCreate(
         kind=JournalKind.OPENING_BALANCE,
         date=body.date,
         branch_id=body.branch_id,
-        lines=build_opening_lines(party.id, account, row.opening_balance),
+        lines=build_opening_lines(party.id, account, amount),
     )
     create_journal(context, journal)
     offset_opening_documents(context, party.id)

@@ -51,8 +51,7 @@ def create_manual_journal(context: WriteContext, body: JournalCreate) -> Journal
 def require_no_opening_documents(context: ReadContext, body: JournalCreate) -> None:
     """Refuse a party whose opening invoices, bills or notes already carry its balance.
 
-    An imported balance is the party's total, so the importer offsets those documents. A typed
-    amount may be the total or one more bill, and the two cannot be told apart.
+    With a `reference` the journal is one old bill, which only a document of that number repeats.
     """
     party_entries, opening_entries = LEDGER_ENTRIES.table.c, LEDGER_ENTRIES.table.alias().c
     statement = (
@@ -69,12 +68,15 @@ def require_no_opening_documents(context: ReadContext, body: JournalCreate) -> N
         # The entries of a cancelled document sum to zero.
         .having(func.sum(party_entries.debit - party_entries.credit) != 0)
     )
+    message = (
+        "This party's unpaid invoices or bills are imported already, so an opening balance "
+        "would count them twice."
+    )
+    if body.reference:
+        statement = statement.where(party_entries.ref_number == body.reference)
+        message = f"{body.reference} is imported already."
     if context.fetch_rows(statement.limit(1)):
-        raise ConflictError(
-            "This party's unpaid invoices or bills are imported already, so an opening balance "
-            "would count them twice.",
-            code="has_opening_documents",
-        )
+        raise ConflictError(message, code="has_opening_documents")
 
 
 def create_journal(context: WriteContext, body: JournalCreate) -> Journal:

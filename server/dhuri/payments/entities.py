@@ -4,8 +4,9 @@ from sqlmodel import col
 from dhuri.core.entities import Entity, History, register_entity
 from dhuri.ledger.models import OpenItem
 from dhuri.ledger.permissions import EXPENSE_CREATE, LEDGER_VIEW, PAYMENT_CREATE
-from dhuri.payments.models import Expense, Payment, PaymentAllocation, SetOff, TdsDeposit
+from dhuri.payments.models import Expense, Payment, PaymentAllocation, SetOff
 from dhuri.payments.permissions import PAYMENT_REVERSE, PAYMENT_VIEW, TDS_DEPOSIT
+from dhuri.tds.models import TdsDeposit
 from dhuri.tds.permissions import TDS_VIEW
 
 PAYMENT_PERMISSIONS = (PAYMENT_VIEW, PAYMENT_CREATE, PAYMENT_REVERSE, LEDGER_VIEW)

@@ -13,10 +13,11 @@ from dhuri.ledger.models import PartyBalance, VoucherStatus
 from dhuri.ledger.vouchers import check_voucher_series
 from dhuri.payments.entities import PAYMENTS
 from dhuri.payments.expenses import EXPENSE_SERIES
-from dhuri.payments.models import Expense, Payment, PaymentAllocation, SetOff, TdsDeposit
+from dhuri.payments.models import Expense, Payment, PaymentAllocation, SetOff
 from dhuri.payments.open_amounts import select_outstanding_rows
 from dhuri.payments.payments import PAYMENT_SERIES
 from dhuri.payments.tds_deposits import TDS_DEPOSIT_SERIES
+from dhuri.tds.models import TdsDeposit
 
 
 def check_open_items(context: ReadContext) -> Iterator[str]:

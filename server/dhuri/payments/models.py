@@ -25,7 +25,7 @@ class Payment(Voucher, table=True):
     party_id: UUID = columns.reference_column("parties")
     direction: PaymentDirection = columns.enum_column(PaymentDirection)
     amount: Decimal = columns.money_column()
-    # Tax that a customer withheld.
+    # Tax that a customer withheld, or that the company deducted from an advance to a supplier.
     tds: Decimal = columns.money_column()
     discount: Decimal = columns.money_column()
     mode: str = columns.string_column(40)
@@ -102,18 +102,3 @@ class Expense(Voucher, table=True):
     total: Decimal = columns.money_column()
     tds: Decimal = columns.money_column()
     tds_section: str | None = columns.string_column(40, default=None)
-
-
-class TdsDeposit(Voucher, table=True):
-    """Pays the tax that one branch deducted under `section` in `month` (YYYY-MM)."""
-
-    __tablename__ = "tds_deposits"
-    ref_type = "tds_deposit"
-
-    month: str = columns.string_column(7)
-    section: str = columns.string_column(40)
-    amount: Decimal = columns.money_column()
-    interest: Decimal = columns.money_column()
-    payment_account: str = columns.string_column(40)
-    bsr_code: str = columns.string_column(7)
-    challan_number: str = columns.string_column(5)

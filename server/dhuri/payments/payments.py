@@ -6,7 +6,7 @@ from sqlmodel import col, select
 from dhuri.companies.branches import get_branch_or_default
 from dhuri.companies.numbering import SeriesKind
 from dhuri.core.context import ReadContext, WriteContext
-from dhuri.core.errors import InvalidInputError, NotFoundError
+from dhuri.core.errors import NotFoundError
 from dhuri.core.money import sum_decimals
 from dhuri.core.pagination import Page, list_page
 from dhuri.documents.models import Document
@@ -35,6 +35,7 @@ from dhuri.payments.entities import PAYMENTS
 from dhuri.payments.models import Payment, PaymentAllocation, PaymentDirection
 from dhuri.payments.open_amounts import OpenAmount, list_oldest_open_amounts
 from dhuri.payments.schemas import AllocationList, AllocationRemoval, PaymentCreate, PaymentQuery
+from dhuri.tds.deductions import record_advance_tds, reverse_tds
 
 PAYMENT_SERIES = {
     PaymentDirection.IN: SeriesKind("receipt", "RC"),
@@ -56,8 +57,6 @@ def list_payments(context: ReadContext, query: PaymentQuery) -> Page:
 
 
 def create_payment(context: WriteContext, body: PaymentCreate) -> Payment:
-    if body.tds and body.direction == PaymentDirection.OUT:
-        raise InvalidInputError("TDS is deducted on the supplier's bill.", field="tds")
     party = context.get_row(Party, body.party_id, "party_id")
     default_account = AccountCode.CASH if body.mode.lower() == "cash" else AccountCode.BANK
     account = get_money_account(context, body.account or default_account)
@@ -78,6 +77,11 @@ def create_payment(context: WriteContext, body: PaymentCreate) -> Payment:
     add_voucher(context, payment, PAYMENT_SERIES[payment.direction])
     open_item = post_payment(context, payment, party, party_account)
     add_allocations(context, OpenAmount(open_item), allocations)
+    if payment.tds and payment.direction == PaymentDirection.OUT:
+        source = build_posting_source(payment)
+        record_advance_tds(
+            context, source, party, payment.branch_id, open_item.open_amount, payment.tds
+        )
     return payment
 
 
@@ -105,6 +109,7 @@ def reverse_payment(context: WriteContext, payment_id: UUID, body: VoucherRevers
     payment = get_posted_payment(context, payment_id)
     remove_allocations(context, payment_id, context.list_children(PaymentAllocation, payment_id))
     reverse_voucher(context, payment, body)
+    reverse_tds(context, payment_id)
     return payment
 
 
@@ -132,12 +137,13 @@ def post_payment(
 ) -> OpenItem:
     sign, branch_id = MONEY_SIGNS[payment.direction], payment.branch_id
     discount_account = AccountCode.DISCOUNT_ALLOWED if sign > 0 else AccountCode.DISCOUNT_RECEIVED
+    tds_account = AccountCode.TDS_RECEIVABLE if sign > 0 else AccountCode.TDS_PAYABLE
     party_line = LedgerLine(
         party_account, -sign * payment.gross_amount, branch_id, payment.party_id
     )
     lines = [
         LedgerLine(payment.account, sign * payment.amount, branch_id),
-        LedgerLine(AccountCode.TDS_RECEIVABLE, sign * payment.tds, branch_id),
+        LedgerLine(tds_account, sign * payment.tds, branch_id),
         LedgerLine(discount_account, sign * payment.discount, branch_id),
         party_line,
     ]

@@ -59,7 +59,9 @@ class PaymentCreate(VoucherCreate):
     party_id: UUID
     direction: PaymentDirection
     amount: PositiveMoney
-    tds: Money = Field(ZERO, description="Tax that a customer withheld.")
+    tds: Money = Field(
+        ZERO, description="Tax that a customer withheld, or tax on a supplier's advance."
+    )
     discount: Money = ZERO
     mode: Code = "bank_transfer"
     account: Code | None = Field(None, description="Default: `cash` for that mode, else `bank`.")

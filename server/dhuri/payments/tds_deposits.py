@@ -18,10 +18,9 @@ from dhuri.ledger.models import VoucherStatus
 from dhuri.ledger.posting import LedgerLine, post_ledger_lines
 from dhuri.ledger.schemas import VoucherReversal
 from dhuri.ledger.vouchers import add_voucher, build_posting_source, reverse_voucher
-from dhuri.payments.models import TdsDeposit
 from dhuri.payments.schemas import TdsDepositCreate, TdsDue, TdsDuePage
 from dhuri.tds.entities import TDS_DEDUCTIONS
-from dhuri.tds.models import TdsDeduction
+from dhuri.tds.models import TdsDeduction, TdsDeposit
 
 TDS_DEPOSIT_SERIES = SeriesKind("tds_deposit", "TD")
 MARCH = 3

@@ -2,10 +2,10 @@ from dhuri.banking.models import BankTxn
 from dhuri.documents.models import Document, DocumentLine
 from dhuri.ledger.models import Account, JournalLine, LedgerEntry, PartyBalance
 from dhuri.parties.models import Party
-from dhuri.payments.models import Expense, Payment, TdsDeposit
+from dhuri.payments.models import Expense, Payment
 from dhuri.pricing.models import PriceListLine
 from dhuri.report_builder.fields import Dataset
-from dhuri.tds.models import TdsDeduction
+from dhuri.tds.models import TdsDeduction, TdsDeposit
 
 TRADE_DATASETS = (
     Dataset(

@@ -31,10 +31,10 @@ from dhuri.core.reports import (
 )
 from dhuri.core.tables import Record
 from dhuri.parties.entities import PARTIES
-from dhuri.payments.models import TdsDeposit
 from dhuri.payments.tds_deposits import DepositKey, list_posted_deposits
 from dhuri.statements.books import ONE_DAY
 from dhuri.tds.entities import TDS_DEDUCTIONS, TDS_RATES
+from dhuri.tds.models import TdsDeposit
 from dhuri.tds.permissions import TDS_VIEW
 
 deductions, parties = TDS_DEDUCTIONS.table.c, PARTIES.table.c

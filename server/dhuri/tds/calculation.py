@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 from decimal import Decimal
 
-from dhuri.core.money import ZERO
+from dhuri.core.money import HUNDRED, ZERO, round_to_rupee
 from dhuri.tds.models import TdsRate
 
 PAN_IN_GSTIN_PATTERN = re.compile(r"[0-9]{2}([A-Z]{5}[0-9]{4}[A-Z])")
@@ -27,6 +27,10 @@ def find_pan(pan: str | None, gstin: str | None) -> str | None:
 
 def is_individual(pan: str | None) -> bool:
     return pan is not None and pan[3] in INDIVIDUAL_HOLDER_TYPES
+
+
+def calculate_tax(taxed_amount: Decimal, rate: Decimal) -> Decimal:
+    return round_to_rupee(taxed_amount * rate / HUNDRED)
 
 
 def calculate_taxed_amount(rate: TdsRate, base_amount: Decimal, totals: PeriodTotals) -> Decimal:

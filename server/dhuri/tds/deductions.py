@@ -1,21 +1,24 @@
-"""Deduction records, shared by bills and expenses. The calling service posts the ledger lines."""
+"""Deductions on bills, expenses and advances. The calling service posts the ledger lines."""
 
+from collections.abc import Iterable
 from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlmodel import col, extract, func, select
 
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import get_year_start
-from dhuri.core.money import HUNDRED, ZERO, round_to_rupee
+from dhuri.core.errors import InvalidInputError
+from dhuri.core.money import HUNDRED, ZERO, format_money, round_to_rupee
 from dhuri.ledger.posting import PostingSource
 from dhuri.parties.models import Party, TdsMode
-from dhuri.tds.calculation import PeriodTotals, calculate_taxed_amount, find_pan
-from dhuri.tds.models import TdsDeduction, ThresholdPeriod
+from dhuri.tds.calculation import PeriodTotals, calculate_tax, calculate_taxed_amount, find_pan
+from dhuri.tds.models import TdsDeduction, TdsRate, ThresholdPeriod
 from dhuri.tds.rates import get_rate_in_force
 
-AMOUNT_FIELDS = {"base_amount", "taxed_amount", "amount"}
+AMOUNT_FIELDS = {"base_amount", "taxed_amount", "prepaid_amount", "amount"}
 
 
 def estimate_tds(
@@ -43,26 +46,46 @@ def deduct_tds(
     return context.add_row(deduction).amount
 
 
+def record_advance_tds(
+    context: WriteContext,
+    source: PostingSource,
+    party: Party,
+    branch_id: UUID,
+    advance_amount: Decimal,
+    tax: Decimal,
+) -> None:
+    """Record `tax` deducted from an advance, so that later bills do not bear it again."""
+    if party.tds_section is None:
+        raise InvalidInputError(f"Choose a TDS section for {party.name} first.", field="tds")
+    deduction, _ = start_deduction(context, party, party.tds_section, source.date)
+    max_tax = calculate_tax(advance_amount, deduction.rate)
+    if tax > max_tax:
+        raise InvalidInputError(
+            f"TDS on an advance of {format_money(advance_amount)} is at most "
+            f"{format_money(max_tax)}. Bills bear their own.",
+            field="tds",
+        )
+    deduction.amount = tax
+    deduction.taxed_amount = deduction.prepaid_amount = (
+        advance_amount if tax == max_tax else round_to_rupee(tax * HUNDRED / deduction.rate)
+    )
+    deduction.sqlmodel_update(build_source_values(source) | {"branch_id": branch_id})
+    context.add_row(deduction)
+
+
 def reverse_tds(context: WriteContext, ref_id: UUID) -> None:
     """Cancel the deductions of the record `ref_id`."""
+    reverse_deductions(context, list_deductions(context, ref_id))
+
+
+def reverse_deductions(context: WriteContext, deductions: Iterable[TdsDeduction]) -> None:
     context.add_rows(
-        [
-            TdsDeduction(
-                **deduction.model_dump(exclude={"id", *AMOUNT_FIELDS}),
-                **{name: -getattr(deduction, name) for name in AMOUNT_FIELDS},
-            )
-            for deduction in list_deductions(context, ref_id)
-        ]
+        TdsDeduction(
+            **deduction.model_dump(exclude={"id", *AMOUNT_FIELDS}),
+            **{name: -getattr(deduction, name) for name in AMOUNT_FIELDS},
+        )
+        for deduction in deductions
     )
-
-
-def reduce_tds_base(
-    context: WriteContext, source: PostingSource, bill_id: UUID, base_amount: Decimal
-) -> None:
-    """Take a debit note's value out of the threshold total. Tax already deducted stays."""
-    for deduction in list_deductions(context, bill_id):
-        values = deduction.model_dump(exclude={"id", *AMOUNT_FIELDS}) | build_source_values(source)
-        context.add_row(TdsDeduction(**values, base_amount=-base_amount))
 
 
 def build_source_values(source: PostingSource) -> dict[str, object]:
@@ -88,6 +111,25 @@ def build_deduction(
 ) -> TdsDeduction | None:
     if section is None:
         return None
+    deduction, rate = start_deduction(context, party, section, business_date)
+    liable_amount = deduction.base_amount = base_amount
+    if party.tds_mode == TdsMode.ABOVE_THRESHOLD:
+        totals = sum_period_deductions(context, deduction, rate.threshold_period)
+        liable_amount = calculate_taxed_amount(rate, base_amount, totals)
+    deduction.prepaid_amount = -min(liable_amount, sum_prepaid_amount(context, deduction))
+    deduction.taxed_amount = liable_amount + deduction.prepaid_amount
+    deduction.amount = calculate_tax(deduction.taxed_amount, deduction.rate)
+    if deduction.amount > base_amount:
+        # A small bill cannot bear all the tax on earlier ones. The next bill bears the rest.
+        deduction.amount = round_to_rupee(base_amount // 1)
+        deduction.taxed_amount = round_to_rupee(deduction.amount * HUNDRED / deduction.rate)
+    return deduction
+
+
+def start_deduction(
+    context: ReadContext, party: Party, section: str, business_date: date
+) -> tuple[TdsDeduction, TdsRate]:
+    """Return a deduction with no amounts, and the rate in force for it."""
     pan = find_pan(party.pan, party.gstin)
     rate = get_rate_in_force(context, section, pan, business_date)
     deduction = TdsDeduction(
@@ -97,35 +139,40 @@ def build_deduction(
         current_section=rate.current_section,
         payment_code=rate.payment_code,
         date=business_date,
-        base_amount=base_amount,
-        taxed_amount=base_amount,
         rate=rate.rate if pan else rate.no_pan_rate,
     )
-    if party.tds_mode == TdsMode.ABOVE_THRESHOLD:
-        totals = sum_period_deductions(context, deduction, rate.threshold_period)
-        deduction.taxed_amount = calculate_taxed_amount(rate, base_amount, totals)
-    deduction.amount = round_to_rupee(deduction.taxed_amount * deduction.rate / HUNDRED)
-    if deduction.amount > base_amount:
-        # A small bill cannot bear all the tax on earlier ones. The next bill bears the rest.
-        deduction.amount = round_to_rupee(base_amount // 1)
-        deduction.taxed_amount = round_to_rupee(deduction.amount * HUNDRED / deduction.rate)
-    return deduction
+    return deduction, rate
+
+
+def build_deductee_filter(context: ReadContext, deduction: TdsDeduction) -> ColumnElement[bool]:
+    """Match the section in every branch, for every party that shares the deductee's PAN."""
+    is_same_deductee = col(TdsDeduction.party_id) == deduction.party_id
+    if deduction.pan:
+        is_same_deductee |= col(TdsDeduction.pan) == deduction.pan
+    return (
+        (col(TdsDeduction.company_id) == context.company.id)
+        & is_same_deductee
+        & (col(TdsDeduction.section) == deduction.section)
+    )
+
+
+def sum_prepaid_amount(context: ReadContext, deduction: TdsDeduction) -> Decimal:
+    """Sum over all years, because a bill can follow its advance in the next one."""
+    statement = select(func.sum(TdsDeduction.prepaid_amount)).where(
+        build_deductee_filter(context, deduction)
+    )
+    return context.session.exec(statement).one() or ZERO
 
 
 def sum_period_deductions(
     context: ReadContext, deduction: TdsDeduction, period: ThresholdPeriod
 ) -> PeriodTotals:
-    """Sum over every branch, and over every party that shares the deductee's PAN."""
-    is_same_deductee = col(TdsDeduction.party_id) == deduction.party_id
-    if deduction.pan:
-        is_same_deductee |= col(TdsDeduction.pan) == deduction.pan
     year_start = get_year_start(deduction.date)
     statement = select(
-        func.sum(TdsDeduction.base_amount), func.sum(TdsDeduction.taxed_amount)
+        func.sum(TdsDeduction.base_amount),
+        func.sum(col(TdsDeduction.taxed_amount) - TdsDeduction.prepaid_amount),
     ).where(
-        TdsDeduction.company_id == context.company.id,
-        is_same_deductee,
-        TdsDeduction.section == deduction.section,
+        build_deductee_filter(context, deduction),
         TdsDeduction.date >= year_start,
         TdsDeduction.date < year_start.replace(year=year_start.year + 1),
     )

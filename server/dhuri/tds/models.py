@@ -7,6 +7,7 @@ from sqlalchemy import Index, UniqueConstraint
 
 from dhuri.core import columns
 from dhuri.core.tables import CompanyRow
+from dhuri.ledger.models import Voucher
 
 
 class ThresholdPeriod(StrEnum):
@@ -43,7 +44,7 @@ class TdsRate(CompanyRow, table=True):
 
 
 class TdsDeduction(CompanyRow, table=True):
-    """A bill or expense under a section, even when `amount` is zero. A reversal is negative."""
+    """A bill, expense or advance under a section, even with no tax. A reversal is negative."""
 
     __tablename__ = "tds_deductions"
     __table_args__ = (
@@ -64,8 +65,27 @@ class TdsDeduction(CompanyRow, table=True):
     base_amount: Decimal = columns.money_column()
     # What `rate` was applied to. It exceeds `base_amount` when it includes earlier untaxed bills.
     taxed_amount: Decimal = columns.money_column()
+    # Value taxed with no bill behind it, such as an advance. Negative on the bill that uses it.
+    prepaid_amount: Decimal = columns.money_column()
     rate: Decimal = columns.percent_column()
     amount: Decimal = columns.money_column()
     ref_type: str = columns.string_column(40)
     ref_id: UUID = columns.uuid_column()
     ref_number: str = columns.string_column(40)
+    # The debit note that reduced the bill `ref_id`.
+    note_id: UUID | None = columns.uuid_column()
+
+
+class TdsDeposit(Voucher, table=True):
+    """Pays the tax that one branch deducted under `section` in `month` (YYYY-MM)."""
+
+    __tablename__ = "tds_deposits"
+    ref_type = "tds_deposit"
+
+    month: str = columns.string_column(7)
+    section: str = columns.string_column(40)
+    amount: Decimal = columns.money_column()
+    interest: Decimal = columns.money_column()
+    payment_account: str = columns.string_column(40)
+    bsr_code: str = columns.string_column(7)
+    challan_number: str = columns.string_column(5)

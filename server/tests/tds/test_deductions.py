@@ -6,25 +6,14 @@ from tests.support.documents import (
     build_charge,
     build_document,
     convert_document,
-    create_supplier,
     read_error,
     read_fields,
     run_action,
-    submit_document,
 )
 from tests.support.factories import (
     get_account_balances,
 )
-
-FIRM_PAN = "AAAFZ1234D"
-
-
-def create_deductee(owner, tds_section="194C", **overrides):
-    return create_supplier(owner, **{"tds_section": tds_section, "pan": FIRM_PAN} | overrides)
-
-
-def submit_bill(owner, party, amount, **overrides):
-    return submit_document(owner, "PURCHASE_BILL", party, [build_charge(amount)], **overrides)
+from tests.tds.factories import create_deductee, submit_bill
 
 
 def test_tds_is_on_the_value_before_gst_and_reduces_the_payable(owner):

@@ -29,6 +29,7 @@ import {useVoucherForm} from '../vouchers/useVoucherForm';
 import {SIDE_OPTIONS, buildJournalLine, getOppositeSide} from './journalLines';
 
 const SUBJECT_OPTIONS = toOptions({party: 'A party', account: 'Cash, bank or other account'});
+const SCOPE_OPTIONS = toOptions({total: 'Their total', bill: 'One unpaid bill'});
 const PARTY_SIDE_OPTIONS = toOptions({debit: 'To receive', credit: 'To pay'});
 
 const getPartySide = party => (party.type === 'customer' ? 'debit' : 'credit');
@@ -42,6 +43,7 @@ const buildDefaultValues = (state, {partyId = null, accountCode = ''}) => {
   return {
     line_id: generateId(),
     subject: account ? 'account' : 'party',
+    scope: 'total',
     party_id: partyId,
     account: accountCode,
     side: (party && getPartySide(party)) ?? (account && getAccountSide(account)) ?? 'debit',
@@ -64,6 +66,8 @@ const buildOpeningJournal = (state, values, voucherBody) => {
   return createJournal({
     ...voucherBody,
     kind: 'opening_balance',
+    // The server tells one old bill from a total by its reference.
+    reference: values.subject === 'party' && values.scope === 'bill' ? voucherBody.reference : '',
     lines: [
       buildJournalLine({id, side, amount, ...subject}),
       buildJournalLine({account: 'opening_balance', side: getOppositeSide(side), amount}),
@@ -80,17 +84,24 @@ const OpeningBalanceFormScreen = ({route}) => {
     successMessage: 'Opening balance saved',
   });
   const {control, setValue} = editor.form;
-  const [subject, partyId, accountCode] = useWatch({
+  const [subject, scope, partyId, accountCode] = useWatch({
     control,
-    name: ['subject', 'party_id', 'account'],
+    name: ['subject', 'scope', 'party_id', 'account'],
   });
   const isParty = subject === 'party';
   const enteredBalance = useSelector(state =>
     selectOpeningBalance(state, isParty ? partyId : accountCode),
   );
-  const hasOpeningDocuments = useSelector(selectOpeningDocuments).some(
+  const isOldBill = isParty && scope === 'bill';
+  const importedDocuments = useSelector(selectOpeningDocuments).filter(
     document => isParty && document.party_id === partyId,
   );
+  const isCountedTwice = !isOldBill && importedDocuments.length > 0;
+
+  const validateBillNumber = text =>
+    importedDocuments.some(({number}) => number.toUpperCase() === text.trim().toUpperCase())
+      ? 'This bill is imported already.'
+      : undefined;
 
   return (
     <FormScreen
@@ -104,7 +115,6 @@ const OpeningBalanceFormScreen = ({route}) => {
           name="party_id"
           type="customer"
           label="Party"
-          validate={() => (hasOpeningDocuments ? 'This balance would count twice.' : undefined)}
           onChange={party => setValue('side', getPartySide(party))}
           isRequired
         />
@@ -117,6 +127,18 @@ const OpeningBalanceFormScreen = ({route}) => {
           onChange={account => setValue('side', getAccountSide(account))}
         />
       )}
+      {isParty && (
+        <ChoiceField
+          name="scope"
+          label="The amount is"
+          options={SCOPE_OPTIONS}
+          validate={value =>
+            value === 'total' && importedDocuments.length > 0
+              ? 'This balance would count twice.'
+              : undefined
+          }
+        />
+      )}
       {!enteredBalance.eq(0) && (
         <Notice
           tone="warning"
@@ -124,11 +146,11 @@ const OpeningBalanceFormScreen = ({route}) => {
           message={`${formatBalance(enteredBalance)} is entered already, and this adds to it. To correct that entry, reverse it under Journals.`}
         />
       )}
-      {hasOpeningDocuments && (
+      {isCountedTwice && (
         <Notice
           tone="warning"
           icon="alert-outline"
-          message="This party's unpaid invoices or bills are imported already. Import a missing one too, or add it as a journal against Opening balances."
+          message="This party's unpaid invoices or bills are imported already. Add a missing one as one unpaid bill."
         />
       )}
       <ChoiceField
@@ -143,7 +165,14 @@ const OpeningBalanceFormScreen = ({route}) => {
       </Columns>
       {isParty && (
         <Columns>
-          <TextField name="reference" label="Old bill number" />
+          {isOldBill && (
+            <TextField
+              name="reference"
+              label="Old bill number"
+              validate={validateBillNumber}
+              isRequired
+            />
+          )}
           <DateField name="due_date" label="Due date" placeholder="Same day" />
         </Columns>
       )}

@@ -1,5 +1,5 @@
 import {useFormContext, useWatch} from 'react-hook-form';
-import {useSelector, useStore} from 'react-redux';
+import {shallowEqual, useSelector, useStore} from 'react-redux';
 import Columns from '../../../../components/Columns';
 import ChoiceField from '../../../../components/forms/ChoiceField';
 import CollapsibleSection from '../../../../components/forms/CollapsibleSection';
@@ -22,6 +22,7 @@ import AllocationFields from './AllocationFields';
 import {
   buildPaymentOperation,
   buildPaymentValues,
+  findAdvanceTdsSection,
   listPaymentTargets,
   toPaymentAmounts,
 } from './paymentFormValues';
@@ -73,6 +74,10 @@ const PaymentFormScreen = ({route}) => {
   const targets = listPaymentTargets(openAmounts, values.direction);
   const outstanding = sumDecimals(targets.map(target => target.outstanding));
   const isReceipt = values.direction === 'in';
+  const amounts = useSelector(state => toPaymentAmounts(getBaseState(state), values), shallowEqual);
+  const advanceTdsSection = useSelector(state =>
+    findAdvanceTdsSection(getBaseState(state), values),
+  );
 
   const clearAllocations = () => editor.form.setValue('allocations', []);
 
@@ -100,6 +105,14 @@ const PaymentFormScreen = ({route}) => {
         <DecimalField name="amount" label="Amount" format="money" isPositive isRequired />
         <PostingDateField />
       </Columns>
+      {advanceTdsSection && (
+        <DecimalField
+          name="tds"
+          label="TDS on the advance"
+          format="money"
+          hint={`${advanceTdsSection} applies to advances too. Enter what you held back, on top of the amount paid. Their bill then bears only the rest.`}
+        />
+      )}
       <ModeAndAccountFields isReceipt={isReceipt} />
       <TextField name="reference" label="Cheque or UTR number" autoCapitalize="characters" />
       <CollapsibleSection
@@ -114,7 +127,7 @@ const PaymentFormScreen = ({route}) => {
       {values.party_id && (
         <AllocationFields
           targets={targets}
-          availableAmount={getGrossAmount(toPaymentAmounts(values))}
+          availableAmount={getGrossAmount(amounts)}
           allowsAdvance
         />
       )}

@@ -3,7 +3,7 @@ import {selectOpenAmount, selectPartyOpenAmounts} from '../../../../redux/select
 import {selectParty} from '../../../../redux/selectors/parties';
 import {toFieldText, toRequestDecimal} from '../../../../utils/decimal';
 import {planAllocations} from '../../../../utils/openAmounts';
-import {PAYMENT_DIRECTIONS, getGrossAmount} from '../../../../utils/payments';
+import {PAYMENT_DIRECTIONS, getGrossAmount, sumAllocations} from '../../../../utils/payments';
 
 /** `targetId` is the invoice, bill or expense that the payment is recorded from. */
 export const buildPaymentValues = (state, targetId) => {
@@ -32,19 +32,33 @@ export const buildPaymentValues = (state, targetId) => {
     : values;
 };
 
-/** Only a customer withholds TDS from a payment. */
-export const toPaymentAmounts = ({direction, amount, tds, discount}) => ({
-  amount: toRequestDecimal(amount) ?? '0',
-  tds: (direction === 'in' ? toRequestDecimal(tds) : null) ?? '0',
-  discount: toRequestDecimal(discount) ?? '0',
-});
-
 export const listPaymentTargets = (openAmounts, direction) =>
   openAmounts.filter(openAmount => openAmount.sign === PAYMENT_DIRECTIONS[direction].sign);
 
+/** Returns the supplier's TDS section if part of the payment stays on account. */
+export const findAdvanceTdsSection = (state, values) => {
+  const {party_id, direction, amount, discount} = values;
+  const paidAmount = getGrossAmount({amount, discount, tds: ''});
+  const targets = listPaymentTargets(selectPartyOpenAmounts(state, party_id), direction);
+  const isAdvance =
+    direction === 'out' &&
+    paidAmount.gt(sumAllocations(planAllocations(paidAmount, targets, values)));
+  return isAdvance ? selectParty(state, party_id)?.tds_section : null;
+};
+
+/** A supplier's bills bear their own TDS, so money out has it only on an advance. */
+export const toPaymentAmounts = (state, values) => {
+  const hasTds = values.direction === 'in' || findAdvanceTdsSection(state, values);
+  return {
+    amount: toRequestDecimal(values.amount) ?? '0',
+    tds: (hasTds ? toRequestDecimal(values.tds) : null) ?? '0',
+    discount: toRequestDecimal(values.discount) ?? '0',
+  };
+};
+
 export const buildPaymentOperation = (state, values, voucherBody) => {
   const {party_id, direction, mode, account} = values;
-  const amounts = toPaymentAmounts(values);
+  const amounts = toPaymentAmounts(state, values);
   const targets = listPaymentTargets(selectPartyOpenAmounts(state, party_id), direction);
   return createPayment(
     {
