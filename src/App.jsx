@@ -1,7 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {StatusBar} from 'react-native';
+import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import ConfirmProvider from './components/ConfirmProvider';
@@ -16,6 +16,9 @@ const NAVIGATION_THEME = {
   ...DefaultTheme,
   colors: {...DefaultTheme.colors, background: colors.page},
 };
+
+// Each screen applies the top and bottom insets itself, to draw behind the system bars.
+const SIDE_EDGES = ['left', 'right'];
 
 // Android remounts the root in the same JavaScript runtime when it recreates the activity. A second
 // store would run a second sync engine on the same storage.
@@ -34,9 +37,11 @@ const App = ({adapters, defaultServerUrl}) => {
             <StatusBar barStyle="light-content" />
             <PersistGate persistor={persistor}>
               <ConfirmProvider>
-                <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME}>
-                  <RootNavigator />
-                </NavigationContainer>
+                <SafeAreaView edges={SIDE_EDGES} style={styles.content}>
+                  <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME}>
+                    <RootNavigator />
+                  </NavigationContainer>
+                </SafeAreaView>
               </ConfirmProvider>
             </PersistGate>
             <ToastHost />
@@ -46,5 +51,9 @@ const App = ({adapters, defaultServerUrl}) => {
     </AdaptersContext>
   );
 };
+
+const styles = StyleSheet.create({
+  content: {flex: 1},
+});
 
 export default App;

@@ -1,64 +1,25 @@
-import '../dev/testing/mockNativeModules';
+import {
+  connectToServer,
+  pressLabel,
+  pressText,
+  renderRoot,
+  signIn,
+  signOut,
+  startCompanyServer,
+} from '../dev/testing/nativeApp';
+import notifee from '@notifee/react-native';
 import NetInfo from '@react-native-community/netinfo';
-import {act, configure, fireEvent, render, screen} from '@testing-library/react-native';
-import {AppRegistry, Modal} from 'react-native';
-import {BRANCH, COMPANY, ITEM, STORE} from '../dev/testing/documentState';
-import {COMPANY_ID, startStandInServer} from '../dev/testing/startStandInServer';
-import {MENUS, SCREENS} from './routes/modules';
-
-jest.spyOn(AppRegistry, 'registerComponent');
-require('../index');
-
-const [, getRootComponent] = AppRegistry.registerComponent.mock.lastCall;
-const Root = getRootComponent();
-
-// React Native loads its components on first use, so a cold transform cache slows the first test.
-jest.setTimeout(180_000);
-configure({asyncUtilTimeout: 20_000});
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
+import {ITEM} from '../dev/testing/documentState';
+import {COMPANY_ID} from '../dev/testing/startStandInServer';
+import {navigationRef} from './routes/navigationRef';
 
 let server;
 
-// The handler's promise is not awaited, because it can wait for the answer to a dialog.
-const pressLastElement = elements =>
-  act(async () => {
-    fireEvent.press(elements.at(-1));
-  });
-
-const pressText = async text => pressLastElement(await screen.findAllByText(text));
-
-const pressLabel = async label => pressLastElement(await screen.findAllByLabelText(label));
-
-const fillField = async (label, text) => {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-};
-
-const connectToServer = async () => {
-  await fillField('Server address', server.url);
-  await pressLabel('Connect');
-  await pressLabel('Continue');
-  await screen.findByLabelText('Phone or e-mail');
-};
-
-const signIn = async () => {
-  await fillField('Phone or e-mail', 'owner@dhuri.test');
-  await fillField('Password', 'test-password');
-  await pressLabel('Sign in');
-  await screen.findByLabelText('Sync status: Synced');
-};
-
-const signOut = async () => {
-  await pressText('More');
-  await pressText('My account');
-  await pressText('Sign out');
-  await screen.findByText('Sign out?');
-  await pressLabel('Sign out');
-  await screen.findByLabelText('Phone or e-mail');
-};
-
 const remountRoot = () => {
   screen.unmount();
-  render(<Root />);
+  renderRoot();
 };
 
 const openItem = async () => {
@@ -67,29 +28,20 @@ const openItem = async () => {
 };
 
 beforeAll(async () => {
-  server = await startStandInServer();
-  server.permissions = [...SCREENS, ...Object.values(MENUS).flat()].flatMap(
-    entry => entry.permissions ?? [],
-  );
-  server.recordsByEntity = {
-    companies: [{...COMPANY, id: COMPANY_ID, valuation: 'fifo'}],
-    branches: [BRANCH],
-    locations: [STORE],
-    items: [{...ITEM, sku: 'BO-6204'}],
-  };
-  render(<Root />);
-  await connectToServer();
+  server = await startCompanyServer();
+  renderRoot();
+  await connectToServer(server.url);
   screen.unmount();
 });
 
 beforeEach(async () => {
-  render(<Root />);
+  renderRoot();
   await signIn();
 });
 
 // Signing out stops the sync engine, which outlives the rendered tree.
 afterEach(async () => {
-  render(<Root />);
+  renderRoot();
   await signOut();
   screen.unmount();
 });
@@ -124,4 +76,25 @@ test('on iOS a sheet that replaces another is presented in a later commit', asyn
     visible: false,
   });
   expect(await screen.findByLabelText('Barcode or SKU')).toBeOnTheScreen();
+});
+
+test('a notification that launched the app opens its record', async () => {
+  const data = {companyId: COMPANY_ID, refType: 'item', refId: ITEM.id};
+  jest
+    .spyOn(notifee, 'getInitialNotification')
+    .mockResolvedValueOnce({notification: {id: '1', data}});
+
+  remountRoot();
+
+  expect(await screen.findByLabelText('Move stock')).toBeOnTheScreen();
+});
+
+test('a sheet does not cover a screen that is pushed while it is open', async () => {
+  await pressText('Scan');
+  await pressLabel('Choose from the list');
+  await screen.findByText('Choose an item');
+
+  await act(async () => navigationRef.navigate('ItemDetail', {itemId: ITEM.id}));
+
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });

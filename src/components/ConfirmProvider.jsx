@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useImperativeHandle, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ConfirmContext} from '../hooks/useConfirm';
 import {colors, radii, spacing} from '../theme';
@@ -7,14 +7,16 @@ import Columns from './Columns';
 import OverlayModal, {waitForModalDismissal} from './OverlayModal';
 import Text from './Text';
 
-/** Shows the dialog of `useConfirm`. */
-const ConfirmProvider = ({children}) => {
+/** Shows the dialog of `useConfirm`. Its parent can ask through `ref.current.confirm`. */
+const ConfirmProvider = ({ref, children}) => {
   const [question, setQuestion] = useState(null);
 
   const confirm = useCallback(
     options => new Promise(resolve => setQuestion({...options, resolve})),
     [],
   );
+
+  useImperativeHandle(ref, () => ({confirm}), [confirm]);
 
   const handleAnswer = async isConfirmed => {
     setQuestion(null);

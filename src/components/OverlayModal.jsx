@@ -6,6 +6,8 @@ import {Animated, Modal, Platform, StyleSheet} from 'react-native';
 // follows a dismissal waits this long.
 const IOS_DISMISSAL_DELAY_MS = 50;
 const FADE_DURATION_MS = 150;
+// The default is portrait only, also on an iPad. Info.plist still limits an iPhone to portrait.
+const ALL_ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
 /** Await it between closing a modal and opening a system picker or closing the modal below. */
 export const waitForModalDismissal = async () => {
@@ -31,7 +33,13 @@ const IosModal = ({children, ...props}) => {
     }).start();
 
   return (
-    <Modal transparent animationType="none" visible={isVisible} onShow={handleShow} {...props}>
+    <Modal
+      transparent
+      animationType="none"
+      supportedOrientations={ALL_ORIENTATIONS}
+      visible={isVisible}
+      onShow={handleShow}
+      {...props}>
       <Animated.View style={[StyleSheet.absoluteFill, {opacity}]}>{children}</Animated.View>
     </Modal>
   );

@@ -36,7 +36,11 @@ const ReasonSheet = ({
   );
 
   return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
+    <Sheet
+      title={title}
+      footer={footer}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}>
       {message ? <Text color="secondaryText">{message}</Text> : null}
       <Form form={form}>
         <TextField

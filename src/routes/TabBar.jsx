@@ -9,7 +9,7 @@ import {colors, radii, spacing} from '../theme';
 const TabBar = ({state, descriptors, navigation, insets}) => {
   const {isTablet} = useBreakpoint();
   const layout = isTablet
-    ? [styles.rail, {paddingLeft: insets.left, paddingTop: insets.top + spacing.xl}]
+    ? [styles.rail, {paddingTop: insets.top + spacing.xl}]
     : [styles.bar, {paddingBottom: insets.bottom}];
 
   return (

@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {Dropdown} from 'react-native-element-dropdown';
 import {colors, radii, sizes, surfaces, typography} from '../../theme';
 import ChosenValueFrame from './ChosenValueFrame';
@@ -65,7 +65,8 @@ const SearchSelectField = ({
 
 const styles = StyleSheet.create({
   trigger: {height: '100%', opacity: 0},
-  list: {...surfaces.card, minWidth: 170, overflow: 'hidden'},
+  // The library adds Android's status bar height, which an edge-to-edge window already includes.
+  list: {...surfaces.card, minWidth: 170, overflow: 'hidden', bottom: StatusBar.currentHeight},
   search: {
     ...typography.body,
     borderColor: colors.border,

@@ -26,6 +26,7 @@ const ChallanValueSheet = ({card, lines, onClose}) => {
     <Sheet
       title="Value of the goods"
       footer={<Button label="Save value" onPress={handleSave} />}
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}>
       <Text color="secondaryText">Enter the value of the whole quantity, without GST.</Text>
       <Form form={form}>

@@ -54,6 +54,7 @@ const CountSheet = ({order, operation, isFinishing, onSave, onClose}) => {
       footer={
         <Button label={isFinishing ? 'Finish operation' : 'Save count'} onPress={handleSave} />
       }
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}>
       <Text color="secondaryText">{`Enter what was made since the last count. ${remainder}.`}</Text>
       <Form form={form}>

@@ -30,6 +30,7 @@ const PauseSheet = ({operation, onSave, onClose}) => {
     <Sheet
       title={`Why pause ${operation.process}?`}
       footer={<Button label="Pause" onPress={form.handleSubmit(handleReason)} />}
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}>
       <Grid>
         {COMMON_REASONS.map(({label, icon}) => (

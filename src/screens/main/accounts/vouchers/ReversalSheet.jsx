@@ -35,6 +35,7 @@ const ReversalSheet = ({
   return (
     <Sheet
       title="Reverse this entry?"
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={<Button variant="danger" label="Reverse" onPress={handleConfirm} />}>
       <Text color="secondaryText">{message}</Text>

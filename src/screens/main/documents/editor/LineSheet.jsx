@@ -79,7 +79,11 @@ const LineSheet = ({preview, input, onSave, onRemove, onClose}) => {
   );
 
   return (
-    <Sheet title={item?.name ?? 'Charge'} footer={footer} onClose={onClose}>
+    <Sheet
+      title={item?.name ?? 'Charge'}
+      footer={footer}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}>
       <Form form={form}>
         {item ? (
           <QuantityStepper

@@ -50,7 +50,11 @@ const ScanLineSheet = ({draft, item, line, locationId, purpose, onSave, onRemove
   );
 
   return (
-    <Sheet title={item.name} footer={footer} onClose={onClose}>
+    <Sheet
+      title={item.name}
+      footer={footer}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}>
       <Form form={form}>
         <ItemQuantityFields
           item={item}
