@@ -4,10 +4,19 @@ import {navigationRef} from '../../src/routes/navigationRef';
 import {browserAdapters} from './adapters';
 import {sharedFiles} from './adapters/files';
 import {notificationCenter} from './adapters/notifications';
+import {describeRoutes} from './describeRoutes';
+import {setFontScale} from './fontScale';
 import './preview.css';
 
 // End-to-end tests and screenshots reach these through the page.
-window.dhuriPreview = {navigationRef, notificationCenter, sharedFiles};
+window.dhuriPreview = {
+  describeRoutes,
+  navigationRef,
+  notificationCenter,
+  setFontScale,
+  sharedFiles,
+  storage: browserAdapters.storage,
+};
 
 // A test sets `window.dhuriServerUrl` to '' to start as a release build does.
 const defaultServerUrl = window.dhuriServerUrl ?? import.meta.env.VITE_API_URL;

@@ -16,17 +16,12 @@ const SALES_ACCOUNTS = ['sales', 'job_work_income'];
 
 /** Builds the Redux state of a first sync. Home rounds to lakhs, so paise come from its selectors. */
 const fetchSyncedState = async api => {
-  const state = {entities: {}, pendingOps: [], sync: {}};
-  let page = {has_more: true};
-  while (page.has_more) {
-    page = await api.get(page.cursor ? `/sync?since=${encodeURIComponent(page.cursor)}` : '/sync');
-    state.sync.access ??= page.access;
-    for (const [entity, records] of Object.entries(page.changes)) {
-      state.entities[entity] ??= new Map();
-      records.forEach(record => state.entities[entity].set(record.id, record));
-    }
-  }
-  return state;
+  const {records, access} = await api.pullRecords();
+  const tables = Object.entries(records).map(([entity, rows]) => [
+    entity,
+    new Map(rows.map(row => [row.id, row])),
+  ]);
+  return {entities: Object.fromEntries(tables), pendingOps: [], sync: {access}};
 };
 
 const fetchLedgerEntries = async (api, cursor = '') => {

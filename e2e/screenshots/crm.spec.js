@@ -8,7 +8,7 @@ test('leads and follow-ups', async ({app, page, signInToDemo, captureScreen}) =>
   await app.pressRow('Leads by stage');
   await captureScreen('crm-board', 'Chambal Trolleys');
   await dragLeadOver(app, 'Chambal Trolleys', app.getText('Lost'));
-  await captureScreen('crm-board-drag', 'Drop it on a stage');
+  await captureScreen('crm-board-drag', 'Drop it on a stage', /phone-390/);
   await page.mouse.up();
   await captureScreen('crm-board-lost', 'Mark as lost');
   await app.pressButton('Close');

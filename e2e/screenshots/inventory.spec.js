@@ -26,9 +26,7 @@ test('item', async ({app, signInToDemo, captureScreen}) => {
   await app.pressButton('Move stock');
   await captureScreen('inventory-stock-entry', 'Stock out');
   await app.pressButton('Back');
-  // On a tablet, the tab's own menu comes first.
-  await app.topLayer.getByRole('button', {name: 'More actions'}).last().click();
-  await app.pressRow('Edit item');
+  await app.pressMenuAction('Edit item');
   await captureScreen('inventory-item-form', 'Edit item');
 });
 

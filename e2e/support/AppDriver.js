@@ -21,9 +21,22 @@ class AppDriver {
     await this.expectSyncStatus('Synced');
   }
 
+  /** Leaves the device as after a new installation. */
+  clearAppData() {
+    return this.page.evaluate(() => {
+      localStorage.clear();
+      return window.dhuriPreview.storage.clear();
+    });
+  }
+
   /** A string matches the whole text, and a RegExp any part. */
   getText(text) {
     return this.topLayer.getByText(text, {exact: true}).filter({visible: true}).first();
+  }
+
+  /** Does not wait. */
+  isTextVisible(text) {
+    return this.getText(text).isVisible();
   }
 
   getButton(name) {

@@ -77,6 +77,19 @@ class CompanyApi {
     return (await this.get(path)).items;
   }
 
+  /** Resolves to what a first sync downloads: `{records, access}`, with the records by entity. */
+  async pullRecords() {
+    const pages = [await this.get('/sync')];
+    while (pages.at(-1).has_more) {
+      pages.push(await this.get(`/sync?since=${encodeURIComponent(pages.at(-1).cursor)}`));
+    }
+    const records = {};
+    for (const [entity, rows] of pages.flatMap(page => Object.entries(page.changes))) {
+      (records[entity] ??= []).push(...rows);
+    }
+    return {records, access: pages[0].access};
+  }
+
   createItem(overrides) {
     const sku = randomUUID().slice(0, 8);
     return this.post('/items', {

@@ -1,11 +1,25 @@
-const path = require('node:path');
 const playwright = require('@playwright/test');
 const {users} = require('../../dev/logins.json');
 const {AppDriver} = require('./AppDriver');
 const {CompanyApi} = require('./CompanyApi');
-const {ROOT_DIRECTORY} = require('./config');
+const {ScreenInspector} = require('./screens/ScreenInspector');
+const {ScreenRecorder} = require('./screens/ScreenRecorder');
 
 const {expect} = playwright;
+
+/** Provides a device. The test fails if its app throws, or logs an error or a warning. */
+const provideApp = async (page, provide) => {
+  const messages = [];
+  page.on('pageerror', error => messages.push(error.stack));
+  page.on('console', message => {
+    const isFromApp = !message.text().startsWith('Failed to load resource');
+    if (isFromApp && ['error', 'warning'].includes(message.type())) {
+      messages.push(message.text());
+    }
+  });
+  await provide(new AppDriver(page));
+  expect(messages).toEqual([]);
+};
 
 const test = playwright.test.extend({
   companyOverrides: [{}, {option: true}],
@@ -14,22 +28,11 @@ const test = playwright.test.extend({
   owner: async ({companyOverrides}, provide) =>
     provide(await CompanyApi.createCompany(companyOverrides)),
 
-  /** A device. The test fails if the app throws or logs an error. */
-  app: async ({page}, provide) => {
-    const errors = [];
-    page.on('pageerror', error => errors.push(error.stack));
-    page.on('console', message => {
-      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
-        errors.push(message.text());
-      }
-    });
-    await provide(new AppDriver(page));
-    expect(errors).toEqual([]);
-  },
+  app: ({page}, provide) => provideApp(page, provide),
 
   secondApp: async ({browser}, provide) => {
     const context = await browser.newContext();
-    await provide(new AppDriver(await context.newPage()));
+    await provideApp(await context.newPage(), provide);
     await context.close();
   },
 
@@ -41,21 +44,20 @@ const test = playwright.test.extend({
       return CompanyApi.signIn(email);
     }),
 
-  /** Waits for `expectedText`, then writes out/screenshots/<project>/<name>.png. */
-  captureScreen: ({app, page}, provide, testInfo) =>
-    provide(async (name, expectedText) => {
+  inspector: ({app}, provide) => provide(new ScreenInspector(app)),
+
+  /** The test fails if a screen that this captures has an accessibility or layout defect. */
+  recorder: async ({page, inspector}, provide) => {
+    const recorder = new ScreenRecorder(page, inspector);
+    await provide(recorder);
+    expect(recorder.defects).toEqual([]);
+  },
+
+  /** Waits for `expectedText`, then writes out/screenshots/<display>/flows/<name>.png. */
+  captureScreen: ({app, recorder}, provide) =>
+    provide(async (name, expectedText, displayPattern) => {
       await expect(app.getText(expectedText)).toBeVisible();
-      const screenshotPath = path.join(
-        ROOT_DIRECTORY,
-        'out/screenshots',
-        testInfo.project.name,
-        `${name}.png`,
-      );
-      await page.screenshot({
-        path: screenshotPath,
-        animations: 'disabled',
-        style: '[data-testid=toastAnimatedContainer] {display: none}',
-      });
+      await recorder.captureDisplays(`flows/${name}`, displayPattern);
     }),
 });
 

@@ -24,6 +24,7 @@ const LABEL_PROPS = {
   fontSize: 11,
 };
 const MAX_LABEL_LENGTH = 10;
+const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 const shortenLabel = label =>
   label.length > MAX_LABEL_LENGTH ? `${label.slice(0, MAX_LABEL_LENGTH - 1)}…` : label;
@@ -69,15 +70,37 @@ const AxisChart = ({chart, getOpener}) => {
   const hasLabel = index =>
     (points.length - 1 - index) % labelInterval === Math.floor(labelInterval / 2);
 
+  const selectedPoint = points[selectedIndex];
+  const selectedValues = selectedPoint.values.map(value => formatValue(value, type));
+
+  const selectPoint = index => setTouchedIndex(Math.max(index, 0));
+  const handleTouch = ({nativeEvent}) =>
+    selectPoint(Math.floor((nativeEvent.locationX - axisWidth) / slotWidth));
+  const handleAdjust = ({nativeEvent}) =>
+    selectPoint(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));
+
+  // A point is narrower than a finger, so the whole plot is one control that follows the touch.
   return (
     <>
-      <View style={styles.plot} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <View
+        accessible
+        role="slider"
+        aria-label={series.join(', ')}
+        aria-valuemin={0}
+        aria-valuemax={points.length - 1}
+        aria-valuenow={selectedIndex}
+        aria-valuetext={`${selectedPoint.label}: ${selectedValues.join(', ')}`}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={handleAdjust}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={handleTouch}
+        onResponderMove={handleTouch}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        style={styles.plot}>
         <View style={[StyleSheet.absoluteFill, styles.slots, {left: axisWidth}]}>
-          {points.map((point, index) => (
-            <Touchable
+          {points.map((_, index) => (
+            <View
               key={index}
-              aria-label={`${point.label}: ${point.values.map(value => formatValue(value, type)).join(', ')}`}
-              onPress={() => setTouchedIndex(index)}
               style={[styles.slot, index === selectedIndex && styles.selectedSlot]}
             />
           ))}
@@ -123,11 +146,7 @@ const AxisChart = ({chart, getOpener}) => {
           </View>
         )}
       </View>
-      <PointReadout
-        chart={chart}
-        point={points[selectedIndex]}
-        onPress={getOpener?.(points[selectedIndex])}
-      />
+      <PointReadout chart={chart} point={selectedPoint} onPress={getOpener?.(selectedPoint)} />
     </>
   );
 };
@@ -135,7 +154,7 @@ const AxisChart = ({chart, getOpener}) => {
 const styles = StyleSheet.create({
   plot: {height: CHART_HEIGHT},
   drawing: {pointerEvents: 'none', position: 'absolute'},
-  slots: {flexDirection: 'row'},
+  slots: {flexDirection: 'row', pointerEvents: 'none'},
   slot: {borderRadius: spacing.sm, flex: 1},
   selectedSlot: {backgroundColor: colors.page},
   readout: {

@@ -1,4 +1,4 @@
-import {StyleSheet, Switch, View} from 'react-native';
+import {Pressable, StyleSheet, Switch, View} from 'react-native';
 import {chartColors, colors, sizes, spacing} from '../../theme';
 import Stack from '../Stack';
 import Text from '../Text';
@@ -17,7 +17,11 @@ const SwitchField = ({name, label, hint, validate, onChange}) => {
 
   return (
     <View>
-      <Stack isRow style={styles.row}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => handleChange(!field.value)}
+        style={styles.row}>
         <Stack isFlexible gap="none">
           <Text variant="strong" aria-hidden>
             {label}
@@ -30,16 +34,21 @@ const SwitchField = ({name, label, hint, validate, onChange}) => {
           onValueChange={handleChange}
           trackColor={TRACK_COLORS}
           thumbColor={colors.card}
-          hitSlop={spacing.md}
         />
-      </Stack>
+      </Pressable>
       <FieldMessage error={field.error} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs},
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
+  },
 });
 
 export default SwitchField;
