@@ -21,6 +21,14 @@ const createSentCard = async (owner, item, qty, header) => {
   return owner.post(`/job-cards/${card.id}/record-material`, {lines, ...header});
 };
 
+const createFlangeBom = async owner =>
+  owner.post('/boms', {
+    item_id: (await owner.createItem({name: 'Flange'})).id,
+    output_qty: 1,
+    lines: [{item_id: (await createCasting(owner)).id, qty: 1}],
+    operations: [{process: 'Boring', subcontractor_id: (await createJobWorker(owner)).id, rate: 4}],
+  });
+
 const enterCard = async (app, partyLabel, partyName, process, rate) => {
   await app.pressField(partyLabel);
   await app.pressRow(partyName);
@@ -154,15 +162,26 @@ test('Home warns of the one-year limit, and cancelling recovers the material', a
   await expect.poll(() => owner.getStockQty(casting)).toBe(1000);
 });
 
-test("a work order's card, entered offline, adds its cost to the output", async ({app, owner}) => {
-  const casting = await createCasting(owner);
-  const flange = await owner.createItem({name: 'Flange'});
-  const bom = await owner.post('/boms', {
-    item_id: flange.id,
-    output_qty: 1,
-    lines: [{item_id: casting.id, qty: 1}],
-    operations: [{process: 'Boring', subcontractor_id: (await createJobWorker(owner)).id, rate: 4}],
+test('cancelling a work order cancels the card that its release created', async ({app, owner}) => {
+  const order = await owner.post('/work-orders', {
+    bom_id: (await createFlangeBom(owner)).id,
+    qty: 10,
   });
+  await app.signIn(owner.email);
+  await app.openScreen('WorkOrderDetail', {workOrderId: order.id});
+
+  await app.pressButton('Release to the shop floor');
+  await expect(app.getText('Job cards')).toBeVisible();
+  await app.pressMenuAction('Cancel work order');
+  await app.fillField('Reason', 'Order withdrawn');
+  await app.pressButton('Cancel work order');
+
+  await pollRecords(owner, '/work-orders').toMatchObject([{status: 'cancelled'}]);
+  expect(await owner.listRecords('/job-cards')).toMatchObject([{status: 'cancelled'}]);
+});
+
+test("a work order's card, entered offline, adds its cost to the output", async ({app, owner}) => {
+  const bom = await createFlangeBom(owner);
   await app.signIn(owner.email);
   await app.setOffline(true);
   await app.openScreen('WorkOrderForm', {initialValues: {bom_id: bom.id}});
@@ -170,13 +189,14 @@ test("a work order's card, entered offline, adds its cost to the output", async 
   await app.pressButton('Save work order');
   await app.pressButton('Release to the shop floor');
 
-  await app.pressRow('New job card');
+  await app.pressRow('Boring · Pending');
+  await app.pressMenuAction('Edit job card');
   await app.fillField('Rate per unit', '5');
   await app.pressButton('Save job card');
   await app.pressButton('Send material');
-  await enterMaterial(app, 'Casting', '10');
+  await app.pressButton('Save challan');
   await app.pressButton('Record return');
-  await enterReturn(app, {Accepted: '10', 'Material used': '10'});
+  await enterReturn(app, {Accepted: '10'});
   await expect(app.getText('Job card completed')).toBeVisible();
   await app.pressButton('Back');
   await app.pressButton('Record output');
@@ -223,7 +243,7 @@ test('a wrong return is reversed, which reopens its card', async ({app, owner}) 
   await expect(app.getLabelledValue('With them')).toContainText('100 pcs');
 });
 
-test('a store keeper cannot share a challan without its value', async ({app, owner}) => {
+test('a store keeper cannot share a challan that shows the cost', async ({app, owner}) => {
   const card = await createSentCard(owner, await createCasting(owner), 100);
   await app.signIn((await owner.addUser('store_keeper')).email);
   await app.openScreen('JobCardDetail', {jobCardId: card.id});

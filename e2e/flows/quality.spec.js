@@ -150,3 +150,24 @@ test('reworked rejects are transferred back to the store', async ({app, owner}) 
 
   await expect.poll(() => owner.getStockQty(shaft)).toBe(9);
 });
+
+test('a synced inspection is corrected, starting from its checks', async ({app, owner}) => {
+  const {order, shaft} = await createWaitingOrder(owner);
+  await owner.post('/qc-inspections', {
+    ref_type: 'work_order',
+    ref_id: order.id,
+    params: [{name: 'Runout', max_value: '0.05', measured_value: '0.08'}],
+    accepted_qty: 10,
+  });
+  await openQcSection(app, owner);
+
+  await app.pressRow('Deviation');
+  await app.pressMenuAction('Correct inspection');
+  await app.fillField('Reason', 'Rejects left out');
+  await app.pressButton('Reverse and enter again');
+  await expect(app.getField('Measured Runout')).toHaveValue('0.08');
+  await app.fillField('Rejected', '2');
+  await app.pressButton('Save inspection');
+
+  await expect.poll(() => owner.getStockQty(shaft)).toBe(8);
+});

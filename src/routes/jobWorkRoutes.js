@@ -1,6 +1,8 @@
 import {selectJobCardByScannedCode} from '../redux/selectors/jobCards';
 import AtJobWorkersCard from '../screens/main/jobWork/AtJobWorkersCard';
 import BilledJobCardsSection from '../screens/main/jobWork/BilledJobCardsSection';
+import ChallanEwayBillScreen from '../screens/main/jobWork/ChallanEwayBillScreen';
+import ChallanReferencesScreen from '../screens/main/jobWork/ChallanReferencesScreen';
 import Itc04Screen from '../screens/main/jobWork/Itc04Screen';
 import JobBillScreen from '../screens/main/jobWork/JobBillScreen';
 import JobCardDetailScreen from '../screens/main/jobWork/JobCardDetailScreen';
@@ -14,16 +16,22 @@ import PartyJobWorkSection from '../screens/main/jobWork/PartyJobWorkSection';
 import ProcessRateFormScreen from '../screens/main/jobWork/ProcessRateFormScreen';
 import ReturnLimitFormScreen from '../screens/main/jobWork/ReturnLimitFormScreen';
 import ReturnLimitListScreen from '../screens/main/jobWork/ReturnLimitListScreen';
-import {selectJobWorkAttentionRows} from '../screens/main/jobWork/attentionRows';
+import {
+  selectDispatchAttentionRows,
+  selectJobWorkAttentionRows,
+} from '../screens/main/jobWork/attentionRows';
 
 const VIEW = ['job_card.view'];
 const CREATE = ['job_card.create'];
 const MOVE = ['job_card.move'];
 const FILE_RETURN = ['itc04.export'];
+const MAKE_EWAY_BILL = [...MOVE, ...FILE_RETURN];
 const MANAGE_LIMITS = ['return_limit.manage'];
 
 export default {
   screens: [
+    {name: 'ChallanEwayBill', component: ChallanEwayBillScreen, permissions: MAKE_EWAY_BILL},
+    {name: 'ChallanReferences', component: ChallanReferencesScreen, permissions: MAKE_EWAY_BILL},
     {name: 'Itc04', component: Itc04Screen, permissions: FILE_RETURN},
     {
       name: 'JobBill',
@@ -70,6 +78,7 @@ export default {
         permissions: [...CREATE, ...MOVE, ...FILE_RETURN],
         order: 35,
       },
+      {selectRows: selectDispatchAttentionRows, permissions: MOVE, order: 36},
     ],
     workOrderSections: [{key: 'jobCards', component: OrderJobCardsSection, permissions: VIEW}],
     documentSections: [{key: 'jobCards', component: BilledJobCardsSection, permissions: VIEW}],

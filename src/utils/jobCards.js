@@ -144,10 +144,19 @@ export const getBillingUnit = card => {
   return uom && otherUnits.length === 0 ? uom : MIXED_UNIT;
 };
 
+/** A user who may not see cost receives a `declared_value` and no `taxable_value`. */
 export const listChallanLines = (card, challan) =>
-  (challan.kind === 'material' ? card.out_lines : card.in_lines).filter(
-    line => line.challan_id === challan.id,
-  );
+  (challan.kind === 'material' ? card.out_lines : card.in_lines)
+    .filter(line => line.challan_id === challan.id)
+    .map(line => ({...line, taxable_value: line.declared_value ?? line.taxable_value}));
+
+/** Returns whether a value on the challan is the company's own cost. */
+export const isValuedAtCost = (card, challan) =>
+  isOutward(card) && listChallanLines(card, challan).some(line => !line.declared_value);
+
+/** A customer makes the e-way bill for what they send, and an onward move has it on the next card. */
+export const canChallanHaveEwayBill = (card, challan) =>
+  challan.is_issued || (isOutward(card) && !challan.linked_card_id);
 
 /** Returns how much of the line's own item travels with the challan, in any condition. */
 export const getMovedQty = line =>

@@ -47,7 +47,10 @@ export const formatLimits = ({min_value, max_value, unit}) => {
 export const getLotQty = inspection =>
   sumDecimals([inspection.accepted_qty, inspection.rejected_qty]);
 
-export const describeInspectionResult = ({accepted_qty, rejected_qty, params}) => {
+export const describeInspectionResult = ({accepted_qty, rejected_qty, params, is_reversed}) => {
+  if (is_reversed) {
+    return {label: 'Reversed', tone: 'neutral'};
+  }
   const hasAcceptedQty = toDecimal(accepted_qty).gt(0);
   if (toDecimal(rejected_qty).gt(0)) {
     return hasAcceptedQty
@@ -66,7 +69,9 @@ export const listInspectableLines = document =>
     ? document.lines.filter(line => line.item_id && !line.is_service)
     : [];
 
-export const getUninspectedLineQty = (line, inspections) =>
-  toDecimal(line.base_qty).minus(
-    sumDecimals(inspections.filter(({ref_line_id}) => ref_line_id === line.id).map(getLotQty)),
+export const getUninspectedLineQty = (line, inspections) => {
+  const lineInspections = inspections.filter(
+    ({ref_line_id, is_reversed}) => ref_line_id === line.id && !is_reversed,
   );
+  return toDecimal(line.base_qty).minus(sumDecimals(lineInspections.map(getLotQty)));
+};

@@ -1,5 +1,6 @@
+import {scaleBomQty} from './boms';
 import {formatDate, getBusinessDate} from './dates';
-import {ZERO, clampToZero, sumDecimals, toDecimal} from './decimal';
+import {ZERO, clampToZero, findMinimum, sumDecimals, toDecimal} from './decimal';
 import {PENDING_NUMBER} from './documents';
 import {formatNumber, formatRate} from './numberFormat';
 import {joinDetails} from './text';
@@ -19,6 +20,9 @@ export const OPERATION_STATUS_BADGES = {
   paused: {label: 'Paused', tone: 'warning'},
   finished: {label: 'Finished', tone: 'info'},
 };
+
+/** A pause with this reason goes on to report the machine's breakdown. */
+export const BREAKDOWN_REASON = 'Breakdown';
 
 export const getStatusBadge = order => ORDER_STATUS_BADGES[order.status];
 
@@ -62,14 +66,27 @@ export const suggestOutputQty = order => {
   return finishedQty.gt(0) && qty.gt(0) && qty.lt(unrecordedQty) ? qty : unrecordedQty;
 };
 
+/** Suggests a lot's rejects: those counted at the operations that no inspection has taken yet. */
+export const suggestRejectedQty = order =>
+  findMinimum(
+    clampToZero(getShopFloorRejectedQty(order).minus(order.rejected_qty)),
+    getUninspectedQty(order),
+  );
+
 /** Returns the quantity of `material` that is in work in progress. */
 export const getHeldQty = material => toDecimal(material.issued_qty).minus(material.consumed_qty);
 
+/** Returns how much of `material` the BOM allows for `outputQty` units. */
+export const getFormulaQty = (order, material, outputQty) =>
+  scaleBomQty(outputQty, material.bom_qty, order.bom_output_qty, material.scrap_pct);
+
 /** Returns what `material` still needs from the store. In QC, that is only for recorded output. */
 export const getUnissuedQty = (order, material) => {
-  const usedQty = sumDecimals([material.consumed_qty, material.pending_qty]);
-  const isUsageFinal = order.status === 'qc' || usedQty.gt(material.required_qty);
-  const neededQty = isUsageFinal ? usedQty : toDecimal(material.required_qty);
+  const remainingQty =
+    order.status === 'qc'
+      ? ZERO
+      : toDecimal(material.required_qty).minus(getFormulaQty(order, material, order.recorded_qty));
+  const neededQty = sumDecimals([material.consumed_qty, material.pending_qty, remainingQty]);
   return isOrderOpen(order) ? clampToZero(neededQty.minus(material.issued_qty)) : ZERO;
 };
 
@@ -110,9 +127,12 @@ export const getShortageBadge = shortQty =>
 export const sumOrderCost = (order, field) =>
   sumDecimals([...order.materials, ...order.operations].map(line => line[field]));
 
-/** Returns why the order cannot close yet, or undefined. */
-export const findOpenJobCardError = order => {
-  const operation = order.operations.find(({open_job_card_count}) => open_job_card_count > 0);
+/** Returns why the order cannot close once `cancelledCards` are cancelled, or undefined. */
+export const findOpenJobCardError = (order, cancelledCards = []) => {
+  const operation = order.operations.find(
+    ({id, open_job_card_count}) =>
+      open_job_card_count > cancelledCards.filter(card => card.operation_id === id).length,
+  );
   return operation && `Complete or cancel the job card for ${operation.process} first.`;
 };
 

@@ -3,6 +3,7 @@ import {
   getUnissuedQty,
   isOrderLate,
   suggestOutputQty,
+  suggestRejectedQty,
   findSubcontractedLotError,
 } from './workOrders';
 
@@ -18,14 +19,24 @@ test.each([
 
 test.each([
   ['in_progress', '11', '17'],
-  ['in_progress', '25', '20'],
+  ['in_progress', '25', '31'],
   ['qc', '11', '6'],
   ['cancelled', '11', '0'],
-])('getUnissuedQty in status %s with %s pending is %s', (status, pending_qty, expected) => {
-  const material = {required_qty: '22', issued_qty: '5', consumed_qty: '0', pending_qty};
+])(
+  'getUnissuedQty in status %s, when half the order used %s, is %s',
+  (status, pending_qty, expected) => {
+    const order = {status, recorded_qty: '5', bom_output_qty: '1'};
+    const material = {
+      bom_qty: '2.2',
+      required_qty: '22',
+      issued_qty: '5',
+      consumed_qty: '0',
+      pending_qty,
+    };
 
-  expect(getUnissuedQty({status}, material).toFixed()).toBe(expected);
-});
+    expect(getUnissuedQty(order, material).toFixed()).toBe(expected);
+  },
+);
 
 test('the suggested lot includes the pieces rejected at every operation', () => {
   const operations = [
@@ -34,6 +45,16 @@ test('the suggested lot includes the pieces rejected at every operation', () => 
   ];
 
   expect(suggestOutputQty({qty: '100', recorded_qty: '20', operations}).toFixed()).toBe('33');
+});
+
+test.each([
+  ['30', '3'],
+  ['12', '2'],
+])('with %s recorded and 10 inspected, the suggested rejects are %s', (recorded_qty, expected) => {
+  const operations = [{rejected_qty: '1'}, {rejected_qty: '3'}];
+  const order = {recorded_qty, produced_qty: '9', rejected_qty: '1', operations};
+
+  expect(suggestRejectedQty(order).toFixed()).toBe(expected);
 });
 
 test('the suggested lot is the rest of the order when nothing is counted', () => {

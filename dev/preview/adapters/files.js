@@ -79,6 +79,11 @@ export const files = {
     return openBlob(new Blob([toByteArray(file.base64)], {type: file.mimeType}), file.fileName);
   },
 
+  async savePdf(key, pdf) {
+    await writeBlob('downloads', key, new Blob([pdf.html], {type: 'text/html'}));
+    return findBlobUri('downloads', key);
+  },
+
   /** Opens the page in a tab, from where the browser can print it. */
   async sharePdf(pdf) {
     sharedFiles.push(pdf);

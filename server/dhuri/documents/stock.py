@@ -100,20 +100,20 @@ def reverse_document_stock(
 
 def list_recall_transfers(context: ReadContext, receipts: Sequence[StockMove]) -> list[Transfer]:
     """Bring back what another record, such as an inspection, moved away under a received line."""
+    store_ids = {move.ref_line_id: move.location_id for move in receipts}
     statement = context.select_company_rows(StockMove).where(
         col(StockMove.item_id).in_({move.item_id for move in receipts}),
-        col(StockMove.ref_line_id).in_({move.ref_line_id for move in receipts}),
-        StockMove.qty > 0,
+        col(StockMove.ref_line_id).in_(store_ids),
+        col(StockMove.location_id).not_in(store_ids.values()),
     )
+    quantities: dict[tuple[StockKey, str, UUID], Decimal] = defaultdict(Decimal)
+    for move in context.session.exec(statement):
+        key = StockKey(move.item_id, move.location_id)
+        quantities[key, move.batch_number, store_ids[move.ref_line_id]] += move.qty
     return [
-        Transfer(
-            key=StockKey(move.item_id, move.location_id),
-            qty=move.qty,
-            batch_number=move.batch_number,
-            to_location_id=move.counterpart_location_id,
-        )
-        for move in context.session.exec(statement)
-        if move.counterpart_location_id
+        Transfer(key=key, qty=qty, batch_number=batch_number, to_location_id=store_id)
+        for (key, batch_number, store_id), qty in quantities.items()
+        if qty
     ]
 
 

@@ -69,19 +69,25 @@ def load_consignment(context: ReadContext, document_id: UUID) -> Consignment:
     rows = context.fetch_rows(statement.order_by(lines.position))
     is_export = rows[0]["is_export"]
 
-    branch = context.get_row(Branch, document.branch_id)
-    company = Participant(
-        name=context.company.name,
-        gstin=document.branch_gstin or UNREGISTERED_GSTIN,
-        address=build_address(branch.model_dump()),
-        label=branch.name,
-        link=RecordLink("branch", branch.id),
-    )
+    company = load_company(context, document.branch_id, document.branch_gstin)
     counterparty = load_counterparty(context, document, is_export)
     shipping_address = (
         build_address(document.shipping_address) if document.shipping_address else None
     )
     return Consignment(document, rows, company, counterparty, shipping_address, is_export)
+
+
+def load_company(context: ReadContext, branch_id: UUID, gstin: str | None) -> Participant:
+    """Company setup stores the address on the company, and a branch in its state may share it."""
+    branch = context.get_row(Branch, branch_id)
+    has_own_address = branch.address or branch.state_code != context.company.state_code
+    return Participant(
+        name=context.company.name,
+        gstin=gstin or UNREGISTERED_GSTIN,
+        address=build_address((branch if has_own_address else context.company).model_dump()),
+        label=branch.name,
+        link=RecordLink("branch", branch.id),
+    )
 
 
 def load_counterparty(context: ReadContext, document: Document, is_export: bool) -> Participant:
@@ -129,22 +135,36 @@ def split_address(address: DocumentAddress) -> tuple[str, str]:
     return first_line, sanitize_text(" ".join(other_lines))
 
 
-def iterate_common_problems(consignment: Consignment) -> Iterator[DocumentProblem]:
-    company = consignment.company
+def iterate_participant_problems(
+    company: Participant, *counterparties: Participant
+) -> Iterator[DocumentProblem]:
     if company.gstin == UNREGISTERED_GSTIN:
         yield DocumentProblem(message=f"{company.label} had no GSTIN when this was issued.")
-    for participant in (company, consignment.counterparty):
+    for participant in (company, *counterparties):
         if not is_complete_address(participant.address):
             message = f"Add the address, city and PIN code of {participant.label}."
             yield DocumentProblem(message=message, link=participant.link)
+
+
+def iterate_hsn_problems(rows: Sequence[Record]) -> Iterator[DocumentProblem]:
+    for row in {row["name"]: row for row in rows}.values():
+        if len(row["hsn"]) < row["digit_count"]:
+            link = row["item_id"] and RecordLink("item", row["item_id"])
+            yield DocumentProblem(message=describe_short_hsn(row), link=link)
+
+
+def iterate_common_problems(consignment: Consignment) -> Iterator[DocumentProblem]:
+    yield from iterate_participant_problems(consignment.company, consignment.counterparty)
     if consignment.shipping_address and not is_complete_address(consignment.shipping_address):
         yield DocumentProblem(
             message="The shipping address needs a street, city and PIN code. Issue this again."
         )
-    for line in {line["name"]: line for line in consignment.lines}.values():
-        if len(line["hsn"]) < line["digit_count"]:
-            link = line["item_id"] and RecordLink("item", line["item_id"])
-            yield DocumentProblem(message=describe_short_hsn(line), link=link)
+    yield from iterate_hsn_problems(consignment.lines)
+
+
+def build_numbered_file(file_prefix: str, number: str, content: object) -> DocumentPortalFile:
+    file = build_portal_file(f"{file_prefix}_{number.replace('/', '-')}", content)
+    return DocumentPortalFile(file=file, problems=[])
 
 
 def build_document_file(
@@ -155,6 +175,5 @@ def build_document_file(
 ) -> DocumentPortalFile:
     if problems := [*specific_problems, *iterate_common_problems(consignment)]:
         return DocumentPortalFile(file=None, problems=problems)
-    file_stem = f"{file_prefix}_{consignment.document.number.replace('/', '-')}"
-    file = build_portal_file(file_stem, format_content(consignment))
-    return DocumentPortalFile(file=file, problems=[])
+    number = consignment.document.number
+    return build_numbered_file(file_prefix, number, format_content(consignment))

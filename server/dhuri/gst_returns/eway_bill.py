@@ -1,8 +1,9 @@
 """One document as the JSON of the e-way bill portal's bulk upload."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from datetime import date
 from uuid import UUID
 
 from dhuri.core.context import ReadContext
@@ -12,7 +13,7 @@ from dhuri.core.money import ZERO
 from dhuri.core.reports import RecordLink
 from dhuri.core.tables import Record
 from dhuri.documents.kinds import NOTE_KINDS
-from dhuri.documents.models import Document, DocumentKind
+from dhuri.documents.models import DocumentKind
 from dhuri.documents.schemas import DocumentAddress, Transport, TransportMode
 from dhuri.gst_returns.consignments import (
     DATE_FORMAT,
@@ -27,6 +28,7 @@ from dhuri.gst_returns.consignments import (
 from dhuri.gst_returns.schemas import DocumentPortalFile, DocumentProblem
 from dhuri.parties.models import GstCategory
 
+FILE_PREFIX = "EWB"
 FORMAT_VERSION = "1.0.0621"
 MAX_ITEM_COUNT = 250
 MODE_CODES = {
@@ -65,27 +67,28 @@ def build_eway_bill_file(context: ReadContext, document_id: UUID) -> DocumentPor
     has_goods = any(not line["is_service"] for line in consignment.lines)
     if document.kind not in PURPOSES or document.is_opening or is_value_note or not has_goods:
         raise InvalidInputError("An e-way bill is for a document that sends or takes back goods.")
-    return build_document_file(consignment, "EWB", format_file, iterate_problems(consignment))
+    link = RecordLink("document_references", document.id)
+    problems = iterate_bill_problems(consignment.lines, read_transport(document.transport), link)
+    return build_document_file(consignment, FILE_PREFIX, format_file, problems)
 
 
-def read_transport(document: Document) -> Transport:
-    transport = Transport.model_validate(document.transport or {})
+def read_transport(values: Record | None) -> Transport:
+    transport = Transport.model_validate(values or {})
     transport.vehicle_number = re.sub(r"[^A-Z0-9]", "", transport.vehicle_number.upper())
     return transport
 
 
-def iterate_problems(consignment: Consignment) -> Iterator[DocumentProblem]:
-    if len(consignment.lines) > MAX_ITEM_COUNT:
+def iterate_bill_problems(
+    lines: Sequence[Record], transport: Transport, transport_link: RecordLink
+) -> Iterator[DocumentProblem]:
+    if len(lines) > MAX_ITEM_COUNT:
         yield DocumentProblem(message=f"An e-way bill holds up to {MAX_ITEM_COUNT} lines.")
-    transport = read_transport(consignment.document)
     is_by_road = transport.mode == TransportMode.ROAD
     conveyance_number = transport.vehicle_number if is_by_road else transport.receipt_number
     if not conveyance_number and not transport.transporter_id:
         label = "vehicle" if is_by_road else "LR or RR"
-        yield DocumentProblem(
-            message=f"Add the {label} number or the transporter ID.",
-            link=RecordLink("document_references", consignment.document.id),
-        )
+        message = f"Add the {label} number or the transporter ID."
+        yield DocumentProblem(message=message, link=transport_link)
 
 
 def get_purpose(consignment: Consignment) -> Purpose:
@@ -103,16 +106,9 @@ def format_file(consignment: Consignment) -> Record:
     document, purpose = consignment.document, get_purpose(consignment)
     company, counterparty = consignment.company, consignment.counterparty
     company_side, counterparty_side = ("to", "from") if purpose.is_inward else ("from", "to")
-    goods = [line for line in consignment.lines if not line["is_service"]]
     tax = document.cgst + document.sgst + document.igst
     bill = {
-        "userGstin": company.gstin,
-        "supplyType": "I" if purpose.is_inward else "O",
-        "subSupplyType": purpose.sub_supply_type,
-        "subSupplyDesc": purpose.description,
-        "docType": purpose.document_type,
-        "docNo": document.number,
-        "docDate": document.date.strftime(DATE_FORMAT),
+        **format_header(company, purpose, document.number, document.date),
         "transType": get_transaction_type(consignment, purpose),
         **format_side(company_side, company, company.address),
         **format_side(
@@ -127,16 +123,24 @@ def format_file(consignment: Consignment) -> Record:
         # Negative under reverse charge, where the tax is outside `total`.
         "OthValue": document.total - document.subtotal - tax,
         "totInvValue": document.total,
-        **format_transport(read_transport(document)),
-        "mainHsnCode": max(goods, key=lambda line: line["taxable"])["hsn"],
-        "itemList": [
-            format_item(index, line, document.is_inter_state)
-            for index, line in enumerate(consignment.lines, 1)
-        ],
+        **format_transport(read_transport(document.transport)),
+        **format_items(consignment.lines, document.is_inter_state),
     }
     if document.gst_category == GstCategory.SEZ:
         bill[f"{counterparty_side}StateCode"] = int(EXPORT_STATE_CODE)
     return {"version": FORMAT_VERSION, "billLists": [bill]}
+
+
+def format_header(company: Participant, purpose: Purpose, number: str, issue_date: date) -> Record:
+    return {
+        "userGstin": company.gstin,
+        "supplyType": "I" if purpose.is_inward else "O",
+        "subSupplyType": purpose.sub_supply_type,
+        "subSupplyDesc": purpose.description,
+        "docType": purpose.document_type,
+        "docNo": number,
+        "docDate": issue_date.strftime(DATE_FORMAT),
+    }
 
 
 def get_transaction_type(consignment: Consignment, purpose: Purpose) -> int:
@@ -172,6 +176,16 @@ def format_transport(transport: Transport) -> Record:
         "transDocDate": receipt_date.strftime(DATE_FORMAT) if receipt_date else "",
         "vehicleNo": transport.vehicle_number,
         "vehicleType": "R",
+    }
+
+
+def format_items(lines: Sequence[Record], is_inter_state: bool) -> Record:
+    goods = [line for line in lines if not line["is_service"]]
+    return {
+        "mainHsnCode": max(goods, key=lambda line: line["taxable"])["hsn"],
+        "itemList": [
+            format_item(index, line, is_inter_state) for index, line in enumerate(lines, 1)
+        ],
     }
 
 

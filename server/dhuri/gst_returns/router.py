@@ -15,6 +15,7 @@ from dhuri.gst_returns.gstr1_file import build_gstr1_file
 from dhuri.gst_returns.gstr2b_file import read_statements
 from dhuri.gst_returns.gstr2b_reconciliation import summarize_reconciliation
 from dhuri.gst_returns.gstr3b import build_gstr3b_file
+from dhuri.gst_returns.job_eway_bill import build_job_eway_bill_file
 from dhuri.gst_returns.permissions import GST_MANAGE, GST_VIEW
 from dhuri.gst_returns.schemas import (
     DocumentPortalFile,
@@ -27,12 +28,14 @@ from dhuri.gst_returns.schemas import (
 )
 from dhuri.gst_returns.summary import build_summary
 from dhuri.gst_returns.workbooks import build_gstr1_workbook, build_gstr3b_workbook
+from dhuri.job_work.permissions import EWAY_BILL_PERMISSIONS
 
 router = APIRouter(tags=["GST"])
 
 PeriodQuery = Annotated[ReturnQuery, Query()]
 ReturnReader = Annotated[Reader, allow_read(GST_VIEW)]
 DocumentReader = Annotated[Reader, allow_read(*CREATE_PERMISSIONS)]
+ChallanReader = Annotated[Reader, allow_read(*EWAY_BILL_PERMISSIONS)]
 GstWriter = Annotated[Writer, allow_write(GST_MANAGE)]
 
 
@@ -94,6 +97,13 @@ def save_gst_setting(body: GstSettingSave, writer: GstWriter) -> Response:
 @router.get("/documents/{document_id}/eway-bill", response_model=DocumentPortalFile)
 def get_eway_bill_file(document_id: UUID, reader: DocumentReader) -> Response:
     return reader.run_query(build_eway_bill_file, document_id)
+
+
+@router.get(
+    "/job-cards/{job_card_id}/challans/{challan_id}/eway-bill", response_model=DocumentPortalFile
+)
+def get_job_eway_bill_file(job_card_id: UUID, challan_id: UUID, reader: ChallanReader) -> Response:
+    return reader.run_query(build_job_eway_bill_file, job_card_id, challan_id)
 
 
 @router.get("/documents/{document_id}/e-invoice", response_model=DocumentPortalFile)

@@ -79,7 +79,9 @@ class PortalFile(BaseModel):
 class DocumentProblem(BaseModel):
     message: str
     link: RecordLink | None = Field(
-        None, description="`ref_type` is `party`, `item`, `branch` or `document_references`."
+        None,
+        description="`ref_type` is `party`, `item`, `branch`, `document_references` or "
+        "`challan_references`.",
     )
 
 

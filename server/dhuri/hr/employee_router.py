@@ -6,14 +6,12 @@ from fastapi import APIRouter, Query, Response
 from dhuri.core.access import Reader, Writer, allow_view, allow_write
 from dhuri.core.pagination import PageQuery, list_page
 from dhuri.core.records import get_record
-from dhuri.core.schemas import DeletedRecord
-from dhuri.hr import employees, pay, shifts
+from dhuri.hr import employees, shifts
 from dhuri.hr.employee_schemas import (
     EmployeeCreate,
     EmployeeQuery,
     EmployeeRowQuery,
     EmployeeUpdate,
-    PayRevisionCreate,
     RosterAssignment,
     ShiftCreate,
     ShiftUpdate,
@@ -55,16 +53,6 @@ def list_pay_revisions(
     reader: Annotated[Reader, allow_view(PAY_REVISIONS)],
 ) -> Response:
     return reader.run_query(list_page, PAY_REVISIONS, query, sort_field="effective_from")
-
-
-@router.post("/pay-revisions", status_code=201, response_model=PAY_REVISIONS.read_schema)
-def create_pay_revision(body: PayRevisionCreate, writer: EmployeeWriter) -> Response:
-    return writer.run_service(pay.create_pay_revision, body)
-
-
-@router.delete("/pay-revisions/{revision_id}", response_model=DeletedRecord)
-def delete_pay_revision(revision_id: UUID, writer: EmployeeWriter) -> Response:
-    return writer.run_service(pay.delete_pay_revision, revision_id)
 
 
 @router.get("/shifts", response_model=SHIFTS.page_schema)

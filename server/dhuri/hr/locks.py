@@ -7,7 +7,7 @@ from sqlmodel import select
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError
 from dhuri.hr.models import AttendanceLock
-from dhuri.hr.periods import get_month, get_month_range
+from dhuri.hr.periods import format_month, get_month
 
 
 def lock_month(context: WriteContext, month: str) -> None:
@@ -25,9 +25,8 @@ def require_unlocked_period(
 ) -> None:
     for month in sorted(load_locked_months(context), reverse=True):
         if get_month(start) <= month <= get_month(end):
-            month_start, _ = get_month_range(month)
             raise ConflictError(
-                f"Payroll for {month_start:%B %Y} is finalised, so that month cannot change.",
+                f"Payroll for {format_month(month)} is finalised, so that month cannot change.",
                 code="month_locked",
                 field=field,
             )

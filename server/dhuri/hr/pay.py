@@ -12,7 +12,6 @@ from sqlmodel import col
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.errors import ConflictError, InvalidInputError
-from dhuri.core.schemas import DeletedRecord
 from dhuri.hr.employee_schemas import PayRevisionCreate, PayTerms
 from dhuri.hr.locks import require_unlocked_period
 from dhuri.hr.models import Employee, OvertimeRule, PayBasis, PayComponent, PayRevision
@@ -69,33 +68,28 @@ def add_pay_revision(
     return revision
 
 
-def create_pay_revision(context: WriteContext, body: PayRevisionCreate) -> PayRevision:
+def replace_pay_revision(
+    context: WriteContext, employee: Employee, body: PayRevisionCreate
+) -> PayRevision:
     """Add a revision, replacing one with the same `effective_from`."""
-    context.caller.require_permission(EMPLOYEE_VIEW_PAY)
-    employee = context.get_row(Employee, body.employee_id, "employee_id")
     if body.effective_from < employee.doj:
         raise InvalidInputError("Pay cannot start before joining.", field="effective_from")
-    require_unlocked_period(context, body.effective_from, date.max, "effective_from")
     for pay in load_pay_history(context, employee):
         if pay.revision.effective_from == body.effective_from:
             context.delete_row(pay.revision)
     return add_pay_revision(context, employee, body, body.effective_from)
 
 
-def delete_pay_revision(context: WriteContext, revision_id: UUID) -> DeletedRecord:
-    context.caller.require_permission(EMPLOYEE_VIEW_PAY)
-    revision = context.get_row(PayRevision, revision_id)
-    employee = context.get_row(Employee, revision.employee_id)
+def remove_pay_revision(context: WriteContext, employee: Employee, revision: PayRevision) -> None:
     if load_pay_history(context, employee)[0].revision is revision:
         raise ConflictError("The pay at joining can be revised, but not removed.")
-    require_unlocked_period(context, revision.effective_from, date.max)
     context.delete_row(revision)
     copy_latest_basic(context, employee)
-    return DeletedRecord(id=revision_id)
 
 
 def revise_basic(context: WriteContext, employee: Employee, basic: Decimal) -> None:
     """Copy the latest revision with a new basic, from this month or that revision's later date."""
+    context.caller.require_permission(EMPLOYEE_VIEW_PAY)
     latest_pay = load_pay_history(context, employee)[-1]
     components = [component.model_dump(exclude={"id"}) for component in latest_pay.components]
     components[0]["amount"] = basic
@@ -104,7 +98,9 @@ def revise_basic(context: WriteContext, employee: Employee, basic: Decimal) -> N
         "components": components,
         "effective_from": max(month_start, latest_pay.revision.effective_from, employee.doj),
     }
-    create_pay_revision(context, PayRevisionCreate.model_validate(values))
+    body = PayRevisionCreate.model_validate(values)
+    require_unlocked_period(context, body.effective_from, date.max, "effective_from")
+    replace_pay_revision(context, employee, body)
 
 
 def copy_latest_basic(context: WriteContext, employee: Employee) -> None:

@@ -27,3 +27,9 @@ def validate_period(start: date, end: date, end_field: str) -> None:
         raise InvalidInputError("The last day cannot be before the first.", field=end_field)
     if (end - start).days >= MAX_PERIOD_DAY_COUNT:
         raise InvalidInputError("Choose a period of at most one year.", field=end_field)
+
+
+def format_month(month: str) -> str:
+    """Format "2026-12" as "December 2026"."""
+    start, _ = get_month_range(month)
+    return f"{start:%B %Y}"

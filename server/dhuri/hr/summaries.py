@@ -1,6 +1,6 @@
 """Totals a month's attendance for payroll and the attendance register."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from decimal import Decimal
@@ -98,7 +98,7 @@ def summarize_month(
     employees = context.session.exec(statement.order_by(col(Employee.code))).all()
     schedules = load_schedules(context, employees, start, end)
     pay_histories = load_pay_histories(context, schedules)
-    rows_by_employee_id = load_attendance(context, start, end)
+    rows_by_employee_id = load_attendance(context, schedules, start, end)
     return [
         summarize_employee(
             schedules[employee.id],
@@ -111,14 +111,18 @@ def summarize_month(
 
 
 def load_attendance(
-    context: ReadContext, start: date, end: date
+    context: ReadContext, employee_ids: Collection[UUID], start: date, end: date
 ) -> dict[UUID, list[AttendanceDay]]:
     """Read one JSON array per employee, because PyMySQL decodes each field of a row in Python."""
     columns = Attendance.__table__.c
     day_json = build_json_array(columns[name] for name in AttendanceDay._fields)
     statement = (
         select(columns.employee_id, func.json_arrayagg(day_json).label("days"))
-        .where(columns.company_id == context.company.id, columns.date.between(start, end))
+        .where(
+            columns.company_id == context.company.id,
+            columns.employee_id.in_(employee_ids),
+            columns.date.between(start, end),
+        )
         .group_by(columns.employee_id)
     )
     return {

@@ -7,7 +7,16 @@ from dhuri.core.access import Reader, Writer, allow_read, allow_view, allow_writ
 from dhuri.core.pagination import list_page
 from dhuri.core.records import get_record
 from dhuri.documents.entities import DOCUMENTS
-from dhuri.job_work import billing, cards, challan_values, materials, permissions, returns, reversal
+from dhuri.job_work import (
+    billing,
+    cards,
+    challan_values,
+    challans,
+    materials,
+    permissions,
+    returns,
+    reversal,
+)
 from dhuri.job_work.entities import JOB_CARDS
 from dhuri.job_work.itc04_export import Itc04Export, Itc04Query, build_itc04_export
 from dhuri.job_work.schemas import (
@@ -17,6 +26,7 @@ from dhuri.job_work.schemas import (
     JobCardCreate,
     JobCardQuery,
     JobCardUpdate,
+    JobChallanReferences,
     JobChallanReversal,
     JobConsumptionEntry,
     JobMaterialEntry,
@@ -30,6 +40,7 @@ CardReader = Annotated[Reader, allow_view(JOB_CARDS)]
 ReturnReader = Annotated[Reader, allow_read(permissions.ITC04_EXPORT)]
 CardWriter = Annotated[Writer, allow_write(permissions.JOB_CARD_CREATE)]
 MoveWriter = Annotated[Writer, allow_write(permissions.JOB_CARD_MOVE)]
+ReferenceWriter = Annotated[Writer, allow_write(*permissions.EWAY_BILL_PERMISSIONS)]
 ClosureWriter = Annotated[Writer, allow_write(permissions.JOB_CARD_CLOSE)]
 BillWriter = Annotated[Writer, allow_write(*billing.BILLING_PERMISSIONS)]
 Completion = Annotated[JobCardCompletion, Body(default_factory=JobCardCompletion)]
@@ -88,6 +99,15 @@ def declare_job_values(
     job_card_id: UUID, body: JobValueDeclaration, writer: MoveWriter
 ) -> Response:
     return writer.run_service(challan_values.declare_values, job_card_id, body)
+
+
+@router.patch(
+    "/job-cards/{job_card_id}/challans/{challan_id}", response_model=JOB_CARDS.read_schema
+)
+def update_job_challan(
+    job_card_id: UUID, challan_id: UUID, body: JobChallanReferences, writer: ReferenceWriter
+) -> Response:
+    return writer.run_service(challans.update_challan_references, job_card_id, challan_id, body)
 
 
 @router.post(

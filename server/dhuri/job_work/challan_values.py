@@ -26,4 +26,6 @@ def declare_values(context: WriteContext, job_card_id: UUID, body: JobValueDecla
             message = f"{line.item_name} already has a value on this challan."
             raise ConflictError(message, field=f"lines.{index}.taxable_value")
         line.taxable_value = entry.taxable_value
+        if isinstance(line, JobMaterialLine):
+            line.declared_value = entry.taxable_value
     return card

@@ -40,7 +40,7 @@ class Itc04Export(BaseModel):
     end_date: date
     row_counts: dict[str, int] = Field(description="By table name: 4, 5A and 5B.")
     file_name: str
-    content: str = Field(description="The JSON text. It has tables 4 and 5A.")
+    content: str = Field(description="The JSON text. It has tables 4, 5A and 5B.")
 
 
 def build_itc04_export(context: ReadContext, query: Itc04Query) -> Itc04Export:
@@ -58,6 +58,7 @@ def build_itc04_export(context: ReadContext, query: Itc04Query) -> Itc04Export:
         "fp": return_period,
         "m2jw": build_sent_challans(tables["4"]),
         "table5A": build_returns_by_party(tables["5A"]),
+        "table5B": build_returns_by_party(tables["5B"]),
     }
     return Itc04Export(
         start_date=start_date,
@@ -82,7 +83,7 @@ def build_sent_challans(rows: Sequence[Record]) -> list[Record]:
     challans: dict[str, Record] = {}
     for row in rows:
         header = {
-            "jw_stcd": row["party_state_code"],
+            **build_party_fields(row),
             "chnum": row["number"],
             "chdt": row["date"].strftime(PORTAL_DATE_FORMAT),
             "flag": "N",
@@ -104,8 +105,7 @@ def build_sent_challans(rows: Sequence[Record]) -> list[Record]:
 def build_returns_by_party(rows: Sequence[Record]) -> list[Record]:
     parties: dict[tuple[str | None, str], Record] = {}
     for row in rows:
-        gstin, state_code = row["party_gstin"], row["party_state_code"]
-        header = {**({"ctin": gstin} if gstin else {}), "jw_stcd": state_code, "flag": "N"}
+        header = {**build_party_fields(row), "flag": "N", "items": []}
         item = {
             "o_chnum": row["original_challan_number"],
             "o_chdt": row["original_challan_date"].strftime(PORTAL_DATE_FORMAT),
@@ -116,8 +116,14 @@ def build_returns_by_party(rows: Sequence[Record]) -> list[Record]:
             "lwqty": row["loss_qty"],
             "lwuqc": row["source_uom"],
         }
-        parties.setdefault((gstin, state_code), header | {"items": []})["items"].append(item)
+        party_key = (row["party_gstin"], row["party_state_code"])
+        parties.setdefault(party_key, header)["items"].append(item)
     return list(parties.values())
+
+
+def build_party_fields(row: Record) -> Record:
+    gstin_field = {"ctin": row["party_gstin"]} if row["party_gstin"] else {}
+    return gstin_field | {"jw_stcd": row["party_state_code"]}
 
 
 def build_goods_fields(row: Record) -> Record:

@@ -61,6 +61,7 @@ def record_material(context: WriteContext, job_card_id: UUID, body: JobMaterialE
             **build_item_fields(items[entry.item_id]),
             challan_id=challan.id,
             taxable_value=value if entry.taxable_value is None else entry.taxable_value,
+            declared_value=entry.taxable_value,
             gst_rate=items[entry.item_id].gst_rate,
             original_challan_number=original_number,
             original_challan_date=original_date,

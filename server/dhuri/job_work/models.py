@@ -3,6 +3,7 @@
 import datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Index, UniqueConstraint
@@ -114,6 +115,10 @@ class JobChallan(JobCardChild, table=True):
     party_challan_number: str = columns.string_column(40)
     party_challan_date: datetime.date | None = None
     vehicle_number: str = columns.string_column(40)
+    # A `Transport` without its `vehicle_number`.
+    transport: dict[str, Any] | None = columns.json_column(lambda: None)
+    eway_bill_number: str = columns.string_column(14)
+    eway_bill_date: datetime.date | None = None
     notes: str = columns.string_column(500)
     # On both challans of a move between two subcontractors: the card at the other end.
     linked_card_id: UUID | None = columns.uuid_column()
@@ -138,6 +143,8 @@ class JobMaterialLine(JobCardItemLine, table=True):
 
     challan_id: UUID = columns.reference_column("job_challans")
     taxable_value: Decimal = columns.money_column()
+    # Equals `taxable_value` when a user entered it. It is then not a cost, so it is not restricted.
+    declared_value: Decimal | None = columns.money_column(default=None)
     gst_rate: Decimal = columns.percent_column()
     settled_qty: Decimal = columns.quantity_column()
     # The principal's first challan. Material keeps it, and `return_by`, when it is sent onward.

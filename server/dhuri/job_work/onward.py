@@ -1,6 +1,7 @@
 """Sends processed material from one subcontractor directly to the next."""
 
 from collections.abc import Sequence
+from decimal import Decimal
 
 from dhuri.core.errors import InvalidInputError
 from dhuri.core.money import allocate_amount
@@ -47,10 +48,10 @@ def record_onward_material(
     challan = next_posting.add_challan(ChallanKind.MATERIAL, entry, linked_card=card)
     materials_by_id = {material.id: material for material in material_lines}
     lines = []
-    for lot in lots:
+    for lot, lot_value in zip(lots, list_lot_values(lots, body.next_taxable_value), strict=True):
         material_ids, weights = zip(*parse_parts(lot.line.settlements), strict=True)
         quantities = allocate_quantity(lot.qty, weights)
-        values = allocate_amount(lot.value, quantities)
+        values = allocate_amount(lot_value, quantities)
         lines += [
             JobMaterialLine(
                 **build_item_fields(lot.item),
@@ -61,9 +62,17 @@ def record_onward_material(
                 qty=qty,
                 batch_number=lot.line.batch_number,
                 taxable_value=value,
+                declared_value=value if body.next_taxable_value else None,
                 gst_rate=lot.item.gst_rate,
             )
             for material_id, qty, value in zip(material_ids, quantities, values, strict=True)
             if qty
         ]
     add_material_lines(next_posting, lines)
+
+
+def list_lot_values(lots: Sequence[AcceptedLot], declared_value: Decimal | None) -> list[Decimal]:
+    """`declared_value` is split by quantity, because a split by cost would reveal the costs."""
+    if declared_value is None:
+        return [lot.value for lot in lots]
+    return allocate_amount(declared_value, [lot.qty for lot in lots])

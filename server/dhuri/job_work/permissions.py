@@ -20,3 +20,6 @@ RETURN_LIMIT_MANAGE = SECTION.define_permission(
     "return_limit.manage", "Set job work time limits", (RoleKey.ACCOUNTANT,)
 )
 ITC04_EXPORT = SECTION.define_permission("itc04.export", "Export ITC-04", (RoleKey.ACCOUNTANT,))
+
+EWAY_BILL_PERMISSIONS = (JOB_CARD_MOVE, ITC04_EXPORT)
+"""A challan's e-way bill is made by whoever moves the goods, or by whoever files the return."""

@@ -5,12 +5,13 @@ from typing import TypeVar
 from uuid import UUID
 
 from dhuri.core.context import WriteContext
-from dhuri.core.dates import format_date, get_business_date
-from dhuri.core.errors import ConflictError, NotFoundError
+from dhuri.core.dates import get_business_date
+from dhuri.core.errors import ConflictError
 from dhuri.core.money import sum_decimals
 from dhuri.job_work.allocation import parse_parts
 from dhuri.job_work.card_posting import CardPosting, start_card_posting
 from dhuri.job_work.cards import close_card
+from dhuri.job_work.challans import get_active_challan
 from dhuri.job_work.models import (
     ChallanKind,
     JobCard,
@@ -22,6 +23,7 @@ from dhuri.job_work.models import (
 from dhuri.job_work.reversal_stock import reverse_return_costs, reverse_stock_moves
 from dhuri.job_work.schemas import JobCardEntry, JobChallanReversal
 from dhuri.job_work.work_order_stock import find_order_posting, withdraw_return_lines
+from dhuri.ledger.posting import require_reversible_date
 from dhuri.production.subcontracting import attach_job_card
 
 LineT = TypeVar("LineT", JobMaterialLine, JobReturnLine)
@@ -48,20 +50,10 @@ def reverse_challan(
 
 
 def get_reversible_challan(context: WriteContext, card: JobCard, challan_id: UUID) -> JobChallan:
-    challans = context.list_children(JobChallan, card.id)
-    challan = next((row for row in challans if row.id == challan_id), None)
-    if challan is None:
-        raise NotFoundError("This challan was not found.")
-    if challan.is_reversed:
-        raise ConflictError(f"{challan.number} is already reversed.", code="invalid_status")
+    challan = get_active_challan(context, card, challan_id)
     if challan.kind == ChallanKind.MATERIAL and challan.linked_card_id:
         raise ConflictError("Reverse this on the job card that the material came from.")
-    lock_date = context.company.lock_date
-    if lock_date and challan.date <= lock_date:
-        message = (
-            f"{challan.number} is in the books that are locked up to {format_date(lock_date)}."
-        )
-        raise ConflictError(message, code="period_locked")
+    require_reversible_date(context, challan.date, challan.number)
     return challan
 
 

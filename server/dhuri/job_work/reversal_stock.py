@@ -6,17 +6,13 @@ from decimal import Decimal
 from sqlmodel import col
 
 from dhuri.core.money import sum_decimals
-from dhuri.core.tables import Record
 from dhuri.inventory.models import StockMove
-from dhuri.inventory.movements import Inflow, Movement, Outflow, ReversedInflow, StockKey
 from dhuri.inventory.posting import post_stock_moves
+from dhuri.inventory.reversal import DIFFERENCE_ACCOUNT, build_opposite_movement
 from dhuri.job_work.card_posting import CardPosting
 from dhuri.job_work.models import JobCardItemLine, JobChallan
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.posting import LedgerLine, PostingSource, post_ledger_lines
-
-# A reversal nets to zero in this account, unless the stock that it takes back has another cost.
-DIFFERENCE_ACCOUNT = AccountCode.PRICE_DIFFERENCE
 
 
 def reverse_stock_moves(
@@ -58,26 +54,3 @@ def reverse_return_costs(
 
 def build_reversal_source(posting: CardPosting, challan: JobChallan) -> PostingSource:
     return posting.build_source(challan.number, "Job work challan reversed")
-
-
-def build_opposite_movement(move: StockMove) -> Movement:
-    fields: Record = {
-        "key": StockKey(move.item_id, move.location_id, move.holder_id),
-        "qty": abs(move.qty),
-        "batch_number": move.batch_number,
-    }
-    if move.qty < 0:
-        return Inflow(
-            **fields,
-            value=-move.value,
-            credit_account=DIFFERENCE_ACCOUNT,
-            expiry_date=move.expiry_date,
-            sets_latest_cost=False,
-        )
-    entered_at = None if move.counterpart_location_id else move.at
-    return Outflow(
-        **fields,
-        is_batch_exact=True,
-        debit_account=DIFFERENCE_ACCOUNT,
-        reversed_inflow=ReversedInflow(entered_at, move.value),
-    )

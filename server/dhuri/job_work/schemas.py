@@ -16,6 +16,7 @@ from dhuri.core.schemas import (
     Name,
     Note,
     OptionalCode,
+    PositiveMoney,
     PositiveQuantity,
     Quantity,
     Rate,
@@ -24,6 +25,7 @@ from dhuri.core.schemas import (
     Timestamp,
 )
 from dhuri.custom_fields.schemas import CustomValues
+from dhuri.documents.schemas import EwayBillNumber, Transport
 from dhuri.inventory.schemas import BatchNumber
 from dhuri.job_work.models import GoodsType, JobCardStatus, JobDirection
 
@@ -111,6 +113,9 @@ class JobReturnEntry(ChallanEntry):
     lines: list[JobReturnInput] = Field(min_length=1, max_length=MAX_LINE_COUNT)
     next_job_card_id: UUID | None = Field(None, description="Takes the accepted quantity onward.")
     next_challan_id: UUID = Field(default_factory=generate_id)
+    next_taxable_value: PositiveMoney | None = Field(
+        None, description="For the onward challan. Default: the cost so far."
+    )
 
 
 class JobCardCancellation(ChallanEntry):
@@ -119,6 +124,12 @@ class JobCardCancellation(ChallanEntry):
 
 class JobCardCompletion(JobCardCancellation):
     is_balance_lost: bool = Field(False, description="Declares the outstanding material lost.")
+
+
+class JobChallanReferences(RequestModel):
+    transport: Transport | None = None
+    eway_bill_number: EwayBillNumber = ""
+    eway_bill_date: BusinessDate | None = None
 
 
 class JobChallanReversal(RequestModel):

@@ -44,6 +44,14 @@ class LedgerLine:
     """Required on PARTY_ACCOUNTS, and not allowed on any other account."""
 
 
+def require_reversible_date(context: ReadContext, business_date: datetime.date, label: str) -> None:
+    """For a reversal that posts on the date of the record that `label` names."""
+    lock_date = context.company.lock_date
+    if lock_date and business_date <= lock_date:
+        message = f"{label} is in the books that are locked up to {format_date(lock_date)}."
+        raise ConflictError(message, code="period_locked")
+
+
 def require_open_period(context: ReadContext, business_date: datetime.date) -> None:
     lock_date = context.company.lock_date
     if lock_date and business_date <= lock_date:

@@ -17,7 +17,7 @@ from dhuri.payroll import contributions
 from dhuri.payroll.contributions import EsiContribution, PfContribution, get_half_year_start
 from dhuri.payroll.earnings import Earnings, calculate_earnings, calculate_monthly_wage
 from dhuri.payroll.income_tax import YearProjection, calculate_monthly_tds
-from dhuri.payroll.models import EmployeeAdvance, PayslipAdjustment
+from dhuri.payroll.models import ARREAR_PF_FIELDS, EmployeeAdvance, PayArrear, PayslipAdjustment
 from dhuri.payroll.rates import MonthRates
 
 MONTHS_PER_YEAR = 12
@@ -33,11 +33,17 @@ class PayslipInputs:
     """The employee's finalised payslips of the other months of the tax year."""
     advances: Sequence[EmployeeAdvance]
     """Outstanding, and paid out by `end`. Oldest first."""
+    arrears: Sequence[PayArrear]
     adjustment: PayslipAdjustment | None
 
     @property
     def employee(self) -> Employee:
         return self.summary.employee
+
+    @property
+    def is_employed(self) -> bool:
+        """False for someone who left before the month, and is paid only arrears."""
+        return bool(self.summary.pay_periods)
 
     @property
     def is_last_month(self) -> bool:
@@ -59,6 +65,8 @@ class PayslipCalculation:
 def calculate_payslip(inputs: PayslipInputs) -> PayslipCalculation:
     summary, adjustment = inputs.summary, inputs.adjustment
     earnings = calculate_earnings(summary.pay_periods, inputs.end.day, inputs.rates.working_time)
+    for arrear in inputs.arrears:
+        earnings.add_arrear(arrear)
     if adjustment:
         earnings.add_variable_pay(adjustment.extra_pay_name, adjustment.extra_pay)
     pf, esi = calculate_month_pf(inputs, earnings), calculate_month_esi(inputs, earnings)
@@ -100,22 +108,29 @@ def apply_deductions(gross: Decimal, deductions: Mapping[str, Decimal]) -> dict[
 
 
 def calculate_month_pf(inputs: PayslipInputs, earnings: Earnings) -> PfContribution:
-    employee, rates = inputs.employee, inputs.rates
-    if not employee.pf:
-        return PfContribution()
-    has_pension = not contributions.has_reached_age(
-        employee, rates.pf.pension_end_age, inputs.start
-    )
+    pf = PfContribution()
+    if inputs.employee.pf and inputs.is_employed:
+        pf = calculate_wage_pf(inputs.employee, earnings.pf_wage, inputs.rates, inputs.start)
+    for arrear in inputs.arrears:
+        if arrear.pf_wage:
+            sums = {name: getattr(pf, name) + getattr(arrear, name) for name in ARREAR_PF_FIELDS}
+            pf = PfContribution(is_pf_member=True, **sums)
+    return pf
+
+
+def calculate_wage_pf(
+    employee: Employee, wage: Decimal, rates: MonthRates, month_start: date
+) -> PfContribution:
+    has_pension = not contributions.has_reached_age(employee, rates.pf.pension_end_age, month_start)
     return contributions.calculate_pf(
-        earnings.pf_wage, rates.pf, rates.daily_pf_ceilings, has_pension=has_pension
+        wage, rates.pf, rates.daily_pf_ceilings, has_pension=has_pension
     )
 
 
 def calculate_month_esi(inputs: PayslipInputs, earnings: Earnings) -> EsiContribution:
-    if not (inputs.employee.esi and is_esi_covered(inputs, earnings)):
+    if not (inputs.employee.esi and inputs.is_employed and is_esi_covered(inputs, earnings)):
         return EsiContribution()
-    paid_wage = earnings.regular_esi_wage + earnings.variable_pay
-    return contributions.calculate_esi(paid_wage, inputs.rates.esi)
+    return contributions.calculate_esi(earnings.esi_wage, inputs.rates.esi)
 
 
 def is_esi_covered(inputs: PayslipInputs, earnings: Earnings) -> bool:

@@ -8,7 +8,9 @@ from decimal import Decimal
 from dhuri.core.money import ZERO, round_money, sum_decimals
 from dhuri.hr.models import OvertimeRule, PayBasis, PayComponent
 from dhuri.hr.pay import Pay
+from dhuri.hr.periods import format_month
 from dhuri.hr.summaries import PayPeriod
+from dhuri.payroll.models import PayArrear
 from dhuri.payroll.rate_terms import WorkingTimeTerms
 
 MINUTES_PER_HOUR = 60
@@ -24,6 +26,7 @@ class Earnings:
     regular_esi_wage: Decimal = ZERO
     variable_pay: Decimal = ZERO
     """Overtime and extra pay. They bear ESI but no PF, and do not decide ESI coverage."""
+    arrear_esi_wage: Decimal = ZERO
 
     def add_component(self, component: PayComponent, amount: Decimal) -> None:
         self.amounts_by_name[component.name] += amount
@@ -37,6 +40,15 @@ class Earnings:
         if amount:
             self.amounts_by_name[name] += amount
             self.variable_pay += amount
+
+    def add_arrear(self, arrear: PayArrear) -> None:
+        if arrear.gross:
+            self.amounts_by_name[f"Arrears for {format_month(arrear.month)}"] += arrear.gross
+        self.arrear_esi_wage += arrear.esi_wage
+
+    @property
+    def esi_wage(self) -> Decimal:
+        return self.regular_esi_wage + self.variable_pay + self.arrear_esi_wage
 
     @property
     def gross(self) -> Decimal:

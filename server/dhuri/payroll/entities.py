@@ -10,6 +10,7 @@ from dhuri.hr.scopes import create_employee_scope
 from dhuri.ledger.models import VoucherStatus
 from dhuri.payroll.models import (
     EmployeeAdvance,
+    PayArrear,
     PayrollRate,
     PayrollRun,
     Payslip,
@@ -23,6 +24,7 @@ IS_ADVANCE_OUTSTANDING = and_(
     col(EmployeeAdvance.status) == VoucherStatus.POSTED,
     col(EmployeeAdvance.recovered_amount) < EmployeeAdvance.amount,
 )
+IS_ARREAR_UNPAID = col(PayArrear.paid_month).is_(None)
 
 
 def build_run_scope(caller: Caller) -> ColumnElement[bool]:
@@ -76,4 +78,7 @@ SALARY_PAYMENTS = register_entity(
 )
 EMPLOYEE_ADVANCES = register_employee_entity(
     EmployeeAdvance, "advance", History(IS_ADVANCE_OUTSTANDING), EMPLOYEE_VIEW_PAY
+)
+PAY_ARREARS = register_employee_entity(
+    PayArrear, "pay arrear", History(IS_ARREAR_UNPAID), EMPLOYEE_VIEW_PAY
 )

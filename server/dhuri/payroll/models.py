@@ -130,6 +130,36 @@ class PayslipAdjustment(EmployeeRow, table=True):
     advance_recovery: Decimal | None = columns.money_column(default=None)
 
 
+class PayArrear(EmployeeRow, table=True):
+    """What backdated pay revisions add to a finalised month. A later run pays it."""
+
+    __tablename__ = "pay_arrears"
+
+    month: str = columns.string_column(7)
+    # The month of the finalised run that paid it.
+    paid_month: str | None = columns.string_column(7, default=None)
+    gross: Decimal = columns.money_column()
+    esi_wage: Decimal = columns.money_column()
+    # At the rates and under the ceiling of `month`.
+    pf_wage: Decimal = columns.money_column()
+    pension_wage: Decimal = columns.money_column()
+    pf: Decimal = columns.money_column()
+    employer_pf: Decimal = columns.money_column()
+    employer_pension: Decimal = columns.money_column()
+    pf_charges: Decimal = columns.money_column()
+
+
+ARREAR_PF_FIELDS = (
+    "pf_wage",
+    "pension_wage",
+    "pf",
+    "employer_pf",
+    "employer_pension",
+    "pf_charges",
+)
+ARREAR_FIELDS = ("gross", "esi_wage", *ARREAR_PF_FIELDS)
+
+
 class EmployeeAdvance(Voucher, EmployeeRow, table=True):
     __tablename__ = "employee_advances"
     ref_type = "employee_advance"

@@ -1,7 +1,7 @@
 """Calculates and stores the payslips of a run, with a constant number of queries."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import date
 from uuid import UUID, uuid5
 
@@ -11,9 +11,12 @@ from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import get_current_time, get_year_start
 from dhuri.core.money import round_money, sum_decimals
 from dhuri.core.tables import Record
+from dhuri.hr.models import Employee
+from dhuri.hr.pay import load_pay_histories
 from dhuri.hr.periods import get_month, get_month_range
-from dhuri.hr.summaries import summarize_month
+from dhuri.hr.summaries import MonthSummary, summarize_month
 from dhuri.payroll.advances import load_outstanding_advances
+from dhuri.payroll.arrears import load_unpaid_arrears
 from dhuri.payroll.calculation import PayslipCalculation, PayslipInputs, calculate_payslip
 from dhuri.payroll.models import AMOUNT_FIELDS, PayrollRun, Payslip, PayslipAdjustment, RunStatus
 from dhuri.payroll.rates import load_month_rates
@@ -31,6 +34,8 @@ def calculate_payslips(context: ReadContext, run: PayrollRun) -> list[PayslipCal
     start, end = get_month_range(run.month)
     rates = load_month_rates(context, run.month)
     summaries = {summary.employee.id: summary for summary in summarize_month(context, run.month)}
+    arrears = load_unpaid_arrears(context, run.month)
+    summaries |= summarize_former_employees(context, arrears.keys() - summaries.keys())
     year_payslips = load_year_payslips(context, start)
     advances = load_outstanding_advances(context, end)
     adjustments = {row.employee_id: row for row in list_adjustments(context, run)}
@@ -43,11 +48,23 @@ def calculate_payslips(context: ReadContext, run: PayrollRun) -> list[PayslipCal
                 summary=summary,
                 payslips_by_month=year_payslips[employee_id],
                 advances=advances[employee_id],
+                arrears=arrears[employee_id],
                 adjustment=adjustments.get(employee_id),
             )
         )
         for employee_id, summary in summaries.items()
     ]
+
+
+def summarize_former_employees(
+    context: ReadContext, employee_ids: Collection[UUID]
+) -> dict[UUID, MonthSummary]:
+    """Return summaries with no days, so that arrears also reach those who have left."""
+    if not employee_ids:
+        return {}
+    histories = load_pay_histories(context, employee_ids)
+    employees = context.get_rows(Employee, employee_ids).values()
+    return {employee.id: MonthSummary(employee, histories[employee.id]) for employee in employees}
 
 
 def load_year_payslips(context: ReadContext, month_start: date) -> dict[UUID, dict[str, Record]]:

@@ -10,9 +10,10 @@ from dhuri.core.money import format_money
 from dhuri.core.schemas import DeletedRecord
 from dhuri.core.transitions import TransitionTable
 from dhuri.hr.locks import lock_month
-from dhuri.hr.periods import get_month_range
+from dhuri.hr.periods import format_month, get_month_range
 from dhuri.hr.permissions import EMPLOYEE_VIEW_PAY
 from dhuri.payroll.advances import recover_advances
+from dhuri.payroll.arrears import mark_arrears_paid
 from dhuri.payroll.models import PayrollRun, Payslip, PayslipAdjustment, RunStatus
 from dhuri.payroll.payslips import (
     calculate_payslips,
@@ -35,8 +36,7 @@ def get_draft_run(context: ReadContext, run_id: UUID) -> PayrollRun:
 def create_run(context: WriteContext, body: PayrollRunCreate) -> PayrollRun:
     context.caller.require_permission(EMPLOYEE_VIEW_PAY)
     require_all_branches(context, "Payroll")
-    start, _ = get_month_range(body.month)
-    run = PayrollRun(id=body.id, month=body.month, name=f"{start:%B %Y}")
+    run = PayrollRun(id=body.id, month=body.month, name=format_month(body.month))
     statement = context.select_company_rows(PayrollRun).where(PayrollRun.month == run.month)
     if context.session.exec(statement).first():
         raise ConflictError(f"{run.name} already has a payroll.", code="duplicate", field="month")
@@ -109,6 +109,7 @@ def finalise_run(context: WriteContext, run_id: UUID, body: RunFinalisation) -> 
     store_payslips(context, run, calculations)
     post_run(context, run, calculations, posting_date)
     recover_advances(context, calculations)
+    mark_arrears_paid(context, run.month, calculations)
     lock_month(context, run.month)
     return run
 

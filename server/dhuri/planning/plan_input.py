@@ -2,10 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Iterator
-from datetime import date
 from decimal import Decimal
 from itertools import chain
-from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import case, func, select
@@ -17,8 +15,9 @@ from dhuri.core.tables import Record
 from dhuri.documents.models import Document, DocumentKind, DocumentLine, DocumentStatus
 from dhuri.documents.statuses import ISSUED_STATUSES, UNISSUED_STATUSES
 from dhuri.inventory.models import Item, StockBalance
+from dhuri.planning.job_card_flows import load_job_card_flows
 from dhuri.planning.netting import Component, PlanBom, PlanInput, PlanItem
-from dhuri.planning.schemas import OrderReference, PlanQuantity
+from dhuri.planning.schemas import OrderReference, PlanQuantity, StockFlow
 from dhuri.production.models import (
     Bom,
     BomLine,
@@ -34,16 +33,6 @@ PLANNED_KINDS = (DocumentKind.SO, DocumentKind.PO, DocumentKind.REQUISITION, Doc
 UNFINISHED_STATUSES = frozenset(DocumentStatus) - {DocumentStatus.DONE, DocumentStatus.CANCELLED}
 
 
-class StockFlow(NamedTuple):
-    """`qty` is positive for a supply and negative for a demand."""
-
-    branch_id: UUID
-    item_id: UUID
-    qty: Decimal
-    due_date: date | None = None
-    order: OrderReference | None = None
-
-
 def load_plan_input(context: ReadContext, branch_id: UUID) -> PlanInput:
     inputs = PlanInput(
         items=load_items(context),
@@ -54,7 +43,10 @@ def load_plan_input(context: ReadContext, branch_id: UUID) -> PlanInput:
     )
     external_balances: dict[tuple[UUID, UUID], Decimal] = defaultdict(Decimal)
     for flow in chain(
-        load_stock(context), load_document_flows(context), load_work_order_flows(context)
+        load_stock(context),
+        load_document_flows(context),
+        load_work_order_flows(context),
+        load_job_card_flows(context),
     ):
         if flow.branch_id == branch_id:
             quantities = inputs.supplies if flow.qty > 0 else inputs.demands
@@ -188,11 +180,19 @@ def load_work_order_flows(context: ReadContext) -> Iterator[StockFlow]:
 def load_unissued_materials(context: ReadContext) -> list[Record]:
     """Return `item_id` and `qty` of what open work orders still need, with the order's fields."""
     orders, materials = WorkOrder.__table__.c, WorkOrderMaterial.__table__.c
-    used_qty = materials.pending_qty + materials.consumed_qty
-    needed_qty = case(
-        (orders.status == WorkOrderStatus.QC, used_qty),
-        else_=func.greatest(used_qty, materials.required_qty),
+    # Material that was lost or used above the formula does not reduce what the rest needs.
+    recorded_formula_qty = func.round(
+        orders.recorded_qty
+        * materials.bom_qty
+        * (100 + materials.scrap_pct)
+        / (orders.bom_output_qty * 100),
+        3,
     )
+    remaining_qty = case(
+        (orders.status == WorkOrderStatus.QC, 0),
+        else_=materials.required_qty - recorded_formula_qty,
+    )
+    needed_qty = materials.pending_qty + materials.consumed_qty + remaining_qty
     statement = select(
         *orders["id", "number", "branch_id", "planned_start"],
         *orders["sales_order_id", "sales_order_number"],

@@ -2,7 +2,7 @@ import datetime
 from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum
-from typing import Literal
+from typing import Literal, NamedTuple
 from uuid import UUID
 
 from pydantic import BaseModel, Field
@@ -21,9 +21,19 @@ class PlanSelection(PlanQuery):
 
 @dataclass(frozen=True, slots=True)
 class OrderReference:
-    ref_type: Literal["document", "work_order"]
+    ref_type: Literal["document", "work_order", "job_card"]
     ref_id: UUID
     number: str
+
+
+class StockFlow(NamedTuple):
+    """`qty` is positive for a supply and negative for a demand."""
+
+    branch_id: UUID
+    item_id: UUID
+    qty: Decimal
+    due_date: datetime.date | None = None
+    order: OrderReference | None = None
 
 
 @dataclass(slots=True)

@@ -9,7 +9,7 @@ from dhuri.companies.models import LocationType
 from dhuri.core.context import WriteContext
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.gst_codes import format_quantity
-from dhuri.core.money import ZERO, round_money, round_quantity
+from dhuri.core.money import ZERO, round_money, round_quantity, sum_decimals
 from dhuri.inventory.models import Item
 from dhuri.inventory.movements import Inflow, StockKey
 from dhuri.inventory.posting import post_stock_moves
@@ -24,22 +24,21 @@ from dhuri.production.models import (
     WorkOrderStatus,
 )
 from dhuri.production.order_posting import OrderPosting, start_posting
-from dhuri.production.statuses import get_active_order
 from dhuri.production.subcontracting import require_returned_units
 
 
 def receive_output(
     context: WriteContext,
-    work_order_id: UUID,
+    order: WorkOrder,
     accepted_qty: Decimal,
     rejected_qty: Decimal,
-    at: datetime | None = None,
-) -> WorkOrder:
+    at: datetime,
+) -> dict[UUID, Decimal]:
     """Receive a lot of recorded output. The last lot completes the order.
 
     The lot's cost passes through the work in progress account, where it nets to zero.
+    Returns the process cost that the lot absorbed, by operation id.
     """
-    order = get_active_order(context, work_order_id)
     lot_qty = accepted_qty + rejected_qty
     require_uninspected_output(order, lot_qty)
     posting = start_posting(context, order, at)
@@ -49,12 +48,12 @@ def receive_output(
         stop_operations(posting, operations)
 
     cost = consume_lot_materials(posting, lot_qty)
-    cost += absorb_process_cost(posting, operations, lot_qty)
-    post_lot(posting, accepted_qty, rejected_qty, cost)
+    operation_costs = absorb_process_cost(posting, operations, lot_qty)
+    post_lot(posting, accepted_qty, rejected_qty, cost + sum_decimals(operation_costs.values()))
     order.produced_qty += accepted_qty
     order.rejected_qty += rejected_qty
     complete_if_inspected(posting, operations)
-    return order
+    return operation_costs
 
 
 def require_uninspected_output(order: WorkOrder, lot_qty: Decimal) -> None:
@@ -82,16 +81,16 @@ def consume_lot_materials(posting: OrderPosting, lot_qty: Decimal) -> Decimal:
 
 def absorb_process_cost(
     posting: OrderPosting, operations: list[WorkOrderOperation], lot_qty: Decimal
-) -> Decimal:
-    total_cost = ZERO
+) -> dict[UUID, Decimal]:
+    costs = {}
     for operation in operations:
-        lot_cost = calculate_lot_cost(posting.order, operation, lot_qty)
-        operation.absorbed_cost += lot_cost
-        total_cost += lot_cost
+        costs[operation.id] = calculate_lot_cost(posting.order, operation, lot_qty)
+        operation.absorbed_cost += costs[operation.id]
+    total_cost = sum_decimals(costs.values())
     posting.post_cost(
         total_cost, AccountCode.WORK_IN_PROGRESS, AccountCode.PROCESS_COST_ABSORBED, "Process cost"
     )
-    return total_cost
+    return costs
 
 
 def post_lot(
@@ -106,7 +105,9 @@ def post_lot(
     inflows = []
     inspected_qty = order.inspected_qty + accepted_qty + rejected_qty
     for line in by_products:
-        qty = scale_bom_qty(inspected_qty, line.bom_qty, order.bom_output_qty) - line.received_qty
+        total_qty = scale_bom_qty(inspected_qty, line.bom_qty, order.bom_output_qty)
+        # A reversed lot can leave `received_qty` one rounding step above `total_qty`.
+        qty = max(total_qty - line.received_qty, ZERO)
         value = min(round_money(qty * line.rate), cost)
         line.received_qty += qty
         line.value += value

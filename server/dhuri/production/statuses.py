@@ -20,6 +20,8 @@ ORDER_TRANSITIONS = TransitionTable(
             WorkOrderStatus.COMPLETED,
             WorkOrderStatus.CANCELLED,
         },
+        # By the reversal of an inspection.
+        WorkOrderStatus.COMPLETED: {WorkOrderStatus.QC},
     },
 )
 

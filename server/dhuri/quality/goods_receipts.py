@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlmodel import col
+
 from dhuri.companies.locations import ensure_virtual_location
 from dhuri.companies.models import LocationType
 from dhuri.core.context import ReadContext, WriteContext
@@ -57,7 +59,9 @@ def require_uninspected_qty(
     if not lot_qty:
         raise InvalidInputError("Enter an accepted or a rejected quantity.", field="accepted_qty")
     statement = context.select_company_rows(QcInspection).where(
-        QcInspection.ref_id == line.document_id, QcInspection.ref_line_id == line.id
+        QcInspection.ref_id == line.document_id,
+        QcInspection.ref_line_id == line.id,
+        ~col(QcInspection.is_reversed),
     )
     uninspected_qty = line.base_qty - sum_decimals(
         earlier.accepted_qty + earlier.rejected_qty for earlier in context.session.exec(statement)

@@ -6,6 +6,7 @@ from dhuri.core.entities import ENTITIES
 from dhuri.core.errors import InvalidInputError
 from dhuri.core.records import get_record
 from dhuri.production.receipts import receive_output
+from dhuri.production.statuses import get_active_order
 from dhuri.quality.goods_receipts import inspect_goods_receipt
 from dhuri.quality.models import InspectionRefType, QcInspection
 from dhuri.quality.schemas import QcInspectionCreate
@@ -30,9 +31,13 @@ def create_inspection(context: WriteContext, body: QcInspectionCreate) -> QcInsp
 
 
 def inspect_work_order(context: WriteContext, inspection: QcInspection) -> None:
-    order = receive_output(
-        context, inspection.ref_id, inspection.accepted_qty, inspection.rejected_qty, inspection.at
+    order = get_active_order(context, inspection.ref_id)
+    costs = receive_output(
+        context, order, inspection.accepted_qty, inspection.rejected_qty, inspection.at
     )
+    inspection.operation_costs = {
+        str(operation_id): str(cost) for operation_id, cost in costs.items()
+    }
     inspection.ref_number = order.number
     inspection.branch_id = order.branch_id
     inspection.item_id = order.item_id

@@ -8,6 +8,7 @@ from sqlalchemy import Index
 
 from dhuri.core import columns
 from dhuri.core.tables import CompanyRow
+from dhuri.ledger.permissions import STOCK_VIEW_COST
 
 
 class InspectionRefType(StrEnum):
@@ -29,7 +30,7 @@ class QcTemplate(CompanyRow, table=True):
 class QcInspection(CompanyRow, table=True):
     __tablename__ = "qc_inspections"
     __table_args__ = (Index(None, "ref_id"), Index(None, "company_id", "at"))
-    is_immutable = True
+    restricted_fields = dict.fromkeys(["operation_costs"], STOCK_VIEW_COST)
 
     ref_type: InspectionRefType = columns.enum_column(InspectionRefType)
     ref_id: UUID = columns.uuid_column()
@@ -48,3 +49,8 @@ class QcInspection(CompanyRow, table=True):
     photo_uri: str | None = columns.string_column(500, default=None)
     user_id: UUID | None = columns.uuid_column()
     at: datetime.datetime = columns.timestamp_column()
+    # The process cost that a work order's lot absorbed, by operation id.
+    operation_costs: dict[str, str] = columns.json_column(dict)
+    # A reversed inspection keeps its figures, and counts in no total.
+    is_reversed: bool = False
+    reversal_reason: str = columns.string_column(500)

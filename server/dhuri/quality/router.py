@@ -7,12 +7,13 @@ from dhuri.core.access import Reader, Writer, allow_view, allow_write
 from dhuri.core.pagination import list_page
 from dhuri.core.records import get_record
 from dhuri.core.schemas import DeletedRecord
-from dhuri.quality import inspections, templates
+from dhuri.quality import inspections, reversal, templates
 from dhuri.quality.entities import QC_INSPECTIONS, QC_TEMPLATES
 from dhuri.quality.permissions import QC_CREATE, QC_TEMPLATE_MANAGE
 from dhuri.quality.schemas import (
     QcInspectionCreate,
     QcInspectionQuery,
+    QcInspectionReversal,
     QcTemplateCreate,
     QcTemplateQuery,
     QcTemplateUpdate,
@@ -21,6 +22,7 @@ from dhuri.quality.schemas import (
 router = APIRouter(tags=["Quality"])
 
 InspectionReader = Annotated[Reader, allow_view(QC_INSPECTIONS)]
+InspectionWriter = Annotated[Writer, allow_write(QC_CREATE)]
 TemplateReader = Annotated[Reader, allow_view(QC_TEMPLATES)]
 TemplateWriter = Annotated[Writer, allow_write(QC_TEMPLATE_MANAGE)]
 
@@ -38,10 +40,15 @@ def get_qc_inspection(inspection_id: UUID, reader: InspectionReader) -> Response
 
 
 @router.post("/qc-inspections", status_code=201, response_model=QC_INSPECTIONS.read_schema)
-def create_qc_inspection(
-    body: QcInspectionCreate, writer: Annotated[Writer, allow_write(QC_CREATE)]
-) -> Response:
+def create_qc_inspection(body: QcInspectionCreate, writer: InspectionWriter) -> Response:
     return writer.run_service(inspections.create_inspection, body)
+
+
+@router.post("/qc-inspections/{inspection_id}/reverse", response_model=QC_INSPECTIONS.read_schema)
+def reverse_qc_inspection(
+    inspection_id: UUID, body: QcInspectionReversal, writer: InspectionWriter
+) -> Response:
+    return writer.run_service(reversal.reverse_inspection, inspection_id, body)
 
 
 @router.get("/qc-templates", response_model=QC_TEMPLATES.page_schema)

@@ -12,6 +12,7 @@ from dhuri.core.schemas import (
     Note,
     OptionalCode,
     Quantity,
+    Reason,
     RequestModel,
     Timestamp,
 )
@@ -91,6 +92,10 @@ class QcInspectionCreate(CreateModel):
     notes: Note = ""
     photo_uri: Note | None = None
     at: Timestamp | None = None
+
+
+class QcInspectionReversal(RequestModel):
+    reason: Reason
 
 
 class QcInspectionQuery(QcTemplateQuery):

@@ -114,6 +114,7 @@ PRODUCTION_DATASETS = (
         "sku unit ref_type ref_number notes entered_by branch",
         ref_type="qc_inspection",
         period_key="at",
+        conditions=(~QcInspection.__table__.c.is_reversed,),
     ),
     Dataset(
         Machine,

@@ -74,6 +74,8 @@ class Dataset:
     """The `refType` that opens a row, or its parent."""
     period_key: str = ""
     """For a table that grows: the date that a new report limits to this month."""
+    conditions: Sequence[ColumnElement[bool]] = ()
+    """Exclude rows that must count in no report."""
 
     @property
     def name(self) -> str:
@@ -86,7 +88,8 @@ class Dataset:
     def select_rows(self, caller: Caller) -> Select[Any]:
         """Start a query, with no columns, over the rows that `caller` may see."""
         table, parent_table = self.model.__table__, self.entity.table
-        statement = select().select_from(table).where(self.entity.build_view_filter(caller))
+        view_filter = self.entity.build_view_filter(caller)
+        statement = select().select_from(table).where(view_filter, *self.conditions)
         if issubclass(self.model, ChildRow):
             is_parent = parent_table.c.id == table.c[self.model.parent_field]
             return statement.join(parent_table, is_parent)

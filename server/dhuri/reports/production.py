@@ -43,6 +43,7 @@ RATE_COLUMN = Column("rejection_pct", "Rejection", ColumnType.PERCENT)
 def build_conditions(context: ReadContext, params: ReportParams) -> list[ColumnElement[bool]]:
     conditions = [
         inspections.company_id == context.company.id,
+        ~inspections.is_reversed,
         inspections.at >= get_day_start(params.start_date),
         inspections.at < get_day_start(params.end_date + ONE_DAY),
         inspections.ref_type == params.choices.get(STAGE_FILTER.key, InspectionRefType.WORK_ORDER),

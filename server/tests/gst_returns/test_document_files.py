@@ -232,3 +232,11 @@ def test_transfer_file_is_hidden_without_cost_permission_and_from_other_companie
 
     assert add_user(owner, "store_keeper").get(path).status_code == 403
     assert create_company(http).get(path).status_code == 404
+
+
+def test_branch_without_an_address_takes_that_of_the_company(http):
+    client = create_company(http, **RAJKOT)
+
+    invoice = issue_invoice(client, create_stocked_item(client, 100))
+
+    assert read_file(client, invoice, "eway-bill")["billLists"][0]["fromPincode"] == 360002

@@ -99,6 +99,7 @@ def test_itc04_file_names_the_original_challan_of_each_return(owner):
     goods = {"goods_ty": "8b", "desc": "Casting", "uqc": "NOS", "qty": 60, "txval": 3000}
     assert content["fp"] == "172026"
     assert content["m2jw"][0] == {
+        "ctin": "27AABCG1111A1Z5",
         "jw_stcd": "27",
         "chnum": "JW/26-27/0001",
         "chdt": "01-06-2026",
@@ -118,7 +119,10 @@ def test_return_from_a_second_job_worker_is_in_table_5b(owner, june_card, castin
     run_card_action(owner, june_card, "record-return", next_job_card_id=next_card["id"], **body)
     run_card_action(owner, next_card, "record-return", **body)
 
-    assert owner.get_json("/itc-04", **ITC04_QUERY)["row_counts"] == {"4": 2, "5A": 2, "5B": 1}
+    export = owner.get_json("/itc-04", **ITC04_QUERY)
+    assert export["row_counts"] == {"4": 2, "5A": 2, "5B": 1}
+    [party] = json.loads(export["content"])["table5B"]
+    assert [(item["o_chnum"], item["qty"]) for item in party["items"]] == [("JW/26-27/0002", 20)]
     assert read_report(owner, "itc-04-table-5b", "original_challan_number", "qty") == [
         ("JW/26-27/0002", "20.000")
     ]

@@ -2,6 +2,7 @@ from decimal import Decimal
 
 import pytest
 
+from tests.job_work import factories as job_work
 from tests.production import factories as production
 from tests.production.factories import build_line, create_bom
 from tests.support import documents
@@ -242,3 +243,32 @@ def test_plan_needs_permission_and_branch(owner):
     assert add_user(owner, "employee").get("/material-plan").status_code == 403
     assert outsider.get("/material-plan", branch_id=owner.branch_id).status_code == 404
     assert list_proposals(outsider) == []
+
+
+def test_material_used_above_the_formula_is_ordered_for_the_rest_of_the_order(owner):
+    steel = production.create_steel(owner, qty=22)
+    order = production.create_released_order(owner, production.create_shaft_bom(owner, steel))
+
+    production.run_action(owner, order, "record-output", qty=5, consumption=[build_line(steel, 15)])
+
+    assert list_quantities(owner) == [("Steel bar", 4)]
+
+
+def test_material_at_a_job_worker_is_not_bought_again(owner):
+    casting = create_stocked_item(owner, 100, name="Casting")
+    submit_order(owner, "SO", casting, 120)
+
+    job_work.send_material(owner, job_work.create_outward_card(owner), casting, 100)
+
+    assert list_quantities(owner) == [("Casting", 20)]
+
+
+def test_material_at_a_job_worker_is_expected_as_it_last_came_back(owner):
+    steel = create_stocked_item(owner, 100, name="Steel", uom="KGS", reorder_level=30)
+    pin = create_item(owner, name="Pin")
+    submit_order(owner, "SO", pin, 60)
+    card = job_work.send_material(owner, job_work.create_outward_card(owner), steel, 100)
+
+    job_work.record_return(owner, card, pin, 10, source_item_id=steel["id"], consumed_qty=20)
+
+    assert list_quantities(owner) == [("Pin", 10), ("Steel", 30)]

@@ -61,6 +61,10 @@ def send_inspection(client, order, accepted_qty, rejected_qty=0):
     )
 
 
+def send_inspection_reversal(client, inspection):
+    return client.post(f"/qc-inspections/{inspection['id']}/reverse", {"reason": "Wrong quantity"})
+
+
 def inspect_output(client, order, accepted_qty, rejected_qty=0):
     read_success(send_inspection(client, order, accepted_qty, rejected_qty))
     return get_order(client, order)

@@ -12,6 +12,7 @@ from tests.production.factories import (
     get_order,
     get_stock_by_location_type,
     send_inspection,
+    send_inspection_reversal,
 )
 from tests.support.clients import create_company
 from tests.support.factories import create_item, move_stock
@@ -37,6 +38,8 @@ def send_random_step(client, order, steel, random):
     )
     client.post(build_action_path(order, action), body)
     send_inspection(client, order, random.randint(0, 2), random.randint(0, 1))
+    if random.random() < 0.2 and (inspections := client.list_records("/qc-inspections")):
+        send_inspection_reversal(client, random.choice(inspections))
 
 
 def sum_field(lines, field):

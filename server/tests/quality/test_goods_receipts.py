@@ -1,6 +1,6 @@
 import pytest
 
-from tests.production.factories import get_stock_by_location_type
+from tests.production.factories import get_stock_by_location_type, send_inspection_reversal
 from tests.support.clients import add_user
 from tests.support.documents import build_source_line, convert_document
 from tests.support.factories import create_branch, create_item, create_party, get_stock, move_stock
@@ -126,3 +126,27 @@ def test_a_debit_note_returns_rejects_from_the_rejection_location(owner, item, r
 
     assert note["total"] == "354.00"
     assert (get_stock(owner, item), get_stock(owner, item, location["id"])) == ((95, 5700), (0, 0))
+
+
+def test_reversed_inspection_is_entered_again(owner, item, receipt):
+    send_inspection_reversal(owner, send_inspection(owner, receipt, 50, 50).json())
+
+    send_inspection(owner, receipt, accepted_qty=95, rejected_qty=5)
+
+    stock = get_stock_by_location_type(owner, item["id"])
+    assert stock == {"warehouse": (95, 5700), "rejection": (5, 300)}
+
+
+def test_receipt_is_cancelled_after_its_inspection_is_reversed(owner, item, receipt):
+    send_inspection_reversal(owner, send_inspection(owner, receipt).json())
+
+    owner.post_json(f"/documents/{receipt['id']}/cancel", {"reason": "Entered twice"})
+
+    assert get_stock_by_location_type(owner, item["id"]) == {}
+
+
+def test_inspection_of_a_cancelled_receipt_is_not_reversed(owner, receipt):
+    inspection = send_inspection(owner, receipt).json()
+    owner.post_json(f"/documents/{receipt['id']}/cancel", {"reason": "Entered twice"})
+
+    assert send_inspection_reversal(owner, inspection).json()["code"] == "invalid_status"

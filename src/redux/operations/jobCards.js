@@ -142,3 +142,22 @@ export const declareJobValues = (card, body) => {
     ],
   };
 };
+
+/** @param {Schemas['JobChallanReferences']} body Only the changed fields. */
+export const updateChallanReferences = (card, challan, body) => {
+  const params = {job_card_id: card.id, challan_id: challan.id};
+  const vehicleField = 'transport' in body && {
+    vehicle_number: body.transport?.vehicle_number ?? '',
+  };
+  const challans = card.challans.map(other =>
+    other.id === challan.id ? {...other, ...body, ...vehicleField} : other,
+  );
+  return {
+    request: buildRequest('PATCH', '/job-cards/{job_card_id}/challans/{challan_id}', {
+      params,
+      body,
+    }),
+    summary: buildCardSummary('Challan transport changed', card),
+    optimistic_changes: [changeCard(card, {challans})],
+  };
+};

@@ -79,6 +79,7 @@ export const recordJobMaterial = (state, card, body) => {
       ...line,
       ...buildItemFields(state, line.item_id),
       taxable_value: line.taxable_value ?? value.toFixed(),
+      declared_value: line.taxable_value,
       original_challan_number: challan.party_challan_number,
       original_challan_date: originalDate,
       return_by: selectReturnDeadline(state, card.goods_type, originalDate),

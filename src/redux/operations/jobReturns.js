@@ -104,13 +104,19 @@ const moveReturnedStock = (state, card, body, lines, nextCard) => {
 
 const buildOnwardChange = (state, card, body, lots, nextCard) => {
   const header = {...body, id: body.next_challan_id, party_challan_number: ''};
-  const lines = lots.map(({line, itemId, qty, value}) => ({
-    ...card.out_lines.find(({id}) => id === line.settlements[0]?.line_id),
-    ...buildItemFields(state, itemId),
-    id: generateId(),
-    qty: qty.toFixed(),
-    taxable_value: value.toFixed(),
-  }));
+  const lines = lots.map(({line, itemId, qty, value}) => {
+    const declaredValue = body.next_taxable_value
+      ? roundMoney(qty.times(body.next_taxable_value).div(sumField(lots, 'qty'))).toFixed()
+      : null;
+    return {
+      ...card.out_lines.find(({id}) => id === line.settlements[0]?.line_id),
+      ...buildItemFields(state, itemId),
+      id: generateId(),
+      qty: qty.toFixed(),
+      taxable_value: declaredValue ?? value.toFixed(),
+      declared_value: declaredValue,
+    };
+  });
   return addMaterialLines(nextCard, buildChallan(state, nextCard, 'material', header, card), lines);
 };
 

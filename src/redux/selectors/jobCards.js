@@ -89,6 +89,17 @@ export const selectJobIncome = (state, card) => {
   return sumDecimals([card.cost, ...adjustments]).toFixed();
 };
 
+/** Selects the newest line of the item on which a user entered the challan value. */
+export const selectLastDeclaredLine = createSelector(
+  [selectAllCards, (_, direction) => direction, (_, __, itemId) => itemId],
+  (cards, direction, itemId) => {
+    const isDeclared = line => line.item_id === itemId && Number(line.declared_value) > 0;
+    return cards
+      .find(card => card.direction === direction && card.out_lines.some(isDeclared))
+      ?.out_lines.findLast(isDeclared);
+  },
+);
+
 /** Selects the latest effective date first. */
 export const selectReturnLimits = createSelector([returnLimits.selectAll], limits =>
   sortDescending(limits, limit => limit.effective_from),

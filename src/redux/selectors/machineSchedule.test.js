@@ -6,6 +6,7 @@ const buildOrder = (id, required_qty) => ({
   status: 'planned',
   branch_id: BRANCH.id,
   location_id: STORE.id,
+  bom_output_qty: '1',
   materials: [{item_id: ITEM.id, required_qty, issued_qty: '0'}],
 });
 

@@ -7,6 +7,7 @@ import {createVoucherSelectors} from './vouchers';
 const runs = createRecordSelectors('payroll_runs');
 const payslips = createRecordSelectors('payslips');
 const adjustments = createRecordSelectors('payslip_adjustments');
+const arrears = createRecordSelectors('pay_arrears');
 const rates = createRecordSelectors('payroll_rates');
 const payments = createVoucherSelectors('salary_payments');
 const advances = createVoucherSelectors('employee_advances');
@@ -56,6 +57,19 @@ export const selectOutstandingAdvances = createSelector(
       advance => advance.employee_id === employeeId && getAdvanceBalance(advance).gt(0),
     ),
 );
+
+/** Selects the oldest month first. */
+export const selectUnpaidArrears = createSelector(
+  [arrears.selectAll, selectIdArgument],
+  (allArrears, employeeId) =>
+    sortRecords(
+      allArrears.filter(arrear => arrear.employee_id === employeeId && !arrear.paid_month),
+      arrear => arrear.month,
+    ),
+);
+
+export const selectHasPfArrears = (state, run) =>
+  arrears.selectAll(state).some(arrear => arrear.paid_month === run.month && Number(arrear.pf) > 0);
 
 /** Selects the rates, latest date first. */
 export const selectPayrollRates = createSelector([rates.selectAll], allRates =>

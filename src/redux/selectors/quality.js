@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {groupRecords, sortByName, sortDescending} from '../../utils/collections';
 import {getUninspectedLineQty, listInspectableLines} from '../../utils/quality';
-import {getUninspectedQty} from '../../utils/workOrders';
+import {getUninspectedQty, suggestRejectedQty} from '../../utils/workOrders';
 import {selectDocument} from './documents';
 import {selectItemsById} from './items';
 import {selectJobCard} from './jobCards';
@@ -43,7 +43,14 @@ export const selectNamedTemplates = createSelector(
 
 const selectWorkOrderLot = (state, {refId}) => {
   const order = selectWorkOrder(state, refId);
-  return order && {record: order, itemId: order.item_id, qty: getUninspectedQty(order)};
+  return (
+    order && {
+      record: order,
+      itemId: order.item_id,
+      qty: getUninspectedQty(order),
+      rejectedQty: suggestRejectedQty(order),
+    }
+  );
 };
 
 const selectReceiptLot = (state, {refId, refLineId}) => {
@@ -67,7 +74,8 @@ const LOT_SELECTORS = {
 
 /**
  * Selects what waits for QC on `reference`, which is `{refType, refId, refLineId, itemId}`. Returns
- * `{record, line, itemId, qty}`. A job card has no `qty`, because its QC moves no stock.
+ * `{record, line, itemId, qty, rejectedQty}`. A job card has no `qty`, because its QC moves no
+ * stock. Only a work order has `rejectedQty`.
  */
 export const selectInspectionLot = (state, reference) =>
   LOT_SELECTORS[reference.refType](state, reference);

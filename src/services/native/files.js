@@ -43,6 +43,22 @@ const sharePath = async (path, mimeType) => {
   return `file://${path}`;
 };
 
+/** Renders `html` on A4 to `path`, and resolves to `path`. */
+const renderPdf = async ({html, isLandscape = false, hasMargins = true}, path) => {
+  const {filePath} = await generatePDF({
+    html,
+    fileName: 'document',
+    width: isLandscape ? A4_POINTS.height : A4_POINTS.width,
+    height: isLandscape ? A4_POINTS.width : A4_POINTS.height,
+    padding: hasMargins ? PAGE_MARGIN_POINTS : 0,
+    bgColor: colors.card,
+    shouldPrintBackgrounds: true,
+  });
+  await removeFile(path);
+  await BlobUtil.fs.mv(filePath, path);
+  return path;
+};
+
 export const files = {
   /** Resolves to `{uri, name, mimeType, size}`, or to null if the user cancels. */
   async pickFile() {
@@ -128,20 +144,10 @@ export const files = {
     return sharePath(path, mimeType);
   },
 
-  /** Renders `html` on A4 and shares it. `fileName` has no extension. */
-  async sharePdf({fileName, html, isLandscape = false, hasMargins = true}) {
-    const {filePath} = await generatePDF({
-      html,
-      fileName: 'document',
-      width: isLandscape ? A4_POINTS.height : A4_POINTS.width,
-      height: isLandscape ? A4_POINTS.width : A4_POINTS.height,
-      padding: hasMargins ? PAGE_MARGIN_POINTS : 0,
-      bgColor: colors.card,
-      shouldPrintBackgrounds: true,
-    });
-    const path = buildSharePath(`${fileName}.pdf`);
-    await removeFile(path);
-    await BlobUtil.fs.mv(filePath, path);
-    return sharePath(path, 'application/pdf');
-  },
+  /** Renders `pdf` to the file that `findDownloadedFile(key)` finds, and resolves to its URI. */
+  savePdf: async (key, pdf) => `file://${await renderPdf(pdf, buildDownloadPath(key))}`,
+
+  /** Renders and shares `pdf`, whose `fileName` has no extension. */
+  sharePdf: async pdf =>
+    sharePath(await renderPdf(pdf, buildSharePath(`${pdf.fileName}.pdf`)), 'application/pdf'),
 };

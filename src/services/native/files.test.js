@@ -170,6 +170,15 @@ test.each([
   expect(openViewer).toHaveBeenLastCalledWith(...expectedArguments);
 });
 
+test('a saved PDF is found by its key', async () => {
+  generatePDF.mockResolvedValue({filePath: '/picked/a b.pdf'});
+
+  const uri = await files.savePdf('payslip-1', {html: ''});
+
+  expect(uri).toBe('file:///cache/download-payslip-1');
+  expect(await files.findDownloadedFile('payslip-1')).toBe(uri);
+});
+
 test('a PDF without margins gets no padding', async () => {
   generatePDF.mockResolvedValue({filePath: '/picked/a b.pdf'});
 

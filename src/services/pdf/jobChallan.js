@@ -57,6 +57,8 @@ const renderFacts = ({card, challan, branch, customValues = []}, lines) => {
       ),
     },
     {label: 'Vehicle', value: challan.vehicle_number},
+    {label: 'Transporter', value: challan.transport?.transporter_name},
+    {label: 'E-way bill', value: challan.eway_bill_number},
     {label: 'GST time limit', value: returnBy && formatDate(returnBy)},
     ...customValues,
   ];

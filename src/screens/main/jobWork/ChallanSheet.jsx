@@ -1,9 +1,12 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Columns from '../../../components/Columns';
 import DetailLine from '../../../components/DetailLine';
+import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
+import RowGroup from '../../../components/RowGroup';
 import Sheet from '../../../components/Sheet';
 import {useRecordOpener} from '../../../hooks/useMenu';
 import {usePermission} from '../../../hooks/usePermission';
@@ -15,9 +18,10 @@ import {selectParty} from '../../../redux/selectors/parties';
 import {renderJobChallan} from '../../../services/pdf/jobChallan';
 import {formatDate} from '../../../utils/dates';
 import {
+  canChallanHaveEwayBill,
   describeSettlements,
   formatJobNumber,
-  isOutward,
+  isValuedAtCost,
   listChallanLines,
   listReturnDetails,
 } from '../../../utils/jobCards';
@@ -26,7 +30,7 @@ import ChallanReversalSheet from './ChallanReversalSheet';
 import ChallanValueSheet from './ChallanValueSheet';
 
 const HIDDEN_VALUE_MESSAGE =
-  'A challan must show the value of the goods. Ask a supervisor or the office to print this one.';
+  'This challan shows the cost of the goods. Ask a supervisor or the office to print it.';
 const MISSING_VALUE_MESSAGE = 'A challan must show the value of the goods before it is shared.';
 
 const listMaterialDetails = line => [
@@ -36,14 +40,21 @@ const listMaterialDetails = line => [
 ];
 
 const ChallanSheet = ({state, card, challan, onClose}) => {
+  const navigation = useNavigation();
   const {sharePdf} = useShare();
   const openLinkedCard = useRecordOpener()('job_card', challan.linked_card_id);
   const canViewCost = usePermission('stock.view_cost');
   const canMove = usePermission('job_card.move');
   const canClose = usePermission('job_card.close');
+  const canFileReturn = usePermission('itc04.export');
   const [openForm, setOpenForm] = useState(null);
   const lines = listChallanLines(card, challan);
-  const isValueHidden = challan.is_issued && isOutward(card) && !canViewCost;
+  const isValueHidden = isValuedAtCost(card, challan) && !canViewCost;
+  const canMakeEwayBill =
+    (canMove || canFileReturn) &&
+    !isValueHidden &&
+    !challan.is_reversed &&
+    canChallanHaveEwayBill(card, challan);
   // CGST rule 55 requires a taxable value on every line of a challan that the company issues.
   const unvaluedLines = lines.filter(
     line => challan.is_issued && (isValueHidden || !Number(line.taxable_value)),
@@ -70,6 +81,11 @@ const ChallanSheet = ({state, card, challan, onClose}) => {
   const handleOpenLinkedCard = () => {
     onClose();
     openLinkedCard();
+  };
+
+  const handleOpenEwayBill = () => {
+    onClose();
+    navigation.push('ChallanEwayBill', {jobCardId: card.id, challanId: challan.id});
   };
 
   const listDetails = line =>
@@ -156,6 +172,16 @@ const ChallanSheet = ({state, card, challan, onClose}) => {
           <DetailLine label="Batch" value={line.batch_number} />
         </Card>
       ))}
+      {canMakeEwayBill && (
+        <RowGroup>
+          <ListRow
+            icon="truck-check-outline"
+            title="E-way bill"
+            subtitle={challan.eway_bill_number || 'Make its file, and save its number'}
+            onPress={handleOpenEwayBill}
+          />
+        </RowGroup>
+      )}
     </Sheet>
   );
 };

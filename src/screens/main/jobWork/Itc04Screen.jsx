@@ -65,13 +65,6 @@ const Itc04Return = ({navigation, gstins}) => {
           />
         ))}
       </RowGroup>
-      {row_counts['5B'] > 0 && (
-        <Notice
-          tone="warning"
-          icon="alert-outline"
-          message="The file holds tables 4 and 5A. Open table 5B, export it to Excel, and add its rows on the portal."
-        />
-      )}
       <Notice
         icon="information-outline"
         message="Above ₹5 crore of turnover, file each half year, by 25 October and 25 April. Otherwise file once a year, by 25 April."

@@ -11,6 +11,7 @@ import ChallanFields, {EntryDateField} from './ChallanFields';
 import JobCardLoader from './JobCardLoader';
 import MaterialLineFields, {buildMaterialLineValues} from './MaterialLineFields';
 import {buildChallanFormValues, toChallanBody} from './challanFormValues';
+import {getUnsentQty} from './orderCardValues';
 
 const toRequestLine = values => ({
   ...values,
@@ -19,16 +20,26 @@ const toRequestLine = values => ({
   batch_number: values.batch_number.trim(),
 });
 
+/** A further lot is usually of the same items, and a work order's first of its first component. */
+const buildUsualLines = (card, order) => {
+  const sentIds = listItemBalances(card).map(({itemId}) => itemId);
+  const itemIds = order && sentIds.length === 0 ? [order.materials[0].item_id] : sentIds;
+  return itemIds.map(itemId => {
+    const material = order?.materials.find(({item_id}) => item_id === itemId);
+    const qty = material && getUnsentQty(order, card, material);
+    return buildMaterialLineValues(itemId, qty?.gt(0) ? qty.toFixed() : '');
+  });
+};
+
 const JobMaterialForm = ({card, state, isConsumption}) => {
   const {materialAction, materialLabel} = getTerms(card);
   const title = isConsumption ? 'Use our material' : materialAction;
   const buildOperation = isConsumption ? consumeJobMaterial : recordJobMaterial;
-  // A further lot is usually of the same items.
-  const usualBalances = isConsumption ? [] : listItemBalances(card);
+  const order = selectWorkOrder(state, card.work_order_id);
   const editor = useOperationForm({
     getDefaultValues: () => ({
       ...buildChallanFormValues(state, card),
-      lines: usualBalances.map(({itemId}) => buildMaterialLineValues(itemId)),
+      lines: isConsumption ? [] : buildUsualLines(card, order),
     }),
     buildOperation: values => {
       const body = {...toChallanBody(state, values), lines: values.lines.map(toRequestLine)};
@@ -47,7 +58,8 @@ const JobMaterialForm = ({card, state, isConsumption}) => {
       saveLabel={isConsumption ? 'Take from stock' : 'Save challan'}>
       <MaterialLineFields
         state={state}
-        order={selectWorkOrder(state, card.work_order_id)}
+        card={card}
+        order={order}
         isOwnStock={isConsumption || isOutward(card)}
         hasValue={!isConsumption}
       />

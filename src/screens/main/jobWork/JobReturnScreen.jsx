@@ -1,3 +1,4 @@
+import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
 import SwitchField from '../../../components/forms/SwitchField';
 import {useOperationForm} from '../../../hooks/useOperationForm';
@@ -5,6 +6,7 @@ import {usePermission} from '../../../hooks/usePermission';
 import {recordJobReturn} from '../../../redux/operations/jobReturns';
 import {selectWorkOrder} from '../../../redux/selectors/workOrders';
 import {showErrorToast} from '../../../services/toasts';
+import {toRequestDecimal} from '../../../utils/decimal';
 import {generateId} from '../../../utils/ids';
 import {
   describeCard,
@@ -39,13 +41,19 @@ const buildLineValues = (card, order) =>
 const JobReturnForm = ({navigation, card, state, isOnward}) => {
   const order = selectWorkOrder(state, card.work_order_id);
   const canInspect = usePermission('qc.create');
+  const canViewCost = usePermission('stock.view_cost');
 
   const buildOperation = values => {
     const lines = toReturnLines(values.lines);
     if (isOnward && !lines.some(line => Number(line.qty) > 0)) {
       return showErrorToast('Enter the accepted quantity that goes on.');
     }
-    const body = {...toChallanBody(state, values), lines, opensInspection: undefined};
+    const body = {
+      ...toChallanBody(state, values),
+      lines,
+      next_taxable_value: toRequestDecimal(values.next_taxable_value),
+      opensInspection: undefined,
+    };
     return lines.length > 0
       ? recordJobReturn(state, card, body)
       : showErrorToast('Enter at least one quantity.');
@@ -65,6 +73,7 @@ const JobReturnForm = ({navigation, card, state, isOnward}) => {
       lines: buildLineValues(card, order),
       next_job_card_id: null,
       next_challan_id: generateId(),
+      next_taxable_value: '',
       opensInspection: false,
     }),
     buildOperation,
@@ -87,8 +96,19 @@ const JobReturnForm = ({navigation, card, state, isOnward}) => {
           key={balance.itemId}
           balance={balance}
           isCounted={!order || index === 0}
+          order={order}
         />
       ))}
+      {isOnward && (
+        <DecimalField
+          name="next_taxable_value"
+          label="Challan value"
+          format="money"
+          hint={canViewCost ? 'Blank uses your cost' : 'Of what goes on, without GST'}
+          isPositive
+          isRequired={!canViewCost}
+        />
+      )}
       <ChallanFields card={card} isReceipt={isOutward(card) && !isOnward} />
       {canInspect && <SwitchField name="opensInspection" label="Fill in a QC checklist next" />}
     </FormScreen>

@@ -14,17 +14,18 @@ import {generateId} from '../../../utils/ids';
 import {formatQuantity} from '../../../utils/numberFormat';
 import {joinDetails} from '../../../utils/text';
 import {MAX_LENGTHS, MAX_LINE_COUNT} from '../../../utils/validation';
+import ChallanValueField from './ChallanValueField';
 
-export const buildMaterialLineValues = itemId => ({
+export const buildMaterialLineValues = (itemId, qty = '') => ({
   id: generateId(),
   item_id: itemId,
-  qty: '',
+  qty,
   taxable_value: '',
   batch_number: '',
 });
 
 /** Edits `lines`. With `order`, only that work order's components can be added. */
-const MaterialLineFields = ({state, order, isOwnStock, hasValue}) => {
+const MaterialLineFields = ({state, card, order, isOwnStock, hasValue}) => {
   const {fields, append, remove} = useFieldArray({name: 'lines', keyName: 'fieldKey'});
   const locationId = useWatch({name: 'location_id'});
   const showsStock = usePermission('stock.view') && isOwnStock;
@@ -59,14 +60,7 @@ const MaterialLineFields = ({state, order, isOwnStock, hasValue}) => {
             isPositive
             isRequired
           />
-          {hasValue && (
-            <DecimalField
-              name={`lines.${index}.taxable_value`}
-              label="Challan value"
-              format="money"
-              hint={isOwnStock ? 'Blank uses your cost' : 'As on their challan'}
-            />
-          )}
+          {hasValue && <ChallanValueField path={`lines.${index}`} card={card} itemId={item_id} />}
         </Columns>
         {is_batch_tracked && (
           <TextField

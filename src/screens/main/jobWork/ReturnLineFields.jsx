@@ -6,29 +6,45 @@ import CollapsibleSection from '../../../components/forms/CollapsibleSection';
 import DecimalField from '../../../components/forms/DecimalField';
 import TextField from '../../../components/forms/TextField';
 import ItemField from '../../../components/pickers/ItemField';
+import {useSuggestedValue} from '../../../hooks/useSuggestedValue';
 import {selectItemsById} from '../../../redux/selectors/items';
+import {findMinimum, sumDecimals} from '../../../utils/decimal';
 import {UNITS} from '../../../utils/gstCodes';
 import {getProcessedQty, getSettledQty} from '../../../utils/jobCards';
 import {formatQuantity} from '../../../utils/numberFormat';
 import {MAX_LENGTHS} from '../../../utils/validation';
+import {getFormulaQty} from '../../../utils/workOrders';
 import {toReturnLine} from './challanFormValues';
 
 const isStockItem = item => !item.is_service;
 
+/** Returns what the order's BOM allows for the units entered, up to the balance, as field text. */
+const suggestConsumedQty = (order, {itemId, outstandingQty}, linesByItemId) => {
+  const material = order?.materials.find(({item_id}) => item_id === itemId);
+  const lines = Object.entries(linesByItemId).map(entry => toReturnLine(...entry));
+  const unitQty = sumDecimals(lines.map(getProcessedQty));
+  return material && unitQty.gt(0)
+    ? findMinimum(getFormulaQty(order, material, unitQty), outstandingQty).toFixed()
+    : '';
+};
+
 /**
  * What came back of one sent item, whose totals are `balance`. Without `isCounted`, the item went
- * into units that another line counts.
+ * into units that another line counts. `order` is the card's work order, if any.
  */
-const ReturnLineFields = ({balance, isCounted}) => {
+const ReturnLineFields = ({balance, isCounted, order}) => {
   const {itemId, name, uom, outstandingQty} = balance;
   const path = `lines.${itemId}`;
   const {setValue} = useFormContext();
-  const values = useWatch({name: path});
+  const linesByItemId = useWatch({name: 'lines'});
+  const values = linesByItemId[itemId];
   const itemsById = useSelector(selectItemsById);
   const item = itemsById.get(values.item_id);
   const scrapItem = itemsById.get(values.scrap_item_id);
   const isChanged = item.id !== itemId;
   const balanceText = formatQuantity(outstandingQty, uom);
+
+  useSuggestedValue(`${path}.consumed_qty`, suggestConsumedQty(order, balance, linesByItemId));
 
   const validateBalance = (_, {lines}) =>
     getSettledQty(toReturnLine(itemId, lines[itemId])).gt(outstandingQty)

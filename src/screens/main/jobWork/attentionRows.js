@@ -1,8 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {selectOpenJobCards} from '../../../redux/selectors/jobCards';
+import {selectOpenWorkOrders} from '../../../redux/selectors/workOrders';
 import {formatDate, getBusinessDate} from '../../../utils/dates';
 import {findDueBadge, findExpiringLine, getTerms, isOutward} from '../../../utils/jobCards';
 import {joinDetails} from '../../../utils/text';
+import {getReadyUnitQty} from './orderCardValues';
 
 const buildRow = (card, key, fields) => ({
   id: `${card.id}:${key}`,
@@ -44,4 +46,24 @@ export const selectJobWorkAttentionRows = createSelector(
     [findLimitRow, findDueRow].flatMap(findRow =>
       cards.flatMap(card => findRow(card, today) ?? []),
     ),
+);
+
+/** Selects the outward cards that have no material yet. A work order's waits for its pieces. */
+export const selectDispatchAttentionRows = createSelector(
+  [selectOpenJobCards, selectOpenWorkOrders],
+  (cards, orders) =>
+    cards
+      .filter(card => isOutward(card) && card.status === 'open')
+      .filter(card => {
+        const order = orders.find(({id}) => id === card.work_order_id);
+        return !order || getReadyUnitQty(order, card).gt(0);
+      })
+      .map(card =>
+        buildRow(card, 'dispatch', {
+          title: `Send material to ${card.party_name}`,
+          subtitle: joinDetails(card.process, card.work_order_number || card.number),
+          icon: getTerms(card).icon,
+          tone: 'info',
+        }),
+      ),
 );

@@ -1,6 +1,6 @@
 import {addDays, getBusinessDate} from '../../../utils/dates';
-import {sumDecimals, toFieldText} from '../../../utils/decimal';
-import {getInspectedQty, isOrderActive} from '../../../utils/workOrders';
+import {sumDecimals, toDecimal, toFieldText} from '../../../utils/decimal';
+import {getFormulaQty, getInspectedQty, isOrderActive} from '../../../utils/workOrders';
 
 /** An operation is counted on the shop floor or by job cards, never by both. */
 export const canAddJobCard = (order, operation) => {
@@ -21,3 +21,18 @@ export const buildOrderCardValues = (order, operation) => ({
   rate_per_unit: toFieldText(operation.rate),
   due_date: operation.lead_time_days ? addDays(getBusinessDate(), operation.lead_time_days) : '',
 });
+
+/** Returns the units that are ready for the card's operation: those that the one before has made. */
+export const getReadyUnitQty = (order, card) => {
+  const index = order.operations.findIndex(({id}) => id === card.operation_id);
+  const previous = order.operations[index - 1];
+  const isUncounted = previous?.status === 'finished' && !Number(previous.good_qty);
+  return toDecimal(!previous || isUncounted ? order.qty : previous.good_qty);
+};
+
+/** Returns how much of `material` is ready for the order's `card` and is not sent yet. */
+export const getUnsentQty = (order, card, material) => {
+  const lines = card.out_lines.filter(line => line.item_id === material.item_id);
+  const readyQty = getFormulaQty(order, material, getReadyUnitQty(order, card));
+  return readyQty.minus(sumDecimals(lines.map(line => line.qty)));
+};

@@ -1,17 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
+import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
-import {selectEmployeePayslips, selectOutstandingAdvances} from '../../../redux/selectors/payroll';
+import {
+  selectEmployeePayslips,
+  selectOutstandingAdvances,
+  selectUnpaidArrears,
+} from '../../../redux/selectors/payroll';
+import {formatRupees} from '../../../utils/numberFormat';
+import {formatPayMonth} from '../../../utils/payroll';
 import AdvanceRow from './advances/AdvanceRow';
 import MonthPayslipRow from './payslips/MonthPayslipRow';
 
-/** The latest payslip and the outstanding advances of one employee. */
+/** The latest payslip, the unpaid arrears and the outstanding advances of one employee. */
 const EmployeePayslipsSection = ({employee}) => {
   const navigation = useNavigation();
   const [payslip] = useSelector(state => selectEmployeePayslips(state, employee.id));
   const advances = useSelector(state => selectOutstandingAdvances(state, employee.id));
-  if (!payslip && advances.length === 0) {
+  const arrears = useSelector(state => selectUnpaidArrears(state, employee.id));
+  if (!payslip && arrears.length === 0 && advances.length === 0) {
     return null;
   }
   return (
@@ -26,6 +34,16 @@ const EmployeePayslipsSection = ({employee}) => {
             onPress={() => navigation.push('Payslip', {payslipId: payslip.id})}
           />
         )}
+        {arrears.map(arrear => (
+          <ListRow
+            key={arrear.id}
+            icon="history"
+            iconTone="info"
+            title="Arrears due"
+            subtitle={`For ${formatPayMonth(arrear.month)}`}
+            value={formatRupees(arrear.gross)}
+          />
+        ))}
         {advances.map(advance => (
           <AdvanceRow
             key={advance.id}

@@ -4,10 +4,12 @@ import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {cancelWorkOrder, completeWorkOrderShort} from '../../../redux/operations/workOrders';
+import {selectWorkOrder} from '../../../redux/selectors/workOrders';
 import {getCurrentTimestamp} from '../../../utils/clock';
 import {formatNumber, formatQuantity} from '../../../utils/numberFormat';
 import {MAX_LENGTHS} from '../../../utils/validation';
 import {describeOrder, getShopFloorRejectedQty, getUninspectedQty} from '../../../utils/workOrders';
+import {useOrderJobCards} from '../jobWork/useOrderJobCards';
 import MaterialQuantityField from './MaterialQuantityField';
 import WorkOrderLoader from './WorkOrderLoader';
 import {buildBlankTexts, toMaterialLines} from './materialFormValues';
@@ -38,14 +40,17 @@ const SHORT_COMPLETION = {
 
 const ClosureForm = ({order, getState, closure}) => {
   const {title, successMessage, buildOperation, describeConsequence} = closure;
+  const {cancelUnusedCards} = useOrderJobCards(order);
   const editor = useOperationForm({
     getDefaultValues: () => ({reason: '', quantities: buildBlankTexts(order.materials)}),
-    buildOperation: ({reason, quantities}) =>
-      buildOperation(getState(), order, {
+    buildOperation: async ({reason, quantities}) => {
+      await cancelUnusedCards(reason.trim());
+      return buildOperation(getState(), selectWorkOrder(getState(), order.id), {
         reason: reason.trim(),
         losses: toMaterialLines(quantities),
         at: getCurrentTimestamp(),
-      }),
+      });
+    },
     successMessage,
   });
   const unrecordedRejectQty = getShopFloorRejectedQty(order)

@@ -21,6 +21,7 @@ import {
   isOrderInProduction,
   isOrderOpen,
 } from '../../../utils/workOrders';
+import {useOrderJobCards} from '../jobWork/useOrderJobCards';
 
 const useShareSheet = order => {
   const store = useStore();
@@ -47,6 +48,7 @@ export const useWorkOrderActions = order => {
   const hasPermission = useSelector(selectPermissionCheck);
   const shareSheet = useShareSheet(order);
   const moduleActions = useRecordActions('workOrderActions', order);
+  const {unusedCards, createCards} = useOrderJobCards(order);
   const uninspectedQty = getUninspectedQty(order);
   const canUpdate = isOrderOpen(order) && hasPermission('work_order.update');
   const canIssue = isOrderActive(order) && hasPermission('work_order.issue');
@@ -57,8 +59,14 @@ export const useWorkOrderActions = order => {
     navigation.push(screen, {workOrderId: order.id, ...params});
 
   const createClosureOpener = params => {
-    const error = findOpenJobCardError(order);
+    const error = findOpenJobCardError(order, unusedCards);
     return error ? () => showErrorToast(error) : createOpener('WorkOrderClosure', params);
+  };
+
+  const handleRelease = async () => {
+    if (await saveOperation(releaseWorkOrder(order), 'Work order released')) {
+      await createCards();
+    }
   };
 
   const handleUndoOutput = async () => {
@@ -78,7 +86,7 @@ export const useWorkOrderActions = order => {
     canUpdate &&
       order.status === 'planned' && {
         label: 'Release to the shop floor',
-        onPress: () => saveOperation(releaseWorkOrder(order), 'Work order released'),
+        onPress: handleRelease,
       },
     canIssue && {label: 'Issue', onPress: createOpener('WorkOrderMaterial')},
     hasPermission('qc.create') &&

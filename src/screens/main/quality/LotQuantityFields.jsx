@@ -1,25 +1,17 @@
-import {useEffect, useRef} from 'react';
-import {useFormContext, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import Columns from '../../../components/Columns';
 import Section from '../../../components/Section';
 import DecimalField from '../../../components/forms/DecimalField';
+import {useSuggestedValue} from '../../../hooks/useSuggestedValue';
 import {ZERO, parseDecimal, sumDecimals} from '../../../utils/decimal';
 import {formatNumber, formatQuantity} from '../../../utils/numberFormat';
 
 const LotQuantityFields = ({waitingQty, uom}) => {
-  const {getValues, setValue} = useFormContext();
   const rejectedQty = parseDecimal(useWatch({name: 'rejected_qty'})) ?? ZERO;
   const remainderText = rejectedQty.lt(waitingQty) ? waitingQty.minus(rejectedQty).toFixed() : '0';
-  const lastRemainderRef = useRef(remainderText);
   const waitingText = uom ? formatQuantity(waitingQty, uom) : formatNumber(waitingQty);
 
-  // Accepted follows Rejected, until the user types a smaller lot.
-  useEffect(() => {
-    if (getValues('accepted_qty') === lastRemainderRef.current) {
-      setValue('accepted_qty', remainderText);
-      lastRemainderRef.current = remainderText;
-    }
-  }, [getValues, setValue, remainderText]);
+  useSuggestedValue('accepted_qty', remainderText);
 
   const validateLot = (text, values) => {
     const lotQty = sumDecimals([text, values.rejected_qty].map(parseDecimal));

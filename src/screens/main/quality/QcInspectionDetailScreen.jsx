@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import Card from '../../../components/Card';
 import DetailLine from '../../../components/DetailLine';
@@ -5,6 +6,8 @@ import FigureRow from '../../../components/FigureRow';
 import ListRow from '../../../components/ListRow';
 import MenuSections from '../../../components/MenuSections';
 import MissingRecordScreen from '../../../components/MissingRecordScreen';
+import Notice from '../../../components/Notice';
+import OverflowMenu from '../../../components/OverflowMenu';
 import RecordSyncNotice from '../../../components/RecordSyncNotice';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
@@ -14,9 +17,11 @@ import Text from '../../../components/Text';
 import SegmentedBar from '../../../components/charts/SegmentedBar';
 import {useRecordOpener} from '../../../hooks/useMenu';
 import {useOlderRecord} from '../../../hooks/useOlderRecords';
+import {usePermission} from '../../../hooks/usePermission';
 import {selectUser} from '../../../redux/selectors/company';
 import {selectItem} from '../../../redux/selectors/items';
 import {selectInspection} from '../../../redux/selectors/quality';
+import {selectIsWaitingToSync} from '../../../redux/selectors/queue';
 import {buildRequest} from '../../../services/api/requests';
 import {chartColors} from '../../../theme/index';
 import {formatTimestamp} from '../../../utils/dates';
@@ -28,6 +33,7 @@ import {
   formatMeasurement,
   getLotQty,
 } from '../../../utils/quality';
+import InspectionCorrectionSheet from './InspectionCorrectionSheet';
 
 const REFERENCE_ROWS = {
   work_order: {title: 'Work order', icon: 'factory'},
@@ -66,6 +72,9 @@ const QcInspectionDetailScreen = ({route}) => {
   const inspection = useSelector(state => selectInspection(state, inspectionId));
   const item = useSelector(state => selectItem(state, inspection?.item_id));
   const inspector = useSelector(state => selectUser(state, inspection?.user_id));
+  const isWaiting = useSelector(state => selectIsWaitingToSync(state, inspectionId));
+  const canInspect = usePermission('qc.create');
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const getOpener = useRecordOpener();
   const status = useOlderRecord(
     'qc_inspections',
@@ -77,13 +86,22 @@ const QcInspectionDetailScreen = ({route}) => {
     return <MissingRecordScreen title="QC inspection" recordId={inspectionId} status={status} />;
   }
   const hasQuantities = item && getLotQty(inspection).gt(0);
+  // An inspection that has not synced is edited in the sync queue.
+  const canCorrect = canInspect && !isWaiting && !inspection.is_reversed;
+  const actions = [
+    canCorrect && {label: 'Correct inspection', icon: 'undo', onPress: () => setIsCorrecting(true)},
+  ];
   return (
     <Screen
       title="QC inspection"
       subtitle={item?.name}
+      actions={<OverflowMenu actions={actions} />}
       header={hasQuantities && <LotFigures inspection={inspection} uom={item.uom} />}>
       <ScrollBody>
         <RecordSyncNotice recordId={inspectionId} />
+        {inspection.is_reversed && (
+          <Notice icon="close-circle-outline" message={`Reversed: ${inspection.reversal_reason}`} />
+        )}
         <Card title="Result" accessory={<StatusBadge {...describeInspectionResult(inspection)} />}>
           <DetailLine label="Inspected" value={formatTimestamp(inspection.at)} />
           <DetailLine label="By" value={inspector?.name} />
@@ -108,6 +126,9 @@ const QcInspectionDetailScreen = ({route}) => {
           record={inspection}
         />
       </ScrollBody>
+      {isCorrecting && (
+        <InspectionCorrectionSheet inspection={inspection} onClose={() => setIsCorrecting(false)} />
+      )}
     </Screen>
   );
 };

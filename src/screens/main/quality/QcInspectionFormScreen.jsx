@@ -11,7 +11,11 @@ import {useOperationForm} from '../../../hooks/useOperationForm';
 import {usePermission} from '../../../hooks/usePermission';
 import {createInspection} from '../../../redux/operations/quality';
 import {selectItem} from '../../../redux/selectors/items';
-import {selectInspectionLot, selectItemTemplate} from '../../../redux/selectors/quality';
+import {
+  selectInspection,
+  selectInspectionLot,
+  selectItemTemplate,
+} from '../../../redux/selectors/quality';
 import {omitPendingOp} from '../../../redux/selectors/queue';
 import {showErrorToast} from '../../../services/toasts';
 import {getCurrentTimestamp} from '../../../utils/clock';
@@ -30,9 +34,9 @@ const DEVIATION_QUESTION = {
   confirmLabel: 'Accept',
 };
 
-/** The route's parameters are the `reference` of `selectInspectionLot`. */
+/** The route's parameters are the `reference` of `selectInspectionLot`, and `reversedInspectionId`. */
 const QcInspectionFormScreen = ({navigation, route}) => {
-  const {refType, refId, editedOperationId} = route.params;
+  const {refType, refId, reversedInspectionId, editedOperationId} = route.params;
   const store = useStore();
   const confirm = useConfirm();
   const attachFile = useAttachFile();
@@ -77,12 +81,20 @@ const QcInspectionFormScreen = ({navigation, route}) => {
   const handleSaved = ({id, files}) => {
     const reference = {ref_type: 'qc_inspection', ref_entity: 'qc_inspections', ref_id: id};
     files.forEach(file => attachFile(file, reference));
-    navigation.goBack();
+    if (reversedInspectionId) {
+      navigation.popTo('QcInspectionDetail', {inspectionId: id});
+    } else {
+      navigation.goBack();
+    }
   };
 
   const editor = useOperationForm({
     getDefaultValues: () =>
-      toInspectionFormValues(lot, selectItemTemplate(getState(), lot?.itemId)),
+      toInspectionFormValues(
+        lot,
+        selectItemTemplate(getState(), lot?.itemId),
+        selectInspection(getState(), reversedInspectionId),
+      ),
     buildOperation,
     successMessage: 'Inspection saved',
     onSaved: handleSaved,

@@ -10,12 +10,22 @@ export const toCheckValues = (parameter = NEW_PARAMETER) => ({
   isFromTemplate: parameter !== NEW_PARAMETER,
 });
 
-export const toInspectionFormValues = (lot, template) => ({
+const toResultValues = parameter => ({
+  ...toCheckValues(toParameterValues(parameter)),
+  measured_value: toFieldText(parameter.measured_value),
+  result: parameter.pass ? 'pass' : 'fail',
+});
+
+/** A correction starts with the checks and notes of `reversedInspection`. */
+export const toInspectionFormValues = (lot, template, reversedInspection) => ({
   id: generateId(),
-  accepted_qty: toFieldText(lot?.qty),
-  rejected_qty: '0',
-  params: template?.params.map(parameter => toCheckValues(toParameterValues(parameter))) ?? [],
-  notes: '',
+  accepted_qty: toFieldText(lot?.qty?.minus(lot.rejectedQty ?? 0)),
+  rejected_qty: lot?.rejectedQty?.toFixed() ?? '0',
+  params:
+    reversedInspection?.params.map(toResultValues) ??
+    template?.params.map(parameter => toCheckValues(toParameterValues(parameter))) ??
+    [],
+  notes: reversedInspection?.notes ?? '',
   files: [],
 });
 

@@ -6,11 +6,13 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
 import Icon from '../../../components/Icon';
+import Notice from '../../../components/Notice';
 import Stack from '../../../components/Stack';
 import StatusBadge from '../../../components/StatusBadge';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {useBreakpoint} from '../../../hooks/useBreakpoint';
+import {useRecordOpener} from '../../../hooks/useMenu';
 import {selectOpenBreakdownsByMachineId} from '../../../redux/selectors/machines';
 import {sizes} from '../../../theme';
 import {formatCount, formatQuantity} from '../../../utils/numberFormat';
@@ -49,7 +51,8 @@ const JobLink = ({order, operation, label}) => {
 };
 
 const MachineQueueCard = ({queue: {id, name, currentJobs, nextJobs}}) => {
-  const isDown = useSelector(state => selectOpenBreakdownsByMachineId(state).has(id));
+  const breakdown = useSelector(state => selectOpenBreakdownsByMachineId(state).get(id));
+  const openMachine = useRecordOpener()('machine', id);
   const {isTablet} = useBreakpoint();
   const [isExpanded, setIsExpanded] = useState(false);
   const jobBadge = OPERATION_STATUS_BADGES[currentJobs[0]?.operation.status] ?? FREE_BADGE;
@@ -62,8 +65,16 @@ const MachineQueueCard = ({queue: {id, name, currentJobs, nextJobs}}) => {
             {name}
           </Text>
         </Stack>
-        <StatusBadge {...(isDown ? DOWN_BADGE : jobBadge)} />
+        <StatusBadge {...(breakdown ? DOWN_BADGE : jobBadge)} />
       </Stack>
+      {breakdown && (
+        <Notice
+          tone="danger"
+          icon="engine-off-outline"
+          message={breakdown.description}
+          onPress={openMachine}
+        />
+      )}
       {currentJobs.map(job => (
         <Stack key={job.operation.id}>
           <JobLink {...job} />

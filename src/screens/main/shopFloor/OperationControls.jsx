@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector, useStore} from 'react-redux';
@@ -12,11 +13,12 @@ import {
   recordOperationCount,
   startOperation,
 } from '../../../redux/operations/shopFloor';
+import {selectOpenBreakdownsByMachineId} from '../../../redux/selectors/machines';
 import {selectAccess} from '../../../redux/selectors/session';
 import {selectStartWarning} from '../../../redux/selectors/shopFloor';
 import {spacing} from '../../../theme';
 import {getCurrentTimestamp} from '../../../utils/clock';
-import {isOrderActive} from '../../../utils/workOrders';
+import {BREAKDOWN_REASON, isOrderActive} from '../../../utils/workOrders';
 import CountSheet from './CountSheet';
 import PauseSheet from './PauseSheet';
 
@@ -25,11 +27,13 @@ const START_LABELS = {pending: 'Start', paused: 'Resume', finished: 'Start again
 const LargeButton = props => <Button style={styles.button} {...props} />;
 
 const OperationControls = ({order, operation}) => {
+  const navigation = useNavigation();
   const store = useStore();
   const confirm = useConfirm();
   const saveOperation = useSaveOperation();
   const userId = useSelector(selectAccess).user_id;
   const canOperate = usePermission('shop_floor.operate');
+  const canReportBreakdown = usePermission('maintenance.record') && Boolean(operation.machine_id);
   const [openSheet, setOpenSheet] = useState(null);
   const {status, process, machine_id} = operation;
 
@@ -51,14 +55,18 @@ const OperationControls = ({order, operation}) => {
     }
   };
 
+  const handlePause = async body => {
+    const isSaved = await saveEntry(pauseOperation, body, `${process} paused`);
+    const isReported = selectOpenBreakdownsByMachineId(store.getState()).has(machine_id);
+    if (isSaved && body.reason === BREAKDOWN_REASON && canReportBreakdown && !isReported) {
+      navigation.push('BreakdownForm', {machineId: machine_id});
+    }
+    return isSaved;
+  };
+
   const sheetProps = {order, operation, onClose: () => setOpenSheet(null)};
   const sheets = {
-    pause: (
-      <PauseSheet
-        {...sheetProps}
-        onSave={body => saveEntry(pauseOperation, body, `${process} paused`)}
-      />
-    ),
+    pause: <PauseSheet {...sheetProps} onSave={handlePause} />,
     count: (
       <CountSheet
         {...sheetProps}

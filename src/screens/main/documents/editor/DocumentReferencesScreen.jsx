@@ -13,21 +13,12 @@ import {DOCUMENT_KINDS} from '../../../../utils/documentKinds';
 import {isZeroRatedCategory} from '../../../../utils/documentTotals';
 import {E_INVOICE_KINDS} from '../../../../utils/gstDocuments';
 import {MAX_LENGTHS, createPatternValidator} from '../../../../utils/validation';
-import TransportFields from './TransportFields';
-import {toTransportBody, toTransportValues} from './documentFormValues';
-
-// The portal prints an e-way bill number in groups of four digits.
-const validateEwayBillNumber = createPatternValidator(
-  /^(\d *){12}((\d *){2})?$/,
-  'An e-way bill number has 12 or 14 digits.',
-);
+import EwayBillFields, {toEwayBillBody, toEwayBillValues} from './EwayBillFields';
 
 const validateIrn = createPatternValidator(/^[0-9a-f]{64}$/i, 'An IRN has 64 letters and digits.');
 
 const toFormValues = document => ({
-  transport: toTransportValues(document.transport),
-  eway_bill_number: document.eway_bill_number ?? '',
-  eway_bill_date: document.eway_bill_date ?? '',
+  ...toEwayBillValues(document),
   irn: document.irn ?? '',
   irn_ack_number: document.irn_ack_number ?? '',
   irn_ack_date: document.irn_ack_date ?? '',
@@ -42,9 +33,7 @@ const toFormValues = document => ({
 
 const toBody = ({shipping_bill, ...values}) => ({
   ...values,
-  transport: toTransportBody(values.transport),
-  eway_bill_number: values.eway_bill_number.replaceAll(' ', ''),
-  eway_bill_date: values.eway_bill_date || null,
+  ...toEwayBillBody(values),
   irn_ack_date: values.irn_ack_date || null,
   shipping_bill: Object.values(shipping_bill).some(Boolean)
     ? {...shipping_bill, date: shipping_bill.date || null}
@@ -64,16 +53,7 @@ const ReferencesForm = ({state, document}) => {
 
   return (
     <FormScreen editor={editor} title="Transport and references" subtitle={document.number}>
-      <TransportFields />
-      <Columns>
-        <TextField
-          name="eway_bill_number"
-          label="E-way bill number"
-          inputMode="numeric"
-          validate={validateEwayBillNumber}
-        />
-        <DateField name="eway_bill_date" label="E-way bill date" placeholder="None" />
-      </Columns>
+      <EwayBillFields />
       {E_INVOICE_KINDS.includes(document.kind) && (
         <Section title="E-invoice">
           <TextField

@@ -31,7 +31,7 @@ const PayRevisionFormScreen = ({employee}) => {
       <DateField
         name="effective_from"
         label="From"
-        hint="Earlier days keep their pay."
+        hint="A raise for months already paid is added to the next payroll as arrears."
         validate={date => (date < employee.doj ? 'Pay cannot start before joining.' : undefined)}
         isRequired
       />

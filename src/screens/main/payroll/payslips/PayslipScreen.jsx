@@ -1,16 +1,20 @@
 import {useSelector} from 'react-redux';
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
+import Columns from '../../../../components/Columns';
 import DetailLine from '../../../../components/DetailLine';
 import FigureRow from '../../../../components/FigureRow';
 import Notice from '../../../../components/Notice';
 import Screen from '../../../../components/Screen';
 import ScrollBody from '../../../../components/ScrollBody';
+import {useAdapters} from '../../../../hooks/useAdapters';
 import {usePermission} from '../../../../hooks/usePermission';
 import {useShare} from '../../../../hooks/useShare';
 import {selectBranch, selectCompany} from '../../../../redux/selectors/company';
 import {selectPayrollRun} from '../../../../redux/selectors/payroll';
 import {buildPayslipPdf} from '../../../../services/pdf/payslip';
+import {loadPayslipPdf} from '../../../../services/pdf/payslipFile';
+import {showErrorToast} from '../../../../services/toasts';
 import {formatMoney} from '../../../../utils/numberFormat';
 import {
   formatPayMonth,
@@ -29,12 +33,26 @@ const PayslipScreen = ({navigation, payslip}) => {
   const branch = useSelector(state => selectBranch(state, payslip.branch_id));
   const run = useSelector(state => selectPayrollRun(state, payslip.run_id));
   const canAdjust = usePermission('payroll.prepare') && isDraft(payslip) && Boolean(run);
+  const {files} = useAdapters();
   const {sharePdf} = useShare();
   const employerShares = listEmployerShares(payslip);
   const figures = [
     {label: 'Net pay', value: formatMoney(payslip.net)},
     {label: 'Month', value: formatPayMonth(payslip.month)},
   ];
+
+  const handleOpenPdf = async () => {
+    try {
+      const {pdf_uri, month} = await loadPayslipPdf(files, {payslip, company, branch});
+      await files.openLocalFile({
+        uri: pdf_uri,
+        name: `Payslip ${month}.pdf`,
+        mimeType: 'application/pdf',
+      });
+    } catch {
+      showErrorToast('The PDF could not be opened. Share it instead.');
+    }
+  };
 
   const footer = canAdjust ? (
     <Button
@@ -43,11 +61,14 @@ const PayslipScreen = ({navigation, payslip}) => {
       onPress={() => navigation.push('PayslipAdjustment', {payslipId: payslip.id})}
     />
   ) : (
-    <Button
-      label="Share PDF"
-      icon="share-variant-outline"
-      onPress={() => sharePdf(buildPayslipPdf({payslip, company, branch}))}
-    />
+    <Columns gap="sm">
+      <Button variant="secondary" label="Open PDF" onPress={handleOpenPdf} />
+      <Button
+        label="Share PDF"
+        icon="share-variant-outline"
+        onPress={() => sharePdf(buildPayslipPdf({payslip, company, branch}))}
+      />
+    </Columns>
   );
 
   return (

@@ -22,6 +22,7 @@ import {formatNumber, formatRupees} from '../../../../utils/numberFormat';
 import {RUN_STAGES, getRunStageIndex, isDraft} from '../../../../utils/payroll';
 import RunPaymentsSection from '../payments/RunPaymentsSection';
 import {withRun} from '../withRecord';
+import DepositsDueSection from './DepositsDueSection';
 import FinaliseSheet from './FinaliseSheet';
 import ReviewSection from './ReviewSection';
 import RunSheetsSection from './RunSheetsSection';
@@ -150,6 +151,7 @@ const PayrollRunScreen = ({navigation, run}) => {
         {isDraft(run) && <ReviewSection run={run} query={reviewQuery} />}
         <RunPaymentsSection run={run} />
         {!isDraft(run) && <RunSheetsSection run={run} />}
+        {!isDraft(run) && hasPermission('journal.create') && <DepositsDueSection />}
         <RunTotalsCards run={run} />
         <MenuSections
           menu="recordSections"

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import Icon from '../../../../components/Icon';
 import ListRow from '../../../../components/ListRow';
 import RowGroup from '../../../../components/RowGroup';
 import Section from '../../../../components/Section';
 import {useShare} from '../../../../hooks/useShare';
+import {selectHasPfArrears} from '../../../../redux/selectors/payroll';
 import {fetchEcrFile} from '../../../../redux/thunks/payroll';
 import {showErrorToast} from '../../../../services/toasts';
 import {toDecimal} from '../../../../utils/decimal';
@@ -28,8 +29,11 @@ const RunSheetsSection = ({run}) => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const {shareFile} = useShare();
+  const hasPfArrears = useSelector(state => selectHasPfArrears(state, run));
 
   const hasAmount = field => toDecimal(run[field]).gt(0);
+
+  const openSheet = name => navigation.push('Report', {name, filters: {month: run.month}});
 
   const handleShareEcr = () =>
     dispatch(fetchEcrFile(run)).then(shareFile, error => showErrorToast(error.message));
@@ -38,12 +42,7 @@ const RunSheetsSection = ({run}) => {
     <Section title="For the bank and returns">
       <RowGroup>
         {SHEETS.filter(sheet => hasAmount(sheet.amountField)).map(({name, title, icon}) => (
-          <ListRow
-            key={name}
-            title={title}
-            icon={icon}
-            onPress={() => navigation.push('Report', {name, filters: {month: run.month}})}
-          />
+          <ListRow key={name} title={title} icon={icon} onPress={() => openSheet(name)} />
         ))}
         {hasAmount('pf') && (
           <ListRow
@@ -52,6 +51,14 @@ const RunSheetsSection = ({run}) => {
             icon="file-upload-outline"
             accessory={<Icon name="share-variant-outline" />}
             onPress={handleShareEcr}
+          />
+        )}
+        {hasPfArrears && (
+          <ListRow
+            title="PF arrears"
+            subtitle="Filed apart from the ECR"
+            icon="history"
+            onPress={() => openSheet('pf-arrears')}
           />
         )}
       </RowGroup>
