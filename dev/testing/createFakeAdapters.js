@@ -43,7 +43,7 @@ const createMemoryTokenStore = () => {
 
 /** The adapters that the store needs. Reusing them for a second store models an app restart. */
 export const createFakeAdapters = () => ({
-  device: {getDeviceId: () => 'test-device'},
+  device: {getDeviceId: () => 'test-device', getDeviceName: () => 'Test phone'},
   eventSource: createFakeEventSource(),
   network: createFakeNetwork(),
   notifications: {clearNotifications: async () => {}},

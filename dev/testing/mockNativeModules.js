@@ -28,7 +28,11 @@ jest.mock('@react-native-community/netinfo', () => ({
 }));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-blob-util', () => ({}));
-jest.mock('react-native-device-info', () => ({getUniqueIdSync: () => 'test-device'}));
+jest.mock('react-native-device-info', () => ({
+  getBrand: () => 'Test',
+  getModel: () => 'phone',
+  getUniqueIdSync: () => 'test-device',
+}));
 jest.mock('react-native-html-to-pdf', () => ({}));
 jest.mock('react-native-keychain', () => {
   let credentials = false;

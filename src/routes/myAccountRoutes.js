@@ -1,3 +1,5 @@
+import ContactChangeScreen from '../screens/main/account/ContactChangeScreen';
+import DeviceListScreen from '../screens/main/account/DeviceListScreen';
 import MyAccountScreen from '../screens/main/account/MyAccountScreen';
 import PasswordChangeScreen from '../screens/main/account/PasswordChangeScreen';
 import {selectPasswordAttentionRows} from '../screens/main/account/attentionRows';
@@ -6,6 +8,8 @@ export default {
   screens: [
     {name: 'MyAccount', component: MyAccountScreen},
     {name: 'PasswordChange', component: PasswordChangeScreen},
+    {name: 'ContactChange', component: ContactChangeScreen},
+    {name: 'DeviceList', component: DeviceListScreen},
   ],
   menus: {
     moreRows: [

@@ -99,6 +99,7 @@ export const listDocumentReferences = document => {
       label: "Supplier's bill",
       value: formatReference(document.supplier_bill_number, document.supplier_bill_date),
     },
+    {label: 'Self-invoice', value: document.self_invoice_number},
     {
       label: 'Transporter',
       value: joinDetails(transport?.transporter_name, transport?.transporter_id),

@@ -12,7 +12,12 @@ const TOKENS_KEY = 'dhuri.tokens';
 export const browserAdapters = {
   camera,
   datePicker,
-  device: {getDeviceId: () => 'browser-preview', openSettings() {}, vibrateBriefly() {}},
+  device: {
+    getDeviceId: () => 'browser-preview',
+    getDeviceName: () => 'Browser preview',
+    openSettings() {},
+    vibrateBriefly() {},
+  },
   eventSource,
   files,
   network,

@@ -53,15 +53,19 @@ def reset_password(session: Session, identity: Identity, password: str) -> None:
     end_all_sessions(session, identity.id)
 
 
-def change_password(session: Session, claims: TokenClaims, body: PasswordChange) -> None:
-    """Set the password, and sign out every other device."""
+def reauthenticate_identity(session: Session, claims: TokenClaims, password: str) -> Identity:
+    """Lock the signed-in identity, and check its password if it has one."""
     identity = session.get_one(Identity, claims.auth_subject, with_for_update=True)
     # A reset may have ended this session while the request waited for the lock.
     require_device_session(session, claims)
-    if identity.password_hash and not is_password_correct(
-        identity.password_hash, body.current_password
-    ):
+    if identity.password_hash and not is_password_correct(identity.password_hash, password):
         raise InvalidInputError("This is not your current password.", field="current_password")
+    return identity
+
+
+def change_password(session: Session, claims: TokenClaims, body: PasswordChange) -> None:
+    """Set the password, and sign out every other device."""
+    identity = reauthenticate_identity(session, claims, body.current_password)
     identity.password_hash = hash_password(body.password)
     end_all_sessions(session, identity.id, kept_session_id=claims.session_id)
 

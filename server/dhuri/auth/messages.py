@@ -19,8 +19,11 @@ class MessageQueue:
     runtime: Runtime
     background_tasks: BackgroundTasks
 
+    def has_channel(self, identifier: str) -> bool:
+        return bool(self.runtime.mail_sender if is_email(identifier) else self.runtime.sms_gateway)
+
     def require_channel(self, identifier: str) -> None:
-        if not (self.runtime.mail_sender if is_email(identifier) else self.runtime.sms_gateway):
+        if not self.has_channel(identifier):
             channel = "e-mail" if is_email(identifier) else "SMS"
             raise ConflictError(
                 f"This server does not send {channel}. Ask your company's admin for a code.",

@@ -22,9 +22,12 @@ from dhuri.core.settings import Settings
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
+INVALID_CODE_MESSAGE = "This code is not correct, or has expired."
 
 
-def issue_code(runtime: Runtime, messages: MessageQueue, identifier: str) -> CodeReceipt:
+def issue_code(
+    runtime: Runtime, messages: MessageQueue, identifier: str, is_new_contact: bool = False
+) -> CodeReceipt:
     """Replace the code of `identifier`. It is stored even when there is nobody to send it to."""
     code = f"{secrets.randbelow(10**6):06}"
     values = {
@@ -36,7 +39,7 @@ def issue_code(runtime: Runtime, messages: MessageQueue, identifier: str) -> Cod
     with open_session(runtime.engine) as session, session.begin():
         session.exec(mysql.insert(OneTimeCode).values(values).on_duplicate_key_update(values))
         delete_expired_rows(session, OneTimeCode)
-        if find_identity(session, identifier) or runtime.settings.allow_signup:
+        if is_new_contact or find_identity(session, identifier) or runtime.settings.allow_signup:
             messages.enqueue_message(
                 identifier,
                 "Your Dhuri code",
@@ -52,9 +55,7 @@ def consume_code(runtime: Runtime, limiter: RateLimiter, identifier: str, code: 
         with open_session(runtime.engine) as session, session.begin():
             is_accepted = record_attempt(session, runtime.settings, identifier, code)
         if not is_accepted:
-            raise AuthenticationError(
-                "This code is not correct, or has expired.", code="invalid_code", field="code"
-            )
+            raise AuthenticationError(INVALID_CODE_MESSAGE, code="invalid_code", field="code")
 
 
 def record_attempt(session: Session, settings: Settings, identifier: str, code: str) -> bool:

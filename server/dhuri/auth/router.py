@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
 from dhuri.auth import credentials, identities, one_time_codes, registration, sessions
@@ -12,6 +14,7 @@ from dhuri.auth.schemas import (
     PasswordReset,
     Profile,
     Registration,
+    SignedInDeviceList,
     SignInOptions,
     TokenPair,
     TokenRefresh,
@@ -38,7 +41,9 @@ def register_identity(
 ) -> TokenPair:
     identity = registration.register_identity(runtime, limiter, body)
     with open_session(runtime.engine) as session, session.begin():
-        return sessions.start_session(session, runtime.settings, identity.id, device_id)
+        return sessions.start_session(
+            session, runtime.settings, identity.id, device_id, body.device_name
+        )
 
 
 @router.post("/login")
@@ -54,7 +59,9 @@ def sign_in_with_password(
         session.begin(),
     ):
         identity = credentials.verify_password_login(session, body)
-        return sessions.start_session(session, runtime.settings, identity.id, device_id)
+        return sessions.start_session(
+            session, runtime.settings, identity.id, device_id, body.device_name
+        )
 
 
 @router.post("/otp/request")
@@ -77,7 +84,9 @@ def sign_in_with_code(
     one_time_codes.consume_code(runtime, limiter, body.identifier, body.code)
     with open_session(runtime.engine) as session, session.begin():
         identity = credentials.confirm_identifier(session, body.identifier)
-        return sessions.start_session(session, runtime.settings, identity.id, device_id)
+        return sessions.start_session(
+            session, runtime.settings, identity.id, device_id, body.device_name
+        )
 
 
 @router.post("/password/reset")
@@ -91,7 +100,9 @@ def reset_password(
     with open_session(runtime.engine) as session, session.begin():
         identity = credentials.confirm_identifier(session, body.identifier)
         credentials.reset_password(session, identity, body.password)
-        return sessions.start_session(session, runtime.settings, identity.id, device_id)
+        return sessions.start_session(
+            session, runtime.settings, identity.id, device_id, body.device_name
+        )
 
 
 @router.post("/password/change")
@@ -119,8 +130,24 @@ def refresh_session(body: TokenRefresh, runtime: CurrentRuntime) -> TokenPair:
 @router.post("/logout")
 def end_session(claims: SignedInClaims, runtime: CurrentRuntime) -> DeletedRecord:
     with open_session(runtime.engine) as session, session.begin():
-        sessions.end_session(session, claims.session_id)
+        sessions.end_session(session, claims.auth_subject, claims.session_id)
     return DeletedRecord(id=claims.session_id)
+
+
+@router.get("/sessions")
+def list_sessions(claims: SignedInClaims, runtime: CurrentRuntime) -> SignedInDeviceList:
+    with open_session(runtime.engine) as session:
+        return sessions.list_sessions(session, claims)
+
+
+@router.delete("/sessions/{session_id}")
+def delete_session(
+    session_id: UUID, claims: SignedInClaims, runtime: CurrentRuntime
+) -> DeletedRecord:
+    """Sign out one of the caller's own devices."""
+    with open_session(runtime.engine) as session, session.begin():
+        sessions.end_session(session, claims.auth_subject, session_id)
+    return DeletedRecord(id=session_id)
 
 
 @router.get("/profile")

@@ -1,4 +1,5 @@
 import re
+from datetime import datetime
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
@@ -10,7 +11,7 @@ from dhuri.core.identifier_types import (
     normalize_email,
     normalize_phone,
 )
-from dhuri.core.schemas import Name, RequestModel
+from dhuri.core.schemas import Name, RequestModel, ShortText
 
 
 def is_email(identifier: str) -> bool:
@@ -31,7 +32,11 @@ NewPassword = Annotated[Password, Field(min_length=8)]
 TypedCode = Annotated[str, Field(min_length=1, max_length=40), AfterValidator(normalize_code)]
 
 
-class Registration(RequestModel):
+class SignInRequest(RequestModel):
+    device_name: ShortText = Field("", description="Shown in the person's list of devices.")
+
+
+class Registration(SignInRequest):
     name: Name
     email: OptionalEmail = None
     phone: OptionalPhone = None
@@ -47,7 +52,7 @@ class Registration(RequestModel):
         return self
 
 
-class PasswordLogin(RequestModel):
+class PasswordLogin(SignInRequest):
     identifier: Identifier
     password: Password
 
@@ -56,7 +61,7 @@ class CodeRequest(RequestModel):
     identifier: Identifier
 
 
-class CodeLogin(CodeRequest):
+class CodeLogin(CodeRequest, SignInRequest):
     code: TypedCode
 
 
@@ -67,6 +72,28 @@ class PasswordReset(CodeLogin):
 class PasswordChange(RequestModel):
     current_password: Password = Field("", description="Empty for an identity without a password.")
     password: NewPassword
+
+
+class ContactChange(CodeRequest):
+    current_password: Password = Field("", description="Empty for an identity without a password.")
+    code: TypedCode | None = Field(None, description="From `POST /auth/contact/code`.")
+
+
+class ContactCodeReceipt(BaseModel):
+    is_sent: bool = Field(
+        description="False if the server lacks the channel, and so needs no code."
+    )
+
+
+class SignedInDevice(BaseModel):
+    id: UUID
+    device_name: str
+    last_active_at: datetime
+    is_current: bool
+
+
+class SignedInDeviceList(BaseModel):
+    items: list[SignedInDevice]
 
 
 class CodeReceipt(BaseModel):

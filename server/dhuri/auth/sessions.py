@@ -3,15 +3,16 @@
 import hashlib
 from uuid import UUID
 
-from sqlmodel import Session, col, delete
+from sqlmodel import Session, col, delete, select
 
-from dhuri.auth.schemas import TokenPair
+from dhuri.auth.schemas import SignedInDevice, SignedInDeviceList, TokenPair
 from dhuri.core.dates import get_current_time
-from dhuri.core.errors import AuthenticationError
+from dhuri.core.errors import AuthenticationError, NotFoundError
 from dhuri.core.settings import Settings
 from dhuri.core.tenancy import DeviceSession
 from dhuri.core.tokens import (
     SESSION_ENDED_MESSAGE,
+    TOKEN_LIFETIMES,
     TokenClaims,
     TokenType,
     decode_token,
@@ -20,9 +21,11 @@ from dhuri.core.tokens import (
 
 
 def start_session(
-    session: Session, settings: Settings, auth_subject: UUID, device_id: str
+    session: Session, settings: Settings, auth_subject: UUID, device_id: str, device_name: str = ""
 ) -> TokenPair:
-    device_session = DeviceSession(auth_subject=auth_subject, device_id=device_id)
+    device_session = DeviceSession(
+        auth_subject=auth_subject, device_id=device_id, device_name=device_name
+    )
     session.add(device_session)
     return issue_tokens(settings, device_session)
 
@@ -45,8 +48,29 @@ def refresh_session(session: Session, settings: Settings, refresh_token: str) ->
     return issue_tokens(settings, device_session)
 
 
-def end_session(session: Session, session_id: UUID) -> None:
-    session.exec(delete(DeviceSession).where(col(DeviceSession.id) == session_id))
+def list_sessions(session: Session, claims: TokenClaims) -> SignedInDeviceList:
+    """List the identity's sessions whose refresh token has not expired, latest first."""
+    statement = select(DeviceSession).where(
+        DeviceSession.auth_subject == claims.auth_subject,
+        DeviceSession.refreshed_at > get_current_time() - TOKEN_LIFETIMES[TokenType.REFRESH],
+    )
+    return SignedInDeviceList(
+        items=[
+            SignedInDevice(
+                id=row.id,
+                device_name=row.device_name,
+                last_active_at=row.refreshed_at,
+                is_current=row.id == claims.session_id,
+            )
+            for row in session.exec(statement.order_by(col(DeviceSession.refreshed_at).desc()))
+        ]
+    )
+
+
+def end_session(session: Session, auth_subject: UUID, session_id: UUID) -> None:
+    statement = delete(DeviceSession).filter_by(id=session_id, auth_subject=auth_subject)
+    if not session.exec(statement).rowcount:
+        raise NotFoundError("This device is not signed in.")
 
 
 def end_all_sessions(

@@ -97,6 +97,7 @@ class DeviceSession(SQLModel, table=True):
     id: UUID = columns.primary_key_column()
     auth_subject: UUID = columns.uuid_column()
     device_id: str = columns.string_column(100)
+    device_name: str = columns.string_column(120)
     refresh_token_hash: str = columns.string_column(64)
     previous_refresh_token_hash: str = columns.string_column(64)
     refreshed_at: datetime = columns.timestamp_column()

@@ -119,6 +119,7 @@ class Document(CompanyRow, table=True):
     order_reference: str = columns.string_column(120)
     supplier_bill_number: str = columns.string_column(40)
     supplier_bill_date: datetime.date | None = None
+    self_invoice_number: str = columns.string_column(16)
     terms: str = columns.text_column()
     notes: str = columns.string_column(500)
 

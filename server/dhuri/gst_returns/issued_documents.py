@@ -18,12 +18,15 @@ from dhuri.gst_returns.outward import (
 )
 from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.job_work.models import JobCard, JobChallan
+from dhuri.ledger.models import VoucherStatus
+from dhuri.payments.models import Expense
 
 
 class Nature(IntEnum):
     """The portal's `doc_num`."""
 
     INVOICE = 1
+    SELF_INVOICE = 2
     CREDIT_NOTE = 5
     JOB_WORK_CHALLAN = 9
     OTHER_CHALLAN = 12
@@ -31,6 +34,7 @@ class Nature(IntEnum):
 
 NATURE_LABELS = {
     Nature.INVOICE: "Invoices for outward supply",
+    Nature.SELF_INVOICE: "Invoices for inward supply from unregistered person",
     Nature.CREDIT_NOTE: "Credit notes",
     Nature.JOB_WORK_CHALLAN: "Delivery challans for job work",
     Nature.OTHER_CHALLAN: "Other delivery challans",
@@ -65,8 +69,32 @@ def list_issued_numbers(context: ReadContext, period: ReturnPeriod) -> list[Reco
     return context.fetch_rows(document_numbers.union_all(challan_numbers))
 
 
+def list_self_invoice_numbers(context: ReadContext, period: ReturnPeriod) -> list[Record]:
+    nature = literal(Nature.SELF_INVOICE.value).label("nature")
+    is_cancelled = documents.status == DocumentStatus.CANCELLED
+    bill_numbers = select_from_tax_index(
+        nature, documents.self_invoice_number.label("number"), is_cancelled.label("is_cancelled")
+    ).where(
+        build_period_filter(context, period),
+        documents.kind == DocumentKind.PURCHASE_BILL,
+        documents.is_reverse_charge,
+        documents.self_invoice_number != "",
+    )
+    expenses = Expense.__table__.c
+    expense_numbers = select(
+        nature, expenses.self_invoice_number, expenses.status == VoucherStatus.REVERSED
+    ).where(
+        expenses.company_id == context.company.id,
+        expenses.date.between(period.start_date, period.end_date),
+        expenses.branch_gstin == period.gstin,
+        expenses.self_invoice_number != "",
+        context.caller.build_branch_filter(expenses.branch_id),
+    )
+    return context.fetch_rows(bill_numbers.union_all(expense_numbers))
+
+
 def list_number_ranges(context: ReadContext, period: ReturnPeriod) -> list[Record]:
-    rows = list_issued_numbers(context, period)
+    rows = list_issued_numbers(context, period) + list_self_invoice_numbers(context, period)
     for row in rows:
         series, sequence = row["number"].rsplit("/", 1)
         row.update(series=(row["nature"], series), sequence=int(sequence))

@@ -12,6 +12,7 @@ from dhuri.companies.models import Branch
 from dhuri.companies.numbering import SeriesKind
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import InvalidInputError
+from dhuri.documents.self_invoices import allocate_self_invoice_number
 from dhuri.documents.supplier_bills import (
     SupplierBill,
     register_duplicate_query,
@@ -51,6 +52,10 @@ def create_expense(context: WriteContext, body: ExpenseCreate) -> Expense:
     expense = build_expense(body, branch, party)
     require_new_supplier_bill(context, build_supplier_bill(expense))
     add_voucher(context, expense, EXPENSE_SERIES)
+    if expense.is_reverse_charge and expense.gst_rate:
+        expense.self_invoice_number = allocate_self_invoice_number(
+            context, expense.branch_gstin, expense.supplier_gstin, expense.date
+        )
     source = build_posting_source(expense, account.name, expense.supplier_name)
     if party and body.deducts_tds:
         expense.tds_section = body.tds_section or party.tds_section

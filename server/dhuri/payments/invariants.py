@@ -6,7 +6,10 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlmodel import col
 
+from dhuri.companies.numbering import check_series
 from dhuri.core.context import ReadContext
+from dhuri.documents.models import Document
+from dhuri.documents.self_invoices import SELF_INVOICE_SERIES
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.entities import OPEN_ITEMS
 from dhuri.ledger.models import PartyBalance, VoucherStatus
@@ -73,3 +76,13 @@ def check_voucher_numbers(context: ReadContext) -> Iterator[str]:
         )
     yield from check_voucher_series(context, Expense, EXPENSE_SERIES)
     yield from check_voucher_series(context, TdsDeposit, TDS_DEPOSIT_SERIES)
+    yield from check_series(context, SELF_INVOICE_SERIES, iterate_self_invoice_numbers(context))
+
+
+def iterate_self_invoice_numbers(context: ReadContext) -> Iterator[tuple[str, str]]:
+    for fields in (Document.__table__.c, Expense.__table__.c):
+        statement = select(fields.branch_gstin, fields.self_invoice_number).where(
+            fields.company_id == context.company.id, fields.self_invoice_number != ""
+        )
+        for row in context.fetch_rows(statement):
+            yield row["branch_gstin"], row["self_invoice_number"]

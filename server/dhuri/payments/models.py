@@ -90,6 +90,7 @@ class Expense(Voucher, table=True):
     place_of_supply: str = columns.string_column(2)
     hsn: str = columns.string_column(8)
     is_reverse_charge: bool = False
+    self_invoice_number: str = columns.string_column(16)
     # Without it, the tax is part of the cost.
     has_input_credit: bool = False
 

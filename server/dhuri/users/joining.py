@@ -35,7 +35,9 @@ def sign_in_with_access_code(runtime: Runtime, body: AccessCodeLogin, device_id:
         else:
             identity = resolve_invited_identity(context, user, body)
             link_identity(context, user, identity)
-        return start_session(context.session, runtime.settings, identity.id, device_id)
+        return start_session(
+            context.session, runtime.settings, identity.id, device_id, body.device_name
+        )
 
 
 def accept_invitation(

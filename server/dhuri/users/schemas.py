@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import BaseModel, Field
 
-from dhuri.auth.schemas import Identifier, NewPassword, TypedCode
+from dhuri.auth.schemas import Identifier, NewPassword, SignInRequest, TypedCode
 from dhuri.core.identifier_types import OptionalEmail, OptionalPhone
 from dhuri.core.schemas import OMITTED, CreateModel, Name, RequestModel
 
@@ -34,7 +34,7 @@ class InvitationAcceptance(RequestModel):
     code: TypedCode
 
 
-class AccessCodeLogin(InvitationAcceptance):
+class AccessCodeLogin(InvitationAcceptance, SignInRequest):
     identifier: Identifier
     password: NewPassword = Field(
         description="The new password. To join with an existing identity, its current password."

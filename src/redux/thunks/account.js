@@ -31,3 +31,17 @@ export const changePassword = body => async dispatch => {
   await dispatch(sendServerRequest(buildRequest('POST', '/auth/password/change', {body})));
   await dispatch(refreshProfile());
 };
+
+/** Resolves to `{is_sent}`, which is false on a server that cannot reach `body.identifier`. */
+export const requestContactCode = body =>
+  sendServerRequest(buildRequest('POST', '/auth/contact/code', {body}));
+
+export const changeContact = body => async dispatch => {
+  await dispatch(sendServerRequest(buildRequest('POST', '/auth/contact/change', {body})));
+  await dispatch(refreshProfile());
+};
+
+export const signOutDevice = sessionId =>
+  sendServerRequest(
+    buildRequest('DELETE', '/auth/sessions/{session_id}', {params: {session_id: sessionId}}),
+  );

@@ -70,7 +70,8 @@ export const refreshProfile = () => async (dispatch, _, services) => {
 
 /** Signs in with any request that returns a token pair, and opens the user's only company. */
 export const signIn = request => async (dispatch, getState, services) => {
-  const tokenPair = await dispatch(sendPublicRequest(request));
+  const body = {...request.body, device_name: services.adapters.device.getDeviceName()};
+  const tokenPair = await dispatch(sendPublicRequest({...request, body}));
   const connection = {...getConnection(getState(), services), accessToken: tokenPair.access_token};
   const profile = await sendRequest(connection, buildRequest('GET', '/auth/profile'));
   const {auth_subject, memberships} = profile;

@@ -9,12 +9,12 @@ import {createPatternValidator} from '../../utils/validation';
 
 const validateCode = createPatternValidator(/^(\d\s*){6}$/, 'The code has 6 digits.');
 
-/** Edits `code`, and can send a new one to `identifier`. */
-const OneTimeCodeField = ({identifier, ...props}) => {
+/** Edits `code`, and can send a new one to `identifier` with the thunk `requestCode`. */
+const OneTimeCodeField = ({identifier, requestCode = requestOneTimeCode, ...props}) => {
   const dispatch = useDispatch();
 
   const handleResend = () =>
-    dispatch(requestOneTimeCode(identifier)).then(
+    dispatch(requestCode(identifier)).then(
       () => showSuccessToast('A new code is on its way'),
       error => showErrorToast(error.message),
     );

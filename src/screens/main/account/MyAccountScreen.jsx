@@ -72,6 +72,18 @@ const MyAccountScreen = ({navigation}) => {
             onPress={() => navigation.navigate('PasswordChange')}
           />
           <ListRow
+            title="Change phone or e-mail"
+            subtitle="What you sign in with"
+            icon="account-edit-outline"
+            onPress={() => navigation.navigate('ContactChange')}
+          />
+          <ListRow
+            title="Signed-in devices"
+            subtitle="Remove a lost or old phone"
+            icon="cellphone-remove"
+            onPress={() => navigation.navigate('DeviceList')}
+          />
+          <ListRow
             title="Switch or add company"
             subtitle={`You belong to ${formatCount(profile.memberships.length, 'company', 'companies')}`}
             icon="swap-horizontal"

@@ -7,12 +7,14 @@ import PartyRow from '../../../../components/records/PartyRow';
 import {useRecordOpener} from '../../../../hooks/useMenu';
 import {useOlderRecord} from '../../../../hooks/useOlderRecords';
 import {usePermission} from '../../../../hooks/usePermission';
+import {useSelfInvoiceAction} from '../../../../hooks/useSelfInvoiceAction';
 import {reverseExpense} from '../../../../redux/operations/expenses';
 import {selectAccountsByCode} from '../../../../redux/selectors/accounts';
 import {selectExpense} from '../../../../redux/selectors/expenses';
 import {selectOpenAmount} from '../../../../redux/selectors/openAmounts';
 import {selectParty} from '../../../../redux/selectors/parties';
 import {buildRequest} from '../../../../services/api/requests';
+import {convertExpenseToBill} from '../../../../services/pdf/selfInvoice';
 import {formatDate} from '../../../../utils/dates';
 import {formatMoney, formatNumber} from '../../../../utils/numberFormat';
 import {joinDetails} from '../../../../utils/text';
@@ -38,6 +40,10 @@ const ExpenseDetailScreen = ({navigation, route}) => {
   const getOpener = useRecordOpener();
   const request = buildRequest('GET', '/expenses/{expense_id}', {params: {expense_id: expenseId}});
   const status = useOlderRecord('expenses', request, Boolean(expense));
+  const accountName = accountsByCode.get(expense?.account)?.name;
+  const selfInvoiceAction = useSelfInvoiceAction(
+    expense && convertExpenseToBill(expense, accountName, party),
+  );
 
   if (!expense) {
     return <MissingRecordScreen title="Expense" recordId={expenseId} status={status} />;
@@ -69,6 +75,7 @@ const ExpenseDetailScreen = ({navigation, route}) => {
         value={Number(expense.gst_rate) > 0 && `${formatNumber(expense.gst_rate)}%, ${creditText}`}
       />
       <DetailLine label="HSN or SAC" value={expense.hsn} />
+      <DetailLine label="Self-invoice" value={expense.self_invoice_number} />
     </>
   );
 
@@ -77,7 +84,7 @@ const ExpenseDetailScreen = ({navigation, route}) => {
       voucher={expense}
       entity="expenses"
       refType="expense"
-      title={accountsByCode.get(expense.account).name}
+      title={accountName}
       figures={figures}
       details={details}
       referenceLabel="Cheque or UTR number"
@@ -95,6 +102,7 @@ const ExpenseDetailScreen = ({navigation, route}) => {
         {party && <PartyRow party={party} icon="domain" onPress={getOpener('party', party.id)} />}
       </RowGroup>
       <ExpenseAmountsCard expense={expense} />
+      {selfInvoiceAction && <Button variant="secondary" {...selfInvoiceAction} />}
       <AllocationSection recordId={expenseId} />
     </VoucherDetailLayout>
   );

@@ -4,6 +4,7 @@ import ReasonSheet from '../../../../components/ReasonSheet';
 import {useConfirm} from '../../../../hooks/useConfirm';
 import {useRecordActions} from '../../../../hooks/useMenu';
 import {useSaveOperation} from '../../../../hooks/useSaveOperation';
+import {useSelfInvoiceAction} from '../../../../hooks/useSelfInvoiceAction';
 import {useStoreState} from '../../../../hooks/useStoreState';
 import {
   approveDocument,
@@ -71,6 +72,7 @@ export const useDocumentActions = document => {
   const saveOperation = useSaveOperation();
   const moduleActions = useRecordActions('documentActions', document);
   const {shareAction, shareCopiesAction} = useDocumentSharing(document);
+  const selfInvoiceAction = useSelfInvoiceAction(document);
   const [promptName, setPromptName] = useState(null);
   const {id: documentId, kind} = document;
   const abilities = getDocumentAbilities(state, document);
@@ -151,6 +153,7 @@ export const useDocumentActions = document => {
     ...moduleActions.overflowActions,
     shareAction,
     shareCopiesAction,
+    selfInvoiceAction,
     abilities.canEditReferences && {
       label: 'Transport and references',
       icon: 'truck-outline',
