@@ -21,8 +21,8 @@ from dhuri.core.request_logging import LOG_CONFIG
 from dhuri.core.settings import DatabaseSettings, Settings
 from dhuri.core.tenancy import Company
 from dhuri.invariants import find_invariant_violations
-from dhuri.main import build_openapi
 from dhuri.migrations.runner import upgrade_database
+from dhuri.routes import build_openapi
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 

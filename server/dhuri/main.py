@@ -3,28 +3,23 @@
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from functools import cache
-from typing import Any
 
 from fastapi import FastAPI
 from fastapi.concurrency import run_in_threadpool
 from fastapi.middleware.gzip import GZipMiddleware
 
-from dhuri import health
 from dhuri.companies.profile import refresh_deployment_fields
 from dhuri.core.body_limit import BodyLimitMiddleware
 from dhuri.core.cache_control import NoStoreMiddleware
 from dhuri.core.database import create_database_engine
 from dhuri.core.error_handlers import register_error_handlers
-from dhuri.core.errors import ErrorBody
 from dhuri.core.messaging import MailSender, SmsGateway, build_mail_sender, build_sms_gateway
 from dhuri.core.request_logging import RequestLoggingMiddleware
 from dhuri.core.runtime import Runtime
 from dhuri.core.scheduler import start_scheduler, stop_scheduler
 from dhuri.core.settings import Settings
 from dhuri.domains import DOMAINS
-
-ROUTERS = [health.router, *(router for domain in DOMAINS for router in domain.routers)]
+from dhuri.routes import ROUTES, build_openapi
 
 
 def create_app(
@@ -56,22 +51,9 @@ def create_api() -> FastAPI:
     app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
     # include_router would keep a second copy of every route's dependencies in each worker.
-    app.routes.extend(route for router in ROUTERS for route in router.routes)
+    app.routes.extend(ROUTES)
     app.openapi = build_openapi  # type: ignore[method-assign]
     return app
-
-
-@cache
-def build_openapi() -> dict[str, Any]:
-    api = FastAPI(
-        title="Dhuri",
-        version="0.1.0",
-        responses={"4XX": {"model": ErrorBody, "description": "The request was refused."}},
-        generate_unique_id_function=lambda route: route.name,
-    )
-    for router in ROUTERS:
-        api.include_router(router)
-    return api.openapi()
 
 
 @asynccontextmanager

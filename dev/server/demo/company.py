@@ -8,16 +8,19 @@ from string import ascii_uppercase, digits
 from typing import Any, TypeVar
 from uuid import UUID
 
+from sqlmodel import select
+
 from dev.server.logins import LOGINS, add_company_user, create_login
 from dhuri.companies.branches import create_branch
 from dhuri.companies.locations import create_location
 from dhuri.companies.schemas import BranchCreate, FirstLocationCreate, LocationCreate
-from dhuri.core.caller import Caller, load_caller
+from dhuri.core.caller import Caller, build_user_caller
 from dhuri.core.context import WriteContext
 from dhuri.core.database import open_session
 from dhuri.core.dates import get_business_date, get_day_start
 from dhuri.core.permissions import RoleKey
 from dhuri.core.runtime import Runtime
+from dhuri.core.tenancy import User
 from dhuri.core.transaction import open_write_context
 from dhuri.onboarding.company_setup import create_company
 from dhuri.onboarding.schemas import CompanyCreate
@@ -89,7 +92,9 @@ def create_demo_company(runtime: Runtime) -> DemoCompany:
         if role != RoleKey.OWNER:
             add_company_user(runtime, setup.id, identity, role)
         with open_session(runtime.engine) as session:
-            demo.callers[role] = load_caller(session, setup.id, identity.id, "demo-phone")
+            statement = select(User).filter_by(company_id=setup.id, auth_subject=identity.id)
+            user = session.exec(statement).one()
+            demo.callers[role] = build_user_caller(session, user, "demo-phone")
     demo.run_service(fill_profile)
     add_branches_and_locations(demo, setup)
     return demo

@@ -19,8 +19,9 @@ from dhuri.auth.schemas import (
     TokenPair,
     TokenRefresh,
 )
-from dhuri.core.authentication import DeviceId, SignedInClaims
+from dhuri.core.authentication import SignedInClaims
 from dhuri.core.database import open_session
+from dhuri.core.request_headers import DeviceId
 from dhuri.core.runtime import CurrentRuntime
 from dhuri.core.schemas import DeletedRecord
 

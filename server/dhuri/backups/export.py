@@ -22,7 +22,7 @@ from dhuri.core.caller import build_system_caller
 from dhuri.core.dates import get_current_time
 from dhuri.core.tables import Record, TenantRow
 from dhuri.core.transaction import open_read_context
-from dhuri.migrations.runner import get_schema_revision
+from dhuri.migrations.revision import get_schema_revision
 
 BATCH_ROW_COUNT = 200
 

@@ -26,7 +26,8 @@ from dhuri.core.database import open_session
 from dhuri.core.settings import Settings
 from dhuri.core.tenancy import Company
 from dhuri.core.transaction import track_and_commit
-from dhuri.migrations.runner import get_schema_revision, list_schema_revisions
+from dhuri.migrations.revision import get_schema_revision
+from dhuri.migrations.runner import list_schema_revisions
 
 
 @dataclass(frozen=True)

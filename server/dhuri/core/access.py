@@ -7,10 +7,9 @@ def create_item(body: ItemCreate, writer: Annotated[Writer, allow_write(ITEM_CRE
 from asyncio import Lock
 from collections.abc import AsyncIterator, Callable, Sequence
 from dataclasses import dataclass
-from typing import Annotated, Any, Concatenate, ParamSpec
-from uuid import UUID
+from typing import Any, Concatenate, ParamSpec
 
-from fastapi import Depends, Header, Request, Response
+from fastapi import Depends, Request, Response
 from fastapi.routing import APIRoute
 from pydantic_core import to_json
 
@@ -28,7 +27,8 @@ from dhuri.core.idempotency import (
 )
 from dhuri.core.permissions import Permission
 from dhuri.core.records import fetch_written_records
-from dhuri.core.runtime import CurrentRuntime, Runtime
+from dhuri.core.request_headers import WriteHeaders, parse_headers
+from dhuri.core.runtime import Runtime, get_runtime
 from dhuri.core.tables import CompanyRow
 from dhuri.core.transaction import open_read_context, open_write_context
 
@@ -114,9 +114,9 @@ class AccessRule:
 
 
 class ReadRule(AccessRule):
-    async def __call__(self, runtime: CurrentRuntime, caller: CurrentCaller) -> Reader:
+    async def __call__(self, request: Request, caller: CurrentCaller) -> Reader:
         self.check_caller(caller)
-        return Reader(runtime, caller)
+        return Reader(await get_runtime(request), caller)
 
 
 class OwnerReadRule(ReadRule):
@@ -126,14 +126,10 @@ class OwnerReadRule(ReadRule):
 
 
 class WriteRule(AccessRule):
-    async def __call__(
-        self,
-        request: Request,
-        runtime: CurrentRuntime,
-        caller: CurrentCaller,
-        client_op_id: Annotated[UUID | None, Header(alias="Idempotency-Key")] = None,
-    ) -> AsyncIterator[Writer]:
+    async def __call__(self, request: Request, caller: CurrentCaller) -> AsyncIterator[Writer]:
         self.check_caller(caller)
+        runtime = await get_runtime(request)
+        client_op_id = parse_headers(WriteHeaders, request).client_op_id
         operation_key = await build_operation_key(request, client_op_id) if client_op_id else None
         # Writers of one company queue here, on the event loop, so that a busy company occupies
         # one thread and one connection per worker instead of all of them.

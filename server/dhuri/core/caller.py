@@ -2,23 +2,28 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any
+from typing import Any, Protocol
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, true
 from sqlmodel import Session, select
 
-from dhuri.core.errors import NotFoundError, PermissionDeniedError
+from dhuri.core.errors import PermissionDeniedError
 from dhuri.core.permissions import Permission, RoleKey
 from dhuri.core.tenancy import Role, User
 
-# Every request runs this, so it is built once.
-COMPANY_USER = select(User).where(
-    User.company_id == bindparam("company_id"), User.auth_subject == bindparam("auth_subject")
-)
-
 RoleGrant = tuple[UUID, str | None, Sequence[str]]
 """A role's (id, key, permissions)."""
+
+
+class Membership(Protocol):
+    """The columns of a `User` that decide their access."""
+
+    id: UUID
+    company_id: UUID
+    role_ids: list[str]
+    branch_ids: list[str] | None
+    scope_version: int
 
 
 @dataclass(frozen=True)
@@ -65,7 +70,9 @@ def build_user_caller(session: Session, user: User, device_id: str = "") -> Call
     return build_caller(user, list_role_grants(session, user.company_id), device_id)
 
 
-def build_caller(user: User, company_roles: Sequence[RoleGrant], device_id: str = "") -> Caller:
+def build_caller(
+    user: Membership, company_roles: Sequence[RoleGrant], device_id: str = ""
+) -> Caller:
     roles = [role for role in company_roles if str(role[0]) in user.role_ids]
     is_owner = any(role_key == RoleKey.OWNER for _, role_key, _ in roles)
     has_all_branches = is_owner or user.branch_ids is None
@@ -79,15 +86,3 @@ def build_caller(user: User, company_roles: Sequence[RoleGrant], device_id: str 
         device_id=device_id,
         scope_version=user.scope_version,
     )
-
-
-def load_caller(session: Session, company_id: UUID, auth_subject: UUID, device_id: str) -> Caller:
-    params = {"company_id": company_id, "auth_subject": auth_subject}
-    user = session.exec(COMPANY_USER, params=params).first()
-    if user is None:
-        raise NotFoundError("This company was not found.", code="company_access_denied")
-    if not user.active:
-        raise PermissionDeniedError(
-            "Your access to this company has been turned off.", code="company_access_denied"
-        )
-    return build_user_caller(session, user, device_id)

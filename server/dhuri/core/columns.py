@@ -6,7 +6,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BINARY, JSON, BigInteger, Dialect, Enum, Numeric, Text, TypeDecorator
+from sqlalchemy import BINARY, JSON, BigInteger, Dialect, Enum, Numeric, String, Text, TypeDecorator
 from sqlalchemy.dialects import mysql
 from sqlalchemy.types import TypeEngine
 from sqlmodel import Field
@@ -22,6 +22,8 @@ class BinaryUuid(TypeDecorator[UUID]):
 
     impl = BINARY(16)
     cache_ok = True
+    # By default, TypeDecorator creates a new comparator class for each column expression.
+    comparator_factory = TypeDecorator.Comparator
 
     def process_bind_param(self, value: UUID | None, dialect: Dialect) -> bytes | None:
         return None if value is None else value.bytes
@@ -34,6 +36,7 @@ class MicrosecondDateTime(UTCDateTime):
     """MySQL's default DATETIME rounds to seconds, which would reorder moves and counts."""
 
     cache_ok = True
+    comparator_factory = TypeDecorator.Comparator
 
     def load_dialect_impl(self, dialect: Dialect) -> TypeEngine[Any]:
         return mysql.DATETIME(fsp=6)
@@ -53,7 +56,7 @@ def reference_column(table_name: str) -> Any:
 
 
 def string_column(max_length: int, default: str | None = "") -> Any:
-    return Field(default=default, max_length=max_length)
+    return Field(default=default, sa_type=String(max_length))
 
 
 def text_column() -> Any:

@@ -2,16 +2,15 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
-from functools import cache, lru_cache
 from itertools import count
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, Table, bindparam, case, delete, insert, update
-from sqlalchemy.dialects import mysql
+from sqlalchemy import Executable, delete, insert
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
+from dhuri.core.bulk_statements import build_case_update, build_upsert
 from dhuri.core.caller import Caller
 from dhuri.core.change_tracking import ChangeTracker
 from dhuri.core.entities import ENTITIES, ENTITIES_BY_MODEL, Entity
@@ -162,7 +161,7 @@ class WriteContext(ReadContext):
         """Insert or overwrite rows of a derived table. Their ids must not come from a request."""
         if records:
             self.tracker.track_bulk_write(require_derived_table(model), records)
-            self.execute_bulk(build_upsert(model.__table__, tuple(records[0])), records)
+            self.execute_upsert(model, records, replaced_fields=tuple(records[0]))
 
     def increment_records(
         self, model: type[CompanyRow], records: Sequence[Record], amount_fields: Sequence[str]
@@ -170,8 +169,7 @@ class WriteContext(ReadContext):
         """Add `amount_fields` to the rows of a derived table, inserting those that are missing."""
         if records:
             self.tracker.track_bulk_write(require_derived_table(model), records)
-            statement = build_upsert(model.__table__, ("revision",), tuple(amount_fields))
-            self.execute_bulk(statement, records)
+            self.execute_upsert(model, records, ("revision",), tuple(amount_fields))
 
     def delete_records(self, model: type[CompanyRow], records: Sequence[Record]) -> None:
         """Delete rows of a derived table. Each record has `id`, and `branch_id` if it has one."""
@@ -180,37 +178,20 @@ class WriteContext(ReadContext):
             record_ids = [record["id"] for record in records]
             self.execute_bulk(delete(model).where(col(model.id).in_(record_ids)), None)
 
+    def execute_upsert(
+        self,
+        model: type[CompanyRow],
+        records: Sequence[Record],
+        replaced_fields: tuple[str, ...],
+        added_fields: tuple[str, ...] = (),
+    ) -> None:
+        dialect, inserted_fields = self.session.get_bind().dialect, tuple(records[0])
+        statement = build_upsert(dialect, model, inserted_fields, replaced_fields, added_fields)
+        self.execute_bulk(statement, records)
+
     def execute_bulk(self, statement: Executable, records: Sequence[Record] | None) -> None:
         self.session.flush()
         self.session.connection().execute(statement, records)
-
-
-@lru_cache(maxsize=4)
-def build_case_update(table: Table, field_names: tuple[str, ...], row_count: int) -> Executable:
-    """Build an UPDATE with the parameters `id_{index}` and `{field_name}_{index}` for each row.
-
-    Cached, because the batches of a bulk write repeat a statement with thousands of parameters.
-    """
-    parameters = {
-        name: [bindparam(f"{name}_{index}", type_=table.c[name].type) for index in range(row_count)]
-        for name in ("id", *field_names)
-    }
-    assignments = {
-        name: case(*zip(parameters["id"], parameters[name], strict=True), value=table.c.id)
-        for name in field_names
-    }
-    return update(table).where(table.c.id.in_(parameters["id"])).values(assignments)
-
-
-@cache
-def build_upsert(
-    table: Table, replaced_fields: tuple[str, ...], added_fields: tuple[str, ...] = ()
-) -> Executable:
-    """Cached, because `inserted` builds an alias of the whole table for each new statement."""
-    statement = mysql.insert(table)
-    replacements = {name: statement.inserted[name] for name in replaced_fields}
-    additions = {name: table.c[name] + statement.inserted[name] for name in added_fields}
-    return statement.on_duplicate_key_update({**replacements, **additions})
 
 
 def require_derived_table(model: type[RowT]) -> type[RowT]:

@@ -1,25 +1,35 @@
 """The engine and its sessions."""
 
 from pydantic_core import from_json, to_json
-from sqlalchemy import Engine, create_engine, make_url
+from sqlalchemy import URL, Engine, create_engine, make_url
 from sqlmodel import Session
+
+from dhuri.core.settings import LOOPBACK_HOSTS
 
 POOL_SIZE = 10
 POOL_OVERFLOW = 15
 
 
 def create_database_engine(database_url: str) -> Engine:
+    url = make_url(database_url).set(drivername="mysql+pymysql")
     return create_engine(
-        make_url(database_url).set(drivername="mysql+pymysql"),
+        url,
+        connect_args={"ssl_disabled": True} if is_plain_loopback_url(url) else {},
         # Under REPEATABLE READ, a query before the company lock would fix a stale snapshot.
         isolation_level="READ COMMITTED",
         pool_size=POOL_SIZE,
         max_overflow=POOL_OVERFLOW,
         pool_pre_ping=True,
+        pool_use_lifo=True,
         hide_parameters=True,
         json_serializer=lambda value: to_json(value).decode(),
         json_deserializer=from_json,
     )
+
+
+def is_plain_loopback_url(url: URL) -> bool:
+    """TLS protects nothing on loopback, and PyMySQL loads every CA for each TLS connection."""
+    return url.host in LOOPBACK_HOSTS and not any(name.startswith("ssl") for name in url.query)
 
 
 def open_session(engine: Engine) -> Session:

@@ -1,19 +1,23 @@
 """Outgoing e-mail and SMS: the interfaces, and the implementations that settings configure."""
 
+import json
 import smtplib
 import ssl
 from dataclasses import dataclass
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
+from http import HTTPStatus
+from http.client import HTTPException
 from string import Template
 from typing import Protocol
-
-import httpx
+from urllib.error import HTTPError
+from urllib.parse import urlencode
+from urllib.request import HTTPRedirectHandler, Request, build_opener
 
 from dhuri.core.settings import Settings
 
 DELIVERY_TIMEOUT_SECONDS = 15
-REJECTED_HTTP_STATUSES = (httpx.codes.BAD_REQUEST, httpx.codes.UNPROCESSABLE_ENTITY)
+REJECTED_HTTP_STATUSES = (HTTPStatus.BAD_REQUEST, HTTPStatus.UNPROCESSABLE_ENTITY)
 
 
 class DeliveryError(Exception):
@@ -85,6 +89,13 @@ def build_smtp_error(code: int, reply: bytes | str) -> DeliveryError:
     return error_type(f"SMTP server replied {code} {text}")
 
 
+class RedirectRefusal(HTTPRedirectHandler):
+    """Makes a redirect an error: following it would send the gateway's key to another URL."""
+
+    def redirect_request(self, *_: object) -> None:
+        return None
+
+
 @dataclass(frozen=True)
 class HttpSmsGateway:
     """Posts `sms_gateway_fields`, with $phone, $phone_digits and $message substituted."""
@@ -92,26 +103,32 @@ class HttpSmsGateway:
     settings: Settings
 
     def send_sms(self, phone: str, body: str) -> None:
+        request = self.build_request(phone, body)
+        try:
+            build_opener(RedirectRefusal).open(request, timeout=DELIVERY_TIMEOUT_SECONDS).close()
+        except HTTPError as error:
+            is_rejected = error.code in REJECTED_HTTP_STATUSES
+            error_type = MessageRejectedError if is_rejected else DeliveryError
+            raise error_type(f"SMS gateway returned status {error.code}") from error
+        except (OSError, HTTPException) as error:
+            raise DeliveryError(f"SMS gateway request failed: {type(error).__name__}") from error
+
+    def build_request(self, phone: str, body: str) -> Request:
         variables = {"phone": phone, "phone_digits": phone.removeprefix("+"), "message": body}
         fields = {
             name: Template(template).safe_substitute(variables)
             for name, template in self.settings.sms_gateway_fields.items()
         }
-        is_json = self.settings.sms_gateway_format == "json"
-        try:
-            response = httpx.post(
-                str(self.settings.sms_gateway_url),
-                headers=self.settings.sms_gateway_headers,
-                json=fields if is_json else None,
-                data=None if is_json else fields,
-                timeout=DELIVERY_TIMEOUT_SECONDS,
-            )
-        except httpx.HTTPError as error:
-            raise DeliveryError(f"SMS gateway request failed: {type(error).__name__}") from error
-        if not response.is_success:
-            is_rejected = response.status_code in REJECTED_HTTP_STATUSES
-            error_type = MessageRejectedError if is_rejected else DeliveryError
-            raise error_type(f"SMS gateway returned status {response.status_code}")
+        if self.settings.sms_gateway_format == "json":
+            content, content_type = json.dumps(fields), "application/json"
+        else:
+            content, content_type = urlencode(fields), "application/x-www-form-urlencoded"
+        headers = {"Content-Type": content_type, "User-Agent": "Dhuri"}
+        return Request(
+            str(self.settings.sms_gateway_url),
+            content.encode(),
+            headers | self.settings.sms_gateway_headers,
+        )
 
 
 def build_mail_sender(settings: Settings) -> MailSender | None:

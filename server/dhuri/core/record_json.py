@@ -1,39 +1,72 @@
-"""Builds the SQL that encodes a row as a JSON array.
+"""Builds the SQL that encodes a row as JSON text.
 
 PyMySQL decodes each field in Python, which is most of the time that a long list takes. One JSON
-field per row moves that work to the database and to the JSON parser.
+field per row moves that work to the database and to the JSON parser. The text is concatenated,
+because MySQL's JSON_OBJECT and JSON_ARRAY take more than twice as long.
 """
 
 from collections.abc import Iterable
 from typing import Any
 
-from sqlalchemy import JSON, Boolean, Column, ColumnElement, Numeric, Time, literal_column
+from sqlalchemy import (
+    JSON,
+    Boolean,
+    Column,
+    ColumnElement,
+    Date,
+    Integer,
+    Numeric,
+    Time,
+    func,
+    literal_column,
+)
 
 from dhuri.core.columns import BinaryUuid, MicrosecondDateTime
 
 UUID_HYPHEN_POSITIONS = (9, 14, 19, 24)
 
 
-def build_json_array(columns: Iterable[Column[Any]]) -> ColumnElement[str]:
-    return literal_column(f"JSON_ARRAY({', '.join(map(render_json_value, columns))})")
+def build_json_object(columns: Iterable[Column[Any]]) -> ColumnElement[str]:
+    members = [f"""'"{column.name}":', {render_json_value(column)}""" for column in columns]
+    return join_members("{", members, "}")
+
+
+def build_json_array(columns: Iterable[Column[Any]]) -> ColumnElement[Any]:
+    """Return a JSON value, which an aggregate nests as an array and not as a string."""
+    return func.json_extract(join_members("[", map(render_json_value, columns), "]"), "$")
+
+
+def join_members(opening: str, members: Iterable[str], closing: str) -> ColumnElement[str]:
+    arguments = ", ',', ".join(members)
+    # The explicit collation converts the arguments, which have several character sets, to one.
+    return literal_column(f"CONCAT('{opening}' COLLATE utf8mb4_bin, {arguments}, '{closing}')")
 
 
 def render_json_value(column: Column[Any]) -> str:
-    """Return the SQL expression that gives `column` the form that it has in the API."""
+    """Return the arguments of CONCAT that give `column` the form that it has in the API."""
+    arguments = render_non_null_value(column)
+    return f"IFNULL(CONCAT({arguments}), 'null')" if column.nullable else arguments
+
+
+def render_non_null_value(column: Column[Any]) -> str:
     name = f"`{column.table.name}`.`{column.name}`"
     match column.type:
         case BinaryUuid():
             expression = f"LOWER(CONVERT(HEX({name}) USING ascii))"
             for position in UUID_HYPHEN_POSITIONS:
                 expression = f"INSERT({expression}, {position}, 0, '-')"
-            return expression
+            return add_quotes(expression)
         case MicrosecondDateTime():
-            return f"CONCAT(REPLACE(REPLACE({name}, '.000000', ''), ' ', 'T'), 'Z')"
-        case Numeric() | Time():
-            return f"CONCAT({name})"
+            return add_quotes(f"REPLACE(REPLACE({name}, '.000000', ''), ' ', 'T'), 'Z'")
+        case Numeric() | Date() | Time():
+            return add_quotes(name)
         case Boolean():
-            return f"{name} = 1"
-        case JSON():
-            # MariaDB stores JSON as text, and would otherwise nest it as a string.
-            return f"JSON_EXTRACT({name}, '$')"
-    return name
+            return f"CASE {name} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END"
+        case Integer() | JSON():
+            return name
+    return f"JSON_QUOTE({name})"
+
+
+def add_quotes(arguments: str) -> str:
+    """`arguments` must yield no character that JSON escapes."""
+    return f"""'"', {arguments}, '"'"""

@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -13,18 +12,8 @@ from sqlalchemy import Select, select
 from dhuri.core.caller import Caller
 from dhuri.core.context import ReadContext, build_not_found_error
 from dhuri.core.entities import Entity
-from dhuri.core.record_json import build_json_array
+from dhuri.core.record_json import build_json_object
 from dhuri.core.tables import Record, TenantRow
-
-VALUES_LABEL = "record_values"
-
-
-@dataclass(frozen=True)
-class Projection:
-    """The fields of one table that a caller may see, and the unfiltered query that reads them."""
-
-    field_names: list[str]
-    statement: Select[Any]
 
 
 def list_hidden_fields(model: type[TenantRow], caller: Caller) -> set[str]:
@@ -36,37 +25,35 @@ def list_hidden_fields(model: type[TenantRow], caller: Caller) -> set[str]:
     return {"company_id", *model.private_fields, *restricted_fields}
 
 
-def get_projection(model: type[TenantRow], caller: Caller) -> Projection:
-    return build_projection(model, frozenset(list_hidden_fields(model, caller)))
+def select_visible_fields(model: type[TenantRow], caller: Caller) -> Select[Any]:
+    """Start an unfiltered query whose one column is the fields that `caller` may see, as JSON."""
+    return select_json_record(model, frozenset(list_hidden_fields(model, caller)))
 
 
 @cache
-def build_projection(model: type[TenantRow], hidden_fields: frozenset[str]) -> Projection:
+def select_json_record(model: type[TenantRow], hidden_fields: frozenset[str]) -> Select[Any]:
     columns = [column for column in model.__table__.c if column.name not in hidden_fields]
-    statement = select(build_json_array(columns).label(VALUES_LABEL)).select_from(model.__table__)
-    return Projection([str(column.name) for column in columns], statement)
+    return select(build_json_object(columns).label("record")).select_from(model.__table__)
 
 
 def select_records(context: ReadContext, entity: Entity) -> Select[Any]:
     """Start a query over the rows and fields of `entity` that the caller may see."""
-    statement = get_projection(entity.model, context.caller).statement
+    statement = select_visible_fields(entity.model, context.caller)
     return statement.where(entity.build_view_filter(context.caller))
 
 
-def fetch_flat_records(
-    context: ReadContext, model: type[TenantRow], statement: Select[Any]
-) -> list[Record]:
-    """Run a projection's `statement`. A column that was added to it becomes a further field."""
-    field_names = get_projection(model, context.caller).field_names
-    records = context.fetch_rows(statement)
-    for record in records:
-        record.update(zip(field_names, from_json(record.pop(VALUES_LABEL)), strict=True))
+def fetch_flat_records(context: ReadContext, statement: Select[Any]) -> list[Record]:
+    """Run a query of `select_visible_fields`. A column added to it becomes a further field."""
+    rows = context.fetch_rows(statement)
+    records: list[Record] = [from_json(row.pop("record")) for row in rows]
+    for record, added_fields in zip(records, rows, strict=True):
+        record.update(added_fields)
     return records
 
 
 def fetch_records(context: ReadContext, entity: Entity, statement: Select[Any]) -> list[Record]:
     """Run `statement` and nest each record's children, with one query per child table."""
-    records = fetch_flat_records(context, entity.model, statement)
+    records = fetch_flat_records(context, statement)
     if records and entity.children:
         nest_children(context, entity, records)
     if entity.row_restriction:
@@ -79,11 +66,11 @@ def nest_children(context: ReadContext, entity: Entity, records: Sequence[Record
     parent_ids = [UUID(record["id"]) for record in records]
     for name, child_model in entity.children.items():
         columns = child_model.__table__.c
-        statement = get_projection(child_model, context.caller).statement.where(
+        statement = select_visible_fields(child_model, context.caller).where(
             columns[child_model.parent_field].in_(parent_ids)
         )
         children_by_parent_id = defaultdict(list)
-        for child in fetch_flat_records(context, child_model, statement.order_by(columns.position)):
+        for child in fetch_flat_records(context, statement.order_by(columns.position)):
             children_by_parent_id[child[child_model.parent_field]].append(child)
         for record in records:
             record[name] = children_by_parent_id[record["id"]]
@@ -101,7 +88,7 @@ def fetch_written_records(
     context: ReadContext, entity: Entity, record_ids: Sequence[UUID]
 ) -> list[Record]:
     """Read back rows that the caller has just written, in the order of `record_ids`."""
-    statement = get_projection(entity.model, context.caller).statement
+    statement = select_visible_fields(entity.model, context.caller)
     records = fetch_records(context, entity, statement.where(entity.table.c.id.in_(record_ids)))
     records_by_id = {record["id"]: record for record in records}
     return [records_by_id[str(record_id)] for record_id in record_ids]

@@ -2,9 +2,8 @@
 
 from alembic import command
 from alembic.config import Config
-from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
-from sqlalchemy import Connection, Engine
+from sqlalchemy import Engine
 
 
 def build_alembic_config(engine: Engine | None = None) -> Config:
@@ -21,7 +20,3 @@ def list_schema_revisions() -> list[str]:
     """Return this release's revisions, newest first."""
     scripts = ScriptDirectory.from_config(build_alembic_config())
     return [script.revision for script in scripts.walk_revisions()]
-
-
-def get_schema_revision(connection: Connection) -> str:
-    return MigrationContext.configure(connection).get_current_revision() or "base"

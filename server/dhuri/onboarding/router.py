@@ -1,7 +1,8 @@
 from fastapi import APIRouter
 
 from dhuri.companies.entities import COMPANIES
-from dhuri.core.authentication import DeviceId, SignedInClaims
+from dhuri.core.authentication import SignedInClaims
+from dhuri.core.request_headers import DeviceId
 from dhuri.core.runtime import CurrentRuntime
 from dhuri.core.tables import Record
 from dhuri.onboarding import company_setup

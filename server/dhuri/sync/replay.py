@@ -3,9 +3,10 @@
 import json
 from collections.abc import Iterator, Sequence
 
-import httpx
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
+from starlette.datastructures import MutableHeaders
+from starlette.types import Message, Receive, Scope, Send
 
 from dhuri.core.access import JSON_MEDIA_TYPE, WriteRule, find_access_rule
 from dhuri.core.errors import InvalidInputError
@@ -14,11 +15,27 @@ from dhuri.core.runtime import Domain
 from dhuri.sync.schemas import PendingOp
 
 FORWARDED_HEADERS = ("authorization", "x-company-id", "x-device-id")
+CONNECTION_SCOPE_KEYS = ("type", "asgi", "http_version", "scheme", "server", "client")
 
 
-async def replay_operation(
-    request: Request, domains: Sequence[Domain], operation: PendingOp
-) -> Response:
+class ReplayResponse(Response):
+    """Answers a request to `/ops` by running the application again, on `operation`'s request."""
+
+    def __init__(self, operation: PendingOp) -> None:
+        super().__init__()
+        self.operation = operation
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        body = json.dumps(self.operation.body or {}).encode()
+        unread_messages: list[Message] = [{"type": "http.request", "body": body}]
+
+        async def receive_operation() -> Message:
+            return unread_messages.pop() if unread_messages else await receive()
+
+        await scope["app"](build_scope(Request(scope), self.operation), receive_operation, send)
+
+
+def replay_operation(domains: Sequence[Domain], operation: PendingOp) -> Response:
     route = find_route(domains, operation.method, operation.path)
     if route is None or not isinstance(find_access_rule(route), WriteRule):
         raise InvalidInputError(
@@ -26,18 +43,19 @@ async def replay_operation(
             code="unknown_operation",
             field="path",
         )
+    return ReplayResponse(operation)
 
+
+def build_scope(request: Request, operation: PendingOp) -> Scope:
     headers = {name: request.headers[name] for name in FORWARDED_HEADERS if name in request.headers}
     headers |= {"content-type": JSON_MEDIA_TYPE, "idempotency-key": str(operation.client_op_id)}
     headers[REQUEST_ID_HEADER] = current_request_id.get()
-    forwarded_request = httpx.Request(
-        operation.method,
-        f"http://localhost{operation.path}",
-        headers=httpx.Headers(headers, encoding="latin-1"),
-        content=json.dumps(operation.body or {}),
-    )
-    response = await httpx.ASGITransport(request.app).handle_async_request(forwarded_request)
-    return Response(await response.aread(), response.status_code, media_type=JSON_MEDIA_TYPE)
+    return {key: value for key, value in request.scope.items() if key in CONNECTION_SCOPE_KEYS} | {
+        "method": operation.method,
+        "path": operation.path,
+        "query_string": b"",
+        "headers": MutableHeaders(headers).raw,
+    }
 
 
 def list_routes(domains: Sequence[Domain]) -> Iterator[APIRoute]:

@@ -1,11 +1,12 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Request, Response
+from fastapi import APIRouter, Depends, Query, Response
 from sse_starlette import EventSourceResponse
 
 from dhuri.core.access import Reader, allow_member_read
 from dhuri.core.authentication import DecodedClaims, read_token_claims
 from dhuri.core.limits import MAX_PAGE_SIZE
+from dhuri.core.request_headers import BEARER_SCHEME
 from dhuri.core.runtime import CurrentRuntime
 from dhuri.sync import events, pull, replay
 from dhuri.sync.schemas import OperationResult, PendingOp, SyncPage
@@ -15,10 +16,14 @@ router = APIRouter(tags=["Sync"])
 MemberReader = Annotated[Reader, allow_member_read()]
 
 
-@router.post("/ops", response_model=OperationResult, dependencies=[Depends(read_token_claims)])
-async def replay_operation(body: PendingOp, request: Request, runtime: CurrentRuntime) -> Response:
+@router.post(
+    "/ops",
+    response_model=OperationResult,
+    dependencies=[Depends(BEARER_SCHEME), Depends(read_token_claims)],
+)
+async def replay_operation(body: PendingOp, runtime: CurrentRuntime) -> Response:
     """Run a company write route at most once. That route checks `X-Company-Id` and permission."""
-    return await replay.replay_operation(request, runtime.domains, body)
+    return replay.replay_operation(runtime.domains, body)
 
 
 @router.get("/sync", response_model=SyncPage)

@@ -6,7 +6,8 @@ from dhuri.auth.rate_limits import (
     CurrentRateLimiter,
 )
 from dhuri.auth.schemas import Membership, TokenPair
-from dhuri.core.authentication import DeviceId, SignedInClaims
+from dhuri.core.authentication import SignedInClaims
+from dhuri.core.request_headers import DeviceId
 from dhuri.core.runtime import CurrentRuntime
 from dhuri.users import joining
 from dhuri.users.schemas import AccessCodeLogin, InvitationAcceptance

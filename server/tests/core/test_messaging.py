@@ -64,7 +64,8 @@ class SmsHandler(BaseHTTPRequestHandler):
     def do_POST(self):
         body = self.rfile.read(int(self.headers["Content-Length"])).decode()
         self.server.requests.append((self.headers["Authorization"], body))
-        self.send_response({"/send": 200, "/reject": 400}.get(self.path, 503))
+        self.send_response({"/send": 200, "/reject": 400, "/moved": 302}.get(self.path, 503))
+        self.send_header("Location", "/send")
         self.end_headers()
 
 
@@ -131,6 +132,13 @@ def test_gateway_error_status_is_a_delivery_error(sms_server):
 
     with pytest.raises(DeliveryError, match="503"):
         build_sms_gateway(build_settings(sms_gateway_url=url)).send_sms("+919825000000", "Hello")
+
+
+def test_gateway_redirect_is_not_followed(sms_server):
+    settings = build_settings(sms_gateway_url=f"{sms_server[0]}/moved")
+
+    with pytest.raises(DeliveryError, match="302"):
+        build_sms_gateway(settings).send_sms("+919825000000", "Hello")
 
 
 def test_gateway_status_400_is_a_permanent_rejection(sms_server):
