@@ -5,8 +5,9 @@ from dhuri.auth.messages import CurrentMessageQueue
 from dhuri.auth.one_time_codes import issue_code
 from dhuri.auth.rate_limits import PASSWORD_FAILURES_PER_IDENTIFIER, CurrentRateLimiter
 from dhuri.auth.schemas import ContactChange, ContactCodeReceipt, Profile
-from dhuri.core.authentication import DeviceId, SignedInClaims
+from dhuri.core.authentication import SignedInClaims
 from dhuri.core.database import open_session
+from dhuri.core.request_headers import DeviceId
 from dhuri.core.runtime import CurrentRuntime
 from dhuri.users import contacts
 
