@@ -18,6 +18,9 @@ const NO_MATCHES = {
 // The default would keep a row that is inserted at the top out of view.
 const KEEP_SCROLL_OFFSET = {disabled: true};
 
+// Rows within this distance of the viewport render again with each change of the list.
+const DRAW_DISTANCE = 150;
+
 const getRecordId = record => record.id;
 
 /**
@@ -65,6 +68,7 @@ const RecordList = ({
           data={records}
           renderItem={renderItem}
           keyExtractor={getRecordId}
+          drawDistance={DRAW_DISTANCE}
           ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
           ListFooterComponent={footer}
           contentContainerStyle={styles.content}

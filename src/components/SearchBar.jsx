@@ -1,9 +1,13 @@
+import {startTransition, useOptimistic} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {chartColors, colors, radii, sizes, spacing, typography} from '../theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-/** Sits in a screen's header, or on a light surface with `isOnLight`. */
+/**
+ * Sits in a screen's header, or on a light surface with `isOnLight`. It shows a typed character at
+ * once, and calls `onChangeText` in a transition, so that the next key interrupts a slow list.
+ */
 const SearchBar = ({
   value,
   onChangeText,
@@ -14,14 +18,22 @@ const SearchBar = ({
 }) => {
   const hintColor = isOnLight ? 'secondaryText' : 'onDarkSecondary';
   const textColor = isOnLight ? 'text' : 'onDark';
+  const [text, setText] = useOptimistic(value);
+
+  const handleChangeText = nextText =>
+    startTransition(() => {
+      setText(nextText);
+      onChangeText(nextText);
+    });
+
   return (
     <View style={[styles.bar, isOnLight && styles.light]}>
       <Icon name="magnify" color={colors[hintColor]} />
       <TextInput
         role="searchbox"
         aria-label={`Search: ${placeholder}`}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={handleChangeText}
         placeholder={placeholder}
         placeholderTextColor={colors[hintColor]}
         autoCapitalize="none"
@@ -29,12 +41,12 @@ const SearchBar = ({
         enterKeyHint="search"
         style={[styles.input, {color: colors[textColor]}]}
       />
-      {value ? (
+      {text ? (
         <IconButton
           icon="close"
           label="Clear search"
           color={hintColor}
-          onPress={() => onChangeText('')}
+          onPress={() => handleChangeText('')}
         />
       ) : null}
       {onFilterPress && (

@@ -7,8 +7,9 @@ const Text = ({variant = 'body', color, align, isAmount, style, ...props}) => {
   return (
     <NativeText
       style={[
-        typography[variant],
-        {color: colors[colorName], textAlign: align},
+        variantStyles[variant],
+        colorStyles[colorName],
+        alignmentStyles[align],
         isAmount && styles.amount,
         style,
       ]}
@@ -16,6 +17,18 @@ const Text = ({variant = 'body', color, align, isAmount, style, ...props}) => {
     />
   );
 };
+
+const variantStyles = StyleSheet.create(typography);
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, {color}])),
+);
+
+const alignmentStyles = StyleSheet.create({
+  left: {textAlign: 'left'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+});
 
 const styles = StyleSheet.create({
   amount: {fontVariant: ['tabular-nums']},

@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useBreakpoint} from '../hooks/useBreakpoint';
 import {useMenu} from '../hooks/useMenu';
+import FocusedStoreProvider from './FocusedStoreProvider';
 import ScreenGuard from './ScreenGuard';
 import TabBar from './TabBar';
 
@@ -8,7 +9,11 @@ const Tabs = createBottomTabNavigator();
 
 const renderTabBar = props => <TabBar {...props} />;
 
-const renderGuardedTab = ({children}) => <ScreenGuard>{children}</ScreenGuard>;
+const renderGuardedTab = ({navigation, children}) => (
+  <FocusedStoreProvider navigation={navigation}>
+    <ScreenGuard>{children}</ScreenGuard>
+  </FocusedStoreProvider>
+);
 
 const TabNavigator = () => {
   const tabs = useMenu('tabs');

@@ -3,8 +3,9 @@ export const groupRecords = (records, getKey) => {
   const groups = new Map();
   for (const record of records) {
     const key = getKey(record);
-    if (groups.has(key)) {
-      groups.get(key).push(record);
+    const group = groups.get(key);
+    if (group) {
+      group.push(record);
     } else {
       groups.set(key, [record]);
     }

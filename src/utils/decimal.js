@@ -31,6 +31,15 @@ export const toFieldText = value =>
 
 export const sumDecimals = values => values.reduce((total, value) => total.plus(value ?? 0), ZERO);
 
+/**
+ * Sums amounts of at most 2 decimal places as integer paise, many times faster than `sumDecimals`.
+ * It is exact up to 10^13 rupees.
+ */
+export const sumMoney = amounts =>
+  new Big(amounts.reduce((paise, amount) => paise + Math.round(Number(amount ?? 0) * 100), 0)).div(
+    100,
+  );
+
 export const findMinimum = (first, second) =>
   toDecimal(toDecimal(first).lt(second) ? first : second);
 

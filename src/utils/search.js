@@ -1,25 +1,34 @@
 /**
  * Returns `search(records, query)`, which keeps the records whose `getFields(record)` contain
- * every word of `query`, in any order and case. Each record's text is built once.
+ * every word of `query`, in any order and case. The texts of a `records` array are built once, and
+ * a query that extends the previous one reads only the previous matches.
  */
 export const createSearch = getFields => {
-  const textByRecord = new WeakMap();
+  const indexByRecords = new WeakMap();
 
-  const getSearchText = record => {
-    let text = textByRecord.get(record);
-    if (text === undefined) {
-      text = getFields(record).join(' ').toLowerCase();
-      textByRecord.set(record, text);
+  const getIndex = records => {
+    if (!indexByRecords.has(records)) {
+      const entries = records.map(record => ({
+        record,
+        text: getFields(record).join(' ').toLowerCase(),
+      }));
+      indexByRecords.set(records, {entries, lastQuery: '', lastMatches: entries});
     }
-    return text;
+    return indexByRecords.get(records);
   };
 
   return (records, query) => {
-    let matches = records;
-    for (const word of query.toLowerCase().split(/\s+/).filter(Boolean)) {
-      matches = matches.filter(record => getSearchText(record).includes(word));
+    const words = query.toLowerCase().split(/\s+/).filter(Boolean);
+    if (words.length === 0) {
+      return records;
     }
-    return matches;
+    const index = getIndex(records);
+    let matches = query.startsWith(index.lastQuery) ? index.lastMatches : index.entries;
+    for (const word of words) {
+      matches = matches.filter(({text}) => text.includes(word));
+    }
+    Object.assign(index, {lastQuery: query, lastMatches: matches});
+    return matches.map(({record}) => record);
   };
 };
 

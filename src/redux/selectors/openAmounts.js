@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {filterByBranch, sortRecords} from '../../utils/collections';
-import {sumDecimals} from '../../utils/decimal';
+import {sumDecimals, sumMoney} from '../../utils/decimal';
 import {convertDocument, convertOpenItem, isDebt, isSettleable} from '../../utils/openAmounts';
 import {selectBranchFilter} from './company';
 import {selectDocument, selectOpenDocuments} from './documents';
@@ -10,6 +10,10 @@ import {createRecordSelectors} from './records';
 const openItems = createRecordSelectors('open_items');
 
 const selectId = (_, id) => id;
+
+const selectUnsettledItems = createSelector([openItems.selectAll], items =>
+  items.filter(item => Number(item.open_amount) !== 0),
+);
 
 export const selectVoucherOpenItems = createSelector(
   [openItems.selectAll, selectId],
@@ -34,7 +38,7 @@ const listOutstanding = (documents, items) =>
 
 /** Selects everything that is outstanding with one party, oldest first. */
 export const selectPartyOpenAmounts = createSelector(
-  [selectOpenDocuments, openItems.selectAll, selectId],
+  [selectOpenDocuments, selectUnsettledItems, selectId],
   (documents, items, partyId) => {
     const isOfParty = record => record.party_id === partyId;
     return sortRecords(
@@ -48,7 +52,7 @@ export const selectPartyOpenAmounts = createSelector(
 export const selectOutstandingTotals = createSelector(
   [
     selectOpenDocuments,
-    openItems.selectAll,
+    selectUnsettledItems,
     selectPartyBalanceRows,
     selectBranchFilter,
     (_, today) => today,
@@ -60,7 +64,7 @@ export const selectOutstandingTotals = createSelector(
       filterByBranch(items, branch).filter(isPastDue),
     ).filter(isDebt);
     const sumAccount = account => ({
-      total: sumDecimals(filterByBranch(balanceRows, branch).map(row => row[account])),
+      total: sumMoney(filterByBranch(balanceRows, branch).map(row => row[account])),
       overdue: sumDecimals(
         overdueDebts.filter(debt => debt.account === account).map(debt => debt.outstanding),
       ),
@@ -71,6 +75,6 @@ export const selectOutstandingTotals = createSelector(
 
 /** Selects the ids of the advances, unpaid expenses and unsettled journal lines. */
 export const selectUnsettledItemIds = createSelector(
-  [openItems.selectAll],
-  items => new Set(items.filter(item => Number(item.open_amount) !== 0).map(item => item.id)),
+  [selectUnsettledItems],
+  items => new Set(items.map(item => item.id)),
 );

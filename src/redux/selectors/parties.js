@@ -1,4 +1,4 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {groupRecords, sortByName} from '../../utils/collections';
 import {sumDecimals} from '../../utils/decimal';
 import {createRecordSelectors} from './records';
@@ -19,21 +19,17 @@ export const selectActiveParties = createSelector([selectAllParties], allParties
 /** Selects one row per party and branch: `{party_id, branch_id, receivable, payable}`. */
 export const selectPartyBalanceRows = balances.selectAll;
 
-const sumBalanceRows = rows => {
+const selectBalanceRowsByPartyId = createSelector([balances.selectAll], rows =>
+  groupRecords(rows, row => row.party_id),
+);
+
+// Memoized on the rows, so one posting repeats the arithmetic of one party.
+const sumBalanceRows = weakMapMemoize((...rows) => {
   const receivable = sumDecimals(rows.map(row => row.receivable));
   const payable = sumDecimals(rows.map(row => row.payable));
   return {receivable, payable, net: receivable.minus(payable)};
-};
-
-const NO_BALANCE = sumBalanceRows([]);
-
-const selectBalancesByPartyId = createSelector([balances.selectAll], rows => {
-  const rowsByPartyId = groupRecords(rows, row => row.party_id);
-  return new Map(
-    [...rowsByPartyId].map(([partyId, partyRows]) => [partyId, sumBalanceRows(partyRows)]),
-  );
 });
 
 /** Selects `{receivable, payable, net}`. A positive `net` is owed to the company. */
 export const selectPartyBalance = (state, partyId) =>
-  selectBalancesByPartyId(state).get(partyId) ?? NO_BALANCE;
+  sumBalanceRows(...(selectBalanceRowsByPartyId(state).get(partyId) ?? []));

@@ -1,6 +1,6 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {groupRecords, sortByName, sortDescending} from '../../utils/collections';
-import {sumDecimals} from '../../utils/decimal';
+import {sumDecimals, sumMoney} from '../../utils/decimal';
 import {isInBranch, isLowStock, isStore} from '../../utils/stock';
 import {selectBranchFilter, selectLocationsById} from './company';
 import {selectUnsortedItems} from './items';
@@ -50,7 +50,7 @@ export const selectLocationTotals = createSelector(
   [selectLocationBalances, selectStockedItemIds],
   (locationBalances, itemIds) => ({
     itemCount: itemIds.size,
-    value: sumDecimals(locationBalances.map(balance => balance.value)),
+    value: sumMoney(locationBalances.map(balance => balance.value)),
   }),
 );
 
@@ -65,19 +65,24 @@ const sumBalances = weakMapMemoize((...itemBalances) => ({
   value: sumDecimals(itemBalances.map(balance => balance.value)),
 }));
 
+const selectBalanceLookup = createSelector(
+  [selectBalancesByItemId, selectLocationsById],
+  (balancesByItemId, locationsById) => (itemId, locationId, branchId) =>
+    (balancesByItemId.get(itemId) ?? NO_RECORDS).filter(balance =>
+      locationId
+        ? balance.location_id === locationId
+        : isStore(locationsById.get(balance.location_id)) && isInBranch(balance, branchId),
+    ),
+);
+
 /**
  * Selects `getStock(itemId, locationId, branchId)`, which returns `{qty, value}` at that location
  * or, without one, in the stores of that branch or of all the user's branches.
  */
 export const selectStockLookup = createSelector(
-  [selectBalancesByItemId, selectLocationsById],
-  (balancesByItemId, locationsById) => (itemId, locationId, branchId) => {
-    const isIncluded = balance =>
-      locationId
-        ? balance.location_id === locationId
-        : isStore(locationsById.get(balance.location_id)) && isInBranch(balance, branchId);
-    return sumBalances(...(balancesByItemId.get(itemId) ?? NO_RECORDS).filter(isIncluded));
-  },
+  [selectBalanceLookup],
+  listBalances => (itemId, locationId, branchId) =>
+    sumBalances(...listBalances(itemId, locationId, branchId)),
 );
 
 export const selectItemStock = (state, itemId, locationId, branchId) =>
@@ -87,21 +92,33 @@ export const selectItemStock = (state, itemId, locationId, branchId) =>
 export const selectTotalStockValue = createSelector(
   [balances.selectAll, selectBranchFilter],
   (allBalances, branch) =>
-    sumDecimals(
+    sumMoney(
       allBalances.filter(balance => isInBranch(balance, branch?.id)).map(balance => balance.value),
     ),
 );
 
+const selectItemsWithReorderLevel = createSelector([selectUnsortedItems], items =>
+  items.filter(item => !item.archived && Number(item.reorder_level) > 0),
+);
+
+// A floating-point sum spares most items the decimal one. Its error is far below one unit.
+const isFarAboveReorderLevel = (item, itemBalances) =>
+  itemBalances.reduce((total, {qty}) => total + Number(qty), 0) > Number(item.reorder_level) + 1;
+
 /** Follows the branch chosen on Home, and omits an item that only other branches have stocked. */
 export const selectLowStockItems = createSelector(
-  [selectUnsortedItems, selectStockLookup, selectBalancesByItemId, selectBranchFilter],
-  (items, getStock, balancesByItemId, branch) => {
+  [selectItemsWithReorderLevel, selectBalanceLookup, selectBalancesByItemId, selectBranchFilter],
+  (items, listBalances, balancesByItemId, branch) => {
     const isStockedInBranch = item =>
       balancesByItemId.get(item.id)?.some(balance => isInBranch(balance, branch?.id)) ?? true;
-    const isLow = item => isLowStock(item, getStock(item.id, null, branch?.id).qty);
-    return sortByName(
-      items.filter(item => !item.archived && isLow(item) && isStockedInBranch(item)),
-    );
+    const isLow = item => {
+      const itemBalances = listBalances(item.id, null, branch?.id);
+      return (
+        !isFarAboveReorderLevel(item, itemBalances) &&
+        isLowStock(item, sumBalances(...itemBalances).qty)
+      );
+    };
+    return sortByName(items.filter(item => isLow(item) && isStockedInBranch(item)));
   },
 );
 

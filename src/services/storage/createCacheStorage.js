@@ -2,6 +2,7 @@ import {groupRecords, sortDescending} from '../../utils/collections';
 import {listKeys, readEntries, removeKeys, writeEntries} from './batches';
 import {createShardedTable} from './createShardedTable';
 import {CACHE_KEY_PREFIX} from './keys';
+import {parseShard} from './shardFormat';
 
 export const CLOSED_RECORD_LIMIT = 2000;
 const CHECKPOINT_NAME = 'checkpoint';
@@ -12,7 +13,8 @@ const EMPTY_CHECKPOINT = {cursor: undefined, revision: 0, applied_op_ids: [], is
 
 const pruneClosedRecords = table => {
   const closedRecords = table.listRecords().filter(record => record.history_group);
-  for (const group of groupRecords(closedRecords, record => record.history_group).values()) {
+  const groups = [...groupRecords(closedRecords, record => record.history_group).values()];
+  for (const group of groups.filter(({length}) => length > CLOSED_RECORD_LIMIT)) {
     sortDescending(group, record => record.revision)
       .slice(CLOSED_RECORD_LIMIT)
       .forEach(record => table.deleteRecord(record.id));
@@ -53,11 +55,15 @@ export const createCacheStorage = (storage, prefix) => {
     await deleteCacheKeys(storage, prefix);
   };
 
+  // An empty shard is unreadable, so the next start discards the cache.
+  const markCorrupt = shardKey => storage.setItem(shardKey, '').catch(() => {});
+
   const readStoredCache = async () => {
     checkpoint = JSON.parse(await storage.getItem(checkpointKey)) ?? EMPTY_CHECKPOINT;
     for (const [key, text] of await readEntries(storage, shardPrefix)) {
       const [entity, shardIndex] = key.slice(shardPrefix.length).split('|');
-      getTable(entity).loadShard(Number(shardIndex), JSON.parse(text));
+      const records = parseShard(text, () => markCorrupt(key));
+      getTable(entity).loadShard(Number(shardIndex), records, text.length);
     }
     tables.forEach(pruneClosedRecords);
   };

@@ -65,3 +65,25 @@ test('records of a failed write are stored by the next one', async () => {
 
   expect(await reloadItems()).toHaveLength(300);
 });
+
+test('child rows that prove corrupt when read discard the cache at the next load', async () => {
+  await saveItems([{id: 'a', lines: [{qty: 1}]}]);
+  const shardKey = 'cache|shard|items|0';
+  storage.values.set(shardKey, storage.values.get(shardKey).replace(/}$/, '?'));
+  const [item] = await reloadItems();
+
+  expect(() => item.lines).toThrow(SyntaxError);
+
+  expect(await reloadItems()).toBeUndefined();
+});
+
+test('a record that an interrupted split left in two shards can be deleted', async () => {
+  await saveItems(buildRecords(1));
+  storage.values.set('cache|shard|items|1', storage.values.get('cache|shard|items|0'));
+  cache = createCacheStorage(storage, 'cache|');
+  await cache.loadCache();
+
+  await saveItems([], ['id-0']);
+
+  expect(await reloadItems()).toEqual([]);
+});

@@ -1,74 +1,115 @@
+import {splitIntoBatches} from './batches';
+import {serializeShard} from './shardFormat';
+
 // Android reads a row through a 2 MB cursor window, and a character takes up to 3 bytes.
 const MAX_SHARD_LENGTH = 150_000;
+// A shard takes no new records past this length, so that its records can grow without a split.
+const TARGET_SHARD_LENGTH = 100_000;
 const MAX_SHARD_RECORD_COUNT = 250;
+
+const calculateCapacity = (recordCount, textLength) => {
+  const fittingCount = Math.ceil((TARGET_SHARD_LENGTH * Math.max(recordCount, 1)) / textLength);
+  return Math.min(fittingCount, MAX_SHARD_RECORD_COUNT);
+};
 
 /** Assigns one entity's records to shards, so that a change rewrites only its own shard. */
 export const createShardedTable = () => {
+  /** @type {{index: number, records: object[], capacity: number}[]} */
   const shards = [];
-  const shardIndexById = new Map();
-  const dirtyIndexes = new Set();
+  const dirtyShards = new Set();
+  let shardById;
 
-  const placeRecord = (record, shardIndex) => {
-    shards[shardIndex] ??= new Map();
-    shards[shardIndex].set(record.id, record);
-    shardIndexById.set(record.id, shardIndex);
+  const spliceRecord = (shard, id, ...replacements) => {
+    const recordIndex = shard.records.findIndex(record => record.id === id);
+    shard.records.splice(recordIndex, 1, ...replacements);
+    dirtyShards.add(shard);
   };
 
-  const findIndexWithRoom = () => {
-    const index = shards.findLastIndex(shard => !shard || shard.size < MAX_SHARD_RECORD_COUNT);
-    return index === -1 ? shards.length : index;
-  };
-
-  const moveHalfToNewShard = shardIndex => {
-    const newIndex = shards.length;
-    const records = [...shards[shardIndex].values()];
-    for (const record of records.slice(records.length / 2)) {
-      shards[shardIndex].delete(record.id);
-      placeRecord(record, newIndex);
+  const indexShard = shard => {
+    for (const {id} of shard.records) {
+      // An interrupted split leaves a record in its previous shard too.
+      if (shardById.has(id)) {
+        spliceRecord(shardById.get(id), id);
+      }
+      shardById.set(id, shard);
     }
-    dirtyIndexes.add(newIndex);
   };
 
-  const serializeShard = shardIndex => {
-    const text = JSON.stringify([...shards[shardIndex].values()]);
-    if (text.length <= MAX_SHARD_LENGTH || shards[shardIndex].size === 1) {
+  // Built on the first change, because most tables are only read during a start.
+  const getShardById = () => {
+    if (!shardById) {
+      shardById = new Map();
+      shards.forEach(indexShard);
+    }
+    return shardById;
+  };
+
+  const addShard = capacity => {
+    shards.push({index: shards.length, records: [], capacity});
+    return shards.at(-1);
+  };
+
+  const appendRecord = (shard, record) => {
+    getShardById().set(record.id, shard);
+    shard.records.push(record);
+    dirtyShards.add(shard);
+  };
+
+  const findShardWithRoom = () =>
+    shards.findLast(shard => shard && shard.records.length < shard.capacity) ??
+    addShard(MAX_SHARD_RECORD_COUNT);
+
+  /** Moves the records that do not fit to new shards. */
+  const serializeWithinLimit = shard => {
+    const text = serializeShard(shard.records);
+    const recordCount = shard.records.length;
+    shard.capacity = calculateCapacity(recordCount, text.length);
+    if (text.length <= MAX_SHARD_LENGTH || recordCount === 1) {
       return text;
     }
-    moveHalfToNewShard(shardIndex);
-    return serializeShard(shardIndex);
+    const keptCount = Math.min(shard.capacity, recordCount - 1);
+    for (const records of splitIntoBatches(shard.records.splice(keptCount), keptCount)) {
+      const newShard = addShard(keptCount);
+      records.forEach(record => appendRecord(newShard, record));
+    }
+    return serializeWithinLimit(shard);
   };
 
   return {
-    loadShard(shardIndex, records) {
-      records.forEach(record => placeRecord(record, shardIndex));
+    loadShard(index, records, textLength) {
+      shards[index] = {index, records, capacity: calculateCapacity(records.length, textLength)};
     },
 
-    listRecords: () => shards.flatMap(shard => [...shard.values()]),
+    listRecords: () => [].concat(...shards.filter(Boolean).map(shard => shard.records)),
 
     putRecord(record) {
-      const shardIndex = shardIndexById.get(record.id) ?? findIndexWithRoom();
-      placeRecord(record, shardIndex);
-      dirtyIndexes.add(shardIndex);
+      const shard = getShardById().get(record.id);
+      if (shard) {
+        spliceRecord(shard, record.id, record);
+      } else {
+        appendRecord(findShardWithRoom(), record);
+      }
     },
 
     deleteRecord(id) {
-      if (shardIndexById.has(id)) {
-        shards[shardIndexById.get(id)].delete(id);
-        dirtyIndexes.add(shardIndexById.get(id));
-        shardIndexById.delete(id);
+      const shard = getShardById().get(id);
+      if (shard) {
+        spliceRecord(shard, id);
+        shardById.delete(id);
       }
     },
 
-    /** Returns [shardIndex, json] for each shard that changed since `markSaved`. */
+    /** Returns [shardIndex, text] for each shard that changed since `markSaved`. */
     serializeDirtyShards() {
       const entries = [];
       // A Set's iterator also visits the shards that a split adds during the loop.
-      for (const shardIndex of dirtyIndexes) {
-        entries.push([shardIndex, serializeShard(shardIndex)]);
+      for (const shard of dirtyShards) {
+        entries.push([shard.index, serializeWithinLimit(shard)]);
       }
-      return entries;
+      // New shards go first, so that an interruption between two writes loses no moved record.
+      return entries.reverse();
     },
 
-    markSaved: () => dirtyIndexes.clear(),
+    markSaved: () => dirtyShards.clear(),
   };
 };

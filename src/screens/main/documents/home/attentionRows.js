@@ -18,10 +18,10 @@ export const selectDocumentAttentionRows = createSelector(
   [selectUnsortedDocuments, selectAccess, selectPermissionCheck, selectUserBranches],
   (documents, access, hasPermission, branches) => {
     const rejectedDrafts = documents.filter(
-      ({status, created_by_id, events}) =>
-        status === 'draft' &&
-        created_by_id === access.user_id &&
-        events.at(-1)?.action === 'rejected',
+      document =>
+        document.status === 'draft' &&
+        document.created_by_id === access.user_id &&
+        document.events.at(-1)?.action === 'rejected',
     );
     const incomingTransfers = documents.filter(
       document =>

@@ -1,0 +1,15 @@
+import {searchByName} from './search';
+
+const RECORDS = ['Bearing 6204', 'Bearing 6305', 'Bolt M6'].map(name => ({name}));
+
+const listMatches = query => searchByName(RECORDS, query).map(record => record.name);
+
+test('every word must match, in any order and case', () => {
+  expect(listMatches(' 62  BEAR')).toEqual(['Bearing 6204']);
+});
+
+test('matches follow a query that grows, shrinks and changes', () => {
+  const matchCounts = ['b', 'be', 'be 63', 'be', 'bo', ''].map(query => listMatches(query).length);
+
+  expect(matchCounts).toEqual([3, 2, 1, 2, 1, 3]);
+});
