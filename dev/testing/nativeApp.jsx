@@ -4,8 +4,8 @@ import {act, configure, fireEvent, render, screen} from '@testing-library/react-
 import {AppRegistry} from 'react-native';
 import {MENUS, SCREENS} from '../../src/routes/modules';
 import logins from '../logins.json';
-import {BRANCH, COMPANY, ITEM, STORE} from './documentState';
-import {COMPANY_ID, startStandInServer} from './startStandInServer';
+import {COMPANY_RECORDS} from './companyRecords';
+import {startStandInServer} from './startStandInServer';
 
 jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');
@@ -62,17 +62,12 @@ export const signOut = async () => {
   await screen.findByLabelText('Phone or e-mail');
 };
 
-/** Starts a stand-in server with one item, whose user has every permission. */
+/** Starts a stand-in server with `COMPANY_RECORDS`, whose user has every permission. */
 export const startCompanyServer = async () => {
   const server = await startStandInServer();
   server.permissions = [...SCREENS, ...Object.values(MENUS).flat()].flatMap(
     entry => entry.permissions ?? [],
   );
-  server.recordsByEntity = {
-    companies: [{...COMPANY, id: COMPANY_ID, valuation: 'fifo'}],
-    branches: [BRANCH],
-    locations: [STORE],
-    items: [{...ITEM, sku: 'BO-6204'}],
-  };
+  server.recordsByEntity = COMPANY_RECORDS;
   return server;
 };

@@ -68,9 +68,12 @@ const createApi = state => {
     if (url.pathname === '/ops') {
       return applyOperation(user, body);
     }
-    return url.pathname === '/sync'
-      ? [200, buildSyncPage(url.searchParams.get('since'))]
-      : [200, {auth_subject: user, memberships: [{company_id: COMPANY_ID}]}];
+    if (url.pathname === '/sync') {
+      return [200, buildSyncPage(url.searchParams.get('since'))];
+    }
+    return url.pathname.startsWith('/auth/')
+      ? [200, {auth_subject: user, memberships: [{company_id: COMPANY_ID}]}]
+      : buildError(404, 'not_found', 'Not found.');
   };
 };
 

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAdapters} from '../../hooks/useAdapters';
 import {useIsAppActive} from '../../hooks/useIsAppActive';
@@ -37,6 +37,9 @@ const BarcodeScanner = ({
   const lastSeenTimesRef = useRef(new Map());
   const cameraStatus = hasCameraError ? 'unavailable' : permissionStatus;
   const isScanning = cameraStatus === 'granted' && !prefersTyping;
+
+  // The Scan tab stays mounted, so each return to it retries a camera that failed.
+  useEffect(() => setHasCameraError(false), [isFocused, isAppActive]);
 
   const handleBarcode = code => {
     const isRepeat = performance.now() - lastSeenTimesRef.current.get(code) < REPEAT_GAP_MS;
