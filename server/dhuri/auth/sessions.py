@@ -1,6 +1,7 @@
 """Device sessions and their rotating refresh tokens."""
 
 import hashlib
+from dataclasses import replace
 from uuid import UUID
 
 from sqlmodel import Session, col, delete, select
@@ -30,19 +31,22 @@ def start_session(
     return issue_tokens(settings, device_session)
 
 
+def is_token_valid(device_session: DeviceSession, claims: TokenClaims, token_hash: str) -> bool:
+    last_used_hash = device_session.previous_refresh_token_hash
+    is_successor = claims.predecessor_hash is not None and claims.predecessor_hash == last_used_hash
+    return is_successor or token_hash in (device_session.refresh_token_hash, last_used_hash)
+
+
 def refresh_session(session: Session, settings: Settings, refresh_token: str) -> TokenPair:
     """Rotate the refresh token.
 
-    The presented token stays valid until its successor is used, so a lost response does not sign
-    the device out.
+    The presented token and all of its successors stay valid until one successor is used, so
+    neither a lost response nor a duplicated request signs the device out.
     """
     claims = decode_token(settings, TokenType.REFRESH, refresh_token)
     device_session = session.get(DeviceSession, claims.session_id, with_for_update=True)
     token_hash = hash_token(refresh_token)
-    if device_session is None or token_hash not in (
-        device_session.refresh_token_hash,
-        device_session.previous_refresh_token_hash,
-    ):
+    if device_session is None or not is_token_valid(device_session, claims, token_hash):
         raise AuthenticationError(SESSION_ENDED_MESSAGE)
     device_session.previous_refresh_token_hash = token_hash
     return issue_tokens(settings, device_session)
@@ -86,7 +90,8 @@ def end_all_sessions(
 
 def issue_tokens(settings: Settings, device_session: DeviceSession) -> TokenPair:
     claims = TokenClaims(device_session.auth_subject, device_session.id)
-    refresh_token = encode_token(settings, TokenType.REFRESH, claims)
+    refresh_claims = replace(claims, predecessor_hash=device_session.previous_refresh_token_hash)
+    refresh_token = encode_token(settings, TokenType.REFRESH, refresh_claims)
     device_session.refresh_token_hash = hash_token(refresh_token)
     device_session.refreshed_at = get_current_time()
     access_token = encode_token(settings, TokenType.ACCESS, claims)

@@ -22,12 +22,12 @@ from dhuri.core.idempotency import (
     AlreadyAppliedError,
     OperationKey,
     build_operation_key,
-    require_unapplied_operation,
+    claim_operation,
+    record_rejection,
     store_operation,
 )
 from dhuri.core.permissions import Permission
 from dhuri.core.records import fetch_written_records
-from dhuri.core.request_headers import WriteHeaders, parse_headers
 from dhuri.core.runtime import Runtime, get_runtime
 from dhuri.core.tables import CompanyRow
 from dhuri.core.transaction import open_read_context, open_write_context
@@ -76,7 +76,7 @@ class Writer:
         try:
             with open_write_context(self.runtime.engine, self.caller) as context:
                 if self.operation_key:
-                    require_unapplied_operation(context, self.operation_key)
+                    claim_operation(context.session.connection(), self.caller, self.operation_key)
                     context.client_op_id = self.operation_key.client_op_id
                 body = serialize_result(context, service(context, *args, **kwargs))
                 if self.operation_key:
@@ -127,13 +127,15 @@ class OwnerReadRule(ReadRule):
 
 class WriteRule(AccessRule):
     async def __call__(self, request: Request, caller: CurrentCaller) -> AsyncIterator[Writer]:
-        self.check_caller(caller)
         runtime = await get_runtime(request)
-        client_op_id = parse_headers(WriteHeaders, request).client_op_id
-        operation_key = await build_operation_key(request, client_op_id) if client_op_id else None
+        operation_key = await build_operation_key(request)
         # Writers of one company queue here, on the event loop, so that a busy company occupies
         # one thread and one connection per worker instead of all of them.
-        async with runtime.write_locks.setdefault(caller.company_id, Lock()):
+        async with (
+            runtime.write_locks.setdefault(caller.company_id, Lock()),
+            record_rejection(runtime.engine, caller, operation_key),
+        ):
+            self.check_caller(caller)
             yield Writer(runtime, caller, operation_key, request.scope["route"].status_code or 200)
 
 

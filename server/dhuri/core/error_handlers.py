@@ -3,13 +3,14 @@
 from collections.abc import Mapping
 from typing import Any
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
+from dhuri.core.database_errors import is_transient_database_error
 from dhuri.core.errors import ApiError, ErrorBody
+from dhuri.core.idempotency import AlreadyAppliedError
 from dhuri.core.request_logging import REQUEST_ID_HEADER, current_request_id
 
 # Keys are pydantic error types; placeholders come from each error's `ctx`.
@@ -62,6 +63,11 @@ def register_error_handlers(app: FastAPI) -> None:
             error.status_code, error.code, error.message, error.field_errors
         )
 
+    @app.exception_handler(AlreadyAppliedError)
+    async def handle_repeated_operation(request: Request, repeat: AlreadyAppliedError) -> Response:
+        status_code = request.scope["route"].status_code or 200
+        return Response(repeat.response_body, status_code, media_type=JSONResponse.media_type)
+
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
         # The first element of `loc` is the request part: body, query, path or header.
@@ -79,6 +85,6 @@ def register_error_handlers(app: FastAPI) -> None:
     # Starlette re-raises after this handler returns, so the traceback is still logged.
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
-        if isinstance(error, OperationalError):
+        if is_transient_database_error(error):
             return build_error_response(503, "unavailable", "The server is busy. Try again soon.")
         return build_error_response(500, "server_error", "Something went wrong on the server.")

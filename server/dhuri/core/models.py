@@ -14,7 +14,10 @@ from dhuri.core.tables import CompanyRow
 
 
 class Operation(SQLModel, table=True):
-    """The stored result of a write that carried an idempotency key."""
+    """The stored result of a write that carried an idempotency key.
+
+    A row whose `revision` is 0 has not been applied, and holds only `rejected_attempt`.
+    """
 
     __tablename__ = "operations"
     __table_args__ = (Index(None, "user_id", "revision"),)
@@ -25,6 +28,7 @@ class Operation(SQLModel, table=True):
     revision: int = columns.big_integer_column()
     request_hash: str = columns.string_column(64)
     response_body: bytes = Field(sa_type=mysql.LONGBLOB)
+    rejected_attempt: int = columns.big_integer_column()
 
 
 class AuditAction(StrEnum):

@@ -19,6 +19,9 @@ BEARER_SCHEME = HTTPBearer(auto_error=False)
 
 DeclaredToken = Annotated[object, Depends(BEARER_SCHEME)]
 DeviceId = Annotated[str, Header(alias="X-Device-Id", max_length=100)]
+Attempt = Annotated[
+    int, Field(ge=1, lt=2**31, description="Grows with each send of one operation.")
+]
 
 
 class CompanyHeaders(BaseModel):
@@ -28,6 +31,7 @@ class CompanyHeaders(BaseModel):
 
 class WriteHeaders(CompanyHeaders):
     client_op_id: UUID | None = Field(None, alias="Idempotency-Key")
+    attempt: Attempt | None = Field(None, alias="X-Attempt")
 
 
 def parse_headers(model: type[HeadersT], request: Request) -> HeadersT:

@@ -28,6 +28,8 @@ TOKEN_LIFETIMES = {TokenType.ACCESS: timedelta(minutes=15), TokenType.REFRESH: t
 class TokenClaims:
     auth_subject: UUID
     session_id: UUID
+    predecessor_hash: str | None = None
+    """The hash of the refresh token that was exchanged for this one."""
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -42,6 +44,8 @@ def encode_token(settings: Settings, token_type: TokenType, claims: TokenClaims)
         "exp": get_current_time() + TOKEN_LIFETIMES[token_type],
         "jti": secrets.token_urlsafe(16),
     }
+    if claims.predecessor_hash:
+        payload["pre"] = claims.predecessor_hash
     return jwt.encode(payload, load_signing_key(settings), ALGORITHM)
 
 
@@ -51,4 +55,4 @@ def decode_token(settings: Settings, token_type: TokenType, token: str) -> Token
         payload = jwt.decode(token, key, [ALGORITHM], audience=token_type.value)
     except jwt.InvalidTokenError as error:
         raise AuthenticationError(SESSION_ENDED_MESSAGE) from error
-    return TokenClaims(UUID(payload["sub"]), UUID(payload["sid"]))
+    return TokenClaims(UUID(payload["sub"]), UUID(payload["sid"]), payload.get("pre"))

@@ -12,6 +12,7 @@ from dhuri.core.caller import Caller
 from dhuri.core.change_tracking import ChangeTracker
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.database import open_session, open_snapshot_session
+from dhuri.core.database_errors import get_error_code
 from dhuri.core.errors import ApiError, ConflictError, InvalidInputError
 from dhuri.core.tenancy import Company
 
@@ -62,7 +63,7 @@ def track_and_commit(session: Session, company: Company, caller: Caller) -> Iter
 
 def translate_constraint_error(error: DBAPIError) -> ApiError | None:
     """Return the client error for a constraint that request data can violate, if it is one."""
-    match error.orig.args[0] if error.orig and error.orig.args else None:
+    match get_error_code(error):
         case ER.DUP_ENTRY:
             return ConflictError("This record already exists.", code="duplicate")
         case ER.ROW_IS_REFERENCED_2:

@@ -49,6 +49,8 @@ def replay_operation(domains: Sequence[Domain], operation: PendingOp) -> Respons
 def build_scope(request: Request, operation: PendingOp) -> Scope:
     headers = {name: request.headers[name] for name in FORWARDED_HEADERS if name in request.headers}
     headers |= {"content-type": JSON_MEDIA_TYPE, "idempotency-key": str(operation.client_op_id)}
+    if operation.attempt:
+        headers["x-attempt"] = str(operation.attempt)
     headers[REQUEST_ID_HEADER] = current_request_id.get()
     return {key: value for key, value in request.scope.items() if key in CONNECTION_SCOPE_KEYS} | {
         "method": operation.method,

@@ -4,11 +4,13 @@ from uuid import UUID
 
 from pydantic import BaseModel, Field, RootModel
 
+from dhuri.core.request_headers import Attempt
 from dhuri.core.tables import Record
 
 
 class PendingOp(BaseModel):
     client_op_id: UUID
+    attempt: Attempt | None = None
     method: Literal["POST", "PUT", "PATCH", "DELETE"]
     path: str = Field(max_length=200, pattern=r"^(/[A-Za-z0-9_-]+)+$")
     body: dict[str, Any] | None = None

@@ -27,6 +27,20 @@ def test_refresh_tolerates_a_lost_response(http, tokens):
     assert refresh_tokens(http, tokens).status_code == 200
 
 
+def test_late_copy_of_a_refresh_does_not_void_the_token_in_use(http, tokens):
+    received_tokens = refresh_tokens(http, tokens).json()
+    refresh_tokens(http, tokens)
+
+    assert refresh_tokens(http, received_tokens).status_code == 200
+
+
+def test_using_one_successor_voids_the_others(http, tokens):
+    successors = [refresh_tokens(http, tokens).json() for _ in range(2)]
+    refresh_tokens(http, successors[0])
+
+    assert refresh_tokens(http, successors[1]).status_code == 401
+
+
 def test_refresh_token_is_void_once_its_successor_is_used(http, tokens):
     refresh_tokens(http, refresh_tokens(http, tokens).json())
 
