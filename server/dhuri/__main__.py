@@ -1,12 +1,13 @@
 """The server and its maintenance commands: `python -m dhuri --help`."""
 
 import json
+import os
+import sys
 from pathlib import Path
 from typing import Annotated
 from uuid import UUID
 
 import typer
-import uvicorn
 from sqlalchemy import Engine
 from sqlmodel import select
 
@@ -17,7 +18,6 @@ from dhuri.backups.restore import restore_company
 from dhuri.backups.schemas import BackupKind
 from dhuri.backups.storage import MANUAL_RETENTION_COUNT, BackupStorage
 from dhuri.core.database import create_database_engine, open_session
-from dhuri.core.request_logging import LOG_CONFIG
 from dhuri.core.settings import DatabaseSettings, Settings
 from dhuri.core.tenancy import Company
 from dhuri.invariants import find_invariant_violations
@@ -36,17 +36,10 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, worker_count: int = 2) 
     """Serve the API over plain HTTP, for an HTTPS proxy to publish."""
     # Invalid settings must end this process with their own message, before any worker starts.
     Settings()
-    uvicorn.run(
-        "dhuri.main:create_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=worker_count,
-        log_config=LOG_CONFIG,
-        access_log=False,
-        # Longer than Caddy's 2 minutes, so that the proxy never reuses a closing connection.
-        timeout_keep_alive=130,
-        timeout_graceful_shutdown=8,
+    address = f"[{host}]:{port}" if ":" in host else f"{host}:{port}"
+    options = ["--config=python:dhuri.gunicorn_config", f"--bind={address}"]
+    os.execl(
+        sys.executable, sys.executable, "-m", "gunicorn", *options, f"--workers={worker_count}"
     )
 
 

@@ -1,6 +1,5 @@
-"""The application factory, which `python -m dhuri serve` runs under uvicorn."""
+"""The application factory, which `python -m dhuri serve` runs under Gunicorn."""
 
-import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -13,6 +12,7 @@ from dhuri.core.body_limit import BodyLimitMiddleware
 from dhuri.core.cache_control import NoStoreMiddleware
 from dhuri.core.database import create_database_engine
 from dhuri.core.error_handlers import register_error_handlers
+from dhuri.core.interpreter import prepare_interpreter
 from dhuri.core.messaging import MailSender, SmsGateway, build_mail_sender, build_sms_gateway
 from dhuri.core.request_logging import RequestLoggingMiddleware
 from dhuri.core.runtime import Runtime
@@ -59,12 +59,9 @@ def create_api() -> FastAPI:
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime = app.state.runtime
+    prepare_interpreter()
     await run_in_threadpool(refresh_deployment_fields, runtime)
-    # Bulk writes trigger full collections, which would each traverse every route and model.
-    gc.collect()
-    gc.freeze()
     scheduler = start_scheduler(runtime)
     yield
-    gc.unfreeze()
     await run_in_threadpool(stop_scheduler, runtime, scheduler)
     runtime.engine.dispose()

@@ -1,40 +1,27 @@
 """The logo is stored as a small data URI, so that it syncs and prints without a network."""
 
 from base64 import b64encode
-from io import BytesIO
 from typing import BinaryIO
-
-from PIL import Image, ImageOps
 
 from dhuri.companies.models import CompanyLogo
 from dhuri.core.context import WriteContext
-from dhuri.core.errors import InvalidInputError
+from dhuri.core.converters import run_converter
+from dhuri.core.limits import MAX_LOGO_MEGAPIXEL_COUNT
+from dhuri.core.process_limits import EXIT_TOO_LARGE, EXIT_UNREADABLE
 from dhuri.core.schemas import DeletedRecord
 from dhuri.core.tables import Record
 
-# At most 310 KB as a data URI, which fits one value of a phone's storage.
-LOGO_SIZE = (360, 160)
-MAX_MEGAPIXEL_COUNT = 25
 MAX_FILE_NAME_LENGTH = 120
+MESSAGES_BY_EXIT_CODE = {
+    EXIT_TOO_LARGE: f"Choose a picture of at most {MAX_LOGO_MEGAPIXEL_COUNT} megapixels.",
+    EXIT_UNREADABLE: "Choose a PNG, JPEG or WebP picture.",
+}
 
 
 def encode_logo(file: BinaryIO) -> str:
-    """Return the image as a PNG data URI that fits LOGO_SIZE."""
-    output = BytesIO()
-    try:
-        with Image.open(file, formats=["PNG", "JPEG", "WEBP"]) as image:
-            if image.width * image.height > MAX_MEGAPIXEL_COUNT * 1_000_000:
-                raise Image.DecompressionBombError(f"image size is {image.size}")
-            ImageOps.exif_transpose(image, in_place=True)
-            logo = image.convert("RGBA")
-    except Image.DecompressionBombError as error:
-        message = f"Choose a picture of at most {MAX_MEGAPIXEL_COUNT} megapixels."
-        raise InvalidInputError(message, field="file") from error
-    except (OSError, SyntaxError, ValueError) as error:
-        raise InvalidInputError("Choose a PNG, JPEG or WebP picture.", field="file") from error
-    logo.thumbnail(LOGO_SIZE)
-    logo.save(output, "PNG", icc_profile=None)
-    return f"data:image/png;base64,{b64encode(output.getvalue()).decode()}"
+    """Return the picture, reduced in size, as a PNG data URI."""
+    png = run_converter("dhuri.companies.logo_process", file.read(), MESSAGES_BY_EXIT_CODE)
+    return f"data:image/png;base64,{b64encode(png).decode()}"
 
 
 def set_logo(context: WriteContext, file_name: str, data_uri: str) -> CompanyLogo:

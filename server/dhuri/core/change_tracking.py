@@ -25,6 +25,7 @@ class ChangeTracker:
         self.audit_trail = AuditTrail(caller)
         self.changed_table_names: set[str] = set()
         self.parent_ids_to_stamp: dict[Entity, set[UUID]] = defaultdict(set)
+        self.stamped_rows: set[tuple[type, UUID]] = set()
         self.tombstones: list[Record] = []
         self.rescoped_ids: set[UUID] = set()
 
@@ -65,6 +66,7 @@ class ChangeTracker:
     def stamp_row(self, row: TenantRow) -> None:
         if isinstance(row, CompanyRow):
             row.revision = self.revision
+            self.stamped_rows.add((type(row), row.id))
 
     def track_change(
         self, model: type[TenantRow], values: Record, before: Record | None, after: Record | None
@@ -102,15 +104,19 @@ class ChangeTracker:
                     self.parent_ids_to_stamp[entity].add(row_id)
                     self.add_tombstone(entity.model, {"id": row_id})
 
+    def stamp_parents(self, session: Session) -> None:
+        for entity, parent_ids in self.parent_ids_to_stamp.items():
+            self.changed_table_names.add(entity.name)
+            if any((entity.model, row_id) not in self.stamped_rows for row_id in parent_ids):
+                statement = update(entity.table).where(entity.table.c.id.in_(parent_ids))
+                session.connection().execute(statement, {"revision": self.revision})
+
     def write_bookkeeping(self, session: Session) -> None:
         """Write parent stamps, audit entries, tombstones and the company's new revision."""
         self.rescope_referring_rows(session)
-        connection = session.connection()
-        for entity, parent_ids in self.parent_ids_to_stamp.items():
-            self.changed_table_names.add(entity.name)
-            statement = update(entity.table).where(entity.table.c.id.in_(parent_ids))
-            connection.execute(statement, {"revision": self.revision})
+        self.stamp_parents(session)
 
+        connection = session.connection()
         stamp = {"company_id": self.company.id, "revision": self.revision}
         if audit_records := self.audit_trail.build_records():
             connection.execute(insert(AuditLog), [record | stamp for record in audit_records])

@@ -38,7 +38,11 @@ LOG_CONFIG: dict[str, Any] = {
         "stderr": {"class": "logging.StreamHandler", "formatter": "line", "filters": ["request_id"]}
     },
     "root": {"handlers": ["stderr"], "level": "WARNING"},
-    "loggers": {"dhuri": {"level": "INFO"}, "uvicorn.error": {"level": "INFO"}},
+    "loggers": {
+        "dhuri": {"level": "INFO"},
+        # A worker gives uvicorn the handlers of this logger.
+        "gunicorn.error": {"level": "INFO", "handlers": ["stderr"], "propagate": False},
+    },
 }
 
 

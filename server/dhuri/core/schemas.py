@@ -1,22 +1,29 @@
 """Base models and field types for request bodies. Each type fits the column of the same name."""
 
+import warnings
 from datetime import UTC, date, datetime, time
 from decimal import Decimal
 from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field
+from pydantic.warnings import UnsupportedFieldAttributeWarning
 
 from dhuri.core.identifiers import generate_id
 from dhuri.core.money import round_money, round_quantity, round_rate, round_unit_cost
 from dhuri.core.tables import Record
+
+# FastAPI gives each body an alias that has no effect. It silences this warning while it builds a
+# route, but a deferred validator is built later.
+warnings.filterwarnings("ignore", category=UnsupportedFieldAttributeWarning)
 
 OMITTED: Any = None
 """The default of a field that a PATCH body may leave out but may not set to null."""
 
 
 class RequestModel(BaseModel):
-    model_config = ConfigDict(str_strip_whitespace=True, allow_inf_nan=False)
+    # A worker builds the validators of only those routes that it serves.
+    model_config = ConfigDict(str_strip_whitespace=True, allow_inf_nan=False, defer_build=True)
 
     def get_changes(self, exclude: set[str] | None = None) -> Record:
         """Return the top-level fields that the request set. Nested models keep their defaults."""

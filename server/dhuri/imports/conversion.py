@@ -1,22 +1,15 @@
 """Converts a file to rows in a child process, within limits of size, memory and time."""
 
 import io
-import signal
-import subprocess
-import sys
 import zipfile
-from pathlib import Path
-from threading import BoundedSemaphore
 
-from dhuri.core.errors import InvalidInputError, RateLimitError
+from dhuri.core import process_limits
+from dhuri.core.converters import run_converter
+from dhuri.core.errors import InvalidInputError
 from dhuri.core.limits import MAX_IMPORT_ROW_COUNT, MEGABYTE
-from dhuri.imports import process_limits
 from dhuri.imports.schemas import Workbook
 
 MAX_EXPANDED_BYTES = 100 * MEGABYTE
-TIMEOUT_SECONDS = 30
-CONVERSION_SLOTS = BoundedSemaphore(2)
-IMPORT_ROOT_DIRECTORY = Path(__file__).parents[2]
 
 TOO_LARGE_MESSAGE = (
     "This file is too large once opened. "
@@ -31,40 +24,22 @@ UNREADABLE_TALLY_MESSAGE = (
 MESSAGES_BY_EXIT_CODE = {
     process_limits.EXIT_ENCRYPTED: "This workbook has a password. Save a copy without it.",
     process_limits.EXIT_TOO_LARGE: TOO_LARGE_MESSAGE,
-    -signal.SIGABRT: TOO_LARGE_MESSAGE,
 }
 
 
 def convert_workbook(content: bytes) -> Workbook:
     if measure_expanded_size(content) > MAX_EXPANDED_BYTES:
         raise InvalidInputError(TOO_LARGE_MESSAGE, field="file")
-    return run_converter("dhuri.imports.workbook_process", content, UNREADABLE_WORKBOOK_MESSAGE)
+    return read_workbook("dhuri.imports.workbook_process", content, UNREADABLE_WORKBOOK_MESSAGE)
 
 
 def convert_tally_masters(content: bytes) -> Workbook:
-    return run_converter("dhuri.imports.tally_process", content, UNREADABLE_TALLY_MESSAGE)
+    return read_workbook("dhuri.imports.tally_process", content, UNREADABLE_TALLY_MESSAGE)
 
 
-def run_converter(module_name: str, content: bytes, unreadable_message: str) -> Workbook:
-    if not CONVERSION_SLOTS.acquire(blocking=False):
-        raise RateLimitError("The server is reading other files. Try again in a moment.")
-    try:
-        process = subprocess.run(
-            [sys.executable, "-m", module_name],
-            cwd=IMPORT_ROOT_DIRECTORY,
-            input=content,
-            capture_output=True,
-            timeout=TIMEOUT_SECONDS,
-            check=True,
-        )
-    except subprocess.TimeoutExpired as error:
-        raise InvalidInputError(TOO_LARGE_MESSAGE, field="file") from error
-    except subprocess.CalledProcessError as error:
-        message = MESSAGES_BY_EXIT_CODE.get(error.returncode, unreadable_message)
-        raise InvalidInputError(message, field="file") from error
-    finally:
-        CONVERSION_SLOTS.release()
-    return Workbook.model_validate_json(process.stdout)
+def read_workbook(module_name: str, content: bytes, unreadable_message: str) -> Workbook:
+    messages = MESSAGES_BY_EXIT_CODE | {process_limits.EXIT_UNREADABLE: unreadable_message}
+    return Workbook.model_validate_json(run_converter(module_name, content, messages))
 
 
 def measure_expanded_size(content: bytes) -> int:

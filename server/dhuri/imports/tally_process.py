@@ -14,7 +14,7 @@ from lxml import etree
 from lxml.etree import _Element as Element
 
 from dhuri.core.dates import get_business_date
-from dhuri.imports.process_limits import EXIT_TOO_LARGE, EXIT_UNREADABLE, limit_memory
+from dhuri.core.process_limits import EXIT_TOO_LARGE, EXIT_UNREADABLE, limit_memory
 
 NumberedRow = tuple[object, list[str]]
 """The line of the XML file on which a record starts, and its cells."""

@@ -18,7 +18,7 @@ from python_calamine import (
     SheetVisibleEnum,
 )
 
-from dhuri.imports.process_limits import (
+from dhuri.core.process_limits import (
     EXIT_ENCRYPTED,
     EXIT_TOO_LARGE,
     EXIT_UNREADABLE,
