@@ -155,6 +155,7 @@ class WriteContext(ReadContext):
         for row, values in changes:
             before = {name: getattr(row, name) for name in values}
             self.tracker.track_change(model, vars(row) | values, before, values)
+            self.tracker.stamped_rows.add((model, row.id))
             self.session.expire(row)
 
     def upsert_records(self, model: type[CompanyRow], records: Sequence[Record]) -> None:

@@ -9,6 +9,7 @@ from collections.abc import AsyncIterator, Collection, Iterator
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from functools import cache
+from operator import attrgetter
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
@@ -21,8 +22,13 @@ from dhuri.core.database import open_session
 from dhuri.core.tenancy import Company, DeviceSession, User
 
 POLL_INTERVAL_SECONDS = 0.15
+# Each announcement causes a pull, so one write must not reach hundreds of devices at once.
+MAX_ANNOUNCEMENTS_PER_POLL = 3
 HEARTBEAT_INTERVAL_SECONDS = 20
 MAX_STREAM_SECONDS = 15 * 60
+
+SessionRevisions = dict[UUID, dict[UUID, int]]
+"""By device session, the revision of each company that it may still read."""
 
 logger = logging.getLogger(__name__)
 
@@ -34,6 +40,22 @@ class Subscription:
     changed: asyncio.Event
     revision: int | None = 0
     """None once the user is deactivated or the device session has ended."""
+    announced_at: float = 0
+
+
+def announce_revisions(
+    subscriptions: Collection[Subscription], revisions: SessionRevisions
+) -> None:
+    """Update the outdated subscriptions that have gone longest without an announcement."""
+    announcement_count = 0
+    for subscription in sorted(subscriptions, key=attrgetter("announced_at")):
+        revision = revisions[subscription.session_id].get(subscription.company_id)
+        is_allowed = announcement_count < MAX_ANNOUNCEMENTS_PER_POLL or revision is None
+        if revision != subscription.revision and is_allowed:
+            subscription.revision = revision
+            subscription.announced_at = time.monotonic()
+            subscription.changed.set()
+            announcement_count += 1
 
 
 class RevisionPoller:
@@ -66,21 +88,16 @@ class RevisionPoller:
     async def update_subscriptions(self, subscriptions: Collection[Subscription]) -> None:
         session_ids = {subscription.session_id for subscription in subscriptions}
         revisions = await run_in_threadpool(self.fetch_revisions, session_ids)
-        for subscription in subscriptions:
-            revision = revisions[subscription.session_id].get(subscription.company_id)
-            if revision != subscription.revision:
-                subscription.revision = revision
-                subscription.changed.set()
+        announce_revisions(subscriptions, revisions)
 
-    def fetch_revisions(self, session_ids: Collection[UUID]) -> dict[UUID, dict[UUID, int]]:
-        """Return, by device session, the revision of each company that it may still read."""
+    def fetch_revisions(self, session_ids: Collection[UUID]) -> SessionRevisions:
         statement = (
             select(DeviceSession.id, Company.id, Company.latest_revision)
             .join(User, col(User.auth_subject) == DeviceSession.auth_subject)
             .join(Company, col(Company.id) == User.company_id)
             .where(col(DeviceSession.id).in_(session_ids), User.active)
         )
-        revisions: dict[UUID, dict[UUID, int]] = defaultdict(dict)
+        revisions: SessionRevisions = defaultdict(dict)
         with open_session(self.engine) as session:
             for session_id, company_id, revision in session.exec(statement):
                 revisions[session_id][company_id] = revision

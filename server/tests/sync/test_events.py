@@ -1,8 +1,9 @@
+import asyncio
 import json
 import socket
 from dataclasses import replace
 from threading import Thread
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import httpx
 import pytest
@@ -10,6 +11,7 @@ import uvicorn
 
 from dhuri.core.tenancy import User
 from dhuri.main import create_app
+from dhuri.sync.events import Subscription, announce_revisions
 from tests.support.clients import add_user, create_company
 from tests.support.factories import create_item
 
@@ -53,3 +55,30 @@ def test_stream_of_another_company_is_not_found(owner):
     stranger = replace(create_company(owner.http), company_id=owner.company_id)
 
     assert stranger.get("/events").status_code == 404
+
+
+def build_subscriptions(count):
+    company_id, session_id = uuid4(), uuid4()
+    return [Subscription(company_id, session_id, asyncio.Event()) for _ in range(count)]
+
+
+def announce_revision(subscriptions, revision):
+    first = subscriptions[0]
+    announce_revisions(subscriptions, {first.session_id: {first.company_id: revision}})
+
+
+def test_one_poll_announces_a_revision_to_three_devices():
+    subscriptions = build_subscriptions(5)
+
+    announce_revision(subscriptions, 7)
+
+    assert [subscription.revision for subscription in subscriptions] == [7, 7, 7, 0, 0]
+
+
+def test_next_poll_starts_with_the_devices_that_were_skipped():
+    subscriptions = build_subscriptions(5)
+    announce_revision(subscriptions, 7)
+
+    announce_revision(subscriptions, 8)
+
+    assert [subscription.revision for subscription in subscriptions] == [8, 7, 7, 8, 8]
