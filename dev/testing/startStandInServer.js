@@ -13,7 +13,7 @@ const UNAUTHENTICATED = buildError(401, 'not_authenticated', 'Sign in again.');
 const createApi = state => {
   const issueTokens = user => ({
     access_token: `${user}:${state.tokenGeneration}`,
-    refresh_token: user,
+    refresh_token: `${user}:${state.tokenGeneration}`,
   });
 
   const applyOperation = (user, {client_op_id, path, body}) => {
@@ -56,7 +56,9 @@ const createApi = state => {
       return [200, issueTokens(body.identifier)];
     }
     if (url.pathname === '/auth/refresh') {
-      return state.isRefreshAllowed ? [200, issueTokens(body.refresh_token)] : UNAUTHENTICATED;
+      return state.isRefreshAllowed
+        ? [200, issueTokens(body.refresh_token.split(':')[0])]
+        : UNAUTHENTICATED;
     }
     const [user, generation] = authorization.replace('Bearer ', '').split(':');
     if (Number(generation) !== state.tokenGeneration) {
@@ -93,18 +95,26 @@ const FAULTS = {
   unavailable: response => sendJson(response, buildError(503, 'unavailable', 'Server busy.')),
   rateLimit: response => sendJson(response, buildError(429, 'rate_limited', 'Too many requests.')),
   captivePortal: response => response.writeHead(200).end('<html>Sign in to Wi-Fi</html>'),
+  networkAuthentication: response => response.writeHead(511).end(),
+  badGateway: response => response.writeHead(502).end(),
+  superseded: response => sendJson(response, buildError(409, 'attempt_superseded', 'Send again.')),
   proxyRefusal: response => response.writeHead(403).end('<html>Forbidden</html>'),
 };
 
-/** A small HTTP server on loopback. Each name pushed to `opFaults` disturbs one `POST /ops`. */
+/**
+ * A small HTTP server on loopback. Each name pushed to `opFaults` disturbs one `POST /ops`, and a
+ * name in `faultByPath` disturbs every request to that path.
+ */
 export const startStandInServer = async () => {
   const state = {
     appliedOps: [],
+    requests: [],
     balances: new Map(),
     recordsByEntity: {},
     permissions: [],
     isAccessDenied: false,
     opFaults: [],
+    faultByPath: {},
     tokenGeneration: 0,
     isRefreshAllowed: true,
     takenSku: null,
@@ -114,7 +124,9 @@ export const startStandInServer = async () => {
   const server = createServer(async (request, response) => {
     const url = new URL(request.url, 'http://localhost');
     const body = Number(request.headers['content-length']) ? await json(request) : undefined;
-    const fault = (url.pathname === '/ops' && state.opFaults.shift()) || 'none';
+    const opFault = url.pathname === '/ops' && state.opFaults.shift();
+    const fault = opFault || state.faultByPath[url.pathname] || 'none';
+    state.requests.push({path: url.pathname, body});
     FAULTS[fault](response, () => callApi(url, request.headers.authorization, body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

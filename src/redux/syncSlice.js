@@ -5,6 +5,7 @@ import {cacheReplaced, changesPulled, companyClosed} from './syncActions';
 const initialState = {
   status: SyncStatus.CONNECTING,
   isCacheReady: false,
+  wasCacheCorrupt: false,
   downloadedRecordCount: 0,
   revision: 0,
   syncedAt: null,
@@ -38,7 +39,8 @@ const syncSlice = createSlice({
     builder
       .addCase(companyClosed, () => initialState)
       .addCase(changesPulled, (state, {payload}) => applyCheckpoint(state, payload.checkpoint))
-      .addCase(cacheReplaced, (state, {payload: {checkpoint}}) => {
+      .addCase(cacheReplaced, (state, {payload: {checkpoint, wasCacheCorrupt = false}}) => {
+        state.wasCacheCorrupt = wasCacheCorrupt;
         // A change of access always rebuilds the cache, so only this action carries a new one.
         if (checkpoint.is_complete) {
           applyCheckpoint(state, checkpoint);

@@ -2,10 +2,12 @@ import {useDispatch, useSelector} from 'react-redux';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import EmptyState from '../../components/EmptyState';
+import Notice from '../../components/Notice';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScrollBody from '../../components/ScrollBody';
 import Skeleton from '../../components/Skeleton';
 import Stack from '../../components/Stack';
+import {selectPendingOps} from '../../redux/selectors/queue';
 import {selectSession, selectSync} from '../../redux/selectors/session';
 import {leaveCompany, openCompany} from '../../redux/thunks/company';
 import {signOut} from '../../redux/thunks/session';
@@ -44,7 +46,8 @@ const PROBLEMS = {
 const CompanyLoadingScreen = () => {
   const dispatch = useDispatch();
   const {profile, companyId} = useSelector(selectSession);
-  const {status, downloadedRecordCount} = useSelector(selectSync);
+  const {status, downloadedRecordCount, wasCacheCorrupt} = useSelector(selectSync);
+  const pendingCount = useSelector(state => selectPendingOps(state).length);
   const membership = profile?.memberships.find(({company_id}) => company_id === companyId);
   const problem = PROBLEMS[status];
   const progress = downloadedRecordCount
@@ -58,6 +61,20 @@ const CompanyLoadingScreen = () => {
         subtitle={problem ? undefined : progress}
       />
       <ScrollBody>
+        {wasCacheCorrupt && (
+          <Notice
+            tone="warning"
+            icon="database-alert-outline"
+            message="This phone's copy of the company was damaged, so Dhuri downloads it again."
+          />
+        )}
+        {pendingCount > 0 && (
+          <Notice
+            tone="info"
+            icon="cloud-upload-outline"
+            message={`Safe on this phone: ${formatCount(pendingCount, 'change')}, to be sent after the download.`}
+          />
+        )}
         {problem ? (
           <Stack>
             <EmptyState

@@ -9,7 +9,7 @@ const MIN_UPLOAD_BYTES_PER_MS = 20;
  * carry. `key` names a file kept by the files adapter. Rejects with an ApiError.
  */
 export const sendUpload = async ({sendRequest, files}, operation) => {
-  const {client_op_id, method, path, body, upload} = operation;
+  const {client_op_id, attempt, method, path, body, upload} = operation;
   const uri = await files.findKeptFile(upload.key);
   if (!uri) {
     throw new ApiError(
@@ -24,7 +24,7 @@ export const sendUpload = async ({sendRequest, files}, operation) => {
     method,
     path,
     body: form,
-    headers: {'Idempotency-Key': client_op_id},
+    headers: {'Idempotency-Key': client_op_id, 'X-Attempt': attempt},
     timeoutMs: REQUEST_TIMEOUT_MS + Math.ceil(upload.size / MIN_UPLOAD_BYTES_PER_MS),
   });
 };

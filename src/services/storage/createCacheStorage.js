@@ -40,6 +40,7 @@ export const createCacheStorage = (storage, prefix) => {
   const shardPrefix = `${prefix}shard|`;
   const queryPrefix = `${prefix}query|`;
   const tables = new Map();
+  const shardLengthByKey = new Map();
   let checkpoint = EMPTY_CHECKPOINT;
 
   const getTable = entity => {
@@ -51,6 +52,7 @@ export const createCacheStorage = (storage, prefix) => {
 
   const clearCache = async () => {
     tables.clear();
+    shardLengthByKey.clear();
     checkpoint = EMPTY_CHECKPOINT;
     await deleteCacheKeys(storage, prefix);
   };
@@ -58,21 +60,42 @@ export const createCacheStorage = (storage, prefix) => {
   // An empty shard is unreadable, so the next start discards the cache.
   const markCorrupt = shardKey => storage.setItem(shardKey, '').catch(() => {});
 
+  const sumShardLengths = () =>
+    [...shardLengthByKey.values()].reduce((total, length) => total + length, 0);
+
+  /** Finds damage that still parses, such as a missing shard. Version 0.1.0 stored no length. */
+  const verifyCheckpoint = () => {
+    const length = sumShardLengths();
+    if (!checkpoint.applied_op_ids || (checkpoint.shard_length ?? length) !== length) {
+      throw new Error(`the checkpoint does not match shards of ${length} characters`);
+    }
+  };
+
   const readStoredCache = async () => {
     checkpoint = JSON.parse(await storage.getItem(checkpointKey)) ?? EMPTY_CHECKPOINT;
     for (const [key, text] of await readEntries(storage, shardPrefix)) {
+      shardLengthByKey.set(key, text.length);
       const [entity, shardIndex] = key.slice(shardPrefix.length).split('|');
       const records = parseShard(text, () => markCorrupt(key));
       getTable(entity).loadShard(Number(shardIndex), records, text.length);
     }
+    verifyCheckpoint();
     tables.forEach(pruneClosedRecords);
   };
 
   return {
     clearCache,
 
-    /** An unreadable cache is discarded, and the next pull rebuilds it. */
-    loadCache: () => readStoredCache().catch(clearCache),
+    /** Resolves to false after discarding a corrupt cache, which the next pull rebuilds. */
+    async loadCache() {
+      try {
+        await readStoredCache();
+        return true;
+      } catch {
+        await clearCache();
+        return false;
+      }
+    },
 
     getCheckpoint: () => checkpoint,
 
@@ -94,9 +117,10 @@ export const createCacheStorage = (storage, prefix) => {
           .serializeDirtyShards()
           .map(([index, text]) => [`${shardPrefix}${entity}|${index}`, text]),
       );
+      shardEntries.forEach(([key, text]) => shardLengthByKey.set(key, text.length));
       await writeEntries(storage, [
         ...shardEntries,
-        [checkpointKey, JSON.stringify(nextCheckpoint)],
+        [checkpointKey, JSON.stringify({...nextCheckpoint, shard_length: sumShardLengths()})],
       ]);
       tables.forEach(table => table.markSaved());
       checkpoint = nextCheckpoint;

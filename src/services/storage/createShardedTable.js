@@ -27,10 +27,6 @@ export const createShardedTable = () => {
 
   const indexShard = shard => {
     for (const {id} of shard.records) {
-      // An interrupted split leaves a record in its previous shard too.
-      if (shardById.has(id)) {
-        spliceRecord(shardById.get(id), id);
-      }
       shardById.set(id, shard);
     }
   };
@@ -106,8 +102,7 @@ export const createShardedTable = () => {
       for (const shard of dirtyShards) {
         entries.push([shard.index, serializeWithinLimit(shard)]);
       }
-      // New shards go first, so that an interruption between two writes loses no moved record.
-      return entries.reverse();
+      return entries;
     },
 
     markSaved: () => dirtyShards.clear(),

@@ -57,12 +57,17 @@ export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, l
   let unsubscribe;
 
   const startEngine = async () => {
-    await Promise.all([cache.loadCache(), queue.loadOperations(), loadClockState()]);
+    const [isCacheIntact] = await Promise.all([
+      cache.loadCache(),
+      queue.loadOperations(),
+      loadClockState(),
+    ]);
     const checkpoint = cache.getCheckpoint();
     await queue.removeAppliedOperations(checkpoint.applied_op_ids, () =>
       listener.onCacheReplaced({
         recordsByEntity: checkpoint.is_complete ? cache.getRecordsByEntity() : {},
         checkpoint,
+        wasCacheCorrupt: !isCacheIntact,
         operations: queue.getOperations(),
       }),
     );

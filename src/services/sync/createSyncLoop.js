@@ -31,6 +31,10 @@ export const createSyncLoop = (context, eventStreamOptions) => {
     }
   };
 
+  const resetBackoff = () => {
+    failureCount = 0;
+  };
+
   const isBehindServer = () => announcedRevision > context.cache.getCheckpoint().revision;
 
   const eventStream = createEventStream({
@@ -51,10 +55,10 @@ export const createSyncLoop = (context, eventStreamOptions) => {
     // Until a pull proves that the server is reachable, operations stay unsent and editable.
     const hasUnsentOperations =
       status === SyncStatus.ONLINE
-        ? await pushOperations(context)
+        ? await pushOperations(context, resetBackoff)
         : context.queue.getOperations().length > 0;
     isCycleRequested ||= hasUnsentOperations;
-    await pullChanges(context);
+    await pullChanges(context, resetBackoff);
     if (isConnected && !context.isStopped) {
       setStatus(SyncStatus.ONLINE);
       eventStream.ensureOpen();
@@ -67,7 +71,7 @@ export const createSyncLoop = (context, eventStreamOptions) => {
         await runCycle();
       } while ((isCycleRequested || isBehindServer()) && isConnected && !context.isStopped);
       // A pull alone must not reset the backoff, because the push that follows it can fail again.
-      failureCount = 0;
+      resetBackoff();
     } catch (error) {
       eventStream.closeStream();
       setStatus(getStatusAfterError(error));

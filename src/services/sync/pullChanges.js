@@ -28,7 +28,7 @@ const fetchPage = async (sendRequest, cursor) => {
  * A full pull stores each page as it arrives, and resumes after an interruption. The pages of an
  * incremental pull are stored together, because one operation's rows can span pages.
  */
-export const pullChanges = async context => {
+export const pullChanges = async (context, onPageSaved) => {
   const {sendRequest, cache, queue, acknowledgedIds, listener} = context;
   // The server lists an id only once, so each checkpoint keeps it until it has left storage.
   const coveredIds = new Set([...acknowledgedIds, ...cache.getCheckpoint().applied_op_ids]);
@@ -47,6 +47,7 @@ export const pullChanges = async context => {
     page.applied_op_ids.forEach(id => coveredIds.add(id));
     if (page.has_more && !cache.getCheckpoint().is_complete) {
       await cache.savePages([page], buildCheckpoint(page, listAppliedIds()));
+      onPageSaved();
       listener.onDownloadProgress(Object.values(page.changes).flat().length);
     } else {
       unsavedPages.push(page);

@@ -60,7 +60,7 @@ const sendOperation = async (context, operation) => {
  * Sends queued operations in order, skipping those that a failed operation holds back. An accepted
  * operation stays in the queue until a pull brings its rows. Resolves to whether more may remain.
  */
-export const pushOperations = async context => {
+export const pushOperations = async (context, onAnswered = () => {}) => {
   const {queue, acknowledgedIds, listener} = context;
   for (let sentCount = 0; sentCount < PUSH_BATCH_SIZE; sentCount += 1) {
     const nextOperation = findNextOperation(queue.getOperations(), acknowledgedIds);
@@ -71,6 +71,7 @@ export const pushOperations = async context => {
     if (operation) {
       listener.onQueueChanged(queue.getOperations());
       await sendOperation(context, operation);
+      onAnswered();
     }
     if (operation?.upload) {
       break;

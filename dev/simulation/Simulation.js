@@ -1,0 +1,114 @@
+const {setTimeout: delay} = require('node:timers/promises');
+const {Device} = require('./Device');
+const {Journal} = require('./Journal');
+const {createCompany} = require('./company');
+const {checkCache, checkOperations} = require('./oracle');
+const {createRandom} = require('./random');
+const {runScenarios} = require('./scenarios');
+const {waitUntil} = require('./waitUntil');
+
+const SERVER_FAULT_WEIGHTS = {none: 120, serverKilled: 1, databaseInterrupted: 1};
+const MAX_DATABASE_OUTAGE_MS = 800;
+
+/** Runs devices under faults, lets them settle without faults, and then checks the result. */
+class Simulation {
+  journal = new Journal();
+  hasFaults = false;
+  hasServerFault = false;
+  pendingTasks = new Set();
+  lastWriteDurationMs = 0;
+
+  constructor({seed, backend, evaluateApp, createFakeAdapters}) {
+    Object.assign(this, {backend, evaluateApp, createFakeAdapters});
+    this.random = createRandom(seed);
+    this.drawServerFault = this.random.createSampler(SERVER_FAULT_WEIGHTS);
+  }
+
+  /** Returns `task`, a promise that must settle before the checks start. */
+  trackTask(task) {
+    const forgetTask = () => this.pendingTasks.delete(task);
+    this.pendingTasks.add(task);
+    task.then(forgetTask, forgetTask);
+    return task;
+  }
+
+  async injectServerFault(fault) {
+    const {backend, random} = this;
+    this.hasServerFault = true;
+    await delay(random.drawInteger(0, this.lastWriteDurationMs));
+    this.journal.countEvent('Faults', fault);
+    await (fault === 'serverKilled'
+      ? backend.killAndRestartServer()
+      : backend.interruptDatabase(random.drawInteger(0, MAX_DATABASE_OUTAGE_MS)));
+    this.hasServerFault = false;
+  }
+
+  /** Delivers a write, and sometimes breaks the server at a random point of its handling. */
+  async deliverWrite(deliver) {
+    const fault = this.hasServerFault ? 'none' : this.drawServerFault();
+    if (fault !== 'none') {
+      this.trackTask(this.injectServerFault(fault));
+    }
+    const startedAtMs = performance.now();
+    const response = await deliver();
+    this.lastWriteDurationMs = Math.round(performance.now() - startedAtMs);
+    return response;
+  }
+
+  fetchLatestRevision() {
+    return this.backend.callMethod('get_latest_revision', {company_id: this.companyId});
+  }
+
+  async settleDevices(devices) {
+    await waitUntil('every late request is delivered', () => this.pendingTasks.size === 0);
+    await Promise.all(devices.map(device => device.waitForDrainedQueue()));
+    const revision = await this.fetchLatestRevision();
+    await waitUntil(`every device has pulled revision ${revision}`, () =>
+      devices.every(device => device.state.sync.revision === revision),
+    );
+    for (const {client_op_id} of devices.flatMap(device => device.state.pendingOps)) {
+      this.journal.recordOutcome(client_op_id, 'failed');
+    }
+  }
+
+  /** Compares the device's store, and then its storage, with a new device's full pull. */
+  async checkConvergence(device) {
+    const {name, credentials} = device;
+    const newDevice = new Device(this, {name: `new-${name}`, credentials});
+    await newDevice.openApp();
+    await newDevice.killApp();
+    const expectedEntities = newDevice.state.entities;
+    checkCache(this.journal, `${name} in memory`, device.state.entities, expectedEntities);
+    device.setConnected(false);
+    await device.killApp();
+    await device.openApp();
+    checkCache(this.journal, `${name} in storage`, device.state.entities, expectedEntities);
+  }
+
+  async runOperations(operationCount) {
+    const {backend, journal} = this;
+    const {companyId, deviceUsers} = await createCompany(backend.url);
+    this.companyId = companyId;
+    const firstRevision = await this.fetchLatestRevision();
+    const devices = deviceUsers.map(user => new Device(this, user));
+    await Promise.all(devices.map(device => device.openApp()));
+
+    this.hasFaults = true;
+    this.maxOfflineOperationCount = Math.min(15 + Math.ceil(operationCount / 100), 150);
+    const isFinished = () => journal.entries.size >= operationCount;
+    await Promise.all(devices.map(device => runScenarios(device, isFinished)));
+    this.hasFaults = false;
+
+    await this.settleDevices(devices);
+    await checkOperations(this, (await this.fetchLatestRevision()) - firstRevision);
+    for (const device of devices) {
+      await this.checkConvergence(device);
+    }
+    const violations = await backend.callMethod('find_invariant_violations', {
+      company_id: companyId,
+    });
+    violations.forEach(violation => journal.reportViolation(violation));
+  }
+}
+
+module.exports = {Simulation};

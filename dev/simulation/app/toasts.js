@@ -1,0 +1,3 @@
+// Replaces src/services/toasts.js, which needs React Native.
+
+export const showErrorToast = () => {};

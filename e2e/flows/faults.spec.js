@@ -1,0 +1,132 @@
+const {API_URL} = require('../support/config');
+const {expect, test} = require('../support/fixtures');
+
+const YEAR_MS = 365 * 24 * 3_600_000;
+const API_PATTERN = `${API_URL}/**`;
+const CORS_HEADERS = {'Access-Control-Allow-Origin': '*'};
+
+let item;
+
+const enterStock = async (app, qty) => {
+  await app.openScreen('StockEntry', {itemId: item.id});
+  await app.pressChip('Stock in');
+  await app.fillField('Quantity', qty);
+  await app.pressButton('Save');
+};
+
+/** Truncates the first stored value whose key contains `keyPart`, and restarts the app. */
+const corruptStoredValue = async (page, keyPart) => {
+  await page.evaluate(async part => {
+    const {storage} = window.dhuriPreview;
+    const key = (await storage.getAllKeys()).sort().find(name => name.includes(part));
+    await storage.setItem(key, (await storage.getItem(key)).slice(0, 40));
+  }, keyPart);
+  await page.reload();
+};
+
+test.beforeEach(async ({app, owner}) => {
+  item = await owner.createItem({purchase_rate: 10});
+  await app.signIn(owner.email);
+});
+
+for (const {fault, response, badge, notice} of [
+  {
+    fault: 'a database outage',
+    response: {status: 503, json: {code: 'unavailable', message: 'The server is busy.'}},
+    badge: 'Server down · 1',
+    notice: /^The server is not available/,
+  },
+  {
+    fault: 'a Wi-Fi sign-in page',
+    response: {contentType: 'text/html', body: '<html\ndata-page="login">\n\n</html>'},
+    badge: 'Wi-Fi sign-in · 1',
+    notice: /^This Wi-Fi needs a sign-in/,
+  },
+]) {
+  test(`${fault} is named, and the work arrives after it`, async ({app, owner, page}) => {
+    await page.route(API_PATTERN, route => route.fulfill({...response, headers: CORS_HEADERS}));
+    await enterStock(app, '50');
+    await app.expectSyncStatus(badge);
+    await app.openSyncQueue();
+    await expect(app.getText(notice)).toBeVisible();
+
+    await page.unroute(API_PATTERN);
+
+    await expect.poll(() => owner.getStockQty(item)).toBe(50);
+  });
+}
+
+test('full storage keeps the form and the queue until space is freed', async ({
+  app,
+  owner,
+  page,
+}) => {
+  await app.setOffline(true);
+  await enterStock(app, '50');
+  await app.expectSyncStatus('Offline · 1');
+  await page.evaluate(() => {
+    const {storage} = window.dhuriPreview;
+    const {setItem, setMany} = storage;
+    window.freeStorage = () => Object.assign(storage, {setItem, setMany});
+    storage.setItem = storage.setMany = () => Promise.reject(new Error('SQLITE_FULL'));
+  });
+  await app.setOffline(false);
+  await expect(app.getText("The phone's storage is full")).toBeVisible();
+  await enterStock(app, '7');
+  await expect(page.getByText(/^This could not be saved/).first()).toBeVisible();
+
+  await page.evaluate(() => window.freeStorage());
+  await app.pressButton('Save');
+
+  await expect.poll(() => owner.getStockQty(item)).toBe(57);
+});
+
+test('a corrupt cache shard is downloaded again, and the queue is kept', async ({
+  app,
+  owner,
+  page,
+}) => {
+  await page.route(API_PATTERN, route => route.abort());
+  await enterStock(app, '50');
+  await app.expectSyncStatus('Offline · 1');
+
+  await corruptStoredValue(page, 'shard|items');
+  await expect(app.getText(/copy of the company was damaged/)).toBeVisible();
+  await expect(app.getText(/^Safe on this phone: 1 change/)).toBeVisible();
+  await page.unroute(API_PATTERN);
+
+  await app.expectSyncStatus('Synced');
+  expect(await owner.getStockQty(item)).toBe(50);
+});
+
+test('a corrupt queue entry is shown, and the others are sent', async ({app, owner, page}) => {
+  await page.route(API_PATTERN, route => route.abort());
+  await enterStock(app, '50');
+  await app.expectSyncStatus('Offline · 1');
+  await enterStock(app, '7');
+  await app.expectSyncStatus('Offline · 2');
+
+  await corruptStoredValue(page, 'queue.');
+  await page.unroute(API_PATTERN);
+  await app.openSyncQueue();
+
+  await expect(app.getText('Damaged change')).toBeVisible();
+  await expect.poll(() => owner.getStockQty(item)).toBe(7);
+});
+
+test("a clock set back offline is named, and work keeps the server's date", async ({
+  app,
+  owner,
+  page,
+}) => {
+  await app.setOffline(true);
+  await page.clock.setSystemTime(Date.now() - 3 * YEAR_MS);
+
+  await enterStock(app, '50');
+  await expect(app.getText("The phone's clock is 3 years behind")).toBeVisible();
+  await app.setOffline(false);
+
+  await app.expectSyncStatus('Synced');
+  const [move] = await owner.listRecords('/stock-moves');
+  expect(Math.abs(Date.now() - Date.parse(move.at)) / YEAR_MS).toBeCloseTo(0);
+});

@@ -1,0 +1,142 @@
+/** @jest-environment node */
+import {
+  ITEM,
+  LOCATION,
+  adapters,
+  getPendingOps,
+  getShownQty,
+  listAppliedQuantities,
+  queueMove,
+  restartApp,
+  server,
+  store,
+  syncUntilFaultsEnd,
+  waitForQueueLength,
+} from '../../dev/testing/signedInStore';
+import {waitForState} from '../../dev/testing/waitForState';
+import {generateId} from '../utils/ids';
+import {selectSyncStatus} from './selectors/session';
+
+test.each([
+  'droppedRequest',
+  'droppedResponse',
+  'serverError',
+  'rateLimit',
+  'captivePortal',
+  'proxyRefusal',
+  'superseded',
+])('an operation is applied exactly once after the fault %s', async fault => {
+  server.opFaults.push(fault);
+
+  await queueMove('5');
+  await waitForQueueLength(0);
+
+  expect(listAppliedQuantities()).toEqual(['5']);
+});
+
+test('an outage of any length fails no operation', async () => {
+  server.opFaults.push(...Array(10).fill('unavailable'));
+  await queueMove('5');
+
+  await syncUntilFaultsEnd();
+
+  expect(listAppliedQuantities()).toEqual(['5']);
+});
+
+test('an operation that always gets a 500 fails and stops blocking the queue', async () => {
+  server.opFaults.push(...Array(7).fill('serverError'));
+  await queueMove('5');
+  await queueMove('2');
+
+  await syncUntilFaultsEnd();
+
+  expect(listAppliedQuantities()).toEqual(['2']);
+  expect(getPendingOps()).toMatchObject([{state: 'failed', body: {qty: '5'}}]);
+});
+
+test('the retry delay doubles while pulls succeed and pushes fail', async () => {
+  const setTimeoutSpy = jest.spyOn(global, 'setTimeout');
+  server.opFaults.push(...Array(4).fill('rateLimit'));
+  await queueMove('5');
+
+  await syncUntilFaultsEnd();
+
+  const delays = setTimeoutSpy.mock.calls.map(([, delayMs]) => delayMs);
+  setTimeoutSpy.mockRestore();
+  expect(delays).toEqual(expect.arrayContaining([1000, 2000, 4000, 8000]));
+});
+
+test('the retry delay starts again after each operation that gets through', async () => {
+  adapters.network.setConnected(false);
+  for (const qty of ['1', '2', '3']) {
+    await queueMove(qty);
+    server.opFaults.push('droppedRequest', 'none');
+  }
+  const setTimeoutSpy = jest.spyOn(global, 'setTimeout');
+
+  adapters.network.setConnected(true);
+  await syncUntilFaultsEnd();
+
+  const delays = setTimeoutSpy.mock.calls.map(([, delayMs]) => delayMs);
+  setTimeoutSpy.mockRestore();
+  expect(delays).not.toContain(2000);
+});
+
+test('a request with no answer times out after 15 s and is not applied twice', async () => {
+  server.opFaults.push('endlessDelay');
+
+  await queueMove('5');
+  await waitForQueueLength(0);
+
+  expect(listAppliedQuantities()).toEqual(['5']);
+});
+
+test('the shown stock neither doubles nor flickers after a lost response', async () => {
+  server.opFaults.push('droppedResponse');
+  await queueMove('5');
+  const shownQuantities = new Set();
+  store.subscribe(() => shownQuantities.add(getShownQty()));
+
+  await waitForQueueLength(0);
+
+  expect([...shownQuantities]).toEqual(['5']);
+});
+
+test('offline work is sent in order after a restart', async () => {
+  adapters.network.setConnected(false);
+  await queueMove('5');
+  await queueMove('-3');
+  await restartApp();
+
+  adapters.network.setConnected(true);
+  await waitForQueueLength(0);
+
+  expect(listAppliedQuantities()).toEqual(['5', '-3']);
+});
+
+test('a restart between storing a pull and removing its operation counts it once', async () => {
+  jest.spyOn(adapters.storage, 'removeMany').mockRejectedValueOnce(new Error('process killed'));
+  await queueMove('5');
+  await waitForState(store, state => selectSyncStatus(state) === 'storage_failed');
+  adapters.network.setConnected(false);
+
+  await restartApp();
+
+  expect(getShownQty()).toBe('5');
+});
+
+test('an announced revision triggers a pull', async () => {
+  server.balances.set('b', {
+    id: 'b',
+    item_id: ITEM.id,
+    location_id: LOCATION.id,
+    holder_id: null,
+    qty: '7',
+  });
+  server.appliedOps.push({client_op_id: generateId()});
+
+  adapters.eventSource.announceRevision(1);
+  await waitForState(store, state => state.sync.revision === 1);
+
+  expect(getShownQty()).toBe('7');
+});

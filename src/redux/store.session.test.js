@@ -1,0 +1,150 @@
+/** @jest-environment node */
+import {
+  LOCATION,
+  adapters,
+  getShownQty,
+  getSyncStatus,
+  listAppliedQuantities,
+  listStoredKeys,
+  persistor,
+  queueMove,
+  restartApp,
+  server,
+  signInAs,
+  store,
+  waitForQueueLength,
+} from '../../dev/testing/signedInStore';
+import {waitForState} from '../../dev/testing/waitForState';
+import {deriveStockBalanceId, generateId} from '../utils/ids';
+import {selectIsCacheReady, selectSession} from './selectors/session';
+import {selectStockBalance} from './selectors/stock';
+import {openCompany} from './thunks/company';
+import {requestSync} from './thunks/queue';
+import {signOut} from './thunks/session';
+
+const expireSession = async () => {
+  server.tokenGeneration += 1;
+  server.isRefreshAllowed = false;
+  await queueMove('5');
+  await waitForState(store, state => selectSession(state).isSessionExpired);
+};
+
+test('a 401 refreshes the token and sends the operation once', async () => {
+  server.tokenGeneration += 1;
+
+  await queueMove('5');
+  await waitForQueueLength(0);
+
+  expect(listAppliedQuantities()).toEqual(['5']);
+});
+
+test('the queue outlives an expired session and is sent after the next sign-in', async () => {
+  await expireSession();
+
+  await signInAs('keeper');
+
+  expect(listAppliedQuantities()).toEqual(['5']);
+});
+
+test('a server restored from a backup rebuilds the cache and receives the queue', async () => {
+  const itemId = generateId();
+  const id = deriveStockBalanceId(itemId, LOCATION.id);
+  const getLostQty = () => selectStockBalance(store.getState(), itemId, LOCATION.id)?.qty;
+  server.balances.set(id, {
+    id,
+    item_id: itemId,
+    location_id: LOCATION.id,
+    holder_id: null,
+    qty: '9',
+  });
+  await queueMove('1');
+  await queueMove('2');
+  await waitForQueueLength(0);
+  expect(getLostQty()).toBe('9');
+  await expireSession();
+  Object.assign(server, {appliedOps: [], balances: new Map()});
+
+  await signInAs('keeper');
+  await waitForQueueLength(0);
+
+  expect(getShownQty()).toBe('5');
+  expect(getLostQty()).toBeUndefined();
+});
+
+test('the queue is never sent as another user', async () => {
+  await expireSession();
+
+  await signInAs('accountant');
+
+  expect(server.appliedOps).toEqual([]);
+});
+
+test('signing out removes the cache of every company', async () => {
+  await store.dispatch(openCompany(generateId()));
+  await store.dispatch(requestSync());
+
+  await store.dispatch(signOut());
+
+  expect(listStoredKeys('cache')).toEqual([]);
+});
+
+test('a session that the server ends removes the cache', async () => {
+  server.tokenGeneration += 1;
+  server.isRefreshAllowed = false;
+
+  await store.dispatch(requestSync());
+  await new Promise(setImmediate);
+
+  expect(listStoredKeys('cache')).toEqual([]);
+});
+
+test('a deactivated user does not regain the cache by going offline', async () => {
+  server.isAccessDenied = true;
+  await store.dispatch(requestSync());
+
+  adapters.network.setConnected(false);
+
+  expect(selectIsCacheReady(store.getState())).toBe(false);
+  expect(listStoredKeys('cache')).toEqual([]);
+});
+
+test('a reactivated user gets the cache back and sends the queue', async () => {
+  server.isAccessDenied = true;
+  await queueMove('5');
+  await store.dispatch(requestSync());
+  server.isAccessDenied = false;
+
+  await store.dispatch(requestSync());
+
+  expect(selectIsCacheReady(store.getState())).toBe(true);
+  expect(listAppliedQuantities()).toEqual(['5']);
+});
+
+test('a refresh token that could not be stored is never used', async () => {
+  jest.spyOn(adapters.tokenStore, 'writeTokens').mockRejectedValue(new Error('ENOSPC'));
+
+  for (const generation of [1, 2]) {
+    server.tokenGeneration = generation;
+    await store.dispatch(requestSync());
+  }
+
+  const refreshes = server.requests.filter(({path}) => path === '/auth/refresh');
+  expect(refreshes.map(({body}) => body.refresh_token)).toEqual(['keeper:0', 'keeper:0']);
+  expect(getSyncStatus()).toBe('online');
+});
+
+test("a profile left by full storage is not opened with the next user's tokens", async () => {
+  adapters.network.setConnected(false);
+  await queueMove('5');
+  adapters.storage.isFull = true;
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await store.dispatch(signOut());
+  await signInAs('accountant');
+  await persistor.flush();
+  adapters.storage.isFull = false;
+
+  await restartApp(state => selectIsCacheReady(state) || selectSession(state).isSessionExpired);
+
+  expect(selectSession(store.getState()).profile).toBeNull();
+  expect(listStoredKeys('queue')).toHaveLength(1);
+});

@@ -1,0 +1,132 @@
+/** @jest-environment node */
+import {
+  ITEM,
+  adapters,
+  getPendingOps,
+  getShownQty,
+  getSyncStatus,
+  listAppliedQuantities,
+  listStoredKeys,
+  queueMove,
+  restartApp,
+  server,
+  store,
+  waitForQueueLength,
+} from '../../dev/testing/signedInStore';
+import {waitForState} from '../../dev/testing/waitForState';
+import {createItem} from './operations/items';
+import {selectPendingOps} from './selectors/queue';
+import {selectIsOffline, selectSync, selectSyncStatus} from './selectors/session';
+import {discardOperation, enqueueOperation, requestSync} from './thunks/queue';
+
+test('a save that storage refuses is reported and not shown', async () => {
+  adapters.storage.isFull = true;
+
+  await expect(queueMove('5')).rejects.toThrow('SQLITE_FULL');
+
+  expect(getShownQty()).toBeUndefined();
+});
+
+test('full storage pauses syncing, which resumes with the whole queue', async () => {
+  adapters.network.setConnected(false);
+  await queueMove('5');
+  adapters.storage.isFull = true;
+  adapters.network.setConnected(true);
+  await store.dispatch(requestSync());
+  expect(getSyncStatus()).toBe('storage_failed');
+
+  adapters.storage.isFull = false;
+  await store.dispatch(requestSync());
+
+  expect(listAppliedQuantities()).toEqual(['5']);
+});
+
+test('an applied operation whose deletion failed does not return after a restart', async () => {
+  jest.spyOn(adapters.storage, 'removeMany').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await queueMove('5');
+  await waitForState(store, state => selectSyncStatus(state) === 'storage_failed');
+  await store.dispatch(requestSync());
+  adapters.network.setConnected(false);
+
+  await restartApp();
+
+  expect(getShownQty()).toBe('5');
+});
+
+describe.each([
+  ['a truncated shard', 'shard|', '[{"id":'],
+  ['an emptied shard', 'shard|', '[]'],
+  ['a missing shard', 'shard|', undefined],
+  ['an emptied checkpoint', 'checkpoint', '{}'],
+])('%s', (_, keyPart, corruptText) => {
+  beforeEach(async () => {
+    await queueMove('5');
+    await store.dispatch(requestSync());
+    adapters.network.setConnected(false);
+    await queueMove('2');
+    const key = listStoredKeys('cache').find(cacheKey => cacheKey.includes(keyPart));
+    await (corruptText
+      ? adapters.storage.setItem(key, corruptText)
+      : adapters.storage.removeItem(key));
+    await restartApp(state => selectPendingOps(state).length === 1);
+  });
+
+  test('is reported, and the cache is rebuilt with the queue kept', async () => {
+    expect(selectSync(store.getState())).toMatchObject({
+      isCacheReady: false,
+      wasCacheCorrupt: true,
+    });
+
+    adapters.network.setConnected(true);
+    await waitForQueueLength(0);
+
+    expect(getShownQty()).toBe('7');
+  });
+});
+
+describe('a corrupt queue entry', () => {
+  const corruptFirstEntry = text => {
+    adapters.storage.values.set(listStoredKeys('queue')[0], text);
+    return restartApp();
+  };
+
+  test.each(['{"method":"PO', '', 'null', '{}'])('%j fails, and the rest is sent', async text => {
+    adapters.network.setConnected(false);
+    await queueMove('5');
+    await queueMove('2');
+
+    await corruptFirstEntry(text);
+    adapters.network.setConnected(true);
+    await waitForQueueLength(1);
+
+    expect(listAppliedQuantities()).toEqual(['2']);
+    expect(getPendingOps()).toMatchObject([{state: 'failed', error: {code: 'corrupt_entry'}}]);
+  });
+
+  test('holds back its dependants, which outlive its discard', async () => {
+    adapters.network.setConnected(false);
+    await store.dispatch(enqueueOperation(createItem(ITEM)));
+    await queueMove('5');
+    await corruptFirstEntry('');
+    adapters.network.setConnected(true);
+    await store.dispatch(requestSync());
+    expect(server.appliedOps).toEqual([]);
+
+    await store.dispatch(discardOperation(getPendingOps()[0].client_op_id));
+    await waitForQueueLength(0);
+
+    expect(listAppliedQuantities()).toEqual(['5']);
+  });
+
+  test('leaves the queue by itself if the server had applied it', async () => {
+    server.faultByPath['/sync'] = 'droppedRequest';
+    await queueMove('5');
+    await waitForState(store, selectIsOffline);
+    server.faultByPath = {};
+
+    await corruptFirstEntry('');
+    await waitForQueueLength(0);
+
+    expect(getShownQty()).toBe('5');
+  });
+});
