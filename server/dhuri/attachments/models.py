@@ -11,7 +11,7 @@ class DocumentFile(CompanyRow, table=True):
     """A library file belongs to no record, so it has no `ref_type`, `ref_entity` or `ref_id`."""
 
     __tablename__ = "document_files"
-    __table_args__ = (Index(None, "ref_id"),)
+    __table_args__ = (Index(None, "company_id", "at"), Index(None, "ref_id"))
 
     ref_type: str | None = columns.string_column(40, default=None)
     # The table of `ref_id`, whose access rule the file inherits.

@@ -28,7 +28,10 @@ class BankTxn(CompanyRow, table=True):
     """A statement row. `amount` is negative for money out."""
 
     __tablename__ = "bank_txns"
-    __table_args__ = (Index(None, "company_id", "account", "date"),)
+    __table_args__ = (
+        Index(None, "company_id", "date"),
+        Index(None, "company_id", "account", "date"),
+    )
 
     import_id: UUID = columns.reference_column("bank_imports")
     account: str = columns.string_column(40)

@@ -41,7 +41,12 @@ class AuditLog(CompanyRow, table=True):
     """One transaction's change to one record. An update holds only the changed fields."""
 
     __tablename__ = "audit_logs"
-    __table_args__ = (Index(None, "entity_id"), Index(None, "company_id", "at"))
+    __table_args__ = (
+        Index(None, "company_id", "user_id", "revision"),
+        Index(None, "company_id", "entity", "revision"),
+        Index(None, "entity_id"),
+        Index(None, "company_id", "at"),
+    )
     is_immutable = True
 
     user_id: UUID | None = columns.uuid_column()

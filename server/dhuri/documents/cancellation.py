@@ -31,6 +31,7 @@ from dhuri.documents.statuses import (
     UNISSUED_STATUSES,
 )
 from dhuri.documents.stock import reverse_document_stock
+from dhuri.documents.tax_totals import remove_from_tax_totals
 from dhuri.documents.trade_totals import reverse_trade
 from dhuri.documents.transfers import return_transit_stock, write_off_transit_stock
 from dhuri.ledger.posting import reverse_ledger_lines
@@ -118,6 +119,7 @@ def reverse_document(context: WriteContext, loaded: LoadedDocument) -> None:
         reopen_leads(context, document)
     if document.kind not in NON_POSTING_KINDS:
         reverse_ledger_lines(context, source)
+        remove_from_tax_totals(context, loaded)
     if document.applied_amount and document.source_doc_id:
         settle_document(loaded.sources.documents[document.source_doc_id], -document.applied_amount)
         document.applied_amount = document.settled_amount = ZERO

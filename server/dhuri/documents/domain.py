@@ -5,6 +5,7 @@ from dhuri.documents.invariants import (
     check_document_numbers,
     check_sales_totals,
 )
+from dhuri.documents.tax_totals import check_tax_totals
 from dhuri.documents.trade_totals import check_trade_totals
 
 DOMAIN = Domain(
@@ -13,6 +14,7 @@ DOMAIN = Domain(
         check_document_numbers,
         check_converted_quantities,
         check_sales_totals,
+        check_tax_totals,
         check_trade_totals,
     ],
 )

@@ -11,6 +11,7 @@ from dhuri.documents.models import (
     DocumentLine,
     LastRate,
     SalesDayTotal,
+    TaxMonthTotal,
     TradeEntry,
     TradeMonthTotal,
     Workflow,
@@ -78,6 +79,9 @@ SALES_DAY_TOTALS = register_entity(
 TRADE_ENTRIES = register_entity(Entity(TradeEntry, "trade entry", [LEDGER_VIEW], is_synced=False))
 TRADE_MONTH_TOTALS = register_entity(
     Entity(TradeMonthTotal, "trade total", [LEDGER_VIEW], is_synced=False)
+)
+TAX_MONTH_TOTALS = register_entity(
+    Entity(TaxMonthTotal, "tax total", [LEDGER_VIEW], is_synced=False)
 )
 LAST_RATES = register_entity(
     Entity(

@@ -43,6 +43,7 @@ DOCUMENT_TAX_INDEX = "ix_documents_tax_covering"
 class Document(CompanyRow, table=True):
     __tablename__ = "documents"
     __table_args__ = (
+        Index(None, "company_id", "date"),
         Index(None, "company_id", "kind", "date"),
         Index(None, "company_id", "status", "kind"),
         Index(None, "party_id", "supplier_bill_number"),
@@ -302,10 +303,49 @@ class TradeMonthTotal(TradeAmounts, table=True):
     month: datetime.date
 
 
+TAX_TOTAL_KEY = (
+    *("company_id", "branch_gstin", "kind", "month", "branch_id"),
+    *("is_registered", "is_stock_return", "is_under_lut", "is_reverse_charge"),
+    *("hsn", "uom", "gst_rate", "is_service"),
+)
+
+
+class TaxMonthTotal(CompanyRow, table=True):
+    """The sum of the lines that a month's GST returns report. A note's amounts are positive."""
+
+    __tablename__ = "tax_month_totals"
+    __table_args__ = (UniqueConstraint(*TAX_TOTAL_KEY, name="uq_tax_month_totals_key"),)
+    restricted_fields = dict.fromkeys(["taxable", "igst", "cgst", "sgst"], STOCK_VIEW_COST)
+    is_audited = False
+
+    branch_gstin: str = columns.string_column(15)
+    kind: DocumentKind = columns.enum_column(DocumentKind)
+    # The first day.
+    month: datetime.date
+    branch_id: UUID = columns.uuid_column()
+    is_registered: bool = False
+    is_stock_return: bool = False
+    is_under_lut: bool = False
+    is_reverse_charge: bool = False
+    hsn: str = columns.string_column(8)
+    uom: str = columns.string_column(3)
+    gst_rate: Decimal = columns.percent_column()
+    is_service: bool = False
+
+    # The first of the lines' names in alphabetical order.
+    name: str = columns.string_column(120)
+    qty: Decimal = columns.quantity_column()
+    taxable: Decimal = columns.money_column()
+    igst: Decimal = columns.money_column()
+    cgst: Decimal = columns.money_column()
+    sgst: Decimal = columns.money_column()
+
+
 class LastRate(CompanyRow, table=True):
     """The newest rate at which a branch traded an item with a party."""
 
     __tablename__ = "last_rates"
+    __table_args__ = (Index(None, "company_id", "date"),)
     is_audited = False
 
     branch_id: UUID = columns.reference_column("branches")

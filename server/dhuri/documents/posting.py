@@ -16,6 +16,7 @@ from dhuri.documents.sales_totals import add_to_sales_total
 from dhuri.documents.settlement import settle_document
 from dhuri.documents.statuses import DOCUMENT_TRANSITIONS
 from dhuri.documents.stock import post_document_stock
+from dhuri.documents.tax_totals import add_to_tax_totals
 from dhuri.documents.trade_totals import record_trade
 from dhuri.documents.transfers import dispatch_transfer
 from dhuri.ledger.posting import post_ledger_lines
@@ -43,6 +44,7 @@ def issue_document(context: WriteContext, loaded: LoadedDocument, entered_at: da
     if document.kind not in NON_POSTING_KINDS:
         ledger_lines = build_ledger_lines(document, loaded.lines)
         post_ledger_lines(context, build_posting_source(document), ledger_lines)
+        add_to_tax_totals(context, document)
     if document.kind in SETTLED_KINDS:
         start_settlement(loaded)
 

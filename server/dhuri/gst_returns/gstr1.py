@@ -9,15 +9,17 @@ from sqlalchemy import select
 from dhuri.core.context import ReadContext
 from dhuri.core.tables import Record
 from dhuri.documents.models import DocumentKind
+from dhuri.documents.tax_totals import IS_EXPORT
 from dhuri.gst_returns.amounts import AMOUNT_FIELDS, build_amount_sums, group_rows, sum_amounts
 from dhuri.gst_returns.hsn import sum_by_hsn
 from dhuri.gst_returns.issued_documents import list_number_ranges
 from dhuri.gst_returns.outward import (
     HEADER_FIELDS,
-    IS_EXPORT,
+    OUTWARD_KINDS,
     Section,
     build_outward_filter,
     documents,
+    select_from_tax_index,
     select_outward_lines,
 )
 from dhuri.gst_returns.periods import ReturnPeriod
@@ -43,7 +45,7 @@ def build_gstr1(context: ReadContext, period: ReturnPeriod) -> Gstr1:
             row.update({name: abs(row[name]) for name in AMOUNT_FIELDS})
     sections[Section.B2CS] = sum_small_sales(sections[Section.B2CS])
     sections[Section.NIL] = sum_untaxed_sales(sections[Section.NIL])
-    hsn_rows = sum_by_hsn(context, build_outward_filter(context, period))
+    hsn_rows = sum_by_hsn(context, period, OUTWARD_KINDS)
     return Gstr1(sections, hsn_rows, list_number_ranges(context, period))
 
 
@@ -53,7 +55,9 @@ def list_rate_rows(context: ReadContext, period: ReturnPeriod) -> list[Record]:
     sums = select(*keys, *build_amount_sums(rows)).group_by(*keys).order_by(rows.c.gst_rate)
     sums_by_id = group_rows(context.fetch_rows(sums), "id")
     headers = context.fetch_rows(
-        select(*documents[*HEADER_FIELDS, "total", "shipping_bill"], IS_EXPORT.label("is_export"))
+        select_from_tax_index(
+            *documents[*HEADER_FIELDS, "total", "shipping_bill"], IS_EXPORT.label("is_export")
+        )
         .where(build_outward_filter(context, period))
         .order_by(documents.date, documents.number)
     )

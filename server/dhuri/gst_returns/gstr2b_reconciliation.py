@@ -1,9 +1,10 @@
 """Compares a period's GSTR-2B with the books. Nothing is stored, so a correction shows at once."""
 
-from collections.abc import Sequence
+from collections import Counter
+from collections.abc import Collection, Hashable, Sequence
 from datetime import date, timedelta
 
-from sqlalchemy import ColumnElement, FromClause, Subquery, or_, select
+from sqlalchemy import ColumnElement, FromClause, Subquery, func, or_, select
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
@@ -15,6 +16,8 @@ from dhuri.gst_returns.gstr2b_matching import (
     BILL_TOLERANCE_DAYS,
     NOTE_TOLERANCE_DAYS,
     Match,
+    build_number_key,
+    build_pan_key,
     match_rows,
 )
 from dhuri.gst_returns.inward import build_taxed_value_column, select_inward_supplies
@@ -29,6 +32,8 @@ STATUS_LABELS: dict[str, str] = {
     Gstr2bStatus.SUGGESTED: "Likely match",
     Gstr2bStatus.MATCHED: "Matched",
 }
+
+UNUSED_FIELDS = {"company_id", "revision", "import_id", "gstin", "party_id", "is_import", "total"}
 
 portal_rows = GSTR2B_ROWS.table.c
 
@@ -55,7 +60,8 @@ def reconcile_period(context: ReadContext, period: ReturnPeriod) -> list[Match]:
         return []
 
     # A supplier can report a bill, and the company can enter it, in another period.
-    is_candidate = build_candidate_filter(GSTR2B_ROWS.table, entries)
+    unpaired_pans = find_unpaired_pans(rows, bills)
+    is_candidate = build_candidate_filter(GSTR2B_ROWS.table, entries, unpaired_pans)
     is_amendment = portal_rows.original_number != ""
     rows += list_portal_rows(context, period, ~is_in_period & (is_candidate | is_amendment))
     first_date: date = min(entry["bill_date"] for entry in entries)
@@ -66,7 +72,7 @@ def reconcile_period(context: ReadContext, period: ReturnPeriod) -> list[Match]:
         context,
         supplies,
         ~supplies.c.date.between(period.start_date, period.end_date),
-        build_candidate_filter(supplies, entries),
+        build_candidate_filter(supplies, entries, unpaired_pans),
     )
 
     entry_ids = {entry["id"] for entry in entries}
@@ -77,14 +83,31 @@ def reconcile_period(context: ReadContext, period: ReturnPeriod) -> list[Match]:
     ]
 
 
-def build_candidate_filter(table: FromClause, entries: Sequence[Record]) -> ColumnElement[bool]:
+def find_unpaired_pans(rows: Sequence[Record], bills: Sequence[Record]) -> set[Hashable]:
+    """Return the suppliers that have an entry which the first pass may leave to a later one."""
+    row_counts, bill_counts = (
+        Counter(
+            (build_pan_key(entry), build_number_key(entry), entry["taxable"] < 0) for entry in side
+        )
+        for side in (rows, bills)
+    )
+    return {
+        key[0]
+        for key in row_counts | bill_counts
+        if not key[1] or (row_counts[key], bill_counts[key]) != (1, 1)
+    }
+
+
+def build_candidate_filter(
+    table: FromClause, entries: Sequence[Record], unpaired_pans: Collection[Hashable]
+) -> ColumnElement[bool]:
     """Match the notes of `table`, and its bills with the number or near the date of an entry."""
     offsets = range(-BILL_TOLERANCE_DAYS, BILL_TOLERANCE_DAYS + 1)
     dates = {entry["bill_date"] for entry in entries}
+    near_dates = {day + timedelta(days=offset) for day in dates for offset in offsets}
+    pan = func.substring(table.c.supplier_gstin, 3, 10)
     return or_(
-        table.c.bill_date.in_(
-            {day + timedelta(days=offset) for day in dates for offset in offsets}
-        ),
+        table.c.bill_date.in_(near_dates) & pan.in_(unpaired_pans),
         table.c.bill_number.in_({entry["bill_number"] for entry in entries} - {""}),
         table.c.taxable < 0,
     )
@@ -93,7 +116,8 @@ def build_candidate_filter(table: FromClause, entries: Sequence[Record]) -> Colu
 def list_portal_rows(
     context: ReadContext, period: ReturnPeriod, condition: ColumnElement[bool]
 ) -> list[Record]:
-    statement = select(GSTR2B_ROWS.table).where(
+    columns = (column for column in portal_rows if column.name not in UNUSED_FIELDS)
+    statement = select(*columns).where(
         portal_rows.company_id == context.company.id, portal_rows.gstin == period.gstin, condition
     )
     return context.fetch_rows(statement.order_by(portal_rows.id))
@@ -103,7 +127,7 @@ def list_bills(
     context: ReadContext, supplies: Subquery, *conditions: ColumnElement[bool]
 ) -> list[Record]:
     """List the `supplies` that a supplier has to report: those with a GSTIN and with tax."""
-    columns = [column for column in supplies.c if column.name != "taxable"]
+    columns = [column for column in supplies.c if column.name not in {"taxable", *UNUSED_FIELDS}]
     statement = select(*columns, build_taxed_value_column(supplies).label("taxable")).where(
         supplies.c.supplier_gstin.is_not(None), supplies.c.igst + supplies.c.cgst != 0, *conditions
     )

@@ -1,21 +1,27 @@
 """The HSN code under which a line is reported, and the totals for each code."""
 
+from collections.abc import Collection, Iterator
 from typing import Any
 
-from sqlalchemy import ColumnElement, Subquery, and_, case, column, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, case, column, func, or_, select, union_all
+from sqlmodel import col
 
 from dhuri.core.context import ReadContext
 from dhuri.core.tables import Record
 from dhuri.documents.kinds import NOTE_KINDS
-from dhuri.documents.models import DocumentLine
+from dhuri.documents.models import DocumentKind, DocumentLine
+from dhuri.documents.tax_totals import IS_REGISTERED, IS_REPORTED, TAX_AMOUNT_FIELDS
 from dhuri.gst_returns.amounts import AMOUNT_FIELDS, build_amount_sums
+from dhuri.gst_returns.models import GstSetting
+from dhuri.gst_returns.month_totals import build_total_filter, split_whole_months, totals
 from dhuri.gst_returns.outward import (
-    IS_EXPORT,
     build_charged_rate_column,
+    build_period_filter,
     documents,
     lines,
     select_from_tax_index,
 )
+from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.gst_returns.settings import build_setting_column
 from dhuri.inventory.models import Item
 
@@ -55,26 +61,67 @@ def describe_short_hsn(line: Record) -> str:
     return f"{line['name']} needs an HSN code of {line['digit_count']} digits or more."
 
 
-def select_line_sums(context: ReadContext, document_filter: ColumnElement[bool]) -> Subquery:
+def find_short_codes(
+    context: ReadContext, period: ReturnPeriod, kinds: Collection[DocumentKind]
+) -> list[str]:
+    """Return the stored codes that can be too short on some date of `period`."""
+    digit_count = select(func.max(GstSetting.hsn_digit_count)).where(
+        col(GstSetting.company_id) == context.company.id
+    )
+    statement = select(totals.hsn).where(
+        build_total_filter(context, period, kinds),
+        func.char_length(totals.hsn) < digit_count.scalar_subquery(),
+    )
+    return list(context.session.scalars(statement.distinct()))
+
+
+def select_line_sums(
+    context: ReadContext, period: ReturnPeriod, kinds: Collection[DocumentKind]
+) -> Select[Any]:
     """Sum the stored amounts, so that signs and units are applied per group and not per line."""
     keys = (
         build_hsn_column(context).label("reported_hsn"),
-        and_(documents.party_gstin.is_not(None), ~IS_EXPORT).label("is_registered"),
+        IS_REGISTERED.label("is_registered"),
         documents.kind.in_(NOTE_KINDS).label("is_note"),
         *documents["is_stock_return", "is_under_lut"],
         *lines["uom", "gst_rate", "is_service"],
     )
-    sums = (func.sum(lines[name]).label(name) for name in ("qty", *AMOUNT_FIELDS))
+    sums = (func.sum(lines[name]).label(name) for name in TAX_AMOUNT_FIELDS)
     statement = select_from_tax_index(*keys, func.min(lines.name).label("name"), *sums).where(
-        lines.document_id == documents.id, document_filter
+        lines.document_id == documents.id,
+        build_period_filter(context, period),
+        documents.kind.in_(kinds),
+        IS_REPORTED,
     )
     # ONLY_FULL_GROUP_BY accepts an expression that contains a subquery only by its label.
-    return statement.group_by(*(column(key.name) for key in keys)).subquery()
+    return statement.group_by(*(column(key.name) for key in keys))
 
 
-def sum_by_hsn(context: ReadContext, document_filter: ColumnElement[bool]) -> list[Record]:
-    """Sum the lines of the matching documents by `is_registered`, `hsn`, `uom` and `gst_rate`."""
-    sums = select_line_sums(context, document_filter).c
+def iterate_sum_parts(
+    context: ReadContext, period: ReturnPeriod, kinds: Collection[DocumentKind]
+) -> Iterator[Select[Any]]:
+    """Whole months come from the totals, except for the lines whose code may be substituted."""
+    months, edges = split_whole_months(period)
+    for edge in edges:
+        yield select_line_sums(context, edge, kinds)
+    if months is None:
+        return
+    if short_codes := find_short_codes(context, months, kinds):
+        yield select_line_sums(context, months, kinds).where(lines.hsn.in_(short_codes))
+    yield select(
+        totals.hsn.label("reported_hsn"),
+        totals.is_registered,
+        totals.kind.in_(NOTE_KINDS).label("is_note"),
+        *totals["is_stock_return", "is_under_lut", "uom", "gst_rate", "is_service", "name"],
+        *totals[TAX_AMOUNT_FIELDS],
+    ).where(build_total_filter(context, months, kinds), totals.hsn.not_in(short_codes))
+
+
+def sum_by_hsn(
+    context: ReadContext, period: ReturnPeriod, kinds: Collection[DocumentKind]
+) -> list[Record]:
+    """Sum the reported lines by `is_registered`, `hsn`, `uom` and `gst_rate`."""
+    sums = union_all(*iterate_sum_parts(context, period, kinds)).subquery().c
     is_service = sums.reported_hsn.startswith(SERVICE_HSN_PREFIX)
     has_no_quantity = or_(is_service, sums.is_service, and_(sums.is_note, ~sums.is_stock_return))
     sign = case((sums.is_note, -1), else_=1)

@@ -4,14 +4,10 @@ from sqlalchemy import Subquery, case, select, true, union
 
 from dhuri.core.context import ReadContext
 from dhuri.core.money import ZERO, sum_decimals
+from dhuri.documents.tax_totals import IS_TAXED_TRANSFER
 from dhuri.gst_returns.amounts import TAX_FIELDS
 from dhuri.gst_returns.inward import expenses, select_inward_supplies
-from dhuri.gst_returns.outward import (
-    IS_TAXED_TRANSFER,
-    documents,
-    select_outward_documents,
-    select_outward_lines,
-)
+from dhuri.gst_returns.outward import documents, select_outward_documents, select_outward_lines
 from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.gst_returns.tax_history import sum_tax_by_month
 from dhuri.ledger.chart import AccountCode

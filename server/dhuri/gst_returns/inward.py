@@ -5,6 +5,7 @@ from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
+    Select,
     Subquery,
     case,
     func,
@@ -20,9 +21,9 @@ from dhuri.core.gst_codes import EXPORT_STATE_CODE
 from dhuri.core.tables import Record
 from dhuri.documents.models import DocumentKind
 from dhuri.documents.statuses import ISSUED_STATUSES
+from dhuri.documents.tax_totals import IS_TAXED_TRANSFER
 from dhuri.gst_returns.amounts import TAX_FIELDS
 from dhuri.gst_returns.outward import (
-    IS_TAXED_TRANSFER,
     apply_note_sign,
     build_period_filter,
     documents,
@@ -37,9 +38,8 @@ from dhuri.payments.models import Expense
 
 expenses, branches = Expense.__table__.c, Branch.__table__.c
 
-IS_ISSUED_PURCHASE = documents.kind.in_(
-    [DocumentKind.PURCHASE_BILL, DocumentKind.DEBIT_NOTE]
-) & documents.status.in_(ISSUED_STATUSES)
+INWARD_KINDS = (DocumentKind.PURCHASE_BILL, DocumentKind.DEBIT_NOTE)
+IS_ISSUED_PURCHASE = documents.kind.in_(INWARD_KINDS) & documents.status.in_(ISSUED_STATUSES)
 SHARED_FIELDS = ("id", "number", "date", "party_id", "place_of_supply", "is_reverse_charge")
 
 Columns = dict[str, ColumnElement[Any]]
@@ -84,6 +84,13 @@ def select_inward_supplies(
     context: ReadContext, period: ReturnPeriod, field_names: Collection[str] = SUPPLY_FIELDS
 ) -> Subquery:
     """MySQL materialises every column of a union, so an aggregate passes only its `field_names`."""
+    return union_all(*select_inward_sources(context, period, field_names)).subquery()
+
+
+def select_inward_sources(
+    context: ReadContext, period: ReturnPeriod, field_names: Collection[str]
+) -> tuple[Select[Any], Select[Any], Select[Any]]:
+    """Return the queries for purchases, received transfers and expenses."""
 
     def label_columns(columns: Columns) -> list[ColumnElement[Any]]:
         return [columns[name].label(name) for name in field_names]
@@ -108,7 +115,7 @@ def select_inward_supplies(
         context.caller.build_branch_filter(expenses.branch_id),
         expenses.gst_rate > 0,
     )
-    return union_all(purchases, transfers, taxed_expenses).subquery()
+    return purchases, transfers, taxed_expenses
 
 
 def build_taxed_value_column(supplies: Subquery) -> ColumnElement[Any]:
@@ -127,7 +134,8 @@ def sum_untaxed_purchases(context: ReadContext, period: ReturnPeriod) -> list[Re
         (lines.gst_treatment == GstTreatment.NON_GST).label("is_non_gst"),
         documents.is_inter_state,
     )
-    statement = select(*keys, func.sum(apply_note_sign(lines.taxable)).label("taxable")).where(
+    taxable = func.sum(apply_note_sign(lines.taxable)).label("taxable")
+    statement = select_from_tax_index(*keys, taxable).where(
         lines.document_id == documents.id,
         build_period_filter(context, period),
         IS_ISSUED_PURCHASE,

@@ -1,16 +1,16 @@
 """The documents-issued table of GSTR-1: each run of consecutive numbers, with its cancellations."""
 
 from enum import IntEnum
-from itertools import groupby
+from typing import Any
 
-from sqlalchemy import case, literal, select
+from sqlalchemy import Integer, Select, case, cast, func, literal, select, union_all
 
 from dhuri.core.context import ReadContext
 from dhuri.core.tables import Record
 from dhuri.documents.models import DocumentKind, DocumentStatus
+from dhuri.documents.tax_totals import IS_TAXED_TRANSFER
 from dhuri.gst_returns.outward import (
     IS_CREDIT_NOTE,
-    IS_TAXED_TRANSFER,
     OUTWARD_KINDS,
     build_period_filter,
     documents,
@@ -41,7 +41,7 @@ NATURE_LABELS = {
 }
 
 
-def list_issued_numbers(context: ReadContext, period: ReturnPeriod) -> list[Record]:
+def select_issued_numbers(context: ReadContext, period: ReturnPeriod) -> list[Select[Any]]:
     nature = case(
         ((documents.kind == DocumentKind.INVOICE) | IS_TAXED_TRANSFER, Nature.INVOICE.value),
         (IS_CREDIT_NOTE, Nature.CREDIT_NOTE.value),
@@ -66,10 +66,10 @@ def list_issued_numbers(context: ReadContext, period: ReturnPeriod) -> list[Reco
         cards.id == challans.job_card_id,
         context.caller.build_branch_filter(cards.branch_id),
     )
-    return context.fetch_rows(document_numbers.union_all(challan_numbers))
+    return [document_numbers, challan_numbers]
 
 
-def list_self_invoice_numbers(context: ReadContext, period: ReturnPeriod) -> list[Record]:
+def select_self_invoice_numbers(context: ReadContext, period: ReturnPeriod) -> list[Select[Any]]:
     nature = literal(Nature.SELF_INVOICE.value).label("nature")
     is_cancelled = documents.status == DocumentStatus.CANCELLED
     bill_numbers = select_from_tax_index(
@@ -90,26 +90,49 @@ def list_self_invoice_numbers(context: ReadContext, period: ReturnPeriod) -> lis
         expenses.self_invoice_number != "",
         context.caller.build_branch_filter(expenses.branch_id),
     )
-    return context.fetch_rows(bill_numbers.union_all(expense_numbers))
+    return [bill_numbers, expense_numbers]
 
 
 def list_number_ranges(context: ReadContext, period: ReturnPeriod) -> list[Record]:
-    rows = list_issued_numbers(context, period) + list_self_invoice_numbers(context, period)
-    for row in rows:
-        series, sequence = row["number"].rsplit("/", 1)
-        row.update(series=(row["nature"], series), sequence=int(sequence))
-    rows.sort(key=lambda row: (row["series"], row["sequence"]))
-    # Within a consecutive run, sequence minus index is constant.
-    runs = groupby(enumerate(rows), lambda pair: (pair[1]["series"], pair[1]["sequence"] - pair[0]))
-    return [describe_range([row for _, row in run]) for _, run in runs]
+    numbers = (
+        union_all(
+            *select_issued_numbers(context, period), *select_self_invoice_numbers(context, period)
+        )
+        .subquery()
+        .c
+    )
+    suffix = func.substring_index(numbers.number, "/", -1)
+    prefix_length = func.char_length(numbers.number) - func.char_length(suffix)
+    prefix, sequence = func.left(numbers.number, prefix_length), cast(suffix, Integer)
+    # Within a consecutive run, sequence minus position is constant.
+    position = func.row_number().over(order_by=(numbers.nature, prefix, sequence))
+    rows = (
+        select(
+            *numbers["nature", "is_cancelled"],
+            prefix.label("prefix"),
+            sequence.label("sequence"),
+            (sequence - cast(position, Integer)).label("run_key"),
+        )
+        .subquery()
+        .c
+    )
+    statement = (
+        select(rows.nature, rows.prefix, func.min(rows.sequence).label("first_sequence"))
+        .add_columns(func.count().label("total_count"))
+        .add_columns(func.count(case((rows.is_cancelled, 1))).label("cancelled_count"))
+        .group_by(*rows["nature", "prefix", "run_key"])
+        .order_by(rows.nature, rows.prefix, "first_sequence")
+    )
+    return [describe_range(run) for run in context.fetch_rows(statement)]
 
 
-def describe_range(rows: list[Record]) -> Record:
+def describe_range(run: Record) -> Record:
+    last_sequence = run["first_sequence"] + run["total_count"] - 1
     return {
-        "nature": rows[0]["nature"],
-        "label": NATURE_LABELS[rows[0]["nature"]],
-        "first_number": rows[0]["number"],
-        "last_number": rows[-1]["number"],
-        "total_count": len(rows),
-        "cancelled_count": sum(row["is_cancelled"] for row in rows),
+        "nature": run["nature"],
+        "label": NATURE_LABELS[run["nature"]],
+        "first_number": f"{run['prefix']}{run['first_sequence']:04}",
+        "last_number": f"{run['prefix']}{last_sequence:04}",
+        "total_count": run["total_count"],
+        "cancelled_count": run["cancelled_count"],
     }

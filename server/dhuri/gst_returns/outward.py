@@ -3,13 +3,25 @@
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, String, Subquery, and_, case, or_, select, type_coerce
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    String,
+    Subquery,
+    and_,
+    case,
+    func,
+    or_,
+    select,
+    type_coerce,
+)
 
 from dhuri.core.context import ReadContext
-from dhuri.core.gst_codes import EXPORT_STATE_CODE
 from dhuri.core.index_hints import force_index
 from dhuri.documents.models import DOCUMENT_TAX_INDEX, Document, DocumentKind, DocumentLine
 from dhuri.documents.statuses import ISSUED_STATUSES
+from dhuri.documents.tax_totals import IS_EXPORT as IS_EXPORT
+from dhuri.documents.tax_totals import IS_TAXED_TRANSFER
 from dhuri.gst_returns.amounts import AMOUNT_FIELDS, TAX_FIELDS
 from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.gst_returns.settings import build_setting_column
@@ -43,14 +55,6 @@ SECTION_LABELS: dict[str, str] = {
 
 OUTWARD_KINDS = (DocumentKind.INVOICE, DocumentKind.CREDIT_NOTE, DocumentKind.TRANSFER)
 IS_CREDIT_NOTE = documents.kind == DocumentKind.CREDIT_NOTE
-# The comparison is NULL, and so matches nothing, when either branch has no GSTIN.
-IS_TAXED_TRANSFER = and_(
-    documents.kind == DocumentKind.TRANSFER, documents.party_gstin != documents.branch_gstin
-)
-IS_EXPORT = or_(
-    documents.place_of_supply == EXPORT_STATE_CODE,
-    and_(documents.gst_category == GstCategory.OVERSEAS, documents.is_under_lut),
-)
 HEADER_FIELDS = (
     "id",
     "kind",
@@ -144,22 +148,49 @@ def select_outward_documents(context: ReadContext, period: ReturnPeriod) -> Subq
     return statement.where(build_outward_filter(context, period)).subquery()
 
 
+def select_section_documents(context: ReadContext, period: ReturnPeriod, section: str) -> Subquery:
+    """Select the documents that have lines in `section`, with the amounts of those lines."""
+    is_nil = section == Section.NIL
+    is_in_section = lines.gst_rate == 0 if is_nil else or_(lines.gst_rate > 0, IS_EXPORT)
+    taxable = select(func.sum(lines.taxable)).where(
+        lines.document_id == documents.id, is_in_section
+    )
+    # Every tax amount is on a taxable line.
+    taxes = {name: 0 * documents[name] if is_nil else documents[name] for name in TAX_FIELDS}
+    amounts: dict[str, ColumnElement[Any]] = {"taxable": taxable.scalar_subquery(), **taxes}
+    statement = select_from_tax_index(
+        *documents[HEADER_FIELDS],
+        *(apply_note_sign(amount).label(name) for name, amount in amounts.items()),
+    ).where(
+        build_outward_filter(context, period),
+        ~IS_EXPORT if is_nil else build_section_column(context) == section,
+    )
+    rows = statement.subquery()
+    return select(rows).where(rows.c.taxable.is_not(None)).subquery()
+
+
 def select_outward_lines(context: ReadContext, period: ReturnPeriod) -> Subquery:
-    """Select each line with its document's HEADER_FIELDS, and its own `section`."""
-    is_taxable = or_(lines.gst_rate > 0, IS_EXPORT)
+    """Select a document's line total for each rate, with HEADER_FIELDS and its own `section`."""
+    # Summing first runs the costly classification once for each rate, and not for each line.
+    keys = lines["document_id", "gst_rate", "gst_treatment"]
+    sums = (
+        select_from_tax_index(*keys, *(func.sum(lines[name]).label(name) for name in AMOUNT_FIELDS))
+        .where(lines.document_id == documents.id, build_outward_filter(context, period))
+        .group_by(*keys)
+        .subquery()
+    ).c
+    is_taxable = or_(sums.gst_rate > 0, IS_EXPORT)
     treatment = case(
         (is_taxable, GstTreatment.TAXABLE.value),
-        (lines.gst_treatment == GstTreatment.TAXABLE, GstTreatment.NIL_RATED.value),
-        else_=type_coerce(lines.gst_treatment, String),
+        (sums.gst_treatment == GstTreatment.TAXABLE, GstTreatment.NIL_RATED.value),
+        else_=type_coerce(sums.gst_treatment, String),
     )
     statement = select(
         *documents[HEADER_FIELDS],
         case((is_taxable, build_section_column(context)), else_=Section.NIL.value).label("section"),
         treatment.label("treatment"),
         or_(IS_EXPORT, documents.gst_category == GstCategory.SEZ).label("is_zero_rated"),
-        build_charged_rate_column(documents.is_under_lut, lines.gst_rate).label("gst_rate"),
-        *(apply_note_sign(lines[name]).label(name) for name in AMOUNT_FIELDS),
+        build_charged_rate_column(documents.is_under_lut, sums.gst_rate).label("gst_rate"),
+        *(apply_note_sign(sums[name]).label(name) for name in AMOUNT_FIELDS),
     )
-    return statement.where(
-        lines.document_id == documents.id, build_outward_filter(context, period)
-    ).subquery()
+    return statement.where(sums.document_id == documents.id).subquery()

@@ -12,13 +12,19 @@ from dhuri.core.reports import PageRange, ReportResult, require_exportable_row_c
 from dhuri.documents.kinds import SETTLED_KINDS
 from dhuri.documents.models import Document, DocumentKind, DocumentStatus
 from dhuri.documents.statuses import ISSUED_STATUSES, UNISSUED_STATUSES
+from dhuri.documents.tax_totals import IS_EXPORT
 from dhuri.gst_returns.checks import Check, ProblemCollector, Severity
 from dhuri.gst_returns.gstr2b_reconciliation import reconcile_period
-from dhuri.gst_returns.hsn import build_digit_count_column, build_hsn_column, describe_short_hsn
+from dhuri.gst_returns.hsn import (
+    build_digit_count_column,
+    build_hsn_column,
+    describe_short_hsn,
+    find_short_codes,
+)
 from dhuri.gst_returns.inward import select_inward_supplies
 from dhuri.gst_returns.outward import (
     IS_CREDIT_NOTE,
-    IS_EXPORT,
+    OUTWARD_KINDS,
     build_outward_filter,
     build_period_filter,
     documents,
@@ -84,7 +90,8 @@ def build_missing_eway_bill_filter(context: ReadContext, state_code: str) -> Col
     )
     consignment_value = (
         select(func.sum(lines.taxable + lines.tax))
-        .where(lines.document_id == documents.id, lines.gst_rate > 0, ~has_moved_on_challan)
+        .where(lines.document_id == documents.id, lines.gst_rate > 0)
+        .where(lines.source_document_id.is_(None) | ~has_moved_on_challan)
         .scalar_subquery()
     )
     return and_(
@@ -177,12 +184,16 @@ def check_outward_documents(problems: ProblemCollector, period: ReturnPeriod) ->
 def check_hsn_codes(problems: ProblemCollector, period: ReturnPeriod) -> None:
     """Add one problem for each item with a short code, and for each document with such a charge."""
     context = problems.context
+    short_codes = find_short_codes(context, period, OUTWARD_KINDS)
+    if not short_codes:
+        return
     digit_count = build_digit_count_column(context)
     statement = select_from_tax_index(
         *DOCUMENT_COLUMNS, lines.item_id, lines.name, digit_count.label("digit_count")
     ).where(
         lines.document_id == documents.id,
         build_outward_filter(context, period),
+        lines.hsn.in_(short_codes),
         func.char_length(build_hsn_column(context)) < digit_count,
     )
     rows = {row["item_id"] or row["id"]: row for row in context.fetch_rows(statement)}

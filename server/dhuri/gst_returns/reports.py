@@ -1,5 +1,6 @@
 """The GST registers, the GSTR-2B comparison and the pre-filing list, as reports."""
 
+from collections.abc import Callable
 from functools import partial
 
 from sqlalchemy import ColumnElement, Subquery, func, select, true
@@ -17,18 +18,17 @@ from dhuri.core.reports import (
     ReportResult,
     require_exportable_row_count,
 )
+from dhuri.core.tables import Record
 from dhuri.gst_returns.amounts import AMOUNT_FIELDS, build_amount_sums, sum_amounts, sum_tax
 from dhuri.gst_returns.gstr2b_reconciliation import STATUS_LABELS, reconcile_period
 from dhuri.gst_returns.hsn import sum_by_hsn
-from dhuri.gst_returns.inward import IS_ISSUED_PURCHASE, select_inward_supplies
+from dhuri.gst_returns.inward import INWARD_KINDS, select_inward_supplies
 from dhuri.gst_returns.issued_documents import list_number_ranges
 from dhuri.gst_returns.outward import (
-    HEADER_FIELDS,
+    OUTWARD_KINDS,
     SECTION_LABELS,
-    build_outward_filter,
-    build_period_filter,
     select_outward_documents,
-    select_outward_lines,
+    select_section_documents,
 )
 from dhuri.gst_returns.periods import ReturnPeriod, list_registrations
 from dhuri.gst_returns.permissions import RETURN_PERMISSIONS
@@ -51,44 +51,57 @@ def get_period(params: ReportParams) -> ReturnPeriod:
     return ReturnPeriod(params.choices["gstin"], params.start_date, params.end_date)
 
 
+EntrySource = Callable[[ReturnPeriod], Subquery]
+
+
 def fetch_register(
-    context: ReadContext, params: ReportParams, entries: Subquery, amounts: Subquery | None = None
+    context: ReadContext,
+    params: ReportParams,
+    select_entries: EntrySource,
+    select_amounts: EntrySource | None = None,
 ) -> ReportResult:
-    """`amounts` is a cheaper source of the totals: `party_id` and AMOUNT_FIELDS of `entries`."""
+    """`select_amounts` is a cheaper source of `date`, `party_id` and AMOUNT_FIELDS."""
 
     def build_party_filter(source: Subquery) -> ColumnElement[bool]:
         return source.c.party_id == params.party_id if params.party_id else true()
 
-    amounts = entries if amounts is None else amounts
-    summary = select(func.count().label("row_count"), *build_amount_sums(amounts))
-    [totals] = context.fetch_rows(summary.where(build_party_filter(amounts)))
-    row_count = totals.pop("row_count")
+    amounts = (select_amounts or select_entries)(get_period(params))
+    summary = select(amounts.c.date, func.count().label("row_count"), *build_amount_sums(amounts))
+    days = context.fetch_rows(
+        summary.where(build_party_filter(amounts)).group_by(amounts.c.date).order_by(amounts.c.date)
+    )
+    totals = sum_amounts(days)
+    row_dates = [day["date"] for day in days for _ in range(day["row_count"])]
     if params.limit is None:
-        require_exportable_row_count(row_count)
+        require_exportable_row_count(len(row_dates))
 
-    statement = select(entries).where(build_party_filter(entries))
-    statement = statement.order_by(*entries.c["date", "number", "id"])
-    rows = context.fetch_rows(statement.offset(params.offset).limit(params.limit))
+    rows: list[Record] = []
+    # Only the dates on the page are read in full and sorted.
+    if page_dates := row_dates[params.offset :][: params.limit]:
+        entries = select_entries(
+            ReturnPeriod(params.choices["gstin"], page_dates[0], page_dates[-1])
+        )
+        statement = select(entries).where(build_party_filter(entries))
+        statement = statement.order_by(*entries.c["date", "number", "id"]).limit(params.limit)
+        rows = context.fetch_rows(statement.offset(params.offset - row_dates.index(page_dates[0])))
     for row in rows:
         row["link"] = RecordLink(row.get("ref_type", "document"), row["id"])
         row["place_of_supply"] = format_state(row["place_of_supply"])
-    return ReportResult(rows, totals, Headline("GST", sum_tax(totals)), row_count=row_count)
+    return ReportResult(rows, totals, Headline("GST", sum_tax(totals)), row_count=len(row_dates))
 
 
 def build_sales_register(context: ReadContext, params: ReportParams) -> ReportResult:
     """With a `section`, each document shows only the lines that belong to it."""
     if section := params.choices.get("section"):
-        lines = select_outward_lines(context, get_period(params))
-        keys = lines.c[HEADER_FIELDS]
-        statement = select(*keys, *build_amount_sums(lines)).where(lines.c.section == section)
-        return fetch_register(context, params, statement.group_by(*keys).subquery())
-    return fetch_register(context, params, select_outward_documents(context, get_period(params)))
+        select_entries = partial(select_section_documents, context, section=section)
+        return fetch_register(context, params, select_entries)
+    return fetch_register(context, params, partial(select_outward_documents, context))
 
 
 def build_purchase_register(context: ReadContext, params: ReportParams) -> ReportResult:
-    period = get_period(params)
-    amounts = select_inward_supplies(context, period, ("party_id", *AMOUNT_FIELDS))
-    result = fetch_register(context, params, select_inward_supplies(context, period), amounts)
+    select_entries = partial(select_inward_supplies, context)
+    select_amounts = partial(select_entries, field_names=("date", "party_id", *AMOUNT_FIELDS))
+    result = fetch_register(context, params, select_entries, select_amounts)
     for row in result.rows:
         remarks = {
             "Reverse charge": row["is_reverse_charge"],
@@ -99,11 +112,8 @@ def build_purchase_register(context: ReadContext, params: ReportParams) -> Repor
 
 
 def build_hsn_register(context: ReadContext, params: ReportParams) -> ReportResult:
-    period = get_period(params)
-    if params.choices["side"] == "sales":
-        rows = sum_by_hsn(context, build_outward_filter(context, period))
-    else:
-        rows = sum_by_hsn(context, build_period_filter(context, period) & IS_ISSUED_PURCHASE)
+    kinds = OUTWARD_KINDS if params.choices["side"] == "sales" else INWARD_KINDS
+    rows = sum_by_hsn(context, get_period(params), kinds)
     for row in rows:
         row.update(hsn=row["hsn"] or "No HSN", trade="B2B" if row["is_registered"] else "B2C")
     return ReportResult(rows, headline=Headline("Taxable value", sum_amounts(rows)["taxable"]))

@@ -1,21 +1,39 @@
 """A GSTIN's tax by month, and the set-off that follows from all its earlier periods."""
 
+from collections.abc import Collection
 from dataclasses import replace
 from datetime import date
+from typing import Any
 
-from sqlalchemy import ColumnElement, Subquery, case, extract, func, literal, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Subquery,
+    case,
+    extract,
+    func,
+    literal,
+    select,
+    true,
+    union_all,
+)
 
 from dhuri.companies.models import Branch
 from dhuri.core.context import ReadContext
 from dhuri.core.money import ZERO
+from dhuri.documents.kinds import NOTE_KINDS
+from dhuri.documents.models import DocumentKind
 from dhuri.gst_returns.amounts import TAX_FIELDS, Amounts
-from dhuri.gst_returns.inward import select_inward_supplies
-from dhuri.gst_returns.outward import select_outward_documents
+from dhuri.gst_returns.inward import INWARD_KINDS, select_inward_sources
+from dhuri.gst_returns.month_totals import build_total_filter, totals
+from dhuri.gst_returns.outward import OUTWARD_KINDS
 from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.gst_returns.schemas import SetOffRow
 from dhuri.gst_returns.set_off import TaxPosition, calculate_set_off
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.models import Journal, JournalKind, JournalLine, VoucherStatus
+
+HISTORY_FIELDS = ("date", "is_reverse_charge", "has_input_credit", *TAX_FIELDS)
 
 MonthlyTax = dict[date, Amounts]
 """By the first day of the month, or of the quarter."""
@@ -35,6 +53,19 @@ def sum_tax_by_month(
     return {
         date(row.pop("year"), row.pop("month"), 1): row for row in context.fetch_rows(statement)
     }
+
+
+def select_monthly_tax(
+    context: ReadContext, period: ReturnPeriod, kinds: Collection[DocumentKind]
+) -> Select[Any]:
+    """Select HISTORY_FIELDS from the stored totals. `period` consists of whole months."""
+    sign = case((totals.kind.in_(NOTE_KINDS), -1), else_=1)
+    return select(
+        totals.month.label("date"),
+        totals.is_reverse_charge,
+        true().label("has_input_credit"),
+        *((sign * totals[tax]).label(tax) for tax in TAX_FIELDS),
+    ).where(build_total_filter(context, period, kinds))
 
 
 def select_opening_credit(context: ReadContext, period: ReturnPeriod) -> Subquery:
@@ -61,13 +92,14 @@ def calculate_period_set_off(context: ReadContext, period: ReturnPeriod) -> list
     """Set off every period in turn, so that each opens with what the previous one left."""
     history = replace(period, start_date=date.min)
     month_count = period.end_date.month - period.start_date.month + 1
-    inward = select_inward_supplies(
-        context, history, ("date", "is_reverse_charge", "has_input_credit", *TAX_FIELDS)
-    )
+    _, *other_sources = select_inward_sources(context, history, HISTORY_FIELDS)
+    inward = union_all(
+        select_monthly_tax(context, history, INWARD_KINDS), *other_sources
+    ).subquery()
     series = [
         sum_tax_by_month(context, rows, *conditions, month_count=month_count)
         for rows, conditions in (
-            (select_outward_documents(context, history), []),
+            (select_monthly_tax(context, history, OUTWARD_KINDS).subquery(), []),
             (inward, [inward.c.is_reverse_charge]),
             (inward, [inward.c.has_input_credit]),
             (select_opening_credit(context, history), []),

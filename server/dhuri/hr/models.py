@@ -140,7 +140,7 @@ class RosterEntry(EmployeeRow, table=True):
     """A shift and weekly offs for a period. Where entries overlap, the highest priority applies."""
 
     __tablename__ = "roster_entries"
-    __table_args__ = (Index(None, "employee_id", "end_date"),)
+    __table_args__ = (Index(None, "company_id", "end_date"), Index(None, "employee_id", "end_date"))
 
     start_date: datetime.date
     end_date: datetime.date
@@ -186,11 +186,21 @@ class DayPart(StrEnum):
     SECOND_HALF = "second_half"
 
 
+ATTENDANCE_INDEX = "ix_attendance_covering"
+
+
 class Attendance(EmployeeRow, table=True):
     """One employee's day. `pairing.py` derives the first group of fields from the other two."""
 
     __tablename__ = "attendance"
-    __table_args__ = (UniqueConstraint("employee_id", "date"), Index(None, "company_id", "date"))
+    __table_args__ = (
+        UniqueConstraint("employee_id", "date"),
+        Index(
+            ATTENDANCE_INDEX,
+            *("company_id", "date", "id", "employee_id", "status", "leave_part"),
+            *("late_minutes", "overtime_minutes", "piece_qty"),
+        ),
+    )
 
     date: datetime.date
 

@@ -12,6 +12,7 @@ from sqlalchemy import ColumnElement, func, select
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
+from dhuri.core.index_hints import force_index
 from dhuri.core.money import ZERO, sum_decimals
 from dhuri.core.record_json import build_json_array
 from dhuri.hr.leave_balances import DAYS_BY_PART, HALF_DAY
@@ -125,6 +126,7 @@ def load_attendance(
         )
         .group_by(columns.employee_id)
     )
+    statement = force_index(statement, Attendance.__table__, "uq_attendance_employee_id_date")
     return {
         row["employee_id"]: ATTENDANCE_DAYS_ADAPTER.validate_json(row["days"])
         for row in context.fetch_rows(statement)

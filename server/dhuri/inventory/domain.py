@@ -1,9 +1,15 @@
 from dhuri.core.runtime import Domain
 from dhuri.inventory import item_router, stock_router
+from dhuri.inventory.aged_moves import check_aged_moves
 from dhuri.inventory.invariants import check_stock_accounts, check_stock_balances
 from dhuri.inventory.month_totals import check_month_totals
 
 DOMAIN = Domain(
     routers=[item_router.router, stock_router.router],
-    invariant_checks=[check_stock_balances, check_stock_accounts, check_month_totals],
+    invariant_checks=[
+        check_stock_balances,
+        check_stock_accounts,
+        check_month_totals,
+        check_aged_moves,
+    ],
 )

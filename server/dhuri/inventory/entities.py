@@ -7,6 +7,7 @@ from dhuri.companies.models import Location
 from dhuri.core.caller import Caller
 from dhuri.core.entities import Entity, History, register_entity
 from dhuri.inventory.models import (
+    AgedStockMove,
     Item,
     StockBalance,
     StockCount,
@@ -37,5 +38,8 @@ STOCK_LAYERS = register_entity(
 STOCK_MOVES = register_entity(Entity(StockMove, "stock movement", [STOCK_VIEW], history=History()))
 STOCK_MONTH_TOTALS = register_entity(
     Entity(StockMonthTotal, "stock total", [STOCK_VIEW], is_synced=False)
+)
+AGED_STOCK_MOVES = register_entity(
+    Entity(AgedStockMove, "aged movement", [STOCK_VIEW], is_synced=False)
 )
 STOCK_COUNTS = register_entity(Entity(StockCount, "stock count", [STOCK_VIEW], history=History()))

@@ -62,9 +62,15 @@ class StockRow(CompanyRow):
     holder_id: UUID | None = columns.uuid_column()
 
 
+STOCK_BALANCE_INDEX = "ix_stock_balances_covering"
+
+
 class StockBalance(StockRow, table=True):
     __tablename__ = "stock_balances"
-    __table_args__ = (Index(None, "holder_id"),)
+    __table_args__ = (
+        Index(None, "holder_id"),
+        Index(STOCK_BALANCE_INDEX, "company_id", "item_id", "location_id", "qty", "value"),
+    )
     restricted_fields = dict.fromkeys(["value"], STOCK_VIEW_COST)
     is_audited = False
 
@@ -92,6 +98,9 @@ class StockLayer(StockRow, table=True):
     expiry_date: datetime.date | None = None
 
 
+STOCK_MOVE_INDEX = "ix_stock_moves_covering"
+
+
 class StockMove(StockRow, table=True):
     """`qty` and `value` are negative for an outflow. `at` is when a user entered the move."""
 
@@ -99,7 +108,11 @@ class StockMove(StockRow, table=True):
     __table_args__ = (
         Index(None, "item_id", "at"),
         Index(None, "company_id", "at"),
-        Index(None, "company_id", "date"),
+        Index(
+            STOCK_MOVE_INDEX,
+            *("company_id", "date", "item_id", "location_id", "counterpart_location_id"),
+            *("qty", "value"),
+        ),
         Index(None, "ref_id"),
     )
     restricted_fields = dict.fromkeys(["unit_cost", "value"], STOCK_VIEW_COST)
@@ -120,6 +133,31 @@ class StockMove(StockRow, table=True):
     narration: str = columns.string_column(500)
     date: datetime.date
     at: datetime.datetime = columns.timestamp_column()
+
+
+AGED_MOVE_INDEX = "ix_aged_stock_moves_covering"
+
+
+class AgedStockMove(CompanyRow, table=True):
+    """The part of a move that came from one old receipt. Amounts have the move's sign."""
+
+    __tablename__ = "aged_stock_moves"
+    __table_args__ = (
+        Index(
+            AGED_MOVE_INDEX,
+            *("company_id", "date", "received_on", "item_id", "location_id", "qty", "value"),
+        ),
+    )
+    restricted_fields = dict.fromkeys(["value"], STOCK_VIEW_COST)
+    is_audited = False
+
+    item_id: UUID = columns.uuid_column()
+    location_id: UUID = columns.uuid_column()
+    branch_id: UUID = columns.uuid_column()
+    date: datetime.date
+    received_on: datetime.date
+    qty: Decimal = columns.quantity_column()
+    value: Decimal = columns.money_column()
 
 
 STOCK_TOTAL_INDEX = "ix_stock_month_totals_covering"
@@ -151,7 +189,7 @@ class StockMonthTotal(CompanyRow, table=True):
 
 class StockCount(CompanyRow, table=True):
     __tablename__ = "stock_counts"
-    __table_args__ = (Index(None, "location_count_id"),)
+    __table_args__ = (Index(None, "company_id", "counted_at"), Index(None, "location_count_id"))
     restricted_fields = dict.fromkeys(["difference_value"], STOCK_VIEW_COST)
     is_immutable = True
 

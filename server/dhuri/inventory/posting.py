@@ -15,7 +15,8 @@ from dhuri.core.gst_codes import format_quantity
 from dhuri.core.identifiers import generate_id
 from dhuri.core.money import sum_decimals
 from dhuri.core.tables import Record
-from dhuri.inventory.models import Item, StockMove
+from dhuri.inventory.aged_moves import iterate_aged_moves
+from dhuri.inventory.models import AgedStockMove, Item, StockMove
 from dhuri.inventory.month_totals import add_to_month_totals
 from dhuri.inventory.movements import Inflow, Movement, Outflow, StockKey, Transfer
 from dhuri.inventory.stock_pools import StockPool, load_pools, save_pools
@@ -55,6 +56,7 @@ def post_stock_moves(
     post_ledger_lines(context, source, posting.ledger_lines, is_stock_posting=True)
     save_pools(context, posting.pools.values())
     context.insert_records(StockMove, posting.moves)
+    context.insert_records(AgedStockMove, posting.aged_moves)
     add_to_month_totals(context, posting.moves)
     return values
 
@@ -67,6 +69,7 @@ class StockPosting:
     source: PostingSource
     pools: dict[StockKey, StockPool]
     moves: list[Record] = field(default_factory=list)
+    aged_moves: list[Record] = field(default_factory=list)
     ledger_lines: list[LedgerLine] = field(default_factory=list)
 
     def apply_movement(self, movement: Movement) -> Decimal:
@@ -151,6 +154,7 @@ class StockPosting:
             "date": self.source.date,
             "at": entered_at,
         }
+        self.aged_moves += iterate_aged_moves(shared_values, parts, sign)
         for (batch_number, expiry_date), batch_parts in group_by_batch(parts).items():
             qty = sum_decimals(part.qty for part in batch_parts)
             value = sum_values(batch_parts)

@@ -43,6 +43,10 @@ CHALLAN_COLUMNS = (
     *CHALLANS.c["party_challan_number", "party_challan_date", "linked_card_id"],
     *CARDS.c["party_name", "process", "goods_type"],
 )
+RETURN_LINE_COLUMNS = (
+    *RETURN_LINES.c["job_card_id", "item_name", "uom", "source_item_name", "source_uom"],
+    *RETURN_LINES.c["qty", "rejected_qty", "unprocessed_qty", "loss_qty", "settlements"],
+)
 
 
 def list_gstin_options(context: ReadContext) -> Options:
@@ -79,7 +83,7 @@ def load_sent_rows(context: ReadContext, params: ReportParams) -> list[Record]:
 def load_returned_rows(context: ReadContext, params: ReportParams) -> dict[str, list[Record]]:
     """Return the rows of tables 5A and 5B, by table name. Each names one original challan."""
     lines = context.fetch_rows(
-        select_challan_lines(context, params, RETURN_LINES, RETURN_LINES, *CHALLAN_COLUMNS)
+        select_challan_lines(context, params, RETURN_LINES, *RETURN_LINE_COLUMNS, *CHALLAN_COLUMNS)
         .where(build_return_filter(params))
         .order_by(CHALLANS.c.date, CHALLANS.c.number, RETURN_LINES.c.position)
     )

@@ -51,12 +51,20 @@ class Account(CompanyRow, table=True):
     archived: bool = False
 
 
+ACCOUNT_ENTRY_INDEX = "ix_ledger_entries_account_covering"
+
+
 class LedgerEntry(CompanyRow, table=True):
     """One side of a posting. The entries of a posting share `posting_id`."""
 
     __tablename__ = "ledger_entries"
     __table_args__ = (
-        Index(None, "company_id", "account", "date"),
+        Index(None, "company_id", "date"),
+        Index(
+            ACCOUNT_ENTRY_INDEX,
+            *("company_id", "account", "date", "id", "branch_id", "party_id", "ref_id"),
+            *("is_stock_posting", "debit", "credit"),
+        ),
         Index(None, "party_id", "date"),
         Index(None, "ref_id"),
     )
@@ -103,6 +111,9 @@ class PartyBalance(CompanyRow, table=True):
     payable: Decimal = columns.money_column()
 
 
+OPEN_ITEM_DATE_INDEX = "ix_open_items_date_covering"
+
+
 class OpenItem(CompanyRow, table=True):
     """An amount that a voucher posted to a party, and the part of it that is not allocated yet.
 
@@ -111,7 +122,11 @@ class OpenItem(CompanyRow, table=True):
     """
 
     __tablename__ = "open_items"
-    __table_args__ = (Index(None, "ref_id"), Index(None, "company_id", "open_amount"))
+    __table_args__ = (
+        Index(None, "ref_id"),
+        Index(None, "company_id", "open_amount"),
+        Index(OPEN_ITEM_DATE_INDEX, "company_id", "date", "id", "ref_id"),
+    )
     is_audited = False
 
     party_id: UUID = columns.reference_column("parties")

@@ -2,6 +2,8 @@ import datetime
 from decimal import Decimal
 from uuid import UUID
 
+from sqlalchemy import Index
+
 from dhuri.core import columns
 from dhuri.core.tables import CompanyRow
 from dhuri.ledger.permissions import STOCK_VIEW_COST
@@ -50,6 +52,7 @@ class MaintenanceLog(MachineRow, table=True):
     """One completion of a task, with the task's title and due date at that time."""
 
     __tablename__ = "maintenance_logs"
+    __table_args__ = (Index(None, "company_id", "date"),)
     is_immutable = True
 
     task_id: UUID = columns.reference_column("maintenance_tasks")
@@ -64,6 +67,7 @@ class Breakdown(MachineRow, table=True):
     """The machine is down while `ended_at` is None. `downtime_minutes` is elapsed time."""
 
     __tablename__ = "breakdowns"
+    __table_args__ = (Index(None, "company_id", "started_at"),)
 
     description: str = columns.string_column(500)
     started_at: datetime.datetime = columns.timestamp_column()

@@ -1,22 +1,29 @@
-"""What was unsettled on a given date, rebuilt from the ledger.
+"""What was unsettled on a given date, worked back from today's open records.
 
-Each record starts from its ledger entries. Every adjustment moves an amount between two records of
-one party, branch and account, so the rows always sum to the ledger balance.
+Later ledger entries and settlements are undone for the records that existed on that date, so the
+rows sum to the ledger balance of that date.
 """
 
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, Subquery, case, func, null, or_, select, union_all
+from sqlalchemy import CTE, ColumnElement, Select, Subquery, case, func, null, select, union_all
 
 from dhuri.core.context import ReadContext
+from dhuri.core.index_hints import force_index
 from dhuri.core.reports import ReportParams
 from dhuri.documents.kinds import NOTE_KINDS
-from dhuri.documents.models import Document
+from dhuri.documents.models import DOCUMENT_TAX_INDEX, Document
 from dhuri.ledger.chart import AccountCode
-from dhuri.ledger.models import Journal, LedgerEntry, OpenItem
-from dhuri.payments.models import Payment, PaymentAllocation, SetOff
-from dhuri.payments.open_amounts import DEBIT_KINDS, KINDS_BY_ACCOUNT
+from dhuri.ledger.models import (
+    ACCOUNT_ENTRY_INDEX,
+    OPEN_ITEM_DATE_INDEX,
+    Journal,
+    LedgerEntry,
+    OpenItem,
+)
+from dhuri.payments.models import ALLOCATION_DATE_INDEX, PaymentAllocation, SetOff
+from dhuri.payments.open_amounts import DEBIT_KINDS, KINDS_BY_ACCOUNT, select_outstanding_rows
 
 documents, items = Document.__table__.c, OpenItem.__table__.c
 
@@ -34,7 +41,12 @@ class DatedAmountQueries:
 
     def select_outstanding_rows(self) -> Subquery:
         """Select the records of the chosen branches that were unsettled on `params.end_date`."""
-        parts = [self.select_entries(), *self.select_journal_lines(), *self.select_settlements()]
+        parts = [
+            self.select_open_records(),
+            self.select_later_entries(),
+            *self.select_reversed_journal_lines(),
+            *self.select_later_settlements(),
+        ]
         changes = union_all(*parts).subquery().c
         key_columns = changes["party_id", "ref_id", "line_due_date"]
         net_amount = func.sum(changes.amount)
@@ -77,50 +89,75 @@ class DatedAmountQueries:
         return [
             columns.company_id == self.context.company.id,
             columns.account == self.account,
-            columns.date <= self.params.end_date,
             self.params.build_branch_filter(self.context, columns.branch_id),
         ]
 
-    def select_entries(self) -> Select[Any]:
-        entries = LedgerEntry.__table__.c
+    def select_open_records(self) -> Select[Any]:
+        rows = select_outstanding_rows(self.context, [self.account]).c
+        line_due_date = case((rows.ref_type == Journal.ref_type, rows.due_date))
         return select(
-            *entries["party_id", "ref_id"],
-            null().label("line_due_date"),
-            (entries.debit - entries.credit).label("amount"),
-        ).where(*self.build_conditions(entries))
+            *rows["party_id", "ref_id"], line_due_date.label("line_due_date"), rows.amount
+        ).where(
+            rows.date <= self.params.end_date,
+            self.params.build_branch_filter(self.context, rows.branch_id),
+        )
 
-    def select_journal_lines(self) -> list[Select[Any]]:
-        """Split a journal, whose ledger entries are netted by party, into its due dates."""
-        journals = Journal.__table__.c
+    def select_later_entries(self) -> Select[Any]:
+        """Undo the reversals and clearing postings of records that existed on the date."""
+        entries, end_date = LedgerEntry.__table__.c, self.params.end_date
+        later_document_ids = select(documents.id).where(
+            documents.company_id == self.context.company.id,
+            documents.kind.in_(KINDS_BY_ACCOUNT[self.account]),
+            documents.date > end_date,
+        )
+        later_voucher_ids = select(items.ref_id).where(
+            items.company_id == self.context.company.id, items.date > end_date
+        )
+        later_ids = union_all(
+            force_index(later_document_ids, Document.__table__, DOCUMENT_TAX_INDEX),
+            force_index(later_voucher_ids, OpenItem.__table__, OPEN_ITEM_DATE_INDEX),
+        ).subquery()
+        statement = (
+            select(*entries["party_id", "ref_id"], null(), entries.credit - entries.debit)
+            .outerjoin(later_ids, later_ids.c.id == entries.ref_id)
+            .where(*self.build_conditions(entries), entries.date > end_date)
+            .where(later_ids.c.id.is_(None))
+        )
+        return force_index(statement, LedgerEntry.__table__, ACCOUNT_ENTRY_INDEX)
+
+    def select_reversed_journal_lines(self) -> list[Select[Any]]:
+        """Split a journal's reversal, whose entries are netted by party, into its due dates."""
+        journals, end_date = Journal.__table__.c, self.params.end_date
         statement = (
             select(items.party_id, items.ref_id)
             .join(Journal.__table__, journals.id == items.ref_id)
-            .where(*self.build_conditions(items))
-            .where(or_(journals.reversed_on.is_(None), journals.reversed_on > self.params.end_date))
+            .where(*self.build_conditions(items), journals.company_id == self.context.company.id)
+            .where(journals.date <= end_date, journals.reversed_on > end_date)
         )
         return [
             statement.add_columns(items.due_date, items.amount),
             statement.add_columns(null(), -items.amount),
         ]
 
-    def select_settlements(self) -> list[Select[Any]]:
-        """Settle in the target's branch and account, where the clearing posting puts the source."""
+    def select_later_settlements(self) -> list[Select[Any]]:
+        """Undo each in the target's branch and account, to which its source was cleared."""
         links = self.select_settlement_links()
-        source_items = OpenItem.__table__.alias()
+        source_documents, source_items = Document.__table__.alias(), OpenItem.__table__.alias()
         party_id, branch_id, target_date = (
             func.coalesce(documents[name], items[name])
             for name in ("party_id", "branch_id", "date")
         )
+        source_date = func.coalesce(source_documents.c.date, source_items.c.date)
         statement = (
             select(party_id)
             .select_from(links)
             .outerjoin(Document.__table__, documents.id == links.c.target_id)
             .outerjoin(OpenItem.__table__, items.id == links.c.target_id)
+            .outerjoin(source_documents, source_documents.c.id == links.c.source_id)
             .outerjoin(source_items, source_items.c.id == links.c.source_id)
             .where(
                 documents.kind.in_(KINDS_BY_ACCOUNT[self.account])
                 | (items.account == self.account),
-                target_date <= self.params.end_date,
                 self.params.build_branch_filter(self.context, branch_id),
             )
         )
@@ -131,33 +168,35 @@ class DatedAmountQueries:
                 func.coalesce(columns.ref_id, record_id),
                 case((columns.ref_type == Journal.ref_type, columns.due_date)),
                 sign * settled_amount,
-            )
-            for columns, record_id, sign in (
-                (items, links.c.target_id, -1),
-                (source_items.c, links.c.source_id, 1),
+            ).where(record_date <= self.params.end_date)
+            for columns, record_id, record_date, sign in (
+                (items, links.c.target_id, target_date, 1),
+                (source_items.c, links.c.source_id, source_date, -1),
             )
         ]
 
-    def select_settlement_links(self) -> Subquery:
-        """Select `source_id`, `target_id` and `amount` of set-offs, allocations and notes."""
-        set_offs, payments = SetOff.__table__.c, Payment.__table__.c
-        allocations = PaymentAllocation.__table__.c
+    def select_settlement_links(self) -> CTE:
+        """Select `source_id`, `target_id` and `amount` of later set-offs, allocations and notes."""
+        set_offs, allocations = SetOff.__table__.c, PaymentAllocation.__table__.c
+        company_id, end_date = self.context.company.id, self.params.end_date
+        bills = Document.__table__.alias().c
         allocation_target_id = func.coalesce(allocations.document_id, allocations.open_item_id)
-
-        def build_scope(columns: Any) -> list[ColumnElement[bool]]:
-            return [
-                columns.company_id == self.context.company.id,
-                columns.date <= self.params.end_date,
-            ]
-
+        allocation_links = select(
+            allocations.payment_id, allocation_target_id, allocations.amount
+        ).where(
+            allocations.company_id == company_id,
+            (allocations.payment_date > end_date) != (allocations.target_date > end_date),
+        )
         return union_all(
-            select(*set_offs["source_id", "target_id", "amount"]).where(*build_scope(set_offs)),
-            select(payments.id, allocation_target_id, allocations.amount).where(
-                *build_scope(payments), allocations.payment_id == payments.id
+            select(*set_offs["source_id", "target_id", "amount"]).where(
+                set_offs.company_id == company_id, set_offs.date > end_date
             ),
+            force_index(allocation_links, PaymentAllocation.__table__, ALLOCATION_DATE_INDEX),
             select(*documents["id", "source_doc_id", "applied_amount"]).where(
-                *build_scope(documents),
-                documents.kind.in_(NOTE_KINDS),
+                documents.company_id == company_id,
+                documents.kind.in_(NOTE_KINDS & KINDS_BY_ACCOUNT[self.account]),
                 documents.applied_amount > 0,
+                bills.id == documents.source_doc_id,
+                (documents.date > end_date) != (bills.date > end_date),
             ),
-        ).subquery()
+        ).cte()

@@ -8,6 +8,7 @@ from sqlmodel import col
 
 from dhuri.companies.numbering import check_series
 from dhuri.core.context import ReadContext
+from dhuri.documents.entities import DOCUMENTS
 from dhuri.documents.models import Document
 from dhuri.documents.self_invoices import SELF_INVOICE_SERIES
 from dhuri.ledger.chart import AccountCode
@@ -53,6 +54,24 @@ def check_payment_allocations(context: ReadContext) -> Iterator[str]:
     for row in context.fetch_rows(statement):
         if difference := row["used_amount"] - allocated_amounts[row["id"]]:
             yield f"payment {row['number']}: {difference} is neither allocated nor open"
+
+
+def check_allocation_dates(context: ReadContext) -> Iterator[str]:
+    allocations, documents = PaymentAllocation.__table__, DOCUMENTS.table
+    target_date = func.coalesce(documents.c.date, OPEN_ITEMS.table.c.date)
+    statement = (
+        select(allocations.c.id)
+        .join_from(allocations, PAYMENTS.table)
+        .outerjoin(documents, documents.c.id == allocations.c.document_id)
+        .outerjoin(OPEN_ITEMS.table, OPEN_ITEMS.table.c.id == allocations.c.open_item_id)
+        .where(
+            allocations.c.company_id == context.company.id,
+            (allocations.c.payment_date != PAYMENTS.table.c.date)
+            | (allocations.c.target_date != target_date),
+        )
+    )
+    for allocation_id in context.session.scalars(statement):
+        yield f"allocation {allocation_id}: payment_date or target_date differs from its record"
 
 
 def sum_allocations(context: ReadContext) -> defaultdict[UUID, Decimal]:

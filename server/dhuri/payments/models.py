@@ -38,17 +38,25 @@ class Payment(Voucher, table=True):
         return self.amount + self.tds + self.discount
 
 
+ALLOCATION_DATE_INDEX = "ix_payment_allocations_dates"
+
+
 class PaymentAllocation(ChildRow, table=True):
     """Exactly one of `document_id` and `open_item_id` is set. `number` is that record's."""
 
     __tablename__ = "payment_allocations"
+    __table_args__ = (Index(ALLOCATION_DATE_INDEX, "company_id", "payment_date", "target_date"),)
     parent_field = "payment_id"
+    unaudited_fields = frozenset({"payment_date", "target_date"})
 
     payment_id: UUID = columns.reference_column("payments")
     document_id: UUID | None = columns.reference_column("documents")
     open_item_id: UUID | None = columns.reference_column("open_items")
     number: str = columns.string_column(40)
     amount: Decimal = columns.money_column()
+    # Copies of the two records' immutable dates, for the ageing of a past date.
+    payment_date: datetime.date
+    target_date: datetime.date
 
 
 class SetOff(CompanyRow, table=True):
@@ -58,6 +66,7 @@ class SetOff(CompanyRow, table=True):
     """
 
     __tablename__ = "set_offs"
+    __table_args__ = (Index(None, "company_id", "date"),)
 
     branch_id: UUID = columns.reference_column("branches")
     date: datetime.date

@@ -167,6 +167,8 @@ def add_allocations(
             open_item_id=None if is_document else row.id,
             number=row.number,
             amount=allocation.amount,
+            payment_date=source.row.date,
+            target_date=row.date,
         )
         lines.append(line)
     context.replace_children(PaymentAllocation, source.row.id, lines)

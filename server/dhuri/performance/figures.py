@@ -9,10 +9,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, case, func, select
 
 from dhuri.core.context import ReadContext
+from dhuri.core.index_hints import force_index
 from dhuri.core.money import HUNDRED, round_money
 from dhuri.core.tables import Record
 from dhuri.hr.leave_balances import DAYS_BY_PART
-from dhuri.hr.models import Attendance, Employee
+from dhuri.hr.models import ATTENDANCE_INDEX, Attendance, Employee
 from dhuri.hr.periods import validate_period
 from dhuri.hr.scopes import is_own_record
 from dhuri.hr.summaries import WORKED_DAYS_BY_STATUS
@@ -31,23 +32,33 @@ LEAVE_DAYS = case(
     *((attendance.c.leave_part == part, days) for part, days in DAYS_BY_PART.items()), else_=0
 )
 ATTENDANCE_VALUES: dict[str, ColumnElement[Any]] = {
-    "present_days": WORKED_DAYS,
-    "absent_days": func.greatest(1 - WORKED_DAYS - LEAVE_DAYS, 0),
-    "late_count": case((attendance.c.late_minutes > 0, 1), else_=0),
-    "overtime_minutes": attendance.c.overtime_minutes,
-    "piece_qty": attendance.c.piece_qty,
+    "present_days": func.count() * WORKED_DAYS,
+    "absent_days": func.count() * func.greatest(1 - WORKED_DAYS - LEAVE_DAYS, 0),
+    "late_count": func.count(case((attendance.c.late_minutes > 0, 1))),
+    "overtime_minutes": func.sum(attendance.c.overtime_minutes),
+    "piece_qty": func.sum(attendance.c.piece_qty),
 }
-COUNT_VALUES: dict[str, ColumnElement[Any]] = {
-    "good_qty": counts.c.good_qty,
-    "rejected_qty": counts.c.rejected_qty,
-}
-TIME_LOG_VALUES: dict[str, ColumnElement[Any]] = {"machine_minutes": time_logs.c.minutes}
+ATTENDANCE_SUMS = force_index(
+    select(
+        attendance.c.employee_id, *(value.label(name) for name, value in ATTENDANCE_VALUES.items())
+    ).group_by(*attendance.c["employee_id", "status", "leave_part"]),
+    attendance,
+    ATTENDANCE_INDEX,
+)
+COUNT_SUMS = select(
+    counts.c.user_id,
+    func.sum(counts.c.good_qty).label("good_qty"),
+    func.sum(counts.c.rejected_qty).label("rejected_qty"),
+).group_by(counts.c.user_id)
+TIME_LOG_SUMS = select(
+    time_logs.c.user_id, func.sum(time_logs.c.minutes).label("machine_minutes")
+).group_by(time_logs.c.user_id)
 
-# (table, its join to employees, the values to sum by field of PerformanceFigures)
+# (a table's key column, the equal column of employees, its sums by field of PerformanceFigures)
 SOURCES = (
-    (attendance, attendance.c.employee_id == employees.c.id, ATTENDANCE_VALUES),
-    (counts, counts.c.user_id == employees.c.user_id, COUNT_VALUES),
-    (time_logs, time_logs.c.user_id == employees.c.user_id, TIME_LOG_VALUES),
+    (attendance.c.employee_id, employees.c.id, ATTENDANCE_SUMS),
+    (counts.c.user_id, employees.c.user_id, COUNT_SUMS),
+    (time_logs.c.user_id, employees.c.user_id, TIME_LOG_SUMS),
 )
 
 
@@ -64,17 +75,22 @@ def load_figures(
     context: ReadContext, start: date, end: date, employee_filter: ColumnElement[bool]
 ) -> dict[UUID, PerformanceFigures]:
     """Return figures by employee id. An employee with no entry in the period is absent."""
-    totals: dict[UUID, Record] = defaultdict(dict)
-    for table, join_condition, values in SOURCES:
-        statement = (
-            select(employees.c.id, *(func.sum(value).label(name) for name, value in values.items()))
-            .join_from(table, employees, join_condition)
-            .where(table.c.company_id == context.company.id, table.c.date.between(start, end))
-            .where(employee_filter)
-            .group_by(employees.c.id)
+    totals: dict[UUID, Record] = defaultdict(lambda: defaultdict(int))
+    for key, employee_key, sums in SOURCES:
+        employee_rows = select(employee_key, employees.c.id).where(
+            employees.c.company_id == context.company.id, employee_key.is_not(None), employee_filter
+        )
+        employee_ids = dict(context.session.connection().execute(employee_rows).tuples().all())
+        columns = key.table.c
+        statement = sums.where(
+            columns.company_id == context.company.id,
+            columns.date.between(start, end),
+            key.in_(employee_ids),
         )
         for row in context.fetch_rows(statement):
-            totals[row.pop("id")].update(row)
+            employee_totals = totals[employee_ids[row.pop(key.name)]]
+            for name, value in row.items():
+                employee_totals[name] += value
     return {employee_id: build_figures(values) for employee_id, values in totals.items()}
 
 

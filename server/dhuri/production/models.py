@@ -231,7 +231,7 @@ class OperationTimeLog(ShopFloorEntry, table=True):
     """One run of an operation, written when it ends. `user_id` and `date` are of its start."""
 
     __tablename__ = "operation_time_logs"
-    __table_args__ = (Index(None, "company_id", "date"),)
+    __table_args__ = (Index(None, "company_id", "started_at"), Index(None, "company_id", "date"))
 
     started_at: datetime.datetime = columns.timestamp_column()
     ended_at: datetime.datetime = columns.timestamp_column()
@@ -243,7 +243,7 @@ class OperationCount(ShopFloorEntry, table=True):
     """Pieces counted at an operation. A negative quantity corrects an earlier count."""
 
     __tablename__ = "operation_counts"
-    __table_args__ = (Index(None, "company_id", "date"),)
+    __table_args__ = (Index(None, "company_id", "at"), Index(None, "company_id", "date"))
 
     good_qty: Decimal = columns.quantity_column()
     rejected_qty: Decimal = columns.quantity_column()

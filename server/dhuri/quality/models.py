@@ -29,7 +29,11 @@ class QcTemplate(CompanyRow, table=True):
 
 class QcInspection(CompanyRow, table=True):
     __tablename__ = "qc_inspections"
-    __table_args__ = (Index(None, "ref_id"), Index(None, "company_id", "at"))
+    __table_args__ = (
+        Index(None, "company_id", "ref_type", "at"),
+        Index(None, "ref_id"),
+        Index(None, "company_id", "at"),
+    )
     restricted_fields = dict.fromkeys(["operation_costs"], STOCK_VIEW_COST)
 
     ref_type: InspectionRefType = columns.enum_column(InspectionRefType)

@@ -12,6 +12,7 @@ from sqlalchemy import ColumnElement, Select, case, select
 
 from dhuri.core.caller import Caller
 from dhuri.core.entities import ENTITIES, ENTITIES_BY_MODEL, Entity
+from dhuri.core.index_hints import force_index
 from dhuri.core.records import list_hidden_fields
 from dhuri.core.tables import ChildRow, TenantRow
 from dhuri.custom_fields.models import CustomField
@@ -94,6 +95,16 @@ class Dataset:
             is_parent = parent_table.c.id == table.c[self.model.parent_field]
             return statement.join(parent_table, is_parent)
         return statement
+
+    def force_period_indexes(self, statement: Select[Any]) -> Select[Any]:
+        """Read only the dates that a filter on `period_key` selects."""
+        table = self.entity.table
+        index_names = sorted(
+            str(index.name)
+            for index in table.indexes
+            if {"company_id", self.period_key} <= set(index.columns.keys())
+        )
+        return force_index(statement, table, ", ".join(["PRIMARY", *index_names]))
 
     def build_fields(
         self, caller: Caller, custom_fields: Sequence[CustomField]

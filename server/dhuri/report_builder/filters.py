@@ -11,11 +11,11 @@ from sqlalchemy import ColumnElement, func
 
 from dhuri.core.dates import get_year_start
 from dhuri.core.errors import InvalidInputError
+from dhuri.core.months import get_month_end
 from dhuri.core.reports import ColumnType, Options
 from dhuri.core.schemas import BusinessDate, Reason
 from dhuri.report_builder.field_types import NUMBER_TYPES, ReportField
 from dhuri.report_builder.schemas import FieldFilter, Operator
-from dhuri.reports.periods import get_month_end
 
 DateRanges = dict[str, tuple[date, date]]
 

@@ -41,6 +41,7 @@ class QueryPlan:
     group_field: ReportField | None
     sort_field: ReportField | None
     required_permissions: list[str]
+    has_period_filter: bool
 
     @property
     def summed_fields(self) -> list[ReportField]:
@@ -110,6 +111,9 @@ def build_plan(context: ReadContext, definition: ReportDefinition) -> QueryPlan:
     for index, field_filter in enumerate(definition.filters):
         field = add_criterion(field_filter.field, f"filters.{index}.field")
         source = source.where(build_condition(field, field_filter, date_ranges, f"filters.{index}"))
+    has_period_filter = any(field.key == dataset.period_key for field in criteria)
+    if has_period_filter:
+        source = dataset.force_period_indexes(source)
 
     group_field = add_criterion(definition.group_by, "group_by") if definition.group_by else None
     if group_field and group_field.is_summed:
@@ -120,7 +124,14 @@ def build_plan(context: ReadContext, definition: ReportDefinition) -> QueryPlan:
     visible_columns = [field for field in columns if field.is_visible]
     permission_keys = sorted({field.permission.key for field in criteria if field.permission})
     return QueryPlan(
-        definition, dataset, source, visible_columns, group_field, sort_field, permission_keys
+        definition,
+        dataset,
+        source,
+        visible_columns,
+        group_field,
+        sort_field,
+        permission_keys,
+        has_period_filter,
     )
 
 

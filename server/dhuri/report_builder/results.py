@@ -3,13 +3,16 @@
 from collections.abc import Iterator
 from decimal import Decimal
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, func, literal, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import format_date
+from dhuri.core.identifiers import NIL_ID
 from dhuri.core.limits import MAX_EXPORT_ROW_COUNT
 from dhuri.core.money import format_decimal
+from dhuri.core.months import build_month_start, get_month_end
 from dhuri.core.reports import (
     Column,
     ColumnType,
@@ -26,7 +29,6 @@ from dhuri.report_builder.models import DateGrouping
 from dhuri.report_builder.plans import QueryPlan, build_plan
 from dhuri.report_builder.schemas import Operator, ReportDefinition, ReportResultQuery
 from dhuri.reports.pages import fetch_totalled_page
-from dhuri.reports.periods import build_month_start, get_month_end
 from dhuri.reports.schemas import ReportTable
 from dhuri.reports.tables import build_report_table, decode_offset
 
@@ -74,11 +76,8 @@ def fetch_list_rows(context: ReadContext, plan: QueryPlan, page: PageRange) -> l
     """Page the ids first, so that related names are looked up only for the rows returned."""
     row_id, record_id = plan.dataset.model.__table__.c.id, plan.dataset.entity.table.c.id
     source, order = plan.source, list(iterate_row_order(plan))
-    if row_id is not record_id and page.limit and not (plan.group_field or plan.sort_field):
-        # No index orders a join by both tables, so sort only the lines of the newest parents.
-        newest_ids = source.add_columns(record_id).order_by(record_id.desc())
-        if last_rows := context.fetch_rows(newest_ids.offset(page.offset + page.limit).limit(1)):
-            source = source.where(record_id >= last_rows[0]["id"])
+    if page.limit and not (plan.group_field or plan.sort_field):
+        source = source.where(record_id >= find_id_bound(context, plan, page.offset + page.limit))
     page_ids = (
         source.add_columns(row_id).order_by(*order).offset(page.offset).limit(page.limit).subquery()
     )
@@ -88,6 +87,17 @@ def fetch_list_rows(context: ReadContext, plan: QueryPlan, page: PageRange) -> l
     return context.fetch_rows(
         statement.add_columns(record_id.label("record_id"), *values).order_by(*order)
     )
+
+
+def find_id_bound(context: ReadContext, plan: QueryPlan, row_count: int) -> UUID:
+    """Return a record id that the newest `row_count` rows reach, so that only few are sorted.
+
+    The lowest id of any `row_count` rows is such a bound. These rows are in the order of an index.
+    """
+    columns = plan.dataset.entity.table.c
+    order_column = columns[plan.dataset.period_key if plan.has_period_filter else "id"]
+    rows = plan.source.add_columns(columns.id).order_by(order_column.desc()).limit(row_count)
+    return context.session.scalar(select(func.min(rows.subquery().c.id))) or NIL_ID
 
 
 def fetch_list_totals(context: ReadContext, plan: QueryPlan) -> tuple[int, Record]:

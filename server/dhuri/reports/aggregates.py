@@ -7,11 +7,11 @@ from sqlalchemy import CTE, ColumnElement, Select, func, literal, select, union_
 
 Sums = dict[str, ColumnElement[Any]]
 SumPart = tuple[Select[Any], Sums]
-"""A grouped query that selects only its key, and its aggregates by label."""
+"""A grouped query that selects only its keys, and its aggregates by label."""
 
 
 def add_parts(parts: Sequence[SumPart]) -> CTE:
-    """Select the key and each sum over all `parts`. A sum that a part lacks is zero there."""
+    """Select the keys and each sum over all `parts`. A sum that a part lacks is zero there."""
     labels = list(dict.fromkeys(label for _, sums in parts for label in sums))
     statements = (
         statement.add_columns(*(sums.get(label, literal(0)).label(label) for label in labels))
@@ -19,4 +19,5 @@ def add_parts(parts: Sequence[SumPart]) -> CTE:
     )
     rows = union_all(*statements).subquery().c
     totals = (func.sum(rows[label]).label(label) for label in labels)
-    return select(rows[0], *totals).group_by(rows[0]).cte()
+    keys = rows[: -len(labels)]
+    return select(*keys, *totals).group_by(*keys).cte()

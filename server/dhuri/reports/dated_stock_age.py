@@ -1,69 +1,73 @@
-"""The ages of the stock on a date other than today."""
+"""The ages of the stock on a date, worked back from today's layers through the aged moves."""
 
-import json
-from collections import defaultdict
-from collections.abc import Iterator, Mapping
-from datetime import datetime
-from decimal import Decimal
-from itertools import groupby
+from collections.abc import Mapping
+from datetime import date
+from typing import Any
 
-from sqlalchemy import CTE, case, column, select, text
+from sqlalchemy import CTE, ColumnElement, case, func, select
 
-from dhuri.core.context import ReadContext
-from dhuri.core.reports import ReportParams
-from dhuri.core.tables import Record
-from dhuri.reports.layer_replay import replay_moves
-from dhuri.reports.stock_queries import StockQueries, moves
+from dhuri.core.dates import get_day_start
+from dhuri.core.index_hints import force_index
+from dhuri.core.tenancy import ValuationMethod
+from dhuri.inventory.models import AGED_MOVE_INDEX, AgedStockMove, StockLayer
+from dhuri.reports.aggregates import SumPart, Sums, add_parts
+from dhuri.reports.stock_queries import StockQueries
+
+Cutoffs = Mapping[int, date]
+"""By minimum age in days: the first receipt date that is too recent."""
+
+layers, aged_moves = StockLayer.__table__.c, AgedStockMove.__table__.c
 
 
-def select_replayed_ages(
-    context: ReadContext, params: ReportParams, cutoffs: Mapping[int, datetime]
+def select_dated_ages(
+    queries: StockQueries, end_date: date, cutoffs: Cutoffs, method: ValuationMethod
 ) -> CTE:
-    """Select the columns of `select_current_ages`, as on `params.end_date`."""
-    column_types = {
-        f"{name}_from_{age}": moves[name].type for age in (0, *cutoffs) for name in ("qty", "value")
+    """Select the columns of `select_current_ages`, as on `end_date`."""
+    parts: list[SumPart] = [
+        (statement, {f"{name}_from_0": amount for name, amount in sums.items()})
+        for statement, sums in queries.list_parts(end_date)
+    ]
+    is_old = layers.received_at < get_day_start(max(cutoffs.values()))
+    parts.append((queries.select_item_groups(layers).where(is_old), sum_layers(cutoffs)))
+    parts.append(build_later_moves_part(queries, end_date, cutoffs))
+    return average_values(parts, cutoffs) if method == ValuationMethod.WAVG else add_parts(parts)
+
+
+def sum_layers(cutoffs: Cutoffs) -> Sums:
+    return {
+        f"{name}_from_{age}": func.sum(
+            case((layers.received_at < get_day_start(cutoff), layers[f"{name}_remaining"]), else_=0)
+        )
+        for age, cutoff in cutoffs.items()
+        for name in ("qty", "value")
     }
-    definitions = (f"{key} {sql_type} PATH '$.{key}'" for key, sql_type in column_types.items())
-    statement = text(
-        f"SELECT UNHEX(item_hex) AS item_id, {', '.join(column_types)} "
-        "FROM JSON_TABLE(:item_ages, '$[*]' COLUMNS "
-        f"(item_hex CHAR(32) PATH '$.item_hex', {', '.join(definitions)})) AS item_ages"
-    )
-    item_ages = json.dumps(list(iterate_item_ages(context, params, cutoffs)), default=str)
-    amount_columns = (column(key, sql_type) for key, sql_type in column_types.items())
-    return (
-        statement.bindparams(item_ages=item_ages)
-        .columns(column("item_id", moves.item_id.type), *amount_columns)
-        .cte()
-    )
 
 
-def iterate_item_ages(
-    context: ReadContext, params: ReportParams, cutoffs: Mapping[int, datetime]
-) -> Iterator[Record]:
-    """Every location is replayed, because transferred stock keeps its receipt time."""
-    queries = StockQueries(context, params)
-    stock = queries.select_closing_stock(params.end_date).c
-    stocked_item_ids = select(stock.item_id).where((stock.qty != 0) | (stock.value != 0))
-    is_transfer, is_inflow = moves.counterpart_location_id.is_not(None), moves.qty > 0
-    # Moves of one revision have no stored order: receipts go first, then transfers, then issues.
-    phase = case((is_transfer & is_inflow, 2), (is_transfer, 1), (is_inflow, 0), else_=3)
-    statement = (
-        select(*moves["item_id", "location_id", "holder_id", "counterpart_location_id", "ref_id"])
-        .add_columns(*moves["batch_number", "expiry_date", "qty", "value", "at"])
-        .where(moves.company_id == context.company.id, moves.date <= params.end_date)
-        .where(moves.item_id.in_(stocked_item_ids))
-        .order_by(moves.item_id, moves.revision, phase, moves.id)
-        .execution_options(yield_per=5000)
+def build_later_moves_part(queries: StockQueries, end_date: date, cutoffs: Cutoffs) -> SumPart:
+    statement = queries.select_item_groups(aged_moves).where(
+        aged_moves.date > end_date, aged_moves.received_on < max(cutoffs.values())
     )
-    rows = context.session.connection().execute(statement)
-    for item_id, item_moves in groupby(rows, key=lambda move: move.item_id):
-        amounts: dict[str, Decimal] = defaultdict(Decimal)
-        for (location_id, _), pool in replay_moves(item_moves, context.company.valuation).items():
-            if location_id not in queries.location_ids:
-                continue
-            sums = {age: pool.sum_received_before(cutoff) for age, cutoff in cutoffs.items()}
-            for age, (qty, value) in {0: (pool.qty, pool.value), **sums}.items():
-                amounts[f"qty_from_{age}"] += qty
-                amounts[f"value_from_{age}"] += value
-        yield {"item_hex": item_id.hex, **amounts}
+    sums: Sums = {
+        f"{name}_from_{age}": -func.sum(
+            case((aged_moves.received_on < cutoff, aged_moves[name]), else_=0)
+        )
+        for age, cutoff in cutoffs.items()
+        for name in ("qty", "value")
+    }
+    return force_index(statement, AgedStockMove.__table__, AGED_MOVE_INDEX), sums
+
+
+def average_values(parts: list[SumPart], cutoffs: Cutoffs) -> CTE:
+    """Split the value at each location by quantity, because layers hold no value under WAVG."""
+    location_parts = []
+    for statement, sums in parts:
+        location_id = statement.columns_clause_froms[0].c.location_id
+        location_parts.append((statement.add_columns(location_id).group_by(location_id), sums))
+    stock = add_parts(location_parts).c
+    amounts: dict[str, ColumnElement[Any]] = {}
+    for age in (0, *cutoffs):
+        qty = amounts[f"qty_from_{age}"] = stock[f"qty_from_{age}"]
+        share = func.round(stock.value_from_0 * qty / func.nullif(stock.qty_from_0, 0), 2)
+        amounts[f"value_from_{age}"] = func.coalesce(share, 0) if age else stock.value_from_0
+    item_sums = (func.sum(amount).label(key) for key, amount in amounts.items())
+    return select(stock.item_id, *item_sums).group_by(stock.item_id).cte()

@@ -4,7 +4,9 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Date, func
+from sqlalchemy import ColumnElement
+
+from dhuri.core.months import get_month_end
 
 ONE_DAY = timedelta(days=1)
 MID_MONTH_DAY = 16
@@ -21,14 +23,6 @@ class PeriodPart:
 
     def build_condition(self, column: ColumnElement[Any]) -> ColumnElement[bool]:
         return (column >= self.start) & (column < self.stop)
-
-
-def get_month_end(day: date) -> date:
-    return (day.replace(day=1) + timedelta(days=31)).replace(day=1) - ONE_DAY
-
-
-def build_month_start(day: ColumnElement[Any]) -> ColumnElement[Any]:
-    return func.subdate(day, func.dayofmonth(day) - 1, type_=Date)
 
 
 def split_period(start_date: date, end_date: date, today: date) -> list[PeriodPart]:

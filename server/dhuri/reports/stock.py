@@ -68,7 +68,9 @@ def build_stock_register(context: ReadContext, params: ReportParams) -> ReportRe
         )
     ]
     chart = Chart("bar", "Stock value", ["Value"], points, permission=STOCK_VIEW_COST)
-    return replace(result, headline=build_value_headline("Closing stock", result), chart=chart)
+    headline = build_value_headline("Closing stock", result)
+    headline = replace(headline, previous_value=result.totals["opening_value"])
+    return replace(result, headline=headline, chart=chart)
 
 
 def build_item_ledger(context: ReadContext, params: ReportParams) -> ReportResult:

@@ -1,14 +1,13 @@
 """Inventory aging on any date, and today's slow movers."""
 
-from collections.abc import Mapping
 from dataclasses import replace
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import CTE, ColumnElement, case, func, select
+from sqlalchemy import CTE, ColumnElement, func, select
 
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import get_business_date, get_day_start
+from dhuri.core.dates import get_business_date
 from dhuri.core.reports import (
     AS_OF_FILTER,
     BRANCH_FILTER,
@@ -24,17 +23,18 @@ from dhuri.core.reports import (
     ReportResult,
 )
 from dhuri.core.tenancy import ValuationMethod
+from dhuri.inventory.aged_moves import MIN_AGE_DAYS
 from dhuri.inventory.entities import STOCK_BALANCES, STOCK_LAYERS
 from dhuri.inventory.permissions import STOCK_VIEW
 from dhuri.ledger.permissions import STOCK_VIEW_COST
-from dhuri.reports.dated_stock_age import select_replayed_ages
+from dhuri.reports.dated_stock_age import Cutoffs, select_dated_ages, sum_layers
 from dhuri.reports.item_rows import ITEM_COLUMNS, fetch_item_page
 from dhuri.reports.pages import build_share_chart
 from dhuri.reports.stock import QTY_COLUMN, VALUE_COLUMN, build_value_headline
 from dhuri.reports.stock_queries import LOCATION_FILTER, StockQueries
 
 # Labels by minimum age in days.
-AGE_BUCKETS = {0: "0–30 days", 31: "31–60 days", 61: "61–90 days", 91: "Over 90 days"}
+AGE_BUCKETS = {0: "0–30 days", MIN_AGE_DAYS: "31–60 days", 61: "61–90 days", 91: "Over 90 days"}
 AGE_LIMITS = list(AGE_BUCKETS)[1:]
 AGE_FILTER = Filter("choice", "age", "Age", {str(age): label for age, label in AGE_BUCKETS.items()})
 SLOW_COVER_DAY_COUNT = 180
@@ -50,23 +50,16 @@ balances, layers = STOCK_BALANCES.table.c, STOCK_LAYERS.table.c
 
 
 def select_cumulative_ages(context: ReadContext, params: ReportParams) -> CTE:
-    cutoffs = {age: get_day_start(params.end_date - timedelta(days=age - 1)) for age in AGE_LIMITS}
-    if params.end_date == get_business_date():
-        return select_current_ages(context, params, cutoffs)
-    return select_replayed_ages(context, params, cutoffs)
+    queries, method = StockQueries(context, params), context.company.valuation
+    cutoffs = {age: params.end_date - timedelta(days=age - 1) for age in AGE_LIMITS}
+    if queries.latest_move_date <= params.end_date:
+        return select_current_ages(queries, cutoffs, method)
+    return select_dated_ages(queries, params.end_date, cutoffs, method)
 
 
-def select_current_ages(
-    context: ReadContext, params: ReportParams, cutoffs: Mapping[int, datetime]
-) -> CTE:
+def select_current_ages(queries: StockQueries, cutoffs: Cutoffs, method: ValuationMethod) -> CTE:
     """Select by item `qty_from_N` and `value_from_N`: the stock that is at least N days old."""
-    queries = StockQueries(context, params)
-    layer_sums = []
-    for age, cutoff in cutoffs.items():
-        is_old = layers.received_at < cutoff
-        for name in ("qty", "value"):
-            amount = case((is_old, layers[f"{name}_remaining"]), else_=0)
-            layer_sums.append(func.sum(amount).label(f"{name}_from_{age}"))
+    layer_sums = (amount.label(key) for key, amount in sum_layers(cutoffs).items())
     pools = (
         select(layers.balance_id, *layer_sums)
         .where(*queries.build_conditions(layers))
@@ -81,7 +74,7 @@ def select_current_ages(
     for age in AGE_LIMITS:
         qty = amounts[f"qty_from_{age}"] = pools.c[f"qty_from_{age}"]
         amounts[f"value_from_{age}"] = pools.c[f"value_from_{age}"]
-        if context.company.valuation == ValuationMethod.WAVG:
+        if method == ValuationMethod.WAVG:
             amounts[f"value_from_{age}"] = func.round(balances.value * qty / balances.qty, 2)
     return (
         select(balances.item_id, *(func.sum(amount).label(key) for key, amount in amounts.items()))
@@ -103,6 +96,7 @@ def build_inventory_aging(context: ReadContext, params: ReportParams) -> ReportR
     statement = (
         select(stock.item_id, stock.qty_from_0.label("qty"), stock.value_from_0.label("value"))
         .add_columns(*(func.nullif(amount, 0).label(key) for key, amount in buckets.items()))
+        .where((stock.qty_from_0 != 0) | (stock.value_from_0 != 0))
         .order_by(*((stock[f"qty_from_{age}"] > 0).desc() for age in reversed(AGE_LIMITS)))
     )
     if age_choice := params.choices.get(AGE_FILTER.key):

@@ -1,11 +1,11 @@
 """Stock on any date, worked back from today's balances through the monthly totals."""
 
-from collections.abc import Iterator
+from dataclasses import replace
 from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CTE, ColumnElement, Select, case, func, select
+from sqlalchemy import CTE, ColumnElement, Select, Table, case, func, select
 
 from dhuri.companies.entities import LOCATIONS
 from dhuri.core.context import ReadContext
@@ -13,10 +13,10 @@ from dhuri.core.dates import get_business_date
 from dhuri.core.index_hints import force_index
 from dhuri.core.reports import Filter, Options, ReportParams
 from dhuri.inventory.entities import STOCK_BALANCES, STOCK_MONTH_TOTALS, STOCK_MOVES
-from dhuri.inventory.models import STOCK_TOTAL_INDEX
+from dhuri.inventory.models import STOCK_BALANCE_INDEX, STOCK_MOVE_INDEX, STOCK_TOTAL_INDEX
 from dhuri.inventory.posting import STOCK_ACCOUNTS
 from dhuri.reports.aggregates import SumPart, Sums, add_parts
-from dhuri.reports.periods import ONE_DAY, split_period
+from dhuri.reports.periods import ONE_DAY, PeriodPart, split_period
 
 # Later than every `BusinessDate`.
 MAX_MOVE_DATE = date(2100, 12, 31)
@@ -66,46 +66,64 @@ class StockQueries:
 
     def select_closing_stock(self, end_date: date) -> CTE:
         """Select `item_id`, `qty` and `value` at the end of `end_date`."""
-        return add_parts(list(self.iterate_closing_parts(end_date)))
+        return add_parts(self.list_parts(end_date))
 
     def select_register(self, start_date: date, end_date: date) -> CTE:
         """Select the closing stock, and the period's `in_qty`, `out_qty` and `net_value`."""
-        period_parts = [
-            (statement, {key: sums[key] for key in ("in_qty", "out_qty", "net_value")})
-            for statement, sums in self.iterate_movement_parts(start_date, end_date)
-        ]
-        return add_parts([*self.iterate_closing_parts(end_date), *period_parts])
+        return add_parts(self.list_parts(end_date, start_date))
 
     def select_item_groups(self, columns: Any) -> Select[Any]:
         statement = select(columns.item_id).where(*self.build_conditions(columns))
         return statement.group_by(columns.item_id)
 
-    def iterate_closing_parts(self, end_date: date) -> Iterator[SumPart]:
+    def list_parts(self, end_date: date, start_date: date | None = None) -> list[SumPart]:
+        """Dates that both the closing stock and the period need are read once."""
+        today = get_business_date()
+        sums_by_period: dict[PeriodPart, Sums] = {}
+
+        def add_sums(start: date, end: date, keys: dict[str, str], sign: int) -> None:
+            for period in split_period(start, end, today):
+                amounts = self.build_amounts(period)
+                sums = sums_by_period.setdefault(replace(period, sign=1), {})
+                for label, key in keys.items():
+                    sums[label] = sign * period.sign * func.sum(amounts[key])
+
+        if self.latest_move_date > end_date:
+            later_keys = {"qty": "net_qty", "value": "net_value"}
+            add_sums(end_date + ONE_DAY, MAX_MOVE_DATE, later_keys, sign=-1)
+        if start_date:
+            period_keys = {key: key for key in ("in_qty", "out_qty", "net_value")}
+            add_sums(start_date, end_date, period_keys, sign=1)
+
         current_sums: Sums = {key: func.sum(balances[key]) for key in ("qty", "value")}
-        yield self.select_item_groups(balances), current_sums
-        if self.latest_move_date <= end_date:
-            return
-        for statement, sums in self.iterate_movement_parts(end_date + ONE_DAY, MAX_MOVE_DATE):
-            yield statement, {"qty": -sums["net_qty"], "value": -sums["net_value"]}
+        return [
+            (self.select_from_index(STOCK_BALANCES.table, STOCK_BALANCE_INDEX), current_sums),
+            *((self.select_movements(period), sums) for period, sums in sums_by_period.items()),
+        ]
 
-    def iterate_movement_parts(self, start_date: date, end_date: date) -> Iterator[SumPart]:
-        for part in split_period(start_date, end_date, get_business_date()):
-            columns = month_totals if part.is_whole_months else moves
-            amounts: Sums = {"net_value": columns.value}
-            if part.is_whole_months:
-                amounts |= {"in_qty": columns.in_qty, "out_qty": columns.out_qty}
-                amounts["net_qty"] = columns.in_qty - columns.out_qty
-            else:
-                amounts |= {"in_qty": func.greatest(columns.qty, 0), "net_qty": columns.qty}
-                amounts["out_qty"] = func.greatest(-columns.qty, 0)
-            # A transfer between two of the chosen locations is neither inward nor outward.
-            is_internal = columns.counterpart_location_id.in_(self.location_ids)
-            for key in ("in_qty", "out_qty"):
-                amounts[key] = case((is_internal, 0), else_=amounts[key])
+    def select_from_index(self, table: Table, index_name: str) -> Select[Any]:
+        statement = self.select_item_groups(table.c)
+        return statement if self.item_id else force_index(statement, table, index_name)
 
-            is_in_part = part.build_condition(columns["month" if part.is_whole_months else "date"])
-            sums = {key: part.sign * func.sum(amount) for key, amount in amounts.items()}
-            statement = self.select_item_groups(columns).where(is_in_part)
-            if part.is_whole_months:
-                statement = force_index(statement, STOCK_MONTH_TOTALS.table, STOCK_TOTAL_INDEX)
-            yield statement, sums
+    def select_movements(self, period: PeriodPart) -> Select[Any]:
+        if period.is_whole_months:
+            statement = self.select_from_index(STOCK_MONTH_TOTALS.table, STOCK_TOTAL_INDEX)
+            return statement.where(period.build_condition(month_totals.month))
+        statement = self.select_from_index(STOCK_MOVES.table, STOCK_MOVE_INDEX)
+        return statement.where(period.build_condition(moves.date))
+
+    def build_amounts(self, period: PeriodPart) -> Sums:
+        """Return `in_qty`, `out_qty`, `net_qty` and `net_value` of a move or a monthly total."""
+        columns = month_totals if period.is_whole_months else moves
+        amounts: Sums = {"net_value": columns.value}
+        if period.is_whole_months:
+            amounts |= {"in_qty": columns.in_qty, "out_qty": columns.out_qty}
+            amounts["net_qty"] = columns.in_qty - columns.out_qty
+        else:
+            amounts |= {"in_qty": func.greatest(columns.qty, 0), "net_qty": columns.qty}
+            amounts["out_qty"] = func.greatest(-columns.qty, 0)
+        # A transfer between two of the chosen locations is neither inward nor outward.
+        is_internal = columns.counterpart_location_id.in_(self.location_ids)
+        for key in ("in_qty", "out_qty"):
+            amounts[key] = case((is_internal, 0), else_=amounts[key])
+        return amounts

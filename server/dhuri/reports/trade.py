@@ -12,6 +12,7 @@ from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.index_hints import force_index
 from dhuri.core.money import HUNDRED, ZERO, round_money, sum_decimals
+from dhuri.core.months import get_month_end
 from dhuri.core.permissions import Permission
 from dhuri.core.reports import (
     BRANCH_FILTER,
@@ -40,7 +41,7 @@ from dhuri.parties.entities import PARTIES
 from dhuri.pricing.models import TradeSide
 from dhuri.reports.item_rows import ITEM_COLUMNS, build_percentage, fetch_item_page
 from dhuri.reports.pages import build_share_chart, fetch_totalled_page
-from dhuri.reports.periods import ONE_DAY, get_month_end
+from dhuri.reports.periods import ONE_DAY
 from dhuri.reports.trade_queries import TradeQueries, entries
 
 documents, parties = DOCUMENTS.table.c, PARTIES.table.c

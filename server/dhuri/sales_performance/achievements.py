@@ -2,13 +2,15 @@
 
 from datetime import date
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, func, select, true
+from sqlalchemy import ColumnElement, Select, and_, case, func, select, true
 
 from dhuri.core.context import ReadContext
+from dhuri.core.index_hints import force_index
 from dhuri.crm.permissions import TARGET_MANAGE
-from dhuri.documents.models import Document
+from dhuri.documents.models import DOCUMENT_TAX_INDEX, Document
 from dhuri.documents.sales_totals import AMOUNT_SIGNS
 from dhuri.documents.statuses import ISSUED_STATUSES
 from dhuri.sales_performance.schemas import Achievement, AchievementPage, AchievementQuery
@@ -37,15 +39,17 @@ def build_sales_filter(
     )
 
 
+def select_sales(sales_filter: ColumnElement[bool], *columns: ColumnElement[Any]) -> Select[Any]:
+    return force_index(select(*columns).where(sales_filter), Document.__table__, DOCUMENT_TAX_INDEX)
+
+
 def sum_sales_by_user(
     context: ReadContext, sales_filter: ColumnElement[bool]
 ) -> dict[UUID | None, Decimal]:
     """The key None holds the sales that name no salesperson."""
-    statement = (
-        select(DOCUMENT.salesperson_id, func.sum(SIGNED_SUBTOTAL).label("amount"))
-        .where(sales_filter)
-        .group_by(DOCUMENT.salesperson_id)
-    )
+    statement = select_sales(
+        sales_filter, DOCUMENT.salesperson_id, func.sum(SIGNED_SUBTOTAL).label("amount")
+    ).group_by(DOCUMENT.salesperson_id)
     return {row["salesperson_id"]: row["amount"] for row in context.fetch_rows(statement)}
 
 

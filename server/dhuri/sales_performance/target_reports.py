@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, func
 from sqlmodel import col
 
 from dhuri.companies.models import Branch
@@ -35,6 +35,7 @@ from dhuri.sales_performance.achievements import (
     DOCUMENT,
     SIGNED_SUBTOTAL,
     build_sales_filter,
+    select_sales,
     sum_sales_by_user,
 )
 from dhuri.sales_performance.calculations import calculate_percent, prorate_target
@@ -125,7 +126,11 @@ def build_target_achievement(context: ReadContext, params: ReportParams) -> Repo
         ChartPoint(row["salesperson"], [row["achieved"], row.get("target", ZERO)], row.get("link"))
         for row in rows[:CHART_USER_COUNT]
     ]
-    headline = Headline(scope.headline_label, totals["achieved"])
+    previous_filter = resolve_sales_scope(context, params.build_previous_period()).sales_filter
+    previous_sales = context.session.scalar(
+        select_sales(previous_filter, func.sum(SIGNED_SUBTOTAL))
+    )
+    headline = Headline(scope.headline_label, totals["achieved"], previous_value=previous_sales)
     return ReportResult(rows, totals, headline, scope.build_chart("Highest sales", points))
 
 
@@ -134,10 +139,9 @@ def build_salesperson_sales(context: ReadContext, params: ReportParams) -> Repor
     sales_filter = scope.sales_filter
     if user_id := get_chosen_user_id(params):
         sales_filter &= DOCUMENT.salesperson_id == user_id
-    statement = (
-        select(*DOCUMENT["id", "party_name", "number", "date"], SIGNED_SUBTOTAL.label("amount"))
-        .where(sales_filter)
-        .order_by(DOCUMENT.date.desc(), DOCUMENT.id.desc())
+    columns = (*DOCUMENT["id", "party_name", "number", "date"], SIGNED_SUBTOTAL.label("amount"))
+    statement = select_sales(sales_filter, *columns).order_by(
+        DOCUMENT.date.desc(), DOCUMENT.id.desc()
     )
     rows, row_count = fetch_report_page(context, params, statement)
     points = list_month_points(context, params, scope, sales_filter)
@@ -155,11 +159,9 @@ def list_month_points(
     context: ReadContext, params: ReportParams, scope: SalesScope, sales_filter: ColumnElement[bool]
 ) -> list[ChartPoint]:
     month_column = func.left(DOCUMENT.date, len("YYYY-MM")).label("month")
-    statement = (
-        select(month_column, func.sum(SIGNED_SUBTOTAL).label("amount"))
-        .where(sales_filter)
-        .group_by("month")
-    )
+    statement = select_sales(
+        sales_filter, month_column, func.sum(SIGNED_SUBTOTAL).label("amount")
+    ).group_by("month")
     sales = {row["month"]: row["amount"] for row in context.fetch_rows(statement)}
     targets: dict[str, Decimal] = defaultdict(Decimal)
     for target, amount in list_prorated_targets(context, params, scope):

@@ -72,7 +72,7 @@ PAYABLES = PartySide(
 
 
 def select_unsettled_rows(side: PartySide, context: ReadContext, params: ReportParams) -> Subquery:
-    """Today reads only the open records. Any other date reads the account's history."""
+    """Today reads only the open records. Any other date also undoes later changes."""
     if params.end_date != get_business_date():
         return DatedAmountQueries(context, params, side.account).select_outstanding_rows()
     rows = select_outstanding_rows(context, [side.account])

@@ -1,6 +1,7 @@
 """The cash flow statement, by the indirect method."""
 
 from collections import defaultdict
+from dataclasses import replace
 from decimal import Decimal
 
 from sqlmodel import col, select
@@ -63,7 +64,10 @@ def build_cash_flow(context: ReadContext, params: ReportParams) -> ReportResult:
             rows.extend(nonzero_rows)
             rows.append(build_subtotal_row(f"Net cash from {activity}", amount=totals[activity]))
     rows.append(build_subtotal_row("Closing cash and bank", amount=closing))
-    return ReportResult(rows, totals, Headline("Net cash flow", net_change), build_chart(books))
+    previous_flows = fetch_flows(replace(books, params=params.build_previous_period()))
+    previous_change = books.sum_groups(previous_flows, MONEY_GROUPS)
+    headline = Headline("Net cash flow", net_change, previous_value=previous_change)
+    return ReportResult(rows, totals, headline, build_chart(books))
 
 
 def fetch_flows(books: Books) -> Balances:

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, Select, exists, func, select
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
+from dhuri.core.index_hints import force_index
 from dhuri.core.money import ZERO, round_money
 from dhuri.core.reports import RecordLink
 from dhuri.core.tables import Record
@@ -15,7 +16,7 @@ from dhuri.ledger.accounts import get_account
 from dhuri.ledger.balances import AmountModel, build_amount_filters, choose_amount_model
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.entities import LEDGER_ENTRIES
-from dhuri.ledger.models import LedgerEntry
+from dhuri.ledger.models import ACCOUNT_ENTRY_INDEX, LedgerEntry
 from dhuri.ledger.permissions import LEDGER_VIEW, STOCK_VIEW_COST
 from dhuri.ledger.restrictions import PERMISSIONS_BY_ACCOUNT
 from dhuri.ledger.vouchers import NARRATION_SEPARATOR
@@ -32,11 +33,12 @@ def select_account_rows(
 ) -> Select[Any]:
     if permission := PERMISSIONS_BY_ACCOUNT.get(code):
         context.caller.require_permission(permission)
-    return (
+    statement = (
         select(*POSTING_COLUMNS, entries.party_id, (entries.debit - entries.credit).label("amount"))
         .where(entries.account == code, LEDGER_ENTRIES.build_view_filter(context.caller))
         .order_by(*build_sort_keys("id", is_descending))
     )
+    return force_index(statement, LEDGER_ENTRIES.table, ACCOUNT_ENTRY_INDEX)
 
 
 def select_party_rows(

@@ -113,7 +113,12 @@ def build_result(rows: Sequence[Record], report: str) -> ReportResult:
 
 def build_tds_register(context: ReadContext, params: ReportParams) -> ReportResult:
     groups: dict[tuple[Any, ...], list[Record]] = defaultdict(list)
-    for row in keep_party_rows(context.fetch_rows(select_deductions(context, params)), params):
+    statement = select_deductions(context, params)
+    if params.party_id:
+        statement = statement.where(deductions.party_id == params.party_id)
+    columns = statement.selected_columns
+    shown_columns = columns["date", "party_id", "name", "pan", "section", "taxed", "tds"]
+    for row in context.fetch_rows(statement.with_only_columns(*shown_columns)):
         groups[get_quarter_start(row["date"]), row["section"], row["name"], row["party_id"]].append(
             row
         )

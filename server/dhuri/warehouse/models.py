@@ -2,6 +2,8 @@ import datetime
 from decimal import Decimal
 from uuid import UUID
 
+from sqlalchemy import Index
+
 from dhuri.core import columns
 from dhuri.core.tables import CompanyRow
 from dhuri.ledger.permissions import STOCK_VIEW_COST
@@ -11,6 +13,7 @@ class LocationCount(CompanyRow, table=True):
     """Its lines are the `stock_counts` rows with this `location_count_id`."""
 
     __tablename__ = "location_counts"
+    __table_args__ = (Index(None, "company_id", "counted_at"),)
     restricted_fields = dict.fromkeys(["shortage_value", "surplus_value"], STOCK_VIEW_COST)
     is_immutable = True
 

@@ -119,3 +119,29 @@ def test_aging_equals_the_valuation_when_a_sale_is_dated_before_its_receipt(owne
     for name in ("inventory-aging", "stock-valuation"):
         table = owner.get_json(f"/reports/{name}", to=get_past_date(10))
         assert read_cells(table, "qty", "value") == [("-2.000", "-20.00")]
+
+
+def test_aging_on_a_past_date_follows_the_layer_that_a_backdated_sale_consumed(owner):
+    item = create_item(owner)
+    move_stock_earlier(owner, item, 1, 200, unit_cost=10)
+    move_stock_earlier(owner, item, 1, 60, unit_cost=20)
+    move_stock(owner, item, -1)
+    lines = [build_line(item, 1)]
+    submit_document(owner, "INVOICE", create_party(owner), lines, date=get_past_date(20))
+
+    table = owner.get_json("/reports/inventory-aging", to=get_past_date(10))
+
+    assert read_cells(table, "qty_31", "qty_91", "value", "value_91") == [
+        (None, "1.000", "10.00", "10.00")
+    ]
+
+
+def test_aging_today_keeps_the_stock_of_a_postdated_sale(owner):
+    item = create_item(owner)
+    move_stock_earlier(owner, item, 3, 200, unit_cost=10)
+    lines = [build_line(item, 1)]
+    submit_document(owner, "INVOICE", create_party(owner), lines, date=get_past_date(-1))
+
+    for name in ("inventory-aging", "stock-valuation"):
+        table = owner.get_json(f"/reports/{name}")
+        assert read_cells(table, "qty", "value") == [("3.000", "30.00")]

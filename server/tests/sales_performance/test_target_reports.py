@@ -131,3 +131,12 @@ def test_headline_tells_a_branch_user_that_targets_cover_every_branch(owner, sal
 
     assert report["totals"]["target"] == "10000.00"
     assert report["headline"]["label"] == "Sales before GST in your branches (targets cover all)"
+
+
+def test_achievement_is_compared_with_the_previous_period(owner):
+    submit_invoice(owner, 100, date="2026-05-31")
+    submit_invoice(owner, 300)
+
+    headline = owner.get_json("/reports/target-achievement", **JUNE)["headline"]
+
+    assert read_fields(headline, "value", "previous_value") == ("300.00", "100.00")

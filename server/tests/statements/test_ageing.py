@@ -1,8 +1,12 @@
 from datetime import timedelta
+from importlib import import_module
+from uuid import UUID
 
 import pytest
+from sqlalchemy import text, update
 
 from dhuri.core.dates import get_business_date
+from dhuri.payments.models import PaymentAllocation
 from tests.support.clients import add_user
 from tests.support.documents import build_source_line, convert_document, create_supplier
 from tests.support.factories import create_branch, create_party
@@ -190,3 +194,33 @@ def test_past_ageing_of_a_branch_follows_a_payment_from_another_branch(owner):
     assert main_totals == {"days_1_30": 600, "total": 600}
     assert get_ledger_balance(owner, "receivable", **filters) == 600
     assert depot_totals == {"unallocated": -100, "total": -100}
+
+
+def test_reversed_journal_keeps_its_due_dates_until_its_reversal(owner):
+    debit = {"account": "receivable", "party_id": create_party(owner)["id"]}
+    lines = [
+        debit | {"debit": 100, "due_date": "2026-06-20"},
+        debit | {"debit": 200, "due_date": "2026-07-20"},
+        {"account": "sales", "credit": 300},
+    ]
+    journal = owner.post_json("/journals", {"date": "2026-06-20", "lines": lines})
+    request_reversal(owner, "/journals", journal, date="2026-07-01").raise_for_status()
+
+    totals = get_nonzero_totals(owner, "receivables-ageing", to="2026-06-30")
+
+    assert totals == {"not_due": 200, "days_1_30": 100, "total": 300}
+    assert get_nonzero_totals(owner, "receivables-ageing", to="2026-07-01") == {}
+
+
+def test_backfill_restores_the_dates_of_an_allocation(owner):
+    migration = import_module("dhuri.migrations.versions.0035_add_allocation_dates")
+    party = create_party(owner)
+    invoice = issue_june_document(owner, party, 100)
+    payment = create_payment(owner, party, 100, build_allocation(invoice, 100), date="2026-08-01")
+    statement = update(PaymentAllocation).filter_by(payment_id=UUID(payment["id"]))
+
+    with owner.engine.begin() as connection:
+        connection.execute(statement.values(payment_date="2000-01-01", target_date="2000-01-01"))
+        connection.execute(text(migration.BACKFILL))
+
+    assert get_nonzero_totals(owner, "receivables-ageing", to="2026-06-15")["not_due"] == 100

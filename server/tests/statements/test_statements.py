@@ -97,3 +97,12 @@ def test_every_report_runs_on_empty_books(owner):
     ]
 
     assert {response.status_code for response in responses} == {200}
+
+
+def test_cash_flow_is_compared_with_the_previous_period(owner):
+    create_expense(owner, 100, date="2026-05-31")
+    create_expense(owner, 300, date="2026-06-01")
+
+    report = owner.get_json("/reports/cash-flow", **{"from": "2026-06-01", "to": "2026-06-30"})
+
+    assert read_fields(report["headline"], "value", "previous_value") == ("-300.00", "-100.00")
