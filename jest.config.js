@@ -7,5 +7,6 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|@reduxjs|@kayahr|immer|react-redux|react-error-boundary|uuid|d3-))',
   ],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/failOnConsoleOutput.js'],
   testTimeout: 60000,
 };

@@ -38,3 +38,8 @@ textarea {
 [aria-hidden='true'][style*='z-index: -1'] {
   visibility: hidden;
 }
+/* See fontScale.js. */
+[style*='--font-scale'] {
+  font-size: calc(var(--font-size) * var(--font-scale)) !important;
+  line-height: calc(var(--line-height) * var(--font-scale)) !important;
+}

@@ -66,6 +66,7 @@ const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
     <ScrollView
       ref={stripRef}
       horizontal
+      onLayout={scrollToSelection}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
@@ -86,7 +87,7 @@ const styles = StyleSheet.create({
     paddingTop: 10,
   },
   group: {columnGap: spacing.sm, flexDirection: 'row'},
-  wrapping: {flexWrap: 'wrap', marginVertical: -spacing.xs},
+  wrapping: {columnGap: 6, flexWrap: 'wrap', marginVertical: -spacing.xs},
   target: {justifyContent: 'center', minHeight: sizes.touchTarget},
   chip: {
     alignItems: 'center',
@@ -95,7 +96,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 1,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: 13,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
   selected: {backgroundColor: colors.primary, borderColor: colors.primary},

@@ -2,11 +2,20 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../theme';
 import Text from './Text';
 
+// A value up to this long, such as an amount, stays on one line and makes the label wrap.
+const MAX_UNBROKEN_LENGTH = 22;
+
 /** A label and its value inside a Card. It renders nothing for an empty `value`. */
-const DetailLine = ({label, value, valueColor, isTotal}) =>
-  value ? (
+const DetailLine = ({label, value, valueColor, isTotal}) => {
+  if (!value) {
+    return null;
+  }
+  const isProse = value.length > MAX_UNBROKEN_LENGTH;
+  return (
     <View style={styles.line}>
-      <Text variant={isTotal ? 'strong' : 'caption'} style={styles.label}>
+      <Text
+        variant={isTotal ? 'strong' : 'caption'}
+        style={isProse ? styles.proseLabel : styles.label}>
         {label}
       </Text>
       <Text
@@ -14,16 +23,19 @@ const DetailLine = ({label, value, valueColor, isTotal}) =>
         color={valueColor}
         align="right"
         selectable
-        style={styles.value}>
+        style={isProse ? styles.proseValue : styles.value}>
         {value}
       </Text>
     </View>
-  ) : null;
+  );
+};
 
 const styles = StyleSheet.create({
-  line: {alignItems: 'baseline', flexDirection: 'row', gap: spacing.lg},
-  label: {maxWidth: '55%'},
-  value: {flex: 1},
+  line: {alignItems: 'baseline', columnGap: spacing.lg, flexDirection: 'row', flexWrap: 'wrap'},
+  label: {flexBasis: '38%', flexGrow: 1},
+  value: {marginLeft: 'auto', maxWidth: '100%'},
+  proseLabel: {maxWidth: '42%'},
+  proseValue: {flexBasis: '50%', flexGrow: 1},
 });
 
 export default DetailLine;

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useBreakpoint} from '../hooks/useBreakpoint';
 import {colors, sizes, spacing} from '../theme';
 import Icon from './Icon';
 import IconBox from './IconBox';
@@ -8,7 +9,8 @@ import Touchable from './Touchable';
 
 /**
  * A name and a line of context, with the key figure or status at the right. `badge` is the props
- * of a StatusBadge, and takes the place of `valueDetail`.
+ * of a StatusBadge, and takes the place of `valueDetail`. Figures that would leave the name too
+ * little width wrap below it.
  */
 const ListRow = ({
   title,
@@ -23,35 +25,39 @@ const ListRow = ({
   isSelected,
   onPress,
 }) => {
+  const {isLargeText} = useBreakpoint();
   const hasFigures = Boolean(value || valueDetail || badge);
+  const hasIcon = Boolean(icon) && !(isLargeText && hasFigures);
   return (
     <Touchable onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
-      {icon && <IconBox name={icon} tone={iconTone} />}
-      <View style={styles.text}>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" numberOfLines={2}>
-            {subtitle}
+      {hasIcon && <IconBox name={icon} tone={iconTone} />}
+      <View style={styles.content}>
+        <View style={[styles.text, isLargeText && styles.largeText]}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
-      </View>
-      {hasFigures && (
-        <View style={styles.figures}>
-          {value ? (
-            <Text variant="strong" color={valueColor} align="right" isAmount>
-              {value}
-            </Text>
-          ) : null}
-          {badge && <StatusBadge {...badge} />}
-          {valueDetail && !badge ? (
-            <Text variant="caption" align="right" isAmount>
-              {valueDetail}
+          {subtitle ? (
+            <Text variant="caption" numberOfLines={3}>
+              {subtitle}
             </Text>
           ) : null}
         </View>
-      )}
+        {hasFigures && (
+          <View style={styles.figures}>
+            {value ? (
+              <Text variant="strong" color={valueColor} align="right" isAmount>
+                {value}
+              </Text>
+            ) : null}
+            {badge && <StatusBadge {...badge} />}
+            {valueDetail && !badge ? (
+              <Text variant="caption" align="right" isAmount>
+                {valueDetail}
+              </Text>
+            ) : null}
+          </View>
+        )}
+      </View>
       {accessory}
       {onPress && !hasFigures && !accessory && <Icon name="chevron-right" />}
     </Touchable>
@@ -68,8 +74,17 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   selected: {backgroundColor: colors.divider},
-  text: {flex: 1},
-  figures: {alignItems: 'flex-end', gap: 2, maxWidth: '55%'},
+  content: {
+    alignItems: 'center',
+    columnGap: spacing.md,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
+  text: {flexBasis: 104, flexGrow: 1, flexShrink: 1},
+  largeText: {flexBasis: 136},
+  figures: {alignItems: 'flex-end', gap: 2, maxWidth: '100%'},
 });
 
 export default ListRow;

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import {useBreakpoint} from '../hooks/useBreakpoint';
 import {radii, spacing, surfaces} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -8,7 +9,8 @@ import Touchable from './Touchable';
 /** Icon tiles for menu `entries` of `{label, icon, screen, params}`. */
 const MenuTiles = ({entries, columnCount = 3, isCompact, onOpen}) => {
   const navigation = useNavigation();
-  const width = `${100 / Math.min(columnCount, entries.length)}%`;
+  const maxColumnCount = useBreakpoint().isLargeText ? Math.ceil(columnCount / 2) : columnCount;
+  const width = `${100 / Math.min(maxColumnCount, entries.length)}%`;
 
   const handleOpen = (screen, params) => {
     onOpen?.();

@@ -11,7 +11,7 @@ const MetricCard = ({label, value, detail, icon, tone, onPress}) => {
   const {isTablet} = useBreakpoint();
   return (
     <Touchable onPress={onPress} style={[styles.card, isTablet && styles.tabletCard]}>
-      <Stack isRow gap="xs">
+      <Stack isRow gap="xs" style={styles.heading}>
         <Text variant="caption" style={styles.label}>
           {label}
         </Text>
@@ -33,6 +33,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   tabletCard: {flexBasis: '21%'},
+  // Keeps the figures of a row level when one label wraps.
+  heading: {flexGrow: 1},
   label: {flex: 1},
 });
 

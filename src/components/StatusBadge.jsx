@@ -11,9 +11,11 @@ const StatusBadge = ({label, tone = 'neutral', icon}) => {
   return (
     <View style={[styles.badge, {backgroundColor}]}>
       {icon && <Icon name={icon} size={15} color={color} />}
-      <Text variant="badge" numberOfLines={1} style={{color}}>
-        {label}
-      </Text>
+      {label ? (
+        <Text variant="badge" numberOfLines={1} style={{color}}>
+          {label}
+        </Text>
+      ) : null}
     </View>
   );
 };

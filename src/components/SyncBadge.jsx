@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useBreakpoint} from '../hooks/useBreakpoint';
 import {selectFailedOps, selectPendingOps} from '../redux/selectors/queue';
 import {selectSyncStatus} from '../redux/selectors/session';
 import {SyncStatus} from '../services/sync/syncStatus';
@@ -42,13 +43,15 @@ const SyncBadge = () => {
   const pendingCount = useSelector(state => selectPendingOps(state).length);
   const failedCount = useSelector(state => selectFailedOps(state).length);
   const badge = describeSyncState(status, pendingCount, failedCount);
+  // With large text, the words would leave the screen's title too little width.
+  const visibleLabel = useBreakpoint().isLargeText ? failedCount || pendingCount : badge.label;
 
   return (
     <Touchable
       aria-label={`Sync status: ${badge.label}`}
       onPress={() => navigation.navigate('SyncQueue')}
       style={styles.target}>
-      <StatusBadge {...badge} />
+      <StatusBadge {...badge} label={visibleLabel} />
     </Touchable>
   );
 };

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
+import FittedText from '../components/FittedText';
 import Icon from '../components/Icon';
-import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import {useBreakpoint} from '../hooks/useBreakpoint';
 import {colors, radii, spacing} from '../theme';
@@ -29,13 +29,9 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
                 color={isSelected ? colors.onDark : colors.secondaryText}
               />
             </View>
-            <Text
-              variant="badge"
-              color={isSelected ? 'text' : 'secondaryText'}
-              numberOfLines={1}
-              adjustsFontSizeToFit>
+            <FittedText variant="badge" color={isSelected ? 'text' : 'secondaryText'}>
               {route.name}
-            </Text>
+            </FittedText>
           </Touchable>
         );
       })}

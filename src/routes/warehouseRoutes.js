@@ -15,6 +15,7 @@ import {
   ReceiveListSection,
 } from '../screens/main/warehouse/orders/OrderListSection';
 import OrderScanScreen from '../screens/main/warehouse/orders/OrderScanScreen';
+import {SCAN_JOBS} from '../screens/main/warehouse/orders/scanJobs';
 import {isScannableOrder} from '../utils/orderScanning';
 import {isStore} from '../utils/stock';
 
@@ -119,13 +120,13 @@ export default {
     documentActions: [
       {
         ...ORDER_SCAN_ACTION,
-        label: 'Scan to receive',
+        label: SCAN_JOBS.PO.actionLabel,
         isAvailable: document => isScannableOrder(document, 'PO'),
         permissions: RECEIVE_GOODS,
       },
       {
         ...ORDER_SCAN_ACTION,
-        label: 'Scan to pick',
+        label: SCAN_JOBS.SO.actionLabel,
         isAvailable: document => isScannableOrder(document, 'SO'),
         permissions: PICK_GOODS,
       },

@@ -6,7 +6,7 @@ export const colors = {
   placeholder: '#6B7280',
   onDark: '#FFFFFF',
   onDarkSecondary: '#D5D7DE',
-  onDarkPositive: '#6EE7B7',
+  onDarkPositive: '#7EEBC0',
   onDarkNegative: '#FECACA',
   onDarkSurface: 'rgba(255, 255, 255, 0.14)',
   page: '#F3F4F6',

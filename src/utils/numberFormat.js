@@ -46,8 +46,9 @@ export const formatCompactMoney = amount => {
     : `${formatWithSign(decimal.div(CRORE).round(1), '₹')} Cr`;
 };
 
-/** ("1450.000", "NOS") becomes "1,450 pcs". */
-export const formatQuantity = (qty, uom) => `${formatNumber(qty)} ${UNITS[uom].symbol}`;
+/** ("1450.000", "NOS") becomes "1,450 pcs", and (1, "NOS") becomes "1 pc". */
+export const formatQuantity = (qty, uom) =>
+  `${formatNumber(qty)} ${UNITS[uom].symbol}`.replace(/^(−?1) pcs$/, '$1 pc');
 
 /** (1, "item") becomes "1 item", and (2, "party", "parties") becomes "2 parties". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>

@@ -36,6 +36,14 @@ test('a quantity drops trailing zeros and shows its unit', () => {
   expect(formatQuantity('1184.500', 'KGS')).toBe('1,184.5 kg');
 });
 
+test.each([
+  ['1.000', '1 pc'],
+  ['-1', '−1 pc'],
+  ['21', '21 pcs'],
+])('%s pieces are written as %s', (qty, expected) => {
+  expect(formatQuantity(qty, 'NOS')).toBe(expected);
+});
+
 test('a count of one is singular', () => {
   expect([formatCount(1, 'item'), formatCount(2, 'item')]).toEqual(['1 item', '2 items']);
 });

@@ -51,7 +51,7 @@ const ChosenValueFrame = ({
       <Text
         variant={text ? 'strong' : 'body'}
         color={text ? 'text' : 'placeholder'}
-        numberOfLines={1}>
+        numberOfLines={2}>
         {text || placeholder}
       </Text>
     </FieldFrame>

@@ -8,7 +8,7 @@ const FieldFrame = ({label, error, hint, isFocused, accessory, overlay, children
   <View>
     <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
       <View style={styles.content} aria-hidden={Boolean(overlay)}>
-        <Text variant="caption" numberOfLines={1} aria-hidden>
+        <Text variant="caption" aria-hidden>
           {label}
         </Text>
         {children}

@@ -32,7 +32,7 @@ const describeMove = (move, counterpart, uom) => {
 };
 
 /** With `showsItem`, the item's name is the title, for a list that mixes items. */
-const StockMoveRow = ({move, showsItem}) => {
+const StockMoveRow = ({move, showsItem, ...rowProps}) => {
   const getOpener = useRecordOpener();
   const item = useSelector(state => selectItem(state, move.item_id));
   const location = useSelector(state => selectLocation(state, move.location_id));
@@ -60,6 +60,7 @@ const StockMoveRow = ({move, showsItem}) => {
         getOpener(move.ref_type, move.ref_id) ??
         (showsItem ? getOpener('item', item.id) : undefined)
       }
+      {...rowProps}
     />
   );
 };

@@ -1,6 +1,7 @@
 import {toDecimal} from '../../utils/decimal';
 import {formatCompactValue, formatValue} from '../../utils/reportValues';
 import FigureRow from '../FigureRow';
+import FittedText from '../FittedText';
 import Stack from '../Stack';
 import Text from '../Text';
 
@@ -34,9 +35,9 @@ const ReportHeadline = ({table: {headline, columns, totals}, periodText}) => {
         {caption.charAt(0).toUpperCase() + caption.slice(1)}
       </Text>
       {headline ? (
-        <Text variant="display" color="onDark" numberOfLines={1} adjustsFontSizeToFit>
+        <FittedText variant="display" color="onDark">
           {formatValue(headline.value, headline.type)}
-        </Text>
+        </FittedText>
       ) : (
         <FigureRow isOnDark figures={totalFigures} />
       )}

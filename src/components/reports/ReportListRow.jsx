@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useBreakpoint} from '../../hooks/useBreakpoint';
 import {spacing} from '../../theme';
 import {
   findTitleColumn,
@@ -12,6 +13,7 @@ import Text from '../Text';
 
 /** A row's cells on a narrow screen: its name and key figure, then the other cells below. */
 const ReportListRow = ({columns, row}) => {
+  const {isLargeText} = useBreakpoint();
   const formatCell = column => formatValue(row[column.key], column.type);
   const titleColumn = findTitleColumn(columns);
   const filledColumns = columns.filter(
@@ -29,12 +31,12 @@ const ReportListRow = ({columns, row}) => {
   return (
     <Stack isFlexible gap="xs">
       <View style={styles.summary}>
-        <Stack isFlexible gap="none">
+        <View style={[styles.name, isLargeText && styles.largeName]}>
           <Text variant={row.style || filledColumns.length > 0 ? 'strong' : 'body'}>
             {formatCell(titleColumn)}
           </Text>
           {details ? <Text variant="caption">{details}</Text> : null}
-        </Stack>
+        </View>
         {keyColumn ? (
           <View style={styles.keyFigure}>
             <Text variant="strong" isAmount>
@@ -60,8 +62,16 @@ const ReportListRow = ({columns, row}) => {
 };
 
 const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', gap: spacing.md},
-  keyFigure: {alignItems: 'flex-end', maxWidth: '60%'},
+  summary: {
+    columnGap: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
+  // Wide enough for a GSTIN.
+  name: {flexBasis: 136, flexGrow: 1},
+  largeName: {flexBasis: 176},
+  keyFigure: {alignItems: 'flex-end', maxWidth: '100%'},
   figures: {columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap'},
 });
 

@@ -8,7 +8,7 @@ import Icon from '../Icon';
 import RecordList from '../RecordList';
 import ChartCard from '../charts/ChartCard';
 import ReportRow from './ReportRow';
-import {calculateTableWidth} from './ReportTableRow';
+import {addColumnWidths} from './columnWidths';
 
 const CHEVRON_WIDTH = 22;
 const TABLE_MARGINS = 4 * spacing.lg + CHEVRON_WIDTH;
@@ -24,18 +24,21 @@ const NO_ROWS = {
  * `getOpener(rowOrPoint)` returns its drill-down, if any. `onLoadMore` adds a button for more rows.
  */
 const ReportTable = ({table, getOpener, onLoadMore}) => {
-  const {columns, rows, chart} = table;
-  const {width} = useWindowDimensions();
+  const {rows, chart} = table;
+  const {width, fontScale} = useWindowDimensions();
   const {isTablet} = useBreakpoint();
-  const hasColumns = isTablet && calculateTableWidth(columns) + TABLE_MARGINS <= width;
   const hasLinks = rows.some(row => getOpener?.(row));
   const totalLabel = onLoadMore && `Total of ${formatCount(table.row_count, 'row')}`;
+  const totalRows = buildTotalRows(table, totalLabel);
+  const columns = addColumnWidths(table.columns, [...rows, ...totalRows]);
+  const tableWidth = columns.reduce((total, column) => total + column.width + spacing.sm, 0);
+  const hasColumns = isTablet && tableWidth * fontScale + TABLE_MARGINS <= width;
 
   const entries = [
     ...(hasColumns ? [{id: 'labels'}] : []),
     ...rows.map((row, index) => ({id: String(index), row})),
     ...(onLoadMore ? [{id: 'more'}] : []),
-    ...buildTotalRows(table, totalLabel).map(row => ({id: 'total', row})),
+    ...totalRows.map(row => ({id: 'total', row})),
   ];
 
   const renderEntry = ({id, row}) => {

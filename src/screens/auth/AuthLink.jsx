@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
@@ -6,26 +6,31 @@ import {colors, sizes, spacing} from '../../theme';
 
 /** A text link below the card, with an optional `prompt` before its `label`. */
 const AuthLink = ({prompt, label, icon, onPress}) => (
-  <Touchable aria-label={label} onPress={onPress} style={styles.link}>
+  <View style={styles.line}>
     {icon && <Icon name={icon} color={colors.secondaryText} />}
-    <Text color="secondaryText" align="center" style={styles.text}>
-      {prompt ? `${prompt} ` : ''}
-      <Text variant="strong" color="secondaryText">
+    {prompt ? (
+      <Text color="secondaryText" align="center" style={styles.prompt}>
+        {prompt}
+      </Text>
+    ) : null}
+    <Touchable onPress={onPress} style={styles.link}>
+      <Text variant="strong" color="secondaryText" align="center">
         {label}
       </Text>
-    </Text>
-  </Touchable>
+    </Touchable>
+  </View>
 );
 
 const styles = StyleSheet.create({
-  link: {
+  line: {
     alignItems: 'center',
+    columnGap: spacing.xs,
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
     justifyContent: 'center',
-    minHeight: sizes.touchTarget,
   },
-  text: {flexShrink: 1},
+  prompt: {flexShrink: 1},
+  link: {flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget},
 });
 
 export default AuthLink;

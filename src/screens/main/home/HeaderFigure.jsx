@@ -1,3 +1,4 @@
+import FittedText from '../../../components/FittedText';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
@@ -10,9 +11,9 @@ const HeaderFigure = ({label, value, detail, onPress, children}) => (
         <Text variant="caption" color="onDarkSecondary">
           {label}
         </Text>
-        <Text variant="display" color="onDark" numberOfLines={1} adjustsFontSizeToFit>
+        <FittedText variant="display" color="onDark">
           {value}
-        </Text>
+        </FittedText>
         <Text variant="caption" color="onDarkSecondary">
           {detail}
         </Text>

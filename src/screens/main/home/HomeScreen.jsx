@@ -1,11 +1,13 @@
 import {RefreshControl} from 'react-native';
 import {useSelector} from 'react-redux';
+import Columns from '../../../components/Columns';
 import Grid from '../../../components/Grid';
 import MenuSections from '../../../components/MenuSections';
 import MenuTiles from '../../../components/MenuTiles';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import Section from '../../../components/Section';
+import Stack from '../../../components/Stack';
 import SyncBadge from '../../../components/SyncBadge';
 import {useBreakpoint} from '../../../hooks/useBreakpoint';
 import {useMenu} from '../../../hooks/useMenu';
@@ -22,10 +24,13 @@ const renderEntry = ({key, component: Component}) => <Component key={key} />;
 const HomeScreen = () => {
   const company = useSelector(selectCompany);
   const refreshProps = useSyncRefresh();
-  const quickActionCount = useBreakpoint().isTablet ? 8 : 4;
+  const {isTablet} = useBreakpoint();
+  const quickActionCount = isTablet ? 8 : 4;
   const quickActions = useMenu('quickActions').slice(0, quickActionCount);
   const [header] = useMenu('homeHeader');
   const cards = useMenu('homeCards').map(renderEntry);
+  const sections = useMenu('homeSections').map(renderEntry);
+  const SectionLayout = isTablet ? Columns : Stack;
   // A longer grid would push "Needs you" off the first screen.
   const splitIndex = cards.length > MAX_UNSPLIT_CARD_COUNT ? LEADING_CARD_COUNT : cards.length;
   const actions = (
@@ -45,8 +50,10 @@ const HomeScreen = () => {
         <MenuSections menu="homeLeadingSections" />
         <MenuTiles entries={quickActions} columnCount={quickActionCount} isCompact />
         {cards.length > 0 && <Grid>{cards.slice(0, splitIndex)}</Grid>}
-        <AttentionSection />
-        <MenuSections menu="homeSections" />
+        <SectionLayout>
+          <AttentionSection />
+          {sections.length > 0 && <Stack>{sections}</Stack>}
+        </SectionLayout>
         {splitIndex < cards.length && (
           <Section title="More figures">
             <Grid>{cards.slice(splitIndex)}</Grid>

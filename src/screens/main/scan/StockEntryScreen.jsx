@@ -1,14 +1,34 @@
+import {useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
+import FigureRow from '../../../components/FigureRow';
 import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import FormScreen from '../../../components/forms/FormScreen';
+import {selectBinLabel} from '../../../redux/selectors/bins';
 import {selectItem} from '../../../redux/selectors/items';
+import {selectStockBalance} from '../../../redux/selectors/stock';
+import {formatQuantity} from '../../../utils/numberFormat';
 import StockEntryFields from './StockEntryFields';
 import {useStockEntryForm} from './useStockEntryForm';
+
+const StockFigures = ({item}) => {
+  const locationId = useWatch({name: 'location_id'});
+  const balance = useSelector(state => selectStockBalance(state, item.id, locationId));
+  const binLabel = useSelector(state => selectBinLabel(state, item.id, locationId));
+  const figures = [
+    {label: 'At this location', value: formatQuantity(balance?.qty ?? 0, item.uom)},
+    binLabel && {label: 'Bin', value: binLabel},
+  ];
+  return <FigureRow figures={figures} isOnDark />;
+};
 
 const StockEntryForm = ({item, initialValues}) => {
   const editor = useStockEntryForm({item, initialValues});
   return (
-    <FormScreen title="Move stock" subtitle={item.name} editor={editor}>
+    <FormScreen
+      title="Move stock"
+      subtitle={item.name}
+      header={<StockFigures item={item} />}
+      editor={editor}>
       <StockEntryFields item={item} editedOperation={editor.editedOperation} />
     </FormScreen>
   );

@@ -44,7 +44,7 @@ const ModeAndAccountFields = ({isReceipt}) => {
   };
 
   return (
-    <Columns>
+    <>
       <SelectField
         name="mode"
         label="Mode"
@@ -53,7 +53,7 @@ const ModeAndAccountFields = ({isReceipt}) => {
         isRequired
       />
       <MoneyAccountField name="account" label={isReceipt ? 'Received in' : 'Paid from'} />
-    </Columns>
+    </>
   );
 };
 

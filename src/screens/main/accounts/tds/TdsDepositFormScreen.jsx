@@ -90,10 +90,8 @@ const TdsDepositFormScreen = ({route}) => {
           isRequired
         />
       </Columns>
-      <Columns>
-        <PostingDateField label="Deposited on" />
-        <MoneyAccountField name="payment_account" label="Paid from" />
-      </Columns>
+      <PostingDateField label="Deposited on" />
+      <MoneyAccountField name="payment_account" label="Paid from" />
       <TextField name="reference" label="Bank reference" />
     </FormScreen>
   );

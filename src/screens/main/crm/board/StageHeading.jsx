@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import Text from '../../../../components/Text';
+import FittedText from '../../../../components/FittedText';
 import Touchable from '../../../../components/Touchable';
 import {chartColors, colors, radii, spacing, surfaces} from '../../../../theme';
 import {LEAD_STAGES} from '../../../../utils/leads';
@@ -9,11 +9,7 @@ import {formatCompactMoney, formatCount} from '../../../../utils/numberFormat';
 const StageHeading = ({column: {stage, leads, total}, isSelected, onPress}) => {
   const {label, chartColor} = LEAD_STAGES[stage];
   const totalText = formatCompactMoney(total);
-  const textProps = {
-    color: isSelected ? 'onDark' : undefined,
-    numberOfLines: 1,
-    adjustsFontSizeToFit: true,
-  };
+  const color = isSelected ? 'onDark' : undefined;
 
   return (
     <Touchable
@@ -23,15 +19,15 @@ const StageHeading = ({column: {stage, leads, total}, isSelected, onPress}) => {
       onPress={onPress}
       style={[styles.heading, isSelected && styles.selected]}>
       <View style={[styles.accent, {backgroundColor: chartColors[chartColor]}]} />
-      <Text variant="badge" {...textProps}>
+      <FittedText variant="badge" color={color}>
         {label}
-      </Text>
-      <Text variant="title" {...textProps}>
+      </FittedText>
+      <FittedText variant="title" color={color}>
         {leads.length}
-      </Text>
-      <Text variant="badge" {...textProps} color={isSelected ? 'onDarkSecondary' : 'secondaryText'}>
+      </FittedText>
+      <FittedText variant="badge" color={isSelected ? 'onDarkSecondary' : 'secondaryText'}>
         {totalText}
-      </Text>
+      </FittedText>
     </Touchable>
   );
 };

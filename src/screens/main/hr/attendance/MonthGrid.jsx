@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
-import {colors, radii, spacing, surfaces, tones} from '../../../../theme/index';
+import {colors, radii, spacing, tones} from '../../../../theme/index';
 import {WEEKDAY_OPTIONS, formatDate, getIsoWeekday} from '../../../../utils/dates';
 import {DAY_BADGES, isEmployedOn} from '../../../../utils/hr';
 
@@ -20,6 +20,7 @@ const DayCell = ({day, isSelected, onPress}) => {
       onPress={onPress}
       style={styles.column}>
       <View
+        aria-hidden
         style={[
           styles.cell,
           state !== 'unmarked' && {backgroundColor},
@@ -60,10 +61,12 @@ const MonthGrid = ({days, selectedDate, onSelect}) => (
 );
 
 const styles = StyleSheet.create({
-  grid: {...surfaces.card, flexDirection: 'row', flexWrap: 'wrap', padding: spacing.sm},
-  column: {padding: 2, width: `${COLUMN_PERCENT}%`},
+  // Seven touch targets need 336 dp, which is more than the margins leave at 360 dp.
+  grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs},
+  column: {padding: 3, width: `${COLUMN_PERCENT}%`},
   cell: {
     alignItems: 'center',
+    backgroundColor: colors.card,
     borderColor: colors.transparent,
     borderRadius: radii.field,
     borderWidth: 2,

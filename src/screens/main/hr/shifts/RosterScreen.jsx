@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import FittedText from '../../../../components/FittedText';
 import Grid from '../../../../components/Grid';
 import PeriodStepper from '../../../../components/PeriodStepper';
 import RecordList from '../../../../components/RecordList';
@@ -39,9 +40,9 @@ const RosterCell = ({day, getShiftTone}) => {
       <Text variant="badge" style={{color}}>
         {formatDate(day.date, 'dd')}
       </Text>
-      <Text variant="badge" style={{color}} numberOfLines={1} adjustsFontSizeToFit>
+      <FittedText variant="badge" style={{color}}>
         {isWorking ? day.shift.start_time.slice(0, 5) : offLabel}
-      </Text>
+      </FittedText>
     </View>
   );
 };

@@ -1,5 +1,4 @@
 import {useSelector} from 'react-redux';
-import Columns from '../../../../components/Columns';
 import Notice from '../../../../components/Notice';
 import DecimalField from '../../../../components/forms/DecimalField';
 import FormScreen from '../../../../components/forms/FormScreen';
@@ -60,10 +59,8 @@ const AdvanceFormScreen = ({employee}) => {
         validate={validateInstalment}
         isPositive
       />
-      <Columns>
-        <PostingDateField label="Given on" earliestDate={employee.doj} />
-        <MoneyAccountField name="account" label="Paid from" />
-      </Columns>
+      <PostingDateField label="Given on" earliestDate={employee.doj} />
+      <MoneyAccountField name="account" label="Paid from" />
       <TextField name="reference" label="Cheque or bank reference" />
       <BranchAndNoteFields />
     </FormScreen>

@@ -1,6 +1,5 @@
 import {useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
-import Columns from '../../../../components/Columns';
 import FigureRow from '../../../../components/FigureRow';
 import OlderRecordsFooter from '../../../../components/OlderRecordsFooter';
 import ChoiceField from '../../../../components/forms/ChoiceField';
@@ -99,10 +98,8 @@ const SalaryPaymentFormScreen = ({run}) => {
           isEligible={employee => groupEmployeeIds.has(employee.id)}
         />
       )}
-      <Columns>
-        <PostingDateField label="Paid on" earliestDate={`${run.month}-01`} />
-        <MoneyAccountField name="account" label="Paid from" />
-      </Columns>
+      <PostingDateField label="Paid on" earliestDate={`${run.month}-01`} />
+      <MoneyAccountField name="account" label="Paid from" />
       <TextField name="reference" label="Cheque or bank reference" />
       <BranchAndNoteFields />
     </FormScreen>

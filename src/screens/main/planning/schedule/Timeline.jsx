@@ -27,7 +27,6 @@ import {findDropTarget, layOutTimeline} from './timelineLayout';
 const SIDE_LABEL_WIDTH = 152;
 const MIN_WEEKDAY_NAME_WIDTH = 60;
 const MIN_SIDE_LABEL_LAYOUT_WIDTH = 560;
-const HEADING_HEIGHT = 44;
 
 const describeJobBar = job => {
   const {order, operation} = job;
@@ -64,7 +63,7 @@ const Timeline = ({branchId, lanes, period, now, selectedJobId, onOpenJob, onOpe
     now,
     labelWidth,
     dayWidth: (width - labelWidth) / period.dayCount,
-    headingHeight: labelWidth ? 0 : HEADING_HEIGHT * textScale,
+    headingHeight: labelWidth ? 0 : sizes.touchTarget * textScale,
     barHeight: sizes.touchTarget * textScale,
   };
   const rows = width ? layOutTimeline(lanes, getCalendar, view) : [];

@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -60,6 +60,7 @@ const TimelineBar = ({frame, title, detail, tone, label, isOutlined, onPress, on
       <Animated.View style={[styles.frame, frame, dragStyle]}>
         <Touchable
           aria-label={label}
+          testID="timeline-bar"
           onPressIn={() => setHasDragged(false)}
           onPress={onPress && (() => !hasDraggedRef.current && onPress())}
           style={[
@@ -67,14 +68,14 @@ const TimelineBar = ({frame, title, detail, tone, label, isOutlined, onPress, on
             {backgroundColor, borderColor: isOutlined ? color : backgroundColor},
           ]}>
           {frame.width >= MIN_LABEL_WIDTH && (
-            <>
+            <View aria-hidden>
               <Text variant="label" numberOfLines={1} style={[styles.text, {color}]}>
                 {title}
               </Text>
               <Text variant="caption" numberOfLines={1} style={[styles.text, {color}]}>
                 {detail}
               </Text>
-            </>
+            </View>
           )}
         </Touchable>
       </Animated.View>

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import ListRow from '../../../../components/ListRow';
 import {selectLocation} from '../../../../redux/selectors/company';
@@ -7,12 +6,11 @@ import {formatQuantity} from '../../../../utils/numberFormat';
 import {joinDetails} from '../../../../utils/text';
 
 /** With `showsItem`, the item's name is the title, for a list that mixes items. */
-const BatchRow = ({item, batch, showsItem, ...rowProps}) => {
-  const navigation = useNavigation();
+const BatchRow = ({item, batch, showsItem, isSelected, onOpenTrace}) => {
   const location = useSelector(state => selectLocation(state, batch.location_id));
   const {batch_number: batchNumber} = batch;
 
-  const openTrace = () => navigation.push('BatchTrace', {itemId: item.id, batchNumber});
+  const openTrace = () => onOpenTrace({itemId: item.id, batchNumber});
 
   return (
     <ListRow
@@ -24,8 +22,8 @@ const BatchRow = ({item, batch, showsItem, ...rowProps}) => {
       )}
       value={formatQuantity(batch.qty, item.uom)}
       badge={getExpiryBadge(batch)}
-      onPress={batchNumber ? openTrace : undefined}
-      {...rowProps}
+      isSelected={isSelected}
+      onPress={batchNumber && onOpenTrace ? openTrace : undefined}
     />
   );
 };

@@ -46,7 +46,7 @@ const TraceList = ({item, batches, trace}) => {
         <Section title="Where it is now">
           <RowGroup>
             {batches.map(batch => (
-              <BatchRow key={batch.id} item={item} batch={batch} onPress={undefined} />
+              <BatchRow key={batch.id} item={item} batch={batch} />
             ))}
           </RowGroup>
         </Section>

@@ -15,14 +15,13 @@ import {MAX_LENGTHS} from '../../../../utils/validation';
 import BatchRow from './BatchRow';
 
 /** Reaches a batch that is used up, and so is in no list. */
-const TraceSheet = ({item, onClose}) => {
-  const navigation = useNavigation();
+const TraceSheet = ({item, onOpenTrace, onClose}) => {
   const form = useForm({defaultValues: {batch_number: ''}});
 
   const handleTrace = form.handleSubmit(values => {
     onClose();
     const batchNumber = normalizeBatchNumber(values.batch_number);
-    navigation.push('BatchTrace', {itemId: item.id, batchNumber});
+    onOpenTrace({itemId: item.id, batchNumber});
   });
 
   return (
@@ -46,8 +45,11 @@ const TraceSheet = ({item, onClose}) => {
 };
 
 const ItemBatchSection = ({item}) => {
+  const navigation = useNavigation();
   const batches = useSelector(state => selectItemBatches(state, item.id));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const openTrace = params => navigation.push('BatchTrace', params);
 
   return item.is_batch_tracked ? (
     <Section title="Batches" actionLabel="Trace a batch" onAction={() => setIsSheetOpen(true)}>
@@ -60,10 +62,12 @@ const ItemBatchSection = ({item}) => {
           />
         )}
         {batches.map(batch => (
-          <BatchRow key={batch.id} item={item} batch={batch} />
+          <BatchRow key={batch.id} item={item} batch={batch} onOpenTrace={openTrace} />
         ))}
       </RowGroup>
-      {isSheetOpen && <TraceSheet item={item} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <TraceSheet item={item} onOpenTrace={openTrace} onClose={() => setIsSheetOpen(false)} />
+      )}
     </Section>
   ) : null;
 };

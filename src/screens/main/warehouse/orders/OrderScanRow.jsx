@@ -3,9 +3,7 @@ import ListRow from '../../../../components/ListRow';
 import {spacing} from '../../../../theme';
 import {formatBatch, formatExpiry, getExpiryBadge} from '../../../../utils/batches';
 import {formatQuantity} from '../../../../utils/numberFormat';
-import {formatBin} from '../../../../utils/stock';
-import {joinDetails} from '../../../../utils/text';
-import {findRowProblem, formatProgress} from './orderRows';
+import {describeRowStock, findRowProblem, formatProgress} from './orderRows';
 
 const getAppearance = (row, completeLabel) => {
   const problem = findRowProblem(row);
@@ -20,17 +18,14 @@ const getAppearance = (row, completeLabel) => {
 
 /** One item of the order, followed by the batches scanned of it. */
 const OrderScanRow = ({row, completeLabel, lineEditor}) => {
-  const {item, saleableQty} = row;
+  const {item} = row;
   const remainingQty = row.pendingQty.minus(row.scannedQty);
   return (
     <>
       <ListRow
         {...getAppearance(row, completeLabel)}
         title={item.name}
-        subtitle={joinDetails(
-          formatBin(row.binLabel),
-          saleableQty ? `${formatQuantity(saleableQty, item.uom)} in stock` : item.sku,
-        )}
+        subtitle={describeRowStock(row)}
         value={row.isOrdered ? formatProgress(row) : formatQuantity(row.scannedQty, item.uom)}
         onPress={() =>
           lineEditor.openItem(item, remainingQty.gt(0) ? remainingQty.toFixed() : null)

@@ -6,7 +6,8 @@ import {sortRecords} from '../../../../utils/collections';
 import {sumDecimals} from '../../../../utils/decimal';
 import {formatNumber, formatQuantity} from '../../../../utils/numberFormat';
 import {compareWithOrder} from '../../../../utils/orderScanning';
-import {sortByBin} from '../../../../utils/stock';
+import {formatBin, sortByBin} from '../../../../utils/stock';
+import {joinDetails} from '../../../../utils/text';
 
 const buildStockFields = (state, locationId, {itemId, scanLines}) => {
   const getStockQty = batchNumber => selectBookQty(state, itemId, locationId, batchNumber);
@@ -28,6 +29,12 @@ export const listOrderRows = (state, order, locationId, scanLines) => {
   }));
   return sortRecords(sortByBin(rows.filter(row => row.item)), row => row.isOrdered);
 };
+
+export const describeRowStock = ({item, binLabel, saleableQty}) =>
+  joinDetails(
+    formatBin(binLabel),
+    saleableQty ? `${formatQuantity(saleableQty, item.uom)} in stock` : item.sku,
+  );
 
 export const formatProgress = ({item, scannedQty, pendingQty}) =>
   `${formatNumber(scannedQty)} of ${formatQuantity(pendingQty, item.uom)}`;

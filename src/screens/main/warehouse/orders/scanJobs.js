@@ -2,6 +2,7 @@
 export const SCAN_JOBS = {
   PO: {
     title: 'Receive',
+    actionLabel: 'Scan to receive',
     targetKind: 'GOODS_RECEIPT',
     purpose: 'receipt',
     completeLabel: 'Received',
@@ -13,6 +14,7 @@ export const SCAN_JOBS = {
   },
   SO: {
     title: 'Pick',
+    actionLabel: 'Scan to pick',
     targetKind: 'DELIVERY_CHALLAN',
     purpose: 'sale',
     completeLabel: 'Picked',
