@@ -36,4 +36,5 @@ def draw_logo() -> BytesIO:
     canvas.text((245, 120), "SHAKTI", LOGO_COLOR, anchor="lm", font_size=128, stroke_width=3)
     output = BytesIO()
     image.save(output, "PNG")
+    output.seek(0)
     return output

@@ -32,6 +32,7 @@ const fetchSampleParams = async (api, records) => {
   const invoiceId = findId('documents', {kind: 'INVOICE', status: 'approved', party_id: partyId});
   const runningOrder = findRecord('work_orders', {status: 'in_progress'});
   const plannedOrder = findRecord('work_orders', {status: 'released'});
+  const sentCard = findRecord('job_cards', {direction: 'outward', status: 'partly_received'});
   const draftRunId = findId('payroll_runs', {status: 'draft'});
   const priceList = findRecord('price_lists');
   const batch = records.stock_layers.find(layer => layer.batch_number);
@@ -101,7 +102,11 @@ const fetchSampleParams = async (api, records) => {
     }),
     RepairForm: {breakdownId: findId('breakdowns', {ended_at: null})},
     ...assignParams(['JobBill', 'JobCardDetail', 'JobCardForm.edit', 'JobMaterial', 'JobReturn'], {
-      jobCardId: findId('job_cards', {direction: 'outward', status: 'partly_received'}),
+      jobCardId: sentCard.id,
+    }),
+    ...assignParams(['ChallanEwayBill', 'ChallanReferences'], {
+      jobCardId: sentCard.id,
+      challanId: sentCard.challans[0].id,
     }),
     'JobCardDetail.inward': {jobCardId: findId('job_cards', {direction: 'inward'})},
     ProcessRateForm: {

@@ -76,6 +76,8 @@ def record_material(context: WriteContext, job_card_id: UUID, body: JobMaterialE
 def add_material_lines(posting: CardPosting, lines: Sequence[JobMaterialLine]) -> None:
     if posting.card.status == JobCardStatus.OPEN:
         CARD_TRANSITIONS.change_status(posting.card, JobCardStatus.MATERIAL_SENT)
+    # Reports select cards by `date`, so a backdated challan takes its card into that period.
+    posting.card.date = min(posting.card.date, posting.date)
     posting.append_children(lines)
 
 
@@ -144,6 +146,7 @@ def consume_material(
             **entry.model_dump(include=COPIED_LINE_FIELDS),
             **build_item_fields(items[entry.item_id]),
             value=value,
+            date=posting.date,
             at=posting.entered_at,
         )
         for entry, value in zip(body.lines, values, strict=True)

@@ -197,6 +197,7 @@ class JobConsumption(JobCardItemLine, table=True):
     restricted_fields = dict.fromkeys(["value"], STOCK_VIEW_COST)
 
     value: Decimal = columns.money_column()
+    date: datetime.date
     at: datetime.datetime = columns.timestamp_column()
 
 

@@ -43,6 +43,7 @@ export const buildChallan = (state, card, kind, body, linkedCard) => {
 export const addMaterialLines = (card, challan, lines) =>
   changeCard(card, {
     status: card.status === 'open' ? 'material_sent' : card.status,
+    date: challan.date < card.date ? challan.date : card.date,
     challans: [...card.challans, challan],
     out_lines: [
       ...card.out_lines,
@@ -105,6 +106,7 @@ export const consumeJobMaterial = (state, card, body) => {
     ...line,
     ...buildItemFields(state, line.item_id),
     value: stock.removeStock(stock.storePool, line.item_id, line.qty).toFixed(),
+    date: body.date,
     at: body.at,
   }));
   const cost = sumDecimals([card.material_cost, ...consumptions.map(line => line.value)]);

@@ -4,6 +4,7 @@ import SwitchField from '../../../components/forms/SwitchField';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {usePermission} from '../../../hooks/usePermission';
 import {recordJobReturn} from '../../../redux/operations/jobReturns';
+import {selectOrderJobCards} from '../../../redux/selectors/jobCards';
 import {selectWorkOrder} from '../../../redux/selectors/workOrders';
 import {showErrorToast} from '../../../services/toasts';
 import {toRequestDecimal} from '../../../utils/decimal';
@@ -12,6 +13,7 @@ import {
   describeCard,
   getProcessedQty,
   getTerms,
+  isCardOpen,
   isOutward,
   listItemBalances,
   listOutstandingBalances,
@@ -37,6 +39,17 @@ const buildLineValues = (card, order) =>
       return [itemId, buildReturnLineValues((order ?? lastLine)?.item_id ?? itemId)];
     }),
   );
+
+const findNextOperationCard = (state, card, order) => {
+  const index = order?.operations.findIndex(({id}) => id === card.operation_id);
+  const operation = order?.operations[index + 1];
+  return (
+    operation &&
+    selectOrderJobCards(state, order.id).find(
+      other => other.operation_id === operation.id && isCardOpen(other),
+    )
+  );
+};
 
 const JobReturnForm = ({navigation, card, state, isOnward}) => {
   const order = selectWorkOrder(state, card.work_order_id);
@@ -71,7 +84,7 @@ const JobReturnForm = ({navigation, card, state, isOnward}) => {
     getDefaultValues: () => ({
       ...buildChallanFormValues(state, card),
       lines: buildLineValues(card, order),
-      next_job_card_id: null,
+      next_job_card_id: (isOnward && findNextOperationCard(state, card, order)?.id) || null,
       next_challan_id: generateId(),
       next_taxable_value: '',
       opensInspection: false,

@@ -69,6 +69,7 @@ const describeBilling = (state, card, billing) => {
     icon,
     title: label,
     detail: document?.number,
+    date: document?.date,
     value: document?.total && formatRupees(document.total),
     badge: isCancelled ? {label: 'Cancelled'} : undefined,
   };
@@ -93,7 +94,10 @@ const TimelineSection = ({state, card}) => {
       ...describeBilling(state, card, record),
       onPress: canViewBills ? getOpener('document', record.document_id) : undefined,
     })),
-  ].map(event => ({...event, date: event.record.date ?? getBusinessDate(event.record.at)}));
+  ].map(event => ({
+    ...event,
+    date: event.date ?? event.record.date ?? getBusinessDate(event.record.at),
+  }));
 
   return (
     <Section title="Timeline">

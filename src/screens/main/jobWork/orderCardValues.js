@@ -11,6 +11,16 @@ export const canAddJobCard = (order, operation) => {
   return isOrderActive(order) && operation.is_subcontracted && hasUnitsLeft;
 };
 
+/** Returns the operation's scheduled end, unless the lead times up to it now take longer. */
+const estimateReturnDate = (order, operation) => {
+  const dayCount = order.operations
+    .filter(({position, status}) => position < operation.position && status !== 'finished')
+    .reduce((sum, {lead_time_days}) => sum + lead_time_days, operation.lead_time_days);
+  const earliestDate = addDays(getBusinessDate(), dayCount);
+  const scheduledDate = operation.scheduled_end ? getBusinessDate(operation.scheduled_end) : '';
+  return scheduledDate > earliestDate ? scheduledDate : earliestDate;
+};
+
 /** Returns the `initialValues` of the job card form for a subcontracted operation. */
 export const buildOrderCardValues = (order, operation) => ({
   work_order_id: order.id,
@@ -19,7 +29,7 @@ export const buildOrderCardValues = (order, operation) => ({
   party_id: operation.subcontractor_id,
   process: operation.process,
   rate_per_unit: toFieldText(operation.rate),
-  due_date: operation.lead_time_days ? addDays(getBusinessDate(), operation.lead_time_days) : '',
+  due_date: operation.lead_time_days ? estimateReturnDate(order, operation) : '',
 });
 
 /** Returns the units that are ready for the card's operation: those that the one before has made. */

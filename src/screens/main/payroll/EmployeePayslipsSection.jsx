@@ -8,7 +8,7 @@ import {
   selectOutstandingAdvances,
   selectUnpaidArrears,
 } from '../../../redux/selectors/payroll';
-import {formatRupees} from '../../../utils/numberFormat';
+import {formatMoney} from '../../../utils/numberFormat';
 import {formatPayMonth} from '../../../utils/payroll';
 import AdvanceRow from './advances/AdvanceRow';
 import MonthPayslipRow from './payslips/MonthPayslipRow';
@@ -41,7 +41,7 @@ const EmployeePayslipsSection = ({employee}) => {
             iconTone="info"
             title="Arrears due"
             subtitle={`For ${formatPayMonth(arrear.month)}`}
-            value={formatRupees(arrear.gross)}
+            value={formatMoney(arrear.gross)}
           />
         ))}
         {advances.map(advance => (

@@ -1,4 +1,4 @@
-import {useForm} from 'react-hook-form';
+import {useForm, useWatch} from 'react-hook-form';
 import Button from '../../../components/Button';
 import Divider from '../../../components/Divider';
 import Sheet from '../../../components/Sheet';
@@ -6,6 +6,7 @@ import Text from '../../../components/Text';
 import Form from '../../../components/forms/Form';
 import QuantityStepper from '../../../components/forms/QuantityStepper';
 import SwitchField from '../../../components/forms/SwitchField';
+import {useSuggestedValue} from '../../../hooks/useSuggestedValue';
 import {clampToZero, parseDecimal, sumDecimals, toDecimal} from '../../../utils/decimal';
 import {formatQuantity} from '../../../utils/numberFormat';
 import {getCountedQty} from '../../../utils/workOrders';
@@ -18,13 +19,25 @@ const toCounts = ({good_qty, rejected_qty, is_correction}) => {
   return {good_qty: toSignedQty(good_qty), rejected_qty: toSignedQty(rejected_qty)};
 };
 
+/** On finishing, Good starts as what reached the operation and is neither counted nor rejected. */
+const FinalGoodQtyField = ({order, operation, ...props}) => {
+  const rejectedQty = parseDecimal(useWatch({name: 'rejected_qty'}));
+  const earlierRejects = order.operations
+    .slice(0, operation.position)
+    .map(each => each.rejected_qty);
+  const otherQty = sumDecimals([getCountedQty(operation), rejectedQty, ...earlierRejects]);
+  useSuggestedValue('good_qty', clampToZero(toDecimal(order.qty).minus(otherQty)).toFixed());
+
+  return <QuantityStepper {...props} />;
+};
+
 /** Adds good and rejected pieces to an operation. With `isFinishing`, both may be zero. */
 const CountSheet = ({order, operation, isFinishing, onSave, onClose}) => {
   const uncountedQty = clampToZero(toDecimal(order.qty).minus(getCountedQty(operation)));
   const remainder = `${formatQuantity(uncountedQty, order.uom)} left to count`;
   const form = useForm({
     defaultValues: {
-      good_qty: isFinishing ? uncountedQty.toFixed() : '0',
+      good_qty: isFinishing ? '' : '0',
       rejected_qty: '0',
       is_correction: false,
     },
@@ -40,6 +53,14 @@ const CountSheet = ({order, operation, isFinishing, onSave, onClose}) => {
       return 'That takes off more than was counted.';
     }
     return totalQty.eq(0) && !isFinishing ? 'Enter a good or a rejected count.' : undefined;
+  };
+
+  const goodProps = {
+    name: 'good_qty',
+    label: 'Good',
+    caption: 'Good',
+    isPositive: false,
+    validate: validateCounts,
   };
 
   const handleSave = form.handleSubmit(async values => {
@@ -58,13 +79,11 @@ const CountSheet = ({order, operation, isFinishing, onSave, onClose}) => {
       onClose={onClose}>
       <Text color="secondaryText">{`Enter what was made since the last count. ${remainder}.`}</Text>
       <Form form={form}>
-        <QuantityStepper
-          name="good_qty"
-          label="Good"
-          caption="Good"
-          isPositive={false}
-          validate={validateCounts}
-        />
+        {isFinishing ? (
+          <FinalGoodQtyField order={order} operation={operation} {...goodProps} />
+        ) : (
+          <QuantityStepper {...goodProps} />
+        )}
         <Divider isInset={false} />
         <QuantityStepper
           name="rejected_qty"

@@ -7,13 +7,14 @@ import Form from '../../../components/forms/Form';
 import TextField from '../../../components/forms/TextField';
 import {radii} from '../../../theme';
 import {MAX_LENGTHS} from '../../../utils/validation';
+import {BREAKDOWN_REASON} from '../../../utils/workOrders';
 
 const COMMON_REASONS = [
   {label: 'Break', icon: 'coffee-outline'},
   {label: 'Shift over', icon: 'clock-outline'},
   {label: 'Tool change', icon: 'tools'},
   {label: 'No material', icon: 'package-variant-closed'},
-  {label: 'Breakdown', icon: 'alert-outline'},
+  {label: BREAKDOWN_REASON, icon: 'alert-outline'},
   {label: 'Power cut', icon: 'flash-off'},
 ];
 

@@ -1,0 +1,29 @@
+const {Buffer} = require('node:buffer');
+const {expect} = require('@playwright/test');
+const {openMenu} = require('./navigation');
+
+const openProduction = async (app, sectionName) => {
+  await openMenu(app, 'Production');
+  await app.pressChip(sectionName);
+};
+
+const openJobCard = async (app, partyName, filterName) => {
+  await openProduction(app, 'Job cards');
+  await app.pressChip(filterName);
+  await app.pressRow(partyName);
+};
+
+/** Fills in the open challan form, and saves it. */
+const saveChallan = async (app, textByLabel, date) => {
+  await app.fillFields(textByLabel);
+  if (date) {
+    await app.pickDate('Date', date);
+  }
+  await app.pressButton('Save challan');
+  await expect(app.getButton('Save challan')).toBeHidden();
+};
+
+const readSharedJson = async app =>
+  JSON.parse(Buffer.from((await app.takeSharedFile()).base64, 'base64'));
+
+module.exports = {openJobCard, openProduction, readSharedJson, saveChallan};

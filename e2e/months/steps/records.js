@@ -1,0 +1,26 @@
+const {expect} = require('@playwright/test');
+const {openMenu} = require('./navigation');
+
+const addItem = async (app, unitLabel, textByLabel) => {
+  await openMenu(app, 'Inventory');
+  await app.pressButton(/^(New|Add an) item$/);
+  await app.selectOption('Unit', unitLabel);
+  await app.fillFields(textByLabel);
+  await app.pressButton('Save item');
+  await expect(app.getButton('Save item')).toBeHidden();
+};
+
+const addParty = async (app, kindLabel, textByLabel, tdsLabel) => {
+  await openMenu(app, 'More', 'Parties');
+  await app.pressButton('New party');
+  await app.pressChip(kindLabel);
+  await app.fillFields(textByLabel);
+  if (tdsLabel) {
+    await app.pressRow('Terms and tax');
+    await app.selectOption('TDS on their bills', tdsLabel);
+  }
+  await app.pressButton('Save party');
+  await expect(app.getButton('Save party')).toBeHidden();
+};
+
+module.exports = {addItem, addParty};
