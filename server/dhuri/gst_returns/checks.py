@@ -1,6 +1,6 @@
 """Runs pre-filing checks in SQL. One scan counts all failures; only the earliest are fetched."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, field
 from enum import StrEnum
 from typing import Any
@@ -28,15 +28,18 @@ class Check:
 
 @dataclass
 class ProblemCollector:
-    """`rows` has at least each check's earliest `row_limit` problems. `row_count` counts all."""
+    """`row_count` counts every problem. `row_sources` yields each check's earliest `row_limit`.
+
+    A source runs its query when it is read, so that too long an export is refused before that.
+    """
 
     context: ReadContext
     row_limit: int
-    rows: list[Record] = field(default_factory=list)
+    row_sources: list[Iterable[Record]] = field(default_factory=list)
     row_count: int = 0
 
     def add_problem(self, row: Record, severity: Severity, message: str) -> None:
-        self.rows.append(build_problem(row, severity, message))
+        self.row_sources.append([build_problem(row, severity, message)])
         self.row_count += 1
 
     def run_checks(self, statement: Select[Any], checks: Sequence[Check]) -> None:
@@ -57,10 +60,11 @@ class ProblemCollector:
             self.row_count += failure_count
             if dates:
                 failures = statement.where(columns.date.in_(dates), check.failure_condition)
-                self.rows += (
-                    build_problem(row, check.severity, check.message)
-                    for row in self.context.fetch_rows(failures.order_by(columns.id))
-                )
+                self.row_sources.append(self.iterate_problems(failures.order_by(columns.id), check))
+
+    def iterate_problems(self, failures: Select[Any], check: Check) -> Iterator[Record]:
+        for row in self.context.fetch_rows(failures):
+            yield build_problem(row, check.severity, check.message)
 
 
 def build_problem(row: Record, severity: Severity, message: str) -> Record:

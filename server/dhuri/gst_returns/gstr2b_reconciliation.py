@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, FromClause, Subquery, func, or_, select
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
+from dhuri.core.dates import get_year_start
 from dhuri.core.money import round_money, sum_decimals
 from dhuri.core.tables import Record
 from dhuri.gst_returns.amounts import sum_tax
@@ -63,11 +64,14 @@ def reconcile_period(context: ReadContext, period: ReturnPeriod) -> list[Match]:
     unpaired_pans = find_unpaired_pans(rows, bills)
     is_candidate = build_candidate_filter(GSTR2B_ROWS.table, entries, unpaired_pans)
     is_amendment = portal_rows.original_number != ""
-    rows += list_portal_rows(context, period, ~is_in_period & (is_candidate | is_amendment))
     first_date: date = min(entry["bill_date"] for entry in entries)
-    supplies = select_inward_supplies(
-        context, ReturnPeriod(period.gstin, first_date - timedelta(days=NOTE_TOLERANCE_DAYS))
+    first_date -= timedelta(days=NOTE_TOLERANCE_DAYS)
+    # Numbers are compared within a financial year, and no bill is reported before its date.
+    is_recent = portal_rows.month_start >= get_year_start(first_date)
+    rows += list_portal_rows(
+        context, period, ~is_in_period & is_recent & (is_candidate | is_amendment)
     )
+    supplies = select_inward_supplies(context, ReturnPeriod(period.gstin, first_date))
     bills += list_bills(
         context,
         supplies,

@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 from decimal import Decimal
+from itertools import chain
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, and_, case, func, select, true
@@ -59,14 +60,20 @@ def list_invalid_gstins(context: ReadContext, statement: Select[Any]) -> list[st
 def fetch_problem_page(context: ReadContext, period: ReturnPeriod, page: PageRange) -> ReportResult:
     """Return errors before warnings, each in date order."""
     problems = ProblemCollector(context, page.offset + (page.limit or MAX_EXPORT_ROW_COUNT))
-    check_unreported_documents(problems, period)
-    check_outward_documents(problems, period)
-    check_hsn_codes(problems, period)
-    check_input_credit(problems, period)
-    check_gstr2b_matches(problems, period)
-    if page.limit is None:
-        require_exportable_row_count(problems.row_count)
-    rows = sorted(problems.rows, key=lambda row: (row["severity"] != Severity.ERROR, row["date"]))
+    for run_checks in (
+        check_unreported_documents,
+        check_outward_documents,
+        check_hsn_codes,
+        check_input_credit,
+        check_gstr2b_matches,
+    ):
+        run_checks(problems, period)
+        if page.limit is None:
+            require_exportable_row_count(problems.row_count)
+    rows = sorted(
+        chain.from_iterable(problems.row_sources),
+        key=lambda row: (row["severity"] != Severity.ERROR, row["date"]),
+    )
     return ReportResult(rows[page.offset : problems.row_limit], row_count=problems.row_count)
 
 

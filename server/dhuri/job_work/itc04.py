@@ -125,7 +125,8 @@ def list_returned_goods(line: Record) -> list[Record]:
         "loss_qty": ZERO,
         "process": "Returned unprocessed",
     }
-    return [line | {"qty": accepted_qty + line["rejected_qty"]}, line | unprocessed_goods]
+    parts = [line | {"qty": accepted_qty + line["rejected_qty"]}, line | unprocessed_goods]
+    return [goods for goods in parts if goods["qty"] or goods["loss_qty"]]
 
 
 def build_table(table_name: str, context: ReadContext, params: ReportParams) -> ReportResult:

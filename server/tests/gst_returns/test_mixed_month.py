@@ -207,6 +207,7 @@ def test_gstr1_counts_the_cancelled_invoice_among_documents_issued(gstr1):
     assert ranges == [
         (1, "INV/26-27/0001", "INV/26-27/0010", 10, 1, 9),
         (1, "TR/26-27/0001", "TR/26-27/0001", 1, 0, 1),
+        (2, "SI/26-27/0001", "SI/26-27/0001", 1, 0, 1),
         (5, "CN/26-27/0001", "CN/26-27/0002", 2, 0, 2),
     ]
 
