@@ -26,6 +26,8 @@ const isVariant = ({title, screen}) => Boolean(screen) && title !== screen;
 
 const excludeVariants = routes => routes.filter(route => !isVariant(route));
 
+const excludeForms = routes => excludeVariants(routes).filter(({title}) => !title.endsWith('Form'));
+
 const test = fixtures.test.extend({
   demoOwner: async ({signInToDemo}, provide) => provide(await signInToDemo()),
 
@@ -49,22 +51,6 @@ const test = fixtures.test.extend({
           {timeout: 120_000},
         );
       }
-    }),
-
-  /** Captures, as `state`, each screen that sends a query. `handleQuery` takes Playwright's Route. */
-  captureQueryState: ({page, routes, visitRoutes, recorder}, provide) =>
-    provide(async (state, handleQuery) => {
-      let hasSentQuery = false;
-      await page.route(isQueryUrl, query => {
-        hasSentQuery = true;
-        return handleQuery(query);
-      });
-      await visitRoutes(excludeVariants(routes), async ({title}) => {
-        if (hasSentQuery) {
-          await recorder.captureDisplays(`${state}/${title}`);
-        }
-        hasSentQuery = false;
-      });
     }),
 });
 
@@ -107,7 +93,7 @@ test('long names and large amounts', async ({
 test('selected row on a tablet', async ({app, page, routes, visitRoutes, recorder}) => {
   await page.setViewportSize(TABLET_VIEWPORT);
 
-  await visitRoutes(excludeVariants(routes), async ({title}) => {
+  await visitRoutes(excludeForms(routes), async ({title}) => {
     const firstRow = app.topLayer.locator(LIST_CELL_SELECTOR).getByRole('button').first();
     if ((await app.isTextVisible('Nothing selected')) && (await firstRow.isVisible())) {
       await firstRow.click();
@@ -117,8 +103,8 @@ test('selected row on a tablet', async ({app, page, routes, visitRoutes, recorde
 });
 
 test('empty', async ({app, owner, routes, visitRoutes, recorder}) => {
-  const routesWithoutRecord = excludeVariants(routes).filter(
-    route => listIdParams(route).length === 0 && !route.title.endsWith('Form'),
+  const routesWithoutRecord = excludeForms(routes).filter(
+    route => listIdParams(route).length === 0,
   );
   await app.clearAppData();
   await app.signIn(owner.email);
@@ -127,7 +113,7 @@ test('empty', async ({app, owner, routes, visitRoutes, recorder}) => {
 });
 
 test('no search result', async ({app, routes, visitRoutes, recorder}) => {
-  await visitRoutes(excludeVariants(routes), async ({title}) => {
+  await visitRoutes(excludeForms(routes), async ({title}) => {
     if (await app.topLayer.getByRole('searchbox').first().isVisible()) {
       await app.fillSearch('zzzz');
       await expect.soft(app.getText('Nothing matches'), title).toBeVisible();
@@ -136,23 +122,45 @@ test('no search result', async ({app, routes, visitRoutes, recorder}) => {
   });
 });
 
-test('first load', ({captureQueryState, inspector}) =>
-  captureQueryState('loading', query => inspector.ignoreRequest(query.request())));
+const SERVER_ERROR = {code: 'internal_error', message: 'Something went wrong on the server.'};
 
-test('error with retry', ({captureQueryState}) => {
-  const json = {code: 'internal_error', message: 'Something went wrong on the server.'};
-  return captureQueryState('error', query => query.fulfill({status: 500, json}));
+test('first load, error and offline, of each screen that sends a query', async ({
+  page,
+  inspector,
+  routes,
+  visitRoutes,
+  recorder,
+}) => {
+  const queryHandlers = {
+    loading: query => inspector.ignoreRequest(query.request()),
+    error: query => query.fulfill({status: 500, json: SERVER_ERROR}),
+    offline: query => query.abort('internetdisconnected'),
+  };
+  let currentState = 'offline';
+  let hasSentQuery = false;
+  await page.route(isQueryUrl, query => {
+    hasSentQuery = true;
+    return queryHandlers[currentState](query);
+  });
+
+  await visitRoutes(excludeVariants(routes), async route => {
+    for (const state of hasSentQuery ? Object.keys(queryHandlers) : []) {
+      currentState = state;
+      await openRoute(page, route);
+      await recorder.captureDisplays(`${state}/${route.title}`);
+    }
+    hasSentQuery = false;
+  });
 });
 
-test('offline', async ({app, routes, visitRoutes, recorder, captureQueryState}) => {
+test('offline tabs', async ({app, routes, visitRoutes, recorder}) => {
   await app.setOffline(true);
   await app.expectSyncStatus('Offline');
 
   await visitRoutes(
-    routes.filter(({tab, screen}) => tab || screen === 'SyncQueue'),
+    routes.filter(route => route.tab),
     ({title}) => recorder.captureDisplays(`offline/${title}`),
   );
-  await captureQueryState('offline', query => query.abort('internetdisconnected'));
 });
 
 const REJECTION = {code: 'insufficient_stock', message: 'Not enough stock. Main store has 2 pcs.'};
@@ -160,13 +168,13 @@ const SYNC_STATES = [
   {
     state: 'waiting',
     status: 'Offline · 1',
-    text: /waiting to sync|Offline · 1/i,
+    text: /waiting to sync|^Saved on this phone$/i,
     handlePush: push => push.abort(),
   },
   {
     state: 'failed',
     status: '1 failed',
-    text: /did not sync|1 failed/i,
+    text: /did not sync|^Needs your attention$/i,
     handlePush: push => push.fulfill({status: 409, json: REJECTION}),
   },
 ];
@@ -177,8 +185,8 @@ for (const {state, status, text, handlePush} of SYNC_STATES) {
     await queueOperationOnAllRecords(page, demoOwner);
     await app.expectSyncStatus(status);
 
-    await visitRoutes(excludeVariants(routes), async ({title}) => {
-      if (await app.isTextVisible(text)) {
+    await visitRoutes(excludeForms(routes), async ({title, tab}) => {
+      if (tab || (await app.isTextVisible(text))) {
         await recorder.captureDisplays(`${state}/${title}`);
       }
     });

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useBreakpoint} from '../hooks/useBreakpoint';
 import {colors, sizes, spacing} from '../theme';
+import {preventDateWrapping} from '../utils/text';
 import Icon from './Icon';
 import IconBox from './IconBox';
 import StatusBadge from './StatusBadge';
@@ -38,7 +39,7 @@ const ListRow = ({
           </Text>
           {subtitle ? (
             <Text variant="caption" numberOfLines={3}>
-              {subtitle}
+              {preventDateWrapping(subtitle)}
             </Text>
           ) : null}
         </View>

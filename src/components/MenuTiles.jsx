@@ -44,7 +44,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     flexGrow: 1,
     gap: spacing.sm,
-    justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xl,
   },

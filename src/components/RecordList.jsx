@@ -39,12 +39,18 @@ const RecordList = ({
   onCreate,
   floatingAction,
   header,
+  footer,
   olderRecords,
   hasSeparateCards,
 }) => {
   const refreshProps = useSyncRefresh();
   const action = floatingAction ?? (onCreate && {label: createLabel, onPress: onCreate});
-  const footer = olderRecords && <OlderRecordsFooter {...olderRecords} />;
+  const listFooter = (
+    <>
+      {olderRecords && <OlderRecordsFooter {...olderRecords} />}
+      {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
+    </>
+  );
 
   const renderItem = ({item, index}) =>
     hasSeparateCards ? (
@@ -70,7 +76,7 @@ const RecordList = ({
           keyExtractor={getRecordId}
           drawDistance={DRAW_DISTANCE}
           ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
-          ListFooterComponent={footer}
+          ListFooterComponent={listFooter}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
@@ -89,7 +95,7 @@ const RecordList = ({
               onAction={onCreate}
             />
           )}
-          {footer}
+          {listFooter}
         </ScrollBody>
       )}
       {action && (records.length > 0 || isFiltered) ? <FloatingAction {...action} /> : null}
@@ -101,6 +107,7 @@ const styles = StyleSheet.create({
   container: {flex: 1},
   content: {padding: spacing.lg, paddingBottom: 88},
   header: {paddingBottom: spacing.md},
+  footer: {paddingTop: spacing.md},
   separateCard: {paddingBottom: spacing.md},
   row: {
     backgroundColor: colors.card,

@@ -9,12 +9,14 @@ const findLayoutDefects = (root, {minTargetSize}) => {
   const CONTROL_SELECTOR =
     'button, input, select, textarea, [role=button], [role=checkbox], [role=radio], [role=tab]';
   const RAW_VALUE_PATTERNS = {
-    id: /[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}/,
+    // A test login's e-mail address starts with a UUID.
+    id: /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}(?!@)/,
     // A file name or a {placeholder} of a message template may hold an underscore.
     'enum value': /(?<![\w{])[A-Za-z]+(_[A-Za-z]+)+(?!\w|\.\w)/,
     'JavaScript value': /\b(undefined|null|NaN|Infinity|Invalid Date|true|false)\b|\[object /,
     'ISO date': /\b\d{4}-\d{2}-\d{2}/,
-    plural: /(?<![\w,./-])1 (items|days|lines|orders|invoices|bills|entries|employees|records)\b/,
+    plural:
+      /(?<![\w,./-])1 (items|days|lines|orders|invoices|bills|entries|employees|records|pcs)\b/,
   };
 
   const defects = [];
@@ -57,12 +59,19 @@ const findLayoutDefects = (root, {minTargetSize}) => {
     (element.scrollWidth > element.clientWidth ||
       element.scrollHeight > element.clientHeight + TOLERANCE_PX);
 
-  const hasBrokenWord = node =>
-    getTextRects(node).length > 1 &&
-    [...node.data.matchAll(/[^\s/–-]+/g)].some(({0: word, index}) => {
-      const rects = getTextRects(node, index, index + word.length);
-      return word.length <= MAX_LABEL_LENGTH && rects.at(-1)?.top > rects[0]?.top + TOLERANCE_PX;
-    });
+  const hasBrokenWord = node => {
+    // A long reference, such as a bank narration, may break anywhere.
+    const text = node.data.replace(/\S+/g, token =>
+      token.length > MAX_LABEL_LENGTH ? ' '.repeat(token.length) : token,
+    );
+    return (
+      getTextRects(node).length > 1 &&
+      [...text.matchAll(/[^\s/–-]+/g)].some(({0: word, index}) => {
+        const rects = getTextRects(node, index, index + word.length);
+        return rects.at(-1)?.top > rects[0]?.top + TOLERANCE_PX;
+      })
+    );
+  };
 
   /** Compares the text with each box that clips or frames it, up to one that scrolls that way. */
   const isOutsideItsBox = (element, [overflowProperty, startEdge, endEdge]) => {

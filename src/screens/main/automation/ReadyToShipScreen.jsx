@@ -101,7 +101,10 @@ const ReadyToShipScreen = () => {
   return (
     <Screen
       title="Ready to ship"
-      subtitle={`${checkedShipments.length} of ${formatCount(shipments.length, 'order')} chosen`}
+      subtitle={
+        shipments.length > 0 &&
+        `${checkedShipments.length} of ${formatCount(shipments.length, 'order')} chosen`
+      }
       actions={<SyncBadge />}
       footer={footer}>
       <RecordList

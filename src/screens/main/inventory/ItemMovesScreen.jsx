@@ -2,6 +2,7 @@ import {useSelector} from 'react-redux';
 import RecordList from '../../../components/RecordList';
 import Screen from '../../../components/Screen';
 import StockMoveRow from '../../../components/records/StockMoveRow';
+import {requireRecord} from '../../../components/requireRecord';
 import {useOlderRecords} from '../../../hooks/useOlderRecords';
 import {usePermission} from '../../../hooks/usePermission';
 import {selectItem} from '../../../redux/selectors/items';
@@ -38,4 +39,8 @@ const ItemMovesScreen = ({navigation, route}) => {
   );
 };
 
-export default ItemMovesScreen;
+export default requireRecord(ItemMovesScreen, {
+  title: 'Movements',
+  idParam: 'itemId',
+  selectRecord: selectItem,
+});

@@ -3,6 +3,7 @@ import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
 import RemoveRecordButton from '../../../components/forms/RemoveRecordButton';
 import TextField from '../../../components/forms/TextField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {
   createProcessRate,
@@ -67,4 +68,8 @@ const ProcessRateFormScreen = ({route}) => {
   );
 };
 
-export default ProcessRateFormScreen;
+export default requireRecord(ProcessRateFormScreen, {
+  title: 'Job work rate',
+  idParam: 'rateId',
+  selectRecord: selectProcessRate,
+});

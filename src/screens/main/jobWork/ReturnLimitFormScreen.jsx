@@ -3,6 +3,7 @@ import ChoiceField from '../../../components/forms/ChoiceField';
 import DateField from '../../../components/forms/DateField';
 import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
+import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createReturnLimit, updateReturnLimit} from '../../../redux/operations/jobWorkSettings';
 import {selectReturnLimit} from '../../../redux/selectors/jobCards';
@@ -62,4 +63,8 @@ const ReturnLimitFormScreen = ({route}) => {
   );
 };
 
-export default ReturnLimitFormScreen;
+export default requireRecord(ReturnLimitFormScreen, {
+  title: 'Job work time limit',
+  idParam: 'limitId',
+  selectRecord: selectReturnLimit,
+});

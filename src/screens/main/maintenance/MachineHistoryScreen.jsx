@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import ChipGroup from '../../../components/ChipGroup';
 import RecordList from '../../../components/RecordList';
 import Screen from '../../../components/Screen';
+import {requireRecord} from '../../../components/requireRecord';
 import {useOlderRecords} from '../../../hooks/useOlderRecords';
 import {selectMachine} from '../../../redux/selectors/machines';
 import {buildRequest} from '../../../services/api/requests';
@@ -68,4 +69,8 @@ const MachineHistoryScreen = ({route}) => {
   );
 };
 
-export default MachineHistoryScreen;
+export default requireRecord(MachineHistoryScreen, {
+  title: 'Machine history',
+  idParam: 'machineId',
+  selectRecord: selectMachine,
+});

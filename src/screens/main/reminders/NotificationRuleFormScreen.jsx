@@ -4,6 +4,7 @@ import Text from '../../../components/Text';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import FormScreen from '../../../components/forms/FormScreen';
 import SwitchField from '../../../components/forms/SwitchField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {updateNotificationRule} from '../../../redux/operations/reminders';
 import {selectRoles} from '../../../redux/selectors/company';
@@ -72,4 +73,8 @@ const NotificationRuleFormScreen = ({route}) => {
   );
 };
 
-export default NotificationRuleFormScreen;
+export default requireRecord(NotificationRuleFormScreen, {
+  title: 'Notification rule',
+  idParam: 'ruleId',
+  selectRecord: selectNotificationRule,
+});

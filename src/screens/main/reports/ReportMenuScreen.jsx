@@ -56,8 +56,12 @@ const ReportMenuScreen = () => {
         {entries.length === 0 && (
           <EmptyState
             icon="magnify"
-            title={query ? 'No standard report matches' : 'No reports for your role'}
-            message={query ? 'Try another word, such as stock.' : 'Ask the owner for access.'}
+            title={query ? 'Nothing matches' : 'No reports for your role'}
+            message={
+              query
+                ? 'No standard report has this name. Try another word, such as stock.'
+                : 'Ask the owner for access.'
+            }
           />
         )}
       </ScrollBody>

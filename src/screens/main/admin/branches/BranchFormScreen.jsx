@@ -3,6 +3,7 @@ import AddressFields from '../../../../components/forms/AddressFields';
 import FormScreen from '../../../../components/forms/FormScreen';
 import GstinField from '../../../../components/forms/GstinField';
 import TextField from '../../../../components/forms/TextField';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useGstinConfirmation} from '../../../../hooks/useGstinConfirmation';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {createBranch, updateBranch} from '../../../../redux/operations/company';
@@ -51,4 +52,8 @@ const BranchFormScreen = ({navigation, route}) => {
   );
 };
 
-export default BranchFormScreen;
+export default requireRecord(BranchFormScreen, {
+  title: 'Edit branch',
+  idParam: 'branchId',
+  selectRecord: selectBranch,
+});

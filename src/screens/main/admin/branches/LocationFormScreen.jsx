@@ -2,6 +2,7 @@ import {useSelector} from 'react-redux';
 import ChoiceField from '../../../../components/forms/ChoiceField';
 import FormScreen from '../../../../components/forms/FormScreen';
 import TextField from '../../../../components/forms/TextField';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {createLocation, updateLocation} from '../../../../redux/operations/company';
 import {selectBranch, selectLocation} from '../../../../redux/selectors/company';
@@ -40,4 +41,8 @@ const LocationFormScreen = ({route}) => {
   );
 };
 
-export default LocationFormScreen;
+export default requireRecord(LocationFormScreen, {
+  title: 'Edit location',
+  idParam: 'locationId',
+  selectRecord: selectLocation,
+});

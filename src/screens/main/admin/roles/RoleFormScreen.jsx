@@ -6,6 +6,7 @@ import CheckListField from '../../../../components/forms/CheckListField';
 import CollapsibleSection from '../../../../components/forms/CollapsibleSection';
 import FormScreen from '../../../../components/forms/FormScreen';
 import TextField from '../../../../components/forms/TextField';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {createRole, updateRole} from '../../../../redux/operations/users';
 import {selectRole, selectRoles} from '../../../../redux/selectors/company';
@@ -92,4 +93,8 @@ const RoleFormScreen = ({route}) => {
   );
 };
 
-export default RoleFormScreen;
+export default requireRecord(RoleFormScreen, {
+  title: 'Edit role',
+  idParam: 'roleId',
+  selectRecord: selectRole,
+});

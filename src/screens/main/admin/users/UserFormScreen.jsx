@@ -4,6 +4,7 @@ import FormScreen from '../../../../components/forms/FormScreen';
 import IdentifierField from '../../../../components/forms/IdentifierField';
 import SwitchField from '../../../../components/forms/SwitchField';
 import TextField from '../../../../components/forms/TextField';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {createUser, updateUser} from '../../../../redux/operations/users';
 import {
@@ -111,4 +112,8 @@ const UserFormScreen = ({navigation, route}) => {
   );
 };
 
-export default UserFormScreen;
+export default requireRecord(UserFormScreen, {
+  title: 'Edit user',
+  idParam: 'userId',
+  selectRecord: selectUser,
+});

@@ -48,13 +48,16 @@ const useDragGesture = (lead, {dropArea, pointer, hoveredStage, startDrag, endDr
   });
 };
 
-const Draggable = ({lead, drag, children}) => (
-  <GestureDetector gesture={useDragGesture(lead, drag)}>
-    <View collapsable={false} style={drag.draggedLead?.id === lead.id && styles.dragged}>
-      {children}
-    </View>
-  </GestureDetector>
-);
+const Draggable = ({lead, drag, children}) => {
+  const isDragged = drag.draggedLead?.id === lead.id;
+  return (
+    <GestureDetector gesture={useDragGesture(lead, drag)}>
+      <View collapsable={false} aria-disabled={isDragged} style={isDragged && styles.dragged}>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+};
 
 /** With `onOpenMenu`, the card has a Move button and can be dragged after a long press. */
 const LeadCard = ({lead, drag, onPress, onOpenMenu}) => {

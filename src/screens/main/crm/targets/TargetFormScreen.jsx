@@ -7,6 +7,7 @@ import ChoiceField from '../../../../components/forms/ChoiceField';
 import DecimalField from '../../../../components/forms/DecimalField';
 import FormScreen from '../../../../components/forms/FormScreen';
 import RemoveRecordButton from '../../../../components/forms/RemoveRecordButton';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useOperationForm} from '../../../../hooks/useOperationForm';
 import {deleteTarget, setTarget} from '../../../../redux/operations/targets';
 import {selectUser} from '../../../../redux/selectors/company';
@@ -82,4 +83,8 @@ const TargetFormScreen = ({route}) => {
   );
 };
 
-export default TargetFormScreen;
+export default requireRecord(TargetFormScreen, {
+  title: 'Set target',
+  idParam: 'userId',
+  selectRecord: selectUser,
+});

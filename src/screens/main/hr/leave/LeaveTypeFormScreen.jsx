@@ -3,6 +3,7 @@ import OverflowMenu from '../../../../components/OverflowMenu';
 import FormScreen from '../../../../components/forms/FormScreen';
 import SwitchField from '../../../../components/forms/SwitchField';
 import TextField from '../../../../components/forms/TextField';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useArchiveAction} from '../../../../hooks/useArchiveAction';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {createLeaveType, updateLeaveType} from '../../../../redux/operations/leave';
@@ -62,4 +63,8 @@ const LeaveTypeFormScreen = ({route}) => {
   );
 };
 
-export default LeaveTypeFormScreen;
+export default requireRecord(LeaveTypeFormScreen, {
+  title: 'Edit leave type',
+  idParam: 'leaveTypeId',
+  selectRecord: selectLeaveType,
+});

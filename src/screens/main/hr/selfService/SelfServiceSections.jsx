@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
+import EmptyState from '../../../../components/EmptyState';
 import MenuSections from '../../../../components/MenuSections';
 import MenuTiles from '../../../../components/MenuTiles';
-import Notice from '../../../../components/Notice';
 import {useMenu} from '../../../../hooks/useMenu';
 import {selectOwnEmployee} from '../../../../redux/selectors/employees';
 import MonthTotalsCard from '../attendance/MonthTotalsCard';
@@ -19,8 +19,8 @@ const SelfServiceSections = () => {
       <MenuSections menu="selfServiceSections" employee={employee} />
     </>
   ) : (
-    <Notice
-      tone="info"
+    <EmptyState
+      title="No employee record yet"
       icon="account-question-outline"
       message="To punch in and apply for leave, ask HR to link your sign-in to your employee record."
     />

@@ -7,6 +7,7 @@ import DateField from '../../../../components/forms/DateField';
 import DecimalField from '../../../../components/forms/DecimalField';
 import FormScreen from '../../../../components/forms/FormScreen';
 import TextField from '../../../../components/forms/TextField';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useArchiveAction} from '../../../../hooks/useArchiveAction';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {createShift, updateShift} from '../../../../redux/operations/shifts';
@@ -111,4 +112,8 @@ const ShiftFormScreen = ({route}) => {
   );
 };
 
-export default ShiftFormScreen;
+export default requireRecord(ShiftFormScreen, {
+  title: 'Edit shift',
+  idParam: 'shiftId',
+  selectRecord: selectShift,
+});

@@ -59,12 +59,6 @@ const CountDetailScreen = ({navigation, route}) => {
         <DetailLine label="Counted by" value={user?.name} />
         <DetailLine label="Finished" value={formatTimestamp(count.counted_at)} />
       </Card>
-      <MenuSections
-        menu="recordSections"
-        entity="location_counts"
-        refType="location_count"
-        record={count}
-      />
     </>
   );
 
@@ -77,6 +71,14 @@ const CountDetailScreen = ({navigation, route}) => {
         records={lines.filter(line => itemsById.has(line.item_id))}
         renderRow={renderRow}
         header={header}
+        footer={
+          <MenuSections
+            menu="recordSections"
+            entity="location_counts"
+            refType="location_count"
+            record={count}
+          />
+        }
         olderRecords={lines.length < count.line_count ? olderLines : undefined}
         empty={{
           icon: 'clipboard-check-outline',

@@ -145,7 +145,10 @@ const LabelSheetScreen = ({route}) => {
     <Form form={form}>
       <Screen
         title="Barcode labels"
-        subtitle={`${formatCount(labelCount, 'label')} on ${formatCount(sheetCount, 'sheet')}`}
+        subtitle={
+          labelCount > 0 &&
+          `${formatCount(labelCount, 'label')} on ${formatCount(sheetCount, 'sheet')}`
+        }
         footer={
           lineArray.fields.length > 0 && (
             <Button icon="printer-outline" label="Share PDF" onPress={handleShare} />
