@@ -1,3 +1,4 @@
+import asyncio
 import math
 import struct
 import zlib
@@ -36,7 +37,7 @@ def load_attachments(demo: DemoCompany) -> None:
             at=get_relative_time(day_offset),
             **reference,
         )
-        demo.run_service(create_file, upload, storage.write_content(upload.file.file))
+        demo.run_service(create_file, upload, asyncio.run(storage.write_content(upload.file.file)))
 
 
 def draw_flange() -> bytes:

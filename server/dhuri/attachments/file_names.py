@@ -2,6 +2,7 @@
 
 import re
 from pathlib import PurePosixPath
+from urllib.parse import quote
 
 MAX_NAME_LENGTH = 120
 MAX_EXTENSION_LENGTH = 10
@@ -23,3 +24,11 @@ def sanitize_file_name(name: str) -> str:
 def normalize_mime(content_type: str) -> str:
     mime = content_type.partition(";")[0].strip().lower()
     return mime if MIME_PATTERN.fullmatch(mime) else DEFAULT_MIME
+
+
+def format_content_disposition(name: str) -> str:
+    """Use the encoded form of RFC 6266 unless `name` is safe in a header as it is."""
+    encoded_name = quote(name, safe="")
+    if encoded_name == name:
+        return f'attachment; filename="{name}"'
+    return f"attachment; filename*=utf-8''{encoded_name}"

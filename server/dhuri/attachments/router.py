@@ -2,12 +2,14 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, Query, Response
-from fastapi.responses import FileResponse
+from fastapi.responses import StreamingResponse
 
 from dhuri.attachments import files
 from dhuri.attachments.entities import DOCUMENT_FILES
+from dhuri.attachments.file_names import format_content_disposition
 from dhuri.attachments.permissions import ATTACHMENT_CREATE, ATTACHMENT_MANAGE
 from dhuri.attachments.schemas import DocumentFileQuery, DocumentFileUpdate
+from dhuri.attachments.storage import stream_file
 from dhuri.attachments.uploads import CurrentStorage, CurrentUpload
 from dhuri.core.access import Reader, Writer, allow_view, allow_write
 from dhuri.core.errors import NotFoundError
@@ -43,16 +45,18 @@ def get_document_file(file_id: UUID, reader: FileReader) -> Response:
     return reader.run_query(get_record, DOCUMENT_FILES, file_id)
 
 
-@router.get("/{file_id}/content", response_class=FileResponse)
+@router.get("/{file_id}/content", response_class=StreamingResponse)
 def download_document_file(file_id: UUID, reader: FileReader, storage: CurrentStorage) -> Response:
     with open_read_context(reader.runtime.engine, reader.caller) as context:
         record = get_record(context, DOCUMENT_FILES, file_id)
     path = storage.get_path(UUID(record["storage_id"]))
     if not path.is_file():
         raise NotFoundError("This file is missing from the server's storage.")
-    return FileResponse(
-        path, headers=DOWNLOAD_HEADERS, media_type=record["mime"], filename=record["name"]
-    )
+    headers = DOWNLOAD_HEADERS | {
+        "Content-Length": str(path.stat().st_size),
+        "Content-Disposition": format_content_disposition(record["name"]),
+    }
+    return StreamingResponse(stream_file(path), headers=headers, media_type=record["mime"])
 
 
 # Dependencies start in parameter order and end in reverse, so `upload` does its file I/O while

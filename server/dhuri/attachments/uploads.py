@@ -1,11 +1,12 @@
 """Request dependencies that store an upload before its route waits for the company lock."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Form, HTTPException
+from fastapi.concurrency import run_in_threadpool
 
 from dhuri.attachments.models import DocumentFile
 from dhuri.attachments.permissions import ATTACHMENT_CREATE
@@ -15,7 +16,7 @@ from dhuri.core.authentication import CurrentCaller
 from dhuri.core.database import open_session
 from dhuri.core.errors import InvalidInputError
 from dhuri.core.limits import MAX_FILE_BYTES, MEGABYTE
-from dhuri.core.runtime import CurrentRuntime
+from dhuri.core.runtime import CurrentRuntime, Runtime
 
 
 @dataclass(frozen=True)
@@ -31,12 +32,12 @@ async def get_file_storage(runtime: CurrentRuntime, caller: CurrentCaller) -> Fi
 CurrentStorage = Annotated[FileStorage, Depends(get_file_storage)]
 
 
-def store_upload(
+async def store_upload(
     runtime: CurrentRuntime,
     caller: CurrentCaller,
     storage: CurrentStorage,
     body: Annotated[DocumentFileUpload, Form(media_type="multipart/form-data")],
-) -> Iterator[StoredUpload]:
+) -> AsyncIterator[StoredUpload]:
     """Write the content, and remove it again if the request is refused or is a repeat."""
     caller.require_permission(ATTACHMENT_CREATE)
     if not body.size_bytes:
@@ -45,14 +46,18 @@ def store_upload(
         limit_mb = MAX_FILE_BYTES // MEGABYTE
         raise HTTPException(413, f"This is too large. The limit is {limit_mb} MB.")
 
-    storage_id = storage.write_content(body.file.file)
+    upload = StoredUpload(body, await storage.write_content(body.file.file))
     try:
-        yield StoredUpload(body, storage_id)
+        yield upload
     finally:
-        with open_session(runtime.engine) as session:
-            stored_file = session.get(DocumentFile, body.id)
-        if stored_file is None or stored_file.storage_id != storage_id:
-            storage.remove_content(storage_id)
+        await run_in_threadpool(remove_unrecorded_upload, runtime, storage, upload)
+
+
+def remove_unrecorded_upload(runtime: Runtime, storage: FileStorage, upload: StoredUpload) -> None:
+    with open_session(runtime.engine) as session:
+        stored_file = session.get(DocumentFile, upload.body.id)
+    if stored_file is None or stored_file.storage_id != upload.storage_id:
+        storage.remove_content(upload.storage_id)
 
 
 CurrentUpload = Annotated[StoredUpload, Depends(store_upload, scope="function")]

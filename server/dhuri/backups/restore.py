@@ -1,5 +1,6 @@
 """Loads a backup into a server that lacks its company, in one transaction."""
 
+import asyncio
 import zlib
 from contextlib import ExitStack
 from dataclasses import dataclass
@@ -96,4 +97,4 @@ def extract_attachments(
         if not storage.get_path(storage_id).exists():
             file_rollback.callback(storage.remove_content, storage_id)
         with archive.open(get_attachment_member_name(storage_id)) as source:
-            storage.write_content(source, storage_id)
+            asyncio.run(storage.write_content(source, storage_id))

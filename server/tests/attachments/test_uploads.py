@@ -27,6 +27,15 @@ def test_download_returns_the_content_as_an_inert_attachment(owner):
     assert response.headers["x-content-type-options"] == "nosniff"
 
 
+def test_file_of_several_chunks_is_served_whole_under_an_encoded_name(owner):
+    content = bytes(range(251)) * 10_000
+
+    response = owner.get(send_upload(owner, content, file_name="ચ 1.pdf").json()["file_uri"])
+
+    assert response.content == content
+    assert response.headers["content-disposition"].endswith("filename*=utf-8''%E0%AA%9A%201.pdf")
+
+
 def test_file_of_exactly_the_limit_is_stored(owner):
     assert send_upload(owner, bytes(LIMIT_BYTES)).json()["size_bytes"] == LIMIT_BYTES
 
