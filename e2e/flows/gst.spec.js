@@ -1,22 +1,13 @@
-const {Buffer} = require('node:buffer');
 const path = require('node:path');
 const {buildSignedEInvoice} = require('../../dev/testing/signedEInvoice');
 const {ROOT_DIRECTORY} = require('../support/config');
 const {expect, test} = require('../support/fixtures');
+const {buildJsonFile, takeSharedJson} = require('../support/jsonFiles');
 const {readWorkbook} = require('../support/workbooks');
 
 const GSTR2B_PATH = path.join(ROOT_DIRECTORY, 'server/tests/fixtures/gstr2b.json');
 const ADDRESS = {address: 'Plot 14', city: 'Rajkot', pincode: '360002'};
 const DOCUMENT_FIELDS = {date: '2026-06-02', submit: true};
-
-const takeSharedJson = async app =>
-  JSON.parse(Buffer.from((await app.takeSharedFile()).base64, 'base64'));
-
-const buildJsonFile = value => ({
-  name: 'reply.json',
-  mimeType: 'application/json',
-  buffer: Buffer.from(JSON.stringify(value)),
-});
 
 /** Buys for 50,000 within the state and sells for 80,000 outside it. Resolves to the invoice. */
 const recordTrade = async owner => {

@@ -109,9 +109,9 @@ test('quotation, order, two challans, invoice and return are entered offline', a
   await app.pressButton('Done');
   await submitEditor(app);
   await app.pressMenuAction('Return or rate difference');
+  await app.getText('6 pcs').click();
+  await app.pressButton('Done');
   await editLine(app, '6 pcs', {Quantity: '2'});
-  await app.pressRow('4 pcs');
-  await app.pressButton('Remove');
   await submitEditor(app);
 
   await app.setOffline(false);

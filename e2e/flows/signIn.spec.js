@@ -52,6 +52,30 @@ test('a changed password signs in after signing out', async ({app, owner}) => {
   await app.expectSyncStatus('Synced');
 });
 
+test('a new e-mail address is confirmed with a code', async ({app, owner}) => {
+  const email = `new-${owner.email}`;
+  await app.signIn(owner.email);
+
+  await app.openScreen('ContactChange');
+  await app.fillFields({'New phone or e-mail': email, 'Current password': password});
+  await app.pressButton('Continue');
+  await app.fillField('One-time code', await readOneTimeCode(email));
+  await app.pressButton('Save');
+
+  await expect.poll(() => owner.get('/auth/profile')).toMatchObject({email});
+});
+
+test('another device is signed out from My account', async ({app, owner}) => {
+  await app.signIn(owner.email);
+
+  await app.openScreen('DeviceList');
+  await app.pressButton('Sign out');
+  await expect(app.getText('Sign out Unnamed device?')).toBeVisible();
+  await app.pressButton('Sign out');
+
+  await expect.poll(() => owner.get('/items').catch(error => error.message)).toMatch(/401/);
+});
+
 test('the picker switches to a company that was added elsewhere', async ({app, owner}) => {
   await app.signIn(owner.email);
   await owner.post('/companies', {name: 'Second Works', state_code: '24'});

@@ -4,6 +4,7 @@ import DocumentReferencesScreen from '../screens/main/documents/editor/DocumentR
 import TransferReceiptScreen from '../screens/main/documents/editor/TransferReceiptScreen';
 import SalesHeader from '../screens/main/documents/home/SalesHeader';
 import {selectDocumentAttentionRows} from '../screens/main/documents/home/attentionRows';
+import {selectPendingStepRows} from '../screens/main/documents/home/pendingStepRows';
 import DocumentListScreen from '../screens/main/documents/list/DocumentListScreen';
 import PartyDocumentsSection from '../screens/main/documents/list/PartyDocumentsSection';
 import {
@@ -59,7 +60,10 @@ export default {
       },
     ],
     homeHeader: [{key: 'sales', component: SalesHeader, permissions: VIEW_INVOICES, order: 10}],
-    attentionRows: [{selectRows: selectDocumentAttentionRows, permissions: CREATE, order: 30}],
+    attentionRows: [
+      {selectRows: selectDocumentAttentionRows, permissions: CREATE, order: 30},
+      {selectRows: selectPendingStepRows, permissions: CREATE, order: 70},
+    ],
     partySections: [
       {key: 'documents', component: PartyDocumentsSection, permissions: VIEW, order: 20},
     ],

@@ -32,3 +32,5 @@ export const calculateChangedRate = (rate, {change_pct, is_rounded_to_rupee}) =>
     .div(100)
     .round(is_rounded_to_rupee ? 0 : 2)
     .toFixed();
+
+export const getPriceListSide = partyType => (partyType === 'customer' ? 'sales' : 'purchase');

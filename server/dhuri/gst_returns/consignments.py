@@ -77,14 +77,18 @@ def load_consignment(context: ReadContext, document_id: UUID) -> Consignment:
     return Consignment(document, rows, company, counterparty, shipping_address, is_export)
 
 
-def load_company(context: ReadContext, branch_id: UUID, gstin: str | None) -> Participant:
+def get_branch_address(context: ReadContext, branch: Branch) -> Record:
     """Company setup stores the address on the company, and a branch in its state may share it."""
-    branch = context.get_row(Branch, branch_id)
     has_own_address = branch.address or branch.state_code != context.company.state_code
+    return (branch if has_own_address else context.company).model_dump()
+
+
+def load_company(context: ReadContext, branch_id: UUID, gstin: str | None) -> Participant:
+    branch = context.get_row(Branch, branch_id)
     return Participant(
         name=context.company.name,
         gstin=gstin or UNREGISTERED_GSTIN,
-        address=build_address((branch if has_own_address else context.company).model_dump()),
+        address=build_address(get_branch_address(context, branch)),
         label=branch.name,
         link=RecordLink("branch", branch.id),
     )
@@ -95,11 +99,11 @@ def load_counterparty(context: ReadContext, document: Document, is_export: bool)
     record: Party | Branch
     if document.party_id:
         record = context.get_row(Party, document.party_id)
-        name, ref_type = document.party_name, "party"
+        name, ref_type, values = document.party_name, "party", record.model_dump()
     else:
         record = context.get_row(Branch, document.to_branch_id or document.branch_id)
-        name, ref_type = context.company.name, "branch"
-    values = record.model_dump() | omit_blank_values(document.billing_address or {})
+        name, ref_type, values = context.company.name, "branch", get_branch_address(context, record)
+    values |= omit_blank_values(document.billing_address or {})
     if is_export:
         values["state_code"] = EXPORT_STATE_CODE
     return Participant(

@@ -128,6 +128,13 @@ def format_file(consignment: Consignment) -> Record:
     }
     if document.gst_category == GstCategory.SEZ:
         bill[f"{counterparty_side}StateCode"] = int(EXPORT_STATE_CODE)
+    return format_bulk_upload(bill)
+
+
+def format_bulk_upload(bill: Record) -> Record:
+    # The portal calculates no distance within one PIN code, and refuses 0 there.
+    if bill["fromPincode"] == bill["toPincode"] and not bill["transDistance"]:
+        bill = bill | {"transDistance": 1}
     return {"version": FORMAT_VERSION, "billLists": [bill]}
 
 

@@ -200,4 +200,4 @@ def format_file(consignment: JobConsignment) -> Record:
         **eway_bill.format_transport(consignment.transport),
         **eway_bill.format_items(consignment.lines, is_inter_state=False),
     }
-    return {"version": eway_bill.FORMAT_VERSION, "billLists": [bill]}
+    return eway_bill.format_bulk_upload(bill)

@@ -38,7 +38,7 @@ def import_stock(context: WriteContext, body: StockImport) -> ImportOutcome:
     context.caller.require_permission(STOCK_MOVE)
     require_open_period(context, body.date)
     default_store = resolve_store(context, body.location_id)
-    stores_by_name = load_branch_stores(context, default_store.branch_id) | {"": default_store}
+    stores_by_name = load_stores_by_name(context) | {"": [default_store]}
     lookup = ItemLookup(context, {row.item for row in body.rows if isinstance(row, StockImportRow)})
     moved_quantities = load_moved_quantities(
         context, [item.id for item in lookup.items_by_sku.values()]
@@ -48,9 +48,7 @@ def import_stock(context: WriteContext, body: StockImport) -> ImportOutcome:
     def import_row(row: StockImportRow) -> RowStatus:
         item = lookup.get_item(row.item)
         qty = convert_quantity(item, row.qty, row.uom)
-        store = stores_by_name.get(build_match_key(row.location))
-        if store is None:
-            raise NotFoundError(f'This branch has no location "{row.location}". Add it first.')
+        store = choose_store(stores_by_name, row.location, default_store.branch_id)
         quantities = moved_quantities[item.id, store.id, row.batch_number]
         if qty in quantities:
             return RowStatus.EXISTING
@@ -75,11 +73,26 @@ def resolve_store(context: ReadContext, location_id: UUID | None) -> Location:
     return get_default_location(context, get_branch_or_default(context, None).id)
 
 
-def load_branch_stores(context: ReadContext, branch_id: UUID) -> dict[str, Location]:
+def load_stores_by_name(context: ReadContext) -> dict[str, list[Location]]:
     statement = context.select_rows(Location).where(
-        Location.branch_id == branch_id, col(Location.type).in_(STORE_LOCATION_TYPES)
+        context.caller.build_branch_filter(col(Location.branch_id)),
+        col(Location.type).in_(STORE_LOCATION_TYPES),
     )
-    return {build_match_key(store.name): store for store in context.session.exec(statement)}
+    stores_by_name = defaultdict(list)
+    for store in context.session.exec(statement):
+        stores_by_name[build_match_key(store.name)].append(store)
+    return stores_by_name
+
+
+def choose_store(stores_by_name: dict[str, list[Location]], name: str, branch_id: UUID) -> Location:
+    """Of several stores with `name`, take that of `branch_id`."""
+    stores = stores_by_name.get(build_match_key(name), [])
+    stores = [store for store in stores if store.branch_id == branch_id] or stores
+    if not stores:
+        raise NotFoundError(f'There is no location "{name}". Add it first.')
+    if len(stores) > 1:
+        raise ConflictError(f'Several branches have a "{name}". Choose one under Stock is at.')
+    return stores[0]
 
 
 def load_moved_quantities(

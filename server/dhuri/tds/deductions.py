@@ -116,8 +116,10 @@ def build_deduction(
     if party.tds_mode == TdsMode.ABOVE_THRESHOLD:
         totals = sum_period_deductions(context, deduction, rate.threshold_period)
         liable_amount = calculate_taxed_amount(rate, base_amount, totals)
-    deduction.prepaid_amount = -min(liable_amount, sum_prepaid_amount(context, deduction))
-    deduction.taxed_amount = liable_amount + deduction.prepaid_amount
+    # A bill below the thresholds uses up its advance too.
+    covered_amount = min(max(liable_amount, base_amount), sum_prepaid_amount(context, deduction))
+    deduction.prepaid_amount = -covered_amount
+    deduction.taxed_amount = max(liable_amount - covered_amount, ZERO)
     deduction.amount = calculate_tax(deduction.taxed_amount, deduction.rate)
     if deduction.amount > base_amount:
         # A small bill cannot bear all the tax on earlier ones. The next bill bears the rest.

@@ -240,3 +240,23 @@ def test_branch_without_an_address_takes_that_of_the_company(http):
     invoice = issue_invoice(client, create_stocked_item(client, 100))
 
     assert read_file(client, invoice, "eway-bill")["billLists"][0]["fromPincode"] == 360002
+
+
+def test_receiving_branch_without_an_address_takes_the_companys(owner, item):
+    owner.patch_json("/company", RAJKOT)
+    transfer = issue_transfer(owner, item, state_code="24", gstin=GUJARAT_GSTIN)
+
+    [bill] = read_file(owner, transfer, "eway-bill")["billLists"]
+
+    assert bill["toPincode"] == 360002
+
+
+@pytest.mark.parametrize(("party_fields", "expected_distance"), [(RAJKOT, 1), (PUNE, 0)])
+def test_blank_distance_is_left_to_the_portal_only_between_two_pin_codes(
+    owner, item, party_fields, expected_distance
+):
+    invoice = issue_invoice(owner, item, party_fields, transport={"vehicle_number": "GJ03AB1234"})
+
+    [bill] = read_file(owner, invoice, "eway-bill")["billLists"]
+
+    assert bill["transDistance"] == expected_distance

@@ -1,7 +1,14 @@
 import pytest
 
 from tests.imports.factories import import_rows
-from tests.support.factories import create_item, create_location, create_stocked_item, get_stock
+from tests.support.clients import add_user
+from tests.support.factories import (
+    create_branch,
+    create_item,
+    create_location,
+    create_stocked_item,
+    get_stock,
+)
 
 ROW = {"item": "B-1", "qty": 5, "unit_cost": 10}
 
@@ -31,10 +38,30 @@ def test_batches_of_one_item_can_arrive_in_separate_requests(owner):
         ({}, "Bearing already has stock entries at Main store. Correct it with a count."),
         ({"item": "X"}, 'There is no item "X". Import or add it first.'),
         ({"uom": "KGS"}, "Bearing is counted in pcs, not kg."),
-        ({"location": "Yard"}, 'This branch has no location "Yard". Add it first.'),
+        ({"location": "Yard"}, 'There is no location "Yard". Add it first.'),
     ],
 )
 def test_a_refused_row_names_its_cause(owner, changes, expected_message):
     create_stocked_item(owner, 2, sku="B-1")
 
     assert import_rows(owner, "opening-stock", ROW | changes) == [expected_message]
+
+
+def test_row_can_name_a_location_of_another_branch(owner):
+    item = create_item(owner, sku="B-1")
+    godown = create_location(owner, branch_id=create_branch(owner)["id"], name="Godown")
+
+    import_rows(owner, "opening-stock", ROW | {"location": "Godown"})
+
+    assert get_stock(owner, item, godown["id"]) == (5, 50)
+
+
+def test_location_outside_the_callers_branches_is_not_found(owner):
+    create_item(owner, sku="B-1")
+    create_location(owner, branch_id=create_branch(owner)["id"], name="Godown")
+    permissions = ["import.run", "stock.move", "item.view"]
+    clerk = add_user(owner, permissions=permissions, branch_ids=[owner.branch_id])
+
+    outcomes = import_rows(clerk, "opening-stock", ROW | {"location": "Godown"})
+
+    assert outcomes == ['There is no location "Godown". Add it first.']

@@ -29,6 +29,14 @@ def test_bills_bear_tax_only_beyond_the_advance(owner, tds_mode, advance_date):
     assert taxes == ["0.00", "600.00", "800.00"]
 
 
+def test_bill_below_the_thresholds_uses_up_its_advance(owner):
+    party = create_deductee(owner, tds_mode="above_threshold")
+    create_payment(owner, party, 19_600, tds=400, date="2026-03-01")
+    submit_bill(owner, party, 20_000, date="2026-03-10")
+
+    assert submit_bill(owner, party, 40_000)["tds"] == "800.00"
+
+
 def test_reversed_advance_does_not_count(owner):
     party = create_deductee(owner)
     request_reversal(owner, "/payments", create_payment(owner, party, 49_000, tds=1_000))

@@ -3,12 +3,13 @@ import {useSelector} from 'react-redux';
 import SelectField from '../../../components/forms/SelectField';
 import {selectPriceLists} from '../../../redux/selectors/pricing';
 import {toRecordOptions} from '../../../utils/collections';
+import {getPriceListSide} from '../../../utils/priceLists';
 
 const NO_PRICE_LIST = {value: '', label: "Each item's own rate"};
 
 const PartyPriceListField = () => {
   const [type, priceListId] = useWatch({name: ['type', 'price_list_id']});
-  const side = type === 'customer' ? 'sales' : 'purchase';
+  const side = getPriceListSide(type);
   const priceLists = useSelector(selectPriceLists).filter(
     priceList => priceList.id === priceListId || (priceList.side === side && !priceList.archived),
   );

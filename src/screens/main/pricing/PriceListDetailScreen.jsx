@@ -12,12 +12,12 @@ import {useArchiveAction} from '../../../hooks/useArchiveAction';
 import {usePermission} from '../../../hooks/usePermission';
 import {updatePriceList} from '../../../redux/operations/priceLists';
 import {selectActiveItems} from '../../../redux/selectors/items';
-import {selectActiveParties} from '../../../redux/selectors/parties';
 import {selectPriceList} from '../../../redux/selectors/pricing';
 import {formatCount, formatQuantity, formatRate} from '../../../utils/numberFormat';
 import {PRICE_LIST_SIDE_LABELS, groupBreaksByItemId} from '../../../utils/priceLists';
 import {searchItems} from '../../../utils/search';
 import {joinDetails} from '../../../utils/text';
+import PriceListParties from './PriceListParties';
 
 const NO_LINES = [];
 
@@ -28,7 +28,6 @@ const PriceListDetailScreen = ({navigation, route}) => {
   const {priceListId} = route.params;
   const priceList = useSelector(state => selectPriceList(state, priceListId));
   const activeItems = useSelector(selectActiveItems);
-  const allParties = useSelector(selectActiveParties);
   const canManage = usePermission('price_list.manage');
   const archiveAction = useArchiveAction(priceList, updatePriceList, 'price list');
   const [query, setQuery] = useState('');
@@ -41,7 +40,6 @@ const PriceListDetailScreen = ({navigation, route}) => {
   if (!priceList) {
     return <MissingRecordScreen title="Price list" recordId={priceListId} />;
   }
-  const parties = allParties.filter(party => party.price_list_id === priceListId);
   const openForm = (screen, itemId) => navigation.push(screen, {priceListId, itemId});
   const actions = [
     items.length > 0 && {
@@ -52,10 +50,6 @@ const PriceListDetailScreen = ({navigation, route}) => {
     {label: 'Rename price list', icon: 'pencil-outline', onPress: () => openForm('PriceListForm')},
     archiveAction,
   ];
-  const usageMessage =
-    parties.length > 0
-      ? `Used for ${parties[0].name}${parties.length > 1 ? ` and ${formatCount(parties.length - 1, 'other')}` : ''}.`
-      : 'To use this list, edit a party and choose it under Terms and tax.';
 
   const renderRow = item => {
     const [firstBreak, ...laterBreaks] = breaksByItemId.get(item.id);
@@ -101,7 +95,7 @@ const PriceListDetailScreen = ({navigation, route}) => {
                 message="This list is archived, so its rates are not used."
               />
             ) : (
-              <Notice tone="info" icon="domain" message={usageMessage} />
+              <PriceListParties priceList={priceList} />
             )}
           </>
         }

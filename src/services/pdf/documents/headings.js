@@ -3,6 +3,7 @@ import {formatDate} from '../../../utils/dates';
 import {DOCUMENT_KINDS} from '../../../utils/documentKinds';
 import {formatState, listDocumentReferences} from '../../../utils/documentLabels';
 import {isTaxed} from '../../../utils/documentTotals';
+import {hasAmounts} from '../../../utils/documents';
 import {formatAddress} from '../../../utils/text';
 import {renderQrCode} from '../codes';
 import {html} from '../html';
@@ -15,13 +16,15 @@ const ZERO_RATED_SUPPLIES = {
   sez: 'Supply to SEZ unit or SEZ developer for authorised operations',
 };
 
-/** A transfer between two GSTINs is a supply, and moves on a tax invoice. */
+/** A transfer between two GSTINs is a supply. A copy without its amounts is no tax invoice. */
 export const isTaxInvoice = document =>
-  document.kind === 'INVOICE' || (document.kind === 'TRANSFER' && isTaxed(document));
+  document.kind === 'INVOICE' ||
+  (document.kind === 'TRANSFER' && isTaxed(document) && hasAmounts(document));
 
 export const getPdfTitle = document => {
   if (!isTaxInvoice(document)) {
-    return document.kind === 'TRANSFER' ? 'Transfer challan' : DOCUMENT_KINDS[document.kind].label;
+    const transferTitle = isTaxed(document) ? 'Packing list' : 'Transfer challan';
+    return document.kind === 'TRANSFER' ? transferTitle : DOCUMENT_KINDS[document.kind].label;
   }
   if (!document.branch_gstin) {
     return 'Invoice';
@@ -54,13 +57,17 @@ export const renderAddress = (heading, name, address, gstin) =>
 const renderAddresses = ({document, company, branch, toLocation}) => {
   const {kind, party_name, party_gstin, billing_address, shipping_address} = document;
   const isPurchase = DOCUMENT_KINDS[kind].side === 'purchase';
+  const sharesCompanyAddress =
+    kind === 'TRANSFER' &&
+    !billing_address?.address &&
+    document.party_state_code === company.state_code;
   const saleHeading = isTaxInvoice(document) ? 'Bill to' : 'To';
   return [
     billing_address &&
       renderAddress(
         isPurchase ? 'Supplier' : saleHeading,
-        party_name,
-        billing_address,
+        kind === 'TRANSFER' ? `${company.name}, ${party_name}` : party_name,
+        sharesCompanyAddress ? company : billing_address,
         party_gstin,
       ),
     shipping_address &&

@@ -133,3 +133,15 @@ test('an invoice of a branch without a GSTIN shows no tax', () => {
   expect(text).toContain('Total ₹1,000.00');
   expect(text).not.toMatch(/Tax invoice|CGST/);
 });
+
+describe('a transfer to another GSTIN', () => {
+  const transfer = {...buildInvoice(), kind: 'TRANSFER', party_name: 'Pune depot'};
+
+  test("is billed to the company's own name", () => {
+    expect(extractText(renderPdf(transfer))).toContain('Bill to Test Engineering, Pune depot');
+  });
+
+  test('is a packing list for a user who may not see its amounts', () => {
+    expect(extractText(renderPdf({...transfer, total: undefined}))).toContain('Packing list');
+  });
+});

@@ -8,6 +8,7 @@ import {selectUnsettledItemIds} from '../../../../redux/selectors/openAmounts';
 import {buildRequest} from '../../../../services/api/requests';
 import {ACCOUNT_GROUPS} from '../../../../utils/accounts';
 import {formatRupees} from '../../../../utils/numberFormat';
+import {joinDetails} from '../../../../utils/text';
 import VoucherListLayout from '../vouchers/VoucherListLayout';
 import VoucherRow from '../vouchers/VoucherRow';
 import ExpenseDetailScreen from './ExpenseDetailScreen';
@@ -40,7 +41,10 @@ const ExpenseListScreen = ({navigation}) => {
     <VoucherRow
       voucher={expense}
       icon="wallet-outline"
-      title={expense.narration || accountsByCode.get(expense.account).name}
+      title={joinDetails(
+        expense.supplier_name,
+        expense.narration || accountsByCode.get(expense.account).name,
+      )}
       value={formatRupees(expense.total)}
       valueDetail={ACCOUNT_GROUPS[accountsByCode.get(expense.payment_account)?.group]?.label}
       badge={unsettledIds.has(expense.id) ? UNPAID_BADGE : undefined}

@@ -10,6 +10,7 @@ import {
   SETTLED_KINDS,
 } from '../../../../utils/documentKinds';
 import {isInLockedPeriod, isIssued, isOpen} from '../../../../utils/documents';
+import {findSupplyingStore} from './initialBodies';
 
 // These repeat the server's rules, so that the app does not queue an action that would be refused.
 
@@ -29,6 +30,9 @@ export const getDocumentAbilities = (state, document) => {
   const isClosable = isOpen(document) && !SETTLED_KINDS.has(kind) && kind !== 'GOODS_RECEIPT';
   const lacksParty = DOCUMENT_KINDS[kind].side !== null && !document.party_id;
   const isConvertible = BILL_KINDS.has(kind) ? isIssued(document) : isOpen(document);
+  const canConvertTo = target =>
+    creatableKinds.includes(target) &&
+    (target !== 'TRANSFER' || findSupplyingStore(state, document));
   return {
     canEdit: canChange && status === 'draft',
     canSubmit: canChange && status === 'draft' && !lacksParty,
@@ -40,9 +44,7 @@ export const getDocumentAbilities = (state, document) => {
     canReceive,
     canClose: (canChange || canReceive) && isClosable,
     canCancel: canChange && (isUnissued(document) || canReverse),
-    targetKinds: isConvertible
-      ? DOCUMENT_KINDS[kind].targetKinds.filter(target => creatableKinds.includes(target))
-      : [],
+    targetKinds: isConvertible ? DOCUMENT_KINDS[kind].targetKinds.filter(canConvertTo) : [],
   };
 };
 

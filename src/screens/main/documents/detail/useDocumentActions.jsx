@@ -85,7 +85,15 @@ export const useDocumentActions = document => {
   const openEditor = params => navigation.push('DocumentEditor', {kind, ...params});
 
   const openConversion = targetKind =>
-    openEditor({kind: targetKind, initialBody: buildConversionBody(document)});
+    openEditor({kind: targetKind, initialBody: buildConversionBody(state, document, targetKind)});
+
+  // A return seldom covers a whole bill, and a line left in by mistake would be credited.
+  const openNote = noteKind =>
+    openEditor({
+      kind: noteKind,
+      initialBody: {...buildConversionBody(state, document, noteKind), lines: []},
+      lineSourceId: documentId,
+    });
 
   const handleSubmit = () => {
     const blankField = customFields.find(
@@ -130,7 +138,10 @@ export const useDocumentActions = document => {
       ? 'Return or rate difference'
       : `Make ${getKindNoun(targetKind)}`,
     icon: DOCUMENT_KINDS[targetKind].icon,
-    onPress: () => openConversion(targetKind),
+    onPress: () =>
+      NOTE_KINDS.has(targetKind) && document.lines.length > 1
+        ? openNote(targetKind)
+        : openConversion(targetKind),
   }));
   const nextSteps = [
     abilities.canEdit && {label: 'Edit', onPress: () => openEditor({documentId})},

@@ -49,7 +49,7 @@ const SourceLinesSheet = ({preview, sources, inputs, takesOneSource, onChange, o
           )}
           {...checkProps}
         />
-        {checkProps.isChecked && (
+        {(checkProps.isChecked || sources.length === 1) && (
           <View style={styles.lines}>
             {offeredLines.map(line => (
               <CheckRow

@@ -1,9 +1,11 @@
+import {useRoute} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useFormContext} from 'react-hook-form';
 import Notice from '../../../../components/Notice';
 import ChoiceField from '../../../../components/forms/ChoiceField';
 import {
   listSourceDocuments,
+  selectDocument,
   selectOpenDocuments,
   selectPartyDocuments,
 } from '../../../../redux/selectors/documents';
@@ -44,12 +46,16 @@ const describeSources = sources =>
     ? `From ${getKindNoun(sources[0].kind)} ${sources[0].number}`
     : `From ${countByKind(sources)}`;
 
-/** Takes lines from earlier documents: part of an order, or several challans for one invoice. */
+/**
+ * Takes lines from earlier documents: part of an order, or several challans for one invoice. The
+ * route's `lineSourceId` opens the choice at once, on that document.
+ */
 const SourceSection = ({preview}) => {
   const {state, document} = preview;
   const {kind, party_id, branch_id, to_location_id} = document;
   const {clearErrors, getValues, setValue} = useFormContext();
-  const [sheetSources, setSheetSources] = useState(null);
+  const lineSource = selectDocument(state, useRoute().params.lineSourceId);
+  const [sheetSources, setSheetSources] = useState(lineSource && [lineSource]);
   const convertibleDocuments = useMemo(
     () => listConvertibleDocuments(state, {kind, party_id, branch_id, to_location_id}),
     [state, kind, party_id, branch_id, to_location_id],
