@@ -29,10 +29,29 @@ const workletsPlugin = {
   },
 };
 
+// Route files require their screens. The build supports that, and the development server does not.
+const routeRequiresPlugin = {
+  name: 'route-requires',
+  apply: 'serve',
+  enforce: 'pre',
+  transform: {
+    filter: {id: /\/src\/routes\//},
+    handler(source) {
+      const imports = [];
+      const code = source.replace(/require\(('[^']+')\)/g, (_, specifier) => {
+        const name = `requiredModule${imports.length}`;
+        imports.push(`import * as ${name} from ${specifier};`);
+        return name;
+      });
+      return {code: [code, ...imports].join('\n'), map: null};
+    },
+  },
+};
+
 export default defineConfig(({mode}) => ({
   root: `${import.meta.dirname}/preview`,
   logLevel: 'error',
-  plugins: [workletsPlugin],
+  plugins: [workletsPlugin, routeRequiresPlugin],
   define: {global: 'globalThis', __DEV__: String(mode !== 'production')},
   resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
   optimizeDeps: {rolldownOptions: {...rolldownOptions, resolve: {extensions}}},

@@ -1,6 +1,8 @@
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import {registerToastHost} from '../services/toasts';
 import {colors, radii, spacing, surfaces} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -19,9 +21,10 @@ const TOAST_RENDERERS = {
   error: ({text1}) => renderToast(text1, 'alert-circle', colors.danger),
 };
 
-const ToastHost = () => (
-  <Toast config={TOAST_RENDERERS} topOffset={useSafeAreaInsets().top + spacing.md} />
-);
+const ToastHost = () => {
+  useEffect(registerToastHost, []);
+  return <Toast config={TOAST_RENDERERS} topOffset={useSafeAreaInsets().top + spacing.md} />;
+};
 
 const styles = StyleSheet.create({
   toast: {

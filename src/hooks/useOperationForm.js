@@ -60,6 +60,8 @@ export const useOperationForm = options => {
         return;
       }
       markSaved();
+      // The confirmation gets its frame before the next screen, which takes far longer to render.
+      await new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
       if (onSaved && !editedOperationId) {
         onSaved(values);
       } else {

@@ -1,4 +1,5 @@
 import {createAction} from '@reduxjs/toolkit';
+import {LazyRecordMap} from './LazyRecordMap';
 import {cacheReplaced, changesPulled, companyClosed} from './syncActions';
 
 // Confirmed records: `{[entity]: Map<id, record>}`. This is a plain reducer, because Immer would
@@ -6,12 +7,6 @@ import {cacheReplaced, changesPulled, companyClosed} from './syncActions';
 
 /** Adds records from an entity route that the cache does not hold. They last until a restart. */
 export const olderRecordsFetched = createAction('entities/olderRecordsFetched');
-
-const indexById = records => {
-  const recordsById = new Map();
-  records.forEach(record => recordsById.set(record.id, record));
-  return recordsById;
-};
 
 const applyPages = (state, pages) => {
   const changedTables = {};
@@ -33,7 +28,7 @@ const reduceEntities = (state = {}, {type, payload}) => {
       return Object.fromEntries(
         Object.entries(payload.recordsByEntity).map(([entity, records]) => [
           entity,
-          indexById(records),
+          new LazyRecordMap(records),
         ]),
       );
     case changesPulled.type:

@@ -1,15 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSelector} from 'react-redux';
 import {selectSession} from '../redux/selectors/session';
-import CodeSignInScreen from '../screens/auth/CodeSignInScreen';
-import CompanyPickerScreen from '../screens/auth/CompanyPickerScreen';
-import CompanySetupScreen from '../screens/auth/CompanySetupScreen';
-import InvitationScreen from '../screens/auth/InvitationScreen';
-import JoinScreen from '../screens/auth/JoinScreen';
-import PasswordResetScreen from '../screens/auth/PasswordResetScreen';
-import RegistrationScreen from '../screens/auth/RegistrationScreen';
-import ServerAddressScreen from '../screens/auth/ServerAddressScreen';
-import SignInScreen from '../screens/auth/SignInScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -20,24 +11,48 @@ const AuthNavigator = () => {
     <Stack.Navigator screenOptions={{headerShown: false}}>
       {profile && (
         <>
-          <Stack.Screen name="CompanyPicker" component={CompanyPickerScreen} />
-          <Stack.Screen name="CompanySetup" component={CompanySetupScreen} />
-          <Stack.Screen name="Invitation" component={InvitationScreen} />
+          <Stack.Screen
+            name="CompanyPicker"
+            getComponent={() => require('../screens/auth/CompanyPickerScreen').default}
+          />
+          <Stack.Screen
+            name="CompanySetup"
+            getComponent={() => require('../screens/auth/CompanySetupScreen').default}
+          />
+          <Stack.Screen
+            name="Invitation"
+            getComponent={() => require('../screens/auth/InvitationScreen').default}
+          />
         </>
       )}
       {!profile && serverUrl !== '' && (
         <>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="CodeSignIn" component={CodeSignInScreen} />
-          <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
-          <Stack.Screen name="Registration" component={RegistrationScreen} />
-          <Stack.Screen name="Join" component={JoinScreen} />
+          <Stack.Screen
+            name="SignIn"
+            getComponent={() => require('../screens/auth/SignInScreen').default}
+          />
+          <Stack.Screen
+            name="CodeSignIn"
+            getComponent={() => require('../screens/auth/CodeSignInScreen').default}
+          />
+          <Stack.Screen
+            name="PasswordReset"
+            getComponent={() => require('../screens/auth/PasswordResetScreen').default}
+          />
+          <Stack.Screen
+            name="Registration"
+            getComponent={() => require('../screens/auth/RegistrationScreen').default}
+          />
+          <Stack.Screen
+            name="Join"
+            getComponent={() => require('../screens/auth/JoinScreen').default}
+          />
         </>
       )}
       {!profile && (
         <Stack.Screen
           name="ServerAddress"
-          component={ServerAddressScreen}
+          getComponent={() => require('../screens/auth/ServerAddressScreen').default}
           navigationKey={`server:${serverUrl}`}
         />
       )}

@@ -35,8 +35,8 @@ const MainNavigator = () => {
         screenOptions={{headerShown: false, animation}}
         screenLayout={renderGuardedScreen}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {SCREENS.map(({name, component}) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {SCREENS.map(({name, component, getComponent}) => (
+          <Stack.Screen key={name} name={name} component={component} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
       <MenuSections menu="backgroundTasks" />

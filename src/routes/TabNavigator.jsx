@@ -23,8 +23,14 @@ const TabNavigator = () => {
       tabBar={renderTabBar}
       screenLayout={renderGuardedTab}
       screenOptions={{headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom'}}>
-      {tabs.map(({name, icon, component}) => (
-        <Tabs.Screen key={name} name={name} component={component} options={{icon}} />
+      {tabs.map(({name, icon, component, getComponent}) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          getComponent={getComponent}
+          options={{icon}}
+        />
       ))}
     </Tabs.Navigator>
   );

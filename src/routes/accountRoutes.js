@@ -1,14 +1,4 @@
-import AccountFormScreen from '../screens/main/accounts/AccountFormScreen';
-import AccountsScreen from '../screens/main/accounts/AccountsScreen';
-import ChartOfAccountsScreen from '../screens/main/accounts/ChartOfAccountsScreen';
-import LedgerAccountDetailScreen from '../screens/main/accounts/LedgerAccountDetailScreen';
-import LockDateScreen from '../screens/main/accounts/LockDateScreen';
 import PartyLedgerSection from '../screens/main/accounts/PartyLedgerSection';
-import JournalDetailScreen from '../screens/main/accounts/journals/JournalDetailScreen';
-import JournalFormScreen from '../screens/main/accounts/journals/JournalFormScreen';
-import JournalListScreen from '../screens/main/accounts/journals/JournalListScreen';
-import MoneyTransferFormScreen from '../screens/main/accounts/journals/MoneyTransferFormScreen';
-import OpeningBalanceFormScreen from '../screens/main/accounts/journals/OpeningBalanceFormScreen';
 
 const VIEW_LEDGER = ['ledger.view'];
 const VIEW_ACCOUNTS = ['ledger.view', 'account.manage'];
@@ -37,16 +27,57 @@ const buildStatementTile = (name, label, icon) => ({
 
 export default {
   screens: [
-    {name: 'Accounts', component: AccountsScreen},
-    {name: 'ChartOfAccounts', component: ChartOfAccountsScreen, permissions: VIEW_ACCOUNTS},
-    {name: 'LedgerAccountDetail', component: LedgerAccountDetailScreen, permissions: VIEW_ACCOUNTS},
-    {name: 'AccountForm', component: AccountFormScreen, permissions: ['account.manage']},
-    {name: 'JournalList', component: JournalListScreen, permissions: VIEW_JOURNALS},
-    {name: 'JournalDetail', component: JournalDetailScreen, permissions: VIEW_JOURNALS},
-    {name: 'JournalForm', component: JournalFormScreen, permissions: CREATE_JOURNAL},
-    {name: 'MoneyTransferForm', component: MoneyTransferFormScreen, permissions: CREATE_JOURNAL},
-    {name: 'OpeningBalanceForm', component: OpeningBalanceFormScreen, permissions: CREATE_JOURNAL},
-    {name: 'LockDate', component: LockDateScreen, permissions: LOCK_BOOKS},
+    {
+      name: 'Accounts',
+      getComponent: () => require('../screens/main/accounts/AccountsScreen').default,
+    },
+    {
+      name: 'ChartOfAccounts',
+      getComponent: () => require('../screens/main/accounts/ChartOfAccountsScreen').default,
+      permissions: VIEW_ACCOUNTS,
+    },
+    {
+      name: 'LedgerAccountDetail',
+      getComponent: () => require('../screens/main/accounts/LedgerAccountDetailScreen').default,
+      permissions: VIEW_ACCOUNTS,
+    },
+    {
+      name: 'AccountForm',
+      getComponent: () => require('../screens/main/accounts/AccountFormScreen').default,
+      permissions: ['account.manage'],
+    },
+    {
+      name: 'JournalList',
+      getComponent: () => require('../screens/main/accounts/journals/JournalListScreen').default,
+      permissions: VIEW_JOURNALS,
+    },
+    {
+      name: 'JournalDetail',
+      getComponent: () => require('../screens/main/accounts/journals/JournalDetailScreen').default,
+      permissions: VIEW_JOURNALS,
+    },
+    {
+      name: 'JournalForm',
+      getComponent: () => require('../screens/main/accounts/journals/JournalFormScreen').default,
+      permissions: CREATE_JOURNAL,
+    },
+    {
+      name: 'MoneyTransferForm',
+      getComponent: () =>
+        require('../screens/main/accounts/journals/MoneyTransferFormScreen').default,
+      permissions: CREATE_JOURNAL,
+    },
+    {
+      name: 'OpeningBalanceForm',
+      getComponent: () =>
+        require('../screens/main/accounts/journals/OpeningBalanceFormScreen').default,
+      permissions: CREATE_JOURNAL,
+    },
+    {
+      name: 'LockDate',
+      getComponent: () => require('../screens/main/accounts/LockDateScreen').default,
+      permissions: LOCK_BOOKS,
+    },
   ],
   menus: {
     moreTiles: [

@@ -1,21 +1,4 @@
-import AdminScreen from '../screens/main/admin/AdminScreen';
-import AuditEntryScreen from '../screens/main/admin/audit/AuditEntryScreen';
-import AuditLogScreen from '../screens/main/admin/audit/AuditLogScreen';
 import HistoryLink from '../screens/main/admin/audit/HistoryLink';
-import BranchFormScreen from '../screens/main/admin/branches/BranchFormScreen';
-import BranchListScreen from '../screens/main/admin/branches/BranchListScreen';
-import LocationFormScreen from '../screens/main/admin/branches/LocationFormScreen';
-import CompanyProfileScreen from '../screens/main/admin/company/CompanyProfileScreen';
-import CompanyQrScreen from '../screens/main/admin/company/CompanyQrScreen';
-import NumberSeriesFormScreen from '../screens/main/admin/company/NumberSeriesFormScreen';
-import NumberSeriesListScreen from '../screens/main/admin/company/NumberSeriesListScreen';
-import TaxSettingsScreen from '../screens/main/admin/company/TaxSettingsScreen';
-import RoleDetailScreen from '../screens/main/admin/roles/RoleDetailScreen';
-import RoleFormScreen from '../screens/main/admin/roles/RoleFormScreen';
-import RoleListScreen from '../screens/main/admin/roles/RoleListScreen';
-import UserDetailScreen from '../screens/main/admin/users/UserDetailScreen';
-import UserFormScreen from '../screens/main/admin/users/UserFormScreen';
-import UserListScreen from '../screens/main/admin/users/UserListScreen';
 
 const UPDATE_COMPANY = ['company.update'];
 const MANAGE_BRANCHES = ['branch.manage'];
@@ -25,23 +8,87 @@ const VIEW_AUDIT = ['audit.view'];
 
 export default {
   screens: [
-    {name: 'Admin', component: AdminScreen},
-    {name: 'UserList', component: UserListScreen, permissions: MANAGE_USERS},
-    {name: 'UserDetail', component: UserDetailScreen, permissions: MANAGE_USERS},
-    {name: 'UserForm', component: UserFormScreen, permissions: MANAGE_USERS},
-    {name: 'CompanyQr', component: CompanyQrScreen, permissions: MANAGE_USERS},
-    {name: 'RoleList', component: RoleListScreen, permissions: MANAGE_ROLES},
-    {name: 'RoleDetail', component: RoleDetailScreen, permissions: MANAGE_ROLES},
-    {name: 'RoleForm', component: RoleFormScreen, permissions: MANAGE_ROLES},
-    {name: 'CompanyProfile', component: CompanyProfileScreen, permissions: UPDATE_COMPANY},
-    {name: 'TaxSettings', component: TaxSettingsScreen, permissions: UPDATE_COMPANY},
-    {name: 'NumberSeriesList', component: NumberSeriesListScreen, permissions: UPDATE_COMPANY},
-    {name: 'NumberSeriesForm', component: NumberSeriesFormScreen, permissions: UPDATE_COMPANY},
-    {name: 'BranchList', component: BranchListScreen, permissions: MANAGE_BRANCHES},
-    {name: 'BranchForm', component: BranchFormScreen, permissions: MANAGE_BRANCHES},
-    {name: 'LocationForm', component: LocationFormScreen, permissions: MANAGE_BRANCHES},
-    {name: 'AuditLog', component: AuditLogScreen, permissions: VIEW_AUDIT},
-    {name: 'AuditEntry', component: AuditEntryScreen, permissions: VIEW_AUDIT},
+    {name: 'Admin', getComponent: () => require('../screens/main/admin/AdminScreen').default},
+    {
+      name: 'UserList',
+      getComponent: () => require('../screens/main/admin/users/UserListScreen').default,
+      permissions: MANAGE_USERS,
+    },
+    {
+      name: 'UserDetail',
+      getComponent: () => require('../screens/main/admin/users/UserDetailScreen').default,
+      permissions: MANAGE_USERS,
+    },
+    {
+      name: 'UserForm',
+      getComponent: () => require('../screens/main/admin/users/UserFormScreen').default,
+      permissions: MANAGE_USERS,
+    },
+    {
+      name: 'CompanyQr',
+      getComponent: () => require('../screens/main/admin/company/CompanyQrScreen').default,
+      permissions: MANAGE_USERS,
+    },
+    {
+      name: 'RoleList',
+      getComponent: () => require('../screens/main/admin/roles/RoleListScreen').default,
+      permissions: MANAGE_ROLES,
+    },
+    {
+      name: 'RoleDetail',
+      getComponent: () => require('../screens/main/admin/roles/RoleDetailScreen').default,
+      permissions: MANAGE_ROLES,
+    },
+    {
+      name: 'RoleForm',
+      getComponent: () => require('../screens/main/admin/roles/RoleFormScreen').default,
+      permissions: MANAGE_ROLES,
+    },
+    {
+      name: 'CompanyProfile',
+      getComponent: () => require('../screens/main/admin/company/CompanyProfileScreen').default,
+      permissions: UPDATE_COMPANY,
+    },
+    {
+      name: 'TaxSettings',
+      getComponent: () => require('../screens/main/admin/company/TaxSettingsScreen').default,
+      permissions: UPDATE_COMPANY,
+    },
+    {
+      name: 'NumberSeriesList',
+      getComponent: () => require('../screens/main/admin/company/NumberSeriesListScreen').default,
+      permissions: UPDATE_COMPANY,
+    },
+    {
+      name: 'NumberSeriesForm',
+      getComponent: () => require('../screens/main/admin/company/NumberSeriesFormScreen').default,
+      permissions: UPDATE_COMPANY,
+    },
+    {
+      name: 'BranchList',
+      getComponent: () => require('../screens/main/admin/branches/BranchListScreen').default,
+      permissions: MANAGE_BRANCHES,
+    },
+    {
+      name: 'BranchForm',
+      getComponent: () => require('../screens/main/admin/branches/BranchFormScreen').default,
+      permissions: MANAGE_BRANCHES,
+    },
+    {
+      name: 'LocationForm',
+      getComponent: () => require('../screens/main/admin/branches/LocationFormScreen').default,
+      permissions: MANAGE_BRANCHES,
+    },
+    {
+      name: 'AuditLog',
+      getComponent: () => require('../screens/main/admin/audit/AuditLogScreen').default,
+      permissions: VIEW_AUDIT,
+    },
+    {
+      name: 'AuditEntry',
+      getComponent: () => require('../screens/main/admin/audit/AuditEntryScreen').default,
+      permissions: VIEW_AUDIT,
+    },
   ],
   menus: {
     moreTiles: [

@@ -1,6 +1,3 @@
-import ApprovalInboxScreen from '../screens/main/approvals/ApprovalInboxScreen';
-import WorkflowFormScreen from '../screens/main/approvals/WorkflowFormScreen';
-import WorkflowListScreen from '../screens/main/approvals/WorkflowListScreen';
 import {selectApprovalAttentionRows} from '../screens/main/approvals/attentionRows';
 import {selectInboxCount} from '../screens/main/approvals/inboxSelectors';
 import {ALL_KINDS, listViewPermissions} from '../utils/documentKinds';
@@ -21,9 +18,21 @@ const INBOX_ROW = {
 
 export default {
   screens: [
-    {name: 'ApprovalInbox', component: ApprovalInboxScreen, permissions: VIEW_INBOX},
-    {name: 'WorkflowList', component: WorkflowListScreen, permissions: MANAGE},
-    {name: 'WorkflowForm', component: WorkflowFormScreen, permissions: MANAGE},
+    {
+      name: 'ApprovalInbox',
+      getComponent: () => require('../screens/main/approvals/ApprovalInboxScreen').default,
+      permissions: VIEW_INBOX,
+    },
+    {
+      name: 'WorkflowList',
+      getComponent: () => require('../screens/main/approvals/WorkflowListScreen').default,
+      permissions: MANAGE,
+    },
+    {
+      name: 'WorkflowForm',
+      getComponent: () => require('../screens/main/approvals/WorkflowFormScreen').default,
+      permissions: MANAGE,
+    },
   ],
   menus: {
     moreRows: [INBOX_ROW],

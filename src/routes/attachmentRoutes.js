@@ -1,17 +1,21 @@
 import AttachmentsSection from '../screens/main/attachments/AttachmentsSection';
-import FileDetailScreen from '../screens/main/attachments/FileDetailScreen';
-import FileLibraryScreen from '../screens/main/attachments/FileLibraryScreen';
-import FileRenameScreen from '../screens/main/attachments/FileRenameScreen';
 
 const VIEW_LIBRARY = ['attachment.view_library'];
 
 export default {
   screens: [
-    {name: 'FileLibrary', component: FileLibraryScreen, permissions: VIEW_LIBRARY},
-    {name: 'FileDetail', component: FileDetailScreen},
+    {
+      name: 'FileLibrary',
+      getComponent: () => require('../screens/main/attachments/FileLibraryScreen').default,
+      permissions: VIEW_LIBRARY,
+    },
+    {
+      name: 'FileDetail',
+      getComponent: () => require('../screens/main/attachments/FileDetailScreen').default,
+    },
     {
       name: 'FileRename',
-      component: FileRenameScreen,
+      getComponent: () => require('../screens/main/attachments/FileRenameScreen').default,
       permissions: ['attachment.create', 'attachment.manage'],
     },
   ],

@@ -1,15 +1,8 @@
-import AttendanceCalendarScreen from '../screens/main/hr/attendance/AttendanceCalendarScreen';
-import AttendanceFormScreen from '../screens/main/hr/attendance/AttendanceFormScreen';
-import CorrectionFormScreen from '../screens/main/hr/attendance/CorrectionFormScreen';
-import CorrectionListScreen from '../screens/main/hr/attendance/CorrectionListScreen';
-import DaySheetScreen from '../screens/main/hr/attendance/DaySheetScreen';
 import {
   selectCorrectionAttentionRows,
   selectCorrectionsToApprove,
   selectMissedPunchRows,
 } from '../screens/main/hr/attentionRows';
-import PunchImportScreen from '../screens/main/hr/biometric/PunchImportScreen';
-import UnmatchedDeviceIdsScreen from '../screens/main/hr/biometric/UnmatchedDeviceIdsScreen';
 import {TEAM_PERMISSIONS} from '../screens/main/hr/permissions';
 import PunchCard from '../screens/main/hr/selfService/PunchCard';
 
@@ -19,13 +12,40 @@ const PUNCH = ['attendance.punch'];
 
 export default {
   screens: [
-    {name: 'DaySheet', component: DaySheetScreen, permissions: TEAM_PERMISSIONS},
-    {name: 'AttendanceCalendar', component: AttendanceCalendarScreen},
-    {name: 'AttendanceForm', component: AttendanceFormScreen, permissions: MARK},
-    {name: 'Corrections', component: CorrectionListScreen, permissions: MARK},
-    {name: 'CorrectionForm', component: CorrectionFormScreen, permissions: PUNCH},
-    {name: 'PunchImport', component: PunchImportScreen, permissions: IMPORT},
-    {name: 'UnmatchedDeviceIds', component: UnmatchedDeviceIdsScreen, permissions: IMPORT},
+    {
+      name: 'DaySheet',
+      getComponent: () => require('../screens/main/hr/attendance/DaySheetScreen').default,
+      permissions: TEAM_PERMISSIONS,
+    },
+    {
+      name: 'AttendanceCalendar',
+      getComponent: () => require('../screens/main/hr/attendance/AttendanceCalendarScreen').default,
+    },
+    {
+      name: 'AttendanceForm',
+      getComponent: () => require('../screens/main/hr/attendance/AttendanceFormScreen').default,
+      permissions: MARK,
+    },
+    {
+      name: 'Corrections',
+      getComponent: () => require('../screens/main/hr/attendance/CorrectionListScreen').default,
+      permissions: MARK,
+    },
+    {
+      name: 'CorrectionForm',
+      getComponent: () => require('../screens/main/hr/attendance/CorrectionFormScreen').default,
+      permissions: PUNCH,
+    },
+    {
+      name: 'PunchImport',
+      getComponent: () => require('../screens/main/hr/biometric/PunchImportScreen').default,
+      permissions: IMPORT,
+    },
+    {
+      name: 'UnmatchedDeviceIds',
+      getComponent: () => require('../screens/main/hr/biometric/UnmatchedDeviceIdsScreen').default,
+      permissions: IMPORT,
+    },
   ],
   menus: {
     hrRows: [

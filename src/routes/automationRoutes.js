@@ -1,8 +1,5 @@
 import {selectReorderSuggestions} from '../redux/selectors/reorder';
 import {selectShipments} from '../redux/selectors/shipments';
-import ItemReorderScreen from '../screens/main/automation/ItemReorderScreen';
-import ReadyToShipScreen from '../screens/main/automation/ReadyToShipScreen';
-import ReorderScreen from '../screens/main/automation/ReorderScreen';
 import {isPurchasedItem} from '../utils/reorder';
 
 const ORDER = ['purchase_order.create'];
@@ -10,9 +7,21 @@ const SHIP = ['delivery_challan.create', 'invoice.create'];
 
 export default {
   screens: [
-    {name: 'Reorder', component: ReorderScreen, permissions: ORDER},
-    {name: 'ItemReorder', component: ItemReorderScreen, permissions: ORDER},
-    {name: 'ReadyToShip', component: ReadyToShipScreen, permissions: SHIP},
+    {
+      name: 'Reorder',
+      getComponent: () => require('../screens/main/automation/ReorderScreen').default,
+      permissions: ORDER,
+    },
+    {
+      name: 'ItemReorder',
+      getComponent: () => require('../screens/main/automation/ItemReorderScreen').default,
+      permissions: ORDER,
+    },
+    {
+      name: 'ReadyToShip',
+      getComponent: () => require('../screens/main/automation/ReadyToShipScreen').default,
+      permissions: SHIP,
+    },
   ],
   menus: {
     orderRows: [

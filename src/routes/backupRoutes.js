@@ -1,8 +1,13 @@
 import {OWNER_PERMISSION} from '../redux/selectors/session';
-import BackupListScreen from '../screens/main/admin/backups/BackupListScreen';
 
 export default {
-  screens: [{name: 'BackupList', component: BackupListScreen, permissions: [OWNER_PERMISSION]}],
+  screens: [
+    {
+      name: 'BackupList',
+      getComponent: () => require('../screens/main/admin/backups/BackupListScreen').default,
+      permissions: [OWNER_PERMISSION],
+    },
+  ],
   menus: {
     adminRows: [
       {

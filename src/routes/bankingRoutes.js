@@ -1,17 +1,29 @@
 import {selectUnmatchedTxnCount} from '../redux/selectors/banking';
-import BankAccountListScreen from '../screens/main/banking/BankAccountListScreen';
-import BankTxnDetailScreen from '../screens/main/banking/BankTxnDetailScreen';
-import ReconciliationScreen from '../screens/main/banking/ReconciliationScreen';
-import StatementImportScreen from '../screens/main/banking/StatementImportScreen';
 
 const RECONCILE = ['bank.reconcile'];
 
 export default {
   screens: [
-    {name: 'BankAccountList', component: BankAccountListScreen, permissions: RECONCILE},
-    {name: 'BankReconciliation', component: ReconciliationScreen, permissions: RECONCILE},
-    {name: 'BankTxnDetail', component: BankTxnDetailScreen, permissions: RECONCILE},
-    {name: 'BankStatementImport', component: StatementImportScreen, permissions: RECONCILE},
+    {
+      name: 'BankAccountList',
+      getComponent: () => require('../screens/main/banking/BankAccountListScreen').default,
+      permissions: RECONCILE,
+    },
+    {
+      name: 'BankReconciliation',
+      getComponent: () => require('../screens/main/banking/ReconciliationScreen').default,
+      permissions: RECONCILE,
+    },
+    {
+      name: 'BankTxnDetail',
+      getComponent: () => require('../screens/main/banking/BankTxnDetailScreen').default,
+      permissions: RECONCILE,
+    },
+    {
+      name: 'BankStatementImport',
+      getComponent: () => require('../screens/main/banking/StatementImportScreen').default,
+      permissions: RECONCILE,
+    },
   ],
   menus: {
     accountRows: [

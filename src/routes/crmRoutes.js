@@ -1,19 +1,9 @@
 import {selectDueFollowUpLeads} from '../redux/selectors/leads';
-import CrmOverviewScreen from '../screens/main/crm/CrmOverviewScreen';
 import {selectFollowUpAttentionRows} from '../screens/main/crm/attentionRows';
-import LeadBoardScreen from '../screens/main/crm/board/LeadBoardScreen';
-import FollowUpFormScreen from '../screens/main/crm/followUps/FollowUpFormScreen';
-import FollowUpListScreen from '../screens/main/crm/followUps/FollowUpListScreen';
-import PartyHistoryScreen from '../screens/main/crm/history/PartyHistoryScreen';
 import PartyRelationshipSection from '../screens/main/crm/history/PartyRelationshipSection';
 import {PARTY_HISTORY_SOURCES} from '../screens/main/crm/history/historySources';
-import ActivityFormScreen from '../screens/main/crm/leads/ActivityFormScreen';
 import DocumentLeadSection from '../screens/main/crm/leads/DocumentLeadSection';
-import LeadDetailScreen from '../screens/main/crm/leads/LeadDetailScreen';
-import LeadFormScreen from '../screens/main/crm/leads/LeadFormScreen';
 import {toPartyLeadValues} from '../screens/main/crm/leads/leadFormValues';
-import TargetFormScreen from '../screens/main/crm/targets/TargetFormScreen';
-import TargetListScreen from '../screens/main/crm/targets/TargetListScreen';
 import {LEAD_VIEW_PERMISSIONS} from '../utils/leads';
 
 const VIEW = LEAD_VIEW_PERMISSIONS;
@@ -22,16 +12,52 @@ const VIEW_TARGETS = ['target.view', 'target.manage'];
 
 export default {
   screens: [
-    {name: 'Crm', component: CrmOverviewScreen},
-    {name: 'LeadBoard', component: LeadBoardScreen, permissions: VIEW},
-    {name: 'LeadDetail', component: LeadDetailScreen, permissions: VIEW},
-    {name: 'LeadForm', component: LeadFormScreen, permissions: ['lead.create', ...UPDATE]},
-    {name: 'ActivityForm', component: ActivityFormScreen, permissions: UPDATE},
-    {name: 'FollowUpList', component: FollowUpListScreen, permissions: VIEW},
-    {name: 'FollowUpForm', component: FollowUpFormScreen, permissions: UPDATE},
-    {name: 'PartyHistory', component: PartyHistoryScreen, permissions: ['party.view']},
-    {name: 'TargetList', component: TargetListScreen, permissions: VIEW_TARGETS},
-    {name: 'TargetForm', component: TargetFormScreen, permissions: ['target.manage']},
+    {name: 'Crm', getComponent: () => require('../screens/main/crm/CrmOverviewScreen').default},
+    {
+      name: 'LeadBoard',
+      getComponent: () => require('../screens/main/crm/board/LeadBoardScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'LeadDetail',
+      getComponent: () => require('../screens/main/crm/leads/LeadDetailScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'LeadForm',
+      getComponent: () => require('../screens/main/crm/leads/LeadFormScreen').default,
+      permissions: ['lead.create', ...UPDATE],
+    },
+    {
+      name: 'ActivityForm',
+      getComponent: () => require('../screens/main/crm/leads/ActivityFormScreen').default,
+      permissions: UPDATE,
+    },
+    {
+      name: 'FollowUpList',
+      getComponent: () => require('../screens/main/crm/followUps/FollowUpListScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'FollowUpForm',
+      getComponent: () => require('../screens/main/crm/followUps/FollowUpFormScreen').default,
+      permissions: UPDATE,
+    },
+    {
+      name: 'PartyHistory',
+      getComponent: () => require('../screens/main/crm/history/PartyHistoryScreen').default,
+      permissions: ['party.view'],
+    },
+    {
+      name: 'TargetList',
+      getComponent: () => require('../screens/main/crm/targets/TargetListScreen').default,
+      permissions: VIEW_TARGETS,
+    },
+    {
+      name: 'TargetForm',
+      getComponent: () => require('../screens/main/crm/targets/TargetFormScreen').default,
+      permissions: ['target.manage'],
+    },
   ],
   menus: {
     moreTiles: [

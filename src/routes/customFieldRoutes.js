@@ -1,13 +1,19 @@
 import CustomValuesCard from '../components/records/CustomValuesCard';
-import CustomFieldFormScreen from '../screens/main/customFields/CustomFieldFormScreen';
-import CustomFieldListScreen from '../screens/main/customFields/CustomFieldListScreen';
 
 const MANAGE_FIELDS = ['custom_field.manage'];
 
 export default {
   screens: [
-    {name: 'CustomFieldList', component: CustomFieldListScreen, permissions: MANAGE_FIELDS},
-    {name: 'CustomFieldForm', component: CustomFieldFormScreen, permissions: MANAGE_FIELDS},
+    {
+      name: 'CustomFieldList',
+      getComponent: () => require('../screens/main/customFields/CustomFieldListScreen').default,
+      permissions: MANAGE_FIELDS,
+    },
+    {
+      name: 'CustomFieldForm',
+      getComponent: () => require('../screens/main/customFields/CustomFieldFormScreen').default,
+      permissions: MANAGE_FIELDS,
+    },
   ],
   menus: {
     adminRows: [

@@ -1,15 +1,23 @@
-import ExpenseDetailScreen from '../screens/main/accounts/expenses/ExpenseDetailScreen';
-import ExpenseFormScreen from '../screens/main/accounts/expenses/ExpenseFormScreen';
-import ExpenseListScreen from '../screens/main/accounts/expenses/ExpenseListScreen';
-
 const VIEW = ['ledger.view', 'expense.create'];
 const CREATE = ['expense.create'];
 
 export default {
   screens: [
-    {name: 'ExpenseList', component: ExpenseListScreen, permissions: VIEW},
-    {name: 'Expense', component: ExpenseDetailScreen, permissions: VIEW},
-    {name: 'ExpenseForm', component: ExpenseFormScreen, permissions: CREATE},
+    {
+      name: 'ExpenseList',
+      getComponent: () => require('../screens/main/accounts/expenses/ExpenseListScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'Expense',
+      getComponent: () => require('../screens/main/accounts/expenses/ExpenseDetailScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'ExpenseForm',
+      getComponent: () => require('../screens/main/accounts/expenses/ExpenseFormScreen').default,
+      permissions: CREATE,
+    },
   ],
   menus: {
     accountActions: [

@@ -1,7 +1,3 @@
-import EInvoiceScreen from '../screens/main/gst/EInvoiceScreen';
-import EwayBillScreen from '../screens/main/gst/EwayBillScreen';
-import GstScreen from '../screens/main/gst/GstScreen';
-import GstSettingsScreen from '../screens/main/gst/GstSettingsScreen';
 import {getCreatePermission} from '../utils/documentKinds';
 import {
   EWAY_BILL_KINDS,
@@ -24,10 +20,26 @@ const buildDocumentActions = (action, kinds, isApplicable) =>
 
 export default {
   screens: [
-    {name: 'Gst', component: GstScreen, permissions: VIEW},
-    {name: 'GstSettings', component: GstSettingsScreen, permissions: ['gst.manage']},
-    {name: 'EwayBill', component: EwayBillScreen, permissions: CREATE_DOCUMENTS},
-    {name: 'EInvoice', component: EInvoiceScreen, permissions: CREATE_DOCUMENTS},
+    {
+      name: 'Gst',
+      getComponent: () => require('../screens/main/gst/GstScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'GstSettings',
+      getComponent: () => require('../screens/main/gst/GstSettingsScreen').default,
+      permissions: ['gst.manage'],
+    },
+    {
+      name: 'EwayBill',
+      getComponent: () => require('../screens/main/gst/EwayBillScreen').default,
+      permissions: CREATE_DOCUMENTS,
+    },
+    {
+      name: 'EInvoice',
+      getComponent: () => require('../screens/main/gst/EInvoiceScreen').default,
+      permissions: CREATE_DOCUMENTS,
+    },
   ],
   menus: {
     accountRows: [

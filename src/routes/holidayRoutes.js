@@ -1,6 +1,3 @@
-import HolidayFormScreen from '../screens/main/holidays/HolidayFormScreen';
-import HolidayListScreen from '../screens/main/holidays/HolidayListScreen';
-
 const MANAGE_HOLIDAYS = ['holiday.manage'];
 
 const HOLIDAYS_ROW = {
@@ -12,8 +9,15 @@ const HOLIDAYS_ROW = {
 
 export default {
   screens: [
-    {name: 'HolidayList', component: HolidayListScreen},
-    {name: 'HolidayForm', component: HolidayFormScreen, permissions: MANAGE_HOLIDAYS},
+    {
+      name: 'HolidayList',
+      getComponent: () => require('../screens/main/holidays/HolidayListScreen').default,
+    },
+    {
+      name: 'HolidayForm',
+      getComponent: () => require('../screens/main/holidays/HolidayFormScreen').default,
+      permissions: MANAGE_HOLIDAYS,
+    },
   ],
   menus: {
     adminRows: [{...HOLIDAYS_ROW, permissions: MANAGE_HOLIDAYS, order: 55}],

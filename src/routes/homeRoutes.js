@@ -5,7 +5,6 @@ import {
   ReceivablesCard,
   StockValueCard,
 } from '../screens/main/home/HomeCards';
-import HomeScreen from '../screens/main/home/HomeScreen';
 import SalesTrendSection from '../screens/main/home/SalesTrendSection';
 import ShopFloorHeader from '../screens/main/home/ShopFloorHeader';
 import StockHeader from '../screens/main/home/StockHeader';
@@ -29,7 +28,14 @@ const buildDocumentAction = (kind, order) => ({
 export default {
   screens: [],
   menus: {
-    tabs: [{name: 'Home', icon: 'home-variant-outline', component: HomeScreen, order: 10}],
+    tabs: [
+      {
+        name: 'Home',
+        icon: 'home-variant-outline',
+        getComponent: () => require('../screens/main/home/HomeScreen').default,
+        order: 10,
+      },
+    ],
     homeHeader: [
       {key: 'shopFloor', component: ShopFloorHeader, permissions: OPERATE, order: 20},
       {key: 'stock', component: StockHeader, permissions: ['stock.view'], order: 30},

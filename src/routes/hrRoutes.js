@@ -1,33 +1,60 @@
-import HrScreen from '../screens/main/hr/HrScreen';
-import EmployeeDetailScreen from '../screens/main/hr/employees/EmployeeDetailScreen';
-import EmployeeExitScreen from '../screens/main/hr/employees/EmployeeExitScreen';
-import EmployeeFormScreen from '../screens/main/hr/employees/EmployeeFormScreen';
-import EmployeeListScreen from '../screens/main/hr/employees/EmployeeListScreen';
-import PayRevisionFormScreen from '../screens/main/hr/employees/PayRevisionFormScreen';
 import {TEAM_PERMISSIONS} from '../screens/main/hr/permissions';
 import {EmployeeHomeCards, EmployeeHomeHeader} from '../screens/main/hr/selfService/EmployeeHome';
-import SelfServiceScreen from '../screens/main/hr/selfService/SelfServiceScreen';
-import RosterFormScreen from '../screens/main/hr/shifts/RosterFormScreen';
-import RosterScreen from '../screens/main/hr/shifts/RosterScreen';
-import ShiftFormScreen from '../screens/main/hr/shifts/ShiftFormScreen';
-import ShiftListScreen from '../screens/main/hr/shifts/ShiftListScreen';
 
 const MANAGE_EMPLOYEES = ['employee.manage'];
 const MANAGE_SHIFTS = ['shift.manage'];
 
 export default {
   screens: [
-    {name: 'Hr', component: HrScreen},
-    {name: 'EmployeeList', component: EmployeeListScreen, permissions: TEAM_PERMISSIONS},
-    {name: 'EmployeeDetail', component: EmployeeDetailScreen},
-    {name: 'EmployeeForm', component: EmployeeFormScreen, permissions: MANAGE_EMPLOYEES},
-    {name: 'EmployeeExit', component: EmployeeExitScreen, permissions: MANAGE_EMPLOYEES},
-    {name: 'PayRevisionForm', component: PayRevisionFormScreen, permissions: MANAGE_EMPLOYEES},
-    {name: 'ShiftList', component: ShiftListScreen, permissions: MANAGE_SHIFTS},
-    {name: 'ShiftForm', component: ShiftFormScreen, permissions: MANAGE_SHIFTS},
-    {name: 'Roster', component: RosterScreen, permissions: MANAGE_SHIFTS},
-    {name: 'RosterForm', component: RosterFormScreen, permissions: MANAGE_SHIFTS},
-    {name: 'SelfService', component: SelfServiceScreen},
+    {name: 'Hr', getComponent: () => require('../screens/main/hr/HrScreen').default},
+    {
+      name: 'EmployeeList',
+      getComponent: () => require('../screens/main/hr/employees/EmployeeListScreen').default,
+      permissions: TEAM_PERMISSIONS,
+    },
+    {
+      name: 'EmployeeDetail',
+      getComponent: () => require('../screens/main/hr/employees/EmployeeDetailScreen').default,
+    },
+    {
+      name: 'EmployeeForm',
+      getComponent: () => require('../screens/main/hr/employees/EmployeeFormScreen').default,
+      permissions: MANAGE_EMPLOYEES,
+    },
+    {
+      name: 'EmployeeExit',
+      getComponent: () => require('../screens/main/hr/employees/EmployeeExitScreen').default,
+      permissions: MANAGE_EMPLOYEES,
+    },
+    {
+      name: 'PayRevisionForm',
+      getComponent: () => require('../screens/main/hr/employees/PayRevisionFormScreen').default,
+      permissions: MANAGE_EMPLOYEES,
+    },
+    {
+      name: 'ShiftList',
+      getComponent: () => require('../screens/main/hr/shifts/ShiftListScreen').default,
+      permissions: MANAGE_SHIFTS,
+    },
+    {
+      name: 'ShiftForm',
+      getComponent: () => require('../screens/main/hr/shifts/ShiftFormScreen').default,
+      permissions: MANAGE_SHIFTS,
+    },
+    {
+      name: 'Roster',
+      getComponent: () => require('../screens/main/hr/shifts/RosterScreen').default,
+      permissions: MANAGE_SHIFTS,
+    },
+    {
+      name: 'RosterForm',
+      getComponent: () => require('../screens/main/hr/shifts/RosterFormScreen').default,
+      permissions: MANAGE_SHIFTS,
+    },
+    {
+      name: 'SelfService',
+      getComponent: () => require('../screens/main/hr/selfService/SelfServiceScreen').default,
+    },
   ],
   menus: {
     moreTiles: [

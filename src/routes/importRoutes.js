@@ -1,13 +1,19 @@
-import ImportScreen from '../screens/main/imports/ImportScreen';
-import MovingInScreen from '../screens/main/imports/MovingInScreen';
 import SetupChecklist from '../screens/main/imports/SetupChecklist';
 
 const RUN_IMPORTS = ['import.run'];
 
 export default {
   screens: [
-    {name: 'MovingIn', component: MovingInScreen, permissions: RUN_IMPORTS},
-    {name: 'Import', component: ImportScreen, permissions: RUN_IMPORTS},
+    {
+      name: 'MovingIn',
+      getComponent: () => require('../screens/main/imports/MovingInScreen').default,
+      permissions: RUN_IMPORTS,
+    },
+    {
+      name: 'Import',
+      getComponent: () => require('../screens/main/imports/ImportScreen').default,
+      permissions: RUN_IMPORTS,
+    },
   ],
   menus: {
     adminRows: [

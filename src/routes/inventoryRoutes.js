@@ -1,34 +1,48 @@
-import InventoryTabScreen from '../screens/main/inventory/InventoryTabScreen';
-import ItemDetailScreen from '../screens/main/inventory/ItemDetailScreen';
-import ItemFormScreen from '../screens/main/inventory/ItemFormScreen';
-import ItemListSection from '../screens/main/inventory/ItemListSection';
-import ItemMovesScreen from '../screens/main/inventory/ItemMovesScreen';
-import LocationListSection from '../screens/main/inventory/LocationListSection';
-import LocationStockScreen from '../screens/main/inventory/LocationStockScreen';
 import LowStockCard from '../screens/main/inventory/LowStockCard';
-import MoveListSection from '../screens/main/inventory/MoveListSection';
 import {selectRecountAttentionRows} from '../screens/main/inventory/attentionRows';
-import ScanScreen from '../screens/main/scan/ScanScreen';
-import StockEntryScreen from '../screens/main/scan/StockEntryScreen';
 
 const VIEW_ITEMS = ['item.view'];
 const VIEW_STOCK = ['stock.view'];
 
 export default {
   screens: [
-    {name: 'ItemDetail', component: ItemDetailScreen, permissions: VIEW_ITEMS},
-    {name: 'ItemForm', component: ItemFormScreen, permissions: ['item.create', 'item.update']},
-    {name: 'ItemMoves', component: ItemMovesScreen, permissions: VIEW_STOCK},
-    {name: 'LocationStock', component: LocationStockScreen, permissions: VIEW_STOCK},
-    {name: 'Scan', component: ScanScreen, permissions: VIEW_STOCK},
-    {name: 'StockEntry', component: StockEntryScreen, permissions: ['stock.move', 'stock.count']},
+    {
+      name: 'ItemDetail',
+      getComponent: () => require('../screens/main/inventory/ItemDetailScreen').default,
+      permissions: VIEW_ITEMS,
+    },
+    {
+      name: 'ItemForm',
+      getComponent: () => require('../screens/main/inventory/ItemFormScreen').default,
+      permissions: ['item.create', 'item.update'],
+    },
+    {
+      name: 'ItemMoves',
+      getComponent: () => require('../screens/main/inventory/ItemMovesScreen').default,
+      permissions: VIEW_STOCK,
+    },
+    {
+      name: 'LocationStock',
+      getComponent: () => require('../screens/main/inventory/LocationStockScreen').default,
+      permissions: VIEW_STOCK,
+    },
+    {
+      name: 'Scan',
+      getComponent: () => require('../screens/main/scan/ScanScreen').default,
+      permissions: VIEW_STOCK,
+    },
+    {
+      name: 'StockEntry',
+      getComponent: () => require('../screens/main/scan/StockEntryScreen').default,
+      permissions: ['stock.move', 'stock.count'],
+    },
   ],
   menus: {
     tabs: [
       {
         name: 'Inventory',
         icon: 'package-variant-closed',
-        component: InventoryTabScreen,
+        getComponent: () => require('../screens/main/inventory/InventoryTabScreen').default,
         permissions: VIEW_ITEMS,
         order: 20,
       },
@@ -37,7 +51,7 @@ export default {
       {
         key: 'items',
         label: 'Items',
-        component: ItemListSection,
+        getComponent: () => require('../screens/main/inventory/ItemListSection').default,
         searchPlaceholder: 'Name, SKU or barcode',
         hasFilter: true,
         order: 10,
@@ -45,7 +59,7 @@ export default {
       {
         key: 'locations',
         label: 'By location',
-        component: LocationListSection,
+        getComponent: () => require('../screens/main/inventory/LocationListSection').default,
         searchPlaceholder: 'Location name',
         permissions: VIEW_STOCK,
         order: 20,
@@ -53,7 +67,7 @@ export default {
       {
         key: 'moves',
         label: 'Movements',
-        component: MoveListSection,
+        getComponent: () => require('../screens/main/inventory/MoveListSection').default,
         searchPlaceholder: 'Name, SKU or barcode',
         hasFilter: true,
         permissions: VIEW_STOCK,

@@ -1,21 +1,8 @@
 import {selectJobCardByScannedCode} from '../redux/selectors/jobCards';
 import AtJobWorkersCard from '../screens/main/jobWork/AtJobWorkersCard';
 import BilledJobCardsSection from '../screens/main/jobWork/BilledJobCardsSection';
-import ChallanEwayBillScreen from '../screens/main/jobWork/ChallanEwayBillScreen';
-import ChallanReferencesScreen from '../screens/main/jobWork/ChallanReferencesScreen';
-import Itc04Screen from '../screens/main/jobWork/Itc04Screen';
-import JobBillScreen from '../screens/main/jobWork/JobBillScreen';
-import JobCardDetailScreen from '../screens/main/jobWork/JobCardDetailScreen';
-import JobCardFormScreen from '../screens/main/jobWork/JobCardFormScreen';
-import JobCardListSection from '../screens/main/jobWork/JobCardListSection';
-import JobMaterialScreen from '../screens/main/jobWork/JobMaterialScreen';
-import JobReturnScreen from '../screens/main/jobWork/JobReturnScreen';
-import JobWorkerListScreen from '../screens/main/jobWork/JobWorkerListScreen';
 import OrderJobCardsSection from '../screens/main/jobWork/OrderJobCardsSection';
 import PartyJobWorkSection from '../screens/main/jobWork/PartyJobWorkSection';
-import ProcessRateFormScreen from '../screens/main/jobWork/ProcessRateFormScreen';
-import ReturnLimitFormScreen from '../screens/main/jobWork/ReturnLimitFormScreen';
-import ReturnLimitListScreen from '../screens/main/jobWork/ReturnLimitListScreen';
 import {
   selectDispatchAttentionRows,
   selectJobWorkAttentionRows,
@@ -30,33 +17,73 @@ const MANAGE_LIMITS = ['return_limit.manage'];
 
 export default {
   screens: [
-    {name: 'ChallanEwayBill', component: ChallanEwayBillScreen, permissions: MAKE_EWAY_BILL},
-    {name: 'ChallanReferences', component: ChallanReferencesScreen, permissions: MAKE_EWAY_BILL},
-    {name: 'Itc04', component: Itc04Screen, permissions: FILE_RETURN},
+    {
+      name: 'ChallanEwayBill',
+      getComponent: () => require('../screens/main/jobWork/ChallanEwayBillScreen').default,
+      permissions: MAKE_EWAY_BILL,
+    },
+    {
+      name: 'ChallanReferences',
+      getComponent: () => require('../screens/main/jobWork/ChallanReferencesScreen').default,
+      permissions: MAKE_EWAY_BILL,
+    },
+    {
+      name: 'Itc04',
+      getComponent: () => require('../screens/main/jobWork/Itc04Screen').default,
+      permissions: FILE_RETURN,
+    },
     {
       name: 'JobBill',
-      component: JobBillScreen,
+      getComponent: () => require('../screens/main/jobWork/JobBillScreen').default,
       permissions: ['purchase_bill.create', 'invoice.create'],
     },
-    {name: 'JobCardDetail', component: JobCardDetailScreen, permissions: VIEW},
-    {name: 'JobCardForm', component: JobCardFormScreen, permissions: CREATE},
-    {name: 'JobMaterial', component: JobMaterialScreen, permissions: MOVE},
-    {name: 'JobReturn', component: JobReturnScreen, permissions: MOVE},
-    {name: 'JobWorkerList', component: JobWorkerListScreen, permissions: VIEW},
+    {
+      name: 'JobCardDetail',
+      getComponent: () => require('../screens/main/jobWork/JobCardDetailScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'JobCardForm',
+      getComponent: () => require('../screens/main/jobWork/JobCardFormScreen').default,
+      permissions: CREATE,
+    },
+    {
+      name: 'JobMaterial',
+      getComponent: () => require('../screens/main/jobWork/JobMaterialScreen').default,
+      permissions: MOVE,
+    },
+    {
+      name: 'JobReturn',
+      getComponent: () => require('../screens/main/jobWork/JobReturnScreen').default,
+      permissions: MOVE,
+    },
+    {
+      name: 'JobWorkerList',
+      getComponent: () => require('../screens/main/jobWork/JobWorkerListScreen').default,
+      permissions: VIEW,
+    },
     {
       name: 'ProcessRateForm',
-      component: ProcessRateFormScreen,
+      getComponent: () => require('../screens/main/jobWork/ProcessRateFormScreen').default,
       permissions: ['process_rate.manage'],
     },
-    {name: 'ReturnLimitForm', component: ReturnLimitFormScreen, permissions: MANAGE_LIMITS},
-    {name: 'ReturnLimitList', component: ReturnLimitListScreen, permissions: MANAGE_LIMITS},
+    {
+      name: 'ReturnLimitForm',
+      getComponent: () => require('../screens/main/jobWork/ReturnLimitFormScreen').default,
+      permissions: MANAGE_LIMITS,
+    },
+    {
+      name: 'ReturnLimitList',
+      getComponent: () => require('../screens/main/jobWork/ReturnLimitListScreen').default,
+      permissions: MANAGE_LIMITS,
+    },
   ],
   menus: {
     productionSections: [
       {
         key: 'jobCards',
         label: 'Job cards',
-        component: JobCardListSection,
+        getComponent: () => require('../screens/main/jobWork/JobCardListSection').default,
         searchPlaceholder: 'Party, process, item or challan',
         permissions: VIEW,
         order: 50,

@@ -1,26 +1,39 @@
 import {selectLeaveAttentionRows, selectLeaveToApprove} from '../screens/main/hr/attentionRows';
-import EmployeeLeaveScreen from '../screens/main/hr/leave/EmployeeLeaveScreen';
-import LeaveAdjustmentScreen from '../screens/main/hr/leave/LeaveAdjustmentScreen';
-import LeaveRequestFormScreen from '../screens/main/hr/leave/LeaveRequestFormScreen';
-import LeaveRequestListScreen from '../screens/main/hr/leave/LeaveRequestListScreen';
-import LeaveTypeFormScreen from '../screens/main/hr/leave/LeaveTypeFormScreen';
-import LeaveTypeListScreen from '../screens/main/hr/leave/LeaveTypeListScreen';
 import {TEAM_LEAVE_PERMISSIONS} from '../screens/main/hr/permissions';
 
 const MANAGE = ['leave.manage'];
 
 export default {
   screens: [
-    {name: 'LeaveRequests', component: LeaveRequestListScreen, permissions: TEAM_LEAVE_PERMISSIONS},
-    {name: 'EmployeeLeave', component: EmployeeLeaveScreen},
+    {
+      name: 'LeaveRequests',
+      getComponent: () => require('../screens/main/hr/leave/LeaveRequestListScreen').default,
+      permissions: TEAM_LEAVE_PERMISSIONS,
+    },
+    {
+      name: 'EmployeeLeave',
+      getComponent: () => require('../screens/main/hr/leave/EmployeeLeaveScreen').default,
+    },
     {
       name: 'LeaveRequestForm',
-      component: LeaveRequestFormScreen,
+      getComponent: () => require('../screens/main/hr/leave/LeaveRequestFormScreen').default,
       permissions: ['leave.request', 'leave.approve'],
     },
-    {name: 'LeaveAdjustment', component: LeaveAdjustmentScreen, permissions: MANAGE},
-    {name: 'LeaveTypeList', component: LeaveTypeListScreen, permissions: MANAGE},
-    {name: 'LeaveTypeForm', component: LeaveTypeFormScreen, permissions: MANAGE},
+    {
+      name: 'LeaveAdjustment',
+      getComponent: () => require('../screens/main/hr/leave/LeaveAdjustmentScreen').default,
+      permissions: MANAGE,
+    },
+    {
+      name: 'LeaveTypeList',
+      getComponent: () => require('../screens/main/hr/leave/LeaveTypeListScreen').default,
+      permissions: MANAGE,
+    },
+    {
+      name: 'LeaveTypeForm',
+      getComponent: () => require('../screens/main/hr/leave/LeaveTypeFormScreen').default,
+      permissions: MANAGE,
+    },
   ],
   menus: {
     hrRows: [

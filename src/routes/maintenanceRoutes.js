@@ -1,13 +1,3 @@
-import BreakdownFormScreen from '../screens/main/maintenance/BreakdownFormScreen';
-import MachineDetailScreen from '../screens/main/maintenance/MachineDetailScreen';
-import MachineFormScreen from '../screens/main/maintenance/MachineFormScreen';
-import MachineHistoryScreen from '../screens/main/maintenance/MachineHistoryScreen';
-import MachineListSection from '../screens/main/maintenance/MachineListSection';
-import MaintenanceDoneFormScreen from '../screens/main/maintenance/MaintenanceDoneFormScreen';
-import MaintenanceSection from '../screens/main/maintenance/MaintenanceSection';
-import MaintenanceTaskDetailScreen from '../screens/main/maintenance/MaintenanceTaskDetailScreen';
-import MaintenanceTaskFormScreen from '../screens/main/maintenance/MaintenanceTaskFormScreen';
-import RepairFormScreen from '../screens/main/maintenance/RepairFormScreen';
 import {selectMaintenanceAttentionRows} from '../screens/main/maintenance/attentionRows';
 
 const VIEW_MACHINES = ['machine.view'];
@@ -15,37 +5,54 @@ const RECORD_MAINTENANCE = ['maintenance.record'];
 
 export default {
   screens: [
-    {name: 'MachineDetail', component: MachineDetailScreen, permissions: VIEW_MACHINES},
-    {name: 'MachineHistory', component: MachineHistoryScreen, permissions: VIEW_MACHINES},
+    {
+      name: 'MachineDetail',
+      getComponent: () => require('../screens/main/maintenance/MachineDetailScreen').default,
+      permissions: VIEW_MACHINES,
+    },
+    {
+      name: 'MachineHistory',
+      getComponent: () => require('../screens/main/maintenance/MachineHistoryScreen').default,
+      permissions: VIEW_MACHINES,
+    },
     {
       name: 'MachineForm',
-      component: MachineFormScreen,
+      getComponent: () => require('../screens/main/maintenance/MachineFormScreen').default,
       permissions: ['machine.create', 'machine.update'],
     },
     {
       name: 'MaintenanceTaskDetail',
-      component: MaintenanceTaskDetailScreen,
+      getComponent: () =>
+        require('../screens/main/maintenance/MaintenanceTaskDetailScreen').default,
       permissions: VIEW_MACHINES,
     },
     {
       name: 'MaintenanceTaskForm',
-      component: MaintenanceTaskFormScreen,
+      getComponent: () => require('../screens/main/maintenance/MaintenanceTaskFormScreen').default,
       permissions: ['maintenance.plan'],
     },
     {
       name: 'MaintenanceDoneForm',
-      component: MaintenanceDoneFormScreen,
+      getComponent: () => require('../screens/main/maintenance/MaintenanceDoneFormScreen').default,
       permissions: RECORD_MAINTENANCE,
     },
-    {name: 'BreakdownForm', component: BreakdownFormScreen, permissions: RECORD_MAINTENANCE},
-    {name: 'RepairForm', component: RepairFormScreen, permissions: RECORD_MAINTENANCE},
+    {
+      name: 'BreakdownForm',
+      getComponent: () => require('../screens/main/maintenance/BreakdownFormScreen').default,
+      permissions: RECORD_MAINTENANCE,
+    },
+    {
+      name: 'RepairForm',
+      getComponent: () => require('../screens/main/maintenance/RepairFormScreen').default,
+      permissions: RECORD_MAINTENANCE,
+    },
   ],
   menus: {
     productionSections: [
       {
         key: 'maintenance',
         label: 'Maintenance',
-        component: MaintenanceSection,
+        getComponent: () => require('../screens/main/maintenance/MaintenanceSection').default,
         searchPlaceholder: 'Task or machine',
         permissions: VIEW_MACHINES,
         order: 80,
@@ -53,7 +60,7 @@ export default {
       {
         key: 'machines',
         label: 'Machines',
-        component: MachineListSection,
+        getComponent: () => require('../screens/main/maintenance/MachineListSection').default,
         searchPlaceholder: 'Machine name',
         permissions: VIEW_MACHINES,
         order: 90,

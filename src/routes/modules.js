@@ -38,7 +38,8 @@ import warehouseRoutes from './warehouseRoutes';
 
 // Each module's route file lists its screens, and the entries that it adds to the menus of shared
 // screens. docs/architecture.md describes the menus. An entry shows when the user holds any of its
-// `permissions`, in ascending `order`.
+// `permissions`, in ascending `order`. A screen's `getComponent` requires its module, so that a
+// start evaluates only what Home shows.
 const MODULES = [
   accountRoutes,
   adminRoutes,

@@ -1,12 +1,22 @@
 import {selectPendingOps} from '../redux/selectors/queue';
-import MoreScreen from '../screens/main/more/MoreScreen';
-import SyncQueueScreen from '../screens/main/sync/SyncQueueScreen';
 import {selectSyncAttentionRows} from '../screens/main/sync/attentionRows';
 
 export default {
-  screens: [{name: 'SyncQueue', component: SyncQueueScreen}],
+  screens: [
+    {
+      name: 'SyncQueue',
+      getComponent: () => require('../screens/main/sync/SyncQueueScreen').default,
+    },
+  ],
   menus: {
-    tabs: [{name: 'More', icon: 'view-grid-outline', component: MoreScreen, order: 50}],
+    tabs: [
+      {
+        name: 'More',
+        icon: 'view-grid-outline',
+        getComponent: () => require('../screens/main/more/MoreScreen').default,
+        order: 50,
+      },
+    ],
     moreRows: [
       {
         label: 'Sync queue',

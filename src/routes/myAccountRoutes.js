@@ -1,15 +1,23 @@
-import ContactChangeScreen from '../screens/main/account/ContactChangeScreen';
-import DeviceListScreen from '../screens/main/account/DeviceListScreen';
-import MyAccountScreen from '../screens/main/account/MyAccountScreen';
-import PasswordChangeScreen from '../screens/main/account/PasswordChangeScreen';
 import {selectPasswordAttentionRows} from '../screens/main/account/attentionRows';
 
 export default {
   screens: [
-    {name: 'MyAccount', component: MyAccountScreen},
-    {name: 'PasswordChange', component: PasswordChangeScreen},
-    {name: 'ContactChange', component: ContactChangeScreen},
-    {name: 'DeviceList', component: DeviceListScreen},
+    {
+      name: 'MyAccount',
+      getComponent: () => require('../screens/main/account/MyAccountScreen').default,
+    },
+    {
+      name: 'PasswordChange',
+      getComponent: () => require('../screens/main/account/PasswordChangeScreen').default,
+    },
+    {
+      name: 'ContactChange',
+      getComponent: () => require('../screens/main/account/ContactChangeScreen').default,
+    },
+    {
+      name: 'DeviceList',
+      getComponent: () => require('../screens/main/account/DeviceListScreen').default,
+    },
   ],
   menus: {
     moreRows: [

@@ -1,14 +1,22 @@
-import PartyDetailScreen from '../screens/main/parties/PartyDetailScreen';
-import PartyFormScreen from '../screens/main/parties/PartyFormScreen';
-import PartyListScreen from '../screens/main/parties/PartyListScreen';
-
 const VIEW = ['party.view'];
 
 export default {
   screens: [
-    {name: 'PartyList', component: PartyListScreen, permissions: VIEW},
-    {name: 'PartyDetail', component: PartyDetailScreen, permissions: VIEW},
-    {name: 'PartyForm', component: PartyFormScreen, permissions: ['party.create', 'party.update']},
+    {
+      name: 'PartyList',
+      getComponent: () => require('../screens/main/parties/PartyListScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'PartyDetail',
+      getComponent: () => require('../screens/main/parties/PartyDetailScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'PartyForm',
+      getComponent: () => require('../screens/main/parties/PartyFormScreen').default,
+      permissions: ['party.create', 'party.update'],
+    },
   ],
   menus: {
     moreRows: [

@@ -1,9 +1,5 @@
-import AllocationFormScreen from '../screens/main/accounts/payments/AllocationFormScreen';
 import DocumentPaymentsSection from '../screens/main/accounts/payments/DocumentPaymentsSection';
 import PartyOutstandingSection from '../screens/main/accounts/payments/PartyOutstandingSection';
-import PaymentDetailScreen from '../screens/main/accounts/payments/PaymentDetailScreen';
-import PaymentFormScreen from '../screens/main/accounts/payments/PaymentFormScreen';
-import PaymentListScreen from '../screens/main/accounts/payments/PaymentListScreen';
 import {NOTE_KINDS} from '../utils/documentKinds';
 import {hasAmounts, isOpen} from '../utils/documents';
 
@@ -37,10 +33,26 @@ const buildDocumentAction = (action, kinds) => ({
 
 export default {
   screens: [
-    {name: 'PaymentList', component: PaymentListScreen, permissions: VIEW},
-    {name: 'PaymentDetail', component: PaymentDetailScreen, permissions: VIEW},
-    {name: 'PaymentForm', component: PaymentFormScreen, permissions: CREATE},
-    {name: 'AllocationForm', component: AllocationFormScreen, permissions: CREATE},
+    {
+      name: 'PaymentList',
+      getComponent: () => require('../screens/main/accounts/payments/PaymentListScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'PaymentDetail',
+      getComponent: () => require('../screens/main/accounts/payments/PaymentDetailScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'PaymentForm',
+      getComponent: () => require('../screens/main/accounts/payments/PaymentFormScreen').default,
+      permissions: CREATE,
+    },
+    {
+      name: 'AllocationForm',
+      getComponent: () => require('../screens/main/accounts/payments/AllocationFormScreen').default,
+      permissions: CREATE,
+    },
   ],
   menus: {
     quickActions: [{...RECEIVE_ACTION, label: 'Payment', icon: 'cash-multiple'}],

@@ -1,19 +1,5 @@
 import {selectPayrollRuns} from '../redux/selectors/payroll';
 import EmployeePayslipsSection from '../screens/main/payroll/EmployeePayslipsSection';
-import AdvanceFormScreen from '../screens/main/payroll/advances/AdvanceFormScreen';
-import AdvanceListScreen from '../screens/main/payroll/advances/AdvanceListScreen';
-import AdvanceScreen from '../screens/main/payroll/advances/AdvanceScreen';
-import SalaryPaymentFormScreen from '../screens/main/payroll/payments/SalaryPaymentFormScreen';
-import SalaryPaymentScreen from '../screens/main/payroll/payments/SalaryPaymentScreen';
-import EmployeePayslipsScreen from '../screens/main/payroll/payslips/EmployeePayslipsScreen';
-import PayslipAdjustmentScreen from '../screens/main/payroll/payslips/PayslipAdjustmentScreen';
-import PayslipScreen from '../screens/main/payroll/payslips/PayslipScreen';
-import RunPayslipsScreen from '../screens/main/payroll/payslips/RunPayslipsScreen';
-import PayrollRateFormScreen from '../screens/main/payroll/rates/PayrollRateFormScreen';
-import PayrollRateListScreen from '../screens/main/payroll/rates/PayrollRateListScreen';
-import ExceptionListScreen from '../screens/main/payroll/runs/ExceptionListScreen';
-import PayrollListScreen from '../screens/main/payroll/runs/PayrollListScreen';
-import PayrollRunScreen from '../screens/main/payroll/runs/PayrollRunScreen';
 import {isDraft} from '../utils/payroll';
 
 const VIEW = ['employee.view_pay'];
@@ -24,24 +10,76 @@ const PAYSLIPS_SECTION = {key: 'payslips', component: EmployeePayslipsSection, o
 
 export default {
   screens: [
-    {name: 'PayrollList', component: PayrollListScreen, permissions: VIEW},
-    {name: 'PayrollRun', component: PayrollRunScreen, permissions: VIEW},
-    {name: 'PayrollExceptions', component: ExceptionListScreen, permissions: VIEW},
-    {name: 'RunPayslips', component: RunPayslipsScreen, permissions: VIEW},
-    {name: 'EmployeePayslips', component: EmployeePayslipsScreen},
-    {name: 'Payslip', component: PayslipScreen},
+    {
+      name: 'PayrollList',
+      getComponent: () => require('../screens/main/payroll/runs/PayrollListScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'PayrollRun',
+      getComponent: () => require('../screens/main/payroll/runs/PayrollRunScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'PayrollExceptions',
+      getComponent: () => require('../screens/main/payroll/runs/ExceptionListScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'RunPayslips',
+      getComponent: () => require('../screens/main/payroll/payslips/RunPayslipsScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'EmployeePayslips',
+      getComponent: () =>
+        require('../screens/main/payroll/payslips/EmployeePayslipsScreen').default,
+    },
+    {
+      name: 'Payslip',
+      getComponent: () => require('../screens/main/payroll/payslips/PayslipScreen').default,
+    },
     {
       name: 'PayslipAdjustment',
-      component: PayslipAdjustmentScreen,
+      getComponent: () =>
+        require('../screens/main/payroll/payslips/PayslipAdjustmentScreen').default,
       permissions: ['payroll.prepare'],
     },
-    {name: 'SalaryPaymentForm', component: SalaryPaymentFormScreen, permissions: PAY},
-    {name: 'SalaryPayment', component: SalaryPaymentScreen, permissions: VIEW},
-    {name: 'EmployeeAdvanceList', component: AdvanceListScreen, permissions: VIEW},
-    {name: 'EmployeeAdvanceForm', component: AdvanceFormScreen, permissions: PAY},
-    {name: 'EmployeeAdvance', component: AdvanceScreen},
-    {name: 'PayrollRates', component: PayrollRateListScreen, permissions: MANAGE_RATES},
-    {name: 'PayrollRateForm', component: PayrollRateFormScreen, permissions: MANAGE_RATES},
+    {
+      name: 'SalaryPaymentForm',
+      getComponent: () =>
+        require('../screens/main/payroll/payments/SalaryPaymentFormScreen').default,
+      permissions: PAY,
+    },
+    {
+      name: 'SalaryPayment',
+      getComponent: () => require('../screens/main/payroll/payments/SalaryPaymentScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'EmployeeAdvanceList',
+      getComponent: () => require('../screens/main/payroll/advances/AdvanceListScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'EmployeeAdvanceForm',
+      getComponent: () => require('../screens/main/payroll/advances/AdvanceFormScreen').default,
+      permissions: PAY,
+    },
+    {
+      name: 'EmployeeAdvance',
+      getComponent: () => require('../screens/main/payroll/advances/AdvanceScreen').default,
+    },
+    {
+      name: 'PayrollRates',
+      getComponent: () => require('../screens/main/payroll/rates/PayrollRateListScreen').default,
+      permissions: MANAGE_RATES,
+    },
+    {
+      name: 'PayrollRateForm',
+      getComponent: () => require('../screens/main/payroll/rates/PayrollRateFormScreen').default,
+      permissions: MANAGE_RATES,
+    },
   ],
   menus: {
     hrRows: [

@@ -1,9 +1,4 @@
-import EmployeePerformanceScreen from '../screens/main/performance/EmployeePerformanceScreen';
-import GoalFormScreen from '../screens/main/performance/GoalFormScreen';
 import PerformanceLink from '../screens/main/performance/PerformanceLink';
-import ReviewFormScreen from '../screens/main/performance/ReviewFormScreen';
-import ReviewScreen from '../screens/main/performance/ReviewScreen';
-import TeamPerformanceScreen from '../screens/main/performance/TeamPerformanceScreen';
 
 const MANAGE = ['performance.manage'];
 
@@ -11,11 +6,29 @@ const PERFORMANCE_SECTION = {key: 'performance', component: PerformanceLink, ord
 
 export default {
   screens: [
-    {name: 'TeamPerformance', component: TeamPerformanceScreen, permissions: MANAGE},
-    {name: 'EmployeePerformance', component: EmployeePerformanceScreen},
-    {name: 'GoalForm', component: GoalFormScreen, permissions: MANAGE},
-    {name: 'PerformanceReviewForm', component: ReviewFormScreen, permissions: MANAGE},
-    {name: 'PerformanceReview', component: ReviewScreen},
+    {
+      name: 'TeamPerformance',
+      getComponent: () => require('../screens/main/performance/TeamPerformanceScreen').default,
+      permissions: MANAGE,
+    },
+    {
+      name: 'EmployeePerformance',
+      getComponent: () => require('../screens/main/performance/EmployeePerformanceScreen').default,
+    },
+    {
+      name: 'GoalForm',
+      getComponent: () => require('../screens/main/performance/GoalFormScreen').default,
+      permissions: MANAGE,
+    },
+    {
+      name: 'PerformanceReviewForm',
+      getComponent: () => require('../screens/main/performance/ReviewFormScreen').default,
+      permissions: MANAGE,
+    },
+    {
+      name: 'PerformanceReview',
+      getComponent: () => require('../screens/main/performance/ReviewScreen').default,
+    },
   ],
   menus: {
     hrRows: [

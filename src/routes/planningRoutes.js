@@ -1,26 +1,29 @@
-import PlanSection from '../screens/main/planning/plan/PlanSection';
-import JobDetailScreen from '../screens/main/planning/schedule/JobDetailScreen';
-import JobMoveScreen from '../screens/main/planning/schedule/JobMoveScreen';
-import ScheduleSection from '../screens/main/planning/schedule/ScheduleSection';
-
 export default {
   screens: [
-    {name: 'ScheduledJob', component: JobDetailScreen, permissions: ['work_order.view']},
-    {name: 'ScheduledJobMove', component: JobMoveScreen, permissions: ['schedule.update']},
+    {
+      name: 'ScheduledJob',
+      getComponent: () => require('../screens/main/planning/schedule/JobDetailScreen').default,
+      permissions: ['work_order.view'],
+    },
+    {
+      name: 'ScheduledJobMove',
+      getComponent: () => require('../screens/main/planning/schedule/JobMoveScreen').default,
+      permissions: ['schedule.update'],
+    },
   ],
   menus: {
     productionSections: [
       {
         key: 'schedule',
         label: 'Schedule',
-        component: ScheduleSection,
+        getComponent: () => require('../screens/main/planning/schedule/ScheduleSection').default,
         permissions: ['work_order.view'],
         order: 30,
       },
       {
         key: 'plan',
         label: 'Plan',
-        component: PlanSection,
+        getComponent: () => require('../screens/main/planning/plan/PlanSection').default,
         searchPlaceholder: 'Item or order number',
         permissions: ['material_plan.view'],
         order: 40,

@@ -1,9 +1,4 @@
-import BulkRateChangeScreen from '../screens/main/pricing/BulkRateChangeScreen';
-import ItemRatesFormScreen from '../screens/main/pricing/ItemRatesFormScreen';
 import PartyPriceListField from '../screens/main/pricing/PartyPriceListField';
-import PriceListDetailScreen from '../screens/main/pricing/PriceListDetailScreen';
-import PriceListFormScreen from '../screens/main/pricing/PriceListFormScreen';
-import PriceListsScreen from '../screens/main/pricing/PriceListsScreen';
 
 const MANAGE = ['price_list.manage'];
 const VIEW = ['price_list.view', ...MANAGE];
@@ -18,11 +13,31 @@ const PRICE_LISTS_ROW = {
 
 export default {
   screens: [
-    {name: 'PriceLists', component: PriceListsScreen, permissions: VIEW},
-    {name: 'PriceListDetail', component: PriceListDetailScreen, permissions: VIEW},
-    {name: 'PriceListForm', component: PriceListFormScreen, permissions: MANAGE},
-    {name: 'ItemRatesForm', component: ItemRatesFormScreen, permissions: MANAGE},
-    {name: 'BulkRateChange', component: BulkRateChangeScreen, permissions: MANAGE},
+    {
+      name: 'PriceLists',
+      getComponent: () => require('../screens/main/pricing/PriceListsScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'PriceListDetail',
+      getComponent: () => require('../screens/main/pricing/PriceListDetailScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'PriceListForm',
+      getComponent: () => require('../screens/main/pricing/PriceListFormScreen').default,
+      permissions: MANAGE,
+    },
+    {
+      name: 'ItemRatesForm',
+      getComponent: () => require('../screens/main/pricing/ItemRatesFormScreen').default,
+      permissions: MANAGE,
+    },
+    {
+      name: 'BulkRateChange',
+      getComponent: () => require('../screens/main/pricing/BulkRateChangeScreen').default,
+      permissions: MANAGE,
+    },
   ],
   menus: {
     moreRows: [{...PRICE_LISTS_ROW, order: 15}],

@@ -1,46 +1,65 @@
 import {selectWorkOrderByScannedCode} from '../redux/selectors/workOrders';
-import BomDetailScreen from '../screens/main/boms/BomDetailScreen';
-import BomFormScreen from '../screens/main/boms/BomFormScreen';
-import BomListSection from '../screens/main/boms/BomListSection';
 import ItemBomSections from '../screens/main/boms/ItemBomSections';
-import ClosureScreen from '../screens/main/production/ClosureScreen';
-import MaterialMoveScreen from '../screens/main/production/MaterialMoveScreen';
 import OpenWorkOrdersCard from '../screens/main/production/OpenWorkOrdersCard';
-import OutputScreen from '../screens/main/production/OutputScreen';
-import ProductionTabScreen from '../screens/main/production/ProductionTabScreen';
 import SalesOrderWorkSection from '../screens/main/production/SalesOrderWorkSection';
-import WorkOrderCostScreen from '../screens/main/production/WorkOrderCostScreen';
-import WorkOrderDetailScreen from '../screens/main/production/WorkOrderDetailScreen';
-import WorkOrderFormScreen from '../screens/main/production/WorkOrderFormScreen';
-import WorkOrderListSection from '../screens/main/production/WorkOrderListSection';
-import OperationScreen from '../screens/main/shopFloor/OperationScreen';
-import ShopFloorSection from '../screens/main/shopFloor/ShopFloorSection';
 
 const VIEW_BOMS = ['bom.view'];
 const VIEW_ORDERS = ['work_order.view'];
 
 export default {
   screens: [
-    {name: 'BomDetail', component: BomDetailScreen, permissions: VIEW_BOMS},
-    {name: 'BomForm', component: BomFormScreen, permissions: ['bom.create', 'bom.update']},
-    {name: 'Operation', component: OperationScreen, permissions: VIEW_ORDERS},
-    {name: 'WorkOrderClosure', component: ClosureScreen, permissions: ['work_order.close']},
-    {name: 'WorkOrderCost', component: WorkOrderCostScreen, permissions: ['stock.view_cost']},
-    {name: 'WorkOrderDetail', component: WorkOrderDetailScreen, permissions: VIEW_ORDERS},
+    {
+      name: 'BomDetail',
+      getComponent: () => require('../screens/main/boms/BomDetailScreen').default,
+      permissions: VIEW_BOMS,
+    },
+    {
+      name: 'BomForm',
+      getComponent: () => require('../screens/main/boms/BomFormScreen').default,
+      permissions: ['bom.create', 'bom.update'],
+    },
+    {
+      name: 'Operation',
+      getComponent: () => require('../screens/main/shopFloor/OperationScreen').default,
+      permissions: VIEW_ORDERS,
+    },
+    {
+      name: 'WorkOrderClosure',
+      getComponent: () => require('../screens/main/production/ClosureScreen').default,
+      permissions: ['work_order.close'],
+    },
+    {
+      name: 'WorkOrderCost',
+      getComponent: () => require('../screens/main/production/WorkOrderCostScreen').default,
+      permissions: ['stock.view_cost'],
+    },
+    {
+      name: 'WorkOrderDetail',
+      getComponent: () => require('../screens/main/production/WorkOrderDetailScreen').default,
+      permissions: VIEW_ORDERS,
+    },
     {
       name: 'WorkOrderForm',
-      component: WorkOrderFormScreen,
+      getComponent: () => require('../screens/main/production/WorkOrderFormScreen').default,
       permissions: ['work_order.create', 'work_order.update'],
     },
-    {name: 'WorkOrderMaterial', component: MaterialMoveScreen, permissions: ['work_order.issue']},
-    {name: 'WorkOrderOutput', component: OutputScreen, permissions: ['work_order.record_output']},
+    {
+      name: 'WorkOrderMaterial',
+      getComponent: () => require('../screens/main/production/MaterialMoveScreen').default,
+      permissions: ['work_order.issue'],
+    },
+    {
+      name: 'WorkOrderOutput',
+      getComponent: () => require('../screens/main/production/OutputScreen').default,
+      permissions: ['work_order.record_output'],
+    },
   ],
   menus: {
     tabs: [
       {
         name: 'Production',
         icon: 'factory',
-        component: ProductionTabScreen,
+        getComponent: () => require('../screens/main/production/ProductionTabScreen').default,
         permissions: ['work_order.view', 'bom.view', 'machine.view', 'qc.view', 'job_card.view'],
         order: 40,
       },
@@ -49,7 +68,7 @@ export default {
       {
         key: 'workOrders',
         label: 'Work orders',
-        component: WorkOrderListSection,
+        getComponent: () => require('../screens/main/production/WorkOrderListSection').default,
         searchPlaceholder: 'Item, work order or sales order',
         permissions: VIEW_ORDERS,
         order: 10,
@@ -57,14 +76,14 @@ export default {
       {
         key: 'shopFloor',
         label: 'Shop floor',
-        component: ShopFloorSection,
+        getComponent: () => require('../screens/main/shopFloor/ShopFloorSection').default,
         permissions: VIEW_ORDERS,
         order: 20,
       },
       {
         key: 'boms',
         label: 'BOMs',
-        component: BomListSection,
+        getComponent: () => require('../screens/main/boms/BomListSection').default,
         searchPlaceholder: 'Item name or SKU',
         permissions: VIEW_BOMS,
         order: 70,

@@ -1,9 +1,3 @@
-import QcInspectionDetailScreen from '../screens/main/quality/QcInspectionDetailScreen';
-import QcInspectionFormScreen from '../screens/main/quality/QcInspectionFormScreen';
-import QcReceiptLinesScreen from '../screens/main/quality/QcReceiptLinesScreen';
-import QcSection from '../screens/main/quality/QcSection';
-import QcTemplateFormScreen from '../screens/main/quality/QcTemplateFormScreen';
-import QcTemplateListScreen from '../screens/main/quality/QcTemplateListScreen';
 import RecordInspectionsSection from '../screens/main/quality/RecordInspectionsSection';
 import {listInspectableLines} from '../utils/quality';
 
@@ -15,20 +9,36 @@ export default {
   screens: [
     {
       name: 'QcInspectionDetail',
-      component: QcInspectionDetailScreen,
+      getComponent: () => require('../screens/main/quality/QcInspectionDetailScreen').default,
       permissions: VIEW_INSPECTIONS,
     },
-    {name: 'QcInspectionForm', component: QcInspectionFormScreen, permissions: INSPECT},
-    {name: 'QcReceiptLines', component: QcReceiptLinesScreen, permissions: INSPECT},
-    {name: 'QcTemplateList', component: QcTemplateListScreen, permissions: MANAGE_TEMPLATES},
-    {name: 'QcTemplateForm', component: QcTemplateFormScreen, permissions: MANAGE_TEMPLATES},
+    {
+      name: 'QcInspectionForm',
+      getComponent: () => require('../screens/main/quality/QcInspectionFormScreen').default,
+      permissions: INSPECT,
+    },
+    {
+      name: 'QcReceiptLines',
+      getComponent: () => require('../screens/main/quality/QcReceiptLinesScreen').default,
+      permissions: INSPECT,
+    },
+    {
+      name: 'QcTemplateList',
+      getComponent: () => require('../screens/main/quality/QcTemplateListScreen').default,
+      permissions: MANAGE_TEMPLATES,
+    },
+    {
+      name: 'QcTemplateForm',
+      getComponent: () => require('../screens/main/quality/QcTemplateFormScreen').default,
+      permissions: MANAGE_TEMPLATES,
+    },
   ],
   menus: {
     productionSections: [
       {
         key: 'qc',
         label: 'QC',
-        component: QcSection,
+        getComponent: () => require('../screens/main/quality/QcSection').default,
         searchPlaceholder: 'Item or number',
         permissions: VIEW_INSPECTIONS,
         order: 60,

@@ -1,14 +1,7 @@
 import {selectDeliveryProblemCount, selectPartyMessages} from '../redux/selectors/reminders';
-import DeliveryLogScreen from '../screens/main/reminders/DeliveryLogScreen';
 import InboxButton from '../screens/main/reminders/InboxButton';
-import InboxScreen from '../screens/main/reminders/InboxScreen';
 import LocalNotificationTask from '../screens/main/reminders/LocalNotificationTask';
-import MessageDetailScreen from '../screens/main/reminders/MessageDetailScreen';
-import NotificationRuleFormScreen from '../screens/main/reminders/NotificationRuleFormScreen';
-import NotificationRuleListScreen from '../screens/main/reminders/NotificationRuleListScreen';
-import NotificationSettingsScreen from '../screens/main/reminders/NotificationSettingsScreen';
 import PartyReminderRow from '../screens/main/reminders/PartyReminderRow';
-import PaymentReminderFormScreen from '../screens/main/reminders/PaymentReminderFormScreen';
 import {buildRequest} from '../services/api/requests';
 import {isOpen} from '../utils/documents';
 
@@ -26,21 +19,36 @@ const REMIND_ACTION = {
 
 export default {
   screens: [
-    {name: 'Inbox', component: InboxScreen},
-    {name: 'NotificationSettings', component: NotificationSettingsScreen},
+    {name: 'Inbox', getComponent: () => require('../screens/main/reminders/InboxScreen').default},
+    {
+      name: 'NotificationSettings',
+      getComponent: () => require('../screens/main/reminders/NotificationSettingsScreen').default,
+    },
     {
       name: 'NotificationRuleList',
-      component: NotificationRuleListScreen,
+      getComponent: () => require('../screens/main/reminders/NotificationRuleListScreen').default,
       permissions: MANAGE_RULES,
     },
     {
       name: 'NotificationRuleForm',
-      component: NotificationRuleFormScreen,
+      getComponent: () => require('../screens/main/reminders/NotificationRuleFormScreen').default,
       permissions: MANAGE_RULES,
     },
-    {name: 'DeliveryLog', component: DeliveryLogScreen, permissions: VIEW},
-    {name: 'MessageDetail', component: MessageDetailScreen, permissions: VIEW},
-    {name: 'PaymentReminderForm', component: PaymentReminderFormScreen, permissions: SEND},
+    {
+      name: 'DeliveryLog',
+      getComponent: () => require('../screens/main/reminders/DeliveryLogScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'MessageDetail',
+      getComponent: () => require('../screens/main/reminders/MessageDetailScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'PaymentReminderForm',
+      getComponent: () => require('../screens/main/reminders/PaymentReminderFormScreen').default,
+      permissions: SEND,
+    },
   ],
   menus: {
     homeActions: [{key: 'inbox', component: InboxButton, order: 90}],

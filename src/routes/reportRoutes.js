@@ -1,7 +1,3 @@
-import ReportMenuScreen from '../screens/main/reports/ReportMenuScreen';
-import ReportScreen from '../screens/main/reports/ReportScreen';
-import CustomReportFormScreen from '../screens/main/reports/builder/CustomReportFormScreen';
-import CustomReportScreen from '../screens/main/reports/builder/CustomReportScreen';
 import CustomReportsSection from '../screens/main/reports/builder/CustomReportsSection';
 
 const BUILD = ['report.build'];
@@ -9,10 +5,21 @@ const BUILD = ['report.build'];
 // The server decides which standard reports a user may run, so their screens need no permission.
 export default {
   screens: [
-    {name: 'Reports', component: ReportMenuScreen},
-    {name: 'Report', component: ReportScreen},
-    {name: 'CustomReport', component: CustomReportScreen, permissions: BUILD},
-    {name: 'CustomReportForm', component: CustomReportFormScreen, permissions: BUILD},
+    {
+      name: 'Reports',
+      getComponent: () => require('../screens/main/reports/ReportMenuScreen').default,
+    },
+    {name: 'Report', getComponent: () => require('../screens/main/reports/ReportScreen').default},
+    {
+      name: 'CustomReport',
+      getComponent: () => require('../screens/main/reports/builder/CustomReportScreen').default,
+      permissions: BUILD,
+    },
+    {
+      name: 'CustomReportForm',
+      getComponent: () => require('../screens/main/reports/builder/CustomReportFormScreen').default,
+      permissions: BUILD,
+    },
   ],
   menus: {
     reportSections: [{key: 'custom', component: CustomReportsSection, permissions: BUILD}],

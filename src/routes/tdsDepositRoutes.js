@@ -1,14 +1,22 @@
-import TdsDepositDetailScreen from '../screens/main/accounts/tds/TdsDepositDetailScreen';
-import TdsDepositFormScreen from '../screens/main/accounts/tds/TdsDepositFormScreen';
-import TdsDepositListScreen from '../screens/main/accounts/tds/TdsDepositListScreen';
-
 const VIEW = ['tds.view', 'tds.deposit'];
 
 export default {
   screens: [
-    {name: 'TdsDepositList', component: TdsDepositListScreen, permissions: VIEW},
-    {name: 'TdsDepositDetail', component: TdsDepositDetailScreen, permissions: VIEW},
-    {name: 'TdsDepositForm', component: TdsDepositFormScreen, permissions: ['tds.deposit']},
+    {
+      name: 'TdsDepositList',
+      getComponent: () => require('../screens/main/accounts/tds/TdsDepositListScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'TdsDepositDetail',
+      getComponent: () => require('../screens/main/accounts/tds/TdsDepositDetailScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'TdsDepositForm',
+      getComponent: () => require('../screens/main/accounts/tds/TdsDepositFormScreen').default,
+      permissions: ['tds.deposit'],
+    },
   ],
   menus: {
     accountRows: [

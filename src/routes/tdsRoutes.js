@@ -1,13 +1,19 @@
 import PartyTdsFields from '../screens/main/tds/PartyTdsFields';
-import TdsRateFormScreen from '../screens/main/tds/TdsRateFormScreen';
-import TdsRateListScreen from '../screens/main/tds/TdsRateListScreen';
 
 const MANAGE = ['tds.manage'];
 
 export default {
   screens: [
-    {name: 'TdsRateList', component: TdsRateListScreen, permissions: MANAGE},
-    {name: 'TdsRateForm', component: TdsRateFormScreen, permissions: MANAGE},
+    {
+      name: 'TdsRateList',
+      getComponent: () => require('../screens/main/tds/TdsRateListScreen').default,
+      permissions: MANAGE,
+    },
+    {
+      name: 'TdsRateForm',
+      getComponent: () => require('../screens/main/tds/TdsRateFormScreen').default,
+      permissions: MANAGE,
+    },
   ],
   menus: {
     adminRows: [

@@ -1,20 +1,7 @@
-import BinFormScreen from '../screens/main/warehouse/BinFormScreen';
 import ItemBinSection from '../screens/main/warehouse/ItemBinSection';
-import BatchListSection from '../screens/main/warehouse/batches/BatchListSection';
-import BatchTraceScreen from '../screens/main/warehouse/batches/BatchTraceScreen';
 import ItemBatchSection from '../screens/main/warehouse/batches/ItemBatchSection';
 import {selectExpiryAttentionRows} from '../screens/main/warehouse/batches/attentionRows';
-import CountDetailScreen from '../screens/main/warehouse/counts/CountDetailScreen';
-import CountListSection from '../screens/main/warehouse/counts/CountListSection';
-import CountReviewScreen from '../screens/main/warehouse/counts/CountReviewScreen';
-import CountScanScreen from '../screens/main/warehouse/counts/CountScanScreen';
-import LabelSheetScreen from '../screens/main/warehouse/labels/LabelSheetScreen';
 import {buildReceiptLabelLines} from '../screens/main/warehouse/labels/labelLines';
-import {
-  PickListSection,
-  ReceiveListSection,
-} from '../screens/main/warehouse/orders/OrderListSection';
-import OrderScanScreen from '../screens/main/warehouse/orders/OrderScanScreen';
 import {SCAN_JOBS} from '../screens/main/warehouse/orders/scanJobs';
 import {isScannableOrder} from '../utils/orderScanning';
 import {isStore} from '../utils/stock';
@@ -43,20 +30,49 @@ const isStockItem = item => !item.is_service;
 
 export default {
   screens: [
-    {name: 'BatchTrace', component: BatchTraceScreen, permissions: VIEW_STOCK},
-    {name: 'BinForm', component: BinFormScreen, permissions: MOVE_STOCK},
-    {name: 'CountDetail', component: CountDetailScreen, permissions: VIEW_STOCK},
-    {name: 'CountReview', component: CountReviewScreen, permissions: COUNT_STOCK},
-    {name: 'CountScan', component: CountScanScreen, permissions: COUNT_STOCK},
-    {name: 'LabelSheet', component: LabelSheetScreen, permissions: VIEW_ITEMS},
-    {name: 'OrderScan', component: OrderScanScreen, permissions: [...RECEIVE_GOODS, ...PICK_GOODS]},
+    {
+      name: 'BatchTrace',
+      getComponent: () => require('../screens/main/warehouse/batches/BatchTraceScreen').default,
+      permissions: VIEW_STOCK,
+    },
+    {
+      name: 'BinForm',
+      getComponent: () => require('../screens/main/warehouse/BinFormScreen').default,
+      permissions: MOVE_STOCK,
+    },
+    {
+      name: 'CountDetail',
+      getComponent: () => require('../screens/main/warehouse/counts/CountDetailScreen').default,
+      permissions: VIEW_STOCK,
+    },
+    {
+      name: 'CountReview',
+      getComponent: () => require('../screens/main/warehouse/counts/CountReviewScreen').default,
+      permissions: COUNT_STOCK,
+    },
+    {
+      name: 'CountScan',
+      getComponent: () => require('../screens/main/warehouse/counts/CountScanScreen').default,
+      permissions: COUNT_STOCK,
+    },
+    {
+      name: 'LabelSheet',
+      getComponent: () => require('../screens/main/warehouse/labels/LabelSheetScreen').default,
+      permissions: VIEW_ITEMS,
+    },
+    {
+      name: 'OrderScan',
+      getComponent: () => require('../screens/main/warehouse/orders/OrderScanScreen').default,
+      permissions: [...RECEIVE_GOODS, ...PICK_GOODS],
+    },
   ],
   menus: {
     inventorySections: [
       {
         key: 'receive',
         label: 'Receive',
-        component: ReceiveListSection,
+        getComponent: () =>
+          require('../screens/main/warehouse/orders/OrderListSection').ReceiveListSection,
         searchPlaceholder: 'Supplier or order number',
         permissions: RECEIVE_GOODS,
         order: 12,
@@ -64,7 +80,8 @@ export default {
       {
         key: 'pick',
         label: 'Pick',
-        component: PickListSection,
+        getComponent: () =>
+          require('../screens/main/warehouse/orders/OrderListSection').PickListSection,
         searchPlaceholder: 'Customer or order number',
         permissions: PICK_GOODS,
         order: 14,
@@ -72,7 +89,7 @@ export default {
       {
         key: 'counts',
         label: 'Counts',
-        component: CountListSection,
+        getComponent: () => require('../screens/main/warehouse/counts/CountListSection').default,
         searchPlaceholder: 'Location or count number',
         permissions: VIEW_STOCK,
         order: 16,
@@ -80,7 +97,7 @@ export default {
       {
         key: 'batches',
         label: 'Batches',
-        component: BatchListSection,
+        getComponent: () => require('../screens/main/warehouse/batches/BatchListSection').default,
         searchPlaceholder: 'Item or batch number',
         permissions: VIEW_STOCK,
         order: 40,

@@ -15,8 +15,9 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 const toBusinessClock = (timestamp = getCurrentTimeMs()) =>
   dayjs.utc(timestamp).add(BUSINESS_OFFSET_MINUTES, 'minute');
 
-/** Returns the business date of `timestamp`, or today's. */
-export const getBusinessDate = timestamp => toBusinessClock(timestamp).format(DATE_FORMAT);
+/** Returns the business date of `timestamp`, or today's. Selectors call it for every record. */
+export const getBusinessDate = (timestamp = getCurrentTimeMs()) =>
+  new Date(new Date(timestamp).getTime() + BUSINESS_OFFSET_MINUTES * 60_000).toJSON()?.slice(0, 10);
 
 export const addDays = (date, dayCount) => dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
 

@@ -1,6 +1,6 @@
 from functools import partial
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, or_
 from sqlmodel import col, select
 
 from dhuri.companies.models import Location
@@ -29,8 +29,18 @@ def build_stock_scope(model: type[StockRow], caller: Caller) -> ColumnElement[bo
 
 
 ITEMS = register_entity(Entity(Item, "item", [ITEM_VIEW]))
+# Each finished work order and job card leaves empty balances behind.
+IS_CURRENT_BALANCE = or_(
+    col(StockBalance.holder_id).is_(None), col(StockBalance.qty) != 0, col(StockBalance.value) != 0
+)
 STOCK_BALANCES = register_entity(
-    Entity(StockBalance, "stock balance", [STOCK_VIEW], partial(build_stock_scope, StockBalance))
+    Entity(
+        StockBalance,
+        "stock balance",
+        [STOCK_VIEW],
+        partial(build_stock_scope, StockBalance),
+        history=History(IS_CURRENT_BALANCE),
+    )
 )
 STOCK_LAYERS = register_entity(
     Entity(StockLayer, "stock layer", [STOCK_VIEW], partial(build_stock_scope, StockLayer))

@@ -24,6 +24,17 @@ def test_cancellation_empties_work_in_progress(owner, order, steel):
     assert "work_in_progress" not in get_account_balances(owner)
 
 
+def test_first_pull_limits_the_empty_balances_of_closed_orders(owner, order, steel, monkeypatch):
+    monkeypatch.setattr("dhuri.sync.history.CLOSED_RECORD_LIMIT", 0)
+    issue_material(owner, order, steel, 22)
+    assert len(owner.get_json("/sync")["changes"]["stock_balances"]) == 2
+
+    run_action(owner, order, "cancel")
+
+    balances = owner.get_json("/sync")["changes"]["stock_balances"]
+    assert [balance["holder_id"] for balance in balances] == [None]
+
+
 def test_spoiled_material_is_written_off_instead_of_returned(owner, order, steel):
     issue_material(owner, order, steel, 22)
 

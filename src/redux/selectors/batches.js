@@ -4,18 +4,27 @@ import {groupRecords} from '../../utils/collections';
 import {sumDecimals, toDecimal} from '../../utils/decimal';
 import {isInBranch, isStore} from '../../utils/stock';
 import {selectBranchFilter, selectLocationsById} from './company';
-import {selectItemsById} from './items';
+import {selectItemsById, selectUnsortedItems} from './items';
 import {selectChangesByEntity} from './queue';
 import {selectMovesByItemId, selectStockBalance, selectStockLayers} from './stock';
 
 const NO_RECORDS = [];
 
+const selectTrackedItemIds = createSelector(
+  [selectUnsortedItems],
+  items => new Set(items.filter(item => item.is_batch_tracked).map(item => item.id)),
+);
+
 const selectBatchesByItemId = createSelector(
-  [selectStockLayers, state => selectChangesByEntity(state).get('stock_moves'), selectItemsById],
-  (layers, moveChanges = NO_RECORDS, itemsById) => {
+  [
+    selectStockLayers,
+    state => selectChangesByEntity(state).get('stock_moves'),
+    selectTrackedItemIds,
+  ],
+  (layers, moveChanges = NO_RECORDS, trackedItemIds) => {
     const groupTrackedRows = rows =>
       groupRecords(
-        rows.filter(row => !row.holder_id && itemsById.get(row.item_id)?.is_batch_tracked),
+        rows.filter(row => !row.holder_id && trackedItemIds.has(row.item_id)),
         row => row.item_id,
       );
     const layersByItemId = groupTrackedRows(layers);

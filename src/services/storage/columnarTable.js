@@ -5,7 +5,8 @@
  * @typedef {object} ColumnarTable
  * @property {number} recordCount
  * @property {object} template Each field that every record has, with its value if that never varies.
- * @property {Object<string, Array>} columns The values of each field of `template` that varies.
+ * @property {Object<string, {values: Array, indexes?: number[]}>} columns Each field of `template`
+ *   that varies. With `indexes`, `values` has each distinct value once, and a record has its index.
  * @property {Array<[number, object]>} sparseFields The other fields of the record at each index.
  */
 
@@ -15,6 +16,15 @@ const isConstant = values => {
   return values.every(
     value => value === firstValue || (firstJson && JSON.stringify(value) === firstJson),
   );
+};
+
+const toColumn = values => {
+  const distinctValues = [...new Set(values)];
+  if (distinctValues.length > values.length / 2) {
+    return {values};
+  }
+  const indexByValue = new Map(distinctValues.map((value, index) => [value, index]));
+  return {values: distinctValues, indexes: values.map(value => indexByValue.get(value))};
 };
 
 const listSparseFields = (records, commonNames) =>
@@ -42,7 +52,7 @@ export const toColumnarTable = (records, omittedNames = []) => {
       template[name] = values[0];
     } else {
       template[name] = null;
-      columns[name] = values;
+      columns[name] = toColumn(values);
     }
   }
   const commonNames = new Set([...Object.keys(template), ...omittedNames]);
@@ -52,10 +62,10 @@ export const toColumnarTable = (records, omittedNames = []) => {
 
 /** @param {ColumnarTable} table */
 export const fromColumnarTable = ({recordCount, template, columns, sparseFields}) => {
-  const records = Array.from({length: recordCount}, () => ({...template}));
-  for (const [name, values] of Object.entries(columns)) {
+  const records = Array.from({length: recordCount}, () => Object.assign({}, template));
+  for (const [name, {values, indexes}] of Object.entries(columns)) {
     for (let index = 0; index < recordCount; index += 1) {
-      records[index][name] = values[index];
+      records[index][name] = values[indexes ? indexes[index] : index];
     }
   }
   sparseFields.forEach(([index, fields]) => Object.assign(records[index], fields));

@@ -83,10 +83,10 @@ export const parseShard = (text, onCorrupt) => {
       throw new Error(`expected ${length} characters of ${name} in the shard`);
     }
     readersByName[name] = createChildReader(childTexts[childIndex], onCorrupt);
-    records.forEach((record, index) => {
-      childSourceByRecord.set(record, {readersByName, index});
-      Object.defineProperty(record, name, getChildDescriptor(name));
-    });
+    records.forEach(record => Object.defineProperty(record, name, getChildDescriptor(name)));
   });
+  if (header.children.length > 0) {
+    records.forEach((record, index) => childSourceByRecord.set(record, {readersByName, index}));
+  }
   return records;
 };

@@ -11,6 +11,7 @@ test.each([
   ['one record', DOCUMENTS.slice(0, 1)],
   ['records and lines with absent fields', DOCUMENTS],
   ['values that differ only in type', [0, '', false, null, '0', [], {}].map(value => ({value}))],
+  ['repeated values', ['b', 'b', null, 'b', null].map(value => ({value}))],
   ['lists of plain values', [{ids: ['a', 'b']}, {ids: [null, ['c']]}]],
 ])('a shard returns %s unchanged', (_, records) => {
   expect(parseShard(serializeShard(records))).toStrictEqual(records);

@@ -1,4 +1,4 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../components/ChipGroup';
 import HeaderButton from '../../../components/HeaderButton';
@@ -29,8 +29,8 @@ const InventoryTabScreen = ({navigation, route}) => {
   const canCreateItem = usePermission('item.create');
   const [query, setQuery] = useState('');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const deferredQuery = useDeferredValue(query);
-  const {component: SectionContent, searchPlaceholder, hasFilter} = section;
+  const {searchPlaceholder, hasFilter} = section;
+  const SectionContent = section.getComponent();
   const location = chosenLocation && isInBranch(chosenLocation, branch?.id) ? chosenLocation : null;
   const locationId = location?.id ?? null;
   const filterSummary = hasFilter
@@ -77,7 +77,7 @@ const InventoryTabScreen = ({navigation, route}) => {
       header={searchBar}>
       <ChipGroup {...chipProps} label="Inventory sections" isScrollable />
       <SectionContent
-        query={deferredQuery}
+        query={query}
         branchId={branch?.id}
         locationId={locationId}
         itemView={itemView}

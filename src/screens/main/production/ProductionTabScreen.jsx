@@ -1,4 +1,4 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../components/ChipGroup';
 import Screen from '../../../components/Screen';
@@ -16,8 +16,8 @@ const ProductionTabScreen = () => {
   const branch = useSelector(selectBranchFilter);
   const openOrderCount = useSelector(state => selectOpenWorkOrders(state).length);
   const [queriesBySection, setQueriesBySection] = useState({});
-  const deferredQueries = useDeferredValue(queriesBySection);
-  const {key, component: SectionContent, searchPlaceholder} = section;
+  const {key, searchPlaceholder} = section;
+  const SectionContent = section.getComponent();
 
   const subtitle = joinDetails(
     branch?.name,
@@ -38,7 +38,7 @@ const ProductionTabScreen = () => {
       actions={<SyncBadge />}
       header={searchBar}>
       <ChipGroup {...chipProps} label="Production sections" isScrollable />
-      <SectionContent query={deferredQueries[key] ?? ''} />
+      <SectionContent query={queriesBySection[key] ?? ''} />
     </Screen>
   );
 };
