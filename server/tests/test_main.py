@@ -1,6 +1,9 @@
+import sys
+
 import pytest
 from pydantic import ValidationError
 
+from benchmarks.server_process import start_server
 from dhuri.main import create_app
 
 
@@ -16,3 +19,11 @@ def test_server_refuses_to_start_without_a_required_setting(monkeypatch, missing
 
     with pytest.raises(ValidationError, match=missing_name.lower()):
         create_app()
+
+
+@pytest.mark.skipif(sys.platform == "win32", reason="Gunicorn needs fork")
+def test_serve_command_answers_from_a_forked_worker(settings, owner):
+    with start_server(settings, worker_count=1) as server:
+        response = server.http.get("/company", headers=owner.headers)
+
+    assert response.json()["name"] == "Test Engineering"

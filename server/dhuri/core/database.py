@@ -8,13 +8,16 @@ from dhuri.core.settings import LOOPBACK_HOSTS
 
 POOL_SIZE = 10
 POOL_OVERFLOW = 15
+# GROUP_CONCAT joins the lines of a record, and by default truncates its result at 1 KB.
+SESSION_SETUP_SQL = f"SET SESSION group_concat_max_len = {2**30}"
 
 
 def create_database_engine(database_url: str) -> Engine:
     url = make_url(database_url).set(drivername="mysql+pymysql")
+    tls_options = {"ssl_disabled": True} if is_plain_loopback_url(url) else {}
     return create_engine(
         url,
-        connect_args={"ssl_disabled": True} if is_plain_loopback_url(url) else {},
+        connect_args={"init_command": SESSION_SETUP_SQL, **tls_options},
         # Under REPEATABLE READ, a query before the company lock would fix a stale snapshot.
         isolation_level="READ COMMITTED",
         pool_size=POOL_SIZE,

@@ -5,7 +5,7 @@ field per row moves that work to the database and to the JSON parser. The text i
 because MySQL's JSON_OBJECT and JSON_ARRAY take more than twice as long.
 """
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from typing import Any
 
 from sqlalchemy import (
@@ -26,20 +26,30 @@ from dhuri.core.columns import BinaryUuid, MicrosecondDateTime
 UUID_HYPHEN_POSITIONS = (9, 14, 19, 24)
 
 
-def build_json_object(columns: Iterable[Column[Any]]) -> ColumnElement[str]:
-    members = [f"""'"{column.name}":', {render_json_value(column)}""" for column in columns]
-    return join_members("{", members, "}")
+def render_json_object(columns: Iterable[Column[Any]], nested_values: Mapping[str, str]) -> str:
+    """`nested_values` are further members, each an SQL expression that yields JSON text."""
+    values = {str(column.name): render_json_value(column) for column in columns} | {**nested_values}
+    return join_members("{", (f"""'"{name}":', {value}""" for name, value in values.items()), "}")
+
+
+def render_child_array(child_object: str, reference: Column[Any], parent_id: Column[Any]) -> str:
+    """Return a subquery that lists `child_object` for each row whose `reference` is `parent_id`."""
+    return (
+        f"(SELECT CONCAT('[', IFNULL(GROUP_CONCAT({child_object}), ''), ']') "
+        f"FROM `{reference.table.name}` WHERE {quote_name(reference)} = {quote_name(parent_id)})"
+    )
 
 
 def build_json_array(columns: Iterable[Column[Any]]) -> ColumnElement[Any]:
     """Return a JSON value, which an aggregate nests as an array and not as a string."""
-    return func.json_extract(join_members("[", map(render_json_value, columns), "]"), "$")
+    array_text = join_members("[", map(render_json_value, columns), "]")
+    return func.json_extract(literal_column(array_text), "$")
 
 
-def join_members(opening: str, members: Iterable[str], closing: str) -> ColumnElement[str]:
+def join_members(opening: str, members: Iterable[str], closing: str) -> str:
     arguments = ", ',', ".join(members)
     # The explicit collation converts the arguments, which have several character sets, to one.
-    return literal_column(f"CONCAT('{opening}' COLLATE utf8mb4_bin, {arguments}, '{closing}')")
+    return f"CONCAT('{opening}' COLLATE utf8mb4_bin, {arguments}, '{closing}')"
 
 
 def render_json_value(column: Column[Any]) -> str:
@@ -49,7 +59,7 @@ def render_json_value(column: Column[Any]) -> str:
 
 
 def render_non_null_value(column: Column[Any]) -> str:
-    name = f"`{column.table.name}`.`{column.name}`"
+    name = quote_name(column)
     match column.type:
         case BinaryUuid():
             expression = f"LOWER(CONVERT(HEX({name}) USING ascii))"
@@ -65,6 +75,10 @@ def render_non_null_value(column: Column[Any]) -> str:
         case Integer() | JSON():
             return name
     return f"JSON_QUOTE({name})"
+
+
+def quote_name(column: Column[Any]) -> str:
+    return f"`{column.table.name}`.`{column.name}`"
 
 
 def add_quotes(arguments: str) -> str:

@@ -1,18 +1,18 @@
 """Reads rows as records of JSON values, without the fields that the caller may not see."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from functools import cache
+from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
 from pydantic_core import from_json
-from sqlalchemy import Select, select
+from sqlalchemy import Column, Select, literal_column, select
 
 from dhuri.core.caller import Caller
 from dhuri.core.context import ReadContext, build_not_found_error
 from dhuri.core.entities import Entity
-from dhuri.core.record_json import build_json_object
+from dhuri.core.record_json import render_child_array, render_json_object
 from dhuri.core.tables import Record, TenantRow
 
 
@@ -25,55 +25,52 @@ def list_hidden_fields(model: type[TenantRow], caller: Caller) -> set[str]:
     return {"company_id", *model.private_fields, *restricted_fields}
 
 
-def select_visible_fields(model: type[TenantRow], caller: Caller) -> Select[Any]:
+def select_visible_fields(entity: Entity, caller: Caller) -> Select[Any]:
     """Start an unfiltered query whose one column is the fields that `caller` may see, as JSON."""
-    return select_json_record(model, frozenset(list_hidden_fields(model, caller)))
+    models = [entity.model, *entity.children.values()]
+    return select_json_record(
+        entity, *(frozenset(list_hidden_fields(model, caller)) for model in models)
+    )
 
 
 @cache
-def select_json_record(model: type[TenantRow], hidden_fields: frozenset[str]) -> Select[Any]:
-    columns = [column for column in model.__table__.c if column.name not in hidden_fields]
-    return select(build_json_object(columns).label("record")).select_from(model.__table__)
+def select_json_record(
+    entity: Entity, hidden_fields: frozenset[str], *hidden_child_fields: frozenset[str]
+) -> Select[Any]:
+    child_arrays = {}
+    for (name, model), hidden in zip(entity.children.items(), hidden_child_fields, strict=True):
+        child_object = render_json_object(list_visible_columns(model, hidden), {})
+        reference = model.__table__.c[model.parent_field]
+        child_arrays[name] = render_child_array(child_object, reference, entity.table.c.id)
+    record = render_json_object(list_visible_columns(entity.model, hidden_fields), child_arrays)
+    return select(literal_column(record).label("record")).select_from(entity.table)
+
+
+def list_visible_columns(
+    model: type[TenantRow], hidden_fields: frozenset[str]
+) -> list[Column[Any]]:
+    return [column for column in model.__table__.c if column.name not in hidden_fields]
 
 
 def select_records(context: ReadContext, entity: Entity) -> Select[Any]:
     """Start a query over the rows and fields of `entity` that the caller may see."""
-    statement = select_visible_fields(entity.model, context.caller)
+    statement = select_visible_fields(entity, context.caller)
     return statement.where(entity.build_view_filter(context.caller))
 
 
-def fetch_flat_records(context: ReadContext, statement: Select[Any]) -> list[Record]:
-    """Run a query of `select_visible_fields`. A column added to it becomes a further field."""
-    rows = context.fetch_rows(statement)
-    records: list[Record] = [from_json(row.pop("record")) for row in rows]
-    for record, added_fields in zip(records, rows, strict=True):
-        record.update(added_fields)
-    return records
-
-
 def fetch_records(context: ReadContext, entity: Entity, statement: Select[Any]) -> list[Record]:
-    """Run `statement` and nest each record's children, with one query per child table."""
-    records = fetch_flat_records(context, statement)
-    if records and entity.children:
-        nest_children(context, entity, records)
-    if entity.row_restriction:
-        for record in records:
+    """Run a query of `select_visible_fields`. A column added to it becomes a further field."""
+    records = []
+    for row in context.fetch_rows(statement):
+        record = from_json(row.pop("record"), cache_strings="keys")
+        record.update(row)
+        for name in entity.children:
+            # ORDER BY inside GROUP_CONCAT would create a temporary table for each record.
+            record[name].sort(key=itemgetter("position"))
+        if entity.row_restriction:
             entity.row_restriction.redact_record(context.caller, record, entity.children)
+        records.append(record)
     return records
-
-
-def nest_children(context: ReadContext, entity: Entity, records: Sequence[Record]) -> None:
-    parent_ids = [UUID(record["id"]) for record in records]
-    for name, child_model in entity.children.items():
-        columns = child_model.__table__.c
-        statement = select_visible_fields(child_model, context.caller).where(
-            columns[child_model.parent_field].in_(parent_ids)
-        )
-        children_by_parent_id = defaultdict(list)
-        for child in fetch_flat_records(context, statement.order_by(columns.position)):
-            children_by_parent_id[child[child_model.parent_field]].append(child)
-        for record in records:
-            record[name] = children_by_parent_id[record["id"]]
 
 
 def get_record(context: ReadContext, entity: Entity, record_id: UUID) -> Record:
@@ -88,7 +85,7 @@ def fetch_written_records(
     context: ReadContext, entity: Entity, record_ids: Sequence[UUID]
 ) -> list[Record]:
     """Read back rows that the caller has just written, in the order of `record_ids`."""
-    statement = select_visible_fields(entity.model, context.caller)
+    statement = select_visible_fields(entity, context.caller)
     records = fetch_records(context, entity, statement.where(entity.table.c.id.in_(record_ids)))
     records_by_id = {record["id"]: record for record in records}
     return [records_by_id[str(record_id)] for record_id in record_ids]

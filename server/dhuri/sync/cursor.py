@@ -2,7 +2,6 @@
 
 import hashlib
 from functools import cache
-from uuid import UUID
 
 from pydantic import BaseModel, Field
 
@@ -10,6 +9,7 @@ from dhuri.core.caller import Caller
 from dhuri.core.context import ReadContext
 from dhuri.core.entities import ENTITIES, Entity
 from dhuri.core.permissions import PERMISSIONS
+from dhuri.sync.history import HistoryBounds, RowPosition
 from dhuri.sync.schemas import CallerAccess
 
 MAX_REVISION = 2**62
@@ -23,8 +23,10 @@ class SyncCursor(BaseModel):
     until: int | None = Field(None, ge=0, le=MAX_REVISION)
     """None between pulls. The first page fixes it, so that later pages continue the same range."""
     table_name: str = ""
-    last_row: tuple[int, UUID] | None = None
-    """The (revision, id) of the last row sent from `table_name`."""
+    last_row: RowPosition | None = None
+    """The last row sent from `table_name`."""
+    history_bounds: HistoryBounds = {}
+    """Of `table_name`. Its first page finds them, which can take longer than the page itself."""
 
 
 def list_synced_entities() -> list[Entity]:

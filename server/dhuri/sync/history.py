@@ -1,17 +1,18 @@
 """Limits what a device caches of the tables that grow without bound."""
 
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
     Select,
     String,
+    Table,
     and_,
     case,
     literal,
     or_,
     select,
-    true,
     type_coerce,
 )
 
@@ -21,53 +22,62 @@ from dhuri.core.records import select_records
 
 CLOSED_RECORD_LIMIT = 2000
 
+RowPosition = tuple[int, UUID]
+"""A row's (revision, id)."""
+
+HistoryBounds = dict[str, RowPosition]
+"""By history group, the newest closed row that a full pull leaves out."""
+
 
 def select_cached_records(
-    context: ReadContext, entity: Entity, *, is_full_pull: bool
+    context: ReadContext, entity: Entity, bounds: HistoryBounds
 ) -> Select[Any]:
     statement = select_records(context, entity)
     history = entity.history
     if history is None:
         return statement
 
-    group = entity.table.c[history.group_field] if history.group_field else literal(entity.name)
-    history_group = case((history.is_open, None), else_=type_coerce(group, String))
-    statement = statement.add_columns(history_group.label("history_group"))
-    if not is_full_pull:
-        return statement
-    recent_filters = [
-        build_recent_filter(context, entity, and_(in_group, ~history.is_open))
-        for in_group in list_group_filters(context, entity, history)
-    ]
-    return statement.where(or_(history.is_open, *recent_filters))
+    group = build_group_column(entity, history)
+    for group_name, position in bounds.items():
+        is_recent = build_after_filter(entity.table, position)
+        statement = statement.where(or_(group != group_name, is_recent, history.is_open))
+    return statement.add_columns(case((history.is_open, None), else_=group).label("history_group"))
 
 
-def list_group_filters(
-    context: ReadContext, entity: Entity, history: History
-) -> list[ColumnElement[bool]]:
+def find_history_bounds(context: ReadContext, entity: Entity) -> HistoryBounds:
+    history = entity.history
+    if history is None:
+        return {}
+
+    columns, group = entity.table.c, build_group_column(entity, history)
+    closed_rows = (
+        select(columns.revision, columns.id)
+        .where(entity.build_view_filter(context.caller), ~history.is_open)
+        .order_by(columns.revision.desc(), columns.id.desc())
+    )
+    bounds = {}
+    for group_name in list_group_names(context, entity, history):
+        statement = closed_rows.where(group == group_name).offset(CLOSED_RECORD_LIMIT).limit(1)
+        for row in context.fetch_rows(statement):
+            bounds[group_name] = (row["revision"], row["id"])
+    return bounds
+
+
+def list_group_names(context: ReadContext, entity: Entity, history: History) -> list[str]:
     if history.group_field is None:
-        return [true()]
-    column = entity.table.c[history.group_field]
-    statement = select(column).where(entity.table.c.company_id == context.company.id).distinct()
-    return [column == value for value in context.session.scalars(statement)]
+        return [entity.name]
+    statement = select(build_group_column(entity, history)).distinct()
+    return list(
+        context.session.scalars(statement.where(entity.table.c.company_id == context.company.id))
+    )
 
 
-def build_recent_filter(
-    context: ReadContext, entity: Entity, is_closed_in_group: ColumnElement[bool]
-) -> ColumnElement[bool]:
-    """Match the CLOSED_RECORD_LIMIT most recently changed rows of one group."""
-    revision, row_id = entity.table.c.revision, entity.table.c.id
-    statement = (
-        select(revision, row_id)
-        .where(entity.build_view_filter(context.caller), is_closed_in_group)
-        .order_by(revision.desc(), row_id.desc())
-        .offset(CLOSED_RECORD_LIMIT)
-        .limit(1)
-    )
-    excluded = context.session.connection().execute(statement).first()
-    if excluded is None:
-        return is_closed_in_group
-    is_newer = or_(
-        revision > excluded.revision, and_(revision == excluded.revision, row_id > excluded.id)
-    )
-    return and_(is_closed_in_group, is_newer)
+def build_group_column(entity: Entity, history: History) -> ColumnElement[str]:
+    if history.group_field is None:
+        return literal(entity.name)
+    return type_coerce(entity.table.c[history.group_field], String)
+
+
+def build_after_filter(table: Table, position: RowPosition) -> ColumnElement[bool]:
+    revision, row_id = position
+    return or_(table.c.revision > revision, and_(table.c.revision == revision, table.c.id > row_id))

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Table, and_, or_
+from sqlalchemy import Select, Table
 from sqlmodel import col, select
 
 from dhuri.core.context import ReadContext
@@ -20,7 +20,12 @@ from dhuri.sync.cursor import (
     describe_access,
     list_synced_entities,
 )
-from dhuri.sync.history import select_cached_records
+from dhuri.sync.history import (
+    HistoryBounds,
+    build_after_filter,
+    find_history_bounds,
+    select_cached_records,
+)
 from dhuri.sync.schemas import SyncPage
 from dhuri.sync.tombstones import TOMBSTONES, list_deletions, select_tombstones
 
@@ -61,12 +66,13 @@ def fetch_changed_rows(
     rows_by_table_name = {}
     remaining_count = limit
     for table_name in list_pending_table_names(context, cursor):
+        history_bounds = get_history_bounds(context, cursor, table_name)
         if table_name == TOMBSTONES.name:
             statement = limit_to_range(select_tombstones(context), TOMBSTONES, cursor)
             rows = context.fetch_rows(statement.limit(remaining_count))
         else:
             entity = ENTITIES[table_name]
-            statement = select_cached_records(context, entity, is_full_pull=cursor.since == 0)
+            statement = select_cached_records(context, entity, history_bounds)
             statement = limit_to_range(statement, entity.table, cursor)
             rows = fetch_records(context, entity, statement.limit(remaining_count))
 
@@ -77,9 +83,18 @@ def fetch_changed_rows(
             position = {
                 "table_name": table_name,
                 "last_row": (rows[-1]["revision"], UUID(str(rows[-1]["id"]))),
+                "history_bounds": history_bounds,
             }
             return rows_by_table_name, cursor.model_copy(update=position)
     return rows_by_table_name, None
+
+
+def get_history_bounds(context: ReadContext, cursor: SyncCursor, table_name: str) -> HistoryBounds:
+    if cursor.since:
+        return {}
+    if table_name == cursor.table_name:
+        return cursor.history_bounds
+    return find_history_bounds(context, ENTITIES[table_name])
 
 
 def list_pending_table_names(context: ReadContext, cursor: SyncCursor) -> list[str]:
@@ -98,9 +113,7 @@ def limit_to_range(statement: Select[Any], table: Table, cursor: SyncCursor) -> 
     revision, row_id = table.c.revision, table.c.id
     statement = statement.where(revision > cursor.since, revision <= cursor.until)
     if cursor.last_row and cursor.table_name == table.name:
-        last_revision, last_id = cursor.last_row
-        is_after = or_(revision > last_revision, and_(revision == last_revision, row_id > last_id))
-        statement = statement.where(is_after)
+        statement = statement.where(build_after_filter(table, cursor.last_row))
     return statement.order_by(revision, row_id)
 
 

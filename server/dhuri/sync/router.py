@@ -29,7 +29,7 @@ async def replay_operation(body: PendingOp, runtime: CurrentRuntime) -> Response
 @router.get("/sync", response_model=SyncPage)
 def pull_changes(
     reader: MemberReader,
-    since: Annotated[str | None, Query(max_length=1000)] = None,
+    since: Annotated[str | None, Query(max_length=2000)] = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
 ) -> Response:
     """Return the changes after the cursor `since`. Without it, start a full pull."""

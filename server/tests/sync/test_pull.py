@@ -3,7 +3,14 @@ from uuid import UUID, uuid4
 from dhuri.core.tenancy import User
 from dhuri.sync import history
 from tests.support.clients import add_user, create_company
-from tests.support.factories import create_branch, create_item, create_stocked_item, move_stock
+from tests.support.documents import build_line, run_action, submit_document
+from tests.support.factories import (
+    create_branch,
+    create_item,
+    create_party,
+    create_stocked_item,
+    move_stock,
+)
 
 
 def pull_remaining_pages(client, first_page, limit):
@@ -78,6 +85,20 @@ def test_full_pull_holds_only_the_newest_closed_records(owner, monkeypatch):
     moves = owner.get_json("/sync")["changes"]["stock_moves"]
 
     assert [move["qty"] for move in moves] == ["2.000", "3.000"]
+
+
+def test_later_pages_of_a_full_pull_keep_the_limit_of_each_kind(owner, monkeypatch):
+    monkeypatch.setattr(history, "CLOSED_RECORD_LIMIT", 1)
+    party, lines = create_party(owner), [build_line(create_item(owner))]
+    documents = [
+        run_action(owner, submit_document(owner, kind, party, lines), "cancel")
+        for kind in ("QUOTE", "SO", "SO")
+    ]
+
+    pages = pull_remaining_pages(owner, owner.get_json("/sync", limit=1), limit=1)
+
+    pulled_ids = [row["id"] for page in pages for row in page["changes"].get("documents", [])]
+    assert pulled_ids == [documents[0]["id"], documents[2]["id"]]
 
 
 def test_pull_holds_nothing_of_another_company(owner):
