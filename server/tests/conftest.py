@@ -13,6 +13,9 @@ from tests.support.database import create_temporary_database
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]
 )
+hypothesis_settings.register_profile(
+    "long", hypothesis_settings.get_profile("seeded"), derandomize=False, max_examples=2000
+)
 hypothesis_settings.load_profile("seeded")
 
 

@@ -1,17 +1,18 @@
+from functools import partial
+
 from sqlmodel import col
 
 from dhuri.banking.models import BankImport, BankMatch, BankTxn
 from dhuri.banking.permissions import BANK_RECONCILE
-from dhuri.companies.scopes import build_all_branches_scope
+from dhuri.banking.scopes import build_statement_scope
 from dhuri.core.entities import Entity, History, register_entity
 
-# A statement row has no branch, and shows the receipts, payments and salaries of any of them.
 BANK_IMPORTS = register_entity(
     Entity(
         BankImport,
         "statement import",
         [BANK_RECONCILE],
-        scope=build_all_branches_scope,
+        scope=partial(build_statement_scope, col(BankImport.account)),
         history=History(),
     )
 )
@@ -20,7 +21,7 @@ BANK_TXNS = register_entity(
         BankTxn,
         "bank entry",
         [BANK_RECONCILE],
-        scope=build_all_branches_scope,
+        scope=partial(build_statement_scope, col(BankTxn.account)),
         children={"matches": BankMatch},
         history=History(is_open=~col(BankTxn.is_matched)),
     )

@@ -86,6 +86,8 @@ def resolve_entries(
     entries_by_ref_id: dict[UUID | None, list[MatchableEntry]] = defaultdict(list)
     for entry in list_entries(context, ledger.ref_id.in_(ref_ids)):
         entries_by_ref_id[entry.ref_id].append(entry)
+    if set(ref_ids).difference(entries_by_ref_id):
+        raise build_not_found_error(LEDGER_ENTRIES)
 
     entry_lists = []
     for match in body.matches:

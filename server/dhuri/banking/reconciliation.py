@@ -11,12 +11,11 @@ from sqlalchemy import ColumnElement, Select, func, select
 from dhuri.banking.entities import BANK_TXNS
 from dhuri.banking.models import BankMatch
 from dhuri.banking.schemas import Reconciliation, ReconciliationSummary
+from dhuri.banking.scopes import get_statement_account
 from dhuri.banking.suggestions import CHEQUE_VALIDITY_DAYS, BankRow, BookEntry, suggest_matches
-from dhuri.companies.scopes import require_all_branches
 from dhuri.core.context import ReadContext
 from dhuri.core.entities import ENTITIES
 from dhuri.core.money import ZERO, sum_decimals
-from dhuri.ledger.accounts import get_account
 from dhuri.ledger.entities import JOURNALS, LEDGER_ENTRIES
 from dhuri.ledger.models import JournalKind, Voucher
 from dhuri.ledger.permissions import LEDGER_VIEW
@@ -30,8 +29,7 @@ ENTRY_AMOUNT = ledger.debit - ledger.credit
 def build_reconciliation(context: ReadContext, account: str) -> Reconciliation:
     # Without both, the book balance would be summed from only a part of the entries.
     context.caller.require_permission(LEDGER_VIEW)
-    require_all_branches(context, "A bank statement")
-    get_account(context, account)
+    get_statement_account(context, account)
     span = select_txns(context, account, func.min(txns.date), func.max(txns.date), func.count())
     first_date, last_date, row_count = context.session.connection().execute(span).one()
     if not row_count:

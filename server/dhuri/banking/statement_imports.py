@@ -6,18 +6,18 @@ from dhuri.banking.duplicates import find_new_rows
 from dhuri.banking.entities import BANK_TXNS
 from dhuri.banking.models import BankImport, BankTxn
 from dhuri.banking.schemas import BankImportCreate, BankImportResult, StatementRow
-from dhuri.companies.scopes import require_all_branches
+from dhuri.banking.scopes import get_statement_account
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError
 from dhuri.core.schemas import DeletedRecord
-from dhuri.ledger.accounts import get_account, require_usable_account
+from dhuri.ledger.accounts import require_usable_account
 from dhuri.ledger.models import AccountGroup
 
 
 def import_statement(context: WriteContext, body: BankImportCreate) -> BankImportResult:
     """Store the rows that the account does not have yet. Without any, nothing is stored."""
-    require_all_branches(context, "A bank statement")
-    require_usable_account(get_account(context, body.account), [AccountGroup.BANK], "account")
+    account = get_statement_account(context, body.account)
+    require_usable_account(account, [AccountGroup.BANK], "account")
     new_rows = find_new_rows(body.rows, list_overlapping_rows(context, body))
     if new_rows:
         bank_import = BankImport(

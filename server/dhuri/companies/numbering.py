@@ -109,9 +109,11 @@ def check_series(
 
     statement = context.select_company_rows(NumberSeries).where(NumberSeries.kind == kind.key)
     for series in context.session.exec(statement):
-        actual = sorted(sequences[series.gstin, series.start_year % 100])
+        actual = sorted(sequences.pop((series.gstin, series.start_year % 100), []))
         if actual != list(range(series.starting_number, series.next_number)):
             yield (
                 f"series {series.prefix} of {series.start_year} has a gap or a duplicate between "
                 f"{series.starting_number} and {series.next_number - 1}"
             )
+    for gstin, short_year in sequences:
+        yield f"kind {kind.key} has no series for gstin {gstin!r} and year {short_year:02}"

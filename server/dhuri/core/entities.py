@@ -9,7 +9,7 @@ from functools import cached_property
 from typing import Annotated, Any
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, Table, and_, false, or_, true
+from sqlalchemy import ColumnElement, Table, and_, false, or_
 
 from dhuri.core.caller import Caller
 from dhuri.core.permissions import Permission
@@ -125,7 +125,3 @@ def register_entity(entity: Entity) -> Entity:
     for child_model in entity.children.values():
         ENTITIES_BY_MODEL[child_model] = entity
     return entity
-
-
-def build_company_wide_scope(_: Caller) -> ColumnElement[bool]:
-    return true()

@@ -1,9 +1,10 @@
 """Keyset pagination for entity list routes."""
 
+from datetime import UTC, datetime
 from typing import Any, TypedDict
 from uuid import UUID
 
-from pydantic import BaseModel, Field, TypeAdapter, ValidationError
+from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter, ValidationError
 from sqlalchemy import ColumnElement, and_, or_
 
 from dhuri.core.context import ReadContext
@@ -71,7 +72,9 @@ def build_cursor_filter(
     sort_type: Any = entity.model.model_fields[sort_field].annotation
     try:
         value = TypeAdapter(sort_type).validate_python(cursor.sort_value)
-    except ValidationError as error:
+        if isinstance(value, datetime):
+            value = TypeAdapter(AwareDatetime).validate_python(value).astimezone(UTC)
+    except (ValidationError, OverflowError) as error:
         raise build_invalid_cursor_error() from error
     column, id_column = entity.table.c[sort_field], entity.table.c.id
     if is_descending:

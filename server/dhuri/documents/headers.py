@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from dhuri.companies.branches import get_branch_or_default
+from dhuri.companies.branches import get_branch, get_branch_or_default
 from dhuri.companies.locations import get_default_location, get_location
 from dhuri.companies.models import STORE_LOCATION_TYPES, Branch, Location
 from dhuri.core.context import ReadContext
@@ -111,6 +111,8 @@ def resolve_branch(context: ReadContext, document: Document, values: Record) -> 
     is_transfer = document.kind == DocumentKind.TRANSFER
     field = "to_location_id" if is_inbound else "from_location_id"
     location = get_location(context, values[field], field) if values[field] else None
+    if is_transfer and values["branch_id"]:
+        get_branch(context, values["branch_id"])
     if location and (is_transfer or not values["branch_id"]):
         values["branch_id"] = location.branch_id
     branch = get_branch_or_default(context, values["branch_id"])

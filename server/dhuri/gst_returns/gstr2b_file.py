@@ -8,7 +8,7 @@ from decimal import Decimal
 from io import BytesIO
 from time import strptime
 from typing import Annotated
-from zipfile import BadZipFile, ZipFile, is_zipfile
+from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, is_zipfile
 
 from pydantic import (
     AfterValidator,
@@ -170,8 +170,13 @@ def read_archive(content: bytes) -> list[bytes]:
             if sum(member.file_size for member in members) > MAX_FILE_BYTES:
                 limit = MAX_FILE_BYTES // MEGABYTE
                 raise build_file_error(f"This ZIP holds over {limit} MB. Import its files singly.")
+            # zipfile expands the other methods in full, whatever `file_size` declares.
+            if any(member.compress_type not in (ZIP_STORED, ZIP_DEFLATED) for member in members):
+                raise build_file_error(
+                    "This ZIP is packed in an unusual way. Import its JSON file."
+                )
             return [archive.open(member).read(member.file_size) for member in members]
-    except (BadZipFile, RuntimeError, EOFError, zlib.error) as error:
+    except (BadZipFile, RuntimeError, EOFError, ValueError, zlib.error) as error:
         raise build_file_error("This ZIP could not be opened. Download it again.") from error
 
 
@@ -181,7 +186,7 @@ def parse_statement(content: bytes) -> Gstr2bStatement:
     except json.JSONDecodeError as error:
         message = f"The file is damaged at line {error.lineno}. Download it again."
         raise build_file_error(message if error.pos else WRONG_FILE_MESSAGE) from error
-    except (ValueError, RecursionError) as error:
+    except (ValueError, ArithmeticError, RecursionError) as error:
         raise build_file_error(WRONG_FILE_MESSAGE) from error
     data = root.get("data", root) if isinstance(root, dict) else None
     if not isinstance(data, dict) or "rtnprd" not in data:

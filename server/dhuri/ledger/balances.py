@@ -10,7 +10,7 @@ from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.entities import ENTITIES_BY_MODEL
 from dhuri.ledger.models import AccountDayTotal, LedgerEntry
-from dhuri.ledger.restrictions import list_hidden_accounts
+from dhuri.ledger.restrictions import list_hidden_accounts, list_withheld_accounts
 from dhuri.ledger.schemas import AccountBalances
 
 AmountModel = type[LedgerEntry | AccountDayTotal]
@@ -55,4 +55,8 @@ def get_visible_balances(context: ReadContext) -> AccountBalances:
     """Return the balances as of today, so that a post-dated cheque does not count yet."""
     model = choose_amount_model(context)
     conditions = build_amount_filters(context, model, end_date=get_business_date())
-    return AccountBalances(balances=sum_account_balances(context, model, *conditions))
+    withheld_accounts = list_withheld_accounts(context)
+    if withheld_accounts:
+        conditions.append(col(model.account).not_in(withheld_accounts))
+    balances = sum_account_balances(context, model, *conditions)
+    return AccountBalances(balances=balances, withheld_accounts=withheld_accounts)

@@ -3,6 +3,7 @@ from sqlmodel import col
 
 from dhuri.core.caller import Caller
 from dhuri.core.entities import Entity, History, register_entity
+from dhuri.hr.permissions import EMPLOYEE_VIEW_PAY
 from dhuri.ledger.models import (
     MONEY_GROUPS,
     Account,
@@ -23,7 +24,7 @@ from dhuri.ledger.permissions import (
     PAYMENT_CREATE,
     STOCK_VIEW_COST,
 )
-from dhuri.ledger.restrictions import list_hidden_accounts
+from dhuri.ledger.restrictions import PAY_VOUCHER_ENTITY_NAMES, list_hidden_accounts
 
 WHOLE_CHART_PERMISSIONS = (LEDGER_VIEW, ACCOUNT_MANAGE, JOURNAL_CREATE, EXPENSE_CREATE)
 
@@ -40,6 +41,8 @@ def build_ledger_entry_scope(caller: Caller) -> ColumnElement[bool]:
         conditions.append(col(LedgerEntry.party_id).is_not(None))
     if not caller.has_permission(STOCK_VIEW_COST):
         conditions.append(~col(LedgerEntry.is_stock_posting))
+    if not caller.has_permission(EMPLOYEE_VIEW_PAY):
+        conditions.append(col(LedgerEntry.ref_type).not_in(PAY_VOUCHER_ENTITY_NAMES))
     if hidden_accounts := list_hidden_accounts(caller):
         conditions.append(col(LedgerEntry.account).not_in(hidden_accounts))
     return and_(*conditions)

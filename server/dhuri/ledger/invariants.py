@@ -2,15 +2,16 @@ from collections import defaultdict
 from collections.abc import Iterator
 from decimal import Decimal
 
+import sqlalchemy
 from sqlmodel import col, func, select
 
 from dhuri.core.context import ReadContext
-from dhuri.ledger.balances import sum_account_balances
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.journals import JOURNAL_SERIES
 from dhuri.ledger.models import AccountDayTotal, Journal, LedgerEntry, PartyBalance
 from dhuri.ledger.vouchers import check_voucher_series
 
+DAY_TOTAL_KEY = ("account", "branch_id", "date")
 NET_DEBIT = func.sum(LedgerEntry.debit - LedgerEntry.credit)
 
 
@@ -26,11 +27,20 @@ def check_postings_balance(context: ReadContext) -> Iterator[str]:
 
 
 def check_day_totals(context: ReadContext) -> Iterator[str]:
-    expected = sum_account_balances(context, LedgerEntry)
-    actual = sum_account_balances(context, AccountDayTotal)
-    for account in expected.keys() | actual.keys():
-        if expected[account] != actual[account]:
-            yield f"account {account}: entries {expected[account]}, day totals {actual[account]}"
+    amounts = (
+        sqlalchemy.select(
+            *columns[DAY_TOTAL_KEY], ((columns.debit - columns.credit) * sign).label("amount")
+        ).where(columns.company_id == context.company.id)
+        for columns, sign in ((LedgerEntry.__table__.c, 1), (AccountDayTotal.__table__.c, -1))
+    )
+    rows = sqlalchemy.union_all(*amounts).subquery().c
+    difference = func.sum(rows.amount).label("difference")
+    statement = sqlalchemy.select(*rows[DAY_TOTAL_KEY], difference).group_by(*rows[DAY_TOTAL_KEY])
+    for row in context.fetch_rows(statement.having(difference != 0)):
+        yield (
+            f"account {row['account']} of branch {row['branch_id']} on {row['date']}: "
+            f"entries minus day totals is {row['difference']}"
+        )
 
 
 def check_party_balances(context: ReadContext) -> Iterator[str]:

@@ -38,6 +38,9 @@ class AccountCreate(AccountUpdate, CreateModel):
 
 class AccountBalances(BaseModel):
     balances: dict[str, Decimal] = Field(description="Debit minus credit, by account code.")
+    withheld_accounts: list[str] = Field(
+        description="The cash and bank accounts whose balance needs `employee.view_pay`."
+    )
 
 
 class LockDate(RequestModel):

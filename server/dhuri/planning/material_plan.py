@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlmodel import col
 
-from dhuri.companies.branches import get_branch_or_default
+from dhuri.companies.branches import get_branch, get_branch_or_default
 from dhuri.companies.locations import get_default_location
 from dhuri.companies.models import Location
 from dhuri.core.context import ReadContext, WriteContext
@@ -45,7 +45,8 @@ def calculate_material_plan(context: ReadContext, branch_id: UUID | None) -> Mat
 def apply_material_plan(context: WriteContext, body: PlanSelection) -> AppliedPlan:
     """Plan again under the company lock, so that a stale or repeated request duplicates nothing."""
     if body.location_id:
-        store = get_store(context, body.location_id, body.branch_id)
+        branch_id = body.branch_id and get_branch(context, body.branch_id).id
+        store = get_store(context, body.location_id, branch_id)
     else:
         store = get_default_location(context, get_branch_or_default(context, body.branch_id).id)
     proposals = [

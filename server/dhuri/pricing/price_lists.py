@@ -37,11 +37,12 @@ def update_price_list(
 def set_item_rates(context: WriteContext, price_list_id: UUID, body: ItemRatesUpdate) -> PriceList:
     price_list = context.get_row(PriceList, price_list_id)
     items = context.get_rows(Item, (line.item_id for line in body.lines), "lines")
+    removed_items = context.get_rows(Item, body.removed_item_ids, "removed_item_ids")
     require_distinct_breaks(body.lines)
 
     stored_lines = context.list_children(PriceListLine, price_list_id)
     stored_lines_by_break = {(line.item_id, line.min_qty): line for line in stored_lines}
-    replaced_item_ids = {*items, *body.removed_item_ids}
+    replaced_item_ids = {*items, *removed_items}
     lines = [line for line in stored_lines if line.item_id not in replaced_item_ids]
     for entry in body.lines:
         line = stored_lines_by_break.get((entry.item_id, entry.min_qty)) or PriceListLine()

@@ -18,7 +18,7 @@ from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.entities import LEDGER_ENTRIES
 from dhuri.ledger.models import ACCOUNT_ENTRY_INDEX, LedgerEntry
 from dhuri.ledger.permissions import LEDGER_VIEW, STOCK_VIEW_COST
-from dhuri.ledger.restrictions import PERMISSIONS_BY_ACCOUNT
+from dhuri.ledger.restrictions import PERMISSIONS_BY_ACCOUNT, list_withheld_accounts
 from dhuri.ledger.vouchers import NARRATION_SEPARATOR
 from dhuri.parties.models import Party
 from dhuri.statements.schemas import LedgerRow, LedgerRowPage, RecentLedgerQuery
@@ -78,10 +78,12 @@ def list_recent_rows(context: ReadContext, query: RecentLedgerQuery) -> LedgerRo
         model = choose_amount_model(context)
         balance = fetch_balance(context, model, col(model.account) == code)
 
+    is_withheld = not query.party_id and code in list_withheld_accounts(context)
     rows = []
     for posting in add_party_names(context, context.fetch_rows(statement.limit(query.limit))):
         description = describe_posting(posting, shows_party=not query.party_id)
-        rows.append(LedgerRow(**description, amount=posting["amount"], balance=balance))
+        shown_balance = None if is_withheld else balance
+        rows.append(LedgerRow(**description, amount=posting["amount"], balance=shown_balance))
         balance -= posting["amount"]
     return LedgerRowPage(items=rows)
 

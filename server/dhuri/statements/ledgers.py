@@ -23,11 +23,12 @@ from dhuri.core.reports import (
     ReportResult,
     fetch_report_page,
 )
+from dhuri.core.tables import Record
 from dhuri.ledger.accounts import get_account
 from dhuri.ledger.balances import AmountModel, build_amount_filters, choose_amount_model
 from dhuri.ledger.models import MONEY_GROUPS, Account, LedgerEntry
 from dhuri.ledger.permissions import LEDGER_VIEW, PARTY_BALANCE_VIEW
-from dhuri.ledger.restrictions import list_hidden_accounts
+from dhuri.ledger.restrictions import list_hidden_accounts, list_withheld_accounts
 from dhuri.statements.books import ONE_DAY, PROFIT_GROUPS, SECTION, build_subtotal_row
 from dhuri.statements.ledger_rows import (
     add_party_names,
@@ -49,6 +50,9 @@ def build_account_ledger(context: ReadContext, params: ReportParams) -> ReportRe
     turnover_statement = select(func.sum(model.debit), func.sum(model.credit)).where(
         is_in_account, *build_period_filters(context, params, model)
     )
+    if code in list_withheld_accounts(context):
+        return build_entry_list(context, params, statement, turnover_statement)
+
     opening_conditions = [is_in_account]
     if get_account(context, code).group in PROFIT_GROUPS:
         # Earlier years are carried forward as profit, as in the trial balance.
@@ -94,9 +98,7 @@ def build_ledger(
     postings, posting_count = fetch_report_page(context, entry_params, statement)
     for posting in add_party_names(context, postings):
         balance += posting["amount"]
-        side = "debit" if posting["amount"] > 0 else "credit"
-        figures = {side: abs(posting["amount"]), "balance": balance}
-        rows.append(describe_posting(posting, shows_party) | figures)
+        rows.append(build_entry_row(posting, shows_party) | {"balance": balance})
 
     debit, credit = fetch_sums(context, turnover_statement)
     closing = opening + debit - credit
@@ -106,6 +108,24 @@ def build_ledger(
         Headline("Closing balance", closing, ColumnType.BALANCE),
         row_count=posting_count + 1,
     )
+
+
+def build_entry_list(
+    context: ReadContext,
+    params: ReportParams,
+    statement: Select[Any],
+    turnover_statement: Select[Any],
+) -> ReportResult:
+    """Page through `statement` without balances."""
+    postings, posting_count = fetch_report_page(context, params, statement)
+    debit, credit = fetch_sums(context, turnover_statement)
+    rows = list(map(build_entry_row, add_party_names(context, postings)))
+    return ReportResult(rows, {"debit": debit, "credit": credit}, row_count=posting_count)
+
+
+def build_entry_row(posting: Record, shows_party: bool = True) -> Record:
+    side = "debit" if posting["amount"] > 0 else "credit"
+    return describe_posting(posting, shows_party) | {side: abs(posting["amount"])}
 
 
 def build_period_filters(

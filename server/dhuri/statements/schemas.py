@@ -21,7 +21,7 @@ class LedgerRow(BaseModel):
     number: str
     link: RecordLink
     amount: Decimal = Field(description="Positive for a debit, as is `balance`.")
-    balance: Decimal
+    balance: Decimal | None = Field(description="Null when it needs `employee.view_pay`.")
 
 
 class LedgerRowPage(BaseModel):

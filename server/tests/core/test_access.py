@@ -5,6 +5,7 @@ from dhuri.core.access import find_access_rule
 from dhuri.core.tenancy import User
 from dhuri.domains import DOMAINS
 from dhuri.sync.replay import list_routes
+from tests.job_work.factories import create_outward_card, send_material
 from tests.support.clients import add_user, create_company
 from tests.support.factories import (
     build_stock_move,
@@ -84,6 +85,13 @@ def test_list_omits_rows_of_another_branch(owner):
     keeper = add_user(owner, "store_keeper", branch_ids=[create_branch(owner)["id"]])
 
     assert keeper.list_records("/stock-balances") == []
+
+
+def test_only_the_stores_of_another_branch_are_listed(owner):
+    send_material(owner, create_outward_card(owner), create_stocked_item(owner, qty=5), 5)
+    keeper = add_user(owner, "store_keeper", branch_ids=[create_branch(owner)["id"]])
+
+    assert [location["name"] for location in keeper.list_records("/locations")] == ["Main store"]
 
 
 def test_write_response_omits_restricted_fields(owner):

@@ -1,3 +1,9 @@
+from uuid import uuid4
+
+import pytest
+
+from dhuri.core.cursors import encode_cursor
+from dhuri.core.pagination import PageCursor
 from tests.support.factories import create_item
 
 
@@ -20,3 +26,10 @@ def test_page_size_above_the_limit_is_refused(owner):
     assert owner.get("/items", limit=1001).json()["field_errors"] == {
         "limit": "Enter 1000 or less."
     }
+
+
+@pytest.mark.parametrize("sort_value", ["2026-06-01T09:00:00", "0001-01-01T00:00:00+05:30"])
+def test_cursor_whose_timestamp_has_no_utc_form_is_refused(owner, sort_value):
+    cursor = encode_cursor(PageCursor(sort_value=sort_value, id=uuid4()))
+
+    assert owner.get("/stock-moves", cursor=cursor).json()["code"] == "invalid_cursor"

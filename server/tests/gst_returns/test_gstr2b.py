@@ -1,7 +1,7 @@
 import json
 from io import BytesIO
 from pathlib import Path
-from zipfile import ZIP_DEFLATED, ZipFile
+from zipfile import ZIP_BZIP2, ZIP_DEFLATED, ZipFile
 
 import pytest
 
@@ -173,6 +173,7 @@ def test_file_saved_by_a_windows_editor_is_read(owner, encoding):
 REFUSED_FILES = {
     "not a GSTR-2B JSON file": b'{"gstin": "24AAACT2727Q1Z2", "fp": "062026"}',
     "Download the JSON": build_archive(b"<sheet/>", extension="xml"),
+    "from the GST portal": b'{"rtnprd": 1e99999999999999999999}',
     "damaged at line": SAMPLE[:400],
     "holds over 20 MB": build_archive(b" " * (MAX_FILE_BYTES + 1)),
     "not your GSTIN": build_statement(gstin=PUNE_GSTIN),
@@ -189,6 +190,21 @@ def test_unusable_file_is_refused_with_its_cause(owner, expected):
 
     assert response.status_code == 422
     assert expected in response.json()["message"]
+
+
+def test_archive_whose_expansion_cannot_be_bounded_is_refused(owner):
+    output = BytesIO()
+    with ZipFile(output, "w", ZIP_BZIP2) as archive:
+        archive.writestr("statement.json", SAMPLE)
+
+    assert "packed in an unusual way" in upload_file(owner, output.getvalue()).json()["message"]
+
+
+def test_statement_with_too_many_bills_is_refused_whole(owner, monkeypatch):
+    monkeypatch.setattr("dhuri.gst_returns.gstr2b_imports.MAX_IMPORT_ROW_COUNT", 4)
+
+    assert upload_file(owner, SAMPLE).json()["message"] == "A file can hold up to 4 bills."
+    assert list_results(owner) == []
 
 
 def test_import_needs_its_permission(owner):

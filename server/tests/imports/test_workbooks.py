@@ -64,6 +64,38 @@ def test_archive_that_expands_past_the_limit_is_refused(owner):
     assert "too large once opened" in upload_workbook(owner, output.getvalue()).json()["message"]
 
 
+def rewrite_sheet(content, old_text, new_text):
+    output = io.BytesIO()
+    with zipfile.ZipFile(io.BytesIO(content)) as source, zipfile.ZipFile(output, "w") as target:
+        assert old_text in source.read("xl/worksheets/sheet1.xml")
+        for name in source.namelist():
+            target.writestr(name, source.read(name).replace(old_text, new_text))
+    return output.getvalue()
+
+
+def test_small_sheet_that_declares_a_huge_range_is_read(owner):
+    content = rewrite_sheet(build_workbook({"A1": 1}), b'"A1:A1"', b'"A1:XFD1048576"')
+
+    [sheet] = upload_workbook(owner, content).json()["sheets"]
+
+    assert sheet["rows"] == [["1"]]
+
+
+def test_archive_that_understates_its_expanded_size_is_refused(owner):
+    content = rewrite_sheet(build_workbook({"A1": "#N/A"}), b'"e"><v>#N/A', b'"str"><v>PADDING')
+    padding = b"x" * (101 * 1024 * 1024)
+    output = io.BytesIO()
+    with (
+        zipfile.ZipFile(io.BytesIO(content)) as source,
+        zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED, compresslevel=1) as target,
+    ):
+        for name in source.namelist():
+            target.writestr(name, source.read(name).replace(b"PADDING", padding))
+            target.getinfo(name).file_size = source.getinfo(name).file_size
+
+    assert upload_workbook(owner, output.getvalue()).json()["field_errors"].keys() == {"file"}
+
+
 def test_truncated_workbook_is_refused(owner):
     response = upload_workbook(owner, build_workbook({"A1": 1})[:500])
 

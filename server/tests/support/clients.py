@@ -11,7 +11,7 @@ from dhuri.companies.roles import get_default_role
 from dhuri.core.caller import build_system_caller
 from dhuri.core.database import open_session
 from dhuri.core.identifiers import generate_id
-from dhuri.core.tenancy import Role, User
+from dhuri.core.tenancy import Company, Role, User
 from dhuri.core.transaction import open_write_context
 from dhuri.invariants import find_invariant_violations
 
@@ -63,6 +63,11 @@ class CompanyClient:
     def send_operation(self, method, path, body=None, client_op_id=None):
         operation = {"method": method, "path": path, "body": body}
         return self.post("/ops", {"client_op_id": client_op_id or str(uuid4()), **operation})
+
+    def get_revision(self):
+        """Return the company's revision, which every committed change raises."""
+        with open_session(self.engine) as session:
+            return session.get_one(Company, UUID(self.company_id)).latest_revision
 
     def open_write_context(self):
         return open_write_context(self.engine, build_system_caller(UUID(self.company_id)))

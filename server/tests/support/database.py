@@ -54,3 +54,17 @@ def record_queries(engine):
         yield statements
     finally:
         event.remove(engine, "before_cursor_execute", append_statement)
+
+
+@contextmanager
+def discard_commits(engine):
+    """Roll back each transaction that `engine` commits inside the block."""
+
+    def roll_back(connection):
+        connection.connection.rollback()
+
+    event.listen(engine, "commit", roll_back)
+    try:
+        yield
+    finally:
+        event.remove(engine, "commit", roll_back)

@@ -63,7 +63,14 @@ export const BANK_FIELDS = [
       `${word} bal`,
     ]),
   },
-  {key: 'balanceSide', label: 'Dr or Cr of the balance', names: SIDE_NAMES, follows: 'balance'},
+  {
+    key: 'balanceSide',
+    label: 'Dr or Cr of the balance',
+    names: SIDE_NAMES,
+    // With such a column on both sides of the balance, the one nearer the amount is the amount's.
+    listCandidateIndexes: ({amount, balance}) =>
+      amount > balance ? [balance - 1, balance + 1] : [balance + 1],
+  },
   {
     key: 'side',
     label: 'Dr or Cr of the amount',

@@ -4,18 +4,49 @@ import JSZip from 'jszip';
 import {MAX_QR_BYTE_COUNT} from '../../utils/codeSymbols';
 import {ImportError} from './ImportError';
 
-const MAX_FILE_BYTES = 20 * 1024 * 1024;
+const MAX_FILE_MEGABYTES = 20;
+const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 const ZIP_SIGNATURE = 'PK';
 const CANCELLED_STATUS = 'CNL';
 const WRONG_FILE_MESSAGE = 'This is not a signed e-invoice. Download its JSON from the portal.';
+const TOO_LARGE_MESSAGE = `This file holds over ${MAX_FILE_MEGABYTES} MB. Download this e-invoice on its own.`;
+
+/** Stops at `maxByteCount`, because the size that an archive declares can be false. */
+const expandMember = (member, maxByteCount) =>
+  new Promise((resolve, reject) => {
+    const decoder = new TextDecoder();
+    const stream = member.internalStream('uint8array');
+    const chunks = [];
+    let byteCount = 0;
+    const handleChunk = chunk => {
+      byteCount += chunk.length;
+      if (byteCount > maxByteCount) {
+        stream.pause();
+        reject(new ImportError(TOO_LARGE_MESSAGE));
+      } else {
+        chunks.push(chunk);
+      }
+    };
+    const handleEnd = () => {
+      const text = chunks.map(chunk => decoder.decode(chunk, {stream: true})).join('');
+      resolve({text, byteCount});
+    };
+    stream.on('data', handleChunk).on('error', reject).on('end', handleEnd).resume();
+  });
 
 const readTexts = async bytes => {
-  const decoder = new TextDecoder();
   if (String.fromCharCode(...bytes.subarray(0, 2)) !== ZIP_SIGNATURE) {
-    return [decoder.decode(bytes)];
+    return [new TextDecoder().decode(bytes)];
   }
   const members = (await JSZip.loadAsync(bytes)).file(/^(?!__MACOSX\/).*\.json$/i);
-  return Promise.all(members.map(async member => decoder.decode(await member.async('uint8array'))));
+  const texts = [];
+  let remainingByteCount = MAX_FILE_BYTES;
+  for (const member of members) {
+    const {text, byteCount} = await expandMember(member, remainingByteCount);
+    texts.push(text);
+    remainingByteCount -= byteCount;
+  }
+  return texts;
 };
 
 // The QR text is a JSON Web Token. Its `data` claim is JSON text that names the document.
@@ -48,14 +79,17 @@ const parseEntry = entry => {
 };
 
 const readEntries = async (file, files) => {
+  if (file.size > MAX_FILE_BYTES) {
+    throw new ImportError(TOO_LARGE_MESSAGE);
+  }
   try {
-    const texts = file.size > MAX_FILE_BYTES ? [] : await readTexts(await files.readBytes(file));
+    const texts = await readTexts(await files.readBytes(file));
     return texts
       .flatMap(text => JSON.parse(text))
       .filter(entry => entry.SignedQRCode?.length <= MAX_QR_BYTE_COUNT)
       .map(parseEntry);
-  } catch {
-    throw new ImportError(WRONG_FILE_MESSAGE);
+  } catch (error) {
+    throw error instanceof ImportError ? error : new ImportError(WRONG_FILE_MESSAGE);
   }
 };
 

@@ -40,6 +40,17 @@ test('finds the document in a ZIP of several', async () => {
   expect(references.irn).toBe('ab'.repeat(32));
 });
 
+test('refuses a ZIP that expands past 20 MB', async () => {
+  const archive = new JSZip().file('1.json', new Uint8Array(21 * 1024 * 1024));
+  const bytes = await archive.generateAsync({
+    type: 'uint8array',
+    compression: 'DEFLATE',
+    compressionOptions: {level: 1},
+  });
+
+  await expect(readBytes(bytes)).rejects.toThrow('This file holds over 20 MB.');
+});
+
 test.each([
   ['for another document: INV/26-27/0002', OTHER_REPLY],
   ['of 27AAACT2727Q1ZW', buildSignedEInvoice({SellerGstin: '27AAACT2727Q1ZW'})],

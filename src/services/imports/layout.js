@@ -8,7 +8,8 @@ import {detectDateOrder} from './dateCells';
  *   punctuation are ignored, and so is a bracketed part that no name includes.
  * @property {boolean} [isRequired]
  * @property {boolean} [isDate] Its cells decide between day first and month first.
- * @property {string} [follows] Recognised only in the column after that of this earlier field.
+ * @property {(columns: Object<string, number>) => number[]} [listCandidateIndexes] Given the columns
+ *   of the earlier fields, returns the only columns that can hold this one, best first.
  */
 
 /**
@@ -36,15 +37,14 @@ const countFilledCells = row => row.cells.filter(Boolean).length;
 export const recogniseColumns = (cells, fields) => {
   const spellings = cells.map(cell => [cell, stripBrackets(cell)].map(normalizeHeading));
   const columns = {};
-  for (const {key, names, follows} of fields) {
-    const isAvailable = index =>
-      !Object.values(columns).includes(index) && (!follows || index === columns[follows] + 1);
+  for (const {key, names, listCandidateIndexes} of fields) {
+    const availableIndexes = (listCandidateIndexes?.(columns) ?? [...cells.keys()]).filter(
+      index => !Object.values(columns).includes(index),
+    );
     const columnIndex = names
       .map(normalizeHeading)
-      .map(name =>
-        spellings.findIndex((forms, index) => forms.includes(name) && isAvailable(index)),
-      )
-      .find(index => index >= 0);
+      .map(name => availableIndexes.find(index => spellings[index]?.includes(name)))
+      .find(index => index !== undefined);
     if (columnIndex !== undefined) {
       columns[key] = columnIndex;
     }

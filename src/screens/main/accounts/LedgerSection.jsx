@@ -17,7 +17,7 @@ const LedgerRow = ({row}) => {
       title={row.name}
       subtitle={`${joinDetails(formatDate(row.date, 'D MMM'), row.number)}\n${row.narration}`.trim()}
       value={formatBalance(row.amount)}
-      valueDetail={`Bal. ${formatBalance(row.balance)}`}
+      valueDetail={row.balance && `Bal. ${formatBalance(row.balance)}`}
       onPress={getOpener(row.link.ref_type, row.link.id)}
     />
   );

@@ -11,19 +11,25 @@ const BALANCES_REQUEST = buildRequest('GET', '/account-balances');
 /**
  * Returns `balances` (debit minus credit by account code) and `moneyTotal` (cash and bank), which
  * are undefined until the server has answered once. `staleMessage` is set while it cannot answer.
+ * `withheldAccounts` are the codes of the accounts whose balance would reveal pay to this user.
  */
 export const useAccountBalances = () => {
   const canViewLedger = usePermission('ledger.view');
   const moneyAccounts = useSelector(selectMoneyAccounts);
   const {data, error, fetchedAt} = useServerQuery(canViewLedger ? BALANCES_REQUEST : null);
   const balances = data?.balances;
+  const withheldAccounts = data?.withheld_accounts ?? [];
+  const hasMoneyTotal = balances && withheldAccounts.length === 0;
   const staleMessage = data
     ? `Balances last fetched: ${formatTimestamp(fetchedAt)}`
     : 'Balances need a connection';
 
   return {
     balances,
-    moneyTotal: balances && sumDecimals(moneyAccounts.map(account => balances[account.code])),
+    withheldAccounts,
+    moneyTotal: hasMoneyTotal
+      ? sumDecimals(moneyAccounts.map(account => balances[account.code]))
+      : undefined,
     staleMessage: error ? staleMessage : undefined,
   };
 };

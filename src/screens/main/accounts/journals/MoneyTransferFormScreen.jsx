@@ -26,7 +26,7 @@ const validateDestination = (code, values) =>
   code === values.from_account ? 'Choose a different account.' : undefined;
 
 const MoneyTransferFormScreen = () => {
-  const {balances} = useAccountBalances();
+  const {balances, withheldAccounts} = useAccountBalances();
   const editor = useVoucherForm({
     refType: 'journal',
     getDefaultValues: () => ({from_account: 'cash', to_account: 'bank', amount: ''}),
@@ -39,7 +39,9 @@ const MoneyTransferFormScreen = () => {
   });
 
   const describeBalance = code =>
-    balances && code ? `Balance ${formatMoney(balances[code])}` : undefined;
+    balances && code && !withheldAccounts.includes(code)
+      ? `Balance ${formatMoney(balances[code])}`
+      : undefined;
 
   return (
     <FormScreen
