@@ -266,7 +266,11 @@ class TradeEntry(TradeAmounts, table=True):
 
     __tablename__ = "trade_entries"
     __table_args__ = (
-        Index(None, "company_id", "side", "date"),
+        Index(
+            "ix_trade_entries_covering",
+            *("company_id", "side", "date", "item_id", "party_id", "branch_id"),
+            *("qty", "amount", "cost"),
+        ),
         Index(None, "document_id"),
         Index(None, "item_id", "date"),
         Index(None, "party_id", "date"),
@@ -285,6 +289,7 @@ class TradeDimension(StrEnum):
 
 
 TRADE_TOTAL_INDEX = "ix_trade_month_totals_covering"
+TRADE_MONTH_INDEX = "ix_trade_month_totals_by_month"
 TRADE_TOTAL_KEY = ("company_id", "side", "dimension", "key_id", "month", "branch_id")
 
 
@@ -295,6 +300,11 @@ class TradeMonthTotal(TradeAmounts, table=True):
     __table_args__ = (
         UniqueConstraint(*TRADE_TOTAL_KEY, name="uq_trade_month_totals_key"),
         Index(TRADE_TOTAL_INDEX, *TRADE_TOTAL_KEY, "qty", "amount", "cost"),
+        Index(
+            TRADE_MONTH_INDEX,
+            *("company_id", "side", "dimension", "month", "key_id", "branch_id"),
+            *("qty", "amount", "cost"),
+        ),
     )
 
     dimension: TradeDimension = columns.enum_column(TradeDimension)

@@ -18,9 +18,10 @@ from dhuri.documents.loading import get_editable_document
 from dhuri.documents.models import Document
 from dhuri.documents.schemas import DocumentAddress
 from dhuri.documents.statuses import DOCUMENT_TRANSITIONS, ISSUED_STATUSES
+from dhuri.documents.tax_totals import IS_EXPORT
 from dhuri.gst_returns.amounts import AMOUNT_FIELDS
 from dhuri.gst_returns.hsn import build_digit_count_column, build_hsn_column, describe_short_hsn
-from dhuri.gst_returns.outward import IS_EXPORT, documents, lines
+from dhuri.gst_returns.outward import documents, lines
 from dhuri.gst_returns.portal_files import build_portal_file, omit_blank_values
 from dhuri.gst_returns.schemas import DocumentPortalFile, DocumentProblem
 from dhuri.ledger.permissions import STOCK_VIEW_COST

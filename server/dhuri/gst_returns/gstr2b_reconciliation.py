@@ -9,6 +9,7 @@ from sqlmodel import col
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_year_start
+from dhuri.core.index_hints import force_index
 from dhuri.core.money import round_money, sum_decimals
 from dhuri.core.tables import Record
 from dhuri.gst_returns.amounts import sum_tax
@@ -34,6 +35,7 @@ STATUS_LABELS: dict[str, str] = {
     Gstr2bStatus.MATCHED: "Matched",
 }
 
+MONTH_INDEX = "ix_gstr2b_rows_company_id_gstin_month_start"
 UNUSED_FIELDS = {"company_id", "revision", "import_id", "gstin", "party_id", "is_import", "total"}
 
 portal_rows = GSTR2B_ROWS.table.c
@@ -50,10 +52,10 @@ def list_imports(context: ReadContext, period: ReturnPeriod) -> Sequence[Gstr2bI
 
 def reconcile_period(context: ReadContext, period: ReturnPeriod) -> list[Match]:
     """Return the matches of the period's rows and bills, or none until GSTR-2B is imported."""
-    import_ids = [row.id for row in list_imports(context, period)]
-    if not import_ids:
+    months = [row.month_start for row in list_imports(context, period)]
+    if not months:
         return []
-    is_in_period = portal_rows.import_id.in_(import_ids)
+    is_in_period = portal_rows.month_start.in_(months)
     rows = list_portal_rows(context, period, is_in_period)
     bills = list_bills(context, select_inward_supplies(context, period))
     entries = rows + bills
@@ -124,6 +126,7 @@ def list_portal_rows(
     statement = select(*columns).where(
         portal_rows.company_id == context.company.id, portal_rows.gstin == period.gstin, condition
     )
+    statement = force_index(statement, GSTR2B_ROWS.table, MONTH_INDEX)
     return context.fetch_rows(statement.order_by(portal_rows.id))
 
 

@@ -18,6 +18,7 @@ from sqlalchemy import (
 from dhuri.companies.models import Branch
 from dhuri.core.context import ReadContext
 from dhuri.core.gst_codes import EXPORT_STATE_CODE
+from dhuri.core.index_hints import force_index
 from dhuri.core.tables import Record
 from dhuri.documents.models import DocumentKind
 from dhuri.documents.statuses import ISSUED_STATUSES
@@ -38,6 +39,7 @@ from dhuri.payments.models import Expense
 
 expenses, branches = Expense.__table__.c, Branch.__table__.c
 
+EXPENSE_DATE_INDEX = "ix_expenses_company_id_date"
 INWARD_KINDS = (DocumentKind.PURCHASE_BILL, DocumentKind.DEBIT_NOTE)
 IS_ISSUED_PURCHASE = documents.kind.in_(INWARD_KINDS) & documents.status.in_(ISSUED_STATUSES)
 SHARED_FIELDS = ("id", "number", "date", "party_id", "place_of_supply", "is_reverse_charge")
@@ -115,6 +117,7 @@ def select_inward_sources(
         context.caller.build_branch_filter(expenses.branch_id),
         expenses.gst_rate > 0,
     )
+    taxed_expenses = force_index(taxed_expenses, Expense.__table__, EXPENSE_DATE_INDEX)
     return purchases, transfers, taxed_expenses
 
 

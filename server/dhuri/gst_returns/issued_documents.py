@@ -6,9 +6,11 @@ from typing import Any
 from sqlalchemy import Integer, Select, case, cast, func, literal, select, union_all
 
 from dhuri.core.context import ReadContext
+from dhuri.core.index_hints import force_index
 from dhuri.core.tables import Record
 from dhuri.documents.models import DocumentKind, DocumentStatus
 from dhuri.documents.tax_totals import IS_TAXED_TRANSFER
+from dhuri.gst_returns.inward import EXPENSE_DATE_INDEX
 from dhuri.gst_returns.outward import (
     IS_CREDIT_NOTE,
     OUTWARD_KINDS,
@@ -18,6 +20,7 @@ from dhuri.gst_returns.outward import (
 )
 from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.job_work.models import JobCard, JobChallan
+from dhuri.job_work.report_queries import force_challan_dates
 from dhuri.ledger.models import VoucherStatus
 from dhuri.payments.models import Expense
 
@@ -66,7 +69,7 @@ def select_issued_numbers(context: ReadContext, period: ReturnPeriod) -> list[Se
         cards.id == challans.job_card_id,
         context.caller.build_branch_filter(cards.branch_id),
     )
-    return [document_numbers, challan_numbers]
+    return [document_numbers, force_challan_dates(challan_numbers)]
 
 
 def select_self_invoice_numbers(context: ReadContext, period: ReturnPeriod) -> list[Select[Any]]:
@@ -90,7 +93,7 @@ def select_self_invoice_numbers(context: ReadContext, period: ReturnPeriod) -> l
         expenses.self_invoice_number != "",
         context.caller.build_branch_filter(expenses.branch_id),
     )
-    return [bill_numbers, expense_numbers]
+    return [bill_numbers, force_index(expense_numbers, Expense.__table__, EXPENSE_DATE_INDEX)]
 
 
 def list_number_ranges(context: ReadContext, period: ReturnPeriod) -> list[Record]:

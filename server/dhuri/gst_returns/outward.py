@@ -20,8 +20,7 @@ from dhuri.core.context import ReadContext
 from dhuri.core.index_hints import force_index
 from dhuri.documents.models import DOCUMENT_TAX_INDEX, Document, DocumentKind, DocumentLine
 from dhuri.documents.statuses import ISSUED_STATUSES
-from dhuri.documents.tax_totals import IS_EXPORT as IS_EXPORT
-from dhuri.documents.tax_totals import IS_TAXED_TRANSFER
+from dhuri.documents.tax_totals import IS_EXPORT, IS_TAXED_TRANSFER
 from dhuri.gst_returns.amounts import AMOUNT_FIELDS, TAX_FIELDS
 from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.gst_returns.settings import build_setting_column

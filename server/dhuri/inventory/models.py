@@ -161,6 +161,7 @@ class AgedStockMove(CompanyRow, table=True):
 
 
 STOCK_TOTAL_INDEX = "ix_stock_month_totals_covering"
+STOCK_MONTH_INDEX = "ix_stock_month_totals_by_month"
 STOCK_TOTAL_KEY = ("company_id", "item_id", "month", "location_id", "counterpart_location_id")
 
 
@@ -171,6 +172,11 @@ class StockMonthTotal(CompanyRow, table=True):
     __table_args__ = (
         UniqueConstraint(*STOCK_TOTAL_KEY, name="uq_stock_month_totals_key"),
         Index(STOCK_TOTAL_INDEX, *STOCK_TOTAL_KEY, "in_qty", "out_qty", "value"),
+        Index(
+            STOCK_MONTH_INDEX,
+            *("company_id", "month", "item_id", "location_id", "counterpart_location_id"),
+            *("in_qty", "out_qty", "value"),
+        ),
     )
     restricted_fields = dict.fromkeys(["value"], STOCK_VIEW_COST)
     is_audited = False

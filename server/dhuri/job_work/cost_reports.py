@@ -38,9 +38,8 @@ from dhuri.job_work.report_queries import (
     SECTION,
     build_card_filter,
     build_card_link,
-    build_period_filter,
     calculate_percentage,
-    select_challan_lines,
+    select_period_lines,
 )
 from dhuri.ledger.permissions import STOCK_VIEW_COST
 
@@ -51,7 +50,7 @@ def build_process_costs(context: ReadContext, params: ReportParams) -> ReportRes
     lines = RETURN_LINES.c
     group_key = params.choices["group_by"]
     statement = (
-        select_challan_lines(
+        select_period_lines(
             context,
             params,
             RETURN_LINES,
@@ -64,7 +63,7 @@ def build_process_costs(context: ReadContext, params: ReportParams) -> ReportRes
             func.sum(lines.rejected_qty).label("rejected_qty"),
             func.sum(lines.cost).label("cost"),
         )
-        .where(IS_OUTWARD, build_period_filter(params), lines.qty + lines.rejected_qty > 0)
+        .where(IS_OUTWARD, lines.qty + lines.rejected_qty > 0)
         .group_by(CARDS.c.process, CARDS.c.party_id, lines.item_id, lines.uom)
         .order_by(group_key, *GROUP_LABELS)
     )

@@ -33,8 +33,8 @@ from dhuri.job_work.report_queries import (
     RETURN_LINES,
     SECTION,
     build_card_link,
-    build_period_filter,
     select_challan_lines,
+    select_period_lines,
 )
 from dhuri.ledger.permissions import STOCK_VIEW_COST
 
@@ -61,13 +61,13 @@ def list_gstin_options(context: ReadContext) -> Options:
 
 def build_return_filter(params: ReportParams) -> ColumnElement[bool]:
     gstin = params.choices.get("gstin")
-    return and_(IS_OUTWARD, build_period_filter(params), CHALLANS.c.branch_gstin == gstin)
+    return and_(IS_OUTWARD, CHALLANS.c.branch_gstin == gstin)
 
 
 def load_sent_rows(context: ReadContext, params: ReportParams) -> list[Record]:
     """Return the rows of table 4."""
     statement = (
-        select_challan_lines(context, params, MATERIAL_LINES, MATERIAL_LINES, *CHALLAN_COLUMNS)
+        select_period_lines(context, params, MATERIAL_LINES, MATERIAL_LINES, *CHALLAN_COLUMNS)
         .where(build_return_filter(params), CHALLANS.c.linked_card_id.is_(None))
         .order_by(CHALLANS.c.date, CHALLANS.c.number, MATERIAL_LINES.c.position)
     )
@@ -83,7 +83,7 @@ def load_sent_rows(context: ReadContext, params: ReportParams) -> list[Record]:
 def load_returned_rows(context: ReadContext, params: ReportParams) -> dict[str, list[Record]]:
     """Return the rows of tables 5A and 5B, by table name. Each names one original challan."""
     lines = context.fetch_rows(
-        select_challan_lines(context, params, RETURN_LINES, *RETURN_LINE_COLUMNS, *CHALLAN_COLUMNS)
+        select_period_lines(context, params, RETURN_LINES, *RETURN_LINE_COLUMNS, *CHALLAN_COLUMNS)
         .where(build_return_filter(params))
         .order_by(CHALLANS.c.date, CHALLANS.c.number, RETURN_LINES.c.position)
     )

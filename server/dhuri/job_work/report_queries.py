@@ -6,6 +6,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Select, Table, and_, select
 
 from dhuri.core.context import ReadContext
+from dhuri.core.index_hints import force_index
 from dhuri.core.money import HUNDRED, round_money
 from dhuri.core.reports import RecordLink, ReportParams
 from dhuri.core.tables import Record
@@ -30,8 +31,17 @@ def build_card_filter(context: ReadContext, params: ReportParams) -> ColumnEleme
     return and_(condition, CARDS.c.party_id == params.party_id) if params.party_id else condition
 
 
-def build_period_filter(params: ReportParams) -> ColumnElement[bool]:
-    return CHALLANS.c.date.between(params.start_date, params.end_date)
+def force_challan_dates(statement: Select[Any]) -> Select[Any]:
+    """Start a join of challans and cards from the challans' date range."""
+    statement = force_index(statement, CHALLANS, "ix_job_challans_company_id_date")
+    return force_index(statement, CARDS, "PRIMARY")
+
+
+def select_period_lines(
+    context: ReadContext, params: ReportParams, lines: Table, *columns: Any
+) -> Select[Any]:
+    statement = force_challan_dates(select_challan_lines(context, params, lines, *columns))
+    return statement.where(CHALLANS.c.date.between(params.start_date, params.end_date))
 
 
 def select_challan_lines(

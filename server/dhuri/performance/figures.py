@@ -38,13 +38,9 @@ ATTENDANCE_VALUES: dict[str, ColumnElement[Any]] = {
     "overtime_minutes": func.sum(attendance.c.overtime_minutes),
     "piece_qty": func.sum(attendance.c.piece_qty),
 }
-ATTENDANCE_SUMS = force_index(
-    select(
-        attendance.c.employee_id, *(value.label(name) for name, value in ATTENDANCE_VALUES.items())
-    ).group_by(*attendance.c["employee_id", "status", "leave_part"]),
-    attendance,
-    ATTENDANCE_INDEX,
-)
+ATTENDANCE_SUMS = select(
+    attendance.c.employee_id, *(value.label(name) for name, value in ATTENDANCE_VALUES.items())
+).group_by(*attendance.c["employee_id", "status", "leave_part"])
 COUNT_SUMS = select(
     counts.c.user_id,
     func.sum(counts.c.good_qty).label("good_qty"),
@@ -83,14 +79,17 @@ def load_figures(
         employee_ids = dict(context.session.connection().execute(employee_rows).tuples().all())
         columns = key.table.c
         statement = sums.where(
-            columns.company_id == context.company.id,
-            columns.date.between(start, end),
-            key.in_(employee_ids),
+            columns.company_id == context.company.id, columns.date.between(start, end)
         )
+        # For a team, testing each row against a list of keys costs more than summing every row.
+        if len(employee_ids) > 1:
+            statement = force_index(statement, attendance, ATTENDANCE_INDEX)
+        else:
+            statement = statement.where(key.in_(employee_ids))
         for row in context.fetch_rows(statement):
-            employee_totals = totals[employee_ids[row.pop(key.name)]]
-            for name, value in row.items():
-                employee_totals[name] += value
+            if employee_id := employee_ids.get(row.pop(key.name)):
+                for name, value in row.items():
+                    totals[employee_id][name] += value
     return {employee_id: build_figures(values) for employee_id, values in totals.items()}
 
 

@@ -10,6 +10,7 @@ from dhuri.core.months import get_month_end
 
 ONE_DAY = timedelta(days=1)
 MID_MONTH_DAY = 16
+SHORT_PERIOD = timedelta(days=185)
 
 
 @dataclass(frozen=True)
@@ -20,6 +21,10 @@ class PeriodPart:
     stop: date
     sign: int = 1
     is_whole_months: bool = False
+
+    def is_short(self, today: date) -> bool:
+        """A short part is read by month. A longer one by item, which needs no temporary table."""
+        return min(self.stop, today) - self.start <= SHORT_PERIOD
 
     def build_condition(self, column: ColumnElement[Any]) -> ColumnElement[bool]:
         return (column >= self.start) & (column < self.stop)

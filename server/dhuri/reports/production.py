@@ -3,10 +3,11 @@
 from dataclasses import replace
 from typing import Any
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Select, func, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date, get_day_start
+from dhuri.core.index_hints import force_index
 from dhuri.core.reports import (
     BRANCH_FILTER,
     ITEM_FILTER,
@@ -34,22 +35,27 @@ STAGES: dict[str, str] = {
     InspectionRefType.JOB_CARD: "Job work",
 }
 STAGE_FILTER = Filter("choice", "stage", "Stage", STAGES, is_required=True)
+STAGE_INDEX = "ix_qc_inspections_company_id_ref_type_at"
 QTY_KEYS = ("accepted_qty", "rejected_qty")
 ACCEPTED_COLUMN = Column("accepted_qty", "Accepted", ColumnType.QUANTITY, is_key_figure=True)
 REJECTED_COLUMN = Column("rejected_qty", "Rejected", ColumnType.QUANTITY)
 RATE_COLUMN = Column("rejection_pct", "Rejection", ColumnType.PERCENT)
 
 
-def build_conditions(context: ReadContext, params: ReportParams) -> list[ColumnElement[bool]]:
-    conditions = [
+def select_inspections(
+    context: ReadContext, params: ReportParams, *columns: ColumnElement[Any]
+) -> Select[Any]:
+    statement = select(*columns).where(
         inspections.company_id == context.company.id,
         ~inspections.is_reversed,
         inspections.at >= get_day_start(params.start_date),
         inspections.at < get_day_start(params.end_date + ONE_DAY),
         inspections.ref_type == params.choices.get(STAGE_FILTER.key, InspectionRefType.WORK_ORDER),
         params.build_branch_filter(context, inspections.branch_id),
-    ]
-    return [*conditions, inspections.item_id == params.item_id] if params.item_id else conditions
+    )
+    if params.item_id:
+        return statement.where(inspections.item_id == params.item_id)
+    return force_index(statement, QcInspection.__table__, STAGE_INDEX)
 
 
 def list_figures() -> list[ColumnElement[Any]]:
@@ -63,7 +69,7 @@ def build_headline(
     context: ReadContext, params: ReportParams, label: str, column: Column
 ) -> Headline:
     current, previous = (
-        context.fetch_rows(select(*list_figures()).where(*build_conditions(context, period)))[0]
+        context.fetch_rows(select_inspections(context, period, *list_figures()))[0]
         for period in (params, params.build_previous_period())
     )
     return Headline(label, current[column.key], column.type, previous[column.key])
@@ -72,12 +78,8 @@ def build_headline(
 def fetch_item_figures(
     context: ReadContext, params: ReportParams, ranked_column: Column
 ) -> ReportResult:
-    sums = (
-        select(inspections.item_id, func.count().label("lot_count"), *list_figures())
-        .where(*build_conditions(context, params))
-        .group_by(inspections.item_id)
-        .cte()
-    )
+    columns = (inspections.item_id, func.count().label("lot_count"), *list_figures())
+    sums = select_inspections(context, params, *columns).group_by(inspections.item_id).cte()
     statement = select(sums).order_by(sums.c[ranked_column.key].desc())
     result = fetch_item_page(context, params, statement, QTY_KEYS, "inspection-register")
     chart = build_share_chart(
@@ -98,10 +100,8 @@ def build_rejection(context: ReadContext, params: ReportParams) -> ReportResult:
 
 def build_inspection_register(context: ReadContext, params: ReportParams) -> ReportResult:
     names = ("item_id", "id", "at", "ref_number", "notes", *QTY_KEYS)
-    statement = (
-        select(*(inspections[name] for name in names))
-        .where(*build_conditions(context, params))
-        .order_by(inspections.at.desc(), inspections.id)
+    statement = select_inspections(context, params, *inspections[names]).order_by(
+        inspections.at.desc(), inspections.id
     )
     result = fetch_item_page(context, params, statement, QTY_KEYS)
     for row in result.rows:

@@ -13,7 +13,12 @@ from dhuri.core.dates import get_business_date
 from dhuri.core.index_hints import force_index
 from dhuri.core.reports import Filter, Options, ReportParams
 from dhuri.inventory.entities import STOCK_BALANCES, STOCK_MONTH_TOTALS, STOCK_MOVES
-from dhuri.inventory.models import STOCK_BALANCE_INDEX, STOCK_MOVE_INDEX, STOCK_TOTAL_INDEX
+from dhuri.inventory.models import (
+    STOCK_BALANCE_INDEX,
+    STOCK_MONTH_INDEX,
+    STOCK_MOVE_INDEX,
+    STOCK_TOTAL_INDEX,
+)
 from dhuri.inventory.posting import STOCK_ACCOUNTS
 from dhuri.reports.aggregates import SumPart, Sums, add_parts
 from dhuri.reports.periods import ONE_DAY, PeriodPart, split_period
@@ -107,7 +112,9 @@ class StockQueries:
 
     def select_movements(self, period: PeriodPart) -> Select[Any]:
         if period.is_whole_months:
-            statement = self.select_from_index(STOCK_MONTH_TOTALS.table, STOCK_TOTAL_INDEX)
+            is_short = period.is_short(get_business_date())
+            index_name = STOCK_MONTH_INDEX if is_short else STOCK_TOTAL_INDEX
+            statement = self.select_from_index(STOCK_MONTH_TOTALS.table, index_name)
             return statement.where(period.build_condition(month_totals.month))
         statement = self.select_from_index(STOCK_MOVES.table, STOCK_MOVE_INDEX)
         return statement.where(period.build_condition(moves.date))

@@ -14,7 +14,7 @@ from dhuri.core.months import build_month_start
 from dhuri.core.reports import ReportParams
 from dhuri.core.tables import Record
 from dhuri.documents.entities import TRADE_ENTRIES, TRADE_MONTH_TOTALS
-from dhuri.documents.models import TRADE_TOTAL_INDEX, TradeDimension
+from dhuri.documents.models import TRADE_MONTH_INDEX, TRADE_TOTAL_INDEX, TradeDimension
 from dhuri.pricing.models import TradeSide
 from dhuri.reports.aggregates import SumPart, Sums, add_parts
 from dhuri.reports.periods import ONE_DAY, PeriodPart, split_period
@@ -69,7 +69,8 @@ class TradeQueries:
             sums: Sums = {name: period.sign * func.sum(columns[name]) for name in amount_keys}
             statement = select(key.label(label)).where(*conditions).group_by(key)
             if period.is_whole_months:
-                statement = force_index(statement, TRADE_MONTH_TOTALS.table, TRADE_TOTAL_INDEX)
+                index_name = choose_total_index(params, grouping, period)
+                statement = force_index(statement, TRADE_MONTH_TOTALS.table, index_name)
             yield statement, sums
 
     def select_sums(
@@ -95,6 +96,13 @@ class TradeQueries:
         months = self.select_sums(params.build_previous_period(), "month", keys).c
         sums = (func.coalesce(func.sum(months[key]), 0).label(key) for key in keys)
         return self.context.fetch_rows(select(*sums))[0]
+
+
+def choose_total_index(params: ReportParams, grouping: Grouping, period: PeriodPart) -> str:
+    if params.item_id or params.party_id:
+        return TRADE_TOTAL_INDEX
+    is_by_month = grouping == "month" or period.is_short(get_business_date())
+    return TRADE_MONTH_INDEX if is_by_month else TRADE_TOTAL_INDEX
 
 
 def build_entry_key(grouping: Grouping) -> ColumnElement[Any]:

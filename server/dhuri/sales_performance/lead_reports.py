@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, Select, and_, case, func, or_, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date, get_day_start
+from dhuri.core.index_hints import force_index
 from dhuri.core.money import ZERO, sum_decimals
 from dhuri.core.reports import (
     BRANCH_FILTER,
@@ -94,7 +95,7 @@ def select_lead_figures(context: ReadContext, params: ReportParams) -> Select[An
 
 def select_activity_counts(context: ReadContext, params: ReportParams) -> Select[Any]:
     """An activity counts for the user who logged it. Stage changes do not count."""
-    return (
+    statement = (
         select(ACTIVITY.user_id, func.count().label("activity_count"))
         .join_from(Activity.__table__, Lead.__table__)
         .where(
@@ -105,6 +106,7 @@ def select_activity_counts(context: ReadContext, params: ReportParams) -> Select
         )
         .group_by(ACTIVITY.user_id)
     )
+    return force_index(statement, Activity.__table__, "ix_activities_company_id_at")
 
 
 def describe_win_rate(figures: Mapping[str, Decimal]) -> dict[str, Decimal]:

@@ -11,6 +11,7 @@ from sqlalchemy import Select, func, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import STATUTORY_YEAR_START_MONTH, get_business_date, get_year_start
+from dhuri.core.index_hints import force_index
 from dhuri.core.money import allocate_amount, sum_decimals
 from dhuri.core.reports import (
     BRANCH_FILTER,
@@ -89,7 +90,7 @@ def select_deductions(context: ReadContext, params: ReportParams) -> Select[Any]
     )
     if section := params.choices.get("section"):
         statement = statement.where(deductions.section == section)
-    return statement
+    return force_index(statement, TDS_DEDUCTIONS.table, "ix_tds_deductions_company_id_date")
 
 
 def keep_party_rows(rows: Sequence[Record], params: ReportParams) -> list[Record]:

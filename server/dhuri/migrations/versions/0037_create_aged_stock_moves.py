@@ -23,12 +23,12 @@ AGED_MOVES = sa.table(
 ITEMS = sa.text("""
 SELECT items.id, companies.valuation FROM items JOIN companies ON companies.id = items.company_id
 """)
-# Moves of one revision have no stored order: receipts go first, then transfers, then issues.
+# Among moves of one revision and time, receipts go first, then transfers, then issues.
 ITEM_MOVES = sa.text(f"""
 SELECT {", ".join(COPIED_NAMES)}, holder_id, counterpart_location_id, ref_id,
     batch_number, expiry_date, qty, value, at
 FROM stock_moves WHERE item_id = :item_id
-ORDER BY revision, IF(counterpart_location_id IS NULL, IF(qty > 0, 0, 3), IF(qty > 0, 2, 1)), id
+ORDER BY revision, at, IF(counterpart_location_id IS NULL, IF(qty > 0, 0, 3), IF(qty > 0, 2, 1)), id
 """)
 
 
