@@ -1,5 +1,12 @@
 from dhuri.inventory.models import Item, StockBalance, StockCount, StockLayer, StockMove
-from dhuri.job_work.models import JobCard, JobMaterialLine, JobReturnLine, ProcessRate
+from dhuri.job_work.models import (
+    JobCard,
+    JobChallan,
+    JobConsumption,
+    JobMaterialLine,
+    JobReturnLine,
+    ProcessRate,
+)
 from dhuri.maintenance.models import Breakdown, Machine, MaintenanceLog, MaintenanceTask
 from dhuri.production.models import (
     BomLine,
@@ -7,6 +14,7 @@ from dhuri.production.models import (
     OperationCount,
     OperationTimeLog,
     WorkOrder,
+    WorkOrderByProduct,
     WorkOrderMaterial,
     WorkOrderOperation,
 )
@@ -75,6 +83,14 @@ PRODUCTION_DATASETS = (
         "number process status actual_minutes",
         "machine subcontractor planned_minutes good_qty rejected_qty planned_cost cost",
         "number finished_item planned_start branch",
+        ref_type="work_order",
+    ),
+    Dataset(
+        WorkOrderByProduct,
+        "Work order by-products",
+        "number item expected_qty received_qty",
+        "sku uom rate value",
+        "number finished_item status planned_start branch",
         ref_type="work_order",
     ),
     Dataset(
@@ -165,6 +181,22 @@ JOB_WORK_DATASETS = (
         "number party item qty rejected_qty",
         "sku uom batch_number consumed_qty unprocessed_qty loss_qty scrap_qty cost",
         JOB_CARD_KEYS,
+        ref_type="job_card",
+    ),
+    Dataset(
+        JobChallan,
+        "Job work challans",
+        "date number party kind",
+        "party_challan_number party_challan_date vehicle_number eway_bill_number is_reversed",
+        "direction party process branch",
+        ref_type="job_card",
+    ),
+    Dataset(
+        JobConsumption,
+        "Own material used on jobs",
+        "date number party item qty",
+        "sku uom batch_number value",
+        "number party process branch",
         ref_type="job_card",
     ),
     Dataset(ProcessRate, "Process rates", "party process rate"),

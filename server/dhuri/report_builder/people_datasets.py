@@ -1,6 +1,6 @@
 from dhuri.crm.models import Activity, Lead, Target
-from dhuri.hr.models import Attendance, Employee, LeaveRequest, PayComponent
-from dhuri.payroll.models import EmployeeAdvance, PayrollRun, Payslip, SalaryPayment
+from dhuri.hr.models import Attendance, AttendanceCorrection, Employee, LeaveRequest, PayComponent
+from dhuri.payroll.models import EmployeeAdvance, PayArrear, PayrollRun, Payslip, SalaryPayment
 from dhuri.performance.models import Goal, PerformanceReview
 from dhuri.report_builder.fields import Dataset
 
@@ -19,6 +19,12 @@ HR_DATASETS = (
         "date employee status worked_minutes",
         "employee_code department source late_minutes overtime_minutes piece_qty note",
         period_key="date",
+    ),
+    Dataset(
+        AttendanceCorrection,
+        "Attendance corrections",
+        "date employee reason status",
+        "employee_code department decision_note",
     ),
     Dataset(
         LeaveRequest,
@@ -47,6 +53,12 @@ HR_DATASETS = (
         "name status gross net",
         "month employee_count pf esi pt tds employer_pf employer_esi paid_amount posted_on",
         ref_type="payroll_run",
+    ),
+    Dataset(
+        PayArrear,
+        "Pay arrears",
+        "employee month paid_month gross",
+        "employee_code department pf employer_pf",
     ),
     Dataset(
         SalaryPayment,

@@ -1,8 +1,9 @@
 from dhuri.banking.models import BankTxn
 from dhuri.documents.models import Document, DocumentLine
+from dhuri.gst_returns.models import Gstr2bRow
 from dhuri.ledger.models import Account, JournalLine, LedgerEntry, PartyBalance
 from dhuri.parties.models import Party
-from dhuri.payments.models import Expense, Payment
+from dhuri.payments.models import Expense, Payment, PaymentAllocation
 from dhuri.pricing.models import PriceListLine
 from dhuri.report_builder.fields import Dataset
 from dhuri.tds.models import TdsDeduction, TdsDeposit
@@ -55,6 +56,14 @@ ACCOUNT_DATASETS = (
         period_key="date",
     ),
     Dataset(
+        PaymentAllocation,
+        "Payments against invoices and bills",
+        "date party number amount",
+        parent_keys="date party direction mode reference branch",
+        ref_type="payment",
+        period_key="date",
+    ),
+    Dataset(
         Expense,
         "Expenses",
         "date account narration total",
@@ -88,6 +97,12 @@ ACCOUNT_DATASETS = (
         "account reference balance",
         ref_type="bank_txn",
         period_key="date",
+    ),
+    Dataset(
+        Gstr2bRow,
+        "GSTR-2B entries",
+        "bill_date supplier_name bill_number taxable",
+        "month_start gstin supplier_gstin kind place_of_supply is_reverse_charge igst cgst sgst",
     ),
     Dataset(
         TdsDeduction,

@@ -66,3 +66,9 @@ def test_item_ledger_carries_its_balance_across_pages(owner, item):
 
     assert [row["balance"] for row in first["rows"] + second["rows"]] == ["15.000", "3.000"]
     assert (first["row_count"], first["headline"]["value"]) == (4, "3.000")
+
+
+def test_register_compares_the_closing_value_with_the_opening_value(owner, item):
+    headline = owner.get_json("/reports/stock-register", **JUNE)["headline"]
+
+    assert (headline["value"], headline["previous_value"]) == ("36.00", "100.00")
