@@ -1,5 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
+import {useIncrementalList} from '../hooks/useIncrementalList';
 import {useSyncRefresh} from '../hooks/useSyncRefresh';
 import {colors, radii, spacing} from '../theme';
 import Divider from './Divider';
@@ -17,9 +18,6 @@ const NO_MATCHES = {
 
 // The default would keep a row that is inserted at the top out of view.
 const KEEP_SCROLL_OFFSET = {disabled: true};
-
-// Rows within this distance of the viewport render again with each change of the list.
-const DRAW_DISTANCE = 150;
 
 const getRecordId = record => record.id;
 
@@ -44,6 +42,7 @@ const RecordList = ({
   hasSeparateCards,
 }) => {
   const refreshProps = useSyncRefresh();
+  const listProps = useIncrementalList(records);
   const action = floatingAction ?? (onCreate && {label: createLabel, onPress: onCreate});
   const listFooter = (
     <>
@@ -71,12 +70,11 @@ const RecordList = ({
     <View style={styles.container}>
       {records.length > 0 ? (
         <FlashList
-          data={records}
+          {...listProps}
           renderItem={renderItem}
           keyExtractor={getRecordId}
-          drawDistance={DRAW_DISTANCE}
           ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
-          ListFooterComponent={listFooter}
+          ListFooterComponent={listProps.data === records ? listFooter : null}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}

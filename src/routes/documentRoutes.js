@@ -1,11 +1,6 @@
-import DocumentDetailScreen from '../screens/main/documents/detail/DocumentDetailScreen';
-import DocumentEditorScreen from '../screens/main/documents/editor/DocumentEditorScreen';
-import DocumentReferencesScreen from '../screens/main/documents/editor/DocumentReferencesScreen';
-import TransferReceiptScreen from '../screens/main/documents/editor/TransferReceiptScreen';
 import SalesHeader from '../screens/main/documents/home/SalesHeader';
 import {selectDocumentAttentionRows} from '../screens/main/documents/home/attentionRows';
 import {selectPendingStepRows} from '../screens/main/documents/home/pendingStepRows';
-import DocumentListScreen from '../screens/main/documents/list/DocumentListScreen';
 import PartyDocumentsSection from '../screens/main/documents/list/PartyDocumentsSection';
 import {
   ALL_KINDS,
@@ -33,18 +28,39 @@ const buildPartyAction = kind => ({
 
 export default {
   screens: [
-    {name: 'DocumentList', component: DocumentListScreen, permissions: VIEW},
-    {name: 'DocumentDetail', component: DocumentDetailScreen, permissions: VIEW},
-    {name: 'DocumentEditor', component: DocumentEditorScreen, permissions: CREATE},
-    {name: 'DocumentReferences', component: DocumentReferencesScreen, permissions: CREATE},
-    {name: 'TransferReceipt', component: TransferReceiptScreen, permissions: ['transfer.create']},
+    {
+      name: 'DocumentList',
+      getComponent: () => require('../screens/main/documents/list/DocumentListScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'DocumentDetail',
+      getComponent: () => require('../screens/main/documents/detail/DocumentDetailScreen').default,
+      permissions: VIEW,
+    },
+    {
+      name: 'DocumentEditor',
+      getComponent: () => require('../screens/main/documents/editor/DocumentEditorScreen').default,
+      permissions: CREATE,
+    },
+    {
+      name: 'DocumentReferences',
+      getComponent: () =>
+        require('../screens/main/documents/editor/DocumentReferencesScreen').default,
+      permissions: CREATE,
+    },
+    {
+      name: 'TransferReceipt',
+      getComponent: () => require('../screens/main/documents/editor/TransferReceiptScreen').default,
+      permissions: ['transfer.create'],
+    },
   ],
   menus: {
     tabs: [
       {
         name: 'Orders',
         icon: 'file-document-outline',
-        component: DocumentListScreen,
+        getComponent: () => require('../screens/main/documents/list/DocumentListScreen').default,
         permissions: VIEW,
         order: 30,
       },

@@ -13,6 +13,14 @@ export const groupRecords = (records, getKey) => {
   return groups;
 };
 
+export const splitIntoBatches = (values, batchSize) => {
+  const batches = [];
+  for (let start = 0; start < values.length; start += batchSize) {
+    batches.push(values.slice(start, start + batchSize));
+  }
+  return batches;
+};
+
 /** Returns a copy in ascending key order. Each key is computed once. */
 export const sortRecords = (records, getKey) =>
   records

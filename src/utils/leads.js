@@ -1,6 +1,6 @@
 import {groupRecords, sortDescending, sortRecords} from './collections';
 import {addDays, buildTimestamp, formatTimestamp, getBusinessDate} from './dates';
-import {sumDecimals} from './decimal';
+import {sumMoney} from './decimal';
 import {createSearch} from './search';
 
 export const LEAD_STAGES = {
@@ -105,7 +105,7 @@ export const buildStageColumns = leads => {
       leads: OPEN_STAGES.includes(stage)
         ? sortByFollowUp(stageLeads)
         : sortDescending(stageLeads, lead => Date.parse(lead.closed_at)),
-      total: sumDecimals(stageLeads.map(lead => lead.value)),
+      total: sumMoney(stageLeads.map(lead => lead.value)),
     };
   });
 };

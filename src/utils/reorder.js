@@ -11,7 +11,10 @@ const isCounted = document =>
 export const sumUndeliveredQuantities = (documents, kind) => {
   const qtyByItemId = new Map();
   const orders = documents.filter(document => document.kind === kind && isCounted(document));
-  for (const line of orders.flatMap(order => order.lines)) {
+  const lines = orders.flatMap(order =>
+    order.lines.filter(line => line.delivered_qty !== line.base_qty),
+  );
+  for (const line of lines) {
     qtyByItemId.set(line.item_id, getUndeliveredQty(line).plus(qtyByItemId.get(line.item_id) ?? 0));
   }
   return qtyByItemId;

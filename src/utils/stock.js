@@ -15,6 +15,11 @@ export const isInBranch = (record, branchId) => !branchId || record.branch_id ==
 export const isLowStock = (item, availableQty) =>
   !item.is_service && Number(item.reorder_level) > 0 && availableQty.lte(item.reorder_level);
 
+/** A floating-point test that spares most items the decimal one. Its error is far below one unit. */
+export const isFarAboveReorderLevel = (item, balances, demandQty = 0) =>
+  balances.reduce((total, {qty}) => total + Number(qty), 0) >
+  Number(item.reorder_level) + Number(demandQty) + 1;
+
 export const formatBin = binLabel => binLabel && `Bin ${binLabel}`;
 
 const padNumbers = text => text.replace(/\d+/g, digits => digits.padStart(8, '0'));

@@ -1,6 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIncrementalList} from '../../hooks/useIncrementalList';
 import {spacing} from '../../theme';
 import {searchByName} from '../../utils/search';
 import Divider from '../Divider';
@@ -19,8 +20,13 @@ const PickerSheet = ({
   onClose,
 }) => {
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(() => search(records, deferredQuery), [search, records, deferredQuery]);
+  const listRef = useRef(null);
+  const matches = useMemo(() => search(records, query), [search, records, query]);
+  const listProps = useIncrementalList(matches);
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [query]);
 
   return (
     <Sheet title={title} isFullHeight onClose={onClose} footer={renderFooter?.(query.trim())}>
@@ -35,8 +41,8 @@ const PickerSheet = ({
       <View style={styles.results}>
         {matches.length > 0 ? (
           <FlashList
-            key={deferredQuery}
-            data={matches}
+            ref={listRef}
+            {...listProps}
             renderItem={({item}) => renderRow(item)}
             keyExtractor={record => record.id}
             ItemSeparatorComponent={Divider}

@@ -1,5 +1,5 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
-import {groupRecords, sortByName} from '../../utils/collections';
+import {sortByName} from '../../utils/collections';
 import {sumDecimals} from '../../utils/decimal';
 import {createRecordSelectors} from './records';
 
@@ -19,9 +19,7 @@ export const selectActiveParties = createSelector([selectAllParties], allParties
 /** Selects one row per party and branch: `{party_id, branch_id, receivable, payable}`. */
 export const selectPartyBalanceRows = balances.selectAll;
 
-const selectBalanceRowsByPartyId = createSelector([balances.selectAll], rows =>
-  groupRecords(rows, row => row.party_id),
-);
+const selectBalanceRowLookup = balances.createGroupSelector('party_id');
 
 // Memoized on the rows, so one posting repeats the arithmetic of one party.
 const sumBalanceRows = weakMapMemoize((...rows) => {
@@ -32,4 +30,4 @@ const sumBalanceRows = weakMapMemoize((...rows) => {
 
 /** Selects `{receivable, payable, net}`. A positive `net` is owed to the company. */
 export const selectPartyBalance = (state, partyId) =>
-  sumBalanceRows(...(selectBalanceRowsByPartyId(state).get(partyId) ?? []));
+  sumBalanceRows(...selectBalanceRowLookup(state)(partyId));

@@ -1,7 +1,7 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {groupRecords, sortByName, sortDescending} from '../../utils/collections';
 import {sumDecimals, sumMoney} from '../../utils/decimal';
-import {isInBranch, isLowStock, isStore} from '../../utils/stock';
+import {isFarAboveReorderLevel, isInBranch, isLowStock, isStore} from '../../utils/stock';
 import {selectBranchFilter, selectLocationsById} from './company';
 import {selectUnsortedItems} from './items';
 import {selectIsWaitingToSync} from './queue';
@@ -20,12 +20,11 @@ export const selectStockBalances = balances.selectAll;
 
 export const selectStockLayers = layers.selectAll;
 
-const selectBalancesByItemId = createSelector([balances.selectAll], groupByItemId);
+const selectItemBalanceLookup = balances.createGroupSelector('item_id');
 
 const selectLayersByItemId = createSelector([layers.selectAll], groupByItemId);
 
-export const selectItemBalances = (state, itemId) =>
-  selectBalancesByItemId(state).get(itemId) ?? NO_RECORDS;
+export const selectItemBalances = (state, itemId) => selectItemBalanceLookup(state)(itemId);
 
 export const selectItemLayers = (state, itemId) =>
   selectLayersByItemId(state).get(itemId) ?? NO_RECORDS;
@@ -65,10 +64,11 @@ const sumBalances = weakMapMemoize((...itemBalances) => ({
   value: sumDecimals(itemBalances.map(balance => balance.value)),
 }));
 
-const selectBalanceLookup = createSelector(
-  [selectBalancesByItemId, selectLocationsById],
-  (balancesByItemId, locationsById) => (itemId, locationId, branchId) =>
-    (balancesByItemId.get(itemId) ?? NO_RECORDS).filter(balance =>
+/** Selects `listBalances(itemId, locationId, branchId)`, the records that `getStock` sums. */
+export const selectBalanceLookup = createSelector(
+  [selectItemBalanceLookup, selectLocationsById],
+  (getItemBalances, locationsById) => (itemId, locationId, branchId) =>
+    getItemBalances(itemId).filter(balance =>
       locationId
         ? balance.location_id === locationId
         : isStore(locationsById.get(balance.location_id)) && isInBranch(balance, branchId),
@@ -101,16 +101,16 @@ const selectItemsWithReorderLevel = createSelector([selectUnsortedItems], items 
   items.filter(item => !item.archived && Number(item.reorder_level) > 0),
 );
 
-// A floating-point sum spares most items the decimal one. Its error is far below one unit.
-const isFarAboveReorderLevel = (item, itemBalances) =>
-  itemBalances.reduce((total, {qty}) => total + Number(qty), 0) > Number(item.reorder_level) + 1;
-
 /** Follows the branch chosen on Home, and omits an item that only other branches have stocked. */
 export const selectLowStockItems = createSelector(
-  [selectItemsWithReorderLevel, selectBalanceLookup, selectBalancesByItemId, selectBranchFilter],
-  (items, listBalances, balancesByItemId, branch) => {
-    const isStockedInBranch = item =>
-      balancesByItemId.get(item.id)?.some(balance => isInBranch(balance, branch?.id)) ?? true;
+  [selectItemsWithReorderLevel, selectBalanceLookup, selectItemBalanceLookup, selectBranchFilter],
+  (items, listBalances, getItemBalances, branch) => {
+    const isStockedInBranch = item => {
+      const itemBalances = getItemBalances(item.id);
+      return (
+        itemBalances.length === 0 || itemBalances.some(balance => isInBranch(balance, branch?.id))
+      );
+    };
     const isLow = item => {
       const itemBalances = listBalances(item.id, null, branch?.id);
       return (

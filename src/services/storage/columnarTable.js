@@ -62,7 +62,7 @@ export const toColumnarTable = (records, omittedNames = []) => {
 
 /** @param {ColumnarTable} table */
 export const fromColumnarTable = ({recordCount, template, columns, sparseFields}) => {
-  const records = Array.from({length: recordCount}, () => Object.assign({}, template));
+  const records = Array.from({length: recordCount}, () => ({...template}));
   for (const [name, {values, indexes}] of Object.entries(columns)) {
     for (let index = 0; index < recordCount; index += 1) {
       records[index][name] = values[indexes ? indexes[index] : index];

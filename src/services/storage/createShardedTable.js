@@ -1,4 +1,4 @@
-import {splitIntoBatches} from './batches';
+import {splitIntoBatches} from '../../utils/collections';
 import {serializeShard} from './shardFormat';
 
 // Android reads a row through a 2 MB cursor window, and a character takes up to 3 bytes.

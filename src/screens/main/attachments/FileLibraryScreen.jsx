@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../components/ChipGroup';
 import HeaderButton from '../../../components/HeaderButton';
@@ -54,13 +54,9 @@ const FileLibraryScreen = () => {
   const {paneParams, openDetail} = useDetailPane('FileDetail');
   const [query, setQuery] = useState('');
   const [kind, setKind] = useState('all');
-  const deferredQuery = useDeferredValue(query);
   const files = useMemo(
-    () =>
-      searchFiles(allFiles, deferredQuery).filter(
-        file => kind === 'all' || getFileKind(file) === kind,
-      ),
-    [allFiles, deferredQuery, kind],
+    () => searchFiles(allFiles, query).filter(file => kind === 'all' || getFileKind(file) === kind),
+    [allFiles, query, kind],
   );
 
   const renderRow = file => (

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
@@ -111,7 +111,6 @@ const UnmatchedTxn = ({txn, onMatched}) => {
   const bookActions = useBookActions(onMatched)(txn);
   const saveOperation = useSaveOperation();
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
   const [selectedIds, setSelectedIds] = useState([]);
   const rankedEntries = useMemo(() => rankEntries(entries, txn), [entries, txn]);
   const selectedEntries = entries.filter(entry => selectedIds.includes(entry.id));
@@ -174,7 +173,7 @@ const UnmatchedTxn = ({txn, onMatched}) => {
       <QueryResult query={query}>
         {() => (
           <RecordList
-            records={searchEntries(rankedEntries, deferredSearchText.replaceAll(',', ''))}
+            records={searchEntries(rankedEntries, searchText.replaceAll(',', ''))}
             renderRow={renderEntry}
             header={
               <>
@@ -183,7 +182,7 @@ const UnmatchedTxn = ({txn, onMatched}) => {
               </>
             }
             empty={NO_ENTRIES}
-            isFiltered={Boolean(deferredSearchText)}
+            isFiltered={Boolean(searchText)}
           />
         )}
       </QueryResult>

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import ListDetailLayout from '../../../components/ListDetailLayout';
 import ListRow from '../../../components/ListRow';
@@ -22,7 +22,7 @@ import JobCardRow from './JobCardRow';
 const useCardViews = allCards => {
   const openCards = useSelector(selectOpenJobCards);
   const billableCards = useSelector(
-    state => allCards.filter(card => selectIsBillable(state, card)),
+    useCallback(state => allCards.filter(card => selectIsBillable(state, card)), [allCards]),
     shallowEqual,
   );
   return [

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../components/ChipGroup';
 import ListDetailLayout from '../../../components/ListDetailLayout';
@@ -33,10 +33,9 @@ const PartyListScreen = ({navigation}) => {
   const {paneParams, openDetail} = useDetailPane('PartyDetail');
   const [query, setQuery] = useState('');
   const [view, setView] = useState('all');
-  const deferredQuery = useDeferredValue(query);
   const parties = useMemo(
-    () => searchParties(allParties, deferredQuery).filter(party => isInView(party, view)),
-    [allParties, deferredQuery, view],
+    () => searchParties(allParties, query).filter(party => isInView(party, view)),
+    [allParties, query, view],
   );
 
   const handleCreate = () =>

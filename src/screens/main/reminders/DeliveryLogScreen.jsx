@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import Card from '../../../components/Card';
 import ChipGroup from '../../../components/ChipGroup';
@@ -34,11 +34,10 @@ const DeliveryLogScreen = () => {
   const {paneParams, openDetail} = useDetailPane('MessageDetail');
   const [query, setQuery] = useState('');
   const [view, setView] = useState('all');
-  const deferredQuery = useDeferredValue(query);
   const messages = useMemo(() => {
     const {includes} = VIEWS.find(({value}) => value === view);
-    return searchMessages(allMessages, deferredQuery).filter(includes);
-  }, [allMessages, deferredQuery, view]);
+    return searchMessages(allMessages, query).filter(includes);
+  }, [allMessages, query, view]);
 
   const figures = COUNTED_VIEWS.map(({label, includes}) => ({
     label,

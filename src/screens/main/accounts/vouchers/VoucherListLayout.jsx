@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import ChipGroup from '../../../../components/ChipGroup';
 import ListDetailLayout from '../../../../components/ListDetailLayout';
 import RecordList from '../../../../components/RecordList';
@@ -34,7 +34,6 @@ const VoucherListLayout = ({
   const {paneParams, openDetail} = useDetailPane(detail.screen);
   const [query, setQuery] = useState('');
   const [viewValue, setViewValue] = useState(ALL_VIEW.value);
-  const deferredQuery = useDeferredValue(query);
   const searchVouchers = useMemo(
     () =>
       createSearch(voucher => [
@@ -47,7 +46,7 @@ const VoucherListLayout = ({
   );
   const allViews = [ALL_VIEW, ...views, REVERSED_VIEW];
   const view = allViews.find(({value}) => value === viewValue);
-  const records = searchVouchers(vouchers.filter(view.isInView), deferredQuery);
+  const records = searchVouchers(vouchers, query).filter(view.isInView);
 
   const renderVoucher = voucher =>
     renderRow(voucher, {

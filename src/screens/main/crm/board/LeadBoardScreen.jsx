@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../../components/ChipGroup';
 import FloatingAction from '../../../../components/FloatingAction';
@@ -58,25 +58,25 @@ const LeadBoardScreen = ({navigation, route}) => {
   const [chosenStage, setChosenStage] = useState(route.params?.stage ?? 'new');
   const [ownerId, setOwnerId] = useState(null);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query.trim());
+  const searchText = query.trim();
 
   const ownerOptions = useMemo(
     () => listOwnerOptions(users, boardLeads, userId),
     [users, boardLeads, userId],
   );
   const columns = useMemo(() => {
-    if (!deferredQuery && !ownerId) {
+    if (!searchText && !ownerId) {
       return unfilteredColumns;
     }
-    const leads = deferredQuery ? searchLeads(branchLeads, deferredQuery) : boardLeads;
+    const leads = searchText ? searchLeads(branchLeads, searchText) : boardLeads;
     return buildStageColumns(leads.filter(lead => !ownerId || lead.owner_user_id === ownerId));
-  }, [unfilteredColumns, branchLeads, boardLeads, deferredQuery, ownerId]);
+  }, [unfilteredColumns, branchLeads, boardLeads, searchText, ownerId]);
 
   const hasLeads = columns.some(({leads}) => leads.length > 0);
   const handleCreate = canCreateLead ? () => navigation.push('LeadForm') : undefined;
 
   const renderFooter = stage => {
-    if (deferredQuery) {
+    if (searchText) {
       return <OlderRecordsFooter {...olderRecords} />;
     }
     return OPEN_STAGES.includes(stage) ? null : (
@@ -110,7 +110,7 @@ const LeadBoardScreen = ({navigation, route}) => {
         <Stack isFlexible>
           <LeadBoard
             columns={columns}
-            selectedStage={resolveSelectedStage(columns, chosenStage, Boolean(deferredQuery))}
+            selectedStage={resolveSelectedStage(columns, chosenStage, Boolean(searchText))}
             onSelectStage={setChosenStage}
             renderFooter={renderFooter}
           />
@@ -119,8 +119,8 @@ const LeadBoardScreen = ({navigation, route}) => {
       ) : (
         <RecordList
           records={[]}
-          isFiltered={Boolean(deferredQuery || ownerId)}
-          olderRecords={deferredQuery ? olderRecords : undefined}
+          isFiltered={Boolean(searchText || ownerId)}
+          olderRecords={searchText ? olderRecords : undefined}
           empty={{
             icon: 'handshake-outline',
             title: 'No leads yet',

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import IconBox from '../../../../components/IconBox';
 import Stack from '../../../../components/Stack';
 import Text from '../../../../components/Text';
+import {useIncrementalList} from '../../../../hooks/useIncrementalList';
 import {useSyncRefresh} from '../../../../hooks/useSyncRefresh';
 import {spacing} from '../../../../theme';
 import {LEAD_STAGES} from '../../../../utils/leads';
@@ -21,11 +22,13 @@ const getLeadId = lead => lead.id;
 /** The virtualised cards of one stage. `footer` stands below them. */
 const StageList = ({column: {stage, leads}, renderCard, footer}) => {
   const refreshProps = useSyncRefresh();
+  const listProps = useIncrementalList(leads);
   const isInitialRender = useDeferredValue(false, true);
   return (
     <View role="group" aria-label={`${LEAD_STAGES[stage].label} leads`} style={styles.list}>
       <FlashList
-        data={isInitialRender ? leads.slice(0, INITIAL_CARD_COUNT) : leads}
+        {...listProps}
+        data={isInitialRender ? leads.slice(0, INITIAL_CARD_COUNT) : listProps.data}
         renderItem={({item}) => <View style={styles.card}>{renderCard(item)}</View>}
         keyExtractor={getLeadId}
         drawDistance={DRAW_DISTANCE}

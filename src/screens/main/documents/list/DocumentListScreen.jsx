@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../../components/ChipGroup';
 import ListDetailLayout from '../../../../components/ListDetailLayout';
@@ -75,20 +75,19 @@ const DocumentListScreen = ({navigation, route}) => {
   const {paneParams, openDetail} = useDetailPane('DocumentDetail');
   const [query, setQuery] = useState('');
   const [openSheet, setOpenSheet] = useState(null);
-  const deferredQuery = useDeferredValue(query);
   const olderRecords = useOlderRecords(
     'documents',
-    buildRequest('GET', '/documents', {query: toDocumentQuery(filter, deferredQuery)}),
+    buildRequest('GET', '/documents', {query: toDocumentQuery(filter, query)}),
   );
   const filteredDocuments = useMemo(
     () => filterDocuments(allDocuments, filter, getBusinessDate()),
     [allDocuments, filter],
   );
   const documents = useMemo(
-    () => searchDocuments(filteredDocuments, deferredQuery),
-    [filteredDocuments, deferredQuery],
+    () => searchDocuments(filteredDocuments, query),
+    [filteredDocuments, query],
   );
-  const isFiltered = Boolean(deferredQuery || filterSummary);
+  const isFiltered = Boolean(query || filterSummary);
   const noun = kind ? getKindNoun(kind) : 'document';
   const canCreate = kind ? creatableKinds.includes(kind) : creatableKinds.length > 0;
 
@@ -150,7 +149,7 @@ const DocumentListScreen = ({navigation, route}) => {
           renderRow={renderRow}
           header={
             documents.length > 0 &&
-            !deferredQuery && <DocumentListSummary documents={documents} kind={kind} />
+            !query && <DocumentListSummary documents={documents} kind={kind} />
           }
           olderRecords={canMatchOlderDocuments(filter) ? olderRecords : undefined}
           isFiltered={isFiltered}
