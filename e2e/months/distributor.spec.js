@@ -1,7 +1,7 @@
 const monthEnd = require('./distributor/monthEnd');
 const setup = require('./distributor/setup');
 const trade = require('./distributor/trade');
-const {test} = require('./fixtures');
+const {test} = require('../support/fixtures');
 
 const STEPS = {
   'the owner signs up and adds a branch in Maharashtra': setup.createCompanyAndBranch,

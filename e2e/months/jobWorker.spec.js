@@ -1,7 +1,7 @@
 // Last month at a Surat dye house, which dyes its customers' cloth with its own dye.
 const {Buffer} = require('node:buffer');
 const {addLine, chooseParty, startDocument, submitEditor} = require('../support/documents');
-const {expect, test} = require('./fixtures');
+const {expect, test} = require('../support/fixtures');
 const {LAST_MONTH_START, getLastMonthDate} = require('./steps/calendar');
 const {addUser, setUpCompany, signUp} = require('./steps/company');
 const {openMenu} = require('./steps/navigation');

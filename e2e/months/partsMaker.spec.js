@@ -6,7 +6,7 @@ const {
   startDocument,
   submitEditor,
 } = require('../support/documents');
-const {expect, test} = require('./fixtures');
+const {expect, test} = require('../support/fixtures');
 const {LAST_MONTH_START, TODAY, getLastMonthDate} = require('./steps/calendar');
 const {addUser, setUpCompany, signUp} = require('./steps/company');
 const {openMenu} = require('./steps/navigation');

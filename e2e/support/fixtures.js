@@ -7,9 +7,8 @@ const {ScreenRecorder} = require('./screens/ScreenRecorder');
 
 const {expect} = playwright;
 
-/** Provides a device. The test fails if its app throws, or logs an error or a warning. */
-const provideApp = async (page, provide) => {
-  const messages = [];
+/** Returns a device that appends its app's exceptions, errors and warnings to `messages`. */
+const createDevice = (page, messages) => {
   page.on('pageerror', error => messages.push(error.stack));
   page.on('console', message => {
     const isFromApp = !message.text().startsWith('Failed to load resource');
@@ -17,8 +16,7 @@ const provideApp = async (page, provide) => {
       messages.push(message.text());
     }
   });
-  await provide(new AppDriver(page));
-  expect(messages).toEqual([]);
+  return new AppDriver(page);
 };
 
 const test = playwright.test.extend({
@@ -28,13 +26,27 @@ const test = playwright.test.extend({
   owner: async ({companyOverrides}, provide) =>
     provide(await CompanyApi.createCompany(companyOverrides)),
 
-  app: ({page}, provide) => provideApp(page, provide),
-
-  secondApp: async ({browser}, provide) => {
-    const context = await browser.newContext();
-    await provideApp(await context.newPage(), provide);
-    await context.close();
+  /** A device. The test fails if its app throws, or logs an error or a warning. */
+  app: async ({page}, provide) => {
+    const messages = [];
+    await provide(createDevice(page, messages));
+    expect(messages).toEqual([]);
   },
+
+  /** Opens a further device, which has its own storage and is checked like `app`. */
+  openDevice: async ({browser}, provide) => {
+    const messages = [];
+    const contexts = [];
+    await provide(async contextOptions => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      return createDevice(await context.newPage(), messages);
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    expect(messages).toEqual([]);
+  },
+
+  secondApp: async ({openDevice}, provide) => provide(await openDevice()),
 
   /** Signs `app` in to the demo company in a role, and returns that user's API. */
   signInToDemo: ({app}, provide) =>

@@ -2,19 +2,19 @@ const {expect} = require('@playwright/test');
 const {buildCsvFile} = require('../../support/bankFiles');
 const {buildJsonFile, takeSharedJson} = require('../../support/jsonFiles');
 const {exportReport} = require('../../support/workbooks');
+const {TODAY} = require('../steps/calendar');
 const {openMenu} = require('../steps/navigation');
 const {GUJARAT_GSTIN, MAHARASHTRA_GSTIN, VAYU_GSTIN} = require('./masters');
 
-/** Returns the business date as DD-MM-YYYY. */
-const formatToday = () =>
-  new Date().toLocaleDateString('en-GB', {timeZone: 'Asia/Kolkata'}).replaceAll('/', '-');
+const TODAY_TEXT = TODAY.format('DD-MM-YYYY');
 
 const openAccounts = (app, ...rowTexts) => openMenu(app, 'More', 'Accounts', ...rowTexts);
 
+/** Without `textByLabel`, it settles everything that is outstanding. */
 const recordPayment = async (app, partyName, textByLabel) => {
   await openMenu(app, 'More', 'Parties', partyName);
   await app.pressButton(/^(Receive|Make) payment$/);
-  await app.fillFields(textByLabel);
+  await (textByLabel ? app.fillFields(textByLabel) : app.pressRow('Settle in full'));
   await app.pressButton('Save payment');
   await expect(app.getText(/^(RC|PV)\/.* · /)).toBeVisible();
 };
@@ -26,9 +26,9 @@ const expectRowAmounts = async (app, amountByLabel) => {
 };
 
 const recordPayments = async ({accountant}) => {
-  await recordPayment(accountant, 'Patel Electric Stores', {Amount: '35400'});
+  await recordPayment(accountant, 'Patel Electric Stores');
   await recordPayment(accountant, 'Mehsana Light House', {Amount: '100000'});
-  await recordPayment(accountant, 'Deccan Lights', {Amount: '33040'});
+  await recordPayment(accountant, 'Deccan Lights');
   await recordPayment(accountant, 'Vayu Fans', {Amount: '150000'});
 };
 
@@ -75,7 +75,7 @@ const reconcileBank = async ({accountant}) => {
   ];
   const statement = buildCsvFile([
     'Date,Narration,Withdrawal,Deposit,Balance',
-    ...entries.map(entry => `${formatToday()},${entry}`),
+    ...entries.map(entry => `${TODAY_TEXT},${entry}`),
   ]);
   await openAccounts(accountant, 'Bank reconciliation', 'No statement yet');
   await accountant.pressButton('Import statement');
@@ -97,13 +97,13 @@ const depositTds = async ({accountant}) => {
 };
 
 const matchGstr2b = async ({accountant}) => {
-  const dt = formatToday();
+  const dt = TODAY_TEXT;
   const supplier = {ctin: VAYU_GSTIN, trdnm: 'VAYU FANS'};
   const docdata = {
     b2b: [{...supplier, inv: [{inum: 'VF/2291', dt, pos: '24', txval: 105000, igst: 18900}]}],
     cdnr: [{...supplier, nt: [{ntnum: 'VF/CN/77', typ: 'C', dt, txval: 2100, igst: 378}]}],
   };
-  const data = {gstin: GUJARAT_GSTIN, rtnprd: dt.slice(3).replace('-', ''), gendt: dt, docdata};
+  const data = {gstin: GUJARAT_GSTIN, rtnprd: TODAY.format('MMYYYY'), gendt: dt, docdata};
   await openAccounts(accountant, 'Returns, registers');
   await accountant.pressChip('GSTR-2B');
   await accountant.pickFile('Import GSTR-2B', buildJsonFile({data}));

@@ -1,6 +1,7 @@
 import {useFormContext, useWatch} from 'react-hook-form';
 import {shallowEqual, useSelector, useStore} from 'react-redux';
 import Columns from '../../../../components/Columns';
+import Notice from '../../../../components/Notice';
 import ChoiceField from '../../../../components/forms/ChoiceField';
 import CollapsibleSection from '../../../../components/forms/CollapsibleSection';
 import DecimalField from '../../../../components/forms/DecimalField';
@@ -12,7 +13,7 @@ import PartyField from '../../../../components/pickers/PartyField';
 import {selectAccountsByCode} from '../../../../redux/selectors/accounts';
 import {selectPartyOpenAmounts} from '../../../../redux/selectors/openAmounts';
 import {toOptions} from '../../../../utils/collections';
-import {sumDecimals} from '../../../../utils/decimal';
+import {sumDecimals, toFieldText} from '../../../../utils/decimal';
 import {formatMoney} from '../../../../utils/numberFormat';
 import {PAYMENT_DIRECTIONS, PAYMENT_MODE_LABELS, getGrossAmount} from '../../../../utils/payments';
 import BranchAndNoteFields from '../vouchers/BranchAndNoteFields';
@@ -81,6 +82,12 @@ const PaymentFormScreen = ({route}) => {
 
   const clearAllocations = () => editor.form.setValue('allocations', []);
 
+  const handleSettleInFull = () =>
+    editor.form.setValue('amount', toFieldText(outstanding), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+
   return (
     <FormScreen
       title={isReceipt ? 'Receive payment' : 'Make payment'}
@@ -105,6 +112,14 @@ const PaymentFormScreen = ({route}) => {
         <DecimalField name="amount" label="Amount" format="money" isPositive isRequired />
         <PostingDateField />
       </Columns>
+      {!values.amount && outstanding.gt(0) && (
+        <Notice
+          tone="info"
+          icon="check-all"
+          message={`Settle in full: ${formatMoney(outstanding)}`}
+          onPress={handleSettleInFull}
+        />
+      )}
       {advanceTdsSection && (
         <DecimalField
           name="tds"
