@@ -60,6 +60,14 @@ class ReportField:
     permission: Permission | None = None
     """Restricts the field on some rows or on all of them."""
     is_visible: bool = True
+    nullified_lookup: ColumnElement[Any] | None = None
+    """Has NULLIF inside the subquery, because MySQL evaluates the argument of NULLIF twice."""
+
+    def nullify_blank(self) -> ColumnElement[Any]:
+        if self.nullified_lookup is not None:
+            return self.nullified_lookup
+        is_text = self.type in (ColumnType.TEXT, ColumnType.CODE)
+        return func.nullif(self.expression, "") if is_text else self.expression
 
     def describe_column(self) -> Column:
         return Column(self.key, self.label, self.type)

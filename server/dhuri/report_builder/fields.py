@@ -130,18 +130,22 @@ def resolve_field(caller: Caller, model: type[TenantRow], key: str) -> ReportFie
     # A derived table keeps the related entity's scope filter from correlating with the outer query.
     related_rows = (
         select(entity.table.c[relation.key_field].label("key"), field.expression.label("value"))
+        .add_columns(field.nullify_blank().label("nullified_value"))
         .where(entity.build_view_filter(caller))
         .subquery()
     )
-    lookup = select(related_rows.c.value).where(
-        related_rows.c.key == model.__table__.c[relation.source_field]
+    is_related = related_rows.c.key == model.__table__.c[relation.source_field]
+    lookup, nullified_lookup = (
+        select(value).where(is_related).correlate(model.__table__).scalar_subquery()
+        for value in related_rows.c["value", "nullified_value"]
     )
     is_source_visible = relation.source_field not in list_hidden_fields(model, caller)
     return replace(
         field,
         key=key,
         label=build_label(key),
-        expression=lookup.correlate(model.__table__).scalar_subquery(),
+        expression=lookup,
+        nullified_lookup=nullified_lookup,
         is_visible=field.is_visible and is_source_visible and entity.is_viewable_by(caller),
     )
 

@@ -7,7 +7,7 @@ from decimal import Decimal
 from typing import Annotated, Any
 
 from pydantic import Field, TypeAdapter, ValidationError
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement
 
 from dhuri.core.dates import get_year_start
 from dhuri.core.errors import InvalidInputError
@@ -86,11 +86,6 @@ def list_filter_options(field: ReportField) -> Options:
     return PERIOD_OPTIONS if field.type == ColumnType.DATE else field.options
 
 
-def nullify_blank(field: ReportField) -> ColumnElement[Any]:
-    is_text = field.type in (ColumnType.TEXT, ColumnType.CODE)
-    return func.nullif(field.expression, "") if is_text else field.expression
-
-
 def build_condition(
     field: ReportField, field_filter: FieldFilter, date_ranges: DateRanges, path: str
 ) -> ColumnElement[bool]:
@@ -103,9 +98,9 @@ def build_condition(
 
     match field_filter.operator:
         case Operator.IS_EMPTY:
-            return nullify_blank(field).is_(None)
+            return field.nullify_blank().is_(None)
         case Operator.IS_NOT_EMPTY:
-            return nullify_blank(field).is_not(None)
+            return field.nullify_blank().is_not(None)
         case Operator.ONE_OF:
             if isinstance(value, str) or not value or not set(value) <= field.options.keys():
                 raise value_error

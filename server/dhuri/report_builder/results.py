@@ -24,7 +24,6 @@ from dhuri.core.reports import (
 )
 from dhuri.core.tables import ChildRow, Record
 from dhuri.report_builder.field_types import ReportField
-from dhuri.report_builder.filters import nullify_blank
 from dhuri.report_builder.models import DateGrouping
 from dhuri.report_builder.plans import QueryPlan, build_plan
 from dhuri.report_builder.schemas import Operator, ReportDefinition, ReportResultQuery
@@ -139,7 +138,9 @@ def is_monthly(plan: QueryPlan, field: ReportField) -> bool:
 
 
 def build_group_value(plan: QueryPlan, field: ReportField) -> ColumnElement[Any]:
-    value = build_month_start(field.expression) if is_monthly(plan, field) else nullify_blank(field)
+    value = (
+        build_month_start(field.expression) if is_monthly(plan, field) else field.nullify_blank()
+    )
     return value.label(GROUP_KEY)
 
 
