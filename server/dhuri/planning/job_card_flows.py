@@ -1,6 +1,7 @@
-"""The supply that is still to come back from subcontractors."""
+"""Reads what is at subcontractors: the supply still to come back, and when it went out."""
 
 from collections.abc import Collection, Iterator
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import and_, func, select
@@ -8,7 +9,14 @@ from sqlalchemy import and_, func, select
 from dhuri.core.context import ReadContext
 from dhuri.core.money import round_quantity
 from dhuri.core.tables import Record
-from dhuri.job_work.models import JobCard, JobDirection, JobMaterialLine, JobReturnLine
+from dhuri.job_work.models import (
+    ChallanKind,
+    JobCard,
+    JobChallan,
+    JobDirection,
+    JobMaterialLine,
+    JobReturnLine,
+)
 from dhuri.job_work.statuses import OPEN_STATUSES
 from dhuri.planning.schemas import OrderReference, StockFlow
 
@@ -70,3 +78,21 @@ def load_last_returns(
     ).where(return_lines.id == newest_lines.c.id)
     rows = context.fetch_rows(statement)
     return {(row["source_item_id"], row["process"].casefold()): row for row in rows}
+
+
+def load_dispatch_dates(context: ReadContext) -> dict[UUID, date]:
+    """Return the date of the latest dispatch on the open cards of each operation, by its id."""
+    challans = JobChallan.__table__.c
+    statement = (
+        select(cards.operation_id, func.max(challans.date).label("date"))
+        .join_from(JobCard, JobChallan)
+        .where(
+            cards.company_id == context.company.id,
+            cards.status.in_(OPEN_STATUSES),
+            cards.operation_id.is_not(None),
+            challans.kind == ChallanKind.MATERIAL,
+            ~challans.is_reversed,
+        )
+        .group_by(cards.operation_id)
+    )
+    return {row["operation_id"]: row["date"] for row in context.fetch_rows(statement)}

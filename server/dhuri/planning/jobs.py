@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from math import ceil
 from uuid import UUID
 
@@ -14,7 +14,7 @@ from dhuri.holidays.calendar import load_holiday_calendar
 from dhuri.maintenance.models import Machine, MaintenanceTask
 from dhuri.planning.sequencing import Job
 from dhuri.planning.work_calendar import MINUTE, WorkCalendar, build_work_calendar
-from dhuri.production.models import OperationStatus, WorkOrder, WorkOrderOperation, WorkOrderStatus
+from dhuri.production.models import WorkOrder, WorkOrderOperation, WorkOrderStatus
 
 SCHEDULED_STATUSES = (
     WorkOrderStatus.IN_PROGRESS,
@@ -62,16 +62,20 @@ def calculate_remaining_minutes(order: WorkOrder, operation: WorkOrderOperation)
 
 
 def build_job(
-    order: WorkOrder, operation: WorkOrderOperation, calendars: Calendars, now: datetime
+    order: WorkOrder,
+    operation: WorkOrderOperation,
+    calendars: Calendars,
+    now: datetime,
+    sent_on: date | None = None,
 ) -> Job:
+    """`sent_on` is when the last material of a subcontracted operation went out."""
     if not operation.is_subcontracted:
         minutes = calculate_remaining_minutes(order, operation)
         return Job(
             operation.id, minutes, now, calendars[operation.machine_id], operation.machine_id
         )
-    is_sent = operation.status != OperationStatus.PENDING
-    sent_at = (operation.status_changed_at if is_sent else None) or now
-    remaining_time = sent_at + timedelta(days=operation.lead_time_days) - now
+    elapsed_time = get_business_date(now) - sent_on if sent_on else timedelta(0)
+    remaining_time = timedelta(days=operation.lead_time_days) - elapsed_time
     return Job(operation.id, max(ceil(remaining_time / MINUTE), MIN_JOB_MINUTES), now)
 
 

@@ -12,6 +12,7 @@ from dhuri.companies.branches import get_branch_or_default
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import get_business_date, get_current_time, get_day_start
 from dhuri.maintenance.models import Breakdown
+from dhuri.planning.job_card_flows import load_dispatch_dates
 from dhuri.planning.jobs import SCHEDULED_STATUSES, build_job, load_calendars, update_planned_dates
 from dhuri.planning.plan_input import load_stock, load_unissued_materials
 from dhuri.planning.schemas import SchedulePriority, ScheduleResult, ScheduleRun
@@ -74,11 +75,15 @@ def build_jobs(
     down_machine_ids = {row.machine_id for row in context.session.exec(breakdown_statement)}
     prerequisite_ids = find_prerequisite_orders(context, branch_id, orders)
 
+    dispatch_dates = load_dispatch_dates(context)
     jobs = {}
     for order in orders:
         predecessor_ids = [routings[order_id][-1].id for order_id in prerequisite_ids[order.id]]
         for operation in routings[order.id]:
-            job = jobs[operation.id] = build_job(order, operation, calendars, now)
+            # While an earlier operation is unfinished, more material is still to go out.
+            is_first = operation is routings[order.id][0]
+            sent_on = dispatch_dates.get(operation.id) if is_first else None
+            job = jobs[operation.id] = build_job(order, operation, calendars, now, sent_on)
             if job.machine_id in down_machine_ids:
                 job.earliest_start = tomorrow_start
             # A running operation waits for nothing, so the next one inherits its predecessors.

@@ -1,3 +1,6 @@
+import pytest
+
+from tests.job_work.factories import create_outward_card, send_material
 from tests.planning.factories import (
     build_operation,
     build_operation_path,
@@ -24,6 +27,22 @@ def test_earliest_due_date_runs_first_and_late_order_is_counted(owner, lathe):
     assert result == {"order_count": 2, "late_order_count": 1}
     assert get_intervals(owner, sooner) == [("07 09:00", "07 16:00")]
     assert get_intervals(owner, later) == [("07 16:00", "09 10:00")]
+
+
+@pytest.mark.parametrize(("has_earlier_work", "expected_end"), [(False, "09"), (True, "12")])
+def test_days_at_a_job_worker_count_once_everything_has_gone_out(
+    owner, lathe, has_earlier_work, expected_end
+):
+    casting = create_stocked_item(owner, 10)
+    plating = {"process": "Plating", "is_subcontracted": True, "lead_time_days": 5}
+    operations = [build_operation(lathe, 12), plating] if has_earlier_work else [plating]
+    order = run_action(owner, create_routed_order(owner, *operations, component=casting), "release")
+    link = {"work_order_id": order["id"], "operation_id": order["operations"][-1]["id"]}
+    send_material(owner, create_outward_card(owner, **link), casting, 10, date="2030-01-04")
+
+    run_schedule(owner)
+
+    assert get_order(owner, order)["planned_end"] == f"2030-01-{expected_end}"
 
 
 def test_operations_follow_each_other_and_set_planned_dates(owner, lathe):
