@@ -8,6 +8,7 @@ import logging
 import multiprocessing
 import signal
 import sys
+from contextlib import suppress
 from dataclasses import dataclass
 from tempfile import TemporaryDirectory
 from typing import Any
@@ -15,7 +16,8 @@ from uuid import UUID
 
 import uvicorn
 from pydantic_core import to_json
-from sqlalchemy import Engine, select
+from sqlalchemy import Engine, select, text
+from sqlalchemy.exc import OperationalError
 from sqlmodel import SQLModel
 
 from dev.server.app import build_test_router
@@ -28,6 +30,10 @@ from dhuri.core.tenancy import Company
 from dhuri.invariants import find_invariant_violations
 from dhuri.main import create_app
 from tests.support.database import create_temporary_database
+
+OTHER_CONNECTION_IDS = text(
+    "SELECT id FROM information_schema.processlist WHERE db = DATABASE() AND id != CONNECTION_ID()"
+)
 
 
 def serve_api(settings: Settings, port: int) -> None:
@@ -43,14 +49,9 @@ class Backend:
     engine: Engine
     data_directory: str
 
-    def get_database_address(self) -> dict[str, Any]:
-        return {"host": self.engine.url.host, "port": self.engine.url.port or 3306}
-
-    def start_server(self, port: int, database_port: int, jwt_secret: str) -> None:
-        """Start a server process that reaches the database through loopback `database_port`."""
-        database_url = self.engine.url.set(host="127.0.0.1", port=database_port)
+    def start_server(self, port: int, jwt_secret: str) -> None:
         settings = Settings(
-            database_url=database_url.render_as_string(hide_password=False),
+            database_url=self.engine.url.render_as_string(hide_password=False),
             data_directory=self.data_directory,
             jwt_secret=jwt_secret,
             run_scheduled_jobs=False,
@@ -65,6 +66,14 @@ class Backend:
         for process in multiprocessing.active_children():
             process.kill()
             process.join()
+
+    def kill_database_connections(self) -> None:
+        """End every other connection to the temporary database, and its transaction."""
+        with self.engine.connect() as connection:
+            for connection_id in connection.scalars(OTHER_CONNECTION_IDS).all():
+                # The connection may have closed since the query.
+                with suppress(OperationalError):
+                    connection.exec_driver_sql(f"KILL CONNECTION {connection_id}")
 
     def get_latest_revision(self, company_id: str) -> int:
         with open_session(self.engine) as session:

@@ -7,8 +7,18 @@ const {createRandom} = require('./random');
 const {runScenarios} = require('./scenarios');
 const {waitUntil} = require('./waitUntil');
 
-const SERVER_FAULT_WEIGHTS = {none: 120, serverKilled: 1, databaseInterrupted: 1};
-const MAX_DATABASE_OUTAGE_MS = 800;
+const SHORT_RUN_OPERATION_COUNT = 150;
+
+/** A short run needs dense faults to meet each kind. A long one spaces them out, for longer queues. */
+const buildProfile = operationCount => {
+  const spacing = Math.ceil(Math.cbrt(operationCount / SHORT_RUN_OPERATION_COUNT));
+  return {
+    cleanRequestCount: 60 * spacing,
+    cleanWriteCount: 80 * spacing,
+    maxOfflineOperationCount: 20 * spacing,
+    tokenExpiryProbability: 0.04 / spacing,
+  };
+};
 
 /** Runs devices under faults, lets them settle without faults, and then checks the result. */
 class Simulation {
@@ -18,10 +28,15 @@ class Simulation {
   pendingTasks = new Set();
   lastWriteDurationMs = 0;
 
-  constructor({seed, backend, evaluateApp, createFakeAdapters}) {
-    Object.assign(this, {backend, evaluateApp, createFakeAdapters});
+  constructor({seed, operationCount, backend, evaluateApp, createFakeAdapters}) {
+    Object.assign(this, {operationCount, backend, evaluateApp, createFakeAdapters});
     this.random = createRandom(seed);
-    this.drawServerFault = this.random.createSampler(SERVER_FAULT_WEIGHTS);
+    this.profile = buildProfile(operationCount);
+    this.drawServerFault = this.random.createSampler({
+      none: this.profile.cleanWriteCount,
+      serverKilled: 1,
+      databaseConnectionsKilled: 1,
+    });
   }
 
   /** Returns `task`, a promise that must settle before the checks start. */
@@ -39,7 +54,7 @@ class Simulation {
     this.journal.countEvent('Faults', fault);
     await (fault === 'serverKilled'
       ? backend.killAndRestartServer()
-      : backend.interruptDatabase(random.drawInteger(0, MAX_DATABASE_OUTAGE_MS)));
+      : backend.callMethod('kill_database_connections'));
     this.hasServerFault = false;
   }
 
@@ -85,8 +100,8 @@ class Simulation {
     checkCache(this.journal, `${name} in storage`, device.state.entities, expectedEntities);
   }
 
-  async runOperations(operationCount) {
-    const {backend, journal} = this;
+  async runOperations() {
+    const {backend, journal, operationCount} = this;
     const {companyId, deviceUsers} = await createCompany(backend.url);
     this.companyId = companyId;
     const firstRevision = await this.fetchLatestRevision();
@@ -94,7 +109,6 @@ class Simulation {
     await Promise.all(devices.map(device => device.openApp()));
 
     this.hasFaults = true;
-    this.maxOfflineOperationCount = Math.min(15 + Math.ceil(operationCount / 100), 150);
     const isFinished = () => journal.entries.size >= operationCount;
     await Promise.all(devices.map(device => runScenarios(device, isFinished)));
     this.hasFaults = false;

@@ -3,9 +3,7 @@ const {randomBytes} = require('node:crypto');
 const {once} = require('node:events');
 const net = require('node:net');
 const readline = require('node:readline');
-const {setTimeout: delay} = require('node:timers/promises');
 const {PYTHON_OPTIONS, PYTHON_PATH} = require('../python');
-const {startDatabaseProxy} = require('./databaseProxy');
 const {waitUntil} = require('./waitUntil');
 
 const findFreePort = async () => {
@@ -34,7 +32,6 @@ const startBackend = async () => {
     return JSON.parse(value);
   };
 
-  const proxy = await startDatabaseProxy(await callMethod('get_database_address'));
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const jwtSecret = randomBytes(32).toString('hex');
@@ -43,7 +40,7 @@ const startBackend = async () => {
   const startServer = () =>
     waitUntil('the server is healthy', async () => {
       if (!(await callMethod('is_server_running'))) {
-        await callMethod('start_server', {port, database_port: proxy.port, jwt_secret: jwtSecret});
+        await callMethod('start_server', {port, jwt_secret: jwtSecret});
       }
       return (await fetch(`${url}/health`).catch(() => null))?.ok;
     });
@@ -56,11 +53,6 @@ const startBackend = async () => {
     async killAndRestartServer() {
       await callMethod('kill_server');
       await startServer();
-    },
-    async interruptDatabase(durationMs) {
-      proxy.stopForwarding();
-      await delay(durationMs);
-      proxy.resumeForwarding();
     },
     async stopBackend() {
       child.stdin.end();

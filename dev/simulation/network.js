@@ -50,8 +50,8 @@ const expireAuthorization = (authorization, jwtSecret) => {
 
 /** One device's faulty path to the server. */
 const createNetwork = (simulation, random) => {
-  const {backend, journal} = simulation;
-  const drawFault = random.createSampler(buildFaultWeights(70));
+  const {backend, journal, profile} = simulation;
+  const drawFault = random.createSampler(buildFaultWeights(profile.cleanRequestCount));
   // Refreshes are rare, so most of them get a fault.
   const drawRefreshFault = random.createSampler(buildFaultWeights(3));
   const expiredAuthorizations = new Set();
@@ -69,7 +69,7 @@ const createNetwork = (simulation, random) => {
     if (!Authorization) {
       return headers;
     }
-    if (simulation.hasFaults && random.drawBoolean(0.03)) {
+    if (simulation.hasFaults && random.drawBoolean(profile.tokenExpiryProbability)) {
       journal.countEvent('Faults', 'expiredToken');
       expiredAuthorizations.add(Authorization);
     }

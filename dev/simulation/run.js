@@ -29,10 +29,16 @@ const runSimulation = async () => {
   }
   console.log(`Simulating ${operationCount} operations with seed ${values.seed}\n`);
   const [backend, app] = await Promise.all([startBackend(), compileApp()]);
-  const simulation = new Simulation({seed: values.seed, backend, ...app});
+  const simulation = new Simulation({seed: values.seed, operationCount, backend, ...app});
   const {journal} = simulation;
-  setInterval(() => console.log(`${journal.entries.size} operations saved`), PROGRESS_INTERVAL_MS);
-  await simulation.runOperations(operationCount).catch(error => journal.violations.unshift(error));
+  setInterval(
+    () =>
+      console.log(
+        `${journal.entries.size} operations saved, ${journal.violations.length} violations`,
+      ),
+    PROGRESS_INTERVAL_MS,
+  );
+  await simulation.runOperations().catch(error => journal.violations.unshift(error));
   printReport(journal);
   await backend.stopBackend();
   // The devices' retry timers would keep the process alive.

@@ -43,7 +43,11 @@ const applyQueueAction = async (device, id, actionNames) => {
   const operation = device.state.pendingOps.find(({client_op_id}) => client_op_id === id);
   // A corrupt operation has no editor, and the sync queue offers only Discard for it.
   const name = operation?.editor ? device.random.drawElement(actionNames) : 'discard';
-  if (operation && (await QUEUE_ACTIONS[name](device, operation))) {
+  if (
+    operation &&
+    device.state.sync.isCacheReady &&
+    (await QUEUE_ACTIONS[name](device, operation))
+  ) {
     device.journal.countEvent('Queue actions', name);
   }
 };
@@ -96,7 +100,7 @@ const SCENARIOS = {
     weight: 4,
     async run(device) {
       device.setConnected(false);
-      await enterOperations(device, device.simulation.maxOfflineOperationCount);
+      await enterOperations(device, device.simulation.profile.maxOfflineOperationCount);
       await reviseUnsentOperation(device);
       device.setConnected(true);
       await enterOperations(device, 2);

@@ -96,6 +96,7 @@ const FAULTS = {
   rateLimit: response => sendJson(response, buildError(429, 'rate_limited', 'Too many requests.')),
   captivePortal: response => response.writeHead(200).end('<html>Sign in to Wi-Fi</html>'),
   networkAuthentication: response => response.writeHead(511).end(),
+  expiredToken: response => sendJson(response, UNAUTHENTICATED),
   badGateway: response => response.writeHead(502).end(),
   superseded: response => sendJson(response, buildError(409, 'attempt_superseded', 'Send again.')),
   proxyRefusal: response => response.writeHead(403).end('<html>Forbidden</html>'),

@@ -12,6 +12,7 @@ import {
   server,
   signInAs,
   store,
+  syncUntilFaultsEnd,
   waitForQueueLength,
 } from '../../dev/testing/signedInStore';
 import {waitForState} from '../../dev/testing/waitForState';
@@ -34,6 +35,15 @@ test('a 401 refreshes the token and sends the operation once', async () => {
 
   await queueMove('5');
   await waitForQueueLength(0);
+
+  expect(listAppliedQuantities()).toEqual(['5']);
+});
+
+test('a token that expires again right after its refresh does not end the session', async () => {
+  server.opFaults.push('expiredToken', 'expiredToken');
+  await queueMove('5');
+
+  await syncUntilFaultsEnd();
 
   expect(listAppliedQuantities()).toEqual(['5']);
 });

@@ -42,6 +42,12 @@ test.each([-HOUR_MS, -17 * YEAR_MS, 3 * YEAR_MS])('an offline jump of %d ms is i
   expect(clock.getCurrentTimestamp()).toBe('2027-01-08T16:01:00.000Z');
 });
 
+test('a server timestamp just ahead of the device reads as past', () => {
+  synchronizeWithSkew(-1000);
+
+  expect(dates.formatTimeAgo('2027-01-08T16:00:00Z')).toBe('a few seconds ago');
+});
+
 test('time in deep sleep counts', () => {
   synchronizeWithSkew(-YEAR_MS);
 

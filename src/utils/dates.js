@@ -56,8 +56,11 @@ export const formatTime = timestamp => toBusinessClock(timestamp).format('h:mm a
 export const formatTimestamp = timestamp =>
   `${formatRelativeDate(getBusinessDate(timestamp))}, ${formatTime(timestamp)}`;
 
-/** Returns "2 minutes ago". */
-export const formatTimeAgo = timestamp => dayjs(timestamp).from(getCurrentTimeMs());
+/** Returns "2 minutes ago". A timestamp from a clock that runs slightly ahead counts as now. */
+export const formatTimeAgo = timestamp => {
+  const currentTimeMs = getCurrentTimeMs();
+  return dayjs(Math.min(Date.parse(timestamp), currentTimeMs)).from(currentTimeMs);
+};
 
 /** Returns "5 hours" or "a year", whatever the sign of `durationMs`. */
 export const formatApproximateDuration = durationMs => dayjs(0).from(Math.abs(durationMs), true);

@@ -1,4 +1,4 @@
-import {ApiError, ErrorKind} from './ApiError';
+import {ApiError, ErrorKind, buildUnreachableError} from './ApiError';
 import {buildRequest} from './requests';
 import {buildHeaders, sendRequest} from './sendRequest';
 
@@ -41,18 +41,23 @@ export const createApiClient = ({connection, tokens, onTokensRotated, onSessionE
     return pendingRefresh;
   };
 
+  const handleRefreshError = error => {
+    if (error.status !== 401) {
+      throw error;
+    }
+    onSessionExpired();
+    throw new ApiError(ErrorKind.SESSION_EXPIRED, error.message);
+  };
+
   const sendAfterRefresh = async (request, companyId, refusedTokens) => {
+    if (currentTokens === refusedTokens) {
+      await refreshTokens().catch(handleRefreshError);
+    }
     try {
-      if (currentTokens === refusedTokens) {
-        await refreshTokens();
-      }
       return await sendRequest(getConnection(companyId), request);
     } catch (error) {
-      if (error.status !== 401) {
-        throw error;
-      }
-      onSessionExpired();
-      throw new ApiError(ErrorKind.SESSION_EXPIRED, error.message);
+      // The new token can expire while the app is suspended. Only a refused refresh ends a session.
+      throw error.status === 401 ? buildUnreachableError() : error;
     }
   };
 

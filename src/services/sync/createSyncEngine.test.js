@@ -1,7 +1,7 @@
 import {createFakeAdapters} from '../../../dev/testing/createFakeAdapters';
 import {createItem} from '../../redux/operations/items';
 import {generateId} from '../../utils/ids';
-import {ApiError, ErrorKind} from '../api/ApiError';
+import {ApiError, ErrorKind, buildUnreachableError} from '../api/ApiError';
 import {createSyncEngine} from './createSyncEngine';
 
 const SILENT_LISTENER = new Proxy({}, {get: () => () => {}});
@@ -32,4 +32,27 @@ test('a rejection that outlives its engine does not restore a discarded operatio
   await engine.requestSync();
 
   expect([...adapters.storage.values.keys()]).toEqual([]);
+});
+
+test('an operation that an interrupted full pull listed as applied is not sent again', async () => {
+  const adapters = createFakeAdapters();
+  const sendRequest = jest.fn(async () => buildEmptyPage());
+  const apiClient = {sendRequest, getHeaders: () => ({})};
+  const engine = createSyncEngine({adapters, apiClient, listener: SILENT_LISTENER});
+  adapters.network.setConnected(false);
+  await engine.startEngine();
+  await engine.enqueueOperation(createItem({id: generateId(), sku: 'BO-6204', name: 'Bearing'}));
+  const queueKey = (await adapters.storage.getAllKeys()).find(key => key.startsWith('queue'));
+  const appliedIds = [queueKey.split('|').at(-1)];
+  sendRequest
+    .mockResolvedValueOnce({...buildEmptyPage(), has_more: true, applied_op_ids: appliedIds})
+    .mockRejectedValueOnce(buildUnreachableError());
+
+  adapters.network.setConnected(true);
+  await engine.requestSync();
+  await engine.requestSync();
+  engine.stopEngine();
+
+  expect(sendRequest.mock.calls.map(([{path}]) => path)).not.toContain('/ops');
+  expect(await adapters.storage.getItem(queueKey)).toBeNull();
 });
