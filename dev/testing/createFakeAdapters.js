@@ -45,6 +45,7 @@ const createMemoryTokenStore = () => {
 export const createFakeAdapters = () => ({
   device: {getDeviceId: () => 'test-device', getDeviceName: () => 'Test phone'},
   eventSource: createFakeEventSource(),
+  files: {clearCachedFiles: async () => {}},
   network: createFakeNetwork(),
   notifications: {clearNotifications: async () => {}},
   storage: createMemoryStorage(),

@@ -28,12 +28,16 @@ export const useServerQuery = (request, {isStored = true} = {}) => {
   );
 
   const refetch = useCallback(async () => {
-    lastFetchRef.current = {requestJson, startedAt: performance.now()};
+    const startedAt = performance.now();
+    lastFetchRef.current = {requestJson, startedAt};
+    // A slow response must not replace that of a later fetch.
+    const applyResponse = merge =>
+      mergeState(state => (state?.startedAt > startedAt ? state : {...merge(state), startedAt}));
     try {
       const result = await dispatch(fetchQueryResult(JSON.parse(requestJson), isStored));
-      mergeState(() => result);
-    } catch (error) {
-      mergeState(state => ({...state, error}));
+      applyResponse(() => result);
+    } catch (fetchError) {
+      applyResponse(state => ({...state, error: fetchError}));
     }
   }, [dispatch, isStored, mergeState, requestJson]);
 
@@ -58,5 +62,6 @@ export const useServerQuery = (request, {isStored = true} = {}) => {
     return () => clearTimeout(timer);
   }, [refetch, requestJson, isFocused, revision, isOffline]);
 
-  return {...statesByRequest[requestJson], refetch};
+  const {data, fetchedAt, error} = statesByRequest[requestJson] ?? {};
+  return {data, fetchedAt, error, refetch};
 };

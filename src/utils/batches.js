@@ -1,6 +1,6 @@
 import {sortRecords} from './collections';
 import {countDaysBetween, formatDate, getBusinessDate} from './dates';
-import {ZERO, findMinimum, toDecimal} from './decimal';
+import {ZERO, findMinimum, sumDecimals, toDecimal} from './decimal';
 import {formatCount} from './numberFormat';
 
 // A batch is `{id, item_id, location_id, branch_id, batch_number, expiry_date, qty}`: what one
@@ -9,6 +9,7 @@ import {formatCount} from './numberFormat';
 export const EXPIRY_WARNING_DAY_COUNT = 30;
 
 const NO_EXPIRY_SORT_KEY = '9999';
+const COUNT_REF_TYPES = ['stock_count', 'location_count'];
 
 export const normalizeBatchNumber = text => text.trim().toUpperCase();
 
@@ -49,25 +50,33 @@ export const sortByExpiry = batches =>
 
 const addStock = (batchesById, {item_id, location_id, branch_id, ...row}, qty) => {
   const batch_number = row.batch_number ?? '';
-  const id = `${item_id}|${location_id}|${batch_number}`;
+  const holder_id = row.holder_id ?? null;
+  const id = [item_id, location_id, holder_id, batch_number].join('|');
   const batch = batchesById.get(id);
   batchesById.set(id, {
     id,
     item_id,
     location_id,
     branch_id,
+    holder_id,
     batch_number,
     expiry_date: batch?.expiry_date ?? row.expiry_date ?? null,
     qty: (batch?.qty ?? ZERO).plus(qty),
   });
 };
 
-/** Returns the parts that `move` takes: from its batch or, without one, by earliest expiry. */
-const takeStock = (batchesById, move) => {
+/** In a count, "" names the stock without a batch. In any other move, it names no batch. */
+const hasNamedBatch = ({batch_number, ref_type}) =>
+  batch_number === '' ? COUNT_REF_TYPES.includes(ref_type) : Boolean(batch_number);
+
+/**
+ * Deducts the quantity of `move` from `batches` in order, or only from the batch that it names.
+ * Returns the deducted part of each.
+ */
+const deductStock = (batches, move) => {
   let remainingQty = toDecimal(move.qty).abs();
-  return sortByExpiry([...batchesById.values()])
-    .filter(batch => batch.location_id === move.location_id)
-    .filter(batch => !move.batch_number || batch.batch_number === move.batch_number)
+  return batches
+    .filter(batch => !hasNamedBatch(move) || batch.batch_number === move.batch_number)
     .map(batch => {
       const qty = findMinimum(batch.qty, remainingQty);
       batch.qty = batch.qty.minus(qty);
@@ -76,24 +85,38 @@ const takeStock = (batchesById, move) => {
     });
 };
 
-/** Returns one item's batches by earliest expiry: its `layers`, with `pendingMoves` applied. */
-export const calculateBatches = (layers, pendingMoves) => {
+/** Within one operation, an inflow keeps the batches of the outflows before it. */
+const applyOperationMoves = (batchesById, moves) => {
+  const outflowParts = [];
+  for (const move of moves) {
+    const {location_id, branch_id, holder_id} = move;
+    if (Number(move.qty) < 0) {
+      const sourceBatches = [...batchesById.values()].filter(
+        batch => batch.location_id === location_id && batch.holder_id === holder_id,
+      );
+      outflowParts.push(...deductStock(sortByExpiry(sourceBatches), move));
+    } else {
+      const parts = deductStock(outflowParts, move);
+      for (const part of parts) {
+        addStock(batchesById, {...part, location_id, branch_id, holder_id}, part.qty);
+      }
+      const transferredQty = sumDecimals(parts.map(part => part.qty));
+      addStock(batchesById, move, toDecimal(move.qty).minus(transferredQty));
+    }
+  }
+};
+
+/**
+ * Returns one item's batches by earliest expiry: its `layers`, with the moves of each pending
+ * operation in `moveLists` applied. Stock with a `holder_id` is left out of the result.
+ */
+export const calculateBatches = (layers, moveLists) => {
   const batchesById = new Map();
   sortRecords(layers, layer => layer.sequence).forEach(layer =>
     addStock(batchesById, layer, layer.qty_remaining),
   );
-  let takenParts = [];
-  for (const move of pendingMoves) {
-    if (Number(move.qty) < 0) {
-      takenParts = takeStock(batchesById, move);
-    } else if (takenParts.some(part => part.location_id === move.counterpart_location_id)) {
-      const {location_id, branch_id} = move;
-      takenParts.forEach(part =>
-        addStock(batchesById, {...part, location_id, branch_id}, part.qty),
-      );
-    } else {
-      addStock(batchesById, move, move.qty);
-    }
-  }
-  return sortByExpiry([...batchesById.values()].filter(batch => batch.qty.gt(0)));
+  moveLists.forEach(moves => applyOperationMoves(batchesById, moves));
+  return sortByExpiry(
+    [...batchesById.values()].filter(batch => !batch.holder_id && batch.qty.gt(0)),
+  );
 };

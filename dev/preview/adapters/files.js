@@ -64,6 +64,8 @@ export const files = {
     return findBlobUri('downloads', key);
   },
 
+  clearCachedFiles: () => window.caches.delete('dhuri-downloads'),
+
   /** Opens a PDF in a tab, and saves any other file, which could run scripts in one. */
   openLocalFile: async file =>
     openBlob(await readBlob(file), file.mimeType === 'application/pdf' ? undefined : file.name),

@@ -74,18 +74,18 @@ const listLineMoves = (state, document, line) => {
   ];
 };
 
+const reverseMoves = moves =>
+  moves.map(move => ({...move, qty: move.qty.neg(), value: move.value.neg()})).reverse();
+
 const buildStockPostings = (state, document, sign) =>
   document.lines
     .filter(line => selectLineMovesStock(state, document, line))
-    .flatMap(line =>
-      listLineMoves(state, document, line).flatMap(move =>
-        buildLineMoveChanges(state, document, line, {
-          ...move,
-          qty: move.qty.times(sign),
-          value: move.value.times(sign),
-        }),
-      ),
-    );
+    .flatMap(line => {
+      const moves = listLineMoves(state, document, line);
+      return (sign > 0 ? moves : reverseMoves(moves)).flatMap(move =>
+        buildLineMoveChanges(state, document, line, move),
+      );
+    });
 
 const buildMoneyPostings = (document, sign) => {
   const {kind, party_id, branch_id, date} = document;

@@ -192,7 +192,7 @@ const buildArrivalChanges = (state, transfer, line, qty) => {
   const moves = [{locationId: transfer.to_location_id, qty, value}];
   // Stock in transit has a balance only once the dispatch has synced.
   if (balance) {
-    moves.push({
+    moves.unshift({
       locationId: balance.location_id,
       holderId: transfer.id,
       qty: toDecimal(qty).neg(),

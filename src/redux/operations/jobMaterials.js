@@ -13,6 +13,8 @@ import {issueMaterial} from './workOrders';
 
 /** @typedef {import('../../services/api/schema').components['schemas']} Schemas */
 
+const toItemBatch = line => ({itemId: line.item_id, batchNumber: line.batch_number});
+
 export const buildItemFields = (state, itemId) => {
   const {name, hsn, uom, gst_rate} = selectItem(state, itemId);
   return {item_id: itemId, item_name: name, hsn, uom, gst_rate};
@@ -58,9 +60,9 @@ const buildIssueChanges = (state, card, body) => {
     return [];
   }
   const {location} = buildOrderPool(card);
-  const lines = body.lines.map(({item_id, qty}) => {
+  const lines = body.lines.map(({item_id, qty, batch_number}) => {
     const heldQty = selectStockBalance(state, item_id, location.id, order.id)?.qty;
-    return {item_id, qty: clampToZero(toDecimal(qty).minus(heldQty ?? 0))};
+    return {item_id, batch_number, qty: clampToZero(toDecimal(qty).minus(heldQty ?? 0))};
   });
   return issueMaterial(state, order, {...body, lines}).optimistic_changes;
 };
@@ -74,8 +76,9 @@ export const recordJobMaterial = (state, card, body) => {
   const originalDate = challan.party_challan_date ?? challan.date;
 
   const lines = body.lines.map(line => {
-    const value = isOutward(card) ? stock.removeStock(originPool, line.item_id, line.qty) : ZERO;
-    stock.addStock(buildCardPool(card), line.item_id, line.qty, value);
+    const material = toItemBatch(line);
+    const value = isOutward(card) ? stock.removeStock(originPool, material, line.qty) : ZERO;
+    stock.addStock(buildCardPool(card), material, line.qty, value);
     return {
       ...line,
       ...buildItemFields(state, line.item_id),
@@ -105,7 +108,7 @@ export const consumeJobMaterial = (state, card, body) => {
   const consumptions = body.lines.map(line => ({
     ...line,
     ...buildItemFields(state, line.item_id),
-    value: stock.removeStock(stock.storePool, line.item_id, line.qty).toFixed(),
+    value: stock.removeStock(stock.storePool, toItemBatch(line), line.qty).toFixed(),
     date: body.date,
     at: body.at,
   }));

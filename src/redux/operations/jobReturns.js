@@ -16,6 +16,7 @@ import {
   listOutstandingLines,
   settleMaterial,
 } from '../../utils/jobCards';
+import {getCountedQty} from '../../utils/workOrders';
 import {selectItem} from '../selectors/items';
 import {selectJobCard} from '../selectors/jobCards';
 import {buildCardOptions, buildCardSummary, changeCard, changeCardOperation} from './jobCards';
@@ -78,10 +79,14 @@ const moveReturnedStock = (state, card, body, lines, nextCard) => {
   const lots = [];
 
   for (const line of lines) {
-    const sourceId = line.source_item_id;
+    // On a line that changes the item, `batch_number` is that of the new item.
+    const source = {
+      itemId: line.source_item_id,
+      batchNumber: line.item_id === line.source_item_id ? line.batch_number : '',
+    };
     const usedQty = toDecimal(line.consumed_qty).plus(line.loss_qty);
-    const usedValue = stock.removeStock(heldPool, sourceId, usedQty);
-    const unprocessedValue = stock.removeStock(heldPool, sourceId, line.unprocessed_qty);
+    const usedValue = stock.removeStock(heldPool, source, usedQty);
+    const unprocessedValue = stock.removeStock(heldPool, source, line.unprocessed_qty);
     if (isOutward(card)) {
       const {itemId, qty, rejectedQty, addedValue} = orderPool
         ? describeOrderOutput(line, lines)
@@ -92,10 +97,11 @@ const moveReturnedStock = (state, card, body, lines, nextCard) => {
             addedValue: line.cost,
           };
       const value = usedValue.plus(addedValue);
-      stock.addStock(nextCard ? buildCardPool(nextCard) : ownPool, itemId, qty, value);
-      stock.addStock(orderPool ?? buildRejectionPool(card), itemId, rejectedQty);
-      stock.addStock(ownPool, sourceId, line.unprocessed_qty, unprocessedValue);
-      stock.addStock(stock.storePool, line.scrap_item_id, line.scrap_qty);
+      const output = itemId === source.itemId ? source : {itemId, batchNumber: line.batch_number};
+      stock.addStock(nextCard ? buildCardPool(nextCard) : ownPool, output, qty, value);
+      stock.addStock(orderPool ?? buildRejectionPool(card), output, rejectedQty);
+      stock.addStock(ownPool, source, line.unprocessed_qty, unprocessedValue);
+      stock.addStock(stock.storePool, {itemId: line.scrap_item_id}, line.scrap_qty);
       lots.push({line, itemId, qty, value});
     }
   }
@@ -126,7 +132,7 @@ const reportToOperation = (operation, lines, isClosing) => {
     rejected_qty: sumField(lines, 'rejected_qty'),
   });
   const openCount = operation.open_job_card_count - Number(isClosing);
-  const hasWork = sumDecimals([countedOperation.good_qty, countedOperation.rejected_qty]).gt(0);
+  const hasWork = getCountedQty(countedOperation).gt(0);
   return {
     ...countedOperation,
     open_job_card_count: openCount,

@@ -8,6 +8,7 @@ import {buildStockChanges, estimateOutflowValue} from './stockChanges';
 import {buildVirtualLocation} from './workOrderStock';
 
 // A pool is `{location, holderId}`: where stock is, and the record that it is held for.
+// An item batch is `{itemId, batchNumber}`. Without `batchNumber`, the earliest expiry moves first.
 
 export const buildCardPool = card => {
   const {branch_id, party_id, party_name} = card;
@@ -28,21 +29,28 @@ export const buildRejectionPool = card => ({location: buildVirtualLocation(card,
 export const createStockRecorder = (state, card, body, narration) => {
   const changes = [];
 
-  const addStock = (pool, itemId, qty, value = ZERO) => {
+  const addStock = (pool, {itemId, batchNumber}, qty, value = ZERO) => {
     if (!toDecimal(qty).eq(0)) {
       const reference = {ref_type: 'job_card', ref_id: card.id, narration, at: body.at};
       changes.push(
         adjustRecord('locations', pool.location, {}),
-        ...buildStockChanges({...pool, ...reference, itemId, qty, value}),
+        ...buildStockChanges({
+          ...pool,
+          ...reference,
+          itemId,
+          batch_number: batchNumber,
+          qty,
+          value,
+        }),
       );
     }
   };
 
   /** Returns the estimated value of what it removes. */
-  const removeStock = (pool, itemId, qty) => {
-    const balance = selectStockBalance(state, itemId, pool.location.id, pool.holderId);
+  const removeStock = (pool, itemBatch, qty) => {
+    const balance = selectStockBalance(state, itemBatch.itemId, pool.location.id, pool.holderId);
     const value = estimateOutflowValue(balance, qty);
-    addStock(pool, itemId, toDecimal(qty).neg(), value.neg());
+    addStock(pool, itemBatch, toDecimal(qty).neg(), value.neg());
     return value;
   };
 

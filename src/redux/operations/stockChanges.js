@@ -1,4 +1,6 @@
 import {adjustRecord, insertRecord} from '../../services/sync/optimisticChanges';
+import {normalizeBatchNumber} from '../../utils/batches';
+import {getItemCost} from '../../utils/boms';
 import {getBusinessDate} from '../../utils/dates';
 import {ZERO, roundMoney, toDecimal} from '../../utils/decimal';
 import {deriveStockBalanceId, generateId} from '../../utils/ids';
@@ -14,7 +16,7 @@ export const estimateOutflowValue = (balance, qty) => {
 };
 
 export const estimateInflowValue = (item, qty, unitCost) =>
-  roundMoney(toDecimal(unitCost ?? item.latest_cost ?? item.purchase_rate).times(qty));
+  roundMoney(toDecimal(unitCost ?? getItemCost(item)).times(qty));
 
 /**
  * Returns the optimistic changes of one stock move: its row, and its effect on the balance.
@@ -37,6 +39,7 @@ export const buildStockChanges = ({itemId, location, holderId = null, qty, value
       ...key,
       ...amounts,
       ...fields,
+      batch_number: fields.batch_number && normalizeBatchNumber(fields.batch_number),
     }),
     adjustRecord('stock_balances', {id: balanceId, ...key}, amounts),
   ];

@@ -9,8 +9,14 @@ import {
 } from '../../utils/decimal';
 import {getInspectedQty, getUninspectedQty} from '../../utils/workOrders';
 import {selectLocation} from '../selectors/company';
+import {selectItem} from '../selectors/items';
 import {buildOrderMove, buildVirtualLocation, consumeMaterials} from './workOrderStock';
 import {changeOrder, markClosed} from './workOrders';
+
+const addOutputBatch = (state, order, move) =>
+  selectItem(state, move.itemId)?.is_batch_tracked
+    ? {...move, batch_number: order.batch_number || order.number, expiry_date: order.expiry_date}
+    : move;
 
 /**
  * Returns the optimistic changes of a QC inspection of the order's output. Only the server costs a
@@ -56,6 +62,8 @@ export const buildReceiptChanges = (state, order, {acceptedQty, rejectedQty, at}
       ...(isClosing && markClosed(order, 'completed', at)),
     }),
     ...consumption.changes,
-    ...moves.flatMap(move => buildOrderMove(order, {...moveDefaults, ...move})),
+    ...moves.flatMap(move =>
+      buildOrderMove(order, addOutputBatch(state, order, {...moveDefaults, ...move})),
+    ),
   ];
 };

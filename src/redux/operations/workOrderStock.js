@@ -33,8 +33,8 @@ export const buildOrderMove = (order, move) =>
 
 /**
  * Moves each material from the store to work in progress, and consumes it there.
- * `getFlow(material)` returns `{issuedQty, consumedQty}`; a negative `issuedQty` is a return.
- * Returns the order's new `materials`, the stock `changes` and the estimated `consumedValue`.
+ * `getFlow(material)` returns `{issuedQty, consumedQty, batchNumber}`; a negative `issuedQty` is a
+ * return. Returns the order's new `materials`, the stock `changes` and the estimated `consumedValue`.
  */
 export const applyMaterialFlows = (state, order, {getFlow, at, storeId = order.location_id}) => {
   const store = selectLocation(state, storeId);
@@ -44,7 +44,7 @@ export const applyMaterialFlows = (state, order, {getFlow, at, storeId = order.l
 
   const materials = order.materials.map(material => {
     const itemId = material.item_id;
-    const {issuedQty, consumedQty = ZERO} = getFlow(material);
+    const {issuedQty, consumedQty = ZERO, batchNumber} = getFlow(material);
     const heldBalance = selectStockBalance(state, itemId, holdingLocation.id, order.id) ?? {};
     const issuedValue = issuedQty.lt(0)
       ? estimateOutflowValue(heldBalance, issuedQty.neg()).neg()
@@ -52,16 +52,21 @@ export const applyMaterialFlows = (state, order, {getFlow, at, storeId = order.l
     const issue = {qty: issuedQty, value: issuedValue};
     const value = estimateOutflowValue(addDeltas(heldBalance, issue), consumedQty);
     const heldMove = {itemId, at, location: holdingLocation, holderId: order.id};
-    const moves = [
+    const transferMoves = [
       {
         itemId,
         at,
         location: store,
+        batch_number: batchNumber,
         qty: issuedQty.neg(),
         value: issuedValue.neg(),
         counterpart_location_id: holdingLocation.id,
       },
-      {...heldMove, ...issue, counterpart_location_id: storeId},
+      {...heldMove, ...issue, batch_number: batchNumber, counterpart_location_id: storeId},
+    ];
+    const moves = [
+      // `calculateBatches` needs the outflow of a transfer before its inflow.
+      ...(issuedQty.lt(0) ? transferMoves.toReversed() : transferMoves),
       {...heldMove, qty: consumedQty.neg(), value: value.neg(), narration: 'Used in production'},
     ];
     changes.push(...moves.flatMap(move => buildOrderMove(order, move)));

@@ -1,11 +1,10 @@
 import {buildRequest} from '../../services/api/requests';
 import {insertRecord, updateRecord} from '../../services/sync/optimisticChanges';
-import {scaleBomQty} from '../../utils/boms';
 import {addDeltas, toDecimal} from '../../utils/decimal';
 import {calculateOrderMove, hasScheduledWork} from '../../utils/machineSchedule';
 import {formatQuantity} from '../../utils/numberFormat';
 import {joinDetails} from '../../utils/text';
-import {getInspectedQty, getUninspectedQty} from '../../utils/workOrders';
+import {getFormulaQty, getInspectedQty, getUninspectedQty} from '../../utils/workOrders';
 import {selectBom} from '../selectors/boms';
 import {selectLocation} from '../selectors/company';
 import {selectDocument} from '../selectors/documents';
@@ -31,7 +30,7 @@ const NEW_ORDER = {
 
 const getOrderParams = order => ({work_order_id: order.id});
 
-const findLineQty = (lines, material) => lines.find(line => line.item_id === material.item_id)?.qty;
+const findLine = (lines, material) => lines.find(line => line.item_id === material.item_id);
 
 export const buildOrderSummary = (title, order) => ({
   title,
@@ -105,7 +104,10 @@ export const releaseWorkOrder = order => ({
 
 const buildMaterialMoveChanges = (state, order, body, sign) => {
   const {materials, changes} = applyMaterialFlows(state, order, {
-    getFlow: material => ({issuedQty: toDecimal(findLineQty(body.lines, material)).times(sign)}),
+    getFlow: material => {
+      const line = findLine(body.lines, material);
+      return {issuedQty: toDecimal(line?.qty).times(sign), batchNumber: line?.batch_number};
+    },
     storeId: body.location_id,
     at: body.at,
   });
@@ -137,9 +139,9 @@ export const recordOutput = (order, body) => {
   const recordedQty = toDecimal(order.recorded_qty).plus(body.qty);
   const materials = order.materials.map(material => {
     const [qtyBefore, qtyAfter] = [order.recorded_qty, recordedQty].map(outputQty =>
-      scaleBomQty(outputQty, material.bom_qty, order.bom_output_qty, material.scrap_pct),
+      getFormulaQty(order, material, outputQty),
     );
-    const usedQty = findLineQty(body.consumption, material) ?? qtyAfter.minus(qtyBefore);
+    const usedQty = findLine(body.consumption, material)?.qty ?? qtyAfter.minus(qtyBefore);
     return addDeltas(material, {pending_qty: usedQty});
   });
   const status = recordedQty.eq(order.qty) ? 'qc' : 'in_progress';
@@ -169,7 +171,7 @@ export const undoOutput = order => ({
 
 const buildClosureChanges = (state, order, {reason, losses, at}, status) => {
   const isClosing = status !== 'qc';
-  const getQty = material => findLineQty(losses, material);
+  const getQty = material => findLine(losses, material)?.qty;
   const {materials, changes} = consumeMaterials(state, order, {getQty, isClosing, at});
   const statusFields = isClosing ? markClosed(order, status, at) : {status};
   return [changeOrder(order, {...statusFields, closing_reason: reason, materials}), ...changes];

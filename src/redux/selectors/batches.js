@@ -5,7 +5,7 @@ import {sumDecimals, toDecimal} from '../../utils/decimal';
 import {isInBranch, isStore} from '../../utils/stock';
 import {selectBranchFilter, selectLocationsById} from './company';
 import {selectItemsById, selectUnsortedItems} from './items';
-import {selectChangesByEntity} from './queue';
+import {selectActiveChangeLists} from './queue';
 import {selectMovesByItemId, selectStockBalance, selectStockLayers} from './stock';
 
 const NO_RECORDS = [];
@@ -15,25 +15,27 @@ const selectTrackedItemIds = createSelector(
   items => new Set(items.filter(item => item.is_batch_tracked).map(item => item.id)),
 );
 
+const listStockMoves = changes =>
+  changes.filter(change => change.entity === 'stock_moves').map(change => change.fields);
+
 const selectBatchesByItemId = createSelector(
-  [
-    selectStockLayers,
-    state => selectChangesByEntity(state).get('stock_moves'),
-    selectTrackedItemIds,
-  ],
-  (layers, moveChanges = NO_RECORDS, trackedItemIds) => {
+  [selectStockLayers, selectActiveChangeLists, selectTrackedItemIds],
+  (layers, changeLists, trackedItemIds) => {
     const groupTrackedRows = rows =>
       groupRecords(
-        rows.filter(row => !row.holder_id && trackedItemIds.has(row.item_id)),
+        rows.filter(row => trackedItemIds.has(row.item_id)),
         row => row.item_id,
       );
     const layersByItemId = groupTrackedRows(layers);
-    const movesByItemId = groupTrackedRows(moveChanges.map(change => change.fields));
-    const itemIds = new Set([...layersByItemId.keys(), ...movesByItemId.keys()]);
+    const moveListsByItemId = groupRecords(
+      changeLists.flatMap(changes => [...groupTrackedRows(listStockMoves(changes)).values()]),
+      ([move]) => move.item_id,
+    );
+    const itemIds = new Set([...layersByItemId.keys(), ...moveListsByItemId.keys()]);
     return new Map(
       [...itemIds].map(itemId => [
         itemId,
-        calculateBatches(layersByItemId.get(itemId) ?? [], movesByItemId.get(itemId) ?? []),
+        calculateBatches(layersByItemId.get(itemId) ?? [], moveListsByItemId.get(itemId) ?? []),
       ]),
     );
   },

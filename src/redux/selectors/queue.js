@@ -20,7 +20,7 @@ export const selectFailedOps = createSelector(
 export const selectBlockedOpIds = createSelector([selectPendingOps], collectBlockedIds);
 
 // Stable while operations only move from queued to sending, so a replay recomputes no figures.
-const selectActiveChangeLists = createSelector(
+export const selectActiveChangeLists = createSelector(
   [selectPendingOps, selectBlockedOpIds],
   (operations, blockedIds) =>
     operations

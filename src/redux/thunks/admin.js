@@ -1,16 +1,15 @@
 import {buildRequest} from '../../services/api/requests';
 import {requestSync} from './queue';
-import {sendServerRequest} from './server';
+import {bindServerRequests} from './server';
 
 const LOGO_TIMEOUT_MS = 120_000;
 
 /** Resolves to `{code, expires_at}`. It syncs first, because the user may still be in the queue. */
 export const issueAccessCode = userId => async dispatch => {
+  const sendRequest = dispatch(bindServerRequests());
   await dispatch(requestSync());
-  return dispatch(
-    sendServerRequest(
-      buildRequest('POST', '/users/{user_id}/access-code', {params: {user_id: userId}}),
-    ),
+  return sendRequest(
+    buildRequest('POST', '/users/{user_id}/access-code', {params: {user_id: userId}}),
   );
 };
 
@@ -18,10 +17,9 @@ export const issueAccessCode = userId => async dispatch => {
 export const uploadLogo =
   file =>
   async (dispatch, _, {adapters}) => {
+    const sendRequest = dispatch(bindServerRequests());
     const body = new FormData();
     body.append('file', await adapters.files.buildFormPart(file));
-    await dispatch(
-      sendServerRequest(buildRequest('PUT', '/company/logo', {body, timeoutMs: LOGO_TIMEOUT_MS})),
-    );
+    await sendRequest(buildRequest('PUT', '/company/logo', {body, timeoutMs: LOGO_TIMEOUT_MS}));
     await dispatch(requestSync());
   };

@@ -2,7 +2,7 @@ import {buildRequest} from '../../services/api/requests';
 import {groupRecords} from '../../utils/collections';
 import {MAX_LENGTHS} from '../../utils/validation';
 import {requestSync} from './queue';
-import {sendServerRequest} from './server';
+import {bindServerRequests} from './server';
 
 const TARGET_BATCH_SIZE = 1000;
 const IMPORT_TIMEOUT_MS = 60_000;
@@ -11,8 +11,9 @@ const IMPORT_TIMEOUT_MS = 60_000;
 const splitBetweenDates = records => {
   const batches = [];
   for (const dateRecords of groupRecords(records, record => record.date).values()) {
-    if (batches.at(-1)?.length + dateRecords.length <= TARGET_BATCH_SIZE) {
-      batches.at(-1).push(...dateRecords);
+    const batch = batches.at(-1);
+    if (batch && batch.length + dateRecords.length <= TARGET_BATCH_SIZE) {
+      batch.push(...dateRecords);
     } else {
       batches.push(dateRecords);
     }
@@ -27,6 +28,7 @@ const splitBetweenDates = records => {
 export const importBankStatement =
   ({accountCode, fileName, mapping, records, onProgress}) =>
   async dispatch => {
+    const sendRequest = dispatch(bindServerRequests());
     const batches = splitBetweenDates(records);
     let addedCount = 0;
     for (const [index, rows] of batches.entries()) {
@@ -38,7 +40,7 @@ export const importBankStatement =
         rows,
       };
       const request = buildRequest('POST', '/bank-imports', {body, timeoutMs: IMPORT_TIMEOUT_MS});
-      addedCount += (await dispatch(sendServerRequest(request))).added_count;
+      addedCount += (await sendRequest(request)).added_count;
     }
     await dispatch(requestSync());
     return addedCount;

@@ -1,6 +1,6 @@
 import {buildRequest} from '../../services/api/requests';
 import {sortRecords} from '../../utils/collections';
-import {sendServerRequest} from './server';
+import {bindServerRequests} from './server';
 
 const BATCH_SIZE = 2500;
 
@@ -13,13 +13,12 @@ export const importPunches = (records, branchId, onProgress) => async dispatch =
   const punches = sortRecords(records, record => record.deviceUserId).flatMap(record =>
     record.timestamps.map(at => ({device_user_id: record.deviceUserId, at})),
   );
+  const sendRequest = dispatch(bindServerRequests());
   const totals = {};
   for (let offset = 0; offset < punches.length; offset += BATCH_SIZE) {
     onProgress(offset / punches.length);
     const body = {branch_id: branchId, punches: punches.slice(offset, offset + BATCH_SIZE)};
-    const counts = await dispatch(
-      sendServerRequest(buildRequest('POST', '/punches/import', {body})),
-    );
+    const counts = await sendRequest(buildRequest('POST', '/punches/import', {body}));
     for (const [name, count] of Object.entries(counts)) {
       totals[name] = (totals[name] ?? 0) + count;
     }

@@ -1,11 +1,22 @@
 import {getCurrentTimestamp} from '../../utils/clock';
 import {olderRecordsFetched} from '../entitiesSlice';
 
+/**
+ * Returns `sendRequest(request)` for the current user and company. Work that awaits anything before
+ * a request calls this first, because the user can open another company meanwhile.
+ */
+export const bindServerRequests =
+  () =>
+  (_, getState, {apiClient}) => {
+    const {companyId} = getState().session;
+    return request => apiClient.sendRequest(request, companyId);
+  };
+
 /** Calls the server now, for work that cannot be queued. Rejects with an ApiError. */
-export const sendServerRequest =
-  request =>
-  (_, getState, {apiClient}) =>
-    apiClient.sendRequest(request, getState().session.companyId);
+export const sendServerRequest = request => dispatch => {
+  const sendRequest = dispatch(bindServerRequests());
+  return sendRequest(request);
+};
 
 const getQueryKey = request => JSON.stringify([request.path, request.query, request.body]);
 

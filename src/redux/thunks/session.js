@@ -20,9 +20,10 @@ const endSession =
     services.apiClient = null;
     dispatch(signedOut({isSessionExpired}));
     dispatch(closeCompany());
-    const {notifications, storage, tokenStore} = services.adapters;
+    const {files, notifications, storage, tokenStore} = services.adapters;
     return Promise.all([
       clearAllCaches(storage),
+      files.clearCachedFiles(),
       tokenStore.clearTokens(),
       notifications.clearNotifications(),
     ]);

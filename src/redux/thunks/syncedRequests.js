@@ -1,10 +1,11 @@
 import {requestSync} from './queue';
-import {sendServerRequest} from './server';
+import {bindServerRequests} from './server';
 
 /** Sends queued work first, so that the server calculates with it, and pulls the result after. */
 export const sendBetweenSyncs = request => async dispatch => {
+  const sendRequest = dispatch(bindServerRequests());
   await dispatch(requestSync());
-  const result = await dispatch(sendServerRequest(request));
+  const result = await sendRequest(request);
   await dispatch(requestSync());
   return result;
 };

@@ -126,6 +126,14 @@ export const files = {
     return `file://${path}`;
   },
 
+  /** Deletes every downloaded and shared file. Subdirectories belong to libraries, and stay. */
+  async clearCachedFiles() {
+    const entries = await BlobUtil.fs.lstat(BlobUtil.fs.dirs.CacheDir);
+    await Promise.all(
+      entries.filter(({type}) => type === 'file').map(({path}) => removeFile(path)),
+    );
+  },
+
   /** Shows `{uri, name, mimeType}` in the system's viewer. Rejects if no app can open it. */
   async openLocalFile({uri, name, mimeType}) {
     const path = await copyFile(uri, buildSharePath(name));

@@ -22,6 +22,10 @@ jest.mock('react-native-blob-util', () => {
     dirs: {CacheDir: '/cache', DocumentDir: '/documents'},
     exists: async path => mockDisk.has(path),
     stat: async path => ({size: mockDisk.get(path).length}),
+    lstat: async directory =>
+      [...mockDisk.keys()]
+        .filter(path => path.startsWith(directory))
+        .map(path => ({path, type: 'file'})),
     readFile: async path => btoa(mockDisk.get(path)),
     writeFile: async (path, base64) => mockDisk.set(path, atob(base64)),
     async unlink(path) {
@@ -185,4 +189,15 @@ test('a PDF without margins gets no padding', async () => {
   await files.sharePdf({fileName: 'Labels', html: '', hasMargins: false});
 
   expect(generatePDF.mock.lastCall[0].padding).toBe(0);
+});
+
+test('clearing the cache deletes downloads and shared copies, but no kept file', async () => {
+  stubDownload(200, 'drawing');
+  await files.downloadFile('backup.zip', DOWNLOAD);
+  await files.shareLocalFile(DRAWING);
+  await files.keepFile('1.pdf', DRAWING);
+
+  await files.clearCachedFiles();
+
+  expect([...mockDisk.keys()]).toEqual(['/picked/a b.pdf', '/documents/upload-1.pdf']);
 });
