@@ -3,6 +3,8 @@
 import {Dimensions} from 'react-native';
 
 const TEXT_SELECTOR = '[dir=auto]:not([style*=MaterialDesignIcons]), [dir=auto] span';
+// Glyph widths are rounded to pixels, so they do not shrink in exact proportion.
+const FITTED_WIDTH_FRACTION = 0.95;
 
 let currentScale = 1;
 
@@ -24,7 +26,8 @@ const scaleText = () => {
   // react-native-web ignores adjustsFontSizeToFit. This shrinks no further than the unscaled size.
   for (const element of document.querySelectorAll('[data-testid=fitted-text]')) {
     if (element.scrollWidth > element.clientWidth) {
-      const fittingScale = (currentScale * (element.clientWidth - 2)) / element.scrollWidth;
+      const fittingScale =
+        (currentScale * FITTED_WIDTH_FRACTION * element.clientWidth) / element.scrollWidth;
       element.style.setProperty('--font-scale', Math.max(fittingScale, 1));
     }
   }

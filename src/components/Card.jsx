@@ -8,7 +8,7 @@ import Touchable from './Touchable';
 const Card = ({title, accessory, onPress, style, children}) => (
   <Touchable onPress={onPress} style={[styles.card, style]}>
     {title ? (
-      <Stack isRow>
+      <Stack isRow style={styles.heading}>
         <Text variant="strong" role="heading" style={styles.title}>
           {title}
         </Text>
@@ -21,7 +21,8 @@ const Card = ({title, accessory, onPress, style, children}) => (
 
 const styles = StyleSheet.create({
   card: {...surfaces.card, gap: spacing.md, padding: spacing.lg},
-  title: {flex: 1},
+  heading: {flexWrap: 'wrap', rowGap: spacing.xs},
+  title: {flexBasis: '35%', flexGrow: 1},
 });
 
 export default Card;

@@ -5,6 +5,7 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 const SELECTED_CHIP_INSET = 160;
+const MAX_CHIP_WIDTH = 280;
 
 /**
  * One choice among `options`, or several when `value` is an array. The chips wrap, or scroll across
@@ -52,7 +53,7 @@ const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
             onLayout={isScrollable ? event => handleChipLayout(option, event) : undefined}
             style={styles.target}>
             <View style={[styles.chip, isSelected && styles.selected]}>
-              <Text variant="label" color={isSelected ? 'onDark' : 'text'}>
+              <Text variant="label" color={isSelected ? 'onDark' : 'text'} numberOfLines={1}>
                 {option.label}
               </Text>
             </View>
@@ -88,7 +89,7 @@ const styles = StyleSheet.create({
   },
   group: {columnGap: spacing.sm, flexDirection: 'row'},
   wrapping: {columnGap: 6, flexWrap: 'wrap', marginVertical: -spacing.xs},
-  target: {justifyContent: 'center', minHeight: sizes.touchTarget},
+  target: {justifyContent: 'center', maxWidth: MAX_CHIP_WIDTH, minHeight: sizes.touchTarget},
   chip: {
     alignItems: 'center',
     backgroundColor: colors.card,

@@ -34,7 +34,7 @@ const ListRow = ({
       {hasIcon && <IconBox name={icon} tone={iconTone} />}
       <View style={styles.content}>
         <View style={[styles.text, isLargeText && styles.largeText]}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {title}
           </Text>
           {subtitle ? (

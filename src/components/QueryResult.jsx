@@ -7,20 +7,24 @@ import Notice from './Notice';
 import ScrollBody from './ScrollBody';
 import Skeleton from './Skeleton';
 
-/** Renders the states of `useServerQuery` as a screen's body. `children(data)` is the content. */
-const QueryResult = ({query: {data, error, fetchedAt, refetch}, children}) => {
+/**
+ * Renders the states of `useServerQuery` as a screen's body, or with `isInline` as one part of a
+ * ScrollBody. `children(data)` is the content.
+ */
+const QueryResult = ({query: {data, error, fetchedAt, refetch}, isInline, children}) => {
+  const Body = isInline ? View : ScrollBody;
   const isUnreachable = error?.kind === ErrorKind.UNREACHABLE;
 
   if (data && error?.kind !== ErrorKind.REJECTED) {
     return (
       <>
         {error && (
-          <View style={styles.notice}>
+          <View style={!isInline && styles.notice}>
             <Notice
               tone="warning"
               icon="cloud-off-outline"
               message={`Not up to date. Last fetched: ${formatTimestamp(fetchedAt)}.`}
-              onPress={refetch}
+              onRetry={refetch}
             />
           </View>
         )}
@@ -29,7 +33,7 @@ const QueryResult = ({query: {data, error, fetchedAt, refetch}, children}) => {
     );
   }
   return (
-    <ScrollBody>
+    <Body>
       {error ? (
         <EmptyState
           icon={isUnreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
@@ -41,7 +45,7 @@ const QueryResult = ({query: {data, error, fetchedAt, refetch}, children}) => {
       ) : (
         <Skeleton />
       )}
-    </ScrollBody>
+    </Body>
   );
 };
 

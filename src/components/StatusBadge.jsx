@@ -12,7 +12,7 @@ const StatusBadge = ({label, tone = 'neutral', icon}) => {
     <View style={[styles.badge, {backgroundColor}]}>
       {icon && <Icon name={icon} size={15} color={color} />}
       {label ? (
-        <Text variant="badge" numberOfLines={1} style={{color}}>
+        <Text variant="badge" numberOfLines={1} style={[styles.label, {color}]}>
           {label}
         </Text>
       ) : null}
@@ -26,9 +26,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     flexDirection: 'row',
     gap: spacing.xs,
+    maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
   },
+  label: {flexShrink: 1},
 });
 
 export default StatusBadge;

@@ -57,7 +57,12 @@ const SyncBadge = () => {
 };
 
 const styles = StyleSheet.create({
-  target: {justifyContent: 'center', minHeight: sizes.touchTarget},
+  target: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+  },
 });
 
 export default SyncBadge;

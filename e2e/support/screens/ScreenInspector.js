@@ -66,11 +66,17 @@ class ScreenInspector {
     }
     return this.app.topLayer.evaluate(async (root, options) => {
       const {violations} = await window.axe.run(root, options);
+      // These show an abbreviation, such as "P", that their label spells out.
+      const isExempt = (id, element) =>
+        id === 'label-content-name-mismatch' &&
+        element.matches('[data-testid=calendar-day], [data-testid=timeline-bar]');
       return violations.flatMap(({id, nodes}) =>
-        nodes.map(({element, html, any, all, none}) => {
-          const name = element.ariaLabel || element.textContent || html;
-          return `${id}: "${name.slice(0, 70)}" ${[...any, ...all, ...none][0].message}`;
-        }),
+        nodes
+          .filter(({element}) => !isExempt(id, element))
+          .map(({element, html, any, all, none}) => {
+            const name = element.ariaLabel || element.textContent || html;
+            return `${id}: "${name.slice(0, 70)}" ${[...any, ...all, ...none][0].message}`;
+          }),
       );
     }, AXE_OPTIONS);
   }

@@ -1,6 +1,6 @@
 const {fetchSampleParams} = require('./sampleParams');
 
-const buildTabsRoute = (name, params) => ({name: 'Tabs', state: {routes: [{name, params}]}});
+const buildTabsRoute = tabRoute => ({key: 'Tabs', name: 'Tabs', state: {routes: [tabRoute]}});
 
 /**
  * Returns `{title, tab or screen, params, permissions}` for each tab, tab section and screen that
@@ -27,11 +27,11 @@ const listRoutes = async (page, api) => {
   return [...tabRoutes, ...screenRoutes];
 };
 
-/** Mounts `route` anew. A screen lies over More, which sends no request and renders little. */
+/** Mounts `route` anew. A screen lies over More, which sends no request, and whose key keeps it mounted. */
 const openRoute = async (page, {tab, screen, params}) => {
   const routes = tab
-    ? [buildTabsRoute(tab, params)]
-    : [buildTabsRoute('More'), {name: screen, params}];
+    ? [buildTabsRoute({name: tab, params})]
+    : [buildTabsRoute({key: 'More', name: 'More'}), {name: screen, params}];
   await page.evaluate(state => window.dhuriPreview.navigationRef.resetRoot(state), {
     index: routes.length - 1,
     routes,

@@ -18,7 +18,7 @@ const QueryRows = ({query: {data, error, fetchedAt, refetch}, emptyRow, renderRo
           message={
             items ? `Not up to date. Last fetched: ${formatTimestamp(fetchedAt)}.` : error.message
           }
-          onPress={refetch}
+          onRetry={refetch}
         />
       )}
       {!items && !error && <Skeleton />}

@@ -46,7 +46,7 @@ const PortalUploadCard = ({record, request, instructions, onEditReferences}) => 
           tone="danger"
           icon="alert-circle-outline"
           message={error.message}
-          onPress={refetch}
+          onRetry={refetch}
         />
       )}
       {data?.problems.map(({message, link}, index) => (

@@ -42,7 +42,9 @@ const renderCard = figures => (
 
 /** Attendance and shop-floor figures. `period` is `{employee_id, start_date, end_date}`. */
 const PerformanceFiguresCard = ({period}) => (
-  <QueryResult query={usePerformanceFigures(period)}>{renderCard}</QueryResult>
+  <QueryResult isInline query={usePerformanceFigures(period)}>
+    {renderCard}
+  </QueryResult>
 );
 
 export default PerformanceFiguresCard;

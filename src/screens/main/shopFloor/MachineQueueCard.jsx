@@ -53,7 +53,7 @@ const JobLink = ({order, operation, label}) => {
 const MachineQueueCard = ({queue: {id, name, currentJobs, nextJobs}}) => {
   const breakdown = useSelector(state => selectOpenBreakdownsByMachineId(state).get(id));
   const openMachine = useRecordOpener()('machine', id);
-  const {isTablet} = useBreakpoint();
+  const {isTablet, isLargeText} = useBreakpoint();
   const [isExpanded, setIsExpanded] = useState(false);
   const jobBadge = OPERATION_STATUS_BADGES[currentJobs[0]?.operation.status] ?? FREE_BADGE;
 
@@ -61,7 +61,7 @@ const MachineQueueCard = ({queue: {id, name, currentJobs, nextJobs}}) => {
     <Card style={isTablet ? styles.tabletCard : styles.card}>
       <Stack isRow>
         <Stack isFlexible>
-          <Text variant="title" role="heading">
+          <Text variant={isLargeText ? 'strong' : 'title'} role="heading" numberOfLines={2}>
             {name}
           </Text>
         </Stack>

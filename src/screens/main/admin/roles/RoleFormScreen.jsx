@@ -82,7 +82,7 @@ const RoleFormScreen = ({route}) => {
       editor={editor}
       saveLabel="Save role">
       <TextField name="name" label="Role name" isRequired validate={validateName} />
-      <QueryResult query={sectionsQuery}>
+      <QueryResult isInline query={sectionsQuery}>
         {sections =>
           sections.map(([label, permissions]) => (
             <PermissionSection key={label} label={label} permissions={permissions} />

@@ -113,7 +113,7 @@ const TargetListScreen = ({navigation}) => {
               tone="warning"
               icon="cloud-off-outline"
               message={describeQueryError(query)}
-              onPress={query.refetch}
+              onRetry={query.refetch}
             />
           )
         }

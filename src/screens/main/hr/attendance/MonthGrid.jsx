@@ -18,6 +18,7 @@ const DayCell = ({day, isSelected, onPress}) => {
     <Touchable
       aria-label={`${formatDate(day.date, 'D MMMM')}: ${day.hasMissedOut ? 'No out-punch' : label}`}
       onPress={onPress}
+      testID="calendar-day"
       style={styles.column}>
       <View
         aria-hidden

@@ -23,7 +23,9 @@ const LeaveBalanceTiles = ({balances, isLoading}) => {
         .filter(balance => Number.isFinite(balance.allowedDays))
         .map(({leaveType, allowedDays, remainingDays}) => (
           <View key={leaveType.id} accessible style={styles.tile}>
-            <Text variant="caption">{leaveType.name}</Text>
+            <Text variant="caption" numberOfLines={1}>
+              {leaveType.name}
+            </Text>
             <Text variant="title">
               {formatNumber(remainingDays)}
               <Text variant="caption"> of {formatNumber(allowedDays)}</Text>
@@ -42,11 +44,13 @@ const LeaveBalanceTiles = ({balances, isLoading}) => {
 const styles = StyleSheet.create({
   tile: {
     ...surfaces.card,
-    flexBasis: '28%',
     flexGrow: 1,
     gap: spacing.xs,
     justifyContent: 'space-between',
-    padding: spacing.md,
+    maxWidth: '100%',
+    minWidth: '28%',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.md,
   },
 });
 

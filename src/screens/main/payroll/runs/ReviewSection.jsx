@@ -28,7 +28,7 @@ const ReviewSection = ({run, query}) => {
 
   return (
     <Section title="Check before finalising">
-      <QueryResult query={query}>
+      <QueryResult isInline query={query}>
         {({exceptions}) =>
           exceptions.length > 0 ? (
             <RowGroup>{[...groupRecords(exceptions, ({kind}) => kind)].map(renderGroup)}</RowGroup>

@@ -15,7 +15,7 @@ const JobLoader = ({route: {params}, children}) => {
     <Screen title="Schedule">
       <EmptyState
         icon="calendar-check-outline"
-        title="No longer on the schedule"
+        title="No longer here"
         message="This job has finished, or its work order has changed."
       />
     </Screen>

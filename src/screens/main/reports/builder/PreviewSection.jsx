@@ -19,7 +19,7 @@ const PreviewRows = ({definition}) => {
   } = useServerQuery(buildResultRequest(definition, {limit: PREVIEW_ROW_COUNT}), {isStored: false});
 
   if (error) {
-    return <Notice tone="warning" icon="alert-outline" message={error.message} onPress={refetch} />;
+    return <Notice tone="warning" icon="alert-outline" message={error.message} onRetry={refetch} />;
   }
   if (!table) {
     return <Skeleton />;

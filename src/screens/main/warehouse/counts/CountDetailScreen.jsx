@@ -13,6 +13,7 @@ import {selectCountLines, selectLocationCount} from '../../../../redux/selectors
 import {selectItemsById} from '../../../../redux/selectors/items';
 import {buildRequest} from '../../../../services/api/requests';
 import {formatTimestamp} from '../../../../utils/dates';
+import {toDecimal} from '../../../../utils/decimal';
 import {formatMoney} from '../../../../utils/numberFormat';
 import CountFigures from './CountFigures';
 import CountLineRow from './CountLineRow';
@@ -41,12 +42,13 @@ const CountDetailScreen = ({navigation, route}) => {
 
   const renderRow = line => {
     const item = itemsById.get(line.item_id);
-    const hasValue = canViewCost && Number(line.difference_value) !== 0;
+    const value = canViewCost && toDecimal(line.difference_value).abs();
+    const hasValue = value && value.gt(0);
     return (
       <CountLineRow
         item={item}
         count={line}
-        details={[!line.batch_number && item.sku, hasValue && formatMoney(line.difference_value)]}
+        details={[!line.batch_number && item.sku, hasValue && formatMoney(value)]}
         onPress={() => navigation.push('ItemDetail', {itemId: item.id})}
       />
     );
