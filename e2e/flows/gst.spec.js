@@ -67,6 +67,14 @@ test('GSTR-1 is shared as portal JSON and as a workbook', async ({app, owner}) =
   expect(row.slice(4, 10)).toEqual([94400, '27-Maharashtra', 'R', 0.18, 80000, 14400]);
 });
 
+test('the checks before filing open on last month', async ({app, owner}) => {
+  await app.signIn(owner.email);
+
+  await app.openScreen('Report', {name: 'gst-problems'});
+
+  await expect(app.topLayer.getByRole('radio', {name: 'Last month'})).toBeChecked();
+});
+
 test('the set-off of a quarter is recorded as a journal', async ({app, owner}) => {
   await openReturns(app, owner);
   await app.pressMenuAction('Show by quarter');

@@ -27,7 +27,7 @@ export const listPeriodPresets = ({today, financialYearStart, isAsOf}) => {
     {label: 'This year', period: {from: getMonthStart(elapsedMonthCount)}},
     {label: 'Quarter', period: {from: getMonthStart(elapsedMonthCount % MONTHS_PER_QUARTER)}},
     {label: 'Month', period: {from: getMonthStart(0)}},
-    {label: 'Last month', period: {from: getMonthStart(1), to: lastMonthEnd}},
+    {label: 'Last month', isLastMonth: true, period: {from: getMonthStart(1), to: lastMonthEnd}},
     {
       label: 'Last year',
       period: {from: getMonthStart(elapsedMonthCount + MONTHS_PER_YEAR), to: lastYearEnd},

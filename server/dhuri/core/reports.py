@@ -61,6 +61,8 @@ class Filter:
     options: Options | Callable[[ReadContext], Options] = field(default_factory=dict)
     is_required: bool = False
     """A required choice defaults to its first option."""
+    opens_on_last_month: bool = False
+    """Of a period: the app starts with the month whose return is due, not the financial year."""
 
 
 PERIOD_FILTER = Filter("period", "from", "Period")

@@ -1,6 +1,7 @@
 """The GST registers, the GSTR-2B comparison and the pre-filing list, as reports."""
 
 from collections.abc import Callable
+from dataclasses import replace
 from functools import partial
 
 from sqlalchemy import ColumnElement, Subquery, func, select, true
@@ -147,7 +148,9 @@ def build_gstr2b_comparison(context: ReadContext, params: ReportParams) -> Repor
     return ReportResult(rows)
 
 
-FILTERS = (PERIOD_FILTER, Filter("choice", "gstin", "GSTIN", list_registrations, is_required=True))
+GSTIN_FILTER = Filter("choice", "gstin", "GSTIN", list_registrations, is_required=True)
+FILTERS = (PERIOD_FILTER, GSTIN_FILTER)
+RETURN_FILTERS = (replace(PERIOD_FILTER, opens_on_last_month=True), GSTIN_FILTER)
 SIDE_LABELS = {"sales": "Sales", "purchases": "Purchases"}
 
 define_report = partial(Report, section="GST", permissions=RETURN_PERMISSIONS)
@@ -203,7 +206,7 @@ REPORTS = [
         title="GSTR-2B match",
         description="Each bill beside what its supplier reported",
         icon="compare-horizontal",
-        filters=[*FILTERS, Filter("choice", "status", "Result", STATUS_LABELS)],
+        filters=[*RETURN_FILTERS, Filter("choice", "status", "Result", STATUS_LABELS)],
         columns=[
             *SUPPLIER_BILL_COLUMNS,
             Column("status", "Result"),
@@ -218,7 +221,7 @@ REPORTS = [
         title="Checks before filing",
         description="What to correct before the returns go in",
         icon="clipboard-alert-outline",
-        filters=FILTERS,
+        filters=RETURN_FILTERS,
         columns=[
             Column("message", "Problem"),
             Column("severity", "Action"),

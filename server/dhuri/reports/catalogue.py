@@ -61,6 +61,7 @@ def describe_filter(context: ReadContext, report_filter: Filter) -> ReportFilter
         label=report_filter.label,
         options=describe_options(list_options(context, report_filter)),
         is_required=report_filter.is_required,
+        opens_on_last_month=report_filter.opens_on_last_month,
     )
 
 

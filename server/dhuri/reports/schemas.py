@@ -37,6 +37,7 @@ class ReportFilter(BaseModel):
     label: str
     options: list[ReportOption]
     is_required: bool
+    opens_on_last_month: bool
 
 
 class ReportSummary(BaseModel):

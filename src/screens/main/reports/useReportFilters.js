@@ -23,6 +23,14 @@ const selectValueLabel = (state, {type, options}, value) => {
     : RECORD_SELECTORS[type](state, value)?.name;
 };
 
+const resolvePeriod = (dateFilter, {from, to}, presets) => {
+  if (dateFilter?.opens_on_last_month && !from && !to) {
+    return {...presets.find(preset => preset.isLastMonth).period};
+  }
+  const startDatesByType = {period: from ?? presets[0].period.from, optional_period: from};
+  return {from: startDatesByType[dateFilter?.type], to: dateFilter && to};
+};
+
 /**
  * Completes the route's `givenValues` with defaults, and drops those that `report` has no filter
  * for. A null value means "all". `values` is the report's query.
@@ -30,15 +38,11 @@ const selectValueLabel = (state, {type, options}, value) => {
 export const useReportFilters = (report, givenValues = {}) => {
   const navigation = useNavigation();
   const homeBranch = useSelector(selectBranchFilter);
-  const [defaultPreset] = usePeriodPresets({today: givenValues.to});
+  const presets = usePeriodPresets({today: givenValues.to});
   const dateFilter = report.filters.find(isDateFilter);
   const fieldFilters = report.filters.filter(filter => !isDateFilter(filter));
 
-  const startDatesByType = {
-    period: givenValues.from ?? defaultPreset.period.from,
-    optional_period: givenValues.from,
-  };
-  const values = {from: startDatesByType[dateFilter?.type], to: dateFilter && givenValues.to};
+  const values = resolvePeriod(dateFilter, givenValues, presets);
   const chosenValues = {branch_id: homeBranch?.id, ...givenValues};
   for (const {key, options, is_required} of fieldFilters) {
     values[key] = chosenValues[key] || (is_required && options[0]?.value) || null;
