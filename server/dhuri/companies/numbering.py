@@ -60,7 +60,8 @@ def ensure_series(
     context: WriteContext, kind: SeriesKind, gstin: str, start_year: int
 ) -> NumberSeries:
     statement = context.select_company_rows(NumberSeries).where(NumberSeries.kind == kind.key)
-    all_series = context.session.exec(statement).all()
+    # Loaded series keep their unflushed changes, and a flush would write the numbered row twice.
+    all_series = context.session.exec(statement.execution_options(autoflush=False)).all()
     series = resolve_series(all_series, kind, gstin, start_year)
     return series if series in context.session else context.add_row(series)
 

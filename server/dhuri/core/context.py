@@ -115,12 +115,21 @@ class WriteContext(ReadContext):
         self.session.flush()
 
     def replace_children(
-        self, model: type[ChildT], parent_id: UUID, children: Sequence[ChildT]
+        self,
+        model: type[ChildT],
+        parent_id: UUID,
+        children: Sequence[ChildT],
+        loaded_children: Sequence[ChildT] | None = None,
     ) -> list[ChildT]:
-        """Make `children` the parent's lines, in order. A stored line with the same id is kept."""
+        """Make `children` the parent's lines, in order. A stored line with the same id is kept.
+
+        A caller that has already read the stored lines passes them as `loaded_children`.
+        """
         if len({child.id for child in children}) < len(children):
             raise InvalidInputError("The same line appears twice.")
-        stored_children = {child.id: child for child in self.list_children(model, parent_id)}
+        if loaded_children is None:
+            loaded_children = self.list_children(model, parent_id)
+        stored_children = {child.id: child for child in loaded_children}
         current_children = []
         for position, child in enumerate(children):
             child.sqlmodel_update({model.parent_field: parent_id, "position": position})

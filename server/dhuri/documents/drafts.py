@@ -128,7 +128,7 @@ def save_draft(
     if document.kind in NON_POSTING_KINDS:
         assign_series_number(context, document)
     context.add_row(document)
-    lines = context.replace_children(DocumentLine, document.id, lines)
+    lines = context.replace_children(DocumentLine, document.id, lines, stored_lines)
     if body.submit:
         submit_draft(context, LoadedDocument(document, lines, sources), party, body.at)
     if document.status in UNISSUED_STATUSES and not document.is_opening:

@@ -4,6 +4,7 @@ from dataclasses import dataclass, replace
 from uuid import UUID, uuid4
 
 from fastapi.testclient import TestClient
+from pydantic_core import from_json
 
 from dhuri.auth.models import Identity
 from dhuri.auth.sessions import start_session
@@ -78,7 +79,7 @@ class CompanyClient:
 
 def read_success(response):
     assert response.is_success, response.text
-    return response.json()
+    return from_json(response.content)
 
 
 def create_signed_in_identity(http):
