@@ -41,9 +41,9 @@ class Simulation {
 
   /** Returns `task`, a promise that must settle before the checks start. */
   trackTask(task) {
-    const forgetTask = () => this.pendingTasks.delete(task);
+    const untrackTask = () => this.pendingTasks.delete(task);
     this.pendingTasks.add(task);
-    task.then(forgetTask, forgetTask);
+    task.then(untrackTask, untrackTask);
     return task;
   }
 

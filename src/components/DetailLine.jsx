@@ -10,12 +10,12 @@ const DetailLine = ({label, value, valueColor, isTotal}) => {
   if (!value) {
     return null;
   }
-  const isProse = value.length > MAX_UNBROKEN_LENGTH;
+  const isLongValue = value.length > MAX_UNBROKEN_LENGTH;
   return (
     <View style={styles.line}>
       <Text
         variant={isTotal ? 'strong' : 'caption'}
-        style={isProse ? styles.proseLabel : styles.label}>
+        style={isLongValue ? styles.longValueLabel : styles.label}>
         {label}
       </Text>
       <Text
@@ -23,7 +23,7 @@ const DetailLine = ({label, value, valueColor, isTotal}) => {
         color={valueColor}
         align="right"
         selectable
-        style={isProse ? styles.proseValue : styles.value}>
+        style={isLongValue ? styles.longValue : styles.value}>
         {value}
       </Text>
     </View>
@@ -34,8 +34,8 @@ const styles = StyleSheet.create({
   line: {alignItems: 'baseline', columnGap: spacing.lg, flexDirection: 'row', flexWrap: 'wrap'},
   label: {flexBasis: '38%', flexGrow: 1},
   value: {marginLeft: 'auto', maxWidth: '100%'},
-  proseLabel: {maxWidth: '42%'},
-  proseValue: {flexBasis: '50%', flexGrow: 1},
+  longValueLabel: {maxWidth: '42%'},
+  longValue: {flexBasis: '50%', flexGrow: 1},
 });
 
 export default DetailLine;

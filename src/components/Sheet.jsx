@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useRef} from 'react';
 import {KeyboardAvoidingView, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {DISCARD_QUESTION} from '../hooks/useUnsavedChangesGuard';
+import {DISCARD_DIALOG} from '../hooks/useUnsavedChangesGuard';
 import {colors, radii, spacing} from '../theme';
 import ConfirmProvider from './ConfirmProvider';
 import IconButton from './IconButton';
@@ -25,7 +25,7 @@ const Sheet = ({title, onClose, footer, isFullHeight, hasUnsavedChanges, childre
   const dialogRef = useRef(null);
 
   const handleClose = async () => {
-    if (!hasUnsavedChanges || (await dialogRef.current.confirm(DISCARD_QUESTION))) {
+    if (!hasUnsavedChanges || (await dialogRef.current.confirm(DISCARD_DIALOG))) {
       onClose();
     }
   };

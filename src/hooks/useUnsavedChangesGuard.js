@@ -2,7 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useConfirm} from './useConfirm';
 
-export const DISCARD_QUESTION = {
+export const DISCARD_DIALOG = {
   title: 'Discard your changes?',
   message: 'What you entered here has not been saved.',
   confirmLabel: 'Discard',
@@ -17,7 +17,7 @@ export const useUnsavedChangesGuard = hasUnsavedChanges => {
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({data}) => {
-    if (isSavedRef.current || (await confirm(DISCARD_QUESTION))) {
+    if (isSavedRef.current || (await confirm(DISCARD_DIALOG))) {
       navigation.dispatch(data.action);
     }
   });

@@ -98,6 +98,14 @@ test('signing out removes the cache of every company', async () => {
   expect(listStoredKeys('cache')).toEqual([]);
 });
 
+test('signing out removes downloaded files', async () => {
+  const clearCachedFiles = jest.spyOn(adapters.files, 'clearCachedFiles');
+
+  await store.dispatch(signOut());
+
+  expect(clearCachedFiles).toHaveBeenCalledTimes(1);
+});
+
 test('a session that the server ends removes the cache', async () => {
   server.tokenGeneration += 1;
   server.isRefreshAllowed = false;

@@ -1,5 +1,5 @@
 import {sortRecords} from './collections';
-import {countDaysBetween, formatDate, getBusinessDate} from './dates';
+import {MAX_DATE, countDaysBetween, formatDate, getBusinessDate} from './dates';
 import {ZERO, findMinimum, sumDecimals, toDecimal} from './decimal';
 import {formatCount} from './numberFormat';
 
@@ -8,7 +8,6 @@ import {formatCount} from './numberFormat';
 
 export const EXPIRY_WARNING_DAY_COUNT = 30;
 
-const NO_EXPIRY_SORT_KEY = '9999';
 const COUNT_REF_TYPES = ['stock_count', 'location_count'];
 
 export const normalizeBatchNumber = text => text.trim().toUpperCase();
@@ -45,8 +44,7 @@ export const getExpiryBadge = batch => {
   return {label: dayCount ? `${formatCount(dayCount, 'day')} left` : 'Last day', tone: 'warning'};
 };
 
-export const sortByExpiry = batches =>
-  sortRecords(batches, batch => batch.expiry_date ?? NO_EXPIRY_SORT_KEY);
+export const sortByExpiry = batches => sortRecords(batches, batch => batch.expiry_date ?? MAX_DATE);
 
 const addStock = (batchesById, {item_id, location_id, branch_id, ...row}, qty) => {
   const batch_number = row.batch_number ?? '';

@@ -1,6 +1,5 @@
 import {findMinimum, roundMoney, roundQuantity, sumDecimals, toDecimal} from './decimal';
-
-const MINUTES_PER_HOUR = 60;
+import {MINUTES_PER_HOUR} from './timeUnits';
 
 const scaleExactly = (outputQty, lineQty, bomOutputQty, scrapPercent) =>
   toDecimal(outputQty)

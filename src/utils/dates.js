@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import utc from 'dayjs/plugin/utc';
 import {getCurrentTimeMs} from './clock';
+import {MS_PER_MINUTE} from './timeUnits';
 
 dayjs.extend(relativeTime);
 dayjs.extend(utc);
@@ -12,12 +13,17 @@ dayjs.extend(utc);
 const BUSINESS_OFFSET_MINUTES = 330;
 const DATE_FORMAT = 'YYYY-MM-DD';
 
+/** The sort key of an absent deadline, which follows every real date. */
+export const MAX_DATE = '9999-12-31';
+
 const toBusinessClock = (timestamp = getCurrentTimeMs()) =>
   dayjs.utc(timestamp).add(BUSINESS_OFFSET_MINUTES, 'minute');
 
 /** Returns the business date of `timestamp`, or today's. Selectors call it for every record. */
 export const getBusinessDate = (timestamp = getCurrentTimeMs()) =>
-  new Date(new Date(timestamp).getTime() + BUSINESS_OFFSET_MINUTES * 60_000).toJSON()?.slice(0, 10);
+  new Date(new Date(timestamp).getTime() + BUSINESS_OFFSET_MINUTES * MS_PER_MINUTE)
+    .toJSON()
+    ?.slice(0, 10);
 
 export const addDays = (date, dayCount) => dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
 
@@ -71,6 +77,8 @@ export const getClockTime = timestamp => toBusinessClock(timestamp).format('HH:m
 /** Returns the timestamp of a business `date` and a `clockTime` such as "09:30". */
 export const buildTimestamp = (date, clockTime) =>
   dayjs.utc(`${date} ${clockTime}`).subtract(BUSINESS_OFFSET_MINUTES, 'minute').toISOString();
+
+export const getDayStartMs = date => Date.parse(buildTimestamp(date, '00:00'));
 
 /** "14:30" becomes "2:30 pm". */
 export const formatClockTime = clockTime => dayjs.utc(`2000-01-01 ${clockTime}`).format('h:mm a');

@@ -44,10 +44,10 @@ export const hasInheritedTaxTerms = document =>
 export const isInLockedPeriod = ({kind, date}, {lock_date}) =>
   POSTING_KINDS.has(kind) && Boolean(lock_date) && date <= lock_date;
 
+export const getTotalAfterTds = ({total, tds}) => toDecimal(total).minus(tds ?? 0);
+
 export const getOutstandingAmount = document =>
-  toDecimal(document.total)
-    .minus(document.tds ?? 0)
-    .minus(document.settled_amount ?? 0);
+  getTotalAfterTds(document).minus(document.settled_amount ?? 0);
 
 /** Returns the quantity, in the item's own unit, that no later document has taken. */
 export const getUnconvertedQty = line => toDecimal(line.base_qty).minus(line.converted_qty);

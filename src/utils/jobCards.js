@@ -56,7 +56,7 @@ const STATUS_BADGES = {
   cancelled: {label: 'Cancelled', tone: 'neutral'},
 };
 
-export const getTerms = card => DIRECTION_TERMS[card.direction];
+export const getDirectionTerms = card => DIRECTION_TERMS[card.direction];
 
 export const isOutward = card => card.direction === 'outward';
 
@@ -77,7 +77,10 @@ export const searchJobCards = createSearch(card => [
 ]);
 
 export const getCardStatusBadge = card =>
-  STATUS_BADGES[card.status] ?? {label: getTerms(card).statusLabels[card.status], tone: 'info'};
+  STATUS_BADGES[card.status] ?? {
+    label: getDirectionTerms(card).statusLabels[card.status],
+    tone: 'info',
+  };
 
 /** Returns the badge of an open card that is overdue or nearly due, and otherwise undefined. */
 export const findDueBadge = (card, today = getBusinessDate()) => {

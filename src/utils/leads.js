@@ -1,5 +1,5 @@
 import {groupRecords, sortDescending, sortRecords} from './collections';
-import {addDays, buildTimestamp, formatTimestamp, getBusinessDate} from './dates';
+import {addDays, formatTimestamp, getBusinessDate, getDayStartMs} from './dates';
 import {sumMoney} from './decimal';
 import {createSearch} from './search';
 
@@ -57,8 +57,6 @@ export const searchLeads = createSearch(lead => [
   lead.contact_name,
   ...[lead, ...lead.contacts].flatMap(({name, phone, email}) => [name, phone, email]),
 ]);
-
-const getDayStartMs = date => Date.parse(buildTimestamp(date, '00:00'));
 
 /** Returns `getGroup(lead)`, which gives the key in FOLLOW_UP_GROUPS of the lead's follow-up. */
 export const createFollowUpClassifier = today => {

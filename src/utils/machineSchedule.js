@@ -1,8 +1,8 @@
 import {buildTimestamp, countDaysBetween, formatTimestamp, getBusinessDate} from './dates';
 import {toDecimal} from './decimal';
 import {formatCount} from './numberFormat';
+import {MINUTES_PER_DAY} from './timeUnits';
 import {
-  MINUTES_PER_DAY,
   findWorkInterval,
   isOverlapping,
   measureOverlap,
@@ -13,7 +13,7 @@ import {
   OPERATION_STATUS_BADGES,
   getCountedQty,
   getOrderDeadline,
-  getStatusBadge,
+  getOrderStatusBadge,
   isOrderLate,
 } from './workOrders';
 
@@ -170,5 +170,5 @@ export const getJobBadge = ({order, operation, isOverloaded}) => {
   if (operation.status !== 'pending') {
     return OPERATION_STATUS_BADGES[operation.status];
   }
-  return getStatusBadge({status: order.status === 'planned' ? 'planned' : 'released'});
+  return getOrderStatusBadge({status: order.status === 'planned' ? 'planned' : 'released'});
 };

@@ -8,9 +8,7 @@ import {
   getClockTime,
 } from './dates';
 import {formatCount} from './numberFormat';
-
-const MS_PER_MINUTE = 60_000;
-const MINUTES_PER_DAY = 24 * 60;
+import {MINUTES_PER_DAY, MS_PER_MINUTE} from './timeUnits';
 
 export const DUE_SOON_DAY_COUNT = 7;
 export const DOWNTIME_DAY_COUNT = 30;

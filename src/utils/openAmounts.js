@@ -1,7 +1,7 @@
 import {formatVoucherNumber} from './accounts';
-import {parseDecimal, toDecimal} from './decimal';
+import {findMinimum, parseDecimal, toDecimal} from './decimal';
 import {DOCUMENT_KINDS, SETTLED_KINDS} from './documentKinds';
-import {getOutstandingAmount, hasAmounts, isIssued} from './documents';
+import {getOutstandingAmount, getTotalAfterTds, hasAmounts, isIssued} from './documents';
 import {sumAllocations} from './payments';
 
 // An open amount is one view of what can be settled: an invoice, bill or note, or the open item of
@@ -39,7 +39,7 @@ export const convertDocument = document => {
     ref_id: document.id,
     account: side === 'sales' ? 'receivable' : 'payable',
     sign: DEBIT_KINDS.includes(document.kind) ? 1 : -1,
-    total: toDecimal(document.total).minus(document.tds ?? 0),
+    total: getTotalAfterTds(document),
     outstanding: getOutstandingAmount(document),
   };
 };
@@ -66,7 +66,7 @@ const distributeAmount = (amount, targets) => {
     if (remainder.gt(0)) {
       allocations.push({
         target,
-        amount: remainder.lt(target.outstanding) ? remainder : target.outstanding,
+        amount: findMinimum(remainder, target.outstanding),
       });
       remainder = remainder.minus(target.outstanding);
     }

@@ -1,4 +1,4 @@
-import {ZERO} from './decimal';
+import {ZERO, clampToZero} from './decimal';
 import {getUndeliveredQty, isIssued} from './documents';
 import {MAX_LINE_COUNT} from './validation';
 
@@ -32,7 +32,7 @@ export const buildReorderSuggestion = ({item, stockQty, demandQty = ZERO, supply
     stockQty,
     demandQty,
     supplyQty,
-    qty: shortfall.gt(0) ? shortfall : ZERO,
+    qty: clampToZero(shortfall),
   };
 };
 

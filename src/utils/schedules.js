@@ -1,20 +1,19 @@
 import dayjs from 'dayjs';
 import {sortDescending} from './collections';
 import {addDays, buildTimestamp, getBusinessDate, getIsoWeekday} from './dates';
+import {MS_PER_DAY, MS_PER_HOUR} from './timeUnits';
 
 // The server has the same rules in hr/schedules.py. The app needs them to punch and mark offline.
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
-const MAX_EARLY_ARRIVAL_MS = 8 * HOUR_MS;
-const MIN_OUT_PUNCH_WINDOW_MS = 2 * HOUR_MS;
+const MAX_EARLY_ARRIVAL_MS = 8 * MS_PER_HOUR;
+const MIN_OUT_PUNCH_WINDOW_MS = 2 * MS_PER_HOUR;
 
 const toEpochMs = (date, time) => Date.parse(buildTimestamp(date, time));
 
 /** Returns the first moment from `startMs` at which the clock shows `time`. */
 const findNextOccurrence = (startMs, time) => {
   const sameDayMs = toEpochMs(getBusinessDate(startMs), time);
-  return sameDayMs < startMs ? sameDayMs + DAY_MS : sameDayMs;
+  return sameDayMs < startMs ? sameDayMs + MS_PER_DAY : sameDayMs;
 };
 
 export const calculateShiftMinutes = ({start_time, end_time}) => {

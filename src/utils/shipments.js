@@ -1,27 +1,26 @@
 import {sortRecords} from './collections';
-import {ZERO, findMinimum, toDecimal} from './decimal';
+import {MAX_DATE} from './dates';
+import {clampToZero, findMinimum, toDecimal} from './decimal';
 import {getUnconvertedQty, isIssued, isOpen} from './documents';
 
-const NO_PROMISED_DATE = '9999-12-31';
-
-/** Returns `takeStock(order, line, qty)`, which allots up to `qty` and returns what it allotted. */
+/** Returns `allocateStock(order, line, qty)`, which allocates up to `qty` and returns what it allocated. */
 const createStockAllocator = getSaleableQty => {
   const freeQtyByKey = new Map();
   return (order, line, qty) => {
     const key = `${line.item_id}:${order.from_location_id}`;
     const freeQty = freeQtyByKey.get(key) ?? getSaleableQty(line.item_id, order.from_location_id);
-    const takenQty = freeQty.gt(0) ? findMinimum(freeQty, qty) : ZERO;
-    freeQtyByKey.set(key, freeQty.minus(takenQty));
-    return takenQty;
+    const allocatedQty = findMinimum(clampToZero(freeQty), qty);
+    freeQtyByKey.set(key, freeQty.minus(allocatedQty));
+    return allocatedQty;
   };
 };
 
-const buildShipment = (order, takeStock) => {
+const buildShipment = (order, allocateStock) => {
   const entries = order.lines.map(line => ({
     line,
     qty: line.is_service
       ? getUnconvertedQty(line)
-      : takeStock(order, line, getUnconvertedQty(line)),
+      : allocateStock(order, line, getUnconvertedQty(line)),
   }));
   const isComplete = entries.every(({line, qty}) => qty.eq(getUnconvertedQty(line)));
   return {
@@ -38,19 +37,19 @@ const buildShipment = (order, takeStock) => {
  * ship. Drafts already made from orders keep their stock, and the rest goes to the earliest promise.
  */
 export const planShipments = (documents, getSaleableQty) => {
-  const takeStock = createStockAllocator(getSaleableQty);
+  const allocateStock = createStockAllocator(getSaleableQty);
   const orders = documents.filter(document => document.kind === 'SO' && isIssued(document));
   for (const order of orders) {
     for (const line of order.lines.filter(
       ({converted_qty, delivered_qty}) => Number(converted_qty) > Number(delivered_qty),
     )) {
-      takeStock(order, line, toDecimal(line.converted_qty).minus(line.delivered_qty));
+      allocateStock(order, line, toDecimal(line.converted_qty).minus(line.delivered_qty));
     }
   }
   return sortRecords(
     orders.filter(isOpen),
-    order => (order.promised_date ?? NO_PROMISED_DATE) + order.date + order.id,
+    order => (order.promised_date ?? MAX_DATE) + order.date + order.id,
   )
-    .map(order => buildShipment(order, takeStock))
+    .map(order => buildShipment(order, allocateStock))
     .filter(({entries}) => entries.some(({line}) => !line.is_service));
 };

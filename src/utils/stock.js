@@ -1,6 +1,6 @@
 import {sortDescending, sortRecords} from './collections';
 import {countDaysBetween, getBusinessDate} from './dates';
-import {ZERO, toDecimal} from './decimal';
+import {ZERO, findMinimum} from './decimal';
 
 export const VALUATION_LABELS = {FIFO: 'FIFO', WAVG: 'Weighted average', LIFO: 'LIFO'};
 
@@ -47,9 +47,7 @@ export const calculateStockAging = (layers, totalQty, today) => {
   for (const layer of sortDescending(layers, ({received_at}) => received_at)) {
     const ageInDays = countDaysBetween(getBusinessDate(layer.received_at), today);
     const bucket = buckets.find(({maxDayCount}) => ageInDays <= maxDayCount);
-    const qty = unassignedQty.lt(layer.qty_remaining)
-      ? unassignedQty
-      : toDecimal(layer.qty_remaining);
+    const qty = findMinimum(unassignedQty, layer.qty_remaining);
     bucket.qty = bucket.qty.plus(qty);
     unassignedQty = unassignedQty.minus(qty);
   }

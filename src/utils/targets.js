@@ -1,8 +1,7 @@
 import {sortRecords} from './collections';
 import {addDays, formatDate, getMonthStart} from './dates';
 import {sumDecimals, toDecimal} from './decimal';
-
-const MONTHS_PER_YEAR = 12;
+import {MONTHS_PER_YEAR} from './timeUnits';
 
 export const TARGET_SPANS = {
   month: {label: 'Month', monthCount: 1},

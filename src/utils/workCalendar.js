@@ -1,12 +1,10 @@
 import {buildTimestamp} from './dates';
 import {toDecimal} from './decimal';
+import {MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE} from './timeUnits';
 
 // The server has the same calendar, and both test suites read work_calendar.json.
 // A time is a count of minutes since the epoch, and an interval is `{start, end}`.
 
-export const MINUTES_PER_DAY = 1440;
-
-const MS_PER_MINUTE = 60_000;
 const HORIZON_DAYS = 730;
 const EPOCH_ISO_WEEKDAY = 4;
 
@@ -27,7 +25,7 @@ export const getShiftStart = (machine, date) =>
   toEpochMinutes(buildTimestamp(date, machine.start_time));
 
 export const getShiftMinutes = machine =>
-  Math.floor(toDecimal(machine.working_hours).times(60).toNumber());
+  Math.floor(toDecimal(machine.working_hours).times(MINUTES_PER_HOUR).toNumber());
 
 /**
  * Returns the intervals in which `machine` can work, and those reserved for a maintenance `task`.

@@ -4,6 +4,7 @@ import {ZERO, clampToZero, findMinimum, sumDecimals, toDecimal} from './decimal'
 import {PENDING_NUMBER} from './documents';
 import {formatNumber, formatRate} from './numberFormat';
 import {joinDetails} from './text';
+import {MS_PER_MINUTE} from './timeUnits';
 
 const ORDER_STATUS_BADGES = {
   planned: {label: 'Planned', tone: 'neutral'},
@@ -24,7 +25,7 @@ export const OPERATION_STATUS_BADGES = {
 /** A pause with this reason goes on to report the machine's breakdown. */
 export const BREAKDOWN_REASON = 'Breakdown';
 
-export const getStatusBadge = order => ORDER_STATUS_BADGES[order.status];
+export const getOrderStatusBadge = order => ORDER_STATUS_BADGES[order.status];
 
 export const formatOrderNumber = order => order.number || PENDING_NUMBER;
 
@@ -101,7 +102,7 @@ export const formatPlannedDates = ({planned_start, planned_end}) => {
 /** Returns the length of the operation's current run at `timestamp`, as a number. */
 export const getRunningMinutes = ({status, status_changed_at}, timestamp) =>
   status === 'running'
-    ? Math.max(Date.parse(timestamp) - Date.parse(status_changed_at), 0) / 60_000
+    ? Math.max(Date.parse(timestamp) - Date.parse(status_changed_at), 0) / MS_PER_MINUTE
     : 0;
 
 export const describeOrder = order => joinDetails(order.item_name, formatOrderNumber(order));

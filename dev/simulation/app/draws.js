@@ -5,7 +5,7 @@ import {sortRecords} from '../../../src/utils/collections';
 const RECENT_RECORD_COUNT = 4;
 
 /** Devices then change the same records, and offline work builds on other offline work. */
-export const drawRecent = (records, random) =>
+const drawRecentRecord = (records, random) =>
   random.drawElement(sortRecords(records, record => record.id).slice(-RECENT_RECORD_COUNT));
 
 export const listContestedItems = state =>
@@ -14,10 +14,10 @@ export const listContestedItems = state =>
 export const drawItem = (state, random) =>
   random.drawBoolean(0.85)
     ? random.drawElement(listContestedItems(state))
-    : drawRecent(selectUnsortedItems(state), random);
+    : drawRecentRecord(selectUnsortedItems(state), random);
 
 export const drawParty = (state, type, random) =>
-  drawRecent(
+  drawRecentRecord(
     [...selectPartiesById(state).values()].filter(party => party.type === type),
     random,
   );
@@ -29,7 +29,7 @@ export const drawRate = random => (random.drawInteger(1000, 9999) / 100).toFixed
 export const drawName = (prefix, random) => `${prefix} ${random.drawInteger(1, 1e9)}`;
 
 /** Returns a `build` function that applies `buildOperation` to a recent record of `listRecords`. */
-export const forRecentRecord = (listRecords, buildOperation) => (state, random) => {
-  const record = drawRecent(listRecords(state), random);
+export const createRecordBuilder = (listRecords, buildOperation) => (state, random) => {
+  const record = drawRecentRecord(listRecords(state), random);
   return record && buildOperation(state, record, random);
 };

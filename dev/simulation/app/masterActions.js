@@ -12,7 +12,7 @@ import {getCurrentTimestamp} from '../../../src/utils/clock';
 import {getBusinessDate} from '../../../src/utils/dates';
 import {generateId} from '../../../src/utils/ids';
 import {OPEN_STAGES} from '../../../src/utils/leads';
-import {drawItem, drawName, drawParty, drawRate, forRecentRecord} from './draws';
+import {createRecordBuilder, drawItem, drawName, drawParty, drawRate} from './draws';
 
 // Small enough for two devices to choose the same SKU.
 const SKU_COUNT = 2000;
@@ -74,14 +74,14 @@ export const MASTER_ACTIONS = {
   moveLead: {
     weight: 2,
     permissions: ['lead.update'],
-    build: forRecentRecord(selectLeads, (state, lead, random) =>
+    build: createRecordBuilder(selectLeads, (state, lead, random) =>
       moveLead(state, lead, random.drawElement(OPEN_STAGES)),
     ),
   },
   deleteLead: {
     weight: 2,
     permissions: ['lead.delete'],
-    build: forRecentRecord(selectLeads, (_, lead) => deleteLead(lead)),
+    build: createRecordBuilder(selectLeads, (_, lead) => deleteLead(lead)),
   },
   recordPunch: {
     weight: 1,

@@ -19,16 +19,19 @@ import {
   getUnrecordedQty,
   isOrderInProduction,
 } from '../../../src/utils/workOrders';
-import {drawName, drawQty, forRecentRecord, listContestedItems} from './draws';
+import {createRecordBuilder, drawName, drawQty, listContestedItems} from './draws';
 
-const forRecentOrder = (isEligible, buildOperation) =>
-  forRecentRecord(state => selectUnfilteredWorkOrders(state).filter(isEligible), buildOperation);
+const createOrderBuilder = (isEligible, buildOperation) =>
+  createRecordBuilder(
+    state => selectUnfilteredWorkOrders(state).filter(isEligible),
+    buildOperation,
+  );
 
 export const PRODUCTION_ACTIONS = {
   createBom: {
     weight: 3,
     permissions: ['bom.create'],
-    build: forRecentRecord(
+    build: createRecordBuilder(
       state => selectUnsortedItems(state).filter(item => item.sku.startsWith('SKU')),
       (state, item, random) =>
         createBom(state, {
@@ -48,7 +51,7 @@ export const PRODUCTION_ACTIONS = {
   createWorkOrder: {
     weight: 6,
     permissions: ['work_order.create'],
-    build: forRecentRecord(selectActiveBoms, (state, bom, random) => {
+    build: createRecordBuilder(selectActiveBoms, (state, bom, random) => {
       const store = random.drawElement(selectUserStores(state));
       return createWorkOrder(state, {
         id: generateId(),
@@ -62,7 +65,7 @@ export const PRODUCTION_ACTIONS = {
   releaseWorkOrder: {
     weight: 8,
     permissions: ['work_order.update'],
-    build: forRecentOrder(
+    build: createOrderBuilder(
       order => order.status === 'planned',
       (_, order) => releaseWorkOrder(order),
     ),
@@ -70,7 +73,7 @@ export const PRODUCTION_ACTIONS = {
   issueMaterial: {
     weight: 5,
     permissions: ['work_order.issue'],
-    build: forRecentOrder(isOrderInProduction, (state, order, random) =>
+    build: createOrderBuilder(isOrderInProduction, (state, order, random) =>
       issueMaterial(state, order, {
         at: getCurrentTimestamp(),
         lines: order.materials.map(({item_id}) => ({item_id, qty: drawQty(3, random)})),
@@ -80,7 +83,7 @@ export const PRODUCTION_ACTIONS = {
   recordOutput: {
     weight: 8,
     permissions: ['work_order.record_output'],
-    build: forRecentOrder(isOrderInProduction, (_, order, random) =>
+    build: createOrderBuilder(isOrderInProduction, (_, order, random) =>
       recordOutput(order, {
         at: getCurrentTimestamp(),
         qty: random.drawElement(['1', getUnrecordedQty(order).toFixed()]),
@@ -91,7 +94,7 @@ export const PRODUCTION_ACTIONS = {
   inspectOutput: {
     weight: 8,
     permissions: ['qc.create'],
-    build: forRecentOrder(
+    build: createOrderBuilder(
       order => getUninspectedQty(order).gt(0),
       (state, order, random) => {
         const lot = selectInspectionLot(state, {refType: 'work_order', refId: order.id});
@@ -110,7 +113,7 @@ export const PRODUCTION_ACTIONS = {
   cancelWorkOrder: {
     weight: 1,
     permissions: ['work_order.close'],
-    build: forRecentOrder(isOrderInProduction, (state, order) =>
+    build: createOrderBuilder(isOrderInProduction, (state, order) =>
       cancelWorkOrder(state, order, {at: getCurrentTimestamp(), reason: 'No demand', losses: []}),
     ),
   },

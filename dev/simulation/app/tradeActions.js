@@ -22,16 +22,14 @@ import {selectPayments} from '../../../src/redux/selectors/payments';
 import {getBusinessDate} from '../../../src/utils/dates';
 import {toDecimal} from '../../../src/utils/decimal';
 import {DOCUMENT_KINDS, NOTE_KINDS, getLocationField} from '../../../src/utils/documentKinds';
-import {getUnconvertedQty, getUndeliveredQty} from '../../../src/utils/documents';
+import {getUnconvertedQty, getUndeliveredQty, isOpen} from '../../../src/utils/documents';
 import {generateId} from '../../../src/utils/ids';
 import {isDebt, planAllocations} from '../../../src/utils/openAmounts';
 import {PAYMENT_DIRECTIONS} from '../../../src/utils/payments';
 import {isStore} from '../../../src/utils/stock';
-import {drawItem, drawName, drawParty, drawQty, drawRate, forRecentRecord} from './draws';
+import {createRecordBuilder, drawItem, drawName, drawParty, drawQty, drawRate} from './draws';
 
 const PARTY_TYPES_BY_SIDE = {sales: 'customer', purchase: 'supplier'};
-
-const isInProgress = document => ['approved', 'partially_done'].includes(document.status);
 
 const isCreatable = (state, kind) => selectCreatableKinds(state).includes(kind);
 
@@ -44,8 +42,8 @@ const listTargetKinds = (state, document) =>
 
 const listUnconvertedLines = ({lines}) => lines.filter(line => getUnconvertedQty(line).gt(0));
 
-const forRecentDocument = (isEligible, buildOperation) =>
-  forRecentRecord(
+const createDocumentBuilder = (isEligible, buildOperation) =>
+  createRecordBuilder(
     state => selectUnsortedDocuments(state).filter(document => isEligible(state, document)),
     buildOperation,
   );
@@ -90,9 +88,9 @@ export const TRADE_ACTIONS = {
   },
   convertDocument: {
     weight: 12,
-    build: forRecentDocument(
+    build: createDocumentBuilder(
       (state, source) =>
-        isInProgress(source) &&
+        isOpen(source) &&
         listTargetKinds(state, source).length > 0 &&
         listUnconvertedLines(source).length > 0,
       (state, source, random) => {
@@ -111,7 +109,7 @@ export const TRADE_ACTIONS = {
   },
   editDraft: {
     weight: 6,
-    build: forRecentDocument(isOwnDraft, (state, draft, random) =>
+    build: createDocumentBuilder(isOwnDraft, (state, draft, random) =>
       updateDocument(state, draft, {
         notes: drawName('Note', random),
         lines: draft.lines.map(line => ({...toLineInput(line), qty: drawQty(3, random)})),
@@ -119,15 +117,15 @@ export const TRADE_ACTIONS = {
       }),
     ),
   },
-  submitDocument: {weight: 4, build: forRecentDocument(isOwnDraft, submitDocument)},
+  submitDocument: {weight: 4, build: createDocumentBuilder(isOwnDraft, submitDocument)},
   approveDocument: {
     weight: 3,
     permissions: ['owner'],
-    build: forRecentDocument((_, {status}) => status === 'submitted', approveDocument),
+    build: createDocumentBuilder((_, {status}) => status === 'submitted', approveDocument),
   },
   cancelDocument: {
     weight: 2,
-    build: forRecentDocument(
+    build: createDocumentBuilder(
       (state, {kind, status}) => status !== 'cancelled' && isCreatable(state, kind),
       (state, document) => cancelDocument(state, document, 'Entered by mistake'),
     ),
@@ -135,10 +133,10 @@ export const TRADE_ACTIONS = {
   receiveTransfer: {
     weight: 3,
     permissions: ['transfer.create'],
-    build: forRecentDocument(
+    build: createDocumentBuilder(
       (state, document) =>
         document.kind === 'TRANSFER' &&
-        isInProgress(document) &&
+        isOpen(document) &&
         selectUserBranches(state).some(branch => branch.id === document.to_branch_id),
       (state, transfer) =>
         receiveTransfer(
@@ -171,7 +169,7 @@ export const TRADE_ACTIONS = {
   reversePayment: {
     weight: 2,
     permissions: ['payment.reverse'],
-    build: forRecentRecord(
+    build: createRecordBuilder(
       state => selectPayments(state).filter(payment => payment.status === 'posted'),
       (state, payment) =>
         reversePayment(state, payment, {reason: 'Cheque returned', date: getBusinessDate()}),

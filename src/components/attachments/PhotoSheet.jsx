@@ -6,8 +6,8 @@ import {showErrorToast} from '../../services/toasts';
 import {colors, spacing} from '../../theme';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
-import IconButton from '../IconButton';
 import Sheet from '../Sheet';
+import TorchButton from '../TorchButton';
 
 const HINTS = {
   pending: 'Allow the camera to take a photo.',
@@ -54,12 +54,7 @@ const PhotoSheet = ({onPhoto, onClose}) => {
             isTorchOn={isTorchOn}
             onError={() => setHasCameraError(true)}
           />
-          <IconButton
-            icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
-            label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
-            color="onDark"
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
+          <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
         </View>
       ) : (
         <EmptyState

@@ -18,7 +18,7 @@ const toPickerValue = (value, mode) =>
     ? dayjs(value || getBusinessDate())
     : dayjs(`${getBusinessDate()} ${value || '09:00'}`);
 
-const PickerSheet = ({label, mode, value, onSelect, onDismiss}) => {
+const DatePickerSheet = ({label, mode, value, onSelect, onDismiss}) => {
   const {Picker} = useAdapters().datePicker;
   const [pickedValue, setPickedValue] = useState(value);
   return (
@@ -47,7 +47,7 @@ const DateField = ({
   const [isOpen, setIsOpen] = useState(false);
   const {valueFormat, displayFormat, icon} = MODES[mode];
   const pickerValue = toPickerValue(field.value, mode);
-  const OpenPicker = isDialog ? Picker : PickerSheet;
+  const OpenPicker = isDialog ? Picker : DatePickerSheet;
 
   const handleChange = value => {
     setIsOpen(false);

@@ -1,6 +1,6 @@
 import {StyleSheet, TextInput, View} from 'react-native';
 import {colors, radii, sizes, typography} from '../../theme';
-import {ZERO, parseDecimal} from '../../utils/decimal';
+import {ZERO, clampToZero, parseDecimal} from '../../utils/decimal';
 import {DECIMAL_FORMATS, validateDecimal} from '../../utils/validation';
 import IconButton from '../IconButton';
 import Stack from '../Stack';
@@ -20,7 +20,7 @@ const QuantityStepper = ({name, label = 'Quantity', caption, isPositive = true, 
 
   const handleStep = step => {
     const qty = (parseDecimal(field.value) ?? ZERO).plus(step);
-    field.onChange(qty.lt(0) ? '0' : qty.toFixed());
+    field.onChange(clampToZero(qty).toFixed());
   };
 
   return (

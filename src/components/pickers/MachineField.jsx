@@ -2,6 +2,7 @@ import {useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
 import {selectMachines} from '../../redux/selectors/machines';
 import {toRecordOptions} from '../../utils/collections';
+import {isInBranch} from '../../utils/stock';
 import SelectField from '../forms/SelectField';
 
 const NO_MACHINE = {value: '', label: 'No machine'};
@@ -10,9 +11,7 @@ const NO_MACHINE = {value: '', label: 'No machine'};
 const MachineField = ({name, label = 'Machine', branchId, isRequired, ...props}) => {
   const selectedId = useWatch({name});
   const machines = useSelector(selectMachines).filter(
-    machine =>
-      machine.id === selectedId ||
-      (!machine.archived && (!branchId || machine.branch_id === branchId)),
+    machine => machine.id === selectedId || (!machine.archived && isInBranch(machine, branchId)),
   );
   const options = [...(isRequired ? [] : [NO_MACHINE]), ...toRecordOptions(machines)];
   return (

@@ -4,6 +4,7 @@ import {
   selectUserBranches,
   selectUserStores,
 } from '../../redux/selectors/company';
+import {isInBranch} from '../../utils/stock';
 import {joinDetails} from '../../utils/text';
 import SelectField from '../forms/SelectField';
 
@@ -17,16 +18,16 @@ const StoreField = ({name, label = 'Location', branchId, includesRejected, ...pr
     ({type, branch_id}) =>
       includesRejected && type === 'rejection' && branches.some(({id}) => id === branch_id),
   );
-  const stores = [...useSelector(selectUserStores), ...rejectionLocations].filter(
-    store => !branchId || store.branch_id === branchId,
+  const stores = [...useSelector(selectUserStores), ...rejectionLocations].filter(store =>
+    isInBranch(store, branchId),
   );
 
   // Two branches often each have a "Main store".
   const describeStore = store => {
-    const hasNamesake = stores.some(other => other !== store && other.name === store.name);
+    const hasDuplicateName = stores.some(other => other !== store && other.name === store.name);
     return joinDetails(
       store.name,
-      hasNamesake && branches.find(({id}) => id === store.branch_id).name,
+      hasDuplicateName && branches.find(({id}) => id === store.branch_id).name,
     );
   };
   const options = stores.map(store => ({value: store.id, label: describeStore(store)}));

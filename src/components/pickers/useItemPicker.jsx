@@ -51,5 +51,5 @@ export const useItemPicker = ({onSelect, isSelectable = includeEveryItem, locati
     ),
   };
 
-  return {openPicker: () => setOpenSheet('list'), openScanner, pickerElement: sheets[openSheet]};
+  return {openPicker: () => setOpenSheet('list'), pickerElement: sheets[openSheet]};
 };

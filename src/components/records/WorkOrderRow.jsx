@@ -7,7 +7,7 @@ import {
   formatOrderNumber,
   getMadeQty,
   getOrderDeadline,
-  getStatusBadge,
+  getOrderStatusBadge,
   isOrderLate,
   isOrderOpen,
 } from '../../utils/workOrders';
@@ -15,7 +15,7 @@ import ListRow from '../ListRow';
 import {WAITING_TO_SYNC_BADGE} from '../StatusBadge';
 
 const getRowBadge = order => {
-  const badge = getStatusBadge(order);
+  const badge = getOrderStatusBadge(order);
   return isOrderLate(order) ? {label: joinDetails(badge.label, 'Late'), tone: 'danger'} : badge;
 };
 

@@ -7,6 +7,7 @@ import {chartColors, colors, radii, spacing} from '../../theme';
 import IconButton from '../IconButton';
 import Stack from '../Stack';
 import StatusBadge from '../StatusBadge';
+import TorchButton from '../TorchButton';
 import TypedCodeEntry from './TypedCodeEntry';
 
 // A label that stays in view counts once. It counts again after it has been away this long.
@@ -66,14 +67,7 @@ const BarcodeScanner = ({
         <Stack isRow isFlexible={!isCompact} gap="xs">
           {toolbar}
         </Stack>
-        {isScanning && (
-          <IconButton
-            icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
-            label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
-            color="onDark"
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
-        )}
+        {isScanning && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
         {cameraStatus === 'granted' && (
           <IconButton
             icon={prefersTyping ? 'barcode-scan' : 'keyboard-outline'}

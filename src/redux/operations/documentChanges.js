@@ -1,6 +1,6 @@
 import {insertRecord, updateRecord} from '../../services/sync/optimisticChanges';
 import {groupRecords, pickChangedFields} from '../../utils/collections';
-import {toDecimal} from '../../utils/decimal';
+import {addDeltas, toDecimal} from '../../utils/decimal';
 import {BILL_KINDS, DELIVERY_KINDS, NOTE_KINDS, ORDER_KINDS} from '../../utils/documentKinds';
 import {applyProgressStatus, hasAmounts, isIssued, isRateDifference} from '../../utils/documents';
 import {selectDocument, selectLineSource} from '../selectors/documents';
@@ -52,10 +52,7 @@ const listContributions = (state, document) => {
 };
 
 const addContributions = (record, contributions = []) =>
-  contributions.reduce(
-    (sum, {field, amount}) => ({...sum, [field]: toDecimal(sum[field]).plus(amount).toFixed()}),
-    record,
-  );
+  contributions.reduce((sum, {field, amount}) => addDeltas(sum, {[field]: amount}), record);
 
 /** `lines` are always included, so that an operation that converts them depends on this one. */
 const buildUpdateChange = (previous, next) =>

@@ -10,7 +10,7 @@ import {
   SETTLED_KINDS,
   getLocationField,
 } from '../../utils/documentKinds';
-import {hasAmounts, isRateDifference} from '../../utils/documents';
+import {getTotalAfterTds, hasAmounts, isRateDifference} from '../../utils/documents';
 import {deriveSalesDayTotalId} from '../../utils/ids';
 import {selectLocation} from '../selectors/company';
 import {selectDocument} from '../selectors/documents';
@@ -97,7 +97,7 @@ const buildMoneyPostings = (document, sign) => {
       .times(BILL_KINDS.has(kind) ? sign : -sign)
       .toFixed();
   if (DOCUMENT_KINDS[kind].side === 'purchase') {
-    const payable = applySign(toDecimal(document.total).minus(document.tds));
+    const payable = applySign(getTotalAfterTds(document));
     return [adjustPartyBalance(party_id, branch_id, {payable})];
   }
   const balanceChange = adjustPartyBalance(party_id, branch_id, {

@@ -1,13 +1,13 @@
 import {buildRequest} from '../../services/api/requests';
 import {insertRecord, updateRecord} from '../../services/sync/optimisticChanges';
 import {roundMoney, toDecimal} from '../../utils/decimal';
-import {describeCard, getBillingUnit, getTerms} from '../../utils/jobCards';
+import {describeCard, getBillingUnit, getDirectionTerms} from '../../utils/jobCards';
 import {selectLocation} from '../selectors/company';
 import {selectJobCard} from '../selectors/jobCards';
 import {selectParty} from '../selectors/parties';
 import {selectWorkOrder} from '../selectors/workOrders';
 import {createDocument} from './documents';
-import {changeOrder} from './workOrders';
+import {buildOrderChange} from './workOrders';
 
 /** @typedef {import('../../services/api/schema').components['schemas']} Schemas */
 
@@ -32,15 +32,15 @@ const NEW_CARD = {
 export const buildCardSummary = (title, card) => ({
   title,
   detail: describeCard(card),
-  icon: getTerms(card).icon,
+  icon: getDirectionTerms(card).icon,
 });
 
-export const changeCard = (card, fields) => updateRecord('job_cards', card.id, fields);
+export const buildCardChange = (card, fields) => updateRecord('job_cards', card.id, fields);
 
 export const buildCardOptions = (card, body) => ({params: {job_card_id: card.id}, body});
 
 /** Returns the changes that apply `update(operation)` to the card's work order operation, if any. */
-export const changeCardOperation = (state, card, update) => {
+export const buildCardOperationChanges = (state, card, update) => {
   const order = selectWorkOrder(state, card.work_order_id);
   if (!order) {
     return [];
@@ -48,12 +48,12 @@ export const changeCardOperation = (state, card, update) => {
   const operations = order.operations.map(operation =>
     operation.id === card.operation_id ? update(operation) : operation,
   );
-  return [changeOrder(order, {operations})];
+  return [buildOrderChange(order, {operations})];
 };
 
 /** @param {Schemas['JobCardCreate']} body */
 export const createJobCard = (state, body) => {
-  const party = selectParty(state, body[getTerms(body).partyField]);
+  const party = selectParty(state, body[getDirectionTerms(body).partyField]);
   const card = {
     ...NEW_CARD,
     ...body,
@@ -73,7 +73,7 @@ export const createJobCard = (state, body) => {
     summary: buildCardSummary('New job card', card),
     optimistic_changes: [
       insertRecord('job_cards', card),
-      ...changeCardOperation(state, card, attachCard),
+      ...buildCardOperationChanges(state, card, attachCard),
     ],
   };
 };
@@ -82,7 +82,7 @@ export const createJobCard = (state, body) => {
 export const updateJobCard = (card, body) => ({
   request: buildRequest('PATCH', '/job-cards/{job_card_id}', buildCardOptions(card, body)),
   summary: buildCardSummary('Job card changed', card),
-  optimistic_changes: [changeCard(card, body)],
+  optimistic_changes: [buildCardChange(card, body)],
 });
 
 /**
@@ -94,7 +94,7 @@ export const buildJobBillDocument = (state, {lines, ...header}) => {
   const cards = lines.map(line => selectJobCard(state, line.job_card_id));
   return {
     ...header,
-    kind: getTerms(cards[0]).documentKind,
+    kind: getDirectionTerms(cards[0]).documentKind,
     party_id: cards[0].party_id,
     branch_id: cards[0].branch_id,
     lines: cards.map((card, index) => ({
@@ -116,7 +116,7 @@ export const createJobBill = (state, body) => {
     const card = selectJobCard(state, job_card_id);
     const cost = roundMoney(toDecimal(card.rate_per_unit).times(qty)).toFixed();
     const billing = {id, document_id: body.id, qty, cost, is_cancelled: false, at: body.at};
-    return changeCard(card, {billings: [...card.billings, billing]});
+    return buildCardChange(card, {billings: [...card.billings, billing]});
   });
   return {
     request: buildRequest('POST', '/job-work-bills', {body}),
@@ -135,7 +135,7 @@ export const declareJobValues = (card, body) => {
     request: buildRequest('POST', '/job-cards/{job_card_id}/declare-values', options),
     summary: buildCardSummary('Challan value added', card),
     optimistic_changes: [
-      changeCard(card, {
+      buildCardChange(card, {
         out_lines: card.out_lines.map(applyValue),
         in_lines: card.in_lines.map(applyValue),
       }),
@@ -158,6 +158,6 @@ export const updateChallanReferences = (card, challan, body) => {
       body,
     }),
     summary: buildCardSummary('Challan transport changed', card),
-    optimistic_changes: [changeCard(card, {challans})],
+    optimistic_changes: [buildCardChange(card, {challans})],
   };
 };

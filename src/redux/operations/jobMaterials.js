@@ -1,13 +1,13 @@
 import {buildRequest} from '../../services/api/requests';
 import {ZERO, clampToZero, sumDecimals, toDecimal} from '../../utils/decimal';
-import {getTerms, isOutward} from '../../utils/jobCards';
+import {getDirectionTerms, isOutward} from '../../utils/jobCards';
 import {selectBranch} from '../selectors/company';
 import {selectItem} from '../selectors/items';
 import {selectReturnDeadline} from '../selectors/jobCards';
 import {selectParty} from '../selectors/parties';
 import {selectStockBalance} from '../selectors/stock';
 import {selectWorkOrder} from '../selectors/workOrders';
-import {buildCardOptions, buildCardSummary, changeCard} from './jobCards';
+import {buildCardChange, buildCardOptions, buildCardSummary} from './jobCards';
 import {buildCardPool, buildOrderPool, createStockRecorder} from './jobStock';
 import {issueMaterial} from './workOrders';
 
@@ -43,7 +43,7 @@ export const buildChallan = (state, card, kind, body, linkedCard) => {
 
 /** Returns the change that adds `challan` and its `lines` to `card`. */
 export const addMaterialLines = (card, challan, lines) =>
-  changeCard(card, {
+  buildCardChange(card, {
     status: card.status === 'open' ? 'material_sent' : card.status,
     date: challan.date < card.date ? challan.date : card.date,
     challans: [...card.challans, challan],
@@ -69,7 +69,7 @@ const buildIssueChanges = (state, card, body) => {
 
 /** @param {Schemas['JobMaterialEntry']} body */
 export const recordJobMaterial = (state, card, body) => {
-  const title = `${getTerms(card).materialLabel} for job work`;
+  const title = `${getDirectionTerms(card).materialLabel} for job work`;
   const stock = createStockRecorder(state, card, body, title);
   const challan = buildChallan(state, card, 'material', body);
   const originPool = card.work_order_id ? buildOrderPool(card) : stock.storePool;
@@ -118,7 +118,7 @@ export const consumeJobMaterial = (state, card, body) => {
     request: buildRequest('POST', '/job-cards/{job_card_id}/consume-material', options),
     summary: buildCardSummary(title, card),
     optimistic_changes: [
-      changeCard(card, {
+      buildCardChange(card, {
         consumptions: [...card.consumptions, ...consumptions],
         material_cost: cost.toFixed(),
       }),

@@ -9,8 +9,8 @@ import {
 } from '../../utils/decimal';
 import {generateId} from '../../utils/ids';
 import {
+  getDirectionTerms,
   getProcessedQty,
-  getTerms,
   isOutward,
   listOutstandingBalances,
   listOutstandingLines,
@@ -19,7 +19,12 @@ import {
 import {getCountedQty} from '../../utils/workOrders';
 import {selectItem} from '../selectors/items';
 import {selectJobCard} from '../selectors/jobCards';
-import {buildCardOptions, buildCardSummary, changeCard, changeCardOperation} from './jobCards';
+import {
+  buildCardChange,
+  buildCardOperationChanges,
+  buildCardOptions,
+  buildCardSummary,
+} from './jobCards';
 import {addMaterialLines, buildChallan, buildItemFields} from './jobMaterials';
 import {buildCardPool, buildOrderPool, buildRejectionPool, createStockRecorder} from './jobStock';
 
@@ -71,7 +76,7 @@ const moveReturnedStock = (state, card, body, lines, nextCard) => {
     state,
     card,
     body,
-    `${getTerms(card).returnLabel} after job work`,
+    `${getDirectionTerms(card).returnLabel} after job work`,
   );
   const heldPool = buildCardPool(card);
   const orderPool = card.work_order_id ? buildOrderPool(card) : undefined;
@@ -150,7 +155,7 @@ const buildReturnChanges = (state, card, body, closure = {status: 'completed'}) 
   const challans = lines.length > 0 ? [buildChallan(state, card, 'return', body, nextCard)] : [];
   const returnLines = [...card.in_lines, ...lines];
   return [
-    changeCard(card, {
+    buildCardChange(card, {
       challans: [...card.challans, ...challans],
       out_lines: materialLines,
       in_lines: returnLines,
@@ -160,7 +165,7 @@ const buildReturnChanges = (state, card, body, closure = {status: 'completed'}) 
       ...(isClosing ? {...closure, closed_on: body.date} : {status: 'partly_received'}),
     }),
     ...(nextCard ? [buildOnwardChange(state, card, body, lots, nextCard)] : []),
-    ...changeCardOperation(state, card, operation =>
+    ...buildCardOperationChanges(state, card, operation =>
       reportToOperation(operation, lines, isClosing),
     ),
     ...changes,
@@ -174,7 +179,7 @@ export const recordJobReturn = (state, card, body) => ({
     '/job-cards/{job_card_id}/record-return',
     buildCardOptions(card, body),
   ),
-  summary: buildCardSummary(`${getTerms(card).returnLabel} after job work`, card),
+  summary: buildCardSummary(`${getDirectionTerms(card).returnLabel} after job work`, card),
   optimistic_changes: buildReturnChanges(state, card, body),
 });
 

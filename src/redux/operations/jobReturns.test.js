@@ -1,6 +1,6 @@
 import {BRANCH, ITEM, PARTY, STORE, createOfflineDevice} from '../../../dev/testing/documentState';
 import {deriveStockBalanceId, generateId} from '../../utils/ids';
-import {findDueBadge, findExpiringLine, getTerms} from '../../utils/jobCards';
+import {findDueBadge, findExpiringLine, getDirectionTerms} from '../../utils/jobCards';
 import {selectHeldValue, selectJobCard, selectUnbilledQty} from '../selectors/jobCards';
 import {selectItemStock} from '../selectors/stock';
 import {cancelDocument} from './documents';
@@ -39,7 +39,7 @@ const createJobDevice = () => {
       gst_rate: '5',
       ...fields,
     };
-    device.queueOperation(createJobCard, {...body, [getTerms(body).partyField]: PARTY.id});
+    device.queueOperation(createJobCard, {...body, [getDirectionTerms(body).partyField]: PARTY.id});
     return getCard(body);
   };
 

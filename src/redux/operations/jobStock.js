@@ -1,7 +1,7 @@
 import {adjustRecord} from '../../services/sync/optimisticChanges';
 import {ZERO, toDecimal} from '../../utils/decimal';
 import {deriveVirtualLocationId} from '../../utils/ids';
-import {getTerms, isOutward} from '../../utils/jobCards';
+import {getDirectionTerms, isOutward} from '../../utils/jobCards';
 import {selectLocation} from '../selectors/company';
 import {selectStockBalance} from '../selectors/stock';
 import {buildStockChanges, estimateOutflowValue} from './stockChanges';
@@ -12,7 +12,7 @@ import {buildVirtualLocation} from './workOrderStock';
 
 export const buildCardPool = card => {
   const {branch_id, party_id, party_name} = card;
-  const type = getTerms(card).locationType;
+  const type = getDirectionTerms(card).locationType;
   const id = deriveVirtualLocationId(branch_id, type, party_id);
   const name = isOutward(card) ? `At ${party_name}` : `Material of ${party_name}`;
   return {location: {id, branch_id, type, party_id, name}, holderId: card.id};

@@ -70,15 +70,24 @@ test('an order that joins two quotations wins both leads', () => {
   expect([first.getLead().stage, second.getLead().stage]).toEqual(['won', 'won']);
 });
 
-test('the lead reopens when its last order is cancelled', () => {
+test('the lead stays won while another order remains', () => {
   const device = createOfflineDevice();
   const {getLead, quotation} = addQuotedLead(device);
   const [first, second] = [addOrder(device, [quotation]), addOrder(device, [quotation])];
 
   device.queueOperation(cancelDocument, first);
+
   expect(getLead()).toMatchObject({stage: 'won', order_id: second.id});
+});
+
+test('the lead reopens when its last order is cancelled', () => {
+  const device = createOfflineDevice();
+  const {getLead, quotation} = addQuotedLead(device);
+  const [first, second] = [addOrder(device, [quotation]), addOrder(device, [quotation])];
+  device.queueOperation(cancelDocument, first);
 
   device.queueOperation(cancelDocument, second);
+
   expect(getLead()).toMatchObject({stage: 'proposal', order_id: null, closed_at: null});
 });
 

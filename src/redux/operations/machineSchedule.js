@@ -1,7 +1,7 @@
 import {buildRequest} from '../../services/api/requests';
 import {calculateMove} from '../../utils/machineSchedule';
 import {selectMoveTiming} from '../selectors/moveTiming';
-import {buildOrderSummary, changeOrder} from './workOrders';
+import {buildOrderChange, buildOrderSummary} from './workOrders';
 
 /** Returns the fields of the job's order after the move, or null past the calendar's horizon. */
 export const previewMove = (state, {order, operation}, body) =>
@@ -21,7 +21,7 @@ export const moveOperation = (state, job, body) => {
         body,
       }),
       summary: buildOrderSummary(`${job.operation.process} moved`, job.order),
-      optimistic_changes: [changeOrder(job.order, fields)],
+      optimistic_changes: [buildOrderChange(job.order, fields)],
     }
   );
 };

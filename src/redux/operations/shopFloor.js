@@ -3,7 +3,7 @@ import {insertRecord} from '../../services/sync/optimisticChanges';
 import {addDeltas} from '../../utils/decimal';
 import {generateId} from '../../utils/ids';
 import {getRunningMinutes} from '../../utils/workOrders';
-import {buildOrderSummary, changeOrder, markStarted} from './workOrders';
+import {buildOrderChange, buildOrderSummary, buildStartFields} from './workOrders';
 
 // Each function takes a `job`, which is `{order, operation, userId}`, and the request body.
 
@@ -26,7 +26,7 @@ const buildJobChanges = ({order, operation, userId}, body, status) => {
     other.id === operation.id ? changedOperation : other,
   );
 
-  const changes = [changeOrder(order, {operations, ...markStarted(order)})];
+  const changes = [buildOrderChange(order, {operations, ...buildStartFields(order)})];
   if (isRunEnding) {
     changes.push(
       insertEntry('operation_time_logs', operation, {

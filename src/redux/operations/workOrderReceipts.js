@@ -11,7 +11,7 @@ import {getInspectedQty, getUninspectedQty} from '../../utils/workOrders';
 import {selectLocation} from '../selectors/company';
 import {selectItem} from '../selectors/items';
 import {buildOrderMove, buildVirtualLocation, consumeMaterials} from './workOrderStock';
-import {changeOrder, markClosed} from './workOrders';
+import {buildClosureFields, buildOrderChange} from './workOrders';
 
 const addOutputBatch = (state, order, move) =>
   selectItem(state, move.itemId)?.is_batch_tracked
@@ -50,7 +50,7 @@ export const buildReceiptChanges = (state, order, {acceptedQty, rejectedQty, at}
   };
 
   return [
-    changeOrder(order, {
+    buildOrderChange(order, {
       produced_qty: sumDecimals([order.produced_qty, acceptedQty]).toFixed(),
       rejected_qty: sumDecimals([order.rejected_qty, rejectedQty]).toFixed(),
       materials: consumption.materials.map(material =>
@@ -59,7 +59,7 @@ export const buildReceiptChanges = (state, order, {acceptedQty, rejectedQty, at}
       by_products: order.by_products.map((line, index) =>
         addDeltas(line, {received_qty: byProductMoves[index].qty}),
       ),
-      ...(isClosing && markClosed(order, 'completed', at)),
+      ...(isClosing && buildClosureFields(order, 'completed', at)),
     }),
     ...consumption.changes,
     ...moves.flatMap(move =>

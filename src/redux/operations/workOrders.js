@@ -38,13 +38,14 @@ export const buildOrderSummary = (title, order) => ({
   icon: 'factory',
 });
 
-export const changeOrder = (order, fields) => updateRecord('work_orders', order.id, fields);
+export const buildOrderChange = (order, fields) => updateRecord('work_orders', order.id, fields);
 
 /** Returns the fields that the first issue, count or running operation changes. */
-export const markStarted = order => (order.status === 'released' ? {status: 'in_progress'} : {});
+export const buildStartFields = order =>
+  order.status === 'released' ? {status: 'in_progress'} : {};
 
 /** Returns the fields of an order that closes, which also finishes its started operations. */
-export const markClosed = (order, status, at) => ({
+export const buildClosureFields = (order, status, at) => ({
   status,
   closed_at: at,
   operations: order.operations.map(operation =>
@@ -52,7 +53,7 @@ export const markClosed = (order, status, at) => ({
   ),
 });
 
-const markResumed = order =>
+const buildResumeFields = order =>
   order.status === 'qc' ? {status: 'in_progress', closing_reason: ''} : {};
 
 /** @param {Schemas['WorkOrderCreate']} body */
@@ -79,7 +80,10 @@ export const createWorkOrder = (state, body) => {
 export const updateWorkOrder = (state, order, body) => {
   const changedOrder = {...order, ...body};
   const bom = order.status === 'planned' && selectBom(state, order.bom_id);
-  const resizedFields = body.qty && {...rescaleLines(state, changedOrder), ...markResumed(order)};
+  const resizedFields = body.qty && {
+    ...rescaleLines(state, changedOrder),
+    ...buildResumeFields(order),
+  };
   const derivedFields = bom ? copyBom(state, changedOrder, bom) : resizedFields;
   const editedOrder = {...changedOrder, ...derivedFields};
   const movedFields =
@@ -90,7 +94,7 @@ export const updateWorkOrder = (state, order, body) => {
   return {
     request: buildRequest('PATCH', '/work-orders/{work_order_id}', {params, body}),
     summary: buildOrderSummary('Work order changed', order),
-    optimistic_changes: [changeOrder(order, {...body, ...derivedFields, ...movedFields})],
+    optimistic_changes: [buildOrderChange(order, {...body, ...derivedFields, ...movedFields})],
   };
 };
 
@@ -99,7 +103,7 @@ export const releaseWorkOrder = order => ({
     params: getOrderParams(order),
   }),
   summary: buildOrderSummary('Work order released', order),
-  optimistic_changes: [changeOrder(order, {status: 'released'})],
+  optimistic_changes: [buildOrderChange(order, {status: 'released'})],
 });
 
 const buildMaterialMoveChanges = (state, order, body, sign) => {
@@ -111,7 +115,7 @@ const buildMaterialMoveChanges = (state, order, body, sign) => {
     storeId: body.location_id,
     at: body.at,
   });
-  return [changeOrder(order, {materials, ...markStarted(order)}), ...changes];
+  return [buildOrderChange(order, {materials, ...buildStartFields(order)}), ...changes];
 };
 
 /** @param {Schemas['MaterialMove']} body */
@@ -150,7 +154,7 @@ export const recordOutput = (order, body) => {
     request: buildRequest('POST', '/work-orders/{work_order_id}/record-output', {params, body}),
     summary: buildOrderSummary(`Output: ${formatQuantity(body.qty, order.uom)}`, order),
     optimistic_changes: [
-      changeOrder(order, {recorded_qty: recordedQty.toFixed(), status, materials}),
+      buildOrderChange(order, {recorded_qty: recordedQty.toFixed(), status, materials}),
     ],
   };
 };
@@ -161,10 +165,10 @@ export const undoOutput = order => ({
   }),
   summary: buildOrderSummary('Output removed', order),
   optimistic_changes: [
-    changeOrder(order, {
+    buildOrderChange(order, {
       recorded_qty: getInspectedQty(order).toFixed(),
       materials: order.materials.map(material => ({...material, pending_qty: '0'})),
-      ...markResumed(order),
+      ...buildResumeFields(order),
     }),
   ],
 });
@@ -173,8 +177,11 @@ const buildClosureChanges = (state, order, {reason, losses, at}, status) => {
   const isClosing = status !== 'qc';
   const getQty = material => findLine(losses, material)?.qty;
   const {materials, changes} = consumeMaterials(state, order, {getQty, isClosing, at});
-  const statusFields = isClosing ? markClosed(order, status, at) : {status};
-  return [changeOrder(order, {...statusFields, closing_reason: reason, materials}), ...changes];
+  const statusFields = isClosing ? buildClosureFields(order, status, at) : {status};
+  return [
+    buildOrderChange(order, {...statusFields, closing_reason: reason, materials}),
+    ...changes,
+  ];
 };
 
 /** @param {Schemas['WorkOrderClosure']} body */
@@ -196,7 +203,7 @@ export const cancelWorkOrder = (state, order, body) => ({
   }),
   summary: buildOrderSummary('Work order cancelled', order),
   optimistic_changes: [
-    changeOrder(order, {recorded_qty: '0'}),
+    buildOrderChange(order, {recorded_qty: '0'}),
     ...buildClosureChanges(state, order, body, 'cancelled'),
   ],
 });

@@ -1,5 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {groupRecords, sortByName, sortDescending, sortRecords} from '../../utils/collections';
+import {
+  filterByBranch,
+  groupRecords,
+  sortByName,
+  sortDescending,
+  sortRecords,
+} from '../../utils/collections';
 import {createSchedule} from '../../utils/schedules';
 import {selectBranchFilter} from './company';
 import {selectHolidays} from './holidays';
@@ -20,8 +26,7 @@ export const selectAllEmployees = createSelector([employees.selectAll], sortByNa
 /** Selects the employees of the branch chosen on Home, including those who have left. */
 export const selectBranchEmployees = createSelector(
   [selectAllEmployees, selectBranchFilter],
-  (allEmployees, branch) =>
-    allEmployees.filter(employee => !branch || employee.branch_id === branch.id),
+  filterByBranch,
 );
 
 export const selectOwnEmployee = createSelector(

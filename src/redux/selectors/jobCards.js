@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {groupRecords, sortDescending, sortRecords} from '../../utils/collections';
-import {addMonths} from '../../utils/dates';
+import {filterByBranch, groupRecords, sortDescending, sortRecords} from '../../utils/collections';
+import {MAX_DATE, addMonths} from '../../utils/dates';
 import {sumDecimals, toDecimal} from '../../utils/decimal';
 import {isIssued} from '../../utils/documents';
 import {isCardOpen} from '../../utils/jobCards';
@@ -14,7 +14,6 @@ const processRates = createRecordSelectors('process_rates');
 const returnLimits = createRecordSelectors('return_limits');
 
 const NO_RECORDS = [];
-const MAX_DATE = '9999-12-31';
 
 export const selectJobCard = jobCards.selectById;
 
@@ -27,10 +26,7 @@ const selectAllCards = createSelector([jobCards.selectAll], cards =>
 );
 
 /** Selects the cards of the branch chosen on Home, newest first. */
-export const selectJobCards = createSelector(
-  [selectAllCards, selectBranchFilter],
-  (cards, branch) => cards.filter(card => !branch || card.branch_id === branch.id),
-);
+export const selectJobCards = createSelector([selectAllCards, selectBranchFilter], filterByBranch);
 
 /** Selects the earliest due date first. */
 export const selectOpenJobCards = createSelector([selectJobCards], cards =>

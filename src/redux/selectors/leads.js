@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {groupRecords, sortDescending} from '../../utils/collections';
+import {filterByBranch, groupRecords, sortDescending} from '../../utils/collections';
 import {getBusinessDate} from '../../utils/dates';
 import {listSourceIds} from '../../utils/documents';
 import {
@@ -25,22 +25,20 @@ export const selectLead = leads.selectById;
 export const selectLeads = leads.selectAll;
 
 /** Selects the leads of the branch that is chosen on Home. */
-export const selectBranchLeads = createSelector([selectLeads, selectBranchFilter], (all, branch) =>
-  branch ? all.filter(lead => lead.branch_id === branch.id) : all,
-);
+export const selectBranchLeads = createSelector([selectLeads, selectBranchFilter], filterByBranch);
 
 export const selectBoardLeads = createSelector([selectBranchLeads, selectToday], listBoardLeads);
 
 export const selectStageColumns = createSelector([selectBoardLeads], buildStageColumns);
 
-const selectFollowUpLeads = createSelector([selectLeads], all =>
-  sortByFollowUp(all.filter(lead => lead.next_follow_up)),
+const selectFollowUpLeads = createSelector([selectLeads], records =>
+  sortByFollowUp(records.filter(lead => lead.next_follow_up)),
 );
 
 /** Selects the signed-in user's leads that have a `next_follow_up`, earliest first. */
 export const selectOwnFollowUpLeads = createSelector(
   [selectFollowUpLeads, state => selectAccess(state).user_id],
-  (all, userId) => all.filter(lead => lead.owner_user_id === userId),
+  (records, userId) => records.filter(lead => lead.owner_user_id === userId),
   KEEP_EQUAL_RESULT,
 );
 
@@ -69,7 +67,7 @@ export const selectDueFollowUpLeads = createSelector([selectOwnFollowUps], ({ove
 
 export const selectPartyLeads = createSelector(
   [selectLeads, (_, partyId) => partyId],
-  (all, partyId) => sortByFollowUp(all.filter(lead => lead.party_id === partyId)),
+  (records, partyId) => sortByFollowUp(records.filter(lead => lead.party_id === partyId)),
 );
 
 /** An order that joins several quotations belongs to the lead of each. */
@@ -95,18 +93,18 @@ export const selectActivity = activities.selectById;
 /** Selects a lead's timeline, newest first. */
 export const selectLeadActivities = createSelector(
   [activities.selectAll, (_, leadId) => leadId],
-  (all, leadId) =>
+  (records, leadId) =>
     sortDescending(
-      all.filter(activity => activity.lead_id === leadId),
+      records.filter(activity => activity.lead_id === leadId),
       activity => Date.parse(activity.at),
     ),
 );
 
 export const selectPartyActivities = createSelector(
   [activities.selectAll, selectPartyLeads],
-  (all, partyLeads) => {
+  (records, partyLeads) => {
     const leadIds = new Set(partyLeads.map(lead => lead.id));
-    return all.filter(activity => leadIds.has(activity.lead_id));
+    return records.filter(activity => leadIds.has(activity.lead_id));
   },
 );
 

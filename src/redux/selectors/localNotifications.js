@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {buildTimestamp} from '../../utils/dates';
+import {getDayStartMs} from '../../utils/dates';
 import {
   buildFollowUpNotification,
   buildMaintenanceNotifications,
@@ -19,7 +19,7 @@ const selectToday = (_, today) => today;
 const selectFollowUpNotifications = createSelector(
   [selectCompany, createRuleSelector('follow_up'), selectOwnFollowUpLeads, selectToday],
   (company, rule, leads, today) => {
-    const dayStartMs = Date.parse(buildTimestamp(today, '00:00'));
+    const dayStartMs = getDayStartMs(today);
     return (rule ? leads : [])
       .filter(lead => Date.parse(lead.next_follow_up) >= dayStartMs)
       .map(lead => buildFollowUpNotification(company, rule, lead));

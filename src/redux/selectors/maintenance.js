@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {sortDescending, sortRecords} from '../../utils/collections';
+import {isInBranch} from '../../utils/stock';
 import {selectBranchFilter} from './company';
 import {selectMachinesById, selectOpenBreakdownsByMachineId} from './machines';
 import {createRecordSelectors} from './records';
@@ -22,9 +23,7 @@ export const selectMaintenanceLogs = createSelector([logs.selectAll], allLogs =>
 const joinActiveMachines = (records, machinesById, branch) =>
   records
     .map(record => ({...record, machine: machinesById.get(record.machine_id)}))
-    .filter(
-      ({machine}) => machine && !machine.archived && (!branch || machine.branch_id === branch.id),
-    );
+    .filter(({machine}) => machine && !machine.archived && isInBranch(machine, branch?.id));
 
 /** Selects the active tasks in the chosen branch, each with its `machine`. */
 export const selectScheduledTasks = createSelector(

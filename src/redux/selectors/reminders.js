@@ -15,8 +15,8 @@ const sortNewestFirst = records => sortDescending(records, record => Date.parse(
 
 export const selectNotifications = createSelector([notifications.selectAll], sortNewestFirst);
 
-export const selectUnreadNotifications = createSelector([notifications.selectAll], all =>
-  sortNewestFirst(all.filter(notification => !notification.is_read)),
+export const selectUnreadNotifications = createSelector([notifications.selectAll], records =>
+  sortNewestFirst(records.filter(notification => !notification.is_read)),
 );
 
 export const selectNotificationPreference = createSelector(
@@ -36,18 +36,18 @@ export const selectOutboxMessages = createSelector([messages.selectAll], sortNew
 
 export const selectDeliveryProblemCount = createSelector(
   [messages.selectAll],
-  all => all.filter(hasDeliveryProblem).length,
+  records => records.filter(hasDeliveryProblem).length,
 );
 
 export const selectPartyMessages = createSelector(
   [messages.selectAll, (_, partyId) => partyId],
-  (all, partyId) => all.filter(message => message.party_id === partyId),
+  (records, partyId) => records.filter(message => message.party_id === partyId),
 );
 
 export const selectPartyDebts = createSelector([selectPartyOpenAmounts], listUnpaidDebts);
 
 export const selectNotificationRule = rules.selectById;
 
-export const selectNotificationRules = createSelector([rules.selectAll], all =>
-  sortRecords(all, rule => Object.keys(REMINDER_KINDS).indexOf(rule.kind)),
+export const selectNotificationRules = createSelector([rules.selectAll], records =>
+  sortRecords(records, rule => Object.keys(REMINDER_KINDS).indexOf(rule.kind)),
 );

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {groupRecords, sortDescending, sortRecords} from '../../utils/collections';
+import {filterByBranch, groupRecords, sortDescending, sortRecords} from '../../utils/collections';
 import {isOrderActive, isOrderInProduction} from '../../utils/workOrders';
 import {selectBranchFilter} from './company';
 import {selectMachine, selectMachines, selectOpenBreakdownsByMachineId} from './machines';
@@ -39,11 +39,10 @@ export const selectMachineQueues = createSelector(
         machineIds.has(operation.machine_id) ? operation.machine_id : NO_MACHINE.id,
     );
     const busyMachines = [...machines, NO_MACHINE].filter(({id}) => jobsByMachineId.has(id));
-    const freeMachines = machines.filter(
-      ({id, archived, branch_id}) =>
-        !jobsByMachineId.has(id) && !archived && (!branch || branch_id === branch.id),
+    const idleMachines = filterByBranch(machines, branch).filter(
+      ({id, archived}) => !jobsByMachineId.has(id) && !archived,
     );
-    return [...busyMachines, ...freeMachines].map(({id, name}) => {
+    return [...busyMachines, ...idleMachines].map(({id, name}) => {
       const jobs = jobsByMachineId.get(id) ?? [];
       const currentCount = jobs.filter(job => job.operation.status === 'running').length || 1;
       return {

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {sortDescending, sortRecords} from '../../utils/collections';
+import {filterByBranch, sortDescending, sortRecords} from '../../utils/collections';
 import {getOrderDeadline, isOrderOpen} from '../../utils/workOrders';
 import {selectBranchFilter} from './company';
 import {createRecordSelectors} from './records';
@@ -13,11 +13,7 @@ export const selectUnfilteredWorkOrders = workOrders.selectAll;
 /** Selects the orders of the branch chosen on Home, newest first. */
 export const selectWorkOrders = createSelector(
   [workOrders.selectAll, selectBranchFilter],
-  (orders, branch) =>
-    sortDescending(
-      orders.filter(order => !branch || order.branch_id === branch.id),
-      order => order.id,
-    ),
+  (orders, branch) => sortDescending(filterByBranch(orders, branch), order => order.id),
 );
 
 /** Selects the earliest deadline first. */

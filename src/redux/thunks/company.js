@@ -7,18 +7,18 @@ import {clockOffsetMeasured, recordsDownloaded, statusChanged} from '../syncSlic
 
 /** A listener that has been replaced dispatches nothing, so a late reply cannot cross companies. */
 const createSyncListener = (dispatch, services) => {
-  const forwardAs = createAction => payload => {
+  const createDispatcher = createAction => payload => {
     if (services.syncListener === listener) {
       dispatch(createAction(payload));
     }
   };
   const listener = {
-    onCacheReplaced: forwardAs(cacheReplaced),
-    onChangesPulled: forwardAs(changesPulled),
-    onClockOffsetMeasured: forwardAs(clockOffsetMeasured),
-    onDownloadProgress: forwardAs(recordsDownloaded),
-    onQueueChanged: forwardAs(queueChanged),
-    onStatusChanged: forwardAs(statusChanged),
+    onCacheReplaced: createDispatcher(cacheReplaced),
+    onChangesPulled: createDispatcher(changesPulled),
+    onClockOffsetMeasured: createDispatcher(clockOffsetMeasured),
+    onDownloadProgress: createDispatcher(recordsDownloaded),
+    onQueueChanged: createDispatcher(queueChanged),
+    onStatusChanged: createDispatcher(statusChanged),
   };
   return listener;
 };

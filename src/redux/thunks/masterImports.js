@@ -4,7 +4,7 @@ const IMPORT_TIMEOUT_MS = 60_000;
 // A character takes up to three bytes, so this keeps a request under the 2 MB body limit.
 const MAX_BATCH_CHARACTER_COUNT = 600_000;
 
-const splitIntoBatches = (records, batchSize) => {
+const splitByRequestLimits = (records, batchSize) => {
   const batches = [];
   let characterCount = Infinity;
   for (const record of records) {
@@ -31,7 +31,7 @@ export const sendImport =
   async (dispatch, getState) => {
     const {companyId} = getState().session;
     const outcomes = [];
-    for (const rows of splitIntoBatches(records, importer.batchSize)) {
+    for (const rows of splitByRequestLimits(records, importer.batchSize)) {
       if (signal.aborted || getState().session.companyId !== companyId) {
         break;
       }

@@ -1,9 +1,9 @@
 import {utils, write} from 'xlsx';
 import {buildTotalRows, isBlankValue, isNumericColumn} from '../../utils/reportValues';
+import {MS_PER_DAY} from '../../utils/timeUnits';
 import {mapInBatches} from './batches';
 
 const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-const MILLISECONDS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL = 25_569;
 const MAX_SHEET_NAME_LENGTH = 31;
 const MAX_COLUMN_WIDTH = 50;
@@ -24,7 +24,7 @@ const buildCell = (value, column) => {
   }
   // A serial number, because the library would shift a Date by the device's time zone.
   if (column.type === 'date' && Date.parse(value)) {
-    const serial = Date.parse(value) / MILLISECONDS_PER_DAY + UNIX_EPOCH_SERIAL;
+    const serial = Date.parse(value) / MS_PER_DAY + UNIX_EPOCH_SERIAL;
     return {t: 'n', v: serial, z: 'd mmm yyyy'};
   }
   if (column.type === 'percent') {

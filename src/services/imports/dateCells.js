@@ -1,3 +1,4 @@
+import {MS_PER_DAY} from '../../utils/timeUnits';
 import {ImportError} from './ImportError';
 
 // Hermes parses only ISO dates, so every other spelling is taken apart here.
@@ -7,7 +8,6 @@ const MONTH_NAMES =
     ' ',
   );
 const CENTURY_PIVOT = 70;
-const MILLISECONDS_PER_DAY = 86_400_000;
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 const SERIAL_PATTERN = /^[2-6]\d{4}(\.\d+)?$/;
@@ -25,7 +25,7 @@ const expandSerial = text => {
   if (!SERIAL_PATTERN.test(text)) {
     return text;
   }
-  const elapsedMs = Math.round((Number(text) * MILLISECONDS_PER_DAY) / 1000) * 1000;
+  const elapsedMs = Math.round((Number(text) * MS_PER_DAY) / 1000) * 1000;
   return new Date(SERIAL_EPOCH_MS + elapsedMs).toISOString().slice(0, text.includes('.') ? 19 : 10);
 };
 

@@ -16,7 +16,7 @@ import {renderBarcode} from './codes';
 import {renderAddress, renderFact} from './documents/headings';
 import {CHALLAN_COPY_LABELS, DOCUMENT_STYLES} from './documents/renderDocumentPdf';
 import {html} from './html';
-import {renderLetterhead, renderPage} from './page';
+import {getBranchAddress, renderLetterhead, renderPage} from './page';
 
 const STYLES = `
   .signatures { margin-top: 56px; }
@@ -24,10 +24,10 @@ const STYLES = `
 `;
 
 /** Only a receipt is rendered with a value that is hidden from the user or was not declared. */
-const formatValue = value => (Number(value) > 0 ? formatMoney(value) : '');
+const formatTaxableValue = value => (Number(value) > 0 ? formatMoney(value) : '');
 
 const renderParties = ({card, challan, company, branch, party, linkedParty}) => {
-  const ownAddress = {...(branch.address ? branch : company), state_code: branch.state_code};
+  const ownAddress = getBranchAddress(company, branch);
   const partyAddress = {...party, state_code: challan.party_state_code};
   const ownSide = [company.name, ownAddress, challan.branch_gstin];
   const partySide = [card.party_name, partyAddress, challan.party_gstin];
@@ -86,7 +86,7 @@ const renderLine = ({card, challan, itemsById}, line, index) => {
     </td>
     <td>${line.hsn}</td>
     <td class="amount">${formatQuantity(getMovedQty(line), line.uom)}</td>
-    <td class="amount">${formatValue(line.taxable_value)}</td>
+    <td class="amount">${formatTaxableValue(line.taxable_value)}</td>
   </tr>`;
 };
 
@@ -115,7 +115,9 @@ const renderCopy = (context, title, copyLabel) => {
         ${lines.map((line, index) => renderLine(context, line, index))}
         <tr class="total">
           <td colspan="4">Total</td>
-          <td class="amount">${formatValue(sumDecimals(lines.map(line => line.taxable_value)))}</td>
+          <td class="amount">
+            ${formatTaxableValue(sumDecimals(lines.map(line => line.taxable_value)))}
+          </td>
         </tr>
       </tbody>
     </table>

@@ -1,5 +1,5 @@
 import {colors} from '../../theme';
-import {STATE_NAMES} from '../../utils/gstCodes';
+import {formatState} from '../../utils/documentLabels';
 import {formatAddress, formatPhone, joinDetails} from '../../utils/text';
 import {html, trustMarkup} from './html';
 
@@ -48,6 +48,12 @@ export const renderPage = ({title, body, styles = ''}) =>
       </html>`,
   );
 
+/** A branch without an address prints that of `company`, with its own state. */
+export const getBranchAddress = (company, branch) => ({
+  ...(branch?.address ? branch : company),
+  state_code: (branch ?? company).state_code,
+});
+
 /** The heading of every PDF. With `branch`, it shows that branch's address and GSTIN. */
 export const renderLetterhead = ({company, branch, title, details}) => {
   const {gstin, state_code} = branch ?? company;
@@ -55,8 +61,8 @@ export const renderLetterhead = ({company, branch, title, details}) => {
     <div>
       ${company.logo && html`<img class="logo" src="${company.logo}" alt="" />`}
       <h1>${company.name}</h1>
-      <p>${formatAddress(branch?.address ? branch : company)}</p>
-      <p>${joinDetails(gstin && `GSTIN ${gstin}`, `${STATE_NAMES[state_code]} (${state_code})`)}</p>
+      <p>${formatAddress(getBranchAddress(company, branch))}</p>
+      <p>${joinDetails(gstin && `GSTIN ${gstin}`, formatState(state_code))}</p>
       <p class="secondary">${joinDetails(formatPhone(company.phone), company.email)}</p>
     </div>
     <div>

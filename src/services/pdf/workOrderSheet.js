@@ -2,7 +2,7 @@ import {colors} from '../../theme';
 import {formatDate, formatDuration} from '../../utils/dates';
 import {formatQuantity} from '../../utils/numberFormat';
 import {joinDetails} from '../../utils/text';
-import {formatOrderNumber, getStatusBadge} from '../../utils/workOrders';
+import {formatOrderNumber, getOrderStatusBadge} from '../../utils/workOrders';
 import {renderBarcode, renderQrCode} from './codes';
 import {html} from './html';
 import {renderLetterhead, renderPage} from './page';
@@ -45,7 +45,7 @@ export const renderWorkOrderSheet = ({
   customValues,
 }) => {
   const number = formatOrderNumber(order);
-  const details = html`<p>${joinDetails(number, getStatusBadge(order).label)}</p>
+  const details = html`<p>${joinDetails(number, getOrderStatusBadge(order).label)}</p>
     ${order.number ? renderBarcode(order.number, 64, 14) : renderQrCode(order.id, 24)}`;
   const materialRows = order.materials.map(({item_name, required_qty, issued_qty, uom}) => [
     item_name,

@@ -51,7 +51,7 @@ export const createShardedTable = () => {
     dirtyShards.add(shard);
   };
 
-  const findShardWithRoom = () =>
+  const findShardWithCapacity = () =>
     shards.findLast(shard => shard && shard.records.length < shard.capacity) ??
     addShard(MAX_SHARD_RECORD_COUNT);
 
@@ -83,7 +83,7 @@ export const createShardedTable = () => {
       if (shard) {
         spliceRecord(shard, record.id, record);
       } else {
-        appendRecord(findShardWithRoom(), record);
+        appendRecord(findShardWithCapacity(), record);
       }
     },
 

@@ -15,7 +15,7 @@ export const isMoneyIn = ({amount}) => Number(amount) > 0;
 export const formatEntryCount = count => formatCount(count, 'entry', 'entries');
 
 /** Returns the `value` and `valueColor` of a ListRow: "+₹1,18,000" in green, or "−₹17.70". */
-export const describeAmount = record => ({
+const describeAmount = record => ({
   value: `${isMoneyIn(record) ? '+' : ''}${formatRate(record.amount)}`,
   valueColor: isMoneyIn(record) ? 'success' : undefined,
 });

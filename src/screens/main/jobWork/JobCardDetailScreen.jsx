@@ -23,7 +23,7 @@ import {
   findDueBadge,
   findExpiringLine,
   formatJobNumber,
-  getTerms,
+  getDirectionTerms,
   listItemBalances,
 } from '../../../utils/jobCards';
 import {formatQuantity} from '../../../utils/numberFormat';
@@ -68,7 +68,7 @@ const CardNotices = ({card}) => {
 
 const ItemBalanceCard = ({card, balance}) => {
   const {name, uom, materialQty, returnedQty, lossQty, outstandingQty} = balance;
-  const terms = getTerms(card);
+  const terms = getDirectionTerms(card);
   const segments = [
     {fraction: calculateFraction(returnedQty, materialQty), color: chartColors.green},
     {fraction: calculateFraction(lossQty, materialQty), color: chartColors.red},
@@ -95,7 +95,7 @@ const RelatedRecords = ({card}) => {
       <ListRow
         icon="domain"
         title={card.party_name}
-        subtitle={PARTY_TYPE_LABELS[getTerms(card).partyType]}
+        subtitle={PARTY_TYPE_LABELS[getDirectionTerms(card).partyType]}
         onPress={getOpener('party', card.party_id)}
       />
       {card.work_order_id && (
@@ -113,7 +113,7 @@ const RelatedRecords = ({card}) => {
 const JobCardDetail = ({state, card}) => {
   const {footerActions, overflowActions, sheetElement} = useJobCardActions(state, card);
   const stepIndex = STEP_STATUSES.indexOf(card.status);
-  const steps = ['Open', getTerms(card).materialLabel, 'Partly done', 'Completed'];
+  const steps = ['Open', getDirectionTerms(card).materialLabel, 'Partly done', 'Completed'];
   const nextStep = footerActions.at(-1);
 
   const footer = nextStep && (

@@ -6,7 +6,12 @@ import {consumeJobMaterial, recordJobMaterial} from '../../../redux/operations/j
 import {selectWorkOrder} from '../../../redux/selectors/workOrders';
 import {showErrorToast} from '../../../services/toasts';
 import {toRequestDecimal} from '../../../utils/decimal';
-import {describeCard, getTerms, isOutward, listItemBalances} from '../../../utils/jobCards';
+import {
+  describeCard,
+  getDirectionTerms,
+  isOutward,
+  listItemBalances,
+} from '../../../utils/jobCards';
 import ChallanFields, {EntryDateField} from './ChallanFields';
 import JobCardLoader from './JobCardLoader';
 import MaterialLineFields, {buildMaterialLineValues} from './MaterialLineFields';
@@ -32,7 +37,7 @@ const buildUsualLines = (card, order) => {
 };
 
 const JobMaterialForm = ({card, state, isConsumption}) => {
-  const {materialAction, materialLabel} = getTerms(card);
+  const {materialAction, materialLabel} = getDirectionTerms(card);
   const title = isConsumption ? 'Use our material' : materialAction;
   const buildOperation = isConsumption ? consumeJobMaterial : recordJobMaterial;
   const order = selectWorkOrder(state, card.work_order_id);

@@ -11,8 +11,8 @@ import {toRequestDecimal} from '../../../utils/decimal';
 import {generateId} from '../../../utils/ids';
 import {
   describeCard,
+  getDirectionTerms,
   getProcessedQty,
-  getTerms,
   isCardOpen,
   isOutward,
   listItemBalances,
@@ -90,7 +90,7 @@ const JobReturnForm = ({navigation, card, state, isOnward}) => {
       opensInspection: false,
     }),
     buildOperation,
-    successMessage: `Material ${isOnward ? 'sent on' : getTerms(card).returnLabel.toLowerCase()}`,
+    successMessage: `Material ${isOnward ? 'sent on' : getDirectionTerms(card).returnLabel.toLowerCase()}`,
     onSaved: handleSaved,
   });
   const balances = listItemBalances(card).filter(
@@ -99,7 +99,7 @@ const JobReturnForm = ({navigation, card, state, isOnward}) => {
 
   return (
     <FormScreen
-      title={isOnward ? 'Send onward' : getTerms(card).returnAction}
+      title={isOnward ? 'Send onward' : getDirectionTerms(card).returnAction}
       subtitle={describeCard(card)}
       editor={editor}
       saveLabel="Save challan">

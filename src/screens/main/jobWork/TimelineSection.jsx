@@ -11,9 +11,9 @@ import {DOCUMENT_KINDS} from '../../../utils/documentKinds';
 import {
   formatJobNumber,
   getCardStatusBadge,
+  getDirectionTerms,
   getProcessedQty,
   getSettledQty,
-  getTerms,
   listChallanLines,
 } from '../../../utils/jobCards';
 import {formatCount, formatNumber, formatQuantity, formatRupees} from '../../../utils/numberFormat';
@@ -38,7 +38,7 @@ const describeLines = lines => {
 };
 
 const describeChallan = (state, card, challan) => {
-  const {materialLabel, returnLabel} = getTerms(card);
+  const {materialLabel, returnLabel} = getDirectionTerms(card);
   const [label, linkLabel] =
     challan.kind === 'material' ? [materialLabel, 'From'] : [returnLabel, 'On to'];
   const linkedParty = selectParty(state, challan.linked_party_id);
@@ -63,7 +63,7 @@ const describeConsumption = line => ({
 
 const describeBilling = (state, card, billing) => {
   const document = selectDocument(state, billing.document_id);
-  const {label, icon} = DOCUMENT_KINDS[getTerms(card).documentKind];
+  const {label, icon} = DOCUMENT_KINDS[getDirectionTerms(card).documentKind];
   const isCancelled = billing.is_cancelled || document?.status === 'cancelled';
   return {
     icon,
@@ -80,7 +80,7 @@ const TimelineSection = ({state, card}) => {
   const getOpener = useRecordOpener();
   const [challanId, setChallanId] = useState(null);
   const openChallan = card.challans.find(({id}) => id === challanId);
-  const canViewBills = selectViewableKinds(state).includes(getTerms(card).documentKind);
+  const canViewBills = selectViewableKinds(state).includes(getDirectionTerms(card).documentKind);
 
   const events = [
     ...card.challans.map(record => ({

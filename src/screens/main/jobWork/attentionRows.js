@@ -2,7 +2,12 @@ import {createSelector} from '@reduxjs/toolkit';
 import {selectOpenJobCards} from '../../../redux/selectors/jobCards';
 import {selectOpenWorkOrders} from '../../../redux/selectors/workOrders';
 import {formatDate, getBusinessDate} from '../../../utils/dates';
-import {findDueBadge, findExpiringLine, getTerms, isOutward} from '../../../utils/jobCards';
+import {
+  findDueBadge,
+  findExpiringLine,
+  getDirectionTerms,
+  isOutward,
+} from '../../../utils/jobCards';
 import {joinDetails} from '../../../utils/text';
 import {getReadyUnitQty} from './orderCardValues';
 
@@ -34,7 +39,7 @@ const findDueRow = (card, today) => {
     buildRow(card, 'due', {
       title: `${card.process} ${isOutward(card) ? 'at' : 'for'} ${card.party_name}`,
       subtitle: joinDetails(card.number, badge.label),
-      icon: getTerms(card).icon,
+      icon: getDirectionTerms(card).icon,
       tone: badge.tone,
     })
   );
@@ -62,7 +67,7 @@ export const selectDispatchAttentionRows = createSelector(
         buildRow(card, 'dispatch', {
           title: `Send material to ${card.party_name}`,
           subtitle: joinDetails(card.process, card.work_order_number || card.number),
-          icon: getTerms(card).icon,
+          icon: getDirectionTerms(card).icon,
           tone: 'info',
         }),
       ),

@@ -1,6 +1,6 @@
 import {getBusinessDate} from '../../../utils/dates';
 import {toFieldText, toRequestDecimal} from '../../../utils/decimal';
-import {getTerms} from '../../../utils/jobCards';
+import {getDirectionTerms} from '../../../utils/jobCards';
 
 // Manufacturing services on goods that others own.
 const JOB_WORK_SAC = '9988';
@@ -36,7 +36,7 @@ export const toJobCardFormValues = (card, defaultStoreId) =>
 
 export const toJobCardBody = ({party_id, ...values}) => ({
   ...values,
-  [getTerms(values).partyField]: party_id,
+  [getDirectionTerms(values).partyField]: party_id,
   process: values.process.trim(),
   hsn: values.hsn.trim(),
   rate_per_unit: toRequestDecimal(values.rate_per_unit),

@@ -6,7 +6,12 @@ import {cancelJobCard, completeJobCardWithLoss} from '../../../redux/operations/
 import {selectIsBillable} from '../../../redux/selectors/jobCards';
 import {selectPermissionCheck} from '../../../redux/selectors/session';
 import {getCreatePermission} from '../../../utils/documentKinds';
-import {describeOutstanding, getTerms, isCardOpen, isOutward} from '../../../utils/jobCards';
+import {
+  describeOutstanding,
+  getDirectionTerms,
+  isCardOpen,
+  isOutward,
+} from '../../../utils/jobCards';
 import {buildChallanFormValues, toChallanBody} from './challanFormValues';
 import {copyCardTerms} from './jobCardFormValues';
 
@@ -42,7 +47,7 @@ export const useJobCardActions = (state, card) => {
   const saveOperation = useSaveOperation();
   const [closureKey, setClosureKey] = useState(null);
   const hasPermission = selectPermissionCheck(state);
-  const terms = getTerms(card);
+  const terms = getDirectionTerms(card);
   const hasBalance = isCardOpen(card) && card.status !== 'open';
   const canMove = hasPermission('job_card.move');
   const canCreate = hasPermission('job_card.create');

@@ -14,7 +14,7 @@ import {formatNumber, formatQuantity} from '../../../utils/numberFormat';
 import {
   formatPlannedDates,
   getMadeQty,
-  getStatusBadge,
+  getOrderStatusBadge,
   getUninspectedQty,
   isOrderLate,
   isOrderOpen,
@@ -22,7 +22,7 @@ import {
 
 const getTimelinessBadge = order => {
   if (!isOrderOpen(order)) {
-    return getStatusBadge(order);
+    return getOrderStatusBadge(order);
   }
   return isOrderLate(order) ? {label: 'Late', tone: 'danger'} : {label: 'On time', tone: 'success'};
 };

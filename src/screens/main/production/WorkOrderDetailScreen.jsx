@@ -18,7 +18,7 @@ import {selectLocationsById} from '../../../redux/selectors/company';
 import {formatDate, formatTimestamp} from '../../../utils/dates';
 import {formatNumber, formatQuantity} from '../../../utils/numberFormat';
 import {joinDetails} from '../../../utils/text';
-import {formatOrderNumber, getStatusBadge} from '../../../utils/workOrders';
+import {formatOrderNumber, getOrderStatusBadge} from '../../../utils/workOrders';
 import MaterialSection from './MaterialSection';
 import OperationSection from './OperationSection';
 import OrderCostCard from './OrderCostCard';
@@ -27,7 +27,7 @@ import WorkOrderLoader from './WorkOrderLoader';
 import {useWorkOrderActions} from './useWorkOrderActions';
 
 const STEP_STATUSES = ['planned', 'released', 'in_progress', 'qc', 'completed'];
-const STEP_LABELS = STEP_STATUSES.map(status => getStatusBadge({status}).label);
+const STEP_LABELS = STEP_STATUSES.map(status => getOrderStatusBadge({status}).label);
 
 const OrderFactsCard = ({order}) => {
   const locationsById = useSelector(selectLocationsById);

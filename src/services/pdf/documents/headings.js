@@ -7,6 +7,7 @@ import {hasAmounts} from '../../../utils/documents';
 import {formatAddress} from '../../../utils/text';
 import {renderQrCode} from '../codes';
 import {html} from '../html';
+import {getBranchAddress} from '../page';
 
 const SIGNED_QR_SIZE_MM = 42;
 
@@ -73,10 +74,11 @@ const renderAddresses = ({document, company, branch, toLocation}) => {
     shipping_address &&
       renderAddress('Ship to', shipping_address.label || party_name, shipping_address),
     (kind === 'PO' || kind === 'REQUISITION') &&
-      renderAddress('Deliver to', `${toLocation.name}, ${branch.name}`, {
-        ...(branch.address ? branch : company),
-        state_code: branch.state_code,
-      }),
+      renderAddress(
+        'Deliver to',
+        `${toLocation.name}, ${branch.name}`,
+        getBranchAddress(company, branch),
+      ),
   ];
 };
 

@@ -1,7 +1,6 @@
 import {formatAmountInWords} from '../../../utils/amountInWords';
-import {toDecimal} from '../../../utils/decimal';
 import {listTotalRows} from '../../../utils/documentLabels';
-import {getOutstandingAmount} from '../../../utils/documents';
+import {getOutstandingAmount, getTotalAfterTds} from '../../../utils/documents';
 import {formatMoney} from '../../../utils/numberFormat';
 import {renderQrCode} from '../codes';
 import {html} from '../html';
@@ -51,7 +50,7 @@ const listTdsRows = ({total, tds}) =>
   Number(tds) > 0
     ? [
         {label: 'Less TDS', value: formatMoney(tds)},
-        {label: 'Payable', value: formatMoney(toDecimal(total).minus(tds))},
+        {label: 'Payable', value: formatMoney(getTotalAfterTds({total, tds}))},
       ]
     : [];
 

@@ -32,7 +32,7 @@ const renderDescription = (line, customValues = []) =>
     ${customValues.map(({label, value}) => html`<p class="secondary">${label}: ${value}</p>`)}`;
 
 export const renderLineTable = ({lines, is_tax_inclusive}, showsPrices, lineCustomValues = []) => {
-  const hasAny = field => showsPrices && lines.some(line => Number(line[field]) > 0);
+  const hasPositiveAmount = field => showsPrices && lines.some(line => Number(line[field]) > 0);
   const columns = [
     {label: '#', className: 'code', getValue: (_, index) => index + 1},
     {
@@ -50,11 +50,11 @@ export const renderLineTable = ({lines, is_tax_inclusive}, showsPrices, lineCust
       label: is_tax_inclusive ? 'Rate with GST' : 'Rate',
       getValue: line => formatRate(line.rate),
     },
-    hasAny('discount_pct') && {
+    hasPositiveAmount('discount_pct') && {
       label: 'Discount',
       getValue: line => Number(line.discount_pct) > 0 && formatPercent(line.discount_pct),
     },
-    hasAny('tax') && {label: 'GST', getValue: line => formatPercent(line.gst_rate)},
+    hasPositiveAmount('tax') && {label: 'GST', getValue: line => formatPercent(line.gst_rate)},
     showsPrices && {label: 'Taxable value', getValue: line => formatMoney(line.taxable)},
   ];
   return renderTable(columns, lines);

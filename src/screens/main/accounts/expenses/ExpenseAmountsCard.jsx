@@ -1,6 +1,7 @@
 import Card from '../../../../components/Card';
 import DetailLine from '../../../../components/DetailLine';
 import {toDecimal} from '../../../../utils/decimal';
+import {getTotalAfterTds} from '../../../../utils/documents';
 import {formatMoney} from '../../../../utils/numberFormat';
 import {formatNonZeroMoney} from '../../../../utils/payments';
 
@@ -26,11 +27,7 @@ const ExpenseAmountsCard = ({expense}) => {
             label={`TDS ${expense.tds_section}`}
             value={formatMoney(toDecimal(expense.tds).neg())}
           />
-          <DetailLine
-            label="After TDS"
-            value={formatMoney(toDecimal(expense.total).minus(expense.tds))}
-            isTotal
-          />
+          <DetailLine label="After TDS" value={formatMoney(getTotalAfterTds(expense))} isTotal />
         </>
       )}
     </Card>

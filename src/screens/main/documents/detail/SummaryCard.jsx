@@ -7,10 +7,16 @@ import Text from '../../../../components/Text';
 import SegmentedBar from '../../../../components/charts/SegmentedBar';
 import {chartColors} from '../../../../theme';
 import {formatRelativeDate} from '../../../../utils/dates';
-import {calculateFraction, toDecimal} from '../../../../utils/decimal';
+import {calculateFraction} from '../../../../utils/decimal';
 import {SETTLED_KINDS} from '../../../../utils/documentKinds';
 import {DEADLINE_LABELS, getDocumentBadge} from '../../../../utils/documentLabels';
-import {getDeadline, getOutstandingAmount, isIssued, isPriced} from '../../../../utils/documents';
+import {
+  getDeadline,
+  getOutstandingAmount,
+  getTotalAfterTds,
+  isIssued,
+  isPriced,
+} from '../../../../utils/documents';
 import {formatCount, formatRate} from '../../../../utils/numberFormat';
 
 const SummaryCard = ({document}) => {
@@ -18,8 +24,7 @@ const SummaryCard = ({document}) => {
   const showsSettlement =
     SETTLED_KINDS.has(document.kind) && isIssued(document) && isPriced(document);
   const settledFraction =
-    showsSettlement &&
-    calculateFraction(document.settled_amount, toDecimal(document.total).minus(document.tds));
+    showsSettlement && calculateFraction(document.settled_amount, getTotalAfterTds(document));
   const figures = [
     {label: 'Date', value: formatRelativeDate(document.date)},
     deadline && {label: DEADLINE_LABELS[document.kind], value: formatRelativeDate(deadline)},

@@ -12,12 +12,11 @@ import {formatDate} from '../../../../utils/dates';
 import {parseDecimal} from '../../../../utils/decimal';
 import {DAY_BADGES, describeShiftHours} from '../../../../utils/hr';
 import {joinDetails} from '../../../../utils/text';
+import {MINUTES_PER_DAY} from '../../../../utils/timeUnits';
 import {MAX_LENGTHS} from '../../../../utils/validation';
 import {withEmployee} from '../withEmployee';
 import PunchTimeFields from './PunchTimeFields';
 import {toAttendanceFormValues, toManualEntry} from './attendanceFormValues';
-
-const MINUTES_PER_DAY = 1440;
 
 const STATUS_OPTIONS = ['present', 'half', 'absent'].map(value => ({
   value,

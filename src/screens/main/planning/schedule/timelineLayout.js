@@ -1,11 +1,7 @@
 import {sortRecords} from '../../../../utils/collections';
 import {calculateLoad} from '../../../../utils/machineSchedule';
-import {
-  MINUTES_PER_DAY,
-  getShiftMinutes,
-  getShiftStart,
-  isOverlapping,
-} from '../../../../utils/workCalendar';
+import {MINUTES_PER_DAY} from '../../../../utils/timeUnits';
+import {getShiftMinutes, getShiftStart, isOverlapping} from '../../../../utils/workCalendar';
 
 // A day's column spans the lane's own shift, so the hours between shifts have no width.
 

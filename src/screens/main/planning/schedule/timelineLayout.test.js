@@ -1,9 +1,5 @@
-import {
-  DEFAULT_HOURS,
-  MINUTES_PER_DAY,
-  buildWorkCalendar,
-  getShiftStart,
-} from '../../../../utils/workCalendar';
+import {MINUTES_PER_DAY} from '../../../../utils/timeUnits';
+import {DEFAULT_HOURS, buildWorkCalendar, getShiftStart} from '../../../../utils/workCalendar';
 import {findDropTarget, layOutTimeline} from './timelineLayout';
 
 const MONDAY = '2030-01-07';
