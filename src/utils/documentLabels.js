@@ -31,14 +31,16 @@ const UNISSUED_BADGES = {
 const PROGRESS_TONES = ['info', 'warning', 'success'];
 
 /** An unissued target already makes its source done, before anything is delivered or billed. */
-export const findPendingTargetLabel = ({kind, status, is_closed_short, lines}) => {
+export const findPendingTargetLabel = document => {
+  const {kind, status, is_closed_short} = document;
   if (status !== 'done' || is_closed_short) {
     return undefined;
   }
-  if (DELIVERY_KINDS.has(kind) && lines.some(line => getUnbilledQty(line).gt(0))) {
+  if (DELIVERY_KINDS.has(kind) && document.lines.some(line => getUnbilledQty(line).gt(0))) {
     return 'Bill pending';
   }
-  const isUndelivered = ORDER_KINDS.has(kind) && lines.some(line => getUndeliveredQty(line).gt(0));
+  const isUndelivered =
+    ORDER_KINDS.has(kind) && document.lines.some(line => getUndeliveredQty(line).gt(0));
   return isUndelivered ? 'Delivery pending' : undefined;
 };
 

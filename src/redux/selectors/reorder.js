@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {sortByName} from '../../utils/collections';
 import {
   buildReorderSuggestion,
   isPurchasedItem,
@@ -6,7 +7,7 @@ import {
 } from '../../utils/reorder';
 import {isFarAboveReorderLevel} from '../../utils/stock';
 import {selectUnsortedDocuments} from './documents';
-import {selectActiveItems} from './items';
+import {selectUnsortedItems} from './items';
 import {selectBalanceLookup, selectStockLookup} from './stock';
 
 const selectDemandByItemId = createSelector([selectUnsortedDocuments], documents =>
@@ -30,13 +31,12 @@ export const selectReorderLookup = createSelector(
 );
 
 export const selectReorderSuggestions = createSelector(
-  [selectActiveItems, selectBalanceLookup, selectDemandByItemId, selectReorderLookup],
-  (items, listBalances, demandByItemId, getSuggestion) =>
-    items
-      .filter(isPurchasedItem)
-      .filter(
-        item => !isFarAboveReorderLevel(item, listBalances(item.id), demandByItemId.get(item.id)),
-      )
+  [selectUnsortedItems, selectBalanceLookup, selectDemandByItemId, selectReorderLookup],
+  (items, listBalances, demandByItemId, getSuggestion) => {
+    const mayBeShort = item =>
+      !isFarAboveReorderLevel(item, listBalances(item.id), demandByItemId.get(item.id));
+    return sortByName(items.filter(isPurchasedItem).filter(mayBeShort))
       .map(getSuggestion)
-      .filter(suggestion => suggestion.qty.gt(0)),
+      .filter(suggestion => suggestion.qty.gt(0));
+  },
 );

@@ -3,19 +3,21 @@ import {splitIntoBatches} from '../../utils/collections';
 // AsyncStorage puts every key of a call into one SQL statement, and SQLite before 3.32 allows
 // 999 variables.
 const MAX_KEYS_PER_CALL = 500;
+const KEYS_PER_READ = 50;
 
 const splitIntoCalls = values => splitIntoBatches(values, MAX_KEYS_PER_CALL);
 
 export const listKeys = async (storage, prefix) =>
   (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 
-/** Resolves to the [key, value] pairs whose key starts with `prefix`. */
-export const readEntries = async (storage, prefix) => {
-  const entries = [];
-  for (const keys of splitIntoCalls(await listKeys(storage, prefix))) {
-    entries.push(...Object.entries(await storage.getMany(keys)));
-  }
-  return entries;
+/**
+ * Resolves to `parseEntry([key, value])` for each key that starts with `prefix`. Storage reads later
+ * batches on its own thread while an earlier one is parsed.
+ */
+export const readEntries = async (storage, prefix, parseEntry = entry => entry) => {
+  const readBatch = async keys => Object.entries(await storage.getMany(keys)).map(parseEntry);
+  const batches = splitIntoBatches(await listKeys(storage, prefix), KEYS_PER_READ);
+  return (await Promise.all(batches.map(readBatch))).flat();
 };
 
 /** Writes [key, value] pairs in order. Up to MAX_KEYS_PER_CALL of them are one transaction. */

@@ -73,11 +73,15 @@ export const createCacheStorage = (storage, prefix) => {
 
   const readStoredCache = async () => {
     checkpoint = JSON.parse(await storage.getItem(checkpointKey)) ?? EMPTY_CHECKPOINT;
-    for (const [key, text] of await readEntries(storage, shardPrefix)) {
-      shardLengthByKey.set(key, text.length);
+    const shards = await readEntries(storage, shardPrefix, ([key, text]) => ({
+      key,
+      length: text.length,
+      records: parseShard(text, () => markCorrupt(key)),
+    }));
+    for (const {key, length, records} of shards) {
+      shardLengthByKey.set(key, length);
       const [entity, shardIndex] = key.slice(shardPrefix.length).split('|');
-      const records = parseShard(text, () => markCorrupt(key));
-      getTable(entity).loadShard(Number(shardIndex), records, text.length);
+      getTable(entity).loadShard(Number(shardIndex), records, length);
     }
     verifyCheckpoint();
     tables.forEach(pruneClosedRecords);
