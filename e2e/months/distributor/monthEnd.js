@@ -6,6 +6,7 @@ const {TODAY} = require('../steps/calendar');
 const {openMenu} = require('../steps/navigation');
 const {GUJARAT_GSTIN, MAHARASHTRA_GSTIN, VAYU_GSTIN} = require('./masters');
 
+const BACKUP_TIMEOUT_MS = 90_000;
 const TODAY_TEXT = TODAY.format('DD-MM-YYYY');
 
 const openAccounts = (app, ...rowTexts) => openMenu(app, 'More', 'Accounts', ...rowTexts);
@@ -26,7 +27,7 @@ const expectRowAmounts = async (app, amountByLabel) => {
 };
 
 const recordPayments = async ({accountant}) => {
-  await recordPayment(accountant, 'Patel Electric Stores');
+  await recordPayment(accountant, 'Patel Electric Stores', {Amount: '35400'});
   await recordPayment(accountant, 'Mehsana Light House', {Amount: '100000'});
   await recordPayment(accountant, 'Deccan Lights');
   await recordPayment(accountant, 'Vayu Fans', {Amount: '150000'});
@@ -194,6 +195,9 @@ const readStatements = async ({owner}) => {
 const shareBackup = async ({owner}) => {
   await openMenu(owner, 'More', 'Admin', 'Nightly copies');
   await owner.pressButton('Back up now');
+  await expect(owner.getLabelledValue('Orders, invoices and bills')).toContainText('15', {
+    timeout: BACKUP_TIMEOUT_MS,
+  });
   await owner.pressButton('Save or share');
 
   expect(await owner.takeSharedFile()).toMatchObject({mimeType: 'application/zip'});

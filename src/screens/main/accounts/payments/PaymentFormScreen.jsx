@@ -74,6 +74,10 @@ const PaymentFormScreen = ({route}) => {
   );
   const targets = listPaymentTargets(openAmounts, values.direction);
   const outstanding = sumDecimals(targets.map(target => target.outstanding));
+  // Advances and notes that are not applied yet lower what has to move.
+  const netAmount = sumDecimals(
+    openAmounts.map(entry => entry.outstanding.times(entry.sign)),
+  ).times(PAYMENT_DIRECTIONS[values.direction].sign);
   const isReceipt = values.direction === 'in';
   const amounts = useSelector(state => toPaymentAmounts(getBaseState(state), values), shallowEqual);
   const advanceTdsSection = useSelector(state =>
@@ -83,7 +87,7 @@ const PaymentFormScreen = ({route}) => {
   const clearAllocations = () => editor.form.setValue('allocations', []);
 
   const handleSettleInFull = () =>
-    editor.form.setValue('amount', toFieldText(outstanding), {
+    editor.form.setValue('amount', toFieldText(netAmount), {
       shouldDirty: true,
       shouldValidate: true,
     });
@@ -112,11 +116,11 @@ const PaymentFormScreen = ({route}) => {
         <DecimalField name="amount" label="Amount" format="money" isPositive isRequired />
         <PostingDateField />
       </Columns>
-      {!values.amount && outstanding.gt(0) && (
+      {!values.amount && netAmount.gt(0) && (
         <Notice
           tone="info"
           icon="check-all"
-          message={`Settle in full: ${formatMoney(outstanding)}`}
+          message={`Settle in full: ${formatMoney(netAmount)}`}
           onPress={handleSettleInFull}
         />
       )}
