@@ -73,6 +73,9 @@ const createApi = state => {
     if (url.pathname === '/sync') {
       return [200, buildSyncPage(url.searchParams.get('since'))];
     }
+    if (url.pathname === '/auth/sessions') {
+      return [200, {items: []}];
+    }
     return url.pathname.startsWith('/auth/')
       ? [200, {auth_subject: user, memberships: [{company_id: COMPANY_ID}]}]
       : buildError(404, 'not_found', 'Not found.');

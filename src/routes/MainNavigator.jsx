@@ -35,8 +35,8 @@ const MainNavigator = () => {
         screenOptions={{headerShown: false, animation}}
         screenLayout={renderGuardedScreen}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {SCREENS.map(({name, component, getComponent}) => (
-          <Stack.Screen key={name} name={name} component={component} getComponent={getComponent} />
+        {SCREENS.map(({name, getComponent}) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
       <MenuSections menu="backgroundTasks" />

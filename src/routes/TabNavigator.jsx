@@ -23,11 +23,11 @@ const TabNavigator = () => {
       tabBar={renderTabBar}
       screenLayout={renderGuardedTab}
       screenOptions={{headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom'}}>
-      {tabs.map(({name, icon, component, getComponent}) => (
+      {tabs.map(({name, icon, getComponent}) => (
         <Tabs.Screen
           key={name}
           name={name}
-          component={component}
+
           getComponent={getComponent}
           options={{icon}}
         />

@@ -1,20 +1,22 @@
 import dayjs from 'dayjs';
-import {addDays, formatDate} from './dates';
+import {addDays, formatDate, getMonthStart} from './dates';
+import {MONTHS_PER_YEAR} from './timeUnits';
 
 // A period is `{from, to}` in business dates. An absent `to` means today, so that the request of a
 // running period, and with it the result stored for offline use, stays the same from day to day.
 
-const MONTHS_PER_YEAR = 12;
 const MONTHS_PER_QUARTER = 3;
+
+/** Returns how many months of the financial year precede the month of `date`. */
+export const countElapsedMonths = (date, financialYearStart) =>
+  (dayjs(date).month() - dayjs(financialYearStart).month() + MONTHS_PER_YEAR) % MONTHS_PER_YEAR;
 
 /** Returns `{label, period}` for each chip. With `isAsOf`, each period has only `to`. */
 export const listPeriodPresets = ({today, financialYearStart, isAsOf}) => {
-  const getMonthStart = monthsAgo =>
-    dayjs(today).subtract(monthsAgo, 'month').format('YYYY-MM-[01]');
-  const elapsedMonthCount =
-    (dayjs(today).month() - dayjs(financialYearStart).month() + MONTHS_PER_YEAR) % MONTHS_PER_YEAR;
-  const lastMonthEnd = addDays(getMonthStart(0), -1);
-  const lastYearEnd = addDays(getMonthStart(elapsedMonthCount), -1);
+  const getPastMonthStart = monthsAgo => getMonthStart(today, -monthsAgo);
+  const elapsedMonthCount = countElapsedMonths(today, financialYearStart);
+  const lastMonthEnd = addDays(getPastMonthStart(0), -1);
+  const lastYearEnd = addDays(getPastMonthStart(elapsedMonthCount), -1);
 
   if (isAsOf) {
     return [
@@ -24,13 +26,17 @@ export const listPeriodPresets = ({today, financialYearStart, isAsOf}) => {
     ];
   }
   return [
-    {label: 'This year', period: {from: getMonthStart(elapsedMonthCount)}},
-    {label: 'Quarter', period: {from: getMonthStart(elapsedMonthCount % MONTHS_PER_QUARTER)}},
-    {label: 'Month', period: {from: getMonthStart(0)}},
-    {label: 'Last month', isLastMonth: true, period: {from: getMonthStart(1), to: lastMonthEnd}},
+    {label: 'This year', period: {from: getPastMonthStart(elapsedMonthCount)}},
+    {label: 'Quarter', period: {from: getPastMonthStart(elapsedMonthCount % MONTHS_PER_QUARTER)}},
+    {label: 'Month', period: {from: getPastMonthStart(0)}},
+    {
+      label: 'Last month',
+      isLastMonth: true,
+      period: {from: getPastMonthStart(1), to: lastMonthEnd},
+    },
     {
       label: 'Last year',
-      period: {from: getMonthStart(elapsedMonthCount + MONTHS_PER_YEAR), to: lastYearEnd},
+      period: {from: getPastMonthStart(elapsedMonthCount + MONTHS_PER_YEAR), to: lastYearEnd},
     },
   ];
 };

@@ -1,6 +1,7 @@
 import {sortRecords} from './collections';
 import {addDays, formatDate, getMonthStart} from './dates';
 import {sumDecimals, toDecimal} from './decimal';
+import {countElapsedMonths} from './periods';
 import {MONTHS_PER_YEAR} from './timeUnits';
 
 export const TARGET_SPANS = {
@@ -23,8 +24,7 @@ export const describeMonths = months =>
 
 /** Returns the month, financial quarter or financial year that contains `date`. */
 export const getTargetPeriod = (date, monthCount, financialYearStart) => {
-  const elapsedMonthCount =
-    Number(formatDate(date, 'M')) - Number(formatDate(financialYearStart, 'M')) + MONTHS_PER_YEAR;
+  const elapsedMonthCount = countElapsedMonths(date, financialYearStart);
   const startDate = getMonthStart(date, -(elapsedMonthCount % monthCount));
   return {
     startDate,

@@ -1,10 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {formatRefType} from '../../utils/attachments';
-import {groupRecords, sortDescending} from '../../utils/collections';
+import {sortDescending} from '../../utils/collections';
+import {createFilterSelector} from './filteredRecords';
 import {selectBlockedOpIds, selectPendingOps} from './queue';
 import {createRecordSelectors} from './records';
-
-const NO_FILES = [];
 
 const files = createRecordSelectors('document_files');
 
@@ -15,12 +14,7 @@ const selectFiles = createSelector([files.selectAll], allFiles =>
   sortDescending(allFiles, file => Date.parse(file.at)),
 );
 
-const selectFilesByRefId = createSelector([selectFiles], allFiles =>
-  groupRecords(allFiles, file => file.ref_id),
-);
-
-export const selectRecordFiles = (state, recordId) =>
-  selectFilesByRefId(state).get(recordId) ?? NO_FILES;
+export const selectRecordFiles = createFilterSelector(selectFiles, 'ref_id');
 
 const describeRecord = (entities, file) => {
   if (!file.ref_id) {

@@ -1,19 +1,18 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {filterByBranch, groupRecords, sortDescending, sortRecords} from '../../utils/collections';
+import {filterByBranch, sortDescending, sortRecords} from '../../utils/collections';
 import {MAX_DATE, addMonths} from '../../utils/dates';
 import {sumDecimals, toDecimal} from '../../utils/decimal';
 import {isIssued} from '../../utils/documents';
 import {isCardOpen} from '../../utils/jobCards';
 import {selectBranchFilter} from './company';
 import {selectDocument, selectTargetDocuments} from './documents';
+import {createFilterSelector} from './filteredRecords';
 import {createRecordSelectors} from './records';
 import {selectStockBalances} from './stock';
 
 const jobCards = createRecordSelectors('job_cards');
 const processRates = createRecordSelectors('process_rates');
 const returnLimits = createRecordSelectors('return_limits');
-
-const NO_RECORDS = [];
 
 export const selectJobCard = jobCards.selectById;
 
@@ -33,21 +32,13 @@ export const selectOpenJobCards = createSelector([selectJobCards], cards =>
   sortRecords(cards.filter(isCardOpen), card => card.due_date ?? MAX_DATE),
 );
 
-/** Returns a selector of the records whose `field` equals its second argument. */
-const createGroupSelector = (selectRecords, field) => {
-  const selectGroups = createSelector([selectRecords], records =>
-    groupRecords(records, record => record[field]),
-  );
-  return (state, key) => selectGroups(state).get(key) ?? NO_RECORDS;
-};
+export const selectPartyJobCards = createFilterSelector(selectAllCards, 'party_id');
 
-export const selectPartyJobCards = createGroupSelector(selectAllCards, 'party_id');
+export const selectOrderJobCards = createFilterSelector(selectAllCards, 'work_order_id');
 
-export const selectOrderJobCards = createGroupSelector(selectAllCards, 'work_order_id');
+export const selectPartyProcessRates = createFilterSelector(processRates.selectAll, 'party_id');
 
-export const selectPartyProcessRates = createGroupSelector(processRates.selectAll, 'party_id');
-
-const selectHeldBalances = createGroupSelector(selectStockBalances, 'holder_id');
+const selectHeldBalances = createFilterSelector(selectStockBalances, 'holder_id');
 
 /** Selects the book value of the material on `cards`, as a decimal string. */
 export const selectHeldValue = (state, cards) =>

@@ -1,14 +1,13 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {groupRecords, sortByName, sortDescending} from '../../utils/collections';
+import {sortByName, sortDescending} from '../../utils/collections';
 import {getUninspectedLineQty, listInspectableLines} from '../../utils/quality';
 import {getUninspectedQty, suggestRejectedQty} from '../../utils/workOrders';
 import {selectDocument} from './documents';
+import {createFilterSelector} from './filteredRecords';
 import {selectItemsById} from './items';
 import {selectJobCard} from './jobCards';
 import {createRecordSelectors} from './records';
 import {selectWorkOrder} from './workOrders';
-
-const NO_INSPECTIONS = [];
 
 const inspections = createRecordSelectors('qc_inspections');
 const templates = createRecordSelectors('qc_templates');
@@ -20,12 +19,7 @@ export const selectInspections = createSelector([inspections.selectAll], allInsp
   sortDescending(allInspections, inspection => Date.parse(inspection.at)),
 );
 
-const selectInspectionsByRefId = createSelector([selectInspections], allInspections =>
-  groupRecords(allInspections, inspection => inspection.ref_id),
-);
-
-export const selectRecordInspections = (state, recordId) =>
-  selectInspectionsByRefId(state).get(recordId) ?? NO_INSPECTIONS;
+export const selectRecordInspections = createFilterSelector(selectInspections, 'ref_id');
 
 export const selectItemTemplate = (state, itemId) =>
   templates.selectAll(state).find(template => template.item_id === itemId);
