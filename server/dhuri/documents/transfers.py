@@ -1,12 +1,11 @@
 """Moves a transfer's stock: at once within a branch, and through transit between branches."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import replace
 from datetime import datetime
 from decimal import Decimal
-from uuid import UUID, uuid5
+from uuid import UUID
 
-from dhuri.companies.models import Location, LocationType
 from dhuri.core.context import WriteContext
 from dhuri.core.dates import get_business_date, resolve_entry_time
 from dhuri.core.errors import ConflictError, InvalidInputError, NotFoundError, PermissionDeniedError
@@ -16,7 +15,8 @@ from dhuri.documents.loading import LoadedDocument, build_posting_source
 from dhuri.documents.models import Document, DocumentAction, DocumentLine
 from dhuri.documents.schemas import TransferReceipt
 from dhuri.documents.statuses import DOCUMENT_TRANSITIONS, OPEN_STATUSES, update_progress
-from dhuri.documents.stock_lines import MovementFields, iterate_stock_lines
+from dhuri.documents.stock_lines import iterate_stock_lines
+from dhuri.documents.transit_stock import ensure_transit_location, iterate_transit_batches
 from dhuri.inventory.movements import Outflow, Transfer
 from dhuri.inventory.posting import post_stock_moves
 from dhuri.ledger.chart import AccountCode
@@ -53,12 +53,12 @@ def receive_transfer(context: WriteContext, document_id: UUID, body: TransferRec
     entered_at = resolve_entry_time(body.at)
     _, to_location_id = get_location_ids(document)
     movements = []
-    for line, fields in iterate_transit_lines(context, document, lines):
-        if qty := quantities.get(line.id):
-            fields.update({"qty": qty, "entered_at": entered_at})
-            movements.append(Transfer(**fields, to_location_id=to_location_id))
-            line.delivered_qty += qty
+    for fields in iterate_transit_batches(context, document, lines, quantities):
+        fields["entered_at"] = entered_at
+        movements.append(Transfer(**fields, is_batch_exact=True, to_location_id=to_location_id))
     post_stock_moves(context, build_later_source(document, "received", entered_at), movements)
+    for line in lines:
+        line.delivered_qty += quantities.get(line.id, ZERO)
     update_receipt_progress(document, lines)
     record_event(context, document, DocumentAction.RECEIVED)
     return document
@@ -67,8 +67,8 @@ def receive_transfer(context: WriteContext, document_id: UUID, body: TransferRec
 def write_off_transit_stock(context: WriteContext, document: Document) -> None:
     lines = context.list_children(DocumentLine, document.id)
     movements = [
-        Outflow(**fields, debit_account=AccountCode.STOCK_ADJUSTMENT)
-        for _, fields in iterate_transit_lines(context, document, lines)
+        Outflow(**fields, is_batch_exact=True, debit_account=AccountCode.STOCK_ADJUSTMENT)
+        for fields in iterate_transit_batches(context, document, lines)
     ]
     post_stock_moves(context, build_later_source(document, "shortage on"), movements)
 
@@ -81,8 +81,8 @@ def return_transit_stock(
         raise ConflictError(message, code="invalid_status")
     from_location_id, _ = get_location_ids(loaded.document)
     movements = [
-        Transfer(**fields, to_location_id=from_location_id)
-        for _, fields in iterate_transit_lines(context, loaded.document, loaded.lines)
+        Transfer(**fields, is_batch_exact=True, to_location_id=from_location_id)
+        for fields in iterate_transit_batches(context, loaded.document, loaded.lines)
     ]
     post_stock_moves(context, source, movements)
 
@@ -103,31 +103,6 @@ def resolve_received_quantities(
             message = f"This is more of {line.name} than is in transit."
             raise ConflictError(message, code="exceeds_source", field=f"lines.{index}.qty")
     return quantities
-
-
-def iterate_transit_lines(
-    context: WriteContext, document: Document, lines: Sequence[DocumentLine]
-) -> Iterator[tuple[DocumentLine, MovementFields]]:
-    """Yield each line that has stock in transit, with the fields that take all of it out."""
-    location = ensure_transit_location(context, document)
-    for line, fields in iterate_stock_lines(lines, location.id, holder_id=document.id):
-        fields["qty"] -= line.delivered_qty
-        if fields["qty"]:
-            yield line, fields
-
-
-def ensure_transit_location(context: WriteContext, document: Document) -> Location:
-    """Each pair of branches has its own location, so that only the two ends see its stock."""
-    location_id = uuid5(document.branch_id, f"{LocationType.IN_TRANSIT}:{document.to_branch_id}")
-    return context.session.get(Location, location_id) or context.add_row(
-        Location(
-            id=location_id,
-            type=LocationType.IN_TRANSIT,
-            name=f"In transit to {document.party_name}",
-            branch_id=document.branch_id,
-            to_branch_id=document.to_branch_id,
-        )
-    )
 
 
 def get_location_ids(document: Document) -> tuple[UUID, UUID]:

@@ -177,7 +177,7 @@ def require_stock_item(item: Item, field: str) -> None:
 
 
 def take_stock(pool: StockPool, movement: Movement, unexpired_on: date | None) -> list[Layer]:
-    layers = [layer for layer in pool.layers.values() if layer.qty]
+    layers = pool.list_open_layers()
     description = pool.item.name
     if movement.batch_number or movement.is_batch_exact:
         layers = [layer for layer in layers if layer.batch_number == movement.batch_number]

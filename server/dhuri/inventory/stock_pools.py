@@ -32,6 +32,9 @@ class StockPool:
     layers: dict[UUID, Layer] = field(default_factory=dict)
     changed_layer_ids: set[UUID] = field(default_factory=set)
 
+    def list_open_layers(self) -> list[Layer]:
+        return [layer for layer in self.layers.values() if layer.qty]
+
     def add_layers(self, parts: Iterable[Layer]) -> None:
         for part in parts:
             layer_value = ZERO if self.method == ValuationMethod.WAVG else part.value
