@@ -3,7 +3,7 @@ import {spacing} from '../theme';
 import Text from './Text';
 
 // A value up to this long, such as an amount, stays on one line and makes the label wrap.
-const MAX_UNBROKEN_LENGTH = 22;
+const MAX_UNBROKEN_LENGTH = 19;
 
 /** A label and its value inside a Card. It renders nothing for an empty `value`. */
 const DetailLine = ({label, value, valueColor, isTotal}) => {

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  selected: {backgroundColor: colors.divider},
+  selected: {backgroundColor: colors.selection},
   content: {
     alignItems: 'center',
     columnGap: spacing.md,

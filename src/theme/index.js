@@ -15,6 +15,7 @@ export const colors = {
   strongBorder: '#C9CCD4',
   divider: '#EEF0F3',
   field: '#F8F9FA',
+  selection: '#EAF1FE',
   viewfinder: '#23262E',
   backdrop: 'rgba(26, 28, 34, 0.55)',
   transparent: 'transparent',

@@ -55,6 +55,8 @@ VALUE_LABELS: Mapping[str, Mapping[str, str]] = {
     "weekly_offs": WEEKDAY_NAMES,
 }
 """By the ending of a field's name."""
+KEY_FIELDS = frozenset({"columns", "entity", "field", "group_by", "operator", "sort_by"})
+"""Fields whose values are keys, such as `party_name` or `one_of`."""
 
 PERCENT_PRECISION = 7
 QUANTITY_SCALE = 3
@@ -148,6 +150,8 @@ class ValueFormatter:
             return self.names_by_id.get(text, "")
         if DATE_PATTERN.fullmatch(text):
             return describe_date(text)
+        if name in KEY_FIELDS:
+            return describe_key(text)
         for ending, labels in {**VALUE_LABELS, "account": self.account_names}.items():
             if name.endswith(ending):
                 return labels.get(text, text)
