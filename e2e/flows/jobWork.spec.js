@@ -243,6 +243,26 @@ test('a wrong return is reversed, which reopens its card', async ({app, owner}) 
   await expect(app.getLabelledValue('With them')).toContainText('100 pcs');
 });
 
+test("a store keeper's challan is valued at the last rate entered, and shared offline", async ({
+  app,
+  owner,
+}) => {
+  const casting = await createCasting(owner);
+  const lines = [{item_id: casting.id, qty: 100, taxable_value: 6000}];
+  const card = await createSentCard(owner, casting, 100, {lines});
+  await app.signIn((await owner.addUser('store_keeper')).email);
+  await app.setOffline(true);
+  await app.openScreen('JobCardDetail', {jobCardId: card.id});
+
+  await app.pressButton('Send material');
+  await app.fillField('Quantity', '25');
+  await app.pressButton('Save challan');
+  await app.pressRow('Pending #');
+  await app.pressButton('Share PDF');
+
+  expect((await app.takeSharedFile()).html).toContain('₹1,500.00');
+});
+
 test('a store keeper cannot share a challan that shows the cost', async ({app, owner}) => {
   const card = await createSentCard(owner, await createCasting(owner), 100);
   await app.signIn((await owner.addUser('store_keeper')).email);

@@ -2,11 +2,12 @@
 const {Buffer} = require('node:buffer');
 const {addLine, chooseParty, startDocument, submitEditor} = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
+const {takeSharedJson} = require('../support/jsonFiles');
 const {LAST_MONTH_START, getLastMonthDate} = require('./steps/calendar');
 const {addUser, setUpCompany, signUp} = require('./steps/company');
 const {openMenu} = require('./steps/navigation');
 const {finalisePayroll, openEmployees, paySalaries} = require('./steps/payroll');
-const {openJobCard, readSharedJson, saveChallan} = require('./steps/plant');
+const {openJobCard, saveChallan} = require('./steps/plant');
 const {addItem, addParty} = require('./steps/records');
 
 const NIGHT_COUNT = 20;
@@ -162,7 +163,7 @@ test('a job worker works a month', async ({app: owner, openDevice}) => {
     expect((await keeper.takeSharedFile()).html).toMatch(/Against CH-18.*₹60,000\.00/s);
     await keeper.pressRow('E-way bill');
     await keeper.pressButton('Share JSON');
-    expect((await readSharedJson(keeper)).billLists).toMatchObject([
+    expect((await takeSharedJson(keeper)).billLists).toMatchObject([
       {toPincode: 400002, totInvValue: 60000},
     ]);
   });
@@ -297,7 +298,7 @@ test('a job worker works a month', async ({app: owner, openDevice}) => {
     await expect(accountant.getLabelledValue('To pay in cash')).toContainText('₹0.00');
     await accountant.pressChip('GSTR-1');
     await accountant.pressButton('Portal JSON');
-    const {b2b, doc_issue} = await readSharedJson(accountant);
+    const {b2b, doc_issue} = await takeSharedJson(accountant);
     expect(b2b.map(({inv}) => inv[0].val).sort()).toEqual([23625, 61740]);
     expect(doc_issue.doc_det.find(({doc_num}) => doc_num === 9).docs).toMatchObject([
       {totnum: 3, cancel: 1},

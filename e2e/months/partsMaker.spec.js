@@ -7,11 +7,12 @@ const {
   submitEditor,
 } = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
+const {takeSharedJson} = require('../support/jsonFiles');
 const {LAST_MONTH_START, TODAY, getLastMonthDate} = require('./steps/calendar');
 const {addUser, setUpCompany, signUp} = require('./steps/company');
 const {openMenu} = require('./steps/navigation');
 const {finalisePayroll, openEmployees, paySalaries} = require('./steps/payroll');
-const {openJobCard, openProduction, readSharedJson, saveChallan} = require('./steps/plant');
+const {openJobCard, openProduction, saveChallan} = require('./steps/plant');
 const {addItem, addParty} = require('./steps/records');
 
 test('a parts maker that subcontracts works a month', async ({app: owner, openDevice}) => {
@@ -227,7 +228,7 @@ test('a parts maker that subcontracts works a month', async ({app: owner, openDe
     await keeper.pressRow('JW/');
     await keeper.pressRow('E-way bill');
     await keeper.pressButton('Share JSON');
-    expect((await readSharedJson(keeper)).billLists).toMatchObject([
+    expect((await takeSharedJson(keeper)).billLists).toMatchObject([
       {subSupplyType: 4, toPincode: 411026, totInvValue: 44000, vehicleNo: 'GJ03AB1234'},
     ]);
     await keeper.pressButton('Edit transport and number');
@@ -346,7 +347,7 @@ test('a parts maker that subcontracts works a month', async ({app: owner, openDe
     await expect(accountant.getText(/^JV\//)).toBeVisible();
     await openMenu(accountant, 'More', 'Reports', 'The job work return');
     await accountant.pressButton('Export JSON');
-    const {m2jw, table5A, table5B} = await readSharedJson(accountant);
+    const {m2jw, table5A, table5B} = await takeSharedJson(accountant);
     expect(m2jw).toMatchObject([{ctin: '27AABCP2345B1ZW', itms: [{qty: 440, txval: 44000}]}]);
     expect(table5A).toEqual([]);
     expect(table5B).toMatchObject([

@@ -1,4 +1,3 @@
-const {Buffer} = require('node:buffer');
 const {expect} = require('@playwright/test');
 const {openMenu} = require('./navigation');
 
@@ -23,7 +22,4 @@ const saveChallan = async (app, textByLabel, date) => {
   await expect(app.getButton('Save challan')).toBeHidden();
 };
 
-const readSharedJson = async app =>
-  JSON.parse(Buffer.from((await app.takeSharedFile()).base64, 'base64'));
-
-module.exports = {openJobCard, openProduction, readSharedJson, saveChallan};
+module.exports = {openJobCard, openProduction, saveChallan};

@@ -8,7 +8,9 @@ import {formatCompactMoney, formatCount} from '../../../utils/numberFormat';
 
 const AtJobWorkersCard = () => {
   const navigation = useNavigation();
-  const cards = useSelector(selectOpenJobCards).filter(isOutward);
+  const cards = useSelector(selectOpenJobCards).filter(
+    card => isOutward(card) && card.status !== 'open',
+  );
   const heldValue = useSelector(state => selectHeldValue(state, cards));
   const canViewCost = usePermission('stock.view_cost');
   const cardCount = formatCount(cards.length, 'job card');

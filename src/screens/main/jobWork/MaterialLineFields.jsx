@@ -11,7 +11,7 @@ import {selectItem} from '../../../redux/selectors/items';
 import {selectItemStock} from '../../../redux/selectors/stock';
 import {UNITS} from '../../../utils/gstCodes';
 import {generateId} from '../../../utils/ids';
-import {formatQuantity} from '../../../utils/numberFormat';
+import {formatNumber, formatQuantity} from '../../../utils/numberFormat';
 import {joinDetails} from '../../../utils/text';
 import {MAX_LENGTHS, MAX_LINE_COUNT} from '../../../utils/validation';
 import ChallanValueField from './ChallanValueField';
@@ -42,9 +42,10 @@ const MaterialLineFields = ({state, card, order, isOwnStock, hasValue}) => {
 
   const renderLine = ({fieldKey, item_id}, index) => {
     const {name, uom, is_batch_tracked} = selectItem(state, item_id);
-    const requiredQty = materials?.find(material => material.item_id === item_id)?.required_qty;
+    const material = materials?.find(each => each.item_id === item_id);
     const hint = joinDetails(
-      requiredQty && `${formatQuantity(requiredQty, uom)} on the order`,
+      material &&
+        `${formatNumber(material.issued_qty)} of ${formatQuantity(material.required_qty, uom)} issued`,
       showsStock &&
         `${formatQuantity(selectItemStock(state, item_id, locationId).qty, uom)} in store`,
     );

@@ -11,6 +11,9 @@ const OrderJobCardsSection = ({order}) => {
   const cards = useSelector(state => selectOrderJobCards(state, order.id));
   const canCreateCard = usePermission('job_card.create');
 
+  const sortedCards = order.operations.flatMap(({id}) =>
+    cards.filter(card => card.operation_id === id),
+  );
   const creationRows = order.operations
     .filter(operation => canCreateCard && canAddJobCard(order, operation))
     .map(operation => (
@@ -26,7 +29,7 @@ const OrderJobCardsSection = ({order}) => {
       />
     ));
 
-  return <JobCardGroup title="Job cards" cards={cards} extraRows={creationRows} />;
+  return <JobCardGroup title="Job cards" cards={sortedCards} extraRows={creationRows} />;
 };
 
 export default OrderJobCardsSection;
