@@ -1,3 +1,4 @@
+import {splitIntoBatches} from './collections';
 import {ZERO, clampToZero} from './decimal';
 import {getUndeliveredQty, isIssued} from './documents';
 import {MAX_LINE_COUNT} from './validation';
@@ -38,11 +39,9 @@ export const buildReorderSuggestion = ({item, stockQty, demandQty = ZERO, supply
 
 /** Returns the bodies of one supplier's draft orders: one, unless it would exceed the line limit. */
 export const buildPurchaseOrderBodies = (supplierId, suggestions) =>
-  Array.from({length: Math.ceil(suggestions.length / MAX_LINE_COUNT)}, (_, index) => ({
+  splitIntoBatches(suggestions, MAX_LINE_COUNT).map(batch => ({
     party_id: supplierId,
-    lines: suggestions
-      .slice(index * MAX_LINE_COUNT, (index + 1) * MAX_LINE_COUNT)
-      .map(({item, qty}) => ({item_id: item.id, qty: qty.toFixed()})),
+    lines: batch.map(({item, qty}) => ({item_id: item.id, qty: qty.toFixed()})),
   }));
 
 export const isPurchasedItem = item => !item.archived && !item.is_service && !item.is_manufactured;

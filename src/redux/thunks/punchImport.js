@@ -1,5 +1,5 @@
 import {buildRequest} from '../../services/api/requests';
-import {sortRecords} from '../../utils/collections';
+import {sortRecords, splitIntoBatches} from '../../utils/collections';
 import {bindServerRequests} from './server';
 
 const BATCH_SIZE = 2500;
@@ -15,9 +15,10 @@ export const importPunches = (records, branchId, onProgress) => async dispatch =
   );
   const sendRequest = dispatch(bindServerRequests());
   const totals = {};
-  for (let offset = 0; offset < punches.length; offset += BATCH_SIZE) {
-    onProgress(offset / punches.length);
-    const body = {branch_id: branchId, punches: punches.slice(offset, offset + BATCH_SIZE)};
+  const batches = splitIntoBatches(punches, BATCH_SIZE);
+  for (const [index, batch] of batches.entries()) {
+    onProgress(index / batches.length);
+    const body = {branch_id: branchId, punches: batch};
     const counts = await sendRequest(buildRequest('POST', '/punches/import', {body}));
     for (const [name, count] of Object.entries(counts)) {
       totals[name] = (totals[name] ?? 0) + count;

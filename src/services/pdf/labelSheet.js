@@ -1,5 +1,6 @@
 import {formatBatch} from '../../utils/batches';
 import {encodeBarcodeSymbol} from '../../utils/codeSymbols';
+import {splitIntoBatches} from '../../utils/collections';
 import {formatDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import {renderBarcode, renderQrCode} from './codes';
@@ -81,9 +82,8 @@ export const renderLabelSheets = ({lines, labelsPerSheet, skippedCount}) => {
     ...Array(skippedCount).fill(html`<div></div>`),
     ...lines.flatMap(line => Array(line.copyCount).fill(renderLabel(line, layout))),
   ];
-  const sheets = [];
-  for (let index = 0; index < cells.length; index += labelsPerSheet) {
-    sheets.push(html`<div class="sheet">${cells.slice(index, index + labelsPerSheet)}</div>`);
-  }
+  const sheets = splitIntoBatches(cells, labelsPerSheet).map(
+    sheetCells => html`<div class="sheet">${sheetCells}</div>`,
+  );
   return renderPage({title: 'Labels', body: sheets, styles: buildStyles(labelsPerSheet, layout)});
 };
