@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     minWidth: 64,
     overflow: 'hidden',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
   },
   label: {flexShrink: 1},
   primary: {backgroundColor: colors.primary},

@@ -51,9 +51,10 @@ const ReportListRow = ({columns, row}) => {
       {figureColumns.length > 0 && (
         <View style={styles.figures}>
           {figureColumns.map(column => (
-            <Text key={column.key} variant="caption">
-              {column.label} <Text variant="label">{formatCell(column)}</Text>
-            </Text>
+            <View key={column.key} style={styles.figure}>
+              <Text variant="caption">{column.label} </Text>
+              <Text variant="label">{formatCell(column)}</Text>
+            </View>
           ))}
         </View>
       )}
@@ -72,6 +73,8 @@ const styles = StyleSheet.create({
   name: {flexBasis: 136, flexGrow: 1},
   largeName: {flexBasis: 176},
   keyFigure: {alignItems: 'flex-end', maxWidth: '100%'},
+  // As one run of text, a line could break between a minus sign and its amount.
+  figure: {flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%'},
   figures: {columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap'},
 });
 

@@ -10,6 +10,9 @@ import StatusBadge from '../StatusBadge';
 import TorchButton from '../TorchButton';
 import TypedCodeEntry from './TypedCodeEntry';
 
+// A tall panel below the scanner can leave less height than the frame and its caption need.
+const MIN_FRAMED_HEIGHT = 128;
+
 // A label that stays in view counts once. It counts again after it has been away this long.
 const REPEAT_GAP_MS = 1200;
 
@@ -34,6 +37,7 @@ const BarcodeScanner = ({
   const isAppActive = useIsAppActive();
   const [hasCameraError, setHasCameraError] = useState(false);
   const [prefersTyping, setPrefersTyping] = useState(false);
+  const [isFrameVisible, setIsFrameVisible] = useState(true);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const lastSeenTimesRef = useRef(new Map());
   const cameraStatus = hasCameraError ? 'unavailable' : permissionStatus;
@@ -77,8 +81,12 @@ const BarcodeScanner = ({
           />
         )}
       </Stack>
-      <View style={[styles.viewport, isCompact && styles.compactViewport]}>
-        {isScanning ? (
+      <View
+        onLayout={({nativeEvent}) =>
+          setIsFrameVisible(nativeEvent.layout.height >= MIN_FRAMED_HEIGHT)
+        }
+        style={[styles.viewport, isCompact && styles.compactViewport]}>
+        {isScanning && isFrameVisible && (
           <>
             <View style={styles.frame}>
               <View style={styles.scanLine} />
@@ -89,7 +97,8 @@ const BarcodeScanner = ({
               label={caption || 'Point the camera at a code'}
             />
           </>
-        ) : (
+        )}
+        {!isScanning && (
           <TypedCodeEntry label={inputLabel} cameraStatus={cameraStatus} onCode={onCode} />
         )}
       </View>

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
@@ -12,6 +13,7 @@ import {selectSession, selectSync} from '../../redux/selectors/session';
 import {leaveCompany, openCompany} from '../../redux/thunks/company';
 import {signOut} from '../../redux/thunks/session';
 import {SyncStatus} from '../../services/sync/syncStatus';
+import {colors} from '../../theme';
 import {formatCount} from '../../utils/numberFormat';
 
 const PROBLEMS = {
@@ -55,7 +57,7 @@ const CompanyLoadingScreen = () => {
     : 'Opening…';
 
   return (
-    <Stack isFlexible gap="none">
+    <Stack isFlexible gap="none" style={styles.screen}>
       <ScreenHeader
         title={membership?.company_name ?? 'Dhuri'}
         subtitle={problem ? undefined : progress}
@@ -98,5 +100,9 @@ const CompanyLoadingScreen = () => {
     </Stack>
   );
 };
+
+const styles = StyleSheet.create({
+  screen: {backgroundColor: colors.page},
+});
 
 export default CompanyLoadingScreen;

@@ -8,7 +8,7 @@ import {joinDetails} from '../../../utils/text';
 /** `balance` is debit minus credit, or undefined while it is unknown. */
 const AccountRow = ({account, balance, ...rowProps}) => {
   const isWaiting = useSelector(state => selectIsWaitingToSync(state, account.id));
-  const {label, category, icon} = ACCOUNT_GROUPS[account.group];
+  const {label, category} = ACCOUNT_GROUPS[account.group];
   const groupLabel = label === account.name ? ACCOUNT_CATEGORY_LABELS[category] : label;
   const lastDigits = account.bank_account_number.slice(-4);
 
@@ -16,7 +16,6 @@ const AccountRow = ({account, balance, ...rowProps}) => {
     <ListRow
       title={account.name}
       subtitle={joinDetails(groupLabel, lastDigits && `Ends in ${lastDigits}`)}
-      icon={icon}
       value={balance && formatBalance(balance)}
       badge={isWaiting ? WAITING_TO_SYNC_BADGE : undefined}
       {...rowProps}

@@ -10,8 +10,9 @@ import SelectField from '../../../../components/forms/SelectField';
 import TextField from '../../../../components/forms/TextField';
 import MoneyAccountField from '../../../../components/pickers/MoneyAccountField';
 import PartyField from '../../../../components/pickers/PartyField';
+import {requireRecord} from '../../../../components/requireRecord';
 import {selectAccountsByCode} from '../../../../redux/selectors/accounts';
-import {selectPartyOpenAmounts} from '../../../../redux/selectors/openAmounts';
+import {selectOpenAmount, selectPartyOpenAmounts} from '../../../../redux/selectors/openAmounts';
 import {toOptions} from '../../../../utils/collections';
 import {sumDecimals, toFieldText} from '../../../../utils/decimal';
 import {formatMoney} from '../../../../utils/numberFormat';
@@ -154,4 +155,8 @@ const PaymentFormScreen = ({route}) => {
   );
 };
 
-export default PaymentFormScreen;
+export default requireRecord(PaymentFormScreen, {
+  title: 'Payment',
+  idParam: 'targetId',
+  selectRecord: selectOpenAmount,
+});
