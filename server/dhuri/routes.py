@@ -10,9 +10,8 @@ from dhuri import health
 from dhuri.core.access import WriteRule, find_access_rule
 from dhuri.core.errors import ErrorBody
 from dhuri.core.request_headers import declare_company_headers, declare_write_headers
-from dhuri.core.runtime import Domain
+from dhuri.core.runtime import Domain, list_routes
 from dhuri.domains import DOMAINS
-from dhuri.sync.replay import list_routes
 
 ROUTES = list(list_routes([Domain(routers=[health.router]), *DOMAINS]))
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Form, HTTPException
+from fastapi import Depends, Form
 from fastapi.concurrency import run_in_threadpool
 
 from dhuri.attachments.models import DocumentFile
@@ -13,9 +13,10 @@ from dhuri.attachments.permissions import ATTACHMENT_CREATE
 from dhuri.attachments.schemas import DocumentFileUpload
 from dhuri.attachments.storage import FileStorage
 from dhuri.core.authentication import CurrentCaller
+from dhuri.core.body_limit import build_too_large_error
 from dhuri.core.database import open_session
 from dhuri.core.errors import InvalidInputError
-from dhuri.core.limits import MAX_FILE_BYTES, MEGABYTE
+from dhuri.core.limits import MAX_FILE_BYTES
 from dhuri.core.runtime import CurrentRuntime, Runtime
 
 
@@ -43,8 +44,7 @@ async def store_upload(
     if not body.size_bytes:
         raise InvalidInputError("This file is empty.", field="file")
     if body.size_bytes > MAX_FILE_BYTES:
-        limit_mb = MAX_FILE_BYTES // MEGABYTE
-        raise HTTPException(413, f"This is too large. The limit is {limit_mb} MB.")
+        raise build_too_large_error(MAX_FILE_BYTES)
 
     upload = StoredUpload(body, await storage.write_content(body.file.file))
     try:

@@ -120,7 +120,7 @@ def list_entries(context: ReadContext, condition: ColumnElement[bool]) -> list[M
 
 
 def validate_match(
-    txn: BankTxn, entries: Sequence[MatchableEntry], taken_entry_ids: Collection[UUID]
+    txn: BankTxn, entries: Sequence[MatchableEntry], matched_entry_ids: Collection[UUID]
 ) -> None:
     if txn.is_matched:
         raise ConflictError(
@@ -131,7 +131,7 @@ def validate_match(
         name = entry.ref_number or "This entry"
         if entry.account != txn.account:
             raise InvalidInputError(f"{name} was not posted to this bank account.")
-        if entry.bank_txn_id or entry.id in taken_entry_ids:
+        if entry.bank_txn_id or entry.id in matched_entry_ids:
             raise ConflictError(
                 f"{name} is already matched to another bank entry.", code="already_matched"
             )

@@ -30,8 +30,10 @@ def build_reconciliation(context: ReadContext, account: str) -> Reconciliation:
     # Without both, the book balance would be summed from only a part of the entries.
     context.caller.require_permission(LEDGER_VIEW)
     get_statement_account(context, account)
-    span = select_txns(context, account, func.min(txns.date), func.max(txns.date), func.count())
-    first_date, last_date, row_count = context.session.connection().execute(span).one()
+    range_statement = select_txns(
+        context, account, func.min(txns.date), func.max(txns.date), func.count()
+    )
+    first_date, last_date, row_count = context.session.connection().execute(range_statement).one()
     if not row_count:
         return Reconciliation(summary=None, entries=[], suggestions=[], checked_txn_ids=[])
 

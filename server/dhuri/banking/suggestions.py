@@ -76,7 +76,7 @@ def split_name(text: str) -> list[str]:
 
 
 def list_party_keys(entry: BookEntry) -> list[str]:
-    """Banks cut names short, so a party is known by the first two words of its name."""
+    """Banks truncate names, so the key is the first two words of `entry.party_name`."""
     words = split_name(entry.party_name)
     return [" ".join(words[:2])] if words else []
 
@@ -113,9 +113,9 @@ def suggest_matches(rows: Sequence[BankRow], entries: Sequence[BookEntry]) -> li
     """Suggest at most one set of entries for each row, and each entry at most once."""
     suggestions: dict[BankRow, Suggestion] = {}
     used_entries: set[BookEntry] = set()
-    live_entries = [entry for entry in entries if not entry.is_cancelled]
+    uncancelled_entries = [entry for entry in entries if not entry.is_cancelled]
     for rule in RULES:
-        apply_rule(rule, rows, live_entries, suggestions, used_entries)
+        apply_rule(rule, rows, uncancelled_entries, suggestions, used_entries)
     # A bounced cheque does reach the bank, twice, and under its own number.
     apply_rule(RULES[0], rows, entries, suggestions, used_entries)
     return list(suggestions.values())
@@ -154,16 +154,16 @@ def index_candidates(
     rule: MatchRule, entries: Iterable[BookEntry]
 ) -> dict[tuple[Decimal, str], CandidatesByDay]:
     """Index each entry, and each day's entries that share a key or a source, by amount and key."""
-    singles: list[tuple[str, Candidate]] = []
+    single_candidates: list[tuple[str, Candidate]] = []
     groups: dict[tuple[str, Hashable], list[BookEntry]] = defaultdict(list)
     for entry in entries:
         for key in dict.fromkeys(rule.list_entry_keys(entry)):
-            singles.append((key, [entry]))
+            single_candidates.append((key, [entry]))
             groups[key, (entry.date, key or entry.ref_id)].append(entry)
 
     index: dict[tuple[Decimal, str], CandidatesByDay] = defaultdict(dict)
-    multiples = [(key, group) for (key, _), group in groups.items() if len(group) > 1]
-    for key, candidate in [*singles, *multiples]:
+    group_candidates = [(key, group) for (key, _), group in groups.items() if len(group) > 1]
+    for key, candidate in [*single_candidates, *group_candidates]:
         amount = sum_decimals(entry.amount for entry in candidate)
         index[amount, key].setdefault(candidate[0].date.toordinal(), []).append(candidate)
     return index

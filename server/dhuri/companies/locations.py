@@ -10,7 +10,6 @@ from dhuri.core.errors import InvalidInputError
 VIRTUAL_LOCATION_NAMES = {
     LocationType.REJECTION: "Rejected stock",
     LocationType.WORK_IN_PROGRESS: "Work in progress",
-    LocationType.IN_TRANSIT: "In transit",
     LocationType.SUBCONTRACTOR: "At {party_name}",
     LocationType.CUSTOMER_OWNED: "Material of {party_name}",
 }

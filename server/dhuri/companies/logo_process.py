@@ -1,4 +1,4 @@
-"""A converter process: reads a picture from stdin, and writes it to stdout as a small PNG."""
+"""A converter process: reads an image from stdin, and writes it to stdout as a small PNG."""
 
 import sys
 from io import BytesIO
@@ -12,7 +12,7 @@ from dhuri.core.process_limits import EXIT_TOO_LARGE, limit_memory
 LOGO_SIZE = (360, 160)
 
 
-def shrink_picture(content: bytes) -> bytes:
+def resize_image(content: bytes) -> bytes:
     with Image.open(BytesIO(content), formats=["PNG", "JPEG", "WEBP"]) as image:
         if image.width * image.height > MAX_LOGO_MEGAPIXEL_COUNT * 1_000_000:
             raise Image.DecompressionBombError(f"image size is {image.size}")
@@ -27,6 +27,6 @@ def shrink_picture(content: bytes) -> bytes:
 if __name__ == "__main__":
     limit_memory()
     try:
-        sys.stdout.buffer.write(shrink_picture(sys.stdin.buffer.read()))
+        sys.stdout.buffer.write(resize_image(sys.stdin.buffer.read()))
     except (Image.DecompressionBombError, MemoryError):
         sys.exit(EXIT_TOO_LARGE)

@@ -19,7 +19,7 @@ MESSAGES_BY_EXIT_CODE = {
 
 
 def encode_logo(file: BinaryIO) -> str:
-    """Return the picture, reduced in size, as a PNG data URI."""
+    """Return the resized image in `file` as a PNG data URI."""
     png = run_converter("dhuri.companies.logo_process", file.read(), MESSAGES_BY_EXIT_CODE)
     return f"data:image/png;base64,{b64encode(png).decode()}"
 

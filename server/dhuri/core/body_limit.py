@@ -12,6 +12,10 @@ from dhuri.core.limits import MAX_FILE_BYTES, MAX_JSON_BYTES, MEGABYTE
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 
+def build_too_large_error(max_bytes: int) -> HTTPException:
+    return HTTPException(413, f"This is too large. The limit is {max_bytes // MEGABYTE} MB.")
+
+
 class BodyLimitMiddleware:
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -24,17 +28,16 @@ class BodyLimitMiddleware:
         headers = Headers(scope=scope)
         is_upload = headers.get("content-type", "").startswith("multipart/form-data")
         max_bytes = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES if is_upload else MAX_JSON_BYTES
-        error = HTTPException(413, f"This is too large. The limit is {max_bytes // MEGABYTE} MB.")
         received_bytes = 0
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
             if int(headers.get("content-length", 0)) > max_bytes:
-                raise error
+                raise build_too_large_error(max_bytes)
             message = await receive()
             received_bytes += len(message.get("body", b""))
             if received_bytes > max_bytes:
-                raise error
+                raise build_too_large_error(max_bytes)
             return message
 
         await self.app(scope, receive_within_limit, send)

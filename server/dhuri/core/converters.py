@@ -1,4 +1,4 @@
-"""Decodes an uploaded file in a child process, whose memory and crashes spare the worker."""
+"""Decodes an uploaded file in a child process, which isolates its memory use and crashes."""
 
 import subprocess
 import sys

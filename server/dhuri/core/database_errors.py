@@ -1,4 +1,4 @@
-"""Tells a database outage from a statement that would fail every time."""
+"""Distinguishes a database outage from a statement that would fail every time."""
 
 from pymysql.constants import CR, ER
 from sqlalchemy import exc

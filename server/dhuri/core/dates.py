@@ -1,6 +1,6 @@
 """Timestamps are UTC. Business dates are calendar dates in Asia/Kolkata."""
 
-from datetime import UTC, date, datetime, time
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 BUSINESS_TIMEZONE = ZoneInfo("Asia/Kolkata")
@@ -30,6 +30,12 @@ def get_year_start(business_date: date, start_month: int = STATUTORY_YEAR_START_
     """Return the first day of the financial year that contains `business_date`."""
     year = business_date.year if business_date.month >= start_month else business_date.year - 1
     return date(year, start_month, 1)
+
+
+def get_year_range(business_date: date) -> tuple[date, date]:
+    """Return the first and last day of the statutory year that contains `business_date`."""
+    year_start = get_year_start(business_date)
+    return year_start, year_start.replace(year=year_start.year + 1) - timedelta(days=1)
 
 
 def format_date(business_date: date) -> str:

@@ -89,7 +89,7 @@ def build_smtp_error(code: int, reply: bytes | str) -> DeliveryError:
     return error_type(f"SMTP server replied {code} {text}")
 
 
-class RedirectRefusal(HTTPRedirectHandler):
+class NoRedirectHandler(HTTPRedirectHandler):
     """Makes a redirect an error: following it would send the gateway's key to another URL."""
 
     def redirect_request(self, *_: object) -> None:
@@ -105,7 +105,7 @@ class HttpSmsGateway:
     def send_sms(self, phone: str, body: str) -> None:
         request = self.build_request(phone, body)
         try:
-            build_opener(RedirectRefusal).open(request, timeout=DELIVERY_TIMEOUT_SECONDS).close()
+            build_opener(NoRedirectHandler).open(request, timeout=DELIVERY_TIMEOUT_SECONDS).close()
         except HTTPError as error:
             is_rejected = error.code in REJECTED_HTTP_STATUSES
             error_type = MessageRejectedError if is_rejected else DeliveryError

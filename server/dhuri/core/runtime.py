@@ -1,7 +1,7 @@
 """What one server process is assembled from."""
 
 from asyncio import Lock
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
 from dataclasses import dataclass, field
 from datetime import timedelta
 from threading import Event
@@ -10,6 +10,7 @@ from uuid import UUID
 from weakref import WeakValueDictionary
 
 from fastapi import APIRouter, Depends, Request
+from fastapi.routing import APIRoute
 from sqlalchemy import Engine
 
 from dhuri.core.context import ReadContext, WriteContext
@@ -41,6 +42,12 @@ class Domain:
     """Each yields a description of every violation that it finds."""
     reports: Sequence[Report] = ()
     scheduled_jobs: Sequence[ScheduledJob] = ()
+
+
+def list_routes(domains: Sequence[Domain]) -> Iterator[APIRoute]:
+    for domain in domains:
+        for router in domain.routers:
+            yield from (route for route in router.routes if isinstance(route, APIRoute))
 
 
 @dataclass(frozen=True)

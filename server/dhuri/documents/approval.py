@@ -48,16 +48,16 @@ def approve_document(context: WriteContext, document_id: UUID, body: DocumentRem
 def reject_document(context: WriteContext, document_id: UUID, body: DocumentRejection) -> Document:
     document = get_document_for_approver(context, document_id)
     record_event(context, document, DocumentAction.REJECTED, body.reason, document.approver_role_id)
-    return return_to_draft(document)
+    return restore_draft_status(document)
 
 
 def withdraw_document(context: WriteContext, document_id: UUID) -> Document:
     document = get_editable_document(context, document_id)
     record_event(context, document, DocumentAction.WITHDRAWN)
-    return return_to_draft(document)
+    return restore_draft_status(document)
 
 
-def return_to_draft(document: Document) -> Document:
+def restore_draft_status(document: Document) -> Document:
     DOCUMENT_TRANSITIONS.change_status(document, DocumentStatus.DRAFT)
     set_approvers(document, [])
     return document

@@ -34,7 +34,7 @@ from dhuri.documents.stock import reverse_document_stock
 from dhuri.documents.tax_totals import remove_from_tax_totals
 from dhuri.documents.trade_totals import reverse_trade
 from dhuri.documents.transfers import return_transit_stock, write_off_transit_stock
-from dhuri.ledger.posting import reverse_ledger_lines
+from dhuri.ledger.posting import find_lock_date, reverse_ledger_lines
 from dhuri.tds.debit_notes import restore_bill_tds
 from dhuri.tds.deductions import reverse_tds
 
@@ -47,7 +47,7 @@ def cancel_document(context: WriteContext, document_id: UUID, body: DocumentRema
     loaded = load_document(context, document)
     if document.status in ISSUED_STATUSES:
         context.caller.require_permission(DOCUMENT_CANCEL)
-        require_reversible(context, document)
+        require_reversible_document(context, document)
         reverse_document(context, loaded)
     DOCUMENT_TRANSITIONS.change_status(document, DocumentStatus.CANCELLED)
     set_approvers(document, [])
@@ -84,10 +84,9 @@ def close_document(context: WriteContext, document_id: UUID, body: DocumentRemar
     return document
 
 
-def require_reversible(context: ReadContext, document: Document) -> None:
+def require_reversible_document(context: ReadContext, document: Document) -> None:
     is_settled = document.settled_amount > document.applied_amount
-    lock_date = context.company.lock_date
-    if document.kind in BILL_KINDS and (is_settled or (lock_date and document.date <= lock_date)):
+    if document.kind in BILL_KINDS and (is_settled or find_lock_date(context, document.date)):
         cause = "has a payment or a note against it" if is_settled else "is in a locked period"
         (note_kind,) = KIND_RULES[document.kind].target_kinds
         raise ConflictError(

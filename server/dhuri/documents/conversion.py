@@ -4,14 +4,14 @@ from dhuri.core.context import WriteContext
 from dhuri.core.errors import ConflictError, NotFoundError
 from dhuri.documents.drafts import create_document
 from dhuri.documents.kinds import NOTE_KINDS
-from dhuri.documents.links import require_convertible
+from dhuri.documents.links import require_convertible_source
 from dhuri.documents.models import Document, DocumentLine
 from dhuri.documents.schemas import DocumentConvert, DocumentCreate, DocumentLineInput
 
 
 def convert_document(context: WriteContext, source_id: UUID, body: DocumentConvert) -> Document:
     source = context.get_row(Document, source_id)
-    require_convertible(source, body.kind)
+    require_convertible_source(source, body.kind)
     source_lines = context.list_children(DocumentLine, source_id)
     takes_every_line = body.kind in NOTE_KINDS and not body.is_stock_return
     entries = body.lines or [

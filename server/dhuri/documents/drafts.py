@@ -17,14 +17,14 @@ from dhuri.documents.kinds import (
 from dhuri.documents.lines import build_lines, merge_stored_line
 from dhuri.documents.links import (
     release_sources,
-    require_convertible,
+    require_convertible_source,
     reserve_sources,
     update_source_statuses,
 )
 from dhuri.documents.loading import LoadedDocument, Sources, get_editable_document, load_sources
 from dhuri.documents.models import Document, DocumentKind, DocumentLine, DocumentStatus
 from dhuri.documents.numbering import assign_draft_number, assign_series_number
-from dhuri.documents.origins import DocumentOrigin, apply_line_accounts, keep_line_accounts
+from dhuri.documents.origins import DocumentOrigin, apply_line_accounts, preserve_line_accounts
 from dhuri.documents.permissions import KIND_PERMISSIONS, OPENING_DOCUMENT_CREATE
 from dhuri.documents.schemas import (
     DocumentCreate,
@@ -120,7 +120,7 @@ def save_draft(
     if origin:
         apply_line_accounts(lines, origin)
     elif document.origin_id:
-        keep_line_accounts(lines, stored_lines)
+        preserve_line_accounts(lines, stored_lines)
     apply_totals(document, lines, terms)
     reserve_sources(LoadedDocument(document, lines, sources))
     update_source_statuses(sources)
@@ -150,7 +150,7 @@ def load_draft_sources(
     sources = load_sources(context, stored_ids | new_ids)
     new_document_ids = (sources.lines[line_id].document_id for line_id in new_ids if line_id)
     for source in context.get_rows(Document, new_document_ids, "lines").values():
-        require_convertible(source, document.kind)
+        require_convertible_source(source, document.kind)
     return sources
 
 

@@ -3,19 +3,15 @@ from sqlmodel import col
 
 from dhuri.core.caller import Caller
 from dhuri.core.entities import Entity, History, RowRestriction, register_entity
-from dhuri.documents.kinds import KIND_RULES, SALES_KINDS
-from dhuri.documents.models import (
-    Document,
-    DocumentEvent,
-    DocumentKind,
-    DocumentLine,
+from dhuri.documents.derived_models import (
     LastRate,
     SalesDayTotal,
     TaxMonthTotal,
     TradeEntry,
     TradeMonthTotal,
-    Workflow,
 )
+from dhuri.documents.kinds import KIND_RULES, SALES_KINDS
+from dhuri.documents.models import Document, DocumentEvent, DocumentKind, DocumentLine, Workflow
 from dhuri.documents.permissions import (
     CREATE_PERMISSIONS,
     KIND_PERMISSIONS,

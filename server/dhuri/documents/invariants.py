@@ -4,8 +4,9 @@ from sqlalchemy import case, func, select, union_all
 
 from dhuri.companies.numbering import check_series
 from dhuri.core.context import ReadContext
+from dhuri.documents.derived_models import SalesDayTotal
 from dhuri.documents.kinds import NOTE_KINDS
-from dhuri.documents.models import Document, DocumentLine, DocumentStatus, SalesDayTotal
+from dhuri.documents.models import Document, DocumentLine, DocumentStatus
 from dhuri.documents.numbering import SERIES_BY_KIND
 from dhuri.documents.sales_totals import AMOUNT_SIGNS
 from dhuri.documents.statuses import ISSUED_STATUSES

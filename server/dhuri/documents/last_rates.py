@@ -6,8 +6,9 @@ from sqlalchemy import select
 
 from dhuri.core.context import WriteContext
 from dhuri.core.money import HUNDRED, round_rate
+from dhuri.documents.derived_models import LastRate
 from dhuri.documents.kinds import BILL_KINDS, KIND_RULES, ORDER_KINDS
-from dhuri.documents.models import Document, DocumentLine, LastRate
+from dhuri.documents.models import Document, DocumentLine
 
 COLUMNS = LastRate.__table__.c
 

@@ -24,13 +24,13 @@ REVERSE_CHARGE_ACCOUNTS = (
 def build_ledger_lines(document: Document, lines: Sequence[DocumentLine]) -> list[LedgerLine]:
     if document.to_branch_id:
         # A transfer posts only its tax, so the company's statements show no profit on it.
-        ends = [
+        branch_postings = [
             (document.branch_id, OUTPUT_ACCOUNTS, -1),
             (document.to_branch_id, INPUT_ACCOUNTS, 1),
         ]
         return [
             LedgerLine(account, amount, branch_id)
-            for branch_id, accounts, sign in ends
+            for branch_id, accounts, sign in branch_postings
             for account, amount in iterate_tax_debits(document, accounts, sign)
         ]
     if document.kind not in SETTLED_KINDS:

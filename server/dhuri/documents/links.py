@@ -25,7 +25,7 @@ def iterate_links(loaded: LoadedDocument) -> Iterator[tuple[DocumentLine, Docume
             yield line, source_line, loaded.sources.documents[source_line.document_id]
 
 
-def require_convertible(source: Document, kind: DocumentKind) -> None:
+def require_convertible_source(source: Document, kind: DocumentKind) -> None:
     if kind not in KIND_RULES[source.kind].target_kinds:
         source_label, label = KIND_RULES[source.kind].label, KIND_RULES[kind].label
         raise InvalidInputError(

@@ -34,7 +34,9 @@ def apply_line_accounts(lines: Sequence[DocumentLine], origin: DocumentOrigin) -
             line.account, line.cleared_value = line_account.account, line_account.accrued_value
 
 
-def keep_line_accounts(lines: Sequence[DocumentLine], stored_lines: Sequence[DocumentLine]) -> None:
+def preserve_line_accounts(
+    lines: Sequence[DocumentLine], stored_lines: Sequence[DocumentLine]
+) -> None:
     """An edit may change a generated line's rate, but the origin record relies on its quantity."""
     lines_by_id = {line.id: line for line in lines}
     for stored in stored_lines:

@@ -52,7 +52,7 @@ def iterate_return_inflows(
             sets_latest_cost=False,
         )
         if batches := batches_by_line_id[line.source_line_id]:
-            yield from split_by_batch(inflow, batches, batch_field)
+            yield from split_inflow_by_batch(inflow, batches, batch_field)
         else:
             # An opening invoice moved no stock, so its goods have no recorded cost.
             item = items[inflow.key.item_id]
@@ -61,7 +61,9 @@ def iterate_return_inflows(
             yield replace(inflow, value=round_money(inflow.qty * unit_cost))
 
 
-def split_by_batch(inflow: Inflow, batches: Sequence[SoldBatch], field: str) -> Iterator[Inflow]:
+def split_inflow_by_batch(
+    inflow: Inflow, batches: Sequence[SoldBatch], field: str
+) -> Iterator[Inflow]:
     """Take the quantity of `inflow` out of `batches`, which it changes."""
     pending_qty = inflow.qty
     for batch in batches:

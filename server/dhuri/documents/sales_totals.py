@@ -1,7 +1,8 @@
 from uuid import uuid5
 
 from dhuri.core.context import WriteContext
-from dhuri.documents.models import Document, DocumentKind, SalesDayTotal
+from dhuri.documents.derived_models import SalesDayTotal
+from dhuri.documents.models import Document, DocumentKind
 
 AMOUNT_SIGNS = {DocumentKind.INVOICE: 1, DocumentKind.CREDIT_NOTE: -1}
 

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
+from dataclasses import replace
 from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
@@ -19,8 +20,9 @@ from dhuri.documents.sales_returns import iterate_return_inflows
 from dhuri.documents.stock_lines import iterate_stock_lines
 from dhuri.inventory.manual_moves import require_batch_number
 from dhuri.inventory.models import Item, StockMove
-from dhuri.inventory.movements import Inflow, Movement, Outflow, ReversedInflow, StockKey, Transfer
+from dhuri.inventory.movements import Inflow, Movement, Outflow, StockKey, Transfer
 from dhuri.inventory.posting import post_stock_moves
+from dhuri.inventory.reversal import build_opposite_movement
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.posting import LedgerLine, PostingSource, post_ledger_lines
 
@@ -84,9 +86,11 @@ def reverse_document_stock(
     moves = context.session.exec(statement).all()
     is_sale = document.kind in SALES_KINDS
     account = AccountCode.COST_OF_GOODS_SOLD if is_sale else AccountCode.PRICE_DIFFERENCE
-    recalls = list_recall_transfers(context, moves) if document.kind in RECEIPT_KINDS else []
+    return_transfers = (
+        list_return_transfers(context, moves) if document.kind in RECEIPT_KINDS else []
+    )
     post_stock_moves(
-        context, source, [*recalls, *(build_reversal(move, account) for move in moves)]
+        context, source, [*return_transfers, *(build_reversal(move, account) for move in moves)]
     )
 
     if document.kind in RECEIPT_KINDS:
@@ -98,8 +102,8 @@ def reverse_document_stock(
         post_ledger_lines(context, source, ledger_lines, is_stock_posting=True)
 
 
-def list_recall_transfers(context: ReadContext, receipts: Sequence[StockMove]) -> list[Transfer]:
-    """Bring back what another record, such as an inspection, moved away under a received line."""
+def list_return_transfers(context: ReadContext, receipts: Sequence[StockMove]) -> list[Transfer]:
+    """Reverse the transfers that another record, such as an inspection, made of `receipts`."""
     store_ids = {move.ref_line_id: move.location_id for move in receipts}
     statement = context.select_company_rows(StockMove).where(
         col(StockMove.item_id).in_({move.item_id for move in receipts}),
@@ -118,23 +122,5 @@ def list_recall_transfers(context: ReadContext, receipts: Sequence[StockMove]) -
 
 
 def build_reversal(move: StockMove, account: str) -> Movement:
-    key = StockKey(move.item_id, move.location_id)
-    if move.qty > 0:
-        return Outflow(
-            key=key,
-            qty=move.qty,
-            batch_number=move.batch_number,
-            ref_line_id=move.ref_line_id,
-            debit_account=account,
-            reversed_inflow=ReversedInflow(move.at, move.value),
-        )
-    return Inflow(
-        key=key,
-        qty=-move.qty,
-        batch_number=move.batch_number,
-        ref_line_id=move.ref_line_id,
-        value=-move.value,
-        credit_account=account,
-        expiry_date=move.expiry_date,
-        sets_latest_cost=False,
-    )
+    """A line without a batch may take any batch, because sales may have consumed its own stock."""
+    return replace(build_opposite_movement(move, account), is_batch_exact=False)

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import union_all
@@ -10,7 +10,7 @@ from sqlmodel import col, func, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import get_year_start
+from dhuri.core.dates import get_year_range
 from dhuri.core.errors import ConflictError
 from dhuri.documents.models import Document, DocumentKind, DocumentStatus
 from dhuri.parties.models import Party
@@ -23,10 +23,6 @@ class SupplierBill:
     supplier_gstin: str | None
     number: str
     bill_date: date
-
-    def get_year_bounds(self) -> tuple[date, date]:
-        year_start = get_year_start(self.bill_date)
-        return year_start, year_start.replace(year=year_start.year + 1) - timedelta(days=1)
 
 
 DuplicateQuery = Callable[[ReadContext, SupplierBill], SelectOfScalar[str]]
@@ -43,7 +39,9 @@ def select_duplicate_documents(context: ReadContext, bill: SupplierBill) -> Sele
         Document.kind == DocumentKind.PURCHASE_BILL,
         Document.status != DocumentStatus.CANCELLED,
         Document.id != bill.record_id,
-        func.coalesce(Document.supplier_bill_date, Document.date).between(*bill.get_year_bounds()),
+        func.coalesce(Document.supplier_bill_date, Document.date).between(
+            *get_year_range(bill.bill_date)
+        ),
     )
 
 

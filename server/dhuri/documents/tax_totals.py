@@ -25,16 +25,10 @@ from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.gst_codes import EXPORT_STATE_CODE
 from dhuri.core.index_hints import force_index
 from dhuri.core.months import build_month_start, get_month_end
+from dhuri.documents.derived_models import TAX_TOTAL_KEY, TaxMonthTotal
 from dhuri.documents.kinds import SETTLED_KINDS
 from dhuri.documents.loading import LoadedDocument
-from dhuri.documents.models import (
-    DOCUMENT_TAX_INDEX,
-    TAX_TOTAL_KEY,
-    Document,
-    DocumentKind,
-    DocumentLine,
-    TaxMonthTotal,
-)
+from dhuri.documents.models import DOCUMENT_TAX_INDEX, Document, DocumentKind, DocumentLine
 from dhuri.documents.statuses import ISSUED_STATUSES
 from dhuri.parties.models import GstCategory
 
@@ -82,7 +76,7 @@ def remove_from_tax_totals(context: WriteContext, loaded: LoadedDocument) -> Non
     )
     context.execute_bulk(delete(TaxMonthTotal).filter_by(**scope, month=month), None)
     context.execute_bulk(
-        build_upsert(force_index(other_lines, Document.__table__, DOCUMENT_TAX_INDEX)), None
+        build_totals_upsert(force_index(other_lines, Document.__table__, DOCUMENT_TAX_INDEX)), None
     )
 
 
@@ -107,12 +101,14 @@ def select_line_totals(sign: ColumnElement[Any] | int = 1) -> Select[Any]:
 def build_document_upsert(dialect: Dialect) -> Executable:
     """SQLAlchemy recompiles ON DUPLICATE KEY UPDATE on every execution, but caches a text()."""
     line_totals = select_line_totals(literal_column(":sign"))
-    statement = build_upsert(line_totals.where(documents.id == literal_column(":document_id")))
+    statement = build_totals_upsert(
+        line_totals.where(documents.id == literal_column(":document_id"))
+    )
     sql = statement.compile(dialect=dialect, compile_kwargs={"literal_binds": True})
     return text(str(sql)).bindparams(bindparam("document_id", type_=documents.id.type))
 
 
-def build_upsert(line_totals: Select[Any]) -> mysql.Insert:
+def build_totals_upsert(line_totals: Select[Any]) -> mysql.Insert:
     # A line counts in one total only, so its id is unique among the totals too.
     rows = line_totals.add_columns(
         func.min(lines.id).label("id"), func.max(documents.revision).label("revision")

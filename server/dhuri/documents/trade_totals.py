@@ -11,15 +11,10 @@ from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.identifiers import NIL_ID
 from dhuri.core.money import ZERO
 from dhuri.core.tables import Record
+from dhuri.documents.derived_models import TradeDimension, TradeEntry, TradeMonthTotal
 from dhuri.documents.kinds import KIND_RULES, NOTE_KINDS, SALES_KINDS, SETTLED_KINDS
 from dhuri.documents.loading import LoadedDocument
-from dhuri.documents.models import (
-    Document,
-    DocumentKind,
-    TradeDimension,
-    TradeEntry,
-    TradeMonthTotal,
-)
+from dhuri.documents.models import Document, DocumentKind
 from dhuri.documents.statuses import ISSUED_STATUSES
 from dhuri.inventory.models import StockMove
 from dhuri.inventory.valuation import calculate_share

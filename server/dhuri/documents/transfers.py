@@ -56,7 +56,9 @@ def receive_transfer(context: WriteContext, document_id: UUID, body: TransferRec
     for fields in iterate_transit_batches(context, document, lines, quantities):
         fields["entered_at"] = entered_at
         movements.append(Transfer(**fields, is_batch_exact=True, to_location_id=to_location_id))
-    post_stock_moves(context, build_later_source(document, "received", entered_at), movements)
+    post_stock_moves(
+        context, build_transit_posting_source(document, "received", entered_at), movements
+    )
     for line in lines:
         line.delivered_qty += quantities.get(line.id, ZERO)
     update_receipt_progress(document, lines)
@@ -70,7 +72,7 @@ def write_off_transit_stock(context: WriteContext, document: Document) -> None:
         Outflow(**fields, is_batch_exact=True, debit_account=AccountCode.STOCK_ADJUSTMENT)
         for fields in iterate_transit_batches(context, document, lines)
     ]
-    post_stock_moves(context, build_later_source(document, "shortage on"), movements)
+    post_stock_moves(context, build_transit_posting_source(document, "shortage on"), movements)
 
 
 def return_transit_stock(
@@ -111,7 +113,7 @@ def get_location_ids(document: Document) -> tuple[UUID, UUID]:
     return document.from_location_id, document.to_location_id
 
 
-def build_later_source(
+def build_transit_posting_source(
     document: Document, qualifier: str, entered_at: datetime | None = None
 ) -> PostingSource:
     business_date = max(document.date, get_business_date(entered_at))
@@ -119,7 +121,7 @@ def build_later_source(
 
 
 def update_receipt_progress(document: Document, lines: Sequence[DocumentLine]) -> None:
-    goods = [line for line in lines if not line.is_service]
-    received_qty = sum_decimals(line.delivered_qty for line in goods)
-    total_qty = sum_decimals(line.base_qty for line in goods)
+    stock_lines = [line for line in lines if not line.is_service]
+    received_qty = sum_decimals(line.delivered_qty for line in stock_lines)
+    total_qty = sum_decimals(line.base_qty for line in stock_lines)
     update_progress(document, received_qty, total_qty - received_qty)

@@ -8,7 +8,8 @@ from sqlalchemy import ColumnElement, and_
 
 from dhuri.core.context import ReadContext
 from dhuri.core.months import get_month_end
-from dhuri.documents.models import DocumentKind, TaxMonthTotal
+from dhuri.documents.derived_models import TaxMonthTotal
+from dhuri.documents.models import DocumentKind
 from dhuri.gst_returns.periods import ReturnPeriod
 
 ONE_DAY = timedelta(days=1)

@@ -3,7 +3,7 @@ from sqlmodel import col
 from dhuri.core.context import WriteContext
 from dhuri.core.errors import ConflictError
 from dhuri.imports.matching import ItemLookup
-from dhuri.imports.rows import import_in_savepoints
+from dhuri.imports.rows import import_rows_in_savepoints
 from dhuri.imports.schemas import (
     BomImport,
     BomImportComponent,
@@ -20,7 +20,7 @@ from dhuri.production.schemas import BomCreate, BomLineInput
 
 def import_boms(context: WriteContext, body: BomImport) -> ImportOutcome:
     context.caller.require_permission(BOM_CREATE)
-    return import_in_savepoints(context, body.rows, lambda row: import_bom(context, row))
+    return import_rows_in_savepoints(context, body.rows, lambda row: import_bom(context, row))
 
 
 def import_bom(context: WriteContext, row: BomImportRow) -> RowStatus:

@@ -14,9 +14,9 @@ from dhuri.documents.permissions import OPENING_DOCUMENT_CREATE
 from dhuri.documents.schemas import DocumentCreate, DocumentLineInput
 from dhuri.imports.opening_balances import offset_opening_documents
 from dhuri.imports.parties import find_party
-from dhuri.imports.rows import import_in_savepoints
+from dhuri.imports.rows import import_rows_in_savepoints
 from dhuri.imports.schemas import DocumentImport, DocumentImportRow, ImportOutcome, RowStatus
-from dhuri.ledger.opening_items import IS_OLD_BILL, list_journal_items
+from dhuri.ledger.opening_items import IS_OPENING_BILL, list_journal_items
 from dhuri.parties.models import Party
 from dhuri.payments.open_amounts import DEBIT_KINDS
 
@@ -35,7 +35,7 @@ def import_documents(context: WriteContext, body: DocumentImport) -> ImportOutco
                     f"{row.number} is already entered, with another date or amount."
                 )
             return RowStatus.EXISTING
-        if is_typed_old_bill(context, party, row):
+        if has_opening_bill_journal(context, party, row):
             return RowStatus.EXISTING
 
         document = DocumentCreate(
@@ -52,7 +52,7 @@ def import_documents(context: WriteContext, body: DocumentImport) -> ImportOutco
         offset_opening_documents(context, party.id)
         return RowStatus.ADDED
 
-    return import_in_savepoints(context, body.rows, import_row)
+    return import_rows_in_savepoints(context, body.rows, import_row)
 
 
 def find_document(context: ReadContext, party: Party, row: DocumentImportRow) -> Document | None:
@@ -68,14 +68,14 @@ def find_document(context: ReadContext, party: Party, row: DocumentImportRow) ->
     return next((entry for entry in documents if get_year_start(entry.date) == year_start), None)
 
 
-def is_typed_old_bill(context: ReadContext, party: Party, row: DocumentImportRow) -> bool:
+def has_opening_bill_journal(context: ReadContext, party: Party, row: DocumentImportRow) -> bool:
     """A typed number may be shortened: "412" matches "KAP/0412" if the amounts are equal."""
     amount = row.amount if row.kind in DEBIT_KINDS else -row.amount
-    for item in list_journal_items(context, party.id, IS_OLD_BILL):
-        typed_parts, row_parts = split_number(item.reference), split_number(row.number)
-        if item.amount == amount and set(typed_parts) <= set(row_parts):
+    for item in list_journal_items(context, party.id, IS_OPENING_BILL):
+        reference_parts, row_parts = split_number(item.reference), split_number(row.number)
+        if item.amount == amount and set(reference_parts) <= set(row_parts):
             return True
-        if typed_parts == row_parts and item.amount * amount > 0:
+        if reference_parts == row_parts and item.amount * amount > 0:
             raise ConflictError(
                 f"{row.number} is already entered as {item.number}, with another amount."
             )

@@ -3,7 +3,7 @@ from dhuri.core.context import WriteContext
 from dhuri.hr.employees import create_employee
 from dhuri.hr.models import Employee
 from dhuri.hr.permissions import EMPLOYEE_MANAGE
-from dhuri.imports.rows import import_in_savepoints
+from dhuri.imports.rows import import_rows_in_savepoints
 from dhuri.imports.schemas import EmployeeImport, EmployeeImportRow, ImportOutcome, RowStatus
 
 
@@ -21,4 +21,4 @@ def import_employees(context: WriteContext, body: EmployeeImport) -> ImportOutco
         create_employee(context, row)
         return RowStatus.ADDED
 
-    return import_in_savepoints(context, body.rows, import_row)
+    return import_rows_in_savepoints(context, body.rows, import_row)

@@ -3,15 +3,15 @@ from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.money import sum_decimals
 from dhuri.imports.opening_balances import build_opening_lines, offset_opening_documents
-from dhuri.imports.rows import import_in_savepoints
+from dhuri.imports.rows import import_rows_in_savepoints
 from dhuri.imports.schemas import ImportOutcome, PartyImport, PartyImportRow, RowStatus
-from dhuri.ledger.chart import AccountCode
+from dhuri.ledger.chart import get_default_party_account
 from dhuri.ledger.journals import create_journal
 from dhuri.ledger.models import JournalKind
 from dhuri.ledger.opening_items import IS_OPENING_BALANCE, list_journal_items
 from dhuri.ledger.permissions import JOURNAL_CREATE
 from dhuri.ledger.schemas import JournalCreate
-from dhuri.parties.models import Party, PartyType
+from dhuri.parties.models import Party
 from dhuri.parties.parties import create_party
 from dhuri.parties.permissions import PARTY_CREATE
 
@@ -29,7 +29,7 @@ def import_parties(context: WriteContext, body: PartyImport) -> ImportOutcome:
             status = import_opening_balance(context, body, party, row)
         return status if stored_party else RowStatus.ADDED
 
-    return import_in_savepoints(context, body.rows, import_row)
+    return import_rows_in_savepoints(context, body.rows, import_row)
 
 
 def find_party(context: ReadContext, name: str, gstin: str | None) -> Party | None:
@@ -59,7 +59,7 @@ def import_opening_balance(
             f"{party.name} already has a different opening balance. Reverse that entry first."
         )
 
-    account = AccountCode.RECEIVABLE if party.type == PartyType.CUSTOMER else AccountCode.PAYABLE
+    account = get_default_party_account(party)
     journal = JournalCreate(
         kind=JournalKind.OPENING_BALANCE,
         date=body.date,

@@ -1,15 +1,15 @@
 from sqlmodel import col, func, select
 
 from dhuri.core.context import WriteContext
-from dhuri.core.errors import ConflictError, InvalidInputError
+from dhuri.core.errors import ConflictError
 from dhuri.imports.matching import ItemLookup
 from dhuri.imports.rows import collect_outcomes
 from dhuri.imports.schemas import ImportOutcome, PriceImport, PriceImportRow, RowStatus
 from dhuri.imports.units import convert_quantity, convert_rate
 from dhuri.pricing.models import PriceList, PriceListLine
 from dhuri.pricing.permissions import PRICE_LIST_MANAGE
-from dhuri.pricing.price_lists import create_price_list
-from dhuri.pricing.schemas import MAX_PRICE_LINE_COUNT, PriceListCreate
+from dhuri.pricing.price_lists import create_price_list, validate_line_count
+from dhuri.pricing.schemas import PriceListCreate
 
 
 def import_prices(context: WriteContext, body: PriceImport) -> ImportOutcome:
@@ -37,8 +37,7 @@ def import_prices(context: WriteContext, body: PriceImport) -> ImportOutcome:
             line.rate = rate
             return status
         position = stored_count + len(new_lines)
-        if position >= MAX_PRICE_LINE_COUNT:
-            raise InvalidInputError(f"A price list holds at most {MAX_PRICE_LINE_COUNT:,} rates.")
+        validate_line_count(position + 1)
         line = PriceListLine(
             price_list_id=price_list.id,
             position=position,

@@ -28,7 +28,7 @@ def collect_outcomes(
     )
 
 
-def import_in_savepoints(
+def import_rows_in_savepoints(
     context: WriteContext, rows: Sequence[RowT], import_row: Callable[[RowT], RowStatus]
 ) -> ImportOutcome:
     """As `collect_outcomes`, for an `import_row` that may raise after it has written."""

@@ -127,11 +127,11 @@ def find_gst_rate(gst_details: Sequence[Element]) -> str:
 
 
 def build_item_row(item: Element, groups: Mapping[str, Element]) -> NumberedRow:
-    lineage = [
+    item_and_ancestors = [
         item,
         *(groups[name] for name in list_ancestor_names(item, groups) if name in groups),
     ]
-    gst_details = list_current_details(lineage, "GSTDETAILS.LIST")
+    gst_details = list_current_details(item_and_ancestors, "GSTDETAILS.LIST")
     secondary_unit = find_text([item], "ADDITIONALUNITS")
     conversion = Decimal(find_text([item], "CONVERSION") or 0)
     conversion /= Decimal(find_text([item], "DENOMINATOR") or 0) or 1
@@ -145,7 +145,9 @@ def build_item_row(item: Element, groups: Mapping[str, Element]) -> NumberedRow:
         get_name(item),
         find_text([item], "PARTNO", "LANGUAGENAME.LIST/NAME.LIST/NAME[2]"),
         find_text([item], "GSTTYPEOFSUPPLY"),
-        find_text([*list_current_details(lineage, "HSNDETAILS.LIST"), *gst_details], "HSNCODE"),
+        find_text(
+            [*list_current_details(item_and_ancestors, "HSNDETAILS.LIST"), *gst_details], "HSNCODE"
+        ),
         find_gst_rate(gst_details),
         find_text([item], "BASEUNITS"),
         secondary_unit,

@@ -68,8 +68,8 @@ def calculate_variances(
     validate_lines(variances)
 
     start_time = min(variance.counted_at for variance in variances)
-    moves = fetch_by_item(context, select_moves_after(location_id, list(pools), start_time))
-    counts = fetch_by_item(context, select_latest_counts(location_id, list(pools)))
+    moves = fetch_records_by_item(context, select_moves_after(location_id, list(pools), start_time))
+    counts = fetch_records_by_item(context, select_latest_counts(location_id, list(pools)))
     for variance in variances:
         item_id = variance.line.item_id
         # A later count has already corrected the stock, so an earlier one is only recorded.
@@ -122,7 +122,7 @@ def select_latest_counts(location_id: UUID, item_ids: list[UUID]) -> Executable:
     )
 
 
-def fetch_by_item(context: ReadContext, statement: Executable) -> dict[UUID, list[Record]]:
+def fetch_records_by_item(context: ReadContext, statement: Executable) -> dict[UUID, list[Record]]:
     records_by_item_id = defaultdict(list)
     for record in context.fetch_rows(statement):
         records_by_item_id[record["item_id"]].append(record)
@@ -140,7 +140,7 @@ def post_variances(
     values = post_stock_moves(context, source, list(map(build_correction, differences)))
     for variance, value in zip(differences, values, strict=True):
         variance.value = value if variance.qty > 0 else -value
-    mark_counted(context, variances)
+    mark_balances_counted(context, variances)
     records = [build_count_record(variance, location_count_id) for variance in variances]
     context.insert_records(StockCount, records)
 
@@ -172,7 +172,7 @@ def build_correction(variance: Variance) -> Movement:
     )
 
 
-def mark_counted(context: WriteContext, variances: Sequence[Variance]) -> None:
+def mark_balances_counted(context: WriteContext, variances: Sequence[Variance]) -> None:
     recount_keys = {variance.pool.key for variance in variances if variance.needs_recount}
     records = {}
     for variance in sorted(variances, key=lambda variance: variance.counted_at):

@@ -18,9 +18,9 @@ QuantityAndValue = tuple[Decimal, Decimal]
 
 
 def check_stock_balances(context: ReadContext) -> Iterator[str]:
-    balances = sum_by_stock_key(context, STOCK_BALANCES, "qty", "value")
-    moves = sum_by_stock_key(context, STOCK_MOVES, "qty", "value")
-    layers = sum_by_stock_key(context, STOCK_LAYERS, "qty_remaining", "value_remaining")
+    balances = sum_stock_by_key(context, STOCK_BALANCES, "qty", "value")
+    moves = sum_stock_by_key(context, STOCK_MOVES, "qty", "value")
+    layers = sum_stock_by_key(context, STOCK_LAYERS, "qty_remaining", "value_remaining")
     layers_hold_value = context.company.valuation != ValuationMethod.WAVG
 
     for key in balances.keys() | moves.keys() | layers.keys():
@@ -51,7 +51,7 @@ def check_stock_accounts(context: ReadContext) -> Iterator[str]:
             yield f"account {account} is {account_balances[account]}, stock value is {valuation}"
 
 
-def sum_by_stock_key(
+def sum_stock_by_key(
     context: ReadContext, entity: Entity, qty_field: str, value_field: str
 ) -> defaultdict[StockKey, QuantityAndValue]:
     columns = entity.table.c

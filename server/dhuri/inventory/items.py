@@ -32,7 +32,7 @@ def update_item(context: WriteContext, item_id: UUID, body: ItemUpdate) -> Item:
             raise ConflictError("This cannot change once the item has had stock.", field=field)
 
     item.sqlmodel_update(changes)
-    item.has_default_cost = item.latest_cost is not None or item.purchase_rate is not None
+    item.has_default_cost = item.default_cost is not None
     validate_item(item)
     return item
 

@@ -51,6 +51,10 @@ class Item(CompanyRow, table=True):
     archived: bool = False
     custom: dict[str, str] = columns.json_column(dict)
 
+    @property
+    def default_cost(self) -> Decimal | None:
+        return self.purchase_rate if self.latest_cost is None else self.latest_cost
+
 
 class StockRow(CompanyRow):
     """Identifies one pool of stock: an item, at a location, optionally held for one record."""

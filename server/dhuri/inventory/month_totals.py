@@ -33,6 +33,8 @@ def check_month_totals(context: ReadContext) -> Iterator[str]:
         stored.where(balances.company_id == context.company.id),
         moved.where(totals.company_id == context.company.id),
     ).subquery()
-    differs = or_(func.sum(rows.c.qty) != 0, func.sum(rows.c.value) != 0)
-    for row in context.fetch_rows(select(rows.c.item_id).group_by(rows.c.item_id).having(differs)):
+    has_difference = or_(func.sum(rows.c.qty) != 0, func.sum(rows.c.value) != 0)
+    for row in context.fetch_rows(
+        select(rows.c.item_id).group_by(rows.c.item_id).having(has_difference)
+    ):
         yield f"item {row['item_id']}: the monthly totals do not sum to the balances"

@@ -155,7 +155,7 @@ class StockPosting:
             "at": entered_at,
         }
         self.aged_moves += iterate_aged_moves(shared_values, parts, sign)
-        for (batch_number, expiry_date), batch_parts in group_by_batch(parts).items():
+        for (batch_number, expiry_date), batch_parts in group_layers_by_batch(parts).items():
             qty = sum_decimals(part.qty for part in batch_parts)
             value = sum_values(batch_parts)
             batch_values = {
@@ -210,7 +210,7 @@ def discard_latest_cost(pool: StockPool, reversed_unit_cost: Decimal) -> None:
     item = pool.item
     if item.latest_cost == reversed_unit_cost:
         item.latest_cost = calculate_unit_cost(pool.value, pool.qty) if pool.qty else None
-        item.has_default_cost = item.latest_cost is not None or item.purchase_rate is not None
+        item.has_default_cost = item.default_cost is not None
 
 
 def is_expired(layer: Layer, business_date: date) -> bool:
@@ -221,7 +221,7 @@ def get_owner_party_id(pool: StockPool) -> UUID | None:
     return pool.location.party_id if pool.location.type == LocationType.CUSTOMER_OWNED else None
 
 
-def group_by_batch(parts: Sequence[Layer]) -> dict[tuple[str, date | None], list[Layer]]:
+def group_layers_by_batch(parts: Sequence[Layer]) -> dict[tuple[str, date | None], list[Layer]]:
     parts_by_batch = defaultdict(list)
     for part in parts:
         parts_by_batch[part.batch_number, part.expiry_date].append(part)

@@ -9,7 +9,7 @@ from dhuri.ledger.chart import AccountCode
 DIFFERENCE_ACCOUNT = AccountCode.PRICE_DIFFERENCE
 
 
-def build_opposite_movement(move: StockMove) -> Movement:
+def build_opposite_movement(move: StockMove, account: str = DIFFERENCE_ACCOUNT) -> Movement:
     fields: Record = {
         "key": StockKey(move.item_id, move.location_id, move.holder_id),
         "qty": abs(move.qty),
@@ -20,7 +20,7 @@ def build_opposite_movement(move: StockMove) -> Movement:
         return Inflow(
             **fields,
             value=-move.value,
-            credit_account=DIFFERENCE_ACCOUNT,
+            credit_account=account,
             expiry_date=move.expiry_date,
             sets_latest_cost=False,
         )
@@ -28,6 +28,6 @@ def build_opposite_movement(move: StockMove) -> Movement:
     return Outflow(
         **fields,
         is_batch_exact=True,
-        debit_account=DIFFERENCE_ACCOUNT,
+        debit_account=account,
         reversed_inflow=ReversedInflow(entered_at, move.value),
     )

@@ -27,7 +27,7 @@ from dhuri.custom_fields.schemas import CustomValues
 from dhuri.inventory.models import GstTreatment
 
 
-def require_nonzero(qty: Decimal) -> Decimal:
+def require_nonzero_quantity(qty: Decimal) -> Decimal:
     if not qty:
         raise ValueError("Enter a quantity above zero.")
     return qty
@@ -96,7 +96,7 @@ class StockEntry(CreateModel):
 
 class StockMoveCreate(StockEntry):
     location_id: UUID
-    qty: Annotated[SignedQuantity, AfterValidator(require_nonzero)]
+    qty: Annotated[SignedQuantity, AfterValidator(require_nonzero_quantity)]
     unit_cost: UnitCost | None = Field(
         None, description="For stock in. Default: the item's latest cost, then its purchase rate."
     )

@@ -38,7 +38,7 @@ class StockPool:
     def add_layers(self, parts: Iterable[Layer]) -> None:
         for part in parts:
             layer_value = ZERO if self.method == ValuationMethod.WAVG else part.value
-            self.put_layer(replace(part, id=generate_id(), value=layer_value))
+            self.set_layer(replace(part, id=generate_id(), value=layer_value))
             self.qty += part.qty
             self.value += part.value
 
@@ -51,12 +51,12 @@ class StockPool:
             average_cost = original_value
         consumption = consume_layers(layers, qty, self.method, average_cost)
         for remainder in consumption.remainders:
-            self.put_layer(remainder)
+            self.set_layer(remainder)
         self.qty -= qty
         self.value -= consumption.cost
         return consumption.consumed_parts
 
-    def put_layer(self, layer: Layer) -> None:
+    def set_layer(self, layer: Layer) -> None:
         self.layers[layer.id] = layer
         self.changed_layer_ids.add(layer.id)
 

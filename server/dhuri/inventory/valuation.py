@@ -41,7 +41,7 @@ def consume_layers(
     """Take `qty` from `layers`. Under WAVG, layers hold no value and `qty` costs `average_cost`."""
     consumed_parts, remainders = [], []
     pending_qty = qty
-    for layer in sort_for_outflow(layers, method):
+    for layer in sort_layers_for_outflow(layers, method):
         if not pending_qty:
             break
         part_qty = min(layer.qty, pending_qty)
@@ -57,7 +57,7 @@ def consume_layers(
     return Consumption(consumed_parts, remainders)
 
 
-def sort_for_outflow(layers: Sequence[Layer], method: ValuationMethod) -> list[Layer]:
+def sort_layers_for_outflow(layers: Sequence[Layer], method: ValuationMethod) -> list[Layer]:
     """Earliest expiry first, then by arrival: newest first under LIFO, otherwise oldest first."""
     direction = -1 if method == ValuationMethod.LIFO else 1
     return sorted(

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from dhuri.core.context import ReadContext, WriteContext, build_not_found_error
 from dhuri.core.errors import ConflictError, InvalidInputError
+from dhuri.core.unique_names import require_unique_name
 from dhuri.ledger.balances import sum_account_balances
 from dhuri.ledger.chart import DEFAULT_ACCOUNTS
 from dhuri.ledger.entities import ACCOUNTS
@@ -51,24 +52,16 @@ def create_account(context: WriteContext, body: AccountCreate) -> Account:
         raise InvalidInputError(
             "This group follows your parties and stock. Choose another.", field="group"
         )
-    require_unique_name(context, body.id, body.name)
+    require_unique_name(context, Account, body.id, body.name)
     return context.add_row(Account(**body.model_dump(), code=str(body.id)))
 
 
 def update_account(context: WriteContext, account_id: UUID, body: AccountUpdate) -> Account:
     account = context.get_row(Account, account_id)
     if body.name:
-        require_unique_name(context, account_id, body.name)
+        require_unique_name(context, Account, account_id, body.name)
     if body.archived and account.code in DEFAULT_ACCOUNTS:
         raise ConflictError("A standard account cannot be archived.")
     if body.archived and sum_account_balances(context)[account.code]:
         raise ConflictError(f"{account.name} has a balance. Move it to another account first.")
     return account.sqlmodel_update(body.get_changes())
-
-
-def require_unique_name(context: ReadContext, account_id: UUID, name: str) -> None:
-    statement = context.select_company_rows(Account).where(
-        Account.name == name, Account.id != account_id
-    )
-    if context.session.exec(statement).first():
-        raise ConflictError("Another account has this name.", code="duplicate", field="name")

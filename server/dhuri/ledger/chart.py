@@ -4,6 +4,7 @@ from enum import StrEnum
 
 from dhuri.core.context import WriteContext
 from dhuri.ledger.models import Account, AccountGroup
+from dhuri.parties.models import Party, PartyType
 
 
 class AccountCode(StrEnum):
@@ -165,3 +166,7 @@ def seed_accounts(context: WriteContext) -> None:
         for code, (name, group) in DEFAULT_ACCOUNTS.items()
     ]
     context.insert_records(Account, records)
+
+
+def get_default_party_account(party: Party) -> str:
+    return AccountCode.RECEIVABLE if party.type == PartyType.CUSTOMER else AccountCode.PAYABLE

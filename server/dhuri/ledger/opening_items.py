@@ -15,7 +15,7 @@ from dhuri.ledger.models import Journal, JournalKind, OpenItem, VoucherStatus
 
 IS_OPENING_BALANCE = col(Journal.kind) == JournalKind.OPENING_BALANCE
 IS_OPENING_TOTAL = IS_OPENING_BALANCE & (col(Journal.reference) == "")
-IS_OLD_BILL = IS_OPENING_BALANCE & (col(Journal.reference) != "")
+IS_OPENING_BILL = IS_OPENING_BALANCE & (col(Journal.reference) != "")
 
 
 def list_journal_items(

@@ -44,17 +44,21 @@ class LedgerLine:
     """Required on PARTY_ACCOUNTS, and not allowed on any other account."""
 
 
+def find_lock_date(context: ReadContext, business_date: datetime.date) -> datetime.date | None:
+    """Return the company's `lock_date` if it covers `business_date`."""
+    lock_date = context.company.lock_date
+    return lock_date if lock_date and business_date <= lock_date else None
+
+
 def require_reversible_date(context: ReadContext, business_date: datetime.date, label: str) -> None:
     """For a reversal that posts on the date of the record that `label` names."""
-    lock_date = context.company.lock_date
-    if lock_date and business_date <= lock_date:
+    if lock_date := find_lock_date(context, business_date):
         message = f"{label} is in the books that are locked up to {format_date(lock_date)}."
         raise ConflictError(message, code="period_locked")
 
 
 def require_open_period(context: ReadContext, business_date: datetime.date) -> None:
-    lock_date = context.company.lock_date
-    if lock_date and business_date <= lock_date:
+    if lock_date := find_lock_date(context, business_date):
         raise ConflictError(
             f"The books are locked up to {format_date(lock_date)}. Use a later date.",
             code="period_locked",

@@ -61,7 +61,7 @@ def build_open_item(
 
 
 def reverse_voucher(context: WriteContext, voucher: Voucher, body: VoucherReversal) -> None:
-    """Post the opposite of everything that `voucher` has posted. Its open items must be whole."""
+    """Post the opposite of everything that `voucher` has posted. Refuse allocated open items."""
     VOUCHER_TRANSITIONS.change_status(voucher, VoucherStatus.REVERSED)
     reversal_date = body.date or max(get_business_date(), voucher.date)
     if reversal_date < voucher.date:

@@ -8,7 +8,9 @@ from dhuri.notifications.models import Notification, NotificationPreference
 from dhuri.notifications.schemas import NotificationPreferenceUpdate
 
 
-def mark_read(context: WriteContext, notification_ids: Collection[UUID]) -> list[Notification]:
+def mark_notifications_read(
+    context: WriteContext, notification_ids: Collection[UUID]
+) -> list[Notification]:
     notifications = list(context.get_rows(Notification, notification_ids, "ids").values())
     set_read_flags(context, notification_ids)
     return notifications

@@ -78,7 +78,7 @@ def get_notification(notification_id: UUID, reader: MemberReader) -> Response:
 
 @router.post("/notifications/mark-read", response_model=NOTIFICATIONS.page_schema)
 def mark_notifications_read(body: NotificationIds, writer: MemberWriter) -> Response:
-    return writer.run_service(inbox.mark_read, body.ids)
+    return writer.run_service(inbox.mark_notifications_read, body.ids)
 
 
 @router.get("/notification-preferences", response_model=NOTIFICATION_PREFERENCES.page_schema)

@@ -10,7 +10,7 @@ from dhuri.parties.models import GstCategory, Party
 from dhuri.payments.models import Expense
 
 
-def decide_input_credit(expense: Expense, party: Party | None) -> bool:
+def resolve_input_credit(expense: Expense, party: Party | None) -> bool:
     """Return whether the tax is claimed, and refuse a claim that the bill cannot support."""
     if not expense.gst_rate:
         return False

@@ -11,7 +11,9 @@ from dhuri.companies.branches import get_branch_or_default
 from dhuri.companies.models import Branch
 from dhuri.companies.numbering import SeriesKind
 from dhuri.core.context import ReadContext, WriteContext
+from dhuri.core.dates import get_year_range
 from dhuri.core.errors import InvalidInputError
+from dhuri.documents.ledger_lines import INPUT_ACCOUNTS, REVERSE_CHARGE_ACCOUNTS
 from dhuri.documents.self_invoices import allocate_self_invoice_number
 from dhuri.documents.supplier_bills import (
     SupplierBill,
@@ -30,7 +32,7 @@ from dhuri.ledger.vouchers import (
     reverse_voucher,
 )
 from dhuri.parties.models import Party
-from dhuri.payments.expense_tax import calculate_expense_amounts, decide_input_credit
+from dhuri.payments.expense_tax import calculate_expense_amounts, resolve_input_credit
 from dhuri.payments.models import Expense
 from dhuri.payments.schemas import ExpenseCreate
 from dhuri.tds.deductions import deduct_tds, reverse_tds
@@ -101,7 +103,7 @@ def build_expense(body: ExpenseCreate, branch: Branch, party: Party | None) -> E
         expense.supplier_name = party.name
         expense.supplier_gstin = party.gstin
         expense.supplier_state_code = party.state_code
-    expense.has_input_credit = decide_input_credit(expense, party)
+    expense.has_input_credit = resolve_input_credit(expense, party)
     return expense.sqlmodel_update(
         calculate_expense_amounts(expense, party, body.amount, body.is_tax_inclusive)
     )
@@ -123,7 +125,7 @@ def select_duplicate_expenses(context: ReadContext, bill: SupplierBill) -> Selec
         Expense.company_id == context.company.id,
         or_(*(getattr(Expense, name) == value for name, value in supplier_keys.items() if value)),
         Expense.supplier_bill_number == bill.number,
-        col(Expense.supplier_bill_date).between(*bill.get_year_bounds()),
+        col(Expense.supplier_bill_date).between(*get_year_range(bill.bill_date)),
         Expense.status == VoucherStatus.POSTED,
     )
 
@@ -135,10 +137,9 @@ def build_cost_lines(expense: Expense) -> list[LedgerLine]:
         (AccountCode.ROUND_OFF, expense.round_off),
         (AccountCode.TDS_PAYABLE, -expense.tds),
     ]
-    for tax, input_account, reverse_charge_account in (
-        (expense.cgst, AccountCode.INPUT_CGST, AccountCode.REVERSE_CHARGE_CGST),
-        (expense.sgst, AccountCode.INPUT_SGST, AccountCode.REVERSE_CHARGE_SGST),
-        (expense.igst, AccountCode.INPUT_IGST, AccountCode.REVERSE_CHARGE_IGST),
+    taxes = (expense.cgst, expense.sgst, expense.igst)
+    for tax, input_account, reverse_charge_account in zip(
+        taxes, INPUT_ACCOUNTS, REVERSE_CHARGE_ACCOUNTS, strict=True
     ):
         amounts.append((input_account if expense.has_input_credit else expense.account, tax))
         if expense.is_reverse_charge:

@@ -11,7 +11,7 @@ from dhuri.core.money import sum_decimals
 from dhuri.core.pagination import Page, list_page
 from dhuri.documents.models import Document
 from dhuri.ledger.accounts import get_money_account
-from dhuri.ledger.chart import AccountCode
+from dhuri.ledger.chart import AccountCode, get_default_party_account
 from dhuri.ledger.models import OpenItem, VoucherStatus
 from dhuri.ledger.posting import LedgerLine, post_ledger_lines
 from dhuri.ledger.schemas import VoucherReversal
@@ -22,7 +22,7 @@ from dhuri.ledger.vouchers import (
     build_posting_source,
     reverse_voucher,
 )
-from dhuri.parties.models import Party, PartyType
+from dhuri.parties.models import Party
 from dhuri.payments.allocation import (
     Allocation,
     apply_allocations,
@@ -64,9 +64,7 @@ def create_payment(context: WriteContext, body: PaymentCreate) -> Payment:
 
     # Following the first target's branch and account saves a second, clearing posting.
     branch_id = body.branch_id
-    party_account: str = (
-        AccountCode.RECEIVABLE if party.type == PartyType.CUSTOMER else AccountCode.PAYABLE
-    )
+    party_account = get_default_party_account(party)
     if allocations:
         branch_id = branch_id or allocations[0].target.row.branch_id
         party_account = allocations[0].target.account

@@ -1,9 +1,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from dhuri.core.context import ReadContext, WriteContext
-from dhuri.core.errors import ConflictError, InvalidInputError
+from dhuri.core.context import WriteContext
+from dhuri.core.errors import InvalidInputError
 from dhuri.core.money import HUNDRED, format_decimal, round_money, round_to_rupee
+from dhuri.core.unique_names import require_unique_name
 from dhuri.inventory.models import Item
 from dhuri.ledger.permissions import STOCK_VIEW_COST
 from dhuri.pricing.models import PriceList, PriceListLine, TradeSide
@@ -20,7 +21,7 @@ from dhuri.pricing.schemas import (
 def create_price_list(context: WriteContext, body: PriceListCreate) -> PriceList:
     if body.side == TradeSide.PURCHASE:
         context.caller.require_permission(STOCK_VIEW_COST)
-    require_unused_name(context, body.id, body.name)
+    require_unique_name(context, PriceList, body.id, body.name)
     context.add_row(PriceList(**body.model_dump(exclude={"lines"})))
     return set_item_rates(context, body.id, ItemRatesUpdate(lines=body.lines))
 
@@ -30,7 +31,7 @@ def update_price_list(
 ) -> PriceList:
     price_list = context.get_row(PriceList, price_list_id)
     if body.name:
-        require_unused_name(context, price_list_id, body.name)
+        require_unique_name(context, PriceList, price_list_id, body.name)
     return price_list.sqlmodel_update(body.get_changes())
 
 
@@ -47,9 +48,7 @@ def set_item_rates(context: WriteContext, price_list_id: UUID, body: ItemRatesUp
     for entry in body.lines:
         line = stored_lines_by_break.get((entry.item_id, entry.min_qty)) or PriceListLine()
         lines.append(line.sqlmodel_update(entry.model_dump()))
-    if len(lines) > MAX_PRICE_LINE_COUNT:
-        message = f"A price list holds at most {MAX_PRICE_LINE_COUNT:,} rates."
-        raise InvalidInputError(message, field="lines")
+    validate_line_count(len(lines))
     context.replace_children(PriceListLine, price_list_id, lines)
     return price_list
 
@@ -75,9 +74,7 @@ def require_distinct_breaks(lines: Sequence[PriceListLineInput]) -> None:
         seen_breaks.add((line.item_id, line.min_qty))
 
 
-def require_unused_name(context: ReadContext, price_list_id: UUID, name: str) -> None:
-    statement = context.select_company_rows(PriceList).where(
-        PriceList.id != price_list_id, PriceList.name == name
-    )
-    if context.session.exec(statement).first():
-        raise ConflictError("Another price list has this name.", code="duplicate", field="name")
+def validate_line_count(line_count: int) -> None:
+    if line_count > MAX_PRICE_LINE_COUNT:
+        message = f"A price list holds at most {MAX_PRICE_LINE_COUNT:,} rates."
+        raise InvalidInputError(message, field="lines")

@@ -13,8 +13,8 @@ from dhuri.core.index_hints import force_index
 from dhuri.core.months import build_month_start
 from dhuri.core.reports import ReportParams
 from dhuri.core.tables import Record
+from dhuri.documents.derived_models import TRADE_MONTH_INDEX, TRADE_TOTAL_INDEX, TradeDimension
 from dhuri.documents.entities import TRADE_ENTRIES, TRADE_MONTH_TOTALS
-from dhuri.documents.models import TRADE_MONTH_INDEX, TRADE_TOTAL_INDEX, TradeDimension
 from dhuri.pricing.models import TradeSide
 from dhuri.reports.aggregates import SumPart, Sums, add_parts
 from dhuri.reports.periods import ONE_DAY, PeriodPart, split_period

@@ -68,12 +68,12 @@ def fetch_changed_rows(
     for table_name in list_pending_table_names(context, cursor):
         history_bounds = get_history_bounds(context, cursor, table_name)
         if table_name == TOMBSTONES.name:
-            statement = limit_to_range(select_tombstones(context), TOMBSTONES, cursor)
+            statement = apply_revision_range(select_tombstones(context), TOMBSTONES, cursor)
             rows = context.fetch_rows(statement.limit(remaining_count))
         else:
             entity = ENTITIES[table_name]
             statement = select_cached_records(context, entity, history_bounds)
-            statement = limit_to_range(statement, entity.table, cursor)
+            statement = apply_revision_range(statement, entity.table, cursor)
             rows = fetch_records(context, entity, statement.limit(remaining_count))
 
         if rows:
@@ -109,7 +109,7 @@ def list_pending_table_names(context: ReadContext, cursor: SyncCursor) -> list[s
     return [name for name in names if context.company.entity_revisions.get(name, 0) > cursor.since]
 
 
-def limit_to_range(statement: Select[Any], table: Table, cursor: SyncCursor) -> Select[Any]:
+def apply_revision_range(statement: Select[Any], table: Table, cursor: SyncCursor) -> Select[Any]:
     revision, row_id = table.c.revision, table.c.id
     statement = statement.where(revision > cursor.since, revision <= cursor.until)
     if cursor.last_row and cursor.table_name == table.name:

@@ -1,7 +1,7 @@
 """Forwards a queued operation, in process, to the entity route that a direct call would reach."""
 
 import json
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
@@ -11,7 +11,7 @@ from starlette.types import Message, Receive, Scope, Send
 from dhuri.core.access import JSON_MEDIA_TYPE, WriteRule, find_access_rule
 from dhuri.core.errors import InvalidInputError
 from dhuri.core.request_logging import REQUEST_ID_HEADER, current_request_id
-from dhuri.core.runtime import Domain
+from dhuri.core.runtime import Domain, list_routes
 from dhuri.sync.schemas import PendingOp
 
 FORWARDED_HEADERS = ("authorization", "x-company-id", "x-device-id")
@@ -58,12 +58,6 @@ def build_scope(request: Request, operation: PendingOp) -> Scope:
         "query_string": b"",
         "headers": MutableHeaders(headers).raw,
     }
-
-
-def list_routes(domains: Sequence[Domain]) -> Iterator[APIRoute]:
-    for domain in domains:
-        for router in domain.routers:
-            yield from (route for route in router.routes if isinstance(route, APIRoute))
 
 
 def find_route(domains: Sequence[Domain], method: str, path: str) -> APIRoute | None:

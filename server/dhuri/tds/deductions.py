@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, extract, func, select
 
 from dhuri.core.context import ReadContext, WriteContext
-from dhuri.core.dates import get_year_start
+from dhuri.core.dates import get_year_range
 from dhuri.core.errors import InvalidInputError
 from dhuri.core.money import HUNDRED, ZERO, format_money, round_to_rupee
 from dhuri.ledger.posting import PostingSource
@@ -169,14 +169,12 @@ def sum_prepaid_amount(context: ReadContext, deduction: TdsDeduction) -> Decimal
 def sum_period_deductions(
     context: ReadContext, deduction: TdsDeduction, period: ThresholdPeriod
 ) -> PeriodTotals:
-    year_start = get_year_start(deduction.date)
     statement = select(
         func.sum(TdsDeduction.base_amount),
         func.sum(col(TdsDeduction.taxed_amount) - TdsDeduction.prepaid_amount),
     ).where(
         build_deductee_filter(context, deduction),
-        TdsDeduction.date >= year_start,
-        TdsDeduction.date < year_start.replace(year=year_start.year + 1),
+        col(TdsDeduction.date).between(*get_year_range(deduction.date)),
     )
     if period == ThresholdPeriod.MONTH:
         statement = statement.where(

@@ -5,6 +5,7 @@ from dhuri.core.errors import ConflictError, InvalidInputError, PermissionDenied
 from dhuri.core.permissions import PERMISSIONS, RoleKey
 from dhuri.core.schemas import DeletedRecord
 from dhuri.core.tenancy import Role, User
+from dhuri.core.unique_names import require_unique_name
 from dhuri.users.schemas import PermissionPage, PermissionRead, RoleCreate, RoleUpdate
 
 
@@ -49,9 +50,7 @@ def delete_role(context: WriteContext, role_id: UUID) -> DeletedRecord:
 
 
 def set_name(context: ReadContext, role: Role, name: str) -> None:
-    statement = context.select_rows(Role).where(Role.name == name, Role.id != role.id)
-    if context.session.exec(statement).first():
-        raise ConflictError("Another role has this name.", field="name")
+    require_unique_name(context, Role, role.id, name, code="conflict")
     role.name = name
 
 

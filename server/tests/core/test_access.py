@@ -2,9 +2,9 @@ from dataclasses import replace
 from uuid import UUID
 
 from dhuri.core.access import find_access_rule
+from dhuri.core.runtime import list_routes
 from dhuri.core.tenancy import User
 from dhuri.domains import DOMAINS
-from dhuri.sync.replay import list_routes
 from tests.job_work.factories import create_outward_card, send_material
 from tests.support.clients import add_user, create_company
 from tests.support.factories import (
@@ -33,9 +33,9 @@ def test_request_without_a_token_is_refused(owner):
 
 
 def test_company_of_which_the_caller_is_no_user_is_not_found(owner):
-    stranger = replace(create_company(owner.http), company_id=owner.company_id)
+    non_member = replace(create_company(owner.http), company_id=owner.company_id)
 
-    assert stranger.get("/items").status_code == 404
+    assert non_member.get("/items").status_code == 404
 
 
 def test_record_of_another_company_is_not_found(owner):

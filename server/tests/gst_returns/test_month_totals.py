@@ -4,7 +4,7 @@ from uuid import UUID
 import pytest
 from sqlalchemy import delete, select, text, update
 
-from dhuri.documents.models import TAX_TOTAL_KEY, TaxMonthTotal
+from dhuri.documents.derived_models import TAX_TOTAL_KEY, TaxMonthTotal
 from dhuri.documents.tax_totals import TAX_AMOUNT_FIELDS
 from tests.gst_returns.mixed_month import run_report
 from tests.support.clients import create_company

@@ -9,8 +9,8 @@ from urllib.parse import urlencode
 from uuid import uuid4
 
 from dhuri.core.access import WriteRule, find_access_rule
+from dhuri.core.runtime import list_routes
 from dhuri.domains import DOMAINS
-from dhuri.sync.replay import list_routes
 
 PLACEHOLDER_PATTERN = re.compile(r"{([\w.]+)}")
 ROUTES = {f"{min(route.methods)} {route.path}": route for route in list_routes(DOMAINS)}

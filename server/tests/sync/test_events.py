@@ -52,9 +52,9 @@ def test_stream_ends_when_its_user_is_deactivated(owner, events_url):
 
 
 def test_stream_of_another_company_is_not_found(owner):
-    stranger = replace(create_company(owner.http), company_id=owner.company_id)
+    non_member = replace(create_company(owner.http), company_id=owner.company_id)
 
-    assert stranger.get("/events").status_code == 404
+    assert non_member.get("/events").status_code == 404
 
 
 def build_subscriptions(count):
