@@ -28,13 +28,13 @@ def execute_on_server(statement):
 
 
 @contextmanager
-def create_temporary_database():
-    """Yield the URL of a new, migrated database, and drop it afterwards."""
+def create_temporary_database(revision="head"):
+    """Yield the URL of a new database at `revision`, and drop it afterwards."""
     database_name = f"dhuri_test_{secrets.token_hex(6)}"
     execute_on_server(f"CREATE DATABASE {database_name}")
     try:
         engine = create_database_engine(build_database_url(database_name))
-        upgrade_database(engine)
+        upgrade_database(engine, revision)
         engine.dispose()
         yield build_database_url(database_name)
     finally:
