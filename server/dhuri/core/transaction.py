@@ -13,7 +13,7 @@ from dhuri.core.change_tracking import ChangeTracker
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.database import open_session, open_snapshot_session
 from dhuri.core.database_errors import get_error_code
-from dhuri.core.errors import ApiError, ConflictError, InvalidInputError
+from dhuri.core.errors import ApiError, ConflictError, InvalidInputError, NotFoundError
 from dhuri.core.tenancy import Company
 
 
@@ -68,6 +68,8 @@ def translate_constraint_error(error: DBAPIError) -> ApiError | None:
             return ConflictError("This record already exists.", code="duplicate")
         case ER.ROW_IS_REFERENCED_2:
             return ConflictError("This is in use, so it cannot be removed.", code="in_use")
+        case ER.NO_REFERENCED_ROW_2:
+            return NotFoundError("A record that this refers to was not found.")
         case ER.WARN_DATA_OUT_OF_RANGE:
             return InvalidInputError("An amount is too large. Check the quantities and rates.")
         case ER.DATA_TOO_LONG:

@@ -53,6 +53,7 @@ def delete_lead(context: WriteContext, lead_id: UUID) -> DeletedRecord:
 
 def save_lead(context: WriteContext, lead: Lead, body: LeadUpdate) -> Lead:
     context.require_reference("parties", body.party_id, "party_id")
+    context.require_reference("users", body.owner_user_id, "owner_user_id")
     if not body.allow_duplicate:
         require_unused_contact(context, lead, body)
     lead.sqlmodel_update(

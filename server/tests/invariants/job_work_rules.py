@@ -2,7 +2,6 @@ from decimal import Decimal
 from uuid import uuid4
 
 from hypothesis import strategies as st
-from hypothesis.stateful import precondition, rule
 
 from tests.invariants.machine import (
     AGES,
@@ -10,6 +9,7 @@ from tests.invariants.machine import (
     SHARES,
     build_dates,
     calculate_share,
+    define_operation,
     draw_element,
 )
 from tests.invariants.model import REJECTION, round_half_up
@@ -67,18 +67,18 @@ class JobWorkRules(TradeRules):
                 line["item_id"], line["qty"], get_store_id(card), card["id"]
             )
 
-    @rule(data=st.data(), direction=st.sampled_from(["outward", "inward"]))
+    @define_operation(direction=st.sampled_from(["outward", "inward"]))
     def open_card(self, data, direction):
         location_id = draw_element(data, self.locations)["id"]
         self.record_material(data, self.create_card(data, direction, location_id))
 
-    @precondition(list_held_materials)
-    @rule(data=st.data())
+    @define_operation(list_held_materials)
     def add_material(self, data):
         self.record_material(data, draw_element(data, self.list_held_materials())[0])
 
-    @precondition(list_held_materials)
-    @rule(data=st.data(), share=SHARES, fields=st.tuples(RETURN_FIELDS, RETURN_FIELDS))
+    @define_operation(
+        list_held_materials, share=SHARES, fields=st.tuples(RETURN_FIELDS, RETURN_FIELDS)
+    )
     def record_return(self, data, share, fields):
         card, item_id, held_qty = draw_element(data, self.list_held_materials())
         settled_qty = calculate_share(held_qty, share)
@@ -100,8 +100,7 @@ class JobWorkRules(TradeRules):
                 effect.move_stock(line["item_id"], line["qty"], None, store_id)
                 effect.move_stock(line["item_id"], line["rejected_qty"], None, REJECTION)
 
-    @precondition(lambda self: self.list_held_materials("outward"))
-    @rule(data=st.data(), share=SHARES)
+    @define_operation(lambda self: self.list_held_materials("outward"), share=SHARES)
     def send_material_onward(self, data, share):
         card, item_id, held_qty = draw_element(data, self.list_held_materials("outward"))
         next_card = self.create_card(data, "outward", card["location_id"])
@@ -113,8 +112,7 @@ class JobWorkRules(TradeRules):
             effect = self.model.effects[challan_id]
             effect.move_stock(item_id, line["qty"], card["id"], next_card["id"])
 
-    @precondition(lambda self: self.list_held_materials("inward"))
-    @rule(data=st.data())
+    @define_operation(lambda self: self.list_held_materials("inward"))
     def consume_own_material(self, data):
         card = draw_element(data, self.list_held_materials("inward"))[0]
         line = self.draw_item_line(data, is_inflow=False)
@@ -122,8 +120,7 @@ class JobWorkRules(TradeRules):
             effect = self.model.effects[entry_id]
             effect.move_stock(line["item_id"], line["qty"], card["location_id"])
 
-    @precondition(lambda self: self.challans)
-    @rule(data=st.data())
+    @define_operation(lambda self: self.challans)
     def reverse_challan(self, data):
         card, challan_id = draw_element(data, self.challans[::-1])
         path = f"/job-cards/{card['id']}/challans/{challan_id}/reverse"
@@ -132,8 +129,7 @@ class JobWorkRules(TradeRules):
             self.challans.remove((card, challan_id))
             self.model.reverse_record(challan_id)
 
-    @precondition(list_held_materials)
-    @rule(data=st.data(), action=st.sampled_from(["cancel", "complete"]))
+    @define_operation(list_held_materials, action=st.sampled_from(["cancel", "complete"]))
     def close_card(self, data, action):
         card = draw_element(data, self.list_held_materials())[0]
         if entry_id := self.run_card_action(data, card, action, is_balance_lost=True):
@@ -143,8 +139,7 @@ class JobWorkRules(TradeRules):
     def list_unbilled_cards(self):
         return [card for card in self.cards if card["billed_qty"] != card["received_qty"]]
 
-    @precondition(list_unbilled_cards)
-    @rule(data=st.data(), share=SHARES, rate=st.none() | RATES)
+    @define_operation(list_unbilled_cards, share=SHARES, rate=st.none() | RATES)
     def bill_card(self, data, share, rate):
         card = draw_element(data, self.list_unbilled_cards())
         qty = calculate_share(Decimal(card["received_qty"]) - Decimal(card["billed_qty"]), share)

@@ -1,13 +1,15 @@
 """The company, the strategies and the checks that the rules of the state machine share."""
 
 from collections import Counter
+from collections.abc import Callable
+from dataclasses import dataclass
 from datetime import timedelta
 from decimal import Decimal
 from itertools import count
 
 from hypothesis import note
 from hypothesis import strategies as st
-from hypothesis.stateful import RuleBasedStateMachine, invariant
+from hypothesis.stateful import RuleBasedStateMachine, invariant, rule
 from pydantic_core import to_jsonable_python
 
 from dhuri.core.dates import get_business_date, get_current_time
@@ -34,7 +36,28 @@ BATCH_NUMBERS = st.sampled_from(["H-1", "H-2"])
 
 MIN_QTY = Decimal("0.001")
 OPENING_QTY = 50
-STEPS_PER_VERIFICATION = 25
+STEPS_PER_VERIFICATION = 40
+CANDIDATE_COUNT = 12
+
+
+@dataclass(frozen=True)
+class Operation:
+    method: Callable
+    precondition: Callable
+    strategies: dict
+
+
+OPERATIONS = []
+
+
+def define_operation(precondition=lambda _: True, **strategies):
+    """Register a method that takes `data` and a value from each of `strategies`."""
+
+    def register_method(method):
+        OPERATIONS.append(Operation(method, precondition, strategies))
+        return method
+
+    return register_method
 
 
 def calculate_share(qty, share):
@@ -58,6 +81,7 @@ class CompanyMachine(RuleBasedStateMachine):
         super().__init__()
         self.owner = owner
         self.model = Model()
+        self.operation_queue = list(OPERATIONS)
         self.outcome_counts = Counter()
         self.step_counter = count(1)
         self.bill_numbers = map("B-{}".format, count(1))
@@ -112,6 +136,19 @@ class CompanyMachine(RuleBasedStateMachine):
         assert response.status_code == 409, response.text
         assert self.owner.get_revision() == revision
         return None
+
+    @rule(data=st.data())
+    def run_operation(self, data):
+        """Run one of the applicable operations that have waited longest.
+
+        Hypothesis turns off a random share of a machine's rules in each sequence, so with a rule
+        for each operation, a short run would leave most of them out.
+        """
+        candidates = [entry for entry in self.operation_queue if entry.precondition(self)]
+        operation = draw_element(data, candidates[:CANDIDATE_COUNT])
+        self.operation_queue.remove(operation)
+        self.operation_queue.append(operation)
+        operation.method(self, data, **data.draw(st.fixed_dictionaries(operation.strategies)))
 
     @invariant()
     def check_quantities(self):

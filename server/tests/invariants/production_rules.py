@@ -1,7 +1,6 @@
 from decimal import Decimal
 
 from hypothesis import strategies as st
-from hypothesis.stateful import precondition, rule
 
 from tests.invariants.machine import (
     AGES,
@@ -10,6 +9,7 @@ from tests.invariants.machine import (
     CompanyMachine,
     build_dates,
     calculate_share,
+    define_operation,
     draw_element,
 )
 from tests.invariants.model import REJECTION
@@ -49,13 +49,15 @@ class ProductionRules(CompanyMachine):
         effect.move_stock(item_id, issued_qty, order["id"])
         effect.move_stock(item_id, qty - issued_qty, order["location_id"])
 
-    @precondition(lambda self: len(self.orders) < 2)
-    @rule(data=st.data())
+    @define_operation(lambda self: len(self.orders) < 2)
     def release_order(self, data):
         self.orders.append(self.create_released_order(data, self.bom))
 
-    @precondition(lambda self: len(self.orders) < 2)
-    @rule(data=st.data(), qty=QUANTITIES, loss_qty=st.sampled_from([0, Decimal("0.333")]))
+    @define_operation(
+        lambda self: len(self.orders) < 2,
+        qty=QUANTITIES,
+        loss_qty=st.sampled_from([0, Decimal("0.333")]),
+    )
     def subcontract_order(self, data, qty, loss_qty):
         order = self.create_released_order(data, self.subcontracted_bom)
         body = {"work_order_id": order["id"], "operation_id": order["operations"][0]["id"]}
@@ -72,8 +74,7 @@ class ProductionRules(CompanyMachine):
         effect.move_stock(self.bar["id"], qty, order["location_id"], order["id"])
         effect.move_stock(self.bar["id"], loss_qty, order["location_id"])
 
-    @precondition(lambda self: self.orders)
-    @rule(data=st.data(), qty=QUANTITIES, age=AGES)
+    @define_operation(lambda self: self.orders, qty=QUANTITIES, age=AGES)
     def issue_material(self, data, qty, age):
         order, item = draw_element(data, self.orders), draw_element(data, [self.bar, self.bush])
         lines = [build_line(item, qty)]
@@ -88,8 +89,7 @@ class ProductionRules(CompanyMachine):
             for item_id, qty in self.model.get_held_quantities(order["id"]).items()
         ]
 
-    @precondition(list_issued_materials)
-    @rule(data=st.data(), share=SHARES)
+    @define_operation(list_issued_materials, share=SHARES)
     def return_material(self, data, share):
         order, item_id, issued_qty = draw_element(data, self.list_issued_materials())
         line = {"item_id": item_id, "qty": calculate_share(issued_qty, share)}
@@ -97,8 +97,7 @@ class ProductionRules(CompanyMachine):
             effect = self.model.effects[order["id"]]
             effect.move_stock(item_id, line["qty"], order["id"], order["location_id"])
 
-    @precondition(lambda self: self.orders)
-    @rule(data=st.data(), actual_bar_qty=st.none() | QUANTITIES, age=AGES)
+    @define_operation(lambda self: self.orders, actual_bar_qty=st.none() | QUANTITIES, age=AGES)
     def produce_lot(self, data, actual_bar_qty, age):
         order = draw_element(data, self.orders)
         remaining_qty = int(Decimal(order["qty"]) - Decimal(order["recorded_qty"]))
@@ -126,8 +125,7 @@ class ProductionRules(CompanyMachine):
         if qty == remaining_qty:
             self.record_closure(order)
 
-    @precondition(lambda self: self.orders)
-    @rule(data=st.data(), has_loss=st.booleans())
+    @define_operation(lambda self: self.orders, has_loss=st.booleans())
     def close_order(self, data, has_loss):
         order = draw_element(data, self.orders)
         action = "complete-short" if Decimal(order["recorded_qty"]) else "cancel"
@@ -139,8 +137,7 @@ class ProductionRules(CompanyMachine):
                 )
             self.record_closure(order)
 
-    @precondition(lambda self: self.inspections)
-    @rule(data=st.data())
+    @define_operation(lambda self: self.inspections)
     def reverse_inspection(self, data):
         order, inspection_id = draw_element(data, self.inspections)
         path = f"/qc-inspections/{inspection_id}/reverse"

@@ -1,7 +1,6 @@
 from decimal import Decimal
 
 from hypothesis import strategies as st
-from hypothesis.stateful import precondition, rule
 
 from tests.invariants.machine import (
     AGES,
@@ -12,6 +11,7 @@ from tests.invariants.machine import (
     CompanyMachine,
     build_dates,
     calculate_share,
+    define_operation,
     draw_element,
 )
 
@@ -24,7 +24,7 @@ class StockRules(CompanyMachine):
     def list_open_transfers(self):
         return [row for row in self.transfers if self.model.get_held_quantities(row["id"])]
 
-    @rule(data=st.data(), is_inflow=st.booleans(), unit_cost=st.none() | RATES, age=AGES)
+    @define_operation(is_inflow=st.booleans(), unit_cost=st.none() | RATES, age=AGES)
     def adjust_stock(self, data, is_inflow, unit_cost, age):
         location_id = draw_element(data, self.locations)["id"]
         line = self.draw_item_line(data, is_inflow)
@@ -35,7 +35,7 @@ class StockRules(CompanyMachine):
                 line["item_id"], line["qty"], None, location_id
             )
 
-    @rule(data=st.data(), is_return=st.booleans(), age=AGES)
+    @define_operation(is_return=st.booleans(), age=AGES)
     def transfer_within_branch(self, data, is_return, age):
         from_id, to_id = (self.locations[index]["id"] for index in (is_return, not is_return))
         line = self.draw_item_line(data, is_inflow=False)
@@ -43,7 +43,7 @@ class StockRules(CompanyMachine):
         if move := self.send_request("stock transfer", "/stock-transfers", body):
             self.model.effects[move["id"]].move_stock(line["item_id"], line["qty"], from_id, to_id)
 
-    @rule(data=st.data(), qty=QUANTITIES, batch_number=BATCH_NUMBERS, age=AGES)
+    @define_operation(qty=QUANTITIES, batch_number=BATCH_NUMBERS, age=AGES)
     def count_stock(self, data, qty, batch_number, age):
         item, location_id = draw_element(data, self.items), draw_element(data, self.locations)["id"]
         line = {"item_id": item["id"], "counted_qty": 5 * qty, "counted_at": build_dates(age)["at"]}
@@ -56,7 +56,7 @@ class StockRules(CompanyMachine):
             difference = Decimal(row["difference_qty"])
         self.model.effects[count["id"]].move_stock(item["id"], difference, None, location_id)
 
-    @rule(data=st.data(), indexes=st.permutations([0, 2, 1]), rate=RATES, age=AGES)
+    @define_operation(indexes=st.permutations([0, 2, 1]), rate=RATES, age=AGES)
     def dispatch_transfer(self, data, indexes, rate, age):
         origin, destination, _ = (self.locations[index] for index in indexes)
         lines = [self.draw_item_line(data, is_inflow=False) | {"rate": rate + 1} for _ in range(2)]
@@ -76,8 +76,7 @@ class StockRules(CompanyMachine):
                     line["item_id"], line["qty"], origin["id"], holder["id"]
                 )
 
-    @precondition(list_open_transfers)
-    @rule(data=st.data(), share=SHARES, age=AGES)
+    @define_operation(list_open_transfers, share=SHARES, age=AGES)
     def receive_transfer(self, data, share, age):
         transfer = draw_element(data, self.list_open_transfers())
         line = draw_element(data, transfer["lines"])
@@ -89,8 +88,7 @@ class StockRules(CompanyMachine):
                 line["item_id"], qty, transfer["id"], transfer["to_location_id"]
             )
 
-    @precondition(list_open_transfers)
-    @rule(data=st.data(), action=st.sampled_from(["cancel", "close"]))
+    @define_operation(list_open_transfers, action=st.sampled_from(["cancel", "close"]))
     def end_transfer(self, data, action):
         transfer_id = draw_element(data, self.list_open_transfers())["id"]
         if not self.send_request(f"{action} TRANSFER", f"/documents/{transfer_id}/{action}"):

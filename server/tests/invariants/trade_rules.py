@@ -1,7 +1,6 @@
 from decimal import Decimal
 
 from hypothesis import strategies as st
-from hypothesis.stateful import precondition, rule
 
 from tests.invariants.machine import (
     AGES,
@@ -11,6 +10,7 @@ from tests.invariants.machine import (
     CompanyMachine,
     build_dates,
     calculate_share,
+    define_operation,
     draw_element,
 )
 from tests.invariants.model import REJECTION, calculate_total, round_half_up
@@ -34,6 +34,7 @@ class TradeRules(CompanyMachine):
         super().__init__(owner)
         self.documents = []
         self.payments = []
+        self.journal_credits = []
         self.voucher_paths = []
         self.state_codes = {
             record["id"]: record["state_code"]
@@ -96,34 +97,30 @@ class TradeRules(CompanyMachine):
         if document := self.send_request(f"convert to {kind}", path, body):
             self.record_document(document, moves_stock=is_stock_return)
 
-    @rule(data=st.data(), kind=st.sampled_from(["PURCHASE_BILL", "GOODS_RECEIPT"]))
+    @define_operation(kind=st.sampled_from(["PURCHASE_BILL", "GOODS_RECEIPT"]))
     def buy_goods(self, data, kind):
         self.issue_document(data, kind, self.suppliers)
 
-    @rule(data=st.data(), kind=st.sampled_from(["INVOICE", "DELIVERY_CHALLAN"]))
+    @define_operation(kind=st.sampled_from(["INVOICE", "DELIVERY_CHALLAN"]))
     def sell_goods(self, data, kind):
         self.issue_document(data, kind, self.customers)
 
-    @precondition(lambda self: self.list_documents(*DELIVERY_KINDS))
-    @rule(data=st.data())
+    @define_operation(lambda self: self.list_documents(*DELIVERY_KINDS))
     def bill_delivery(self, data):
         source = draw_element(data, self.list_documents(*DELIVERY_KINDS))
         self.convert_document(data, source, st.none() | RATES)
 
-    @precondition(lambda self: self.list_documents(*BILL_KINDS))
-    @rule(data=st.data())
+    @define_operation(lambda self: self.list_documents(*BILL_KINDS))
     def return_goods(self, data):
         source = draw_element(data, self.list_documents(*BILL_KINDS))
         self.convert_document(data, source, st.none(), is_stock_return=True)
 
-    @precondition(lambda self: self.list_documents(*BILL_KINDS))
-    @rule(data=st.data())
+    @define_operation(lambda self: self.list_documents(*BILL_KINDS))
     def correct_rate(self, data):
         source = draw_element(data, self.list_documents(*BILL_KINDS))
         self.convert_document(data, source, st.sampled_from(["0.0049", "1.11"]))
 
-    @precondition(lambda self: self.list_documents("GOODS_RECEIPT"))
-    @rule(data=st.data(), share=SHARES)
+    @define_operation(lambda self: self.list_documents("GOODS_RECEIPT"), share=SHARES)
     def reject_received_goods(self, data, share):
         receipt = draw_element(data, self.list_documents("GOODS_RECEIPT"))
         line = receipt["lines"][0]
@@ -134,8 +131,7 @@ class TradeRules(CompanyMachine):
                 line["item_id"], qty, receipt["to_location_id"], REJECTION
             )
 
-    @precondition(lambda self: self.documents)
-    @rule(data=st.data())
+    @define_operation(lambda self: self.documents)
     def cancel_document(self, data):
         document = draw_element(data, self.documents[::-1])
         if self.send_request(f"cancel {document['kind']}", f"/documents/{document['id']}/cancel"):
@@ -166,8 +162,7 @@ class TradeRules(CompanyMachine):
         amount = round_half_up((total - tds - settled) * data.draw(SHARES), 2)
         return {"document_id": document["id"], "amount": max(amount, Decimal("0.01"))}
 
-    @rule(
-        data=st.data(),
+    @define_operation(
         amount=AMOUNTS,
         discount=st.sampled_from(["0", "0.49"]),
         is_advance=st.booleans(),
@@ -183,8 +178,7 @@ class TradeRules(CompanyMachine):
             **self.draw_voucher_header(data),
         )
 
-    @precondition(lambda self: self.list_documents(*DEBIT_SIGNS))
-    @rule(data=st.data())
+    @define_operation(lambda self: self.list_documents(*DEBIT_SIGNS))
     def pay_document(self, data):
         document = draw_element(data, self.list_documents(*DEBIT_SIGNS))
         allocation = self.draw_allocation(data, document)
@@ -193,26 +187,29 @@ class TradeRules(CompanyMachine):
             document["party_id"], debit, allocations=[allocation], **self.draw_voucher_header(data)
         )
 
-    def list_allocation_pairs(self):
+    def pair_with_bills(self, sources):
         return [
-            (source, bill)
-            for source in self.payments + self.list_documents("CREDIT_NOTE", "DEBIT_NOTE")
+            (source, {"allocations": [{"document_id": bill["id"], "amount": "0.01"}]})
+            for source in sources
             for bill in self.list_documents(*BILL_KINDS)
             if source["party_id"] == bill["party_id"]
-        ]
+        ][::-1]
 
-    @precondition(list_allocation_pairs)
-    @rule(data=st.data())
-    def allocate_credit(self, data):
-        source, bill = draw_element(data, self.list_allocation_pairs())
-        body = {"allocations": [{"document_id": bill["id"], "amount": "0.01"}]}
-        if "kind" in source:
-            self.send_request("set off", "/set-offs", body | {"source_id": source["id"]})
-        elif payment := self.send_request("allocate", f"/payments/{source['id']}/allocate", body):
-            source.update(payment)
+    @define_operation(lambda self: self.pair_with_bills(self.payments))
+    def allocate_payment(self, data):
+        payment, body = draw_element(data, self.pair_with_bills(self.payments))
+        if result := self.send_request("allocate", f"/payments/{payment['id']}/allocate", body):
+            payment.update(result)
 
-    @precondition(lambda self: any(payment["allocations"] for payment in self.payments))
-    @rule(data=st.data())
+    @define_operation(lambda self: self.pair_with_bills(self.journal_credits))
+    def set_off_credit(self, data):
+        credit, body = draw_element(data, self.pair_with_bills(self.journal_credits))
+        result = self.send_request("set off", "/set-offs", body | {"source_id": credit["id"]})
+        if result and data.draw(st.booleans(), label="is_undone"):
+            path = f"/set-offs/{result['items'][0]['id']}"
+            assert self.send_request("undo set-off", path, method="DELETE")
+
+    @define_operation(lambda self: any(payment["allocations"] for payment in self.payments))
     def remove_allocation(self, data):
         payment = draw_element(data, [row for row in self.payments if row["allocations"]])
         allocation = payment["allocations"].pop()
@@ -220,13 +217,14 @@ class TradeRules(CompanyMachine):
         if result := self.send_request("unallocate", f"/payments/{payment['id']}/unallocate", body):
             payment.update(result)
 
-    @rule(data=st.data(), amount=AMOUNTS)
+    @define_operation(amount=AMOUNTS)
     def write_off_debt(self, data, amount):
         party = draw_element(data, self.customers)
         body = build_journal("rent", ("receivable", party), amount) | self.draw_voucher_header(data)
-        self.create_voucher("/journals", body, party["id"], -amount)
+        journal = self.create_voucher("/journals", body, party["id"], -amount)
+        self.journal_credits.append(journal["lines"][0])
 
-    @rule(data=st.data(), amount=AMOUNTS)
+    @define_operation(amount=AMOUNTS)
     def record_unpaid_expense(self, data, amount):
         party_id = self.suppliers[0]["id"]
         body = self.draw_voucher_header(data) | {
@@ -239,8 +237,7 @@ class TradeRules(CompanyMachine):
         }
         self.create_voucher("/expenses", body, party_id, -amount)
 
-    @precondition(lambda self: self.voucher_paths)
-    @rule(data=st.data())
+    @define_operation(lambda self: self.voucher_paths)
     def reverse_voucher(self, data):
         path = draw_element(data, self.voucher_paths)
         if voucher := self.send_request("reverse", f"{path}/reverse", {"reason": "Mistake"}):

@@ -26,6 +26,10 @@ class SampleBranch:
     records: dict
     """The company's records and this branch's, by name. `label` is in the branch's own texts."""
 
+    def __repr__(self):
+        """Keeps the records out of failure reports."""
+        return f"SampleBranch({self.records['label']})"
+
 
 def create_records(owner, examples_by_name, records):
     """Return the new records by name. An example may name `records` and earlier examples."""

@@ -1,9 +1,12 @@
 """Values for a request field, from its JSON schema: at its bounds, past them, of other types."""
 
+from datetime import date
+
 from hypothesis import strategies as st
 
 from tests.routes.openapi import list_alternatives
 
+VALUE_SOURCES = 4 * ["boundary", "random"] + ["other_type"]
 OTHER_TYPE_VALUES = [None, True, -1, float("nan"), "x", [], [None], {}, {"x": {}}]
 NUMBERS = [
     "0",
@@ -54,24 +57,31 @@ def list_boundary_values(schema, current_value):
     return [{}, {"x": "\ud800"}, {"\ud800": 1}]
 
 
-def build_value_strategy(schema, current_value, record_ids):
-    strategies = [st.sampled_from(OTHER_TYPE_VALUES)]
-    for alternative in list_alternatives(schema):
-        strategies.append(st.sampled_from(list_boundary_values(alternative, current_value)))
-        strategies.append(build_random_strategy(alternative, record_ids))
-    return st.one_of(strategies[::-1])
+def draw_value(data, schema, current_value, record_ids):
+    """Most values have the field's own type, because only those pass validation."""
+    alternatives = list_alternatives(schema)
+    source = data.draw(st.sampled_from(VALUE_SOURCES))
+    if source == "other_type":
+        return data.draw(st.sampled_from(OTHER_TYPE_VALUES))
+    if (
+        source == "random"
+        and (strategy := find_random_strategy(alternatives[0], record_ids)) is not None
+    ):
+        return data.draw(strategy)
+    alternative = data.draw(st.sampled_from([alternatives[0], *alternatives]))
+    return data.draw(st.sampled_from(list_boundary_values(alternative, current_value)))
 
 
-def build_random_strategy(schema, record_ids):
+def find_random_strategy(schema, record_ids):
     match schema.get("format") or schema.get("type"):
         case "uuid":
             return st.sampled_from(record_ids)
         case "date":
-            return st.dates().map(str)
+            return st.dates(date(2025, 1, 1), date(2028, 1, 1)).map(str)
         case "number":
             return st.decimals(0, 10**6, places=2).map(str)
         case "integer":
             return st.integers(int(schema.get("minimum", 0)), int(schema.get("maximum", 10**6)))
         case "string":
             return st.text()
-    return st.nothing()
+    return None

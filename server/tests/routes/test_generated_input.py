@@ -6,7 +6,7 @@ import pytest
 from hypothesis import HealthCheck, event, given, note, settings
 from hypothesis import strategies as st
 
-from tests.routes.field_values import build_value_strategy
+from tests.routes.field_values import draw_value
 from tests.routes.openapi import OPERATIONS, get_field_schemas
 from tests.routes.read_examples import READ_EXAMPLES
 from tests.routes.write_examples import ACCOUNT_EXAMPLES, WRITE_EXAMPLES
@@ -18,7 +18,13 @@ EXAMPLES = [
     for example in (*WRITE_EXAMPLES, *ACCOUNT_EXAMPLES, *READ_EXAMPLES)
     if get_field_schemas(example.route_name)
 ]
-JSON_EXAMPLES = [example for example in EXAMPLES if example.file_content is None]
+# An example appears once for each of its fields, so that every field is equally likely.
+JSON_EXAMPLES = [
+    example
+    for example in EXAMPLES
+    if example.file_content is None
+    for _ in get_field_schemas(example.route_name)
+]
 UPLOAD_EXAMPLES = [example for example in EXAMPLES if example.file_content is not None]
 # `own_branch` rolls back every request, so the examples of one test can share it.
 SUPPRESSED_CHECKS = [HealthCheck.function_scoped_fixture, HealthCheck.too_slow]
@@ -43,11 +49,11 @@ def test_no_field_value_causes_a_server_error(own_branch, data, template):
     request = example = template.resolve_records(own_branch.records)
     schemas = get_field_schemas(template.route_name)
     record_ids = [record["id"] for record in own_branch.records.values() if "id" in record]
-    locations = st.lists(st.sampled_from(list(schemas)), min_size=1, max_size=3, unique=True)
 
-    for location in data.draw(locations):
-        values = build_value_strategy(schemas[location], example.get_value(location), record_ids)
-        request = request.override_value(location, data.draw(values))
+    for _ in range(data.draw(st.integers(1, 2), label="field_count")):
+        location = data.draw(st.sampled_from(list(schemas)))
+        value = draw_value(data, schemas[location], example.get_value(location), record_ids)
+        request = request.override_value(location, value)
 
     note(request.text[:2000])
     is_queued = template.is_queueable and data.draw(st.booleans(), label="is_queued")

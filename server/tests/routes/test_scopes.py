@@ -1,7 +1,9 @@
 """No route accepts or shows a record of another branch or company."""
 
+import json
 import re
 from dataclasses import replace
+from uuid import uuid4
 
 import pytest
 
@@ -90,6 +92,18 @@ def test_id_of_another_branch_is_not_found(sample, own_branch):
     assert (
         list_accepted_ids(own_branch.manager, own_branch.records, sample.other_branch.records) == []
     )
+
+
+def test_id_of_no_record_is_not_found(own_branch):
+    missing_records = json.loads(ID_PATTERN.sub(str(uuid4()), json.dumps(own_branch.records)))
+
+    accepted_requests = [
+        request.text
+        for request, missing_id in iterate_substitutions(own_branch.records, missing_records)
+        if not is_refused(request, request.send_directly(own_branch.owner), missing_id)
+    ]
+
+    assert accepted_requests == []
 
 
 def test_new_row_cannot_take_the_id_of_another_companys_row(sample, own_branch):
