@@ -54,7 +54,7 @@ VALUE_LABELS: Mapping[str, Mapping[str, str]] = {
     "weekdays": WEEKDAY_NAMES,
     "weekly_offs": WEEKDAY_NAMES,
 }
-"""By the ending of a field's name."""
+"""By the suffix of a field's name."""
 KEY_FIELDS = frozenset({"columns", "entity", "field", "group_by", "operator", "sort_by"})
 """Fields whose values are keys, such as `party_name` or `one_of`."""
 
@@ -92,10 +92,10 @@ def describe_date(text: str) -> str:
     try:
         if "T" not in text:
             return format_date(date.fromisoformat(text))
-        moment = datetime.fromisoformat(text).astimezone(BUSINESS_TIMEZONE)
+        timestamp = datetime.fromisoformat(text).astimezone(BUSINESS_TIMEZONE)
     except (ValueError, OverflowError):
         return text
-    return f"{format_date(moment.date())}, {describe_time(moment.time())}"
+    return f"{format_date(timestamp.date())}, {describe_time(timestamp.time())}"
 
 
 def describe_time(clock_time: time) -> str:
@@ -152,7 +152,7 @@ class ValueFormatter:
             return describe_date(text)
         if name in KEY_FIELDS:
             return describe_key(text)
-        for ending, labels in {**VALUE_LABELS, "account": self.account_names}.items():
-            if name.endswith(ending):
+        for suffix, labels in {**VALUE_LABELS, "account": self.account_names}.items():
+            if name.endswith(suffix):
                 return labels.get(text, text)
         return text

@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from dataclasses import replace
 from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
@@ -79,7 +78,7 @@ def iterate_movements(
 def reverse_document_stock(
     context: WriteContext, document: Document, source: PostingSource
 ) -> None:
-    """Undo each move. A receipt that is partly used leaves at the cost of the stock on hand."""
+    """Undo each move. A receipt that is partly used leaves at the cost of its batch's stock."""
     statement = context.select_company_rows(StockMove).where(
         StockMove.ref_type == source.ref_type, StockMove.ref_id == document.id
     )
@@ -90,7 +89,9 @@ def reverse_document_stock(
         list_return_transfers(context, moves) if document.kind in RECEIPT_KINDS else []
     )
     post_stock_moves(
-        context, source, [*return_transfers, *(build_reversal(move, account) for move in moves)]
+        context,
+        source,
+        [*return_transfers, *(build_opposite_movement(move, account) for move in moves)],
     )
 
     if document.kind in RECEIPT_KINDS:
@@ -115,12 +116,13 @@ def list_return_transfers(context: ReadContext, receipts: Sequence[StockMove]) -
         key = StockKey(move.item_id, move.location_id)
         quantities[key, move.batch_number, store_ids[move.ref_line_id]] += move.qty
     return [
-        Transfer(key=key, qty=qty, batch_number=batch_number, to_location_id=store_id)
+        Transfer(
+            key=key,
+            qty=qty,
+            batch_number=batch_number,
+            is_batch_exact=True,
+            to_location_id=store_id,
+        )
         for (key, batch_number, store_id), qty in quantities.items()
         if qty
     ]
-
-
-def build_reversal(move: StockMove, account: str) -> Movement:
-    """A line without a batch may take any batch, because sales may have consumed its own stock."""
-    return replace(build_opposite_movement(move, account), is_batch_exact=False)

@@ -81,6 +81,9 @@ def return_transit_stock(
     if any(line.delivered_qty and not line.is_service for line in loaded.lines):
         message = "This stock has arrived. Send it back on a new transfer."
         raise ConflictError(message, code="invalid_status")
+    if loaded.document.is_closed_short:
+        message = "This transfer was closed and its stock written off, so it cannot be cancelled."
+        raise ConflictError(message, code="invalid_status")
     from_location_id, _ = get_location_ids(loaded.document)
     movements = [
         Transfer(**fields, is_batch_exact=True, to_location_id=from_location_id)

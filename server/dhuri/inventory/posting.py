@@ -183,6 +183,8 @@ def take_stock(pool: StockPool, movement: Movement, unexpired_on: date | None) -
         layers = [layer for layer in layers if layer.batch_number == movement.batch_number]
     if movement.batch_number:
         description += f" in batch {movement.batch_number}"
+    elif movement.is_batch_exact and len(layers) < len(pool.list_open_layers()):
+        description += " without a batch"
     if unexpired_on and any(is_expired(layer, unexpired_on) for layer in layers):
         layers = [layer for layer in layers if not is_expired(layer, unexpired_on)]
         description += " that has not expired"

@@ -15,16 +15,25 @@ from tests.support.factories import (
 )
 
 
-def test_each_kind_has_its_own_permissions(owner, customer, item):
+def test_a_kind_without_view_permission_is_hidden(owner, customer, item):
     store_keeper = add_user(owner, "store_keeper")
-    order = submit_document(owner, "SO", customer, [build_line(item)])
+    submit_document(owner, "SO", customer, [build_line(item)])
     invoice = submit_document(owner, "INVOICE", customer, [build_line(item)])
 
     assert [document["kind"] for document in store_keeper.list_records("/documents")] == ["SO"]
     assert request_action(store_keeper, invoice, "cancel").status_code == 404
+
+
+def test_an_action_needs_the_create_permission_of_its_kind(owner, customer, item):
+    store_keeper = add_user(owner, "store_keeper")
+    order = submit_document(owner, "SO", customer, [build_line(item)])
+
     assert request_action(store_keeper, order, "cancel").status_code == 403
     assert request_action(store_keeper, order, "convert", kind="INVOICE").status_code == 403
     assert convert_document(store_keeper, order, "DELIVERY_CHALLAN")["status"] == "approved"
+
+
+def test_an_employee_cannot_list_documents(owner):
     assert add_user(owner, "employee").get("/documents").status_code == 403
 
 

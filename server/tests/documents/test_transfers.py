@@ -111,6 +111,12 @@ def test_closing_writes_off_what_never_arrived(owner, item, depot_store):
     assert (balances["stock_adjustment"], balances.get("stock_in_transit")) == (10, None)
 
 
+def test_a_closed_transfer_cannot_be_cancelled(owner, item, depot_store):
+    transfer = run_action(owner, send_transfer(owner, item, depot_store), "close")
+
+    assert request_action(owner, transfer, "cancel").json()["code"] == "invalid_status"
+
+
 def test_cancelling_brings_the_stock_back_from_transit(owner, item, depot_store):
     run_action(owner, send_transfer(owner, item, depot_store), "cancel")
 

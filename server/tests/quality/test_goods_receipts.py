@@ -110,6 +110,26 @@ def test_cancelling_the_receipt_also_removes_its_rejects(owner, item, receipt):
     assert get_stock_by_location_type(owner, item["id"]) == {}
 
 
+def test_cancelling_a_receipt_leaves_the_rejects_of_another_batch(owner, item, receipt):
+    send_inspection(owner, receipt)
+    batch_line = build_line(item, batch_number="B", expiry_date="2090-01-01")
+    send_inspection(owner, create_receipt(owner, batch_line))
+
+    owner.post_json(f"/documents/{receipt['id']}/cancel", {"reason": "Entered twice"})
+
+    layers = owner.list_records("/stock-layers", item_id=item["id"])
+    assert {layer["batch_number"] for layer in layers} == {"B"}
+
+
+def test_cancelling_a_partly_used_receipt_does_not_take_another_batch(owner, item, receipt):
+    move_stock(owner, item, -1)
+    create_receipt(owner, build_line(item, batch_number="B", expiry_date="2090-01-01"))
+
+    response = owner.post(f"/documents/{receipt['id']}/cancel")
+
+    assert response.json()["message"].endswith("has 99 pcs of Bearing without a batch.")
+
+
 def test_a_debit_note_returns_rejects_from_the_rejection_location(owner, item, receipt):
     send_inspection(owner, receipt)
     bill = convert_document(owner, receipt, "PURCHASE_BILL")
