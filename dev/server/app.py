@@ -36,6 +36,7 @@ def create_dev_app(
         allow_origin_regex=r"http://(127\.0\.0\.1|localhost):\d+",
         allow_methods=["*"],
         allow_headers=["*"],
+        expose_headers=["*"],
     )
     return app
 

@@ -11,7 +11,10 @@ const PORTAL_RESPONSE = {status: 200, data: '<html\ndata-page="login">\n\nSign i
 const sendHttpRequest = ({url, body, ...options}) =>
   new Promise((resolve, reject) => {
     const request = http.request(url, options, response =>
-      text(response).then(data => resolve({status: response.statusCode, data}), reject),
+      text(response).then(
+        data => resolve({status: response.statusCode, headers: response.headers, data}),
+        reject,
+      ),
     );
     request.on('error', reject).on('timeout', () => request.destroy());
     request.end(body);
@@ -24,7 +27,7 @@ const FAULTS = {
   droppedRequest: failRequest,
   droppedResponse: ({deliver}) => deliver().then(failRequest),
   truncatedResponse: ({deliver}) =>
-    deliver().then(({status, data}) => ({status, data: data.slice(0, data.length / 2)})),
+    deliver().then(({data, ...rest}) => ({...rest, data: data.slice(0, data.length / 2)})),
   delayedRequest: ({deliver, delayMs}) => delay(delayMs).then(deliver),
   delayedResponse: ({deliver, delayMs}) => deliver().then(response => delay(delayMs, response)),
   concurrentDuplicate: ({deliver}) => Promise.any([deliver(), deliver()]),

@@ -83,7 +83,9 @@ const createApi = state => {
 };
 
 const sendJson = (response, [status, body]) =>
-  response.writeHead(status, {'Content-Type': 'application/json'}).end(JSON.stringify(body));
+  response
+    .writeHead(status, {'Content-Type': 'application/json', 'X-Request-Id': generateId()})
+    .end(JSON.stringify(body));
 
 /** Each receives the response, and the function that would handle the request normally. */
 const FAULTS = {
@@ -98,6 +100,7 @@ const FAULTS = {
   unavailable: response => sendJson(response, buildError(503, 'unavailable', 'Server busy.')),
   rateLimit: response => sendJson(response, buildError(429, 'rate_limited', 'Too many requests.')),
   captivePortal: response => response.writeHead(200).end('<html>Sign in to Wi-Fi</html>'),
+  jsonCaptivePortal: response => response.writeHead(200).end('{"captive": true}'),
   networkAuthentication: response => response.writeHead(511).end(),
   expiredToken: response => sendJson(response, UNAUTHENTICATED),
   badGateway: response => response.writeHead(502).end(),

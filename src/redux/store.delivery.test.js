@@ -23,6 +23,7 @@ test.each([
   'serverError',
   'rateLimit',
   'captivePortal',
+  'jsonCaptivePortal',
   'proxyRefusal',
   'superseded',
 ])('an operation is applied exactly once after the fault %s', async fault => {

@@ -3,9 +3,11 @@ import {buildCaptivePortalError, buildResponseError, buildUnreachableError} from
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-/** A Wi-Fi sign-in page answers 200 with HTML, or 511 as RFC 6585 asks. */
-const isCaptivePortalResponse = ({status, data}) =>
-  status === 511 || (status < 400 && typeof data === 'string' && /^\s*</.test(data));
+/** A Wi-Fi sign-in page answers 511 as RFC 6585 asks, or 200 without the server's request id. */
+const isCaptivePortalResponse = ({status, headers, data}) => {
+  const isHtml = typeof data === 'string' && /^\s*</.test(data);
+  return status === 511 || (status < 400 && (isHtml || !headers['x-request-id']));
+};
 
 /**
  * Sends one request and resolves to its JSON body. Rejects with an ApiError.
