@@ -26,7 +26,7 @@ from dhuri.core.caller import build_system_caller
 from dhuri.core.database import open_session
 from dhuri.core.settings import Settings
 from dhuri.core.tenancy import Company
-from dhuri.core.transaction import track_and_commit
+from dhuri.core.transaction import open_tracked_context
 from dhuri.migrations.revision import get_schema_revision
 from dhuri.migrations.runner import list_schema_revisions
 
@@ -75,7 +75,7 @@ def load_company(
         if company is None:
             raise RestoreError(f"companies has no row with id {manifest.company_id}")
         extract_attachments(session.connection(), archive, manifest, data_directory, file_rollback)
-        with track_and_commit(session, company, build_system_caller(company.id)) as context:
+        with open_tracked_context(session, company, build_system_caller(company.id)) as context:
             company.sqlmodel_update(get_deployment_fields(settings))
             owner_instructions = recover_sign_ins(context, settings)
         file_rollback.pop_all()

@@ -32,7 +32,7 @@ def open_write_context(engine: Engine, caller: Caller) -> Iterator[WriteContext]
     """
     with open_session(engine) as session:
         company = session.get_one(Company, caller.company_id, with_for_update=True)
-        with track_and_commit(session, company, caller) as context:
+        with open_tracked_context(session, company, caller) as context:
             yield context
 
 
@@ -41,13 +41,15 @@ def open_new_company_context(
     engine: Engine, caller: Caller, company: Company
 ) -> Iterator[WriteContext]:
     """Insert `company` and its first rows in one transaction."""
-    with open_session(engine) as session, track_and_commit(session, company, caller) as context:
+    with open_session(engine) as session, open_tracked_context(session, company, caller) as context:
         context.add_row(company)
         yield context
 
 
 @contextmanager
-def track_and_commit(session: Session, company: Company, caller: Caller) -> Iterator[WriteContext]:
+def open_tracked_context(
+    session: Session, company: Company, caller: Caller
+) -> Iterator[WriteContext]:
     tracker = ChangeTracker(company, caller)
     event.listen(session, "before_flush", tracker.track_flush)
     try:
