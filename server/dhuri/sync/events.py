@@ -50,7 +50,9 @@ def announce_revisions(
     announcement_count = 0
     for subscription in sorted(subscriptions, key=attrgetter("announced_at")):
         revision = revisions[subscription.session_id].get(subscription.company_id)
-        is_allowed = announcement_count < MAX_ANNOUNCEMENTS_PER_POLL or revision is None
+        # The app times out a stream whose first event is late.
+        is_first_or_last = subscription.revision == 0 or revision is None
+        is_allowed = announcement_count < MAX_ANNOUNCEMENTS_PER_POLL or is_first_or_last
         if revision != subscription.revision and is_allowed:
             subscription.revision = revision
             subscription.announced_at = time.monotonic()
