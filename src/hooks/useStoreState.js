@@ -1,6 +1,6 @@
-import {useMemo, useSyncExternalStore} from 'react';
+import {useSyncExternalStore} from 'react';
 import {useStore} from 'react-redux';
-import {omitPendingOp, selectPendingOps} from '../redux/selectors/queue';
+import {selectBaseState} from '../redux/selectors/queue';
 
 /**
  * Returns the whole state, for a screen whose operations read many entities. A form that edits a
@@ -9,10 +9,5 @@ import {omitPendingOp, selectPendingOps} from '../redux/selectors/queue';
 export const useStoreState = editedOperationId => {
   const store = useStore();
   const state = useSyncExternalStore(store.subscribe, store.getState);
-  return useMemo(() => {
-    const operation = selectPendingOps(state).find(
-      ({client_op_id}) => client_op_id === editedOperationId,
-    );
-    return omitPendingOp(state, operation);
-  }, [state, editedOperationId]);
+  return selectBaseState(state, editedOperationId);
 };

@@ -1,5 +1,6 @@
 import RecordInspectionsSection from '../screens/main/quality/RecordInspectionsSection';
 import {listInspectableLines} from '../utils/quality';
+import {isStockItem} from '../utils/stock';
 
 const VIEW_INSPECTIONS = ['qc.view', 'qc.create'];
 const INSPECT = ['qc.create'];
@@ -58,7 +59,7 @@ export default {
         icon: 'format-list-checks',
         screen: 'QcTemplateForm',
         getParams: item => ({itemId: item.id}),
-        isAvailable: item => !item.is_service,
+        isAvailable: isStockItem,
         permissions: MANAGE_TEMPLATES,
       },
     ],

@@ -1,4 +1,5 @@
 import CustomReportsSection from '../screens/main/reports/builder/CustomReportsSection';
+import {isStockItem} from '../utils/stock';
 
 const BUILD = ['report.build'];
 
@@ -38,7 +39,7 @@ export default {
         icon: 'book-open-outline',
         screen: 'Report',
         getParams: item => ({name: 'item-ledger', filters: {item_id: item.id}}),
-        isAvailable: item => !item.is_service,
+        isAvailable: isStockItem,
         permissions: ['stock.view'],
       },
     ],

@@ -4,7 +4,7 @@ import {selectExpiryAttentionRows} from '../screens/main/warehouse/batches/atten
 import {buildReceiptLabelLines} from '../screens/main/warehouse/labels/labelLines';
 import {SCAN_JOBS} from '../screens/main/warehouse/orders/scanJobs';
 import {isScannableOrder} from '../utils/orderScanning';
-import {isStore} from '../utils/stock';
+import {isStockItem, isStore} from '../utils/stock';
 
 const VIEW_ITEMS = ['item.view'];
 const VIEW_STOCK = ['stock.view'];
@@ -25,8 +25,6 @@ const LABEL_ACTION = {
   screen: 'LabelSheet',
   permissions: VIEW_ITEMS,
 };
-
-const isStockItem = item => !item.is_service;
 
 export default {
   screens: [

@@ -36,6 +36,10 @@ export const sortDescending = (records, getKey) => sortRecords(records, getKey).
 export const toOptions = labelsByValue =>
   Object.entries(labelsByValue).map(([value, label]) => ({value, label}));
 
+/** Converts `{value: {label}}` into the same options. */
+export const toDefinitionOptions = definitionsByValue =>
+  Object.entries(definitionsByValue).map(([value, {label}]) => ({value, label}));
+
 export const toRecordOptions = records =>
   records.map(record => ({value: record.id, label: record.name}));
 
@@ -50,3 +54,11 @@ export const pickChangedFields = (fields, originalFields) =>
 /** Without `branch`, returns every record. */
 export const filterByBranch = (records, branch) =>
   branch ? records.filter(record => record.branch_id === branch.id) : records;
+
+/** Returns another record whose text in `fieldName` equals that of `candidate`, in any case. */
+export const findDuplicateRecord = (records, candidate, fieldName) => {
+  const text = candidate[fieldName].trim().toLowerCase();
+  return records.find(
+    record => record.id !== candidate.id && record[fieldName].toLowerCase() === text,
+  );
+};

@@ -43,6 +43,10 @@ export const listDates = (startDate, endDate) =>
 export const getMonthStart = (date, monthOffset = 0) =>
   dayjs.utc(date).startOf('month').add(monthOffset, 'month').format(DATE_FORMAT);
 
+/** Returns the last day of the month that is `monthOffset` months after that of `date`. */
+export const getMonthEnd = (date, monthOffset = 0) =>
+  addDays(getMonthStart(date, monthOffset + 1), -1);
+
 /** Monday is 1, and Sunday is 7. */
 export const getIsoWeekday = date => dayjs.utc(date).day() || 7;
 

@@ -120,6 +120,8 @@ export const getLocationField = kind =>
 
 export const getKindNoun = kind => DOCUMENT_KINDS[kind].label.toLowerCase();
 
+export const getKindPluralLabel = kind => `${DOCUMENT_KINDS[kind].label}s`;
+
 export const getCreatePermission = kind => `${DOCUMENT_KINDS[kind].permissionPrefix}.create`;
 
 /** Either permission lets a user see documents of the kind. */

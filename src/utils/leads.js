@@ -1,4 +1,4 @@
-import {groupRecords, sortDescending, sortRecords} from './collections';
+import {groupRecords, sortDescending, sortRecords, toDefinitionOptions} from './collections';
 import {addDays, formatTimestamp, getBusinessDate, getDayStartMs} from './dates';
 import {sumMoney} from './decimal';
 import {createSearch} from './search';
@@ -39,10 +39,7 @@ export const ACTIVITY_TYPES = {
   note: {label: 'Note', icon: 'note-text-outline'},
 };
 
-export const ACTIVITY_TYPE_OPTIONS = Object.entries(ACTIVITY_TYPES).map(([value, {label}]) => ({
-  value,
-  label,
-}));
+export const ACTIVITY_TYPE_OPTIONS = toDefinitionOptions(ACTIVITY_TYPES);
 
 export const FOLLOW_UP_GROUPS = {
   overdue: {label: 'Overdue', tone: 'danger'},

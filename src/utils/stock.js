@@ -6,6 +6,19 @@ export const VALUATION_LABELS = {FIFO: 'FIFO', WAVG: 'Weighted average', LIFO: '
 
 export const STORE_TYPE_LABELS = {warehouse: 'Warehouse', factory: 'Factory', shop: 'Shop'};
 
+export const LOCATION_ICONS = {
+  warehouse: 'warehouse',
+  factory: 'factory',
+  shop: 'storefront-outline',
+  rejection: 'close-octagon-outline',
+  work_in_progress: 'progress-wrench',
+  in_transit: 'truck-fast-outline',
+  subcontractor: 'truck-outline',
+  customer_owned: 'account-box-outline',
+};
+
+export const isStockItem = item => !item.is_service;
+
 /** Only stock in a store is available for sale and counts against the reorder level. */
 export const isStore = location => location?.type in STORE_TYPE_LABELS;
 

@@ -1,5 +1,5 @@
 import {sortRecords} from './collections';
-import {addDays, formatDate, getMonthStart} from './dates';
+import {formatDate, getMonthEnd, getMonthStart} from './dates';
 import {sumDecimals, toDecimal} from './decimal';
 import {countElapsedMonths} from './periods';
 import {MONTHS_PER_YEAR} from './timeUnits';
@@ -28,7 +28,7 @@ export const getTargetPeriod = (date, monthCount, financialYearStart) => {
   const startDate = getMonthStart(date, -(elapsedMonthCount % monthCount));
   return {
     startDate,
-    endDate: addDays(getMonthStart(startDate, monthCount), -1),
+    endDate: getMonthEnd(startDate, monthCount - 1),
     months: listMonths(startDate, monthCount),
   };
 };

@@ -1,3 +1,4 @@
+import {getBusinessDate} from './dates';
 import {parseDecimal} from './decimal';
 import {normalizePhone} from './text';
 
@@ -38,6 +39,9 @@ export const validateDecimal = (text, {decimalPlaces, max, isPositive, isSigned}
   }
   return undefined;
 };
+
+export const validatePastDate = date =>
+  date > getBusinessDate() ? 'Choose today or an earlier date.' : undefined;
 
 export const createPatternValidator = (pattern, message) => text =>
   pattern.test(text.trim()) ? undefined : message;

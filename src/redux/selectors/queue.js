@@ -1,4 +1,4 @@
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {collectBlockedIds, collectWithDependants, isFailed} from '../../services/sync/pendingOps';
 import {groupRecords} from '../../utils/collections';
@@ -59,3 +59,11 @@ export const omitPendingOp = (state, operation) => {
     pendingOps: state.pendingOps.filter(({client_op_id}) => !omittedIds.has(client_op_id)),
   };
 };
+
+export const selectPendingOp = (state, operationId) =>
+  selectPendingOps(state).find(({client_op_id}) => client_op_id === operationId);
+
+/** A form that edits a queued operation must see the records as they are without that operation. */
+export const selectBaseState = weakMapMemoize((state, editedOperationId) =>
+  omitPendingOp(state, selectPendingOp(state, editedOperationId)),
+);

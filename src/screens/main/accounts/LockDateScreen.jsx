@@ -7,15 +7,13 @@ import {useConfirm} from '../../../hooks/useConfirm';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {setLockDate} from '../../../redux/operations/accounts';
 import {selectCompany} from '../../../redux/selectors/company';
-import {addDays, formatDate, getBusinessDate} from '../../../utils/dates';
-
-const validateLockDate = date =>
-  date > getBusinessDate() ? 'Choose today or an earlier date.' : undefined;
+import {formatDate, getBusinessDate, getMonthEnd} from '../../../utils/dates';
+import {validatePastDate} from '../../../utils/validation';
 
 const LockDateScreen = () => {
   const company = useSelector(selectCompany);
   const confirm = useConfirm();
-  const lastMonthEnd = addDays(`${getBusinessDate().slice(0, 7)}-01`, -1);
+  const lastMonthEnd = getMonthEnd(getBusinessDate(), -1);
 
   const buildOperation = async values => {
     const lockDate = values.lock_date || null;
@@ -54,7 +52,7 @@ const LockDateScreen = () => {
         label="Lock up to"
         placeholder="No lock"
         hint="No invoice, bill, payment or stock entry can be dated on or before this day, in any branch."
-        validate={validateLockDate}
+        validate={validatePastDate}
       />
     </FormScreen>
   );

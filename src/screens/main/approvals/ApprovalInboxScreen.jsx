@@ -6,14 +6,14 @@ import ReasonSheet from '../../../components/ReasonSheet';
 import RecordList from '../../../components/RecordList';
 import Screen from '../../../components/Screen';
 import SyncBadge from '../../../components/SyncBadge';
-import {useConfirm} from '../../../hooks/useConfirm';
+import {useConfirmedSave} from '../../../hooks/useConfirmedSave';
 import {useDetailPane} from '../../../hooks/useDetailPane';
 import {useSaveOperation} from '../../../hooks/useSaveOperation';
 import {approveDocument, rejectDocument} from '../../../redux/operations/documents';
 import {selectApprovalQueues} from '../../../redux/selectors/approvals';
 import {selectEmployeesById} from '../../../redux/selectors/employees';
 import {groupRecords} from '../../../utils/collections';
-import {DOCUMENT_KINDS, getKindNoun} from '../../../utils/documentKinds';
+import {getKindNoun, getKindPluralLabel} from '../../../utils/documentKinds';
 import {hasAmounts} from '../../../utils/documents';
 import {formatCount, formatMoney} from '../../../utils/numberFormat';
 import {joinDetails} from '../../../utils/text';
@@ -33,7 +33,7 @@ const buildGroup = (value, label, records) => ({
 const listGroups = ({own, others}, leaveRequests) => [
   buildGroup('own', 'For you', [...own, ...leaveRequests]),
   ...[...groupRecords(own, document => document.kind)].map(([kind, documents]) =>
-    buildGroup(kind, `${DOCUMENT_KINDS[kind].label}s`, documents),
+    buildGroup(kind, getKindPluralLabel(kind), documents),
   ),
   ...(leaveRequests.length > 0 ? [buildGroup('leave', 'Leave', leaveRequests)] : []),
   ...(others.length > 0 ? [buildGroup(OTHERS_GROUP, 'With others', others)] : []),
@@ -44,7 +44,7 @@ const ApprovalInboxScreen = ({navigation, route}) => {
   const queues = useSelector(selectApprovalQueues);
   const leaveRequests = useSelector(selectInboxLeave);
   const employeesById = useSelector(selectEmployeesById);
-  const confirm = useConfirm();
+  const confirmAndSave = useConfirmedSave();
   const saveOperation = useSaveOperation();
   const {paneParams, openDetail} = useDetailPane('DocumentDetail');
   const [rejectedDocument, setRejectedDocument] = useState(null);
@@ -52,8 +52,8 @@ const ApprovalInboxScreen = ({navigation, route}) => {
   const group = groups.find(({value}) => value === route.params?.group) ?? groups[0];
 
   // The next card takes the approved card's position, so a double tap would approve it unseen.
-  const handleApprove = async document => {
-    const isConfirmed = await confirm({
+  const handleApprove = document =>
+    confirmAndSave({
       title: `Approve this ${getKindNoun(document.kind)}?`,
       message: joinDetails(
         document.number,
@@ -61,11 +61,9 @@ const ApprovalInboxScreen = ({navigation, route}) => {
         hasAmounts(document) && formatMoney(document.total),
       ),
       confirmLabel: 'Yes, approve',
+      buildOperation: () => approveDocument(store.getState(), document),
+      successMessage: 'Approved',
     });
-    if (isConfirmed) {
-      await saveOperation(approveDocument(store.getState(), document), 'Approved');
-    }
-  };
 
   const handleReject = reason =>
     saveOperation(rejectDocument(store.getState(), rejectedDocument, reason), 'Rejected');

@@ -12,7 +12,12 @@ import {selectRoles, selectUsers} from '../../../redux/selectors/company';
 import {selectWorkflow} from '../../../redux/selectors/workflows';
 import {toRecordOptions} from '../../../utils/collections';
 import {toFieldText, toRequestDecimal} from '../../../utils/decimal';
-import {ALL_KINDS, DOCUMENT_KINDS, listViewPermissions} from '../../../utils/documentKinds';
+import {
+  ALL_KINDS,
+  DOCUMENT_KINDS,
+  getKindPluralLabel,
+  listViewPermissions,
+} from '../../../utils/documentKinds';
 
 const NEW_WORKFLOW = {doc_kind: 'PO', approve_above: null, approver_role_id: ''};
 const VIEW_PERMISSIONS = ALL_KINDS.flatMap(listViewPermissions);
@@ -56,7 +61,7 @@ const WorkflowFormScreen = ({route}) => {
   return (
     <FormScreen
       title={workflow ? 'Approval level' : 'New approval level'}
-      subtitle={workflow && `${DOCUMENT_KINDS[workflow.doc_kind].label}s`}
+      subtitle={workflow && getKindPluralLabel(workflow.doc_kind)}
       actions={removeButton}
       editor={editor}
       saveLabel="Save level">

@@ -9,7 +9,7 @@ import SyncBadge from '../../../components/SyncBadge';
 import {selectRole} from '../../../redux/selectors/company';
 import {selectWorkflows} from '../../../redux/selectors/workflows';
 import {listApprovalLevels} from '../../../utils/approvals';
-import {ALL_KINDS, DOCUMENT_KINDS} from '../../../utils/documentKinds';
+import {ALL_KINDS, getKindPluralLabel} from '../../../utils/documentKinds';
 import {formatCount, formatRupees} from '../../../utils/numberFormat';
 
 const LevelRow = ({level, index, onPress}) => {
@@ -36,7 +36,7 @@ const WorkflowListScreen = ({navigation}) => {
 
   const renderGroup = ({id: kind, levels}) => (
     <Section
-      title={`${DOCUMENT_KINDS[kind].label}s`}
+      title={getKindPluralLabel(kind)}
       actionLabel="Add level"
       onAction={() => openForm({initialValues: {doc_kind: kind}})}>
       <RowGroup>

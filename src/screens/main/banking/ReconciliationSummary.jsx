@@ -7,8 +7,7 @@ import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import RecordList from '../../../components/RecordList';
 import Section from '../../../components/Section';
-import {useConfirm} from '../../../hooks/useConfirm';
-import {useSaveOperation} from '../../../hooks/useSaveOperation';
+import {useConfirmedSave} from '../../../hooks/useConfirmedSave';
 import {deleteBankImport} from '../../../redux/operations/banking';
 import {selectBankImports} from '../../../redux/selectors/banking';
 import {showErrorToast} from '../../../services/toasts';
@@ -58,8 +57,7 @@ const BalanceCard = ({summary}) => {
 
 /** Book against bank balance, and the account's imported statements. */
 const ReconciliationSummary = ({accountCode, summary, txns}) => {
-  const confirm = useConfirm();
-  const saveOperation = useSaveOperation();
+  const confirmAndSave = useConfirmedSave();
   const imports = useSelector(selectBankImports).filter(({account}) => account === accountCode);
 
   const handleDelete = async bankImport => {
@@ -67,15 +65,14 @@ const ReconciliationSummary = ({accountCode, summary, txns}) => {
       showErrorToast('Some entries of this statement are matched. Unmatch them first.');
       return;
     }
-    const isConfirmed = await confirm({
+    await confirmAndSave({
       title: 'Remove this statement?',
       message: `This removes the ${formatEntryCount(bankImport.row_count)} that it added. Your books do not change.`,
       confirmLabel: 'Remove',
       isDestructive: true,
+      buildOperation: () => deleteBankImport(bankImport, txns),
+      successMessage: 'Statement removed',
     });
-    if (isConfirmed) {
-      await saveOperation(deleteBankImport(bankImport, txns), 'Statement removed');
-    }
   };
 
   const renderImport = bankImport => {

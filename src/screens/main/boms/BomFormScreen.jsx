@@ -14,9 +14,10 @@ import {selectActiveBomsByItemId, selectBom} from '../../../redux/selectors/boms
 import {selectItem} from '../../../redux/selectors/items';
 import {findComponentPath} from '../../../utils/boms';
 import {UNITS} from '../../../utils/gstCodes';
+import {isStockItem} from '../../../utils/stock';
 import {MAX_LENGTHS} from '../../../utils/validation';
 import BomCostCard from './BomCostCard';
-import BomItemLines, {isStockItem} from './BomItemLines';
+import BomItemLines from './BomItemLines';
 import BomOperationFields from './BomOperationFields';
 import {toBomBody, toBomFormValues} from './bomFormValues';
 

@@ -14,10 +14,9 @@ import {selectItem} from '../../../redux/selectors/items';
 import {showErrorToast} from '../../../services/toasts';
 import {spacing} from '../../../theme';
 import {UNITS} from '../../../utils/gstCodes';
+import {isStockItem} from '../../../utils/stock';
 import {MAX_LINE_COUNT} from '../../../utils/validation';
 import {toLineValues} from './bomFormValues';
-
-export const isStockItem = item => !item.is_service;
 
 const ItemLineCard = ({namePrefix, findItemError, onRemove, children}) => {
   const itemField = useField({

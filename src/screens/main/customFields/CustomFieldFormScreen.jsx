@@ -9,6 +9,7 @@ import TextField from '../../../components/forms/TextField';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createCustomField, updateCustomField} from '../../../redux/operations/customFields';
 import {selectCustomField, selectCustomFields} from '../../../redux/selectors/customFields';
+import {findDuplicateRecord, toDefinitionOptions} from '../../../utils/collections';
 import {
   CUSTOM_FIELD_ENTITIES,
   CUSTOM_FIELD_TYPES,
@@ -18,9 +19,6 @@ import {DOCUMENT_KINDS} from '../../../utils/documentKinds';
 import {joinDetails} from '../../../utils/text';
 import {MAX_LENGTHS} from '../../../utils/validation';
 import {toFieldBody, toFieldFormValues, validateOptions} from './customFieldFormValues';
-
-const listOptions = entriesByValue =>
-  Object.entries(entriesByValue).map(([value, {label}]) => ({value, label}));
 
 const CustomFieldFormScreen = ({route}) => {
   const customFieldId = route.params?.customFieldId;
@@ -45,10 +43,10 @@ const CustomFieldFormScreen = ({route}) => {
       : undefined;
 
   const validateName = (name, {is_retired}) => {
-    const isDuplicate = otherFields.some(
-      other => !other.is_retired && other.name.toLowerCase() === name.trim().toLowerCase(),
-    );
-    return isDuplicate && !is_retired ? 'There is already a field with this name.' : undefined;
+    const activeFields = otherFields.filter(other => !other.is_retired);
+    return findDuplicateRecord(activeFields, {id, name}, 'name') && !is_retired
+      ? 'There is already a field with this name.'
+      : undefined;
   };
 
   if (customFieldId && !field) {
@@ -64,7 +62,7 @@ const CustomFieldFormScreen = ({route}) => {
         <SelectField
           name="entity"
           label="Add to"
-          options={listOptions(CUSTOM_FIELD_ENTITIES)}
+          options={toDefinitionOptions(CUSTOM_FIELD_ENTITIES)}
           hint="Everyone who can see a record can see this field on it."
           validate={validateEntity}
         />
@@ -80,7 +78,7 @@ const CustomFieldFormScreen = ({route}) => {
         <ChoiceField
           name="type"
           label="Type"
-          options={listOptions(CUSTOM_FIELD_TYPES)}
+          options={toDefinitionOptions(CUSTOM_FIELD_TYPES)}
           hint="The type cannot be changed later."
         />
       )}
@@ -99,7 +97,7 @@ const CustomFieldFormScreen = ({route}) => {
         <ChoiceField
           name="document_kinds"
           label="Only on"
-          options={listOptions(DOCUMENT_KINDS)}
+          options={toDefinitionOptions(DOCUMENT_KINDS)}
           hint="With none chosen, the field is on all of them."
         />
       )}

@@ -1,5 +1,5 @@
 import {sumDecimals, toDecimal, toFieldText} from '../../../utils/decimal';
-import {generateId} from '../../../utils/ids';
+import {buildJournalLineValues} from '../accounts/journals/journalLines';
 
 export const TAXES = ['igst', 'cgst', 'sgst'];
 
@@ -22,11 +22,11 @@ export const buildPaymentLines = summary => {
     ['bank', toDecimal(summary.cash_payable).neg()],
   ]
     .filter(([, debit]) => !debit.eq(0))
-    .map(([account, debit]) => ({
-      id: generateId(),
-      account,
-      party_id: null,
-      side: debit.gt(0) ? 'debit' : 'credit',
-      amount: toFieldText(debit.abs()),
-    }));
+    .map(([account, debit]) =>
+      buildJournalLineValues({
+        account,
+        side: debit.gt(0) ? 'debit' : 'credit',
+        amount: toFieldText(debit.abs()),
+      }),
+    );
 };

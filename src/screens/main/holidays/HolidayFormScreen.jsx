@@ -1,13 +1,11 @@
 import {useSelector} from 'react-redux';
-import HeaderButton from '../../../components/HeaderButton';
+import RemoveRecordButton from '../../../components/forms/RemoveRecordButton';
 import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import DateField from '../../../components/forms/DateField';
 import FormScreen from '../../../components/forms/FormScreen';
 import SelectField from '../../../components/forms/SelectField';
 import TextField from '../../../components/forms/TextField';
-import {useConfirm} from '../../../hooks/useConfirm';
 import {useRecordForm} from '../../../hooks/useRecordForm';
-import {useSaveOperation} from '../../../hooks/useSaveOperation';
 import {createHoliday, deleteHoliday, updateHoliday} from '../../../redux/operations/holidays';
 import {selectUserBranches} from '../../../redux/selectors/company';
 import {selectHoliday, selectHolidays} from '../../../redux/selectors/holidays';
@@ -17,14 +15,12 @@ import {formatDate} from '../../../utils/dates';
 
 const ALL_BRANCHES = {value: '', label: 'All branches'};
 
-const HolidayFormScreen = ({navigation, route}) => {
+const HolidayFormScreen = ({route}) => {
   const holidayId = route.params?.holidayId;
   const holiday = useSelector(state => selectHoliday(state, holidayId));
   const holidays = useSelector(selectHolidays);
   const branches = useSelector(selectUserBranches);
   const hasAllBranches = useSelector(selectAccess).branch_ids === null;
-  const confirm = useConfirm();
-  const saveOperation = useSaveOperation();
   const branchOptions = [...(hasAllBranches ? [ALL_BRANCHES] : []), ...toRecordOptions(branches)];
   const newHoliday = {name: '', date: '', branch_id: branchOptions[0]?.value};
   const editor = useRecordForm({
@@ -47,32 +43,23 @@ const HolidayFormScreen = ({navigation, route}) => {
     return duplicate && `This day is already a holiday: ${duplicate.name}.`;
   };
 
-  const handleRemove = async () => {
-    const isConfirmed = await confirm({
-      title: `Remove ${holiday.name}?`,
-      message: `${formatDate(holiday.date)} becomes a working day.`,
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      editor.form.reset();
-      if (await saveOperation(deleteHoliday(holiday), 'Holiday removed')) {
-        navigation.goBack();
-      }
-    }
-  };
-
   if (holidayId && !holiday) {
     return <MissingRecordScreen title="Edit holiday" recordId={holidayId} />;
   }
+  const removeButton = holiday && (
+    <RemoveRecordButton
+      label="Remove holiday"
+      title={`Remove ${holiday.name}?`}
+      message={`${formatDate(holiday.date)} becomes a working day.`}
+      editor={editor}
+      buildOperation={() => deleteHoliday(holiday)}
+    />
+  );
+
   return (
     <FormScreen
       title={holiday ? 'Edit holiday' : 'New holiday'}
-      actions={
-        holiday && (
-          <HeaderButton icon="trash-can-outline" label="Remove holiday" onPress={handleRemove} />
-        )
-      }
+      actions={removeButton}
       editor={editor}
       saveLabel="Save holiday">
       <TextField name="name" label="Name" placeholder="Diwali" isRequired />

@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import Section from '../../../components/Section';
 import ChartCard from '../../../components/charts/ChartCard';
 import {selectMonthlySales} from '../../../redux/selectors/salesFigures';
-import {addDays, formatDate, getBusinessDate, getMonthStart} from '../../../utils/dates';
+import {formatDate, getBusinessDate, getMonthEnd} from '../../../utils/dates';
 
 const SalesTrendSection = () => {
   const navigation = useNavigation();
@@ -19,7 +19,7 @@ const SalesTrendSection = () => {
   const getOpener =
     ({month}) =>
     () =>
-      openReport('sales-register', {from: month, to: addDays(getMonthStart(month, 1), -1)});
+      openReport('sales-register', {from: month, to: getMonthEnd(month)});
 
   return (
     <Section

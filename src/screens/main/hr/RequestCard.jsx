@@ -10,7 +10,7 @@ import RecordSyncNotice from '../../../components/RecordSyncNotice';
 import Stack from '../../../components/Stack';
 import StatusBadge from '../../../components/StatusBadge';
 import Text from '../../../components/Text';
-import {useConfirm} from '../../../hooks/useConfirm';
+import {useConfirmedSave} from '../../../hooks/useConfirmedSave';
 import {useSaveOperation} from '../../../hooks/useSaveOperation';
 import {selectUser} from '../../../redux/selectors/company';
 import {isPending} from '../../../utils/hr';
@@ -38,7 +38,7 @@ const RequestCard = ({
   canCancel,
 }) => {
   const saveOperation = useSaveOperation();
-  const confirm = useConfirm();
+  const confirmAndSave = useConfirmedSave();
   const decider = useSelector(state => selectUser(state, request.decided_by_user_id));
   // An id, not a flag, because the list reuses this component for other requests.
   const [rejectedId, setRejectedId] = useState(null);
@@ -49,17 +49,15 @@ const RequestCard = ({
     request.decision_note,
   );
 
-  const handleCancel = async () => {
-    const isConfirmed = await confirm({
+  const handleCancel = () =>
+    confirmAndSave({
       title: 'Cancel this request?',
       message: 'It will not count in attendance, and cannot be reopened.',
       confirmLabel: 'Cancel request',
       isDestructive: true,
+      buildOperation: operations.cancel,
+      successMessage: 'Request cancelled',
     });
-    if (isConfirmed) {
-      await saveOperation(operations.cancel(), 'Request cancelled');
-    }
-  };
 
   return (
     <Card>

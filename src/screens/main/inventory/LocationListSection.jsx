@@ -9,19 +9,8 @@ import {selectAllLocations, selectBranch, selectUserStores} from '../../../redux
 import {selectBalancesByLocationId, selectLocationTotals} from '../../../redux/selectors/stock';
 import {formatCount, formatRupees} from '../../../utils/numberFormat';
 import {searchByName} from '../../../utils/search';
-import {isInBranch, isStore} from '../../../utils/stock';
+import {isInBranch, isStore, LOCATION_ICONS} from '../../../utils/stock';
 import LocationStockScreen from './LocationStockScreen';
-
-const LOCATION_ICONS = {
-  warehouse: 'warehouse',
-  factory: 'factory',
-  shop: 'storefront-outline',
-  rejection: 'close-octagon-outline',
-  work_in_progress: 'progress-wrench',
-  in_transit: 'truck-fast-outline',
-  subcontractor: 'truck-outline',
-  customer_owned: 'account-box-outline',
-};
 
 const LocationRow = ({location, ...rowProps}) => {
   const branch = useSelector(state => selectBranch(state, location.branch_id));

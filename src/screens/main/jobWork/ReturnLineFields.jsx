@@ -12,11 +12,10 @@ import {findMinimum, sumDecimals} from '../../../utils/decimal';
 import {UNITS} from '../../../utils/gstCodes';
 import {getProcessedQty, getSettledQty} from '../../../utils/jobCards';
 import {formatQuantity} from '../../../utils/numberFormat';
+import {isStockItem} from '../../../utils/stock';
 import {MAX_LENGTHS} from '../../../utils/validation';
 import {getFormulaQty} from '../../../utils/workOrders';
 import {toReturnLine} from './challanFormValues';
-
-const isStockItem = item => !item.is_service;
 
 /** Returns what the order's BOM allows for the units entered, up to the balance, as field text. */
 const suggestConsumedQty = (order, {itemId, outstandingQty}, linesByItemId) => {

@@ -7,7 +7,7 @@ import {useDetailPane} from '../../../hooks/useDetailPane';
 import {usePermission} from '../../../hooks/usePermission';
 import {selectBranchFilter, selectLocation} from '../../../redux/selectors/company';
 import {selectMachines, selectOpenBreakdownsByMachineId} from '../../../redux/selectors/machines';
-import {sortRecords} from '../../../utils/collections';
+import {filterByBranch, sortRecords} from '../../../utils/collections';
 import {describeMachineStatus} from '../../../utils/maintenance';
 import {formatNumber} from '../../../utils/numberFormat';
 import {searchByName} from '../../../utils/search';
@@ -39,9 +39,7 @@ const MachineRow = ({machine, ...props}) => {
 const MachineListSection = ({query}) => {
   const navigation = useNavigation();
   const branch = useSelector(selectBranchFilter);
-  const machines = useSelector(selectMachines).filter(
-    machine => !branch || machine.branch_id === branch.id,
-  );
+  const machines = filterByBranch(useSelector(selectMachines), branch);
   const canCreate = usePermission('machine.create');
   const {paneParams, openDetail} = useDetailPane('MachineDetail');
 

@@ -7,14 +7,10 @@ import TextField from '../../../components/forms/TextField';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {completeMaintenanceTask} from '../../../redux/operations/maintenance';
 import {selectMaintenanceTask} from '../../../redux/selectors/maintenance';
-import {getCurrentTimestamp} from '../../../utils/clock';
 import {formatDate, getBusinessDate} from '../../../utils/dates';
 import {generateId} from '../../../utils/ids';
 import {calculateCompletionChanges} from '../../../utils/maintenance';
-import {MAX_LENGTHS} from '../../../utils/validation';
-
-const validateDate = date =>
-  date > getBusinessDate() ? 'Choose today or an earlier date.' : undefined;
+import {MAX_LENGTHS, validatePastDate} from '../../../utils/validation';
 
 const MaintenanceDoneFormScreen = ({route}) => {
   const {taskId} = route.params;
@@ -22,7 +18,7 @@ const MaintenanceDoneFormScreen = ({route}) => {
   const editor = useOperationForm({
     getDefaultValues: () => ({
       id: generateId(),
-      date: getBusinessDate(getCurrentTimestamp()),
+      date: getBusinessDate(),
       notes: '',
     }),
     buildOperation: values =>
@@ -41,7 +37,7 @@ const MaintenanceDoneFormScreen = ({route}) => {
         name="date"
         label="Done on"
         hint={`It will next be due on ${formatDate(next_due)}.`}
-        validate={validateDate}
+        validate={validatePastDate}
         isRequired
       />
       <TextField

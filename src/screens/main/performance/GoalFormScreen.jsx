@@ -9,21 +9,21 @@ import TextField from '../../../components/forms/TextField';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createGoal, deleteGoal, updateGoal} from '../../../redux/operations/performance';
 import {selectGoal} from '../../../redux/selectors/performance';
-import {toOptions} from '../../../utils/collections';
-import {addDays, getBusinessDate, getMonthStart} from '../../../utils/dates';
+import {toDefinitionOptions, toOptions} from '../../../utils/collections';
+import {getBusinessDate, getMonthEnd, getMonthStart} from '../../../utils/dates';
 import {toFieldText, toRequestDecimal} from '../../../utils/decimal';
 import {GOAL_METRICS} from '../../../utils/performance';
 import {withEmployee} from '../hr/withEmployee';
 import PeriodFields from './PeriodFields';
 
 const DEFAULT_MONTH_COUNT = 3;
-const METRIC_OPTIONS = Object.entries(GOAL_METRICS).map(([value, {label}]) => ({value, label}));
+const METRIC_OPTIONS = toDefinitionOptions(GOAL_METRICS);
 const STATUS_OPTIONS = toOptions({open: 'Open', achieved: 'Achieved', missed: 'Missed'});
 
 const toFormValues = (goal = {}) => ({
   title: goal.title ?? '',
   start_date: goal.start_date ?? getMonthStart(getBusinessDate()),
-  end_date: goal.end_date ?? addDays(getMonthStart(getBusinessDate(), DEFAULT_MONTH_COUNT), -1),
+  end_date: goal.end_date ?? getMonthEnd(getBusinessDate(), DEFAULT_MONTH_COUNT - 1),
   metric: goal.metric ?? 'manual',
   target: toFieldText(goal.target),
   progress: toFieldText(goal.progress),

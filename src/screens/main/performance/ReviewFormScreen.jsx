@@ -9,7 +9,7 @@ import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createReview, updateReview} from '../../../redux/operations/performance';
 import {selectReview} from '../../../redux/selectors/performance';
 import {selectAccess} from '../../../redux/selectors/session';
-import {addDays, getBusinessDate, getMonthStart} from '../../../utils/dates';
+import {getBusinessDate, getMonthEnd, getMonthStart} from '../../../utils/dates';
 import {validatePeriod} from '../../../utils/hr';
 import {CRITERION_LABELS, MAX_RATING} from '../../../utils/performance';
 import {MAX_LENGTHS} from '../../../utils/validation';
@@ -26,7 +26,7 @@ const RATING_OPTIONS = Array.from({length: MAX_RATING}, (_, index) => ({
 
 const toFormValues = (review = {}) => ({
   start_date: review.start_date ?? getMonthStart(getBusinessDate(), -DEFAULT_MONTH_COUNT),
-  end_date: review.end_date ?? addDays(getMonthStart(getBusinessDate()), -1),
+  end_date: review.end_date ?? getMonthEnd(getBusinessDate(), -1),
   ratings: Object.fromEntries(CRITERIA.map(name => [name, review.ratings?.[name] ?? ''])),
   strengths: review.strengths ?? '',
   improvements: review.improvements ?? '',

@@ -12,8 +12,7 @@ import ScrollBody from '../../../components/ScrollBody';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import SegmentedBar from '../../../components/charts/SegmentedBar';
-import {useConfirm} from '../../../hooks/useConfirm';
-import {useSaveOperation} from '../../../hooks/useSaveOperation';
+import {useConfirmedSave} from '../../../hooks/useConfirmedSave';
 import {deleteReview, shareReview} from '../../../redux/operations/performance';
 import {selectUser} from '../../../redux/selectors/company';
 import {selectEmployee} from '../../../redux/selectors/employees';
@@ -55,32 +54,31 @@ const ReviewScreen = ({navigation, route}) => {
   const employee = useSelector(state => selectEmployee(state, review?.employee_id));
   const reviewer = useSelector(state => selectUser(state, review?.reviewer_user_id));
   const canManage = useCanManagePerformance(review?.employee_id);
-  const confirm = useConfirm();
-  const saveOperation = useSaveOperation();
+  const confirmAndSave = useConfirmedSave();
 
   if (!employee) {
     return <MissingRecordScreen title="Review" recordId={reviewId} />;
   }
 
-  const handleShare = async () => {
-    const isConfirmed = await confirm({
+  const handleShare = () =>
+    confirmAndSave({
       title: `Share with ${employee.name}?`,
       message: 'They can read it in their app, and it can no longer be changed.',
       confirmLabel: 'Share',
+      buildOperation: () => shareReview(review),
+      successMessage: 'Review shared',
     });
-    if (isConfirmed) {
-      await saveOperation(shareReview(review), 'Review shared');
-    }
-  };
 
   const handleDelete = async () => {
-    const isConfirmed = await confirm({
+    const isDeleted = await confirmAndSave({
       title: 'Delete this draft?',
       message: 'Its ratings and comments are removed.',
       confirmLabel: 'Delete',
       isDestructive: true,
+      buildOperation: () => deleteReview(review),
+      successMessage: 'Draft deleted',
     });
-    if (isConfirmed && (await saveOperation(deleteReview(review), 'Draft deleted'))) {
+    if (isDeleted) {
       navigation.goBack();
     }
   };

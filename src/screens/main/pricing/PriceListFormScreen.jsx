@@ -7,7 +7,7 @@ import {usePermission} from '../../../hooks/usePermission';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createPriceList, updatePriceList} from '../../../redux/operations/priceLists';
 import {selectPriceList, selectPriceLists} from '../../../redux/selectors/pricing';
-import {toOptions} from '../../../utils/collections';
+import {findDuplicateRecord, toOptions} from '../../../utils/collections';
 import {PRICE_LIST_SIDE_LABELS} from '../../../utils/priceLists';
 
 const NEW_PRICE_LIST = {name: '', side: 'sales'};
@@ -28,9 +28,7 @@ const PriceListFormScreen = ({navigation, route}) => {
   });
 
   const validateName = (name, {id}) =>
-    priceLists.some(
-      other => other.id !== id && other.name.toLowerCase() === name.trim().toLowerCase(),
-    )
+    findDuplicateRecord(priceLists, {id, name}, 'name')
       ? 'Another price list has this name.'
       : undefined;
 

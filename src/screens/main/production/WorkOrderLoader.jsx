@@ -1,15 +1,9 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useSelector, useStore} from 'react-redux';
 import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import {useOlderRecord} from '../../../hooks/useOlderRecords';
-import {omitPendingOp} from '../../../redux/selectors/queue';
+import {selectBaseState} from '../../../redux/selectors/queue';
 import {selectWorkOrder} from '../../../redux/selectors/workOrders';
 import {buildRequest} from '../../../services/api/requests';
-
-/** A form that edits a queued operation must see the records as they are without that operation. */
-const selectBaseState = weakMapMemoize((state, editedOperationId) =>
-  omitPendingOp(state, editedOperationId && {client_op_id: editedOperationId}),
-);
 
 /** Renders `children(order, getState)` for the route's `workOrderId`, or says why it is missing. */
 const WorkOrderLoader = ({title, route, children}) => {

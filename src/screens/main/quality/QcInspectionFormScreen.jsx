@@ -16,7 +16,7 @@ import {
   selectInspectionLot,
   selectItemTemplate,
 } from '../../../redux/selectors/quality';
-import {omitPendingOp} from '../../../redux/selectors/queue';
+import {selectBaseState} from '../../../redux/selectors/queue';
 import {showErrorToast} from '../../../services/toasts';
 import {getCurrentTimestamp} from '../../../utils/clock';
 import {getLotQty} from '../../../utils/quality';
@@ -42,10 +42,7 @@ const QcInspectionFormScreen = ({navigation, route}) => {
   const attachFile = useAttachFile();
   const canAttach = usePermission('attachment.create');
 
-  const getState = () => {
-    const state = store.getState();
-    return omitPendingOp(state, editedOperationId && {client_op_id: editedOperationId});
-  };
+  const getState = () => selectBaseState(store.getState(), editedOperationId);
   const [lot] = useState(() => selectInspectionLot(getState(), route.params));
   const item = useSelector(state => selectItem(state, lot?.itemId));
 

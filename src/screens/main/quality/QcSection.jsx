@@ -13,6 +13,7 @@ import {selectBranchFilter} from '../../../redux/selectors/company';
 import {selectItem, selectItemsById} from '../../../redux/selectors/items';
 import {selectInspections} from '../../../redux/selectors/quality';
 import {buildRequest} from '../../../services/api/requests';
+import {filterByBranch} from '../../../utils/collections';
 import {formatQuantity} from '../../../utils/numberFormat';
 import {createSearch} from '../../../utils/search';
 import InspectionRow from './InspectionRow';
@@ -76,9 +77,10 @@ const QcSection = ({query}) => {
   const {paneParams, openDetail} = useDetailPane('QcInspectionDetail');
   const inspections = useMemo(
     () =>
-      allInspections
-        .filter(({branch_id}) => !branch || branch_id === branch.id)
-        .map(inspection => ({...inspection, item_name: itemsById.get(inspection.item_id)?.name})),
+      filterByBranch(allInspections, branch).map(inspection => ({
+        ...inspection,
+        item_name: itemsById.get(inspection.item_id)?.name,
+      })),
     [allInspections, itemsById, branch],
   );
 

@@ -9,6 +9,7 @@ import {useItemPicker} from '../../../components/pickers/useItemPicker';
 import {selectNamedTemplates} from '../../../redux/selectors/quality';
 import {formatCount} from '../../../utils/numberFormat';
 import {searchByName} from '../../../utils/search';
+import {isStockItem} from '../../../utils/stock';
 
 const EMPTY_STATE = {
   icon: 'format-list-checks',
@@ -22,7 +23,7 @@ const QcTemplateListScreen = ({navigation}) => {
   const openTemplate = itemId => navigation.push('QcTemplateForm', {itemId});
   const {openPicker, pickerElement} = useItemPicker({
     onSelect: item => openTemplate(item.id),
-    isSelectable: item => !item.is_service,
+    isSelectable: isStockItem,
   });
 
   const renderRow = template => (

@@ -10,7 +10,7 @@ import {useSaveOperation} from '../../../hooks/useSaveOperation';
 import {markNotificationsRead} from '../../../redux/operations/reminders';
 import {selectNotifications, selectUnreadNotifications} from '../../../redux/selectors/reminders';
 import {buildRequest} from '../../../services/api/requests';
-import {toOptions} from '../../../utils/collections';
+import {splitIntoBatches, toOptions} from '../../../utils/collections';
 import NotificationCard from './NotificationCard';
 import PermissionNotice from './PermissionNotice';
 import {useIsPermissionDenied} from './useIsPermissionDenied';
@@ -42,8 +42,8 @@ const InboxScreen = ({navigation}) => {
 
   const handleMarkAllRead = async () => {
     const ids = unreadNotifications.map(notification => notification.id);
-    for (let start = 0; start < ids.length; start += MAX_IDS_PER_REQUEST) {
-      await saveOperation(markNotificationsRead(ids.slice(start, start + MAX_IDS_PER_REQUEST)));
+    for (const batch of splitIntoBatches(ids, MAX_IDS_PER_REQUEST)) {
+      await saveOperation(markNotificationsRead(batch));
     }
   };
 

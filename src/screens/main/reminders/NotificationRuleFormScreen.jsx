@@ -9,13 +9,13 @@ import {useRecordForm} from '../../../hooks/useRecordForm';
 import {updateNotificationRule} from '../../../redux/operations/reminders';
 import {selectRoles} from '../../../redux/selectors/company';
 import {selectNotificationRule} from '../../../redux/selectors/reminders';
-import {toRecordOptions} from '../../../utils/collections';
+import {toDefinitionOptions, toRecordOptions} from '../../../utils/collections';
 import {parseDecimal} from '../../../utils/decimal';
 import {CHANNELS, REMINDER_KINDS, toDayOffsets, toScheduleFields} from '../../../utils/reminders';
 import RuleScheduleFields from './RuleScheduleFields';
 import RuleTemplateFields from './RuleTemplateFields';
 
-const CHANNEL_OPTIONS = Object.entries(CHANNELS).map(([value, {label}]) => ({value, label}));
+const CHANNEL_OPTIONS = toDefinitionOptions(CHANNELS);
 
 const toFormValues = (rule, roles) => ({
   ...toScheduleFields(rule.day_offsets),

@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useReducer} from 'react';
 import FigureRow from '../../../components/FigureRow';
 import Notice from '../../../components/Notice';
 import SegmentedBar from '../../../components/charts/SegmentedBar';
+import {usePeriodicRender} from '../../../hooks/usePeriodicRender';
 import {chartColors} from '../../../theme';
 import {getCurrentTimestamp} from '../../../utils/clock';
 import {formatDuration} from '../../../utils/dates';
@@ -14,13 +14,7 @@ const CLOCK_INTERVAL_MS = 15_000;
 
 /** Returns the operation's time so far, and renders again as a running operation's time grows. */
 const useElapsedMinutes = operation => {
-  const [, refreshClock] = useReducer(tickCount => tickCount + 1, 0);
-  const isTicking = useIsFocused() && operation.status === 'running';
-
-  useEffect(() => {
-    const timer = isTicking ? setInterval(refreshClock, CLOCK_INTERVAL_MS) : undefined;
-    return () => clearInterval(timer);
-  }, [isTicking]);
+  usePeriodicRender(CLOCK_INTERVAL_MS, useIsFocused() && operation.status === 'running');
 
   return Number(operation.actual_minutes) + getRunningMinutes(operation, getCurrentTimestamp());
 };

@@ -1,10 +1,8 @@
 import {useCallback} from 'react';
 import {useSelector} from 'react-redux';
 import {useOlderRecords} from '../../../../hooks/useOlderRecords';
-import {usePermission} from '../../../../hooks/usePermission';
 import {selectAccountsByCode} from '../../../../redux/selectors/accounts';
 import {selectExpenses} from '../../../../redux/selectors/expenses';
-import {selectUnsettledItemIds} from '../../../../redux/selectors/openAmounts';
 import {buildRequest} from '../../../../services/api/requests';
 import {ACCOUNT_GROUPS} from '../../../../utils/accounts';
 import {formatRupees} from '../../../../utils/numberFormat';
@@ -14,18 +12,18 @@ import VoucherRow from '../vouchers/VoucherRow';
 import ExpenseDetailScreen from './ExpenseDetailScreen';
 
 const DETAIL = {screen: 'Expense', component: ExpenseDetailScreen, idParam: 'expenseId'};
+const FORM = {screen: 'ExpenseForm', label: 'New expense', permission: 'expense.create'};
 const UNPAID_BADGE = {label: 'Unpaid', tone: 'warning'};
 
-const ExpenseListScreen = ({navigation}) => {
+const VIEWS = [
+  {value: 'unpaid', label: 'Unpaid', isUnsettled: true},
+  {value: 'gst', label: 'With GST', isInView: expense => Number(expense.gst_rate) > 0},
+];
+
+const ExpenseListScreen = () => {
   const expenses = useSelector(selectExpenses);
   const accountsByCode = useSelector(selectAccountsByCode);
-  const unsettledIds = useSelector(selectUnsettledItemIds);
-  const canCreateExpense = usePermission('expense.create');
   const olderRecords = useOlderRecords('expenses', buildRequest('GET', '/expenses'));
-  const views = [
-    {value: 'unpaid', label: 'Unpaid', isInView: expense => unsettledIds.has(expense.id)},
-    {value: 'gst', label: 'With GST', isInView: expense => Number(expense.gst_rate) > 0},
-  ];
 
   const getSearchFields = useCallback(
     expense => [
@@ -47,7 +45,7 @@ const ExpenseListScreen = ({navigation}) => {
       )}
       value={formatRupees(expense.total)}
       valueDetail={ACCOUNT_GROUPS[accountsByCode.get(expense.payment_account)?.group]?.label}
-      badge={unsettledIds.has(expense.id) ? UNPAID_BADGE : undefined}
+      unsettledBadge={UNPAID_BADGE}
       {...rowProps}
     />
   );
@@ -56,10 +54,11 @@ const ExpenseListScreen = ({navigation}) => {
     <VoucherListLayout
       title="Expenses"
       vouchers={expenses}
-      views={views}
+      views={VIEWS}
       getSearchFields={getSearchFields}
       searchPlaceholder="Account, supplier, amount or note"
       detail={DETAIL}
+      form={FORM}
       renderRow={renderRow}
       olderRecords={olderRecords}
       empty={{
@@ -67,8 +66,6 @@ const ExpenseListScreen = ({navigation}) => {
         title: 'No expenses yet',
         message: 'Record rent, power, freight and fees, with their GST.',
       }}
-      createLabel="New expense"
-      onCreate={canCreateExpense ? () => navigation.navigate('ExpenseForm') : undefined}
     />
   );
 };

@@ -14,24 +14,15 @@ import {createJournal} from '../../../../redux/operations/journals';
 import {showErrorToast} from '../../../../services/toasts';
 import {PARTY_TYPES_BY_ACCOUNT, isJournalAccount} from '../../../../utils/accounts';
 import {parseDecimal, sumDecimals, toFieldText} from '../../../../utils/decimal';
-import {generateId} from '../../../../utils/ids';
 import {formatMoney} from '../../../../utils/numberFormat';
 import {MAX_LINE_COUNT} from '../../../../utils/validation';
 import AccountField from '../AccountField';
 import BranchAndNoteFields from '../vouchers/BranchAndNoteFields';
 import PostingDateField from '../vouchers/PostingDateField';
 import {useVoucherForm} from '../vouchers/useVoucherForm';
-import {SIDE_OPTIONS, buildJournalLine} from './journalLines';
+import {buildJournalLine, buildJournalLineValues, SIDE_OPTIONS} from './journalLines';
 
 const MIN_LINE_COUNT = 2;
-
-const buildNewLine = (side, amount = '') => ({
-  id: generateId(),
-  account: '',
-  party_id: null,
-  side,
-  amount,
-});
 
 const sumSide = (lines, side) =>
   sumDecimals(lines.filter(line => line.side === side).map(line => parseDecimal(line.amount)));
@@ -79,10 +70,10 @@ const LineFields = () => {
 
   const handleAdd = () =>
     append(
-      buildNewLine(
-        difference.gt(0) ? 'credit' : 'debit',
-        isBalanced ? '' : toFieldText(difference.abs()),
-      ),
+      buildJournalLineValues({
+        side: difference.gt(0) ? 'credit' : 'debit',
+        amount: isBalanced ? '' : toFieldText(difference.abs()),
+      }),
     );
 
   return (
@@ -117,7 +108,9 @@ const TotalFigures = () => {
 const JournalFormScreen = () => {
   const editor = useVoucherForm({
     refType: 'journal',
-    getDefaultValues: () => ({lines: [buildNewLine('debit'), buildNewLine('credit')]}),
+    getDefaultValues: () => ({
+      lines: ['debit', 'credit'].map(side => buildJournalLineValues({side})),
+    }),
     buildOperation,
     successMessage: 'Journal saved',
   });

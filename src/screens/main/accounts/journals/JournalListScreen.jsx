@@ -1,7 +1,6 @@
 import {useCallback} from 'react';
 import {useSelector} from 'react-redux';
 import {useOlderRecords} from '../../../../hooks/useOlderRecords';
-import {usePermission} from '../../../../hooks/usePermission';
 import {selectAccountsByCode} from '../../../../redux/selectors/accounts';
 import {selectJournals} from '../../../../redux/selectors/journals';
 import {selectPartiesById} from '../../../../redux/selectors/parties';
@@ -13,6 +12,7 @@ import VoucherRow from '../vouchers/VoucherRow';
 import JournalDetailScreen from './JournalDetailScreen';
 
 const DETAIL = {screen: 'JournalDetail', component: JournalDetailScreen, idParam: 'journalId'};
+const FORM = {screen: 'JournalForm', label: 'New journal', permission: 'journal.create'};
 
 const VIEWS = Object.entries(JOURNAL_KINDS).map(([kind, {label}]) => ({
   value: kind,
@@ -20,11 +20,10 @@ const VIEWS = Object.entries(JOURNAL_KINDS).map(([kind, {label}]) => ({
   isInView: journal => journal.kind === kind,
 }));
 
-const JournalListScreen = ({navigation}) => {
+const JournalListScreen = () => {
   const journals = useSelector(selectJournals);
   const accountsByCode = useSelector(selectAccountsByCode);
   const partiesById = useSelector(selectPartiesById);
-  const canCreateJournal = usePermission('journal.create');
   const olderRecords = useOlderRecords('journals', buildRequest('GET', '/journals'));
 
   const listLineNames = useCallback(
@@ -57,6 +56,7 @@ const JournalListScreen = ({navigation}) => {
       getSearchFields={listLineNames}
       searchPlaceholder="Account, party, number or note"
       detail={DETAIL}
+      form={FORM}
       renderRow={renderRow}
       olderRecords={olderRecords}
       empty={{
@@ -64,8 +64,6 @@ const JournalListScreen = ({navigation}) => {
         title: 'No journals yet',
         message: 'Enter adjustments, loans, capital and depreciation.',
       }}
-      createLabel="New journal"
-      onCreate={canCreateJournal ? () => navigation.navigate('JournalForm') : undefined}
     />
   );
 };

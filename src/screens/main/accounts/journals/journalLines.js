@@ -3,6 +3,15 @@ import {toOptions} from '../../../../utils/collections';
 import {toRequestDecimal} from '../../../../utils/decimal';
 import {generateId} from '../../../../utils/ids';
 
+/** Returns a line of the journal form. */
+export const buildJournalLineValues = ({account = '', side, amount = ''}) => ({
+  id: generateId(),
+  account,
+  party_id: null,
+  side,
+  amount,
+});
+
 /** Returns a request line. `side` is 'debit' or 'credit', and `amount` is field text. */
 export const buildJournalLine = ({
   id = generateId(),

@@ -8,17 +8,17 @@ import {allocateOpenAmount} from '../../../../redux/operations/allocations';
 import {selectOpenAmount, selectPartyOpenAmounts} from '../../../../redux/selectors/openAmounts';
 import {selectParty} from '../../../../redux/selectors/parties';
 import {selectPayment} from '../../../../redux/selectors/payments';
+import {selectBaseState} from '../../../../redux/selectors/queue';
 import {showErrorToast} from '../../../../services/toasts';
 import {formatMoney} from '../../../../utils/numberFormat';
 import {planAllocations} from '../../../../utils/openAmounts';
 import {joinDetails} from '../../../../utils/text';
 import AllocationFields from './AllocationFields';
-import {useBaseState} from './useBaseState';
 
 /** Applies an advance, a note or a journal line. The route may preselect `targetId`. */
 const AllocationFormScreen = ({route}) => {
-  const {sourceId, targetId} = route.params;
-  const getBaseState = useBaseState();
+  const {sourceId, targetId, editedOperationId} = route.params;
+  const getBaseState = state => selectBaseState(state, editedOperationId);
   const source = useSelector(state => selectOpenAmount(getBaseState(state), sourceId));
   const payment = useSelector(state => selectPayment(getBaseState(state), sourceId));
   const party = useSelector(state => selectParty(state, source?.party_id));

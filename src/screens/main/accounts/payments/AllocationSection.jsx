@@ -6,10 +6,9 @@ import Notice from '../../../../components/Notice';
 import RowGroup from '../../../../components/RowGroup';
 import Section from '../../../../components/Section';
 import Stack from '../../../../components/Stack';
-import {useConfirm} from '../../../../hooks/useConfirm';
+import {useConfirmedSave} from '../../../../hooks/useConfirmedSave';
 import {useRecordOpener} from '../../../../hooks/useMenu';
 import {usePermission} from '../../../../hooks/usePermission';
-import {useSaveOperation} from '../../../../hooks/useSaveOperation';
 import {removeAllocation} from '../../../../redux/operations/allocations';
 import {selectOpenAmount, selectPartyOpenAmounts} from '../../../../redux/selectors/openAmounts';
 import {selectRecordAllocations} from '../../../../redux/selectors/payments';
@@ -20,24 +19,21 @@ import {joinDetails} from '../../../../utils/text';
 
 const AllocationRow = ({allocation, recordId}) => {
   const store = useStore();
-  const confirm = useConfirm();
-  const saveOperation = useSaveOperation();
+  const confirmAndSave = useConfirmedSave();
   const getOpener = useRecordOpener();
   const canAllocate = usePermission('payment.create');
   const side = allocation.source_id === recordId ? 'target' : 'source';
   const counterpart = useSelector(state => selectOpenAmount(state, allocation[`${side}_id`]));
   const number = counterpart?.number ?? allocation[`${side}_number`];
 
-  const handleRemove = async () => {
-    const isConfirmed = await confirm({
+  const handleRemove = () =>
+    confirmAndSave({
       title: 'Remove this allocation?',
       message: `${formatMoney(allocation.amount)} is outstanding again, and can be allocated afresh. The party's balance does not change.`,
       confirmLabel: 'Remove',
+      buildOperation: () => removeAllocation(store.getState(), allocation),
+      successMessage: 'Allocation removed',
     });
-    if (isConfirmed) {
-      await saveOperation(removeAllocation(store.getState(), allocation), 'Allocation removed');
-    }
-  };
 
   return (
     <Stack isRow gap="none">

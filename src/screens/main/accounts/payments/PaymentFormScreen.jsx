@@ -13,6 +13,7 @@ import PartyField from '../../../../components/pickers/PartyField';
 import {requireRecord} from '../../../../components/requireRecord';
 import {selectAccountsByCode} from '../../../../redux/selectors/accounts';
 import {selectOpenAmount, selectPartyOpenAmounts} from '../../../../redux/selectors/openAmounts';
+import {selectBaseState} from '../../../../redux/selectors/queue';
 import {toOptions} from '../../../../utils/collections';
 import {sumDecimals, toFieldText} from '../../../../utils/decimal';
 import {formatMoney} from '../../../../utils/numberFormat';
@@ -28,7 +29,6 @@ import {
   listPaymentTargets,
   toPaymentAmounts,
 } from './paymentFormValues';
-import {useBaseState} from './useBaseState';
 
 const DIRECTION_OPTIONS = toOptions({in: 'Money in', out: 'Money out'});
 const MODE_OPTIONS = toOptions(PAYMENT_MODE_LABELS);
@@ -61,7 +61,7 @@ const ModeAndAccountFields = ({isReceipt}) => {
 
 const PaymentFormScreen = ({route}) => {
   const store = useStore();
-  const getBaseState = useBaseState();
+  const getBaseState = state => selectBaseState(state, route.params?.editedOperationId);
   const editor = useVoucherForm({
     refType: 'payment',
     getDefaultValues: () => buildPaymentValues(store.getState(), route.params?.targetId),

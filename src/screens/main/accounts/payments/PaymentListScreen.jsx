@@ -1,8 +1,6 @@
 import {useCallback} from 'react';
 import {useSelector} from 'react-redux';
 import {useOlderRecords} from '../../../../hooks/useOlderRecords';
-import {usePermission} from '../../../../hooks/usePermission';
-import {selectUnsettledItemIds} from '../../../../redux/selectors/openAmounts';
 import {selectPartiesById} from '../../../../redux/selectors/parties';
 import {selectPayments} from '../../../../redux/selectors/payments';
 import {buildRequest} from '../../../../services/api/requests';
@@ -13,19 +11,19 @@ import VoucherRow from '../vouchers/VoucherRow';
 import PaymentDetailScreen from './PaymentDetailScreen';
 
 const DETAIL = {screen: 'PaymentDetail', component: PaymentDetailScreen, idParam: 'paymentId'};
+const FORM = {screen: 'PaymentForm', label: 'New payment', permission: 'payment.create'};
 const ADVANCE_BADGE = {label: 'On account', tone: 'info'};
 
-const PaymentListScreen = ({navigation}) => {
+const VIEWS = [
+  {value: 'in', label: 'Received', isInView: payment => payment.direction === 'in'},
+  {value: 'out', label: 'Paid', isInView: payment => payment.direction === 'out'},
+  {value: 'advance', label: 'Advances', isUnsettled: true},
+];
+
+const PaymentListScreen = () => {
   const payments = useSelector(selectPayments);
   const partiesById = useSelector(selectPartiesById);
-  const unsettledIds = useSelector(selectUnsettledItemIds);
-  const canCreatePayment = usePermission('payment.create');
   const olderRecords = useOlderRecords('payments', buildRequest('GET', '/payments'));
-  const views = [
-    {value: 'in', label: 'Received', isInView: payment => payment.direction === 'in'},
-    {value: 'out', label: 'Paid', isInView: payment => payment.direction === 'out'},
-    {value: 'advance', label: 'Advances', isInView: payment => unsettledIds.has(payment.id)},
-  ];
 
   const getSearchFields = useCallback(
     payment => [partiesById.get(payment.party_id)?.name, payment.amount],
@@ -43,7 +41,7 @@ const PaymentListScreen = ({navigation}) => {
         value={`${sign > 0 ? '+' : '−'}${formatRupees(payment.amount)}`}
         valueColor={sign > 0 ? 'success' : undefined}
         valueDetail={formatPaymentMode(payment.mode)}
-        badge={unsettledIds.has(payment.id) ? ADVANCE_BADGE : undefined}
+        unsettledBadge={ADVANCE_BADGE}
         {...rowProps}
       />
     );
@@ -53,10 +51,11 @@ const PaymentListScreen = ({navigation}) => {
     <VoucherListLayout
       title="Payments"
       vouchers={payments}
-      views={views}
+      views={VIEWS}
       getSearchFields={getSearchFields}
       searchPlaceholder="Party, amount, number or UTR"
       detail={DETAIL}
+      form={FORM}
       renderRow={renderRow}
       olderRecords={olderRecords}
       empty={{
@@ -64,8 +63,6 @@ const PaymentListScreen = ({navigation}) => {
         title: 'No payments yet',
         message: 'Record money received from customers and paid to suppliers.',
       }}
-      createLabel="New payment"
-      onCreate={canCreatePayment ? () => navigation.navigate('PaymentForm') : undefined}
     />
   );
 };

@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
+import {useSelector} from 'react-redux';
 import ChipGroup from '../../../../components/ChipGroup';
 import ListDetailLayout from '../../../../components/ListDetailLayout';
 import RecordList from '../../../../components/RecordList';
@@ -6,6 +8,8 @@ import Screen from '../../../../components/Screen';
 import SearchBar from '../../../../components/SearchBar';
 import SyncBadge from '../../../../components/SyncBadge';
 import {useDetailPane} from '../../../../hooks/useDetailPane';
+import {selectUnsettledItemIds} from '../../../../redux/selectors/openAmounts';
+import {selectPermissionCheck} from '../../../../redux/selectors/session';
 import {isReversed} from '../../../../utils/accounts';
 import {formatCount} from '../../../../utils/numberFormat';
 import {createSearch} from '../../../../utils/search';
@@ -17,8 +21,10 @@ const REVERSED_VIEW = {value: 'reversed', label: 'Reversed', isInView: isReverse
  * The list screen of one kind of voucher, with its detail beside it on a tablet.
  *
  * - `views` holds chips of `{value, label, isInView(voucher)}`. "All" and "Reversed" are added.
+ *   A chip with `isUnsettled` in place of `isInView` keeps the vouchers that have an open amount.
  * - `getSearchFields(voucher)` returns what is searched besides the number, reference and note.
  * - `detail` is `{screen, component, idParam}`.
+ * - `form` is the `{screen, label, permission}` of the create button, if there is one.
  * - `renderRow(voucher, rowProps)` returns a VoucherRow. Other props go to RecordList.
  */
 const VoucherListLayout = ({
@@ -28,9 +34,12 @@ const VoucherListLayout = ({
   getSearchFields,
   searchPlaceholder,
   detail,
+  form,
   renderRow,
   ...listProps
 }) => {
+  const navigation = useNavigation();
+  const hasPermission = useSelector(selectPermissionCheck);
   const {paneParams, openDetail} = useDetailPane(detail.screen);
   const [query, setQuery] = useState('');
   const [viewValue, setViewValue] = useState(ALL_VIEW.value);
@@ -46,7 +55,10 @@ const VoucherListLayout = ({
   );
   const allViews = [ALL_VIEW, ...views, REVERSED_VIEW];
   const view = allViews.find(({value}) => value === viewValue);
-  const records = searchVouchers(vouchers, query).filter(view.isInView);
+  const unsettledIds = useSelector(state => view.isUnsettled && selectUnsettledItemIds(state));
+  const isInView = view.isInView ?? (voucher => unsettledIds.has(voucher.id));
+  const records = searchVouchers(vouchers, query).filter(isInView);
+  const canCreate = form && hasPermission(form.permission);
 
   const renderVoucher = voucher =>
     renderRow(voucher, {
@@ -78,6 +90,8 @@ const VoucherListLayout = ({
           records={records}
           renderRow={renderVoucher}
           isFiltered={vouchers.length > 0}
+          createLabel={form?.label}
+          onCreate={canCreate ? () => navigation.navigate(form.screen) : undefined}
           {...listProps}
         />
       </ListDetailLayout>

@@ -1,6 +1,7 @@
 import {useSelector} from 'react-redux';
 import ListRow from '../../../../components/ListRow';
 import {WAITING_TO_SYNC_BADGE} from '../../../../components/StatusBadge';
+import {selectUnsettledItemIds} from '../../../../redux/selectors/openAmounts';
 import {selectIsWaitingToSync} from '../../../../redux/selectors/queue';
 import {formatVoucherNumber, isReversed} from '../../../../utils/accounts';
 import {formatDate} from '../../../../utils/dates';
@@ -8,10 +9,17 @@ import {joinDetails} from '../../../../utils/text';
 
 const REVERSED_BADGE = {label: 'Reversed', tone: 'danger'};
 
-/** A ListRow with the voucher's date and number. Its sync state and reversal override `badge`. */
-const VoucherRow = ({voucher, badge, ...rowProps}) => {
+/**
+ * A ListRow with the voucher's date and number. `unsettledBadge` replaces `badge` while the voucher
+ * has an open amount. Its sync state and reversal override both.
+ */
+const VoucherRow = ({voucher, badge, unsettledBadge, ...rowProps}) => {
   const isWaiting = useSelector(state => selectIsWaitingToSync(state, voucher.id));
-  const statusBadge = isReversed(voucher) ? REVERSED_BADGE : badge;
+  const isUnsettled = useSelector(
+    state => unsettledBadge && selectUnsettledItemIds(state).has(voucher.id),
+  );
+  const postedBadge = isUnsettled ? unsettledBadge : badge;
+  const statusBadge = isReversed(voucher) ? REVERSED_BADGE : postedBadge;
 
   return (
     <ListRow

@@ -9,10 +9,8 @@ import SyncBadge from '../../../../components/SyncBadge';
 import {selectUserBranches, selectUserStores} from '../../../../redux/selectors/company';
 import {STATE_NAMES} from '../../../../utils/gstCodes';
 import {formatCount} from '../../../../utils/numberFormat';
-import {STORE_TYPE_LABELS} from '../../../../utils/stock';
+import {LOCATION_ICONS, STORE_TYPE_LABELS} from '../../../../utils/stock';
 import {joinDetails} from '../../../../utils/text';
-
-const STORE_ICONS = {warehouse: 'warehouse', factory: 'factory', shop: 'storefront-outline'};
 
 const BranchListScreen = ({navigation}) => {
   const branches = useSelector(selectUserBranches);
@@ -23,7 +21,7 @@ const BranchListScreen = ({navigation}) => {
       key={store.id}
       title={store.name}
       subtitle={STORE_TYPE_LABELS[store.type]}
-      icon={STORE_ICONS[store.type]}
+      icon={LOCATION_ICONS[store.type]}
       onPress={() =>
         navigation.navigate('LocationForm', {branchId: store.branch_id, locationId: store.id})
       }

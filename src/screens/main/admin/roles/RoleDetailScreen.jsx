@@ -12,9 +12,8 @@ import ScrollBody from '../../../../components/ScrollBody';
 import Stack from '../../../../components/Stack';
 import StatusBadge from '../../../../components/StatusBadge';
 import Text from '../../../../components/Text';
-import {useConfirm} from '../../../../hooks/useConfirm';
+import {useConfirmedSave} from '../../../../hooks/useConfirmedSave';
 import {useIsInDetailPane} from '../../../../hooks/useDetailPane';
-import {useSaveOperation} from '../../../../hooks/useSaveOperation';
 import {deleteRole} from '../../../../redux/operations/users';
 import {selectRole, selectUsers} from '../../../../redux/selectors/company';
 import {colors} from '../../../../theme';
@@ -47,8 +46,7 @@ const RoleDetailScreen = ({navigation, route}) => {
   const role = useSelector(state => selectRole(state, roleId));
   const allUsers = useSelector(selectUsers);
   const sectionsQuery = usePermissionSections();
-  const confirm = useConfirm();
-  const saveOperation = useSaveOperation();
+  const confirmAndSave = useConfirmedSave();
   const isInPane = useIsInDetailPane();
 
   if (!role) {
@@ -60,17 +58,15 @@ const RoleDetailScreen = ({navigation, route}) => {
     navigation.push('RoleForm', {initialValues: {permissions: role.permissions}});
 
   const handleDelete = async () => {
-    const question = {
+    const isDeleted = await confirmAndSave({
       title: `Delete ${role.name}?`,
       message: 'This cannot be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,
-    };
-    if (
-      (await confirm(question)) &&
-      (await saveOperation(deleteRole(role), 'Role deleted')) &&
-      !isInPane
-    ) {
+      buildOperation: () => deleteRole(role),
+      successMessage: 'Role deleted',
+    });
+    if (isDeleted && !isInPane) {
       navigation.goBack();
     }
   };

@@ -11,6 +11,7 @@ import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {createRole, updateRole} from '../../../../redux/operations/users';
 import {selectRole, selectRoles} from '../../../../redux/selectors/company';
 import {selectPermissionCheck} from '../../../../redux/selectors/session';
+import {findDuplicateRecord} from '../../../../utils/collections';
 import {usePermissionSections} from './usePermissionSections';
 
 const PermissionSection = ({label, permissions}) => {
@@ -70,10 +71,8 @@ const RoleFormScreen = ({route}) => {
     successMessage: 'Role saved',
   });
 
-  const validateName = (text, {id}) =>
-    roles.some(other => other.id !== id && other.name.toLowerCase() === text.trim().toLowerCase())
-      ? 'Another role has this name.'
-      : undefined;
+  const validateName = (name, {id}) =>
+    findDuplicateRecord(roles, {id, name}, 'name') ? 'Another role has this name.' : undefined;
 
   return (
     <FormScreen

@@ -8,16 +8,14 @@ import SearchBar from '../../../../components/SearchBar';
 import SyncBadge from '../../../../components/SyncBadge';
 import {useDetailPane} from '../../../../hooks/useDetailPane';
 import {selectUsers} from '../../../../redux/selectors/company';
+import {toDefinitionOptions} from '../../../../utils/collections';
 import {formatCount} from '../../../../utils/numberFormat';
 import {createSearch} from '../../../../utils/search';
 import {USER_STATUS_BADGES, getUserStatus} from '../../../../utils/users';
 import UserDetailScreen from './UserDetailScreen';
 import UserRow from './UserRow';
 
-const STATUS_OPTIONS = [
-  {value: null, label: 'All'},
-  ...Object.entries(USER_STATUS_BADGES).map(([value, {label}]) => ({value, label})),
-];
+const STATUS_OPTIONS = [{value: null, label: 'All'}, ...toDefinitionOptions(USER_STATUS_BADGES)];
 
 const searchUsers = createSearch(user => [user.name, user.phone, user.email]);
 

@@ -9,10 +9,9 @@ import RecordSyncNotice from '../../../../components/RecordSyncNotice';
 import Screen from '../../../../components/Screen';
 import ScrollBody from '../../../../components/ScrollBody';
 import StatusStepper from '../../../../components/StatusStepper';
-import {useConfirm} from '../../../../hooks/useConfirm';
+import {useConfirmedSave} from '../../../../hooks/useConfirmedSave';
 import {useIsInDetailPane} from '../../../../hooks/useDetailPane';
 import {usePermission} from '../../../../hooks/usePermission';
-import {useSaveOperation} from '../../../../hooks/useSaveOperation';
 import {deleteLead} from '../../../../redux/operations/leads';
 import {selectLeadDocuments} from '../../../../redux/selectors/leads';
 import {formatDate, getBusinessDate} from '../../../../utils/dates';
@@ -52,8 +51,7 @@ const LeadDetailScreen = ({navigation, lead}) => {
   const canUpdateLead = usePermission('lead.update');
   const canDeleteLead = usePermission('lead.delete') && !lead.order_id && documents.length === 0;
   const isInDetailPane = useIsInDetailPane();
-  const confirm = useConfirm();
-  const saveOperation = useSaveOperation();
+  const confirmAndSave = useConfirmedSave();
   const mover = useLeadMover();
   const {makeCustomer, makeQuotation, sheetElement} = useLeadConversion(lead);
   const quotation = documents.find(isPendingQuotation);
@@ -62,13 +60,15 @@ const LeadDetailScreen = ({navigation, lead}) => {
     canUpdateLead ? () => navigation.push(screen, {leadId}) : undefined;
 
   const handleDelete = async () => {
-    const isConfirmed = await confirm({
+    const isDeleted = await confirmAndSave({
       title: `Remove ${lead.name}?`,
       message: 'Its timeline and follow-up are removed too. To keep them, mark it as lost.',
       confirmLabel: 'Remove',
       isDestructive: true,
+      buildOperation: () => deleteLead(lead),
+      successMessage: 'Removed',
     });
-    if (isConfirmed && (await saveOperation(deleteLead(lead), 'Removed')) && !isInDetailPane) {
+    if (isDeleted && !isInDetailPane) {
       navigation.goBack();
     }
   };

@@ -14,6 +14,7 @@ import {selectSalespeople} from '../../../../redux/selectors/leads';
 import {selectAccess} from '../../../../redux/selectors/session';
 import {selectTargets} from '../../../../redux/selectors/targets';
 import {buildRequest} from '../../../../services/api/requests';
+import {toDefinitionOptions} from '../../../../utils/collections';
 import {formatTimestamp, getBusinessDate, getMonthStart} from '../../../../utils/dates';
 import {sumDecimals} from '../../../../utils/decimal';
 import {formatCompactMoney} from '../../../../utils/numberFormat';
@@ -25,7 +26,7 @@ import {
 } from '../../../../utils/targets';
 import TargetCard from './TargetCard';
 
-const SPAN_OPTIONS = Object.entries(TARGET_SPANS).map(([value, {label}]) => ({value, label}));
+const SPAN_OPTIONS = toDefinitionOptions(TARGET_SPANS);
 
 const describeQueryError = ({data, error, fetchedAt}) =>
   data

@@ -11,6 +11,7 @@ import {useItemPicker} from '../../../../components/pickers/useItemPicker';
 import {spacing} from '../../../../theme';
 import {DOCUMENT_KINDS, getLocationField} from '../../../../utils/documentKinds';
 import {hasInheritedTaxTerms, isPriced} from '../../../../utils/documents';
+import {isStockItem} from '../../../../utils/stock';
 import {MAX_LINE_COUNT} from '../../../../utils/validation';
 import LineRow from '../LineRow';
 import LineScanSheet from './LineScanSheet';
@@ -24,8 +25,6 @@ import {
 } from './lineRules';
 
 const DEFAULT_CHARGE_GST_RATE = '18';
-
-const isStockItem = item => !item.is_service;
 
 const validateLines = (preview, inputs) => {
   if (inputs.length > MAX_LINE_COUNT) {

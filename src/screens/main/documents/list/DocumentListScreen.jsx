@@ -20,7 +20,7 @@ import {
 import {selectParty} from '../../../../redux/selectors/parties';
 import {buildRequest} from '../../../../services/api/requests';
 import {formatDate, getBusinessDate} from '../../../../utils/dates';
-import {DOCUMENT_KINDS, getKindNoun} from '../../../../utils/documentKinds';
+import {DOCUMENT_KINDS, getKindNoun, getKindPluralLabel} from '../../../../utils/documentKinds';
 import {searchDocuments} from '../../../../utils/documents';
 import {joinDetails} from '../../../../utils/text';
 import DocumentDetailScreen from '../detail/DocumentDetailScreen';
@@ -37,8 +37,6 @@ import {
 const NO_FILTER = {};
 const COMMON_KINDS = ['INVOICE', 'SO', 'PO', 'PURCHASE_BILL'];
 
-const getPluralLabel = kind => `${DOCUMENT_KINDS[kind].label}s`;
-
 const listKindOptions = viewableKinds => {
   const kinds = new Set([
     ...COMMON_KINDS.filter(kind => viewableKinds.includes(kind)),
@@ -46,7 +44,7 @@ const listKindOptions = viewableKinds => {
   ]);
   return [
     {value: null, label: 'All'},
-    ...[...kinds].map(value => ({value, label: getPluralLabel(value)})),
+    ...[...kinds].map(value => ({value, label: getKindPluralLabel(value)})),
   ];
 };
 
@@ -129,7 +127,7 @@ const DocumentListScreen = ({navigation, route}) => {
   return (
     <Screen
       isWide
-      title={kind ? getPluralLabel(kind) : 'Orders'}
+      title={kind ? getKindPluralLabel(kind) : 'Orders'}
       subtitle={filterSummary || 'Newest first'}
       actions={actions}
       header={searchBar}>

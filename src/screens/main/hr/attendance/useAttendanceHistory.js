@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import {useOlderRecords} from '../../../../hooks/useOlderRecords';
 import {selectDayLookup} from '../../../../redux/selectors/attendance';
 import {buildRequest} from '../../../../services/api/requests';
-import {addDays, getBusinessDate, getMonthStart, listDates} from '../../../../utils/dates';
+import {getBusinessDate, getMonthEnd, listDates} from '../../../../utils/dates';
 import {isEmployedOn} from '../../../../utils/hr';
 
 /** Loads the attendance that matches `query`, if the cache may lack some. Returns the status. */
@@ -25,7 +25,7 @@ export const useAttendanceHistory = query => {
 /** Returns the employee's days in the month of `monthStart`, and the state of their loading. */
 export const useMonthDays = (employee, monthStart) => {
   const getDay = useSelector(selectDayLookup);
-  const monthEnd = addDays(getMonthStart(monthStart, 1), -1);
+  const monthEnd = getMonthEnd(monthStart);
   const history = useAttendanceHistory({
     employee_id: employee.id,
     start_date: monthStart,

@@ -6,8 +6,7 @@ import RecordSyncNotice from '../../../../components/RecordSyncNotice';
 import Screen from '../../../../components/Screen';
 import ScrollBody from '../../../../components/ScrollBody';
 import CustomValuesCard from '../../../../components/records/CustomValuesCard';
-import {useConfirm} from '../../../../hooks/useConfirm';
-import {useSaveOperation} from '../../../../hooks/useSaveOperation';
+import {useConfirmedSave} from '../../../../hooks/useConfirmedSave';
 import {unmapDeviceUser} from '../../../../redux/operations/employees';
 import {selectOwnEmployee} from '../../../../redux/selectors/employees';
 import {selectPermissionCheck} from '../../../../redux/selectors/session';
@@ -25,24 +24,21 @@ import PaySection from './PaySection';
 const EmployeeDetailScreen = ({navigation, employee}) => {
   const hasPermission = useSelector(selectPermissionCheck);
   const isOwnRecord = useSelector(selectOwnEmployee) === employee;
-  const confirm = useConfirm();
-  const saveOperation = useSaveOperation();
+  const confirmAndSave = useConfirmedSave();
   const canViewPay = hasPermission('employee.view_pay');
   const canManage = hasPermission('employee.manage');
 
   const createOpener = screen => () => navigation.push(screen, {employeeId: employee.id});
 
-  const handleUnmap = async () => {
-    const isConfirmed = await confirm({
+  const handleUnmap = () =>
+    confirmAndSave({
       title: `Is device ID ${employee.device_user_id} someone else's?`,
       message: `Its punches leave the attendance of ${employee.name}, except in finalised months, and can be matched again.`,
       confirmLabel: 'Remove',
       isDestructive: true,
+      buildOperation: () => unmapDeviceUser(employee),
+      successMessage: 'Device ID removed',
     });
-    if (isConfirmed) {
-      await saveOperation(unmapDeviceUser(employee), 'Device ID removed');
-    }
-  };
 
   const actions = [
     canManage && {

@@ -17,7 +17,7 @@ import {
   selectDefaultShift,
   selectEmployee,
 } from '../../../../redux/selectors/employees';
-import {toOptions, toRecordOptions} from '../../../../utils/collections';
+import {findDuplicateRecord, toOptions, toRecordOptions} from '../../../../utils/collections';
 import {WEEKDAY_OPTIONS, getBusinessDate} from '../../../../utils/dates';
 import {GENDER_LABELS} from '../../../../utils/hr';
 import {MAX_LENGTHS, validatePhone} from '../../../../utils/validation';
@@ -58,11 +58,9 @@ const EmployeeFormScreen = ({navigation, route}) => {
     onCreated: id => navigation.replace('EmployeeDetail', {employeeId: id}),
   });
 
-  const validateCode = (text, {id}) => {
-    const holder = otherEmployees.find(
-      other => other.id !== id && other.code.toLowerCase() === text.trim().toLowerCase(),
-    );
-    return holder && `${holder.name} already has this code.`;
+  const validateCode = (code, {id}) => {
+    const duplicate = findDuplicateRecord(otherEmployees, {id, code}, 'code');
+    return duplicate && `${duplicate.name} already has this code.`;
   };
 
   const handleBranchChange = branchId =>

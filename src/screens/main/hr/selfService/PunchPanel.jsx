@@ -1,9 +1,9 @@
-import {useEffect, useReducer} from 'react';
 import {useSelector} from 'react-redux';
 import Button from '../../../../components/Button';
 import Stack from '../../../../components/Stack';
 import Text from '../../../../components/Text';
 import {useIsAppActive} from '../../../../hooks/useIsAppActive';
+import {usePeriodicRender} from '../../../../hooks/usePeriodicRender';
 import {useSaveOperation} from '../../../../hooks/useSaveOperation';
 import {recordPunch} from '../../../../redux/operations/attendance';
 import {selectDayLookup} from '../../../../redux/selectors/attendance';
@@ -30,13 +30,7 @@ const PunchPanel = ({employee}) => {
   const getDay = useSelector(selectDayLookup);
   const schedule = useSelector(selectScheduleLookup)(employee);
   const saveOperation = useSaveOperation();
-  const [, refreshClock] = useReducer(tickCount => tickCount + 1, 0);
-  const isAppActive = useIsAppActive();
-
-  useEffect(() => {
-    const timer = isAppActive ? setInterval(refreshClock, CLOCK_INTERVAL_MS) : undefined;
-    return () => clearInterval(timer);
-  }, [isAppActive]);
+  usePeriodicRender(CLOCK_INTERVAL_MS, useIsAppActive());
 
   const getDayAt = timestamp => getDay(employee, schedule.getWorkDate(timestamp));
 

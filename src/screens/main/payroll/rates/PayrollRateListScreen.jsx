@@ -8,12 +8,12 @@ import Screen from '../../../../components/Screen';
 import StatusBadge from '../../../../components/StatusBadge';
 import SyncBadge from '../../../../components/SyncBadge';
 import {selectPayrollRates} from '../../../../redux/selectors/payroll';
-import {sortRecords} from '../../../../utils/collections';
+import {sortRecords, toDefinitionOptions} from '../../../../utils/collections';
 import {formatDate, getBusinessDate} from '../../../../utils/dates';
 import {STATE_NAMES} from '../../../../utils/gstCodes';
 import {RATE_KINDS} from './rateKinds';
 
-const KIND_OPTIONS = Object.entries(RATE_KINDS).map(([value, {label}]) => ({value, label}));
+const KIND_OPTIONS = toDefinitionOptions(RATE_KINDS);
 
 /** `rates` are of one kind, latest date first. */
 const getRateBadge = (rates, rate) => {

@@ -3,8 +3,8 @@ import ListRow from '../../../../components/ListRow';
 import RowGroup from '../../../../components/RowGroup';
 import Section from '../../../../components/Section';
 import {toDecimal, toFieldText} from '../../../../utils/decimal';
-import {generateId} from '../../../../utils/ids';
 import {formatRupees} from '../../../../utils/numberFormat';
+import {buildJournalLineValues} from '../../accounts/journals/journalLines';
 import {useAccountBalances} from '../../accounts/useAccountBalances';
 
 const LABELS_BY_ACCOUNT = {
@@ -19,7 +19,7 @@ const buildJournalValues = ({account, label, amount}) => ({
   lines: [
     {account, side: 'debit'},
     {account: 'bank', side: 'credit'},
-  ].map(line => ({...line, id: generateId(), party_id: null, amount: toFieldText(amount)})),
+  ].map(line => buildJournalLineValues({...line, amount: toFieldText(amount)})),
 });
 
 /** What every finalised payroll still owes the government. Each row opens its journal entry. */

@@ -8,13 +8,12 @@ import Form from '../../../../components/forms/Form';
 import {useRequestForm} from '../../../../hooks/useRequestForm';
 import {finalisePayrollRun} from '../../../../redux/thunks/payroll';
 import {showSuccessToast} from '../../../../services/toasts';
-import {addDays, getBusinessDate, getMonthStart} from '../../../../utils/dates';
+import {getBusinessDate, getMonthEnd} from '../../../../utils/dates';
 import {formatMoney, formatNumber} from '../../../../utils/numberFormat';
 import PostingDateField from '../../accounts/vouchers/PostingDateField';
 import {EXCEPTION_KINDS} from './exceptionKinds';
 
-const getDefaultPostingDate = monthStart =>
-  [addDays(getMonthStart(monthStart, 1), -1), getBusinessDate()].sort()[0];
+const getDefaultPostingDate = monthStart => [getMonthEnd(monthStart), getBusinessDate()].sort()[0];
 
 const FinaliseSheet = ({run, exceptions, onClose}) => {
   const dispatch = useDispatch();

@@ -7,9 +7,8 @@ import Screen from '../../../../components/Screen';
 import ExportButton from '../../../../components/reports/ExportButton';
 import ReportHeadline from '../../../../components/reports/ReportHeadline';
 import ReportTable from '../../../../components/reports/ReportTable';
-import {useConfirm} from '../../../../hooks/useConfirm';
+import {useConfirmedSave} from '../../../../hooks/useConfirmedSave';
 import {useRecordOpener} from '../../../../hooks/useMenu';
-import {useSaveOperation} from '../../../../hooks/useSaveOperation';
 import {deleteReportDef} from '../../../../redux/operations/reportDefs';
 import {selectCanEditReportDef, selectReportDef} from '../../../../redux/selectors/reportDefs';
 import {joinDetails} from '../../../../utils/text';
@@ -25,8 +24,7 @@ import {useDatasets} from './useDatasets';
 
 const useReportDefActions = reportDef => {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const saveOperation = useSaveOperation();
+  const confirmAndSave = useConfirmedSave();
   const canEdit = useSelector(state => selectCanEditReportDef(state, reportDef));
 
   const handleEdit = () => navigation.push('CustomReportForm', {reportDefId: reportDef.id});
@@ -37,13 +35,15 @@ const useReportDefActions = reportDef => {
     });
 
   const handleRemove = async () => {
-    const isConfirmed = await confirm({
+    const isDeleted = await confirmAndSave({
       title: 'Remove this report?',
       message: 'It goes for everyone who has it. The records that it lists stay.',
       confirmLabel: 'Remove',
       isDestructive: true,
+      buildOperation: () => deleteReportDef(reportDef),
+      successMessage: 'Removed',
     });
-    if (isConfirmed && (await saveOperation(deleteReportDef(reportDef), 'Removed'))) {
+    if (isDeleted) {
       navigation.goBack();
     }
   };

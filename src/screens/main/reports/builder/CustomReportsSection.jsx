@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import ListRow from '../../../../components/ListRow';
 import RowGroup from '../../../../components/RowGroup';
 import Section from '../../../../components/Section';
+import {WAITING_TO_SYNC_BADGE} from '../../../../components/StatusBadge';
 import {selectUser} from '../../../../redux/selectors/company';
 import {selectIsWaitingToSync} from '../../../../redux/selectors/queue';
 import {selectReportDefs} from '../../../../redux/selectors/reportDefs';
@@ -17,7 +18,7 @@ const CustomReportRow = ({reportDef}) => {
       title={reportDef.name}
       subtitle={reportDef.is_shared ? `Shared by ${author.name}` : 'Only you'}
       icon="table-cog"
-      badge={isWaiting ? {label: 'Waiting to sync', tone: 'info'} : undefined}
+      badge={isWaiting ? WAITING_TO_SYNC_BADGE : undefined}
       onPress={() => navigation.navigate('CustomReport', {reportDefId: reportDef.id})}
     />
   );

@@ -9,6 +9,7 @@ import {selectLocation} from '../../../../redux/selectors/company';
 import {listCountedRows, listUncountedRows} from '../../../../redux/selectors/counts';
 import {sumDecimals} from '../../../../utils/decimal';
 import {formatNumber, formatQuantity} from '../../../../utils/numberFormat';
+import {isStockItem} from '../../../../utils/stock';
 import ScanningScreen from '../scanning/ScanningScreen';
 import {useScanDraft} from '../scanning/useScanDraft';
 import {useScanLineEditor} from '../scanning/useScanLineEditor';
@@ -26,8 +27,6 @@ const EMPTY_STATES = {
     message: 'Review the differences, then post the count.',
   },
 };
-
-const isStockItem = item => !item.is_service;
 
 /** The rows cover all of the location's stock, so they are deferred to keep each scan responsive. */
 const useUncountedRows = (draft, locationId) => {

@@ -25,6 +25,7 @@ import {formatBatch} from '../../../../utils/batches';
 import {parseDecimal} from '../../../../utils/decimal';
 import {formatCount, formatNumber} from '../../../../utils/numberFormat';
 import {searchItems} from '../../../../utils/search';
+import {isStockItem} from '../../../../utils/stock';
 import {joinDetails} from '../../../../utils/text';
 
 const LAYOUT_OPTIONS = Object.entries(LABEL_LAYOUTS).map(([value, {width, height}]) => ({
@@ -36,7 +37,7 @@ const parseCount = text => Math.max(Math.floor(parseDecimal(text)?.toNumber() ??
 
 const ItemSelectionSheet = ({lineArray, onClose}) => {
   const activeItems = useSelector(selectActiveItems);
-  const items = useMemo(() => activeItems.filter(item => !item.is_service), [activeItems]);
+  const items = useMemo(() => activeItems.filter(isStockItem), [activeItems]);
 
   const renderRow = item => {
     const indexes = lineArray.fields.flatMap((line, index) =>

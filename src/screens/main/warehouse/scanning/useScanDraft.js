@@ -3,7 +3,7 @@ import {useDispatch, useSelector, useStore} from 'react-redux';
 import {useSaveOperation} from '../../../../hooks/useSaveOperation';
 import {useStoreState} from '../../../../hooks/useStoreState';
 import {scanDraftChanged} from '../../../../redux/scanDraftsSlice';
-import {selectPendingOps} from '../../../../redux/selectors/queue';
+import {selectPendingOp} from '../../../../redux/selectors/queue';
 import {selectScanDraft, selectScanDraftKey} from '../../../../redux/selectors/scanDrafts';
 
 const NO_LINES = [];
@@ -18,9 +18,7 @@ export const useScanDraft = recordId => {
   const {editedOperationId, ...params} = useRoute().params;
   const state = useStoreState(editedOperationId);
   const saveOperation = useSaveOperation(editedOperationId);
-  const editedOperation = useSelector(selectPendingOps).find(
-    operation => operation.client_op_id === editedOperationId,
-  );
+  const editedOperation = useSelector(rootState => selectPendingOp(rootState, editedOperationId));
   const draftId = editedOperationId ?? recordId;
 
   // The camera can report several codes between two renders, so this reads the store.
