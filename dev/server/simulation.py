@@ -105,7 +105,7 @@ class Backend:
         return find_invariant_violations(self.engine, UUID(company_id))
 
 
-def answer_commands() -> None:
+def serve_commands() -> None:
     # Ctrl+C ends the parent, whose closed pipe then ends this process after its clean-up.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     with create_temporary_database() as database_url, TemporaryDirectory() as data_directory:
@@ -119,4 +119,4 @@ def answer_commands() -> None:
 
 
 if __name__ == "__main__":
-    answer_commands()
+    serve_commands()

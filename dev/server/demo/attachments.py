@@ -1,10 +1,9 @@
 import asyncio
-import math
-import struct
-import zlib
 from io import BytesIO
+from itertools import product
 
 from fastapi import UploadFile
+from PIL import Image, ImageDraw, ImageFilter
 
 from dev.server.demo.company import DemoCompany, get_relative_time
 from dhuri.attachments.files import create_file
@@ -42,18 +41,12 @@ def load_attachments(demo: DemoCompany) -> None:
 
 def draw_flange() -> bytes:
     """Return a greyscale PNG of a flange with four bolt holes."""
-    offsets = range(-IMAGE_SIZE // 2, IMAGE_SIZE // 2)
-    scanlines = b"".join(bytes([0, *(calculate_shade(x, y) for x in offsets)]) for y in offsets)
-    header = struct.pack(">2I5B", IMAGE_SIZE, IMAGE_SIZE, 8, 0, 0, 0, 0)
-    chunks = [(b"IHDR", header), (b"IDAT", zlib.compress(scanlines)), (b"IEND", b"")]
-    return b"\x89PNG\r\n\x1a\n" + b"".join(
-        len(data).to_bytes(4) + kind + data + zlib.crc32(kind + data).to_bytes(4)
-        for kind, data in chunks
-    )
-
-
-def calculate_shade(x: int, y: int) -> int:
-    radius = math.hypot(x, y)
-    edge_distance = min(150 - radius, radius - 52, math.hypot(abs(x) - 75, abs(y) - 75) - 16)
-    coverage = min(max(edge_distance, 0), 1)
-    return round(PAPER_SHADE + (METAL_SHADE - PAPER_SHADE) * coverage)
+    image = Image.new("L", (IMAGE_SIZE, IMAGE_SIZE), PAPER_SHADE)
+    canvas, center = ImageDraw.Draw(image), IMAGE_SIZE // 2
+    canvas.circle((center, center), 150, fill=METAL_SHADE)
+    canvas.circle((center, center), 52, fill=PAPER_SHADE)
+    for hole_center in product((center - 75, center + 75), repeat=2):
+        canvas.circle(hole_center, 16, fill=PAPER_SHADE)
+    output = BytesIO()
+    image.filter(ImageFilter.SMOOTH).save(output, "PNG")
+    return output.getvalue()

@@ -2,12 +2,12 @@
 
 from dev.server.demo.company import DemoCompany, get_relative_date, get_relative_time
 from dev.server.demo.document_entry import build_lines, enter_conversion, enter_document
+from dhuri.core.months import get_month
 from dhuri.core.permissions import RoleKey
 from dhuri.crm.activities import create_activity
 from dhuri.crm.leads import create_lead, update_lead
 from dhuri.crm.schemas import ActivityCreate, LeadCreate, LeadUpdate, TargetSet
 from dhuri.crm.targets import set_target
-from dhuri.hr.periods import get_month
 
 # (name, city, requirement, value, source, stage)
 LEADS = [

@@ -4,7 +4,7 @@ from datetime import date, timedelta
 
 from dev.server.demo.company import DemoCompany, get_relative_date
 from dhuri.core.context import WriteContext
-from dhuri.core.dates import get_business_date, get_current_time
+from dhuri.core.dates import ONE_DAY, get_business_date, get_current_time
 from dhuri.core.permissions import RoleKey
 from dhuri.hr import attendance_schemas
 from dhuri.hr.corrections import create_correction
@@ -16,7 +16,7 @@ from dhuri.hr.leave_schemas import LeaveRequestCreate
 from dhuri.hr.marking import mark_attendance
 from dhuri.hr.models import Employee
 from dhuri.hr.pay import revise_basic
-from dhuri.hr.periods import ONE_DAY, list_dates
+from dhuri.hr.periods import list_dates
 from dhuri.hr.schedules import Schedule, calculate_shift_length, get_shift_start, load_schedules
 from dhuri.hr.shifts import assign_roster, create_shift
 
@@ -50,8 +50,8 @@ ABSENCES = [("Arjun Solanki", -18), ("Kiran Makwana", -12), ("Imran Vora", -2)]
 
 def load_hr(demo: DemoCompany) -> None:
     schedules = demo.run_service(add_employees, demo)
-    away_days = demo.run_service(add_leave_and_absences, schedules)
-    demo.run_service(add_punches, demo, schedules, away_days)
+    absence_days = demo.run_service(add_leave_and_absences, schedules)
+    demo.run_service(add_punches, demo, schedules, absence_days)
 
     schedule = schedules["Demo Store Keeper"]
     day = find_working_date(schedule, -3)
@@ -133,8 +133,8 @@ def add_employees(context: WriteContext, demo: DemoCompany) -> dict[str, Schedul
 def add_leave_and_absences(
     context: WriteContext, schedules: dict[str, Schedule]
 ) -> set[tuple[str, date]]:
-    """Return the employee name and date of each day away."""
-    away_days = set()
+    """Return the employee name and date of each absence or leave day."""
+    absence_days = set()
     for name, leave_type, day_offset, reason, is_approved in LEAVE_REQUESTS:
         day = find_working_date(schedules[name], day_offset)
         body = LeaveRequestCreate(
@@ -146,22 +146,22 @@ def add_leave_and_absences(
         create_leave_request(context, body)
         if is_approved:
             approve_leave_request(context, body.id)
-        away_days.add((name, day))
+        absence_days.add((name, day))
     for name, day_offset in ABSENCES:
         day = find_working_date(schedules[name], day_offset)
         mark = attendance_schemas.AttendanceMark(
             employee_id=schedules[name].employee.id, date=day, status="absent"
         )
         mark_attendance(context, mark)
-        away_days.add((name, day))
-    return away_days
+        absence_days.add((name, day))
+    return absence_days
 
 
 def add_punches(
     context: WriteContext,
     demo: DemoCompany,
     schedules: dict[str, Schedule],
-    away_days: set[tuple[str, date]],
+    absence_days: set[tuple[str, date]],
 ) -> None:
     now = get_current_time()
     punches = [
@@ -169,7 +169,7 @@ def add_punches(
     ]
     for name, schedule in schedules.items():
         for day in list_dates(get_history_start(), get_business_date()):
-            if schedule.is_day_off(day) or (name, day) in away_days:
+            if schedule.is_day_off(day) or (name, day) in absence_days:
                 continue
             shift = schedule.get_shift(day)
             start = get_shift_start(shift, day)

@@ -7,11 +7,12 @@ from uuid import UUID
 from dev.server.demo.company import DemoCompany
 from dev.server.demo.hr import get_history_start
 from dhuri.core.context import ReadContext, WriteContext
+from dhuri.core.dates import ONE_DAY
+from dhuri.core.months import get_month
 from dhuri.core.permissions import RoleKey
 from dhuri.hr.employee_schemas import PayRevisionCreate
 from dhuri.hr.models import Employee
 from dhuri.hr.pay import load_pay_histories
-from dhuri.hr.periods import ONE_DAY, get_month
 from dhuri.payroll.advances import create_advance
 from dhuri.payroll.arrears import create_pay_revision
 from dhuri.payroll.runs import create_run, finalise_run

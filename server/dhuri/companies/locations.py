@@ -28,6 +28,14 @@ def get_location(context: ReadContext, location_id: UUID, field: str = "location
     return location
 
 
+def get_store(context: ReadContext, location_id: UUID, field: str = "location_id") -> Location:
+    """Return a warehouse, factory or shop in one of the caller's branches."""
+    location = get_location(context, location_id, field)
+    if location.type not in STORE_LOCATION_TYPES:
+        raise InvalidInputError("Choose a warehouse, factory or shop.", field=field)
+    return location
+
+
 def get_default_location(context: ReadContext, branch_id: UUID) -> Location:
     """Return the branch's oldest store."""
     columns = LOCATIONS.table.c

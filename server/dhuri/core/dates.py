@@ -5,6 +5,9 @@ from zoneinfo import ZoneInfo
 
 BUSINESS_TIMEZONE = ZoneInfo("Asia/Kolkata")
 STATUTORY_YEAR_START_MONTH = 4
+MINUTES_PER_HOUR = 60
+ONE_MINUTE = timedelta(minutes=1)
+ONE_DAY = timedelta(days=1)
 
 
 def get_current_time() -> datetime:
@@ -35,7 +38,7 @@ def get_year_start(business_date: date, start_month: int = STATUTORY_YEAR_START_
 def get_year_range(business_date: date) -> tuple[date, date]:
     """Return the first and last day of the statutory year that contains `business_date`."""
     year_start = get_year_start(business_date)
-    return year_start, year_start.replace(year=year_start.year + 1) - timedelta(days=1)
+    return year_start, year_start.replace(year=year_start.year + 1) - ONE_DAY
 
 
 def format_date(business_date: date) -> str:

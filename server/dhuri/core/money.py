@@ -34,6 +34,10 @@ def sum_decimals(values: Iterable[Decimal]) -> Decimal:
     return sum(values, ZERO)
 
 
+def calculate_percentage(part: Decimal | int, total: Decimal | int) -> Decimal | None:
+    return round_money(HUNDRED * part / total) if total else None
+
+
 def allocate_amount(amount: Decimal, weights: Sequence[Decimal]) -> list[Decimal]:
     """Split `amount` in proportion to `weights`, so that the shares sum to `amount` exactly."""
     shares = []

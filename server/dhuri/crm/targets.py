@@ -3,11 +3,12 @@ from uuid import UUID, uuid5
 from sqlmodel import col
 
 from dhuri.core.context import WriteContext
+from dhuri.core.dates import ONE_DAY
+from dhuri.core.months import get_month, get_month_range
 from dhuri.core.schemas import DeletedRecord
 from dhuri.core.tenancy import User
 from dhuri.crm.models import Target
 from dhuri.crm.schemas import TargetSet
-from dhuri.hr.periods import ONE_DAY, get_month, get_month_range
 
 
 def set_target(context: WriteContext, body: TargetSet) -> Target:

@@ -85,14 +85,14 @@ MATCH_PASSES: Sequence[
     (build_pan_key, [has_same_gstin, has_close_date, has_close_amounts]),
     (build_pan_key, [has_close_date, has_close_amounts]),
 )
-"""Strictest first. A pair has equal, non-empty keys and passes every test."""
+"""Strictest first. A pair has equal, non-empty keys and satisfies every predicate."""
 
 
 def match_rows(portal_rows: Sequence[Record], bills: Sequence[Record]) -> list[Match]:
     matches = []
     open_rows = {row["id"]: row for row in portal_rows}
     open_bills = {bill["id"]: bill for bill in bills}
-    for build_key, tests in MATCH_PASSES:
+    for build_key, predicates in MATCH_PASSES:
         bills_by_key = defaultdict(list)
         for bill in open_bills.values():
             if key := build_key(bill):
@@ -101,7 +101,7 @@ def match_rows(portal_rows: Sequence[Record], bills: Sequence[Record]) -> list[M
             (row, bill)
             for row in open_rows.values()
             for bill in bills_by_key[build_key(row)]
-            if all(test(row, bill) for test in tests)
+            if all(predicate(row, bill) for predicate in predicates)
         ]
         for row, bill in sorted(pairs, key=lambda pair: count_days_apart(*pair)):
             if row["id"] in open_rows and bill["id"] in open_bills:

@@ -2,17 +2,15 @@
 
 from collections.abc import Collection
 from dataclasses import replace
-from datetime import timedelta
 
 from sqlalchemy import ColumnElement, and_
 
 from dhuri.core.context import ReadContext
+from dhuri.core.dates import ONE_DAY
 from dhuri.core.months import get_month_end
 from dhuri.documents.derived_models import TaxMonthTotal
 from dhuri.documents.models import DocumentKind
 from dhuri.gst_returns.periods import ReturnPeriod
-
-ONE_DAY = timedelta(days=1)
 
 totals = TaxMonthTotal.__table__.c
 

@@ -18,6 +18,7 @@ from sqlalchemy import (
 
 from dhuri.core.context import ReadContext
 from dhuri.core.index_hints import force_index
+from dhuri.documents.kinds import NOTE_KINDS
 from dhuri.documents.models import DOCUMENT_TAX_INDEX, Document, DocumentKind, DocumentLine
 from dhuri.documents.statuses import ISSUED_STATUSES
 from dhuri.documents.tax_totals import IS_EXPORT, IS_TAXED_TRANSFER
@@ -70,7 +71,7 @@ HEADER_FIELDS = (
 
 
 def apply_note_sign(column: ColumnElement[Any]) -> ColumnElement[Any]:
-    is_note = documents.kind.in_([DocumentKind.CREDIT_NOTE, DocumentKind.DEBIT_NOTE])
+    is_note = documents.kind.in_(NOTE_KINDS)
     return case((is_note, -column), else_=column)
 
 

@@ -1,6 +1,5 @@
 """The GSTIN and dates that a return covers."""
 
-from calendar import monthrange
 from dataclasses import dataclass
 from datetime import date
 
@@ -10,6 +9,7 @@ from dhuri.companies.models import Branch, NumberSeries
 from dhuri.core.context import ReadContext
 from dhuri.core.errors import NotFoundError
 from dhuri.core.gst_codes import STATE_NAMES
+from dhuri.core.months import get_month_range, get_quarter_end, get_quarter_start
 from dhuri.gst_returns.entities import build_gstin_scope
 from dhuri.gst_returns.permissions import RETURN_PERMISSIONS
 from dhuri.gst_returns.schemas import ReturnQuery
@@ -48,9 +48,7 @@ def resolve_period(context: ReadContext, query: ReturnQuery) -> ReturnPeriod:
             "A return needs a branch with a GSTIN, and access to every branch that shares it.",
             field="gstin",
         )
-    year, month = map(int, query.month.split("-"))
-    month_count = 3 if query.is_quarterly else 1
-    first_month = month - (month - 1) % month_count
-    last_month = first_month + month_count - 1
-    end_date = date(year, last_month, monthrange(year, last_month)[1])
-    return ReturnPeriod(gstin, date(year, first_month, 1), end_date)
+    start_date, end_date = get_month_range(query.month)
+    if query.is_quarterly:
+        return ReturnPeriod(gstin, get_quarter_start(start_date), get_quarter_end(end_date))
+    return ReturnPeriod(gstin, start_date, end_date)

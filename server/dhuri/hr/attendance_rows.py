@@ -10,12 +10,11 @@ from uuid import UUID, uuid5
 from sqlmodel import col, select
 
 from dhuri.core.context import ReadContext, WriteContext
-from dhuri.core.dates import get_day_start
+from dhuri.core.dates import ONE_DAY, get_day_start
 from dhuri.core.tables import Record
 from dhuri.hr.locks import require_unlocked_period
 from dhuri.hr.models import Attendance, AttendanceSource, Employee, Punch
 from dhuri.hr.pairing import DayEntry, PunchTime, derive_attendance
-from dhuri.hr.periods import ONE_DAY
 from dhuri.hr.schedules import WINDOW_MARGIN, Schedule, load_schedules
 
 ENTRY_FIELDS = [field.name for field in fields(DayEntry)]

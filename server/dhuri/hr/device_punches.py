@@ -14,6 +14,7 @@ from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import format_date, get_business_date
 from dhuri.core.errors import InvalidInputError
 from dhuri.core.limits import MAX_PAGE_SIZE
+from dhuri.core.months import get_month
 from dhuri.hr.attendance_rows import EmployeeDay, write_attendance
 from dhuri.hr.attendance_schemas import (
     DeviceUser,
@@ -25,7 +26,6 @@ from dhuri.hr.entities import PUNCHES
 from dhuri.hr.locks import load_locked_months
 from dhuri.hr.models import Employee, Punch
 from dhuri.hr.pairing import truncate_to_minute
-from dhuri.hr.periods import get_month
 from dhuri.hr.schedules import load_schedules
 
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from dhuri.companies.branches import get_branch, get_branch_or_default
 from dhuri.core.context import ReadContext, WriteContext
+from dhuri.core.dates import ONE_DAY
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.tenancy import User
 from dhuri.custom_fields.values import CustomFieldSet
@@ -15,7 +16,6 @@ from dhuri.hr.employee_schemas import EmployeeCreate, EmployeeUpdate, PayCompone
 from dhuri.hr.locks import require_unlocked_period
 from dhuri.hr.models import CONFIDENTIAL_FIELDS, Employee, Shift
 from dhuri.hr.pay import add_pay_revision, load_pay_history, revise_basic
-from dhuri.hr.periods import ONE_DAY
 from dhuri.hr.permissions import EMPLOYEE_VIEW_PAY
 from dhuri.hr.scopes import require_other_employee, reset_affected_caches
 from dhuri.hr.shifts import get_shift_or_default, preserve_past_schedule

@@ -6,8 +6,8 @@ from sqlmodel import select
 
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError
+from dhuri.core.months import format_month, get_month
 from dhuri.hr.models import AttendanceLock
-from dhuri.hr.periods import format_month, get_month
 
 
 def lock_month(context: WriteContext, month: str) -> None:

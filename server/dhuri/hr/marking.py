@@ -3,14 +3,19 @@
 from datetime import date, datetime, timedelta
 
 from dhuri.core.context import WriteContext
-from dhuri.core.dates import format_date, get_business_date, get_current_time, resolve_entry_time
+from dhuri.core.dates import (
+    ONE_DAY,
+    format_date,
+    get_business_date,
+    get_current_time,
+    resolve_entry_time,
+)
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.tables import Record
 from dhuri.hr.attendance_rows import EmployeeDay, list_day_rows, write_attendance
 from dhuri.hr.attendance_schemas import AttendanceBulkMark, AttendanceMark, PunchCreate
 from dhuri.hr.locks import require_unlocked_period
 from dhuri.hr.models import Attendance, AttendanceStatus, Employee, Punch
-from dhuri.hr.periods import ONE_DAY
 from dhuri.hr.schedules import load_schedules
 from dhuri.hr.scopes import get_employee_or_own, require_other_employee
 

@@ -6,12 +6,12 @@ from datetime import date, datetime, timedelta
 from decimal import Decimal
 from typing import NamedTuple
 
+from dhuri.core.dates import ONE_MINUTE
 from dhuri.core.money import ZERO
 from dhuri.core.tables import Record
 from dhuri.hr.models import AttendanceSource, AttendanceStatus, DayPart, Shift
 from dhuri.hr.schedules import calculate_shift_length, get_shift_start
 
-ONE_MINUTE = timedelta(minutes=1)
 DUPLICATE_PUNCH_INTERVAL = timedelta(minutes=5)
 
 

@@ -5,8 +5,9 @@ from decimal import Decimal
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import get_business_date
+from dhuri.core.dates import MINUTES_PER_HOUR, ONE_DAY, get_business_date
 from dhuri.core.money import round_money, sum_decimals
+from dhuri.core.months import get_month
 from dhuri.core.reports import (
     BRANCH_FILTER,
     Chart,
@@ -22,7 +23,6 @@ from dhuri.core.reports import (
 )
 from dhuri.core.tables import Record
 from dhuri.hr.models import Employee
-from dhuri.hr.periods import ONE_DAY, get_month
 from dhuri.hr.permissions import EMPLOYEE_VIEW
 from dhuri.hr.summaries import MonthSummary, summarize_month
 
@@ -55,7 +55,7 @@ def build_register_row(summary: MonthSummary) -> Record:
         "unmarked_days": Decimal(sum(day <= get_business_date() for day in summary.unmarked_dates)),
         "off_days": Decimal(summary.off_day_count),
         "late_marks": Decimal(summary.late_count),
-        "overtime_hours": round_money(Decimal(summary.overtime_minutes) / 60),
+        "overtime_hours": round_money(Decimal(summary.overtime_minutes) / MINUTES_PER_HOUR),
         "link": RecordLink("employee", summary.employee.id),
     }
 

@@ -9,10 +9,9 @@ from uuid import UUID
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import BUSINESS_TIMEZONE, get_business_date
+from dhuri.core.dates import BUSINESS_TIMEZONE, ONE_DAY, get_business_date
 from dhuri.holidays.calendar import HolidayCalendar, load_holiday_calendar
 from dhuri.hr.models import Employee, RosterEntry, Shift
-from dhuri.hr.periods import ONE_DAY
 
 MIN_OUT_PUNCH_WINDOW = timedelta(hours=2)
 

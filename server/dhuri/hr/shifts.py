@@ -7,14 +7,13 @@ from uuid import UUID, uuid5
 from sqlmodel import col, select
 
 from dhuri.core.context import ReadContext, WriteContext
-from dhuri.core.dates import get_business_date
+from dhuri.core.dates import ONE_DAY, ONE_MINUTE, get_business_date
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.hr.attendance_rows import EmployeeDay, load_punches, write_attendance
 from dhuri.hr.employee_schemas import RosterAssignment, ShiftCreate, ShiftUpdate
 from dhuri.hr.locks import require_unlocked_period
 from dhuri.hr.models import Attendance, Employee, RosterEntry, Shift
-from dhuri.hr.pairing import ONE_MINUTE
-from dhuri.hr.periods import ONE_DAY, validate_period
+from dhuri.hr.periods import validate_period
 from dhuri.hr.schedules import calculate_shift_length, load_schedules
 
 

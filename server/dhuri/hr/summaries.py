@@ -12,14 +12,15 @@ from sqlalchemy import ColumnElement, func, select
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
+from dhuri.core.dates import ONE_MINUTE
 from dhuri.core.index_hints import force_index
 from dhuri.core.money import ZERO, sum_decimals
+from dhuri.core.months import get_month_range
 from dhuri.core.record_json import build_json_array
 from dhuri.hr.leave_balances import DAYS_BY_PART, HALF_DAY
 from dhuri.hr.models import Attendance, AttendanceStatus, DayPart, Employee, PayBasis
-from dhuri.hr.pairing import ONE_MINUTE
 from dhuri.hr.pay import Pay, find_pay, load_pay_histories
-from dhuri.hr.periods import get_month_range, list_dates
+from dhuri.hr.periods import list_dates
 from dhuri.hr.schedules import Schedule, calculate_shift_length, load_schedules
 
 WORKED_DAYS_BY_STATUS = {AttendanceStatus.PRESENT: Decimal(1), AttendanceStatus.HALF: HALF_DAY}

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlmodel import func, select
 
-from dhuri.companies.locations import ensure_virtual_location
+from dhuri.companies.locations import ensure_virtual_location, get_store
 from dhuri.companies.models import Branch, LocationType
 from dhuri.companies.numbering import SeriesKind, allocate_number
 from dhuri.core.context import WriteContext
@@ -19,7 +19,6 @@ from dhuri.job_work.models import ChallanKind, JobCard, JobCardChild, JobChallan
 from dhuri.job_work.schemas import ChallanEntry, JobCardEntry
 from dhuri.ledger.posting import PostingSource
 from dhuri.parties.models import Party
-from dhuri.production.materials import get_store
 
 JOB_CARD_REF_TYPE = "job_card"
 ISSUED_CHALLAN_SERIES = SeriesKind("job_work_challan", "JW", is_per_gstin=True)

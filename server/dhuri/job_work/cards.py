@@ -14,7 +14,7 @@ from dhuri.job_work.process_rates import find_process_rate
 from dhuri.job_work.schemas import JobCardCreate, JobCardUpdate
 from dhuri.job_work.statuses import CARD_TRANSITIONS, OPEN_STATUSES
 from dhuri.parties.models import Party
-from dhuri.production.materials import get_store
+from dhuri.production.materials import get_order_store
 from dhuri.production.models import WorkOrder, WorkOrderOperation
 from dhuri.production.subcontracting import attach_job_card, detach_job_card
 from dhuri.production.work_orders import get_default_store_id
@@ -37,7 +37,7 @@ def create_job_card(context: WriteContext, body: JobCardCreate) -> JobCard:
     if body.process is None:
         raise InvalidInputError("Enter the process.", field="process")
     store_id = body.location_id or get_default_store_id(context)
-    store = get_store(context, store_id, order.branch_id if order else None)
+    store = get_order_store(context, store_id, order.branch_id if order else None)
     rate = body.rate_per_unit
     if rate is None:
         process_rate = find_process_rate(context, party.id, body.process)

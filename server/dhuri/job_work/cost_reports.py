@@ -9,7 +9,7 @@ from sqlalchemy import case, func, select
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.gst_codes import UNIT_LABELS
-from dhuri.core.money import round_money, sum_decimals
+from dhuri.core.money import calculate_percentage, round_money, sum_decimals
 from dhuri.core.reports import (
     BRANCH_FILTER,
     ITEM_FILTER,
@@ -38,7 +38,6 @@ from dhuri.job_work.report_queries import (
     SECTION,
     build_card_filter,
     build_card_link,
-    calculate_percentage,
     select_period_lines,
 )
 from dhuri.ledger.permissions import STOCK_VIEW_COST

@@ -1,13 +1,11 @@
 """The tables and filters that the job work reports share."""
 
-from decimal import Decimal
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, Table, and_, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.index_hints import force_index
-from dhuri.core.money import HUNDRED, round_money
 from dhuri.core.reports import RecordLink, ReportParams
 from dhuri.core.tables import Record
 from dhuri.job_work.card_posting import JOB_CARD_REF_TYPE
@@ -59,7 +57,3 @@ def select_challan_lines(
 
 def build_card_link(row: Record) -> RecordLink:
     return RecordLink(JOB_CARD_REF_TYPE, row["job_card_id"])
-
-
-def calculate_percentage(part: Decimal | int, total: Decimal | int) -> Decimal | None:
-    return round_money(HUNDRED * part / total) if total else None

@@ -12,12 +12,12 @@ from sqlmodel import col
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError
 from dhuri.core.money import round_money
+from dhuri.core.months import format_month, get_month, get_month_range
 from dhuri.core.schemas import DeletedRecord
 from dhuri.core.tables import Record
 from dhuri.hr.employee_schemas import PayRevisionCreate
 from dhuri.hr.models import Employee, PayRevision
 from dhuri.hr.pay import remove_pay_revision, replace_pay_revision
-from dhuri.hr.periods import format_month, get_month, get_month_range
 from dhuri.hr.permissions import EMPLOYEE_VIEW_PAY
 from dhuri.hr.summaries import summarize_month
 from dhuri.payroll.calculation import PayslipCalculation, calculate_wage_pf

@@ -6,12 +6,12 @@ from datetime import date
 from decimal import Decimal
 from functools import cache
 
-from dhuri.core.dates import get_year_start
+from dhuri.core.dates import ONE_DAY, get_year_start
 from dhuri.core.money import ZERO, round_money, sum_decimals
+from dhuri.core.months import get_month, get_month_range
 from dhuri.core.tables import Record
 from dhuri.hr.models import Employee
 from dhuri.hr.pay import find_pay
-from dhuri.hr.periods import ONE_DAY, get_month, get_month_range
 from dhuri.hr.summaries import MonthSummary
 from dhuri.payroll import contributions
 from dhuri.payroll.contributions import EsiContribution, PfContribution, get_half_year_start

@@ -5,15 +5,14 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
 
+from dhuri.core.dates import MINUTES_PER_HOUR
 from dhuri.core.money import ZERO, round_money, sum_decimals
+from dhuri.core.months import format_month
 from dhuri.hr.models import OvertimeRule, PayBasis, PayComponent
 from dhuri.hr.pay import Pay
-from dhuri.hr.periods import format_month
 from dhuri.hr.summaries import PayPeriod
 from dhuri.payroll.models import PayArrear
 from dhuri.payroll.rate_terms import WorkingTimeTerms
-
-MINUTES_PER_HOUR = 60
 
 
 @dataclass

@@ -10,10 +10,10 @@ from sqlalchemy import select
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import get_current_time, get_year_start
 from dhuri.core.money import round_money, sum_decimals
+from dhuri.core.months import get_month, get_month_range
 from dhuri.core.tables import Record
 from dhuri.hr.models import Employee
 from dhuri.hr.pay import load_pay_histories
-from dhuri.hr.periods import get_month, get_month_range
 from dhuri.hr.summaries import MonthSummary, summarize_month
 from dhuri.payroll.advances import load_outstanding_advances
 from dhuri.payroll.arrears import load_unpaid_arrears

@@ -11,9 +11,10 @@ from sqlmodel import col, func
 from dhuri.core.context import ReadContext
 from dhuri.core.errors import ConflictError
 from dhuri.core.money import round_to_rupee
+from dhuri.core.months import format_month, get_month_range
+from dhuri.core.name_lists import summarize_names
 from dhuri.core.reports import Column, ColumnType, ReportParams, ReportResult
 from dhuri.core.tables import Record
-from dhuri.hr.periods import format_month, get_month_range
 from dhuri.payroll.models import ARREAR_PF_FIELDS, PayArrear, PayrollRun, RunStatus
 from dhuri.payroll.report_rows import (
     IS_FINALISED,
@@ -87,10 +88,8 @@ def build_ecr_file(context: ReadContext, run_id: UUID) -> EcrFile:
     if not rows:
         raise ConflictError(f"Nobody has PF in {run.name}.")
     if names := [row["employee_name"] for row in rows if not row["uan"]]:
-        other_count = len(names) - MAX_NAMES_IN_ERROR
-        suffix = f" and {other_count} more" if other_count > 0 else ""
         raise ConflictError(
-            f"Add the UAN of {', '.join(names[:MAX_NAMES_IN_ERROR])}{suffix} first.",
+            f"Add the UAN of {summarize_names(names, MAX_NAMES_IN_ERROR)} first.",
             code="missing_uan",
         )
     return EcrFile(

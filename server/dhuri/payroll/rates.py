@@ -11,9 +11,10 @@ from sqlmodel import col
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import format_date
 from dhuri.core.errors import ConflictError, InvalidInputError
+from dhuri.core.months import get_month_range
 from dhuri.core.schemas import DeletedRecord
 from dhuri.core.tables import Record
-from dhuri.hr.periods import get_month_range, list_dates
+from dhuri.hr.periods import list_dates
 from dhuri.payroll.models import PayrollRate, RateKind
 from dhuri.payroll.rate_terms import EsiTerms, IncomeTaxTerms, PfTerms, PtTerms, WorkingTimeTerms
 from dhuri.payroll.schemas import PayrollRateCreate, PayrollRateUpdate

@@ -30,7 +30,8 @@ def build_salary_register(context: ReadContext, params: ReportParams) -> ReportR
     rows = fetch_report_rows(context, params)
     gross_by_department: dict[str, Decimal] = defaultdict(Decimal)
     for row in rows:
-        row["basic"] = Decimal(row["earnings"][0]["amount"])
+        # A former employee's `earnings` has no basic: it holds only arrears, or nothing.
+        row["basic"] = Decimal(row["earnings"][0]["amount"] if row["paid_days"] else "0.00")
         row["other_earnings"] = row["gross"] - row["basic"]
         gross_by_department[row["department"] or "No department"] += row["gross"]
     points = [ChartPoint(name, [gross]) for name, gross in gross_by_department.items()]

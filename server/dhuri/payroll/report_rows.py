@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, select
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.money import sum_decimals
+from dhuri.core.months import get_month
 from dhuri.core.reports import (
     BRANCH_FILTER,
     Column,
@@ -20,7 +21,6 @@ from dhuri.core.reports import (
 )
 from dhuri.core.tables import Record
 from dhuri.hr.models import Employee
-from dhuri.hr.periods import get_month
 from dhuri.hr.permissions import EMPLOYEE_VIEW_PAY
 from dhuri.payroll.entities import PAYSLIPS
 from dhuri.payroll.models import PayrollRun, RunStatus

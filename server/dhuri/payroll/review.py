@@ -8,8 +8,8 @@ from uuid import UUID
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
+from dhuri.core.months import get_month_range
 from dhuri.hr.models import AttendanceCorrection, LeaveRequest, RequestStatus
-from dhuri.hr.periods import get_month_range
 from dhuri.payroll.calculation import PayslipCalculation
 from dhuri.payroll.payslips import calculate_payslips, is_run_stale
 from dhuri.payroll.runs import get_draft_run

@@ -7,10 +7,10 @@ from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import format_date, get_business_date
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.money import format_money
+from dhuri.core.months import format_month, get_month_range
 from dhuri.core.schemas import DeletedRecord
 from dhuri.core.transitions import TransitionTable
 from dhuri.hr.locks import lock_month
-from dhuri.hr.periods import format_month, get_month_range
 from dhuri.hr.permissions import EMPLOYEE_VIEW_PAY
 from dhuri.payroll.advances import recover_advances
 from dhuri.payroll.arrears import mark_arrears_paid
@@ -78,7 +78,14 @@ def adjust_payslip(
     )
     context.add_row(adjustment.sqlmodel_update(body.model_dump()))
     calculations = calculate_payslips(context, run)
-    result = next((each for each in calculations if each.inputs.adjustment is adjustment), None)
+    result = next(
+        (
+            calculation
+            for calculation in calculations
+            if calculation.inputs.adjustment is adjustment
+        ),
+        None,
+    )
     if result is None:
         raise build_stale_error()
     for name in ("tds", "advance_recovery"):

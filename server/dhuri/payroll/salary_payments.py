@@ -10,8 +10,8 @@ from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import format_date
 from dhuri.core.errors import ConflictError, InvalidInputError, NotFoundError
 from dhuri.core.money import sum_decimals
+from dhuri.core.months import get_month_range
 from dhuri.core.tables import Record
-from dhuri.hr.periods import get_month_range
 from dhuri.ledger.accounts import get_money_account
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.models import VoucherStatus

@@ -9,10 +9,10 @@ from string import digits, punctuation
 from dhuri.core.context import ReadContext
 from dhuri.core.gst_codes import STATE_NAMES
 from dhuri.core.money import sum_decimals
+from dhuri.core.months import get_month
 from dhuri.core.reports import Column, ColumnType, ReportParams, ReportResult
 from dhuri.core.tables import Record
 from dhuri.hr.models import ExitReason
-from dhuri.hr.periods import get_month
 from dhuri.payroll.report_rows import (
     IS_FINALISED,
     NAME_COLUMN,

@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, case, func, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.index_hints import force_index
-from dhuri.core.money import HUNDRED, round_money
+from dhuri.core.money import calculate_percentage
 from dhuri.core.tables import Record
 from dhuri.hr.leave_balances import DAYS_BY_PART
 from dhuri.hr.models import ATTENDANCE_INDEX, Attendance, Employee
@@ -102,6 +102,6 @@ def build_figures(totals: Record) -> PerformanceFigures:
 
 def calculate_share_pct(part: Decimal, remainder: Decimal) -> Decimal | None:
     """Return None with no total, or when corrections to an earlier period make a value negative."""
-    if min(part, remainder) < 0 or not part + remainder:
+    if min(part, remainder) < 0:
         return None
-    return round_money(part * HUNDRED / (part + remainder))
+    return calculate_percentage(part, part + remainder)

@@ -1,4 +1,4 @@
 from dhuri.core.runtime import Domain
-from dhuri.planning.router import router
+from dhuri.planning import router, work_order_router
 
-DOMAIN = Domain(routers=[router])
+DOMAIN = Domain(routers=[router.router, work_order_router.router])

@@ -9,11 +9,11 @@ from uuid import UUID
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import get_business_date
+from dhuri.core.dates import ONE_DAY, ONE_MINUTE, get_business_date
 from dhuri.holidays.calendar import load_holiday_calendar
 from dhuri.maintenance.models import Machine, MaintenanceTask
 from dhuri.planning.sequencing import Job
-from dhuri.planning.work_calendar import MINUTE, WorkCalendar, build_work_calendar
+from dhuri.planning.work_calendar import WorkCalendar, build_work_calendar
 from dhuri.production.models import WorkOrder, WorkOrderOperation, WorkOrderStatus
 
 SCHEDULED_STATUSES = (
@@ -34,7 +34,7 @@ def load_calendars(
     context: ReadContext, branch_id: UUID, machine_ids: set[UUID | None]
 ) -> Calendars:
     today = get_business_date()
-    holidays = load_holiday_calendar(context, today - timedelta(days=1))
+    holidays = load_holiday_calendar(context, today - ONE_DAY)
     task_statement = context.select_company_rows(MaintenanceTask).filter_by(
         branch_id=branch_id, archived=False
     )
@@ -76,7 +76,7 @@ def build_job(
         )
     elapsed_time = get_business_date(now) - sent_on if sent_on else timedelta(0)
     remaining_time = timedelta(days=operation.lead_time_days) - elapsed_time
-    return Job(operation.id, max(ceil(remaining_time / MINUTE), MIN_JOB_MINUTES), now)
+    return Job(operation.id, max(ceil(remaining_time / ONE_MINUTE), MIN_JOB_MINUTES), now)
 
 
 def update_planned_dates(order: WorkOrder, operations: Sequence[WorkOrderOperation]) -> None:
@@ -87,4 +87,4 @@ def update_planned_dates(order: WorkOrder, operations: Sequence[WorkOrderOperati
     has_earlier_work = is_started or not operations[0].scheduled_start
     order.planned_start = min(order.planned_start, start) if has_earlier_work else start
     # Work that ends at midnight belongs to the day before.
-    order.planned_end = get_business_date(end - MINUTE)
+    order.planned_end = get_business_date(end - ONE_MINUTE)

@@ -14,6 +14,7 @@ from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.errors import InvalidInputError
 from dhuri.core.limits import MAX_LINE_COUNT
+from dhuri.core.name_lists import summarize_names
 from dhuri.documents.drafts import create_document
 from dhuri.documents.models import Document, DocumentKind
 from dhuri.documents.schemas import DocumentCreate, DocumentLineInput
@@ -27,7 +28,7 @@ from dhuri.planning.schemas import (
     PlanSelection,
     ProposalAction,
 )
-from dhuri.production.materials import get_store
+from dhuri.production.materials import get_order_store
 from dhuri.production.permissions import WORK_ORDER_CREATE
 from dhuri.production.schemas import WorkOrderCreate
 from dhuri.production.work_orders import create_work_orders
@@ -46,7 +47,7 @@ def apply_material_plan(context: WriteContext, body: PlanSelection) -> AppliedPl
     """Plan again under the company lock, so that a stale or repeated request duplicates nothing."""
     if body.location_id:
         branch_id = body.branch_id and get_branch(context, body.branch_id).id
-        store = get_store(context, body.location_id, branch_id)
+        store = get_order_store(context, body.location_id, branch_id)
     else:
         store = get_default_location(context, get_branch_or_default(context, body.branch_id).id)
     proposals = [
@@ -138,7 +139,4 @@ def build_requisition_line(proposal: PlanProposal) -> DocumentLineInput:
 
 def describe_demands(proposal: PlanProposal) -> str:
     names = (demand.order.number if demand.order else "stock" for demand in proposal.demands)
-    unique_names = list(dict.fromkeys(names))
-    omitted_count = len(unique_names) - MAX_LISTED_ORDER_COUNT
-    suffix = f" and {omitted_count} more" if omitted_count > 0 else ""
-    return f"For {', '.join(unique_names[:MAX_LISTED_ORDER_COUNT])}{suffix}"
+    return f"For {summarize_names(list(dict.fromkeys(names)), MAX_LISTED_ORDER_COUNT)}"

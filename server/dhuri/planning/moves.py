@@ -12,9 +12,10 @@ from dhuri.planning.jobs import SCHEDULED_STATUSES, build_job, load_calendars, u
 from dhuri.planning.schemas import OperationMove
 from dhuri.planning.sequencing import book_job
 from dhuri.planning.work_calendar import HORIZON_DAYS
-from dhuri.production.date_listeners import register_start_date_listener
 from dhuri.production.models import OperationStatus, WorkOrder, WorkOrderOperation
+from dhuri.production.schemas import WorkOrderUpdate
 from dhuri.production.statuses import OPERATION_TRANSITIONS, ORDER_TRANSITIONS
+from dhuri.production.work_orders import update_work_order
 
 
 def move_operation(
@@ -39,6 +40,16 @@ def move_operation(
 
     routing = [row for row in operations if row.status != OperationStatus.FINISHED]
     book_operations(context, order, routing, moved, body.scheduled_start)
+    return order
+
+
+def update_and_move_order(
+    context: WriteContext, work_order_id: UUID, body: WorkOrderUpdate
+) -> WorkOrder:
+    previous_start = context.get_row(WorkOrder, work_order_id).planned_start
+    order = update_work_order(context, work_order_id, body)
+    if order.planned_start != previous_start:
+        move_order_operations(context, order)
     return order
 
 
@@ -87,6 +98,3 @@ def assign_machine(order: WorkOrder, operation: WorkOrderOperation, machine: Mac
     if machine.archived:
         raise ConflictError(f"{machine.name} is archived.", field="machine_id")
     operation.machine_id = machine.id
-
-
-register_start_date_listener(move_order_operations)

@@ -10,6 +10,7 @@ from math import ceil
 from typing import NamedTuple
 from uuid import UUID, uuid5
 
+from dhuri.core.dates import MINUTES_PER_HOUR
 from dhuri.core.money import ZERO, round_quantity, sum_decimals
 from dhuri.maintenance.models import DEFAULT_WORKING_HOURS
 from dhuri.planning.schemas import (
@@ -190,7 +191,7 @@ def calculate_lead_time(item: PlanItem, bom: PlanBom | None, qty: Decimal) -> ti
     """Return the item's lead time, or the time of the BOM's operations if that is longer."""
     operation_days = 0
     if bom:
-        hours = (bom.setup_minutes + bom.run_minutes * qty) / 60
+        hours = (bom.setup_minutes + bom.run_minutes * qty) / MINUTES_PER_HOUR
         operation_days = ceil(hours / DEFAULT_WORKING_HOURS) + bom.subcontract_days
     return timedelta(days=min(max(item.lead_time_days, operation_days), MAX_LEAD_TIME_DAYS))
 

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, date, datetime
 from decimal import Decimal
 from uuid import UUID
 
@@ -10,7 +10,7 @@ from sqlmodel import col
 
 from dhuri.companies.branches import get_branch_or_default
 from dhuri.core.context import ReadContext, WriteContext
-from dhuri.core.dates import get_business_date, get_current_time, get_day_start
+from dhuri.core.dates import ONE_DAY, get_business_date, get_current_time, get_day_start
 from dhuri.maintenance.models import Breakdown
 from dhuri.planning.job_card_flows import load_dispatch_dates
 from dhuri.planning.jobs import SCHEDULED_STATUSES, build_job, load_calendars, update_planned_dates
@@ -68,7 +68,7 @@ def build_jobs(
     context: ReadContext, branch_id: UUID, orders: Sequence[WorkOrder], routings: Routings
 ) -> dict[UUID, Job]:
     now = get_current_time()
-    tomorrow_start = get_day_start(get_business_date(now) + timedelta(days=1))
+    tomorrow_start = get_day_start(get_business_date(now) + ONE_DAY)
     machine_ids = {operation.machine_id for routing in routings.values() for operation in routing}
     calendars = load_calendars(context, branch_id, machine_ids)
     breakdown_statement = context.select_company_rows(Breakdown).filter_by(ended_at=None)

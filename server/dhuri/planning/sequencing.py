@@ -7,7 +7,8 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from dhuri.planning.work_calendar import MINUTE, WorkCalendar
+from dhuri.core.dates import ONE_MINUTE
+from dhuri.planning.work_calendar import WorkCalendar
 
 Interval = tuple[datetime, datetime]
 Bookings = list[tuple[int, int]]
@@ -56,7 +57,7 @@ def iterate_predecessors_first(jobs: Sequence[Job]) -> Iterator[Job]:
 def book_job(job: Job, earliest_start: datetime, bookings: Bookings) -> Interval:
     """Add `job` to `bookings`, in the first gap that holds all of it."""
     if not job.calendar:
-        return earliest_start, earliest_start + job.minutes * MINUTE
+        return earliest_start, earliest_start + job.minutes * ONE_MINUTE
     offset = job.calendar.get_offset(earliest_start)
     for booked_start, booked_end in bookings:
         if offset + job.minutes <= booked_start:

@@ -10,13 +10,12 @@ from dataclasses import dataclass, field
 from datetime import UTC, date, datetime, timedelta
 from math import ceil
 
-from dhuri.core.dates import BUSINESS_TIMEZONE
+from dhuri.core.dates import BUSINESS_TIMEZONE, ONE_MINUTE
 from dhuri.core.errors import ConflictError
 from dhuri.holidays.calendar import HolidayCalendar
 from dhuri.maintenance.models import Machine, MaintenanceTask
 
 HORIZON_DAYS = 730
-MINUTE = timedelta(minutes=1)
 
 
 @dataclass
@@ -33,7 +32,7 @@ class WorkCalendar:
         index = bisect_right(self.window_starts, timestamp) - 1
         if index < 0:
             return 0
-        elapsed_minutes = ceil((timestamp - self.window_starts[index]) / MINUTE)
+        elapsed_minutes = ceil((timestamp - self.window_starts[index]) / ONE_MINUTE)
         return min(self.window_offsets[index] + elapsed_minutes, self.window_offsets[index + 1])
 
     def get_interval(self, start_offset: int, minutes: int) -> tuple[datetime, datetime]:
@@ -50,7 +49,7 @@ class WorkCalendar:
         )
 
     def get_timestamp(self, index: int, offset: int) -> datetime:
-        return self.window_starts[index] + (offset - self.window_offsets[index]) * MINUTE
+        return self.window_starts[index] + (offset - self.window_offsets[index]) * ONE_MINUTE
 
 
 def build_work_calendar(
@@ -77,6 +76,8 @@ def build_work_calendar(
         backlog_minutes -= reserved_minutes
         if free_minutes := daily_minutes - reserved_minutes:
             shift_start = datetime.combine(day, machine.start_time, BUSINESS_TIMEZONE)
-            calendar.window_starts.append(shift_start.astimezone(UTC) + reserved_minutes * MINUTE)
+            calendar.window_starts.append(
+                shift_start.astimezone(UTC) + reserved_minutes * ONE_MINUTE
+            )
             calendar.window_offsets.append(calendar.window_offsets[-1] + free_minutes)
     return calendar

@@ -2,6 +2,7 @@
 
 from decimal import Decimal
 
+from dhuri.core.dates import MINUTES_PER_HOUR
 from dhuri.core.money import HUNDRED, ZERO, round_money, round_quantity
 from dhuri.inventory.valuation import calculate_share
 from dhuri.production.models import (
@@ -12,8 +13,6 @@ from dhuri.production.models import (
     WorkOrderOperation,
     WorkOrderStatus,
 )
-
-MINUTES_PER_HOUR = 60
 
 
 def scale_bom_qty(

@@ -6,8 +6,8 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
-from dhuri.companies.locations import get_location
-from dhuri.companies.models import STORE_LOCATION_TYPES, Location
+from dhuri.companies.locations import get_store
+from dhuri.companies.models import Location
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import InvalidInputError
 from dhuri.core.money import ZERO, sum_decimals
@@ -35,7 +35,7 @@ def move_material(
 ) -> WorkOrder:
     order = get_active_order(context, work_order_id)
     if body.location_id:
-        get_store(context, body.location_id, order.branch_id)
+        get_order_store(context, body.location_id, order.branch_id)
     posting = start_posting(context, order, body.at)
     require_components(context, posting.materials, body.lines, "lines")
     store_id = body.location_id or order.location_id
@@ -137,16 +137,11 @@ def sum_by_item(lines: Sequence[ConsumptionLine]) -> dict[UUID, Decimal]:
     return quantities
 
 
-def get_store(
-    context: ReadContext,
-    location_id: UUID,
-    branch_id: UUID | None = None,
-    field: str = "location_id",
+def get_order_store(
+    context: ReadContext, location_id: UUID, branch_id: UUID | None, field: str = "location_id"
 ) -> Location:
-    """Return a warehouse, factory or shop, which must be in `branch_id` when that is given."""
-    location = get_location(context, location_id, field)
-    if location.type not in STORE_LOCATION_TYPES:
-        raise InvalidInputError("Choose a warehouse, factory or shop.", field=field)
-    if branch_id and location.branch_id != branch_id:
+    """Return a store, which must be in the work order's `branch_id` unless that is None."""
+    store = get_store(context, location_id, field)
+    if branch_id and store.branch_id != branch_id:
         raise InvalidInputError("Choose a location in the work order's branch.", field=field)
-    return location
+    return store

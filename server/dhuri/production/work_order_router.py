@@ -14,7 +14,6 @@ from dhuri.production.schemas import (
     WorkOrderClosure,
     WorkOrderCreate,
     WorkOrderQuery,
-    WorkOrderUpdate,
 )
 
 router = APIRouter(prefix="/work-orders", tags=["Work orders"])
@@ -41,11 +40,6 @@ def get_work_order(work_order_id: UUID, reader: OrderReader) -> Response:
 @router.post("", status_code=201, response_model=WORK_ORDERS.read_schema)
 def create_work_order(body: WorkOrderCreate, writer: CreateWriter) -> Response:
     return writer.run_service(work_orders.create_work_order, body)
-
-
-@router.patch("/{work_order_id}", response_model=WORK_ORDERS.read_schema)
-def update_work_order(work_order_id: UUID, body: WorkOrderUpdate, writer: UpdateWriter) -> Response:
-    return writer.run_service(work_orders.update_work_order, work_order_id, body)
 
 
 @router.post("/{work_order_id}/release", response_model=WORK_ORDERS.read_schema)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from dhuri.companies.branches import get_branch_or_default
-from dhuri.companies.locations import get_default_location
+from dhuri.companies.locations import get_default_location, get_store
 from dhuri.companies.numbering import SeriesKind, allocate_numbers
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import get_business_date
@@ -14,8 +14,7 @@ from dhuri.custom_fields.values import CustomFieldSet
 from dhuri.inventory.models import Item
 from dhuri.maintenance.models import Machine
 from dhuri.production.bom_copy import copy_boms, rescale_order
-from dhuri.production.date_listeners import notify_start_date_change
-from dhuri.production.materials import get_store
+from dhuri.production.materials import get_order_store
 from dhuri.production.models import Bom, WorkOrder, WorkOrderStatus
 from dhuri.production.sales_orders import link_sales_orders
 from dhuri.production.schemas import WorkOrderCreate, WorkOrderUpdate
@@ -75,11 +74,10 @@ def update_work_order(
     order = context.get_row(WorkOrder, work_order_id)
     ORDER_TRANSITIONS.require_status(order, *OPEN_STATUSES)
     if body.location_id:
-        get_store(context, body.location_id, order.branch_id)
+        get_order_store(context, body.location_id, order.branch_id)
     # A detached copy is validated, so that autoflush cannot write an unchecked id.
     changed_order = WorkOrder(**order.model_dump() | body.get_changes())
     validate_orders(context, [changed_order])
-    is_moved = changed_order.planned_start != order.planned_start
     is_resized = changed_order.qty != order.qty
     if is_resized and changed_order.qty <= order.recorded_qty:
         recorded_qty = format_quantity(order.recorded_qty, order.uom)
@@ -93,8 +91,6 @@ def update_work_order(
     elif is_resized:
         rescale_order(context, order)
         resume_production(order)
-    if is_moved:
-        notify_start_date_change(context, order)
     return order
 
 
@@ -120,4 +116,4 @@ def validate_orders(context: ReadContext, orders: Sequence[WorkOrder]) -> None:
             raise InvalidInputError("Choose a machine in the same branch.", field="machine_id")
     for location_id, branch_id in {(order.output_location_id, order.branch_id) for order in orders}:
         if location_id:
-            get_store(context, location_id, branch_id, "output_location_id")
+            get_order_store(context, location_id, branch_id, "output_location_id")

@@ -6,6 +6,7 @@ from datetime import timedelta
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import format_date, get_business_date
 from dhuri.core.money import format_money, sum_decimals
+from dhuri.core.name_lists import summarize_names
 from dhuri.core.tenancy import Company
 from dhuri.notifications.consent import get_consented_address
 from dhuri.notifications.delivery import MessageContent, ObsoleteMessageError
@@ -14,7 +15,7 @@ from dhuri.parties.models import Party
 from dhuri.reminders.debts import Debt, list_party_debts
 from dhuri.reminders.models import NotificationRule
 from dhuri.reminders.rules import get_rule, require_enabled_channel
-from dhuri.reminders.templates import render_message, summarize_names
+from dhuri.reminders.templates import render_message
 
 MAX_LISTED_DEBT_COUNT = 50
 

@@ -1,18 +1,18 @@
 """A rule's steps: the days, counted from a due date, on which it sends a reminder."""
 
-from datetime import date, timedelta
+from datetime import date
 from typing import Any
 
 from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, case, func
 
-from dhuri.core.dates import BUSINESS_TIMEZONE, get_current_time
+from dhuri.core.dates import BUSINESS_TIMEZONE, ONE_DAY, get_current_time
 from dhuri.reminders.models import NotificationRule
 
 
 def get_schedule_date(rule: NotificationRule) -> date:
     """Return the latest business date whose `send_time` has passed."""
     now = get_current_time().astimezone(BUSINESS_TIMEZONE)
-    return now.date() if now.time() >= rule.send_time else now.date() - timedelta(days=1)
+    return now.date() if now.time() >= rule.send_time else now.date() - ONE_DAY
 
 
 def build_step_age(

@@ -13,6 +13,7 @@ from dhuri.core.caller import Caller
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import BUSINESS_TIMEZONE, format_date, get_current_time
 from dhuri.core.entities import Entity
+from dhuri.core.name_lists import summarize_names
 from dhuri.core.tables import Record
 from dhuri.crm.entities import LEADS
 from dhuri.crm.models import ActivityType
@@ -28,7 +29,6 @@ from dhuri.notifications.models import ReminderKind
 from dhuri.reminders.models import NotificationRule
 from dhuri.reminders.recipients import Recipient
 from dhuri.reminders.schedule import build_step_age
-from dhuri.reminders.templates import summarize_names
 
 ACTIVITY_LABELS = {ActivityType.WHATSAPP: "WhatsApp", ActivityType.EMAIL: "E-mail"}
 

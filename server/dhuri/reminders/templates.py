@@ -1,7 +1,7 @@
 """Plain-text templates with `{name}` placeholders."""
 
 import re
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Mapping
 
 from dhuri.core.errors import InvalidInputError
 from dhuri.notifications.models import Channel
@@ -10,7 +10,6 @@ from dhuri.reminders.models import NotificationRule
 TEMPLATE_FIELDS = ("subject_template", "body_template", "sms_template")
 PLACEHOLDER_PATTERN = re.compile(r"\{([^{}]*)\}")
 MAX_RENDERED_LENGTH = 10_000
-MAX_LISTED_NAME_COUNT = 3
 
 
 def render_template(template: str, variables: Mapping[str, str]) -> str:
@@ -33,10 +32,3 @@ def require_known_placeholders(template: str, names: Collection[str], field: str
         if match[1] not in names:
             choices = ", ".join(f"{{{name}}}" for name in sorted(names))
             raise InvalidInputError(f"{match[0]} cannot be filled in. Use {choices}.", field=field)
-
-
-def summarize_names(names: Sequence[str]) -> str:
-    """Return text such as "A, B, C and 4 more"."""
-    listed_names = ", ".join(names[:MAX_LISTED_NAME_COUNT])
-    omitted_count = len(names) - MAX_LISTED_NAME_COUNT
-    return f"{listed_names} and {omitted_count} more" if omitted_count > 0 else listed_names

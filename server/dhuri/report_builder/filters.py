@@ -2,14 +2,14 @@
 
 import operator
 from collections.abc import Callable
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 from typing import Annotated, Any
 
 from pydantic import Field, TypeAdapter, ValidationError
 from sqlalchemy import ColumnElement
 
-from dhuri.core.dates import get_year_start
+from dhuri.core.dates import ONE_DAY, get_year_start
 from dhuri.core.errors import InvalidInputError
 from dhuri.core.months import get_month_end
 from dhuri.core.reports import ColumnType, Options
@@ -49,18 +49,17 @@ ADAPTERS_BY_TYPE = {ColumnType.DATE: DATE_ADAPTER} | dict.fromkeys(NUMBER_TYPES,
 
 def build_date_ranges(today: date, year_start_month: int) -> DateRanges:
     """Return the first and last date of each key of `PERIOD_OPTIONS`."""
-    day = timedelta(days=1)
     month_start, year_start = today.replace(day=1), get_year_start(today, year_start_month)
     return {
         "today": (today, today),
-        "last_7_days": (today - 6 * day, today),
-        "last_30_days": (today - 29 * day, today),
-        "next_30_days": (today, today + 29 * day),
+        "last_7_days": (today - 6 * ONE_DAY, today),
+        "last_30_days": (today - 29 * ONE_DAY, today),
+        "next_30_days": (today, today + 29 * ONE_DAY),
         "this_month": (month_start, get_month_end(today)),
-        "last_month": ((month_start - day).replace(day=1), month_start - day),
-        "this_year": (year_start, year_start.replace(year=year_start.year + 1) - day),
-        "last_year": (year_start.replace(year=year_start.year - 1), year_start - day),
-        "before_today": (date.min, today - day),
+        "last_month": ((month_start - ONE_DAY).replace(day=1), month_start - ONE_DAY),
+        "this_year": (year_start, year_start.replace(year=year_start.year + 1) - ONE_DAY),
+        "last_year": (year_start.replace(year=year_start.year - 1), year_start - ONE_DAY),
+        "before_today": (date.min, today - ONE_DAY),
     }
 
 

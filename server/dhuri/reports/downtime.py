@@ -4,7 +4,7 @@ from typing import Any
 from sqlalchemy import Select, func, literal, select, text
 
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import get_current_time, get_day_start
+from dhuri.core.dates import ONE_DAY, get_current_time, get_day_start
 from dhuri.core.money import sum_decimals
 from dhuri.core.reports import (
     BRANCH_FILTER,
@@ -20,7 +20,6 @@ from dhuri.core.reports import (
 from dhuri.maintenance.models import Breakdown, Machine
 from dhuri.maintenance.permissions import MACHINE_VIEW
 from dhuri.reports.pages import build_share_chart, fetch_totalled_page
-from dhuri.reports.periods import ONE_DAY
 
 SECONDS_PER_HOUR = 3600
 HOURS_COLUMN = Column("hours", "Hours down", ColumnType.QUANTITY, is_key_figure=True)

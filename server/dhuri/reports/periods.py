@@ -6,9 +6,9 @@ from typing import Any
 
 from sqlalchemy import ColumnElement
 
+from dhuri.core.dates import ONE_DAY
 from dhuri.core.months import get_month_end
 
-ONE_DAY = timedelta(days=1)
 MID_MONTH_DAY = 16
 SHORT_PERIOD = timedelta(days=185)
 

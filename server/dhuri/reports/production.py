@@ -6,7 +6,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Select, func, select
 
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import get_business_date, get_day_start
+from dhuri.core.dates import ONE_DAY, get_business_date, get_day_start
 from dhuri.core.index_hints import force_index
 from dhuri.core.reports import (
     BRANCH_FILTER,
@@ -25,7 +25,6 @@ from dhuri.quality.models import InspectionRefType, QcInspection
 from dhuri.quality.permissions import QC_VIEW
 from dhuri.reports.item_rows import ITEM_COLUMNS, build_percentage, fetch_item_page
 from dhuri.reports.pages import build_share_chart
-from dhuri.reports.periods import ONE_DAY
 
 inspections = QcInspection.__table__.c
 

@@ -6,6 +6,7 @@ from sqlalchemy import func, or_, select
 
 from dhuri.companies.entities import LOCATIONS
 from dhuri.core.context import ReadContext
+from dhuri.core.dates import ONE_DAY
 from dhuri.core.money import sum_decimals
 from dhuri.core.reports import (
     AS_OF_FILTER,
@@ -29,7 +30,6 @@ from dhuri.inventory.permissions import STOCK_VIEW
 from dhuri.ledger.permissions import STOCK_VIEW_COST
 from dhuri.reports.item_rows import ITEM_COLUMNS, fetch_item_page
 from dhuri.reports.pages import build_share_chart
-from dhuri.reports.periods import ONE_DAY
 from dhuri.reports.stock_queries import LOCATION_FILTER, StockQueries
 
 locations, moves = LOCATIONS.table.c, STOCK_MOVES.table.c

@@ -9,7 +9,7 @@ from sqlalchemy import CTE, ColumnElement, Select, Table, case, func, select
 
 from dhuri.companies.entities import LOCATIONS
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import get_business_date
+from dhuri.core.dates import ONE_DAY, get_business_date
 from dhuri.core.index_hints import force_index
 from dhuri.core.reports import Filter, Options, ReportParams
 from dhuri.inventory.entities import STOCK_BALANCES, STOCK_MONTH_TOTALS, STOCK_MOVES
@@ -21,7 +21,7 @@ from dhuri.inventory.models import (
 )
 from dhuri.inventory.posting import STOCK_ACCOUNTS
 from dhuri.reports.aggregates import SumPart, Sums, add_parts
-from dhuri.reports.periods import ONE_DAY, PeriodPart, split_period
+from dhuri.reports.periods import PeriodPart, split_period
 
 # Later than every `BusinessDate`.
 MAX_MOVE_DATE = date(2100, 12, 31)

@@ -9,9 +9,9 @@ from typing import Any
 from sqlalchemy import CTE, ColumnElement, Select, case, func, or_, select
 
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import get_business_date
+from dhuri.core.dates import ONE_DAY, get_business_date
 from dhuri.core.index_hints import force_index
-from dhuri.core.money import HUNDRED, ZERO, round_money, sum_decimals
+from dhuri.core.money import ZERO, calculate_percentage, sum_decimals
 from dhuri.core.months import get_month_end
 from dhuri.core.permissions import Permission
 from dhuri.core.reports import (
@@ -41,7 +41,6 @@ from dhuri.parties.entities import PARTIES
 from dhuri.pricing.models import TradeSide
 from dhuri.reports.item_rows import ITEM_COLUMNS, build_percentage, fetch_item_page
 from dhuri.reports.pages import build_share_chart, fetch_totalled_page
-from dhuri.reports.periods import ONE_DAY
 from dhuri.reports.trade_queries import TradeQueries, entries
 
 documents, parties = DOCUMENTS.table.c, PARTIES.table.c
@@ -97,7 +96,7 @@ def build_monthly_trend(side: Side, context: ReadContext, params: ReportParams) 
     while month <= last_date:
         amount, month_end = amounts.get(month, ZERO), get_month_end(month)
         period = {"from": max(month, params.start_date), "to": min(month_end, params.end_date)}
-        change = round_money((amount - previous) * HUNDRED / abs(previous)) if previous else None
+        change = calculate_percentage(amount - previous, abs(previous))
         link = ReportLink(f"{side.name}-register", period)
         rows.append(
             {"month": f"{month:%b %Y}", "amount": amount, "change_pct": change, "link": link}

@@ -7,7 +7,7 @@ from typing import Any, Literal
 from sqlalchemy import CTE, ColumnElement, func, literal, select
 
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import get_business_date
+from dhuri.core.dates import ONE_DAY, get_business_date
 from dhuri.core.identifiers import NIL_ID
 from dhuri.core.index_hints import force_index
 from dhuri.core.months import build_month_start
@@ -17,7 +17,7 @@ from dhuri.documents.derived_models import TRADE_MONTH_INDEX, TRADE_TOTAL_INDEX,
 from dhuri.documents.entities import TRADE_ENTRIES, TRADE_MONTH_TOTALS
 from dhuri.pricing.models import TradeSide
 from dhuri.reports.aggregates import SumPart, Sums, add_parts
-from dhuri.reports.periods import ONE_DAY, PeriodPart, split_period
+from dhuri.reports.periods import PeriodPart, split_period
 
 Grouping = Literal["month", "item", "party"]
 

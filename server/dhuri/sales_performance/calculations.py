@@ -1,12 +1,8 @@
 from datetime import date
 from decimal import Decimal
 
-from dhuri.core.money import HUNDRED, round_money
-from dhuri.hr.periods import get_month_range
-
-
-def calculate_percent(part: Decimal, whole: Decimal) -> Decimal | None:
-    return round_money(HUNDRED * part / whole) if whole else None
+from dhuri.core.money import round_money
+from dhuri.core.months import get_month_range
 
 
 def prorate_target(

@@ -8,9 +8,9 @@ from typing import Any
 from sqlalchemy import ColumnElement, Select, and_, case, func, or_, select
 
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import get_business_date, get_day_start
+from dhuri.core.dates import ONE_DAY, get_business_date, get_day_start
 from dhuri.core.index_hints import force_index
-from dhuri.core.money import ZERO, sum_decimals
+from dhuri.core.money import ZERO, calculate_percentage, sum_decimals
 from dhuri.core.reports import (
     BRANCH_FILTER,
     PERIOD_FILTER,
@@ -30,8 +30,6 @@ from dhuri.core.reports import (
 from dhuri.core.tables import Record
 from dhuri.crm.models import Activity, Lead, LeadSource, LeadStage
 from dhuri.crm.permissions import LEAD_VIEW
-from dhuri.hr.periods import ONE_DAY
-from dhuri.sales_performance.calculations import calculate_percent
 from dhuri.sales_performance.salespeople import (
     CHART_USER_COUNT,
     SALESPERSON_FILTER,
@@ -110,7 +108,9 @@ def select_activity_counts(context: ReadContext, params: ReportParams) -> Select
 
 
 def describe_win_rate(figures: Mapping[str, Decimal]) -> dict[str, Decimal]:
-    win_rate = calculate_percent(figures["won_count"], figures["won_count"] + figures["lost_count"])
+    win_rate = calculate_percentage(
+        figures["won_count"], figures["won_count"] + figures["lost_count"]
+    )
     return {} if win_rate is None else {"win_rate": win_rate}
 
 

@@ -9,7 +9,8 @@ from sqlmodel import col
 from dhuri.companies.models import Branch
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
-from dhuri.core.money import ZERO, round_money, sum_decimals
+from dhuri.core.money import ZERO, calculate_percentage, round_money, sum_decimals
+from dhuri.core.months import get_month, get_month_range
 from dhuri.core.reports import (
     BRANCH_FILTER,
     PERIOD_FILTER,
@@ -30,7 +31,6 @@ from dhuri.crm.models import Target
 from dhuri.crm.permissions import TARGET_VIEW
 from dhuri.documents.models import DocumentKind
 from dhuri.documents.permissions import KIND_PERMISSIONS
-from dhuri.hr.periods import get_month, get_month_range
 from dhuri.sales_performance.achievements import (
     DOCUMENT,
     SIGNED_SUBTOTAL,
@@ -38,7 +38,7 @@ from dhuri.sales_performance.achievements import (
     select_sales,
     sum_sales_by_user,
 )
-from dhuri.sales_performance.calculations import calculate_percent, prorate_target
+from dhuri.sales_performance.calculations import prorate_target
 from dhuri.sales_performance.salespeople import (
     CHART_USER_COUNT,
     SALESPERSON_FILTER,
@@ -99,7 +99,7 @@ def compare_with_target(achieved: Decimal, target: Decimal) -> Record:
     if target:
         figures["target"] = target
         figures["shortfall"] = round_money(max(target - achieved, ZERO))
-        figures["achieved_pct"] = calculate_percent(achieved, target)
+        figures["achieved_pct"] = calculate_percentage(achieved, target)
     return figures
 
 

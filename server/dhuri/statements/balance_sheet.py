@@ -1,4 +1,5 @@
 from dhuri.core.context import ReadContext
+from dhuri.core.dates import ONE_DAY
 from dhuri.core.reports import (
     AS_OF_FILTER,
     BRANCH_FILTER,
@@ -15,7 +16,6 @@ from dhuri.core.reports import (
 from dhuri.core.tables import Record
 from dhuri.ledger.models import AccountGroup
 from dhuri.statements.books import (
-    ONE_DAY,
     SECTION,
     STATEMENT_PERMISSIONS,
     Balances,

@@ -3,15 +3,16 @@
 from collections import defaultdict
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 
 from sqlalchemy import ColumnElement
 from sqlmodel import col, func, select
 
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import get_year_start
+from dhuri.core.dates import ONE_DAY, get_year_start
 from dhuri.core.money import round_money, sum_decimals
+from dhuri.core.months import get_month_end
 from dhuri.core.reports import ReportLink, ReportParams, RowStyle
 from dhuri.core.tables import Record
 from dhuri.hr.permissions import EMPLOYEE_VIEW_PAY
@@ -30,7 +31,6 @@ Balances = Mapping[str, Decimal]
 """Debit minus credit by account code. A missing code gives zero."""
 
 SECTION = "Accounts"
-ONE_DAY = timedelta(days=1)
 PROFIT_GROUPS = (*INCOME_GROUPS, *EXPENSE_GROUPS)
 
 # A statement balances, so a hidden stock or payroll line could be derived from the other lines.
@@ -85,7 +85,7 @@ class Books:
             movements[end_date][account] = amount
         month_ends = list(movements)[:1]
         while month_ends and month_ends[-1] < max(movements):
-            month_ends.append((month_ends[-1] + timedelta(days=32)).replace(day=1) - ONE_DAY)
+            month_ends.append(get_month_end(month_ends[-1] + ONE_DAY))
         return {end_date: movements[end_date] for end_date in month_ends}
 
     def build_amount_rows(

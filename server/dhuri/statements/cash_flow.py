@@ -7,6 +7,7 @@ from decimal import Decimal
 from sqlmodel import col, select
 
 from dhuri.core.context import ReadContext
+from dhuri.core.dates import ONE_DAY
 from dhuri.core.money import round_money, sum_decimals
 from dhuri.core.reports import (
     BRANCH_FILTER,
@@ -26,7 +27,6 @@ from dhuri.ledger.balances import build_amount_filters, sum_account_balances
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.models import MONEY_GROUPS, AccountGroup, Journal, JournalKind, LedgerEntry
 from dhuri.statements.books import (
-    ONE_DAY,
     SECTION,
     STATEMENT_PERMISSIONS,
     Balances,

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, Select, func, select
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import get_year_start
+from dhuri.core.dates import ONE_DAY, get_year_start
 from dhuri.core.reports import (
     BRANCH_FILTER,
     PARTY_FILTER,
@@ -29,7 +29,7 @@ from dhuri.ledger.balances import AmountModel, build_amount_filters, choose_amou
 from dhuri.ledger.models import MONEY_GROUPS, Account, LedgerEntry
 from dhuri.ledger.permissions import LEDGER_VIEW, PARTY_BALANCE_VIEW
 from dhuri.ledger.restrictions import list_hidden_accounts, list_withheld_accounts
-from dhuri.statements.books import ONE_DAY, PROFIT_GROUPS, SECTION, build_subtotal_row
+from dhuri.statements.books import PROFIT_GROUPS, SECTION, build_subtotal_row
 from dhuri.statements.ledger_rows import (
     add_party_names,
     describe_posting,

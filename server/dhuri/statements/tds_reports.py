@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 from typing import Any
 
@@ -13,6 +13,7 @@ from dhuri.core.context import ReadContext
 from dhuri.core.dates import STATUTORY_YEAR_START_MONTH, get_business_date, get_year_start
 from dhuri.core.index_hints import force_index
 from dhuri.core.money import allocate_amount, sum_decimals
+from dhuri.core.months import get_month, get_quarter_end, get_quarter_start
 from dhuri.core.reports import (
     BRANCH_FILTER,
     PARTY_FILTER,
@@ -33,20 +34,11 @@ from dhuri.core.reports import (
 from dhuri.core.tables import Record
 from dhuri.parties.entities import PARTIES
 from dhuri.payments.tds_deposits import DepositKey, list_posted_deposits
-from dhuri.statements.books import ONE_DAY
 from dhuri.tds.entities import TDS_DEDUCTIONS, TDS_RATES
 from dhuri.tds.models import TdsDeposit
 from dhuri.tds.permissions import TDS_VIEW
 
 deductions, parties = TDS_DEDUCTIONS.table.c, PARTIES.table.c
-
-
-def get_quarter_start(business_date: date) -> date:
-    return business_date.replace(month=business_date.month - (business_date.month - 1) % 3, day=1)
-
-
-def get_quarter_end(quarter_start: date) -> date:
-    return get_quarter_start(quarter_start + timedelta(days=95)) - ONE_DAY
 
 
 def format_quarter(quarter_start: date) -> str:
@@ -93,7 +85,7 @@ def select_deductions(context: ReadContext, params: ReportParams) -> Select[Any]
     return force_index(statement, TDS_DEDUCTIONS.table, "ix_tds_deductions_company_id_date")
 
 
-def keep_party_rows(rows: Sequence[Record], params: ReportParams) -> list[Record]:
+def filter_party_rows(rows: Sequence[Record], params: ReportParams) -> list[Record]:
     return [row for row in rows if params.party_id in (None, row["party_id"])]
 
 
@@ -145,7 +137,7 @@ def build_quarterly_statement(context: ReadContext, params: ReportParams) -> Rep
     deduction_rows = context.fetch_rows(select_deductions(context, quarter))
     # Challans cover every party's deductions, so the party filter applies after the assignment.
     rows = list(assign_challans(deduction_rows, list_posted_deposits(context)))
-    return build_result(keep_party_rows(rows, params), "tds-quarterly")
+    return build_result(filter_party_rows(rows, params), "tds-quarterly")
 
 
 def assign_challans(rows: Sequence[Record], deposits: Sequence[TdsDeposit]) -> Iterator[Record]:
@@ -158,7 +150,7 @@ def assign_challans(rows: Sequence[Record], deposits: Sequence[TdsDeposit]) -> I
     for row in rows:
         parts: list[Record] = []
         uncovered_amount = row["tds"]
-        for deposit in deposits_by_key[f"{row['date']:%Y-%m}", row["section"], row["branch_id"]]:
+        for deposit in deposits_by_key[get_month(row["date"]), row["section"], row["branch_id"]]:
             if amount := min(uncovered_amount, unused_amounts[deposit.id]):
                 unused_amounts[deposit.id] -= amount
                 uncovered_amount -= amount

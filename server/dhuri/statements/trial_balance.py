@@ -1,6 +1,7 @@
 from decimal import Decimal
 
 from dhuri.core.context import ReadContext
+from dhuri.core.dates import ONE_DAY
 from dhuri.core.money import ZERO, round_money, sum_decimals
 from dhuri.core.reports import (
     BRANCH_FILTER,
@@ -17,7 +18,6 @@ from dhuri.core.reports import (
 from dhuri.core.tables import Record
 from dhuri.ledger.models import AccountGroup
 from dhuri.statements.books import (
-    ONE_DAY,
     PROFIT_GROUPS,
     SECTION,
     STATEMENT_PERMISSIONS,

@@ -57,8 +57,14 @@ def record_mixed_month(owner):
     )
 
     record_opening_entries(owner, parties["Deccan Pumps"])
-    farmer = create_supplier(owner, name="Kisan Agro", gst_category="unregistered")
-    submit_document(owner, "PURCHASE_BILL", farmer, [build_line(seed, 100, 40)], date="2026-06-04")
+    unregistered_supplier = create_supplier(owner, name="Kisan Agro", gst_category="unregistered")
+    submit_document(
+        owner,
+        "PURCHASE_BILL",
+        unregistered_supplier,
+        [build_line(seed, 100, 40)],
+        date="2026-06-04",
+    )
     bill = submit_document(
         owner,
         "PURCHASE_BILL",
@@ -75,14 +81,14 @@ def record_mixed_month(owner):
     record_special_sales(owner, bearing)
     mixed_lines = [build_line(bearing, 2, 1000), build_line(seed, 50, 60)]
     submit_document(owner, "INVOICE", parties["Sagar Tractors"], mixed_lines, date="2026-06-26")
-    godown = create_location(owner, branch_id=create_branch(owner)["id"])
+    branch_store = create_location(owner, branch_id=create_branch(owner)["id"])
     submit_document(
         owner,
         "TRANSFER",
         None,
         [build_line(bearing, 10, 500)],
         from_location_id=owner.location_id,
-        to_location_id=godown["id"],
+        to_location_id=branch_store["id"],
         date="2026-06-27",
     )
     create_expense(

@@ -99,13 +99,13 @@ def test_discarding_removes_only_that_device_id(owner):
 
 
 def test_reused_device_id_matches_by_employment_dates(owner):
-    leaver = create_employee(owner, device_user_id="7", exit_date="2026-12-01")
-    joiner = create_employee(owner, device_user_id="7", doj="2026-12-02")
+    former_employee = create_employee(owner, device_user_id="7", exit_date="2026-12-01")
+    new_employee = create_employee(owner, device_user_id="7", doj="2026-12-02")
 
     import_punches(owner, "7", "2026-12-01 09:00", "2026-12-02 09:00")
 
-    assert list_attendance(owner, leaver, "date") == [("2026-12-01",)]
-    assert list_attendance(owner, joiner, "date") == [("2026-12-02",)]
+    assert list_attendance(owner, former_employee, "date") == [("2026-12-01",)]
+    assert list_attendance(owner, new_employee, "date") == [("2026-12-02",)]
 
 
 def test_device_of_another_branch_does_not_match(owner, employee):

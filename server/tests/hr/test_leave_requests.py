@@ -48,16 +48,16 @@ def test_rejected_leave_frees_its_dates(owner, employee):
 
 
 def test_approver_cannot_approve_their_own_leave(owner):
-    supervisor, own = add_linked_user(owner, "supervisor")
-    request = request_leave(supervisor, own, "2027-01-11")
+    supervisor, linked_employee = add_linked_user(owner, "supervisor")
+    request = request_leave(supervisor, linked_employee, "2027-01-11")
 
     assert supervisor.post(f"/leave-requests/{request['id']}/approve").status_code == 403
 
 
 def test_owner_approves_their_own_leave(owner):
-    own = create_employee(owner, user_id=owner.user_id)
+    linked_employee = create_employee(owner, user_id=owner.user_id)
 
-    assert grant_leave(owner, own, "2027-01-11")["status"] == "approved"
+    assert grant_leave(owner, linked_employee, "2027-01-11")["status"] == "approved"
 
 
 def test_leave_cannot_be_approved_twice(owner, employee):
@@ -78,8 +78,8 @@ def test_cancelling_leave_restores_attendance_and_balance(owner, employee):
 
 @pytest.mark.parametrize(("date", "expected_status"), [("2027-01-11", 200), ("2027-01-08", 403)])
 def test_employee_cancels_approved_leave_only_before_it_starts(owner, date, expected_status):
-    worker, own = add_linked_user(owner)
-    request = grant_leave(owner, own, date)
+    worker, linked_employee = add_linked_user(owner)
+    request = grant_leave(owner, linked_employee, date)
 
     assert worker.post(f"/leave-requests/{request['id']}/cancel").status_code == expected_status
 

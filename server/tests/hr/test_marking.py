@@ -20,12 +20,12 @@ CORRECTION = {
 
 
 def test_phone_punches_keep_the_times_at_which_they_were_made(owner):
-    worker, own = add_linked_user(owner)
+    worker, linked_employee = add_linked_user(owner)
 
     for local_time in ("2027-01-07 08:54", "2027-01-07 18:04"):
         worker.post_json("/punches", {"at": build_timestamp(local_time)})
 
-    assert list_attendance(worker, own, "date", "source", "worked_minutes") == [
+    assert list_attendance(worker, linked_employee, "date", "source", "worked_minutes") == [
         ("2027-01-07", "phone", 550)
     ]
 
@@ -41,14 +41,14 @@ def test_punch_without_a_linked_employee_is_refused(owner, employee):
 
 
 def test_bulk_marking_keeps_days_that_are_already_marked(owner, employee):
-    absentee = create_employee(owner)
-    mark_day(owner, absentee, "2026-12-01", "absent")
-    body = {"employee_ids": [employee["id"], absentee["id"]], "date": "2026-12-01"}
+    absent_employee = create_employee(owner)
+    mark_day(owner, absent_employee, "2026-12-01", "absent")
+    body = {"employee_ids": [employee["id"], absent_employee["id"]], "date": "2026-12-01"}
 
     owner.post_json("/attendance/bulk", body | {"status": "present"})
 
     assert list_attendance(owner, employee, "status") == [("present",)]
-    assert list_attendance(owner, absentee, "status") == [("absent",)]
+    assert list_attendance(owner, absent_employee, "status") == [("absent",)]
 
 
 def test_punches_supply_the_times_of_a_day_marked_present(owner, employee):
@@ -100,22 +100,24 @@ def test_day_of_approved_leave_cannot_be_marked(owner, employee):
 
 
 def test_supervisor_cannot_mark_their_own_attendance(owner):
-    supervisor, own = add_linked_user(owner, "supervisor")
+    supervisor, linked_employee = add_linked_user(owner, "supervisor")
 
-    assert supervisor.post("/attendance", build_mark(own, "2026-12-01")).status_code == 403
+    assert (
+        supervisor.post("/attendance", build_mark(linked_employee, "2026-12-01")).status_code == 403
+    )
 
 
 @pytest.mark.parametrize(
     ("action", "expected_minutes"), [("approve", 540), ("reject", None), ("cancel", None)]
 )
 def test_only_an_approved_correction_sets_the_times(owner, action, expected_minutes):
-    worker, own = add_linked_user(owner, device_user_id="7")
+    worker, linked_employee = add_linked_user(owner, device_user_id="7")
     import_punches(owner, "7", "2026-12-01 09:00")
     correction = worker.post_json("/attendance-corrections", CORRECTION)
 
     owner.post_json(f"/attendance-corrections/{correction['id']}/{action}", {})
 
-    assert list_attendance(owner, own, "worked_minutes") == [(expected_minutes,)]
+    assert list_attendance(owner, linked_employee, "worked_minutes") == [(expected_minutes,)]
 
 
 def test_supervisor_cannot_approve_their_own_correction(owner):

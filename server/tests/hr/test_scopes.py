@@ -15,8 +15,8 @@ from tests.support.factories import create_branch
 
 
 def test_employee_syncs_only_their_own_rows(owner, employee):
-    worker, own = add_linked_user(owner)
-    for record in (employee, own):
+    worker, linked_employee = add_linked_user(owner)
+    for record in (employee, linked_employee):
         grant_leave(owner, record, "2026-12-01")
 
     response = worker.get("/sync")
@@ -70,9 +70,12 @@ def test_linking_a_user_needs_the_pay_permission(owner, employee):
 
 
 def test_manager_cannot_unlink_their_own_user(owner):
-    accountant, own = add_linked_user(owner, "accountant")
+    accountant, linked_employee = add_linked_user(owner, "accountant")
 
-    assert accountant.patch(f"/employees/{own['id']}", {"user_id": None}).status_code == 403
+    assert (
+        accountant.patch(f"/employees/{linked_employee['id']}", {"user_id": None}).status_code
+        == 403
+    )
 
 
 @pytest.mark.parametrize(
@@ -87,9 +90,11 @@ def test_document_of_another_employee_needs_the_pay_permission(
 
 
 def test_employee_opens_their_own_document(owner):
-    worker, own = add_linked_user(owner)
+    worker, linked_employee = add_linked_user(owner)
 
-    assert worker.get(attach_file(owner, "employee", own)["file_uri"]).status_code == 200
+    assert (
+        worker.get(attach_file(owner, "employee", linked_employee)["file_uri"]).status_code == 200
+    )
 
 
 def test_supervisor_cannot_mark_another_branch(owner, employee):
@@ -109,10 +114,10 @@ def test_newly_linked_user_receives_earlier_attendance(owner, employee):
 
 
 def test_unlinking_a_user_resets_their_cache(owner):
-    worker, own = add_linked_user(owner)
+    worker, linked_employee = add_linked_user(owner)
     cursor = worker.get_json("/sync")["cursor"]
 
-    owner.patch_json(f"/employees/{own['id']}", {"user_id": None})
+    owner.patch_json(f"/employees/{linked_employee['id']}", {"user_id": None})
 
     page = worker.get_json("/sync", since=cursor)
     assert (page["is_reset"], "employees" in page["changes"]) == (True, False)

@@ -118,6 +118,16 @@ def test_former_employee_is_paid_only_arrears(owner, employee):
     assert get_figures(owner, create_finalised_run(owner), "gross", "pf", "esi") == (5900, 708, 0)
 
 
+def test_salary_register_shows_no_basic_for_a_former_employee(owner, employee):
+    owner.patch_json(f"/employees/{employee['id']}", {"exit_date": "2026-11-30"})
+    send_revision(owner, employee, 18000)
+    create_run(owner)
+
+    [row] = owner.get_json("/reports/salary-register", month="2026-12")["rows"]
+
+    assert read_fields(row, "basic", "other_earnings") == ("0.00", "5900.00")
+
+
 def test_ecr_leaves_arrears_to_their_own_sheet(owner, employee):
     send_revision(owner, employee, 18000)
     run = create_finalised_run(owner)

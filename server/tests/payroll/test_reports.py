@@ -45,8 +45,10 @@ def test_ecr_needs_a_uan_which_can_be_added_after_finalising(owner):
 def test_esi_sheet_rounds_days_up_and_explains_zero_days(owner):
     employee = create_paid_employee(owner, 15500, code="A", name="R. Patel", esi=True)
     mark_day(owner, employee, "2026-12-01", "half")
-    leaver = create_paid_employee(owner, 500, terms={"pay_basis": "daily"}, code="B", esi=True)
-    owner.patch_json(f"/employees/{leaver['id']}", {"exit_date": "2026-12-02"})
+    former_employee = create_paid_employee(
+        owner, 500, terms={"pay_basis": "daily"}, code="B", esi=True
+    )
+    owner.patch_json(f"/employees/{former_employee['id']}", {"exit_date": "2026-12-02"})
     create_finalised_run(owner)
 
     keys = ("employee_name", "paid_days", "esi_wage", "reason_code", "last_working_day")
@@ -67,18 +69,34 @@ def test_pt_summary_groups_by_state_and_slab(owner):
     ]
 
 
-def test_bank_sheet_lists_only_finalised_unpaid_employees_with_an_account(owner):
+@pytest.fixture
+def bank_sheet_run(owner):
+    """A draft run of two employees, of whom one has a bank account."""
     create_employee(owner, bank_account_number="000123456", bank_ifsc="DEMO0000123")
     create_employee(owner)
-    run = create_run(owner)
-    query = (owner, "bank-transfer-sheet", "bank_account_number", "net")
-    assert list_report_values(*query) == []
+    return create_run(owner)
 
-    send_run_action(owner, run, "finalise")
-    assert list_report_values(*query) == [("000123456", "14800.00")]
 
-    owner.post_json("/salary-payments", {"run_id": run["id"]})
-    assert list_report_values(*query) == []
+def list_bank_transfers(client):
+    return list_report_values(client, "bank-transfer-sheet", "bank_account_number", "net")
+
+
+def test_bank_sheet_omits_a_draft(owner, bank_sheet_run):
+    assert list_bank_transfers(owner) == []
+
+
+def test_bank_sheet_lists_only_employees_with_an_account(owner, bank_sheet_run):
+    send_run_action(owner, bank_sheet_run, "finalise")
+
+    assert list_bank_transfers(owner) == [("000123456", "14800.00")]
+
+
+def test_bank_sheet_omits_paid_employees(owner, bank_sheet_run):
+    send_run_action(owner, bank_sheet_run, "finalise")
+
+    owner.post_json("/salary-payments", {"run_id": bank_sheet_run["id"]})
+
+    assert list_bank_transfers(owner) == []
 
 
 @pytest.mark.parametrize(

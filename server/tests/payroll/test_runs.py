@@ -120,9 +120,9 @@ def test_deduction_above_the_pay_is_refused(owner, employee):
 
 
 def test_recalculation_drops_an_employee_who_left_earlier(owner, employee):
-    leaver = create_employee(owner)
+    former_employee = create_employee(owner)
     run = create_run(owner)
-    owner.patch_json(f"/employees/{leaver['id']}", {"exit_date": "2026-11-30"})
+    owner.patch_json(f"/employees/{former_employee['id']}", {"exit_date": "2026-11-30"})
 
     send_run_action(owner, run, "recalculate")
 

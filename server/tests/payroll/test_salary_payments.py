@@ -28,13 +28,13 @@ def test_payment_for_two_branches_matches_one_bank_row(owner, employees):
 
 
 def test_employee_is_never_paid_twice(owner, employees):
-    everyone = {"run_id": create_finalised_run(owner)["id"]}
-    first_employee = everyone | {"employee_ids": [employees[0]["id"]]}
+    full_payment = {"run_id": create_finalised_run(owner)["id"]}
+    first_employee = full_payment | {"employee_ids": [employees[0]["id"]]}
     owner.post_json("/salary-payments", first_employee)
 
     assert owner.post("/salary-payments", first_employee).json()["code"] == "already_paid"
-    assert owner.post_json("/salary-payments", everyone)["amount"] == "14800.00"
-    assert owner.post("/salary-payments", everyone).json()["code"] == "already_paid"
+    assert owner.post_json("/salary-payments", full_payment)["amount"] == "14800.00"
+    assert owner.post("/salary-payments", full_payment).json()["code"] == "already_paid"
 
 
 def test_reversed_payment_can_be_made_again(owner, employees):

@@ -146,8 +146,8 @@ def test_issued_material_is_not_demanded_again(owner):
 
 
 def test_by_product_of_open_order_is_supply(owner):
-    swarf = create_item(owner, name="Swarf", uom="KGS", reorder_level=8)
-    by_products = [build_line(swarf, "0.3")]
+    by_product = create_item(owner, name="Swarf", uom="KGS", reorder_level=8)
+    by_products = [build_line(by_product, "0.3")]
     bom = production.create_shaft_bom(
         owner, production.create_steel(owner), by_products=by_products
     )
@@ -238,11 +238,11 @@ def test_applying_without_a_create_permission_creates_nothing(owner, missing_key
 
 @pytest.mark.usefixtures("gearbox_order")
 def test_plan_needs_permission_and_branch(owner):
-    outsider = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+    other_branch_user = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
 
     assert add_user(owner, "employee").get("/material-plan").status_code == 403
-    assert outsider.get("/material-plan", branch_id=owner.branch_id).status_code == 404
-    assert list_proposals(outsider) == []
+    assert other_branch_user.get("/material-plan", branch_id=owner.branch_id).status_code == 404
+    assert list_proposals(other_branch_user) == []
 
 
 def test_material_used_above_the_formula_is_ordered_for_the_rest_of_the_order(owner):

@@ -67,10 +67,10 @@ def test_start_beyond_horizon_is_refused(owner, order):
 
 def test_move_needs_permission_and_branch(owner, order):
     store_keeper = add_user(owner, "store_keeper")
-    outsider = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+    other_branch_user = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
 
     assert send_move(store_keeper, order, 0, "2030-01-09 09:00").status_code == 403
-    assert send_move(outsider, order, 0, "2030-01-09 09:00").status_code == 404
+    assert send_move(other_branch_user, order, 0, "2030-01-09 09:00").status_code == 404
 
 
 def set_start_date(client, order, start_date):

@@ -19,14 +19,14 @@ def run_schedule(client, **body):
 
 
 def test_earliest_due_date_runs_first_and_late_order_is_counted(owner, lathe):
-    later = create_routed_order(owner, build_operation(lathe, 60), due_date="2030-01-08")
-    sooner = create_routed_order(owner, build_operation(lathe, 42), due_date="2030-01-07")
+    later_order = create_routed_order(owner, build_operation(lathe, 60), due_date="2030-01-08")
+    earlier_order = create_routed_order(owner, build_operation(lathe, 42), due_date="2030-01-07")
 
     result = run_schedule(owner)
 
     assert result == {"order_count": 2, "late_order_count": 1}
-    assert get_intervals(owner, sooner) == [("07 09:00", "07 16:00")]
-    assert get_intervals(owner, later) == [("07 16:00", "09 10:00")]
+    assert get_intervals(owner, earlier_order) == [("07 09:00", "07 16:00")]
+    assert get_intervals(owner, later_order) == [("07 16:00", "09 10:00")]
 
 
 @pytest.mark.parametrize(("has_earlier_work", "expected_end"), [(False, "09"), (True, "12")])
@@ -87,12 +87,12 @@ def test_running_operation_keeps_machine_for_remaining_pieces(owner, lathe):
     running = run_action(owner, create_routed_order(owner, build_operation(lathe, 30)), "release")
     owner.post_json(build_operation_path(running, 0, "start"))
     owner.post_json(build_operation_path(running, 0, "record-count"), {"good_qty": 6})
-    urgent = create_routed_order(owner, build_operation(lathe, 6), due_date="2030-01-07")
+    urgent_order = create_routed_order(owner, build_operation(lathe, 6), due_date="2030-01-07")
 
     run_schedule(owner)
 
     assert get_intervals(owner, running) == [("07 09:00", "07 11:00")]
-    assert get_intervals(owner, urgent) == [("07 11:00", "07 12:00")]
+    assert get_intervals(owner, urgent_order) == [("07 11:00", "07 12:00")]
 
 
 def test_order_waits_for_its_sub_assembly(owner, lathe, grinder):
@@ -141,7 +141,9 @@ def test_branch_without_orders_schedules_nothing(owner):
 
 
 def test_scheduling_needs_permission_and_branch(owner):
-    outsider = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+    other_branch_user = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
 
     assert add_user(owner, "store_keeper").post("/schedule/run").status_code == 403
-    assert outsider.post("/schedule/run", {"branch_id": owner.branch_id}).status_code == 404
+    assert (
+        other_branch_user.post("/schedule/run", {"branch_id": owner.branch_id}).status_code == 404
+    )

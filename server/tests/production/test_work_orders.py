@@ -164,7 +164,7 @@ def test_store_keeper_cannot_run_the_order(owner, order, action):
 
 
 def test_order_is_hidden_from_another_branch(owner, order):
-    outsider = add_user(owner, RoleKey.SUPERVISOR, branch_ids=[create_branch(owner)["id"]])
+    other_branch_user = add_user(owner, RoleKey.SUPERVISOR, branch_ids=[create_branch(owner)["id"]])
 
-    assert outsider.list_records("/work-orders") == []
-    assert outsider.post(build_action_path(order, "cancel")).status_code == 404
+    assert other_branch_user.list_records("/work-orders") == []
+    assert other_branch_user.post(build_action_path(order, "cancel")).status_code == 404

@@ -47,6 +47,6 @@ def test_item_of_another_company_is_not_found(owner):
 
 
 def test_store_keeper_cannot_add_a_template(owner):
-    keeper = add_user(owner, "store_keeper")
+    store_keeper = add_user(owner, "store_keeper")
 
-    assert keeper.post("/qc-templates", build_template(create_item(owner))).status_code == 403
+    assert store_keeper.post("/qc-templates", build_template(create_item(owner))).status_code == 403

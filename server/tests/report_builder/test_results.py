@@ -39,7 +39,7 @@ def trader(http):
 
 
 @pytest.fixture(scope="module")
-def stockist(http):
+def stocked_company(http):
     client = create_company(http)
     create_stocked_item(client, 6, name="Nut", sku="N-1", barcode="890")
     bolt = create_stocked_item(client, 4, name="Bolt 100%", sku="00420")
@@ -47,10 +47,12 @@ def stockist(http):
     return client
 
 
-def test_lists_related_names_with_totals(stockist):
+def test_lists_related_names_with_totals(stocked_company):
     columns = ["sku", "location", "unit", "qty"]
 
-    table = fetch_result(stockist, "stock_balances", columns, sort_by="qty", is_descending=True)
+    table = fetch_result(
+        stocked_company, "stock_balances", columns, sort_by="qty", is_descending=True
+    )
 
     assert read_cells(table, *columns) == [
         ("N-1", "Main store", "pcs", "6.000"),
@@ -61,12 +63,17 @@ def test_lists_related_names_with_totals(stockist):
 
 
 @pytest.mark.parametrize("limit", [1, 2, 100])
-def test_pages_hold_each_heading_and_subtotal_once(stockist, limit):
+def test_pages_hold_each_heading_and_subtotal_once(stocked_company, limit):
     cells, cursor = [], ""
     while cursor is not None:
         params = {"limit": limit, "cursor": cursor}
         page = fetch_result(
-            stockist, "stock_balances", ["item", "qty"], params, group_by="location", sort_by="item"
+            stocked_company,
+            "stock_balances",
+            ["item", "qty"],
+            params,
+            group_by="location",
+            sort_by="item",
         )
         cells += read_cells(page, "item", "qty", "style")
         cursor = page["next_cursor"]
@@ -74,10 +81,10 @@ def test_pages_hold_each_heading_and_subtotal_once(stockist, limit):
     assert cells == GROUPED_STOCK
 
 
-def test_list_past_the_row_limit_has_no_partial_totals(stockist, monkeypatch):
+def test_list_past_the_row_limit_has_no_partial_totals(stocked_company, monkeypatch):
     monkeypatch.setattr("dhuri.report_builder.results.MAX_EXPORT_ROW_COUNT", 1)
 
-    table = fetch_result(stockist, "stock_balances", ["qty"], {"limit": 1})
+    table = fetch_result(stocked_company, "stock_balances", ["qty"], {"limit": 1})
 
     assert (table["row_count"], table["totals"]) == (2, {})
 
@@ -93,8 +100,10 @@ def test_lines_keep_their_order_across_pages(owner):
     assert [row["name"] for row in rows] == ["A", "B", "C", "D"]
 
 
-def test_export_ignores_the_page_limit(stockist):
-    table = fetch_result(stockist, "stock_balances", ["item"], {"limit": 1, "all_rows": True})
+def test_export_ignores_the_page_limit(stocked_company):
+    table = fetch_result(
+        stocked_company, "stock_balances", ["item"], {"limit": 1, "all_rows": True}
+    )
 
     assert len(table["rows"]) == 3
 
@@ -113,8 +122,8 @@ def test_export_ignores_the_page_limit(stockist):
         (build_filter("archived", "one_of", ["no"]), ["Bolt 100%", "Nut"]),
     ],
 )
-def test_filter_selects_rows(stockist, field_filter, expected):
-    table = fetch_result(stockist, "items", ["name"], filters=[field_filter], sort_by="name")
+def test_filter_selects_rows(stocked_company, field_filter, expected):
+    table = fetch_result(stocked_company, "items", ["name"], filters=[field_filter], sort_by="name")
 
     assert [row["name"] for row in table["rows"]] == expected
 
@@ -202,7 +211,9 @@ def test_every_listed_field_can_be_shown_and_grouped(trader, role_key):
         ({"filters": [build_filter("uom", "one_of", ["XYZ"])]}, "filters.0.value"),
     ],
 )
-def test_invalid_definition_gets_422(stockist, overrides, expected_field):
-    response = request_result(stockist, **{"entity": "items", "columns": ["name"]} | overrides)
+def test_invalid_definition_gets_422(stocked_company, overrides, expected_field):
+    response = request_result(
+        stocked_company, **{"entity": "items", "columns": ["name"]} | overrides
+    )
 
     assert read_error(response) == (422, "invalid_input", expected_field)

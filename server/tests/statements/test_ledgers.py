@@ -91,6 +91,6 @@ def test_opening_stock_is_left_out_without_the_cost_permission(owner):
 def test_supplier_ledger_is_refused_without_the_cost_permission(owner):
     supplier = create_supplier(owner)
     issue_untaxed_document(owner, supplier, 500, "PURCHASE_BILL", supplier_bill_number="7")
-    collector = add_user(owner, permissions=["party.view_balance"])
+    balance_viewer = add_user(owner, permissions=["party.view_balance"])
 
-    assert collector.get("/reports/party-ledger", party_id=supplier["id"]).status_code == 403
+    assert balance_viewer.get("/reports/party-ledger", party_id=supplier["id"]).status_code == 403

@@ -22,12 +22,12 @@ def find_row(report, name):
 
 
 @pytest.fixture
-def two_years(owner):
+def two_year_journals(owner):
     create_journal(owner, "cash", "other_income", 900, date="2026-03-31")
     create_journal(owner, "cash", "other_income", 100, date="2026-04-01")
 
 
-@pytest.mark.usefixtures("two_years")
+@pytest.mark.usefixtures("two_year_journals")
 def test_trial_balance_carries_earlier_profit_forward(owner):
     report = owner.get_json("/reports/trial-balance", **YEAR)
 
@@ -35,7 +35,7 @@ def test_trial_balance_carries_earlier_profit_forward(owner):
     assert find_row(report, "Profit of earlier years")["credit"] == "900.00"
 
 
-@pytest.mark.usefixtures("two_years")
+@pytest.mark.usefixtures("two_year_journals")
 def test_balance_sheet_separates_earlier_profit(owner):
     report = owner.get_json("/reports/balance-sheet", to="2026-04-30")
 
@@ -43,7 +43,7 @@ def test_balance_sheet_separates_earlier_profit(owner):
     assert find_row(report, "Profit of earlier years")["amount"] == "900.00"
 
 
-@pytest.mark.usefixtures("two_years")
+@pytest.mark.usefixtures("two_year_journals")
 def test_income_ledger_starts_each_year_at_zero(owner):
     report = owner.get_json("/reports/account-ledger", account="other_income", **YEAR)
 
