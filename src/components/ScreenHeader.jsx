@@ -24,7 +24,7 @@ const ScreenHeader = ({title, subtitle, onBack, actions, contentStyle, children}
             />
           )}
           <View style={styles.titles}>
-            <Text variant="title" color="onDark" role="heading" numberOfLines={2}>
+            <Text variant="title" color="onDark" role="heading" numberOfLines={3}>
               {title}
             </Text>
             {typeof subtitle === 'string' ? (

@@ -7,18 +7,19 @@ import {colors, radii, spacing, surfaces} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
-const renderToast = (message, icon, color) => (
-  <View style={styles.toast}>
+// A toast stays mounted after it has slid off the screen.
+const renderToast = ({text1, isVisible}, icon, color) => (
+  <View aria-hidden={!isVisible} style={styles.toast}>
     <Icon name={icon} color={color} />
     <Text variant="label" style={styles.message}>
-      {message}
+      {text1}
     </Text>
   </View>
 );
 
 const TOAST_RENDERERS = {
-  success: ({text1}) => renderToast(text1, 'check-circle', colors.success),
-  error: ({text1}) => renderToast(text1, 'alert-circle', colors.danger),
+  success: toast => renderToast(toast, 'check-circle', colors.success),
+  error: toast => renderToast(toast, 'alert-circle', colors.danger),
 };
 
 const ToastHost = () => {

@@ -4,8 +4,10 @@
  */
 const findLayoutDefects = (root, {minTargetSize}) => {
   const TOLERANCE_PX = 2;
-  // Longer text is a name or a description, which may end in an ellipsis or break anywhere.
+  // Longer text is a name or a description, which may end in an ellipsis.
   const MAX_LABEL_LENGTH = 24;
+  // A document number has at most 16 characters, and a GSTIN 15.
+  const MAX_CODE_LENGTH = 16;
   const CONTROL_SELECTOR =
     'button, input, select, textarea, [role=button], [role=checkbox], [role=radio], [role=tab]';
   const RAW_VALUE_PATTERNS = {
@@ -62,7 +64,7 @@ const findLayoutDefects = (root, {minTargetSize}) => {
   const hasBrokenWord = node => {
     // A long reference, such as a bank narration, may break anywhere.
     const text = node.data.replace(/\S+/g, token =>
-      token.length > MAX_LABEL_LENGTH ? ' '.repeat(token.length) : token,
+      token.length > MAX_CODE_LENGTH && !token.includes('₹') ? ' '.repeat(token.length) : token,
     );
     return (
       getTextRects(node).length > 1 &&
