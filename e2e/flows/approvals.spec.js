@@ -1,4 +1,10 @@
-const {addLine, chooseParty, startDocument, submitEditor} = require('../support/documents');
+const {
+  addLine,
+  chooseParty,
+  requireOwnerApproval,
+  startDocument,
+  submitEditor,
+} = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
 
 test('acceptance check 9: an order above the threshold waits for an approver', async ({
@@ -40,8 +46,7 @@ test('acceptance check 9: an order above the threshold waits for an approver', a
 });
 
 test('a rejection from the inbox returns the draft with its reason', async ({app, owner}) => {
-  const role = (await owner.listRecords('/roles')).find(({key}) => key === 'owner');
-  await owner.post('/workflows', {doc_kind: 'QUOTE', approve_above: 0, approver_role_id: role.id});
+  await requireOwnerApproval(owner, 'QUOTE');
   const party = await owner.createParty();
   await owner.post('/documents', {
     kind: 'QUOTE',

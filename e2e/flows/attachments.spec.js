@@ -3,7 +3,7 @@ const {expect, test} = require('../support/fixtures');
 
 const DRAWING = {name: 'Drawing.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4')};
 
-const countKeptFiles = page =>
+const countCachedUploads = page =>
   page.evaluate(async () => (await (await window.caches.open('dhuri-uploads')).keys()).length);
 
 const openNewItem = async (app, owner) => {
@@ -35,7 +35,7 @@ test('a photo of a record made offline survives a restart and uploads once', asy
 
   const files = await owner.listRecords('/document-files');
   expect(files).toMatchObject([{ref_type: 'machine', mime: 'image/jpeg'}]);
-  await expect.poll(() => countKeptFiles(page)).toBe(0);
+  await expect.poll(() => countCachedUploads(page)).toBe(0);
   await secondApp.signIn(owner.email);
   await secondApp.openScreen('FileDetail', {fileId: files[0].id});
   await expect(secondApp.page.locator('img')).toHaveJSProperty('naturalWidth', 640);
@@ -85,7 +85,7 @@ test('a file deleted before its upload leaves nothing on the phone', async ({app
   await app.pressMenuAction('Delete file');
   await app.pressButton('Delete');
 
-  await expect.poll(() => countKeptFiles(page)).toBe(0);
+  await expect.poll(() => countCachedUploads(page)).toBe(0);
 });
 
 test('an oversized file is refused before it is queued', async ({app, owner, page}) => {
@@ -94,7 +94,7 @@ test('an oversized file is refused before it is queued', async ({app, owner, pag
   await app.pickFile('Attach file', {...DRAWING, buffer: Buffer.alloc(21 * 1024 * 1024)});
 
   await expect(app.getText('This file is 21 MB. The limit is 20 MB.')).toBeVisible();
-  expect(await countKeptFiles(page)).toBe(0);
+  expect(await countCachedUploads(page)).toBe(0);
 });
 
 test('a refused upload shows on its record, and Retry sends it', async ({app, owner, page}) => {

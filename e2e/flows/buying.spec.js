@@ -2,6 +2,7 @@ const {
   addLine,
   chooseParty,
   editLine,
+  requireOwnerApproval,
   startDocument,
   submitEditor,
 } = require('../support/documents');
@@ -148,8 +149,7 @@ test('a rejected order is corrected, submitted again and approved, all offline',
   app,
   owner,
 }) => {
-  const role = (await owner.listRecords('/roles')).find(({key}) => key === 'owner');
-  await owner.post('/workflows', {doc_kind: 'PO', approve_above: 100, approver_role_id: role.id});
+  await requireOwnerApproval(owner, 'PO', 100);
   const order = await postOrder(owner, {item_id: (await owner.createItem()).id, qty: 10, rate: 50});
   await app.signIn(owner.email);
   await app.setOffline(true);

@@ -1,5 +1,5 @@
 const {dragLeadOver, getStageTab} = require('../support/crm');
-const {addLine, submitEditor} = require('../support/documents');
+const {addLine, issueServiceInvoice, submitEditor} = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -9,14 +9,6 @@ const createLead = (api, overrides) =>
   api.post('/leads', {name: LEAD_NAME, value: 50000, ...overrides});
 
 const fetchLead = (api, lead) => api.get(`/leads/${lead.id}`);
-
-const createInvoice = (api, party, rate) =>
-  api.post('/documents', {
-    kind: 'INVOICE',
-    party_id: party.id,
-    lines: [{name: 'Machining', qty: 1, rate, gst_rate: 18}],
-    submit: true,
-  });
 
 test('a lead moved offline appears on a second device after reconnecting', async ({
   app,
@@ -158,7 +150,7 @@ test("a party's history joins its leads, activities, documents and payments", as
   const party = await owner.createParty();
   const lead = await createLead(owner, {party_id: party.id, requirement: 'Trailer hubs'});
   await owner.post('/activities', {lead_id: lead.id, note: 'Sent the catalogue'});
-  await createInvoice(owner, party, 1000);
+  await issueServiceInvoice(owner, party, 1000, 18);
   await owner.post('/payments', {party_id: party.id, direction: 'in', amount: 500, mode: 'cash'});
   await app.signIn(owner.email);
 
@@ -172,7 +164,7 @@ test("a party's history joins its leads, activities, documents and payments", as
 });
 
 test('a target shows its achievement before GST', async ({app, owner}) => {
-  await createInvoice(owner, await owner.createParty(), 25000);
+  await issueServiceInvoice(owner, await owner.createParty(), 25000, 18);
   await app.signIn(owner.email);
   await app.openScreen('TargetList');
 

@@ -1,18 +1,12 @@
 const {API_URL} = require('../support/config');
 const {expect, test} = require('../support/fixtures');
+const {enterStock} = require('../support/stock');
 
 const YEAR_MS = 365 * 24 * 3_600_000;
 const API_PATTERN = `${API_URL}/**`;
 const CORS_HEADERS = {'Access-Control-Allow-Origin': '*'};
 
 let item;
-
-const enterStock = async (app, qty) => {
-  await app.openScreen('StockEntry', {itemId: item.id});
-  await app.pressChip('Stock in');
-  await app.fillField('Quantity', qty);
-  await app.pressButton('Save');
-};
 
 /** Truncates the first stored value whose key contains `keyPart`, and restarts the app. */
 const corruptStoredValue = async (page, keyPart) => {
@@ -45,7 +39,7 @@ for (const {fault, response, badge, notice} of [
 ]) {
   test(`${fault} is named, and the work arrives after it`, async ({app, owner, page}) => {
     await page.route(API_PATTERN, route => route.fulfill({...response, headers: CORS_HEADERS}));
-    await enterStock(app, '50');
+    await enterStock(app, item, 'Stock in', '50');
     await app.expectSyncStatus(badge);
     await app.openSyncQueue();
     await expect(app.getText(notice)).toBeVisible();
@@ -62,7 +56,7 @@ test('full storage keeps the form and the queue until space is freed', async ({
   page,
 }) => {
   await app.setOffline(true);
-  await enterStock(app, '50');
+  await enterStock(app, item, 'Stock in', '50');
   await app.expectSyncStatus('Offline · 1');
   await page.evaluate(() => {
     const {storage} = window.dhuriPreview;
@@ -72,7 +66,7 @@ test('full storage keeps the form and the queue until space is freed', async ({
   });
   await app.setOffline(false);
   await expect(app.getText("The phone's storage is full")).toBeVisible();
-  await enterStock(app, '7');
+  await enterStock(app, item, 'Stock in', '7');
   await expect(page.getByText(/^This could not be saved/).first()).toBeVisible();
 
   await page.evaluate(() => window.freeStorage());
@@ -87,7 +81,7 @@ test('a corrupt cache shard is downloaded again, and the queue is kept', async (
   page,
 }) => {
   await page.route(API_PATTERN, route => route.abort());
-  await enterStock(app, '50');
+  await enterStock(app, item, 'Stock in', '50');
   await app.expectSyncStatus('Offline · 1');
 
   await corruptStoredValue(page, 'shard|items');
@@ -101,9 +95,9 @@ test('a corrupt cache shard is downloaded again, and the queue is kept', async (
 
 test('a corrupt queue entry is shown, and the others are sent', async ({app, owner, page}) => {
   await page.route(API_PATTERN, route => route.abort());
-  await enterStock(app, '50');
+  await enterStock(app, item, 'Stock in', '50');
   await app.expectSyncStatus('Offline · 1');
-  await enterStock(app, '7');
+  await enterStock(app, item, 'Stock in', '7');
   await app.expectSyncStatus('Offline · 2');
 
   await corruptStoredValue(page, 'queue.');
@@ -122,7 +116,7 @@ test("a clock set back offline is named, and work keeps the server's date", asyn
   await app.setOffline(true);
   await page.clock.setSystemTime(Date.now() - 3 * YEAR_MS);
 
-  await enterStock(app, '50');
+  await enterStock(app, item, 'Stock in', '50');
   await expect(app.getText("The phone's clock is 3 years behind")).toBeVisible();
   await app.setOffline(false);
 

@@ -1,3 +1,4 @@
+const {requireOwnerApproval} = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
 
 const HOME_FIGURES = ["Today's sales", 'Receivables due', 'Stock value', 'To deliver'];
@@ -45,8 +46,7 @@ test('the first-run checklist is on the first screen of a new company', async ({
 
 test('approvals follow the branch switch', async ({app, owner}) => {
   await owner.post('/branches', {name: 'Morbi depot', state_code: '24'});
-  const role = (await owner.listRecords('/roles')).find(({key}) => key === 'owner');
-  await owner.post('/workflows', {doc_kind: 'SO', approve_above: 0, approver_role_id: role.id});
+  await requireOwnerApproval(owner, 'SO');
   await recordSale(owner);
   await app.signIn(owner.email);
   await app.pressButton('Branch: All branches');

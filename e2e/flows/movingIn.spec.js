@@ -6,7 +6,7 @@ const {readWorkbook} = require('../support/workbooks');
 
 const indexByName = records => Object.fromEntries(records.map(record => [record.name, record]));
 
-const getExpected = (fileName, entity) => {
+const getExpectedRecords = (fileName, entity) => {
   const absentFields = expectedMasters.absent_fields[fileName][entity];
   const omitAbsentFields = record =>
     Object.fromEntries(Object.entries(record).filter(([name]) => !absentFields.includes(name)));
@@ -55,7 +55,7 @@ test('the checklist leads to an import, and stays hidden once dismissed', async 
   await app.pickFile('Choose file', getSamplePath('masters/vyapar_items.xlsx'));
   await confirmImport(app, '5 items');
 
-  expect(await fetchItems(owner)).toMatchObject(getExpected('vyapar_items.xlsx', 'items'));
+  expect(await fetchItems(owner)).toMatchObject(getExpectedRecords('vyapar_items.xlsx', 'items'));
   await expect(app.getText(/^2 of 8 done/)).toBeVisible();
 
   await app.pressButton('Hide');
@@ -80,8 +80,10 @@ test.describe('from Admin', () => {
     await previewFile(app, 'Items', 'items_manual.csv');
 
     await expect(app.getButton('Nothing new to import')).toBeDisabled();
-    expect(await fetchItems(owner)).toMatchObject(getExpected('tally_masters.xml', 'items'));
-    expect(await fetchParties(owner)).toMatchObject(getExpected('tally_masters.xml', 'parties'));
+    expect(await fetchItems(owner)).toMatchObject(getExpectedRecords('tally_masters.xml', 'items'));
+    expect(await fetchParties(owner)).toMatchObject(
+      getExpectedRecords('tally_masters.xml', 'parties'),
+    );
   });
 
   test('unpaid invoices and bills leave the imported balances unchanged', async ({app, owner}) => {
@@ -89,7 +91,9 @@ test.describe('from Admin', () => {
     await importFile(app, 'Unpaid invoices', 'invoices.csv', '3 invoices');
     await importFile(app, 'Unpaid bills', 'bills.csv', '2 bills');
 
-    expect(await fetchParties(owner)).toMatchObject(getExpected('parties_manual.csv', 'parties'));
+    expect(await fetchParties(owner)).toMatchObject(
+      getExpectedRecords('parties_manual.csv', 'parties'),
+    );
   });
 
   test('a typed item list is followed by stock, prices, BOMs and employees', async ({
@@ -97,7 +101,7 @@ test.describe('from Admin', () => {
     owner,
   }) => {
     await importFile(app, 'Items', 'items_manual.csv', '5 items');
-    expect(await fetchItems(owner)).toMatchObject(getExpected('items_manual.csv', 'items'));
+    expect(await fetchItems(owner)).toMatchObject(getExpectedRecords('items_manual.csv', 'items'));
 
     await importFile(app, 'Opening stock', 'stock.csv', '2 stock lines');
     await importFile(app, 'Price lists', 'prices.csv', '3 rates');

@@ -1,13 +1,11 @@
-const {addLine, chooseParty, startDocument, submitEditor} = require('../support/documents');
+const {
+  addLine,
+  chooseParty,
+  issueServiceInvoice,
+  startDocument,
+  submitEditor,
+} = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
-
-const issueInvoice = (owner, party, total) =>
-  owner.post('/documents', {
-    kind: 'INVOICE',
-    party_id: party.id,
-    lines: [{name: 'Machining', qty: 1, rate: total, gst_rate: 0}],
-    submit: true,
-  });
 
 const recordReceipt = (owner, party, amount, overrides) =>
   owner.post('/payments', {
@@ -34,7 +32,7 @@ test('acceptance check 10: a user without payment.create sees no payment button 
   owner,
 }) => {
   const party = await owner.createParty();
-  await issueInvoice(owner, party, 1000);
+  await issueServiceInvoice(owner, party, 1000);
   const salesperson = await owner.addUser('sales');
   await app.signIn(salesperson.email);
   await secondApp.signIn(owner.email);
@@ -52,8 +50,8 @@ test('a receipt from the party settles the oldest invoice first, and is shared a
   owner,
 }) => {
   const party = await owner.createParty();
-  await issueInvoice(owner, party, 300);
-  const newerInvoice = await issueInvoice(owner, party, 1000);
+  await issueServiceInvoice(owner, party, 300);
+  const newerInvoice = await issueServiceInvoice(owner, party, 1000);
   await app.signIn(owner.email);
   await openParty(app);
 
@@ -72,7 +70,7 @@ test('an offline payment that another device has overtaken fails, and Edit corre
   owner,
 }) => {
   const party = await owner.createParty();
-  const invoice = await issueInvoice(owner, party, 1000);
+  const invoice = await issueServiceInvoice(owner, party, 1000);
   await app.signIn(owner.email);
   await app.setOffline(true);
   await app.openScreen('PaymentForm', {targetId: invoice.id});
@@ -95,7 +93,7 @@ test('an advance is applied to a later invoice, and the allocation can be remove
 }) => {
   const party = await owner.createParty();
   const advance = await recordReceipt(owner, party, 250);
-  const invoice = await issueInvoice(owner, party, 1000);
+  const invoice = await issueServiceInvoice(owner, party, 1000);
   await app.signIn(owner.email);
   await app.openScreen('PaymentDetail', {paymentId: advance.id});
 
@@ -110,7 +108,7 @@ test('an advance is applied to a later invoice, and the allocation can be remove
 
 test('a bounced cheque makes the invoice outstanding again', async ({app, owner}) => {
   const party = await owner.createParty();
-  const invoice = await issueInvoice(owner, party, 1000);
+  const invoice = await issueServiceInvoice(owner, party, 1000);
   const cheque = await recordReceipt(owner, party, 1000, {allocate_oldest_first: true});
   await app.signIn(owner.email);
   await app.openScreen('PaymentDetail', {paymentId: cheque.id});
@@ -147,8 +145,8 @@ test('an amount allocated by hand cannot exceed the invoice or the payment', asy
   owner,
 }) => {
   const party = await owner.createParty();
-  await issueInvoice(owner, party, 300);
-  const invoice = await issueInvoice(owner, party, 1000);
+  await issueServiceInvoice(owner, party, 300);
+  const invoice = await issueServiceInvoice(owner, party, 1000);
   await app.signIn(owner.email);
   await app.openScreen('PaymentForm', {initialValues: {party_id: party.id, amount: '500'}});
   await app.pressChip('Choose');

@@ -1,5 +1,6 @@
 const {randomUUID} = require('node:crypto');
 const {sendRequest} = require('../support/CompanyApi');
+const {issueServiceInvoice} = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
 
 const runReminderPass = api => api.post(`/dev/reminder-passes?company_id=${api.companyId}`);
@@ -9,12 +10,7 @@ const listSentMessages = recipient =>
 
 const createUnpaidInvoice = async (api, email_opt_in) => {
   const party = await api.createParty({email: `${randomUUID()}@dhuri.test`, email_opt_in});
-  const invoice = await api.post('/documents', {
-    kind: 'INVOICE',
-    party_id: party.id,
-    lines: [{name: 'Machining', qty: 1, rate: 1000, gst_rate: 18}],
-    submit: true,
-  });
+  const invoice = await issueServiceInvoice(api, party, 1000, 18);
   return {party, invoice};
 };
 

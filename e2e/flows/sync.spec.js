@@ -1,12 +1,6 @@
 const {API_URL} = require('../support/config');
 const {expect, test} = require('../support/fixtures');
-
-const enterStock = async (app, item, action, qty) => {
-  await app.openScreen('StockEntry', {itemId: item.id});
-  await app.pressChip(action);
-  await app.fillField('Quantity', qty);
-  await app.pressButton('Save');
-};
+const {enterStock} = require('../support/stock');
 
 /** Leaves the sync queue open on an issue of 5 that failed against a stock of 2. */
 const createFailedIssue = async (app, owner) => {

@@ -14,7 +14,7 @@ const submitDocument = async (owner, kind, lines) => {
 const createGrease = owner =>
   owner.createItem({name: 'Grease', sku: 'GREASE', is_batch_tracked: true, purchase_rate: 50});
 
-const stockBatch = (owner, item, batch_number, expiry_date) =>
+const receiveBatch = (owner, item, batch_number, expiry_date) =>
   owner.post('/stock-moves', {
     item_id: item.id,
     location_id: owner.locationId,
@@ -81,8 +81,8 @@ test('picking shows the bin, refuses an expired batch and creates a challan', as
   owner,
 }) => {
   const grease = await createGrease(owner);
-  await stockBatch(owner, grease, 'OLD', '2020-01-01');
-  await stockBatch(owner, grease, 'NEW', '2090-01-01');
+  await receiveBatch(owner, grease, 'OLD', '2020-01-01');
+  await receiveBatch(owner, grease, 'NEW', '2090-01-01');
   const order = await submitDocument(owner, 'SO', [{item_id: grease.id, qty: 6, rate: 90}]);
   await signInStoreKeeper(app, owner);
   await app.pressRow('Grease');
@@ -169,7 +169,7 @@ test('saving a counted line unchanged keeps an issue made since it was counted',
 });
 
 test('Home leads to an expired batch', async ({app, owner}) => {
-  await stockBatch(owner, await createGrease(owner), 'OLD', '2020-01-01');
+  await receiveBatch(owner, await createGrease(owner), 'OLD', '2020-01-01');
   await app.signIn(owner.email);
 
   await app.pressRow('1 batch expired');
@@ -202,8 +202,8 @@ test('a refused receipt reopens from the sync queue with its scans', async ({app
 
 test('the Scan screen counts one batch', async ({app, owner}) => {
   const grease = await createGrease(owner);
-  await stockBatch(owner, grease, 'A', '2080-01-01');
-  await stockBatch(owner, grease, 'B', '2090-01-01');
+  await receiveBatch(owner, grease, 'A', '2080-01-01');
+  await receiveBatch(owner, grease, 'B', '2090-01-01');
   await signInStoreKeeper(app, owner);
 
   await app.openScreen('Scan');

@@ -34,4 +34,31 @@ const submitEditor = async app => {
   await expect(app.getButton('Save draft')).toBeHidden();
 };
 
-module.exports = {addLine, chooseParty, editLine, startDocument, submitEditor};
+/** Submits an invoice with one service line, as the user of `api`. */
+const issueServiceInvoice = (api, party, rate, gstRate = 0) =>
+  api.post('/documents', {
+    kind: 'INVOICE',
+    party_id: party.id,
+    lines: [{name: 'Machining', qty: 1, rate, gst_rate: gstRate}],
+    submit: true,
+  });
+
+/** Makes documents of `kind` whose total exceeds `threshold` wait for an owner's approval. */
+const requireOwnerApproval = async (owner, kind, threshold = 0) => {
+  const role = (await owner.listRecords('/roles')).find(({key}) => key === 'owner');
+  await owner.post('/workflows', {
+    doc_kind: kind,
+    approve_above: threshold,
+    approver_role_id: role.id,
+  });
+};
+
+module.exports = {
+  addLine,
+  chooseParty,
+  editLine,
+  issueServiceInvoice,
+  requireOwnerApproval,
+  startDocument,
+  submitEditor,
+};

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Notice from '../../../components/Notice';
 
-const HELD_BACK_MESSAGE = 'It waits for a change that failed.';
+const BLOCKED_MESSAGE = 'It waits for a change that failed.';
 
 /** A blocked upload has no row in the store, so this keeps it in the user's sight. */
 const BlockedUploadNotices = ({operations}) => {
@@ -11,7 +11,7 @@ const BlockedUploadNotices = ({operations}) => {
       key={client_op_id}
       tone="danger"
       icon="alert-circle-outline"
-      message={`${body.name} was not uploaded. ${error?.message ?? HELD_BACK_MESSAGE}`}
+      message={`${body.name} was not uploaded. ${error?.message ?? BLOCKED_MESSAGE}`}
       onPress={() => navigation.navigate('SyncQueue')}
     />
   ));

@@ -117,7 +117,7 @@ const UnmatchedTxn = ({txn, onMatched}) => {
   const remainder = toDecimal(txn.amount).minus(
     sumDecimals(selectedEntries.map(entry => entry.amount)),
   );
-  const gapText = `${formatMoney(remainder.abs())} ${remainder.times(txn.amount).gt(0) ? 'short' : 'too much'}`;
+  const remainderText = `${formatMoney(remainder.abs())} ${remainder.times(txn.amount).gt(0) ? 'short' : 'too much'}`;
 
   const handleMatch = async () => {
     if (await saveOperation(createBankMatches([{txn, entries: selectedEntries}]), 'Matched')) {
@@ -146,7 +146,7 @@ const UnmatchedTxn = ({txn, onMatched}) => {
     selectedEntries.length > 0 ? (
       <>
         <Text variant="label" align="center" color={remainder.eq(0) ? 'success' : 'warning'}>
-          {remainder.eq(0) ? 'The amounts agree' : gapText}
+          {remainder.eq(0) ? 'The amounts agree' : remainderText}
         </Text>
         <Button
           label={`Match ${formatEntryCount(selectedEntries.length)}`}

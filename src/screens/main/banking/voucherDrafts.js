@@ -7,7 +7,7 @@ const CASH_PATTERN = /\b(cash|atm|self)\b/i;
 const BANK_CHARGE_PATTERN = /\b(charges?|chr?gs?)\b/i;
 const CHEQUE_NUMBER_PATTERN = /^\d{6}$/;
 
-const joinWords = text =>
+const normalizeWords = text =>
   ` ${text
     .toUpperCase()
     .split(/[\s!-/:-@]+/)
@@ -15,15 +15,15 @@ const joinWords = text =>
     .join(' ')} `;
 
 // Every visible row searches every party.
-const getNameWords = weakMapMemoize(party => joinWords(party.name));
+const getNameWords = weakMapMemoize(party => normalizeWords(party.name));
 
 const findNamedParty = (narration, parties) => {
-  const text = joinWords(narration);
+  const text = normalizeWords(narration);
   const namedParties = parties.filter(party => text.includes(getNameWords(party)));
   return sortDescending(namedParties, party => party.name.length)[0];
 };
 
-const guessMode = ({narration, reference}) => {
+const inferPaymentMode = ({narration, reference}) => {
   if (/\bupi\b/i.test(narration)) {
     return 'upi';
   }
@@ -57,7 +57,7 @@ export const listVoucherDrafts = (txn, parties) => {
         ...values,
         account,
         direction: isReceipt ? 'in' : 'out',
-        mode: guessMode(txn),
+        mode: inferPaymentMode(txn),
         party_id: party?.id ?? null,
       },
     },

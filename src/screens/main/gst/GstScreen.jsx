@@ -58,8 +58,8 @@ const GstScreen = ({navigation, route}) => {
   const period = resolveReturnPeriod(month, isQuarterly);
   const SectionBody = SECTIONS[section];
 
-  const openReport = (name, further) =>
-    navigation.navigate('Report', {name, filters: {...filters, ...further}});
+  const openReport = (name, extraFilters) =>
+    navigation.navigate('Report', {name, filters: {...filters, ...extraFilters}});
 
   const actions = [
     ...Object.entries(summary?.registrations ?? {})

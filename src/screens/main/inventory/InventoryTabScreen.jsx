@@ -18,12 +18,12 @@ import InventoryFilterSheet, {ITEM_VIEW_LABELS} from './InventoryFilterSheet';
 
 /** The filter lives in the route's parameters, so that Home can open the tab already filtered. */
 const InventoryTabScreen = ({navigation, route}) => {
-  const {locationId: chosenLocationId, itemView = 'active'} = route.params ?? {};
+  const {locationId: selectedLocationId, itemView = 'active'} = route.params ?? {};
   const {section, chipProps} = useTabSections('inventorySections');
   const tools = useMenu('inventoryRows');
   const itemCount = useSelector(state => selectActiveItems(state).length);
   const stockValue = useSelector(selectTotalStockValue);
-  const chosenLocation = useSelector(state => selectLocation(state, chosenLocationId));
+  const selectedLocation = useSelector(state => selectLocation(state, selectedLocationId));
   const branch = useSelector(selectBranchFilter);
   const canViewCost = usePermission('stock.view_cost');
   const canCreateItem = usePermission('item.create');
@@ -31,7 +31,8 @@ const InventoryTabScreen = ({navigation, route}) => {
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const {searchPlaceholder, hasFilter} = section;
   const SectionContent = section.getComponent();
-  const location = chosenLocation && isInBranch(chosenLocation, branch?.id) ? chosenLocation : null;
+  const location =
+    selectedLocation && isInBranch(selectedLocation, branch?.id) ? selectedLocation : null;
   const locationId = location?.id ?? null;
   const filterSummary = hasFilter
     ? joinDetails(itemView !== 'active' && ITEM_VIEW_LABELS[itemView], location?.name)

@@ -33,6 +33,19 @@ export const toItemFormValues = (item = NEW_ITEM) => ({
   is_batch_tracked: item.is_batch_tracked,
 });
 
+const toStockFields = values => ({
+  reorder_level: toRequestDecimal(values.reorder_level) ?? '0',
+  lead_time_days: Number(toRequestDecimal(values.lead_time_days)),
+  preferred_supplier_id: values.preferred_supplier_id,
+  alternate_units: values.alternate_units.map(({uom, ratio}) => ({
+    uom,
+    ratio: toRequestDecimal(ratio),
+  })),
+  is_manufactured: values.is_manufactured,
+  is_batch_tracked: values.is_batch_tracked,
+});
+
+/** The form hides the stock fields of a service, so they take the values of a new item. */
 export const toItemBody = values => ({
   name: values.name.trim(),
   sku: values.sku.trim(),
@@ -43,14 +56,6 @@ export const toItemBody = values => ({
   gst_treatment: values.gst_rate === '0' ? values.gst_treatment : 'taxable',
   sale_rate: toRequestDecimal(values.sale_rate),
   purchase_rate: toRequestDecimal(values.purchase_rate),
-  reorder_level: toRequestDecimal(values.reorder_level) ?? '0',
-  lead_time_days: Number(toRequestDecimal(values.lead_time_days)),
-  preferred_supplier_id: values.preferred_supplier_id,
-  alternate_units: values.alternate_units.map(({uom, ratio}) => ({
-    uom,
-    ratio: toRequestDecimal(ratio),
-  })),
   is_service: values.is_service,
-  is_manufactured: values.is_manufactured,
-  is_batch_tracked: values.is_batch_tracked,
+  ...toStockFields(values.is_service ? toItemFormValues() : values),
 });

@@ -1,31 +1,21 @@
-import {useSelector} from 'react-redux';
 import Columns from '../../../components/Columns';
 import CollapsibleSection from '../../../components/forms/CollapsibleSection';
 import DateField from '../../../components/forms/DateField';
 import TextField from '../../../components/forms/TextField';
 import StoreField from '../../../components/pickers/StoreField';
-import {selectCompany} from '../../../redux/selectors/company';
-import {getCurrentTimestamp} from '../../../utils/clock';
-import {formatDate, getBusinessDate} from '../../../utils/dates';
+import {getBusinessDate} from '../../../utils/dates';
 import {MAX_LENGTHS} from '../../../utils/validation';
+import PostingDateField from '../accounts/vouchers/PostingDateField';
 
 const CODE_PROPS = {autoCapitalize: 'characters', maxLength: MAX_LENGTHS.code};
 
 const validatePartyDate = (date, values) =>
   date > values.date ? 'This cannot be after the material arrived.' : undefined;
 
-export const EntryDateField = () => {
-  const lockDate = useSelector(selectCompany).lock_date ?? '';
+const validateEntryDate = date =>
+  date > getBusinessDate() ? 'The date cannot be in the future.' : undefined;
 
-  const validateDate = date => {
-    if (date > getBusinessDate(getCurrentTimestamp())) {
-      return 'The date cannot be in the future.';
-    }
-    return date > lockDate ? undefined : `The books are locked up to ${formatDate(lockDate)}.`;
-  };
-
-  return <DateField name="date" label="Date" validate={validateDate} isRequired />;
-};
+export const EntryDateField = () => <PostingDateField validate={validateEntryDate} />;
 
 /** The header of a challan that we issue, or with `isReceipt` of one that the party issued. */
 const ChallanFields = ({card, isReceipt}) => (

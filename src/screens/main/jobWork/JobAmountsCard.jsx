@@ -9,8 +9,7 @@ import {
 import {toDecimal} from '../../../utils/decimal';
 import {getBillingUnit, isOutward} from '../../../utils/jobCards';
 import {formatMoney, formatNumber, formatQuantity, formatRate} from '../../../utils/numberFormat';
-
-const formatNonZeroMoney = amount => Number(amount) > 0 && formatMoney(amount);
+import {formatNonZeroMoney} from '../../../utils/payments';
 
 const OutwardAmounts = ({state, card}) => (
   <>

@@ -26,7 +26,7 @@ const toRequestLine = values => ({
 });
 
 /** A further lot is usually of the same items, and a work order's first of its first component. */
-const buildUsualLines = (card, order) => {
+const buildDefaultLines = (card, order) => {
   const sentIds = listItemBalances(card).map(({itemId}) => itemId);
   const itemIds = order && sentIds.length === 0 ? [order.materials[0].item_id] : sentIds;
   return itemIds.map(itemId => {
@@ -43,11 +43,11 @@ const JobMaterialForm = ({card, state, isConsumption}) => {
   const order = selectWorkOrder(state, card.work_order_id);
   const editor = useOperationForm({
     getDefaultValues: () => ({
-      ...buildChallanFormValues(state, card),
-      lines: isConsumption ? [] : buildUsualLines(card, order),
+      ...buildChallanFormValues(card),
+      lines: isConsumption ? [] : buildDefaultLines(card, order),
     }),
     buildOperation: values => {
-      const body = {...toChallanBody(state, values), lines: values.lines.map(toRequestLine)};
+      const body = {...toChallanBody(values), lines: values.lines.map(toRequestLine)};
       return body.lines.length > 0
         ? buildOperation(state, card, body)
         : showErrorToast('Add at least one item.');

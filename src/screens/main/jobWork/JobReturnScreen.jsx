@@ -62,7 +62,7 @@ const JobReturnForm = ({navigation, card, state, isOnward}) => {
       return showErrorToast('Enter the accepted quantity that goes on.');
     }
     const body = {
-      ...toChallanBody(state, values),
+      ...toChallanBody(values),
       lines,
       next_taxable_value: toRequestDecimal(values.next_taxable_value),
       opensInspection: undefined,
@@ -82,7 +82,7 @@ const JobReturnForm = ({navigation, card, state, isOnward}) => {
 
   const editor = useOperationForm({
     getDefaultValues: () => ({
-      ...buildChallanFormValues(state, card),
+      ...buildChallanFormValues(card),
       lines: buildLineValues(card, order),
       next_job_card_id: (isOnward && findNextOperationCard(state, card, order)?.id) || null,
       next_challan_id: generateId(),

@@ -12,6 +12,7 @@ import {
 } from '../../../redux/operations/jobWorkSettings';
 import {selectPartyProcessRates, selectProcessRate} from '../../../redux/selectors/jobCards';
 import {selectParty} from '../../../redux/selectors/parties';
+import {findDuplicateRecord} from '../../../utils/collections';
 import {toFieldText, toRequestDecimal} from '../../../utils/decimal';
 
 const ProcessRateFormScreen = ({route}) => {
@@ -32,10 +33,8 @@ const ProcessRateFormScreen = ({route}) => {
     successMessage: 'Rate saved',
   });
 
-  const validateProcess = (text, {id}) =>
-    rates.some(
-      other => other.id !== id && other.process.toLowerCase() === text.trim().toLowerCase(),
-    )
+  const validateProcess = (process, {id}) =>
+    findDuplicateRecord(rates, {id, process}, 'process')
       ? 'This process already has a rate.'
       : undefined;
 

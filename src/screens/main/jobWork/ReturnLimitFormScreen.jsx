@@ -8,7 +8,7 @@ import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createReturnLimit, updateReturnLimit} from '../../../redux/operations/jobWorkSettings';
 import {selectReturnLimit} from '../../../redux/selectors/jobCards';
 import {toOptions} from '../../../utils/collections';
-import {parseDecimal, toFieldText} from '../../../utils/decimal';
+import {parseDecimal, toFieldText, toRequestDecimal} from '../../../utils/decimal';
 import {GOODS_TYPE_LABELS} from '../../../utils/jobCards';
 
 const MAX_MONTH_COUNT = 120;
@@ -27,7 +27,7 @@ const ReturnLimitFormScreen = ({route}) => {
   const editor = useRecordForm({
     record: limit,
     toFormValues,
-    toBody: values => ({...values, month_count: Number(values.month_count)}),
+    toBody: values => ({...values, month_count: Number(toRequestDecimal(values.month_count))}),
     buildCreate: createReturnLimit,
     buildUpdate: updateReturnLimit,
     successMessage: 'Time limit saved',

@@ -4,9 +4,9 @@ import {ZERO, parseDecimal, sumDecimals} from '../../../utils/decimal';
 import {generateId} from '../../../utils/ids';
 import {getSettledQty} from '../../../utils/jobCards';
 
-export const buildChallanFormValues = (state, card) => ({
+export const buildChallanFormValues = card => ({
   id: generateId(),
-  date: getBusinessDate(getCurrentTimestamp()),
+  date: getBusinessDate(),
   location_id: card.location_id,
   party_challan_number: '',
   party_challan_date: '',
@@ -14,7 +14,7 @@ export const buildChallanFormValues = (state, card) => ({
   notes: '',
 });
 
-export const toChallanBody = (state, values) => ({
+export const toChallanBody = values => ({
   ...values,
   at: getCurrentTimestamp(),
   party_challan_number: values.party_challan_number.trim(),

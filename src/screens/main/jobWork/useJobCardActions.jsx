@@ -110,7 +110,7 @@ export const useJobCardActions = (state, card) => {
 
   const renderSheet = ({buildOperation, successMessage, ...sheetProps}) => {
     const handleConfirm = reason => {
-      const body = {...toChallanBody(state, buildChallanFormValues(state, card)), reason};
+      const body = {...toChallanBody(buildChallanFormValues(card)), reason};
       return saveOperation(buildOperation(state, card, body), successMessage);
     };
     return (

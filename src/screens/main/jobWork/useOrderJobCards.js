@@ -32,9 +32,8 @@ export const useOrderJobCards = order => {
 
   const cancelUnusedCards = async reason => {
     for (const card of unusedCards) {
-      const state = store.getState();
-      const body = {...toChallanBody(state, buildChallanFormValues(state, card)), reason};
-      await saveOperation(cancelJobCard(state, card, body));
+      const body = {...toChallanBody(buildChallanFormValues(card)), reason};
+      await saveOperation(cancelJobCard(store.getState(), card, body));
     }
   };
 

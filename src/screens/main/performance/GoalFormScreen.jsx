@@ -34,7 +34,7 @@ const toBody = values => ({
   ...values,
   title: values.title.trim(),
   target: toRequestDecimal(values.target),
-  progress: toRequestDecimal(values.progress) ?? '0',
+  progress: (values.metric === 'manual' && toRequestDecimal(values.progress)) || '0',
 });
 
 const GoalFormScreen = ({route, employee}) => {

@@ -8,16 +8,17 @@ import {toRecordOptions} from '../../../utils/collections';
 export const useBranchChips = (isRelevant = () => true) => {
   const branchFilter = useSelector(selectBranchFilter);
   const userBranches = useSelector(selectUserBranches);
-  const [chosenId, setChosenId] = useState();
+  const [selectedId, setSelectedId] = useState();
   const branches = branchFilter ? [branchFilter] : userBranches.filter(isRelevant);
-  const branchId = (branches.find(({id}) => id === chosenId) ?? branches[0] ?? userBranches[0])?.id;
+  const branchId = (branches.find(({id}) => id === selectedId) ?? branches[0] ?? userBranches[0])
+    ?.id;
 
   const branchChips = branches.length > 1 && (
     <ChipGroup
       label="Branch"
       options={toRecordOptions(branches)}
       value={branchId}
-      onChange={setChosenId}
+      onChange={setSelectedId}
     />
   );
   return {branchId, branchChips};

@@ -49,8 +49,8 @@ const ItemRatesFormScreen = ({route}) => {
     buildOperation: ({item_id, lines}) => setItemRates(priceList, item_id, lines.map(toBreakBody)),
     successMessage: 'Rates saved',
   });
-  const chosenItemId = useWatch({control: editor.form.control, name: 'item_id'});
-  const item = useSelector(state => selectItem(state, chosenItemId));
+  const selectedItemId = useWatch({control: editor.form.control, name: 'item_id'});
+  const item = useSelector(state => selectItem(state, selectedItemId));
 
   if (!priceList) {
     return <MissingRecordScreen title="Rates" recordId={priceListId} />;

@@ -42,7 +42,7 @@ const PartyCheckRow = ({party, priceListId}) => {
 const PriceListParties = ({priceList: {id, side}}) => {
   const allParties = useSelector(selectActiveParties);
   const canUpdateParties = usePermission('party.update');
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const parties = useMemo(
     () =>
       allParties.filter(
@@ -51,7 +51,7 @@ const PriceListParties = ({priceList: {id, side}}) => {
     [allParties, id, side],
   );
   const usage = describeUsage(parties.filter(party => party.price_list_id === id));
-  const handleClose = () => setIsChoosing(false);
+  const handleClose = () => setIsPickerOpen(false);
 
   return (
     <>
@@ -59,9 +59,9 @@ const PriceListParties = ({priceList: {id, side}}) => {
         tone="info"
         icon="domain"
         message={canUpdateParties ? `${usage} Choose who gets these rates.` : usage}
-        onPress={canUpdateParties ? () => setIsChoosing(true) : undefined}
+        onPress={canUpdateParties ? () => setIsPickerOpen(true) : undefined}
       />
-      {isChoosing && (
+      {isPickerOpen && (
         <PickerSheet
           title="Who gets these rates"
           records={parties}

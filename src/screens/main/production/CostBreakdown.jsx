@@ -16,12 +16,12 @@ const sumAmounts = parts => sumDecimals(parts.map(part => part.amount));
 
 /** A bar of `parts`, each `{label, amount}`, with its legend. The last colour takes the excess. */
 const CostBreakdown = ({parts, formatAmount = formatRupees}) => {
-  const shownParts = parts.filter(part => toDecimal(part.amount).gt(0));
-  if (shownParts.length > PART_COLORS.length) {
-    const otherParts = shownParts.splice(PART_COLORS.length - 1);
-    shownParts.push({label: 'Other', amount: sumAmounts(otherParts)});
+  const visibleParts = parts.filter(part => toDecimal(part.amount).gt(0));
+  if (visibleParts.length > PART_COLORS.length) {
+    const otherParts = visibleParts.splice(PART_COLORS.length - 1);
+    visibleParts.push({label: 'Other', amount: sumAmounts(otherParts)});
   }
-  const segments = shownParts.map((part, index) => ({
+  const segments = visibleParts.map((part, index) => ({
     ...part,
     color: PART_COLORS[index],
     fraction: calculateFraction(part.amount, sumAmounts(parts)),

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector, useStore} from 'react-redux';
-import {useConfirm} from '../../../hooks/useConfirm';
+import {useConfirmedSave} from '../../../hooks/useConfirmedSave';
 import {useRecordActions} from '../../../hooks/useMenu';
 import {useSaveOperation} from '../../../hooks/useSaveOperation';
 import {useShare} from '../../../hooks/useShare';
@@ -43,7 +43,7 @@ const useShareSheet = order => {
 /** Returns what the user may do with `order` now. The last of `footerActions` is the next step. */
 export const useWorkOrderActions = order => {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmAndSave = useConfirmedSave();
   const saveOperation = useSaveOperation();
   const hasPermission = useSelector(selectPermissionCheck);
   const shareSheet = useShareSheet(order);
@@ -69,17 +69,15 @@ export const useWorkOrderActions = order => {
     }
   };
 
-  const handleUndoOutput = async () => {
-    const isConfirmed = await confirm({
+  const handleUndoOutput = () =>
+    confirmAndSave({
       title: 'Remove this output?',
       message: `The ${formatQuantity(uninspectedQty, order.uom)} waiting for QC will no longer count as made.`,
       confirmLabel: 'Remove',
       isDestructive: true,
+      buildOperation: () => undoOutput(order),
+      successMessage: 'Output removed',
     });
-    if (isConfirmed) {
-      await saveOperation(undoOutput(order), 'Output removed');
-    }
-  };
 
   const footerActions = [
     ...moduleActions.footerActions,

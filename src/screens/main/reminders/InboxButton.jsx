@@ -6,7 +6,7 @@ import Text from '../../../components/Text';
 import {selectUnreadNotifications} from '../../../redux/selectors/reminders';
 import {colors, radii, spacing} from '../../../theme';
 
-const MAX_SHOWN_COUNT = 99;
+const MAX_BADGE_COUNT = 99;
 
 const InboxButton = () => {
   const navigation = useNavigation();
@@ -21,7 +21,7 @@ const InboxButton = () => {
       {unreadCount > 0 && (
         <View aria-hidden style={styles.badge}>
           <Text variant="badge" color="onDark">
-            {unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount}
+            {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
           </Text>
         </View>
       )}

@@ -30,10 +30,10 @@ const listExportDetails = ({dateFilter, fieldFilters, values, valueLabels}, fetc
   ].filter(Boolean);
 };
 
-const ReportView = ({report, givenFilters}) => {
+const ReportView = ({report, routeFilters}) => {
   const navigation = useNavigation();
   const getRecordOpener = useRecordOpener();
-  const filters = useReportFilters(report, givenFilters);
+  const filters = useReportFilters(report, routeFilters);
   const {dateFilter, missingFilter, values} = filters;
   const request = buildRequest('GET', '/reports/{name}', {
     params: {name: report.name},
@@ -112,7 +112,7 @@ const ReportScreen = ({route}) => {
   const report = catalogue.data?.items.find(candidate => candidate.name === name);
 
   return report ? (
-    <ReportView key={name} report={report} givenFilters={filters} />
+    <ReportView key={name} report={report} routeFilters={filters} />
   ) : (
     <Screen title="Report">
       <QueryResult query={catalogue}>

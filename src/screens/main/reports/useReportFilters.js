@@ -32,20 +32,20 @@ const resolvePeriod = (dateFilter, {from, to}, presets) => {
 };
 
 /**
- * Completes the route's `givenValues` with defaults, and drops those that `report` has no filter
- * for. A null value means "all". `values` is the report's query.
+ * Completes `routeValues` with defaults, and drops those that `report` has no filter for. A null
+ * value means "all". `values` is the report's query.
  */
-export const useReportFilters = (report, givenValues = {}) => {
+export const useReportFilters = (report, routeValues = {}) => {
   const navigation = useNavigation();
   const homeBranch = useSelector(selectBranchFilter);
-  const presets = usePeriodPresets({today: givenValues.to});
+  const presets = usePeriodPresets({today: routeValues.to});
   const dateFilter = report.filters.find(isDateFilter);
   const fieldFilters = report.filters.filter(filter => !isDateFilter(filter));
 
-  const values = resolvePeriod(dateFilter, givenValues, presets);
-  const chosenValues = {branch_id: homeBranch?.id, ...givenValues};
+  const values = resolvePeriod(dateFilter, routeValues, presets);
+  const selectedValues = {branch_id: homeBranch?.id, ...routeValues};
   for (const {key, options, is_required} of fieldFilters) {
-    values[key] = chosenValues[key] || (is_required && options[0]?.value) || null;
+    values[key] = selectedValues[key] || (is_required && options[0]?.value) || null;
   }
   const valueLabels = useSelector(
     state => fieldFilters.map(filter => selectValueLabel(state, filter, values[filter.key])),

@@ -22,8 +22,8 @@ const BatchFields = ({item, locationId, purpose}) => {
   const batchNumber = normalizeBatchNumber(useWatch({name: 'batch_number'}));
   const itemBatches = useSelector(state => selectItemBatches(state, item.id));
   const batches = itemBatches.filter(batch => batch.location_id === locationId);
-  const isChosen = batch => batch.batch_number === batchNumber;
-  const knownExpiryDate = itemBatches.find(isChosen)?.expiry_date;
+  const isSelected = batch => batch.batch_number === batchNumber;
+  const knownExpiryDate = itemBatches.find(isSelected)?.expiry_date;
   const acceptsNewBatch = purpose === 'receipt' || purpose === 'count';
   const hasUnbatchedStock = batches.some(batch => !batch.batch_number);
   const options = batches

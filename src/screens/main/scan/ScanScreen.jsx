@@ -37,8 +37,8 @@ const ScanScreen = ({navigation, route}) => {
   const [carriedValues, setCarriedValues] = useState(route.params?.initialValues);
   const item = useSelector(state => selectItem(state, scan.itemId));
 
-  const handleItem = chosenItem =>
-    setScan({code: chosenItem.barcode ?? chosenItem.sku, itemId: chosenItem.id});
+  const handleItem = selectedItem =>
+    setScan({code: selectedItem.barcode ?? selectedItem.sku, itemId: selectedItem.id});
   const handleCode = code => {
     const state = store.getState();
     const itemId = selectItemByScannedCode(state, code)?.id;

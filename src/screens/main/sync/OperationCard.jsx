@@ -11,18 +11,18 @@ import {formatTimestamp} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 import {useOperationActions} from './useOperationActions';
 
-const getWaitingBadge = (operation, isHeldBack) => {
+const getWaitingBadge = (operation, isBlocked) => {
   if (operation.state === OperationState.SENDING) {
     return {label: 'Sending', tone: 'info'};
   }
-  return isHeldBack ? {label: 'On hold', tone: 'warning'} : {label: 'Waiting'};
+  return isBlocked ? {label: 'On hold', tone: 'warning'} : {label: 'Waiting'};
 };
 
 const describeError = ({message, field_errors}) =>
   [...new Set([message, ...Object.values(field_errors)])].join(' ');
 
 /** A failed operation always shows its actions. An unsent one shows them when `isExpanded`. */
-const OperationCard = ({operation, isHeldBack, isExpanded, onToggle}) => {
+const OperationCard = ({operation, isBlocked, isExpanded, onToggle}) => {
   const {handleDiscard, handleEdit, handleRetry, handleFallback} = useOperationActions(operation);
   const {summary, error, editor, fallback} = operation;
   const hasFailed = isFailed(operation);
@@ -35,13 +35,13 @@ const OperationCard = ({operation, isHeldBack, isExpanded, onToggle}) => {
         subtitle={joinDetails(summary.detail, formatTimestamp(operation.created_at))}
         icon={summary.icon}
         iconTone={hasFailed ? 'danger' : 'neutral'}
-        badge={hasFailed ? undefined : getWaitingBadge(operation, isHeldBack)}
+        badge={hasFailed ? undefined : getWaitingBadge(operation, isBlocked)}
         onPress={isUnsent ? onToggle : undefined}
       />
       {(hasFailed || (isUnsent && isExpanded)) && (
         <Stack style={styles.actions}>
           {hasFailed && <Notice tone="danger" message={describeError(error)} />}
-          {isUnsent && isHeldBack && (
+          {isUnsent && isBlocked && (
             <Notice tone="warning" message="This waits for a failed change that it depends on." />
           )}
           <Columns gap="sm">

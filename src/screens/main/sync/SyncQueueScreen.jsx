@@ -39,7 +39,7 @@ const SyncQueueScreen = () => {
     const card = (
       <OperationCard
         operation={operation}
-        isHeldBack={blockedIds.has(id)}
+        isBlocked={blockedIds.has(id)}
         isExpanded={id === expandedId}
         onToggle={() => setExpandedId(id === expandedId ? null : id)}
       />

@@ -45,13 +45,13 @@ const ManualRows = ({targets, plan, availableAmount}) => {
 
   const renderTarget = target => {
     const index = fields.findIndex(line => line.target_id === target.id);
-    const isChosen = index >= 0;
+    const isSelected = index >= 0;
     const handleToggle = () =>
-      isChosen ? remove(index) : append({target_id: target.id, amount: ''}, {shouldFocus: false});
+      isSelected ? remove(index) : append({target_id: target.id, amount: ''}, {shouldFocus: false});
     return (
       <View key={target.id}>
-        <CheckRow {...describeOpenAmount(target)} isChecked={isChosen} onPress={handleToggle} />
-        {isChosen && (
+        <CheckRow {...describeOpenAmount(target)} isChecked={isSelected} onPress={handleToggle} />
+        {isSelected && (
           <AmountField
             key={fields[index].fieldKey}
             index={index}

@@ -12,15 +12,15 @@ const PartyOutstandingSection = ({party}) => {
   const getOpener = useRecordOpener();
   const openAmounts = useSelector(state => selectPartyOpenAmounts(state, party.id));
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownAmounts = isExpanded ? openAmounts : openAmounts.slice(0, PREVIEW_ROW_COUNT);
+  const visibleAmounts = isExpanded ? openAmounts : openAmounts.slice(0, PREVIEW_ROW_COUNT);
 
   return openAmounts.length > 0 ? (
     <Section
       title="Outstanding"
       actionLabel={`Show all ${openAmounts.length}`}
-      onAction={shownAmounts.length < openAmounts.length ? () => setIsExpanded(true) : undefined}>
+      onAction={visibleAmounts.length < openAmounts.length ? () => setIsExpanded(true) : undefined}>
       <RowGroup>
-        {shownAmounts.map(openAmount => (
+        {visibleAmounts.map(openAmount => (
           <OpenAmountRow
             key={openAmount.id}
             openAmount={openAmount}

@@ -47,7 +47,7 @@ const RoleDetailScreen = ({navigation, route}) => {
   const allUsers = useSelector(selectUsers);
   const sectionsQuery = usePermissionSections();
   const confirmAndSave = useConfirmedSave();
-  const isInPane = useIsInDetailPane();
+  const isInDetailPane = useIsInDetailPane();
 
   if (!role) {
     return <MissingRecordScreen title="Role" recordId={roleId} />;
@@ -66,7 +66,7 @@ const RoleDetailScreen = ({navigation, route}) => {
       buildOperation: () => deleteRole(role),
       successMessage: 'Role deleted',
     });
-    if (isDeleted && !isInPane) {
+    if (isDeleted && !isInDetailPane) {
       navigation.goBack();
     }
   };

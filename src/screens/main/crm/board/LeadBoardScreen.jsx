@@ -39,11 +39,11 @@ const listOwnerOptions = (users, leads, userId) => {
   ];
 };
 
-/** During a search, an empty `chosenStage` gives way to the first stage that has a match. */
-const resolveSelectedStage = (columns, chosenStage, isSearching) => {
-  const filledStages = columns.filter(({leads}) => leads.length > 0).map(({stage}) => stage);
-  const keepsChoice = !isSearching || filledStages.includes(chosenStage);
-  return keepsChoice ? chosenStage : filledStages[0];
+/** During a search, an empty `requestedStage` gives way to the first stage that has a match. */
+const resolveSelectedStage = (columns, requestedStage, isSearching) => {
+  const nonEmptyStages = columns.filter(({leads}) => leads.length > 0).map(({stage}) => stage);
+  const keepsSelection = !isSearching || nonEmptyStages.includes(requestedStage);
+  return keepsSelection ? requestedStage : nonEmptyStages[0];
 };
 
 const LeadBoardScreen = ({navigation, route}) => {
@@ -55,7 +55,7 @@ const LeadBoardScreen = ({navigation, route}) => {
   const canCreateLead = usePermission('lead.create');
   const canMoveLead = usePermission('lead.update');
   const olderRecords = useOlderRecords('leads', OLDER_LEADS_REQUEST);
-  const [chosenStage, setChosenStage] = useState(route.params?.stage ?? 'new');
+  const [requestedStage, setRequestedStage] = useState(route.params?.stage ?? 'new');
   const [ownerId, setOwnerId] = useState(null);
   const [query, setQuery] = useState('');
   const searchText = query.trim();
@@ -110,8 +110,8 @@ const LeadBoardScreen = ({navigation, route}) => {
         <Stack isFlexible>
           <LeadBoard
             columns={columns}
-            selectedStage={resolveSelectedStage(columns, chosenStage, Boolean(searchText))}
-            onSelectStage={setChosenStage}
+            selectedStage={resolveSelectedStage(columns, requestedStage, Boolean(searchText))}
+            onSelectStage={setRequestedStage}
             renderFooter={renderFooter}
           />
           {handleCreate && <FloatingAction label="New lead" onPress={handleCreate} />}

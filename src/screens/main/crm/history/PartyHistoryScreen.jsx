@@ -54,7 +54,7 @@ const PartyHistoryScreen = ({route}) => {
     sources.some(source => selectHasPartialHistory(state, source.entity)),
   );
   const [sourceKey, setSourceKey] = useState(null);
-  const chosenSource = sources.find(({key}) => key === sourceKey);
+  const selectedSource = sources.find(({key}) => key === sourceKey);
   const options = [
     {value: null, label: 'All'},
     ...sources.map(({key, label}) => ({value: key, label})),
@@ -72,8 +72,8 @@ const PartyHistoryScreen = ({route}) => {
         onChange={setSourceKey}
         isScrollable
       />
-      {chosenSource ? (
-        <SourceEntryList key={sourceKey} partyId={partyId} source={chosenSource} />
+      {selectedSource ? (
+        <SourceEntryList key={sourceKey} partyId={partyId} source={selectedSource} />
       ) : (
         <EntryList
           partyId={partyId}

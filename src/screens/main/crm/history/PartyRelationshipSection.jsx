@@ -5,7 +5,7 @@ import RowGroup from '../../../../components/RowGroup';
 import {selectPartyLeads} from '../../../../redux/selectors/leads';
 import LeadRow from '../leads/LeadRow';
 
-const SHOWN_LEAD_COUNT = 3;
+const PREVIEW_LEAD_COUNT = 3;
 
 const PartyRelationshipSection = ({party}) => {
   const navigation = useNavigation();
@@ -14,7 +14,7 @@ const PartyRelationshipSection = ({party}) => {
 
   return (
     <RowGroup>
-      {openLeads.slice(0, SHOWN_LEAD_COUNT).map(lead => (
+      {openLeads.slice(0, PREVIEW_LEAD_COUNT).map(lead => (
         <LeadRow key={lead.id} record={lead} />
       ))}
       <ListRow

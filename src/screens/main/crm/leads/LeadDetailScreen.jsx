@@ -53,7 +53,7 @@ const LeadDetailScreen = ({navigation, lead}) => {
   const isInDetailPane = useIsInDetailPane();
   const confirmAndSave = useConfirmedSave();
   const mover = useLeadMover();
-  const {makeCustomer, makeQuotation, sheetElement} = useLeadConversion(lead);
+  const {convertToCustomer, createQuotation, sheetElement} = useLeadConversion(lead);
   const quotation = documents.find(isPendingQuotation);
 
   const getFormOpener = screen =>
@@ -81,8 +81,8 @@ const LeadDetailScreen = ({navigation, lead}) => {
       onPress: canUpdateLead && !lead.order_id && (() => mover.openStageMenu(lead)),
     },
     {label: 'Plan a follow-up', icon: 'phone-clock', onPress: getFormOpener('FollowUpForm')},
-    {label: 'Add as a customer', icon: 'domain', onPress: makeCustomer},
-    {label: 'New quotation', icon: 'file-send-outline', onPress: makeQuotation},
+    {label: 'Add as a customer', icon: 'domain', onPress: convertToCustomer},
+    {label: 'New quotation', icon: 'file-send-outline', onPress: createQuotation},
     {
       label: 'Remove lead',
       icon: 'trash-can-outline',
@@ -95,7 +95,7 @@ const LeadDetailScreen = ({navigation, lead}) => {
         label: 'Open quotation',
         onPress: () => navigation.push('DocumentDetail', {documentId: quotation.id}),
       }
-    : {label: 'Make quotation', onPress: makeQuotation};
+    : {label: 'Make quotation', onPress: createQuotation};
   const buttons = [
     {label: 'Log activity', variant: 'secondary', onPress: getFormOpener('ActivityForm')},
     ...(lead.order_id || lead.stage === 'lost' ? [] : [quotationButton]),

@@ -24,8 +24,9 @@ const toPartyValues = ({name, city, contact_name, phone, email, contacts}) => {
 };
 
 /**
- * `makeCustomer` links the lead to a new party, or to a similar one that exists. `makeQuotation`
- * does that first if needed. Each is undefined without its permissions. Render `sheetElement`.
+ * `convertToCustomer` links the lead to a new party, or to a similar one that exists.
+ * `createQuotation` does that first if needed. Each is undefined without its permissions. Render
+ * `sheetElement` in the screen.
  */
 export const useLeadConversion = lead => {
   const navigation = useNavigation();
@@ -73,16 +74,19 @@ export const useLeadConversion = lead => {
     }
   };
 
-  const makeQuotation = () =>
+  const createQuotation = () =>
     lead.party_id ? openQuotation(lead.party_id) : chooseParty({opensQuotation: true});
 
-  const canMakeCustomer =
+  const canConvertToCustomer =
     !lead.party_id && hasPermission('lead.update') && hasPermission('party.create');
-  const canMakeQuotation = hasPermission('quotation.create') && (lead.party_id || canMakeCustomer);
+  const canCreateQuotation =
+    hasPermission('quotation.create') && (lead.party_id || canConvertToCustomer);
 
   return {
-    makeCustomer: canMakeCustomer ? () => chooseParty({opensQuotation: false}) : undefined,
-    makeQuotation: canMakeQuotation ? makeQuotation : undefined,
+    convertToCustomer: canConvertToCustomer
+      ? () => chooseParty({opensQuotation: false})
+      : undefined,
+    createQuotation: canCreateQuotation ? createQuotation : undefined,
     sheetElement: similarParties.length > 0 && (
       <Sheet
         title="Is it one of these parties?"

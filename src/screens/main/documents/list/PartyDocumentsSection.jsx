@@ -5,7 +5,7 @@ import Section from '../../../../components/Section';
 import DocumentRow from '../../../../components/records/DocumentRow';
 import {selectPartyDocuments} from '../../../../redux/selectors/documents';
 
-const SHOWN_DOCUMENT_COUNT = 5;
+const PREVIEW_DOCUMENT_COUNT = 5;
 
 const PartyDocumentsSection = ({party}) => {
   const navigation = useNavigation();
@@ -17,7 +17,7 @@ const PartyDocumentsSection = ({party}) => {
       actionLabel="See all"
       onAction={() => navigation.push('DocumentList', {partyId: party.id})}>
       <RowGroup>
-        {documents.slice(0, SHOWN_DOCUMENT_COUNT).map(document => (
+        {documents.slice(0, PREVIEW_DOCUMENT_COUNT).map(document => (
           <DocumentRow
             key={document.id}
             document={document}

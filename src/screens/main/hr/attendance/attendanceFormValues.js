@@ -20,8 +20,8 @@ export const toManualEntry = (values, {date, row}, schedule) => {
   if (status === 'absent') {
     return {status, note};
   }
-  const shownTimes = toPunchTimeValues(row);
-  const isManual = name => Boolean(row?.[`manual_${name}`]) || values[name] !== shownTimes[name];
+  const initialTimes = toPunchTimeValues(row);
+  const isManual = name => Boolean(row?.[`manual_${name}`]) || values[name] !== initialTimes[name];
   const times = schedule.resolvePunchTimes(date, values);
   return {
     status,

@@ -25,8 +25,8 @@ const LeaveRequestFormScreen = ({employee}) => {
   const leaveTypes = useSelector(selectActiveLeaveTypes);
   const requests = useSelector(selectLeaveRequests);
   const schedule = useSelector(selectScheduleLookup)(employee);
-  const comingDates = listDates(addDays(getBusinessDate(), 1), addDays(getBusinessDate(), 7));
-  const defaultDate = comingDates.find(date => !schedule.getDayOffName(date)) ?? comingDates[0];
+  const upcomingDates = listDates(addDays(getBusinessDate(), 1), addDays(getBusinessDate(), 7));
+  const defaultDate = upcomingDates.find(date => !schedule.getDayOffName(date)) ?? upcomingDates[0];
 
   const toDraft = values => buildLeaveDraft(values, schedule);
 

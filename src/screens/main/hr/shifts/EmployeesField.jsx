@@ -22,22 +22,23 @@ const EmployeesField = ({name, label, isEligible}) => {
   const field = useField({name, isRequired: true, requiredMessage: 'Choose at least one.'});
   const [isOpen, setIsOpen] = useState(false);
   const today = getBusinessDate();
-  const chosenIds = new Set(field.value);
+  const selectedIds = new Set(field.value);
   const employees = useSelector(selectBranchEmployees).filter(
-    employee => (isEligible?.(employee) ?? !hasLeft(employee, today)) || chosenIds.has(employee.id),
+    employee =>
+      (isEligible?.(employee) ?? !hasLeft(employee, today)) || selectedIds.has(employee.id),
   );
-  const firstName = employees.find(employee => chosenIds.has(employee.id))?.name;
+  const firstEmployeeName = employees.find(employee => selectedIds.has(employee.id))?.name;
 
   const handleClose = () => setIsOpen(false);
 
   const handleToggle = ({id}) =>
     field.onChange(
-      chosenIds.has(id) ? field.value.filter(other => other !== id) : [...chosenIds, id],
+      selectedIds.has(id) ? field.value.filter(other => other !== id) : [...selectedIds, id],
     );
 
-  const handleChooseAll = query => {
+  const handleSelectAll = query => {
     const matchingIds = searchEmployees(employees, query).map(employee => employee.id);
-    field.onChange([...new Set([...chosenIds, ...matchingIds])]);
+    field.onChange([...new Set([...selectedIds, ...matchingIds])]);
   };
 
   const renderRow = employee => (
@@ -45,16 +46,16 @@ const EmployeesField = ({name, label, isEligible}) => {
       title={employee.name}
       subtitle={describeEmployee(employee)}
       badge={
-        chosenIds.has(employee.id) ? {label: 'Chosen', tone: 'success', icon: 'check'} : undefined
+        selectedIds.has(employee.id) ? {label: 'Chosen', tone: 'success', icon: 'check'} : undefined
       }
-      accessory={!chosenIds.has(employee.id) && <Icon name="plus" />}
+      accessory={!selectedIds.has(employee.id) && <Icon name="plus" />}
       onPress={() => handleToggle(employee)}
     />
   );
 
   const renderFooter = query => (
     <Columns>
-      <Button variant="secondary" label="Choose all" onPress={() => handleChooseAll(query)} />
+      <Button variant="secondary" label="Choose all" onPress={() => handleSelectAll(query)} />
       <Button label="Done" onPress={handleClose} />
     </Columns>
   );
@@ -64,7 +65,7 @@ const EmployeesField = ({name, label, isEligible}) => {
       <ChosenValueFrame
         label={label}
         error={field.error}
-        text={chosenIds.size > 1 ? formatCount(chosenIds.size, 'employee') : firstName}
+        text={selectedIds.size > 1 ? formatCount(selectedIds.size, 'employee') : firstEmployeeName}
         onPress={() => setIsOpen(true)}
         onClear={() => field.onChange([])}
       />

@@ -46,7 +46,7 @@ const AdvanceListScreen = ({navigation}) => {
     'employee_advances',
     buildRequest('GET', '/employee-advances'),
   );
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const balance = sumDecimals(advances.map(getAdvanceBalance));
 
   return (
@@ -75,16 +75,16 @@ const AdvanceListScreen = ({navigation}) => {
           message: 'Money given ahead of payday is recovered from salary.',
         }}
         createLabel="Give advance"
-        onCreate={canPay ? () => setIsPicking(true) : undefined}
+        onCreate={canPay ? () => setIsPickerOpen(true) : undefined}
       />
-      {isPicking && (
+      {isPickerOpen && (
         <EmployeePickerSheet
           title="Advance for"
           isEligible={employee =>
             canDecideFor(employee.id) && !hasLeft(employee, getBusinessDate())
           }
           onSelect={employee => navigation.push('EmployeeAdvanceForm', {employeeId: employee.id})}
-          onClose={() => setIsPicking(false)}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>

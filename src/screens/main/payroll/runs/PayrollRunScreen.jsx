@@ -37,7 +37,7 @@ const PayrollRunScreen = ({navigation, run}) => {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const hasPermission = useSelector(selectPermissionCheck);
-  const isInPane = useIsInDetailPane();
+  const isInDetailPane = useIsInDetailPane();
   const reviewQuery = useRunReview(run);
   // The run as it was shown, so that a recalculation by someone else is not finalised unseen.
   const [runToFinalise, setRunToFinalise] = useState(null);
@@ -56,7 +56,7 @@ const PayrollRunScreen = ({navigation, run}) => {
     });
     if (isConfirmed) {
       await dispatch(deletePayrollRun(run)).then(
-        () => !isInPane && navigation.goBack(),
+        () => !isInDetailPane && navigation.goBack(),
         showRequestError,
       );
     }

@@ -29,8 +29,8 @@ export const findField = (dataset, key) => dataset?.fields.find(field => field.k
 /** Returns what `filter` requires of `field`, such as "More than ₹500.00" or "This month". */
 export const describeCondition = (field, {operator, value}) => {
   if (operator === 'one_of' || operator === 'in_period') {
-    const chosenOptions = field.options.filter(option => [value].flat().includes(option.value));
-    return chosenOptions.map(option => option.label).join(', ');
+    const selectedOptions = field.options.filter(option => [value].flat().includes(option.value));
+    return selectedOptions.map(option => option.label).join(', ');
   }
   return `${getOperatorLabel(field, operator)} ${formatValue(value, field.type)}`.trim();
 };

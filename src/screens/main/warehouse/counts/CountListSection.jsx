@@ -98,14 +98,13 @@ const CountListSection = ({query, branchId}) => {
   const canCountStock = usePermission('stock.count');
   const olderRecords = useOlderRecords('location_counts', buildRequest('GET', '/location-counts'));
   const {paneParams, openDetail} = useDetailPane('CountDetail');
-  const [isChoosingStore, setIsChoosingStore] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const openCount = store => {
-    setIsChoosingStore(false);
+    setIsPickerOpen(false);
     navigation.push('CountScan', {locationId: store.id});
   };
-  const handleCreate = () =>
-    stores.length === 1 ? openCount(stores[0]) : setIsChoosingStore(true);
+  const handleCreate = () => (stores.length === 1 ? openCount(stores[0]) : setIsPickerOpen(true));
 
   const renderStores = listedStores => (
     <RowGroup>
@@ -150,8 +149,8 @@ const CountListSection = ({query, branchId}) => {
         createLabel="New count"
         onCreate={canCountStock ? handleCreate : undefined}
       />
-      {isChoosingStore && (
-        <Sheet title="Choose a location" onClose={() => setIsChoosingStore(false)}>
+      {isPickerOpen && (
+        <Sheet title="Choose a location" onClose={() => setIsPickerOpen(false)}>
           {renderStores(stores)}
         </Sheet>
       )}

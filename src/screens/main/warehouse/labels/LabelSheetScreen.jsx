@@ -75,7 +75,7 @@ const ItemSelectionSheet = ({lineArray, onClose}) => {
 const LabelSheetScreen = ({route}) => {
   const itemsById = useSelector(selectItemsById);
   const {sharePdf} = useShare();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const form = useForm({
     defaultValues: {
       layout: '24',
@@ -137,7 +137,7 @@ const LabelSheetScreen = ({route}) => {
         validate={validateUsedCount}
       />
       {lineArray.fields.length > 0 && (
-        <Section title="Items" actionLabel="Choose items" onAction={() => setIsChoosing(true)} />
+        <Section title="Items" actionLabel="Choose items" onAction={() => setIsPickerOpen(true)} />
       )}
     </>
   );
@@ -165,10 +165,10 @@ const LabelSheetScreen = ({route}) => {
             message: 'An item without a barcode is labelled with its SKU.',
           }}
           createLabel="Choose items"
-          onCreate={lineArray.fields.length === 0 ? () => setIsChoosing(true) : undefined}
+          onCreate={lineArray.fields.length === 0 ? () => setIsPickerOpen(true) : undefined}
         />
-        {isChoosing && (
-          <ItemSelectionSheet lineArray={lineArray} onClose={() => setIsChoosing(false)} />
+        {isPickerOpen && (
+          <ItemSelectionSheet lineArray={lineArray} onClose={() => setIsPickerOpen(false)} />
         )}
       </Screen>
     </Form>
