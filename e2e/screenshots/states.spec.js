@@ -1,9 +1,9 @@
 // Every registered screen in every state that applies to it. SCREENS, a regular expression, limits
 // the run to the matching screens.
 const {randomUUID} = require('node:crypto');
-const {API_URL, TABLET_VIEWPORT} = require('../support/config');
+const {API_URL, TABLET_VIEWPORT, isApiUrl} = require('../support/config');
 const fixtures = require('../support/fixtures');
-const {createExtremeValueReviver} = require('../support/screens/extremeValues');
+const {signInWithExtremeValues} = require('../support/screens/extremeValues');
 const {queueOperationOnAllRecords} = require('../support/screens/pendingOperation');
 const {listRoutes, openRoute} = require('../support/screens/routes');
 
@@ -14,8 +14,6 @@ const GONE_TEXT = 'No longer here';
 const NOT_PERMITTED_TEXT = 'Your role does not include this';
 // FlashList positions each row's cell absolutely.
 const LIST_CELL_SELECTOR = '[style*="position: absolute"][style*="width"]';
-
-const isApiUrl = url => url.origin === API_URL && url.pathname !== '/events';
 
 /** Matches what a screen asks of the server, and not the sync engine's requests. */
 const isQueryUrl = url => isApiUrl(url) && !/^\/(auth|health|ops|sync)\b/.test(url.pathname);
@@ -72,15 +70,7 @@ test('long names and large amounts', async ({
   visitRoutes,
   recorder,
 }) => {
-  const reviver = createExtremeValueReviver((await demoOwner.pullRecords()).records);
-  await page.route(isApiUrl, async request => {
-    const response = await request.fetch();
-    const isJson = response.headers()['content-type'] === 'application/json';
-    const json = isJson ? JSON.parse(await response.text(), reviver) : undefined;
-    await request.fulfill({response, json});
-  });
-  await app.clearAppData();
-  await app.signIn(demoOwner.email);
+  await signInWithExtremeValues(app, demoOwner);
 
   await visitRoutes(routes, async ({title}) => {
     if (await app.isTextVisible(/Siddhivinayak|99,99| Cr\b/)) {

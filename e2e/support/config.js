@@ -33,6 +33,9 @@ const {E2E_API_PORT, E2E_PREVIEW_PORT} = process.env;
 const API_URL = `http://127.0.0.1:${E2E_API_PORT}`;
 const PREVIEW_URL = `http://127.0.0.1:${E2E_PREVIEW_PORT}`;
 
+/** Matches each API request except the event stream. */
+const isApiUrl = url => url.origin === API_URL && url.pathname !== '/events';
+
 /** Runs the preview's production build against the real server on a temporary database. */
 const buildConfig = ({hasDemoCompany}) => ({
   outputDir: path.join(ROOT_DIRECTORY, 'out/playwright'),
@@ -75,4 +78,4 @@ const buildConfig = ({hasDemoCompany}) => ({
   ],
 });
 
-module.exports = {API_URL, PHONE_VIEWPORT, ROOT_DIRECTORY, TABLET_VIEWPORT, buildConfig};
+module.exports = {API_URL, PHONE_VIEWPORT, ROOT_DIRECTORY, TABLET_VIEWPORT, buildConfig, isApiUrl};

@@ -1,3 +1,5 @@
+const {isApiUrl} = require('../config');
+
 const NAME_LENGTH = 60;
 const NAME_SUFFIX = ' Shree Siddhivinayak Agricultural Implements and Tractors Ltd';
 const LARGEST_AMOUNT = '999999999.00';
@@ -34,4 +36,17 @@ const createExtremeValueReviver = records => {
   };
 };
 
-module.exports = {createExtremeValueReviver};
+/** Signs `app` in again as the user of `api`, with extreme values in every response. */
+const signInWithExtremeValues = async (app, api) => {
+  const reviver = createExtremeValueReviver((await api.pullRecords()).records);
+  await app.page.route(isApiUrl, async request => {
+    const response = await request.fetch();
+    const isJson = response.headers()['content-type'] === 'application/json';
+    const json = isJson ? JSON.parse(await response.text(), reviver) : undefined;
+    await request.fulfill({response, json});
+  });
+  await app.clearAppData();
+  await app.signIn(api.email);
+};
+
+module.exports = {signInWithExtremeValues};

@@ -2,6 +2,7 @@ import {colors} from '../../theme';
 import {buildTotalRows, formatValue, isNumericColumn} from '../../utils/reportValues';
 import {html} from '../pdf/html';
 import {renderLetterhead, renderPage} from '../pdf/page';
+import {assembleTable, renderTableRow} from '../pdf/table';
 import {mapInBatches} from './batches';
 
 const MAX_PORTRAIT_COLUMN_COUNT = 6;
@@ -20,37 +21,25 @@ const COMPACT_STYLES = 'th, td { padding: 3px; font-size: 8px; }';
 
 const getCellClass = column => (isNumericColumn(column) ? 'amount' : column.type);
 
-const renderCell = (column, row) =>
-  html`<td class="${getCellClass(column)}">${formatValue(row[column.key], column.type)}</td>`;
-
 /**
  * Resolves to the argument of `sharePdf`. `table` is `{columns, rows, totals}`, and `details` holds
  * lines of text that stand under the title. `onProgress` receives a fraction.
  */
 export const buildTablePdf = async ({company, branch, title, details, table, onProgress}) => {
-  const {columns} = table;
+  const columns = table.columns.map(column => ({...column, className: getCellClass(column)}));
   const renderRow = row =>
-    html`<tr class="${ROW_CLASSES[row.style]}">
-      ${columns.map(column => renderCell(column, row))}
-    </tr>`;
+    renderTableRow(columns, ({key, type}) => formatValue(row[key], type), ROW_CLASSES[row.style]);
   const rows = await mapInBatches([...table.rows, ...buildTotalRows(table)], renderRow, onProgress);
   const detailLines = details.map(detail => html`<p class="secondary">${detail}</p>`);
-  const body = html`${renderLetterhead({company, branch, title, details: detailLines})}
-    <table>
-      <thead>
-        <tr>
-          ${columns.map(column => html`<th class="${getCellClass(column)}">${column.label}</th>`)}
-        </tr>
-      </thead>
-      <tbody>
-        ${rows}
-      </tbody>
-    </table>`;
+  const body = [
+    renderLetterhead({company, branch, title, details: detailLines}),
+    assembleTable(columns, rows),
+  ];
   const styles = columns.length > MAX_FULL_SIZE_COLUMN_COUNT ? STYLES + COMPACT_STYLES : STYLES;
 
   return {
     fileName: title,
-    html: renderPage({title, body, styles}),
+    html: renderPage({title, body, styles, footerLabel: title}),
     isLandscape: columns.length > MAX_PORTRAIT_COLUMN_COUNT,
   };
 };

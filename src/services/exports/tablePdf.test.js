@@ -34,3 +34,7 @@ test('progress is reported for each batch of rows', async () => {
 
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 });
+
+test('each page has the title and its number', async () => {
+  expect((await buildPdf([])).html).toContain("content: 'Stock · Page ' counter(page)");
+});

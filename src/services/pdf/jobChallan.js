@@ -1,4 +1,3 @@
-import {colors} from '../../theme';
 import {formatDate} from '../../utils/dates';
 import {sumDecimals} from '../../utils/decimal';
 import {formatState} from '../../utils/documentLabels';
@@ -17,11 +16,7 @@ import {renderAddress, renderFact} from './documents/headings';
 import {CHALLAN_COPY_LABELS, DOCUMENT_STYLES} from './documents/renderDocumentPdf';
 import {html} from './html';
 import {getBranchAddress, renderLetterhead, renderPage} from './page';
-
-const STYLES = `
-  .signatures { margin-top: 56px; }
-  .signatures p { padding-top: 4px; border-top: 1px solid ${colors.primary}; }
-`;
+import {renderTable} from './table';
 
 /** Only a receipt is rendered with a value that is hidden from the user or was not declared. */
 const formatTaxableValue = value => (Number(value) > 0 ? formatMoney(value) : '');
@@ -68,7 +63,7 @@ const renderFacts = ({card, challan, branch, customValues = []}, lines) => {
   </section>`;
 };
 
-const renderLine = ({card, challan, itemsById}, line, index) => {
+const renderDescription = ({card, challan, itemsById}, line) => {
   const details =
     challan.kind === 'return'
       ? [
@@ -76,18 +71,30 @@ const renderLine = ({card, challan, itemsById}, line, index) => {
           line.settlements.length > 0 && `Against ${describeSettlements(card, line)}`,
         ]
       : [challan.linked_card_id && `First sent on ${formatDate(line.original_challan_date)}`];
-  return html`<tr>
-    <td>${index + 1}</td>
-    <td class="description">
-      <b>${line.item_name}</b>
-      <p class="secondary">
-        ${joinDetails(line.batch_number && `Batch ${line.batch_number}`, ...details)}
-      </p>
-    </td>
-    <td>${line.hsn}</td>
-    <td class="amount">${formatQuantity(getMovedQty(line), line.uom)}</td>
-    <td class="amount">${formatTaxableValue(line.taxable_value)}</td>
-  </tr>`;
+  return html`<b>${line.item_name}</b>
+    <p class="secondary">
+      ${joinDetails(line.batch_number && `Batch ${line.batch_number}`, ...details)}
+    </p>`;
+};
+
+const renderLineTable = (context, lines) => {
+  const columns = [
+    {label: '#', className: 'code', getValue: (_, index) => index + 1},
+    {
+      label: 'Description of goods',
+      className: 'description',
+      getValue: line => renderDescription(context, line),
+      total: 'Total',
+    },
+    {label: 'HSN', className: 'code', getValue: line => line.hsn},
+    {label: 'Quantity', getValue: line => formatQuantity(getMovedQty(line), line.uom)},
+    {
+      label: 'Taxable value',
+      getValue: line => formatTaxableValue(line.taxable_value),
+      total: formatTaxableValue(sumDecimals(lines.map(line => line.taxable_value))),
+    },
+  ];
+  return renderTable(columns, lines);
 };
 
 const renderCopy = (context, title, copyLabel) => {
@@ -100,27 +107,7 @@ const renderCopy = (context, title, copyLabel) => {
   return html`<article>
     ${renderLetterhead({company, branch: {...branch, gstin: challan.branch_gstin}, title, details})}
     ${!challan.number && html`<section class="banner mark">Draft: not yet numbered</section>`}
-    ${renderParties(context)} ${renderFacts(context, lines)}
-    <table>
-      <thead>
-        <tr>
-          <th>#</th>
-          <th>Description of goods</th>
-          <th>HSN</th>
-          <th class="amount">Quantity</th>
-          <th class="amount">Taxable value</th>
-        </tr>
-      </thead>
-      <tbody>
-        ${lines.map((line, index) => renderLine(context, line, index))}
-        <tr class="total">
-          <td colspan="4">Total</td>
-          <td class="amount">
-            ${formatTaxableValue(sumDecimals(lines.map(line => line.taxable_value)))}
-          </td>
-        </tr>
-      </tbody>
-    </table>
+    ${renderParties(context)} ${renderFacts(context, lines)} ${renderLineTable(context, lines)}
     <section>
       <p class="multiline">${challan.notes}</p>
       <p class="secondary">
@@ -145,7 +132,8 @@ export const renderJobChallan = context => {
   const copyLabels = challan.is_issued ? CHALLAN_COPY_LABELS : [''];
   return renderPage({
     title: `${title} ${formatJobNumber(challan)}`,
-    styles: DOCUMENT_STYLES + STYLES,
+    footerLabel: formatJobNumber(challan),
+    styles: DOCUMENT_STYLES,
     body: copyLabels.map(label => renderCopy(context, title, label)),
   });
 };

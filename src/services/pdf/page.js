@@ -25,10 +25,21 @@ const BASE_STYLES = `
   .amount { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
   .secondary { color: ${colors.secondaryText}; }
   .total td { border-top: 1px solid ${colors.primary}; font-weight: 700; }
+  .signatures { margin-top: 56px; }
+  .signatures p { padding-top: 4px; border-top: 1px solid; }
 `;
 
-/** Returns a complete HTML document for `adapters.files.sharePdf`. `body` is `html` markup. */
-export const renderPage = ({title, body, styles = ''}) =>
+// `label` can be a user's text, so only characters that are inert in a CSS string stay.
+const buildFooterStyle = label => `
+  @page { @bottom-right { color: ${colors.secondaryText}; font: 9px sans-serif;
+    content: '${label.replace(/[^\w/# \u00A0-\uFFFF-]/g, '')} · Page ' counter(page) ' of ' counter(pages); } }
+`;
+
+/**
+ * Returns a complete HTML document for `adapters.files.sharePdf`. `body` is `html` markup. With
+ * `footerLabel`, each page ends in that label and its page number.
+ */
+export const renderPage = ({title, body, styles = '', footerLabel}) =>
   String(
     html`<!doctype html>
       <html lang="en">
@@ -39,7 +50,7 @@ export const renderPage = ({title, body, styles = ''}) =>
             content="default-src 'none'; style-src 'unsafe-inline'; img-src data:" />
           <title>${title}</title>
           <style>
-            ${trustMarkup(BASE_STYLES + styles)}
+            ${trustMarkup(BASE_STYLES + styles + (footerLabel ? buildFooterStyle(footerLabel) : ''))}
           </style>
         </head>
         <body>

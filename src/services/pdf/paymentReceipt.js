@@ -13,6 +13,7 @@ import {
 import {formatAddress, joinDetails} from '../../utils/text';
 import {html} from './html';
 import {renderLetterhead, renderPage} from './page';
+import {renderTable} from './table';
 
 const WORDING = {
   in: {title: 'Payment receipt', partyLabel: 'Received with thanks from'},
@@ -26,30 +27,27 @@ const STYLES = `
   .signature p + p { margin-top: 36px; }
 `;
 
-const renderAmountRow = (label, amount, className) =>
-  toDecimal(amount).eq(0)
-    ? null
-    : html`<tr class="${className}">
-        <td>${label}</td>
-        <td class="amount">${formatMoney(amount)}</td>
-      </tr>`;
-
-const renderSettlementTable = (payment, getReference) =>
-  html`<table>
-    <thead>
-      <tr>
-        <th>Set against</th>
-        <th class="amount">Amount</th>
-      </tr>
-    </thead>
-    <tbody>
-      ${payment.allocations.map(line => renderAmountRow(joinDetails(getReference(getTargetId(line)), line.number), line.amount))}
-      ${renderAmountRow('On account', getUnallocatedAmount(payment))}
-      ${renderAmountRow('Less TDS deducted', toDecimal(payment.tds).neg())}
-      ${renderAmountRow('Less discount', toDecimal(payment.discount).neg())}
-      ${renderAmountRow(PAYMENT_DIRECTIONS[payment.direction].label, payment.amount, 'total')}
-    </tbody>
-  </table>`;
+const renderSettlementTable = (payment, getReference) => {
+  const rows = [
+    ...payment.allocations.map(line => ({
+      label: joinDetails(getReference(getTargetId(line)), line.number),
+      amount: line.amount,
+    })),
+    {label: 'On account', amount: getUnallocatedAmount(payment)},
+    {label: 'Less TDS deducted', amount: toDecimal(payment.tds).neg()},
+    {label: 'Less discount', amount: toDecimal(payment.discount).neg()},
+  ].filter(row => !toDecimal(row.amount).eq(0));
+  const columns = [
+    {
+      label: 'Set against',
+      className: 'text',
+      getValue: row => row.label,
+      total: PAYMENT_DIRECTIONS[payment.direction].label,
+    },
+    {label: 'Amount', getValue: row => formatMoney(row.amount), total: formatMoney(payment.amount)},
+  ];
+  return renderTable(columns, rows);
+};
 
 /** Returns the argument of `sharePdf`. `getReference(targetId)` gives the party's bill number. */
 export const buildPaymentPdf = ({payment, party, company, branch, getReference}) => {

@@ -13,6 +13,7 @@ import {
 import {joinDetails} from '../../utils/text';
 import {html} from './html';
 import {renderLetterhead, renderPage} from './page';
+import {renderTable} from './table';
 
 const STYLES = `
   .net { padding: 12px; border-radius: 8px; background: ${colors.page}; }
@@ -28,30 +29,13 @@ const renderFact = ({label, value}) =>
       </div>`
     : null;
 
-const renderAmountTable = (heading, lines, total) =>
-  html`<div>
-    <table>
-      <thead>
-        <tr>
-          <th>${heading}</th>
-          <th class="amount">Amount</th>
-        </tr>
-      </thead>
-      <tbody>
-        ${lines.map(
-          ({name, amount}) =>
-            html`<tr>
-              <td>${name}</td>
-              <td class="amount">${formatMoney(amount)}</td>
-            </tr>`,
-        )}
-        <tr class="total">
-          <td>Total</td>
-          <td class="amount">${formatMoney(total)}</td>
-        </tr>
-      </tbody>
-    </table>
-  </div>`;
+const renderAmountTable = (heading, lines, total) => {
+  const columns = [
+    {label: heading, className: 'text', getValue: line => line.name, total: 'Total'},
+    {label: 'Amount', getValue: line => formatMoney(line.amount), total: formatMoney(total)},
+  ];
+  return html`<div>${renderTable(columns, lines)}</div>`;
+};
 
 const listFacts = payslip => [
   {label: 'Joined', value: formatDate(payslip.doj)},

@@ -42,7 +42,10 @@ export const buildSelfInvoicePdf = ({bill, company, branch}) => {
     renderHsnSummary(bill),
     renderSignature({document: bill, company}),
   ];
-  return {fileName: title, html: renderPage({title, body, styles: DOCUMENT_STYLES})};
+  return {
+    fileName: title,
+    html: renderPage({title, body, styles: DOCUMENT_STYLES, footerLabel: bill.self_invoice_number}),
+  };
 };
 
 /** Returns `expense` as the one-line `bill` that `buildSelfInvoicePdf` reads. */

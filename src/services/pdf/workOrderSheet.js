@@ -6,34 +6,27 @@ import {formatOrderNumber, getOrderStatusBadge} from '../../utils/workOrders';
 import {renderBarcode, renderQrCode} from './codes';
 import {html} from './html';
 import {renderLetterhead, renderPage} from './page';
+import {renderTable} from './table';
 
 const STYLES = `
   td { height: 30px; vertical-align: middle; }
   .blank { width: 13%; border-left: 1px solid ${colors.border}; }
-  .signatures { margin-top: 56px; }
-  .signatures p { padding-top: 4px; border-top: 1px solid; }
+  .text:first-child { width: 31%; }
+  .text + .text { min-width: 76px; }
 `;
 
 /** `rows` fill the columns of `headings`. The columns of `blankHeadings` are filled in by hand. */
-const renderTable = (headings, blankHeadings, rows) =>
-  rows.length > 0 &&
-  html`<table>
-    <thead>
-      <tr>
-        ${headings.map(heading => html`<th>${heading}</th>`)}
-        ${blankHeadings.map(heading => html`<th class="blank">${heading}</th>`)}
-      </tr>
-    </thead>
-    <tbody>
-      ${rows.map(
-        cells =>
-          html`<tr>
-            ${cells.map(cell => html`<td>${cell}</td>`)}
-            ${blankHeadings.map(() => html`<td class="blank"></td>`)}
-          </tr>`,
-      )}
-    </tbody>
-  </table>`;
+const renderFormTable = (headings, blankHeadings, rows) => {
+  const columns = [
+    ...headings.map((label, index) => ({
+      label,
+      className: 'text',
+      getValue: cells => cells[index],
+    })),
+    ...blankHeadings.map(label => ({label, className: 'blank', getValue: () => ''})),
+  ];
+  return rows.length > 0 && renderTable(columns, rows);
+};
 
 /** The sheet travels with the job, so it shows no cost. `getWorkplace(operation)` is a name. */
 export const renderWorkOrderSheet = ({
@@ -45,7 +38,7 @@ export const renderWorkOrderSheet = ({
   customValues,
 }) => {
   const number = formatOrderNumber(order);
-  const details = html`<p>${joinDetails(number, getOrderStatusBadge(order).label)}</p>
+  const details = html`<p><b>${joinDetails(number, getOrderStatusBadge(order).label)}</b></p>
     ${order.number ? renderBarcode(order.number, 64, 14) : renderQrCode(order.id, 24)}`;
   const materialRows = order.materials.map(({item_name, required_qty, issued_qty, uom}) => [
     item_name,
@@ -82,14 +75,14 @@ export const renderWorkOrderSheet = ({
         <p>${store.name}</p>
       </div>
     </section>
-    ${renderTable(['Material', 'Needed', 'Issued'], ['Issue now', 'Batch', 'By'], materialRows)}
-    ${renderTable(['Operation', 'Where', 'Time'], ['Good', 'Rejected', 'By'], operationRows)}
-    ${renderTable(['By-product', 'Expected'], ['Received'], byProductRows)}
+    ${renderFormTable(['Material', 'Needed', 'Issued'], ['Issue now', 'Batch', 'By'], materialRows)}
+    ${renderFormTable(['Operation', 'Where', 'Time'], ['Good', 'Rejected', 'By'], operationRows)}
+    ${renderFormTable(['By-product', 'Expected'], ['Received'], byProductRows)}
     <section>${order.notes}</section>
     <section class="columns signatures">
       <p>Supervisor</p>
       <p>Store</p>
       <p>QC</p>
     </section>`;
-  return renderPage({title: `Work order ${number}`, body, styles: STYLES});
+  return renderPage({title: `Work order ${number}`, body, styles: STYLES, footerLabel: number});
 };

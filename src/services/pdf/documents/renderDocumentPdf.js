@@ -41,12 +41,6 @@ export const DOCUMENT_STYLES = `
     opacity: 0.1; text-align: center; text-transform: uppercase; transform: rotate(-30deg); }
 `;
 
-// An opening document's number is typed by a user, so only characters that are inert in CSS stay.
-const buildPageFooterStyle = ({number}) => `
-  @page { @bottom-right { color: ${colors.secondaryText}; font: 9px sans-serif;
-    content: '${number.replace(/[^\w/# -]/g, '')} · Page ' counter(page) ' of ' counter(pages); } }
-`;
-
 /** Returns the labels of the copies that CGST rules 48 and 55 ask for, or one blank label. */
 export const listCopyLabels = document => {
   if (isTaxInvoice(document)) {
@@ -107,7 +101,8 @@ export const renderDocumentPdf = (context, copyLabels) => {
   const watermark = mark && html`<div class="watermark">${mark.word}</div>`;
   return renderPage({
     title: `${getPdfTitle(document)} ${document.number}`,
-    styles: DOCUMENT_STYLES + buildPageFooterStyle(document),
+    footerLabel: document.number,
+    styles: DOCUMENT_STYLES,
     body: [watermark, copyLabels.map(label => renderCopy(context, label, mark))],
   });
 };

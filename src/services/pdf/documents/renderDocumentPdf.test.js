@@ -63,6 +63,16 @@ test('a cancelled invoice is marked', () => {
   );
 });
 
+test('a cancelled invoice names no account to pay to', () => {
+  expect(renderPdf({...buildInvoice(), status: 'cancelled'})).not.toContain('Pay to');
+});
+
+test("a delivery challan has room for the receiver's signature", () => {
+  expect(renderPdf(createOfflineDevice().addDocument('DELIVERY_CHALLAN'))).toContain(
+    'Received the goods above',
+  );
+});
+
 test.each([
   [
     'overseas',

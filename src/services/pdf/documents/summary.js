@@ -57,11 +57,12 @@ const listTdsRows = ({total, tds}) =>
 /** Only an invoice that `isFinal` carries the QR code that asks for payment. */
 export const renderTotals = (context, isFinal) => {
   const {document} = context;
+  const isPayable = PAYABLE_KINDS.includes(document.kind) && document.status !== 'cancelled';
   return html`<section class="columns">
     <div>
       <h3>Amount in words</h3>
       <p><b>${formatAmountInWords(document.total)}</b></p>
-      ${PAYABLE_KINDS.includes(document.kind) && renderPaymentDetails(context, isFinal)}
+      ${isPayable && renderPaymentDetails(context, isFinal)}
     </div>
     <div class="facts totals">
       ${listTotalRows(document).map(renderFact)}
@@ -76,11 +77,17 @@ const renderTextBlock = (heading, text) =>
   html`<h3>${heading}</h3>
     <p class="multiline">${text}</p>`;
 
+const RECEIVER_SIGNATURE = html`<div class="signature">
+  <p><b>Received the goods above</b></p>
+  <p class="secondary">Receiver's signature and date</p>
+</div>`;
+
 export const renderSignature = ({document, company}) =>
   html`<section class="columns">
     <div>
       ${renderTextBlock('Terms and conditions', document.terms)}${renderTextBlock('Notes', document.notes)}
     </div>
+    ${document.kind === 'DELIVERY_CHALLAN' && RECEIVER_SIGNATURE}
     <div class="facts signature">
       <p><b>For ${company.name}</b></p>
       <p class="secondary">Authorised signatory</p>

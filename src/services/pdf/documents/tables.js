@@ -4,25 +4,7 @@ import {sumLineAmounts} from '../../../utils/documentTotals';
 import {formatMoney, formatNumber, formatQuantity, formatRate} from '../../../utils/numberFormat';
 import {joinDetails} from '../../../utils/text';
 import {html} from '../html';
-
-/** A column is `{label, getValue(row, index), className}`. A falsy column is skipped. */
-const renderTable = (columnList, rows) => {
-  const columns = columnList.filter(Boolean).map(column => ({className: 'amount', ...column}));
-  const renderRow = (row, index) =>
-    html`<tr class="${row.isTotal && 'total'}">
-      ${columns.map(({className, getValue}) => html`<td class="${className}">${getValue(row, index)}</td>`)}
-    </tr>`;
-  return html`<table>
-    <thead>
-      <tr>
-        ${columns.map(({className, label}) => html`<th class="${className}">${label}</th>`)}
-      </tr>
-    </thead>
-    <tbody>
-      ${rows.map(renderRow)}
-    </tbody>
-  </table>`;
-};
+import {renderTable} from '../table';
 
 const formatPercent = value => `${formatNumber(value)}%`;
 
@@ -68,18 +50,22 @@ export const renderHsnSummary = ({lines, is_inter_state}) => {
     ...sumLineAmounts(group),
   }));
   const taxFields = is_inter_state ? ['igst'] : ['cgst', 'sgst'];
+  const totals = sumLineAmounts(lines);
+  const buildAmountColumn = (label, field) => ({
+    label,
+    getValue: row => formatMoney(row[field]),
+    total: formatMoney(totals[field]),
+  });
   const columns = [
-    {label: 'HSN/SAC', className: 'code', getValue: row => row.hsn},
-    {label: 'Taxable value', getValue: row => formatMoney(row.taxable)},
+    {label: 'HSN/SAC', className: 'code', getValue: row => row.hsn, total: 'Total'},
+    buildAmountColumn('Taxable value', 'taxable'),
     ...taxFields.flatMap(field => [
       {
         label: `${field.toUpperCase()} rate`,
-        getValue: row => !row.isTotal && formatPercent(row.gstRate / taxFields.length),
+        getValue: row => formatPercent(row.gstRate / taxFields.length),
       },
-      {label: field.toUpperCase(), getValue: row => formatMoney(row[field])},
+      buildAmountColumn(field.toUpperCase(), field),
     ]),
   ];
-  return html`<section>
-    ${renderTable(columns, [...rows, {hsn: 'Total', isTotal: true, ...sumLineAmounts(lines)}])}
-  </section>`;
+  return html`<section>${renderTable(columns, rows)}</section>`;
 };
