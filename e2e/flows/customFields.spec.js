@@ -21,7 +21,7 @@ test('a required list that is added offline is filled in offline, and syncs', as
   await app.signIn(owner.email);
   await app.setOffline(true);
   await app.openScreen('CustomFieldList');
-  await app.pressButton('Add field');
+  await app.pressButton('New field');
   await app.selectOption('Add to', 'Leads');
   await app.fillField('Field name', 'Industry');
   await app.pressChip('List');

@@ -5,7 +5,7 @@ test('a holiday is added and then removed', async ({app, owner}) => {
   await app.openScreen('Admin');
   await app.pressRow('Holidays');
 
-  await app.pressButton('Add holiday');
+  await app.pressButton('New holiday');
   await app.fillField('Name', 'Republic Day');
   await app.pickDate('Date', '2099-01-26');
   await app.pressButton('Save holiday');

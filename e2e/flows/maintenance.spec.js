@@ -9,7 +9,7 @@ test('a machine and its task are added offline', async ({app, owner}) => {
   await app.openTab('Production');
   await app.pressChip('Maintenance');
 
-  await app.pressButton('Add machine');
+  await app.pressButton('New machine');
   await app.fillField('Name', 'Power press');
   await app.page.getByRole('checkbox', {name: 'Wed'}).click();
   await app.pressButton('Save machine');

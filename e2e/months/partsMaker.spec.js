@@ -101,7 +101,7 @@ test('a parts maker that subcontracts works a month', async ({app: owner, openDe
 
   await test.step('the supervisor adds the lathe and its service', async () => {
     await openProduction(supervisor, 'Machines');
-    await supervisor.pressButton('Add machine');
+    await supervisor.pressButton('New machine');
     await supervisor.fillField('Name', 'CNC lathe');
     await supervisor.pressButton('Save machine');
     await supervisor.pressButton('Add task');

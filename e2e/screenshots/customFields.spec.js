@@ -7,7 +7,7 @@ test('custom field definitions', async ({app, signInToDemo, captureScreen}) => {
   await app.pressRow('Material grade');
   await captureScreen('custom-fields-edit', 'Choices');
   await app.pressButton('Back');
-  await app.pressButton('Add field');
+  await app.pressButton('New field');
   await app.selectOption('Add to', 'Invoices and orders');
   await captureScreen('custom-fields-new', 'Only on');
 });

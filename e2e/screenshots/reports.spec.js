@@ -7,7 +7,7 @@ test('reports', async ({app, signInToDemo, captureScreen}) => {
   await app.pressRow('Stock valuation');
   await captureScreen('reports-stock-valuation', 'Value by item');
   await app.pressButton('Filter');
-  await captureScreen('reports-filters', 'Filters');
+  await captureScreen('reports-filters', 'Filter');
   await app.pressButton('Done');
   await app.pressButton('Export');
   await captureScreen('reports-export', 'Excel workbook');

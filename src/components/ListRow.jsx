@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useBreakpoint} from '../hooks/useBreakpoint';
 import {colors, sizes, spacing} from '../theme';
-import {preventDateWrapping} from '../utils/text';
+import DetailText from './DetailText';
 import Icon from './Icon';
 import IconBox from './IconBox';
 import StatusBadge from './StatusBadge';
@@ -37,11 +37,7 @@ const ListRow = ({
           <Text variant="strong" numberOfLines={3}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="caption" numberOfLines={3}>
-              {preventDateWrapping(subtitle)}
-            </Text>
-          ) : null}
+          {subtitle ? <DetailText text={subtitle} /> : null}
         </View>
         {hasFigures && (
           <View style={styles.figures}>

@@ -114,7 +114,7 @@ export default {
         key: 'relationship',
         component: PartyRelationshipSection,
         submenu: 'partyHistorySources',
-        order: 3,
+        order: 7,
       },
     ],
     partyActions: [

@@ -69,12 +69,12 @@ export const searchEmployees = createSearch(employee => [
 export const describeEmployee = employee =>
   joinDetails(employee.code, employee.designation, employee.department);
 
+/** "22:00" becomes "10 pm", and "17:30" becomes "5:30 pm". */
+export const formatShiftTime = clockTime => formatClockTime(clockTime).replace(':00', '');
+
 /** Returns "9 am to 5:30 pm". */
 export const describeShiftHours = shift =>
-  `${formatClockTime(shift.start_time)} to ${formatClockTime(shift.end_time)}`.replaceAll(
-    ':00',
-    '',
-  );
+  `${formatShiftTime(shift.start_time)} to ${formatShiftTime(shift.end_time)}`;
 
 export const describePunchTimes = ({in_time, out_time}) =>
   in_time &&

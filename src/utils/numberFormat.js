@@ -6,7 +6,8 @@ import {UNITS} from './gstCodes';
 const LAKH = 100_000;
 const CRORE = 10_000_000;
 
-const groupDigits = digits => {
+/** "123456.50" becomes "1,23,456.50". */
+export const groupDigits = digits => {
   const [whole, fraction] = digits.split('.');
   const groupedWhole = whole.replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
   return fraction ? `${groupedWhole}.${fraction}` : groupedWhole;
@@ -46,9 +47,14 @@ export const formatCompactMoney = amount => {
     : `${formatWithSign(decimal.div(CRORE).round(1), '₹')} Cr`;
 };
 
+/** "NOS" becomes "pc", and "KGS" becomes "kg". */
+export const getSingularSymbol = uom => (UNITS[uom].symbol === 'pcs' ? 'pc' : UNITS[uom].symbol);
+
 /** ("1450.000", "NOS") becomes "1,450 pcs", and (1, "NOS") becomes "1 pc". */
-export const formatQuantity = (qty, uom) =>
-  `${formatNumber(qty)} ${UNITS[uom].symbol}`.replace(/^(−?1) pcs$/, '$1 pc');
+export const formatQuantity = (qty, uom) => {
+  const number = formatNumber(qty);
+  return `${number} ${/^−?1$/.test(number) ? getSingularSymbol(uom) : UNITS[uom].symbol}`;
+};
 
 /** (1, "item") becomes "1 item", and (2, "party", "parties") becomes "2 parties". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>

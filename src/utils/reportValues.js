@@ -32,6 +32,44 @@ export const formatCompactValue = (value, type) =>
 export const findTitleColumn = columns =>
   columns.find(column => column.type === 'text') ?? columns[0];
 
+const listFilledColumns = (columns, row) => {
+  const titleColumn = findTitleColumn(columns);
+  return columns.filter(column => column !== titleColumn && !isBlankValue(row[column.key]));
+};
+
+const findKeyColumn = filledColumns =>
+  filledColumns.findLast(column => column.is_key_figure) ?? filledColumns.findLast(isNumericColumn);
+
+/** Returns the column of the key figure, if it is the same in every unstyled row that has one. */
+export const findCommonKeyColumn = (columns, rows) => {
+  const keyColumns = new Set(
+    rows.flatMap(row => (!row.style && findKeyColumn(listFilledColumns(columns, row))) || []),
+  );
+  return keyColumns.size === 1 ? [...keyColumns][0] : undefined;
+};
+
+// The ESI and GST portals require these codes in a column that does not apply.
+const NOT_APPLICABLE_CODES = ['0', 'NA'];
+
+const isInformativeValue = (value, column) =>
+  isNumericColumn(column)
+    ? column.type === 'balance' || Number(value) !== 0
+    : column.type !== 'code' || !NOT_APPLICABLE_CODES.includes(String(value));
+
+/** Groups the columns that `row` shows on a phone. Of its zeros, only a key figure or balance stays. */
+export const groupRowColumns = (columns, row) => {
+  const filledColumns = listFilledColumns(columns, row);
+  const keyColumn = findKeyColumn(filledColumns);
+  const otherColumns = filledColumns.filter(
+    column => column !== keyColumn && isInformativeValue(row[column.key], column),
+  );
+  return {
+    keyColumn,
+    detailColumns: otherColumns.filter(column => !isNumericColumn(column)),
+    figureColumns: otherColumns.filter(isNumericColumn),
+  };
+};
+
 /** Returns the row that shows `totals`, as a list that is empty when no column has a total. */
 export const buildTotalRows = ({columns, totals = {}}, label = 'Total') =>
   columns.some(column => column.key in totals)

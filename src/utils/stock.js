@@ -44,10 +44,10 @@ export const sortByBin = rows =>
   );
 
 const AGE_BUCKETS = [
-  {label: '0–30 d', maxDayCount: 30},
-  {label: '31–60 d', maxDayCount: 60},
-  {label: '61–90 d', maxDayCount: 90},
-  {label: '90+ d', maxDayCount: Infinity},
+  {label: '0–30 days', maxDayCount: 30},
+  {label: '31–60 days', maxDayCount: 60},
+  {label: '61–90 days', maxDayCount: 90},
+  {label: 'Over 90 days', maxDayCount: Infinity},
 ];
 
 /**

@@ -1,11 +1,13 @@
+const DETAIL_SEPARATOR = ' · ';
+
 /** Joins the non-empty parts of a context line: "BO-6204 · HSN 8482". */
-export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+export const joinDetails = (...parts) => parts.filter(Boolean).join(DETAIL_SEPARATOR);
 
-const DATE_OR_TIME_PATTERN = /\b\d{1,2} [A-Z][a-z]{2}\b( \d{4})?|\d:\d{2} [ap]m/g;
-
-/** Puts no-break spaces into each "8 Jan 2027" and "8:54 am" of `text`. */
-export const preventDateWrapping = text =>
-  text.replace(DATE_OR_TIME_PATTERN, match => match.replaceAll(' ', '\u00A0'));
+/** Splits a context line after each separator, so the parts still add up to `text`. */
+export const splitDetails = text =>
+  text
+    .split(DETAIL_SEPARATOR)
+    .map((part, index, parts) => (index < parts.length - 1 ? part + DETAIL_SEPARATOR : part));
 
 /** Returns `text` in E.164 form, or null. A number without a country code is Indian. */
 export const normalizePhone = text => {

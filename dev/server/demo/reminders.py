@@ -23,7 +23,7 @@ class DemoSender:
 
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
         if recipient == REJECTED_ADDRESS:
-            raise MessageRejectedError("SMTP server replied 550 Mailbox unavailable")
+            raise MessageRejectedError("The mail server replied: Mailbox unavailable")
 
     def send_sms(self, phone: str, body: str) -> None:
         pass

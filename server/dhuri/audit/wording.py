@@ -39,6 +39,7 @@ FIELD_LABELS = {
     "api_base_url": "Server address",
     "at": "Time",
     "branch_ids": "Branches",
+    "custom": "Extra details",
     "device_user_id": "Biometric ID",
     "email": "E-mail",
     "role_ids": "Roles",

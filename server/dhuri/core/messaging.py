@@ -86,7 +86,7 @@ def build_smtp_error(code: int, reply: bytes | str) -> DeliveryError:
     """RFC 5321 makes a 5xx reply permanent, and a 4xx reply transient."""
     error_type = MessageRejectedError if code >= 500 else DeliveryError
     text = reply.decode(errors="replace") if isinstance(reply, bytes) else reply
-    return error_type(f"SMTP server replied {code} {text}")
+    return error_type(f"The mail server replied: {text}")
 
 
 class NoRedirectHandler(HTTPRedirectHandler):

@@ -142,7 +142,7 @@ def build_slow_movers(context: ReadContext, params: ReportParams) -> ReportResul
 STOCK_AGE_REPORTS = (
     Report(
         name="inventory-aging",
-        title="Inventory aging",
+        title="Inventory ageing",
         section="Stock",
         description="How long the stock has been with you",
         icon="timer-sand",

@@ -56,19 +56,20 @@ def test_failing_channel_is_tried_once_per_run(owner):
 
 
 @pytest.mark.parametrize(
-    ("reply", "expected_status"), [("550 No such user", "failed"), ("451 Try later", "retrying")]
+    ("code", "text", "expected_status"),
+    [(550, "No such user", "failed"), (451, "Try later", "retrying")],
 )
-def test_refusal_is_logged_with_the_server_reply(owner, reply, expected_status):
+def test_refusal_is_logged_with_the_server_reply(owner, code, text, expected_status):
     create_debtor(owner)
 
     with MailListener() as listener:
-        listener.recipient_reply = reply
+        listener.recipient_reply = f"{code} {text}"
         build_worker(owner, listener).run_jobs_at(DUE_TIME)
 
     [message] = list_messages(owner)
     assert (message["status"], message["status_detail"]) == (
         expected_status,
-        f"SMTP server replied {reply}",
+        f"The mail server replied: {text}",
     )
 
 

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import PieChart from 'react-native-pie-chart';
+import {useBreakpoint} from '../../hooks/useBreakpoint';
 import {chartColors, colors, sizes, spacing} from '../../theme';
 import {sumDecimals} from '../../utils/decimal';
 import {formatCompactValue} from '../../utils/reportValues';
-import Stack from '../Stack';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import ColorDot from './ColorDot';
@@ -17,9 +17,11 @@ const getSliceColor = index => SLICE_COLORS[index % SLICE_COLORS.length];
 
 /** A negative point counts in the total and shows in the legend, but has no slice. */
 const DonutChart = ({chart: {points, type}, getOpener}) => {
+  const {isTablet} = useBreakpoint();
   const slices = points
     .map((point, index) => ({value: Number(point.values[0]), color: getSliceColor(index)}))
     .filter(slice => slice.value > 0);
+  const hasLinks = points.some(point => getOpener?.(point));
   const total = sumDecimals(points.map(point => point.values[0]));
 
   return (
@@ -38,14 +40,19 @@ const DonutChart = ({chart: {points, type}, getOpener}) => {
       </View>
       <View style={styles.legend}>
         {points.map((point, index) => (
-          <Touchable key={index} onPress={getOpener?.(point)} style={styles.legendEntry}>
+          <Touchable
+            key={index}
+            onPress={getOpener?.(point)}
+            style={[
+              styles.legendEntry,
+              hasLinks && styles.pressableEntry,
+              isTablet && styles.tabletEntry,
+            ]}>
             <ColorDot color={getSliceColor(index)} />
-            <Stack isFlexible gap="none">
-              <Text variant="caption" numberOfLines={2}>
-                {point.label}
-              </Text>
-              <Text variant="label">{formatCompactValue(point.values[0], type)}</Text>
-            </Stack>
+            <Text variant="caption" numberOfLines={2} style={styles.legendLabel}>
+              {point.label}
+            </Text>
+            <Text variant="label">{formatCompactValue(point.values[0], type)}</Text>
           </Touchable>
         ))}
       </View>
@@ -67,13 +74,13 @@ const styles = StyleSheet.create({
   legendEntry: {
     alignItems: 'center',
     flexDirection: 'row',
-    flexGrow: 1,
     gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    paddingRight: spacing.sm,
     paddingVertical: spacing.xs,
-    width: '50%',
+    width: '100%',
   },
+  pressableEntry: {borderTopColor: colors.divider, borderTopWidth: 1, minHeight: sizes.touchTarget},
+  tabletEntry: {marginRight: '3%', width: '46%'},
+  legendLabel: {flex: 1},
 });
 
 export default DonutChart;

@@ -1,10 +1,13 @@
 import {DECIMAL_FORMATS, validateDecimal} from '../../utils/validation';
 import TextField from './TextField';
+import {AMOUNT_MASK} from './amountMask';
 
-const AFFIXES = {
-  money: {prefix: '₹'},
-  rate: {prefix: '₹'},
-  unitCost: {prefix: '₹'},
+const RUPEE_PROPS = {prefix: '₹', mask: AMOUNT_MASK};
+
+const FORMAT_PROPS = {
+  money: RUPEE_PROPS,
+  rate: RUPEE_PROPS,
+  unitCost: RUPEE_PROPS,
   percent: {suffix: '%'},
   dayCount: {suffix: 'days'},
 };
@@ -26,7 +29,7 @@ const DecimalField = ({format, isPositive, isSigned, validate, ...props}) => (
       validateDecimal(text, {...DECIMAL_FORMATS[format], isPositive, isSigned}) ??
       validate?.(text, formValues)
     }
-    {...AFFIXES[format]}
+    {...FORMAT_PROPS[format]}
     {...props}
   />
 );

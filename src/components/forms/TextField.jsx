@@ -9,7 +9,10 @@ import {useField} from './useField';
 
 const LABEL_AREA_HEIGHT = typography.caption.lineHeight + spacing.sm;
 
-/** Text past `maxLength` gets an error instead of being cut, so a paste loses nothing. */
+/**
+ * Text past `maxLength` gets an error instead of being cut, so a paste loses nothing. `mask` formats
+ * the text up to the first edit, and not up to focus, where a change of text would clear the selection.
+ */
 const TextField = ({
   name,
   label,
@@ -21,6 +24,7 @@ const TextField = ({
   suffix,
   accessory,
   multiline,
+  mask,
   ...inputProps
 }) => {
   const validateText = (text, formValues) =>
@@ -31,7 +35,19 @@ const TextField = ({
   const inputs = useContext(FormInputsContext);
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
   const registerInput = field.ref;
+  const storedText = field.value ?? '';
+  const displayedText = mask && !isEditing ? mask.formatText(String(storedText)) : storedText;
+
+  const handleChangeText = text => {
+    setIsEditing(true);
+    field.onChange(displayedText === storedText ? text : mask.parseEdit(text, displayedText));
+  };
+  const handleBlur = () => {
+    setIsFocused(false);
+    setIsEditing(false);
+  };
 
   useEffect(() => {
     const input = inputRef.current;
@@ -53,10 +69,10 @@ const TextField = ({
           ref={inputRef}
           aria-label={label}
           aria-invalid={Boolean(field.error)}
-          value={field.value ?? ''}
-          onChangeText={field.onChange}
+          value={displayedText}
+          onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onBlur={handleBlur}
           multiline={multiline}
           enterKeyHint={multiline ? 'enter' : 'next'}
           submitBehavior={multiline ? 'newline' : 'submit'}

@@ -5,11 +5,11 @@ import ReportListRow from './ReportListRow';
 import ReportTableRow from './ReportTableRow';
 
 /** One row in its style, followed by `children`. Without `row` it shows the column labels. */
-const ReportRow = ({columns, row, hasColumns, onPress, children}) => {
+const ReportRow = ({columns, row, hasColumns, commonKeyColumn, onPress, children}) => {
   const Cells = hasColumns ? ReportTableRow : ReportListRow;
   return (
     <Touchable onPress={onPress} style={[styles.row, styles[row ? row.style : 'heading']]}>
-      <Cells columns={columns} row={row} />
+      <Cells columns={columns} row={row} commonKeyColumn={commonKeyColumn} />
       {children}
     </Touchable>
   );

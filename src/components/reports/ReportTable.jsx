@@ -2,7 +2,7 @@ import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useBreakpoint} from '../../hooks/useBreakpoint';
 import {spacing} from '../../theme';
 import {formatCount} from '../../utils/numberFormat';
-import {buildTotalRows} from '../../utils/reportValues';
+import {buildTotalRows, findCommonKeyColumn, findTitleColumn} from '../../utils/reportValues';
 import Button from '../Button';
 import Icon from '../Icon';
 import RecordList from '../RecordList';
@@ -33,9 +33,11 @@ const ReportTable = ({table, getOpener, onLoadMore}) => {
   const columns = addColumnWidths(table.columns, [...rows, ...totalRows]);
   const tableWidth = columns.reduce((total, column) => total + column.width + spacing.sm, 0);
   const hasColumns = isTablet && tableWidth * fontScale + TABLE_MARGINS <= width;
+  const commonKeyColumn = hasColumns ? undefined : findCommonKeyColumn(columns, rows);
+  const labelledColumns = commonKeyColumn ? [findTitleColumn(columns), commonKeyColumn] : columns;
 
   const entries = [
-    ...(hasColumns ? [{id: 'labels'}] : []),
+    ...(hasColumns || commonKeyColumn ? [{id: 'labels'}] : []),
     ...rows.map((row, index) => ({id: String(index), row})),
     ...(onLoadMore ? [{id: 'more'}] : []),
     ...totalRows.map(row => ({id: 'total', row})),
@@ -47,7 +49,12 @@ const ReportTable = ({table, getOpener, onLoadMore}) => {
     }
     const handlePress = row && getOpener?.(row);
     return (
-      <ReportRow columns={columns} row={row} hasColumns={hasColumns} onPress={handlePress}>
+      <ReportRow
+        columns={row ? columns : labelledColumns}
+        row={row}
+        hasColumns={hasColumns || !row}
+        commonKeyColumn={commonKeyColumn}
+        onPress={handlePress}>
         {hasLinks && (
           <View style={styles.chevron}>{handlePress && <Icon name="chevron-right" />}</View>
         )}

@@ -26,7 +26,7 @@ const OTHERS_GROUP = 'others';
 
 const buildGroup = (value, label, records) => ({
   value,
-  label: `${label} ${records.length}`,
+  label: `${label} · ${records.length}`,
   records,
 });
 

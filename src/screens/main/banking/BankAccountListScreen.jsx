@@ -71,7 +71,7 @@ const BankAccountListScreen = ({navigation}) => {
           />
         }
         empty={NO_ACCOUNTS}
-        createLabel="Add bank account"
+        createLabel="New bank account"
         onCreate={canManageAccounts ? handleCreate : undefined}
       />
     </Screen>

@@ -72,7 +72,7 @@ const CustomFieldListScreen = ({navigation}) => {
         records={groups}
         renderRow={renderGroup}
         empty={EMPTY_STATE}
-        createLabel="Add field"
+        createLabel="New field"
         onCreate={() => openForm()}
         hasSeparateCards
       />

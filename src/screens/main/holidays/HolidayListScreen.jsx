@@ -66,7 +66,7 @@ const HolidayListScreen = ({navigation}) => {
         records={view === 'past' ? pastHolidays : upcomingHolidays}
         renderRow={holiday => <HolidayRow holiday={holiday} onPress={getFormOpener(holiday.id)} />}
         empty={EMPTY_STATE}
-        createLabel="Add holiday"
+        createLabel="New holiday"
         onCreate={getFormOpener()}
       />
     </Screen>

@@ -2,13 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import Card from '../../../components/Card';
 import DetailLine from '../../../components/DetailLine';
-import FigureRow from '../../../components/FigureRow';
 import ListRow from '../../../components/ListRow';
 import MenuSections from '../../../components/MenuSections';
 import Notice from '../../../components/Notice';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
 import Stack from '../../../components/Stack';
+import ColorDot from '../../../components/charts/ColorDot';
 import SegmentedBar from '../../../components/charts/SegmentedBar';
 import StockMoveRow from '../../../components/records/StockMoveRow';
 import {selectLocationsById} from '../../../redux/selectors/company';
@@ -86,12 +86,14 @@ const AgingCard = ({item}) => {
           color: AGE_COLORS[index],
         }))}
       />
-      <FigureRow
-        figures={buckets.map(bucket => ({
-          label: bucket.label,
-          value: formatQuantity(bucket.qty, item.uom),
-        }))}
-      />
+      {buckets.map((bucket, index) => (
+        <Stack key={bucket.label} isRow gap="sm">
+          <ColorDot color={AGE_COLORS[index]} />
+          <Stack isFlexible>
+            <DetailLine label={bucket.label} value={formatQuantity(bucket.qty, item.uom)} />
+          </Stack>
+        </Stack>
+      ))}
     </Card>
   );
 };

@@ -15,6 +15,7 @@ import {selectUserBranches} from '../../../redux/selectors/company';
 import {buildRequest} from '../../../services/api/requests';
 import {buildPortalFile} from '../../../services/exports/portalFile';
 import {addMonths, getBusinessDate} from '../../../utils/dates';
+import {STATE_NAMES} from '../../../utils/gstCodes';
 import {formatCount} from '../../../utils/numberFormat';
 
 const TABLES = [
@@ -34,6 +35,12 @@ const listPeriodOptions = () => {
     }).map(([period, label]) => ({value: label, label, query: {start_year: year, period}})),
   );
 };
+
+/** The last characters tell two registrations in one state apart. */
+const toGstinOption = gstin => ({
+  value: gstin,
+  label: `${STATE_NAMES[gstin.slice(0, 2)]} ··${gstin.slice(-3)}`,
+});
 
 const Itc04Return = ({navigation, gstins}) => {
   const {shareFile} = useShare();
@@ -89,7 +96,7 @@ const Itc04Return = ({navigation, gstins}) => {
       {gstins.length > 1 && (
         <ChipGroup
           label="GSTIN"
-          options={gstins.map(value => ({value, label: value}))}
+          options={gstins.map(toGstinOption)}
           value={gstin}
           onChange={setGstin}
           isScrollable

@@ -1,7 +1,6 @@
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../components/ChipGroup';
-import Columns from '../../../components/Columns';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import CollapsibleSection from '../../../components/forms/CollapsibleSection';
 import DateField from '../../../components/forms/DateField';
@@ -64,17 +63,10 @@ const JobCardFields = ({card, order}) => {
         </>
       )}
       <TextField name="process" label="Process" placeholder="Machining, plating…" isRequired />
-      <Columns>
-        {canViewRate && !isRateFixed && (
-          <DecimalField name="rate_per_unit" label="Rate per unit" format="rate" isRequired />
-        )}
-        <SelectField
-          name="gst_rate"
-          label="GST on the work"
-          options={GST_RATE_OPTIONS}
-          isRequired
-        />
-      </Columns>
+      {canViewRate && !isRateFixed && (
+        <DecimalField name="rate_per_unit" label="Rate per unit" format="rate" isRequired />
+      )}
+      <SelectField name="gst_rate" label="GST on the work" options={GST_RATE_OPTIONS} isRequired />
       <DateField name="due_date" label="Due date" />
       <CollapsibleSection summary={card ? 'SAC and notes' : 'Location, goods, SAC and notes'}>
         {!card && (

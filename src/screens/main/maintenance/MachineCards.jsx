@@ -63,7 +63,7 @@ const MachineCards = ({machine}) => {
       </Section>
       {logs.length + breakdowns.length > 0 && (
         <Section
-          title="History"
+          title="Service record"
           actionLabel="See all"
           onAction={() => navigation.push('MachineHistory', {machineId: machine.id})}>
           <RowGroup>

@@ -22,7 +22,7 @@ const NO_MACHINES = {
     title: 'No machines yet',
     message: 'Add a machine, then plan its maintenance.',
   },
-  createLabel: 'Add machine',
+  createLabel: 'New machine',
   formScreen: 'MachineForm',
   permission: 'machine.create',
 };

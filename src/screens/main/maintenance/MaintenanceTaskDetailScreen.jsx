@@ -81,7 +81,7 @@ const MaintenanceTaskDetailScreen = ({navigation, route}) => {
         </RowGroup>
         {logs.length > 0 && (
           <Section
-            title="History"
+            title="Service record"
             actionLabel="See all"
             onAction={() => navigation.push('MachineHistory', machineParams)}>
             <RowGroup>

@@ -1,18 +1,14 @@
 import ListRow from '../../../components/ListRow';
 import {describeTaskStatus, formatInterval} from '../../../utils/maintenance';
+import {joinDetails} from '../../../utils/text';
 
-const MaintenanceTaskRow = ({task, ...props}) => {
-  const badge = describeTaskStatus(task);
-  return (
-    <ListRow
-      title={task.title}
-      subtitle={[task.machine?.name, formatInterval(task.interval_days)].filter(Boolean).join('\n')}
-      icon="wrench-outline"
-      iconTone={badge.tone}
-      badge={badge}
-      {...props}
-    />
-  );
-};
+const MaintenanceTaskRow = ({task, ...props}) => (
+  <ListRow
+    title={task.title}
+    subtitle={joinDetails(task.machine?.name, formatInterval(task.interval_days))}
+    badge={describeTaskStatus(task)}
+    {...props}
+  />
+);
 
 export default MaintenanceTaskRow;

@@ -53,7 +53,7 @@ const ReportFilterSheet = ({
   };
 
   return (
-    <Sheet title="Filters" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+    <Sheet title="Filter" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       {fieldFilters.map((filter, index) => (
         <ChosenValueFrame
           key={filter.key}

@@ -26,7 +26,6 @@ const LineRow = ({line}) => {
 
   return (
     <ListRow
-      icon={group.icon}
       title={party?.name ?? account.name}
       subtitle={joinDetails(group.label, line.due_date && `Due ${formatDate(line.due_date)}`)}
       value={formatBalance(toDecimal(line.debit).minus(line.credit))}

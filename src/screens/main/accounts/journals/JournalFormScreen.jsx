@@ -56,7 +56,7 @@ const LineCard = ({index, onRemove}) => {
       <AccountField name={`${name}.account`} label="Account" isAllowed={isJournalAccount} />
       {partyType && <PartyField name={`${name}.party_id`} type={partyType} isRequired />}
       <Columns>
-        <SelectField name={`${name}.side`} label="Debit or credit" options={SIDE_OPTIONS} />
+        <SelectField name={`${name}.side`} label="Dr or Cr" options={SIDE_OPTIONS} />
         <DecimalField name={`${name}.amount`} label="Amount" format="money" isPositive isRequired />
       </Columns>
     </Card>

@@ -2,6 +2,7 @@ import {useSelector} from 'react-redux';
 import EmptyState from '../../../../components/EmptyState';
 import FigureRow from '../../../../components/FigureRow';
 import MissingRecordScreen from '../../../../components/MissingRecordScreen';
+import Screen from '../../../../components/Screen';
 import FormScreen from '../../../../components/forms/FormScreen';
 import {useOperationForm} from '../../../../hooks/useOperationForm';
 import {allocateOpenAmount} from '../../../../redux/operations/allocations';
@@ -10,10 +11,20 @@ import {selectParty} from '../../../../redux/selectors/parties';
 import {selectPayment} from '../../../../redux/selectors/payments';
 import {selectBaseState} from '../../../../redux/selectors/queue';
 import {showErrorToast} from '../../../../services/toasts';
+import {toDecimal} from '../../../../utils/decimal';
 import {formatMoney} from '../../../../utils/numberFormat';
 import {planAllocations} from '../../../../utils/openAmounts';
 import {joinDetails} from '../../../../utils/text';
 import AllocationFields from './AllocationFields';
+
+const FULLY_ALLOCATED = {
+  title: 'Nothing is left to allocate',
+  message: 'All of it is already set against invoices or bills.',
+};
+const NO_TARGETS = {
+  title: 'Nothing is outstanding',
+  message: "Allocate this after the party's next invoice or bill.",
+};
 
 /** Applies an advance, a note or a journal line. The route may preselect `targetId`. */
 const AllocationFormScreen = ({route}) => {
@@ -46,27 +57,27 @@ const AllocationFormScreen = ({route}) => {
   if (!source) {
     return <MissingRecordScreen title="Allocate" recordId={sourceId} />;
   }
+  const screenProps = {
+    title: `Allocate ${source.label.toLowerCase()}`,
+    subtitle: joinDetails(source.number, party?.name),
+    header: (
+      <FigureRow
+        figures={[{label: 'To allocate', value: formatMoney(source.outstanding)}]}
+        isOnDark
+      />
+    ),
+  };
+  const isFullyAllocated = toDecimal(source.outstanding).eq(0);
+  if (isFullyAllocated || targets.length === 0) {
+    return (
+      <Screen {...screenProps}>
+        <EmptyState icon="check-all" {...(isFullyAllocated ? FULLY_ALLOCATED : NO_TARGETS)} />
+      </Screen>
+    );
+  }
   return (
-    <FormScreen
-      title={`Allocate ${source.label.toLowerCase()}`}
-      subtitle={joinDetails(source.number, party?.name)}
-      header={
-        <FigureRow
-          figures={[{label: 'To allocate', value: formatMoney(source.outstanding)}]}
-          isOnDark
-        />
-      }
-      editor={editor}
-      saveLabel="Save allocation">
-      {targets.length > 0 ? (
-        <AllocationFields targets={targets} availableAmount={source.outstanding} />
-      ) : (
-        <EmptyState
-          icon="check-all"
-          title="Nothing is outstanding"
-          message="Allocate this after the party's next invoice or bill."
-        />
-      )}
+    <FormScreen {...screenProps} editor={editor} saveLabel="Save allocation">
+      <AllocationFields targets={targets} availableAmount={source.outstanding} />
     </FormScreen>
   );
 };

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useSelector} from 'react-redux';
+import DetailText from '../../../../components/DetailText';
 import IconButton from '../../../../components/IconButton';
 import StatusBadge, {WAITING_TO_SYNC_BADGE} from '../../../../components/StatusBadge';
 import Text from '../../../../components/Text';
@@ -86,7 +87,7 @@ const LeadCard = ({lead, drag, onPress, onOpenMenu}) => {
             {description}
           </Text>
         ) : null}
-        <Text variant="caption">{joinDetails(owner?.name, describeClosing(lead))}</Text>
+        <DetailText text={joinDetails(owner?.name, describeClosing(lead))} />
         {lead.next_follow_up || isWaiting ? (
           <View style={styles.badges}>
             {lead.next_follow_up && <StatusBadge {...getFollowUpBadge(lead)} />}

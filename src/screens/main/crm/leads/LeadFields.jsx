@@ -55,10 +55,8 @@ const LeadFields = ({isNew}) => {
         <DecimalField name="value" label="Value before GST" format="money" />
         <DateField name="expected_close" label="Expected close" />
       </Columns>
-      <Columns>
-        <SelectField name="source" label="Source" options={SOURCE_OPTIONS} />
-        <TextField name="city" label="City" autoCapitalize="words" />
-      </Columns>
+      <SelectField name="source" label="Source" options={SOURCE_OPTIONS} />
+      <TextField name="city" label="City" autoCapitalize="words" />
       <TextField name="contact_name" label="Contact person" autoCapitalize="words" />
       <SelectField
         name="owner_user_id"

@@ -14,13 +14,13 @@ import {
   isRateDifference,
   isUnregisteredSale,
 } from '../../../../utils/documents';
-import {GST_RATE_OPTIONS, UNITS} from '../../../../utils/gstCodes';
-import {formatNumber, formatRate} from '../../../../utils/numberFormat';
+import {GST_RATE_OPTIONS} from '../../../../utils/gstCodes';
+import {formatNumber, formatRate, getSingularSymbol} from '../../../../utils/numberFormat';
 import {isRateRequired} from './lineRules';
 
 const describeLastRate = ({rate, uom, discount_pct, date}) => {
   const discount = Number(discount_pct) > 0 ? ` less ${formatNumber(discount_pct)}%` : '';
-  return `Last rate: ${formatRate(rate)}/${UNITS[uom].symbol}${discount} on ${formatDate(date)}`;
+  return `Last rate: ${formatRate(rate)}/${getSingularSymbol(uom)}${discount} on ${formatDate(date)}`;
 };
 
 const getRateLabel = (document, input) => {
@@ -59,7 +59,7 @@ const LinePriceFields = ({preview, input}) => {
         format="rate"
         isRequired={needsRate}
         placeholder={needsRate ? undefined : toFieldText(defaultLine.rate)}
-        suffix={item && `/${UNITS[input.uom].symbol}`}
+        suffix={item && `/${getSingularSymbol(input.uom)}`}
         hint={priceListName && `From the price list ${priceListName}`}
       />
       {lastRate && <Notice icon="history" message={describeLastRate(lastRate)} />}

@@ -23,7 +23,7 @@ import {
   getIsoWeekday,
   listDates,
 } from '../../../../utils/dates';
-import {hasLeft, isEmployedOn} from '../../../../utils/hr';
+import {formatShiftTime, hasLeft, isEmployedOn} from '../../../../utils/hr';
 
 const DAYS_PER_WEEK = 7;
 const SHIFT_TONES = ['success', 'info', 'warning', 'danger'];
@@ -41,7 +41,7 @@ const RosterCell = ({day, getShiftTone}) => {
         {formatDate(day.date, 'dd')}
       </Text>
       <FittedText variant="badge" style={{color}}>
-        {isWorking ? day.shift.start_time.slice(0, 5) : offLabel}
+        {isWorking ? formatShiftTime(day.shift.start_time) : offLabel}
       </FittedText>
     </View>
   );

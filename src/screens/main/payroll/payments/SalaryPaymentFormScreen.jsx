@@ -1,7 +1,9 @@
 import {useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
+import EmptyState from '../../../../components/EmptyState';
 import FigureRow from '../../../../components/FigureRow';
 import OlderRecordsFooter from '../../../../components/OlderRecordsFooter';
+import Screen from '../../../../components/Screen';
 import ChoiceField from '../../../../components/forms/ChoiceField';
 import FormScreen from '../../../../components/forms/FormScreen';
 import SwitchField from '../../../../components/forms/SwitchField';
@@ -72,6 +74,17 @@ const SalaryPaymentFormScreen = ({run}) => {
   const validateGroup = (_, values) =>
     listChosenPayslips(values).length > 0 ? undefined : 'Nobody in this group is left to pay.';
 
+  if (!olderRecords && listGroupPayslips({...formValues, group: 'all'}).length === 0) {
+    return (
+      <Screen title="Pay salaries" subtitle={run.name}>
+        <EmptyState
+          icon="check-all"
+          title="Everyone is paid"
+          message="No salary of this payroll is left to pay."
+        />
+      </Screen>
+    );
+  }
   return (
     <FormScreen
       title="Pay salaries"

@@ -94,21 +94,19 @@ const PtFields = () => {
         placeholder="None"
         options={MONTH_OPTIONS}
       />
-      <Columns>
-        <TermField
-          name="women_exempt_up_to"
-          label="Women exempt up to"
-          format="money"
-          isRequired={false}
-        />
-        <TermField
-          name="exempt_age"
-          label="Exempt from age"
-          format="integer"
-          validate={validateAge}
-          isRequired={false}
-        />
-      </Columns>
+      <TermField
+        name="women_exempt_up_to"
+        label="Women exempt up to"
+        format="money"
+        isRequired={false}
+      />
+      <TermField
+        name="exempt_age"
+        label="Exempt from age"
+        format="integer"
+        validate={validateAge}
+        isRequired={false}
+      />
       <RepeatedFields
         name="terms.slabs"
         entryLabel="Slab"

@@ -104,7 +104,7 @@ const ScheduleSection = () => {
           icon="chart-gantt"
           title="Nothing to schedule"
           message="Add your machines, and give each BOM its operations, to see the work on a timeline."
-          actionLabel="Add machine"
+          actionLabel="New machine"
           actionIcon="plus"
           onAction={canCreateMachine ? () => navigation.navigate('MachineForm') : undefined}
         />

@@ -1,0 +1,19 @@
+import {groupDigits} from '../../utils/numberFormat';
+
+const UNGROUPED_AMOUNT_PATTERN = /^-?[1-9]\d{3,15}(\.\d+)?$/;
+
+const isOneCharacterLonger = (text, otherText) =>
+  text.length === otherText.length + 1 &&
+  text.split('').some((_, index) => text.slice(0, index) + text.slice(index + 1) === otherText);
+
+/** The `mask` of a TextField that shows an amount in Indian digit groups. */
+export const AMOUNT_MASK = {
+  formatText: text => (UNGROUPED_AMOUNT_PATTERN.test(text) ? groupDigits(text) : text),
+
+  // A keystroke drops the commas of `formatText`. A paste keeps its own, so "1,5" fails validation.
+  parseEdit: (editedText, formattedText) =>
+    isOneCharacterLonger(editedText, formattedText) ||
+    isOneCharacterLonger(formattedText, editedText)
+      ? editedText.replaceAll(',', '')
+      : editedText,
+};
