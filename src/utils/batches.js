@@ -8,7 +8,7 @@ import {formatCount} from './numberFormat';
 
 export const EXPIRY_WARNING_DAY_COUNT = 30;
 
-const COUNT_REF_TYPES = ['stock_count', 'location_count'];
+const EXACT_BATCH_REF_TYPES = ['stock_count', 'location_count', 'qc_inspection'];
 
 export const normalizeBatchNumber = text => text.trim().toUpperCase();
 
@@ -63,9 +63,9 @@ const addStock = (batchesById, {item_id, location_id, branch_id, ...row}, qty) =
   });
 };
 
-/** In a count, "" names the stock without a batch. In any other move, it names no batch. */
+/** In a count or a QC rejection, "" names the stock without a batch. Elsewhere it names none. */
 const hasNamedBatch = ({batch_number, ref_type}) =>
-  batch_number === '' ? COUNT_REF_TYPES.includes(ref_type) : Boolean(batch_number);
+  batch_number === '' ? EXACT_BATCH_REF_TYPES.includes(ref_type) : Boolean(batch_number);
 
 /**
  * Deducts the quantity of `move` from `batches` in order, or only from the batch that it names.

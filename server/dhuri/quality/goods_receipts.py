@@ -84,6 +84,7 @@ def move_rejects(
         qty=inspection.rejected_qty,
         to_location_id=location.id,
         batch_number=batch_number,
+        is_batch_exact=True,
         ref_line_id=inspection.ref_line_id,
         error_field="rejected_qty",
         entered_at=inspection.at,

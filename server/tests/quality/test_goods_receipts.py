@@ -67,6 +67,14 @@ def test_rejects_leave_the_received_batch(owner):
     assert get_stock_by_location_type(owner, item["id"])["rejection"] == (5, 300)
 
 
+def test_rejects_of_a_line_without_a_batch_take_no_batch(owner, item, receipt):
+    create_receipt(owner, build_line(item, rate=1, batch_number="B", expiry_date="2090-01-01"))
+
+    send_inspection(owner, receipt)
+
+    assert get_stock_by_location_type(owner, item["id"])["rejection"] == (5, 300)
+
+
 def test_receipt_of_several_items_needs_a_line(owner, item):
     receipt = create_receipt(owner, build_line(create_item(owner)), build_line(item))
 

@@ -26,7 +26,7 @@ const buildRejectionChanges = (state, {record: receipt, line}, {id, rejected_qty
   const value = estimateOutflowValue(selectStockBalance(state, line.item_id, store.id), qty);
   const move = {
     itemId: line.item_id,
-    batch_number: line.batch_number,
+    batch_number: line.batch_number ?? '',
     at,
     ref_type: 'qc_inspection',
     ref_id: id,

@@ -136,6 +136,14 @@ test("a pending QC rejection takes the goods receipt's batch", () => {
   expect(getQtyByBatch(RESIN)).toEqual({EARLY: 10, LATE: 10, NEW: 3});
 });
 
+test('a pending QC rejection of a line without a batch takes no batch', () => {
+  const receipt = device.addDocument('GOODS_RECEIPT', {lines: [{item_id: RESIN.id, qty: '5'}]});
+
+  queueInspection('document', receipt.id, {accepted_qty: '3', rejected_qty: '2'});
+
+  expect(getQtyByBatch(RESIN)).toEqual({EARLY: 10, LATE: 10, '': 3});
+});
+
 test('a pending job work challan takes the batch that it names', () => {
   const getCard = addJobCard();
 
