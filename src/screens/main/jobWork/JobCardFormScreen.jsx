@@ -1,6 +1,7 @@
 import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import CustomFields from '../../../components/forms/CustomFields';
 import FormScreen from '../../../components/forms/FormScreen';
+import {usePermission} from '../../../hooks/usePermission';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {useStoreState} from '../../../hooks/useStoreState';
 import {createJobCard, updateJobCard} from '../../../redux/operations/jobCards';
@@ -16,11 +17,12 @@ const JobCardFormScreen = ({navigation, route}) => {
   const state = useStoreState(editedOperationId);
   const card = selectJobCard(state, jobCardId);
   const order = selectWorkOrder(state, initialValues?.work_order_id);
+  const canViewCost = usePermission('stock.view_cost');
   const editor = useRecordForm({
     record: card,
     customFieldEntity: 'job_cards',
     toFormValues: record => toJobCardFormValues(record, selectDefaultStore(state)?.id ?? ''),
-    toBody: toJobCardBody,
+    toBody: values => toJobCardBody(values, canViewCost),
     buildCreate: body => createJobCard(state, body),
     buildUpdate: updateJobCard,
     successMessage: 'Job card saved',

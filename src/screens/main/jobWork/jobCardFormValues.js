@@ -34,11 +34,13 @@ export const toJobCardFormValues = (card, defaultStoreId) =>
         notes: '',
       };
 
-export const toJobCardBody = ({party_id, ...values}) => ({
+/** Without `canViewCost` the form hides an outward card's rate, and the server supplies it. */
+export const toJobCardBody = ({party_id, ...values}, canViewCost) => ({
   ...values,
   [getDirectionTerms(values).partyField]: party_id,
   process: values.process.trim(),
   hsn: values.hsn.trim(),
-  rate_per_unit: toRequestDecimal(values.rate_per_unit),
+  rate_per_unit:
+    canViewCost || values.direction === 'inward' ? toRequestDecimal(values.rate_per_unit) : null,
   due_date: values.due_date || null,
 });

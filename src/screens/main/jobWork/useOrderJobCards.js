@@ -20,12 +20,13 @@ export const useOrderJobCards = order => {
   const canCreate =
     usePermission('job_card.create') && !customFields.some(field => field.is_required);
   const canClose = usePermission('job_card.close');
+  const canViewCost = usePermission('stock.view_cost');
   const unusedCards = canClose ? cards.filter(card => card.status === 'open') : [];
 
   const createCards = async () => {
     for (const operation of order.operations.filter(each => canCreate && each.subcontractor_id)) {
       const values = {...toJobCardFormValues(), ...buildOrderCardValues(order, operation)};
-      const body = {id: generateId(), ...toJobCardBody(values)};
+      const body = {id: generateId(), ...toJobCardBody(values, canViewCost)};
       await saveOperation(createJobCard(store.getState(), body));
     }
   };
