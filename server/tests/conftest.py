@@ -9,6 +9,7 @@ from dhuri.core.settings import Settings
 from dhuri.main import create_app
 from tests.support.clients import create_company
 from tests.support.database import create_temporary_database
+from tests.support.trade_month import record_trade_month
 
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]
@@ -42,3 +43,11 @@ def owner(http):
     client = create_company(http)
     yield client
     assert client.find_invariant_violations() == []
+
+
+@pytest.fixture(scope="session")
+def trade_month_owner(http):
+    """The owner of a shared company with one month of trade. A test must post nothing to it."""
+    client = create_company(http)
+    record_trade_month(client)
+    return client

@@ -14,7 +14,6 @@ from tests.support.factories import (
     move_stock,
 )
 from tests.support.reports import read_cells
-from tests.support.trade_month import record_trade_month
 
 INVOICES = [
     build_filter("kind", "one_of", ["INVOICE"]),
@@ -29,13 +28,6 @@ GROUPED_STOCK = [
     ("Bolt 100%", "1.000", None),
     ("Shop floor total", "1.000", "subtotal"),
 ]
-
-
-@pytest.fixture(scope="module")
-def trader(http):
-    client = create_company(http)
-    record_trade_month(client)
-    return client
 
 
 @pytest.fixture(scope="module")
@@ -128,9 +120,9 @@ def test_filter_selects_rows(stocked_company, field_filter, expected):
     assert [row["name"] for row in table["rows"]] == expected
 
 
-def test_summary_groups_dates_by_month(trader):
+def test_summary_groups_dates_by_month(trade_month_owner):
     table = fetch_result(
-        trader,
+        trade_month_owner,
         "documents",
         ["number", "subtotal"],
         filters=INVOICES,
@@ -143,10 +135,12 @@ def test_summary_groups_dates_by_month(trader):
     ]
 
 
-def test_summary_sorts_groups_by_their_total(trader):
+def test_summary_sorts_groups_by_their_total(trade_month_owner):
     layout = {"group_by": "party", "is_summary": True, "sort_by": "taxable", "is_descending": True}
 
-    table = fetch_result(trader, "document_lines", ["taxable"], filters=INVOICES, **layout)
+    table = fetch_result(
+        trade_month_owner, "document_lines", ["taxable"], filters=INVOICES, **layout
+    )
 
     assert read_cells(table, "group_value", "taxable") == [
         ("Deccan Pumps", "80000.00"),
@@ -156,10 +150,15 @@ def test_summary_sorts_groups_by_their_total(trader):
 
 
 @pytest.mark.parametrize("group_by", ["date", "kind", "party", "party_gstin", "is_opening"])
-def test_summary_row_links_to_its_own_rows(trader, group_by):
-    groups = fetch_result(trader, "documents", ["total"], group_by=group_by, is_summary=True)
+def test_summary_row_links_to_its_own_rows(trade_month_owner, group_by):
+    groups = fetch_result(
+        trade_month_owner, "documents", ["total"], group_by=group_by, is_summary=True
+    )
 
-    tables = [fetch_result(trader, "documents", ["total"], **row["link"]) for row in groups["rows"]]
+    tables = [
+        fetch_result(trade_month_owner, "documents", ["total"], **row["link"])
+        for row in groups["rows"]
+    ]
 
     actual = [(table["row_count"], table["totals"]["total"]) for table in tables]
     assert actual == read_cells(groups, "record_count", "total")
@@ -182,8 +181,12 @@ def test_relative_periods_follow_the_financial_year():
 
 
 @pytest.mark.parametrize("role_key", [None, "accountant"])
-def test_every_listed_field_can_be_shown_and_grouped(trader, role_key):
-    client = add_user(trader, role_key, branch_ids=[trader.branch_id]) if role_key else trader
+def test_every_listed_field_can_be_shown_and_grouped(trade_month_owner, role_key):
+    client = (
+        add_user(trade_month_owner, role_key, branch_ids=[trade_month_owner.branch_id])
+        if role_key
+        else trade_month_owner
+    )
     for dataset in client.list_records("/report-datasets"):
         keys = [field["key"] for field in dataset["fields"]]
         for columns in (keys[:20], keys[-20:]):

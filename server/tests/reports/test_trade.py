@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.clients import add_user, create_company
+from tests.support.clients import add_user
 from tests.support.documents import (
     build_charge,
     build_line,
@@ -11,14 +11,7 @@ from tests.support.documents import (
 )
 from tests.support.factories import create_branch, create_party, create_stocked_item
 from tests.support.reports import read_cells
-from tests.support.trade_month import TRADE_MONTH, record_trade_month
-
-
-@pytest.fixture(scope="module")
-def trader(http):
-    client = create_company(http)
-    record_trade_month(client)
-    return client
+from tests.support.trade_month import TRADE_MONTH
 
 
 @pytest.mark.parametrize("view", ["by-month", "by-item", "by-party", "register"])
@@ -32,15 +25,17 @@ def trader(http):
         ("purchases", TRADE_MONTH, "90000.00"),
     ],
 )
-def test_every_view_has_the_same_total(trader, view, side, period, expected):
-    table = trader.get_json(f"/reports/{side}-{view}", **period)
+def test_every_view_has_the_same_total(trade_month_owner, view, side, period, expected):
+    table = trade_month_owner.get_json(f"/reports/{side}-{view}", **period)
 
     assert table["totals"]["amount"] == table["headline"]["value"] == expected
     assert sum(float(row["amount"]) for row in table["rows"]) == float(expected)
 
 
-def test_parties_are_ranked_and_compared_with_the_previous_period(trader):
-    table = trader.get_json("/reports/sales-by-party", **{"from": "2026-06-08", "to": "2026-06-14"})
+def test_parties_are_ranked_and_compared_with_the_previous_period(trade_month_owner):
+    table = trade_month_owner.get_json(
+        "/reports/sales-by-party", **{"from": "2026-06-08", "to": "2026-06-14"}
+    )
 
     assert read_cells(table, "party", "amount", "previous", "change_pct") == [
         ("Deccan Pumps", "80000.00", None, None),
@@ -50,8 +45,8 @@ def test_parties_are_ranked_and_compared_with_the_previous_period(trader):
     assert table["headline"]["previous_value"] == "30000.00"
 
 
-def test_charges_without_an_item_share_one_row(trader):
-    table = trader.get_json("/reports/purchases-by-item", **TRADE_MONTH)
+def test_charges_without_an_item_share_one_row(trade_month_owner):
+    table = trade_month_owner.get_json("/reports/purchases-by-item", **TRADE_MONTH)
 
     assert read_cells(table, "item", "qty", "amount") == [
         ("Bearing", "100.000", "50000.00"),
@@ -59,16 +54,20 @@ def test_charges_without_an_item_share_one_row(trader):
     ]
 
 
-def test_items_of_one_party_are_net_of_returns(trader):
-    [sagar] = [row for row in trader.list_records("/parties") if row["name"] == "Sagar Tractors"]
+def test_items_of_one_party_are_net_of_returns(trade_month_owner):
+    [sagar] = [
+        row for row in trade_month_owner.list_records("/parties") if row["name"] == "Sagar Tractors"
+    ]
 
-    table = trader.get_json("/reports/sales-by-item", party_id=sagar["id"], **TRADE_MONTH)
+    table = trade_month_owner.get_json(
+        "/reports/sales-by-item", party_id=sagar["id"], **TRADE_MONTH
+    )
 
     assert read_cells(table, "qty", "amount") == [("25.000", "25000.00")]
 
 
-def test_totals_and_chart_cover_rows_beyond_the_page(trader):
-    table = trader.get_json("/reports/sales-by-party", limit=1, **TRADE_MONTH)
+def test_totals_and_chart_cover_rows_beyond_the_page(trade_month_owner):
+    table = trade_month_owner.get_json("/reports/sales-by-party", limit=1, **TRADE_MONTH)
 
     assert (table["row_count"], table["totals"]["amount"]) == (3, "110500.00")
     assert [point["values"] for point in table["chart"]["points"]] == [["80000.00"], ["30500.00"]]
@@ -88,21 +87,23 @@ def test_trend_includes_a_month_without_sales(owner):
     ]
 
 
-def test_sales_of_other_branches_are_absent(trader):
-    viewer = add_user(trader, "sales", branch_ids=[create_branch(trader)["id"]])
+def test_sales_of_other_branches_are_absent(trade_month_owner):
+    viewer = add_user(
+        trade_month_owner, "sales", branch_ids=[create_branch(trade_month_owner)["id"]]
+    )
 
     assert viewer.get_json("/reports/sales-by-item", **TRADE_MONTH)["rows"] == []
 
 
 @pytest.mark.parametrize("name", ["item-margin", "purchases-by-item", "purchases-register"])
-def test_report_of_costs_needs_the_cost_permission(trader, name):
-    viewer = add_user(trader, permissions=["invoice.view", "purchase_bill.view"])
+def test_report_of_costs_needs_the_cost_permission(trade_month_owner, name):
+    viewer = add_user(trade_month_owner, permissions=["invoice.view", "purchase_bill.view"])
 
     assert viewer.get(f"/reports/{name}").status_code == 403
 
 
-def test_margin_is_net_of_returns_and_cancellations(trader):
-    table = trader.get_json("/reports/item-margin", **TRADE_MONTH)
+def test_margin_is_net_of_returns_and_cancellations(trade_month_owner):
+    table = trade_month_owner.get_json("/reports/item-margin", **TRADE_MONTH)
 
     assert read_cells(table, "qty", "amount", "cost", "margin", "margin_pct") == [
         ("70.000", "110500.00", "35000.00", "75500.00", "68.3")

@@ -13,13 +13,6 @@ from tests.support.documents import (
 from tests.support.trade_month import TRADE_MONTH, record_trade_month
 
 
-@pytest.fixture(scope="module")
-def trader(http):
-    client = create_company(http)
-    record_trade_month(client)
-    return client
-
-
 def run_report(client, name, **filters):
     return client.get_json(f"/reports/{name}", **TRADE_MONTH | filters)
 
@@ -28,8 +21,8 @@ def read_column(report, key):
     return {row["name"]: float(row[key]) for row in report["rows"] if row.get(key)}
 
 
-def test_trial_balance_lists_every_closing_balance(trader):
-    report = run_report(trader, "trial-balance")
+def test_trial_balance_lists_every_closing_balance(trade_month_owner):
+    report = run_report(trade_month_owner, "trial-balance")
 
     assert report["totals"] == {"debit": "750690.00", "credit": "750690.00"}
     assert read_column(report, "debit") == {
@@ -59,8 +52,8 @@ def test_trial_balance_lists_every_closing_balance(trader):
     }
 
 
-def test_profit_and_loss_totals(trader):
-    report = run_report(trader, "profit-loss")
+def test_profit_and_loss_totals(trade_month_owner):
+    report = run_report(trade_month_owner, "profit-loss")
 
     assert report["totals"] == {
         "income": "110500.00",
@@ -71,14 +64,16 @@ def test_profit_and_loss_totals(trader):
     assert report["chart"]["points"][0]["values"] == ["110500.00", "105200.00"]
 
 
-def test_next_month_is_compared_with_this_one(trader):
-    report = run_report(trader, "profit-loss", **{"from": "2026-07-01", "to": "2026-07-31"})
+def test_next_month_is_compared_with_this_one(trade_month_owner):
+    report = run_report(
+        trade_month_owner, "profit-loss", **{"from": "2026-07-01", "to": "2026-07-31"}
+    )
 
     assert read_fields(report["headline"], "value", "previous_value") == ("0.00", "5300.00")
 
 
-def test_balance_sheet_totals(trader):
-    report = run_report(trader, "balance-sheet")
+def test_balance_sheet_totals(trade_month_owner):
+    report = run_report(trade_month_owner, "balance-sheet")
 
     assert report["totals"] == {
         "assets": "645490.00",
@@ -88,8 +83,8 @@ def test_balance_sheet_totals(trader):
 
 
 @pytest.mark.parametrize("start_date", ["2026-06-01", "2026-04-01"])
-def test_cash_flow_does_not_count_opening_balances_as_flows(trader, start_date):
-    report = run_report(trader, "cash-flow", **{"from": start_date})
+def test_cash_flow_does_not_count_opening_balances_as_flows(trade_month_owner, start_date):
+    report = run_report(trade_month_owner, "cash-flow", **{"from": start_date})
 
     assert report["totals"] == {
         "opening": "520000.00",
@@ -101,16 +96,16 @@ def test_cash_flow_does_not_count_opening_balances_as_flows(trader, start_date):
     }
 
 
-def test_ageing_equals_the_party_balances(trader):
-    receivables = read_column(run_report(trader, "receivables-ageing"), "total")
-    payables = read_column(run_report(trader, "payables-ageing"), "total")
+def test_ageing_equals_the_party_balances(trade_month_owner):
+    receivables = read_column(run_report(trade_month_owner, "receivables-ageing"), "total")
+    payables = read_column(run_report(trade_month_owner, "payables-ageing"), "total")
 
     assert receivables == {"Deccan Pumps": 94_400, "Kaveri Farm": -15_000}
     assert payables == {"Pune Machining": 46_400, "Om Steel": 29_000, "Aji Estates": 21_600}
 
 
-def test_tds_register_covers_bills_and_expenses(trader):
-    rows = run_report(trader, "tds-register")["rows"]
+def test_tds_register_covers_bills_and_expenses(trade_month_owner):
+    rows = run_report(trade_month_owner, "tds-register")["rows"]
 
     assert [read_fields(row, "quarter", "section", "name", "taxed", "tds") for row in rows] == [
         ("Q1 2026-27", "194C", "Pune Machining", "40000.00", "800.00"),
@@ -118,8 +113,8 @@ def test_tds_register_covers_bills_and_expenses(trader):
     ]
 
 
-def test_bank_ledger_has_a_running_balance(trader):
-    rows = run_report(trader, "account-ledger", account="bank")["rows"]
+def test_bank_ledger_has_a_running_balance(trade_month_owner):
+    rows = run_report(trade_month_owner, "account-ledger", account="bank")["rows"]
 
     assert [float(row["balance"]) for row in rows] == [
         500_000,
@@ -131,8 +126,8 @@ def test_bank_ledger_has_a_running_balance(trader):
     ]
 
 
-def test_day_book_lists_the_postings_of_one_day(trader):
-    rows = run_report(trader, "day-book", to="2026-06-10")["rows"]
+def test_day_book_lists_the_postings_of_one_day(trade_month_owner):
+    rows = run_report(trade_month_owner, "day-book", to="2026-06-10")["rows"]
 
     assert [read_fields(row, "name", "number", "amount", "money_in") for row in rows] == [
         ("Counter sales", "INV/26-27/0003", "6490.00", None),
@@ -140,16 +135,19 @@ def test_day_book_lists_the_postings_of_one_day(trader):
     ]
 
 
-def test_figure_leads_to_its_entries_and_their_document(trader):
-    sales_link = run_report(trader, "profit-loss")["rows"][0]["link"]
+def test_figure_leads_to_its_entries_and_their_document(trade_month_owner):
+    sales_link = run_report(trade_month_owner, "profit-loss")["rows"][0]["link"]
 
-    entry = run_report(trader, sales_link["report"], **sales_link["filters"])["rows"][1]
+    entry = run_report(trade_month_owner, sales_link["report"], **sales_link["filters"])["rows"][1]
 
-    assert trader.get_json(f"/documents/{entry['link']['id']}")["number"] == "INV/26-27/0001"
+    assert (
+        trade_month_owner.get_json(f"/documents/{entry['link']['id']}")["number"]
+        == "INV/26-27/0001"
+    )
 
 
-def test_invariants_hold(trader):
-    assert trader.find_invariant_violations() == []
+def test_invariants_hold(trade_month_owner):
+    assert trade_month_owner.find_invariant_violations() == []
 
 
 @pytest.mark.parametrize(
