@@ -131,3 +131,21 @@ test('recording a challan clears the TDS that is due', async ({app, owner}) => {
 
   await expect(app.getText('Nothing to deposit')).toBeVisible();
 });
+
+test('the Unpaid chip of the expense list keeps what is still owed', async ({app, owner}) => {
+  const party = await owner.createParty({type: 'supplier'});
+  await owner.post('/expenses', {account: 'rent', amount: 900, payment_account: 'cash'});
+  await owner.post('/expenses', {
+    account: 'repairs',
+    amount: 400,
+    party_id: party.id,
+    payment_account: null,
+  });
+  await app.openScreen('ExpenseList');
+  await expect(app.getRow('₹900')).toBeVisible();
+
+  await app.pressChip('Unpaid');
+
+  await expect(app.getRow('₹400')).toContainText('Unpaid');
+  await expect(app.getRow('₹900')).toBeHidden();
+});

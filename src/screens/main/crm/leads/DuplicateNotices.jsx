@@ -12,7 +12,7 @@ import {joinDetails} from '../../../../utils/text';
 const MAX_NOTICE_COUNT = 2;
 
 /** Shows the leads and parties that share a name, phone or e-mail with what has been typed. */
-const DuplicateNotices = ({onChooseParty}) => {
+const DuplicateNotices = ({onSelectParty}) => {
   const navigation = useNavigation();
   const leads = useSelector(selectLeads);
   const parties = useSelector(selectActiveParties);
@@ -40,7 +40,7 @@ const DuplicateNotices = ({onChooseParty}) => {
           tone="info"
           icon="domain"
           message={`${party.name} is already a party. Link this lead to it.`}
-          onPress={() => onChooseParty(party)}
+          onPress={() => onSelectParty(party)}
         />
       ))}
     </>

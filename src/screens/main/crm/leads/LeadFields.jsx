@@ -35,7 +35,7 @@ const LeadFields = ({isNew}) => {
   };
 
   /** Fills only the blank fields, so nothing typed is replaced. */
-  const handleChooseParty = party =>
+  const handleSelectParty = party =>
     Object.entries(party ? toPartyLeadValues(party) : {})
       .filter(([name]) => !getValues(name))
       .forEach(([name, value]) => setValue(name, value, {shouldDirty: true, shouldValidate: true}));
@@ -44,7 +44,7 @@ const LeadFields = ({isNew}) => {
     <>
       <TextField name="name" label="Company or person" autoCapitalize="words" isRequired />
       <ContactFields />
-      <DuplicateNotices onChooseParty={handleChooseParty} />
+      <DuplicateNotices onSelectParty={handleSelectParty} />
       <TextField
         name="requirement"
         label="Requirement"
@@ -76,7 +76,7 @@ const LeadFields = ({isNew}) => {
             name="party_id"
             type="customer"
             label="Existing customer"
-            onChange={handleChooseParty}
+            onChange={handleSelectParty}
           />
         )}
         <SelectField name="branch_id" label="Branch" options={toRecordOptions(branches)} />

@@ -44,7 +44,7 @@ const SalaryPaymentFormScreen = ({run}) => {
       payslip => group === 'all' || group === getGroup(employeesById.get(payslip.employee_id)),
     );
 
-  const listChosenPayslips = values =>
+  const listSelectedPayslips = values =>
     listGroupPayslips(values).filter(
       payslip => !(values.hasHeldSalaries && values.heldEmployeeIds.includes(payslip.employee_id)),
     );
@@ -57,22 +57,22 @@ const SalaryPaymentFormScreen = ({run}) => {
       account: 'bank',
     }),
     buildOperation: (values, voucherBody) =>
-      createSalaryPayment(run, listChosenPayslips(values), {
+      createSalaryPayment(run, listSelectedPayslips(values), {
         ...voucherBody,
         account: values.account,
       }),
     successMessage: 'Payment saved',
   });
   const formValues = useWatch({control: editor.form.control});
-  const chosenPayslips = listChosenPayslips(formValues);
+  const selectedPayslips = listSelectedPayslips(formValues);
   const groupEmployeeIds = new Set(listGroupPayslips(formValues).map(row => row.employee_id));
   const figures = [
-    {label: 'To pay', value: formatMoney(sumNetPay(chosenPayslips))},
-    {label: 'Employees', value: formatNumber(chosenPayslips.length)},
+    {label: 'To pay', value: formatMoney(sumNetPay(selectedPayslips))},
+    {label: 'Employees', value: formatNumber(selectedPayslips.length)},
   ];
 
   const validateGroup = (_, values) =>
-    listChosenPayslips(values).length > 0 ? undefined : 'Nobody in this group is left to pay.';
+    listSelectedPayslips(values).length > 0 ? undefined : 'Nobody in this group is left to pay.';
 
   if (!olderRecords && listGroupPayslips({...formValues, group: 'all'}).length === 0) {
     return (
