@@ -222,7 +222,7 @@ class TradeRules(CompanyMachine):
         party = draw_element(data, self.customers)
         body = build_journal("rent", ("receivable", party), amount) | self.draw_voucher_header(data)
         journal = self.create_voucher("/journals", body, party["id"], -amount)
-        self.journal_credits.append(journal["lines"][0])
+        self.journal_credits += [line for line in journal["lines"] if line["party_id"]]
 
     @define_operation(amount=AMOUNTS)
     def record_unpaid_expense(self, data, amount):
