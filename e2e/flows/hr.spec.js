@@ -52,6 +52,7 @@ test("approved leave reaches the employee's balance and attendance", async ({
 
   await secondApp.pressRow('Approve leave for Ravi Patel');
   await secondApp.pressButton('Approve');
+  await secondApp.pressButton('Yes, approve');
 
   await pollAttendance(owner).toMatchObject([{status: 'half', is_leave_paid: true}]);
   await expect(app.getLabelledValue('Casual leave')).toContainText('6.5 of 7');
@@ -70,6 +71,7 @@ test('an approved correction sets the times of the day', async ({app, secondApp,
 
   await secondApp.pressRow('Correct attendance for Ravi Patel');
   await secondApp.pressButton('Approve');
+  await secondApp.pressButton('Yes, approve');
 
   await expect(app.getLabelledValue('Overtime')).toContainText('1 h');
 });
@@ -124,6 +126,7 @@ test('leave is approved from the Approvals inbox', async ({app, owner}) => {
   await app.pressRow('Orders and leave');
 
   await app.pressButton('Approve');
+  await app.pressButton('Yes, approve');
 
   await expect(app.getText('Nothing to approve')).toBeVisible();
   await pollAttendance(owner).toMatchObject([{status: 'leave'}]);

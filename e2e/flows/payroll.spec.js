@@ -51,6 +51,7 @@ test('leave approved from the exceptions makes the draft ask for recalculation',
   await app.pressRow('Leave waiting for approval');
   await app.pressRow('Ravi Patel');
   await app.pressButton('Approve');
+  await app.pressButton('Yes, approve');
   await app.pressButton('Back');
   await app.pressButton('Back');
 

@@ -260,6 +260,7 @@ test('a job worker works a month', async ({app: owner, openDevice}) => {
     for (const request of ['Approve leave for Suresh Pal', 'Correct attendance for Suresh Pal']) {
       await openMenu(supervisor, 'Home', request);
       await supervisor.pressButton('Approve');
+      await supervisor.pressButton('Yes, approve');
     }
     await expect(employee.getLabelledValue('Overtime')).toContainText('3 h');
     await employee.pressButton('Back');

@@ -49,6 +49,15 @@ const RequestCard = ({
     request.decision_note,
   );
 
+  const handleApprove = () =>
+    confirmAndSave({
+      title: 'Approve this request?',
+      message: joinDetails(title, subtitle),
+      confirmLabel: 'Yes, approve',
+      buildOperation: operations.approve,
+      successMessage: 'Request approved',
+    });
+
   const handleCancel = () =>
     confirmAndSave({
       title: 'Cancel this request?',
@@ -76,10 +85,7 @@ const RequestCard = ({
       {isDecidable && (
         <Columns>
           <Button variant="secondary" label="Reject" onPress={() => setRejectedId(request.id)} />
-          <Button
-            label="Approve"
-            onPress={() => saveOperation(operations.approve(), 'Request approved')}
-          />
+          <Button label="Approve" onPress={handleApprove} />
         </Columns>
       )}
       {canCancel && !isDecidable && (
