@@ -5,7 +5,7 @@ test('payments and expenses', async ({app, signInToDemo, captureScreen}) => {
   await app.openScreen('Accounts');
   await captureScreen('accounts-menu', /^₹[\d,]{8,}$/);
   await app.openScreen('ExpenseList');
-  await captureScreen('expense-list', 'Lorry freight');
+  await captureScreen('expense-list', /Lorry freight/);
   await app.pressRow('Factory shed rent');
   await captureScreen('expense-detail', 'Bill total');
   await app.pressButton('Make payment');

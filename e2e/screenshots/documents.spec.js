@@ -105,6 +105,7 @@ test('a sale from order to invoice', async ({app, owner, captureScreen}) => {
   await captureScreen('documents-references', 'E-invoice');
   await app.pressButton('Back');
   await app.pressMenuAction('Return or rate difference');
+  await app.pressButton('Done');
   await captureScreen('documents-return', 'Goods returned');
 });
 

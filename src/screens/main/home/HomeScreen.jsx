@@ -50,7 +50,7 @@ const HomeScreen = () => {
         <MenuSections menu="homeLeadingSections" />
         <MenuTiles entries={quickActions} columnCount={quickActionCount} isCompact />
         {cards.length > 0 && <Grid>{cards.slice(0, splitIndex)}</Grid>}
-        <SectionLayout>
+        <SectionLayout gap={isTablet ? 'xl' : 'md'}>
           <AttentionSection />
           {sections.length > 0 && <Stack>{sections}</Stack>}
         </SectionLayout>
