@@ -162,3 +162,13 @@ test('an amount allocated by hand cannot exceed the invoice or the payment', asy
 
   await expect.poll(() => getSettledAmount(owner, invoice)).toBe('450.00');
 });
+
+test('an amount is grouped once its field loses focus', async ({app, owner}) => {
+  await app.signIn(owner.email);
+  await app.openScreen('PaymentForm');
+  await app.fillField('Amount', '900000');
+
+  await app.getField('Amount').blur();
+
+  await expect(app.getField('Amount')).toHaveValue('9,00,000');
+});

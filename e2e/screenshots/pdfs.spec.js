@@ -25,6 +25,7 @@ const test = fixtures.test.extend({
       for (const action of actions) {
         await inspector.waitUntilStable();
         const button = app.topLayer.getByRole('button', {name: action}).first();
+        await button.or(app.getButton('More actions')).first().waitFor();
         await ((await button.isVisible()) ? button.click() : app.pressMenuAction(action));
       }
       const {html, isLandscape} = await app.takeSharedFile();

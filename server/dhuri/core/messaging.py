@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 from http import HTTPStatus
-from http.client import HTTPException
+from http.client import HTTPException, responses
 from string import Template
 from typing import Protocol
 from urllib.error import HTTPError
@@ -109,7 +109,8 @@ class HttpSmsGateway:
         except HTTPError as error:
             is_rejected = error.code in REJECTED_HTTP_STATUSES
             error_type = MessageRejectedError if is_rejected else DeliveryError
-            raise error_type(f"SMS gateway returned status {error.code}") from error
+            reason = responses.get(error.code, error.code)
+            raise error_type(f"The SMS provider replied: {reason}") from error
         except (OSError, HTTPException) as error:
             raise DeliveryError(f"SMS gateway request failed: {type(error).__name__}") from error
 

@@ -132,7 +132,6 @@ export const renderJobChallan = context => {
   const copyLabels = challan.is_issued ? CHALLAN_COPY_LABELS : [''];
   return renderPage({
     title: `${title} ${formatJobNumber(challan)}`,
-    footerLabel: formatJobNumber(challan),
     styles: DOCUMENT_STYLES,
     body: copyLabels.map(label => renderCopy(context, title, label)),
   });
