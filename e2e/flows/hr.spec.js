@@ -109,7 +109,7 @@ test('a new night shift is assigned in the roster', async ({app, owner}) => {
   await app.selectOption('Shift', 'Night · 10 pm to 6 am');
   await app.pressButton('Save roster');
 
-  await expect(app.getRow('Ravi Patel')).toContainText('22:00');
+  await expect(app.getRow('Ravi Patel')).toContainText('10 pm');
   await expect.poll(() => owner.listRecords('/roster-entries')).toHaveLength(1);
 });
 

@@ -40,6 +40,7 @@ const isApiUrl = url => url.origin === API_URL && url.pathname !== '/events';
 const buildConfig = ({hasDemoCompany}) => ({
   outputDir: path.join(ROOT_DIRECTORY, 'out/playwright'),
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',
