@@ -118,7 +118,7 @@ test('the company QR code changes the server, after a question about http', asyn
   await app.pressButton('Connect');
   await app.pressButton('Continue');
 
-  await expect(app.getButton('Change server')).toContainText(serverUrl);
+  await expect(app.getText(`${serverUrl} ·`)).toBeVisible();
   await submitSignIn(app, owner.email, password);
   await app.expectSyncStatus('Synced');
 });

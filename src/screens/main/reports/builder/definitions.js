@@ -50,7 +50,8 @@ export const describeRowCount = ({row_count}) =>
 export const toDefinition = values => ({
   entity: values.entity,
   columns: values.columns,
-  filters: values.filters,
+  // MySQL reorders the keys of stored JSON, and a request that reads differently is run again.
+  filters: values.filters.map(({field, operator, value}) => ({field, operator, value})),
   group_by: values.group_by || null,
   date_grouping: values.date_grouping,
   is_summary: values.is_summary,

@@ -1,4 +1,4 @@
-import {describeFilters} from './definitions';
+import {describeFilters, toDefinition} from './definitions';
 
 const DATASET = {
   fields: [
@@ -25,4 +25,11 @@ test.each([
   ['cost', 'equals', '5', []],
 ])('describes the filter %s %s', (field, operator, value, expected) => {
   expect(describeFilters(DATASET, [{field, operator, value}])).toEqual(expected);
+});
+
+test('a definition serialises the same whatever the key order of its filters', () => {
+  const typed = toDefinition({filters: [{field: 'total', operator: 'equals', value: '5'}]});
+  const stored = toDefinition({filters: [{field: 'total', value: '5', operator: 'equals'}]});
+
+  expect(JSON.stringify(stored)).toBe(JSON.stringify(typed));
 });
