@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {splitDetails} from '../utils/text';
 import Text from './Text';
@@ -30,4 +31,4 @@ const styles = StyleSheet.create({
   part: {maxWidth: '100%'},
 });
 
-export default DetailText;
+export default memo(DetailText);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, spacing} from '../theme';
 
@@ -8,4 +9,4 @@ const styles = StyleSheet.create({
   inset: {marginHorizontal: spacing.lg},
 });
 
-export default Divider;
+export default memo(Divider);

@@ -1,4 +1,4 @@
-import {useId} from 'react';
+import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {colors} from '../theme';
@@ -25,4 +25,4 @@ const styles = StyleSheet.create({
   fill: {bottom: 0, left: 0, pointerEvents: 'none', position: 'absolute', right: 0, top: 0},
 });
 
-export default Gradient;
+export default memo(Gradient);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import {colors} from '../theme';
 
@@ -5,4 +6,4 @@ const Icon = ({name, size = 22, color = colors.text}) => (
   <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />
 );
 
-export default Icon;
+export default memo(Icon);

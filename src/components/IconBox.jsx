@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {tones} from '../theme';
 import Icon from './Icon';
@@ -16,4 +17,4 @@ const styles = StyleSheet.create({
   box: {alignItems: 'center', justifyContent: 'center'},
 });
 
-export default IconBox;
+export default memo(IconBox);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radii, spacing, tones} from '../theme';
 import Icon from './Icon';
@@ -33,4 +34,4 @@ const styles = StyleSheet.create({
   label: {flexShrink: 1},
 });
 
-export default StatusBadge;
+export default memo(StatusBadge);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -65,4 +66,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default SyncBadge;
+export default memo(SyncBadge);

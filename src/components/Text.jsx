@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
 import {colors, typography} from '../theme';
 
@@ -34,4 +35,4 @@ const styles = StyleSheet.create({
   amount: {fontVariant: ['tabular-nums']},
 });
 
-export default Text;
+export default memo(Text);

@@ -16,6 +16,19 @@ import {isInBranch} from '../../../utils/stock';
 import {joinDetails} from '../../../utils/text';
 import InventoryFilterSheet, {ITEM_VIEW_LABELS} from './InventoryFilterSheet';
 
+/** Holds the query, so that a keystroke does not render `actions` and `children` again. */
+const SearchScreen = ({searchProps, renderResults, children, ...screenProps}) => {
+  const [query, setQuery] = useState('');
+  return (
+    <Screen
+      {...screenProps}
+      header={<SearchBar {...searchProps} value={query} onChangeText={setQuery} />}>
+      {children}
+      {renderResults(query)}
+    </Screen>
+  );
+};
+
 /** The filter lives in the route's parameters, so that Home can open the tab already filtered. */
 const InventoryTabScreen = ({navigation, route}) => {
   const {locationId: selectedLocationId, itemView = 'active'} = route.params ?? {};
@@ -27,7 +40,6 @@ const InventoryTabScreen = ({navigation, route}) => {
   const branch = useSelector(selectBranchFilter);
   const canViewCost = usePermission('stock.view_cost');
   const canCreateItem = usePermission('item.create');
-  const [query, setQuery] = useState('');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const {searchPlaceholder, hasFilter} = section;
   const SectionContent = section.getComponent();
@@ -60,29 +72,29 @@ const InventoryTabScreen = ({navigation, route}) => {
       />
     </>
   );
-  const searchBar = (
-    <SearchBar
-      value={query}
-      onChangeText={setQuery}
-      placeholder={searchPlaceholder}
-      hasActiveFilter={Boolean(filterSummary)}
-      onFilterPress={hasFilter ? () => setIsFilterOpen(true) : undefined}
+  const searchProps = {
+    placeholder: searchPlaceholder,
+    hasActiveFilter: Boolean(filterSummary),
+    onFilterPress: hasFilter ? () => setIsFilterOpen(true) : undefined,
+  };
+
+  const renderResults = query => (
+    <SectionContent
+      query={query}
+      branchId={branch?.id}
+      locationId={locationId}
+      itemView={itemView}
     />
   );
 
   return (
-    <Screen
+    <SearchScreen
       title="Inventory"
       subtitle={filterSummary || totals}
       actions={actions}
-      header={searchBar}>
+      searchProps={searchProps}
+      renderResults={renderResults}>
       <ChipGroup {...chipProps} label="Inventory sections" isScrollable />
-      <SectionContent
-        query={query}
-        branchId={branch?.id}
-        locationId={locationId}
-        itemView={itemView}
-      />
       {isFilterOpen && (
         <InventoryFilterSheet
           branchId={branch?.id}
@@ -92,7 +104,7 @@ const InventoryTabScreen = ({navigation, route}) => {
           onClose={() => setIsFilterOpen(false)}
         />
       )}
-    </Screen>
+    </SearchScreen>
   );
 };
 
