@@ -13,6 +13,10 @@ input,
 textarea {
   outline: none;
 }
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
 @font-face {
   font-family: MaterialDesignIcons;
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');

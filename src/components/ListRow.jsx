@@ -80,7 +80,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   text: {flexBasis: 104, flexGrow: 1, flexShrink: 1},
-  largeText: {flexBasis: 136},
+  // Wide enough for a GSTIN.
+  largeText: {flexBasis: 168},
   figures: {alignItems: 'flex-end', gap: 2, maxWidth: '100%'},
 });
 

@@ -38,9 +38,9 @@ const PointReadout = ({chart, point, onPress}) => (
       <Text variant="label">{point.label}</Text>
       <View style={styles.legend}>
         {chart.series.map((name, index) => (
-          <Stack key={name} isRow gap="xs">
+          <Stack key={name} isRow gap="xs" style={styles.series}>
             <ColorDot color={SERIES_COLORS[index]} />
-            <Text variant="caption" isAmount>
+            <Text variant="caption" isAmount style={styles.seriesText}>
               {name} {formatValue(point.values[index], chart.type)}
             </Text>
           </Stack>
@@ -166,6 +166,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  series: {maxWidth: '100%'},
+  seriesText: {flexShrink: 1},
   legend: {columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap'},
 });
 

@@ -6,6 +6,8 @@ import Stack from '../Stack';
 import Text from '../Text';
 
 const MAX_TOTAL_COUNT = 2;
+// A longer figure does not fit a 360 dp screen in the display size.
+const MAX_DISPLAY_LENGTH = 16;
 
 const describeChange = ({value, previous_value, type}) => {
   const previous = toDecimal(previous_value);
@@ -24,6 +26,7 @@ const describeChange = ({value, previous_value, type}) => {
 /** The headline figure of `table` for a screen's header, or its last totals if it has none. */
 const ReportHeadline = ({table: {headline, columns, totals}, periodText}) => {
   const caption = [headline?.label, periodText].filter(Boolean).join(', ');
+  const figureText = headline && formatValue(headline.value, headline.type);
   const totalFigures = columns
     .filter(column => column.key in totals)
     .slice(-MAX_TOTAL_COUNT)
@@ -35,8 +38,10 @@ const ReportHeadline = ({table: {headline, columns, totals}, periodText}) => {
         {caption.charAt(0).toUpperCase() + caption.slice(1)}
       </Text>
       {headline ? (
-        <FittedText variant="display" color="onDark">
-          {formatValue(headline.value, headline.type)}
+        <FittedText
+          variant={figureText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+          color="onDark">
+          {figureText}
         </FittedText>
       ) : (
         <FigureRow isOnDark figures={totalFigures} />

@@ -17,6 +17,11 @@ const ReportListRow = ({columns, row, commonKeyColumn}) => {
   const {keyColumn, detailColumns, figureColumns} = groupRowColumns(columns, row);
   const details = joinDetails(...new Set(detailColumns.map(formatCell)));
   const hasKeyLabel = Boolean(keyColumn) && keyColumn !== commonKeyColumn;
+  const keyLabel = hasKeyLabel && (
+    <Text variant="caption" align="right">
+      {keyColumn.label}
+    </Text>
+  );
 
   return (
     <Stack isFlexible gap="none">
@@ -32,6 +37,7 @@ const ReportListRow = ({columns, row, commonKeyColumn}) => {
           </Text>
         )}
       </View>
+      {isLargeText && keyLabel}
       <View style={styles.body}>
         <Stack isFlexible gap="none">
           {details ? <DetailText text={details} /> : null}
@@ -46,7 +52,7 @@ const ReportListRow = ({columns, row, commonKeyColumn}) => {
             </View>
           )}
         </Stack>
-        {hasKeyLabel && <Text variant="caption">{keyColumn.label}</Text>}
+        {!isLargeText && keyLabel}
       </View>
     </Stack>
   );
