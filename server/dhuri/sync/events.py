@@ -23,7 +23,7 @@ from dhuri.core.tenancy import Company, DeviceSession, User
 
 POLL_INTERVAL_SECONDS = 0.15
 # Each announcement causes a pull, so one write must not reach hundreds of devices at once.
-MAX_ANNOUNCEMENTS_PER_POLL = 3
+MAX_ANNOUNCEMENTS_PER_POLL = 2
 HEARTBEAT_INTERVAL_SECONDS = 20
 MAX_STREAM_SECONDS = 15 * 60
 

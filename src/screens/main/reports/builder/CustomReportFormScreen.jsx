@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useWatch} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import Columns from '../../../../components/Columns';
 import MissingRecordScreen from '../../../../components/MissingRecordScreen';
 import QueryResult from '../../../../components/QueryResult';
 import Screen from '../../../../components/Screen';
@@ -29,7 +29,7 @@ const validateColumns = keys =>
 const CustomReportForm = ({title, reportDef, datasets}) => {
   const navigation = useNavigation();
   const {user_id: userId} = useSelector(selectAccess);
-  const Panes = useBreakpoint().isTablet ? Columns : Stack;
+  const {isTablet} = useBreakpoint();
   const editor = useRecordForm({
     record: reportDef,
     toFormValues,
@@ -58,8 +58,8 @@ const CustomReportForm = ({title, reportDef, datasets}) => {
 
   return (
     <FormScreen isWide title={title} editor={editor} saveLabel="Save report">
-      <Panes gap="lg">
-        <Stack>
+      <Stack gap="lg" style={isTablet && styles.panes}>
+        <Stack isFlexible={isTablet}>
           <DatasetField datasets={datasets} onChange={handleDatasetChange} />
           <TextField name="name" label="Report name" isRequired />
           {dataset && (
@@ -85,8 +85,10 @@ const CustomReportForm = ({title, reportDef, datasets}) => {
             </>
           )}
         </Stack>
-        <PreviewSection />
-      </Panes>
+        <Stack isFlexible={isTablet}>
+          <PreviewSection />
+        </Stack>
+      </Stack>
     </FormScreen>
   );
 };
@@ -108,5 +110,9 @@ const CustomReportFormScreen = ({route}) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  panes: {flexDirection: 'row'},
+});
 
 export default CustomReportFormScreen;
