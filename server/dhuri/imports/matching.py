@@ -5,7 +5,7 @@ import unicodedata
 from collections import defaultdict
 from collections.abc import Collection
 
-from sqlmodel import col, or_
+from sqlmodel import col
 
 from dhuri.core.context import ReadContext
 from dhuri.core.errors import InvalidInputError, NotFoundError
@@ -20,15 +20,20 @@ def build_match_key(text: str) -> str:
 
 
 class ItemLookup:
-    """Loads with one query the items that have any of `references` as their SKU or name."""
+    """Loads the items that have any of `references` as their SKU or name."""
 
     def __init__(self, context: ReadContext, references: Collection[str]) -> None:
-        statement = context.select_rows(Item).where(
-            or_(col(Item.sku).in_(references), col(Item.name).in_(references))
-        )
+        # Joined with OR, these conditions make MySQL scan all of the company's items.
+        items_by_id = {
+            item.id: item
+            for column in (col(Item.sku), col(Item.name))
+            for item in context.session.exec(
+                context.select_rows(Item).where(column.in_(references))
+            )
+        }
         self.items_by_sku: dict[str, Item] = {}
         self.items_by_name: dict[str, list[Item]] = defaultdict(list)
-        for item in context.session.exec(statement):
+        for item in items_by_id.values():
             self.items_by_sku[build_match_key(item.sku)] = item
             self.items_by_name[build_match_key(item.name)].append(item)
 
