@@ -13,7 +13,7 @@ from sqlmodel import select
 
 from dhuri.auth.credentials import assign_random_password
 from dhuri.auth.identities import find_identity
-from dhuri.backups.archive import RestoreError
+from dhuri.backups.archive import MAX_EXPANSION_RATIO, RestoreError
 from dhuri.backups.restore import restore_company
 from dhuri.backups.schemas import BackupKind
 from dhuri.backups.storage import MANUAL_RETENTION_COUNT, BackupStorage
@@ -88,10 +88,15 @@ def create_backups() -> None:
 @cli.command()
 def restore_backup(
     backup_path: Annotated[Path, typer.Argument(exists=True, dir_okay=False)],
+    max_expansion_ratio: Annotated[
+        int, typer.Option(min=1, help="Refuse a ZIP that expands to more times its own size.")
+    ] = MAX_EXPANSION_RATIO,
 ) -> None:
     """Load the ZIP at BACKUP_PATH into a server that lacks its company."""
     try:
-        result = restore_company(connect_to_database(), Settings(), backup_path)
+        result = restore_company(
+            connect_to_database(), Settings(), backup_path, max_expansion_ratio
+        )
     except RestoreError as error:
         typer.echo(f"Nothing was restored: {error}", err=True)
         raise typer.Exit(1) from error

@@ -3,15 +3,20 @@
 from collections.abc import Iterable, Iterator, Sequence
 from typing import Literal
 from uuid import UUID
-from zipfile import ZipFile
+from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
 from pydantic import AwareDatetime, BaseModel, Field, ValidationError
 from pydantic_core import from_json, to_json
 
+from dhuri.core.limits import MAX_FILE_BYTES, MEGABYTE
 from dhuri.core.tables import Record
 
 FORMAT_VERSION = 1
 MANIFEST_NAME = "manifest.json"
+MAX_EXPANSION_RATIO = 100
+"""A real backup expands about 10 times, and DEFLATE can reach 1,032 times."""
+MAX_RECORD_BYTES = 64 * MEGABYTE
+"""MySQL's default `max_allowed_packet`, which a longer row could not pass."""
 
 
 class RestoreError(Exception):
@@ -44,9 +49,28 @@ def get_attachment_member_name(storage_id: UUID) -> str:
     return f"attachments/{storage_id}"
 
 
+def check_expanded_size(archive: ZipFile, max_bytes: int) -> None:
+    """Declared sizes are enough, because ZipFile reads no member past its `file_size`."""
+    members = archive.infolist()
+    expanded_bytes = sum(member.file_size for member in members)
+    if expanded_bytes > max_bytes:
+        raise RestoreError(
+            f"the ZIP expands to {expanded_bytes} bytes, over the limit of {max_bytes}; "
+            "raise --max-expansion-ratio only if you trust the file"
+        )
+    for member in members:
+        # ZipFile decompresses a block of any other method without a limit on its output.
+        if member.compress_type not in (ZIP_STORED, ZIP_DEFLATED):
+            raise RestoreError(f"{member.filename} uses a compression method other than DEFLATE")
+        is_table = member.filename.endswith(".json") and member.filename != MANIFEST_NAME
+        if not is_table and member.file_size > MAX_FILE_BYTES:
+            raise RestoreError(f"{member.filename} is larger than {MAX_FILE_BYTES} bytes")
+
+
 def read_manifest(archive: ZipFile) -> BackupManifest:
     try:
-        content = archive.read(MANIFEST_NAME)
+        with archive.open(MANIFEST_NAME) as member:
+            content = member.read(MAX_FILE_BYTES)
         header = ManifestHeader.model_validate_json(content)
     except (KeyError, ValidationError) as error:
         raise RestoreError(f"not a Dhuri backup: no valid {MANIFEST_NAME}") from error
@@ -73,6 +97,8 @@ def write_records(archive: ZipFile, table_name: str, batches: Iterable[Sequence[
 
 def read_records(archive: ZipFile, table_name: str) -> Iterator[Record]:
     with archive.open(get_table_member_name(table_name)) as member:
-        for line in member:
+        while line := member.readline(MAX_RECORD_BYTES + 1):
+            if len(line) > MAX_RECORD_BYTES:
+                raise RestoreError(f"a row of {table_name} is larger than {MAX_RECORD_BYTES} bytes")
             if line not in (b"[\n", b"]\n"):
                 yield from_json(line.rstrip(b",\n"))

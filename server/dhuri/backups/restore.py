@@ -12,8 +12,10 @@ from sqlalchemy.exc import DBAPIError
 
 from dhuri.attachments.storage import FileStorage
 from dhuri.backups.archive import (
+    MAX_EXPANSION_RATIO,
     BackupManifest,
     RestoreError,
+    check_expanded_size,
     get_attachment_member_name,
     read_manifest,
 )
@@ -37,9 +39,15 @@ class RestoreResult:
     owner_instructions: list[str]
 
 
-def restore_company(engine: Engine, settings: Settings, backup_path: Path) -> RestoreResult:
+def restore_company(
+    engine: Engine,
+    settings: Settings,
+    backup_path: Path,
+    max_expansion_ratio: int = MAX_EXPANSION_RATIO,
+) -> RestoreResult:
     try:
         with ZipFile(backup_path) as archive:
+            check_expanded_size(archive, backup_path.stat().st_size * max_expansion_ratio)
             manifest = read_manifest(archive)
             check_target_database(engine, manifest)
             if damaged_name := archive.testzip():

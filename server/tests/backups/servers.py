@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from io import BytesIO
 from pathlib import Path
 from uuid import UUID
-from zipfile import ZipFile
+from zipfile import ZIP_STORED, ZipFile
 
 from fastapi.testclient import TestClient
 from sqlalchemy import select
@@ -38,10 +38,10 @@ class TargetServer:
         }
         return CliRunner(env=environment).invoke(cli, arguments, catch_exceptions=False)
 
-    def restore_backup(self, content):
+    def restore_backup(self, content, *options):
         path = self.directory / "backup.zip"
         path.write_bytes(content)
-        return self.run_command("restore-backup", str(path))
+        return self.run_command("restore-backup", str(path), *options)
 
     def restore_and_sign_in(self, owner, content):
         """Return the client of `owner` on this server, signed in as the command instructs."""
@@ -71,9 +71,9 @@ def read_members(content):
         return {name: archive.read(name) for name in archive.namelist()}
 
 
-def build_zip(members):
+def build_zip(members, compression=ZIP_STORED):
     output = BytesIO()
-    with ZipFile(output, "w") as archive:
+    with ZipFile(output, "w", compression) as archive:
         for name, content in members.items():
             archive.writestr(name, content)
     return output.getvalue()

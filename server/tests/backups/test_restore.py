@@ -1,6 +1,7 @@
 import json
 import re
 from uuid import UUID, uuid4
+from zipfile import ZIP_BZIP2, ZIP_DEFLATED
 
 import pytest
 
@@ -8,6 +9,7 @@ from dhuri.attachments.storage import FileStorage
 from dhuri.auth.identities import add_identity
 from dhuri.auth.models import Identity
 from dhuri.core.database import open_session
+from dhuri.core.limits import MEGABYTE
 from tests.attachments.factories import CONTENT, send_upload
 from tests.backups.servers import (
     build_zip,
@@ -103,6 +105,14 @@ def remove_attachment(members):
     return build_zip({name: content for name, content in members.items() if name != removed_name})
 
 
+def add_compressible_member(members):
+    return build_zip(members | {"padding.json": b" " * 10 * MEGABYTE}, ZIP_DEFLATED)
+
+
+def enlarge_manifest(members):
+    return edit_manifest(members, company_name="x" * 20 * MEGABYTE)
+
+
 @pytest.fixture(scope="module")
 def valid_members(http):
     owner = create_company(http)
@@ -125,6 +135,9 @@ def valid_members(http):
         (lambda members: build_zip(members | {"users.json": "[\n]\n"}), "0 rows, expected 1"),
         (remove_items, "item_id refers to missing row"),
         (remove_attachment, "no item named"),
+        (add_compressible_member, "the ZIP expands to"),
+        (enlarge_manifest, "manifest.json is larger than 20971520 bytes"),
+        (lambda members: build_zip(members, ZIP_BZIP2), "other than DEFLATE"),
     ],
 )
 def test_invalid_backup_changes_nothing(target, valid_members, build_content, expected_message):
@@ -136,3 +149,20 @@ def test_invalid_backup_changes_nothing(target, valid_members, build_content, ex
     assert expected_message in result.output
     assert not any(fetch_company_rows(target.runtime.engine, company_id).values())
     assert list(target.directory.glob(f"data/attachments/{company_id}/*")) == []
+
+
+def test_row_over_the_size_limit_is_refused(target, valid_members, monkeypatch):
+    monkeypatch.setattr("dhuri.backups.archive.MAX_RECORD_BYTES", 100)
+
+    result = target.restore_backup(build_zip(valid_members))
+
+    assert result.exit_code == 1
+    assert "is larger than 100 bytes" in result.output
+
+
+def test_operator_can_raise_the_expansion_limit(owner, target):
+    content = add_compressible_member(read_members(download_backup(owner)))
+
+    result = target.restore_backup(content, "--max-expansion-ratio", "1000")
+
+    assert result.exit_code == 0, result.output
