@@ -1,8 +1,8 @@
 const {submitEditor} = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
 
-const addField = async (owner, entity, name, overrides) =>
-  (await owner.post('/custom-fields', {entity, name, ...overrides})).id;
+const addField = async (owner, entity, label, overrides) =>
+  (await owner.post('/custom-fields', {entity, label, ...overrides})).key;
 
 const listCustomValues = async (owner, path) =>
   (await owner.listRecords(path)).map(record => record.custom);

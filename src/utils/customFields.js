@@ -2,7 +2,7 @@ import {formatDate} from './dates';
 import {toRequestDecimal} from './decimal';
 import {formatNumber} from './numberFormat';
 
-// A record's `custom` holds text by field id. An optimistic record has null for a cleared value.
+// A record's `custom` holds text by field key. An optimistic record has null for a cleared value.
 
 export const MAX_CUSTOM_FIELD_COUNT = 50;
 
@@ -25,18 +25,18 @@ export const CUSTOM_FIELD_TYPES = {
 };
 
 const mapFields = (fields, getValue) =>
-  Object.fromEntries(fields.map(field => [field.id, getValue(field)]));
+  Object.fromEntries(fields.map(field => [field.key, getValue(field)]));
 
 /** A value whose field is not in `fields` passes unchanged through the form and into the body. */
 export const toCustomFormValues = (fields, values = {}) => ({
   ...values,
-  ...mapFields(fields, ({id}) => values[id] ?? ''),
+  ...mapFields(fields, ({key}) => values[key] ?? ''),
 });
 
 export const toCustomBody = (fields, formValues = {}) => ({
   ...formValues,
-  ...mapFields(fields, ({id, type}) =>
-    type === 'number' ? toRequestDecimal(formValues[id]) : formValues[id]?.trim() || null,
+  ...mapFields(fields, ({key, type}) =>
+    type === 'number' ? toRequestDecimal(formValues[key]) : formValues[key]?.trim() || null,
   ),
 });
 
@@ -44,25 +44,25 @@ export const toCustomBody = (fields, formValues = {}) => ({
 export const pickCustomChanges = (fields, formValues, originalValues) =>
   Object.fromEntries(
     Object.entries(toCustomBody(fields, formValues)).filter(
-      ([id, value]) => value !== (originalValues[id] ?? null),
+      ([key, value]) => value !== (originalValues[key] ?? null),
     ),
   );
 
 /** Returns the `values` that a new record may copy, which excludes a removed option. */
 export const pickReusableValues = (fields, values = {}) =>
   mapFields(
-    fields.filter(({id, type, options}) =>
-      type === 'select' ? options.includes(values[id]) : values[id],
+    fields.filter(({key, type, options}) =>
+      type === 'select' ? options.includes(values[key]) : values[key],
     ),
-    ({id}) => values[id],
+    ({key}) => values[key],
   );
 
-/** Returns `{id, label, value}`, as users read it, for each of `fields` that has a value. */
+/** Returns `{key, label, value}`, as users read it, for each of `fields` that has a value. */
 export const describeCustomValues = (fields, values = {}) =>
   fields
-    .filter(({id}) => values[id])
-    .map(({id, name, type, is_retired}) => ({
-      id,
-      label: is_retired ? `${name} (retired)` : name,
-      value: CUSTOM_FIELD_TYPES[type].formatValue(values[id]),
+    .filter(({key}) => values[key])
+    .map(({key, label, type, is_retired}) => ({
+      key,
+      label: is_retired ? `${label} (retired)` : label,
+      value: CUSTOM_FIELD_TYPES[type].formatValue(values[key]),
     }));

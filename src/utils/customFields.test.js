@@ -6,10 +6,10 @@ import {
 } from './customFields';
 
 const FIELDS = [
-  {id: 'drawing', name: 'Drawing', type: 'text'},
-  {id: 'weight', name: 'Weight', type: 'number'},
-  {id: 'approved', name: 'Approved on', type: 'date'},
-  {id: 'grade', name: 'Grade', type: 'select', options: ['EN8']},
+  {key: 'drawing', label: 'Drawing', type: 'text'},
+  {key: 'weight', label: 'Weight', type: 'number'},
+  {key: 'approved', label: 'Approved on', type: 'date'},
+  {key: 'grade', label: 'Grade', type: 'select', options: ['EN8']},
 ];
 
 test('a body has plain numbers, trimmed text and null for a blank field', () => {
@@ -39,7 +39,7 @@ test('values are formatted by type, and zero is a value', () => {
   const values = {drawing: null, weight: '0', approved: '2027-01-08'};
 
   expect(describeCustomValues(FIELDS, values)).toEqual([
-    {id: 'weight', label: 'Weight', value: '0'},
-    {id: 'approved', label: 'Approved on', value: '8 Jan 2027'},
+    {key: 'weight', label: 'Weight', value: '0'},
+    {key: 'approved', label: 'Approved on', value: '8 Jan 2027'},
   ]);
 });

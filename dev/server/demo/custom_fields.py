@@ -20,30 +20,30 @@ ITEM_VALUES = {
 
 def load_custom_fields(demo: DemoCompany) -> None:
     grades = sorted(grade for _, grade, _ in ITEM_VALUES.values())
-    item_field_ids = (
-        add_field(demo, entity="items", name="Drawing number", is_printed=True),
-        add_field(demo, entity="items", name="Material grade", type="select", options=grades),
-        add_field(demo, entity="items", name="Net weight (kg)", type="number"),
+    item_field_keys = (
+        add_field(demo, entity="items", label="Drawing number", is_printed=True),
+        add_field(demo, entity="items", label="Material grade", type="select", options=grades),
+        add_field(demo, entity="items", label="Net weight (kg)", type="number"),
     )
     for sku, values in ITEM_VALUES.items():
-        body = ItemUpdate(custom=dict(zip(item_field_ids, values, strict=True)))
+        body = ItemUpdate(custom=dict(zip(item_field_keys, values, strict=True)))
         demo.run_service(update_item, demo.item_ids[sku], body)
 
-    code_id = add_field(demo, entity="parties", name="Our vendor code", is_printed=True)
-    contract_id = add_field(demo, entity="parties", name="Rate contract ends", type="date")
-    party = PartyUpdate(custom={code_id: "V-20418", contract_id: str(get_relative_date(120))})
+    code_key = add_field(demo, entity="parties", label="Our vendor code", is_printed=True)
+    contract_key = add_field(demo, entity="parties", label="Rate contract ends", type="date")
+    party = PartyUpdate(custom={code_key: "V-20418", contract_key: str(get_relative_date(120))})
     demo.run_service(update_party, demo.party_ids["Deccan Pumps"], party)
 
     add_field(
         demo,
         entity="documents",
-        name="Number of boxes",
+        label="Number of boxes",
         type="number",
         document_kinds=["DELIVERY_CHALLAN", "INVOICE"],
         is_printed=True,
     )
-    add_field(demo, entity="work_orders", name="Heat number", is_printed=True)
+    add_field(demo, entity="work_orders", label="Heat number", is_printed=True)
 
 
 def add_field(demo: DemoCompany, **definition: Any) -> str:
-    return str(demo.run_service(create_custom_field, CustomFieldCreate(**definition)).id)
+    return demo.run_service(create_custom_field, CustomFieldCreate(**definition)).key

@@ -14,7 +14,9 @@ from dhuri.custom_fields.schemas import MAX_FIELD_COUNT, CustomFieldCreate, Cust
 
 
 def create_custom_field(context: WriteContext, body: CustomFieldCreate) -> CustomField:
-    field = CustomField(**body.model_dump())
+    field = CustomField(
+        **body.model_dump(exclude={"key"}), key=body.key or str(body.id), name=body.label
+    )
     validate_field(context, field)
     return context.add_row(field)
 
@@ -23,6 +25,7 @@ def update_custom_field(
     context: WriteContext, custom_field_id: UUID, body: CustomFieldUpdate
 ) -> CustomField:
     field = context.get_row(CustomField, custom_field_id).sqlmodel_update(body.get_changes())
+    field.name = field.label
     validate_field(context, field)
     return field
 
@@ -39,10 +42,13 @@ def validate_field(context: ReadContext, field: CustomField) -> None:
     others = [other for other in load_custom_fields(context, field.entity) if other.id != field.id]
     if len(others) >= MAX_FIELD_COUNT:
         raise ConflictError(f"One kind of record can have at most {MAX_FIELD_COUNT} custom fields.")
-    active_names = {other.name.lower() for other in others if not other.is_retired}
-    if not field.is_retired and field.name.lower() in active_names:
-        message = f"There is already a field named {field.name}."
-        raise ConflictError(message, code="duplicate", field="name")
+    if any(other.key == field.key for other in others):
+        message = f"There is already a field with the key {field.key}."
+        raise ConflictError(message, code="duplicate", field="key")
+    active_labels = {other.label.lower() for other in others if not other.is_retired}
+    if not field.is_retired and field.label.lower() in active_labels:
+        message = f"There is already a field named {field.label}."
+        raise ConflictError(message, code="duplicate", field="label")
     validate_options(field)
     validate_document_kinds(field)
 

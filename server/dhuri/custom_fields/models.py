@@ -5,7 +5,7 @@ from dhuri.core.tables import CompanyRow
 
 
 class CustomFieldEntity(StrEnum):
-    """The tables that have a `custom` column, which holds text values by field id."""
+    """The tables that have a `custom` column, which holds text values by field key."""
 
     ITEMS = "items"
     PARTIES = "parties"
@@ -25,8 +25,12 @@ class CustomFieldType(StrEnum):
 
 class CustomField(CompanyRow, table=True):
     __tablename__ = "custom_fields"
+    unaudited_fields = frozenset({"name"})
 
     entity: CustomFieldEntity = columns.enum_column(CustomFieldEntity)
+    key: str = columns.string_column(40)
+    label: str = columns.string_column(40)
+    # Always equal to `label`. Clients of release 0.1.0 read it.
     name: str = columns.string_column(40)
     type: CustomFieldType = columns.enum_column(CustomFieldType)
     options: list[str] = columns.json_column(list)

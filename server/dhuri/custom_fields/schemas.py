@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import AfterValidator, AliasChoices, Field
 
 from dhuri.core.pagination import PageQuery
 from dhuri.core.schemas import OMITTED, Code, CreateModel, RequestModel
@@ -9,21 +9,33 @@ from dhuri.custom_fields.models import CustomFieldEntity, CustomFieldType
 MAX_FIELD_COUNT = 50
 """For one entity, retired fields included."""
 MAX_OPTION_COUNT = 100
+RESERVED_KEYS = frozenset({"constructor", "prototype"})
+"""A JavaScript client cannot use these as plain object keys."""
+LABEL_ALIASES = AliasChoices("label", "name")
+"""Release 0.1.0 sends `name`."""
 
+
+def validate_key(key: str) -> str:
+    if key in RESERVED_KEYS:
+        raise ValueError("This key is reserved. Choose another.")
+    return key
+
+
+FieldKey = Annotated[Code, Field(pattern=r"^[a-z][a-z0-9_]*$"), AfterValidator(validate_key)]
 CustomValue = Annotated[str, Field(max_length=500, coerce_numbers_to_str=True)]
 CustomValues = Annotated[
     dict[Code, CustomValue | None],
     Field(
         max_length=MAX_FIELD_COUNT,
-        description="Values by custom field id. Null clears a value, and an omitted id keeps it.",
+        description="Values by field `key`. Null clears a value, and an omitted key keeps it.",
     ),
 ]
 
 
 class CustomFieldUpdate(RequestModel):
-    """`entity` and `type` cannot change, because stored values depend on them."""
+    """`entity`, `key` and `type` cannot change, because stored values depend on them."""
 
-    name: Code = OMITTED
+    label: Code = Field(OMITTED, validation_alias=LABEL_ALIASES)
     options: list[Code] = Field([], max_length=MAX_OPTION_COUNT)
     document_kinds: list[Code] = Field(
         [], max_length=MAX_OPTION_COUNT, description="Empty applies the field to every kind."
@@ -35,7 +47,8 @@ class CustomFieldUpdate(RequestModel):
 
 class CustomFieldCreate(CustomFieldUpdate, CreateModel):
     entity: CustomFieldEntity
-    name: Code
+    key: FieldKey | None = Field(None, description="Its key in `custom`. The default is `id`.")
+    label: Code = Field(validation_alias=LABEL_ALIASES)
     type: CustomFieldType = CustomFieldType.TEXT
 
 

@@ -40,9 +40,9 @@ class CustomFieldSet:
     document_kind: str | None = None
 
     @cached_property
-    def fields_by_id(self) -> dict[str, CustomField]:
+    def fields_by_key(self) -> dict[str, CustomField]:
         fields = load_custom_fields(self.context, self.model.__table__.name)
-        return {str(field.id): field for field in fields}
+        return {field.key: field for field in fields}
 
     def build_values(self, values: Mapping[str, str | None]) -> dict[str, str]:
         """Return the `custom` of a new record, which must have every required value."""
@@ -55,28 +55,28 @@ class CustomFieldSet:
     ) -> dict[str, str]:
         """Only a changed value is validated, so a later rule never blocks an unrelated edit."""
         values = dict(stored_values)
-        for field_id, text in changes.items():
-            if (text or None) == stored_values.get(field_id):
+        for key, text in changes.items():
+            if (text or None) == stored_values.get(key):
                 continue
-            field = self.get_field(field_id)
+            field = self.get_field(key)
             if text:
-                values[field_id] = normalize_value(field, text)
+                values[key] = normalize_value(field, text)
             elif field.is_required_for(self.document_kind):
                 raise build_missing_value_error(field)
             else:
-                del values[field_id]
+                del values[key]
         return values
 
     def require_values(self, values: Mapping[str, str]) -> None:
-        for field_id, field in self.fields_by_id.items():
-            if field.is_required_for(self.document_kind) and field_id not in values:
+        for key, field in self.fields_by_key.items():
+            if field.is_required_for(self.document_kind) and key not in values:
                 raise build_missing_value_error(field)
 
-    def get_field(self, field_id: str) -> CustomField:
-        if field_id not in self.fields_by_id:
+    def get_field(self, key: str) -> CustomField:
+        if key not in self.fields_by_key:
             message = "This record has no such custom field."
-            raise InvalidInputError(message, field=f"custom.{field_id}")
-        return self.fields_by_id[field_id]
+            raise InvalidInputError(message, field=f"custom.{key}")
+        return self.fields_by_key[key]
 
 
 def normalize_value(field: CustomField, text: str) -> str:
@@ -94,9 +94,9 @@ def normalize_value(field: CustomField, text: str) -> str:
 
 
 def build_missing_value_error(field: CustomField) -> InvalidInputError:
-    return InvalidInputError(f"Fill in {field.name}.", field=f"custom.{field.id}")
+    return InvalidInputError(f"Fill in {field.label}.", field=f"custom.{field.key}")
 
 
 def build_invalid_value_error(field: CustomField) -> InvalidInputError:
-    message = f"{field.name} must be {EXPECTED_VALUE_TEXTS[field.type]}."
-    return InvalidInputError(message, field=f"custom.{field.id}")
+    message = f"{field.label} must be {EXPECTED_VALUE_TEXTS[field.type]}."
+    return InvalidInputError(message, field=f"custom.{field.key}")

@@ -11,9 +11,10 @@ from dhuri.report_builder.field_types import ReportField
 
 def build_custom_field(field: CustomField) -> ReportField:
     """A retired field stays available, so that saved reports keep running."""
+    # `field.key` could equal the key of a built-in report field.
     key = str(field.id)
-    label = f"{field.name} (retired)" if field.is_retired else field.name
-    text = ENTITIES[field.entity].table.c.custom[key].as_string()
+    label = f"{field.label} (retired)" if field.is_retired else field.label
+    text = ENTITIES[field.entity].table.c.custom[field.key].as_string()
     if field.type == CustomFieldType.NUMBER:
         number = cast(text, Numeric(NUMBER_PRECISION, NUMBER_SCALE))
         return ReportField(key, label, number, ColumnType.QUANTITY)

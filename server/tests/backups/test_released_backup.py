@@ -22,10 +22,15 @@ EXPECTED_TOTALS = {
     ("tds-register", "tds"): "28300.00",
     ("salary-register", "net"): "318644.00",
 }
+EXPECTED_CUSTOM_VALUES = {
+    "Drawing number": "DRG-1180 rev C",
+    "Material grade": "FG 260",
+    "Net weight (kg)": "4.2",
+}
 
 
 @time_machine.travel(datetime(2027, 2, 1, tzinfo=UTC))
-def test_backup_of_the_first_release_keeps_its_invariants_and_totals(target):
+def test_backup_of_the_first_release_keeps_its_invariants_totals_and_custom_values(target):
     owner = CompanyClient(target.http, "", COMPANY_ID, "", "")
 
     restored = target.restore_and_sign_in(owner, BACKUP_PATH.read_bytes())
@@ -34,5 +39,8 @@ def test_backup_of_the_first_release_keeps_its_invariants_and_totals(target):
         (name, key): restored.get_json(f"/reports/{name}", **PERIOD)["totals"][key]
         for name, key in EXPECTED_TOTALS
     }
+    labels = {field["key"]: field["label"] for field in restored.list_records("/custom-fields")}
+    [drum] = (item for item in restored.list_records("/items") if item["sku"] == "FG-BD180")
+    assert {labels[key]: value for key, value in drum["custom"].items()} == EXPECTED_CUSTOM_VALUES
     assert totals == EXPECTED_TOTALS
     assert restored.find_invariant_violations() == []

@@ -1,6 +1,6 @@
-def add_field(client, entity="items", name="Drawing", **overrides):
-    """Return the id of a new custom field."""
-    return client.post_json("/custom-fields", {"entity": entity, "name": name} | overrides)["id"]
+def add_field(client, entity="items", label="Drawing", **overrides):
+    """Return the id of a new custom field, which by default is also its key."""
+    return client.post_json("/custom-fields", {"entity": entity, "label": label} | overrides)["id"]
 
 
 def change_field(client, field_id, **changes):

@@ -54,6 +54,15 @@ def test_patch_changes_only_the_keys_that_it_names(owner, entity):
     assert response.json()["custom"] == {kept_id: "a", changed_id: "new"}
 
 
+@pytest.mark.parametrize("entity", RECORD_FACTORIES)
+def test_value_is_stored_under_the_chosen_key(owner, entity):
+    add_field(owner, entity, key="drawing", is_required=True)
+
+    record = RECORD_FACTORIES[entity](owner, custom={"drawing": "D-1"})
+
+    assert record["custom"] == {"drawing": "D-1"}
+
+
 @pytest.mark.parametrize("entity", sorted(RECORD_FACTORIES.keys() - {"documents"}))
 def test_new_record_needs_its_required_values(owner, entity):
     add_field(owner, entity, is_required=True)

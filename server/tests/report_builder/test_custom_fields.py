@@ -49,3 +49,12 @@ def test_rows_group_by_a_retired_field(owner):
 
     assert table["columns"][0]["label"] == "Drawing (retired)"
     assert len(table["rows"]) == 2
+
+
+def test_key_may_equal_that_of_a_built_in_field(owner):
+    field_id = add_field(owner, key="name")
+    create_item(owner, name="Shaft", custom={"name": "D-1"})
+
+    table = fetch_result(owner, "items", ["name", field_id])
+
+    assert read_cells(table, "name", field_id) == [("Shaft", "D-1")]

@@ -140,7 +140,7 @@ COMPANY_RECORDS = {
     ),
     "qc_template": build_example("POST /qc-templates", item_id="{scrap}", params=QC_PARAMETERS),
     "target": build_example("POST /targets", user_id="{user}", period="2026-12", amount=1000),
-    "custom_field": build_example("POST /custom-fields", name="Grade", entity="items"),
+    "custom_field": build_example("POST /custom-fields", label="Grade", entity="items"),
     "report_def": build_example(
         "POST /report-defs",
         name="Stock",

@@ -24,7 +24,7 @@ const OptionField = ({options, ...props}) => {
 };
 
 const CustomField = ({field}) => {
-  const props = {name: `custom.${field.id}`, label: field.name, isRequired: field.is_required};
+  const props = {name: `custom.${field.key}`, label: field.label, isRequired: field.is_required};
   switch (field.type) {
     case 'number':
       return <DecimalField {...props} format="measurement" isSigned />;

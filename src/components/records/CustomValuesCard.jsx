@@ -9,8 +9,8 @@ const CustomValuesCard = ({entity, record}) => {
   const lines = describeCustomValues(fields, record.custom);
   return lines.length > 0 ? (
     <Card title="Extra details">
-      {lines.map(({id, label, value}) => (
-        <DetailLine key={id} label={label} value={value} />
+      {lines.map(({key, label, value}) => (
+        <DetailLine key={key} label={label} value={value} />
       ))}
     </Card>
   ) : null;

@@ -3,7 +3,7 @@ import {insertRecord, updateRecord} from '../../services/sync/optimisticChanges'
 
 /** @typedef {import('../../services/api/schema').components['schemas']} Schemas */
 
-const buildSummary = (title, field) => ({title, detail: field.name, icon: 'form-textbox'});
+const buildSummary = (title, field) => ({title, detail: field.label, icon: 'form-textbox'});
 
 /** @param {Schemas['CustomFieldCreate']} body */
 export const createCustomField = body => ({

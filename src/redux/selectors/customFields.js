@@ -5,12 +5,16 @@ import {createRecordSelectors} from './records';
 
 const customFields = createRecordSelectors('custom_fields');
 
-export const selectCustomField = customFields.selectById;
+/** An unsynced field has no `key`, and one that release 0.1.0 cached or queued has no `label`. */
+const completeField = field => ({key: field.id, label: field.name, ...field});
 
 /** Oldest first, because ids are UUID v7. */
 export const selectCustomFields = createSelector([customFields.selectAll], fields =>
-  sortRecords(fields, field => field.id),
+  sortRecords(fields.map(completeField), field => field.id),
 );
+
+export const selectCustomField = (state, id) =>
+  selectCustomFields(state).find(field => field.id === id);
 
 /** Takes `(state, entity, documentKind)`, and includes retired fields. */
 export const selectEntityFields = createSelector(

@@ -31,6 +31,14 @@ const isWellFormed = (operation, id) =>
   [operation.optimistic_changes, operation.record_ids, operation.depends_on].every(Array.isArray) &&
   (!isFailed(operation) || Boolean(operation.error.field_errors));
 
+/** Release 0.1.0's custom field form kept `label` as `name`. A request's body must never change. */
+const upgradeEditor = operation => {
+  const {editor} = operation;
+  return editor?.screen === 'CustomFieldForm'
+    ? {...operation, editor: {...editor, values: {label: editor.values.name, ...editor.values}}}
+    : operation;
+};
+
 /**
  * Returns the PendingOp that is stored as `text`. A corrupt entry becomes a failed operation, so
  * that the user sees it, it holds back its dependants, and the rest of the queue is still sent.
@@ -38,7 +46,7 @@ const isWellFormed = (operation, id) =>
 export const parseStoredOperation = (id, text) => {
   try {
     const operation = JSON.parse(text);
-    return isWellFormed(operation, id) ? operation : buildCorruptOperation(id);
+    return isWellFormed(operation, id) ? upgradeEditor(operation) : buildCorruptOperation(id);
   } catch {
     return buildCorruptOperation(id);
   }

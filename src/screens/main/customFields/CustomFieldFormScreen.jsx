@@ -42,9 +42,9 @@ const CustomFieldFormScreen = ({route}) => {
       ? `${entityLabel} can have at most ${MAX_CUSTOM_FIELD_COUNT} custom fields.`
       : undefined;
 
-  const validateName = (name, {is_retired}) => {
+  const validateLabel = (label, {is_retired}) => {
     const activeFields = otherFields.filter(other => !other.is_retired);
-    return findDuplicateRecord(activeFields, {id, name}, 'name') && !is_retired
+    return findDuplicateRecord(activeFields, {id, label}, 'label') && !is_retired
       ? 'There is already a field with this name.'
       : undefined;
   };
@@ -68,10 +68,10 @@ const CustomFieldFormScreen = ({route}) => {
         />
       )}
       <TextField
-        name="name"
+        name="label"
         label="Field name"
         maxLength={MAX_LENGTHS.code}
-        validate={validateName}
+        validate={validateLabel}
         isRequired
       />
       {!field && (

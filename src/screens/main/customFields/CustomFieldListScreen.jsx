@@ -26,7 +26,7 @@ const getBadge = field => {
 
 const CustomFieldRow = ({field, onPress}) => (
   <ListRow
-    title={field.name}
+    title={field.label}
     subtitle={joinDetails(
       CUSTOM_FIELD_TYPES[field.type].label,
       field.type === 'select' && formatCount(field.options.length, 'choice'),

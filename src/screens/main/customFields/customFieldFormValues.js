@@ -5,7 +5,7 @@ const MAX_OPTION_COUNT = 100;
 
 const NEW_FIELD = {
   entity: 'items',
-  name: '',
+  label: '',
   type: 'text',
   options: [],
   document_kinds: [],
@@ -39,7 +39,7 @@ export const toFieldFormValues = (field = NEW_FIELD) => ({
 
 export const toFieldBody = values => ({
   entity: values.entity,
-  name: values.name.trim(),
+  label: values.label.trim(),
   type: values.type,
   options: values.type === 'select' ? splitOptions(values.options) : [],
   document_kinds: values.entity === 'documents' ? values.document_kinds : [],

@@ -30,8 +30,8 @@ export const addCustomColumns = (importer, customFields) => {
   if (customFields.length === 0) {
     return importer;
   }
-  const fields = customFields.map(({id, name, type}) =>
-    defineField(id, name, [], {isDate: type === 'date'}),
+  const fields = customFields.map(({id, label, type}) =>
+    defineField(id, label, [], {isDate: type === 'date'}),
   );
 
   const readCustomValues = (values, dateOrder) => {
@@ -41,7 +41,7 @@ export const addCustomColumns = (importer, customFields) => {
       options.includes(values[id])
         ? values[id]
         : readCell(id, text => PARSERS_BY_TYPE[type](text, {dateOrder, options}));
-    return Object.fromEntries(customFields.map(field => [field.id, readValue(field)]));
+    return Object.fromEntries(customFields.map(field => [field.key, readValue(field)]));
   };
 
   const parseTable = (table, defaults) => {

@@ -3,9 +3,9 @@ import {addCustomColumns} from './customColumns';
 import {ITEM_IMPORTER} from './items';
 
 const {fields, parseTable} = addCustomColumns(ITEM_IMPORTER, [
-  {id: 'weight', name: 'Net weight', type: 'number', options: []},
-  {id: 'approved', name: 'Approved on', type: 'date', options: []},
-  {id: 'coating', name: 'Coating', type: 'select', options: ['Zinc', 'Nil']},
+  {id: 'weight-id', key: 'weight', label: 'Net weight', type: 'number', options: []},
+  {id: 'approved-id', key: 'approved', label: 'Approved on', type: 'date', options: []},
+  {id: 'coating-id', key: 'coating', label: 'Coating', type: 'select', options: ['Zinc', 'Nil']},
 ]);
 
 const parseItemRow = cells => {

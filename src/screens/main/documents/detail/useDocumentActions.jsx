@@ -97,7 +97,7 @@ export const useDocumentActions = document => {
 
   const handleSubmit = () => {
     const blankField = customFields.find(
-      field => field.is_required && !document.custom?.[field.id],
+      field => field.is_required && !document.custom?.[field.key],
     );
     if (!blankField) {
       return runOperation(submitDocument, 'submitted');

@@ -82,7 +82,7 @@ export const toInheritedFormValues = (kind, source) => {
   const {shipping_address, transport, custom = {}, ...fields} = buildInheritedFields(kind, source);
   const entries = [
     ...Object.entries(fields),
-    ...Object.entries(custom).map(([id, value]) => [`custom.${id}`, value]),
+    ...Object.entries(custom).map(([key, value]) => [`custom.${key}`, value]),
   ];
   return {
     ...Object.fromEntries(entries.filter(([, value]) => (value ?? '') !== '')),
