@@ -40,6 +40,17 @@ export const ACCOUNT_GROUPS = {
 export const MONEY_GROUPS = ['bank', 'cash'];
 export const EXPENSE_ENTRY_GROUPS = ['direct_expenses', 'indirect_expenses', 'fixed_assets'];
 
+const PAYROLL_ACCOUNT_CODES = [
+  'salaries',
+  'employer_contributions',
+  'employee_advances',
+  'salary_payable',
+  'salary_tds_payable',
+  'pf_payable',
+  'esi_payable',
+  'pt_payable',
+];
+
 /** The accounts whose entries name a party, with the type of party to offer first. */
 export const PARTY_TYPES_BY_ACCOUNT = {receivable: 'customer', payable: 'supplier'};
 
@@ -54,6 +65,9 @@ export const getPartyAccount = party => (party.type === 'customer' ? 'receivable
 /** Stock and branch transfer accounts are posted automatically. */
 export const isJournalAccount = account =>
   account.group !== 'stock_in_hand' && account.code !== 'inter_branch';
+
+/** An entry on one of these needs `employee.view_pay`. */
+export const isPayrollAccount = account => PAYROLL_ACCOUNT_CODES.includes(account.code);
 
 export const isAddedAccount = account => account.code === account.id;
 

@@ -1,4 +1,6 @@
-from sqlalchemy import ColumnElement, and_, true
+from functools import partial
+
+from sqlalchemy import ColumnElement, and_, or_, true
 from sqlmodel import col
 
 from dhuri.core.caller import Caller
@@ -24,7 +26,12 @@ from dhuri.ledger.permissions import (
     PAYMENT_CREATE,
     STOCK_VIEW_COST,
 )
-from dhuri.ledger.restrictions import PAY_VOUCHER_ENTITY_NAMES, list_hidden_accounts
+from dhuri.ledger.restrictions import (
+    PAY_VOUCHER_ENTITY_NAMES,
+    build_manual_voucher_scope,
+    list_hidden_accounts,
+    select_manual_pay_voucher_ids,
+)
 
 WHOLE_CHART_PERMISSIONS = (LEDGER_VIEW, ACCOUNT_MANAGE, JOURNAL_CREATE, EXPENSE_CREATE)
 
@@ -43,6 +50,9 @@ def build_ledger_entry_scope(caller: Caller) -> ColumnElement[bool]:
         conditions.append(~col(LedgerEntry.is_stock_posting))
     if not caller.has_permission(EMPLOYEE_VIEW_PAY):
         conditions.append(col(LedgerEntry.ref_type).not_in(PAY_VOUCHER_ENTITY_NAMES))
+        # A party is not an employee, and its ledger must add up to its balance.
+        is_other_voucher = col(LedgerEntry.ref_id).not_in(select_manual_pay_voucher_ids(caller))
+        conditions.append(or_(col(LedgerEntry.party_id).is_not(None), is_other_voucher))
     if hidden_accounts := list_hidden_accounts(caller):
         conditions.append(col(LedgerEntry.account).not_in(hidden_accounts))
     return and_(*conditions)
@@ -81,6 +91,7 @@ JOURNALS = register_entity(
         Journal,
         "journal entry",
         [LEDGER_VIEW, JOURNAL_CREATE],
+        scope=partial(build_manual_voucher_scope, Journal),
         children={"lines": JournalLine},
         # Devices keep every opening balance, to warn before one is entered twice.
         history=History(is_open=col(Journal.kind) == JournalKind.OPENING_BALANCE),

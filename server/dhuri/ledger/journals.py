@@ -22,6 +22,7 @@ from dhuri.ledger.models import (
     JournalLine,
 )
 from dhuri.ledger.posting import PARTY_ACCOUNTS, LedgerLine, net_lines, post_ledger_lines
+from dhuri.ledger.restrictions import require_pay_account_access
 from dhuri.ledger.schemas import JournalCreate, JournalLineCreate, VoucherReversal
 from dhuri.ledger.vouchers import (
     add_voucher,
@@ -124,6 +125,7 @@ def validate_journal(context: ReadContext, body: JournalCreate) -> None:
         if account is None:
             raise build_not_found_error(ACCOUNTS, f"lines.{index}.account")
         require_usable_account(account, groups, f"lines.{index}.account")
+        require_pay_account_access(context.caller, account, f"lines.{index}.account")
         validate_line(line, account, f"lines.{index}")
 
     if difference := sum_decimals(line.debit - line.credit for line in body.lines):

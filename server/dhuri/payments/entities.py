@@ -1,9 +1,12 @@
+from functools import partial
+
 from sqlalchemy import exists
 from sqlmodel import col
 
 from dhuri.core.entities import Entity, History, register_entity
 from dhuri.ledger.models import OpenItem
 from dhuri.ledger.permissions import EXPENSE_CREATE, LEDGER_VIEW, PAYMENT_CREATE
+from dhuri.ledger.restrictions import build_manual_voucher_scope
 from dhuri.payments.models import Expense, Payment, PaymentAllocation, SetOff
 from dhuri.payments.permissions import PAYMENT_REVERSE, PAYMENT_VIEW, TDS_DEPOSIT
 from dhuri.tds.models import TdsDeposit
@@ -23,7 +26,13 @@ PAYMENTS = register_entity(
 )
 SET_OFFS = register_entity(Entity(SetOff, "allocation", PAYMENT_PERMISSIONS, history=History()))
 EXPENSES = register_entity(
-    Entity(Expense, "expense", [LEDGER_VIEW, EXPENSE_CREATE], history=History())
+    Entity(
+        Expense,
+        "expense",
+        [LEDGER_VIEW, EXPENSE_CREATE],
+        scope=partial(build_manual_voucher_scope, Expense),
+        history=History(),
+    )
 )
 TDS_DEPOSITS = register_entity(
     Entity(TdsDeposit, "TDS deposit", [TDS_VIEW, TDS_DEPOSIT], history=History())

@@ -24,6 +24,7 @@ from dhuri.ledger.accounts import get_account, get_money_account, require_usable
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.models import EXPENSE_GROUPS, AccountGroup, VoucherStatus
 from dhuri.ledger.posting import LedgerLine, post_ledger_lines
+from dhuri.ledger.restrictions import require_pay_account_access
 from dhuri.ledger.schemas import VoucherReversal
 from dhuri.ledger.vouchers import (
     add_voucher,
@@ -45,6 +46,7 @@ def create_expense(context: WriteContext, body: ExpenseCreate) -> Expense:
     branch = get_branch_or_default(context, body.branch_id)
     account = get_account(context, body.account)
     require_usable_account(account, DEBIT_GROUPS, "account")
+    require_pay_account_access(context.caller, account, "account")
     party = context.get_row(Party, body.party_id, "party_id") if body.party_id else None
     if body.payment_account:
         get_money_account(context, body.payment_account, "payment_account")

@@ -7,6 +7,7 @@ import PickerSheet from '../../../components/pickers/PickerSheet';
 import {useCreateInPlace} from '../../../hooks/useCreateInPlace';
 import {usePermission} from '../../../hooks/usePermission';
 import {selectAccount, selectAccounts} from '../../../redux/selectors/accounts';
+import {isPayrollAccount} from '../../../utils/accounts';
 import AccountRow from './AccountRow';
 
 /**
@@ -20,7 +21,10 @@ const AccountField = ({
   newAccountGroup = 'indirect_expenses',
   onChange,
 }) => {
-  const accounts = useSelector(selectAccounts).filter(isAllowed);
+  const canViewPay = usePermission('employee.view_pay');
+  const accounts = useSelector(selectAccounts).filter(
+    account => isAllowed(account) && (canViewPay || !isPayrollAccount(account)),
+  );
   const findAccount = code => accounts.find(account => account.code === code);
   const field = useField({
     name,
