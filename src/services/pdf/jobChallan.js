@@ -132,6 +132,8 @@ export const renderJobChallan = context => {
   const copyLabels = challan.is_issued ? CHALLAN_COPY_LABELS : [''];
   return renderPage({
     title: `${title} ${formatJobNumber(challan)}`,
+    footerLabel: formatJobNumber(challan),
+    copyCount: copyLabels.length,
     styles: DOCUMENT_STYLES,
     body: copyLabels.map(label => renderCopy(context, title, label)),
   });

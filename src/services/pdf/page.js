@@ -29,17 +29,40 @@ const BASE_STYLES = `
   .signatures p { padding-top: 4px; border-top: 1px solid; }
 `;
 
-// `label` can be a user's text, so only characters that are inert in a CSS string stay.
-const buildFooterStyle = label => `
-  @page { @bottom-right { color: ${colors.secondaryText}; font: 9px sans-serif;
-    content: '${label.replace(/[^\w/# \u00A0-\uFFFF-]/g, '')} · Page ' counter(page) ' of ' counter(pages); } }
-`;
+const MAX_COPY_PAGE_COUNT = 200;
+
+/**
+ * CSS has only the file's page count, and no arithmetic on it. The copies are equally long, so a
+ * counter style maps that count to the page count of one copy.
+ */
+const buildFooterStyle = (label, copyCount) => {
+  // `label` can be a user's text, so only characters that are inert in a CSS string stay.
+  const inertLabel = label.replace(/[^\w/# \u00A0-\uFFFF-]/g, '');
+  const buildFooter = (pageCounter, totalCounter) => `
+    @bottom-right { color: ${colors.secondaryText}; font: 9px sans-serif;
+      content: '${inertLabel} · Page ' counter(${pageCounter}) ' of ' counter(${totalCounter}); }`;
+  if (copyCount === 1) {
+    return `@page { ${buildFooter('page', 'pages')} }`;
+  }
+  const symbols = Array.from(
+    {length: MAX_COPY_PAGE_COUNT * copyCount},
+    (_, index) => `'${Math.ceil((index + 1) / copyCount)}'`,
+  );
+  const copyStyles = Array.from(
+    {length: copyCount},
+    (_, index) => `
+      article:nth-of-type(${index + 1}) { page: copy${index}; }
+      @page copy${index} { counter-increment: copy${index}; ${buildFooter(`copy${index}`, 'pages, per-copy')} }`,
+  );
+  return `@counter-style per-copy { system: fixed; symbols: ${symbols.join(' ')}; } ${copyStyles.join('')}`;
+};
 
 /**
  * Returns a complete HTML document for `adapters.files.sharePdf`. `body` is `html` markup. With
- * `footerLabel`, each page ends in that label and its page number.
+ * `footerLabel`, each page ends in that label and its page number. With `copyCount`, `body` has
+ * one `<article>` for each copy, and each copy numbers its own pages.
  */
-export const renderPage = ({title, body, styles = '', footerLabel}) =>
+export const renderPage = ({title, body, styles = '', footerLabel, copyCount = 1}) =>
   String(
     html`<!doctype html>
       <html lang="en">
@@ -50,7 +73,7 @@ export const renderPage = ({title, body, styles = '', footerLabel}) =>
             content="default-src 'none'; style-src 'unsafe-inline'; img-src data:" />
           <title>${title}</title>
           <style>
-            ${trustMarkup(BASE_STYLES + styles + (footerLabel ? buildFooterStyle(footerLabel) : ''))}
+            ${trustMarkup(BASE_STYLES + styles + (footerLabel ? buildFooterStyle(footerLabel, copyCount) : ''))}
           </style>
         </head>
         <body>

@@ -22,6 +22,8 @@ export const CHALLAN_COPY_LABELS = [
 
 export const DOCUMENT_STYLES = `
   article + article { break-before: page; }
+  /* Wider than any copy label, so that every copy breaks its pages alike. */
+  article > header > :last-child { min-width: 140px; }
   .name { font-size: 12px; font-weight: 700; }
   .code { white-space: nowrap; }
   .description { width: 42%; overflow-wrap: anywhere; }
@@ -102,6 +104,7 @@ export const renderDocumentPdf = (context, copyLabels) => {
   return renderPage({
     title: `${getPdfTitle(document)} ${document.number}`,
     footerLabel: document.number,
+    copyCount: copyLabels.length,
     styles: DOCUMENT_STYLES,
     body: [watermark, copyLabels.map(label => renderCopy(context, label, mark))],
   });
