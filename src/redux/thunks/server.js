@@ -20,17 +20,24 @@ export const sendServerRequest = request => dispatch => {
 
 const getQueryKey = request => JSON.stringify([request.path, request.query, request.body]);
 
+let fetchCount = 0;
+const storedFetchNumberByKey = new Map();
+
 /** Resolves to `{data, fetchedAt}`, and with `isStored` keeps that as the result to show offline. */
 export const fetchQueryResult =
   (request, isStored = true) =>
   async (dispatch, _, services) => {
     const {syncEngine} = services;
+    const queryKey = getQueryKey(request);
+    const fetchNumber = ++fetchCount;
     const data = await dispatch(sendServerRequest(request));
     const result = {data, fetchedAt: getCurrentTimestamp()};
+    const isSuperseded = storedFetchNumberByKey.get(queryKey) > fetchNumber;
     // A response that outlives its sync engine must not refill a cache that sign-out deleted.
-    if (isStored && services.syncEngine === syncEngine) {
+    if (isStored && !isSuperseded && services.syncEngine === syncEngine) {
+      storedFetchNumberByKey.set(queryKey, fetchNumber);
       // Full storage must not hide a result that has arrived.
-      await syncEngine.cache.saveQueryResult(getQueryKey(request), result).catch(() => {});
+      await syncEngine.cache.saveQueryResult(queryKey, result).catch(() => {});
     }
     return result;
   };

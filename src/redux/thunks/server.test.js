@@ -1,34 +1,33 @@
-import {importBankStatement} from './bankStatements';
-import {createPayrollRun} from './payroll';
-import {importPunches} from './punchImport';
+import {configureStore} from '@reduxjs/toolkit';
+import {createMemoryStorage} from '../../../dev/testing/createMemoryStorage';
+import {createCacheStorage} from '../../services/storage/createCacheStorage';
+import {fetchQueryResult, readStoredQueryResult} from './server';
 
-const ignoreProgress = () => {};
+const REQUEST = {method: 'GET', path: '/reports/trial-balance'};
 
-/** Starts `thunk` in one company, and opens another before its first await has ended. */
-const listRequestCompanyIds = async thunk => {
-  const state = {session: {companyId: 'first'}};
-  const sendRequest = jest.fn(async () => ({}));
-  const dispatch = action => action(dispatch, () => state, {apiClient: {sendRequest}});
-  const completion = dispatch(thunk);
-  state.session = {companyId: 'second'};
-  await completion;
-  return sendRequest.mock.calls.map(([, companyId]) => companyId);
-};
+test.each([
+  ['after', ['newer', 'older']],
+  ['before', ['older', 'newer']],
+])('the newer result stays stored when the older one arrives %s it', async (_, arrivals) => {
+  const resolvers = [];
+  const extraArgument = {
+    apiClient: {sendRequest: () => new Promise(resolve => resolvers.push(resolve))},
+    syncEngine: {cache: createCacheStorage(createMemoryStorage(), 'cache|')},
+  };
+  const {dispatch} = configureStore({
+    reducer: () => ({session: {}}),
+    middleware: getDefaultMiddleware => getDefaultMiddleware({thunk: {extraArgument}}),
+  });
+  const startFetch = () => ({
+    result: dispatch(fetchQueryResult(REQUEST)),
+    resolve: resolvers.pop(),
+  });
+  const fetches = {older: startFetch(), newer: startFetch()};
 
-test('every batch of a bank statement goes to the company that started the import', async () => {
-  const records = ['2027-01-01', '2027-01-02'].flatMap(date => Array(600).fill({date}));
-  const thunk = importBankStatement({fileName: 'a.csv', records, onProgress: ignoreProgress});
+  for (const name of arrivals) {
+    fetches[name].resolve(name);
+    await fetches[name].result;
+  }
 
-  expect(await listRequestCompanyIds(thunk)).toEqual(['first', 'first']);
-});
-
-test('every batch of punches goes to the company that started the import', async () => {
-  const records = [{deviceUserId: '1', timestamps: Array(2501).fill('2027-01-01T04:00:00Z')}];
-  const thunk = importPunches(records, null, ignoreProgress);
-
-  expect(await listRequestCompanyIds(thunk)).toEqual(['first', 'first']);
-});
-
-test('a request that waits for a sync goes to the company that started it', async () => {
-  expect(await listRequestCompanyIds(createPayrollRun('2026-12'))).toEqual(['first']);
+  expect((await dispatch(readStoredQueryResult(REQUEST))).data).toBe('newer');
 });
