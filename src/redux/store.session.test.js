@@ -19,6 +19,7 @@ import {waitForState} from '../../dev/testing/waitForState';
 import {deriveStockBalanceId, generateId} from '../utils/ids';
 import {selectIsCacheReady, selectSession} from './selectors/session';
 import {selectStockBalance} from './selectors/stock';
+import {profileLoaded} from './sessionSlice';
 import {openCompany} from './thunks/company';
 import {requestSync} from './thunks/queue';
 import {signOut} from './thunks/session';
@@ -124,6 +125,35 @@ test('a deactivated user does not regain the cache by going offline', async () =
 
   expect(selectIsCacheReady(store.getState())).toBe(false);
   expect(listStoredKeys('cache')).toEqual([]);
+});
+
+test('deactivation removes downloaded files', async () => {
+  const clearCachedFiles = jest.spyOn(adapters.files, 'clearCachedFiles');
+  server.isAccessDenied = true;
+
+  await store.dispatch(requestSync());
+
+  expect(clearCachedFiles).toHaveBeenCalled();
+});
+
+test('a start removes the cache and files of a lost company that is not open', async () => {
+  const {profile, companyId} = selectSession(store.getState());
+  const lostId = generateId();
+  const memberships = [...profile.memberships, {company_id: lostId}];
+  store.dispatch(profileLoaded({...profile, memberships}));
+  await store.dispatch(openCompany(lostId));
+  await store.dispatch(requestSync());
+  await store.dispatch(openCompany(companyId));
+  await persistor.flush();
+  const fileDeletion = new Promise(resolve =>
+    jest.spyOn(adapters.files, 'clearCachedFiles').mockImplementation(resolve),
+  );
+
+  await restartApp();
+  await fileDeletion;
+
+  const hasCache = id => listStoredKeys('cache').some(key => key.includes(id));
+  expect([companyId, lostId].map(hasCache)).toEqual([true, false]);
 });
 
 test('a reactivated user gets the cache back and sends the queue', async () => {

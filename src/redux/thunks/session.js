@@ -1,7 +1,8 @@
 import {createApiClient} from '../../services/api/createApiClient';
 import {buildRequest} from '../../services/api/requests';
 import {sendRequest} from '../../services/api/sendRequest';
-import {clearAllCaches} from '../../services/storage/createCacheStorage';
+import {clearAllCaches, deleteCacheKeys} from '../../services/storage/createCacheStorage';
+import {buildKeyPrefixes} from '../../services/storage/keys';
 import {profileLoaded, serverChanged, signedOut} from '../sessionSlice';
 import {closeCompany, openCompany} from './company';
 
@@ -60,11 +61,29 @@ export const connectToServer = serverUrl => async (dispatch, getState, services)
 export const requestOneTimeCode = identifier =>
   sendPublicRequest(buildRequest('POST', '/auth/otp/request', {body: {identifier}}));
 
+/** Deletes what is stored of each company that `newProfile` lacks. The open one's sync does that. */
+const clearLostCompanies =
+  newProfile =>
+  async (_, getState, {adapters}) => {
+    const {serverUrl, profile, companyId: openCompanyId} = getState().session;
+    const keptIds = [openCompanyId, ...newProfile.memberships.map(({company_id}) => company_id)];
+    for (const {company_id: companyId} of profile.memberships) {
+      if (!keptIds.includes(companyId)) {
+        const {cache} = buildKeyPrefixes({serverUrl, authSubject: profile.auth_subject, companyId});
+        await deleteCacheKeys(adapters.storage, cache);
+        await adapters.files.clearCachedFiles();
+      }
+    }
+  };
+
 export const refreshProfile = () => async (dispatch, _, services) => {
   const {apiClient} = services;
   const profile = await apiClient.sendRequest(buildRequest('GET', '/auth/profile'));
   if (services.apiClient === apiClient) {
+    const deletion = dispatch(clearLostCompanies(profile));
     dispatch(profileLoaded(profile));
+    // Signing out repeats a deletion that storage refuses.
+    await deletion.catch(() => {});
   }
   return profile;
 };
@@ -101,6 +120,10 @@ export const restoreSession = () => async (dispatch, getState, services) => {
   dispatch(connectApiClient(tokens));
   if (companyId) {
     await dispatch(openCompany(companyId));
+  }
+  if (profile.memberships.length > 1) {
+    // Only the profile reveals the loss of a company that is not open.
+    dispatch(refreshProfile()).catch(() => {});
   }
 };
 

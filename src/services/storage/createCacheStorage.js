@@ -21,7 +21,7 @@ const pruneClosedRecords = table => {
   }
 };
 
-const deleteCacheKeys = async (storage, prefix) => {
+export const deleteCacheKeys = async (storage, prefix) => {
   const keys = await listKeys(storage, prefix);
   // Checkpoints go first, so that an interruption cannot leave a cursor without its rows.
   await removeKeys(

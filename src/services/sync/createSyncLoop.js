@@ -77,7 +77,7 @@ export const createSyncLoop = (context, eventStreamOptions) => {
       setStatus(getStatusAfterError(error));
       if (status === SyncStatus.ACCESS_DENIED) {
         // The next attempt repeats a deletion that storage refuses.
-        await context.cache.clearCache().catch(() => {});
+        await Promise.allSettled([context.cache.clearCache(), context.files.clearCachedFiles()]);
       }
       scheduleSync(Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
       failureCount += 1;
