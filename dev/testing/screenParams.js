@@ -37,6 +37,16 @@ const ENTITIES_BY_ID_PARAM = {
   workOrderId: 'work_orders',
 };
 
+/** Forms that act on a record, and so never open blank. */
+const ACTION_FORMS = [
+  'BinForm',
+  'BreakdownForm',
+  'ItemRatesForm',
+  'MaintenanceDoneForm',
+  'QcTemplateForm',
+  'RepairForm',
+];
+
 /**
  * Builds route parameters that open `screenName` on the first cached record of its entity. If
  * `entities` has none, a form opens blank and any other screen opens on a missing record.
@@ -44,7 +54,10 @@ const ENTITIES_BY_ID_PARAM = {
 export const buildScreenParams = (screenName, entities) => {
   const findRecord = (entity, isMatch = () => true) =>
     [...(entities[entity]?.values() ?? [])].find(isMatch) ?? {
-      id: screenName.endsWith('Form') ? undefined : generateId(),
+      id:
+        screenName.endsWith('Form') && !ACTION_FORMS.includes(screenName)
+          ? undefined
+          : generateId(),
     };
   const findDocumentId = kind => findRecord('documents', document => document.kind === kind).id;
   const date = getBusinessDate();

@@ -9,6 +9,8 @@ import {
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
 import {buildScreenParams} from '../../dev/testing/screenParams';
+import {olderRecordsFetched} from '../redux/entitiesSlice';
+import {generateId} from '../utils/ids';
 import {MENUS, SCREENS} from './modules';
 import {navigationRef} from './navigationRef';
 
@@ -82,3 +84,27 @@ test(
   },
   SCREENS.length * ROUTE_TIMEOUT_MS,
 );
+
+test.each([
+  ['BranchForm', 'branchId'],
+  ['CustomFieldForm', 'customFieldId'],
+  ['DocumentEditor', 'documentId'],
+  ['FileRename', 'fileId'],
+  ['ItemForm', 'itemId'],
+])('%s says that the record of an unknown %s is gone', async (name, idParam) => {
+  await act(async () => navigationRef.navigate(name, {[idParam]: generateId()}));
+
+  expect(screen.getByText('No longer here')).toBeTruthy();
+});
+
+test('an edit form shows the values of a record that arrives after it opened', async () => {
+  const {store} = screen.UNSAFE_getByType(Provider).props;
+  const holiday = {id: generateId(), name: 'Uttarayan', date: '2027-01-14', branch_id: null};
+  await act(async () => navigationRef.navigate('HolidayForm', {holidayId: holiday.id}));
+
+  await act(async () =>
+    store.dispatch(olderRecordsFetched({entity: 'holidays', records: [holiday]})),
+  );
+
+  expect(screen.getByDisplayValue('Uttarayan')).toBeTruthy();
+});

@@ -1,9 +1,9 @@
 import {useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import FormScreen from '../../../components/forms/FormScreen';
 import SelectField from '../../../components/forms/SelectField';
 import TextField from '../../../components/forms/TextField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createAccount, updateAccount} from '../../../redux/operations/accounts';
 import {selectAccount} from '../../../redux/selectors/accounts';
@@ -42,9 +42,6 @@ const AccountFormScreen = ({navigation, route}) => {
   });
   const group = useWatch({control: editor.form.control, name: 'group'});
 
-  if (accountId && !account) {
-    return <MissingRecordScreen title="Edit account" recordId={accountId} />;
-  }
   return (
     <FormScreen
       title={account ? 'Edit account' : 'New account'}
@@ -80,4 +77,8 @@ const AccountFormScreen = ({navigation, route}) => {
   );
 };
 
-export default AccountFormScreen;
+export default requireRecord(AccountFormScreen, {
+  title: 'Edit account',
+  idParam: 'accountId',
+  selectRecord: selectAccount,
+});

@@ -1,11 +1,11 @@
 import {useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import Notice from '../../../components/Notice';
 import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
 import RemoveRecordButton from '../../../components/forms/RemoveRecordButton';
 import SelectField from '../../../components/forms/SelectField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createWorkflow, deleteWorkflow, updateWorkflow} from '../../../redux/operations/workflows';
 import {selectRoles, selectUsers} from '../../../redux/selectors/company';
@@ -45,9 +45,6 @@ const WorkflowFormScreen = ({route}) => {
   const roleId = useWatch({control: editor.form.control, name: 'approver_role_id'});
   const approvers = users.filter(user => user.active && user.role_ids.includes(roleId));
 
-  if (workflowId && !workflow) {
-    return <MissingRecordScreen title="Approval level" recordId={workflowId} />;
-  }
   const removeButton = workflow && (
     <RemoveRecordButton
       label="Remove level"
@@ -97,4 +94,8 @@ const WorkflowFormScreen = ({route}) => {
   );
 };
 
-export default WorkflowFormScreen;
+export default requireRecord(WorkflowFormScreen, {
+  title: 'Approval level',
+  idParam: 'workflowId',
+  selectRecord: selectWorkflow,
+});

@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {renameFile} from '../../../redux/operations/attachments';
 import {selectFile} from '../../../redux/selectors/attachments';
@@ -12,14 +12,14 @@ import {MAX_LENGTHS} from '../../../utils/validation';
 const FileRenameScreen = ({route}) => {
   const {fileId} = route.params;
   const file = useSelector(state => selectFile(state, fileId));
-  const {stem, extension} = splitFileName(file?.name ?? '');
+  const {stem, extension} = splitFileName(file.name ?? '');
   const editor = useOperationForm({
     getDefaultValues: () => ({name: stem}),
     buildOperation: ({name}) => renameFile(file, name.trim() + extension),
     successMessage: 'File renamed',
   });
 
-  return file ? (
+  return (
     <FormScreen title="Rename file" editor={editor}>
       <TextField
         name="name"
@@ -30,9 +30,11 @@ const FileRenameScreen = ({route}) => {
         selectTextOnFocus
       />
     </FormScreen>
-  ) : (
-    <MissingRecordScreen title="Rename file" recordId={fileId} />
   );
 };
 
-export default FileRenameScreen;
+export default requireRecord(FileRenameScreen, {
+  title: 'Rename file',
+  idParam: 'fileId',
+  selectRecord: selectFile,
+});

@@ -1,10 +1,10 @@
 import {useSelector, useStore} from 'react-redux';
 import Card from '../../../components/Card';
 import DetailLine from '../../../components/DetailLine';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
 import PartyField from '../../../components/pickers/PartyField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {createDocument} from '../../../redux/operations/documents';
 import {selectItem} from '../../../redux/selectors/items';
@@ -23,7 +23,7 @@ const ItemReorderScreen = ({navigation, route}) => {
   const editor = useOperationForm({
     getDefaultValues: () => ({
       id: generateId(),
-      party_id: item?.preferred_supplier_id ?? null,
+      party_id: item.preferred_supplier_id ?? null,
       qty: suggestion?.qty.gt(0) ? suggestion.qty.toFixed() : '',
     }),
     buildOperation: ({id, party_id, qty}) =>
@@ -37,9 +37,6 @@ const ItemReorderScreen = ({navigation, route}) => {
     onSaved: ({id}) => navigation.replace('DocumentDetail', {documentId: id}),
   });
 
-  if (!item) {
-    return <MissingRecordScreen title="Reorder" recordId={itemId} />;
-  }
   const formatItemQuantity = qty => formatQuantity(qty, item.uom);
 
   return (
@@ -64,4 +61,8 @@ const ItemReorderScreen = ({navigation, route}) => {
   );
 };
 
-export default ItemReorderScreen;
+export default requireRecord(ItemReorderScreen, {
+  title: 'Reorder',
+  idParam: 'itemId',
+  selectRecord: selectItem,
+});

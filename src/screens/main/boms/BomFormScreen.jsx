@@ -1,12 +1,12 @@
 import {useWatch} from 'react-hook-form';
 import {useSelector, useStore} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import CollapsibleSection from '../../../components/forms/CollapsibleSection';
 import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
 import SwitchField from '../../../components/forms/SwitchField';
 import TextField from '../../../components/forms/TextField';
 import ItemField from '../../../components/pickers/ItemField';
+import {requireRecord} from '../../../components/requireRecord';
 import {usePermission} from '../../../hooks/usePermission';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createBom, updateBom} from '../../../redux/operations/boms';
@@ -53,9 +53,6 @@ const BomFormScreen = ({navigation, route}) => {
     return names && `An item cannot be made from itself: ${names.join(' → ')}.`;
   };
 
-  if (bomId && !bom) {
-    return <MissingRecordScreen title="Edit BOM" recordId={bomId} />;
-  }
   return (
     <FormScreen
       title={bom ? 'Edit BOM' : 'New BOM'}
@@ -120,4 +117,8 @@ const BomFormScreen = ({navigation, route}) => {
   );
 };
 
-export default BomFormScreen;
+export default requireRecord(BomFormScreen, {
+  title: 'Edit BOM',
+  idParam: 'bomId',
+  selectRecord: selectBom,
+});

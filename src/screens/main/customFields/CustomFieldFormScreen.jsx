@@ -1,11 +1,11 @@
 import {useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import FormScreen from '../../../components/forms/FormScreen';
 import SelectField from '../../../components/forms/SelectField';
 import SwitchField from '../../../components/forms/SwitchField';
 import TextField from '../../../components/forms/TextField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createCustomField, updateCustomField} from '../../../redux/operations/customFields';
 import {selectCustomField, selectCustomFields} from '../../../redux/selectors/customFields';
@@ -49,9 +49,6 @@ const CustomFieldFormScreen = ({route}) => {
       : undefined;
   };
 
-  if (customFieldId && !field) {
-    return <MissingRecordScreen title="Edit field" recordId={customFieldId} />;
-  }
   return (
     <FormScreen
       title={field ? 'Edit field' : 'New field'}
@@ -114,4 +111,8 @@ const CustomFieldFormScreen = ({route}) => {
   );
 };
 
-export default CustomFieldFormScreen;
+export default requireRecord(CustomFieldFormScreen, {
+  title: 'Edit field',
+  idParam: 'customFieldId',
+  selectRecord: selectCustomField,
+});

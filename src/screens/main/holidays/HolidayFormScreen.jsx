@@ -1,10 +1,10 @@
 import {useSelector} from 'react-redux';
 import RemoveRecordButton from '../../../components/forms/RemoveRecordButton';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import DateField from '../../../components/forms/DateField';
 import FormScreen from '../../../components/forms/FormScreen';
 import SelectField from '../../../components/forms/SelectField';
 import TextField from '../../../components/forms/TextField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createHoliday, deleteHoliday, updateHoliday} from '../../../redux/operations/holidays';
 import {selectUserBranches} from '../../../redux/selectors/company';
@@ -43,9 +43,6 @@ const HolidayFormScreen = ({route}) => {
     return duplicate && `This day is already a holiday: ${duplicate.name}.`;
   };
 
-  if (holidayId && !holiday) {
-    return <MissingRecordScreen title="Edit holiday" recordId={holidayId} />;
-  }
   const removeButton = holiday && (
     <RemoveRecordButton
       label="Remove holiday"
@@ -69,4 +66,8 @@ const HolidayFormScreen = ({route}) => {
   );
 };
 
-export default HolidayFormScreen;
+export default requireRecord(HolidayFormScreen, {
+  title: 'Edit holiday',
+  idParam: 'holidayId',
+  selectRecord: selectHoliday,
+});

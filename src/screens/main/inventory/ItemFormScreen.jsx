@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import CustomFields from '../../../components/forms/CustomFields';
 import FormScreen from '../../../components/forms/FormScreen';
+import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createItem, updateItem} from '../../../redux/operations/items';
 import {selectItem} from '../../../redux/selectors/items';
@@ -22,9 +22,6 @@ const ItemFormScreen = ({navigation, route}) => {
     onCreated: id => navigation.replace('ItemDetail', {itemId: id}),
   });
 
-  if (itemId && !item) {
-    return <MissingRecordScreen title="Edit item" recordId={itemId} />;
-  }
   return (
     <FormScreen title={item ? 'Edit item' : 'New item'} editor={editor} saveLabel="Save item">
       <ItemFields />
@@ -33,4 +30,8 @@ const ItemFormScreen = ({navigation, route}) => {
   );
 };
 
-export default ItemFormScreen;
+export default requireRecord(ItemFormScreen, {
+  title: 'Edit item',
+  idParam: 'itemId',
+  selectRecord: selectItem,
+});

@@ -1,6 +1,6 @@
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import CustomFields from '../../../components/forms/CustomFields';
 import FormScreen from '../../../components/forms/FormScreen';
+import {requireRecord} from '../../../components/requireRecord';
 import {usePermission} from '../../../hooks/usePermission';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {useStoreState} from '../../../hooks/useStoreState';
@@ -29,9 +29,6 @@ const JobCardFormScreen = ({navigation, route}) => {
     onCreated: id => navigation.replace('JobCardDetail', {jobCardId: id}),
   });
 
-  if (jobCardId && !card) {
-    return <MissingRecordScreen title="Edit job card" recordId={jobCardId} />;
-  }
   return (
     <FormScreen
       title={card ? 'Edit job card' : 'New job card'}
@@ -44,4 +41,8 @@ const JobCardFormScreen = ({navigation, route}) => {
   );
 };
 
-export default JobCardFormScreen;
+export default requireRecord(JobCardFormScreen, {
+  title: 'Edit job card',
+  idParam: 'jobCardId',
+  selectRecord: selectJobCard,
+});

@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {reportBreakdown} from '../../../redux/operations/maintenance';
 import {selectMachine} from '../../../redux/selectors/machines';
@@ -32,7 +32,7 @@ const BreakdownFormScreen = ({route}) => {
     successMessage: 'Breakdown reported',
   });
 
-  return machine ? (
+  return (
     <FormScreen title="Report breakdown" subtitle={machine.name} editor={editor}>
       <TextField
         name="description"
@@ -43,9 +43,11 @@ const BreakdownFormScreen = ({route}) => {
       />
       <EventTimeFields label="Stopped" earliestTimestamp={lastRepaired?.ended_at} />
     </FormScreen>
-  ) : (
-    <MissingRecordScreen title="Report breakdown" recordId={machineId} />
   );
 };
 
-export default BreakdownFormScreen;
+export default requireRecord(BreakdownFormScreen, {
+  title: 'Report breakdown',
+  idParam: 'machineId',
+  selectRecord: selectMachine,
+});

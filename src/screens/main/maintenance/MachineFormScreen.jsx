@@ -1,12 +1,12 @@
 import {useSelector} from 'react-redux';
 import Columns from '../../../components/Columns';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import DateField from '../../../components/forms/DateField';
 import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
 import StoreField from '../../../components/pickers/StoreField';
+import {requireRecord} from '../../../components/requireRecord';
 import {usePermission} from '../../../hooks/usePermission';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createMachine, updateMachine} from '../../../redux/operations/maintenance';
@@ -60,9 +60,6 @@ const MachineFormScreen = ({navigation, route}) => {
     onCreated: id => navigation.replace('MachineDetail', {machineId: id}),
   });
 
-  if (machineId && !machine) {
-    return <MissingRecordScreen title="Edit machine" recordId={machineId} />;
-  }
   return (
     <FormScreen
       title={machine ? 'Edit machine' : 'New machine'}
@@ -98,4 +95,8 @@ const MachineFormScreen = ({navigation, route}) => {
   );
 };
 
-export default MachineFormScreen;
+export default requireRecord(MachineFormScreen, {
+  title: 'Edit machine',
+  idParam: 'machineId',
+  selectRecord: selectMachine,
+});

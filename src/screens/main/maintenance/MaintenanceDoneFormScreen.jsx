@@ -1,9 +1,9 @@
 import {useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import DateField from '../../../components/forms/DateField';
 import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {completeMaintenanceTask} from '../../../redux/operations/maintenance';
 import {selectMaintenanceTask} from '../../../redux/selectors/maintenance';
@@ -27,9 +27,6 @@ const MaintenanceDoneFormScreen = ({route}) => {
   });
   const date = useWatch({control: editor.form.control, name: 'date'});
 
-  if (!task) {
-    return <MissingRecordScreen title="Maintenance done" recordId={taskId} />;
-  }
   const {next_due} = {...task, ...calculateCompletionChanges(task, date)};
   return (
     <FormScreen title="Maintenance done" subtitle={task.title} editor={editor}>
@@ -51,4 +48,8 @@ const MaintenanceDoneFormScreen = ({route}) => {
   );
 };
 
-export default MaintenanceDoneFormScreen;
+export default requireRecord(MaintenanceDoneFormScreen, {
+  title: 'Maintenance done',
+  idParam: 'taskId',
+  selectRecord: selectMaintenanceTask,
+});

@@ -1,11 +1,11 @@
 import {useSelector} from 'react-redux';
 import Columns from '../../../components/Columns';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import DateField from '../../../components/forms/DateField';
 import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
 import MachineField from '../../../components/pickers/MachineField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createMaintenanceTask, updateMaintenanceTask} from '../../../redux/operations/maintenance';
 import {selectMachinesById} from '../../../redux/selectors/machines';
@@ -48,9 +48,6 @@ const MaintenanceTaskFormScreen = ({route}) => {
     successMessage: 'Task saved',
   });
 
-  if (taskId && !task) {
-    return <MissingRecordScreen title="Edit task" recordId={taskId} />;
-  }
   return (
     <FormScreen
       title={task ? 'Edit task' : 'New maintenance task'}
@@ -80,4 +77,8 @@ const MaintenanceTaskFormScreen = ({route}) => {
   );
 };
 
-export default MaintenanceTaskFormScreen;
+export default requireRecord(MaintenanceTaskFormScreen, {
+  title: 'Edit task',
+  idParam: 'taskId',
+  selectRecord: selectMaintenanceTask,
+});

@@ -1,8 +1,8 @@
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import RowGroup from '../../../components/RowGroup';
 import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {resolveBreakdown} from '../../../redux/operations/maintenance';
 import {selectBreakdown, selectMachine} from '../../../redux/selectors/machines';
@@ -15,7 +15,7 @@ import EventTimeFields from './EventTimeFields';
 const RepairFormScreen = ({route}) => {
   const {breakdownId} = route.params;
   const breakdown = useSelector(state => selectBreakdown(state, breakdownId));
-  const machine = useSelector(state => selectMachine(state, breakdown?.machine_id));
+  const machine = useSelector(state => selectMachine(state, breakdown.machine_id));
   const editor = useOperationForm({
     getDefaultValues: () => ({repair_notes: '', ...toEventTimeValues(getCurrentTimestamp())}),
     buildOperation: values =>
@@ -26,7 +26,7 @@ const RepairFormScreen = ({route}) => {
     successMessage: 'Marked repaired',
   });
 
-  return machine ? (
+  return (
     <FormScreen title="Machine repaired" subtitle={machine.name} editor={editor}>
       <RowGroup>
         <BreakdownRow breakdown={breakdown} />
@@ -34,9 +34,11 @@ const RepairFormScreen = ({route}) => {
       <EventTimeFields label="Repaired" earliestTimestamp={breakdown.started_at} />
       <TextField name="repair_notes" label="What was done" maxLength={MAX_LENGTHS.note} multiline />
     </FormScreen>
-  ) : (
-    <MissingRecordScreen title="Machine repaired" recordId={breakdownId} />
   );
 };
 
-export default RepairFormScreen;
+export default requireRecord(RepairFormScreen, {
+  title: 'Machine repaired',
+  idParam: 'breakdownId',
+  selectRecord: selectBreakdown,
+});

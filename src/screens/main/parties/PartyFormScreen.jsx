@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import CustomFields from '../../../components/forms/CustomFields';
 import FormScreen from '../../../components/forms/FormScreen';
+import {requireRecord} from '../../../components/requireRecord';
 import {useGstinConfirmation} from '../../../hooks/useGstinConfirmation';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createParty, updateParty} from '../../../redux/operations/parties';
@@ -27,9 +27,6 @@ const PartyFormScreen = ({navigation, route}) => {
     onCreated: id => navigation.replace('PartyDetail', {partyId: id}),
   });
 
-  if (partyId && !party) {
-    return <MissingRecordScreen title="Edit party" recordId={partyId} />;
-  }
   return (
     <FormScreen title={party ? 'Edit party' : 'New party'} editor={editor} saveLabel="Save party">
       <PartyFields />
@@ -38,4 +35,8 @@ const PartyFormScreen = ({navigation, route}) => {
   );
 };
 
-export default PartyFormScreen;
+export default requireRecord(PartyFormScreen, {
+  title: 'Edit party',
+  idParam: 'partyId',
+  selectRecord: selectParty,
+});

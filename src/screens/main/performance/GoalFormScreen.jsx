@@ -1,11 +1,11 @@
 import {useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
 import RemoveRecordButton from '../../../components/forms/RemoveRecordButton';
 import TextField from '../../../components/forms/TextField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createGoal, deleteGoal, updateGoal} from '../../../redux/operations/performance';
 import {selectGoal} from '../../../redux/selectors/performance';
@@ -51,9 +51,6 @@ const GoalFormScreen = ({route, employee}) => {
   const metric = useWatch({control: editor.form.control, name: 'metric'});
   const {unit, isLimit} = GOAL_METRICS[metric];
 
-  if (goalId && !goal) {
-    return <MissingRecordScreen title="Goal" recordId={goalId} />;
-  }
   const removeButton = goal && (
     <RemoveRecordButton
       label="Remove goal"
@@ -86,4 +83,8 @@ const GoalFormScreen = ({route, employee}) => {
   );
 };
 
-export default withEmployee(GoalFormScreen);
+export default requireRecord(withEmployee(GoalFormScreen), {
+  title: 'Goal',
+  idParam: 'goalId',
+  selectRecord: selectGoal,
+});

@@ -1,10 +1,10 @@
 import {useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import Section from '../../../components/Section';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createReview, updateReview} from '../../../redux/operations/performance';
 import {selectReview} from '../../../redux/selectors/performance';
@@ -51,9 +51,6 @@ const ReviewFormScreen = ({navigation, route, employee}) => {
   });
   const hasValidPeriod = Boolean(start_date && end_date) && !validatePeriod(start_date, end_date);
 
-  if (reviewId && !review) {
-    return <MissingRecordScreen title="Review" recordId={reviewId} />;
-  }
   return (
     <FormScreen
       title={review ? 'Edit review' : 'New review'}
@@ -91,4 +88,8 @@ const ReviewFormScreen = ({navigation, route, employee}) => {
   );
 };
 
-export default withEmployee(ReviewFormScreen);
+export default requireRecord(withEmployee(ReviewFormScreen), {
+  title: 'Review',
+  idParam: 'reviewId',
+  selectRecord: selectReview,
+});

@@ -1,13 +1,13 @@
 import {useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
 import ListRow from '../../../components/ListRow';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
 import SwitchField from '../../../components/forms/SwitchField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {changeAllRates} from '../../../redux/operations/priceLists';
 import {selectItemsById} from '../../../redux/selectors/items';
@@ -36,9 +36,6 @@ const BulkRateChangeScreen = ({route}) => {
   });
   const change = toChangeBody(useWatch({control: editor.form.control}));
 
-  if (!priceList) {
-    return <MissingRecordScreen title="Change all rates" recordId={priceListId} />;
-  }
   const validateChange = (_, values) => {
     const body = toChangeBody(values);
     const becomesZero = ({rate}) =>
@@ -82,4 +79,8 @@ const BulkRateChangeScreen = ({route}) => {
   );
 };
 
-export default BulkRateChangeScreen;
+export default requireRecord(BulkRateChangeScreen, {
+  title: 'Change all rates',
+  idParam: 'priceListId',
+  selectRecord: selectPriceList,
+});

@@ -1,13 +1,13 @@
 import {useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
 import Columns from '../../../components/Columns';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import Notice from '../../../components/Notice';
 import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
 import RemoveRecordButton from '../../../components/forms/RemoveRecordButton';
 import RepeatedFields from '../../../components/forms/RepeatedFields';
 import ItemField from '../../../components/pickers/ItemField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {setItemRates} from '../../../redux/operations/priceLists';
 import {selectItem} from '../../../redux/selectors/items';
@@ -38,7 +38,7 @@ const ItemRatesFormScreen = ({route}) => {
   const {priceListId, itemId} = route.params;
   const priceList = useSelector(state => selectPriceList(state, priceListId));
   const getBreakValues = id =>
-    groupBreaksByItemId(priceList?.lines ?? [])
+    groupBreaksByItemId(priceList.lines ?? [])
       .get(id)
       ?.map(toBreakValues);
   const editor = useOperationForm({
@@ -52,9 +52,6 @@ const ItemRatesFormScreen = ({route}) => {
   const selectedItemId = useWatch({control: editor.form.control, name: 'item_id'});
   const item = useSelector(state => selectItem(state, selectedItemId));
 
-  if (!priceList) {
-    return <MissingRecordScreen title="Rates" recordId={priceListId} />;
-  }
   const ownRate = item && findRate({side: priceList.side, item})?.rate;
 
   const handleItemChange = ({id}) => {
@@ -119,4 +116,8 @@ const ItemRatesFormScreen = ({route}) => {
   );
 };
 
-export default ItemRatesFormScreen;
+export default requireRecord(ItemRatesFormScreen, {
+  title: 'Rates',
+  idParam: 'priceListId',
+  selectRecord: selectPriceList,
+});

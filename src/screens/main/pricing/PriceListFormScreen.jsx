@@ -1,8 +1,8 @@
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
+import {requireRecord} from '../../../components/requireRecord';
 import {usePermission} from '../../../hooks/usePermission';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createPriceList, updatePriceList} from '../../../redux/operations/priceLists';
@@ -32,9 +32,6 @@ const PriceListFormScreen = ({navigation, route}) => {
       ? 'Another price list has this name.'
       : undefined;
 
-  if (priceListId && !priceList) {
-    return <MissingRecordScreen title="Rename price list" recordId={priceListId} />;
-  }
   return (
     <FormScreen
       title={priceList ? 'Rename price list' : 'New price list'}
@@ -54,4 +51,8 @@ const PriceListFormScreen = ({navigation, route}) => {
   );
 };
 
-export default PriceListFormScreen;
+export default requireRecord(PriceListFormScreen, {
+  title: 'Rename price list',
+  idParam: 'priceListId',
+  selectRecord: selectPriceList,
+});

@@ -1,7 +1,7 @@
 import {useSelector, useStore} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import CustomFields from '../../../components/forms/CustomFields';
 import FormScreen from '../../../components/forms/FormScreen';
+import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createWorkOrder, updateWorkOrder} from '../../../redux/operations/workOrders';
 import {selectDefaultStore} from '../../../redux/selectors/company';
@@ -26,9 +26,6 @@ const WorkOrderFormScreen = ({navigation, route}) => {
     onCreated: id => navigation.replace('WorkOrderDetail', {workOrderId: id}),
   });
 
-  if (workOrderId && !order) {
-    return <MissingRecordScreen title="Edit work order" recordId={workOrderId} />;
-  }
   return (
     <FormScreen
       title={order ? 'Edit work order' : 'New work order'}
@@ -41,4 +38,8 @@ const WorkOrderFormScreen = ({navigation, route}) => {
   );
 };
 
-export default WorkOrderFormScreen;
+export default requireRecord(WorkOrderFormScreen, {
+  title: 'Edit work order',
+  idParam: 'workOrderId',
+  selectRecord: selectWorkOrder,
+});

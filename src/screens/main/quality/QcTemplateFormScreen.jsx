@@ -1,12 +1,12 @@
 import {useFormContext} from 'react-hook-form';
 import {useSelector} from 'react-redux';
 import Columns from '../../../components/Columns';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import Notice from '../../../components/Notice';
 import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
 import RepeatedFields from '../../../components/forms/RepeatedFields';
 import TextField from '../../../components/forms/TextField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useConfirm} from '../../../hooks/useConfirm';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {
@@ -98,7 +98,7 @@ const QcTemplateFormScreen = ({route}) => {
     successMessage: 'Checklist saved',
   });
 
-  return item ? (
+  return (
     <FormScreen
       title="QC checklist"
       subtitle={item.name}
@@ -116,9 +116,11 @@ const QcTemplateFormScreen = ({route}) => {
         {prefix => <ParameterFields prefix={prefix} />}
       </RepeatedFields>
     </FormScreen>
-  ) : (
-    <MissingRecordScreen title="QC checklist" recordId={itemId} />
   );
 };
 
-export default QcTemplateFormScreen;
+export default requireRecord(QcTemplateFormScreen, {
+  title: 'QC checklist',
+  idParam: 'itemId',
+  selectRecord: selectItem,
+});

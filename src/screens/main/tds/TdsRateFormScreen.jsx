@@ -1,6 +1,5 @@
 import {useSelector} from 'react-redux';
 import Columns from '../../../components/Columns';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import Notice from '../../../components/Notice';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import DateField from '../../../components/forms/DateField';
@@ -9,6 +8,7 @@ import FormScreen from '../../../components/forms/FormScreen';
 import RemoveRecordButton from '../../../components/forms/RemoveRecordButton';
 import SwitchField from '../../../components/forms/SwitchField';
 import TextField from '../../../components/forms/TextField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createTdsRate, deleteTdsRate, updateTdsRate} from '../../../redux/operations/tdsRates';
 import {selectTdsRate, selectTdsRates} from '../../../redux/selectors/tdsRates';
@@ -67,9 +67,6 @@ const TdsRateFormScreen = ({navigation, route}) => {
   const handleRevise = () =>
     navigation.replace('TdsRateForm', {initialValues: {...toFormValues(rate), effective_from: ''}});
 
-  if (rateId && !rate) {
-    return <MissingRecordScreen title="TDS rate" recordId={rateId} />;
-  }
   const removeButton = rate && (
     <RemoveRecordButton
       label="Remove rate"
@@ -130,4 +127,8 @@ const TdsRateFormScreen = ({navigation, route}) => {
   );
 };
 
-export default TdsRateFormScreen;
+export default requireRecord(TdsRateFormScreen, {
+  title: 'TDS rate',
+  idParam: 'rateId',
+  selectRecord: selectTdsRate,
+});

@@ -1,8 +1,8 @@
 import {useSelector, useStore} from 'react-redux';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import FormScreen from '../../../components/forms/FormScreen';
 import TextField from '../../../components/forms/TextField';
 import StoreField from '../../../components/pickers/StoreField';
+import {requireRecord} from '../../../components/requireRecord';
 import {useOperationForm} from '../../../hooks/useOperationForm';
 import {setBin} from '../../../redux/operations/warehouse';
 import {selectBinLabel} from '../../../redux/selectors/bins';
@@ -26,7 +26,7 @@ const BinFormScreen = ({route}) => {
     successMessage: 'Bin saved',
   });
 
-  return item ? (
+  return (
     <FormScreen title="Set bin" subtitle={item.name} editor={editor}>
       <StoreField
         name="location_id"
@@ -41,9 +41,11 @@ const BinFormScreen = ({route}) => {
         maxLength={MAX_LENGTHS.code}
       />
     </FormScreen>
-  ) : (
-    <MissingRecordScreen title="Set bin" recordId={itemId} />
   );
 };
 
-export default BinFormScreen;
+export default requireRecord(BinFormScreen, {
+  title: 'Set bin',
+  idParam: 'itemId',
+  selectRecord: selectItem,
+});

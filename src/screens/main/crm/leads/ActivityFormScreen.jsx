@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import MissingRecordScreen from '../../../../components/MissingRecordScreen';
 import Section from '../../../../components/Section';
 import ChoiceField from '../../../../components/forms/ChoiceField';
 import FormScreen from '../../../../components/forms/FormScreen';
 import RemoveRecordButton from '../../../../components/forms/RemoveRecordButton';
 import TextField from '../../../../components/forms/TextField';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {useStoreState} from '../../../../hooks/useStoreState';
 import {createActivity, deleteActivity, updateActivity} from '../../../../redux/operations/leads';
@@ -67,9 +67,6 @@ const ActivityFormScreen = ({route, lead}) => {
     successMessage: followUpAt ? 'Follow-up done' : 'Activity saved',
   });
 
-  if (activityId && !activity) {
-    return <MissingRecordScreen title="Edit activity" recordId={activityId} />;
-  }
   const newTitle = followUpAt ? 'Finish follow-up' : 'Log activity';
   const removeButton = activity && (
     <RemoveRecordButton
@@ -97,4 +94,8 @@ const ActivityFormScreen = ({route, lead}) => {
   );
 };
 
-export default withLead(ActivityFormScreen);
+export default requireRecord(withLead(ActivityFormScreen), {
+  title: 'Edit activity',
+  idParam: 'activityId',
+  selectRecord: selectActivity,
+});

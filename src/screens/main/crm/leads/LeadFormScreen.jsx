@@ -1,7 +1,7 @@
 import {useSelector, useStore} from 'react-redux';
-import MissingRecordScreen from '../../../../components/MissingRecordScreen';
 import CustomFields from '../../../../components/forms/CustomFields';
 import FormScreen from '../../../../components/forms/FormScreen';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useConfirm} from '../../../../hooks/useConfirm';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {createLead, updateLead} from '../../../../redux/operations/leads';
@@ -46,9 +46,6 @@ const LeadFormScreen = ({navigation, route}) => {
     onCreated: id => navigation.replace('LeadDetail', {leadId: id}),
   });
 
-  if (leadId && !lead) {
-    return <MissingRecordScreen title="Edit lead" recordId={leadId} />;
-  }
   return (
     <FormScreen title={lead ? 'Edit lead' : 'New lead'} editor={editor} saveLabel="Save lead">
       <LeadFields isNew={!lead} />
@@ -57,4 +54,8 @@ const LeadFormScreen = ({navigation, route}) => {
   );
 };
 
-export default LeadFormScreen;
+export default requireRecord(LeadFormScreen, {
+  title: 'Edit lead',
+  idParam: 'leadId',
+  selectRecord: selectLead,
+});

@@ -1,12 +1,12 @@
 import {StyleSheet} from 'react-native';
 import Button from '../../../../components/Button';
 import Columns from '../../../../components/Columns';
-import MissingRecordScreen from '../../../../components/MissingRecordScreen';
 import Stack from '../../../../components/Stack';
 import StatusBadge from '../../../../components/StatusBadge';
 import Text from '../../../../components/Text';
 import CustomFields from '../../../../components/forms/CustomFields';
 import FormScreen from '../../../../components/forms/FormScreen';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useOperationForm} from '../../../../hooks/useOperationForm';
 import {useStoreState} from '../../../../hooks/useStoreState';
 import {createDocument, updateDocument} from '../../../../redux/operations/documents';
@@ -104,9 +104,7 @@ const DocumentEditorScreen = ({navigation, route: {params}}) => {
   const state = useStoreState(params.editedOperationId);
   const storedDocument = selectDocument(state, params.documentId);
 
-  return params.documentId && !storedDocument ? (
-    <MissingRecordScreen title={DOCUMENT_KINDS[params.kind].label} recordId={params.documentId} />
-  ) : (
+  return (
     <DocumentForm
       navigation={navigation}
       params={params}
@@ -120,4 +118,8 @@ const styles = StyleSheet.create({
   total: {justifyContent: 'space-between'},
 });
 
-export default DocumentEditorScreen;
+export default requireRecord(DocumentEditorScreen, {
+  title: 'Edit draft',
+  idParam: 'documentId',
+  selectRecord: selectDocument,
+});

@@ -1,9 +1,9 @@
 import Columns from '../../../../components/Columns';
-import MissingRecordScreen from '../../../../components/MissingRecordScreen';
 import Section from '../../../../components/Section';
 import DateField from '../../../../components/forms/DateField';
 import FormScreen from '../../../../components/forms/FormScreen';
 import TextField from '../../../../components/forms/TextField';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {useStoreState} from '../../../../hooks/useStoreState';
 import {updateDocumentReferences} from '../../../../redux/operations/documents';
@@ -109,11 +109,11 @@ const DocumentReferencesScreen = ({route}) => {
   const state = useStoreState(editedOperationId);
   const document = selectDocument(state, documentId);
 
-  return document ? (
-    <ReferencesForm state={state} document={document} />
-  ) : (
-    <MissingRecordScreen title="Document" recordId={documentId} />
-  );
+  return <ReferencesForm state={state} document={document} />;
 };
 
-export default DocumentReferencesScreen;
+export default requireRecord(DocumentReferencesScreen, {
+  title: 'Document',
+  idParam: 'documentId',
+  selectRecord: selectDocument,
+});

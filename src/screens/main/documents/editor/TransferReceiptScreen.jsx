@@ -1,7 +1,7 @@
-import MissingRecordScreen from '../../../../components/MissingRecordScreen';
 import Notice from '../../../../components/Notice';
 import DecimalField from '../../../../components/forms/DecimalField';
 import FormScreen from '../../../../components/forms/FormScreen';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useOperationForm} from '../../../../hooks/useOperationForm';
 import {useStoreState} from '../../../../hooks/useStoreState';
 import {receiveTransfer} from '../../../../redux/operations/documents';
@@ -78,11 +78,11 @@ const TransferReceiptScreen = ({route}) => {
   const state = useStoreState(editedOperationId);
   const transfer = selectDocument(state, documentId);
 
-  return transfer ? (
-    <TransferReceiptForm state={state} transfer={transfer} />
-  ) : (
-    <MissingRecordScreen title="Transfer" recordId={documentId} />
-  );
+  return <TransferReceiptForm state={state} transfer={transfer} />;
 };
 
-export default TransferReceiptScreen;
+export default requireRecord(TransferReceiptScreen, {
+  title: 'Transfer',
+  idParam: 'documentId',
+  selectRecord: selectDocument,
+});

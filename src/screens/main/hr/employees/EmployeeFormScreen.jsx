@@ -1,6 +1,5 @@
 import {useSelector} from 'react-redux';
 import Columns from '../../../../components/Columns';
-import MissingRecordScreen from '../../../../components/MissingRecordScreen';
 import ChoiceField from '../../../../components/forms/ChoiceField';
 import CollapsibleSection from '../../../../components/forms/CollapsibleSection';
 import CustomFields from '../../../../components/forms/CustomFields';
@@ -8,6 +7,7 @@ import DateField from '../../../../components/forms/DateField';
 import FormScreen from '../../../../components/forms/FormScreen';
 import SelectField from '../../../../components/forms/SelectField';
 import TextField from '../../../../components/forms/TextField';
+import {requireRecord} from '../../../../components/requireRecord';
 import {usePermission} from '../../../../hooks/usePermission';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {createEmployee, updateEmployee} from '../../../../redux/operations/employees';
@@ -66,9 +66,6 @@ const EmployeeFormScreen = ({navigation, route}) => {
   const handleBranchChange = branchId =>
     editor.form.setValue('pt_state', branches.find(({id}) => id === branchId).state_code);
 
-  if (employeeId && !employee) {
-    return <MissingRecordScreen title="Edit employee" recordId={employeeId} />;
-  }
   return (
     <FormScreen
       title={employee ? 'Edit employee' : 'New employee'}
@@ -121,4 +118,8 @@ const EmployeeFormScreen = ({navigation, route}) => {
   );
 };
 
-export default EmployeeFormScreen;
+export default requireRecord(EmployeeFormScreen, {
+  title: 'Edit employee',
+  idParam: 'employeeId',
+  selectRecord: selectEmployee,
+});

@@ -1,10 +1,10 @@
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../../components/MissingRecordScreen';
 import Notice from '../../../../components/Notice';
 import DateField from '../../../../components/forms/DateField';
 import FormScreen from '../../../../components/forms/FormScreen';
 import RemoveRecordButton from '../../../../components/forms/RemoveRecordButton';
 import SearchSelectField from '../../../../components/forms/SearchSelectField';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {
   createPayrollRate,
@@ -57,9 +57,6 @@ const PayrollRateFormScreen = ({navigation, route}) => {
       initialValues: {...toFormValues(rate), effective_from: ''},
     });
 
-  if (rateId && !rate) {
-    return <MissingRecordScreen title="Payroll rate" recordId={rateId} />;
-  }
   const removeButton = rate && (
     <RemoveRecordButton
       label="Remove rate"
@@ -94,4 +91,8 @@ const PayrollRateFormScreen = ({navigation, route}) => {
   );
 };
 
-export default PayrollRateFormScreen;
+export default requireRecord(PayrollRateFormScreen, {
+  title: 'Payroll rate',
+  idParam: 'rateId',
+  selectRecord: selectPayrollRate,
+});

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import MissingRecordScreen from '../../../../components/MissingRecordScreen';
 import QueryResult from '../../../../components/QueryResult';
 import Screen from '../../../../components/Screen';
 import Section from '../../../../components/Section';
@@ -11,6 +10,7 @@ import ChoiceField from '../../../../components/forms/ChoiceField';
 import FormScreen from '../../../../components/forms/FormScreen';
 import SwitchField from '../../../../components/forms/SwitchField';
 import TextField from '../../../../components/forms/TextField';
+import {requireRecord} from '../../../../components/requireRecord';
 import {useBreakpoint} from '../../../../hooks/useBreakpoint';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {createReportDef, updateReportDef} from '../../../../redux/operations/reportDefs';
@@ -99,9 +99,6 @@ const CustomReportFormScreen = ({route}) => {
   const datasets = useDatasets();
   const title = reportDefId ? 'Edit report' : 'New report';
 
-  if (reportDefId && !reportDef) {
-    return <MissingRecordScreen title={title} recordId={reportDefId} />;
-  }
   return datasets.data ? (
     <CustomReportForm title={title} reportDef={reportDef} datasets={datasets.data.items} />
   ) : (
@@ -115,4 +112,8 @@ const styles = StyleSheet.create({
   panes: {flexDirection: 'row'},
 });
 
-export default CustomReportFormScreen;
+export default requireRecord(CustomReportFormScreen, {
+  title: 'Edit report',
+  idParam: 'reportDefId',
+  selectRecord: selectReportDef,
+});
