@@ -11,7 +11,7 @@ import notifee from '@notifee/react-native';
 import NetInfo from '@react-native-community/netinfo';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Modal} from 'react-native';
-import {ITEM} from '../dev/testing/documentState';
+import {ITEM} from '../dev/testing/offlineDevice';
 import {COMPANY_ID} from '../dev/testing/startStandInServer';
 import {navigationRef} from './routes/navigationRef';
 

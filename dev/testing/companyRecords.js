@@ -1,5 +1,5 @@
 import {generateId} from '../../src/utils/ids';
-import {BRANCH, COMPANY, ITEM, STORE} from './documentState';
+import {BRANCH, COMPANY, ITEM, STORE} from './offlineDevice';
 import {COMPANY_ID} from './startStandInServer';
 
 const TEMPLATES = {

@@ -8,10 +8,13 @@ import {closeCompany} from '../../src/redux/thunks/company';
 import {enqueueOperation, requestSync} from '../../src/redux/thunks/queue';
 import {signIn} from '../../src/redux/thunks/session';
 import {buildRequest} from '../../src/services/api/requests';
-import {generateId} from '../../src/utils/ids';
+import {deriveStockBalanceId, generateId} from '../../src/utils/ids';
 import {createFakeAdapters} from './createFakeAdapters';
 import {startStandInServer} from './startStandInServer';
 import {waitForState} from './waitForState';
+
+// The real module needs React Native.
+jest.mock('../../src/services/toasts', () => ({showErrorToast: jest.fn()}));
 
 export const ITEM = {id: generateId(), sku: 'BO-6204', name: 'Bearing', uom: 'NOS'};
 export const LOCATION = {id: generateId(), name: 'Main store', branch_id: generateId()};
@@ -21,7 +24,8 @@ export let adapters;
 export let store;
 export let persistor;
 
-export const getShownQty = () => selectStockBalance(store.getState(), ITEM.id, LOCATION.id)?.qty;
+export const getShownQty = (itemId = ITEM.id) =>
+  selectStockBalance(store.getState(), itemId, LOCATION.id)?.qty;
 export const getPendingOps = () => selectPendingOps(store.getState());
 export const listAppliedQuantities = () => server.appliedOps.map(operation => operation.body.qty);
 
@@ -29,6 +33,11 @@ export const getSyncStatus = () => selectSyncStatus(store.getState());
 
 export const listStoredKeys = prefix =>
   [...adapters.storage.values.keys()].filter(key => key.startsWith(prefix));
+
+export const setServerStock = (itemId, qty) => {
+  const id = deriveStockBalanceId(itemId, LOCATION.id);
+  server.balances.set(id, {id, item_id: itemId, location_id: LOCATION.id, holder_id: null, qty});
+};
 
 export const queueMove = qty =>
   store.dispatch(
@@ -68,6 +77,7 @@ beforeEach(async () => {
 });
 
 afterEach(() => {
+  jest.restoreAllMocks();
   store.dispatch(closeCompany());
   server.stopServer();
 });

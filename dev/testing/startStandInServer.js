@@ -20,7 +20,7 @@ const createApi = state => {
     if (state.appliedOps.some(operation => operation.client_op_id === client_op_id)) {
       return [201, body];
     }
-    if (path === '/items' && body.sku === state.takenSku) {
+    if (path === '/items' && body.sku === state.duplicateSku) {
       return buildError(409, 'duplicate', 'Another item already has this SKU.');
     }
     if (path === '/stock-moves') {
@@ -95,7 +95,7 @@ const FAULTS = {
     handleRequest();
     response.destroy();
   },
-  endlessDelay: (_, handleRequest) => handleRequest(),
+  noResponse: (_, handleRequest) => handleRequest(),
   serverError: response => sendJson(response, buildError(500, 'server_error', 'Server error.')),
   unavailable: response => sendJson(response, buildError(503, 'unavailable', 'Server busy.')),
   rateLimit: response => sendJson(response, buildError(429, 'rate_limited', 'Too many requests.')),
@@ -124,7 +124,7 @@ export const startStandInServer = async () => {
     faultByPath: {},
     tokenGeneration: 0,
     isRefreshAllowed: true,
-    takenSku: null,
+    duplicateSku: null,
     clockOffsetMs: 0,
   };
   const callApi = createApi(state);

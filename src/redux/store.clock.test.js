@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import {
   adapters,
   getPendingOps,
@@ -29,8 +28,6 @@ const skewDeviceClock = skewMs => {
 const getErrorHours = timestamp =>
   Math.abs(Math.round((Date.parse(timestamp) - getRealTimeMs()) / HOUR_MS));
 
-afterEach(() => jest.restoreAllMocks());
-
 test.each([5 * HOUR_MS, -5 * HOUR_MS, 3 * YEAR_MS, -17 * YEAR_MS])(
   "a clock that is off by %d ms is reported, and work gets the server's time",
   async skewMs => {
@@ -46,7 +43,7 @@ test.each([5 * HOUR_MS, -5 * HOUR_MS, 3 * YEAR_MS, -17 * YEAR_MS])(
   },
 );
 
-test('a clock set back between two operations keeps their order, and the token refreshes', async () => {
+test('a clock set back between two operations keeps their order across a restart and a 401', async () => {
   adapters.network.setConnected(false);
   await queueMove('5');
   skewDeviceClock(-YEAR_MS);

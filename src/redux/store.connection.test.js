@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import {
   getPendingOps,
   getSyncStatus,

@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import {
   ITEM,
   adapters,
@@ -26,7 +25,7 @@ import {
 
 /** Queues a new item that the server refuses, and a move of that item. */
 const queueFailedItemWithDependant = async () => {
-  server.takenSku = ITEM.sku;
+  server.duplicateSku = ITEM.sku;
   await store.dispatch(enqueueOperation(createItem(ITEM)));
   await queueMove('5');
   await store.dispatch(requestSync());
@@ -60,7 +59,7 @@ test('a failed operation holds back the operations that use its record', async (
 
 test('a successful retry releases the dependants', async () => {
   const failedId = await queueFailedItemWithDependant();
-  server.takenSku = null;
+  server.duplicateSku = null;
 
   await store.dispatch(retryOperation(failedId));
   await waitForQueueLength(0);

@@ -1,6 +1,4 @@
-/** @jest-environment node */
 import {
-  LOCATION,
   adapters,
   getShownQty,
   getSyncStatus,
@@ -10,15 +8,15 @@ import {
   queueMove,
   restartApp,
   server,
+  setServerStock,
   signInAs,
   store,
   syncUntilFaultsEnd,
   waitForQueueLength,
 } from '../../dev/testing/signedInStore';
 import {waitForState} from '../../dev/testing/waitForState';
-import {deriveStockBalanceId, generateId} from '../utils/ids';
+import {generateId} from '../utils/ids';
 import {selectIsCacheReady, selectSession} from './selectors/session';
-import {selectStockBalance} from './selectors/stock';
 import {profileLoaded} from './sessionSlice';
 import {openCompany} from './thunks/company';
 import {requestSync} from './thunks/queue';
@@ -58,20 +56,12 @@ test('the queue outlives an expired session and is sent after the next sign-in',
 });
 
 test('a server restored from a backup rebuilds the cache and receives the queue', async () => {
-  const itemId = generateId();
-  const id = deriveStockBalanceId(itemId, LOCATION.id);
-  const getLostQty = () => selectStockBalance(store.getState(), itemId, LOCATION.id)?.qty;
-  server.balances.set(id, {
-    id,
-    item_id: itemId,
-    location_id: LOCATION.id,
-    holder_id: null,
-    qty: '9',
-  });
+  const lostItemId = generateId();
+  setServerStock(lostItemId, '9');
   await queueMove('1');
   await queueMove('2');
   await waitForQueueLength(0);
-  expect(getLostQty()).toBe('9');
+  expect(getShownQty(lostItemId)).toBe('9');
   await expireSession();
   Object.assign(server, {appliedOps: [], balances: new Map()});
 
@@ -79,7 +69,7 @@ test('a server restored from a backup rebuilds the cache and receives the queue'
   await waitForQueueLength(0);
 
   expect(getShownQty()).toBe('5');
-  expect(getLostQty()).toBeUndefined();
+  expect(getShownQty(lostItemId)).toBeUndefined();
 });
 
 test('the queue is never sent as another user', async () => {
@@ -87,6 +77,7 @@ test('the queue is never sent as another user', async () => {
 
   await signInAs('accountant');
 
+  expect(getSyncStatus()).toBe('online');
   expect(server.appliedOps).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import {createOfflineDevice} from '../../dev/testing/documentState';
+import {createOfflineDevice} from '../../dev/testing/offlineDevice';
 import {buildSourceLineInput} from '../redux/operations/documentLines';
 import {getDocumentBadge} from './documentLabels';
 

@@ -33,7 +33,7 @@ const ORDER = {
   ],
 };
 
-const moveTo = (operationId, start, fields) =>
+const moveOperation = (operationId, start, fields) =>
   calculateMove(
     ORDER,
     operationId,
@@ -49,19 +49,27 @@ const listIntervals = ({operations}) =>
     [operation.scheduled_start, operation.scheduled_end].map(formatDayTime),
   );
 
-test('a move changes the machine, delays later operations and sets the planned dates', () => {
-  const fields = moveTo('turning', '08 16:00', {machine_id: 'grinder'});
+describe('a move to another machine and day', () => {
+  const fields = moveOperation('turning', '08 16:00', {machine_id: 'grinder'});
 
-  expect(fields.operations[0].machine_id).toBe('grinder');
-  expect(listIntervals(fields)).toEqual([
-    ['08 16:00', '09 10:00'],
-    ['09 10:00', '09 11:00'],
-  ]);
-  expect(fields).toMatchObject({planned_start: '2030-01-08', planned_end: '2030-01-09'});
+  test('changes the machine', () => {
+    expect(fields.operations[0].machine_id).toBe('grinder');
+  });
+
+  test('delays the later operations', () => {
+    expect(listIntervals(fields)).toEqual([
+      ['08 16:00', '09 10:00'],
+      ['09 10:00', '09 11:00'],
+    ]);
+  });
+
+  test("sets the order's planned dates", () => {
+    expect(fields).toMatchObject({planned_start: '2030-01-08', planned_end: '2030-01-09'});
+  });
 });
 
 test('an operation cannot start before its predecessor ends', () => {
-  expect(listIntervals(moveTo('grinding', '07 09:00'))[1]).toEqual(['07 11:00', '07 12:00']);
+  expect(listIntervals(moveOperation('grinding', '07 09:00'))[1]).toEqual(['07 11:00', '07 12:00']);
 });
 
 test('counted pieces reduce the remaining time', () => {

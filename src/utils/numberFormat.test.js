@@ -45,5 +45,6 @@ test.each([
 });
 
 test('a count of one is singular', () => {
-  expect([formatCount(1, 'item'), formatCount(2, 'item')]).toEqual(['1 item', '2 items']);
+  expect(formatCount(1, 'item')).toBe('1 item');
+  expect(formatCount(2, 'item')).toBe('2 items');
 });

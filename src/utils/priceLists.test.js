@@ -1,7 +1,7 @@
 import {calculateChangedRate, findRate} from './priceLists';
 
-const item = {id: 'bearing', sale_rate: '120', purchase_rate: null, latest_cost: '60'};
-const priceList = {
+const ITEM = {id: 'bearing', sale_rate: '120', purchase_rate: null, latest_cost: '60'};
+const PRICE_LIST = {
   name: 'Dealers',
   side: 'sales',
   lines: [
@@ -16,11 +16,16 @@ test.each([
   ['sales', '100', {rate: '92.5', priceListName: 'Dealers'}],
   ['purchase', '100', {rate: '60', priceListName: null}],
 ])('the %s rate for %s comes from the list and then the item', (side, baseQty, expected) => {
-  expect(findRate({side, priceList, item, baseQty})).toEqual(expected);
+  expect(findRate({side, priceList: PRICE_LIST, item: ITEM, baseQty})).toEqual(expected);
 });
 
 test('an archived list supplies no rate', () => {
-  const query = {side: 'sales', priceList: {...priceList, archived: true}, item, baseQty: '100'};
+  const query = {
+    side: 'sales',
+    priceList: {...PRICE_LIST, archived: true},
+    item: ITEM,
+    baseQty: '100',
+  };
 
   expect(findRate(query).rate).toBe('120');
 });

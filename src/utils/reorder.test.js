@@ -5,7 +5,7 @@ import {
   sumUndeliveredQuantities,
 } from './reorder';
 
-const item = {id: 'bearing', reorder_level: '100'};
+const ITEM = {id: 'bearing', reorder_level: '100'};
 
 const buildOrders = kind =>
   [
@@ -15,7 +15,7 @@ const buildOrders = kind =>
     {status: 'done', is_closed_short: true},
   ].map(fields => ({
     kind,
-    lines: [{item_id: item.id, base_qty: '10', delivered_qty: '4'}],
+    lines: [{item_id: ITEM.id, base_qty: '10', delivered_qty: '4'}],
     ...fields,
   }));
 
@@ -25,7 +25,7 @@ test.each([
 ])('the undelivered %s quantity is %s, because only purchase drafts count', (kind, expected) => {
   const documents = [...buildOrders('SO'), ...buildOrders('PO')];
 
-  expect(sumUndeliveredQuantities(documents, kind).get(item.id).toFixed()).toBe(expected);
+  expect(sumUndeliveredQuantities(documents, kind).get(ITEM.id).toFixed()).toBe(expected);
 });
 
 test.each([
@@ -38,11 +38,11 @@ test.each([
     supplyQty: toDecimal('25'),
   };
 
-  expect(buildReorderSuggestion({item, ...quantities}).qty.toFixed()).toBe(expected);
+  expect(buildReorderSuggestion({item: ITEM, ...quantities}).qty.toFixed()).toBe(expected);
 });
 
 test('suggestions beyond the line limit go on a second order', () => {
-  const suggestions = Array(501).fill({item, qty: toDecimal('1')});
+  const suggestions = Array(501).fill({item: ITEM, qty: toDecimal('1')});
 
   expect(buildPurchaseOrderBodies('supplier', suggestions).map(body => body.lines.length)).toEqual([
     500, 1,

@@ -1,5 +1,5 @@
 import {toDecimal} from './decimal';
-import {calculateStockAging} from './stock';
+import {calculateStockAging, sortByBin} from './stock';
 
 const LAYERS = [
   {qty_remaining: '10', received_at: '2026-08-01T04:00:00Z'},
@@ -19,6 +19,12 @@ test('a pending receipt counts as new stock', () => {
   expect(listBucketQuantities('18')).toEqual([3, 5, 0, 10]);
 });
 
-test('a pending issue leaves the oldest stock', () => {
+test('a pending issue reduces the oldest stock', () => {
   expect(listBucketQuantities('9')).toEqual([0, 5, 0, 4]);
+});
+
+test('bins sort by their numbers, and rows without a bin come last', () => {
+  const rows = ['', 'A-10', 'a-2'].map(binLabel => ({item: {name: 'Bearing'}, binLabel}));
+
+  expect(sortByBin(rows).map(row => row.binLabel)).toEqual(['a-2', 'A-10', '']);
 });

@@ -24,5 +24,6 @@ test("a row sums its user's targets of the period's months", () => {
     months: ['2027-01', '2027-02'],
   });
 
-  expect([row.target.toFixed(), row.achieved.toFixed()]).toEqual(['110', '55.5']);
+  expect(row.target.toFixed()).toBe('110');
+  expect(row.achieved.toFixed()).toBe('55.5');
 });

@@ -73,7 +73,7 @@ test.each([
   ['5', '5', undefined],
   ['5', '6', 'Not all of these are back from Plating. Record the return on its job card first.'],
   ['10', '10', 'Complete or cancel the job card for Plating first.'],
-])('with %s of 10 back on an open job card, a lot of %s gives: %s', (goodQty, lotQty, error) => {
+])('with %s of 10 back on an open job card, a lot of %s gives: %s', (goodQty, lotQty, expected) => {
   const operation = {
     process: 'Plating',
     open_job_card_count: 1,
@@ -88,5 +88,5 @@ test.each([
     operations: [operation],
   };
 
-  expect(findSubcontractedLotError(order, lotQty)).toBe(error);
+  expect(findSubcontractedLotError(order, lotQty)).toBe(expected);
 });

@@ -15,7 +15,7 @@ describe.each(['bar', 'line', 'donut'])('a %s chart', kind => {
   test.each([[[]], [['0.00', '0.00']]])('says that %j has nothing to chart', values => {
     renderChart(kind, values);
 
-    expect(screen.getByText('Nothing to chart for this period.')).toBeTruthy();
+    expect(screen.getByText('Nothing to chart for this period.')).toBeOnTheScreen();
   });
 
   test.each([
@@ -35,11 +35,11 @@ describe.each(['bar', 'line', 'donut'])('a %s chart', kind => {
 test('a donut abbreviates crores, and counts a negative point in its total', () => {
   renderChart('donut', ['410000000.00', '-12000000.00']);
 
-  expect(screen.getByText(/^₹39\.80? Cr$/)).toBeTruthy();
+  expect(screen.getByText(/^₹39\.80? Cr$/)).toBeOnTheScreen();
 });
 
 test('a bar chart shows the exact amount of its last point', () => {
   renderChart('bar', ['5.00', '412345678.90']);
 
-  expect(screen.getByText('Sales ₹41,23,45,678.90')).toBeTruthy();
+  expect(screen.getByText('Sales ₹41,23,45,678.90')).toBeOnTheScreen();
 });

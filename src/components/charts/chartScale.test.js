@@ -5,7 +5,7 @@ test.each([
   ['one point', [870], [0, 500, 1000]],
   ['only negative values', [-30, -5], [-30, -20, -10, 0]],
   ['mixed signs in crores', [-1.2e7, 4.1e7], [-2e7, 0, 2e7, 4e7, 6e7]],
-])('ticks for %s', (_, values, expectedTicks) => {
+])('round ticks cover %s', (_, values, expectedTicks) => {
   expect(buildChartScale(values, 100).ticks).toEqual(expectedTicks);
 });
 

@@ -14,6 +14,6 @@ test.each([
   ['a deleted digit', '1,50', '150'],
   ['an added digit', '1,5000', '15000'],
   ['a pasted decimal comma', '12,5', '12,5'],
-])('"1,500" after %s', (_, editedText, expected) => {
+])('"1,500" with %s, "%s", is stored as "%s"', (_, editedText, expected) => {
   expect(AMOUNT_MASK.parseEdit(editedText, '1,500')).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import {ITEM, PARTY, STORE, createOfflineDevice} from '../../../dev/testing/documentState';
+import {ITEM, PARTY, STORE, createOfflineDevice} from '../../../dev/testing/offlineDevice';
 import {generateId} from '../../utils/ids';
 import {selectDocumentChainIds} from '../selectors/documents';
 import {selectPartyBalance} from '../selectors/parties';
@@ -23,7 +23,7 @@ const convertLine = (source, fields) => ({
   ...fields,
 });
 
-test('a pending invoice has its defaults, totals and postings', () => {
+test('a pending invoice has its defaults and its total', () => {
   const device = createOfflineDevice();
 
   const invoice = device.addDocument('INVOICE', {date: '2027-01-08'});
@@ -36,7 +36,15 @@ test('a pending invoice has its defaults, totals and postings', () => {
     due_date: '2027-02-07',
     total: '1180.00',
   });
-  expect([getStockQty(device), getReceivable(device)]).toEqual(['-10', '1180']);
+});
+
+test('a pending invoice issues its stock and debits its party', () => {
+  const device = createOfflineDevice();
+
+  device.addDocument('INVOICE');
+
+  expect(getStockQty(device)).toBe('-10');
+  expect(getReceivable(device)).toBe('1180');
 });
 
 test('the fallback of a submission saves the same document as a draft, without postings', () => {
@@ -61,36 +69,40 @@ test('a total equal to the threshold needs no approval', () => {
 test('a total above the threshold posts only when it is approved', () => {
   const device = createOfflineDevice({workflows: [WORKFLOW]});
   const invoice = device.addDocument('INVOICE', {lines: [{item_id: ITEM.id, qty: '11'}]});
-  expect([invoice.status, getStockQty(device)]).toEqual(['submitted', '0']);
+  expect(invoice.status).toBe('submitted');
+  expect(getStockQty(device)).toBe('0');
 
   device.queueOperation(approveDocument, invoice);
 
   expect(getStockQty(device)).toBe('-11');
 });
 
-test('two challans and their invoice move the stock once and complete the order', () => {
+describe('an order with two challans and their invoice', () => {
   const device = createOfflineDevice();
   const order = device.addDocument('SO');
-  const firstChallan = device.addDocument('DELIVERY_CHALLAN', {
-    lines: [convertLine(order, {qty: '4'})],
-  });
-  const secondChallan = device.addDocument('DELIVERY_CHALLAN', {lines: [convertLine(order)]});
-
+  const challans = [{qty: '4'}, {}].map(fields =>
+    device.addDocument('DELIVERY_CHALLAN', {lines: [convertLine(order, fields)]}),
+  );
   const invoice = device.addDocument('INVOICE', {
-    lines: [convertLine(firstChallan), convertLine(secondChallan)],
+    lines: challans.map(challan => convertLine(challan)),
   });
 
-  expect(getStockQty(device)).toBe('-10');
-  expect(device.getDocument(order)).toMatchObject({
-    status: 'done',
-    lines: [{converted_qty: '10', delivered_qty: '10', billed_qty: '10'}],
+  test('moves the stock once', () => {
+    expect(getStockQty(device)).toBe('-10');
   });
-  expect(selectDocumentChainIds(device.state, invoice.id)).toEqual([
-    order.id,
-    firstChallan.id,
-    secondChallan.id,
-    invoice.id,
-  ]);
+
+  test('is delivered and billed in full', () => {
+    expect(device.getDocument(order)).toMatchObject({
+      status: 'done',
+      lines: [{converted_qty: '10', delivered_qty: '10', billed_qty: '10'}],
+    });
+  });
+
+  test('forms one chain', () => {
+    expect(selectDocumentChainIds(device.state, invoice.id)).toEqual(
+      [order, ...challans, invoice].map(({id}) => id),
+    );
+  });
 });
 
 test('editing a draft replaces its reservation on the source', () => {
@@ -118,7 +130,8 @@ test('cancelling an invoice reverses its postings and reopens its order', () => 
 
   device.queueOperation(cancelDocument, invoice, 'Wrong party');
 
-  expect([getStockQty(device), getReceivable(device)]).toEqual(['0', '0']);
+  expect(getStockQty(device)).toBe('0');
+  expect(getReceivable(device)).toBe('0');
   expect(device.getDocument(order)).toMatchObject({status: 'approved', lines: [{billed_qty: '0'}]});
 });
 
@@ -131,7 +144,9 @@ test('a return restores stock and settles part of its invoice', () => {
     lines: [convertLine(invoice, {qty: '2'})],
   });
 
-  expect([note.status, getStockQty(device), getReceivable(device)]).toEqual(['done', '-8', '944']);
+  expect(note.status).toBe('done');
+  expect(getStockQty(device)).toBe('-8');
+  expect(getReceivable(device)).toBe('944');
   expect(device.getDocument(invoice)).toMatchObject({
     status: 'partially_done',
     settled_amount: '236',
@@ -144,7 +159,8 @@ test('a rate difference moves no stock and leaves the quantity returnable', () =
 
   device.addDocument('CREDIT_NOTE', {lines: [convertLine(invoice, {rate: '5'})]});
 
-  expect([getStockQty(device), getReceivable(device)]).toEqual(['-10', '1121']);
+  expect(getStockQty(device)).toBe('-10');
+  expect(getReceivable(device)).toBe('1121');
   expect(device.getDocument(invoice).lines[0].converted_qty).toBe('0');
 });
 
@@ -155,7 +171,8 @@ test('a box takes nine times the rate and the stock of a piece', () => {
     lines: [{item_id: ITEM.id, qty: '2', uom: 'BOX'}],
   });
 
-  expect([invoice.lines[0].rate, getStockQty(device)]).toEqual(['900.0000', '-18']);
+  expect(invoice.lines[0].rate).toBe('900.0000');
+  expect(getStockQty(device)).toBe('-18');
 });
 
 test('a remainder that is not a whole box converts in pieces', () => {
@@ -179,7 +196,8 @@ test('a user who may not see cost leaves the rate of a goods receipt to the serv
 
   const receipt = device.addDocument('GOODS_RECEIPT');
 
-  expect([receipt.total, getStockQty(device)]).toEqual([undefined, '10']);
+  expect(receipt.total).toBeUndefined();
+  expect(getStockQty(device)).toBe('10');
   expect(device.state.pendingOps[0].request.body.lines[0].rate).toBeUndefined();
 });
 
@@ -189,9 +207,7 @@ test('a transfer within a branch is done at once', () => {
 
   const transfer = device.addDocument('TRANSFER', {party_id: null, to_location_id: floor.id});
 
-  expect([transfer.status, getStockQty(device, floor.id), getStockQty(device)]).toEqual([
-    'done',
-    '10',
-    '0',
-  ]);
+  expect(transfer.status).toBe('done');
+  expect(getStockQty(device, floor.id)).toBe('10');
+  expect(getStockQty(device)).toBe('0');
 });

@@ -1,4 +1,4 @@
-import {BRANCH, ITEM, PARTY, STORE, createOfflineDevice} from '../../../dev/testing/documentState';
+import {BRANCH, ITEM, PARTY, STORE, createOfflineDevice} from '../../../dev/testing/offlineDevice';
 import {deriveStockBalanceId, generateId} from '../../utils/ids';
 import {findDueBadge, findExpiringLine, getDirectionTerms} from '../../utils/jobCards';
 import {selectHeldValue, selectJobCard, selectUnbilledQty} from '../selectors/jobCards';
@@ -54,7 +54,10 @@ const createJobDevice = () => {
     return getCard(card);
   };
 
-  const getStoreStock = () => Object.values(selectItemStock(device.state, ITEM.id)).map(String);
+  const getStoreStock = () => {
+    const {qty, value} = selectItemStock(device.state, ITEM.id);
+    return {qty: qty.toFixed(), value: value.toFixed()};
+  };
 
   return {device, getCard, addCard, addChallan, getStoreStock};
 };
@@ -69,18 +72,25 @@ test('a full return completes the card with its cost', () => {
   });
 });
 
-test('material sent onward carries its cost and its first time limit', () => {
+describe('material that is sent onward and returns', () => {
   const {device, getCard, addCard, addChallan, getStoreStock} = createJobDevice();
   const machining = addChallan(recordJobMaterial, addCard({rate_per_unit: '18'}), {qty: '1000'});
   const plating = addCard({rate_per_unit: '6'});
   const onward = {next_job_card_id: plating.id, next_challan_id: generateId(), date: '2026-07-01'};
-
   addChallan(recordJobReturn, machining, {qty: '600'}, onward);
   addChallan(recordJobReturn, plating, {qty: '600'});
 
-  expect(getStoreStock()).toEqual(['600', '139860']);
-  expect(selectHeldValue(device.state, [machining])).toBe('83640');
-  expect(getCard(plating).out_lines[0].return_by).toBe('2027-06-01');
+  test('carries the cost of both processes', () => {
+    expect(getStoreStock()).toEqual({qty: '600', value: '139860'});
+  });
+
+  test('leaves the rest with the first job worker at its original cost', () => {
+    expect(selectHeldValue(device.state, [machining])).toBe('83640');
+  });
+
+  test('keeps its first time limit', () => {
+    expect(getCard(plating).out_lines[0].return_by).toBe('2027-06-01');
+  });
 });
 
 test('a return settles the oldest challan first', () => {
@@ -98,7 +108,7 @@ test('cancellation returns the balance to the store', () => {
   const card = addChallan(recordJobMaterial, addCard(), {qty: '100'});
 
   expect(addChallan(cancelJobCard, card).status).toBe('cancelled');
-  expect(getStoreStock()).toEqual(['1000', '209100']);
+  expect(getStoreStock()).toEqual({qty: '1000', value: '209100'});
 });
 
 test("a customer's material is never part of the available stock", () => {
@@ -106,36 +116,58 @@ test("a customer's material is never part of the available stock", () => {
 
   addChallan(recordJobMaterial, addCard({direction: 'inward'}), {qty: '500'});
 
-  expect(getStoreStock()).toEqual(['1000', '209100']);
+  expect(getStoreStock()).toEqual({qty: '1000', value: '209100'});
 });
 
-test('a queued cancellation of the invoice makes the card billable again', () => {
-  const {device, getCard, addCard, addChallan} = createJobDevice();
-  const card = addCard({direction: 'inward', rate_per_unit: '12'});
-  addChallan(recordJobMaterial, card, {qty: '1000'});
-  addChallan(recordJobReturn, card, {qty: '960', loss_qty: '40'});
-  const bill = {
-    id: generateId(),
-    lines: [{id: generateId(), job_card_id: card.id, qty: '960', rate: '12'}],
+describe('a queued invoice for 960 delivered pieces at ₹12', () => {
+  const queueInvoice = () => {
+    const {device, getCard, addCard, addChallan} = createJobDevice();
+    const card = addCard({direction: 'inward', rate_per_unit: '12'});
+    addChallan(recordJobMaterial, card, {qty: '1000'});
+    addChallan(recordJobReturn, card, {qty: '960', loss_qty: '40'});
+    const body = {
+      id: generateId(),
+      lines: [{id: generateId(), job_card_id: card.id, qty: '960', rate: '12'}],
+    };
+    device.queueOperation(createJobBill, body);
+    const getUnbilledQty = () => selectUnbilledQty(device.state, getCard(card));
+    return {device, invoice: device.getDocument(body), getUnbilledQty};
   };
-  device.queueOperation(createJobBill, bill);
-  const unbilledQty = selectUnbilledQty(device.state, getCard(card));
 
-  device.queueOperation(cancelDocument, device.getDocument(bill), '');
+  test("adds the card's GST", () => {
+    expect(queueInvoice().invoice.total).toBe('12096.00');
+  });
 
-  expect(device.getDocument(bill).total).toBe('12096.00');
-  expect([unbilledQty, selectUnbilledQty(device.state, getCard(card))]).toEqual(['0', '960']);
+  test('leaves nothing to bill', () => {
+    expect(queueInvoice().getUnbilledQty()).toBe('0');
+  });
+
+  test('makes the card billable again when it is cancelled', () => {
+    const {device, invoice, getUnbilledQty} = queueInvoice();
+
+    device.queueOperation(cancelDocument, invoice, '');
+
+    expect(getUnbilledQty()).toBe('960');
+  });
 });
 
-test.each([
-  ['2027-05-01', undefined, undefined],
-  ['2027-05-02', 'Due in 2 days', '2027-06-01'],
-  ['2027-06-05', '32 days overdue', '2027-06-01'],
-])('on %s the due warning is %s and the time limit warning is %s', (today, label, returnBy) => {
+describe('material sent on 2026-06-01 and due on 2027-05-04', () => {
   const {addCard, addChallan} = createJobDevice();
-
   const card = addChallan(recordJobMaterial, addCard({due_date: '2027-05-04'}), {qty: '1'});
 
-  expect(findDueBadge(card, today)?.label).toBe(label);
-  expect(findExpiringLine(card, today)?.return_by).toBe(returnBy);
+  test.each([
+    ['2027-05-01', undefined],
+    ['2027-05-02', 'Due in 2 days'],
+    ['2027-06-05', '32 days overdue'],
+  ])('on %s has the due warning %s', (today, expectedLabel) => {
+    expect(findDueBadge(card, today)?.label).toBe(expectedLabel);
+  });
+
+  test.each([
+    ['2027-05-01', undefined],
+    ['2027-05-02', '2027-06-01'],
+    ['2027-06-05', '2027-06-01'],
+  ])('on %s has the time limit warning %s', (today, expectedDate) => {
+    expect(findExpiringLine(card, today)?.return_by).toBe(expectedDate);
+  });
 });

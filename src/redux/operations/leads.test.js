@@ -1,4 +1,4 @@
-import {PARTY, createOfflineDevice} from '../../../dev/testing/documentState';
+import {PARTY, createOfflineDevice} from '../../../dev/testing/offlineDevice';
 import {generateId} from '../../utils/ids';
 import {selectLead} from '../selectors/leads';
 import {buildSourceLineInput} from './documentLines';
@@ -67,7 +67,8 @@ test('an order that joins two quotations wins both leads', () => {
 
   addOrder(device, [first.quotation, second.quotation]);
 
-  expect([first.getLead().stage, second.getLead().stage]).toEqual(['won', 'won']);
+  expect(first.getLead().stage).toBe('won');
+  expect(second.getLead().stage).toBe('won');
 });
 
 test('the lead stays won while another order remains', () => {

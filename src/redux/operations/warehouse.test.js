@@ -1,9 +1,8 @@
-import {BRANCH, ITEM, STORE, createOfflineDevice} from '../../../dev/testing/documentState';
+import {ITEM, STORE, createOfflineDevice} from '../../../dev/testing/offlineDevice';
 import {generateId} from '../../utils/ids';
-import {sortByBin} from '../../utils/stock';
 import {selectItemBatches} from '../selectors/batches';
 import {listCountedRows, listUncountedRows} from '../selectors/counts';
-import {selectItemStock, selectLowStockItems, selectTotalStockValue} from '../selectors/stock';
+import {selectItemStock} from '../selectors/stock';
 import {createStockMove, createStockTransfer} from './stock';
 import {convertScannedOrder, createLocationCount} from './warehouse';
 
@@ -39,7 +38,7 @@ const receiveOrder = (device, order, scanLines) =>
 const describeLines = document =>
   document.lines.map(line => `${line.qty} ${line.uom} ${line.batch_number || line.name}`);
 
-const stockTwoBatches = device => {
+const receiveTwoBatches = device => {
   moveStock(device, GREASE, '10', {details: {batch_number: 'B', expiry_date: '2031-01-01'}});
   moveStock(device, GREASE, '10', {details: {batch_number: 'A', expiry_date: '2030-01-01'}});
 };
@@ -101,10 +100,9 @@ test('a count keeps an issue that was entered after the scan', () => {
   expect(selectItemStock(device.state, ITEM.id).qty.toFixed()).toBe('88');
 });
 
-test('uncounted stock lists each batch, and omits what arrived during the count', () => {
+test('uncounted stock lists each batch that was not scanned', () => {
   const device = createDevice();
-  stockTwoBatches(device);
-  moveStock(device, ITEM, '5', {at: EVENING});
+  receiveTwoBatches(device);
 
   const rows = listUncountedRows(device.state, STORE.id, [
     buildScanLine(GREASE, '10', {batch_number: 'A'}),
@@ -115,9 +113,16 @@ test('uncounted stock lists each batch, and omits what arrived during the count'
   ]);
 });
 
+test('uncounted stock omits what arrived during the count', () => {
+  const device = createDevice();
+  moveStock(device, ITEM, '5', {at: EVENING});
+
+  expect(listUncountedRows(device.state, STORE.id, [buildScanLine(GREASE, '10')])).toEqual([]);
+});
+
 test('a pending transfer carries the batches with the earliest expiry', () => {
   const device = createDevice();
-  stockTwoBatches(device);
+  receiveTwoBatches(device);
 
   device.queueOperation(() =>
     createStockTransfer({item: GREASE, location: STORE, destination: FLOOR, qty: '12', at: NOON}),
@@ -131,25 +136,4 @@ test('a pending transfer carries the batches with the earliest expiry', () => {
     ['B', STORE.id, '8'],
     ['B', FLOOR.id, '2'],
   ]);
-});
-
-test('low stock and stock value follow the chosen branch', () => {
-  const depot = {...BRANCH, id: generateId()};
-  const depotStore = {...STORE, id: generateId(), branch_id: depot.id};
-  const items = [ITEM, GREASE].map(item => ({...item, reorder_level: '5'}));
-  const device = createDevice({items, branches: [BRANCH, depot], locations: [STORE, depotStore]});
-  items.forEach(item => moveStock(device, item, '100'));
-  moveStock(device, ITEM, '2', {location: depotStore});
-
-  const depotState = {...device.state, session: {...device.state.session, branchId: depot.id}};
-
-  expect(selectLowStockItems(device.state)).toEqual([]);
-  expect(selectLowStockItems(depotState).map(item => item.name)).toEqual(['Bearing']);
-  expect(selectTotalStockValue(depotState).toFixed()).toBe('120');
-});
-
-test('bins sort by their numbers, and rows without a bin come last', () => {
-  const rows = ['', 'A-10', 'a-2'].map(binLabel => ({item: ITEM, binLabel}));
-
-  expect(sortByBin(rows).map(row => row.binLabel)).toEqual(['a-2', 'A-10', '']);
 });

@@ -1,4 +1,4 @@
-import {BRANCH, ITEM, PARTY, STORE, createOfflineDevice} from '../../../dev/testing/documentState';
+import {BRANCH, ITEM, PARTY, STORE, createOfflineDevice} from '../../../dev/testing/offlineDevice';
 import {toDecimal} from '../../utils/decimal';
 import {generateId} from '../../utils/ids';
 import {cancelDocument} from '../operations/documents';

@@ -1,4 +1,4 @@
-import {ITEM, PARTY, createOfflineDevice} from '../../../dev/testing/documentState';
+import {ITEM, PARTY, createOfflineDevice} from '../../../dev/testing/offlineDevice';
 import {buildSourceLineInput} from '../operations/documentLines';
 import {selectCreditExcess} from './creditLimits';
 

@@ -1,4 +1,4 @@
-import {createOfflineDevice} from '../../../dev/testing/documentState';
+import {createOfflineDevice} from '../../../dev/testing/offlineDevice';
 import {listPrintedValues} from './customFields';
 
 const FIELD = {id: 'field', entity: 'items', type: 'text', document_kinds: [], is_printed: true};

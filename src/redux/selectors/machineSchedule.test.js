@@ -1,4 +1,4 @@
-import {BRANCH, ITEM, STORE, createOfflineDevice} from '../../../dev/testing/documentState';
+import {BRANCH, ITEM, STORE, createOfflineDevice} from '../../../dev/testing/offlineDevice';
 import {selectOrderShortages} from './machineSchedule';
 
 const buildOrder = (id, required_qty) => ({

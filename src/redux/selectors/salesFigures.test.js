@@ -1,4 +1,4 @@
-import {BRANCH, STORE, createOfflineDevice} from '../../../dev/testing/documentState';
+import {BRANCH, STORE, createOfflineDevice} from '../../../dev/testing/offlineDevice';
 import {generateId} from '../../utils/ids';
 import {selectOutstandingTotals} from './openAmounts';
 import {selectDailySales, selectMonthlySales} from './salesFigures';
@@ -24,12 +24,8 @@ test('sales and receivables follow the chosen branch', () => {
 
   const state = {...device.state, session: {branchId: depot.id}};
 
-  expect(
-    [
-      selectDailySales(state, TODAY).at(-1),
-      selectOutstandingTotals(state, TODAY).receivable.total,
-    ].map(Number),
-  ).toEqual([1180, 1180]);
+  expect(selectDailySales(state, TODAY).at(-1).toFixed()).toBe('1180');
+  expect(selectOutstandingTotals(state, TODAY).receivable.total.toFixed()).toBe('1180');
 });
 
 test('monthly sales cover six months, before GST', () => {

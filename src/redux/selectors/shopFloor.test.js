@@ -1,3 +1,4 @@
+import {createOfflineDevice} from '../../../dev/testing/offlineDevice';
 import {selectMachineQueues, selectStartWarning} from './shopFloor';
 
 const buildOrder = (id, operation, status = 'released') => ({
@@ -8,15 +9,8 @@ const buildOrder = (id, operation, status = 'released') => ({
   operations: [{process: 'Turning', machine_id: 'lathe', status: 'pending', ...operation}],
 });
 
-const buildState = (...orders) => ({
-  entities: {
-    machines: new Map([['lathe', {id: 'lathe', name: 'Lathe'}]]),
-    work_orders: new Map(orders.map(order => [order.id, order])),
-  },
-  pendingOps: [],
-  session: {branchId: null},
-  sync: {access: {branch_ids: null}},
-});
+const buildState = (...orders) =>
+  createOfflineDevice({machines: [{id: 'lathe', name: 'Lathe'}], work_orders: orders}).state;
 
 const listOrderIds = jobs => jobs.map(job => job.order.id);
 
@@ -42,7 +36,9 @@ test('unreleased, finished and subcontracted work is in no queue', () => {
     buildOrder('subcontracted', {is_subcontracted: true, machine_id: null}),
   );
 
-  expect(selectMachineQueues(state)).toMatchObject([{name: 'Lathe', currentJobs: []}]);
+  expect(selectMachineQueues(state)).toMatchObject([
+    {name: 'Lathe', currentJobs: [], nextJobs: []},
+  ]);
 });
 
 test('starting on a busy machine names the running job', () => {

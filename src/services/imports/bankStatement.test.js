@@ -1,20 +1,12 @@
-import {readFileSync} from 'node:fs';
-import path from 'node:path';
+import {parseContent, readFixture, readSheets} from '../../../dev/testing/importFiles';
 import {BANK_FIELDS} from './bankFields';
 import {parseBankStatement} from './bankStatement';
 import expectedRecords from './fixtures/bankExpected.json';
-import {buildTable, detectLayout} from './layout';
-import {readTableFile} from './tableFile';
 
 const HEADER = 'Date,Narration,Debit,Credit,Balance';
 
-const readFixture = name => readFileSync(path.join(__dirname, 'fixtures', name));
-
-const readStatement = async (content, size) => {
-  const files = {readBytes: async () => new Uint8Array(Buffer.from(content))};
-  const sheets = await readTableFile({name: 'statement', size}, {files});
-  return parseBankStatement(buildTable(sheets, BANK_FIELDS, detectLayout(sheets, BANK_FIELDS)));
-};
+const readStatement = content =>
+  parseContent({fields: BANK_FIELDS, parseTable: parseBankStatement}, content);
 
 const readLines = (...lines) => readStatement(lines.join('\n'));
 
@@ -41,8 +33,10 @@ test.each([
   ['newest-first order', reverseTransactions],
   ['more title rows', text => `Date, amount and balance\n\n${text}`],
   ['UTF-16', text => Buffer.from(`\uFEFF${text}`, 'utf16le')],
-])('a statement with %s gives the same rows', async (_, rewrite) => {
-  expect(await readStatement(rewrite(String(readFixture('sbi.xls'))))).toMatchObject(CLEAN_RESULT);
+])('a statement with %s gives the same rows', async (_, rewriteText) => {
+  expect(await readStatement(rewriteText(String(readFixture('sbi.xls'))))).toMatchObject(
+    CLEAN_RESULT,
+  );
 });
 
 test('a summary whose opening balance resembles a spreadsheet date is no transaction', async () => {
@@ -159,7 +153,7 @@ test.each([
 });
 
 test('a file above the size limit is refused', async () => {
-  await expect(readStatement(HEADER, 21 * 1024 * 1024)).rejects.toThrow('The limit is 20 MB.');
+  await expect(readSheets(HEADER, 21 * 1024 * 1024)).rejects.toThrow('The limit is 20 MB.');
 });
 
 test('a file above the row limit is refused', async () => {

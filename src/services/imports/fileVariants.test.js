@@ -1,9 +1,7 @@
-import {readFileSync} from 'node:fs';
-import path from 'node:path';
 import Papa from 'papaparse';
+import {parseContent, readFixture, readSheets} from '../../../dev/testing/importFiles';
 import {BANK_FIELDS} from './bankFields';
 import {parseBankStatement} from './bankStatement';
-import {buildTable, detectLayout} from './layout';
 import {BOM_IMPORTER} from './masters/boms';
 import {EMPLOYEE_IMPORTER} from './masters/employees';
 import {ITEM_IMPORTER} from './masters/items';
@@ -13,7 +11,6 @@ import {PARTY_IMPORTER} from './masters/parties';
 import {PRICE_IMPORTER} from './masters/prices';
 import {PUNCH_FIELDS} from './punchFields';
 import {parsePunchTable} from './punchFile';
-import {readTableFile} from './tableFile';
 
 const BANK_IMPORTER = {fields: BANK_FIELDS, parseTable: parseBankStatement};
 const PUNCH_IMPORTER = {fields: PUNCH_FIELDS, parseTable: parsePunchTable};
@@ -53,16 +50,9 @@ const VARIANT_WRITERS = {
   'reversed columns': rows => Papa.unparse(reverseColumns(rows)),
 };
 
-const readSheets = content =>
-  readTableFile(
-    {name: 'list'},
-    {files: {readBytes: async () => new Uint8Array(Buffer.from(content))}},
-  );
-
-/** Returns what the importer would send and report, without line numbers. */
-const parseSheets = ({fields, parseTable}, sheets) => {
-  const table = buildTable(sheets, fields, detectLayout(sheets, fields));
-  const {records, problems} = parseTable(table, {partyType: 'customer', stateCode: '24'});
+/** Resolves to what the importer would send and report, without line numbers. */
+const summarizeImport = async (importer, content) => {
+  const {records, problems} = await parseContent(importer, content);
   return {
     records: records.map(record => ({...record, line: undefined})),
     problemCount: problems.length,
@@ -70,13 +60,18 @@ const parseSheets = ({fields, parseTable}, sheets) => {
 };
 
 describe.each(Object.entries(IMPORTERS_BY_FILE_NAME))('%s', (fileName, importer) => {
-  test.each(Object.entries(VARIANT_WRITERS))('gives the same records with %s', async (_, write) => {
-    const sheets = await readSheets(readFileSync(path.join(__dirname, 'fixtures', fileName)));
-    const expected = parseSheets(importer, sheets);
+  const content = readFixture(fileName);
 
-    const variantSheets = await readSheets(write(sheets[0].rows.map(row => row.cells)));
+  test('has records', async () => {
+    expect((await parseContent(importer, content)).records).not.toEqual([]);
+  });
 
-    expect(expected.records).not.toEqual([]);
-    expect(parseSheets(importer, variantSheets)).toEqual(expected);
+  test.each(Object.keys(VARIANT_WRITERS))('gives the same records with %s', async variantName => {
+    const [{rows}] = await readSheets(content);
+    const expected = await summarizeImport(importer, content);
+
+    const variant = VARIANT_WRITERS[variantName](rows.map(row => row.cells));
+
+    expect(await summarizeImport(importer, variant)).toEqual(expected);
   });
 });

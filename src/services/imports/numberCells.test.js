@@ -24,5 +24,6 @@ test.each(['17,70', '1.180,00', '1.2E+11', '12 34', 'ten'])('%s is refused', tex
 test('a suffix gives the side', () => {
   const {amount, side} = parseSidedAmount('2,34,567.89 Cr');
 
-  expect([amount.toFixed(), side]).toEqual(['234567.89', 'credit']);
+  expect(amount.toFixed()).toBe('234567.89');
+  expect(side).toBe('credit');
 });

@@ -1,20 +1,19 @@
-import {readFileSync} from 'node:fs';
-import path from 'node:path';
+import {parseContent, readFixture} from '../../../dev/testing/importFiles';
 import expected from './fixtures/biometric/expected.json';
-import {buildTable, detectLayout} from './layout';
 import {DEVICE_LOG_MAPPINGS, PUNCH_FIELDS} from './punchFields';
 import {parsePunchTable} from './punchFile';
-import {readTableFile} from './tableFile';
 
+const PUNCH_IMPORTER = {
+  fields: PUNCH_FIELDS,
+  parseTable: parsePunchTable,
+  savedMappings: DEVICE_LOG_MAPPINGS,
+};
 const NIGHT_PUNCHES = ['7 2026-12-31T21:55', '7 2027-01-01T06:05'];
 const IN_OUT_HEADER = 'device_user_id,date,in_time,out_time';
 
 /** Adds `punches`: each is "id timestamp", to the minute. */
 const readPunchFile = async content => {
-  const files = {readBytes: async () => new Uint8Array(Buffer.from(content))};
-  const sheets = await readTableFile({name: 'punches'}, {files});
-  const layout = detectLayout(sheets, PUNCH_FIELDS, DEVICE_LOG_MAPPINGS);
-  const result = parsePunchTable(buildTable(sheets, PUNCH_FIELDS, layout));
+  const result = await parseContent(PUNCH_IMPORTER, content);
   const punches = result.records.flatMap(({deviceUserId, timestamps}) =>
     timestamps.map(timestamp => `${deviceUserId} ${timestamp.slice(0, 16)}`),
   );
@@ -28,7 +27,7 @@ afterAll(() => jest.useRealTimers());
 test.each(['zkteco_attlog.dat', 'zkteco_report.csv', 'essl_daily_report.csv'])(
   '%s gives the twelve punches',
   async name => {
-    const content = readFileSync(path.join(__dirname, 'fixtures/biometric', name));
+    const content = readFixture(`biometric/${name}`);
 
     expect(await readPunchFile(content)).toMatchObject({
       punches: expected.punches

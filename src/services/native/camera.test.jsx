@@ -30,12 +30,15 @@ test.each([
   ['granted', {hasPermission: true}, {}],
   ['unavailable', {hasPermission: true}, undefined],
   ['denied', {hasPermission: false}, {}],
-])('the status is %s', (expectedStatus, permission, device) => {
-  useCameraPermission.mockReturnValue({...permission, canRequestPermission: false});
-  useCameraDevice.mockReturnValue(device);
+])(
+  'the status is %s with the permission %j and the device %j',
+  (expectedStatus, permission, device) => {
+    useCameraPermission.mockReturnValue({...permission, canRequestPermission: false});
+    useCameraDevice.mockReturnValue(device);
 
-  expect(renderHook(camera.useCameraStatus).result.current).toBe(expectedStatus);
-});
+    expect(renderHook(camera.useCameraStatus).result.current).toBe(expectedStatus);
+  },
+);
 
 test('the first use asks for permission', () => {
   const requestPermission = jest.fn(() => new Promise(() => {}));
@@ -106,18 +109,18 @@ test('an inactive camera has no session', () => {
 test('a second camera has the only session until it closes', () => {
   useBarcodeScannerOutput.mockReturnValue('barcode output');
   usePhotoOutput.mockReturnValue('photo output');
-  const renderCameras = hasPhotoCamera => (
+  const buildCameras = hasPhotoCamera => (
     <View>
       <camera.BarcodeCamera isActive />
       {hasPhotoCamera && <camera.PhotoCamera isActive />}
     </View>
   );
-  render(renderCameras(false));
+  render(buildCameras(false));
 
-  screen.rerender(renderCameras(true));
+  screen.rerender(buildCameras(true));
   expect(getSessionProps().outputs).toEqual(['photo output']);
 
-  screen.rerender(renderCameras(false));
+  screen.rerender(buildCameras(false));
   expect(getSessionProps().outputs).toEqual(['barcode output']);
 });
 

@@ -73,6 +73,8 @@ beforeEach(() => {
   ]);
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 test('a picked file is copied under a safe name, and measured', async () => {
   keepLocalCopy.mockResolvedValue([{status: 'success', localUri: DRAWING.uri}]);
 

@@ -78,7 +78,9 @@ test('only the nearest 50 future notifications are scheduled', async () => {
   );
 
   const ids = listScheduledIds();
-  expect([ids.length, ids[0], ids.at(-1)]).toEqual([50, '1', '50']);
+  expect(ids.length).toBe(50);
+  expect(ids[0]).toBe('1');
+  expect(ids.at(-1)).toBe('50');
 });
 
 test('a replacement cancels the triggers that it omits', async () => {

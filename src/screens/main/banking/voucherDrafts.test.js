@@ -12,11 +12,14 @@ test.each([
   ['-17.70', 'SMS CHARGES', 'expense', {amount: '17.7', account: 'bank_charges'}],
   ['-900.00', 'NEFT/OM STEEL PVT LTD', 'payment', {direction: 'out', party_id: 'om-steel'}],
   ['900.00', 'UPI/FROM A CUSTOMER', 'payment', {direction: 'in', party_id: null, mode: 'upi'}],
-])('%s for %s is likeliest a %s', (amount, narration, refType, initialValues) => {
-  const [draft] = listVoucherDrafts(buildTxn(amount, narration), PARTIES);
+])(
+  'the first draft for %s with the narration %s is of the type %s',
+  (amount, narration, refType, initialValues) => {
+    const [draft] = listVoucherDrafts(buildTxn(amount, narration), PARTIES);
 
-  expect(draft).toMatchObject({refType, initialValues});
-});
+    expect(draft).toMatchObject({refType, initialValues});
+  },
+);
 
 test.each([
   ['payment', {account: 'bank', direction: 'out', amount: '500'}, true],

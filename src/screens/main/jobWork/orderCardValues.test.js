@@ -1,5 +1,6 @@
-import {addDays, getBusinessDate} from '../../../utils/dates';
 import {buildOrderCardValues, getUnsentQty} from './orderCardValues';
+
+jest.useFakeTimers({now: Date.parse('2027-01-08T06:00:00Z')});
 
 const STEEL = {item_id: 'steel', bom_qty: '2', scrap_pct: '10'};
 
@@ -13,20 +14,18 @@ const buildOrder = (firstFields, secondFields) => ({
 });
 
 test.each([
-  ['pending', 7],
-  ['finished', 4],
-])('after a %s operation, a card is due in %i days', (status, expectedDayCount) => {
+  ['pending', '2027-01-15'],
+  ['finished', '2027-01-12'],
+])('after a %s operation, a card of 2027-01-08 is due on %s', (status, expectedDate) => {
   const order = buildOrder({status});
 
-  expect(buildOrderCardValues(order, order.operations[1]).due_date).toBe(
-    addDays(getBusinessDate(), expectedDayCount),
-  );
+  expect(buildOrderCardValues(order, order.operations[1]).due_date).toBe(expectedDate);
 });
 
 test('a card is due at the later scheduled end of its operation', () => {
-  const order = buildOrder({}, {scheduled_end: '2098-03-01T20:00:00Z'});
+  const order = buildOrder({}, {scheduled_end: '2027-03-01T20:00:00Z'});
 
-  expect(buildOrderCardValues(order, order.operations[1]).due_date).toBe('2098-03-02');
+  expect(buildOrderCardValues(order, order.operations[1]).due_date).toBe('2027-03-02');
 });
 
 test.each([

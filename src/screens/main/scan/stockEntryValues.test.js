@@ -1,4 +1,4 @@
-import {ITEM, STORE, createOfflineDevice} from '../../../../dev/testing/documentState';
+import {ITEM, STORE, createOfflineDevice} from '../../../../dev/testing/offlineDevice';
 import {buildStockOperation} from './stockEntryValues';
 
 const VALUES = {

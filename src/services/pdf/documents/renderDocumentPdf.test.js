@@ -5,7 +5,7 @@ import {
   PARTY,
   STORE,
   createOfflineDevice,
-} from '../../../../dev/testing/documentState';
+} from '../../../../dev/testing/offlineDevice';
 import {toDecimal} from '../../../utils/decimal';
 import {ALL_KINDS} from '../../../utils/documentKinds';
 import {listCopyLabels, renderDocumentPdf} from './renderDocumentPdf';
@@ -50,11 +50,20 @@ test.each([
   expect(extractText(renderPdf(buildInvoice()))).toContain(expected);
 });
 
-test.each(ALL_KINDS)('a %s without a number is marked as a draft and asks for no payment', kind => {
+describe.each(ALL_KINDS)('a %s without a number', kind => {
   const text = extractText(renderPdf(createOfflineDevice().addDocument(kind)));
 
-  expect(text).toContain('Draft: not yet issued');
-  expect(text).not.toMatch(/Scan to pay|undefined|NaN/);
+  test('is marked as a draft', () => {
+    expect(text).toContain('Draft: not yet issued');
+  });
+
+  test('asks for no payment', () => {
+    expect(text).not.toContain('Scan to pay');
+  });
+
+  test('shows no raw value for an absent field', () => {
+    expect(text).not.toMatch(/undefined|NaN/);
+  });
 });
 
 test('a cancelled invoice is marked', () => {

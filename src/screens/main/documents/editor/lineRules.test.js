@@ -1,4 +1,4 @@
-import {ITEM, createOfflineDevice} from '../../../../../dev/testing/documentState';
+import {ITEM, createOfflineDevice} from '../../../../../dev/testing/offlineDevice';
 import {findStockWarning} from './lineRules';
 
 test('findStockWarning subtracts the preceding lines of the same item from its stock', () => {

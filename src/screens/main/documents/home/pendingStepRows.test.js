@@ -1,4 +1,4 @@
-import {createOfflineDevice} from '../../../../../dev/testing/documentState';
+import {createOfflineDevice} from '../../../../../dev/testing/offlineDevice';
 import {selectPendingStepRows} from './pendingStepRows';
 
 test.each([

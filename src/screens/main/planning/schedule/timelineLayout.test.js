@@ -24,10 +24,15 @@ const layOutLanes = (jobsByMachineId, tasks = []) =>
     VIEW,
   );
 
-test('the night has no width, and Sunday is closed', () => {
+test('the night has no width', () => {
   const [row] = layOutLanes({lathe: [buildJob('a', 420, MINUTES_PER_DAY + 60)]});
 
   expect(row.bars[0].frame).toMatchObject({left: 420, width: 118});
+});
+
+test('Sunday is closed', () => {
+  const [row] = layOutLanes({lathe: []});
+
   expect(row.closedDayIndexes).toEqual([6]);
 });
 
@@ -54,7 +59,8 @@ test('a drop snaps to the end of a nearby job in the target lane', () => {
 
   const {lane, time} = findDropTarget(rows, rows[0].bars[0], 104, 70);
 
-  expect([lane.machineId, time - SHIFT_START]).toEqual(['grinder', 97]);
+  expect(lane.machineId).toBe('grinder');
+  expect(time - SHIFT_START).toBe(97);
 });
 
 test('a drop in free time snaps to a quarter of an hour', () => {
