@@ -41,14 +41,13 @@ def create_matches(context: WriteContext, body: MatchList) -> MatchResult:
         raise InvalidInputError("The same bank entry appears twice.", field="matches")
 
     records_by_entry_id: dict[UUID, Record] = {}
-    txn_changes: list[tuple[BankTxn, Record]] = []
     for match, entries in zip(body.matches, resolve_entries(context, body, txns), strict=True):
         txn = txns[match.bank_txn_id]
         validate_match(txn, entries, records_by_entry_id.keys())
-        payment_id = next(
+        txn.is_matched = True
+        txn.matched_payment_id = next(
             (entry.ref_id for entry in entries if entry.ref_type == Payment.ref_type), None
         )
-        txn_changes.append((txn, {"is_matched": True, "matched_payment_id": payment_id}))
         for position, entry in enumerate(entries):
             records_by_entry_id[entry.id] = {
                 "bank_txn_id": txn.id,
@@ -61,7 +60,6 @@ def create_matches(context: WriteContext, body: MatchList) -> MatchResult:
 
     records = list(records_by_entry_id.values())
     context.insert_records(BankMatch, records)
-    context.update_rows(BankTxn, txn_changes)
     relink_vouchers(context, {record["ref_id"]: record["bank_txn_id"] for record in records}, None)
     return MatchResult(matched_count=len(body.matches))
 
@@ -158,8 +156,5 @@ def relink_vouchers(
         statement = context.select_rows(model).where(
             columns.id.in_(txn_ids_by_ref_id), columns.bank_txn_id == current_txn_id
         )
-        changes = [
-            (voucher, {"bank_txn_id": txn_ids_by_ref_id[voucher.id]})
-            for voucher in context.session.exec(statement)
-        ]
-        context.update_rows(model, changes)
+        for voucher in context.session.exec(statement):
+            voucher.sqlmodel_update({"bank_txn_id": txn_ids_by_ref_id[voucher.id]})

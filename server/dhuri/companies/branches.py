@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from sqlalchemy import true
+
 from dhuri.companies.entities import BRANCHES
 from dhuri.companies.models import Branch
 from dhuri.companies.schemas import BranchCreate, BranchUpdate
@@ -18,11 +20,8 @@ def get_branch_or_default(context: ReadContext, branch_id: UUID | None) -> Branc
     """Resolve an optional `branch_id`. The default is the caller's oldest branch."""
     if branch_id:
         return get_branch(context, branch_id)
-    branch_id_column = BRANCHES.table.c.id
-    statement = context.select_rows(Branch).where(
-        context.caller.build_branch_filter(branch_id_column)
-    )
-    return context.session.exec(statement.order_by(branch_id_column).limit(1)).one()
+    branches = context.list_rows(Branch, true())
+    return next(branch for branch in branches if context.caller.has_branch(branch.id))
 
 
 def create_branch(context: WriteContext, body: BranchCreate) -> Branch:

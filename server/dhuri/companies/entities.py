@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, or_
+from sqlalchemy import ColumnElement, or_, true
 from sqlmodel import col
 
 from dhuri.companies.models import STORE_LOCATION_TYPES, Branch, CompanyLogo, Location, NumberSeries
@@ -10,6 +10,8 @@ from dhuri.core.tenancy import Company, Role, User
 
 def build_location_scope(caller: Caller) -> ColumnElement[bool]:
     """A transfer can go to any store. The other locations reveal whom their branch works with."""
+    if caller.branch_ids is None:
+        return true()
     return or_(
         col(Location.type).in_(STORE_LOCATION_TYPES),
         caller.build_branch_filter(col(Location.branch_id)),

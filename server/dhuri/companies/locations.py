@@ -1,5 +1,8 @@
 from uuid import UUID, uuid5
 
+from sqlalchemy import and_, bindparam
+from sqlmodel import col
+
 from dhuri.companies.branches import get_branch
 from dhuri.companies.entities import LOCATIONS
 from dhuri.companies.models import STORE_LOCATION_TYPES, Location, LocationType
@@ -13,6 +16,9 @@ VIRTUAL_LOCATION_NAMES = {
     LocationType.SUBCONTRACTOR: "At {party_name}",
     LocationType.CUSTOMER_OWNED: "Material of {party_name}",
 }
+IS_BRANCH_STORE = and_(
+    col(Location.branch_id) == bindparam("branch_id"), col(Location.type).in_(STORE_LOCATION_TYPES)
+)
 
 
 def get_location(context: ReadContext, location_id: UUID, field: str = "location_id") -> Location:
@@ -38,14 +44,10 @@ def get_store(context: ReadContext, location_id: UUID, field: str = "location_id
 
 def get_default_location(context: ReadContext, branch_id: UUID) -> Location:
     """Return the branch's oldest store."""
-    columns = LOCATIONS.table.c
-    statement = context.select_rows(Location).where(
-        columns.branch_id == branch_id, columns.type.in_(STORE_LOCATION_TYPES)
-    )
-    location = context.session.exec(statement.order_by(columns.id).limit(1)).first()
-    if location is None:
+    stores = context.list_rows(Location, IS_BRANCH_STORE, branch_id=branch_id)
+    if not stores:
         raise InvalidInputError("Add a stock location to this branch first.", field="branch_id")
-    return location
+    return stores[0]
 
 
 def ensure_virtual_location(

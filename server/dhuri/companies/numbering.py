@@ -6,6 +6,9 @@ from dataclasses import dataclass
 from datetime import date
 from itertools import count
 
+from sqlalchemy import bindparam
+from sqlmodel import col
+
 from dhuri.companies.models import NumberSeries
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import get_year_start
@@ -13,6 +16,7 @@ from dhuri.core.errors import ConflictError
 
 # CGST rule 46 limits a number to 16 characters.
 MAX_NUMBER_LENGTH = 16
+HAS_KIND = col(NumberSeries.kind) == bindparam("kind")
 
 
 @dataclass(frozen=True)
@@ -59,9 +63,9 @@ def allocate_numbers(
 def ensure_series(
     context: WriteContext, kind: SeriesKind, gstin: str, start_year: int
 ) -> NumberSeries:
-    statement = context.select_company_rows(NumberSeries).where(NumberSeries.kind == kind.key)
     # Loaded series keep their unflushed changes, and a flush would write the numbered row twice.
-    all_series = context.session.exec(statement.execution_options(autoflush=False)).all()
+    with context.session.no_autoflush:
+        all_series = context.list_company_rows(NumberSeries, HAS_KIND, kind=kind.key)
     series = resolve_series(all_series, kind, gstin, start_year)
     return series if series in context.session else context.add_row(series)
 
@@ -108,8 +112,7 @@ def check_series(
         _, year, sequence = number.rsplit("/", 2)
         sequences[gstin or "", int(year[:2])].append(int(sequence))
 
-    statement = context.select_company_rows(NumberSeries).where(NumberSeries.kind == kind.key)
-    for series in context.session.exec(statement):
+    for series in context.list_company_rows(NumberSeries, HAS_KIND, kind=kind.key):
         actual = sorted(sequences.pop((series.gstin, series.start_year % 100), []))
         if actual != list(range(series.starting_number, series.next_number)):
             yield (

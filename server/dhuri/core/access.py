@@ -89,8 +89,10 @@ class Writer:
 def serialize_result(context: ReadContext, result: object) -> bytes:
     """Encode a row as its record, and a list of rows of one model as a page of records.
 
-    Any other result is encoded as it is, so it must not contain table rows.
+    Bytes are already JSON. Any other result is encoded as it is, so it must not contain table rows.
     """
+    if isinstance(result, bytes):
+        return result
     if isinstance(result, CompanyRow):
         entity = ENTITIES_BY_MODEL[type(result)]
         return to_json(fetch_written_records(context, entity, [result.id])[0])

@@ -1,48 +1,106 @@
-"""Statements that write many rows at once. Each is cached, because building it is slow."""
+"""Statements that write many rows at once.
 
-from functools import lru_cache, partial
-from typing import Any
+They go to the driver as SQL with positional parameters, because SQLAlchemy builds several
+dictionaries for each row, and recompiles ON DUPLICATE KEY UPDATE on every execution.
+"""
 
-from sqlalchemy import BindParameter, Dialect, Executable, Table, bindparam, case, text, update
-from sqlalchemy.dialects import mysql
+from collections.abc import Callable, Iterable, Sequence
+from functools import cache
+from itertools import chain
+from typing import Any, NamedTuple
 
-from dhuri.core.tables import TenantRow
+from sqlalchemy import Connection, Dialect
+from sqlalchemy.orm import class_mapper
+
+from dhuri.core.tables import Record, TenantRow, get_field_defaults
+
+# The database evaluates a CASE from its start for each row, so its time is quadratic.
+MAX_CASE_ROW_COUNT = 100
 
 
-@lru_cache(maxsize=4)
-def build_case_update(table: Table, field_names: tuple[str, ...], row_count: int) -> Executable:
-    """Build an UPDATE with the parameters `id_{index}` and `{field_name}_{index}` per row."""
-    parameters = {
-        name: [bindparam(f"{name}_{index}", type_=table.c[name].type) for index in range(row_count)]
-        for name in ("id", *field_names)
+class BoundColumn(NamedTuple):
+    quoted_name: str
+    bind_processor: Callable[[Any], Any] | None
+
+    def encode_values(self, values: Iterable[Any]) -> Iterable[Any]:
+        return map(self.bind_processor, values) if self.bind_processor else values
+
+
+@cache
+def get_bound_columns(dialect: Dialect, model: type[TenantRow]) -> dict[str, BoundColumn]:
+    """Return the columns of `model` by field name."""
+    return {
+        name: BoundColumn(
+            f"`{column.name}`", column.type.dialect_impl(dialect).bind_processor(dialect)
+        )
+        for name, column in class_mapper(model).columns.items()
     }
-    assignments = {
-        name: case(*zip(parameters["id"], parameters[name], strict=True), value=table.c.id)
-        for name in field_names
-    }
-    return update(table).where(table.c.id.in_(parameters["id"])).values(assignments)
 
 
-@lru_cache(maxsize=64)
-def build_upsert(
-    dialect: Dialect,
+def execute_insert(
+    connection: Connection,
     model: type[TenantRow],
-    inserted_fields: tuple[str, ...],
-    replaced_fields: tuple[str, ...],
-    added_fields: tuple[str, ...],
-) -> Executable:
-    table = model.__table__
-    statement = mysql.insert(table)
-    replacements = {name: statement.inserted[name] for name in replaced_fields}
-    additions = {name: table.c[name] + statement.inserted[name] for name in added_fields}
-    compiled = statement.on_duplicate_key_update({**replacements, **additions}).compile(
-        dialect=dialect, column_keys=inserted_fields
+    records: Sequence[Record],
+    replaced_fields: Iterable[str] = (),
+    added_fields: Iterable[str] = (),
+) -> None:
+    """Insert `records`, which have the same keys. An omitted field gets its default.
+
+    If a record's unique key is stored, the record overwrites that row's `replaced_fields` and
+    adds to its `added_fields`.
+    """
+    columns, defaults = get_bound_columns(connection.dialect, model), get_field_defaults(model)
+    values_by_column: dict[str, Iterable[Any]] = {}
+    for name, column in columns.items():
+        if name in records[0]:
+            values = [record[name] for record in records]
+        elif factory := defaults.factories.get(name):
+            values = [factory() for _ in records]
+        else:
+            values = [defaults.constants.get(name)] * len(records)
+        values_by_column[column.quoted_name] = column.encode_values(values)
+
+    sql = (
+        f"INSERT INTO `{model.__table__.name}` ({', '.join(values_by_column)}) "
+        f"VALUES ({render_placeholders(len(columns))})"
     )
-    # SQLAlchemy recompiles ON DUPLICATE KEY UPDATE on every execution, but caches a text().
-    sql = str(compiled) % {name: f":{name}" for name in compiled.params}
-    return text(sql).bindparams(*(build_field_parameter(model, name) for name in compiled.params))
+    assignments = [
+        template.format(columns[name].quoted_name)
+        for template, names in (
+            ("{0} = VALUES({0})", replaced_fields),
+            ("{0} = {0} + VALUES({0})", added_fields),
+        )
+        for name in names
+    ]
+    if assignments:
+        sql += f" ON DUPLICATE KEY UPDATE {', '.join(assignments)}"
+    connection.exec_driver_sql(sql, list(zip(*values_by_column.values(), strict=True)))
 
 
-def build_field_parameter(model: type[TenantRow], name: str) -> BindParameter[Any]:
-    get_default = partial(model.model_fields[name].get_default, call_default_factory=True)
-    return bindparam(name, type_=model.__table__.c[name].type, callable_=get_default)
+def execute_update(
+    connection: Connection,
+    model: type[TenantRow],
+    records: Sequence[Record],
+    field_names: Sequence[str],
+) -> None:
+    """Set `field_names` of the row that has each record's `id`."""
+    columns = get_bound_columns(connection.dialect, model)
+    for offset in range(0, len(records), MAX_CASE_ROW_COUNT):
+        batch = records[offset : offset + MAX_CASE_ROW_COUNT]
+        row_ids = [record["id"].bytes for record in batch]
+        assignments, parameters = [], list[Any]()
+        for name in field_names:
+            values = columns[name].encode_values(record[name] for record in batch)
+            parameters += chain.from_iterable(zip(row_ids, values, strict=True))
+            assignments.append(
+                f"{columns[name].quoted_name} = CASE id{' WHEN %s THEN %s' * len(batch)} END"
+            )
+        connection.exec_driver_sql(
+            f"UPDATE `{model.__table__.name}` SET {', '.join(assignments)} "
+            f"WHERE id IN ({render_placeholders(len(batch))})",
+            (*parameters, *row_ids),
+        )
+
+
+def render_placeholders(count: int) -> str:
+    return ", ".join(["%s"] * count)

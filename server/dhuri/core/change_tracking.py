@@ -5,17 +5,20 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import insert, select, update
-from sqlalchemy.orm.attributes import instance_state
-from sqlmodel import Session, col
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.orm.attributes import get_history, instance_state, set_committed_value
+from sqlmodel import Session
 
 from dhuri.core.audit_trail import AuditTrail
+from dhuri.core.bulk_statements import execute_insert, execute_update
 from dhuri.core.caller import Caller
 from dhuri.core.entities import ENTITIES, ENTITIES_BY_MODEL, Entity
 from dhuri.core.identifiers import generate_id
 from dhuri.core.models import AuditLog, Tombstone
 from dhuri.core.tables import ChildRow, CompanyRow, Record, TenantRow
 from dhuri.core.tenancy import Company
+
+UPDATE_COMPANY = update(Company.__table__).where(Company.__table__.c.id == bindparam("row_id"))
 
 
 class ChangeTracker:
@@ -35,19 +38,29 @@ class ChangeTracker:
             if isinstance(row, TenantRow):
                 row.company_id = self.company.id
                 self.stamp_row(row)
-                self.track_change(type(row), get_values(row), None, get_values(row))
+                values = get_values(row)
+                self.track_change(type(row), values, None, values)
+        updated_rows: dict[tuple[type[TenantRow], tuple[str, ...]], list[TenantRow]] = {}
         for row in session.dirty:
-            if isinstance(row, TenantRow):
-                self.track_update(row)
+            if isinstance(row, TenantRow) and (field_names := self.track_update(row)):
+                updated_rows.setdefault((type(row), field_names), []).append(row)
         for row in session.deleted:
             if isinstance(row, TenantRow):
-                self.track_change(type(row), get_values(row), get_values(row), None)
+                values = get_values(row)
+                self.track_change(type(row), values, values, None)
+        for (model, field_names), rows in updated_rows.items():
+            if len(rows) > 1 and not may_refer_to_new_row(session, model):
+                write_updates(session, rows, field_names)
 
-    def track_update(self, row: TenantRow) -> None:
-        if before := get_replaced_values(row):
-            self.stamp_row(row)
-            values = get_values(row)
-            self.track_change(type(row), values, before, {name: values[name] for name in before})
+    def track_update(self, row: TenantRow) -> tuple[str, ...]:
+        """Return the names of the fields that have to be written."""
+        before = get_replaced_values(row)
+        if not before:
+            return ()
+        self.stamp_row(row)
+        values = get_values(row)
+        self.track_change(type(row), values, before, {name: values[name] for name in before})
+        return tuple(sorted(before.keys() | (values.keys() & {"revision"})))
 
     def track_bulk_write(self, model: type[TenantRow], records: Sequence[Record]) -> None:
         """Fill in `id`, `company_id` and `revision` on each of `records`, and audit it as new."""
@@ -119,29 +132,45 @@ class ChangeTracker:
         connection = session.connection()
         stamp = {"company_id": self.company.id, "revision": self.revision}
         if audit_records := self.audit_trail.build_records():
-            connection.execute(insert(AuditLog), [record | stamp for record in audit_records])
+            execute_insert(connection, AuditLog, [record | stamp for record in audit_records])
         if self.tombstones:
-            connection.execute(insert(Tombstone), [record | stamp for record in self.tombstones])
+            execute_insert(connection, Tombstone, [record | stamp for record in self.tombstones])
 
         changed_revisions = dict.fromkeys(map(str, self.changed_table_names), self.revision)
         connection.execute(
-            update(Company).where(col(Company.id) == self.company.id),
+            UPDATE_COMPANY,
             {
+                "row_id": self.company.id,
                 "latest_revision": self.revision,
                 "entity_revisions": self.company.entity_revisions | changed_revisions,
             },
         )
 
 
+def may_refer_to_new_row(session: Session, model: type[TenantRow]) -> bool:
+    new_tables = {row.__table__ for row in session.new}
+    return any(key.column.table in new_tables for key in model.__table__.foreign_keys)
+
+
+def write_updates(session: Session, rows: Sequence[TenantRow], field_names: Sequence[str]) -> None:
+    """Write `field_names` of `rows` in bulk, where the flush would send one statement per row."""
+    records = [{name: getattr(row, name) for name in ("id", *field_names)} for row in rows]
+    execute_update(session.connection(), type(rows[0]), records, field_names)
+    for row, record in zip(rows, records, strict=True):
+        for name in field_names:
+            set_committed_value(row, name, record[name])
+
+
 def get_values(row: TenantRow) -> Record:
-    return {name: row.__dict__.get(name) for name in type(row).model_fields}
+    values = vars(row)
+    return {name: values.get(name) for name in type(row).model_fields}
 
 
 def get_replaced_values(row: TenantRow) -> Record:
     """Return the stored value of each field of `row` that has an unflushed change."""
     state = instance_state(row)
     assigned_fields = type(row).model_fields.keys() - state.unmodified
-    histories = {name: state.attrs[name].history for name in assigned_fields}
+    histories = {name: get_history(row, name) for name in assigned_fields}
     return {
         name: history.deleted[0] if history.deleted else None
         for name, history in histories.items()

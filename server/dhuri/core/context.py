@@ -2,15 +2,17 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
+from functools import cache, lru_cache
 from itertools import count
+from operator import attrgetter
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, delete, insert
+from sqlalchemy import ColumnElement, Executable, bindparam, delete, true
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
-from dhuri.core.bulk_statements import build_case_update, build_upsert
+from dhuri.core.bulk_statements import execute_insert
 from dhuri.core.caller import Caller
 from dhuri.core.change_tracking import ChangeTracker
 from dhuri.core.entities import ENTITIES, ENTITIES_BY_MODEL, Entity
@@ -29,13 +31,27 @@ def build_not_found_error(entity: Entity, field: str | None = None) -> NotFoundE
     return NotFoundError(f"This {entity.label} was not found.", field=field)
 
 
+@cache
+def build_ids_filter(column: ColumnElement[UUID]) -> ColumnElement[bool]:
+    """Match the rows whose `column` is in the parameter `ids`."""
+    return column.in_(bindparam("ids"))
+
+
+@lru_cache(maxsize=256)
+def select_matching_rows(
+    model: type[TenantRow], condition: ColumnElement[bool]
+) -> SelectOfScalar[Any]:
+    """Building a short query and its cache key takes as long as running it, so it is built once."""
+    return select(model).where(col(model.company_id) == bindparam("company_id"), condition)
+
+
 @dataclass
 class ReadContext:
     session: Session
     caller: Caller
     company: Company
     resolved_rows: dict[type, dict[UUID, Any]] = field(default_factory=dict, init=False)
-    """What `get_rows` has found in the caller's scope, by model and id."""
+    """What `list_rows` has found in the caller's scope, by model and id."""
 
     def select_rows(self, model: type[RowT]) -> SelectOfScalar[RowT]:
         """Start a query over the rows in the caller's company and scope."""
@@ -44,6 +60,33 @@ class ReadContext:
     def select_company_rows(self, model: type[TenantRowT]) -> SelectOfScalar[TenantRowT]:
         """Start a query over the whole company, for rules that must see every branch."""
         return select(model).where(model.company_id == self.company.id)
+
+    def list_rows(
+        self, model: type[RowT], condition: ColumnElement[bool], **parameters: object
+    ) -> list[RowT]:
+        """Return the matches in the caller's company and scope, by ascending id.
+
+        In a frequent query, `condition` is a constant, and `parameters` fill its bindparams.
+        """
+        statement = select_matching_rows(model, condition)
+        scope = ENTITIES_BY_MODEL[model].build_row_scope(self.caller)
+        if scope is not true():
+            statement = statement.where(scope)
+        rows = self.load_rows(statement, parameters)
+        # Bulk statements change a derived table without updating its ORM objects.
+        if model.is_audited:
+            self.resolved_rows.setdefault(model, {}).update((row.id, row) for row in rows)
+        return rows
+
+    def list_company_rows(
+        self, model: type[TenantRowT], condition: ColumnElement[bool], **parameters: object
+    ) -> list[TenantRowT]:
+        """As `list_rows`, over the whole company."""
+        return self.load_rows(select_matching_rows(model, condition), parameters)
+
+    def load_rows(self, statement: SelectOfScalar[Any], parameters: Record) -> list[Any]:
+        rows = self.session.exec(statement, params=parameters | {"company_id": self.company.id})
+        return sorted(rows.all(), key=attrgetter("id.int"))
 
     def get_row(self, model: type[RowT], row_id: UUID, field: str | None = None) -> RowT:
         """Resolve an id from a request. An id outside the caller's scope raises NotFoundError."""
@@ -54,14 +97,14 @@ class ReadContext:
     ) -> dict[UUID, RowT]:
         """Resolve several ids with at most one query, as `get_row` does."""
         unique_ids = set(row_ids)
-        # Bulk statements change a derived table without updating its ORM objects.
-        rows_by_id = self.resolved_rows.setdefault(model, {}) if model.is_audited else {}
-        if missing_ids := unique_ids.difference(rows_by_id):
-            statement = self.select_rows(model).where(col(model.id).in_(missing_ids))
-            rows_by_id.update((row.id, row) for row in self.session.exec(statement))
-            if missing_ids.difference(rows_by_id):
-                raise build_not_found_error(ENTITIES_BY_MODEL[model], field)
-        return {row_id: rows_by_id[row_id] for row_id in sorted(unique_ids)}
+        resolved_rows = self.resolved_rows.get(model, {})
+        rows = [resolved_rows[row_id] for row_id in unique_ids if row_id in resolved_rows]
+        if missing_ids := unique_ids.difference(resolved_rows):
+            has_id = build_ids_filter(model.__table__.c.id)
+            rows += self.list_rows(model, has_id, ids=list(missing_ids))
+        if len(rows) < len(unique_ids):
+            raise build_not_found_error(ENTITIES_BY_MODEL[model], field)
+        return {row.id: row for row in sorted(rows, key=attrgetter("id.int"))}
 
     def require_reference(self, entity_name: str, row_id: UUID | None, field: str) -> None:
         """Check an optional id of an entity whose package the calling layer may not import."""
@@ -69,14 +112,15 @@ class ReadContext:
             self.get_row(ENTITIES[entity_name].model, row_id, field)
 
     def list_children(self, model: type[ChildT], *parent_ids: UUID) -> list[ChildT]:
-        parent_column = model.__table__.c[model.parent_field]
-        statement = self.select_company_rows(model).where(parent_column.in_(parent_ids))
-        return list(self.session.exec(statement.order_by(parent_column, col(model.position))))
+        """Return the children of each parent in order, by ascending parent id."""
+        has_parent = build_ids_filter(model.__table__.c[model.parent_field])
+        children = self.list_company_rows(model, has_parent, ids=parent_ids)
+        return sorted(children, key=attrgetter(f"{model.parent_field}.int", "position"))
 
-    def fetch_rows(self, statement: Executable) -> list[Record]:
-        """Run `statement` without building ORM objects."""
+    def fetch_rows(self, statement: Executable, **parameters: object) -> list[Record]:
+        """Run `statement` without building ORM objects. `parameters` fill its bindparams."""
         self.session.flush()
-        result = self.session.connection().execute(statement)
+        result = self.session.connection().execute(statement, parameters)
         names = [str(name) for name in result.keys()]  # noqa: SIM118 - a Result is not a dict
         return [dict(zip(names, row, strict=True)) for row in result.all()]
 
@@ -144,42 +188,19 @@ class WriteContext(ReadContext):
 
     def insert_records(self, model: type[TenantRow], records: Sequence[Record]) -> None:
         """Insert with one statement and no ORM objects. All `records` have the same keys."""
-        if records:
-            self.tracker.track_bulk_write(model, records)
-            self.execute_bulk(insert(model.__table__), records)
-
-    def update_rows(self, model: type[RowT], changes: Sequence[tuple[RowT, Record]]) -> None:
-        """Give each row its new values with one statement, where a flush would send one per row.
-
-        All the values have the same keys.
-        """
-        if not changes:
-            return
-        parameters: Record = {"revision": self.revision}
-        for index, (row, values) in enumerate(changes):
-            parameters[f"id_{index}"] = row.id
-            parameters.update({f"{name}_{index}": value for name, value in values.items()})
-        statement = build_case_update(model.__table__, tuple(changes[0][1]), len(changes))
-        self.execute_bulk(statement, [parameters])
-        for row, values in changes:
-            before = {name: getattr(row, name) for name in values}
-            self.tracker.track_change(model, vars(row) | values, before, values)
-            self.tracker.stamped_rows.add((model, row.id))
-            self.session.expire(row)
+        self.write_records(model, records)
 
     def upsert_records(self, model: type[CompanyRow], records: Sequence[Record]) -> None:
         """Insert or overwrite rows of a derived table. Their ids must not come from a request."""
         if records:
-            self.tracker.track_bulk_write(require_derived_table(model), records)
-            self.execute_upsert(model, records, replaced_fields=tuple(records[0]))
+            replaced_fields = {*records[0], "revision"} - {"id"}
+            self.write_records(require_derived_table(model), records, replaced_fields)
 
     def increment_records(
         self, model: type[CompanyRow], records: Sequence[Record], amount_fields: Sequence[str]
     ) -> None:
         """Add `amount_fields` to the rows of a derived table, inserting those that are missing."""
-        if records:
-            self.tracker.track_bulk_write(require_derived_table(model), records)
-            self.execute_upsert(model, records, ("revision",), tuple(amount_fields))
+        self.write_records(require_derived_table(model), records, ["revision"], amount_fields)
 
     def delete_records(self, model: type[CompanyRow], records: Sequence[Record]) -> None:
         """Delete rows of a derived table. Each record has `id`, and `branch_id` if it has one."""
@@ -188,16 +209,17 @@ class WriteContext(ReadContext):
             record_ids = [record["id"] for record in records]
             self.execute_bulk(delete(model).where(col(model.id).in_(record_ids)), None)
 
-    def execute_upsert(
+    def write_records(
         self,
-        model: type[CompanyRow],
+        model: type[TenantRow],
         records: Sequence[Record],
-        replaced_fields: tuple[str, ...],
-        added_fields: tuple[str, ...] = (),
+        replaced_fields: Iterable[str] = (),
+        added_fields: Iterable[str] = (),
     ) -> None:
-        dialect, inserted_fields = self.session.get_bind().dialect, tuple(records[0])
-        statement = build_upsert(dialect, model, inserted_fields, replaced_fields, added_fields)
-        self.execute_bulk(statement, records)
+        if records:
+            self.tracker.track_bulk_write(model, records)
+            self.session.flush()
+            execute_insert(self.session.connection(), model, records, replaced_fields, added_fields)
 
     def execute_bulk(self, statement: Executable, records: Sequence[Record] | None) -> None:
         self.session.flush()

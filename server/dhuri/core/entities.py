@@ -9,7 +9,7 @@ from functools import cached_property
 from typing import Annotated, Any
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, Table, and_, false, or_
+from sqlalchemy import ColumnElement, Table, and_, false, or_, true
 
 from dhuri.core.caller import Caller
 from dhuri.core.permissions import Permission
@@ -101,13 +101,16 @@ class Entity:
 
     def build_scope_filter(self, caller: Caller) -> ColumnElement[bool]:
         """Match the rows of the caller's company and scope, whatever their view permission."""
-        in_company = self.table.c.company_id == caller.company_id
+        return and_(self.table.c.company_id == caller.company_id, self.build_row_scope(caller))
+
+    def build_row_scope(self, caller: Caller) -> ColumnElement[bool]:
+        """Match the caller's scope among the rows of their company."""
         if self.scope:
-            return and_(in_company, self.scope(caller))
+            return self.scope(caller)
         if caller.branch_ids is None or "branch_id" not in self.table.c:
-            return in_company
+            return true()
         branch_id = self.table.c.branch_id
-        return and_(in_company, or_(caller.build_branch_filter(branch_id), branch_id.is_(None)))
+        return or_(caller.build_branch_filter(branch_id), branch_id.is_(None))
 
     def build_view_filter(self, caller: Caller) -> ColumnElement[bool]:
         """Match the rows that may be sent to the caller."""

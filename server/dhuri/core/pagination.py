@@ -1,18 +1,18 @@
 """Keyset pagination for entity list routes."""
 
 from datetime import UTC, datetime
-from typing import Any, TypedDict
+from typing import Any, NewType
 from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter, ValidationError
+from pydantic_core import from_json, to_json
 from sqlalchemy import ColumnElement, and_, or_
 
 from dhuri.core.context import ReadContext
 from dhuri.core.cursors import build_invalid_cursor_error, decode_cursor, encode_cursor
 from dhuri.core.entities import Entity
 from dhuri.core.limits import MAX_PAGE_SIZE
-from dhuri.core.records import fetch_records, select_records
-from dhuri.core.tables import Record
+from dhuri.core.records import fetch_encoded_records, select_records
 
 
 class PageQuery(BaseModel):
@@ -22,9 +22,8 @@ class PageQuery(BaseModel):
     limit: int = Field(100, ge=1, le=MAX_PAGE_SIZE)
 
 
-class Page(TypedDict):
-    items: list[Record]
-    next_cursor: str | None
+Page = NewType("Page", bytes)
+"""The JSON text of `{items, next_cursor}`."""
 
 
 class PageCursor(BaseModel):
@@ -42,7 +41,7 @@ def list_page(
 ) -> Page:
     """Return one page of `entity`, ordered by the non-nullable `sort_field` and then by id."""
     columns = entity.table.c
-    sort_columns = (columns[sort_field], columns.id)
+    sort_columns = (columns[name] for name in dict.fromkeys([sort_field, "id"]))
     equality_filters = [
         columns[name] == value for name, value in query if name in columns and value is not None
     ]
@@ -57,12 +56,14 @@ def list_page(
             build_cursor_filter(entity, query.cursor, sort_field, is_descending)
         )
 
-    records = fetch_records(context, entity, statement)
-    if len(records) <= query.limit:
-        return Page(items=records, next_cursor=None)
-    last_record = records[query.limit - 1]
-    cursor = PageCursor(sort_value=last_record[sort_field], id=last_record["id"])
-    return Page(items=records[: query.limit], next_cursor=encode_cursor(cursor))
+    records = fetch_encoded_records(context, entity, statement)
+    next_cursor = None
+    if len(records) > query.limit:
+        last_record = from_json(records[query.limit - 1])
+        cursor = PageCursor(sort_value=last_record[sort_field], id=last_record["id"])
+        next_cursor = encode_cursor(cursor)
+    items = ",".join(records[: query.limit]).encode()
+    return Page(b'{"items":[%b],"next_cursor":%b}' % (items, to_json(next_cursor)))
 
 
 def build_cursor_filter(

@@ -62,10 +62,7 @@ def render_non_null_value(column: Column[Any]) -> str:
     name = quote_name(column)
     match column.type:
         case BinaryUuid():
-            expression = f"LOWER(CONVERT(HEX({name}) USING ascii))"
-            for position in UUID_HYPHEN_POSITIONS:
-                expression = f"INSERT({expression}, {position}, 0, '-')"
-            return add_quotes(expression)
+            return add_quotes(render_uuid(name))
         case MicrosecondDateTime():
             return add_quotes(f"REPLACE(REPLACE({name}, '.000000', ''), ' ', 'T'), 'Z'")
         case Numeric() | Date() | Time():
@@ -75,6 +72,14 @@ def render_non_null_value(column: Column[Any]) -> str:
         case Integer() | JSON():
             return name
     return f"JSON_QUOTE({name})"
+
+
+def render_uuid(quoted_name: str) -> str:
+    """MySQL runs only the first comment. MariaDB, which lacks that function, runs the second."""
+    expression = f"LOWER(CONVERT(HEX({quoted_name}) USING ascii))"
+    for position in UUID_HYPHEN_POSITIONS:
+        expression = f"INSERT({expression}, {position}, 0, '-')"
+    return f"/*!80000 BIN_TO_UUID({quoted_name}) */ /*M! {expression} */"
 
 
 def quote_name(column: Column[Any]) -> str:

@@ -6,11 +6,11 @@ from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
-from pydantic_core import from_json
+from pydantic_core import from_json, to_json
 from sqlalchemy import Column, Select, literal_column, select
 
 from dhuri.core.caller import Caller
-from dhuri.core.context import ReadContext, build_not_found_error
+from dhuri.core.context import ReadContext, build_ids_filter, build_not_found_error
 from dhuri.core.entities import Entity
 from dhuri.core.record_json import render_child_array, render_json_object
 from dhuri.core.tables import Record, TenantRow
@@ -58,10 +58,12 @@ def select_records(context: ReadContext, entity: Entity) -> Select[Any]:
     return statement.where(entity.build_view_filter(context.caller))
 
 
-def fetch_records(context: ReadContext, entity: Entity, statement: Select[Any]) -> list[Record]:
+def fetch_records(
+    context: ReadContext, entity: Entity, statement: Select[Any], **parameters: object
+) -> list[Record]:
     """Run a query of `select_visible_fields`. A column added to it becomes a further field."""
     records = []
-    for row in context.fetch_rows(statement):
+    for row in context.fetch_rows(statement, **parameters):
         record = from_json(row.pop("record"), cache_strings="keys")
         record.update(row)
         for name in entity.children:
@@ -73,6 +75,16 @@ def fetch_records(context: ReadContext, entity: Entity, statement: Select[Any]) 
     return records
 
 
+def fetch_encoded_records(
+    context: ReadContext, entity: Entity, statement: Select[Any]
+) -> Sequence[str]:
+    """As `fetch_records`, as JSON text. Only a record that may need a change is parsed."""
+    if entity.children or entity.row_restriction:
+        return [to_json(record).decode() for record in fetch_records(context, entity, statement)]
+    context.session.flush()
+    return context.session.connection().scalars(statement).all()
+
+
 def get_record(context: ReadContext, entity: Entity, record_id: UUID) -> Record:
     statement = select_records(context, entity).where(entity.table.c.id == record_id)
     records = fetch_records(context, entity, statement)
@@ -81,11 +93,16 @@ def get_record(context: ReadContext, entity: Entity, record_id: UUID) -> Record:
     return records[0]
 
 
+@cache
+def filter_by_ids(entity: Entity, visible_fields: Select[Any]) -> Select[Any]:
+    return visible_fields.where(build_ids_filter(entity.table.c.id))
+
+
 def fetch_written_records(
     context: ReadContext, entity: Entity, record_ids: Sequence[UUID]
 ) -> list[Record]:
     """Read back rows that the caller has just written, in the order of `record_ids`."""
-    statement = select_visible_fields(entity, context.caller)
-    records = fetch_records(context, entity, statement.where(entity.table.c.id.in_(record_ids)))
+    statement = filter_by_ids(entity, select_visible_fields(entity, context.caller))
+    records = fetch_records(context, entity, statement, ids=record_ids)
     records_by_id = {record["id"]: record for record in records}
     return [records_by_id[str(record_id)] for record_id in record_ids]

@@ -1,7 +1,8 @@
 """Base classes of the business tables."""
 
-from collections.abc import Mapping
-from typing import Any, ClassVar
+from collections.abc import Callable, Mapping
+from functools import cache
+from typing import Any, ClassVar, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Index, Table, event
@@ -48,6 +49,33 @@ class TenantRow(SQLModel):
 
     id: UUID = primary_key_column()
     company_id: UUID = uuid_column()
+
+    def __init__(self, **values: Any) -> None:
+        """SQLModel assigns each field through two event systems, which a new row does not need."""
+        defaults, fields = get_field_defaults(type(self)), type(self).model_fields
+        vars(self).update(
+            defaults.constants
+            | {
+                name: factory()
+                for name, factory in defaults.factories.items()
+                if name not in values
+            }
+            | {name: value for name, value in values.items() if name in fields}
+        )
+
+
+class FieldDefaults(NamedTuple):
+    constants: Record
+    factories: Mapping[str, Callable[..., Any]]
+
+
+@cache
+def get_field_defaults(model: type[TenantRow]) -> FieldDefaults:
+    fields = {name: field for name, field in model.model_fields.items() if not field.is_required()}
+    return FieldDefaults(
+        {name: field.default for name, field in fields.items() if not field.default_factory},
+        {name: field.default_factory for name, field in fields.items() if field.default_factory},
+    )
 
 
 class CompanyRow(TenantRow):

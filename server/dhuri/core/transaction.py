@@ -4,9 +4,9 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 from pymysql.constants import ER
-from sqlalchemy import Engine, event
+from sqlalchemy import Engine, bindparam, event
 from sqlalchemy.exc import DBAPIError
-from sqlmodel import Session
+from sqlmodel import Session, col, select
 
 from dhuri.core.caller import Caller
 from dhuri.core.change_tracking import ChangeTracker
@@ -16,11 +16,15 @@ from dhuri.core.database_errors import get_error_code
 from dhuri.core.errors import ApiError, ConflictError, InvalidInputError, NotFoundError
 from dhuri.core.tenancy import Company
 
+SELECT_COMPANY = select(Company).where(col(Company.id) == bindparam("id"))
+LOCK_COMPANY = SELECT_COMPANY.with_for_update()
+
 
 @contextmanager
 def open_read_context(engine: Engine, caller: Caller) -> Iterator[ReadContext]:
     with open_snapshot_session(engine) as session:
-        yield ReadContext(session, caller, session.get_one(Company, caller.company_id))
+        company = session.exec(SELECT_COMPANY, params={"id": caller.company_id}).one()
+        yield ReadContext(session, caller, company)
 
 
 @contextmanager
@@ -31,7 +35,7 @@ def open_write_context(engine: Engine, caller: Caller) -> Iterator[WriteContext]
     and revisions in commit order. Do no network or file I/O inside the block.
     """
     with open_session(engine) as session:
-        company = session.get_one(Company, caller.company_id, with_for_update=True)
+        company = session.exec(LOCK_COMPANY, params={"id": caller.company_id}).one()
         with open_tracked_context(session, company, caller) as context:
             yield context
 

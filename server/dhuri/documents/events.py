@@ -1,10 +1,14 @@
 from uuid import UUID
 
-from sqlmodel import func, select
+from sqlalchemy import bindparam, func, select
 
 from dhuri.core.context import WriteContext
 from dhuri.core.dates import get_current_time
 from dhuri.documents.models import Document, DocumentAction, DocumentEvent
+
+SELECT_NEXT_POSITION = select(func.count().label("position")).where(
+    DocumentEvent.__table__.c.document_id == bindparam("document_id")
+)
 
 
 def record_event(
@@ -15,10 +19,9 @@ def record_event(
     role_id: UUID | None = None,
 ) -> None:
     """Append a step to the history that users see on the document."""
-    statement = select(func.count()).where(DocumentEvent.document_id == document.id)
-    event = {
+    [next_position] = context.fetch_rows(SELECT_NEXT_POSITION, document_id=document.id)
+    event = next_position | {
         "document_id": document.id,
-        "position": context.session.exec(statement).one(),
         "action": action,
         "user_id": context.caller.user_id,
         "role_id": role_id,

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import uuid5
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from dhuri.core.context import WriteContext
 from dhuri.core.money import HUNDRED, round_rate
@@ -11,6 +11,9 @@ from dhuri.documents.kinds import BILL_KINDS, KIND_RULES, ORDER_KINDS
 from dhuri.documents.models import Document, DocumentLine
 
 COLUMNS = LastRate.__table__.c
+SELECT_NEWER_RATES = select(COLUMNS.id).where(
+    COLUMNS.id.in_(bindparam("ids")), COLUMNS.date > bindparam("date")
+)
 
 
 def record_last_rates(
@@ -25,10 +28,8 @@ def record_last_rates(
         for line in lines
         if line.item_id and line.taxable
     }
-    newer_rates = select(COLUMNS.id).where(
-        COLUMNS.id.in_(list(lines_by_rate_id)), COLUMNS.date > document.date
-    )
-    for newer_rate in context.fetch_rows(newer_rates):
+    rate_ids = list(lines_by_rate_id)
+    for newer_rate in context.fetch_rows(SELECT_NEWER_RATES, ids=rate_ids, date=document.date):
         del lines_by_rate_id[newer_rate["id"]]
     records = [
         {

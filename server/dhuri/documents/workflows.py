@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import bindparam, select
 
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.schemas import DeletedRecord
@@ -10,18 +10,27 @@ from dhuri.core.tenancy import Role
 from dhuri.documents.models import Document, Workflow
 from dhuri.documents.schemas import WorkflowCreate, WorkflowUpdate
 
+workflows = Workflow.__table__.c
+
+SELECT_APPROVER_ROLES = (
+    select(workflows.approver_role_id)
+    .where(workflows.company_id == bindparam("company_id"), workflows.doc_kind == bindparam("kind"))
+    .where(workflows.approve_above < bindparam("total"))
+    .order_by(workflows.approve_above, workflows.id)
+)
+
 
 def list_approver_role_ids(context: ReadContext, document: Document) -> list[UUID]:
     """Return the roles that must approve `document`, in order. Each approves once."""
     if document.is_opening:
         return []
-    statement = (
-        select(Workflow.approver_role_id)
-        .where(Workflow.company_id == context.company.id, Workflow.doc_kind == document.kind)
-        .where(Workflow.approve_above < document.total)
-        .order_by(col(Workflow.approve_above), col(Workflow.id))
+    levels = context.fetch_rows(
+        SELECT_APPROVER_ROLES,
+        company_id=context.company.id,
+        kind=document.kind,
+        total=document.total,
     )
-    return list(dict.fromkeys(context.session.exec(statement)))
+    return list(dict.fromkeys(level["approver_role_id"] for level in levels))
 
 
 def create_workflow(context: WriteContext, body: WorkflowCreate) -> Workflow:

@@ -12,7 +12,7 @@ from sqlmodel import col, func, select
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError
 from dhuri.custom_fields.values import CustomFieldSet
-from dhuri.imports.matching import build_match_key
+from dhuri.imports.matching import HAS_BARCODE, HAS_NAME, HAS_SKU, build_match_key
 from dhuri.imports.rows import collect_outcomes
 from dhuri.imports.schemas import ImportOutcome, ItemImport, ItemImportRow, RowStatus
 from dhuri.imports.stock import build_inflow, post_opening_stock, resolve_store
@@ -36,13 +36,12 @@ class ItemIndex:
         barcodes = [
             code for row in rows if row.barcode for code in list_equivalent_barcodes(row.barcode)
         ]
-        # Joined with OR, these conditions make MySQL scan all of the company's items.
-        for condition in (
-            col(Item.sku).in_([row.sku for row in rows]),
-            col(Item.barcode).in_(barcodes),
-            col(Item.name).in_([row.name for row in rows]),
+        for condition, references in (
+            (HAS_SKU, [row.sku for row in rows]),
+            (HAS_BARCODE, barcodes),
+            (HAS_NAME, [row.name for row in rows]),
         ):
-            for item in context.session.exec(context.select_rows(Item).where(condition)):
+            for item in context.list_rows(Item, condition, references=references):
                 self.add_item(item)
 
     def add_item(self, item: Item) -> None:

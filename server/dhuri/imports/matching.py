@@ -5,6 +5,7 @@ import unicodedata
 from collections import defaultdict
 from collections.abc import Collection
 
+from sqlalchemy import bindparam
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
@@ -12,6 +13,10 @@ from dhuri.core.errors import InvalidInputError, NotFoundError
 from dhuri.inventory.models import Item
 
 LATIN_ACCENT_PATTERN = re.compile("[\u0300-\u036f]")
+# Joined with OR, these conditions make MySQL scan all of the company's items.
+HAS_SKU = col(Item.sku).in_(bindparam("references"))
+HAS_BARCODE = col(Item.barcode).in_(bindparam("references"))
+HAS_NAME = col(Item.name).in_(bindparam("references"))
 
 
 def build_match_key(text: str) -> str:
@@ -23,13 +28,10 @@ class ItemLookup:
     """Loads the items that have any of `references` as their SKU or name."""
 
     def __init__(self, context: ReadContext, references: Collection[str]) -> None:
-        # Joined with OR, these conditions make MySQL scan all of the company's items.
         items_by_id = {
             item.id: item
-            for column in (col(Item.sku), col(Item.name))
-            for item in context.session.exec(
-                context.select_rows(Item).where(column.in_(references))
-            )
+            for condition in (HAS_SKU, HAS_NAME)
+            for item in context.list_rows(Item, condition, references=list(references))
         }
         self.items_by_sku: dict[str, Item] = {}
         self.items_by_name: dict[str, list[Item]] = defaultdict(list)

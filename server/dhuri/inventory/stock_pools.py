@@ -1,12 +1,12 @@
 """Loads balances with their layers, changes them in memory, and saves them in bulk."""
 
-from collections.abc import Collection, Iterable, Mapping, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass, field, replace
 from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from dhuri.companies.models import Location
 from dhuri.core.context import ReadContext, WriteContext
@@ -17,6 +17,17 @@ from dhuri.core.tenancy import ValuationMethod
 from dhuri.inventory.models import Item, StockBalance, StockLayer
 from dhuri.inventory.movements import StockKey
 from dhuri.inventory.valuation import Layer, calculate_share, calculate_unit_cost, consume_layers
+
+balance_columns, layer_columns = StockBalance.__table__.c, StockLayer.__table__.c
+
+SELECT_BALANCES = select(
+    *balance_columns["id", "qty", "value", "counted_at", "needs_recount"]
+).where(balance_columns.id.in_(bindparam("ids")))
+SELECT_LAYERS = select(
+    *layer_columns["id", "balance_id", "received_at", "sequence", "batch_number", "expiry_date"],
+    layer_columns.qty_remaining.label("qty"),
+    layer_columns.value_remaining.label("value"),
+).where(layer_columns.balance_id.in_(bindparam("ids")))
 
 
 @dataclass
@@ -75,7 +86,8 @@ def load_pools(
     """Load the pools of `keys` in a fixed number of queries. Only `outflow_keys` get layers."""
     items = context.get_rows(Item, (key.item_id for key in keys), "item_id")
     locations = context.get_rows(Location, (key.location_id for key in keys), "location_id")
-    balances = load_balance_values(context, [key.balance_id for key in keys])
+    records = context.fetch_rows(SELECT_BALANCES, ids=[key.balance_id for key in keys])
+    balances = {record.pop("id"): record for record in records}
     pools = {
         key.balance_id: StockPool(
             key,
@@ -86,34 +98,11 @@ def load_pools(
         )
         for key in keys
     }
-    if outflow_keys:
-        for record in load_layer_values(context, [key.balance_id for key in outflow_keys]):
+    if outflow_ids := [key.balance_id for key in outflow_keys]:
+        for record in context.fetch_rows(SELECT_LAYERS, ids=outflow_ids):
             pool = pools[record.pop("balance_id")]
             pool.layers[record["id"]] = Layer(**record)
     return {pool.key: pool for pool in pools.values()}
-
-
-def load_balance_values(context: ReadContext, balance_ids: list[UUID]) -> Mapping[UUID, Record]:
-    columns = StockBalance.__table__.c
-    statement = select(
-        columns.id, columns.qty, columns.value, columns.counted_at, columns.needs_recount
-    ).where(columns.id.in_(balance_ids))
-    return {record.pop("id"): record for record in context.fetch_rows(statement)}
-
-
-def load_layer_values(context: ReadContext, balance_ids: list[UUID]) -> list[Record]:
-    columns = StockLayer.__table__.c
-    statement = select(
-        columns.id,
-        columns.balance_id,
-        columns.qty_remaining.label("qty"),
-        columns.value_remaining.label("value"),
-        columns.received_at,
-        columns.sequence,
-        columns.batch_number,
-        columns.expiry_date,
-    ).where(columns.balance_id.in_(balance_ids))
-    return context.fetch_rows(statement)
 
 
 def save_pools(context: WriteContext, pools: Collection[StockPool]) -> None:

@@ -84,16 +84,11 @@ def load_outstanding_advances(context: ReadContext, end: date) -> dict[UUID, lis
 
 
 def recover_advances(context: WriteContext, calculations: Sequence[PayslipCalculation]) -> None:
-    changes = []
     for calculation in calculations:
         advances = calculation.inputs.advances
         shares = allocate_recovery(advances, calculation.figures["advance_recovery"])
-        changes += [
-            (advance, {"recovered_amount": advance.recovered_amount + share})
-            for advance, share in zip(advances, shares, strict=True)
-            if share
-        ]
-    context.update_rows(EmployeeAdvance, changes)
+        for advance, share in zip(advances, shares, strict=True):
+            advance.recovered_amount += share
 
 
 def allocate_recovery(advances: Sequence[EmployeeAdvance], amount: Decimal) -> list[Decimal]:

@@ -111,5 +111,6 @@ def load_unpaid_arrears(context: ReadContext, month: str) -> dict[UUID, list[Pay
 def mark_arrears_paid(
     context: WriteContext, month: str, calculations: Sequence[PayslipCalculation]
 ) -> None:
-    arrears = (arrear for calculation in calculations for arrear in calculation.inputs.arrears)
-    context.update_rows(PayArrear, [(arrear, {"paid_month": month}) for arrear in arrears])
+    for calculation in calculations:
+        for arrear in calculation.inputs.arrears:
+            arrear.paid_month = month
