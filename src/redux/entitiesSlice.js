@@ -1,6 +1,6 @@
 import {createAction} from '@reduxjs/toolkit';
 import {LazyRecordMap} from './LazyRecordMap';
-import {cacheReplaced, changesPulled, companyClosed} from './syncActions';
+import {cacheReplaced, changesPulled, companyClosed, deferredRecordsLoaded} from './syncActions';
 
 // Confirmed records: `{[entity]: Map<id, record>}`. This is a plain reducer, because Immer would
 // traverse and freeze tens of thousands of records on each change.
@@ -22,6 +22,13 @@ const applyPages = (state, pages) => {
   return {...state, ...changedTables};
 };
 
+const addMissingRecords = (table = new Map(), records) => {
+  const missingRecords = records.filter(record => !table.has(record.id));
+  return missingRecords.length > 0
+    ? new LazyRecordMap([...table.values(), ...missingRecords])
+    : table;
+};
+
 const reduceEntities = (state = {}, {type, payload}) => {
   switch (type) {
     case cacheReplaced.type:
@@ -31,12 +38,21 @@ const reduceEntities = (state = {}, {type, payload}) => {
           new LazyRecordMap(records),
         ]),
       );
+    case deferredRecordsLoaded.type:
+      return {
+        ...state,
+        ...Object.fromEntries(
+          Object.entries(payload.recordsByEntity).map(([entity, records]) => [
+            entity,
+            addMissingRecords(state[entity], records),
+          ]),
+        ),
+      };
     case changesPulled.type:
       return applyPages(state, payload.pages);
     case olderRecordsFetched.type: {
       const {entity, records} = payload;
-      const missingRecords = records.filter(record => !state[entity]?.has(record.id));
-      return applyPages(state, [{changes: {[entity]: missingRecords}, deletions: {}}]);
+      return {...state, [entity]: addMissingRecords(state[entity], records)};
     }
     case companyClosed.type:
       return {};

@@ -5,3 +5,4 @@ import {createAction} from '@reduxjs/toolkit';
 export const cacheReplaced = createAction('sync/cacheReplaced');
 export const changesPulled = createAction('sync/changesPulled');
 export const companyClosed = createAction('sync/companyClosed');
+export const deferredRecordsLoaded = createAction('sync/deferredRecordsLoaded');

@@ -1,10 +1,11 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {SyncStatus} from '../services/sync/syncStatus';
-import {cacheReplaced, changesPulled, companyClosed} from './syncActions';
+import {cacheReplaced, changesPulled, companyClosed, deferredRecordsLoaded} from './syncActions';
 
 const initialState = {
   status: SyncStatus.CONNECTING,
   isCacheReady: false,
+  isCachePartial: false,
   wasCacheCorrupt: false,
   downloadedRecordCount: 0,
   revision: 0,
@@ -39,13 +40,18 @@ const syncSlice = createSlice({
     builder
       .addCase(companyClosed, () => initialState)
       .addCase(changesPulled, (state, {payload}) => applyCheckpoint(state, payload.checkpoint))
-      .addCase(cacheReplaced, (state, {payload: {checkpoint, wasCacheCorrupt = false}}) => {
+      .addCase(deferredRecordsLoaded, state => {
+        state.isCachePartial = false;
+      })
+      .addCase(cacheReplaced, (state, {payload}) => {
+        const {checkpoint, isCachePartial = false, wasCacheCorrupt = false} = payload;
+        state.isCacheReady = checkpoint.is_complete;
+        state.isCachePartial = isCachePartial;
         state.wasCacheCorrupt = wasCacheCorrupt;
         // A change of access always rebuilds the cache, so only this action carries a new one.
         if (checkpoint.is_complete) {
           applyCheckpoint(state, checkpoint);
           state.access = checkpoint.access;
-          state.isCacheReady = true;
         }
       }),
 });

@@ -1,5 +1,5 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
-import {CLOSED_RECORD_LIMIT} from '../../services/storage/createCacheStorage';
+import {CLOSED_RECORD_LIMIT} from '../../services/storage/createShardStore';
 import {applyChanges} from '../../services/sync/optimisticChanges';
 import {groupRecords} from '../../utils/collections';
 import {KEEP_EQUAL_RESULT, selectChangesByEntity} from './queue';

@@ -2,7 +2,7 @@ import {createSyncEngine} from '../../services/sync/createSyncEngine';
 import {SyncStatus} from '../../services/sync/syncStatus';
 import {queueChanged} from '../pendingOpsSlice';
 import {companySelected} from '../sessionSlice';
-import {cacheReplaced, changesPulled, companyClosed} from '../syncActions';
+import {cacheReplaced, changesPulled, companyClosed, deferredRecordsLoaded} from '../syncActions';
 import {clockOffsetMeasured, recordsDownloaded, statusChanged} from '../syncSlice';
 
 /** A listener that has been replaced dispatches nothing, so a late reply cannot cross companies. */
@@ -17,6 +17,7 @@ const createSyncListener = (dispatch, services) => {
     onChangesPulled: createDispatcher(changesPulled),
     onClockOffsetMeasured: createDispatcher(clockOffsetMeasured),
     onDownloadProgress: createDispatcher(recordsDownloaded),
+    onDeferredRecordsLoaded: createDispatcher(deferredRecordsLoaded),
     onQueueChanged: createDispatcher(queueChanged),
     onStatusChanged: createDispatcher(statusChanged),
   };

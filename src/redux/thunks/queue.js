@@ -2,14 +2,14 @@
 
 /** @param {import('../../services/sync/pendingOps').OperationDraft} draft */
 export const enqueueOperation =
-  draft =>
+  (draft, onStored) =>
   (_, __, {syncEngine}) =>
-    syncEngine.enqueueOperation(draft);
+    syncEngine.enqueueOperation(draft, onStored);
 
 export const replaceOperation =
-  (operationId, draft) =>
+  (operationId, draft, onStored) =>
   (_, __, {syncEngine}) =>
-    syncEngine.replaceOperation(operationId, draft);
+    syncEngine.replaceOperation(operationId, draft, onStored);
 
 export const retryOperation =
   operationId =>

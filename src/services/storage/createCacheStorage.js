@@ -1,24 +1,30 @@
-import {groupRecords, sortDescending} from '../../utils/collections';
-import {listKeys, readEntries, removeKeys, writeEntries} from './batches';
-import {createShardedTable} from './createShardedTable';
+import {listKeys, removeKeys, writeEntries} from './batches';
+import {createShardStore} from './createShardStore';
 import {CACHE_KEY_PREFIX} from './keys';
-import {parseShard} from './shardFormat';
 
-export const CLOSED_RECORD_LIMIT = 2000;
 const CHECKPOINT_NAME = 'checkpoint';
 const MAX_QUERY_RESULT_LENGTH = 150_000;
 
 /** `is_complete` turns true when the first full pull ends. */
 const EMPTY_CHECKPOINT = {cursor: undefined, revision: 0, applied_op_ids: [], is_complete: false};
 
-const pruneClosedRecords = table => {
-  const closedRecords = table.listRecords().filter(record => record.history_group);
-  const groups = [...groupRecords(closedRecords, record => record.history_group).values()];
-  for (const group of groups.filter(({length}) => length > CLOSED_RECORD_LIMIT)) {
-    sortDescending(group, record => record.revision)
-      .slice(CLOSED_RECORD_LIMIT)
-      .forEach(record => table.deleteRecord(record.id));
-  }
+const isClosed = record => Boolean(record.history_group);
+
+/** By entity, matches records that Home does not read. They are stored apart and loaded after it. */
+const DEFERRAL_PREDICATES = {
+  activities: isClosed,
+  documents: isClosed,
+  expenses: isClosed,
+  job_cards: isClosed,
+  journals: isClosed,
+  open_items: isClosed,
+  operation_counts: isClosed,
+  operation_time_logs: isClosed,
+  payments: isClosed,
+  qc_inspections: isClosed,
+  stock_layers: layer => !layer.batch_number,
+  stock_moves: isClosed,
+  work_orders: isClosed,
 };
 
 export const deleteCacheKeys = async (storage, prefix) => {
@@ -37,96 +43,92 @@ export const clearAllCaches = storage => deleteCacheKeys(storage, CACHE_KEY_PREF
 /** Persists confirmed records with the checkpoint (cursor and applied operations) they match. */
 export const createCacheStorage = (storage, prefix) => {
   const checkpointKey = prefix + CHECKPOINT_NAME;
-  const shardPrefix = `${prefix}shard|`;
   const queryPrefix = `${prefix}query|`;
-  const tables = new Map();
-  const shardLengthByKey = new Map();
+  const initial = createShardStore(storage, `${prefix}shard|`);
+  const deferred = createShardStore(storage, `${prefix}deferred|`);
   let checkpoint = EMPTY_CHECKPOINT;
 
-  const getTable = entity => {
-    if (!tables.has(entity)) {
-      tables.set(entity, createShardedTable());
-    }
-    return tables.get(entity);
-  };
-
   const clearCache = async () => {
-    tables.clear();
-    shardLengthByKey.clear();
+    initial.clearTables();
+    deferred.clearTables();
     checkpoint = EMPTY_CHECKPOINT;
     await deleteCacheKeys(storage, prefix);
   };
 
-  // An empty shard is unreadable, so the next start discards the cache.
-  const markCorrupt = shardKey => storage.setItem(shardKey, '').catch(() => {});
-
-  const sumShardLengths = () =>
-    [...shardLengthByKey.values()].reduce((total, length) => total + length, 0);
-
-  /** Finds damage that still parses, such as a missing shard. Version 0.1.0 stored no length. */
-  const verifyCheckpoint = () => {
-    const length = sumShardLengths();
-    if (!checkpoint.applied_op_ids || (checkpoint.shard_length ?? length) !== length) {
-      throw new Error(`the checkpoint does not match shards of ${length} characters`);
+  const loadOrDiscard = async loadShards => {
+    try {
+      await loadShards();
+      return true;
+    } catch {
+      await clearCache();
+      return false;
     }
   };
 
-  const readStoredCache = async () => {
-    checkpoint = JSON.parse(await storage.getItem(checkpointKey)) ?? EMPTY_CHECKPOINT;
-    const shards = await readEntries(storage, shardPrefix, ([key, text]) => ({
-      key,
-      length: text.length,
-      records: parseShard(text, () => markCorrupt(key)),
-    }));
-    for (const {key, length, records} of shards) {
-      shardLengthByKey.set(key, length);
-      const [entity, shardIndex] = key.slice(shardPrefix.length).split('|');
-      getTable(entity).loadShard(Number(shardIndex), records, length);
-    }
-    verifyCheckpoint();
-    tables.forEach(pruneClosedRecords);
+  const listStores = entity => (entity in DEFERRAL_PREDICATES ? [initial, deferred] : [initial]);
+
+  const putRecord = (entity, record) => {
+    const stores = listStores(entity);
+    const [store, previousStore] = DEFERRAL_PREDICATES[entity]?.(record)
+      ? stores.reverse()
+      : stores;
+    store.getTable(entity).putRecord(record);
+    previousStore?.getTable(entity).deleteRecord(record.id);
   };
+
+  const deleteRecord = (entity, id) =>
+    listStores(entity).forEach(store => store.getTable(entity).deleteRecord(id));
 
   return {
     clearCache,
 
-    /** Resolves to false after discarding a corrupt cache, which the next pull rebuilds. */
-    async loadCache() {
-      try {
-        await readStoredCache();
-        return true;
-      } catch {
-        await clearCache();
-        return false;
-      }
-    },
+    // Each load resolves to false after discarding a corrupt cache, which the next pull rebuilds.
+    // Both must have ended before `savePages` is called.
+
+    loadInitialRecords: () =>
+      loadOrDiscard(async () => {
+        checkpoint = JSON.parse(await storage.getItem(checkpointKey)) ?? EMPTY_CHECKPOINT;
+        if (!checkpoint.applied_op_ids) {
+          throw new Error('the checkpoint has no applied_op_ids');
+        }
+        await initial.loadShards(checkpoint.shard_length);
+      }),
+
+    loadDeferredRecords: () => loadOrDiscard(() => deferred.loadShards(checkpoint.deferred_length)),
 
     getCheckpoint: () => checkpoint,
 
-    getRecordsByEntity: () =>
-      Object.fromEntries([...tables].map(([entity, table]) => [entity, table.listRecords()])),
+    getDeferredRecordsByEntity: deferred.getRecordsByEntity,
+
+    getRecordsByEntity() {
+      const recordsByEntity = initial.getRecordsByEntity();
+      for (const [entity, records] of Object.entries(deferred.getRecordsByEntity())) {
+        recordsByEntity[entity] = records.concat(recordsByEntity[entity] ?? []);
+      }
+      return recordsByEntity;
+    },
 
     /** Writes the changed shards and `nextCheckpoint` together, with the checkpoint last. */
     async savePages(pages, nextCheckpoint) {
       for (const {changes, deletions} of pages) {
         for (const [entity, records] of Object.entries(changes)) {
-          records.forEach(getTable(entity).putRecord);
+          records.forEach(record => putRecord(entity, record));
         }
         for (const [entity, ids] of Object.entries(deletions)) {
-          ids.forEach(getTable(entity).deleteRecord);
+          ids.forEach(id => deleteRecord(entity, id));
         }
       }
-      const shardEntries = [...tables].flatMap(([entity, table]) =>
-        table
-          .serializeDirtyShards()
-          .map(([index, text]) => [`${shardPrefix}${entity}|${index}`, text]),
-      );
-      shardEntries.forEach(([key, text]) => shardLengthByKey.set(key, text.length));
+      const shardEntries = [...initial.serializeDirtyShards(), ...deferred.serializeDirtyShards()];
+      const lengths = {
+        shard_length: initial.sumShardLengths(),
+        deferred_length: deferred.sumShardLengths(),
+      };
       await writeEntries(storage, [
         ...shardEntries,
-        [checkpointKey, JSON.stringify({...nextCheckpoint, shard_length: sumShardLengths()})],
+        [checkpointKey, JSON.stringify({...nextCheckpoint, ...lengths})],
       ]);
-      tables.forEach(table => table.markSaved());
+      initial.markSaved();
+      deferred.markSaved();
       checkpoint = nextCheckpoint;
     },
 

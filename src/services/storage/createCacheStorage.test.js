@@ -2,6 +2,8 @@ import {createMemoryStorage} from '../../../dev/testing/createMemoryStorage';
 import {createCacheStorage} from './createCacheStorage';
 
 const CHECKPOINT = {cursor: 'c', applied_op_ids: [], is_complete: true};
+const OPEN_DOCUMENT = {id: 'a', history_group: null};
+const CLOSED_DOCUMENT = {id: 'a', history_group: 'INVOICE'};
 
 let storage;
 let cache;
@@ -12,11 +14,17 @@ const buildRecords = (count, fields) =>
 const saveItems = (items, deletedIds = []) =>
   cache.savePages([{changes: {items}, deletions: {items: deletedIds}}], CHECKPOINT);
 
-const reloadItems = async () => {
+const saveDocuments = (documents, deletedIds = []) =>
+  cache.savePages([{changes: {documents}, deletions: {documents: deletedIds}}], CHECKPOINT);
+
+const reloadRecords = async () => {
   const reloadedCache = createCacheStorage(storage, 'cache|');
-  await reloadedCache.loadCache();
-  return reloadedCache.getRecordsByEntity().items;
+  await reloadedCache.loadInitialRecords();
+  await reloadedCache.loadDeferredRecords();
+  return reloadedCache.getRecordsByEntity();
 };
+
+const reloadItems = async () => (await reloadRecords()).items;
 
 beforeEach(() => {
   storage = createMemoryStorage();
@@ -85,4 +93,40 @@ test('shards that were written without their checkpoint are discarded', async ()
   await storage.setItem('cache|checkpoint', checkpointText);
 
   expect(await reloadItems()).toBeUndefined();
+});
+
+test('the initial records leave out closed documents', async () => {
+  await saveDocuments([OPEN_DOCUMENT, {...CLOSED_DOCUMENT, id: 'b'}]);
+  const reloadedCache = createCacheStorage(storage, 'cache|');
+
+  await reloadedCache.loadInitialRecords();
+
+  expect(reloadedCache.getRecordsByEntity().documents).toEqual([OPEN_DOCUMENT]);
+});
+
+test.each([
+  ['closes', OPEN_DOCUMENT, CLOSED_DOCUMENT],
+  ['reopens', CLOSED_DOCUMENT, OPEN_DOCUMENT],
+])('a document that %s is stored once', async (_, earlierVersion, laterVersion) => {
+  await saveDocuments([earlierVersion]);
+
+  await saveDocuments([laterVersion]);
+
+  expect((await reloadRecords()).documents).toEqual([laterVersion]);
+});
+
+test('a deleted closed document stays deleted after a reload', async () => {
+  await saveDocuments([CLOSED_DOCUMENT]);
+
+  await saveDocuments([], [CLOSED_DOCUMENT.id]);
+
+  expect((await reloadRecords()).documents).toEqual([]);
+});
+
+test('a missing deferred shard discards the whole cache', async () => {
+  await saveDocuments([OPEN_DOCUMENT, {...CLOSED_DOCUMENT, id: 'b'}]);
+
+  await storage.removeItem('cache|deferred|documents|0');
+
+  expect(await reloadRecords()).toEqual({});
 });

@@ -10,8 +10,8 @@ const CLOCK_KEY = 'clock.v1';
 /**
  * Keeps one user's cache and queue for one company in step with the server.
  *
- * `listener` receives the state to show: `onCacheReplaced`, `onChangesPulled`, `onQueueChanged`,
- * `onDownloadProgress`, `onStatusChanged` and `onClockOffsetMeasured`.
+ * `listener` receives the state to show: `onCacheReplaced`, `onDeferredRecordsLoaded`, `onChangesPulled`,
+ * `onQueueChanged`, `onDownloadProgress`, `onStatusChanged` and `onClockOffsetMeasured`.
  */
 export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, listener}) => {
   const {serverUrl} = apiClient;
@@ -56,29 +56,45 @@ export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, l
   });
   let unsubscribe;
 
+  const publishCache = details => {
+    const checkpoint = cache.getCheckpoint();
+    listener.onCacheReplaced({
+      recordsByEntity: checkpoint.is_complete ? cache.getRecordsByEntity() : {},
+      checkpoint,
+      operations: queue.getOperations(),
+      ...details,
+    });
+  };
+
+  const loadDeferredRecords = async () => {
+    if (!(await cache.loadDeferredRecords())) {
+      publishCache({wasCacheCorrupt: true});
+    } else if (cache.getCheckpoint().is_complete) {
+      listener.onDeferredRecordsLoaded({recordsByEntity: cache.getDeferredRecordsByEntity()});
+    }
+  };
+
   const startEngine = async () => {
     const [isCacheIntact] = await Promise.all([
-      cache.loadCache(),
+      cache.loadInitialRecords(),
       queue.loadOperations(),
       loadClockState(),
     ]);
-    const checkpoint = cache.getCheckpoint();
-    await queue.removeAppliedOperations(checkpoint.applied_op_ids, () =>
-      listener.onCacheReplaced({
-        recordsByEntity: checkpoint.is_complete ? cache.getRecordsByEntity() : {},
-        checkpoint,
-        wasCacheCorrupt: !isCacheIntact,
-        operations: queue.getOperations(),
-      }),
+    const {applied_op_ids, deferred_length} = cache.getCheckpoint();
+    await queue.removeAppliedOperations(applied_op_ids, () =>
+      publishCache({wasCacheCorrupt: !isCacheIntact, isCachePartial: deferred_length > 0}),
     );
+    await loadDeferredRecords();
     if (!context.isStopped) {
       // The adapter reports the current state at once, which starts the first cycle.
       unsubscribe = adapters.network.subscribeToConnection(loop.setConnected);
     }
   };
 
-  const changeQueue = async pendingChange => {
+  /** `onStored` is awaited before the change is shown, so that a confirmation can come first. */
+  const changeQueue = async (pendingChange, onStored) => {
     await pendingChange;
+    await onStored?.();
     listener.onQueueChanged(queue.getOperations());
     saveClockState();
     loop.requestSync();
@@ -88,8 +104,9 @@ export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, l
     cache,
     startEngine,
     requestSync: loop.requestSync,
-    enqueueOperation: draft => changeQueue(queue.addOperation(draft)),
-    replaceOperation: (id, draft) => changeQueue(queue.replaceOperation(id, draft)),
+    enqueueOperation: (draft, onStored) => changeQueue(queue.addOperation(draft), onStored),
+    replaceOperation: (id, draft, onStored) =>
+      changeQueue(queue.replaceOperation(id, draft), onStored),
     retryOperation: id => changeQueue(queue.retryOperation(id)),
     discardOperation: id => changeQueue(queue.discardOperation(id)),
     stopEngine() {

@@ -11,7 +11,8 @@ const RECONNECT_DELAY_MS = 5000;
 /** Decides when to push and pull: on request, on a server event, and with backoff after an error. */
 export const createSyncLoop = (context, eventStreamOptions) => {
   let status = SyncStatus.CONNECTING;
-  let isConnected = true;
+  // No cycle runs before `setConnected`, which the engine calls once the whole cache is loaded.
+  let isConnected = false;
   let isCycleRequested = false;
   let announcedRevision = 0;
   let failureCount = 0;

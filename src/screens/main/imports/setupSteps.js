@@ -48,5 +48,6 @@ export const SETUP_STEPS = [
 ];
 
 export const selectIsChecklistVisible = state =>
+  !state.sync.isCachePartial &&
   !state.checklist.dismissedCompanyIds.includes(state.session.companyId) &&
   SETUP_STEPS.some(step => step.isEssential && !step.selectIsDone(state));
