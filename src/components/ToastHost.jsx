@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import {registerToastHost} from '../services/toasts';
+import {resumeLastToast} from '../services/toasts';
 import {colors, radii, spacing, surfaces} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -23,7 +23,7 @@ const TOAST_RENDERERS = {
 };
 
 const ToastHost = () => {
-  useEffect(registerToastHost, []);
+  useEffect(() => resumeLastToast, []);
   return <Toast config={TOAST_RENDERERS} topOffset={useSafeAreaInsets().top + spacing.md} />;
 };
 

@@ -16,15 +16,6 @@ export const showFieldErrors = (form, fieldErrors = {}) => {
   return entries.length > 0;
 };
 
-const waitForTask = () => new Promise(resolve => setTimeout(resolve));
-
-/** Resolves once React has rendered its pending updates, and a frame has shown them. */
-const waitForPaint = async () => {
-  await waitForTask();
-  await new Promise(requestAnimationFrame);
-  await waitForTask();
-};
-
 export const showInvalidFormToast = () => showErrorToast('Check the fields marked in red.');
 
 /**
@@ -69,8 +60,6 @@ export const useOperationForm = options => {
         return;
       }
       markSaved();
-      // The confirmation gets its frame before the next screen, which takes far longer to render.
-      await waitForPaint();
       if (onSaved && !editedOperationId) {
         onSaved(values);
       } else {

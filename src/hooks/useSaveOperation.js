@@ -2,6 +2,7 @@ import {useDispatch} from 'react-redux';
 import {enqueueOperation, replaceOperation} from '../redux/thunks/queue';
 import {OperationAlreadySentError} from '../services/sync/createOperationQueue';
 import {showErrorToast, showSuccessToast} from '../services/toasts';
+import {waitForPaint} from '../utils/waitForPaint';
 
 export const showQueueError = error =>
   showErrorToast(
@@ -18,19 +19,23 @@ export const useSaveOperation = replacedOperationId => {
   const dispatch = useDispatch();
 
   return async (draft, successMessage) => {
+    // The confirmation gets its frame before the screens update, which takes far longer.
+    const showConfirmation = async () => {
+      if (successMessage) {
+        showSuccessToast(successMessage);
+        await waitForPaint();
+      }
+    };
     try {
       await dispatch(
         replacedOperationId
-          ? replaceOperation(replacedOperationId, draft)
-          : enqueueOperation(draft),
+          ? replaceOperation(replacedOperationId, draft, showConfirmation)
+          : enqueueOperation(draft, showConfirmation),
       );
+      return true;
     } catch (error) {
       showQueueError(error);
       return false;
     }
-    if (successMessage) {
-      showSuccessToast(successMessage);
-    }
-    return true;
   };
 };

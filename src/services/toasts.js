@@ -1,26 +1,20 @@
 import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
 
-const SHEET_CLOSE_DELAY_MS = 80;
+let lastToast = {hidesAtMs: 0};
 
-let hostCount = 0;
-
-/** The app has one toast host, and each open sheet another. Returns the function that unregisters. */
-export const registerToastHost = () => {
-  hostCount += 1;
-  return () => {
-    hostCount -= 1;
-  };
+/** Each sheet has its own toast host. One that closes passes its toast on to the host below it. */
+export const resumeLastToast = () => {
+  const {hidesAtMs, ...options} = lastToast;
+  const visibilityTime = hidesAtMs - performance.now();
+  if (visibilityTime > 0) {
+    Toast.show({...options, visibilityTime});
+  }
 };
 
-const showToast = (type, message, visibilityTime) => {
-  const showInTopHost = () => Toast.show({type, text1: message, visibilityTime});
-  if (hostCount > 1) {
-    // A sheet that closes after a save takes its toast host with it, so wait for that render.
-    setTimeout(showInTopHost, SHEET_CLOSE_DELAY_MS);
-  } else {
-    showInTopHost();
-  }
+const showToast = (type, message, durationMs) => {
+  lastToast = {type, text1: message, hidesAtMs: performance.now() + durationMs};
+  resumeLastToast();
   AccessibilityInfo.announceForAccessibility(message);
 };
 
