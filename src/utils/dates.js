@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import utc from 'dayjs/plugin/utc';
 import {getCurrentTimeMs} from './clock';
-import {MS_PER_MINUTE} from './timeUnits';
+import {MS_PER_DAY, MS_PER_MINUTE} from './timeUnits';
 
 dayjs.extend(relativeTime);
 dayjs.extend(utc);
@@ -31,7 +31,7 @@ export const addMonths = (date, monthCount) =>
   dayjs.utc(date).add(monthCount, 'month').format(DATE_FORMAT);
 
 export const countDaysBetween = (startDate, endDate) =>
-  dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
+  (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 
 /** Returns the dates from `startDate` to `endDate` inclusive. */
 export const listDates = (startDate, endDate) =>

@@ -31,14 +31,15 @@ export const toFieldText = value =>
 
 export const sumDecimals = values => values.reduce((total, value) => total.plus(value ?? 0), ZERO);
 
-/**
- * Sums amounts of at most 2 decimal places as integer paise, many times faster than `sumDecimals`.
- * It is exact up to 10^13 rupees.
- */
+// Integer paise add many times faster than Big. They are exact for amounts of at most 2 decimal
+// places, up to 10^13 rupees.
+
+export const toPaise = amount => Math.round(Number(amount ?? 0) * 100);
+
+export const fromPaise = paise => new Big(paise).div(100);
+
 export const sumMoney = amounts =>
-  new Big(amounts.reduce((paise, amount) => paise + Math.round(Number(amount ?? 0) * 100), 0)).div(
-    100,
-  );
+  fromPaise(amounts.reduce((paise, amount) => paise + toPaise(amount), 0));
 
 export const findMinimum = (first, second) =>
   toDecimal(toDecimal(first).lt(second) ? first : second);

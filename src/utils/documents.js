@@ -1,4 +1,4 @@
-import {toDecimal} from './decimal';
+import {fromPaise, toDecimal, toPaise} from './decimal';
 import {
   BILL_KINDS,
   DOCUMENT_KINDS,
@@ -46,8 +46,16 @@ export const isInLockedPeriod = ({kind, date}, {lock_date}) =>
 
 export const getTotalAfterTds = ({total, tds}) => toDecimal(total).minus(tds ?? 0);
 
-export const getOutstandingAmount = document =>
-  getTotalAfterTds(document).minus(document.settled_amount ?? 0);
+const getOutstandingPaise = ({total, tds, settled_amount}) =>
+  toPaise(total) - toPaise(tds) - toPaise(settled_amount);
+
+export const getOutstandingAmount = document => fromPaise(getOutstandingPaise(document));
+
+/** A document that is settled beyond its total counts as zero. */
+export const sumOutstandingAmounts = documents =>
+  fromPaise(
+    documents.reduce((paise, document) => paise + Math.max(getOutstandingPaise(document), 0), 0),
+  );
 
 /** Returns the quantity, in the item's own unit, that no later document has taken. */
 export const getUnconvertedQty = line => toDecimal(line.base_qty).minus(line.converted_qty);
@@ -68,6 +76,11 @@ export const getDeadline = document => {
 
 export const isOverdue = (document, today) =>
   isOpen(document) && (getDeadline(document) ?? today) < today;
+
+/** A conversion keeps the party. A requisition has none, so its targets may have any. */
+export const canFollowSource = ({kind, party_id}, source) =>
+  (!source.party_id || source.party_id === party_id) &&
+  DOCUMENT_KINDS[source.kind].targetKinds.includes(kind);
 
 export const listSourceIds = document => [
   ...new Set(document.lines.map(line => line.source_document_id).filter(Boolean)),

@@ -112,9 +112,11 @@ export const listOutstandingLines = materialLines =>
 
 /** Returns the unsettled line whose GST time limit is nearest, if it is near or past. */
 export const findExpiringLine = (card, today = getBusinessDate()) =>
-  listOutstandingLines(card.out_lines).find(
-    line => line.return_by && countDaysBetween(today, line.return_by) <= LIMIT_WARNING_DAY_COUNT,
-  );
+  listOutstandingLines(
+    card.out_lines.filter(
+      line => line.return_by && countDaysBetween(today, line.return_by) <= LIMIT_WARNING_DAY_COUNT,
+    ),
+  )[0];
 
 /** Returns the totals of each item sent, in its own unit. */
 export const listItemBalances = card =>

@@ -1,18 +1,16 @@
-import {createSelector} from '@reduxjs/toolkit';
-import {groupRecords, sortDescending, sortRecords} from '../../utils/collections';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {sortDescending, sortRecords} from '../../utils/collections';
 import {
   ALL_KINDS,
   DOCUMENT_KINDS,
   getCreatePermission,
   listViewPermissions,
 } from '../../utils/documentKinds';
-import {isOpen, listSourceIds} from '../../utils/documents';
+import {canFollowSource, isOpen, listSourceIds} from '../../utils/documents';
 import {createRecordSelectors} from './records';
 import {selectPermissionCheck} from './session';
 
 const documents = createRecordSelectors('documents');
-
-const NO_DOCUMENTS = [];
 
 export const selectDocument = documents.selectById;
 
@@ -48,32 +46,33 @@ export const listSourceDocuments = (state, document) =>
     .map(id => selectDocument(state, id))
     .filter(Boolean);
 
-const selectLinksBySourceId = createSelector([documents.selectAll], allDocuments => {
-  const links = allDocuments
-    .filter(document => document.source_doc_id)
-    .flatMap(target => listSourceIds(target).map(sourceId => ({sourceId, target})));
-  return groupRecords(links, link => link.sourceId);
-});
-
-/** Selects the cached documents that were converted from one document. */
-export const selectTargetDocuments = createSelector(
-  [(state, documentId) => selectLinksBySourceId(state).get(documentId)],
-  links => links?.map(link => link.target) ?? NO_DOCUMENTS,
+/** Selects `listTargets(sourceId)`, which parses only the lines of documents that can follow it. */
+const selectTargetLookup = createSelector(
+  [documents.selectAll, documents.selectMap],
+  (allDocuments, documentsById) => {
+    const convertedDocuments = allDocuments.filter(document => document.source_doc_id);
+    return weakMapMemoize(sourceId => {
+      const source = documentsById.get(sourceId);
+      return (source ? convertedDocuments : []).filter(
+        target => canFollowSource(target, source) && listSourceIds(target).includes(sourceId),
+      );
+    });
+  },
 );
+
+/** Selects the cached documents that were converted from one cached document. */
+export const selectTargetDocuments = (state, documentId) => selectTargetLookup(state)(documentId);
 
 /** Selects the ids of a document's sources and targets at any depth, and its own, oldest first. */
 export const selectDocumentChainIds = createSelector(
-  [documents.selectMap, selectLinksBySourceId, (_, documentId) => documentId],
-  (documentsById, linksBySourceId, documentId) => {
+  [documents.selectMap, selectTargetLookup, (_, documentId) => documentId],
+  (documentsById, listTargets, documentId) => {
     const listAncestorIds = id => {
       const sourceIds = documentsById.has(id) ? listSourceIds(documentsById.get(id)) : [];
       return [...sourceIds.flatMap(listAncestorIds), ...sourceIds];
     };
     const listDescendantIds = id =>
-      (linksBySourceId.get(id) ?? []).flatMap(({target}) => [
-        target.id,
-        ...listDescendantIds(target.id),
-      ]);
+      listTargets(id).flatMap(target => [target.id, ...listDescendantIds(target.id)]);
     const ids = new Set([
       ...listAncestorIds(documentId),
       documentId,

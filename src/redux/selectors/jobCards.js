@@ -38,7 +38,10 @@ export const selectOrderJobCards = createFilterSelector(selectAllCards, 'work_or
 
 export const selectPartyProcessRates = createFilterSelector(processRates.selectAll, 'party_id');
 
-const selectHeldBalances = createFilterSelector(selectStockBalances, 'holder_id');
+const selectHeldBalances = createFilterSelector(
+  createSelector([selectStockBalances], balances => balances.filter(balance => balance.holder_id)),
+  'holder_id',
+);
 
 /** Selects the book value of the material on `cards`, as a decimal string. */
 export const selectHeldValue = (state, cards) =>

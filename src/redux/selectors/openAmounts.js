@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {filterByBranch, sortRecords} from '../../utils/collections';
 import {sumDecimals, sumMoney} from '../../utils/decimal';
+import {sumOutstandingAmounts} from '../../utils/documents';
 import {convertDocument, convertOpenItem, isDebt, isSettleable} from '../../utils/openAmounts';
 import {selectBranchFilter} from './company';
 import {selectDocument, selectOpenDocuments} from './documents';
@@ -58,18 +59,21 @@ export const selectOutstandingTotals = createSelector(
     (_, today) => today,
   ],
   (documents, items, balanceRows, branch, today) => {
-    const isPastDue = record => record.due_date < today;
-    const overdueDebts = listOutstanding(
-      filterByBranch(documents, branch).filter(isPastDue),
-      filterByBranch(items, branch).filter(isPastDue),
-    ).filter(isDebt);
-    const sumAccount = account => ({
+    const listPastDue = records =>
+      filterByBranch(records, branch).filter(record => record.due_date < today);
+    const pastDueDocuments = listPastDue(documents).filter(isSettleable);
+    const pastDueItems = listPastDue(items).map(convertOpenItem).filter(isDebt);
+    const sumAccount = (account, kind) => ({
       total: sumMoney(filterByBranch(balanceRows, branch).map(row => row[account])),
-      overdue: sumDecimals(
-        overdueDebts.filter(debt => debt.account === account).map(debt => debt.outstanding),
-      ),
+      overdue: sumDecimals([
+        sumOutstandingAmounts(pastDueDocuments.filter(document => document.kind === kind)),
+        ...pastDueItems.filter(item => item.account === account).map(item => item.outstanding),
+      ]),
     });
-    return {receivable: sumAccount('receivable'), payable: sumAccount('payable')};
+    return {
+      receivable: sumAccount('receivable', 'INVOICE'),
+      payable: sumAccount('payable', 'PURCHASE_BILL'),
+    };
   },
 );
 

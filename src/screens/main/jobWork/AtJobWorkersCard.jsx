@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import MetricCard from '../../../components/MetricCard';
 import {usePermission} from '../../../hooks/usePermission';
 import {selectHeldValue, selectOpenJobCards} from '../../../redux/selectors/jobCards';
+import {getBusinessDate} from '../../../utils/dates';
 import {findDueBadge, isOutward} from '../../../utils/jobCards';
 import {formatCompactMoney, formatCount} from '../../../utils/numberFormat';
 
@@ -14,7 +15,8 @@ const AtJobWorkersCard = () => {
   const heldValue = useSelector(state => selectHeldValue(state, cards));
   const canViewCost = usePermission('stock.view_cost');
   const cardCount = formatCount(cards.length, 'job card');
-  const dueCount = cards.filter(card => findDueBadge(card)).length;
+  const today = getBusinessDate();
+  const dueCount = cards.filter(card => findDueBadge(card, today)).length;
 
   return (
     <MetricCard

@@ -10,8 +10,8 @@ import {
   selectPartyDocuments,
 } from '../../../../redux/selectors/documents';
 import {groupRecords} from '../../../../utils/collections';
-import {DOCUMENT_KINDS, NOTE_KINDS, getKindNoun} from '../../../../utils/documentKinds';
-import {isIssued, listSourceIds} from '../../../../utils/documents';
+import {NOTE_KINDS, getKindNoun} from '../../../../utils/documentKinds';
+import {canFollowSource, isIssued, listSourceIds} from '../../../../utils/documents';
 import {formatCount} from '../../../../utils/numberFormat';
 import SourceLinesSheet from './SourceLinesSheet';
 import {toInheritedFormValues} from './documentFormValues';
@@ -28,8 +28,7 @@ const listConvertibleDocuments = (state, {kind, party_id, branch_id, to_location
     : selectOpenDocuments(state);
   return documents.filter(
     source =>
-      DOCUMENT_KINDS[source.kind].targetKinds.includes(kind) &&
-      (!source.party_id || source.party_id === party_id) &&
+      canFollowSource({kind, party_id}, source) &&
       (kind === 'TRANSFER'
         ? source.to_location_id === to_location_id
         : source.branch_id === branch_id),
