@@ -23,8 +23,16 @@ module.exports = {
     {
       files: ['src/**'],
       excludedFiles: ['**/*.test.*'],
-      // Hermes lacks these, although the browser preview and Jest have them.
       rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'Identifier[name=/^(startTransition|useTransition|useDeferredValue)$/]',
+            message:
+              'FlashList mutates its layout while it renders, so an interrupted render crashes it.',
+          },
+        ],
+        // Hermes lacks these, although the browser preview and Jest have them.
         'no-restricted-globals': [
           'error',
           'structuredClone',

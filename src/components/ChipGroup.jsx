@@ -1,11 +1,28 @@
 import {useCallback, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {colors, radii, sizes, spacing} from '../theme';
 import Text from './Text';
 import Touchable from './Touchable';
+import {memoizePressable} from './memoizePressable';
 
 const SELECTED_CHIP_INSET = 160;
 const MAX_CHIP_WIDTH = 280;
+
+const Chip = memoizePressable(({label, value, role, isSelected, onPress, onOffsetChange}) => (
+  <Touchable
+    role={role}
+    aria-checked={isSelected}
+    onPress={onPress}
+    onLayout={onOffsetChange && (({nativeEvent}) => onOffsetChange(value, nativeEvent.layout.x))}
+    style={styles.target}>
+    <View style={[styles.chip, isSelected && styles.selected]}>
+      <Text variant="label" color={isSelected ? 'onDark' : 'text'} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  </Touchable>
+));
 
 /**
  * One choice among `options`, or several when `value` is an array. The chips wrap, or scroll across
@@ -26,12 +43,12 @@ const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
   }, [value]);
   useEffect(scrollToSelection, [scrollToSelection]);
 
-  const handleChipLayout = (option, {nativeEvent}) => {
-    chipOffsetsRef.current.set(option.value, nativeEvent.layout.x);
-    if (option.value === value) {
+  const handleOffsetChange = useLatestCallback((chipValue, offset) => {
+    chipOffsetsRef.current.set(chipValue, offset);
+    if (chipValue === value) {
       scrollToSelection();
     }
-  };
+  });
   const toggleValue = optionValue =>
     value.includes(optionValue)
       ? value.filter(other => other !== optionValue)
@@ -42,24 +59,17 @@ const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
       role={isMultiple ? 'group' : 'radiogroup'}
       aria-label={label}
       style={[styles.group, !isScrollable && styles.wrapping]}>
-      {options.map(option => {
-        const isSelected = isMultiple ? value.includes(option.value) : option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role={isMultiple ? 'checkbox' : 'radio'}
-            aria-checked={isSelected}
-            onPress={() => onChange(isMultiple ? toggleValue(option.value) : option.value)}
-            onLayout={isScrollable ? event => handleChipLayout(option, event) : undefined}
-            style={styles.target}>
-            <View style={[styles.chip, isSelected && styles.selected]}>
-              <Text variant="label" color={isSelected ? 'onDark' : 'text'} numberOfLines={1}>
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map(option => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          value={option.value}
+          role={isMultiple ? 'checkbox' : 'radio'}
+          isSelected={isMultiple ? value.includes(option.value) : option.value === value}
+          onPress={() => onChange(isMultiple ? toggleValue(option.value) : option.value)}
+          onOffsetChange={isScrollable ? handleOffsetChange : undefined}
+        />
+      ))}
     </View>
   );
 

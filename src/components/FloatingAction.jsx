@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {radii, spacing, surfaces} from '../theme';
 import Button from './Button';
+import {memoizePressable} from './memoizePressable';
 
 const FloatingAction = ({label, icon = 'plus', onPress}) => (
   <View style={styles.anchor}>
@@ -19,4 +20,4 @@ const styles = StyleSheet.create({
   button: {minHeight: 52, paddingHorizontal: 20},
 });
 
-export default FloatingAction;
+export default memoizePressable(FloatingAction);

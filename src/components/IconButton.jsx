@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {colors, sizes} from '../theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import {memoizePressable} from './memoizePressable';
 
 const IconButton = ({icon, label, onPress, color = 'text', style}) => (
   <Touchable aria-label={label} onPress={onPress} style={[styles.button, style]}>
@@ -18,4 +19,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default IconButton;
+export default memoizePressable(IconButton);

@@ -7,6 +7,7 @@ import IconBox from './IconBox';
 import StatusBadge from './StatusBadge';
 import Text from './Text';
 import Touchable from './Touchable';
+import {memoizePressable} from './memoizePressable';
 
 /**
  * A name and a line of context, with the key figure or status at the right. `badge` is the props
@@ -85,4 +86,4 @@ const styles = StyleSheet.create({
   figures: {alignItems: 'flex-end', gap: 2, maxWidth: '100%'},
 });
 
-export default ListRow;
+export default memoizePressable(ListRow);

@@ -1,13 +1,9 @@
-import {startTransition, useOptimistic} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {chartColors, colors, radii, sizes, spacing, typography} from '../theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-/**
- * Sits in a screen's header, or on a light surface with `isOnLight`. It shows a typed character at
- * once, and calls `onChangeText` in a transition, so that the next key interrupts a slow list.
- */
+/** Sits in a screen's header, or on a light surface with `isOnLight`. */
 const SearchBar = ({
   value,
   onChangeText,
@@ -18,13 +14,6 @@ const SearchBar = ({
 }) => {
   const hintColor = isOnLight ? 'secondaryText' : 'onDarkSecondary';
   const textColor = isOnLight ? 'text' : 'onDark';
-  const [text, setText] = useOptimistic(value);
-
-  const handleChangeText = nextText =>
-    startTransition(() => {
-      setText(nextText);
-      onChangeText(nextText);
-    });
 
   return (
     <View style={[styles.bar, isOnLight && styles.light]}>
@@ -32,8 +21,8 @@ const SearchBar = ({
       <TextInput
         role="searchbox"
         aria-label={`Search: ${placeholder}`}
-        value={text}
-        onChangeText={handleChangeText}
+        value={value}
+        onChangeText={onChangeText}
         placeholder={placeholder}
         placeholderTextColor={colors[hintColor]}
         autoCapitalize="none"
@@ -41,12 +30,12 @@ const SearchBar = ({
         enterKeyHint="search"
         style={[styles.input, {color: colors[textColor]}]}
       />
-      {text ? (
+      {value ? (
         <IconButton
           icon="close"
           label="Clear search"
           color={hintColor}
-          onPress={() => handleChangeText('')}
+          onPress={() => onChangeText('')}
         />
       ) : null}
       {onFilterPress && (

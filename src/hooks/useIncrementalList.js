@@ -1,16 +1,17 @@
 import {useMemo, useState} from 'react';
 
-const INITIAL_RECORD_COUNT = 500;
-// Rows within this distance of the viewport render again with each change of the list.
-const DRAW_DISTANCE = 150;
-const END_THRESHOLD_VIEWPORTS = 10;
+const INITIAL_RECORD_COUNT = 120;
+const DRAW_DISTANCE = 250;
+const END_THRESHOLD_VIEWPORTS = 4;
 
 /**
  * Returns the FlashList props that show `records`. FlashList lays out every record that it is given,
- * so a long list receives more of them as the user nears its end.
+ * so a long list receives more of them as the user nears its end. Rows outside the viewport are
+ * rendered only once the user scrolls, so that opening and searching do not pay for them.
  */
 export const useIncrementalList = records => {
   const [recordCount, setRecordCount] = useState(INITIAL_RECORD_COUNT);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const isPartial = records.length > recordCount;
   const data = useMemo(
     () => (isPartial ? records.slice(0, recordCount) : records),
@@ -18,7 +19,8 @@ export const useIncrementalList = records => {
   );
   return {
     data,
-    drawDistance: DRAW_DISTANCE,
+    drawDistance: hasScrolled ? DRAW_DISTANCE : 0,
+    onScroll: () => setHasScrolled(true),
     onEndReached: () => isPartial && setRecordCount(2 * recordCount),
     onEndReachedThreshold: END_THRESHOLD_VIEWPORTS,
   };

@@ -1,7 +1,14 @@
+/** Moves the entries that contain `phrase` to the front. */
+const rankByPhrase = (entries, phrase) => [
+  ...entries.filter(({text}) => text.includes(phrase)),
+  ...entries.filter(({text}) => !text.includes(phrase)),
+];
+
 /**
  * Returns `search(records, query)`, which keeps the records whose `getFields(record)` contain
- * every word of `query`, in any order and case. The texts of a `records` array are built once, and
- * a query that extends the previous one reads only the previous matches.
+ * every word of `query`, in any order and case. Those with the words in sequence come first. The
+ * texts of a `records` array are built once, and a query that extends the previous one reads only
+ * the previous matches.
  */
 export const createSearch = getFields => {
   const indexByRecords = new WeakMap();
@@ -17,7 +24,7 @@ export const createSearch = getFields => {
     return indexByRecords.get(records);
   };
 
-  return (records, query) => {
+  const searchRecords = (records, query) => {
     const words = query.toLowerCase().split(/\s+/).filter(Boolean);
     if (words.length === 0) {
       return records;
@@ -28,8 +35,11 @@ export const createSearch = getFields => {
       matches = matches.filter(({text}) => text.includes(word));
     }
     Object.assign(index, {lastQuery: query, lastMatches: matches});
-    return matches.map(({record}) => record);
+    const rankedMatches = words.length > 1 ? rankByPhrase(matches, words.join(' ')) : matches;
+    return rankedMatches.map(({record}) => record);
   };
+
+  return Object.assign(searchRecords, {getIndex});
 };
 
 export const searchItems = createSearch(item => [item.name, item.sku, item.barcode]);

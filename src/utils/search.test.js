@@ -8,6 +8,12 @@ test('every word must match, in any order and case', () => {
   expect(listMatches(' 62  BEAR')).toEqual(['Bearing 6204']);
 });
 
+test('a record with the words in sequence comes first', () => {
+  const records = [{name: '13 mm flange'}, {name: 'Flange 13'}];
+
+  expect(searchByName(records, 'flange 13')).toEqual([records[1], records[0]]);
+});
+
 test('matches follow a query that grows, shrinks and changes', () => {
   const matchCounts = ['b', 'be', 'be 63', 'be', 'bo', ''].map(query => listMatches(query).length);
 

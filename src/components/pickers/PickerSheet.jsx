@@ -1,7 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
-import {useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIncrementalList} from '../../hooks/useIncrementalList';
+import {useSearch} from '../../hooks/useSearch';
 import {spacing} from '../../theme';
 import {searchByName} from '../../utils/search';
 import Divider from '../Divider';
@@ -21,7 +22,7 @@ const PickerSheet = ({
 }) => {
   const [query, setQuery] = useState('');
   const listRef = useRef(null);
-  const matches = useMemo(() => search(records, query), [search, records, query]);
+  const matches = useSearch(search, records, query);
   const listProps = useIncrementalList(matches);
 
   useLayoutEffect(() => {

@@ -6,6 +6,7 @@ import {isLowStock} from '../../utils/stock';
 import {joinDetails} from '../../utils/text';
 import ListRow from '../ListRow';
 import {WAITING_TO_SYNC_BADGE} from '../StatusBadge';
+import {memoizePressable} from '../memoizePressable';
 
 const getStockBadge = (item, totalQty) => {
   if (item.archived) {
@@ -51,4 +52,4 @@ const ItemRow = ({item, locationId, branchId, ...rowProps}) => {
   );
 };
 
-export default ItemRow;
+export default memoizePressable(ItemRow);

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import ListDetailLayout from '../../../components/ListDetailLayout';
 import RecordList from '../../../components/RecordList';
@@ -12,7 +11,6 @@ import {useFilteredItems} from './useFilteredItems';
 
 const ItemListSection = ({query, branchId, locationId, itemView}) => {
   const navigation = useNavigation();
-  const matchingItems = useFilteredItems(itemView, query);
   const stockedItemIds = useSelector(
     state => locationId && selectStockedItemIds(state, locationId),
   );
@@ -20,11 +18,7 @@ const ItemListSection = ({query, branchId, locationId, itemView}) => {
   const canScan = usePermission('stock.view');
   const {paneParams, openDetail} = useDetailPane('ItemDetail');
   const isFiltered = Boolean(query || locationId) || itemView !== 'active';
-  const items = useMemo(
-    () =>
-      stockedItemIds ? matchingItems.filter(item => stockedItemIds.has(item.id)) : matchingItems,
-    [matchingItems, stockedItemIds],
-  );
+  const items = useFilteredItems(itemView, query, stockedItemIds);
 
   const renderRow = item => (
     <ItemRow

@@ -23,9 +23,9 @@ const LocationStockScreen = ({navigation, route}) => {
   const canViewCost = usePermission('stock.view_cost');
   const canAddStock = usePermission('stock.move') && isStore(location);
   const [query, setQuery] = useState('');
-  const activeItems = useFilteredItems('active', query);
-  const archivedItems = useFilteredItems('archived', query);
-  const items = [...activeItems, ...archivedItems].filter(item => stockedItemIds.has(item.id));
+  const activeItems = useFilteredItems('active', query, stockedItemIds);
+  const archivedItems = useFilteredItems('archived', query, stockedItemIds);
+  const items = activeItems.concat(archivedItems);
   const {overflowActions} = useRecordActions('locationActions', location);
 
   if (!location) {

@@ -17,7 +17,8 @@ import {useFilteredItems} from './useFilteredItems';
 const MoveListSection = ({query, branchId, locationId, itemView}) => {
   const navigation = useNavigation();
   const allMoves = useSelector(selectStockMoves);
-  const items = useFilteredItems(itemView, query);
+  const movedItemIds = useMemo(() => new Set(allMoves.map(move => move.item_id)), [allMoves]);
+  const items = useFilteredItems(itemView, query, movedItemIds);
   const canMoveStock = usePermission('stock.move');
   const olderRecords = useOlderRecords(
     'stock_moves',

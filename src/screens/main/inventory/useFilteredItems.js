@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
+import {useSearch} from '../../../hooks/useSearch';
 import {selectActiveItems, selectArchivedItems} from '../../../redux/selectors/items';
 import {selectLowStockItems} from '../../../redux/selectors/stock';
 import {searchItems} from '../../../utils/search';
@@ -10,7 +11,12 @@ const ITEM_VIEW_SELECTORS = {
   archived: selectArchivedItems,
 };
 
-export const useFilteredItems = (itemView, query) => {
-  const items = useSelector(ITEM_VIEW_SELECTORS[itemView]);
-  return useMemo(() => searchItems(items, query), [items, query]);
+/** With `itemIds`, a Set, it searches only those items. */
+export const useFilteredItems = (itemView, query, itemIds) => {
+  const viewItems = useSelector(ITEM_VIEW_SELECTORS[itemView]);
+  const items = useMemo(
+    () => (itemIds ? viewItems.filter(item => itemIds.has(item.id)) : viewItems),
+    [viewItems, itemIds],
+  );
+  return useSearch(searchItems, items, query);
 };

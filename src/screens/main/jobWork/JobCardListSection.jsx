@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import ListDetailLayout from '../../../components/ListDetailLayout';
 import ListRow from '../../../components/ListRow';
@@ -8,12 +8,14 @@ import RowGroup from '../../../components/RowGroup';
 import {useDetailPane} from '../../../hooks/useDetailPane';
 import {useOlderRecords} from '../../../hooks/useOlderRecords';
 import {usePermission} from '../../../hooks/usePermission';
+import {useSearch} from '../../../hooks/useSearch';
 import {
   selectIsBillable,
   selectJobCards,
   selectOpenJobCards,
 } from '../../../redux/selectors/jobCards';
 import {buildRequest} from '../../../services/api/requests';
+import {getBusinessDate} from '../../../utils/dates';
 import {findDueBadge, findExpiringLine, isCardOpen, searchJobCards} from '../../../utils/jobCards';
 import CountTabs from '../production/CountTabs';
 import JobCardDetailScreen from './JobCardDetailScreen';
@@ -25,18 +27,23 @@ const useCardViews = allCards => {
     useCallback(state => allCards.filter(card => selectIsBillable(state, card)), [allCards]),
     shallowEqual,
   );
-  return [
-    ['open', 'Open', openCards],
-    ['due', 'Due', openCards.filter(card => findDueBadge(card) || findExpiringLine(card))],
-    ['unbilled', 'To bill', billableCards],
-    ['closed', 'Closed', allCards.filter(card => !isCardOpen(card))],
-  ].map(([value, label, cards]) => ({value, label, cards, count: cards.length}));
+  const today = getBusinessDate();
+  return useMemo(() => {
+    const isDue = card => findDueBadge(card, today) || findExpiringLine(card, today);
+    return [
+      ['open', 'Open', openCards],
+      ['due', 'Due', openCards.filter(isDue)],
+      ['unbilled', 'To bill', billableCards],
+      ['closed', 'Closed', allCards.filter(card => !isCardOpen(card))],
+    ].map(([value, label, cards]) => ({value, label, cards, count: cards.length}));
+  }, [allCards, openCards, billableCards, today]);
 };
 
 const JobCardListSection = ({query}) => {
   const navigation = useNavigation();
   const allCards = useSelector(selectJobCards);
   const views = useCardViews(allCards);
+  const matches = useSearch(searchJobCards, allCards, query);
   const canCreateCard = usePermission('job_card.create');
   const olderRecords = useOlderRecords('job_cards', buildRequest('GET', '/job-cards'));
   const {paneParams, openDetail} = useDetailPane('JobCardDetail');
@@ -71,9 +78,7 @@ const JobCardListSection = ({query}) => {
       paneParams={paneParams}
       isEmpty={!hasCards}>
       <RecordList
-        records={
-          query ? searchJobCards(allCards, query) : views.find(view => view.value === viewKey).cards
-        }
+        records={query ? matches : views.find(view => view.value === viewKey).cards}
         renderRow={renderRow}
         header={header}
         isFiltered={Boolean(query)}

@@ -9,6 +9,7 @@ import SyncBadge from '../../../components/SyncBadge';
 import PartyRow from '../../../components/records/PartyRow';
 import {useDetailPane} from '../../../hooks/useDetailPane';
 import {usePermission} from '../../../hooks/usePermission';
+import {useSearch} from '../../../hooks/useSearch';
 import {selectAllParties} from '../../../redux/selectors/parties';
 import {toOptions} from '../../../utils/collections';
 import {formatCount} from '../../../utils/numberFormat';
@@ -33,10 +34,8 @@ const PartyListScreen = ({navigation}) => {
   const {paneParams, openDetail} = useDetailPane('PartyDetail');
   const [query, setQuery] = useState('');
   const [view, setView] = useState('all');
-  const parties = useMemo(
-    () => searchParties(allParties, query).filter(party => isInView(party, view)),
-    [allParties, query, view],
-  );
+  const matches = useSearch(searchParties, allParties, query);
+  const parties = useMemo(() => matches.filter(party => isInView(party, view)), [matches, view]);
 
   const handleCreate = () =>
     navigation.navigate('PartyForm', {

@@ -8,6 +8,7 @@ import Screen from '../../../../components/Screen';
 import SearchBar from '../../../../components/SearchBar';
 import SyncBadge from '../../../../components/SyncBadge';
 import {useDetailPane} from '../../../../hooks/useDetailPane';
+import {useSearch} from '../../../../hooks/useSearch';
 import {selectUnsettledItemIds} from '../../../../redux/selectors/openAmounts';
 import {selectPermissionCheck} from '../../../../redux/selectors/session';
 import {isReversed} from '../../../../utils/accounts';
@@ -57,7 +58,7 @@ const VoucherListLayout = ({
   const view = allViews.find(({value}) => value === viewValue);
   const unsettledIds = useSelector(state => view.isUnsettled && selectUnsettledItemIds(state));
   const isInView = view.isInView ?? (voucher => unsettledIds.has(voucher.id));
-  const records = searchVouchers(vouchers, query).filter(isInView);
+  const records = useSearch(searchVouchers, vouchers, query).filter(isInView);
   const canCreate = form && hasPermission(form.permission);
 
   const renderVoucher = voucher =>

@@ -11,6 +11,7 @@ import SyncBadge from '../../../../components/SyncBadge';
 import Text from '../../../../components/Text';
 import {useOlderRecords} from '../../../../hooks/useOlderRecords';
 import {usePermission} from '../../../../hooks/usePermission';
+import {useSearch} from '../../../../hooks/useSearch';
 import {selectUsers} from '../../../../redux/selectors/company';
 import {
   selectBoardLeads,
@@ -59,6 +60,7 @@ const LeadBoardScreen = ({navigation, route}) => {
   const [ownerId, setOwnerId] = useState(null);
   const [query, setQuery] = useState('');
   const searchText = query.trim();
+  const matches = useSearch(searchLeads, branchLeads, searchText);
 
   const ownerOptions = useMemo(
     () => listOwnerOptions(users, boardLeads, userId),
@@ -68,9 +70,9 @@ const LeadBoardScreen = ({navigation, route}) => {
     if (!searchText && !ownerId) {
       return unfilteredColumns;
     }
-    const leads = searchText ? searchLeads(branchLeads, searchText) : boardLeads;
+    const leads = searchText ? matches : boardLeads;
     return buildStageColumns(leads.filter(lead => !ownerId || lead.owner_user_id === ownerId));
-  }, [unfilteredColumns, branchLeads, boardLeads, searchText, ownerId]);
+  }, [unfilteredColumns, matches, boardLeads, searchText, ownerId]);
 
   const hasLeads = columns.some(({leads}) => leads.length > 0);
   const handleCreate = canCreateLead ? () => navigation.push('LeadForm') : undefined;

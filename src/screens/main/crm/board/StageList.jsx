@@ -1,5 +1,4 @@
 import {FlashList} from '@shopify/flash-list';
-import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import IconBox from '../../../../components/IconBox';
 import Stack from '../../../../components/Stack';
@@ -12,10 +11,6 @@ import {LEAD_STAGES} from '../../../../utils/leads';
 // The default would keep a lead that is moved to the top out of view.
 const KEEP_SCROLL_OFFSET = {disabled: true};
 const FLOATING_ACTION_CLEARANCE = 88;
-// Off-screen cards mount before the board's first frames, in up to five lists at once.
-const DRAW_DISTANCE = 100;
-// FlashList mounts and measures this many cards per synchronous pass, until the viewport is full.
-const INITIAL_CARD_COUNT = 2;
 
 const getLeadId = lead => lead.id;
 
@@ -23,15 +18,12 @@ const getLeadId = lead => lead.id;
 const StageList = ({column: {stage, leads}, renderCard, footer}) => {
   const refreshProps = useSyncRefresh();
   const listProps = useIncrementalList(leads);
-  const isInitialRender = useDeferredValue(false, true);
   return (
     <View role="group" aria-label={`${LEAD_STAGES[stage].label} leads`} style={styles.list}>
       <FlashList
         {...listProps}
-        data={isInitialRender ? leads.slice(0, INITIAL_CARD_COUNT) : listProps.data}
         renderItem={({item}) => <View style={styles.card}>{renderCard(item)}</View>}
         keyExtractor={getLeadId}
-        drawDistance={DRAW_DISTANCE}
         ListEmptyComponent={
           <Stack gap="sm" style={styles.empty}>
             <IconBox name={LEAD_STAGES[stage].icon} />

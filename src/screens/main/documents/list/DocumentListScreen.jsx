@@ -11,6 +11,7 @@ import DocumentRow from '../../../../components/records/DocumentRow';
 import {useDetailPane} from '../../../../hooks/useDetailPane';
 import {useMenu} from '../../../../hooks/useMenu';
 import {useOlderRecords} from '../../../../hooks/useOlderRecords';
+import {useSearch} from '../../../../hooks/useSearch';
 import {selectBranch} from '../../../../redux/selectors/company';
 import {
   selectCreatableKinds,
@@ -81,10 +82,7 @@ const DocumentListScreen = ({navigation, route}) => {
     () => filterDocuments(allDocuments, filter, getBusinessDate()),
     [allDocuments, filter],
   );
-  const documents = useMemo(
-    () => searchDocuments(filteredDocuments, query),
-    [filteredDocuments, query],
-  );
+  const documents = useSearch(searchDocuments, filteredDocuments, query);
   const isFiltered = Boolean(query || filterSummary);
   const noun = kind ? getKindNoun(kind) : 'document';
   const canCreate = kind ? creatableKinds.includes(kind) : creatableKinds.length > 0;

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import Button from '../../../../components/Button';
 import ChipGroup from '../../../../components/ChipGroup';
 import Columns from '../../../../components/Columns';
@@ -9,6 +9,7 @@ import {selectLocation} from '../../../../redux/selectors/company';
 import {listCountedRows, listUncountedRows} from '../../../../redux/selectors/counts';
 import {sumDecimals} from '../../../../utils/decimal';
 import {formatNumber, formatQuantity} from '../../../../utils/numberFormat';
+import {getScanLineKey} from '../../../../utils/scanLines';
 import {isStockItem} from '../../../../utils/stock';
 import ScanningScreen from '../scanning/ScanningScreen';
 import {useScanDraft} from '../scanning/useScanDraft';
@@ -28,11 +29,16 @@ const EMPTY_STATES = {
   },
 };
 
-/** The rows cover all of the location's stock, so they are deferred to keep each scan responsive. */
-const useUncountedRows = (draft, locationId) => {
-  const state = useDeferredValue(draft.state);
-  const lines = useDeferredValue(draft.lines);
-  return useMemo(() => listUncountedRows(state, locationId, lines), [state, locationId, lines]);
+/** The rows cover all of the location's stock, so a scan only filters them. */
+const useUncountedRows = ({state: {entities, pendingOps}, lines}, locationId) => {
+  const stockRows = useMemo(
+    () => listUncountedRows({entities, pendingOps}, locationId, []),
+    [entities, pendingOps, locationId],
+  );
+  return useMemo(() => {
+    const countedKeys = new Set(lines.map(getScanLineKey));
+    return stockRows.filter(row => !countedKeys.has(row.id));
+  }, [stockRows, lines]);
 };
 
 const CountScanScreen = ({navigation, route}) => {
