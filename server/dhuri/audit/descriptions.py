@@ -16,16 +16,24 @@ from dhuri.audit.schemas import (
     AuditLogQuery,
     FieldChange,
 )
-from dhuri.audit.wording import UUID_PATTERN, ValueFormatter, capitalize_text, describe_field
+from dhuri.audit.wording import (
+    UUID_PATTERN,
+    ValueFormatter,
+    capitalize_text,
+    describe_date,
+    describe_field,
+)
 from dhuri.core.context import ReadContext
 from dhuri.core.entities import ENTITIES, Entity
 from dhuri.core.permissions import PERMISSIONS
 from dhuri.core.tables import ChildRow, Record
+from dhuri.custom_fields.definitions import load_custom_fields
+from dhuri.custom_fields.models import CustomFieldType
 from dhuri.ledger.models import Account
 
 INTERNAL_FIELDS = frozenset(
     {"id", "position", "sequence", "priority", "key", "sha256", "mime", "file_uri", "ref_id"}
-    | {"required_permissions"}
+    | {"required_permissions", "custom"}
 )
 UNSET_TEXTS = frozenset({"", "No", "0", "0%", "₹0.00"})
 """Values that are left out of the description of a whole record."""
@@ -49,6 +57,7 @@ def list_descriptions(context: ReadContext, query: AuditLogQuery) -> AuditDescri
     formatter = ValueFormatter(
         account_names={account.code: account.name for account in accounts},
         names_by_id=fetch_record_names(context, mentioned_ids),
+        custom_fields=load_custom_fields(context),
     )
     return AuditDescriptionPage(
         items=[describe_entry(formatter, entry) for entry in page["items"]],
@@ -75,6 +84,9 @@ def describe_changes(
     formatter: ValueFormatter, entity: Entity, before: Record, after: Record
 ) -> Iterator[FieldChange]:
     yield from describe_fields(formatter, entity.table, before, after, omitted_field="permissions")
+    yield from describe_custom_values(
+        formatter, entity, before.get("custom", {}), after.get("custom", {})
+    )
     yield from describe_permissions(before.get("permissions", []), after.get("permissions", []))
     for name, child_model in entity.children.items():
         old_lines = {line["id"]: line for line in before.get(name, ())}
@@ -97,6 +109,17 @@ def describe_fields(
         new_text = formatter.describe_column(table, column.name, after.get(column.name))
         if old_text != new_text and (is_update or (old_text or new_text) not in UNSET_TEXTS):
             yield FieldChange(label=describe_field(column.name), before=old_text, after=new_text)
+
+
+def describe_custom_values(
+    formatter: ValueFormatter, entity: Entity, old_values: Record, new_values: Record
+) -> Iterator[FieldChange]:
+    for field in formatter.custom_fields:
+        before, after = (values.get(field.key, "") for values in (old_values, new_values))
+        if field.entity == entity.name and before != after:
+            if field.type == CustomFieldType.DATE:
+                before, after = describe_date(before), describe_date(after)
+            yield FieldChange(label=field.label, before=before, after=after)
 
 
 def describe_permissions(old_keys: list[str], new_keys: list[str]) -> Iterator[FieldChange]:

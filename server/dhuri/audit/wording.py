@@ -2,7 +2,7 @@
 
 import calendar
 import re
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time
 from decimal import Decimal
@@ -13,6 +13,7 @@ from sqlalchemy import Enum, Numeric, Table, Time
 from dhuri.core.dates import BUSINESS_TIMEZONE, format_date
 from dhuri.core.gst_codes import STATE_NAMES, UNIT_LABELS
 from dhuri.core.money import format_decimal, format_money, round_money
+from dhuri.custom_fields.models import CustomField
 
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d(T[\d:.]+(Z|[+-]\d\d:\d\d))?")
@@ -39,7 +40,6 @@ FIELD_LABELS = {
     "api_base_url": "Server address",
     "at": "Time",
     "branch_ids": "Branches",
-    "custom": "Extra details",
     "device_user_id": "Biometric ID",
     "email": "E-mail",
     "role_ids": "Roles",
@@ -108,6 +108,7 @@ class ValueFormatter:
     names_by_id: Mapping[str, str]
     account_names: Mapping[str, str]
     """By account code."""
+    custom_fields: Sequence[CustomField] = ()
 
     def describe_column(self, table: Table, name: str, value: Any) -> str:
         column_type = table.c[name].type if name in table.c else None

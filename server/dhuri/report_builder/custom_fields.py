@@ -22,4 +22,6 @@ def build_custom_field(field: CustomField) -> ReportField:
         return ReportField(key, label, cast(text, Date), ColumnType.DATE)
     # The cast replaces the binary collation of JSON text, so that filters ignore case.
     options = {option: option for option in field.options}
-    return ReportField(key, label, cast(text, String), options=options)
+    return ReportField(
+        key, label, cast(text, String), options=options, allows_unlisted_options=True
+    )

@@ -57,6 +57,8 @@ class ReportField:
     type: ColumnType = ColumnType.TEXT
     is_summed: bool = False
     options: Options = field(default_factory=dict)
+    allows_unlisted_options: bool = False
+    """Rows and saved filters can hold an option that a user has since removed."""
     permission: Permission | None = None
     """Restricts the field on some rows or on all of them."""
     is_visible: bool = True

@@ -101,7 +101,8 @@ def build_condition(
         case Operator.IS_NOT_EMPTY:
             return field.nullify_blank().is_not(None)
         case Operator.ONE_OF:
-            if isinstance(value, str) or not value or not set(value) <= field.options.keys():
+            is_known = field.allows_unlisted_options or set(value) <= field.options.keys()
+            if isinstance(value, str) or not value or not is_known:
                 raise value_error
             return expression.in_(value)
         case Operator.IN_PERIOD:

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from dhuri.core.dates import get_business_date
+from tests.custom_fields.factories import add_field
 from tests.support.accounts import get_role_id
 from tests.support.clients import add_user
 from tests.support.factories import create_item, create_party, move_stock
@@ -60,6 +61,17 @@ def test_role_change_lists_only_the_changed_permissions(owner):
     assert get_changes(get_latest_entry(owner, role["id"])) == {
         "Add items": ("Allowed", "Not allowed")
     }
+
+
+def test_each_changed_custom_value_is_listed_under_its_label(owner):
+    add_field(owner, key="drawing")
+    add_field(owner, key="approved", label="Approved on", type="date")
+    add_field(owner, "parties", key="approved", label="Approved vendor")
+    item = create_item(owner, custom={"drawing": "D-1"})
+
+    owner.patch_json(f"/items/{item['id']}", {"custom": {"approved": "2027-01-08"}})
+
+    assert get_changes(get_latest_entry(owner, item["id"])) == {"Approved on": ("", "8 Jan 2027")}
 
 
 def test_deleted_record_keeps_its_name(owner):

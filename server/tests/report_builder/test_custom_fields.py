@@ -58,3 +58,14 @@ def test_key_may_equal_that_of_a_built_in_field(owner):
     table = fetch_result(owner, "items", ["name", field_id])
 
     assert read_cells(table, "name", field_id) == [("Shaft", "D-1")]
+
+
+def test_filter_on_a_removed_option_keeps_running(owner):
+    field_id = add_field(owner, type="select", options=["EN8", "EN19"])
+    create_items(owner, field_id, ["EN8", "EN19"])
+    change_field(owner, field_id, options=["EN8"])
+
+    filters = [build_filter(field_id, "one_of", ["EN19"])]
+    table = fetch_result(owner, "items", ["name"], filters=filters)
+
+    assert read_cells(table, "name") == [("B",)]
