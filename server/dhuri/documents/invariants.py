@@ -1,6 +1,6 @@
 from collections.abc import Iterator
 
-from sqlalchemy import case, func, select, union_all
+from sqlalchemy import bindparam, case, func, select, union_all
 
 from dhuri.companies.numbering import check_series
 from dhuri.core.context import ReadContext
@@ -15,14 +15,14 @@ HEADERS, LINES = Document.__table__.c, DocumentLine.__table__.c
 
 
 def check_document_numbers(context: ReadContext) -> Iterator[str]:
+    statement = select(HEADERS.branch_gstin, HEADERS.number).where(
+        HEADERS.company_id == context.company.id,
+        HEADERS.kind == bindparam("kind"),
+        HEADERS.has_series_number,
+    )
     for kind, series in SERIES_BY_KIND.items():
-        statement = select(HEADERS.branch_gstin, HEADERS.number).where(
-            HEADERS.company_id == context.company.id,
-            HEADERS.kind == kind,
-            HEADERS.has_series_number,
-        )
-        numbers = [(row["branch_gstin"], row["number"]) for row in context.fetch_rows(statement)]
-        yield from check_series(context, series, numbers)
+        numbers = context.session.connection().execute(statement, {"kind": kind})
+        yield from check_series(context, series, numbers.tuples().all())
 
 
 def check_converted_quantities(context: ReadContext) -> Iterator[str]:

@@ -1,6 +1,9 @@
 import pytest
+from sqlalchemy import delete
 
+from dhuri.auth.models import Identity
 from dhuri.core.database import create_database_engine
+from dhuri.core.tenancy import DeviceSession
 from tests.support.accounts import (
     PASSWORD,
     generate_email,
@@ -19,13 +22,21 @@ def register_identity(http, email=None, **overrides):
     return http.post("/auth/register", json=body | overrides)
 
 
-@pytest.fixture
-def empty_http(http):
+@pytest.fixture(scope="module")
+def empty_engine():
     with create_temporary_database() as database_url:
         engine = create_database_engine(database_url)
-        with override_runtime(http, engine=engine):
-            yield http
+        yield engine
         engine.dispose()
+
+
+@pytest.fixture
+def empty_http(http, empty_engine):
+    with override_runtime(http, engine=empty_engine):
+        yield http
+    with empty_engine.begin() as connection:
+        connection.execute(delete(DeviceSession))
+        connection.execute(delete(Identity))
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ from dhuri.companies.numbering import SERIES_KINDS, allocate_number
 from dhuri.core.dates import get_business_date
 from dhuri.main import create_app
 from tests.support.accounts import override_settings
-from tests.support.clients import add_user, create_company
+from tests.support.clients import add_user, create_company, register_company
 from tests.support.factories import create_branch, create_stocked_item
 
 
@@ -55,7 +55,7 @@ def test_changing_the_company_needs_the_permission(owner):
 
 def test_deployment_fields_follow_the_settings_of_the_latest_start(http, settings):
     with override_settings(http, deployment="cloud", api_base_url="https://erp.example.com"):
-        owner = create_company(http)
+        owner = register_company(http)
     before = owner.get_json("/company")
 
     with TestClient(create_app(settings)):

@@ -27,7 +27,7 @@ def build_settings(**fields):
 
 
 @pytest.fixture
-def certificate_path(tmp_path):
+def certificate_path(tmp_path, system_clock):
     """A PEM file with a self-signed certificate for HOST, and its key."""
     key = ec.generate_private_key(ec.SECP256R1())
     name = x509.Name.from_rfc4514_string("CN=Test")

@@ -54,15 +54,15 @@ def test_job_is_skipped_while_another_worker_runs_it(http):
     assert len(calls) == 1
 
 
-def test_failure_in_one_company_does_not_stop_the_others(http, owner):
-    other_owner = create_company(http)
+def test_failure_in_one_company_does_not_stop_the_others(http):
+    failing_ids = {UUID(create_company(http).company_id) for _ in range(2)}
     visited_ids = set()
 
-    def fail_for_first_company(_runtime, company_id):
+    def visit_company(_runtime, company_id):
         visited_ids.add(company_id)
-        if company_id == UUID(owner.company_id):
+        if company_id in failing_ids:
             raise RuntimeError("injected failure")
 
-    run_for_each_company(http.app.state.runtime, fail_for_first_company)
+    run_for_each_company(http.app.state.runtime, visit_company)
 
-    assert {UUID(owner.company_id), UUID(other_owner.company_id)} <= visited_ids
+    assert failing_ids <= visited_ids

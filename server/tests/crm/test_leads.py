@@ -159,6 +159,7 @@ def test_lead_moved_to_another_branch_leaves_the_cache_with_its_activities(owner
     assert request_lead_update(salesperson, lead, stage="won").status_code == 404
 
 
+@pytest.mark.usefixtures("system_clock")
 def test_cache_keeps_open_recently_closed_and_followed_up_leads(owner, monkeypatch):
     monkeypatch.setattr("dhuri.sync.history.CLOSED_RECORD_LIMIT", 0)
     old_win = {"stage": "won", "at": "2025-01-01T00:00:00Z"}

@@ -18,6 +18,7 @@ from tests.support.factories import (
     create_location,
     create_party,
     create_stocked_item,
+    set_valuation,
 )
 
 STEP_COUNT = 120
@@ -44,9 +45,9 @@ def send_random_request(owner, random, documents, build_new_document):
 
 
 @pytest.mark.parametrize("valuation", ["FIFO", "LIFO", "WAVG"])
-def test_the_invariants_hold_after_random_operations(http, valuation):
+def test_the_invariants_hold_after_random_operations(owner, valuation):
     random = Random(valuation)
-    owner = create_company(http, valuation=valuation)
+    set_valuation(owner, valuation)
     party = create_party(owner, tds_section="194C")
     items = [create_stocked_item(owner, qty=30, unit_cost="3.333333") for _ in range(2)]
     depot_store = create_location(owner, branch_id=create_branch(owner)["id"])

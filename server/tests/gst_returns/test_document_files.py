@@ -3,7 +3,7 @@ import json
 import pytest
 
 from tests.gst_returns.mixed_month import GUJARAT_GSTIN, PUNE_GSTIN, VALID_GSTIN
-from tests.support.clients import add_user, create_company
+from tests.support.clients import add_user, create_company, register_company
 from tests.support.documents import (
     build_charge,
     build_line,
@@ -235,7 +235,7 @@ def test_transfer_file_is_hidden_without_cost_permission_and_from_other_companie
 
 
 def test_branch_without_an_address_takes_that_of_the_company(http):
-    client = create_company(http, **RAJKOT)
+    client = register_company(http, **RAJKOT)
 
     invoice = issue_invoice(client, create_stocked_item(client, 100))
 

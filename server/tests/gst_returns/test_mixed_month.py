@@ -1,12 +1,7 @@
 """Every expected figure is calculated from the tables in the two month modules' docstrings."""
 
-from uuid import UUID
-
 import pytest
-from sqlalchemy import update
-from typer.testing import CliRunner
 
-from dhuri.__main__ import cli
 from dhuri.documents.models import Document, DocumentLine
 from dhuri.payments.models import Expense
 from tests.gst_returns.mixed_month import (
@@ -17,6 +12,7 @@ from tests.gst_returns.mixed_month import (
     run_report,
 )
 from tests.support.documents import read_fields
+from tests.support.invariants import add_to_column, run_verify_command
 
 
 @pytest.fixture(scope="module")
@@ -39,11 +35,6 @@ def build_split_item(taxable, half_tax):
 
 def build_tax(igst, half_tax):
     return {"iamt": igst, "camt": half_tax, "samt": half_tax, "csamt": 0}
-
-
-def verify_invariants(settings, client):
-    runner = CliRunner(env={"DATABASE_URL": settings.database_url.get_secret_value()})
-    return runner.invoke(cli, ["verify-invariants", "--company-id", client.company_id])
 
 
 def test_trial_balance(trader):
@@ -310,7 +301,7 @@ def test_each_gstr1_total_equals_the_register_that_it_opens(trader):
 
 
 def test_verify_invariants_passes(settings, trader):
-    assert verify_invariants(settings, trader).exit_code == 0
+    assert run_verify_command(settings, trader).exit_code == 0
 
 
 @pytest.mark.parametrize(
@@ -323,14 +314,9 @@ def test_verify_invariants_passes(settings, trader):
     ],
 )
 def test_verify_invariants_fails_on_altered_tax(settings, trader, column, expected):
-    def add_to_column(amount):
-        statement = update(column.class_).filter_by(company_id=UUID(trader.company_id))
-        with trader.engine.begin() as connection:
-            connection.execute(statement.values({column: column + amount}))
-
-    add_to_column(1)
-    result = verify_invariants(settings, trader)
-    add_to_column(-1)
+    add_to_column(trader, column, 1)
+    result = run_verify_command(settings, trader)
+    add_to_column(trader, column, -1)
 
     assert result.exit_code == 1
     assert expected in result.output

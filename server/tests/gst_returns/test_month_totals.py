@@ -2,7 +2,7 @@ from importlib import import_module
 from uuid import UUID
 
 import pytest
-from sqlalchemy import delete, select, text, update
+from sqlalchemy import delete, select, text
 
 from dhuri.documents.derived_models import TAX_TOTAL_KEY, TaxMonthTotal
 from dhuri.documents.tax_totals import TAX_AMOUNT_FIELDS
@@ -10,6 +10,7 @@ from tests.gst_returns.mixed_month import run_report
 from tests.support.clients import create_company
 from tests.support.documents import build_charge, run_action, submit_document
 from tests.support.factories import create_party
+from tests.support.invariants import add_to_column
 from tests.support.reports import read_cells
 
 
@@ -48,10 +49,8 @@ def test_cancellation_removes_its_amount_and_its_name(owner, cancelled_names, ex
 def test_invariant_finds_an_altered_total(http):
     owner = create_company(http)
     issue_invoice(owner, 100)
-    statement = update(TaxMonthTotal).filter_by(company_id=UUID(owner.company_id))
 
-    with owner.engine.begin() as connection:
-        connection.execute(statement.values(cgst=1))
+    add_to_column(owner, TaxMonthTotal.cgst, 1)
 
     assert owner.find_invariant_violations() == [
         "the tax totals of 2026-06 differ from the document lines"

@@ -27,7 +27,7 @@ from tests.support.factories import create_party, create_stocked_item
         ("number_series", "start_year = 2020", "has no series"),
     ],
 )
-def test_altered_row_is_reported(http, table_name, assignment, expected_text):
+def test_altered_row_is_reported(http, invariant_checker, table_name, assignment, expected_text):
     owner = create_company(http)
     line = build_line(create_stocked_item(owner, 20))
     submit_document(owner, "INVOICE", create_party(owner), [line])
@@ -38,7 +38,9 @@ def test_altered_row_is_reported(http, table_name, assignment, expected_text):
             {"company_id": UUID(owner.company_id).bytes},
         )
 
-    assert expected_text in "\n".join(owner.find_invariant_violations())
+    violations = owner.find_invariant_violations()
+    assert expected_text in "\n".join(violations)
+    assert sorted(invariant_checker.find_violations(owner)) == sorted(violations)
 
 
 def test_gap_in_any_number_series_is_reported(http):

@@ -11,7 +11,7 @@ from hypothesis.stateful import run_state_machine_as_test
 from tests.invariants.job_work_rules import JobWorkRules
 from tests.invariants.production_rules import ProductionRules
 from tests.invariants.stock_rules import StockRules
-from tests.support.clients import create_company
+from tests.support.clients import register_company
 
 STEP_COUNT = 70
 # One sequence costs as much as many examples of an ordinary property test.
@@ -27,7 +27,7 @@ def test_any_sequence_of_operations_keeps_the_invariants(http, valuation):
     outcome_counts = Counter()
 
     def create_machine():
-        machine = BusinessMachine(create_company(http, valuation=valuation))
+        machine = BusinessMachine(register_company(http, valuation=valuation))
         machine.outcome_counts = outcome_counts
         # The seeded profile gives every parameter the same draws.
         Random(valuation).shuffle(machine.operation_queue)

@@ -8,7 +8,7 @@ from sqlalchemy import delete, select, update
 from dhuri.core.dates import get_current_time
 from dhuri.inventory.models import AgedStockMove
 from tests.support.clients import create_company
-from tests.support.factories import create_item, create_location, move_stock
+from tests.support.factories import create_item, create_location, move_stock, set_valuation
 
 AGED_COLUMNS = AgedStockMove.__table__.c["location_id", "date", "received_on", "qty", "value"]
 
@@ -46,9 +46,9 @@ def test_invariant_finds_an_aged_move_larger_than_its_move(http):
 
 
 @pytest.mark.parametrize("valuation", ["FIFO", "LIFO", "WAVG"])
-def test_backfill_equals_the_posted_rows(http, valuation):
+def test_backfill_equals_the_posted_rows(owner, valuation):
     migration = import_module("dhuri.migrations.versions.0037_create_aged_stock_moves")
-    owner = create_company(http, valuation=valuation)
+    set_valuation(owner, valuation)
     item, location_id = create_item(owner), create_location(owner)["id"]
     transfer = {"from_location_id": owner.location_id, "to_location_id": location_id, "qty": 12}
     move_stock(owner, item, 10, unit_cost=10, at=get_past_time(150))

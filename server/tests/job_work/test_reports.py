@@ -13,7 +13,7 @@ from tests.job_work.factories import (
     run_card_action,
     send_material,
 )
-from tests.support.clients import add_user, create_company
+from tests.support.clients import add_user, register_company
 from tests.support.documents import build_source_line, convert_document
 from tests.support.factories import create_branch
 
@@ -143,4 +143,4 @@ def test_itc04_file_needs_the_cost_permission(owner):
 
 
 def test_unregistered_company_has_an_empty_itc04(http):
-    assert read_report(create_company(http, gstin=None), "itc-04-table-4") == []
+    assert read_report(register_company(http, gstin=None), "itc-04-table-4") == []

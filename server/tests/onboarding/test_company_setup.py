@@ -1,10 +1,11 @@
 import pytest
 
 from tests.support.accounts import join_company
+from tests.support.clients import register_company
 
 
-def test_new_company_has_the_six_default_roles(owner):
-    assert {role["name"] for role in owner.list_records("/roles")} == {
+def test_new_company_has_the_six_default_roles(http):
+    assert {role["name"] for role in register_company(http).list_records("/roles")} == {
         "Owner/Admin",
         "Store keeper",
         "Purchase/Sales staff",
@@ -14,8 +15,8 @@ def test_new_company_has_the_six_default_roles(owner):
     }
 
 
-def test_first_branch_takes_the_company_gstin_and_state(owner):
-    [branch] = owner.list_records("/branches")
+def test_first_branch_takes_the_company_gstin_and_state(http):
+    [branch] = register_company(http).list_records("/branches")
 
     assert (branch["gstin"], branch["state_code"]) == ("24AAACT2727Q1Z2", "24")
 

@@ -3,9 +3,15 @@ from datetime import timedelta
 import pytest
 
 from dhuri.core.dates import get_business_date, get_current_time
-from tests.support.clients import add_user, create_company
+from tests.support.clients import add_user
 from tests.support.documents import build_line, submit_document
-from tests.support.factories import create_item, create_location, create_party, move_stock
+from tests.support.factories import (
+    create_item,
+    create_location,
+    create_party,
+    move_stock,
+    set_valuation,
+)
 from tests.support.reports import read_cells
 
 
@@ -18,8 +24,8 @@ def move_stock_earlier(client, item, qty, age_days, **overrides):
     ("valuation", "expected_values"),
     [("FIFO", [40, 20, 0, 10]), ("WAVG", [23.33, 23.34, 0, 23.33])],
 )
-def test_aging_buckets_sum_to_the_stock_value(http, valuation, expected_values):
-    owner = create_company(http, valuation=valuation)
+def test_aging_buckets_sum_to_the_stock_value(owner, valuation, expected_values):
+    set_valuation(owner, valuation)
     item = create_item(owner)
     for age_days, unit_cost in ((91, 10), (31, 20), (30, 40)):
         move_stock_earlier(owner, item, 1, age_days, unit_cost=unit_cost)
@@ -74,8 +80,8 @@ def get_past_date(age_days):
         ("WAVG", ("10.000", "6.000", "240.00", "90.00")),
     ],
 )
-def test_aging_on_a_past_date_restores_consumed_layers(http, valuation, expected_cells):
-    owner = create_company(http, valuation=valuation)
+def test_aging_on_a_past_date_restores_consumed_layers(owner, valuation, expected_cells):
+    set_valuation(owner, valuation)
     item = create_item(owner)
     move_stock_earlier(owner, item, 10, 141, unit_cost=10)
     move_stock_earlier(owner, item, 10, 80, unit_cost=20)

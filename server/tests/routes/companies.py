@@ -13,7 +13,12 @@ from tests.routes.records import (
     PAYROLL_RECORDS,
     STAFF_RECORDS,
 )
-from tests.support.clients import CompanyClient, add_user, create_company, read_success
+from tests.support.clients import (
+    CompanyClient,
+    add_user,
+    read_success,
+    register_company,
+)
 from tests.support.factories import create_branch, create_location
 
 
@@ -45,7 +50,7 @@ def create_records(owner, examples_by_name, records):
 
 def create_staffed_branches(http, *labels):
     """Create a company with a branch for each of `labels`, and a depot that has no records."""
-    owner = create_company(http, **ADDRESS)
+    owner = register_company(http, **ADDRESS)
     manager_role = owner.post_json("/roles", {"name": "Manager", "permissions": list(PERMISSIONS)})
     owner_user = owner.get_json(f"/users/{owner.user_id}")
     role_ids = [*owner_user["role_ids"], manager_role["id"]]

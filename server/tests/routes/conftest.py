@@ -1,7 +1,4 @@
-"""These tests share two filled companies. Each request is rolled back, so none affects another.
-
-Every module is in one xdist group, so that only one worker creates the companies.
-"""
+"""These tests share two filled companies. Each request is rolled back, so none affects another."""
 
 from dataclasses import dataclass
 

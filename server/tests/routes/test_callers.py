@@ -10,8 +10,6 @@ from dhuri.core.permissions import RoleKey
 from tests.routes.read_examples import EVENT_STREAM, READ_EXAMPLES
 from tests.routes.write_examples import WRITE_EXAMPLES
 
-pytestmark = pytest.mark.xdist_group("routes")
-
 ROUTE_EXAMPLES = list(
     {example.route_name: example for example in (*READ_EXAMPLES, *WRITE_EXAMPLES)}.values()
 )

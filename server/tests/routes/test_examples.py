@@ -1,14 +1,10 @@
 """The access and input tests cover a route through its examples, so these must be complete."""
 
-import pytest
-
 from dhuri.core.access import find_access_rule
 from tests.routes.example import ROUTES
 from tests.routes.openapi import get_field_schemas, is_id_schema
 from tests.routes.read_examples import EVENT_STREAM, READ_EXAMPLES
 from tests.routes.write_examples import WRITE_EXAMPLES
-
-pytestmark = pytest.mark.xdist_group("routes")
 
 EXAMPLES = READ_EXAMPLES + WRITE_EXAMPLES
 COMPANY_ROUTE_NAMES = {name for name, route in ROUTES.items() if find_access_rule(route)}

@@ -2,7 +2,6 @@
 
 from dataclasses import replace
 
-import pytest
 from hypothesis import HealthCheck, event, given, note, settings
 from hypothesis import strategies as st
 
@@ -10,8 +9,6 @@ from tests.routes.field_values import draw_value
 from tests.routes.openapi import OPERATIONS, get_field_schemas
 from tests.routes.read_examples import READ_EXAMPLES
 from tests.routes.write_examples import ACCOUNT_EXAMPLES, WRITE_EXAMPLES
-
-pytestmark = pytest.mark.xdist_group("routes")
 
 EXAMPLES = [
     example

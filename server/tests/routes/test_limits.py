@@ -12,8 +12,6 @@ from tests.routes.records import PRICED_LINES, RECORDS
 from tests.routes.write_examples import WRITE_EXAMPLES
 from tests.support.database import record_queries
 
-pytestmark = pytest.mark.xdist_group("routes")
-
 MAX_GENERATED_LENGTH = 5000
 
 

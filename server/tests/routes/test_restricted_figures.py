@@ -3,8 +3,6 @@ import pytest
 from tests.routes.read_examples import read_every_view
 from tests.routes.records import ADVANCE_AMOUNT, BASIC_PAY, UNIT_COST
 
-pytestmark = pytest.mark.xdist_group("routes")
-
 PAY_FIGURES = {BASIC_PAY, ADVANCE_AMOUNT}
 
 

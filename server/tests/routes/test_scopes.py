@@ -5,15 +5,11 @@ import re
 from dataclasses import replace
 from uuid import uuid4
 
-import pytest
-
 from tests.routes.example import resolve_placeholder
 from tests.routes.openapi import get_field_schemas
 from tests.routes.read_examples import READ_EXAMPLES, read_every_view
 from tests.routes.records import RECORDS
 from tests.routes.write_examples import WRITE_EXAMPLES
-
-pytestmark = pytest.mark.xdist_group("routes")
 
 ID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 TEXT_PLACEHOLDERS = ("label", "branch.state_code")

@@ -1,7 +1,4 @@
-from uuid import UUID
-
 import pytest
-from sqlalchemy import update
 
 from dhuri.documents.models import Document
 from dhuri.ledger.models import OpenItem
@@ -10,6 +7,7 @@ from tests.support.clients import create_company
 from tests.support.documents import (
     read_fields,
 )
+from tests.support.invariants import add_to_column
 from tests.support.trade_month import TRADE_MONTH, record_trade_month
 
 
@@ -161,8 +159,7 @@ def test_invariants_hold(trade_month_owner):
 def test_altered_row_breaks_an_invariant(http, column, expected):
     client = create_company(http)
     record_trade_month(client)
-    statement = update(column.class_).filter_by(company_id=UUID(client.company_id))
-    with client.engine.begin() as connection:
-        connection.execute(statement.values({column: column + 1}))
+
+    add_to_column(client, column, 1)
 
     assert any(expected in violation for violation in client.find_invariant_violations())

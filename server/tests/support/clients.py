@@ -1,6 +1,7 @@
 """HTTP clients that act as one user of one company."""
 
 from dataclasses import dataclass, replace
+from functools import cache
 from uuid import UUID, uuid4
 
 from fastapi.testclient import TestClient
@@ -13,8 +14,9 @@ from dhuri.core.caller import build_system_caller
 from dhuri.core.database import open_session
 from dhuri.core.identifiers import generate_id
 from dhuri.core.tenancy import Company, Role, User
-from dhuri.core.transaction import open_write_context
+from dhuri.core.transaction import open_read_context, open_write_context
 from dhuri.invariants import find_invariant_violations
+from tests.support.company_template import build_company_template, replace_id_suffix
 
 
 @dataclass(frozen=True)
@@ -70,6 +72,9 @@ class CompanyClient:
         with open_session(self.engine) as session:
             return session.get_one(Company, UUID(self.company_id)).latest_revision
 
+    def open_read_context(self):
+        return open_read_context(self.engine, build_system_caller(UUID(self.company_id)))
+
     def open_write_context(self):
         return open_write_context(self.engine, build_system_caller(UUID(self.company_id)))
 
@@ -82,20 +87,22 @@ def read_success(response):
     return from_json(response.content)
 
 
+def issue_access_token(http, session, auth_subject):
+    return start_session(session, http.app.state.runtime.settings, auth_subject, "").access_token
+
+
 def create_signed_in_identity(http):
     """Return (auth_subject, access_token), without the cost of hashing a password."""
-    runtime = http.app.state.runtime
-    identity = Identity(
-        name="Test User", email=f"{uuid4().hex}@example.com", is_self_registered=True
-    )
-    with open_session(runtime.engine) as session, session.begin():
+    identity = Identity(name="Test User", is_self_registered=True)
+    # A copy of the identity gets another id, and with it another address.
+    identity.email = f"{identity.id.hex}@example.com"
+    with open_session(http.app.state.runtime.engine) as session, session.begin():
         session.add(identity)
-        tokens = start_session(session, runtime.settings, identity.id, device_id="")
-    return identity.id, tokens.access_token
+        return identity.id, issue_access_token(http, session, identity.id)
 
 
-def create_company(http, **overrides):
-    """Create a Gujarat company with one branch and one store, and return its owner's client."""
+def register_company(http, **overrides):
+    """Post a Gujarat company with one branch and one store, and return its owner's client."""
     _, access_token = create_signed_in_identity(http)
     owner = CompanyClient(http, access_token, *(str(generate_id()) for _ in range(3)))
     body = {
@@ -110,6 +117,28 @@ def create_company(http, **overrides):
     }
     owner.post_json("/companies", body | overrides)
     return replace(owner, user_id=owner.list_records("/users")[0]["id"])
+
+
+@cache
+def load_template(http):
+    """Return (owner, auth_subject, template) of the company that `create_company` copies."""
+    owner = register_company(http)
+    with owner.open_read_context() as context:
+        auth_subject = context.get_row(User, UUID(owner.user_id)).auth_subject
+    template = build_company_template(owner.engine, UUID(owner.company_id), auth_subject)
+    return owner, auth_subject, template
+
+
+def create_company(http):
+    """Return the owner's client of a new company, equal to that of `register_company(http)`."""
+    source, source_subject, template = load_template(http)
+    with open_session(source.engine) as session, session.begin():
+        id_suffix = template.insert_copy(session.connection())
+        auth_subject = UUID(replace_id_suffix(source_subject, id_suffix))
+        access_token = issue_access_token(http, session, auth_subject)
+    source_ids = (source.company_id, source.branch_id, source.location_id, source.user_id)
+    copied_ids = (replace_id_suffix(row_id, id_suffix) for row_id in source_ids)
+    return CompanyClient(http, access_token, *copied_ids)
 
 
 def add_user(owner, role_key=None, permissions=(), branch_ids=None):

@@ -61,3 +61,7 @@ def run_concurrently(send_request, request_count):
     with ThreadPoolExecutor(request_count) as executor:
         futures = [executor.submit(send_request) for _ in range(request_count)]
     return [future.result() for future in futures]
+
+
+def set_valuation(client, valuation):
+    client.patch_json("/company", {"valuation": valuation})

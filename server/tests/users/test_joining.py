@@ -17,7 +17,7 @@ from tests.support.accounts import (
     sign_in,
     verify_code,
 )
-from tests.support.clients import add_user, create_company
+from tests.support.clients import add_user, create_company, register_company
 
 
 def test_invited_person_joins_with_the_invited_role(owner):
@@ -80,7 +80,7 @@ def test_inviting_an_existing_identity_does_not_open_it(owner):
 
 def test_existing_identity_joins_with_its_own_password(owner):
     _, email = join_company(owner)
-    _, code = invite_user(create_company(owner.http, name="Second Works"), email=email)
+    _, code = invite_user(register_company(owner.http, name="Second Works"), email=email)
 
     tokens = redeem_code(owner.http, email, code).json()
 
