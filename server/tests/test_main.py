@@ -23,7 +23,7 @@ def test_server_refuses_to_start_without_a_required_setting(monkeypatch, missing
 
 @pytest.mark.skipif(sys.platform == "win32", reason="Gunicorn needs fork")
 @pytest.mark.usefixtures("system_clock")
-def test_serve_command_answers_from_a_forked_worker(settings, owner):
+def test_serve_command_responds_from_a_forked_worker(settings, owner):
     with start_server(settings, worker_count=1) as server:
         response = server.http.get("/company", headers=owner.headers)
 

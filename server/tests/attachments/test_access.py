@@ -3,7 +3,8 @@ import pytest
 from tests.attachments.factories import attach_file, send_upload
 from tests.production.factories import create_machine
 from tests.support.clients import add_user, create_company
-from tests.support.factories import create_branch, create_item, create_party
+from tests.support.documents import build_line, create_draft, create_supplier
+from tests.support.factories import add_other_branch_user, create_branch, create_item
 
 HIDDEN = {"list": False, "sync": False, "record": 404, "content": 404}
 VISIBLE = {"list": True, "sync": True, "record": 200, "content": 200}
@@ -37,7 +38,7 @@ def test_file_is_hidden_without_the_permission_of_its_record(owner, machine_file
 
 
 def test_file_is_hidden_from_another_branch(owner, machine_file):
-    supervisor = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+    supervisor = add_other_branch_user(owner, "supervisor")
 
     assert describe_visibility(supervisor, machine_file) == HIDDEN
 
@@ -93,10 +94,8 @@ def test_synced_file_follows_its_record_to_another_branch(owner):
 
 @pytest.fixture
 def goods_receipt(owner):
-    lines = [{"item_id": create_item(owner)["id"], "qty": 1, "rate": 60}]
-    party_id = create_party(owner, type="supplier")["id"]
-    body = {"kind": "GOODS_RECEIPT", "party_id": party_id, "lines": lines}
-    return owner.post_json("/documents", body)
+    lines = [build_line(create_item(owner))]
+    return create_draft(owner, "GOODS_RECEIPT", create_supplier(owner), lines)
 
 
 @pytest.mark.parametrize(

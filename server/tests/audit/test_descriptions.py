@@ -44,11 +44,13 @@ def test_record_without_a_name_takes_that_of_its_item(owner):
 
 
 def test_list_of_ids_is_described_by_names(owner):
-    keeper = add_user(owner, "store_keeper")
+    store_keeper = add_user(owner, "store_keeper")
 
-    owner.patch_json(f"/users/{keeper.user_id}", {"role_ids": [get_role_id(owner, "accountant")]})
+    owner.patch_json(
+        f"/users/{store_keeper.user_id}", {"role_ids": [get_role_id(owner, "accountant")]}
+    )
 
-    assert get_changes(get_latest_entry(owner, keeper.user_id)) == {
+    assert get_changes(get_latest_entry(owner, store_keeper.user_id)) == {
         "Roles": ("Store keeper", "Accountant")
     }
 

@@ -17,7 +17,7 @@ def test_phone_signs_in_as_people_type_it(owner):
     assert sign_in(owner.http, f"{phone[3:8]} {phone[8:]}").status_code == 200
 
 
-def test_wrong_password_and_unknown_account_get_the_same_answer(owner):
+def test_wrong_password_and_unknown_account_get_the_same_response(owner):
     _, email = join_company(owner)
 
     wrong_password = sign_in(owner.http, email, "wrong")
@@ -61,11 +61,11 @@ def test_change_needs_the_current_password(owner):
 
 
 def test_first_code_sign_in_revokes_whoever_registered_the_address(owner):
-    impersonator, email = join_company(owner)
+    unverified_user, email = join_company(owner)
 
     tokens = verify_code(owner.http, email, request_code(owner.http, email)).json()
 
-    assert impersonator.get("/items").status_code == 401
+    assert unverified_user.get("/items").status_code == 401
     assert sign_in(owner.http, email).status_code == 401
     assert get_profile(owner.http, tokens).json()["has_password"] is False
 

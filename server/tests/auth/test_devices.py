@@ -3,7 +3,7 @@ from dataclasses import replace
 import pytest
 
 from tests.support.accounts import PASSWORD, join_company
-from tests.support.documents import read_fields
+from tests.support.responses import read_fields
 
 
 @pytest.fixture

@@ -40,16 +40,16 @@ def test_code_is_void_after_five_wrong_attempts(owner):
     assert verify_code(owner.http, email, code).status_code == 401
 
 
-def test_unknown_address_gets_the_same_answer_and_no_message(owner):
+def test_unknown_address_gets_the_same_response_and_no_message(owner):
     _, email = join_company(owner)
 
     with record_messages(owner.http) as bodies:
-        answers = [
+        response_bodies = [
             owner.http.post("/auth/otp/request", json={"identifier": identifier}).json()
             for identifier in (email, generate_email())
         ]
 
-    assert answers == [{"expires_in_seconds": 600}, {"expires_in_seconds": 600}]
+    assert response_bodies == [{"expires_in_seconds": 600}, {"expires_in_seconds": 600}]
     assert list(bodies) == [email]
 
 
@@ -62,7 +62,7 @@ def test_accented_variant_of_an_address_is_another_person(owner):
     assert verify_code(owner.http, variant, code).json()["code"] == "no_account"
 
 
-def test_server_without_sms_says_so(http):
+def test_code_request_by_phone_is_refused_without_an_sms_gateway(http):
     response = http.post("/auth/otp/request", json={"identifier": generate_phone()})
 
     assert (

@@ -26,11 +26,11 @@ def test_limit_holds_on_another_worker_until_its_window_ends(owner, settings):
     run_concurrently(lambda: sign_in(owner.http, email, "wrong"), 10)
 
     with TestClient(create_app(settings)) as other_worker:
-        refusal = sign_in(other_worker, email)
+        error_response = sign_in(other_worker, email)
         with time_machine.travel(datetime.now(UTC) + timedelta(minutes=16)):
             later_response = sign_in(other_worker, email)
 
-    assert refusal.json()["message"] == "Too many attempts. Try again in 15 minutes."
+    assert error_response.json()["message"] == "Too many attempts. Try again in 15 minutes."
     assert later_response.status_code == 200
 
 

@@ -82,5 +82,5 @@ def test_write_during_a_backup_is_not_in_it(owner, monkeypatch):
         ("GET", "/backups/any/content"),
     ],
 )
-def test_no_permission_opens_backups_to_a_non_owner(owner, method, path):
+def test_non_owner_with_every_permission_is_refused_backups(owner, method, path):
     assert add_user(owner, permissions=PERMISSIONS).request(method, path).status_code == 403

@@ -13,7 +13,7 @@ STATEMENT = [
 ]
 
 
-def import_rows(client, rows=STATEMENT, **overrides):
+def import_statement(client, rows=STATEMENT, **overrides):
     """Return the number of rows that were added."""
     body = {"account": "bank", "rows": rows} | overrides
     return client.post_json("/bank-imports", body)["added_count"]

@@ -5,30 +5,22 @@ from uuid import UUID, uuid4
 import pytest
 
 from dhuri.ledger.posting import LedgerLine, PostingSource, post_ledger_lines
-from tests.banking.factories import get_reconciliation, import_rows, list_txns
-from tests.support.clients import add_user
+from tests.banking.factories import get_reconciliation, import_statement, list_txns
 from tests.support.database import record_queries
-from tests.support.factories import create_branch, create_party, run_concurrently
+from tests.support.factories import add_other_branch_user, create_party, run_concurrently
+from tests.support.vouchers import create_journal
 
 
 @pytest.fixture
 def txns(owner):
-    import_rows(owner)
+    import_statement(owner)
     return list_txns(owner)
 
 
-def create_payment(client, amount, **overrides):
+def create_customer_payment(client, amount, **overrides):
     body = {"direction": "in", "amount": amount, "date": "2025-12-01"}
     party = create_party(client, name="Namuna Motors Pvt. Ltd.")
     return client.post_json("/payments", body | {"party_id": party["id"]} | overrides)
-
-
-def create_journal(client, debit_account, credit_account, amount, **overrides):
-    lines = [
-        {"account": debit_account, "debit": amount},
-        {"account": credit_account, "credit": amount},
-    ]
-    return client.post_json("/journals", {"date": "2025-12-09", "lines": lines} | overrides)
 
 
 def list_entry_ids(client, account="bank"):
@@ -40,7 +32,9 @@ def send_match(client, txn, **match):
 
 
 def test_accepted_suggestion_links_the_row_and_the_payment(owner, txns):
-    payment = create_payment(owner, 118000, reference="ZZZZN26335000101", date="2025-11-28")
+    payment = create_customer_payment(
+        owner, 118000, reference="ZZZZN26335000101", date="2025-11-28"
+    )
 
     owner.post_json("/bank-matches", {"matches": get_reconciliation(owner)["suggestions"]})
 
@@ -50,7 +44,7 @@ def test_accepted_suggestion_links_the_row_and_the_payment(owner, txns):
 
 
 def test_one_row_matches_several_payments(owner, txns):
-    payments = [create_payment(owner, amount) for amount in (100000, 18000)]
+    payments = [create_customer_payment(owner, amount) for amount in (100000, 18000)]
 
     send_match(owner, txns[0], entry_ids=list_entry_ids(owner))
 
@@ -69,19 +63,21 @@ def test_expense_is_matched_by_its_id(owner, txns):
     assert owner.get_json(f"/expenses/{expense['id']}")["bank_txn_id"] == txns[7]["id"]
 
 
-def test_unmatch_frees_both_sides(owner, txns):
-    payment = create_payment(owner, 118000)
+def test_unmatch_clears_the_link_of_the_row_and_the_payment(owner, txns):
+    payment = create_customer_payment(owner, 118000)
     send_match(owner, txns[0], ref_id=payment["id"])
 
     txn = owner.post_json(f"/bank-txns/{txns[0]['id']}/unmatch")
 
     assert (txn["is_matched"], txn["matched_payment_id"], txn["matches"]) == (False, None, [])
     assert owner.get_json(f"/payments/{payment['id']}")["bank_txn_id"] is None
-    assert [found["basis"] for found in get_reconciliation(owner)["suggestions"]] == ["party"]
+    assert [suggestion["basis"] for suggestion in get_reconciliation(owner)["suggestions"]] == [
+        "party"
+    ]
 
 
 def test_entries_must_add_up_to_the_row(owner, txns):
-    response = send_match(owner, txns[0], ref_id=create_payment(owner, 100000)["id"])
+    response = send_match(owner, txns[0], ref_id=create_customer_payment(owner, 100000)["id"])
 
     assert response.json()["message"] == (
         "The bank shows ₹1,18,000.00, but the chosen entries in this account come to ₹1,00,000.00."
@@ -89,28 +85,30 @@ def test_entries_must_add_up_to_the_row(owner, txns):
 
 
 def test_repeated_entry_counts_once(owner, txns):
-    create_payment(owner, 59000)
+    create_customer_payment(owner, 59000)
 
     assert send_match(owner, txns[0], entry_ids=list_entry_ids(owner) * 2).status_code == 422
 
 
 def test_entry_of_another_account_is_refused(owner, txns):
-    create_payment(owner, 118000, mode="cash")
+    create_customer_payment(owner, 118000, mode="cash")
 
     assert send_match(owner, txns[0], entry_ids=list_entry_ids(owner, "cash")).status_code == 422
 
 
 def test_two_devices_cannot_match_one_entry_to_two_rows(owner, txns):
-    journal = create_journal(owner, "cash", "bank", 10000)
-    twins = txns[3:5]
+    journal = create_journal(owner, "cash", "bank", 10000, date="2025-12-09")
+    identical_txns = txns[3:5]
 
-    responses = run_concurrently(lambda: send_match(owner, twins.pop(), ref_id=journal["id"]), 2)
+    responses = run_concurrently(
+        lambda: send_match(owner, identical_txns.pop(), ref_id=journal["id"]), 2
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
 def test_request_that_uses_an_entry_twice_matches_nothing(owner, txns):
-    journal = create_journal(owner, "cash", "bank", 10000)
+    journal = create_journal(owner, "cash", "bank", 10000, date="2025-12-09")
     matches = [{"bank_txn_id": txn["id"], "ref_id": journal["id"]} for txn in txns[3:5]]
 
     assert owner.post("/bank-matches", {"matches": matches}).status_code == 409
@@ -119,8 +117,8 @@ def test_request_that_uses_an_entry_twice_matches_nothing(owner, txns):
 
 def test_bounced_cheque_matches_its_deposit_and_its_return(owner):
     deposit = {"date": "2025-12-01", "amount": 500, "reference": "000900"}
-    import_rows(owner, [deposit, deposit | {"date": "2025-12-03", "amount": -500}])
-    payment = create_payment(owner, 500, reference="900")
+    import_statement(owner, [deposit, deposit | {"date": "2025-12-03", "amount": -500}])
+    payment = create_customer_payment(owner, 500, reference="900")
     owner.post_json(
         f"/payments/{payment['id']}/reverse", {"reason": "Bounced", "date": "2025-12-03"}
     )
@@ -131,14 +129,14 @@ def test_bounced_cheque_matches_its_deposit_and_its_return(owner):
 
 
 def test_user_without_every_branch_cannot_match(owner, txns):
-    create_payment(owner, 118000)
-    accountant = add_user(owner, "accountant", branch_ids=[create_branch(owner)["id"]])
+    create_customer_payment(owner, 118000)
+    accountant = add_other_branch_user(owner, "accountant")
 
     assert send_match(accountant, txns[0], entry_ids=list_entry_ids(owner)).status_code == 404
 
 
 def test_import_with_a_matched_row_cannot_be_deleted(owner, txns):
-    send_match(owner, txns[0], ref_id=create_payment(owner, 118000)["id"])
+    send_match(owner, txns[0], ref_id=create_customer_payment(owner, 118000)["id"])
 
     assert owner.delete(f"/bank-imports/{txns[0]['import_id']}").status_code == 409
 
@@ -147,9 +145,11 @@ def test_summary_explains_the_gap_between_books_and_bank(owner, txns):
     create_journal(
         owner, "bank", "opening_balance", 250000, kind="opening_balance", date="2025-12-01"
     )
-    send_match(owner, txns[0], ref_id=create_payment(owner, 118000)["id"])
-    send_match(owner, txns[6], ref_id=create_payment(owner, 23600, date="2026-01-02")["id"])
-    create_payment(owner, 5000, direction="out", date="2025-12-30")
+    send_match(owner, txns[0], ref_id=create_customer_payment(owner, 118000)["id"])
+    send_match(
+        owner, txns[6], ref_id=create_customer_payment(owner, 23600, date="2026-01-02")["id"]
+    )
+    create_customer_payment(owner, 5000, direction="out", date="2025-12-30")
 
     assert get_reconciliation(owner)["summary"] == {
         "first_date": "2025-12-01",
@@ -164,7 +164,7 @@ def test_summary_explains_the_gap_between_books_and_bank(owner, txns):
 
 
 def test_match_is_synced_and_audited_on_the_payment(owner, txns):
-    payment = create_payment(owner, 118000)
+    payment = create_customer_payment(owner, 118000)
     cursor = owner.get_json("/sync")["cursor"]
 
     send_match(owner, txns[0], ref_id=payment["id"])
@@ -176,7 +176,7 @@ def test_match_is_synced_and_audited_on_the_payment(owner, txns):
 
 def test_query_count_does_not_grow_with_the_matches(owner, txns):
     matches = [
-        {"bank_txn_id": txn["id"], "ref_id": create_payment(owner, txn["amount"])["id"]}
+        {"bank_txn_id": txn["id"], "ref_id": create_customer_payment(owner, txn["amount"])["id"]}
         for txn in (txns[0], txns[2], txns[6])
     ]
 

@@ -1,52 +1,57 @@
 import pytest
 
-from tests.banking.factories import STATEMENT, get_reconciliation, import_rows, list_txns
+from tests.banking.factories import STATEMENT, get_reconciliation, import_statement, list_txns
 from tests.support.clients import add_user
-from tests.support.factories import create_branch, run_concurrently
+from tests.support.factories import add_other_branch_user, run_concurrently
 
 ROWS_WITHOUT_BALANCE = [row | {"balance": None} for row in STATEMENT]
 
 
 @pytest.mark.parametrize("rows", [STATEMENT, ROWS_WITHOUT_BALANCE])
 def test_overlapping_imports_add_4_4_and_0(owner, rows):
-    assert [import_rows(owner, rows[:count]) for count in (4, 8, 8)] == [4, 4, 0]
+    assert [import_statement(owner, rows[:count]) for count in (4, 8, 8)] == [4, 4, 0]
 
 
 def test_identical_rows_split_across_two_files_are_both_kept(owner):
-    assert [import_rows(owner, STATEMENT[:4]), import_rows(owner, STATEMENT[4:])] == [4, 4]
+    assert [import_statement(owner, STATEMENT[:4]), import_statement(owner, STATEMENT[4:])] == [
+        4,
+        4,
+    ]
 
 
 @pytest.mark.parametrize(
     "changes", [{"narration": "Other wording"}, {"balance": None}, {"reference": ""}]
 )
 def test_another_format_of_the_same_statement_adds_nothing(owner, changes):
-    import_rows(owner)
+    import_statement(owner)
 
-    assert import_rows(owner, [row | changes for row in STATEMENT]) == 0
+    assert import_statement(owner, [row | changes for row in STATEMENT]) == 0
 
 
 def test_day_that_the_bank_reordered_adds_nothing(owner):
-    import_rows(owner)
+    import_statement(owner)
 
-    assert import_rows(owner, [STATEMENT[2], STATEMENT[3] | {"balance": "1"}, STATEMENT[5]]) == 0
+    assert (
+        import_statement(owner, [STATEMENT[2], STATEMENT[3] | {"balance": "1"}, STATEMENT[5]]) == 0
+    )
 
 
 @pytest.mark.parametrize("changes", [{"narration": "ATM FEE"}, {"reference": "900001"}])
 def test_different_row_of_the_same_date_and_amount_is_added(owner, changes):
-    import_rows(owner, ROWS_WITHOUT_BALANCE[-1:])
+    import_statement(owner, ROWS_WITHOUT_BALANCE[-1:])
 
-    assert import_rows(owner, [ROWS_WITHOUT_BALANCE[-1] | changes]) == 1
+    assert import_statement(owner, [ROWS_WITHOUT_BALANCE[-1] | changes]) == 1
 
 
 def test_concurrent_imports_add_each_row_once(owner):
-    assert sorted(run_concurrently(lambda: import_rows(owner), 2)) == [0, 8]
+    assert sorted(run_concurrently(lambda: import_statement(owner), 2)) == [0, 8]
 
 
 def test_each_account_has_its_own_rows(owner):
     account = owner.post_json("/accounts", {"name": "Cash credit", "group": "bank"})
-    import_rows(owner)
+    import_statement(owner)
 
-    assert import_rows(owner, account=account["code"]) == 8
+    assert import_statement(owner, account=account["code"]) == 8
 
 
 @pytest.mark.parametrize(
@@ -57,9 +62,9 @@ def test_each_account_has_its_own_rows(owner):
         ([ROWS_WITHOUT_BALANCE], None),
     ],
 )
-def test_bank_balance(owner, files, expected_balance):
+def test_bank_balance_continues_from_the_latest_stated_balance(owner, files, expected_balance):
     for rows in files:
-        import_rows(owner, rows)
+        import_statement(owner, rows)
 
     assert get_reconciliation(owner)["summary"]["bank_balance"] == expected_balance
 
@@ -80,8 +85,8 @@ def test_invalid_import_stores_nothing(owner, overrides, expected_status):
 
 
 def test_deleting_an_import_removes_only_its_rows(owner):
-    import_rows(owner, STATEMENT[:3])
-    import_rows(owner)
+    import_statement(owner, STATEMENT[:3])
+    import_statement(owner)
 
     owner.delete(f"/bank-imports/{list_txns(owner)[-1]['import_id']}")
 
@@ -89,21 +94,21 @@ def test_deleting_an_import_removes_only_its_rows(owner):
 
 
 def test_statement_is_hidden_from_sales(owner):
-    import_rows(owner)
-    seller = add_user(owner, "sales")
+    import_statement(owner)
+    salesperson = add_user(owner, "sales")
 
-    assert seller.get("/bank-txns").status_code == 403
-    assert seller.get("/bank-reconciliation", account="bank").status_code == 403
-    assert not seller.get_json("/sync")["changes"].get("bank_txns")
+    assert salesperson.get("/bank-txns").status_code == 403
+    assert salesperson.get("/bank-reconciliation", account="bank").status_code == 403
+    assert not salesperson.get_json("/sync")["changes"].get("bank_txns")
 
 
 @pytest.fixture
 def branch_accountant(owner):
-    return add_user(owner, "accountant", branch_ids=[create_branch(owner)["id"]])
+    return add_other_branch_user(owner, "accountant")
 
 
 def test_statement_is_hidden_without_every_branch(owner, branch_accountant):
-    import_rows(owner)
+    import_statement(owner)
 
     changes = branch_accountant.get_json("/sync")["changes"]
 
@@ -114,7 +119,7 @@ def test_statement_is_hidden_without_every_branch(owner, branch_accountant):
 
 
 def test_statement_cannot_be_changed_without_every_branch(owner, branch_accountant):
-    import_rows(owner)
+    import_statement(owner)
     import_id = list_txns(owner)[0]["import_id"]
     body = {"account": "bank", "rows": STATEMENT}
 
@@ -125,6 +130,6 @@ def test_statement_cannot_be_changed_without_every_branch(owner, branch_accounta
 def test_user_assigned_to_the_only_branch_can_reconcile(owner):
     accountant = add_user(owner, "accountant", branch_ids=[owner.branch_id])
 
-    import_rows(accountant)
+    import_statement(accountant)
 
     assert len(list_txns(accountant)) == get_reconciliation(accountant)["summary"]["row_count"] == 8

@@ -19,7 +19,10 @@ def build_entry(day=0, amount=100, **values):
 
 
 def map_suggestions(rows, entries):
-    return {found.bank_txn_id: found.entry_ids for found in suggest_matches(rows, entries)}
+    return {
+        suggestion.bank_txn_id: suggestion.entry_ids
+        for suggestion in suggest_matches(rows, entries)
+    }
 
 
 @pytest.mark.parametrize(
@@ -47,10 +50,10 @@ def map_suggestions(rows, entries):
         ({"reference": "417", "amount": -100}, {"reference": "417"}, []),
     ],
 )
-def test_basis_and_exactness(row, entry, expected):
+def test_suggestion_states_its_basis_and_whether_it_is_exact(row, entry, expected):
     suggestions = suggest_matches([build_row(**row)], [build_entry(**entry)])
 
-    assert [(found.basis, found.is_exact) for found in suggestions] == expected
+    assert [(suggestion.basis, suggestion.is_exact) for suggestion in suggestions] == expected
 
 
 def test_entry_goes_to_the_row_with_the_closest_date():

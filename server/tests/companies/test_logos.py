@@ -5,12 +5,7 @@ import pytest
 from PIL import Image
 
 from tests.support.clients import add_user
-
-
-def encode_image(mode, size, image_format):
-    output = BytesIO()
-    Image.new(mode, size).save(output, image_format)
-    return output.getvalue()
+from tests.support.images import encode_image
 
 
 def upload_logo(client, content):

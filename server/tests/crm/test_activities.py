@@ -1,7 +1,7 @@
 from tests.support.clients import add_user
-from tests.support.documents import read_error, read_fields
 from tests.support.factories import create_party
 from tests.support.leads import FOLLOW_UP_TIME, create_activity, create_lead, reload_lead
+from tests.support.responses import read_error, read_fields
 
 LATER_TIME = "2026-06-27T04:30:00Z"
 
@@ -82,6 +82,6 @@ def test_salesperson_cannot_edit_the_activity_of_another_user(owner):
 
 def test_stage_change_cannot_be_removed_from_the_timeline(owner):
     create_lead(owner, stage="qualified")
-    (entry,) = owner.list_records("/activities")
+    [entry] = owner.list_records("/activities")
 
     assert owner.delete(f"/activities/{entry['id']}").status_code == 409

@@ -1,8 +1,8 @@
 import pytest
 
 from tests.support.clients import add_user, create_company
-from tests.support.documents import build_charge, create_draft, read_error, read_fields
-from tests.support.factories import create_branch, create_party
+from tests.support.documents import build_charge, create_draft
+from tests.support.factories import add_other_branch_user, create_branch, create_party
 from tests.support.leads import (
     FOLLOW_UP_TIME,
     create_activity,
@@ -11,6 +11,7 @@ from tests.support.leads import (
     request_lead_update,
     update_lead,
 )
+from tests.support.responses import read_error, read_fields
 
 
 def test_lead_needs_only_name_stage_and_value(owner):
@@ -61,7 +62,7 @@ def test_closing_records_the_device_time_and_clears_the_follow_up(owner):
     lost = update_lead(owner, lead, stage="lost", lost_reason="Price", at="2026-06-15T05:00:00Z")
 
     assert read_fields(lost, "closed_at", "next_follow_up") == ("2026-06-15T05:00:00Z", None)
-    (entry,) = owner.list_records("/activities", lead_id=lead["id"])
+    [entry] = owner.list_records("/activities", lead_id=lead["id"])
     assert read_fields(entry, "stage", "note", "user_id") == ("lost", "Price", owner.user_id)
 
 
@@ -114,7 +115,7 @@ def test_only_a_changed_contact_is_checked_for_duplicates(owner):
 
 def test_owner_must_be_able_to_see_the_lead(owner):
     lead = create_lead(owner)
-    depot_salesperson = add_user(owner, "sales", branch_ids=[create_branch(owner)["id"]])
+    depot_salesperson = add_other_branch_user(owner, "sales")
 
     for user in (add_user(owner, "store_keeper"), depot_salesperson):
         response = request_lead_update(owner, lead, owner_user_id=user.user_id)

@@ -6,13 +6,13 @@ from tests.support.documents import (
     build_document,
     build_source_line,
     convert_document,
-    read_error,
-    read_fields,
+    create_workflow,
     run_action,
     submit_document,
 )
 from tests.support.factories import create_party
 from tests.support.leads import create_lead, reload_lead, request_lead_update, update_lead
+from tests.support.responses import read_error, read_fields
 
 
 @pytest.fixture
@@ -87,10 +87,7 @@ def test_order_replayed_from_the_queue_wins_the_lead_at_its_device_time(
 
 def test_approver_without_lead_access_wins_the_lead(owner, lead, quotation):
     accountant = add_user(owner, "accountant")
-    role = next(role for role in owner.list_records("/roles") if role["key"] == "accountant")
-    owner.post_json(
-        "/workflows", {"doc_kind": "SO", "approve_above": 1, "approver_role_id": role["id"]}
-    )
+    create_workflow(owner, "accountant", 1, "SO")
     order = convert_document(owner, quotation, "SO")
     assert get_stage(owner, lead) == "proposal"
 

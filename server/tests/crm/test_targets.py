@@ -1,8 +1,8 @@
 import pytest
 
 from tests.support.clients import add_user
-from tests.support.documents import read_error, read_fields
 from tests.support.leads import set_target
+from tests.support.responses import read_error, read_fields
 
 
 def test_target_repeats_across_months_and_replaces_a_stored_one(owner):

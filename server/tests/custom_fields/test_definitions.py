@@ -2,17 +2,17 @@ import pytest
 
 from tests.custom_fields.factories import add_field, change_field
 from tests.support.clients import add_user
-from tests.support.documents import read_error, read_fields
+from tests.support.responses import read_error, read_fields
 
 DRAWING = {"entity": "items", "label": "Drawing"}
 
 
 def test_staff_read_fields_but_cannot_add_them(owner):
     field_id = add_field(owner)
-    keeper = add_user(owner, "store_keeper")
+    store_keeper = add_user(owner, "store_keeper")
 
-    assert [field["id"] for field in keeper.list_records("/custom-fields")] == [field_id]
-    assert keeper.post("/custom-fields", DRAWING).status_code == 403
+    assert [field["id"] for field in store_keeper.list_records("/custom-fields")] == [field_id]
+    assert store_keeper.post("/custom-fields", DRAWING).status_code == 403
 
 
 @pytest.mark.parametrize(

@@ -6,8 +6,8 @@ from tests.job_work.factories import bill_cards, create_outward_card, process_lo
 from tests.production.factories import create_order, create_shaft_bom, create_steel
 from tests.support import documents
 from tests.support.clients import create_company
-from tests.support.documents import read_error, read_fields
 from tests.support.factories import create_item, create_party, create_stocked_item
+from tests.support.responses import read_error, read_fields
 
 
 def create_document(client, kind="SO", **overrides):

@@ -9,10 +9,7 @@ from tests.support.documents import (
     request_action,
     submit_document,
 )
-from tests.support.factories import (
-    create_item,
-    get_stock,
-)
+from tests.support.factories import create_item, get_stock
 
 
 def test_a_kind_without_view_permission_is_hidden(owner, customer, item):
@@ -37,7 +34,9 @@ def test_an_employee_cannot_list_documents(owner):
     assert add_user(owner, "employee").get("/documents").status_code == 403
 
 
-def test_another_branch_and_another_company_reach_nothing(http, owner, customer, item, depot_store):
+def test_another_branch_or_company_can_neither_read_nor_reference_an_order(
+    http, owner, customer, item, depot_store
+):
     order = submit_document(owner, "SO", customer, [build_line(item)])
     bodies = [
         build_document("INVOICE", customer, [build_source_line(order)]),
@@ -45,13 +44,13 @@ def test_another_branch_and_another_company_reach_nothing(http, owner, customer,
         build_document("INVOICE", customer, [build_line(item)], from_location_id=owner.location_id),
     ]
 
-    for outsider in (
+    for foreign_client in (
         add_user(owner, "sales", branch_ids=[depot_store["branch_id"]]),
         create_company(http),
     ):
-        assert outsider.get(f"/documents/{order['id']}").status_code == 404
-        assert {"documents", "last_rates"}.isdisjoint(outsider.get_json("/sync")["changes"])
-        assert [outsider.post("/documents", body).status_code for body in bodies] == [404] * 3
+        assert foreign_client.get(f"/documents/{order['id']}").status_code == 404
+        assert {"documents", "last_rates"}.isdisjoint(foreign_client.get_json("/sync")["changes"])
+        assert [foreign_client.post("/documents", body).status_code for body in bodies] == [404] * 3
 
 
 def test_goods_are_received_at_the_ordered_rate_without_revealing_it(owner, supplier):

@@ -3,15 +3,12 @@ from tests.support.documents import (
     build_charge,
     build_line,
     create_workflow,
-    read_error,
-    read_fields,
     request_action,
     run_action,
     submit_document,
 )
-from tests.support.factories import (
-    get_stock,
-)
+from tests.support.factories import get_stock
+from tests.support.responses import read_error, read_fields
 
 
 def submit_order(client, supplier, total):

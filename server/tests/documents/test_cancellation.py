@@ -1,4 +1,3 @@
-from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
@@ -10,8 +9,6 @@ from tests.support.documents import (
     build_line,
     build_source_line,
     convert_document,
-    read_error,
-    read_fields,
     reload_document,
     request_action,
     run_action,
@@ -23,6 +20,8 @@ from tests.support.factories import (
     get_account_balances,
     set_valuation,
 )
+from tests.support.responses import read_error, read_fields
+from tests.support.vouchers import lock_books
 
 
 def settle_amount(owner, document, amount):
@@ -105,8 +104,7 @@ def test_a_paid_invoice_needs_a_credit_note_that_stays_open(owner, customer, ite
 
 def test_an_invoice_in_a_locked_period_needs_a_credit_note(owner, customer, item):
     invoice = submit_document(owner, "INVOICE", customer, [build_line(item)])
-    with owner.open_write_context() as context:
-        context.company.lock_date = date(2026, 6, 30)
+    lock_books(owner, "2026-06-30")
 
     assert read_error(request_action(owner, invoice, "cancel")) == (409, "needs_note")
 

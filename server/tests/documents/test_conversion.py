@@ -8,19 +8,13 @@ from tests.support.documents import (
     build_line,
     build_source_line,
     convert_document,
-    read_error,
-    read_fields,
     reload_document,
     request_action,
     run_action,
     submit_document,
 )
-from tests.support.factories import (
-    create_item,
-    get_account_balances,
-    get_stock,
-    run_concurrently,
-)
+from tests.support.factories import create_item, get_account_balances, get_stock, run_concurrently
+from tests.support.responses import read_error, read_fields
 
 
 def assert_consistent_stock(owner, item, expected):

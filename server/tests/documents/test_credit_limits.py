@@ -8,12 +8,12 @@ from tests.support.documents import (
     convert_document,
     create_draft,
     create_workflow,
-    read_error,
     request_action,
     run_action,
     submit_document,
 )
 from tests.support.factories import create_party
+from tests.support.responses import read_error
 
 LIMIT_ERROR = (403, "credit_limit_exceeded")
 

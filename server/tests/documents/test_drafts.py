@@ -7,16 +7,12 @@ from tests.support.documents import (
     build_line,
     convert_document,
     create_draft,
-    read_error,
-    read_fields,
     reload_document,
     run_action,
     submit_document,
 )
-from tests.support.factories import (
-    create_item,
-    create_party,
-)
+from tests.support.factories import create_item, create_party
+from tests.support.responses import read_error, read_fields
 
 
 def test_invoice_takes_its_defaults_from_the_party_and_the_item(owner, customer):
@@ -93,7 +89,7 @@ def test_an_issued_document_keeps_the_names_that_it_was_submitted_with(owner, cu
         pytest.param("description", "x" * 501, id="long description"),
     ],
 )
-def test_a_bad_line_gets_a_message_at_its_field(owner, customer, item, field, value):
+def test_an_invalid_line_gets_a_message_at_its_field(owner, customer, item, field, value):
     lines = [build_line(item), build_line(item) | {field: value}]
 
     response = owner.post("/documents", build_document("INVOICE", customer, lines))
@@ -111,7 +107,7 @@ def test_a_bad_line_gets_a_message_at_its_field(owner, customer, item, field, va
         ("lines", []),
     ],
 )
-def test_a_bad_header_gets_a_message_at_its_field(owner, customer, field, value):
+def test_an_invalid_header_gets_a_message_at_its_field(owner, customer, field, value):
     body = build_document("INVOICE", customer, [build_charge(100)]) | {field: value}
 
     assert read_error(owner.post("/documents", body)) == (422, "invalid_input", field)

@@ -1,9 +1,4 @@
-from tests.support.documents import (
-    build_line,
-    convert_document,
-    create_draft,
-    submit_document,
-)
+from tests.support.documents import build_line, convert_document, create_draft, submit_document
 from tests.support.factories import create_party
 
 

@@ -5,15 +5,11 @@ from tests.support.documents import (
     build_document,
     build_line,
     create_draft,
-    read_error,
     run_action,
     submit_document,
 )
-from tests.support.factories import (
-    create_stocked_item,
-    get_stock,
-    run_concurrently,
-)
+from tests.support.factories import create_stocked_item, get_stock, run_concurrently
+from tests.support.responses import read_error
 
 
 def test_an_abandoned_draft_leaves_no_gap(owner, customer, item):

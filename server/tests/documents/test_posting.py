@@ -1,4 +1,3 @@
-from datetime import date
 from decimal import Decimal
 from uuid import uuid4
 
@@ -16,8 +15,6 @@ from tests.support.documents import (
     convert_document,
     create_draft,
     create_supplier,
-    read_error,
-    read_fields,
     reload_document,
     request_action,
     run_action,
@@ -30,6 +27,8 @@ from tests.support.factories import (
     get_account_balances,
     get_stock,
 )
+from tests.support.responses import read_error, read_fields
+from tests.support.vouchers import lock_books
 
 
 def test_an_invoice_posts_receivable_sales_tax_and_stock(owner, customer, item):
@@ -157,8 +156,7 @@ def test_expired_stock_is_not_sold(owner, customer, supplier):
 
 
 def test_a_posting_in_a_locked_period_is_refused(owner, customer):
-    with owner.open_write_context() as context:
-        context.company.lock_date = date(2026, 6, 15)
+    lock_books(owner, "2026-06-15")
 
     response = owner.post(
         "/documents", build_document("INVOICE", customer, [build_charge(1)], submit=True)

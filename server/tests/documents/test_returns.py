@@ -6,8 +6,6 @@ from tests.support.documents import (
     build_source_line,
     convert_document,
     create_supplier,
-    read_error,
-    read_fields,
     reload_document,
     request_action,
     submit_document,
@@ -20,6 +18,7 @@ from tests.support.factories import (
     move_stock,
     set_valuation,
 )
+from tests.support.responses import read_error, read_fields
 
 
 def test_a_rate_difference_leaves_the_whole_quantity_returnable(owner, customer, item):

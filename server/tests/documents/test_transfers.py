@@ -3,19 +3,13 @@ from tests.support.documents import (
     build_document,
     build_line,
     convert_document,
-    read_error,
-    read_fields,
     reload_document,
     request_action,
     run_action,
     submit_document,
 )
-from tests.support.factories import (
-    create_branch,
-    create_location,
-    get_account_balances,
-    get_stock,
-)
+from tests.support.factories import create_branch, create_location, get_account_balances, get_stock
+from tests.support.responses import read_error, read_fields
 
 
 def send_transfer(client, item, to_location):
@@ -54,7 +48,7 @@ def test_a_transfer_between_gstins_posts_tax_and_no_profit(owner, item, depot_st
 
 def test_only_the_two_ends_see_a_transfer_and_its_stock_in_transit(owner, item, depot_store):
     receiver = add_user(owner, "store_keeper", branch_ids=[depot_store["branch_id"]])
-    outsider = add_user(
+    other_branch_user = add_user(
         owner, "store_keeper", branch_ids=[create_branch(owner, name="Nashik")["id"]]
     )
 
@@ -65,7 +59,9 @@ def test_only_the_two_ends_see_a_transfer_and_its_stock_in_transit(owner, item, 
     assert [read_fields(row, "holder_id", "qty") for row in changes["stock_balances"]] == [
         (transfer["id"], "10.000")
     ]
-    assert {"documents", "stock_balances"}.isdisjoint(outsider.get_json("/sync")["changes"])
+    assert {"documents", "stock_balances"}.isdisjoint(
+        other_branch_user.get_json("/sync")["changes"]
+    )
 
 
 def test_the_sending_branch_cannot_receive(owner, item, depot_store):

@@ -5,10 +5,10 @@ from tests.support.documents import (
     build_line,
     build_source_line,
     convert_document,
-    read_fields,
     submit_document,
 )
 from tests.support.factories import create_item, get_account_balances
+from tests.support.responses import read_fields
 
 
 @pytest.fixture

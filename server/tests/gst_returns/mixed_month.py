@@ -28,7 +28,7 @@ from tests.support.documents import (
     submit_document,
 )
 from tests.support.factories import create_branch, create_item, create_location, create_party
-from tests.support.trade_month import TRADE_MONTH, record_trade_month
+from tests.support.trade_month import record_trade_month
 from tests.support.vouchers import create_expense, create_journal
 
 GUJARAT_GSTIN = "24AAACT2727Q1Z2"
@@ -42,10 +42,6 @@ def get_summary(client, month="2026-06", **params):
 
 def get_return(client, name, month="2026-06", **params):
     return json.loads(client.get_json(f"/gst/{name}", month=month, **params)["content"])
-
-
-def run_report(client, name, **filters):
-    return client.get_json(f"/reports/{name}", **TRADE_MONTH | filters)
 
 
 def record_mixed_month(owner):

@@ -9,7 +9,6 @@ from tests.support.documents import (
     build_line,
     convert_document,
     create_draft,
-    read_fields,
     submit_document,
 )
 from tests.support.factories import (
@@ -18,6 +17,7 @@ from tests.support.factories import (
     create_party,
     create_stocked_item,
 )
+from tests.support.responses import read_fields
 
 RAJKOT = {"address": "Plot 14", "city": "Rajkot", "pincode": "360002"}
 PUNE = {"address": 'Gala "7"\nMIDC', "city": "Pune", "pincode": "411026", "state_code": "27"}
@@ -52,7 +52,7 @@ def read_file(client, document, name):
     return json.loads(client.get_json(f"/documents/{document['id']}/{name}")["file"]["content"])
 
 
-def test_eway_bill_of_an_invoice(owner, item):
+def test_eway_bill_of_an_invoice_has_the_portal_fields(owner, item):
     content = read_file(owner, issue_invoice(owner, item), "eway-bill")
 
     [bill] = content["billLists"]
@@ -132,7 +132,7 @@ def test_missing_details_are_listed_and_can_be_added_after_issue(owner, item):
     assert read_file(owner, invoice, "eway-bill")["billLists"][0]["toGstin"] == "URP"
 
 
-def test_e_invoice_of_an_invoice(owner, item):
+def test_e_invoice_of_an_invoice_has_the_portal_fields(owner, item):
     assert read_file(owner, issue_invoice(owner, item), "e-invoice") == [
         {
             "Version": "1.1",
@@ -219,7 +219,7 @@ def test_service_for_an_unregistered_buyer_has_neither_file(owner, name):
     assert owner.get(f"/documents/{invoice['id']}/{name}").status_code == 422
 
 
-def test_draft_has_no_file(owner, item):
+def test_eway_bill_of_a_draft_is_refused(owner, item):
     draft = create_draft(owner, "INVOICE", create_party(owner), [build_line(item)])
 
     assert owner.get(f"/documents/{draft['id']}/eway-bill").status_code == 409

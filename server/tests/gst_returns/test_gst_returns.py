@@ -6,7 +6,6 @@ from tests.gst_returns.mixed_month import (
     VALID_GSTIN,
     get_return,
     get_summary,
-    run_report,
 )
 from tests.job_work.factories import (
     create_inward_card,
@@ -22,8 +21,6 @@ from tests.support.documents import (
     convert_document,
     create_draft,
     create_supplier,
-    read_error,
-    read_fields,
     submit_document,
 )
 from tests.support.factories import (
@@ -32,7 +29,10 @@ from tests.support.factories import (
     create_party,
     create_stocked_item,
 )
-from tests.support.vouchers import create_expense, request_reversal
+from tests.support.reports import fetch_report_pages
+from tests.support.responses import read_error, read_fields
+from tests.support.trade_month import TRADE_MONTH, run_report
+from tests.support.vouchers import create_expense, reverse_voucher
 
 
 def issue_service_invoice(client, party, amount, **overrides):
@@ -136,7 +136,7 @@ def test_imported_service_counts_only_its_taxed_lines(owner):
 
 def test_reversed_expense_is_left_out(owner):
     expense = create_expense(owner, 1180, gst_rate=18, supplier_gstin=VALID_GSTIN)
-    request_reversal(owner, "/expenses", expense)
+    reverse_voucher(owner, "/expenses", expense)
 
     assert run_report(owner, "gst-purchase-register")["rows"] == []
 
@@ -232,9 +232,7 @@ def test_problem_pages_continue_across_checks_and_dates(owner):
         lines = [build_charge(100)]
         submit_document(owner, "PURCHASE_BILL", supplier, lines, date=f"2026-06-0{day}")
 
-    pages = [run_report(owner, "gst-problems", limit=1)]
-    while cursor := pages[-1]["next_cursor"]:
-        pages.append(run_report(owner, "gst-problems", limit=1, cursor=cursor))
+    pages = fetch_report_pages(owner, "gst-problems", limit=1, **TRADE_MONTH)
 
     rows = [row for page in pages for row in page["rows"]]
     assert [page["row_count"] for page in pages] == [8] * 8

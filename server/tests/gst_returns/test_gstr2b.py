@@ -6,9 +6,11 @@ from zipfile import ZIP_BZIP2, ZIP_DEFLATED, ZipFile
 import pytest
 
 from dhuri.core.limits import MAX_FILE_BYTES
-from tests.gst_returns.mixed_month import GUJARAT_GSTIN, PUNE_GSTIN, VALID_GSTIN, run_report
+from tests.gst_returns.mixed_month import GUJARAT_GSTIN, PUNE_GSTIN, VALID_GSTIN
 from tests.support.clients import add_user, read_success
-from tests.support.documents import build_charge, create_supplier, read_fields, submit_document
+from tests.support.documents import build_charge, create_supplier, submit_document
+from tests.support.responses import read_fields
+from tests.support.trade_month import run_report
 
 SAMPLE = (Path(__file__).parents[1] / "fixtures" / "gstr2b.json").read_bytes()
 

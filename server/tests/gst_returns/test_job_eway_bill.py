@@ -13,8 +13,8 @@ from tests.job_work.factories import (
     send_material,
 )
 from tests.support.clients import add_user, read_success
-from tests.support.documents import read_fields
 from tests.support.factories import create_item, create_stocked_item
+from tests.support.responses import read_fields
 
 PUNE = {"address": "Gala 7", "city": "Pune", "pincode": "411026", "state_code": "27"}
 MORBI = {"address": "Shed 2", "city": "Morbi", "pincode": "363641"}

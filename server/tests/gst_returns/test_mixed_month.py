@@ -4,15 +4,10 @@ import pytest
 
 from dhuri.documents.models import Document, DocumentLine
 from dhuri.payments.models import Expense
-from tests.gst_returns.mixed_month import (
-    GUJARAT_GSTIN,
-    PUNE_GSTIN,
-    get_return,
-    get_summary,
-    run_report,
-)
-from tests.support.documents import read_fields
+from tests.gst_returns.mixed_month import GUJARAT_GSTIN, PUNE_GSTIN, get_return, get_summary
 from tests.support.invariants import add_to_column, run_verify_command
+from tests.support.responses import read_fields
+from tests.support.trade_month import run_report
 
 
 @pytest.fixture(scope="module")
@@ -37,7 +32,7 @@ def build_tax(igst, half_tax):
     return {"iamt": igst, "camt": half_tax, "samt": half_tax, "csamt": 0}
 
 
-def test_trial_balance(trader):
+def test_trial_balance_lists_every_closing_balance(trader):
     report = run_report(trader, "trial-balance")
 
     balances = {
@@ -73,7 +68,7 @@ def test_trial_balance(trader):
     }
 
 
-def test_profit_and_loss(trader):
+def test_profit_and_loss_totals_income_and_expenses(trader):
     assert run_report(trader, "profit-loss")["totals"] == {
         "income": "272500.00",
         "expenses": "143750.00",
@@ -82,7 +77,7 @@ def test_profit_and_loss(trader):
     }
 
 
-def test_balance_sheet(trader):
+def test_assets_equal_liabilities_plus_equity(trader):
     assert run_report(trader, "balance-sheet")["totals"] == {
         "assets": "857080.00",
         "liabilities": "200330.00",
@@ -224,7 +219,7 @@ def test_gstr1_workbook_has_the_same_values(trader):
     }
 
 
-def test_gstr3b_supplies(gstr3b):
+def test_gstr3b_totals_each_kind_of_supply(gstr3b):
     assert gstr3b["sup_details"] == {
         "osup_det": {"txval": 213_500, **build_tax(32_580, 2925)},
         "osup_zero": {"txval": 61_000, "iamt": 4500, "csamt": 0},
@@ -236,7 +231,7 @@ def test_gstr3b_supplies(gstr3b):
     assert gstr3b["inward_sup"]["isup_details"][0] == {"ty": "GST", "inter": 0, "intra": 4000}
 
 
-def test_gstr3b_credit(gstr3b):
+def test_gstr3b_nets_reversed_credit_from_available_credit(gstr3b):
     credit = gstr3b["itc_elg"]
 
     assert credit["itc_avl"][2] == {"ty": "ISRC", **build_tax(0, 250)}
@@ -282,7 +277,7 @@ def test_receiving_gstin_carries_the_transfer_credit_forward(trader):
         ("gst-hsn-register", {"side": "purchases"}, ("139000.00", "7200.00", "8550.00")),
     ],
 )
-def test_register_totals(trader, name, filters, expected):
+def test_register_totals_the_taxable_value_and_each_tax(trader, name, filters, expected):
     totals = run_report(trader, name, **filters)["totals"]
 
     assert read_fields(totals, "taxable", "igst", "cgst") == expected

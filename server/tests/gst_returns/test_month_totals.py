@@ -6,12 +6,12 @@ from sqlalchemy import delete, select, text
 
 from dhuri.documents.derived_models import TAX_TOTAL_KEY, TaxMonthTotal
 from dhuri.documents.tax_totals import TAX_AMOUNT_FIELDS
-from tests.gst_returns.mixed_month import run_report
 from tests.support.clients import create_company
 from tests.support.documents import build_charge, run_action, submit_document
 from tests.support.factories import create_party
 from tests.support.invariants import add_to_column
-from tests.support.reports import read_cells
+from tests.support.reports import fetch_report_pages, read_cells
+from tests.support.trade_month import TRADE_MONTH, run_report
 
 
 def issue_invoice(client, rate, name="Machining", **overrides):
@@ -72,9 +72,7 @@ def test_backfill_equals_the_posted_totals(trader):
 
 @pytest.mark.parametrize("name", ["gst-sales-register", "gst-purchase-register"])
 def test_register_pages_continue_within_a_date(trader, name):
-    pages = [run_report(trader, name, limit=3)]
-    while cursor := pages[-1]["next_cursor"]:
-        pages.append(run_report(trader, name, limit=3, cursor=cursor))
+    pages = fetch_report_pages(trader, name, limit=3, **TRADE_MONTH)
 
     assert len(pages) > 1
     assert [row for page in pages for row in page["rows"]] == run_report(trader, name)["rows"]

@@ -27,7 +27,9 @@ def calculate_rows(output_tax, credit, reverse_charge=(0, 0, 0)):
         pytest.param((0, 0, 0), (0, -40, -40), [0, 40, 40], [0, 0, 0], id="reversal is paid back"),
     ],
 )
-def test_set_off_order(output_tax, credit, expected_cash, expected_credit):
+def test_credit_is_set_off_in_the_statutory_order(
+    output_tax, credit, expected_cash, expected_credit
+):
     rows = calculate_rows(output_tax, credit)
 
     assert [row.cash for row in rows] == expected_cash

@@ -4,7 +4,7 @@ from tests.hr.factories import create_employee
 
 
 @pytest.fixture(autouse=True)
-def fixed_clock(time_machine):
+def set_clock(time_machine):
     """Friday 8 January 2027, 19:30 in India."""
     time_machine.move_to("2027-01-08T14:00:00+00:00", tick=True)
 

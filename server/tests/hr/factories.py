@@ -76,3 +76,8 @@ def lock_december(client):
 def summarize_december(client):
     with client.open_write_context() as context:
         return summarize_month(context, "2026-12")
+
+
+def build_pay(basic, allowances=0, **overrides):
+    components = [{"name": "Basic", "amount": basic}, {"name": "Allowances", "amount": allowances}]
+    return {"components": components[: 2 if allowances else 1]} | overrides

@@ -42,10 +42,10 @@ def test_new_entry_in_a_locked_month_is_refused(owner, path):
 
 
 @pytest.mark.parametrize(
-    ("create", "action"), [(request_leave, "approve"), (grant_leave, "cancel")]
+    ("create_request", "action"), [(request_leave, "approve"), (grant_leave, "cancel")]
 )
-def test_leave_decision_in_a_locked_month_is_refused(owner, employee, create, action):
-    request = create(owner, employee, DAY)
+def test_leave_decision_in_a_locked_month_is_refused(owner, employee, create_request, action):
+    request = create_request(owner, employee, DAY)
     lock_december(owner)
 
     assert_locked(owner.post(f"/leave-requests/{request['id']}/{action}"))

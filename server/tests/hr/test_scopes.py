@@ -11,7 +11,7 @@ from tests.hr.factories import (
     mark_day,
 )
 from tests.support.clients import add_user
-from tests.support.factories import create_branch
+from tests.support.factories import add_other_branch_user, create_branch
 
 
 def test_employee_syncs_only_their_own_rows(owner, employee):
@@ -98,7 +98,7 @@ def test_employee_opens_their_own_document(owner):
 
 
 def test_supervisor_cannot_mark_another_branch(owner, employee):
-    supervisor = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+    supervisor = add_other_branch_user(owner, "supervisor")
 
     assert supervisor.post("/attendance", build_mark(employee, "2026-12-01")).status_code == 404
 

@@ -4,6 +4,7 @@ from decimal import Decimal
 import pytest
 
 from tests.hr.factories import (
+    build_pay,
     build_pay_revision,
     create_employee,
     grant_leave,
@@ -14,10 +15,6 @@ from tests.hr.factories import (
 from tests.support.clients import add_user
 from tests.support.database import record_queries
 from tests.support.factories import create_branch
-
-
-def build_pay(pay_basis, amount):
-    return {"pay_basis": pay_basis, "components": [{"name": "Basic", "amount": amount}]}
 
 
 @pytest.mark.parametrize(
@@ -70,7 +67,7 @@ def test_missing_out_punch_and_punch_on_leave_are_flagged(owner, employee):
 
 
 def test_daily_rate_pays_only_days_worked_and_paid_leave(owner):
-    employee = create_employee(owner, pay=build_pay("daily", 600))
+    employee = create_employee(owner, pay=build_pay(600, pay_basis="daily"))
     mark_day(owner, employee, "2026-12-05")
     mark_day(owner, employee, "2026-12-06")
     grant_leave(owner, employee, "2026-12-07")
@@ -89,7 +86,7 @@ def test_monthly_staff_earn_overtime_for_work_on_a_weekly_off(owner, employee):
 
 
 def test_pieces_are_summed(owner):
-    employee = create_employee(owner, pay=build_pay("piece_rate", "2.50"))
+    employee = create_employee(owner, pay=build_pay("2.50", pay_basis="piece_rate"))
     mark_day(owner, employee, "2026-12-01", piece_qty=240)
     mark_day(owner, employee, "2026-12-02", piece_qty=260)
 

@@ -13,7 +13,7 @@ from tests.invariants.machine import (
     draw_element,
 )
 from tests.invariants.model import REJECTION
-from tests.production.factories import build_action_path, build_line, create_bom
+from tests.production.factories import build_action_path, build_item_line, create_bom
 
 
 class ProductionRules(CompanyMachine):
@@ -26,7 +26,7 @@ class ProductionRules(CompanyMachine):
         self.unit_quantities = {self.bar["id"]: Decimal("1.375"), self.bush["id"]: Decimal("1.5")}
 
     def create_shaft_bom(self, **operation_fields):
-        lines = [build_line(self.bar, "2.5", scrap_pct=10), build_line(self.bush, 3)]
+        lines = [build_item_line(self.bar, "2.5", scrap_pct=10), build_item_line(self.bush, 3)]
         operations = [{"process": "Turning", "rate": "3.3333"} | operation_fields]
         return create_bom(self.owner, self.shaft, *lines, output_qty=2, operations=operations)
 
@@ -62,12 +62,12 @@ class ProductionRules(CompanyMachine):
         order = self.create_released_order(data, self.subcontracted_bom)
         body = {"work_order_id": order["id"], "operation_id": order["operations"][0]["id"]}
         path = f"/job-cards/{self.send_request('job card', '/job-cards', body)['id']}"
-        lines = [build_line(self.bar, qty + loss_qty)]
+        lines = [build_item_line(self.bar, qty + loss_qty)]
         if not self.send_request("send for an order", f"{path}/record-material", {"lines": lines}):
             return
 
         usage = {"source_item_id": self.bar["id"], "consumed_qty": qty, "loss_qty": loss_qty}
-        lines = [build_line(self.shaft, order["qty"], **usage)]
+        lines = [build_item_line(self.shaft, order["qty"], **usage)]
         assert self.send_request("return to an order", f"{path}/record-return", {"lines": lines})
         self.orders.append(order)
         effect = self.model.effects[order["id"]]
@@ -77,7 +77,7 @@ class ProductionRules(CompanyMachine):
     @define_operation(lambda self: self.orders, qty=QUANTITIES, age=AGES)
     def issue_material(self, data, qty, age):
         order, item = draw_element(data, self.orders), draw_element(data, [self.bar, self.bush])
-        lines = [build_line(item, qty)]
+        lines = [build_item_line(item, qty)]
         if self.run_order_action(order, "issue-material", lines=lines, **build_dates(age)):
             effect = self.model.effects[order["id"]]
             effect.move_stock(item["id"], qty, order["location_id"], order["id"])
@@ -103,7 +103,7 @@ class ProductionRules(CompanyMachine):
         remaining_qty = int(Decimal(order["qty"]) - Decimal(order["recorded_qty"]))
         qty = data.draw(st.integers(1, remaining_qty))
         rejected_qty = data.draw(st.integers(0, qty))
-        consumption = [build_line(self.bar, actual_bar_qty)] if actual_bar_qty else []
+        consumption = [build_item_line(self.bar, actual_bar_qty)] if actual_bar_qty else []
         recorded = self.run_order_action(order, "record-output", qty=qty, consumption=consumption)
         body = {"ref_type": "work_order", "ref_id": order["id"]} | build_dates(age)
         body |= {"accepted_qty": qty - rejected_qty, "rejected_qty": rejected_qty}
@@ -129,7 +129,7 @@ class ProductionRules(CompanyMachine):
     def close_order(self, data, has_loss):
         order = draw_element(data, self.orders)
         action = "complete-short" if Decimal(order["recorded_qty"]) else "cancel"
-        losses = [build_line(self.bar, Decimal("0.333"))] if has_loss else []
+        losses = [build_item_line(self.bar, Decimal("0.333"))] if has_loss else []
         if self.run_order_action(order, action, losses=losses):
             for line in losses:
                 self.record_consumption(

@@ -1,20 +1,21 @@
-from datetime import timedelta
 from importlib import import_module
 from uuid import UUID
 
 import pytest
 from sqlalchemy import delete, select, update
 
-from dhuri.core.dates import get_current_time
 from dhuri.inventory.models import AgedStockMove
 from tests.support.clients import create_company
-from tests.support.factories import create_item, create_location, move_stock, set_valuation
+from tests.support.dates import get_past_time
+from tests.support.factories import (
+    create_item,
+    create_location,
+    move_stock,
+    set_valuation,
+    transfer_stock,
+)
 
 AGED_COLUMNS = AgedStockMove.__table__.c["location_id", "date", "received_on", "qty", "value"]
-
-
-def get_past_time(age_days):
-    return (get_current_time() - timedelta(days=age_days)).isoformat()
 
 
 def list_aged_moves(connection, item):
@@ -49,13 +50,12 @@ def test_invariant_finds_an_aged_move_larger_than_its_move(http):
 def test_backfill_equals_the_posted_rows(owner, valuation):
     migration = import_module("dhuri.migrations.versions.0037_create_aged_stock_moves")
     set_valuation(owner, valuation)
-    item, location_id = create_item(owner), create_location(owner)["id"]
-    transfer = {"from_location_id": owner.location_id, "to_location_id": location_id, "qty": 12}
+    item, location = create_item(owner), create_location(owner)
     move_stock(owner, item, 10, unit_cost=10, at=get_past_time(150))
     move_stock(owner, item, 10, unit_cost=20, at=get_past_time(100))
     move_stock(owner, item, -4, at=get_past_time(90))
-    owner.post_json("/stock-transfers", transfer | {"item_id": item["id"], "at": get_past_time(50)})
-    move_stock(owner, item, -8, location_id=location_id)
+    transfer_stock(owner, item, 12, location, at=get_past_time(50))
+    move_stock(owner, item, -8, location_id=location["id"])
 
     with owner.engine.connect() as connection:
         posted_rows = list_aged_moves(connection, item)

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.factories import (
     build_stock_move,
+    build_stock_transfer,
     create_branch,
     create_item,
     create_location,
@@ -13,12 +14,8 @@ from tests.support.factories import (
     move_stock,
     run_concurrently,
     set_valuation,
+    transfer_stock,
 )
-
-
-def transfer_stock(client, item, qty, destination):
-    locations = {"from_location_id": client.location_id, "to_location_id": destination["id"]}
-    return client.post("/stock-transfers", {"item_id": item["id"], "qty": qty, **locations})
 
 
 @pytest.mark.parametrize(
@@ -105,7 +102,7 @@ def test_value_beyond_the_column_range_is_refused_and_posts_nothing(owner):
     assert get_stock(owner, item) == (0, 0)
 
 
-def test_service_has_no_stock(owner):
+def test_stock_move_of_a_service_is_refused(owner):
     body = build_stock_move(owner, create_item(owner, is_service=True), 1, unit_cost=1)
 
     assert owner.post("/stock-moves", body).status_code == 422
@@ -125,6 +122,6 @@ def test_transfer_to_another_branch_needs_a_document(owner):
     item = create_stocked_item(owner, qty=5)
     destination = create_location(owner, branch_id=create_branch(owner)["id"])
 
-    response = transfer_stock(owner, item, 3, destination)
+    response = owner.post("/stock-transfers", build_stock_transfer(owner, item, 3, destination))
 
     assert list(response.json()["field_errors"]) == ["to_location_id"]

@@ -71,10 +71,10 @@ def bill_cards(client, *cards, **line_fields):
     return client.post_json("/job-work-bills", build_bill(*cards, **line_fields))
 
 
-def request_reversal(client, card, challan_index=-1):
+def request_challan_reversal(client, card, challan_index=-1):
     action = f"challans/{card['challans'][challan_index]['id']}/reverse"
     return request_card_action(client, card, action, reason="Wrong quantity")
 
 
 def reverse_challan(client, card, challan_index=-1):
-    return read_success(request_reversal(client, card, challan_index))
+    return read_success(request_challan_reversal(client, card, challan_index))

@@ -12,8 +12,9 @@ from tests.job_work.factories import (
     send_material,
 )
 from tests.support.clients import add_user
-from tests.support.documents import read_error, read_fields, run_action
+from tests.support.documents import run_action
 from tests.support.factories import get_account_balances
+from tests.support.responses import read_error, read_fields
 
 
 def test_one_bill_covers_several_cards_with_gst_and_tds(owner, casting):
@@ -62,10 +63,10 @@ def test_higher_rate_needs_acceptance_and_posts_a_price_difference(owner, card, 
     record_return(owner, card, casting, 100)
     body = build_bill(card, rate="3.5")
 
-    refusal = owner.post("/job-work-bills", body)
+    error_response = owner.post("/job-work-bills", body)
     owner.post_json("/job-work-bills", body | {"is_higher_rate_accepted": True})
 
-    assert read_error(refusal) == (409, "exceeds_agreed_rate", "lines.0.rate")
+    assert read_error(error_response) == (409, "exceeds_agreed_rate", "lines.0.rate")
     assert get_account_balances(owner)["price_difference"] == 50
 
 

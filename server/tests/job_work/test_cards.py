@@ -13,8 +13,8 @@ from tests.job_work.factories import (
     request_return,
 )
 from tests.support.clients import add_user, create_company
-from tests.support.documents import read_error
-from tests.support.factories import create_branch
+from tests.support.factories import add_other_branch_user
+from tests.support.responses import read_error
 
 
 def test_rate_defaults_to_the_process_rate_of_the_party(owner):
@@ -76,7 +76,7 @@ def test_store_keeper_cannot_cancel_a_card(owner, card):
 
 
 def test_card_of_another_branch_is_not_found(owner, card, casting):
-    supervisor = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+    supervisor = add_other_branch_user(owner, "supervisor")
 
     assert supervisor.list_records("/job-cards") == []
     assert request_return(supervisor, card, casting, 1).status_code == 404

@@ -11,9 +11,9 @@ from tests.job_work.factories import (
     run_card_action,
     send_material,
 )
-from tests.production.factories import build_line, create_bom
-from tests.support.documents import read_error, read_fields
+from tests.production.factories import build_item_line, create_bom
 from tests.support.factories import create_item, create_party, get_account_balances, get_stock
+from tests.support.responses import read_error, read_fields
 
 
 def get_held_balance(client, card):
@@ -105,7 +105,7 @@ def test_no_other_route_accepts_the_location_of_a_card(owner, cloth, create_card
     held_id, store_id = get_held_balance(owner, card)["location_id"], owner.location_id
     line = {"item_id": cloth["id"], "qty": 1}
     document = {"party_id": create_party(owner)["id"], "lines": [line | {"rate": 60}]}
-    bom = create_bom(owner, create_item(owner), build_line(cloth))
+    bom = create_bom(owner, create_item(owner), build_item_line(cloth))
     outbound = {"from_location_id": held_id, "to_location_id": store_id}
     inbound = {"from_location_id": store_id, "to_location_id": held_id}
     entry = {"location_id": held_id, "lines": [line]}

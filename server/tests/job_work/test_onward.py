@@ -13,8 +13,8 @@ from tests.job_work.factories import (
     send_onward,
 )
 from tests.production.factories import get_stock_by_location_type
-from tests.support.documents import read_error, read_fields
 from tests.support.factories import create_stocked_item, get_account_balances
+from tests.support.responses import read_error, read_fields
 
 EXPECTED_STOCK = {
     "warehouse": (600, 600 * Decimal("233.10")),

@@ -16,13 +16,14 @@ from tests.job_work.factories import (
 from tests.support.clients import add_user, register_company
 from tests.support.documents import build_source_line, convert_document
 from tests.support.factories import create_branch
+from tests.support.reports import read_cells
 
 ITC04_QUERY = {"gstin": "24AAACT2727Q1Z2", "start_year": 2026, "period": "first_half"}
 
 
 def read_report(client, name, *keys, **filters):
-    rows = client.get_json(f"/reports/{name}", **{"from": "2026-04-01"} | filters)["rows"]
-    return [tuple(row.get(key) for key in keys) for row in rows]
+    table = client.get_json(f"/reports/{name}", **{"from": "2026-04-01"} | filters)
+    return read_cells(table, *keys)
 
 
 @pytest.fixture
@@ -50,11 +51,11 @@ def test_process_cost_has_a_row_for_each_item_process_and_party(owner, card, cas
 
 def test_performance_counts_an_overdue_card_as_late(owner, casting):
     party = create_job_worker(owner)
-    punctual_card, _, _ = (
+    on_time_card, _, _ = (
         send_material(owner, create_outward_card(owner, party, due_date=due_date), casting, 100)
         for due_date in ("2099-01-01", "2099-01-01", "2026-01-01")
     )
-    record_return(owner, punctual_card, casting, 72, rejected_qty=8, loss_qty=20)
+    record_return(owner, on_time_card, casting, 72, rejected_qty=8, loss_qty=20)
 
     rows = read_report(owner, "job-worker-performance", "on_time_pct", "rejection_pct", "loss_pct")
 

@@ -12,7 +12,6 @@ from tests.job_work.factories import (
 )
 from tests.production.factories import get_stock_by_location_type
 from tests.support.database import record_queries
-from tests.support.documents import read_error, read_fields
 from tests.support.factories import (
     create_item,
     create_stocked_item,
@@ -21,6 +20,7 @@ from tests.support.factories import (
     move_stock,
     set_valuation,
 )
+from tests.support.responses import read_error, read_fields
 
 
 def test_acceptance_check_8_full_return_completes_the_card(owner, card, casting):
@@ -145,7 +145,7 @@ def test_item_in_another_unit_needs_the_consumed_quantity(owner, card, casting):
 
 
 @pytest.mark.parametrize("date", ["2026-01-01", "2099-01-01"])
-def test_return_is_dated_between_its_challan_and_today(owner, card, casting, date):
+def test_return_dated_before_its_challan_or_after_today_is_refused(owner, card, casting, date):
     lines = build_lines(casting, 1)
 
     response = request_card_action(owner, card, "record-return", lines=lines, date=date)
@@ -156,10 +156,10 @@ def test_return_is_dated_between_its_challan_and_today(owner, card, casting, dat
 def test_completion_with_a_balance_needs_a_declared_loss(owner, card, casting):
     record_return(owner, card, casting, 98)
 
-    refusal = request_card_action(owner, card, "complete")
+    error_response = request_card_action(owner, card, "complete")
     card = run_card_action(owner, card, "complete", is_balance_lost=True)
 
-    assert "2 pcs of Casting" in refusal.json()["message"]
+    assert "2 pcs of Casting" in error_response.json()["message"]
     assert read_fields(card, "status", "written_off_value") == ("completed", "100.00")
 
 

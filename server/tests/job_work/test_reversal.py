@@ -6,13 +6,12 @@ from tests.job_work.factories import (
     create_outward_card,
     get_card,
     record_return,
-    request_reversal,
+    request_challan_reversal,
     reverse_challan,
     send_material,
     send_onward,
 )
 from tests.support.clients import add_user
-from tests.support.documents import read_fields
 from tests.support.factories import (
     create_item,
     create_stocked_item,
@@ -20,6 +19,7 @@ from tests.support.factories import (
     get_stock,
     move_stock,
 )
+from tests.support.responses import read_fields
 from tests.support.vouchers import lock_books
 
 
@@ -90,7 +90,7 @@ def test_reversed_onward_move_empties_the_next_card(owner, card, casting):
 def test_onward_move_is_not_reversed_from_the_next_card(owner, card, casting):
     next_card = send_onward(owner, card, create_outward_card(owner), casting, 60)
 
-    assert request_reversal(owner, next_card).status_code == 409
+    assert request_challan_reversal(owner, next_card).status_code == 409
 
 
 def test_reversed_delivery_can_be_delivered_again(owner, cloth):
@@ -104,7 +104,9 @@ def test_reversed_delivery_can_be_delivered_again(owner, cloth):
 def test_settled_dispatch_is_not_reversed(owner, card, casting):
     card = record_return(owner, card, casting, 1)
 
-    assert request_reversal(owner, card, challan_index=0).json()["code"] == "already_settled"
+    assert (
+        request_challan_reversal(owner, card, challan_index=0).json()["code"] == "already_settled"
+    )
     assert get_card(owner, card) == card
 
 
@@ -112,28 +114,28 @@ def test_billed_return_is_not_reversed(owner, card, casting):
     card = record_return(owner, card, casting, 100)
     bill_cards(owner, card)
 
-    assert request_reversal(owner, card).json()["code"] == "already_billed"
+    assert request_challan_reversal(owner, card).json()["code"] == "already_billed"
 
 
 def test_return_whose_stock_has_left_is_not_reversed(owner, card, casting):
     card = record_return(owner, card, casting, 100)
     move_stock(owner, casting, -950)
 
-    assert request_reversal(owner, card).json()["code"] == "not_enough_stock"
+    assert request_challan_reversal(owner, card).json()["code"] == "not_enough_stock"
 
 
 def test_challan_is_not_reversed_twice(owner, card):
     reverse_challan(owner, card)
 
-    assert request_reversal(owner, card).json()["code"] == "invalid_status"
+    assert request_challan_reversal(owner, card).json()["code"] == "invalid_status"
 
 
 def test_store_keeper_cannot_reverse(owner, card):
-    assert request_reversal(add_user(owner, "store_keeper"), card).status_code == 403
+    assert request_challan_reversal(add_user(owner, "store_keeper"), card).status_code == 403
 
 
 def test_challan_in_the_locked_books_is_not_reversed(owner, casting):
     card = send_material(owner, create_outward_card(owner), casting, 100, date="2026-06-15")
     lock_books(owner, "2026-06-30")
 
-    assert request_reversal(owner, card).json()["code"] == "period_locked"
+    assert request_challan_reversal(owner, card).json()["code"] == "period_locked"

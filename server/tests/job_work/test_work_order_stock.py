@@ -3,8 +3,8 @@ import pytest
 from tests.job_work.factories import (
     create_job_worker,
     record_return,
+    request_challan_reversal,
     request_return,
-    request_reversal,
     reverse_challan,
     run_card_action,
     send_material,
@@ -20,11 +20,11 @@ from tests.production.factories import (
     inspect_output,
     issue_material,
     produce_lot,
-    run_action,
+    run_order_action,
     send_inspection,
 )
-from tests.support.documents import read_error, read_fields
 from tests.support.factories import get_account_balances
+from tests.support.responses import read_error, read_fields
 
 
 @pytest.fixture
@@ -99,18 +99,18 @@ def test_loss_is_written_off_on_the_order(owner, order, order_card, steel, shaft
     record_return(owner, order_card, shaft, 9, loss_qty="2.2", **build_usage(steel, "19.8"))
     produce_lot(owner, order, 9)
 
-    order = run_action(owner, order, "complete-short")
+    order = run_order_action(owner, order, "complete-short")
 
     assert read_fields(order, "output_value", "written_off_value") == ("1053.00", "110.00")
     assert get_stock_by_location_type(owner, steel["id"]) == {"warehouse": (78, 3900)}
 
 
 def test_order_cannot_be_cancelled_until_its_card_closes(owner, order, order_card, steel):
-    refusal = owner.post(build_action_path(order, "cancel"))
+    error_response = owner.post(build_action_path(order, "cancel"))
     run_card_action(owner, order_card, "cancel")
-    run_action(owner, order, "cancel")
+    run_order_action(owner, order, "cancel")
 
-    assert read_error(refusal) == (409, "has_job_card")
+    assert read_error(error_response) == (409, "has_job_card")
     assert get_stock_by_location_type(owner, steel["id"]) == {"warehouse": (100, 5000)}
 
 
@@ -125,21 +125,21 @@ def test_order_cannot_complete_short_with_an_open_card(owner, order, order_card,
 
 def test_last_lot_waits_for_material_left_on_a_card(owner, order, order_card, steel, shaft):
     record_return(owner, order_card, shaft, 10, **build_usage(steel, 20))
-    run_action(owner, order, "record-output", qty=10)
+    run_order_action(owner, order, "record-output", qty=10)
 
     assert read_error(send_inspection(owner, order, 10)) == (409, "has_job_card")
 
 
 def test_qc_takes_only_units_that_are_back(owner, order, order_card, steel, shaft):
     record_return(owner, order_card, shaft, 5, **build_usage(steel, 11))
-    run_action(owner, order, "record-output", qty=6)
+    run_order_action(owner, order, "record-output", qty=6)
 
     assert read_error(send_inspection(owner, order, 6)) == (409, "has_job_card", "accepted_qty")
 
 
 def test_lot_carries_the_whole_charge_for_its_units(owner, order, order_card, steel, shaft):
     record_return(owner, order_card, shaft, 5, **build_usage(steel, 11))
-    run_action(owner, order, "record-output", qty=10)
+    run_order_action(owner, order, "record-output", qty=10)
 
     assert inspect_output(owner, order, 5)["output_value"] == "585.00"
 
@@ -194,4 +194,4 @@ def test_inspected_return_is_not_reversed(owner, order, order_card, shaft, steel
     card = record_return(owner, order_card, shaft, 10, source_item_id=steel["id"], consumed_qty=22)
     produce_lot(owner, order, 4)
 
-    assert request_reversal(owner, card).status_code == 409
+    assert request_challan_reversal(owner, card).status_code == 409

@@ -1,21 +1,21 @@
 import pytest
 
 from tests.support.clients import add_user
-from tests.support.documents import read_error
 from tests.support.factories import create_stocked_item
+from tests.support.responses import read_error
 from tests.support.vouchers import build_journal, create_journal
 
 
 @pytest.fixture
-def savings(owner):
+def savings_account(owner):
     return owner.post_json("/accounts", {"name": "Savings", "group": "bank"})
 
 
-def test_added_bank_account_takes_a_transfer(owner, savings):
-    create_journal(owner, savings["code"], "cash", kind="transfer")
+def test_added_bank_account_takes_a_transfer(owner, savings_account):
+    create_journal(owner, savings_account["code"], "cash", kind="transfer")
 
     assert owner.get_json("/account-balances")["balances"] == {
-        savings["code"]: "100.00",
+        savings_account["code"]: "100.00",
         "cash": "-100.00",
     }
 
@@ -32,16 +32,16 @@ def test_control_group_takes_no_new_account(owner):
     assert read_error(response) == (422, "invalid_input", "group")
 
 
-def test_account_with_a_balance_cannot_be_archived(owner, savings):
-    create_journal(owner, savings["code"], "cash")
+def test_account_with_a_balance_cannot_be_archived(owner, savings_account):
+    create_journal(owner, savings_account["code"], "cash")
 
-    assert owner.patch(f"/accounts/{savings['id']}", {"archived": True}).status_code == 409
+    assert owner.patch(f"/accounts/{savings_account['id']}", {"archived": True}).status_code == 409
 
 
-def test_archived_account_takes_no_entry(owner, savings):
-    owner.patch_json(f"/accounts/{savings['id']}", {"archived": True})
+def test_archived_account_takes_no_entry(owner, savings_account):
+    owner.patch_json(f"/accounts/{savings_account['id']}", {"archived": True})
 
-    response = owner.post("/journals", build_journal(savings["code"], "cash"))
+    response = owner.post("/journals", build_journal(savings_account["code"], "cash"))
 
     assert read_error(response) == (409, "conflict", "lines.0.account")
 

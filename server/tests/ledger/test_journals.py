@@ -1,14 +1,15 @@
 import pytest
 
 from tests.support.clients import add_user, create_company
-from tests.support.documents import read_error
-from tests.support.factories import create_branch, create_party, get_account_balances
+from tests.support.factories import add_other_branch_user, create_party, get_account_balances
+from tests.support.responses import read_error
 from tests.support.vouchers import (
     build_journal,
     create_journal,
     create_payment,
     list_open_amounts,
     request_reversal,
+    reverse_voucher,
 )
 
 
@@ -60,14 +61,14 @@ def test_party_of_another_company_is_not_found(owner, http):
 def test_reversal_cancels_the_entries_and_the_open_item(owner):
     journal = create_journal(owner, ("receivable", create_party(owner)), "other_income")
 
-    request_reversal(owner, "/journals", journal)
+    reverse_voucher(owner, "/journals", journal)
 
     assert (get_account_balances(owner), list_open_amounts(owner)) == ({}, ["0.00"])
 
 
 def test_journal_cannot_be_reversed_twice(owner):
     journal = create_journal(owner, "rent", "cash")
-    request_reversal(owner, "/journals", journal)
+    reverse_voucher(owner, "/journals", journal)
 
     assert read_error(request_reversal(owner, "/journals", journal)) == (409, "invalid_status")
 
@@ -96,6 +97,6 @@ def test_journal_needs_its_permission(owner):
 
 def test_journal_of_another_branch_is_not_found(owner):
     journal = create_journal(owner, "rent", "cash")
-    accountant = add_user(owner, "accountant", branch_ids=[create_branch(owner)["id"]])
+    accountant = add_other_branch_user(owner, "accountant")
 
     assert request_reversal(accountant, "/journals", journal).status_code == 404

@@ -8,6 +8,7 @@ from dhuri.core.errors import ConflictError
 from dhuri.ledger.posting import LedgerLine, PostingSource, post_ledger_lines, reverse_ledger_lines
 from tests.support.clients import add_user
 from tests.support.factories import create_branch, create_stocked_item, get_account_balances
+from tests.support.vouchers import lock_books
 
 SOURCE = PostingSource("test", uuid4(), date(2027, 1, 8))
 
@@ -47,8 +48,7 @@ def test_reversal_returns_every_account_to_zero(owner):
 
 
 def test_posting_on_the_lock_date_is_refused(owner):
-    with owner.open_write_context() as context:
-        context.company.lock_date = SOURCE.date
+    lock_books(owner, str(SOURCE.date))
 
     with pytest.raises(ConflictError, match="locked up to 8 Jan 2027"):
         post_rent(owner)

@@ -2,7 +2,7 @@ import pytest
 
 from tests.production.factories import create_machine
 from tests.support.clients import add_user
-from tests.support.factories import create_branch, create_location
+from tests.support.factories import add_other_branch_user, create_branch, create_location
 
 
 def test_machine_defaults_to_one_shift_on_six_days(owner):
@@ -22,14 +22,14 @@ def test_hourly_rate_is_hidden_without_the_cost_permission(owner):
 
 
 def test_machine_of_another_branch_is_not_found(owner):
-    supervisor = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+    supervisor = add_other_branch_user(owner, "supervisor")
 
     response = supervisor.patch(f"/machines/{create_machine(owner)['id']}", {"name": "Press"})
 
     assert response.status_code == 404
 
 
-def test_machine_stays_in_its_branch(owner):
+def test_machine_cannot_move_to_another_branch(owner):
     body = {"location_id": create_location(owner, branch_id=create_branch(owner)["id"])["id"]}
 
     assert owner.patch(f"/machines/{create_machine(owner)['id']}", body).status_code == 409

@@ -2,7 +2,7 @@ import pytest
 
 from tests.production.factories import create_machine
 from tests.support.clients import add_user
-from tests.support.factories import create_branch
+from tests.support.factories import add_other_branch_user
 
 
 @pytest.fixture
@@ -48,6 +48,6 @@ def test_store_keeper_cannot_complete_a_task(owner, task):
 
 
 def test_task_of_another_branch_is_not_found(owner, task):
-    supervisor = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+    supervisor = add_other_branch_user(owner, "supervisor")
 
     assert send_completion(supervisor, task).status_code == 404

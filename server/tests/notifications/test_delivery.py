@@ -6,7 +6,6 @@ from dhuri.notifications.delivery import calculate_retry_delay, lease_next_messa
 from dhuri.notifications.models import Channel
 from tests.support.accounts import record_messages
 from tests.support.clients import add_user
-from tests.support.documents import read_error, read_fields
 from tests.support.mail import MailListener
 from tests.support.reminders import (
     DUE_TIME,
@@ -16,6 +15,7 @@ from tests.support.reminders import (
     freeze_clock,
     list_messages,
 )
+from tests.support.responses import read_error, read_fields
 
 
 def list_delivery_states(client):
@@ -108,7 +108,7 @@ def test_message_waits_until_its_channel_is_configured(owner):
     assert listener.recipients == [PARTY_EMAIL]
 
 
-def test_message_of_a_dead_worker_is_sent_after_its_lease_expires(owner):
+def test_message_of_a_crashed_worker_is_sent_after_its_lease_expires(owner):
     create_debtor(owner)
     worker = build_worker(owner, mail_sender=Mock())
     with freeze_clock(DUE_TIME):

@@ -1,9 +1,9 @@
 import pytest
 
 from tests.support.clients import add_user
-from tests.support.documents import read_error, read_fields
 from tests.support.factories import create_item
 from tests.support.reminders import build_worker
+from tests.support.responses import read_error, read_fields
 
 
 @pytest.fixture

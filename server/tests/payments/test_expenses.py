@@ -1,35 +1,28 @@
 import pytest
 
 from tests.support.clients import add_user
-from tests.support.documents import (
-    build_charge,
-    build_document,
-    create_supplier,
-    read_error,
-    read_fields,
-)
-from tests.support.factories import (
-    get_account_balances,
-)
+from tests.support.documents import build_charge, build_document, create_supplier
+from tests.support.factories import get_account_balances
+from tests.support.responses import read_error, read_fields
 from tests.support.vouchers import (
     build_expense,
     create_expense,
     create_payment,
     issue_untaxed_document,
     list_open_amounts,
-    request_reversal,
+    reverse_voucher,
 )
 
-GUJARAT_GSTIN = "24AAAFA5555E1Z5"
+SUPPLIER_GSTIN = "24AAAFA5555E1Z5"
 
 
 @pytest.fixture
 def contractor(owner):
-    return create_supplier(owner, gstin=GUJARAT_GSTIN, tds_section="194C", credit_days=10)
+    return create_supplier(owner, gstin=SUPPLIER_GSTIN, tds_section="194C", credit_days=10)
 
 
 def test_gst_is_taken_out_of_an_inclusive_amount(owner):
-    create_expense(owner, 590, gst_rate=18, supplier_gstin=GUJARAT_GSTIN)
+    create_expense(owner, 590, gst_rate=18, supplier_gstin=SUPPLIER_GSTIN)
 
     assert get_account_balances(owner) == {
         "rent": 500,
@@ -40,7 +33,7 @@ def test_gst_is_taken_out_of_an_inclusive_amount(owner):
 
 
 def test_inclusive_amount_is_paid_to_the_paisa(owner):
-    expense = create_expense(owner, 100, gst_rate=18, supplier_gstin=GUJARAT_GSTIN)
+    expense = create_expense(owner, 100, gst_rate=18, supplier_gstin=SUPPLIER_GSTIN)
 
     assert read_fields(expense, "taxable", "cgst", "round_off", "total") == (
         "84.75",
@@ -98,7 +91,7 @@ def test_payment_settles_an_unpaid_expense(owner, contractor):
 def test_reversal_cancels_the_gst_and_the_tds(owner, contractor):
     expense = create_expense(owner, 1180, gst_rate=18, party_id=contractor["id"])
 
-    request_reversal(owner, "/expenses", expense)
+    reverse_voucher(owner, "/expenses", expense)
 
     assert (get_account_balances(owner), owner.list_records("/tds-dues")) == ({}, [])
 

@@ -1,19 +1,15 @@
 import pytest
 
 from tests.support.clients import add_user
-from tests.support.documents import (
-    build_charge,
-    create_draft,
-    create_supplier,
-    read_error,
-    read_fields,
-)
+from tests.support.documents import build_charge, create_draft, create_supplier
 from tests.support.factories import (
+    add_other_branch_user,
     create_branch,
     create_party,
     get_account_balances,
     run_concurrently,
 )
+from tests.support.responses import read_error, read_fields
 from tests.support.vouchers import (
     build_allocation,
     build_payment,
@@ -219,7 +215,7 @@ def test_sales_role_cannot_record_a_payment(owner, customer):
 
 
 def test_invoice_of_another_branch_is_not_found(owner, customer, invoice):
-    accountant = add_user(owner, "accountant", branch_ids=[create_branch(owner)["id"]])
+    accountant = add_other_branch_user(owner, "accountant")
 
     response = accountant.post(
         "/payments", build_payment(customer, 10, build_allocation(invoice, 10))

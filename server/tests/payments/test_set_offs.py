@@ -1,10 +1,7 @@
 import pytest
 
-from tests.support.documents import (
-    convert_document,
-    read_error,
-    read_fields,
-)
+from tests.support.documents import convert_document
+from tests.support.responses import read_error, read_fields
 from tests.support.vouchers import (
     build_allocation,
     create_payment,

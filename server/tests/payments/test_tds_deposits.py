@@ -1,19 +1,9 @@
 import pytest
 
-from tests.support.clients import add_user
-from tests.support.documents import (
-    create_supplier,
-    read_error,
-    read_fields,
-)
-from tests.support.factories import (
-    create_branch,
-    get_account_balances,
-)
-from tests.support.vouchers import (
-    create_expense,
-    request_reversal,
-)
+from tests.support.documents import create_supplier
+from tests.support.factories import add_other_branch_user, get_account_balances
+from tests.support.responses import read_error, read_fields
+from tests.support.vouchers import create_expense, reverse_voucher
 
 
 @pytest.fixture(autouse=True)
@@ -62,7 +52,7 @@ def test_deposit_cannot_exceed_what_is_due(owner):
 
 
 def test_reversed_deposit_is_due_again(owner):
-    request_reversal(owner, "/tds-deposits", request_deposit(owner, 800).json())
+    reverse_voucher(owner, "/tds-deposits", request_deposit(owner, 800).json())
 
     assert list_dues(owner) == [("2026-07-07", "800.00")]
 
@@ -90,6 +80,6 @@ def test_quarterly_statement_splits_a_deduction_between_challans(owner):
 
 
 def test_dues_of_another_branch_are_hidden(owner):
-    accountant = add_user(owner, "accountant", branch_ids=[create_branch(owner)["id"]])
+    accountant = add_other_branch_user(owner, "accountant")
 
     assert list_dues(accountant) == []

@@ -1,12 +1,7 @@
 from decimal import Decimal
 
-from tests.hr.factories import create_employee
+from tests.hr.factories import build_pay, create_employee
 from tests.support.clients import read_success
-
-
-def build_pay(basic, allowances=0, **overrides):
-    components = [{"name": "Basic", "amount": basic}, {"name": "Allowances", "amount": allowances}]
-    return {"components": components[: 2 if allowances else 1]} | overrides
 
 
 def create_paid_employee(client, basic, allowances=0, terms=None, **overrides):

@@ -1,10 +1,7 @@
 import pytest
 
 from tests.attachments.factories import attach_file
-from tests.hr.factories import (
-    add_linked_user,
-    create_employee,
-)
+from tests.hr.factories import add_linked_user, create_employee
 from tests.payroll.factories import (
     create_advance,
     create_finalised_run,

@@ -1,7 +1,4 @@
-from tests.hr.factories import (
-    add_linked_user,
-    create_employee,
-)
+from tests.hr.factories import add_linked_user, create_employee
 from tests.payroll.factories import (
     build_advance,
     create_advance,
@@ -12,7 +9,7 @@ from tests.payroll.factories import (
     send_run_action,
 )
 from tests.support.factories import get_account_balances
-from tests.support.vouchers import request_reversal
+from tests.support.vouchers import request_reversal, reverse_voucher
 
 
 def test_advance_is_recovered_in_instalments(owner):
@@ -53,9 +50,7 @@ def test_manual_recovery_covers_instalments_and_then_the_oldest_advance(owner):
 
 
 def test_reversed_advance_is_not_recovered(owner):
-    request_reversal(
-        owner, "/employee-advances", create_advance(owner, create_employee(owner), 500)
-    )
+    reverse_voucher(owner, "/employee-advances", create_advance(owner, create_employee(owner), 500))
 
     assert create_run(owner)["advance_recovery"] == "0.00"
     assert get_account_balances(owner) == {}

@@ -10,7 +10,7 @@ from tests.payroll.factories import (
     send_run_action,
 )
 from tests.support.clients import add_user
-from tests.support.documents import read_error, read_fields
+from tests.support.responses import read_error, read_fields
 
 
 @pytest.fixture

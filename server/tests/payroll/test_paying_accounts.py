@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.banking.factories import STATEMENT, import_rows
+from tests.banking.factories import STATEMENT, import_statement
 from tests.payroll.factories import create_advance, create_finalised_run, create_paid_employee
 from tests.support.clients import add_user
 from tests.support.reports import read_cells
@@ -41,7 +41,7 @@ def test_ledger_lists_the_other_entries_without_a_balance(bookkeeper):
 
 
 def test_statements_of_the_paying_account_are_hidden_and_refused(owner, bookkeeper):
-    import_rows(owner)
+    import_statement(owner)
 
     response = bookkeeper.post("/bank-imports", {"account": "bank", "rows": STATEMENT})
 
@@ -53,6 +53,6 @@ def test_statements_of_the_paying_account_are_hidden_and_refused(owner, bookkeep
 def test_statements_of_another_account_can_be_reconciled(owner, bookkeeper):
     code = owner.post_json("/accounts", {"name": "Collections", "group": "bank"})["code"]
 
-    import_rows(bookkeeper, account=code)
+    import_statement(bookkeeper, account=code)
 
     assert bookkeeper.get_json("/bank-reconciliation", account=code)["summary"]["row_count"] == 8

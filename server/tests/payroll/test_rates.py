@@ -1,13 +1,7 @@
 import pytest
 
-from tests.hr.factories import (
-    create_employee,
-)
-from tests.payroll.factories import (
-    create_finalised_run,
-    create_run,
-    get_figures,
-)
+from tests.hr.factories import create_employee
+from tests.payroll.factories import create_finalised_run, create_run, get_figures
 
 
 def build_pt_rate(*slab_limits, **overrides):

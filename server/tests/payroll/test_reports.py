@@ -1,20 +1,17 @@
 import pytest
 
-from tests.hr.factories import (
-    create_employee,
-    mark_day,
-)
+from tests.hr.factories import create_employee, mark_day
 from tests.payroll.factories import (
     create_finalised_run,
     create_paid_employee,
     create_run,
     send_run_action,
 )
+from tests.support.reports import read_cells
 
 
 def list_report_values(client, name, *keys):
-    rows = client.get_json(f"/reports/{name}", month="2026-12")["rows"]
-    return [tuple(row[key] for key in keys) for row in rows]
+    return read_cells(client.get_json(f"/reports/{name}", month="2026-12"), *keys)
 
 
 def test_ecr_has_eleven_fields_a_member(owner):

@@ -1,15 +1,10 @@
 import pytest
 
-from tests.banking.factories import get_reconciliation, import_rows, list_txns
-from tests.hr.factories import (
-    create_employee,
-)
-from tests.payroll.factories import (
-    create_finalised_run,
-    create_run,
-)
+from tests.banking.factories import get_reconciliation, import_statement, list_txns
+from tests.hr.factories import create_employee
+from tests.payroll.factories import create_finalised_run, create_run
 from tests.support.factories import create_branch, get_account_balances
-from tests.support.vouchers import request_reversal
+from tests.support.vouchers import reverse_voucher
 
 
 @pytest.fixture
@@ -19,7 +14,9 @@ def employees(owner):
 
 def test_payment_for_two_branches_matches_one_bank_row(owner, employees):
     owner.post_json("/salary-payments", {"run_id": create_finalised_run(owner)["id"]})
-    import_rows(owner, [{"date": "2027-01-08", "amount": "-29600", "narration": "BULK SALARY"}])
+    import_statement(
+        owner, [{"date": "2027-01-08", "amount": "-29600", "narration": "BULK SALARY"}]
+    )
 
     owner.post_json("/bank-matches", {"matches": get_reconciliation(owner)["suggestions"]})
 
@@ -39,7 +36,7 @@ def test_employee_is_never_paid_twice(owner, employees):
 
 def test_reversed_payment_can_be_made_again(owner, employees):
     body = {"run_id": create_finalised_run(owner)["id"]}
-    request_reversal(owner, "/salary-payments", owner.post_json("/salary-payments", body))
+    reverse_voucher(owner, "/salary-payments", owner.post_json("/salary-payments", body))
 
     owner.post_json("/salary-payments", body)
 

@@ -1,14 +1,9 @@
-from tests.hr.factories import (
-    add_linked_user,
-    create_employee,
-    grant_leave,
-    mark_day,
-)
+from tests.hr.factories import add_linked_user, create_employee, grant_leave, mark_day
 from tests.production.factories import (
     create_released_order,
     create_shaft_bom,
     create_steel,
-    run_action,
+    run_order_action,
 )
 
 
@@ -31,8 +26,8 @@ def test_output_and_rejection_come_from_the_linked_users_counts(owner):
     bom = create_shaft_bom(owner, create_steel(owner), operations=[{"process": "Turning"}])
     order = create_released_order(owner, bom)
     path = f"operations/{order['operations'][0]['id']}"
-    run_action(operator, order, f"{path}/start", at="2026-10-01T04:00:00Z")
-    run_action(
+    run_order_action(operator, order, f"{path}/start", at="2026-10-01T04:00:00Z")
+    run_order_action(
         operator, order, f"{path}/finish", at="2026-10-01T05:00:00Z", good_qty=9, rejected_qty=1
     )
 

@@ -1,9 +1,6 @@
 import pytest
 
-from tests.hr.factories import (
-    add_linked_user,
-    create_employee,
-)
+from tests.hr.factories import add_linked_user, create_employee
 
 PERIOD = {"start_date": "2026-10-01", "end_date": "2026-12-31"}
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from dhuri.core.dates import BUSINESS_TIMEZONE
-from tests.production.factories import build_line, create_bom, create_order, get_order
+from tests.production.factories import build_item_line, create_bom, create_order, get_order
 from tests.support.factories import create_item
 
 
@@ -15,7 +15,7 @@ def build_operation(machine, run_minutes):
 
 def create_routed_order(client, *operations, item=None, component=None, **overrides):
     """Create an order for 10 units, so that an operation takes 10 times its `run_minutes`."""
-    line = build_line(component or create_item(client))
+    line = build_item_line(component or create_item(client))
     bom = create_bom(client, item or create_item(client), line, operations=list(operations))
     return create_order(client, bom, **overrides)
 

@@ -4,11 +4,20 @@ import pytest
 
 from tests.job_work import factories as job_work
 from tests.production import factories as production
-from tests.production.factories import build_line, create_bom
-from tests.support import documents
+from tests.production.factories import build_item_line, create_bom
 from tests.support.clients import add_user
-from tests.support.documents import convert_document, read_error, read_fields, submit_document
+from tests.support.documents import (
+    build_line,
+    build_source_line,
+    convert_document,
+    create_draft,
+    create_supplier,
+    reload_document,
+    run_action,
+    submit_document,
+)
 from tests.support.factories import (
+    add_other_branch_user,
     create_branch,
     create_item,
     create_location,
@@ -16,11 +25,12 @@ from tests.support.factories import (
     create_stocked_item,
     move_stock,
 )
+from tests.support.responses import read_error, read_fields
 
 
 def submit_order(client, kind, item, qty, **overrides):
-    party = create_party(client) if kind == "SO" else documents.create_supplier(client)
-    lines = [documents.build_line(item, qty)]
+    party = create_party(client) if kind == "SO" else create_supplier(client)
+    lines = [build_line(item, qty)]
     return submit_document(client, kind, party, lines, date="2030-01-07", **overrides)
 
 
@@ -46,9 +56,9 @@ def gearbox_order(owner):
     shaft = create_stocked_item(owner, 1, name="Shaft", lead_time_days=4)
     assembly = create_stocked_item(owner, 4, name="Shaft assembly", lead_time_days=3)
     gearbox = create_stocked_item(owner, 2, name="Gearbox", lead_time_days=2)
-    create_bom(owner, shaft, build_line(steel, 10, scrap_pct=10), output_qty=5)
-    create_bom(owner, assembly, build_line(shaft, 1), build_line(steel, "0.5"))
-    create_bom(owner, gearbox, build_line(assembly, 2), build_line(steel, 3))
+    create_bom(owner, shaft, build_item_line(steel, 10, scrap_pct=10), output_qty=5)
+    create_bom(owner, assembly, build_item_line(shaft, 1), build_item_line(steel, "0.5"))
+    create_bom(owner, gearbox, build_item_line(assembly, 2), build_item_line(steel, 3))
     submit_order(owner, "PO", steel, 15)
     return submit_order(owner, "SO", gearbox, 12, promised_date="2030-01-31")
 
@@ -109,27 +119,27 @@ def test_purchase_counts_once_from_requisition_to_receipt(owner):
     item = create_item(owner, reorder_level=50)
     document = {"id": apply_plan(owner)["requisition_ids"][0], "date": "2030-01-07"}
     owner.patch_json(f"/items/{item['id']}", {"reorder_level": 60})
-    document = documents.reload_document(owner, document)
-    supplier = documents.create_supplier(owner)
+    document = reload_document(owner, document)
+    supplier = create_supplier(owner)
 
     for kind in ("PO", "GOODS_RECEIPT"):
-        lines = [documents.build_source_line(document, rate=10)]
+        lines = [build_source_line(document, rate=10)]
         document = convert_document(
             owner, document, kind, party_id=supplier["id"], lines=lines, submit=False
         )
         assert list_quantities(owner) == [("Bearing", 10)]
-        documents.run_action(owner, document, "submit")
+        run_action(owner, document, "submit")
         assert list_quantities(owner) == [("Bearing", 10)]
 
 
 def test_only_undelivered_part_of_issued_sales_orders_is_demand(owner):
     item = create_stocked_item(owner, 4)
     order = submit_order(owner, "SO", item, 10)
-    convert_document(owner, order, "INVOICE", lines=[documents.build_source_line(order, 4)])
+    convert_document(owner, order, "INVOICE", lines=[build_source_line(order, 4)])
     submit_order(owner, "SO", item, 1)
-    documents.create_draft(owner, "SO", create_party(owner), [documents.build_line(item, 100)])
+    create_draft(owner, "SO", create_party(owner), [build_line(item, 100)])
     for action in ("cancel", "close"):
-        documents.run_action(owner, submit_order(owner, "SO", item, 100), action)
+        run_action(owner, submit_order(owner, "SO", item, 100), action)
 
     assert list_quantities(owner) == [("Bearing", 7)]
 
@@ -147,7 +157,7 @@ def test_issued_material_is_not_demanded_again(owner):
 
 def test_by_product_of_open_order_is_supply(owner):
     by_product = create_item(owner, name="Swarf", uom="KGS", reorder_level=8)
-    by_products = [build_line(by_product, "0.3")]
+    by_products = [build_item_line(by_product, "0.3")]
     bom = production.create_shaft_bom(
         owner, production.create_steel(owner), by_products=by_products
     )
@@ -158,8 +168,8 @@ def test_by_product_of_open_order_is_supply(owner):
 
 def test_pieces_round_up_and_surplus_serves_next_order(owner):
     pump, rotor = create_item(owner, name="Pump"), create_item(owner, name="Rotor")
-    create_bom(owner, rotor, build_line(create_stocked_item(owner, 100)))
-    create_bom(owner, pump, build_line(rotor, 1, scrap_pct=10))
+    create_bom(owner, rotor, build_item_line(create_stocked_item(owner, 100)))
+    create_bom(owner, pump, build_item_line(rotor, 1, scrap_pct=10))
     for qty in (3, 5):
         submit_order(owner, "SO", pump, qty)
 
@@ -173,7 +183,7 @@ def test_operations_extend_lead_time_and_start_is_never_past(owner):
         {"process": "Turning", "setup_minutes": 30, "run_minutes": 48},
         {"process": "Plating", "is_subcontracted": True, "lead_time_days": 3},
     ]
-    create_bom(owner, item, build_line(create_stocked_item(owner, 10)), operations=operations)
+    create_bom(owner, item, build_item_line(create_stocked_item(owner, 10)), operations=operations)
     submit_order(owner, "SO", item, 10, promised_date="2030-01-09")
 
     [proposal] = list_proposals(owner)
@@ -212,7 +222,7 @@ def test_transfer_in_transit_supplies_receiving_branch(owner):
     depot = create_location(owner, branch_id=create_branch(owner)["id"])
     item = create_stocked_item(owner, 6)
     submit_order(owner, "SO", item, 10, branch_id=depot["branch_id"])
-    lines = [documents.build_line(item, 6)]
+    lines = [build_line(item, 6)]
     submit_document(owner, "TRANSFER", None, lines, date="2030-01-07", to_location_id=depot["id"])
 
     assert list_quantities(owner, branch_id=depot["branch_id"]) == [("Bearing", 4)]
@@ -221,7 +231,7 @@ def test_transfer_in_transit_supplies_receiving_branch(owner):
 
 def test_oversized_quantity_is_refused(owner):
     item = create_item(owner, reorder_level=1_000_000)
-    create_bom(owner, item, build_line(create_item(owner), 1_000_000))
+    create_bom(owner, item, build_item_line(create_item(owner), 1_000_000))
 
     assert read_error(owner.post("/material-plan/apply")) == (422, "invalid_input", "proposal_ids")
 
@@ -238,7 +248,7 @@ def test_applying_without_a_create_permission_creates_nothing(owner, missing_key
 
 @pytest.mark.usefixtures("gearbox_order")
 def test_plan_needs_permission_and_branch(owner):
-    other_branch_user = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+    other_branch_user = add_other_branch_user(owner, "supervisor")
 
     assert add_user(owner, "employee").get("/material-plan").status_code == 403
     assert other_branch_user.get("/material-plan", branch_id=owner.branch_id).status_code == 404
@@ -249,7 +259,9 @@ def test_material_used_above_the_formula_is_ordered_for_the_rest_of_the_order(ow
     steel = production.create_steel(owner, qty=22)
     order = production.create_released_order(owner, production.create_shaft_bom(owner, steel))
 
-    production.run_action(owner, order, "record-output", qty=5, consumption=[build_line(steel, 15)])
+    production.run_order_action(
+        owner, order, "record-output", qty=5, consumption=[build_item_line(steel, 15)]
+    )
 
     assert list_quantities(owner) == [("Steel bar", 4)]
 

@@ -7,10 +7,10 @@ from tests.planning.factories import (
     get_intervals,
     send_move,
 )
-from tests.production.factories import create_machine, run_action
+from tests.production.factories import create_machine, run_order_action
 from tests.support.clients import add_user, read_success
-from tests.support.documents import read_error, read_fields
-from tests.support.factories import create_branch, create_location
+from tests.support.factories import add_other_branch_user, create_branch, create_location
+from tests.support.responses import read_error, read_fields
 
 
 @pytest.fixture
@@ -44,7 +44,7 @@ def test_move_into_the_past_starts_now_and_keeps_later_operations(owner, order):
 
 
 def test_running_operation_cannot_move(owner, order):
-    run_action(owner, order, "release")
+    run_order_action(owner, order, "release")
     owner.post_json(build_operation_path(order, 0, "start"))
 
     assert read_error(send_move(owner, order, 0, "2030-01-09 09:00")) == (409, "invalid_status")
@@ -67,7 +67,7 @@ def test_start_beyond_horizon_is_refused(owner, order):
 
 def test_move_needs_permission_and_branch(owner, order):
     store_keeper = add_user(owner, "store_keeper")
-    other_branch_user = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+    other_branch_user = add_other_branch_user(owner, "supervisor")
 
     assert send_move(store_keeper, order, 0, "2030-01-09 09:00").status_code == 403
     assert send_move(other_branch_user, order, 0, "2030-01-09 09:00").status_code == 404

@@ -8,10 +8,10 @@ from tests.planning.factories import (
     get_intervals,
     send_move,
 )
-from tests.production.factories import get_order, run_action
+from tests.production.factories import get_order, run_order_action
 from tests.support.clients import add_user
-from tests.support.documents import read_error, read_fields
-from tests.support.factories import create_branch, create_item, create_stocked_item
+from tests.support.factories import add_other_branch_user, create_item, create_stocked_item
+from tests.support.responses import read_error, read_fields
 
 
 def run_schedule(client, **body):
@@ -36,7 +36,9 @@ def test_days_at_a_job_worker_count_once_everything_has_gone_out(
     casting = create_stocked_item(owner, 10)
     plating = {"process": "Plating", "is_subcontracted": True, "lead_time_days": 5}
     operations = [build_operation(lathe, 12), plating] if has_earlier_work else [plating]
-    order = run_action(owner, create_routed_order(owner, *operations, component=casting), "release")
+    order = run_order_action(
+        owner, create_routed_order(owner, *operations, component=casting), "release"
+    )
     link = {"work_order_id": order["id"], "operation_id": order["operations"][-1]["id"]}
     send_material(owner, create_outward_card(owner, **link), casting, 10, date="2030-01-04")
 
@@ -84,7 +86,9 @@ def test_broken_machine_gets_no_work_today(owner, lathe):
 
 
 def test_running_operation_keeps_machine_for_remaining_pieces(owner, lathe):
-    running = run_action(owner, create_routed_order(owner, build_operation(lathe, 30)), "release")
+    running = run_order_action(
+        owner, create_routed_order(owner, build_operation(lathe, 30)), "release"
+    )
     owner.post_json(build_operation_path(running, 0, "start"))
     owner.post_json(build_operation_path(running, 0, "record-count"), {"good_qty": 6})
     urgent_order = create_routed_order(owner, build_operation(lathe, 6), due_date="2030-01-07")
@@ -141,7 +145,7 @@ def test_branch_without_orders_schedules_nothing(owner):
 
 
 def test_scheduling_needs_permission_and_branch(owner):
-    other_branch_user = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+    other_branch_user = add_other_branch_user(owner, "supervisor")
 
     assert add_user(owner, "store_keeper").post("/schedule/run").status_code == 403
     assert (

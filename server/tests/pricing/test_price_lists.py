@@ -1,15 +1,9 @@
 import pytest
 
 from tests.support.clients import add_user
-from tests.support.documents import (
-    build_line,
-    create_draft,
-    read_error,
-)
-from tests.support.factories import (
-    create_item,
-    create_party,
-)
+from tests.support.documents import build_line, create_draft
+from tests.support.factories import create_item, create_party
+from tests.support.responses import read_error
 
 
 @pytest.fixture

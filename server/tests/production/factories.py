@@ -4,7 +4,7 @@ from tests.support.clients import read_success
 from tests.support.factories import create_item, create_stocked_item
 
 
-def build_line(item, qty=1, **overrides):
+def build_item_line(item, qty=1, **overrides):
     return {"item_id": item["id"], "qty": qty} | overrides
 
 
@@ -23,7 +23,7 @@ def create_steel(client, qty=100):
 def create_shaft_bom(client, steel, **overrides):
     """One shaft takes 2 kg of `steel`, with 10% scrap."""
     shaft = create_item(client, name="Shaft")
-    return create_bom(client, shaft, build_line(steel, 2, scrap_pct=10), **overrides)
+    return create_bom(client, shaft, build_item_line(steel, 2, scrap_pct=10), **overrides)
 
 
 def build_order(client, bom, **overrides):
@@ -38,16 +38,16 @@ def build_action_path(order, action):
     return f"/work-orders/{order['id']}/{action}"
 
 
-def run_action(client, order, action, **body):
+def run_order_action(client, order, action, **body):
     return client.post_json(build_action_path(order, action), body or None)
 
 
 def create_released_order(client, bom, **overrides):
-    return run_action(client, create_order(client, bom, **overrides), "release")
+    return run_order_action(client, create_order(client, bom, **overrides), "release")
 
 
 def issue_material(client, order, item, qty):
-    return run_action(client, order, "issue-material", lines=[build_line(item, qty)])
+    return run_order_action(client, order, "issue-material", lines=[build_item_line(item, qty)])
 
 
 def get_order(client, order):
@@ -71,7 +71,7 @@ def inspect_output(client, order, accepted_qty, rejected_qty=0):
 
 
 def produce_lot(client, order, accepted_qty, rejected_qty=0):
-    run_action(client, order, "record-output", qty=accepted_qty + rejected_qty)
+    run_order_action(client, order, "record-output", qty=accepted_qty + rejected_qty)
     return inspect_output(client, order, accepted_qty, rejected_qty)
 
 

@@ -4,7 +4,7 @@ import pytest
 
 from tests.production.factories import (
     build_bom,
-    build_line,
+    build_item_line,
     create_bom,
     create_machine,
     create_order,
@@ -17,10 +17,10 @@ from tests.support.factories import create_item
 
 def test_cycle_is_refused_and_named(owner):
     hub, flange, blank = (create_item(owner, name=name) for name in ("Hub", "Flange", "Blank"))
-    create_bom(owner, hub, build_line(flange))
-    create_bom(owner, flange, build_line(blank))
+    create_bom(owner, hub, build_item_line(flange))
+    create_bom(owner, flange, build_item_line(blank))
 
-    response = owner.post("/boms", build_bom(blank, build_line(hub)))
+    response = owner.post("/boms", build_bom(blank, build_item_line(hub)))
 
     assert response.json()["field_errors"] == {
         "lines.0.item_id": "An item cannot be made from itself: Blank → Hub → Flange → Blank."
@@ -30,9 +30,9 @@ def test_cycle_is_refused_and_named(owner):
 
 def test_restoring_a_bom_cannot_close_a_cycle(owner):
     hub, flange = create_item(owner), create_item(owner)
-    path = f"/boms/{create_bom(owner, hub, build_line(flange))['id']}"
+    path = f"/boms/{create_bom(owner, hub, build_item_line(flange))['id']}"
     owner.patch_json(path, {"archived": True})
-    create_bom(owner, flange, build_line(hub))
+    create_bom(owner, flange, build_item_line(hub))
 
     assert owner.patch(path, {"archived": False}).json()["code"] == "bom_cycle"
 
@@ -41,21 +41,21 @@ def test_joining_two_chains_beyond_20_levels_is_refused(owner):
     pairs = list(pairwise([create_item(owner) for _ in range(22)]))
     assembly, component = pairs.pop(10)
     for parent, child in pairs:
-        create_bom(owner, parent, build_line(child))
+        create_bom(owner, parent, build_item_line(child))
 
-    response = owner.post("/boms", build_bom(assembly, build_line(component)))
+    response = owner.post("/boms", build_bom(assembly, build_item_line(component)))
 
     assert response.json()["message"] == "A BOM can be at most 20 levels deep."
 
 
 def test_repeated_component_is_reported_at_its_line(owner, steel):
-    body = build_bom(create_item(owner), build_line(steel), build_line(steel))
+    body = build_bom(create_item(owner), build_item_line(steel), build_item_line(steel))
 
     assert list(owner.post("/boms", body).json()["field_errors"]) == ["lines.1.item_id"]
 
 
 def test_service_cannot_be_a_component(owner):
-    body = build_bom(create_item(owner), build_line(create_item(owner, is_service=True)))
+    body = build_bom(create_item(owner), build_item_line(create_item(owner, is_service=True)))
 
     assert list(owner.post("/boms", body).json()["field_errors"]) == ["lines.0.item_id"]
 
@@ -68,13 +68,13 @@ def test_invalid_field_is_reported(owner, bom, changes):
 
 
 def test_item_of_another_company_is_not_found(http, owner):
-    body = build_bom(create_item(owner), build_line(create_item(create_company(http))))
+    body = build_bom(create_item(owner), build_item_line(create_item(create_company(http))))
 
     assert owner.post("/boms", body).status_code == 404
 
 
 def test_where_used_lists_the_boms_with_the_component(owner, bom, steel):
-    create_bom(owner, create_item(owner), build_line(create_item(owner)))
+    create_bom(owner, create_item(owner), build_item_line(create_item(owner)))
 
     using_boms = owner.list_records("/boms", component_id=steel["id"])
 
@@ -83,9 +83,9 @@ def test_where_used_lists_the_boms_with_the_component(owner, bom, steel):
 
 def test_item_has_one_default_bom(owner, steel):
     item = create_item(owner)
-    create_bom(owner, item, build_line(steel), name="Forged", is_default=True)
+    create_bom(owner, item, build_item_line(steel), name="Forged", is_default=True)
 
-    create_bom(owner, item, build_line(steel), name="Turned", is_default=True)
+    create_bom(owner, item, build_item_line(steel), name="Turned", is_default=True)
 
     defaults = {bom["name"]: bom["is_default"] for bom in owner.list_records("/boms")}
     assert defaults == {"Forged": False, "Turned": True}
@@ -114,7 +114,7 @@ def test_editor_without_cost_permission_neither_sees_nor_erases_rates(owner, ste
 def test_edit_changes_planned_orders_and_not_released_ones(owner, bom, order, steel):
     planned_order = create_order(owner, bom)
 
-    owner.patch_json(f"/boms/{bom['id']}", {"lines": [build_line(steel, 3)]})
+    owner.patch_json(f"/boms/{bom['id']}", {"lines": [build_item_line(steel, 3)]})
 
     assert get_order(owner, planned_order)["materials"][0]["required_qty"] == "30.000"
     assert get_order(owner, order)["materials"][0]["required_qty"] == "22.000"

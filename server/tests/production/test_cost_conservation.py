@@ -5,7 +5,7 @@ import pytest
 
 from tests.production.factories import (
     build_action_path,
-    build_line,
+    build_item_line,
     create_released_order,
     create_shaft_bom,
     create_steel,
@@ -23,7 +23,7 @@ OPERATIONS = [
 
 
 def send_random_step(client, order, steel, random):
-    lines = [build_line(steel, str(Decimal(random.randint(1, 9000)) / 1000))]
+    lines = [build_item_line(steel, str(Decimal(random.randint(1, 9000)) / 1000))]
     operation_path = f"operations/{random.choice(order['operations'])['id']}"
     action, body = random.choice(
         [
@@ -51,7 +51,7 @@ def test_every_rupee_of_a_random_order_ends_in_stock_or_is_written_off(owner, va
     random = Random(valuation)
     steel = create_steel(owner, qty=13)
     move_stock(owner, steel, 200, unit_cost="53.37")
-    by_products = [build_line(create_item(owner), "0.137", rate="19.99")]
+    by_products = [build_item_line(create_item(owner), "0.137", rate="19.99")]
     bom = create_shaft_bom(
         owner, steel, output_qty=3, operations=OPERATIONS, by_products=by_products
     )

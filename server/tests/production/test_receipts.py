@@ -4,7 +4,7 @@ import pytest
 
 from tests.production.factories import (
     build_action_path,
-    build_line,
+    build_item_line,
     create_bom,
     create_released_order,
     create_shaft_bom,
@@ -14,7 +14,7 @@ from tests.production.factories import (
     inspect_output,
     issue_material,
     produce_lot,
-    run_action,
+    run_order_action,
     send_inspection,
 )
 from tests.support.factories import create_item, get_account_balances
@@ -40,7 +40,7 @@ def test_short_component_is_named_and_nothing_is_posted(owner):
     steel = create_steel(owner, qty=20)
     order = create_released_order(owner, create_shaft_bom(owner, steel))
     issue_material(owner, order, steel, 12)
-    run_action(owner, order, "record-output", qty=10)
+    run_order_action(owner, order, "record-output", qty=10)
     move_count = len(owner.list_records("/stock-moves"))
 
     response = send_inspection(owner, order, 10)
@@ -51,7 +51,7 @@ def test_short_component_is_named_and_nothing_is_posted(owner):
 
 
 def test_accepted_plus_rejected_cannot_exceed_the_output(owner, order):
-    run_action(owner, order, "record-output", qty=6)
+    run_order_action(owner, order, "record-output", qty=6)
 
     response = send_inspection(owner, order, accepted_qty=5, rejected_qty=2)
 
@@ -59,7 +59,7 @@ def test_accepted_plus_rejected_cannot_exceed_the_output(owner, order):
 
 
 def test_output_cannot_exceed_the_order(owner, order):
-    run_action(owner, order, "record-output", qty=6)
+    run_order_action(owner, order, "record-output", qty=6)
 
     response = owner.post(build_action_path(order, "record-output"), {"qty": 5})
 
@@ -74,7 +74,7 @@ def test_order_stays_open_until_its_last_lot(owner, order, steel):
 
 
 def test_lots_do_not_accumulate_rounding(owner, steel):
-    bom = create_bom(owner, create_item(owner), build_line(steel, 1), output_qty=3)
+    bom = create_bom(owner, create_item(owner), build_item_line(steel, 1), output_qty=3)
     order = create_released_order(owner, bom, qty=3)
 
     for _ in range(3):
@@ -103,7 +103,9 @@ def test_cost_is_written_off_when_every_unit_is_rejected(owner, order):
 
 
 def test_actual_consumption_replaces_the_formula(owner, order, steel):
-    run_action(owner, order, "record-output", qty=10, consumption=[build_line(steel, 25)])
+    run_order_action(
+        owner, order, "record-output", qty=10, consumption=[build_item_line(steel, 25)]
+    )
 
     consumed_quantities = [
         inspect_output(owner, order, qty)["materials"][0]["consumed_qty"] for qty in (4, 6)
@@ -119,7 +121,7 @@ def test_by_product_takes_its_value_up_to_the_cost(
     owner, steel, rate, expected_scrap_value, expected_output_value
 ):
     scrap = create_item(owner, name="Turnings", uom="KGS")
-    bom = create_shaft_bom(owner, steel, by_products=[build_line(scrap, "0.15", rate=rate)])
+    bom = create_shaft_bom(owner, steel, by_products=[build_item_line(scrap, "0.15", rate=rate)])
 
     order = produce_lot(owner, create_released_order(owner, bom), 10)
 
@@ -131,7 +133,7 @@ def test_by_product_takes_its_value_up_to_the_cost(
 
 def test_output_of_a_batch_item_takes_the_order_number(owner, steel):
     item = create_item(owner, is_batch_tracked=True)
-    order = create_released_order(owner, create_bom(owner, item, build_line(steel)))
+    order = create_released_order(owner, create_bom(owner, item, build_item_line(steel)))
 
     produce_lot(owner, order, 10)
 
@@ -140,8 +142,8 @@ def test_output_of_a_batch_item_takes_the_order_number(owner, steel):
 
 
 def test_undone_output_consumes_nothing(owner, order):
-    run_action(owner, order, "record-output", qty=10)
-    run_action(owner, order, "undo-output")
+    run_order_action(owner, order, "record-output", qty=10)
+    run_order_action(owner, order, "undo-output")
 
     order = produce_lot(owner, order, 1)
 

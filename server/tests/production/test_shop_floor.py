@@ -1,12 +1,11 @@
 import pytest
 
-from dhuri.core.permissions import RoleKey
 from tests.production.factories import (
     build_action_path,
     create_shaft_bom,
     inspect_output,
     produce_lot,
-    run_action,
+    run_order_action,
 )
 from tests.support.clients import add_user
 from tests.support.factories import get_account_balances
@@ -48,7 +47,7 @@ def test_end_before_start_logs_no_negative_time(owner, order):
 
 
 def test_time_belongs_to_the_starter_and_counts_to_their_author(owner, order):
-    operator = add_user(owner, RoleKey.SUPERVISOR)
+    operator = add_user(owner, "supervisor")
     send_entry(operator, order, "start")
 
     send_entry(owner, order, "finish", good_qty=9, rejected_qty=1)
@@ -70,7 +69,7 @@ def test_running_operation_cannot_start_again(owner, order):
 
 
 def test_store_keeper_cannot_start_an_operation(owner, order):
-    assert send_entry(add_user(owner, RoleKey.STORE_KEEPER), order, "start").status_code == 403
+    assert send_entry(add_user(owner, "store_keeper"), order, "start").status_code == 403
 
 
 @pytest.mark.parametrize(
@@ -103,7 +102,7 @@ def test_logged_time_is_shared_between_lots(owner, order, good_qty):
 def test_cancellation_stops_a_running_operation_and_writes_off_its_cost(owner, order):
     send_entry(owner, order, "start", "04:00")
 
-    order = run_action(owner, order, "cancel", at="2026-10-01T04:30:00Z")
+    order = run_order_action(owner, order, "cancel", at="2026-10-01T04:30:00Z")
 
     assert order["operations"][0]["status"] == "finished"
     assert get_account_balances(owner)["production_loss"] == 300
@@ -111,7 +110,7 @@ def test_cancellation_stops_a_running_operation_and_writes_off_its_cost(owner, o
 
 def test_operation_left_running_is_not_charged_for_the_wait_for_qc(owner, order):
     send_entry(owner, order, "start", "04:00")
-    run_action(owner, order, "record-output", qty=10, at="2026-10-01T04:45:00Z")
+    run_order_action(owner, order, "record-output", qty=10, at="2026-10-01T04:45:00Z")
 
     [operation] = inspect_output(owner, order, 10)["operations"]
 
@@ -152,7 +151,7 @@ def test_start_synced_after_completion_leaves_nothing_running(owner, completed_o
 
 def test_finish_of_a_run_that_completion_stopped_adds_only_its_counts(owner, order):
     send_entry(owner, order, "start", "04:00")
-    run_action(owner, order, "record-output", qty=10, at="2026-10-01T04:45:00Z")
+    run_order_action(owner, order, "record-output", qty=10, at="2026-10-01T04:45:00Z")
     inspect_output(owner, order, 10)
 
     [operation] = send_entry(owner, order, "finish", "04:50", good_qty=10).json()["operations"]

@@ -1,12 +1,10 @@
 import pytest
-from sqlalchemy import event
 
-from dhuri.core.permissions import RoleKey
 from dhuri.production.schemas import WorkOrderCreate
 from dhuri.production.work_orders import create_work_orders
 from tests.production.factories import (
     build_action_path,
-    build_line,
+    build_item_line,
     build_order,
     create_machine,
     create_order,
@@ -14,26 +12,30 @@ from tests.production.factories import (
     create_shaft_bom,
     get_stock_by_location_type,
     issue_material,
-    run_action,
+    run_order_action,
 )
 from tests.support.clients import add_user
-from tests.support.factories import create_branch, create_item, create_location, create_party
+from tests.support.database import record_queries
+from tests.support.documents import submit_document
+from tests.support.factories import (
+    add_other_branch_user,
+    create_branch,
+    create_item,
+    create_location,
+    create_party,
+)
 
 
 def count_creation_queries(client, bom, order_count):
     bodies = [WorkOrderCreate(**build_order(client, bom)) for _ in range(order_count)]
-    statements = []
-    with client.open_write_context() as context:
-        connection = context.session.connection()
-        event.listen(connection, "after_cursor_execute", lambda *args: statements.append(args))
+    with record_queries(client.engine) as statements, client.open_write_context() as context:
         create_work_orders(context, bodies)
     return len(statements)
 
 
 def create_sales_document(client, bom, kind):
     lines = [{"item_id": bom["item_id"], "qty": 10, "rate": 200}]
-    body = {"kind": kind, "party_id": create_party(client)["id"], "lines": lines}
-    return client.post_json("/documents", body | {"branch_id": client.branch_id, "submit": True})
+    return submit_document(client, kind, create_party(client), lines)
 
 
 def test_order_takes_the_number_and_line_of_its_sales_order(owner, bom):
@@ -100,7 +102,7 @@ def test_archived_bom_takes_no_new_order(owner, bom):
 
 
 def test_raising_the_quantity_reopens_an_order_that_waits_for_qc(owner, order):
-    run_action(owner, order, "record-output", qty=10)
+    run_order_action(owner, order, "record-output", qty=10)
 
     order = owner.patch_json(f"/work-orders/{order['id']}", {"qty": 15})
 
@@ -124,7 +126,7 @@ def test_issue_moves_material_to_work_in_progress(owner, order, steel):
 
 
 def test_item_outside_the_bom_is_not_issued(owner, order):
-    body = {"lines": [build_line(create_item(owner, name="Paint"))]}
+    body = {"lines": [build_item_line(create_item(owner, name="Paint"))]}
 
     response = owner.post(build_action_path(order, "issue-material"), body)
 
@@ -134,7 +136,7 @@ def test_item_outside_the_bom_is_not_issued(owner, order):
 def test_return_reduces_the_issued_quantity_and_cost(owner, order, steel):
     issue_material(owner, order, steel, 12)
 
-    order = run_action(owner, order, "return-material", lines=[build_line(steel, 2)])
+    order = run_order_action(owner, order, "return-material", lines=[build_item_line(steel, 2)])
 
     [material] = order["materials"]
     assert (material["issued_qty"], material["cost"]) == ("10.000", "500.00")
@@ -143,14 +145,14 @@ def test_return_reduces_the_issued_quantity_and_cost(owner, order, steel):
 def test_order_cannot_return_the_material_of_another_order(owner, bom, order, steel):
     issue_material(owner, create_released_order(owner, bom), steel, 12)
 
-    body = {"lines": [build_line(steel, 1)]}
+    body = {"lines": [build_item_line(steel, 1)]}
     response = owner.post(build_action_path(order, "return-material"), body)
 
     assert response.json()["code"] == "not_enough_stock"
 
 
 def test_store_keeper_issues_material_without_seeing_cost(owner, order, steel):
-    order = issue_material(add_user(owner, RoleKey.STORE_KEEPER), order, steel, 1)
+    order = issue_material(add_user(owner, "store_keeper"), order, steel, 1)
 
     assert "output_value" not in order
     assert not {"cost", "planned_cost"} & order["materials"][0].keys()
@@ -158,13 +160,13 @@ def test_store_keeper_issues_material_without_seeing_cost(owner, order, steel):
 
 @pytest.mark.parametrize("action", ["release", "record-output", "complete-short", "cancel"])
 def test_store_keeper_cannot_run_the_order(owner, order, action):
-    store_keeper = add_user(owner, RoleKey.STORE_KEEPER)
+    store_keeper = add_user(owner, "store_keeper")
 
     assert store_keeper.post(build_action_path(order, action), {"qty": 1}).status_code == 403
 
 
 def test_order_is_hidden_from_another_branch(owner, order):
-    other_branch_user = add_user(owner, RoleKey.SUPERVISOR, branch_ids=[create_branch(owner)["id"]])
+    other_branch_user = add_other_branch_user(owner, "supervisor")
 
     assert other_branch_user.list_records("/work-orders") == []
     assert other_branch_user.post(build_action_path(order, "cancel")).status_code == 404

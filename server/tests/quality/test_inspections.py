@@ -4,27 +4,21 @@ from tests.job_work.factories import create_outward_card, send_material
 from tests.production.factories import (
     create_released_order,
     create_shaft_bom,
-    create_steel,
     get_order,
     get_stock_by_location_type,
-    run_action,
+    run_order_action,
 )
 from tests.support.clients import add_user
-from tests.support.factories import create_branch, get_stock, move_stock
+from tests.support.factories import add_other_branch_user, get_stock, move_stock
 
 DIAMETER = {"name": "Diameter", "unit": "mm", "min_value": "31.95", "max_value": "32.05"}
-
-
-@pytest.fixture
-def steel(owner):
-    return create_steel(owner, qty=100)
 
 
 @pytest.fixture
 def order(owner, steel):
     """An order for 10 shafts, all recorded and waiting for QC."""
     released_order = create_released_order(owner, create_shaft_bom(owner, steel))
-    return run_action(owner, released_order, "record-output", qty=10)
+    return run_order_action(owner, released_order, "record-output", qty=10)
 
 
 def send_inspection(client, order, **overrides):
@@ -103,7 +97,7 @@ def test_store_keeper_cannot_inspect(owner, order):
 
 
 def test_order_of_another_branch_is_not_found(owner, order):
-    supervisor = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+    supervisor = add_other_branch_user(owner, "supervisor")
 
     assert send_inspection(supervisor, order).status_code == 404
 

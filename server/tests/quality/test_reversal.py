@@ -1,25 +1,26 @@
 from importlib import import_module
+from uuid import UUID
 
 import pytest
 
 from dhuri.core.dates import get_business_date
 from tests.production.factories import (
-    build_line,
+    build_item_line,
     create_released_order,
     create_shaft_bom,
-    create_steel,
     get_order,
     get_stock_by_location_type,
     inspect_output,
     issue_material,
-    run_action,
+    run_order_action,
     send_inspection,
     send_inspection_reversal,
 )
 from tests.report_builder.factories import fetch_result
 from tests.support.clients import add_user, read_success
-from tests.support.documents import read_error
 from tests.support.factories import create_item, get_account_balances, get_stock, move_stock
+from tests.support.responses import read_error
+from tests.support.vouchers import lock_books
 
 OPERATIONS = [
     {"process": "Turning", "rate_basis": "piece", "rate": 7},
@@ -28,18 +29,13 @@ OPERATIONS = [
 
 
 @pytest.fixture
-def steel(owner):
-    return create_steel(owner)
-
-
-@pytest.fixture
 def order(owner, steel):
     """10 shafts wait for QC. They take ₹1,100 of steel and ₹100 of work, and leave ₹20 of scrap."""
-    by_products = [build_line(create_item(owner, name="Turnings"), "0.2", rate=10)]
+    by_products = [build_item_line(create_item(owner, name="Turnings"), "0.2", rate=10)]
     bom = create_shaft_bom(owner, steel, operations=OPERATIONS, by_products=by_products)
     released_order = create_released_order(owner, bom)
     issue_material(owner, released_order, steel, 12)
-    return run_action(owner, released_order, "record-output", qty=10)
+    return run_order_action(owner, released_order, "record-output", qty=10)
 
 
 @pytest.fixture
@@ -99,8 +95,7 @@ def test_inspection_is_reversed_once(owner, inspection):
 
 
 def test_inspection_in_locked_books_is_not_reversed(owner, inspection):
-    with owner.open_write_context() as context:
-        context.company.lock_date = get_business_date()
+    lock_books(owner, str(get_business_date()))
 
     assert read_error(send_inspection_reversal(owner, inspection)) == (409, "period_locked")
 
@@ -121,7 +116,10 @@ def test_migration_recovers_the_operation_costs_of_an_earlier_inspection(owner, 
     inspection = read_success(send_inspection(owner, order, 4))
 
     with owner.engine.begin() as connection:
-        connection.exec_driver_sql("UPDATE qc_inspections SET operation_costs = '{}'")
+        connection.exec_driver_sql(
+            "UPDATE qc_inspections SET operation_costs = '{}' WHERE id = %s",
+            (UUID(inspection["id"]).bytes,),
+        )
         migration.backfill_operation_costs(connection)
 
     turning, deburring = order["operations"]

@@ -1,9 +1,9 @@
 import pytest
 
 from tests.support.clients import add_user, create_company, read_success
-from tests.support.documents import read_error
 from tests.support.factories import create_branch, create_location
 from tests.support.reminders import create_debtor, list_messages, read_mail_body, update_rule
+from tests.support.responses import read_error
 from tests.support.vouchers import create_payment, issue_untaxed_document
 
 

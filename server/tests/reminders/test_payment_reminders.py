@@ -1,13 +1,10 @@
 from datetime import date, timedelta
-from uuid import UUID
 
 import pytest
 
-from dhuri.core.database import open_session
-from dhuri.core.tenancy import Company
 from dhuri.reminders.jobs import plan_reminders, store_plan
 from tests.support.accounts import MessageRecorder
-from tests.support.documents import read_fields, run_action
+from tests.support.documents import run_action
 from tests.support.factories import create_item, create_party, run_concurrently
 from tests.support.reminders import (
     DUE_DATE,
@@ -21,17 +18,13 @@ from tests.support.reminders import (
     read_mail_body,
     update_rule,
 )
+from tests.support.responses import read_fields
 from tests.support.vouchers import (
     build_allocation,
     create_journal,
     create_payment,
     issue_untaxed_document,
 )
-
-
-def get_revision(client):
-    with open_session(client.engine) as session:
-        return session.get_one(Company, UUID(client.company_id)).latest_revision
 
 
 def test_opted_in_party_gets_one_reminder_with_the_open_amount(owner, worker, mail_listener):
@@ -194,11 +187,11 @@ def test_idle_pass_does_not_change_the_revision(owner, worker):
     create_debtor(owner, sms_opt_in=True)
     create_item(owner, reorder_level=5)
     worker.run_jobs_at(DUE_TIME)
-    revision = get_revision(owner)
+    revision = owner.get_revision()
 
     worker.run_jobs_at("2026-07-15 09:01", "2026-07-15 23:00")
 
-    assert get_revision(owner) == revision
+    assert owner.get_revision() == revision
 
 
 @pytest.mark.parametrize(

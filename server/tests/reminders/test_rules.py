@@ -3,8 +3,8 @@ from uuid import uuid4
 import pytest
 
 from tests.support.clients import add_user
-from tests.support.documents import read_error
 from tests.support.reminders import get_rule_path, update_rule
+from tests.support.responses import read_error
 
 
 def test_offsets_are_stored_sorted_without_repeats(owner):

@@ -3,10 +3,18 @@ from datetime import date, timedelta
 import pytest
 
 from tests.job_work.factories import create_outward_card, send_material
+from tests.production.factories import create_machine
 from tests.support.accounts import get_role_id
 from tests.support.clients import add_user
-from tests.support.documents import build_charge, create_supplier, run_action, submit_document
-from tests.support.factories import create_branch, create_item, create_stocked_item
+from tests.support.documents import (
+    build_charge,
+    create_supplier,
+    create_workflow,
+    run_action,
+    submit_document,
+)
+from tests.support.factories import add_other_branch_user, create_item, create_stocked_item
+from tests.support.leads import create_lead
 from tests.support.reminders import DUE_DATE, DUE_TIME, freeze_clock, list_messages, update_rule
 
 FOLLOW_UP_TEXT = ("Follow up with Deccan Pumps", "Call due 15 Jul 2026, 9:00 am.")
@@ -17,13 +25,12 @@ def list_unread_texts(client):
     return [(row["subject"], row["body"]) for row in rows]
 
 
-def create_due_lead(client, **overrides):
-    body = {"name": "Deccan Pumps", "next_follow_up": f"{DUE_DATE}T09:00:00+05:30"}
-    return client.post_json("/leads", body | overrides)
+def create_due_lead(client):
+    return create_lead(client, name="Deccan Pumps", next_follow_up=f"{DUE_DATE}T09:00:00+05:30")
 
 
 def create_due_task(client):
-    machine = client.post_json("/machines", {"name": "Lathe", "location_id": client.location_id})
+    machine = create_machine(client, name="Lathe")
     body = {"machine_id": machine["id"], "title": "Oil", "interval_days": 30, "next_due": DUE_DATE}
     return client.post_json("/maintenance-tasks", body)
 
@@ -53,7 +60,7 @@ def test_follow_up_of_a_deactivated_user_goes_to_the_company_owner(owner, worker
 def test_maintenance_reaches_the_rule_roles_in_the_machine_branch(owner, worker):
     create_due_task(owner)
     supervisor, salesperson = add_user(owner, "supervisor"), add_user(owner, "sales")
-    other_supervisor = add_user(owner, "supervisor", branch_ids=[create_branch(owner)["id"]])
+    other_supervisor = add_other_branch_user(owner, "supervisor")
 
     worker.run_jobs_at(DUE_TIME)
 
@@ -89,10 +96,8 @@ def test_disabled_rule_sends_nothing(owner, worker):
 
 
 def test_approval_reaches_the_approver_role_until_it_is_decided(owner, worker):
-    accountant, role_id = add_user(owner, "accountant"), get_role_id(owner, "accountant")
-    owner.post_json(
-        "/workflows", {"doc_kind": "PO", "approve_above": 0, "approver_role_id": role_id}
-    )
+    accountant = add_user(owner, "accountant")
+    create_workflow(owner, "accountant", 0)
     order = submit_document(owner, "PO", create_supplier(owner), [build_charge(100)])
 
     worker.run_jobs_at(DUE_TIME)
@@ -110,7 +115,7 @@ def test_low_stock_is_one_summary_of_the_user_branches(owner, worker):
     create_stocked_item(owner, 5, name="Bearing", reorder_level=5)
     create_stocked_item(owner, 6, name="Grease", reorder_level=5)
     create_item(owner, name="Washer", reorder_level=5)
-    depot_keeper = add_user(owner, "store_keeper", branch_ids=[create_branch(owner)["id"]])
+    depot_keeper = add_other_branch_user(owner, "store_keeper")
 
     worker.run_jobs_at(DUE_TIME)
 

@@ -1,7 +1,7 @@
 from tests.report_builder.factories import build_filter, create_report_def
 from tests.support.clients import add_user
-from tests.support.documents import read_error
 from tests.support.factories import create_stocked_item
+from tests.support.responses import read_error
 
 
 def test_shared_definition_runs_under_the_viewers_permissions(owner):

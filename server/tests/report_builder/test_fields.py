@@ -16,7 +16,7 @@ RESTRICTED_FIELDS = [
 
 
 @pytest.fixture(scope="module")
-def company(http):
+def shared_owner(http):
     owner = create_company(http)
     item = create_stocked_item(owner, 50)
     submit_document(owner, "PO", create_supplier(owner), [build_line(item, 1, 77)])
@@ -28,9 +28,9 @@ def company(http):
 
 @pytest.mark.parametrize(("role_key", "entity", "open_key", "key"), RESTRICTED_FIELDS)
 def test_restricted_column_is_neither_offered_nor_returned(
-    company, role_key, entity, open_key, key
+    shared_owner, role_key, entity, open_key, key
 ):
-    viewer = add_user(company, role_key)
+    viewer = add_user(shared_owner, role_key)
 
     table = fetch_result(viewer, entity, [open_key, key])
 
@@ -42,11 +42,11 @@ def test_restricted_column_is_neither_offered_nor_returned(
 
 @pytest.mark.parametrize("restricted_field", RESTRICTED_FIELDS)
 @pytest.mark.parametrize("part", ["filters", "group_by", "sort_by"])
-def test_restricted_field_cannot_shape_the_result(company, restricted_field, part):
+def test_restricted_field_cannot_shape_the_result(shared_owner, restricted_field, part):
     role_key, entity, open_key, key = restricted_field
     value = [build_filter(key, "at_least", 1)] if part == "filters" else key
 
-    response = request_result(add_user(company, role_key), entity, [open_key], **{part: value})
+    response = request_result(add_user(shared_owner, role_key), entity, [open_key], **{part: value})
 
     assert response.status_code == 403
 
@@ -54,27 +54,29 @@ def test_restricted_field_cannot_shape_the_result(company, restricted_field, par
 @pytest.mark.parametrize(
     ("entity", "key"), [("documents", "subtotal"), ("document_lines", "taxable")]
 )
-def test_purchase_amounts_are_blank_without_the_cost_permission(company, entity, key):
-    table = fetch_result(add_user(company, "store_keeper"), entity, ["kind", key], sort_by="kind")
+def test_purchase_amounts_are_blank_without_the_cost_permission(shared_owner, entity, key):
+    table = fetch_result(
+        add_user(shared_owner, "store_keeper"), entity, ["kind", key], sort_by="kind"
+    )
 
     assert read_cells(table, "kind", key) == [("Purchase order", None), ("Sales order", "100.00")]
     assert table["totals"] == {key: "100.00"}
 
 
 @pytest.mark.parametrize(("operator", "expected_count"), [("equals", 0), ("not_equals", 2)])
-def test_filter_cannot_probe_a_purchase_rate(company, operator, expected_count):
+def test_filter_cannot_probe_a_purchase_rate(shared_owner, operator, expected_count):
     filters = [build_filter("rate", operator, 77)]
 
     table = fetch_result(
-        add_user(company, "store_keeper"), "document_lines", ["number"], filters=filters
+        add_user(shared_owner, "store_keeper"), "document_lines", ["number"], filters=filters
     )
 
     assert table["row_count"] == expected_count
 
 
-def test_grouping_does_not_name_a_purchase_rate(company):
+def test_grouping_does_not_name_a_purchase_rate(shared_owner):
     table = fetch_result(
-        add_user(company, "store_keeper"),
+        add_user(shared_owner, "store_keeper"),
         "document_lines",
         ["qty"],
         group_by="rate",
@@ -84,36 +86,36 @@ def test_grouping_does_not_name_a_purchase_rate(company):
     assert read_cells(table, "group_value") == [("Not set",), ("100",)]
 
 
-def test_related_name_needs_the_related_view_permission(company):
-    viewer = add_user(company, permissions=["report.build", "stock.view"])
+def test_related_name_needs_the_related_view_permission(shared_owner):
+    viewer = add_user(shared_owner, permissions=["report.build", "stock.view"])
 
     assert fetch_result(viewer, "stock_balances", ["item", "qty"])["rows"] == [{"qty": "49.000"}]
 
 
 @pytest.mark.parametrize("entity", ["stock_balances", "documents", "document_lines", "employees"])
-def test_rows_of_other_branches_are_absent(company, entity):
-    branch = create_branch(company, name=entity)
-    viewer = add_user(company, "accountant", branch_ids=[branch["id"]])
+def test_rows_of_other_branches_are_absent(shared_owner, entity):
+    branch = create_branch(shared_owner, name=entity)
+    viewer = add_user(shared_owner, "accountant", branch_ids=[branch["id"]])
 
     assert fetch_result(viewer, entity, ["branch"])["row_count"] == 0
 
 
-def test_payslips_of_others_need_the_pay_permission(company):
-    run = company.post_json("/payroll-runs", {"month": "2026-06"})
-    company.post_json(f"/payroll-runs/{run['id']}/finalise")
+def test_payslips_of_others_need_the_pay_permission(shared_owner):
+    run = shared_owner.post_json("/payroll-runs", {"month": "2026-06"})
+    shared_owner.post_json(f"/payroll-runs/{run['id']}/finalise")
 
-    table = fetch_result(add_user(company, "supervisor"), "payslips", ["employee", "net"])
+    table = fetch_result(add_user(shared_owner, "supervisor"), "payslips", ["employee", "net"])
 
     assert (table["rows"], table["totals"]) == ([], {})
-    assert fetch_result(company, "payslips", ["net"])["row_count"] == 1
+    assert fetch_result(shared_owner, "payslips", ["net"])["row_count"] == 1
 
 
-def test_rows_of_other_companies_are_absent(company, owner):
+def test_rows_of_other_companies_are_absent(shared_owner, owner):
     assert fetch_result(owner, "document_lines", ["name"])["row_count"] == 0
 
 
 @pytest.mark.parametrize(
     ("role_key", "entity"), [("supervisor", "pay_components"), ("employee", "employees")]
 )
-def test_dataset_needs_its_permissions(company, role_key, entity):
-    assert request_result(add_user(company, role_key), entity, ["name"]).status_code == 403
+def test_dataset_needs_its_permissions(shared_owner, role_key, entity):
+    assert request_result(add_user(shared_owner, role_key), entity, ["name"]).status_code == 403

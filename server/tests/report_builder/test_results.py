@@ -5,7 +5,7 @@ import pytest
 from dhuri.report_builder.filters import PERIOD_OPTIONS, build_date_ranges
 from tests.report_builder.factories import build_filter, fetch_result, request_result
 from tests.support.clients import add_user, create_company
-from tests.support.documents import build_charge, create_draft, read_error
+from tests.support.documents import build_charge, create_draft
 from tests.support.factories import (
     create_item,
     create_location,
@@ -14,6 +14,7 @@ from tests.support.factories import (
     move_stock,
 )
 from tests.support.reports import read_cells
+from tests.support.responses import read_error
 
 INVOICES = [
     build_filter("kind", "one_of", ["INVOICE"]),
@@ -31,7 +32,7 @@ GROUPED_STOCK = [
 
 
 @pytest.fixture(scope="module")
-def stocked_company(http):
+def stocked_owner(http):
     client = create_company(http)
     create_stocked_item(client, 6, name="Nut", sku="N-1", barcode="890")
     bolt = create_stocked_item(client, 4, name="Bolt 100%", sku="00420")
@@ -39,11 +40,11 @@ def stocked_company(http):
     return client
 
 
-def test_lists_related_names_with_totals(stocked_company):
+def test_lists_related_names_with_totals(stocked_owner):
     columns = ["sku", "location", "unit", "qty"]
 
     table = fetch_result(
-        stocked_company, "stock_balances", columns, sort_by="qty", is_descending=True
+        stocked_owner, "stock_balances", columns, sort_by="qty", is_descending=True
     )
 
     assert read_cells(table, *columns) == [
@@ -55,12 +56,12 @@ def test_lists_related_names_with_totals(stocked_company):
 
 
 @pytest.mark.parametrize("limit", [1, 2, 100])
-def test_pages_hold_each_heading_and_subtotal_once(stocked_company, limit):
+def test_pages_hold_each_heading_and_subtotal_once(stocked_owner, limit):
     cells, cursor = [], ""
     while cursor is not None:
         params = {"limit": limit, "cursor": cursor}
         page = fetch_result(
-            stocked_company,
+            stocked_owner,
             "stock_balances",
             ["item", "qty"],
             params,
@@ -73,10 +74,10 @@ def test_pages_hold_each_heading_and_subtotal_once(stocked_company, limit):
     assert cells == GROUPED_STOCK
 
 
-def test_list_past_the_row_limit_has_no_partial_totals(stocked_company, monkeypatch):
+def test_list_past_the_row_limit_has_no_partial_totals(stocked_owner, monkeypatch):
     monkeypatch.setattr("dhuri.report_builder.results.MAX_EXPORT_ROW_COUNT", 1)
 
-    table = fetch_result(stocked_company, "stock_balances", ["qty"], {"limit": 1})
+    table = fetch_result(stocked_owner, "stock_balances", ["qty"], {"limit": 1})
 
     assert (table["row_count"], table["totals"]) == (2, {})
 
@@ -92,10 +93,8 @@ def test_lines_keep_their_order_across_pages(owner):
     assert [row["name"] for row in rows] == ["A", "B", "C", "D"]
 
 
-def test_export_ignores_the_page_limit(stocked_company):
-    table = fetch_result(
-        stocked_company, "stock_balances", ["item"], {"limit": 1, "all_rows": True}
-    )
+def test_export_ignores_the_page_limit(stocked_owner):
+    table = fetch_result(stocked_owner, "stock_balances", ["item"], {"limit": 1, "all_rows": True})
 
     assert len(table["rows"]) == 3
 
@@ -114,8 +113,8 @@ def test_export_ignores_the_page_limit(stocked_company):
         (build_filter("archived", "one_of", ["no"]), ["Bolt 100%", "Nut"]),
     ],
 )
-def test_filter_selects_rows(stocked_company, field_filter, expected):
-    table = fetch_result(stocked_company, "items", ["name"], filters=[field_filter], sort_by="name")
+def test_filter_selects_rows(stocked_owner, field_filter, expected):
+    table = fetch_result(stocked_owner, "items", ["name"], filters=[field_filter], sort_by="name")
 
     assert [row["name"] for row in table["rows"]] == expected
 
@@ -214,9 +213,7 @@ def test_every_listed_field_can_be_shown_and_grouped(trade_month_owner, role_key
         ({"filters": [build_filter("uom", "one_of", ["XYZ"])]}, "filters.0.value"),
     ],
 )
-def test_invalid_definition_gets_422(stocked_company, overrides, expected_field):
-    response = request_result(
-        stocked_company, **{"entity": "items", "columns": ["name"]} | overrides
-    )
+def test_invalid_definition_is_refused_at_its_field(stocked_owner, overrides, expected_field):
+    response = request_result(stocked_owner, **{"entity": "items", "columns": ["name"]} | overrides)
 
     assert read_error(response) == (422, "invalid_input", expected_field)

@@ -6,7 +6,7 @@ import pytest
 from dhuri.core.reports import ReportParams
 from dhuri.domains import DOMAINS
 from tests.support.clients import add_user
-from tests.support.factories import create_branch, create_stocked_item
+from tests.support.factories import add_other_branch_user, create_stocked_item
 
 
 def test_report_names_are_unique():
@@ -72,12 +72,12 @@ def test_required_filter_must_be_given(owner):
     assert list(owner.get("/reports/item-ledger").json()["field_errors"]) == ["item_id"]
 
 
-def test_foreign_item_is_not_found(owner):
+def test_unknown_item_is_not_found(owner):
     assert owner.get("/reports/item-ledger", item_id=str(uuid4())).status_code == 404
 
 
 def test_branch_outside_the_callers_scope_is_not_found(owner):
-    viewer = add_user(owner, "accountant", branch_ids=[create_branch(owner)["id"]])
+    viewer = add_other_branch_user(owner, "accountant")
 
     assert viewer.get("/reports/stock-register", branch_id=owner.branch_id).status_code == 404
 
@@ -130,7 +130,7 @@ def test_donut_merges_its_smallest_points(owner):
         (("2026-03-11", "2026-03-20"), ("2026-03-01", "2026-03-10")),
     ],
 )
-def test_previous_period(period, expected):
+def test_previous_period_has_the_same_number_of_months_or_days(period, expected):
     previous = ReportParams(*map(date.fromisoformat, period)).build_previous_period()
 
     assert (str(previous.start_date), str(previous.end_date)) == expected

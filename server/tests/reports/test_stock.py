@@ -1,7 +1,12 @@
 import pytest
 
-from tests.support.clients import add_user
-from tests.support.factories import create_branch, create_item, create_location, move_stock
+from tests.support.factories import (
+    add_other_branch_user,
+    create_item,
+    create_location,
+    move_stock,
+    transfer_stock,
+)
 
 JUNE = {"from": "2025-06-01", "to": "2025-06-30"}
 REGISTER_KEYS = ("opening_qty", "in_qty", "out_qty", "qty", "opening_value", "value")
@@ -14,14 +19,7 @@ def item(owner):
     move_stock(owner, item, 10, unit_cost=10, at="2025-05-10T06:00:00Z")
     move_stock(owner, item, 5, unit_cost=12, at="2025-06-10T06:00:00Z")
     move_stock(owner, item, -12, at="2025-06-20T06:00:00Z")
-    transfer = {
-        "from_location_id": owner.location_id,
-        "to_location_id": create_location(owner)["id"],
-    }
-    owner.post_json(
-        "/stock-transfers",
-        transfer | {"item_id": item["id"], "qty": 1, "at": "2025-06-25T06:00:00Z"},
-    )
+    transfer_stock(owner, item, 1, create_location(owner), at="2025-06-25T06:00:00Z")
     return item
 
 
@@ -34,14 +32,14 @@ def item(owner):
         ("2025-07-01", [("3.000", "36.00")]),
     ],
 )
-def test_valuation_on_a_date(owner, item, as_of, expected):
+def test_valuation_sums_the_moves_up_to_its_date(owner, item, as_of, expected):
     rows = owner.get_json("/reports/stock-valuation", to=as_of)["rows"]
 
     assert [(row["qty"], row["value"]) for row in rows] == expected
 
 
 def test_valuation_omits_other_branches(owner, item):
-    viewer = add_user(owner, "accountant", branch_ids=[create_branch(owner)["id"]])
+    viewer = add_other_branch_user(owner, "accountant")
 
     assert viewer.get_json("/reports/stock-valuation")["rows"] == []
 

@@ -1,9 +1,7 @@
-from datetime import timedelta
-
 import pytest
 
-from dhuri.core.dates import get_business_date, get_current_time
 from tests.support.clients import add_user
+from tests.support.dates import get_past_date, get_past_time
 from tests.support.documents import build_line, submit_document
 from tests.support.factories import (
     create_item,
@@ -11,13 +9,13 @@ from tests.support.factories import (
     create_party,
     move_stock,
     set_valuation,
+    transfer_stock,
 )
 from tests.support.reports import read_cells
 
 
 def move_stock_earlier(client, item, qty, age_days, **overrides):
-    at = get_current_time() - timedelta(days=age_days)
-    move_stock(client, item, qty, at=at.isoformat(), **overrides)
+    move_stock(client, item, qty, at=get_past_time(age_days), **overrides)
 
 
 @pytest.mark.parametrize(
@@ -68,10 +66,6 @@ def test_store_keeper_gets_no_values(owner, name):
     assert "777.77" not in response.text
 
 
-def get_past_date(age_days):
-    return str(get_business_date() - timedelta(days=age_days))
-
-
 @pytest.mark.parametrize(
     ("valuation", "expected_cells"),
     [
@@ -100,11 +94,7 @@ def test_aging_on_a_past_date_keeps_the_receipt_date_through_a_transfer(owner):
     item, location = create_item(owner), create_location(owner)
     move_stock_earlier(owner, item, 3, 200, unit_cost=10)
     move_stock_earlier(owner, item, 5, 50, unit_cost=20)
-    transfer = {"from_location_id": owner.location_id, "to_location_id": location["id"]}
-    transferred_at = (get_current_time() - timedelta(days=20)).isoformat()
-    owner.post_json(
-        "/stock-transfers", transfer | {"item_id": item["id"], "qty": 4, "at": transferred_at}
-    )
+    transfer_stock(owner, item, 4, location, at=get_past_time(20))
 
     table = owner.get_json(
         "/reports/inventory-aging", to=get_past_date(10), location_id=location["id"]

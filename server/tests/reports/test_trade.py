@@ -9,7 +9,7 @@ from tests.support.documents import (
     run_action,
     submit_document,
 )
-from tests.support.factories import create_branch, create_party, create_stocked_item
+from tests.support.factories import add_other_branch_user, create_party, create_stocked_item
 from tests.support.reports import read_cells
 from tests.support.trade_month import TRADE_MONTH
 
@@ -88,9 +88,7 @@ def test_trend_includes_a_month_without_sales(owner):
 
 
 def test_sales_of_other_branches_are_absent(trade_month_owner):
-    viewer = add_user(
-        trade_month_owner, "sales", branch_ids=[create_branch(trade_month_owner)["id"]]
-    )
+    viewer = add_other_branch_user(trade_month_owner, "sales")
 
     assert viewer.get_json("/reports/sales-by-item", **TRADE_MONTH)["rows"] == []
 

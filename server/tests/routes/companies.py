@@ -13,12 +13,7 @@ from tests.routes.records import (
     PAYROLL_RECORDS,
     STAFF_RECORDS,
 )
-from tests.support.clients import (
-    CompanyClient,
-    add_user,
-    read_success,
-    register_company,
-)
+from tests.support.clients import CompanyClient, add_user, read_success, register_company
 from tests.support.factories import create_branch, create_location
 
 

@@ -27,7 +27,7 @@ class Sample:
     members: dict
     """Clients with every branch of the first company, by role key or "without <permission>"."""
     earlier_views: dict
-    """What the manager of `own_branch` saw before the other two had any transaction."""
+    """The responses to the manager of `own_branch` before the other two had any transaction."""
 
 
 @pytest.fixture(scope="session")
@@ -58,7 +58,7 @@ def own_branch(sample):
 
 @pytest.fixture(scope="session")
 def owner_responses(stored_sample):
-    """What each example answers to the owner of `own_branch`, by request."""
+    """The response of each example to the owner of `own_branch`, by request."""
     own_branch = stored_sample.own_branch
     with time_machine.travel(TEST_TIME, tick=False), discard_commits(own_branch.owner.engine):
         return {

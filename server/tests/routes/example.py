@@ -94,7 +94,7 @@ class Example:
         body = {"client_op_id": str(uuid4()), "method": self.method, "path": self.path}
         return Example("POST", "/ops", body=body | {"body": self.body}).send_directly(client)
 
-    def send_both_ways(self, client):
+    def send_direct_and_queued(self, client):
         responses = [self.send_directly(client)]
         return [*responses, self.send_as_operation(client)] if self.is_queueable else responses
 

@@ -171,7 +171,7 @@ def list_dataset_examples(client):
 
 
 def read_every_view(client, records):
-    """Return what each list, record and report shows to `client`, by request."""
+    """Return the response text of each list, record and report for `client`, by request."""
     return {
         example.text: example.resolve_records(records).send_directly(client).text
         for example in (*VIEW_EXAMPLES, *list_dataset_examples(client))

@@ -1,11 +1,9 @@
 """The requests that create one record of every kind, by the name that examples use for it."""
 
-from io import BytesIO
 from pathlib import Path
 
-from PIL import Image
-
 from tests.routes.example import build_example
+from tests.support.images import encode_image
 
 TESTS_DIRECTORY = Path(__file__).parents[1]
 DATE = "2026-12-15"
@@ -20,12 +18,6 @@ QC_PARAMETERS = [{"name": "Bore", "min_value": 1, "max_value": 2, "measured_valu
 UNIT_COST = "73.19"
 BASIC_PAY = "41357.00"
 ADVANCE_AMOUNT = "8642.00"
-
-
-def encode_picture():
-    output = BytesIO()
-    Image.new("RGB", (8, 8)).save(output, "PNG")
-    return output.getvalue()
 
 
 def build_document(kind, party_id=None, **overrides):
@@ -81,7 +73,7 @@ RECEIPT = build_voucher("/payments", party_id="{customer}", direction="in", amou
 INVOICE_ALLOCATIONS = [{"document_id": "{invoice}", "amount": 10}]
 
 COMPANY_RECORDS = {
-    "logo": build_example("PUT /company/logo", encode_picture()),
+    "logo": build_example("PUT /company/logo", encode_image("RGB", (8, 8), "PNG")),
     "role": build_example("POST /roles", name="Gate keeper", permissions=["item.view"]),
     "unused_role": build_example("POST /roles", name="Trainee"),
     "user": build_example("POST /users", name="Meena", phone="9825000002", role_ids=["{role}"]),
@@ -325,3 +317,7 @@ BRANCH_RECORDS = {
 """Each branch has its own."""
 
 RECORDS = COMPANY_RECORDS | STAFF_RECORDS | PAYROLL_RECORDS | BRANCH_RECORDS
+
+
+def repeat_request(record_name, **overrides):
+    return RECORDS[record_name].override_body(**overrides)

@@ -46,18 +46,18 @@ WRITABLE_COLLECTIONS = {
 """The first path segments that a user who is not linked to an employee can write to."""
 
 
-def is_admitted(example, role_key):
+def is_permitted(example, role_key):
     rule = example.access_rule
     required_keys = {permission.key for permission in rule.permissions}
     has_permission = not required_keys.isdisjoint(list_default_permission_keys(role_key))
     return (has_permission or not required_keys) and not isinstance(rule, OwnerReadRule)
 
 
-def list_other_answers(client, records, examples, expected_code):
+def list_unexpected_responses(client, records, examples, expected_code):
     return [
         f"{example.route_name} at {response.url.path}: {response.status_code}"
         for example in examples
-        for response in example.resolve_records(records).send_both_ways(client)
+        for response in example.resolve_records(records).send_direct_and_queued(client)
         if response.is_success or response.json()["code"] != expected_code
     ]
 
@@ -67,7 +67,10 @@ def test_every_route_refuses_a_caller_who_is_not_signed_in(own_branch, access_to
     anonymous = replace(own_branch.owner, access_token=access_token)
     examples = [*ROUTE_EXAMPLES, EVENT_STREAM]
 
-    assert list_other_answers(anonymous, own_branch.records, examples, "not_authenticated") == []
+    assert (
+        list_unexpected_responses(anonymous, own_branch.records, examples, "not_authenticated")
+        == []
+    )
 
 
 def test_every_route_refuses_the_owner_of_another_company(sample, own_branch):
@@ -75,7 +78,9 @@ def test_every_route_refuses_the_owner_of_another_company(sample, own_branch):
     examples = [*ROUTE_EXAMPLES, EVENT_STREAM]
 
     assert (
-        list_other_answers(foreign_owner, own_branch.records, examples, "company_access_denied")
+        list_unexpected_responses(
+            foreign_owner, own_branch.records, examples, "company_access_denied"
+        )
         == []
     )
 
@@ -83,16 +88,18 @@ def test_every_route_refuses_the_owner_of_another_company(sample, own_branch):
 @pytest.mark.parametrize("role_key", MEMBER_ROLE_KEYS)
 def test_every_route_refuses_a_role_without_its_permission(sample, own_branch, role_key):
     member = sample.members[role_key]
-    examples = [example for example in ROUTE_EXAMPLES if not is_admitted(example, role_key)]
+    examples = [example for example in ROUTE_EXAMPLES if not is_permitted(example, role_key)]
 
-    assert list_other_answers(member, own_branch.records, examples, "permission_denied") == []
+    assert (
+        list_unexpected_responses(member, own_branch.records, examples, "permission_denied") == []
+    )
 
 
 @pytest.mark.parametrize("role_key", MEMBER_ROLE_KEYS)
 def test_role_changes_only_the_records_of_its_job(sample, own_branch, role_key):
     changed_collections = set()
     for example in WRITE_EXAMPLES:
-        if example.is_queueable and is_admitted(example, role_key):
+        if example.is_queueable and is_permitted(example, role_key):
             request = example.resolve_records(own_branch.records)
             if request.send_as_operation(sample.members[role_key]).is_success:
                 changed_collections.add(example.path.split("/")[1])

@@ -8,7 +8,8 @@ from hypothesis import strategies as st
 from tests.routes.field_values import draw_value
 from tests.routes.openapi import OPERATIONS, get_field_schemas
 from tests.routes.read_examples import READ_EXAMPLES
-from tests.routes.write_examples import ACCOUNT_EXAMPLES, WRITE_EXAMPLES
+from tests.routes.write_examples import WRITE_EXAMPLES
+from tests.routes.write_examples.accounts import ACCOUNT_EXAMPLES
 
 EXAMPLES = [
     example

@@ -25,7 +25,9 @@ def require_no_write_transaction(own_branch):
 def test_json_body_above_2_megabytes_is_refused(own_branch):
     request = RECORDS["invoice"].resolve_records(own_branch.records)
 
-    responses = request.override_body(notes="x" * 2 * MEGABYTE).send_both_ways(own_branch.owner)
+    responses = request.override_body(notes="x" * 2 * MEGABYTE).send_direct_and_queued(
+        own_branch.owner
+    )
 
     messages = [response.json()["message"] for response in responses]
     assert messages == 2 * ["This is too large. The limit is 2 MB."]

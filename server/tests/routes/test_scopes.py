@@ -50,7 +50,7 @@ def list_accepted_ids(client, records, foreign_records):
     return [
         (request.text, foreign_id, response.status_code)
         for request, foreign_id in iterate_substitutions(records, foreign_records)
-        for response in request.send_both_ways(client)
+        for response in request.send_direct_and_queued(client)
         if not is_refused(request, response, foreign_id)
     ]
 
@@ -62,8 +62,8 @@ def iterate_id_collisions(foreign_records):
         record = foreign_records.get(names_by_route.get(example.route_name))
         for location in get_field_schemas(example.route_name):
             is_row_id = location[-1] == "id" and example.get_value(location[:-1])
-            if is_row_id and (taken_id := replace(example, body=record).get_value(location)):
-                yield example.override_value(location, taken_id), taken_id
+            if is_row_id and (existing_id := replace(example, body=record).get_value(location)):
+                yield example.override_value(location, existing_id), existing_id
 
 
 def list_private_texts(branch, own_branch):
@@ -105,9 +105,9 @@ def test_id_of_no_record_is_not_found(own_branch):
 def test_new_row_cannot_take_the_id_of_another_companys_row(sample, own_branch):
     overwriting_requests = [
         example.text
-        for example, taken_id in iterate_id_collisions(sample.other_company.records)
+        for example, existing_id in iterate_id_collisions(sample.other_company.records)
         if "{" not in example.path
-        if taken_id
+        if existing_id
         in example.resolve_records(own_branch.records).send_directly(own_branch.owner).text
     ]
 

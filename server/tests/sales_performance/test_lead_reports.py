@@ -1,9 +1,9 @@
 import pytest
 
 from tests.support.clients import add_user
-from tests.support.documents import read_fields
-from tests.support.factories import create_branch
+from tests.support.factories import add_other_branch_user
 from tests.support.leads import FOLLOW_UP_TIME, create_activity, create_lead
+from tests.support.responses import read_fields
 
 JUNE = {"from": "2026-06-01", "to": "2026-06-30"}
 JUNE_START = "2026-06-01T00:00:00+05:30"
@@ -36,19 +36,19 @@ def test_team_performance_counts_what_closed_or_was_logged_in_the_period(owner, 
         "pipeline_value": "700.00",
         "win_rate": "25.00",
     }
-    (row,) = report["rows"]
+    [row] = report["rows"]
     assert {key: row[key] for key in expected} == report["totals"] == expected
 
 
 def test_win_rate_is_absent_until_a_lead_closes(owner):
     create_lead(owner)
 
-    (row,) = owner.get_json("/reports/team-performance")["rows"]
+    [row] = owner.get_json("/reports/team-performance")["rows"]
 
     assert "win_rate" not in row
 
 
-def test_row_leads_to_the_salespersons_leads_by_source(owner, salesperson):
+def test_row_links_to_the_salespersons_leads_by_source(owner, salesperson):
     create_lead(owner)
     link = owner.get_json("/reports/team-performance", **JUNE)["rows"][0]["link"]
 
@@ -67,7 +67,7 @@ def test_lead_register_filters_by_stage(owner, salesperson):
 
 @pytest.mark.parametrize("name", ["team-performance", "lead-register"])
 def test_report_applies_branch_scope_and_permission(owner, salesperson, name):
-    depot_salesperson = add_user(owner, "sales", branch_ids=[create_branch(owner)["id"]])
+    depot_salesperson = add_other_branch_user(owner, "sales")
 
     assert depot_salesperson.get_json(f"/reports/{name}", **JUNE)["rows"] == []
     assert add_user(owner, "store_keeper").get(f"/reports/{name}").status_code == 403

@@ -6,12 +6,12 @@ from tests.support.documents import (
     build_source_line,
     convert_document,
     create_draft,
-    read_fields,
     run_action,
     submit_document,
 )
 from tests.support.factories import create_branch, create_location, create_party
 from tests.support.leads import set_target
+from tests.support.responses import read_fields
 
 JUNE = {"from": "2026-06-01", "to": "2026-06-30"}
 
@@ -37,7 +37,7 @@ def submit_invoice(client, amount, **overrides):
 def test_achievement_is_invoices_less_credit_notes_before_gst(owner, salesperson):
     report = owner.get_json("/reports/target-achievement", **JUNE)
 
-    (row,) = report["rows"]
+    [row] = report["rows"]
     assert read_fields(row, "target", "achieved", "shortfall", "achieved_pct") == (
         "10000.00",
         "8000.00",
@@ -60,12 +60,12 @@ def test_draft_cancelled_opening_and_later_invoices_do_not_count(owner):
 def test_sales_without_a_salesperson_have_their_own_row(owner):
     submit_invoice(owner, 700, salesperson_id=None)
 
-    (row,) = owner.get_json("/reports/target-achievement", **JUNE)["rows"]
+    [row] = owner.get_json("/reports/target-achievement", **JUNE)["rows"]
 
     assert row == {"salesperson": "No salesperson", "achieved": "700.00"}
 
 
-def test_row_leads_to_the_documents_behind_it(owner, salesperson):
+def test_row_links_to_the_documents_behind_it(owner, salesperson):
     submit_invoice(owner, 500)
     link = owner.get_json("/reports/target-achievement", **JUNE)["rows"][0]["link"]
 

@@ -9,14 +9,14 @@ from dhuri.core.dates import get_business_date
 from dhuri.payments.models import PaymentAllocation
 from tests.support.clients import add_user
 from tests.support.documents import build_source_line, convert_document, create_supplier
-from tests.support.factories import create_branch, create_party
+from tests.support.factories import add_other_branch_user, create_branch, create_party
 from tests.support.reports import read_cells
 from tests.support.vouchers import (
     build_allocation,
     create_expense,
     create_payment,
     issue_untaxed_document,
-    request_reversal,
+    reverse_voucher,
 )
 
 
@@ -45,7 +45,7 @@ def test_buckets_count_days_past_the_due_date(owner):
     }
 
 
-def test_donut_leads_to_its_parties_and_their_ledgers(owner):
+def test_donut_links_to_its_parties_and_their_ledgers(owner):
     late_party = create_party(owner, name="Deccan Pumps")
     issue_due_invoice(owner, create_party(owner), 100, day_offset=5)
     issue_due_invoice(owner, late_party, 70, day_offset=-40)
@@ -58,7 +58,7 @@ def test_donut_leads_to_its_parties_and_their_ledgers(owner):
 
 def test_outstanding_invoices_of_another_branch_are_hidden(owner):
     issue_due_invoice(owner, create_party(owner), 100, day_offset=0)
-    accountant = add_user(owner, "accountant", branch_ids=[create_branch(owner)["id"]])
+    accountant = add_other_branch_user(owner, "accountant")
 
     assert owner.get_json("/reports/outstanding-invoices")["row_count"] == 1
     assert accountant.get_json("/reports/outstanding-invoices")["row_count"] == 0
@@ -149,7 +149,7 @@ def test_reversed_payment_is_a_credit_until_its_reversal_date(owner):
     party = create_party(owner)
     invoice = issue_june_document(owner, party, 1000)
     payment = create_payment(owner, party, 400, build_allocation(invoice, 400))
-    request_reversal(owner, "/payments", payment, date="2026-06-25")
+    reverse_voucher(owner, "/payments", payment, date="2026-06-25")
 
     assert [
         get_nonzero_totals(owner, "receivables-ageing", to=as_of_date)
@@ -204,7 +204,7 @@ def test_reversed_journal_keeps_its_due_dates_until_its_reversal(owner):
         {"account": "sales", "credit": 300},
     ]
     journal = owner.post_json("/journals", {"date": "2026-06-20", "lines": lines})
-    request_reversal(owner, "/journals", journal, date="2026-07-01").raise_for_status()
+    reverse_voucher(owner, "/journals", journal, date="2026-07-01")
 
     totals = get_nonzero_totals(owner, "receivables-ageing", to="2026-06-30")
 

@@ -2,17 +2,9 @@ import pytest
 
 from dhuri.statements.domain import DOMAIN
 from tests.support.clients import add_user
-from tests.support.documents import (
-    read_fields,
-)
-from tests.support.factories import (
-    create_branch,
-    create_party,
-)
-from tests.support.vouchers import (
-    create_expense,
-    create_journal,
-)
+from tests.support.factories import create_branch, create_party
+from tests.support.responses import read_fields
+from tests.support.vouchers import create_expense, create_journal
 
 YEAR = {"from": "2026-04-01", "to": "2027-03-31"}
 

@@ -4,15 +4,9 @@ from dhuri.documents.models import Document
 from dhuri.ledger.models import OpenItem
 from dhuri.payments.models import PaymentAllocation
 from tests.support.clients import create_company
-from tests.support.documents import (
-    read_fields,
-)
 from tests.support.invariants import add_to_column
-from tests.support.trade_month import TRADE_MONTH, record_trade_month
-
-
-def run_report(client, name, **filters):
-    return client.get_json(f"/reports/{name}", **TRADE_MONTH | filters)
+from tests.support.responses import read_fields
+from tests.support.trade_month import record_trade_month, run_report
 
 
 def read_column(report, key):
@@ -50,7 +44,7 @@ def test_trial_balance_lists_every_closing_balance(trade_month_owner):
     }
 
 
-def test_profit_and_loss_totals(trade_month_owner):
+def test_profit_and_loss_totals_income_and_expenses(trade_month_owner):
     report = run_report(trade_month_owner, "profit-loss")
 
     assert report["totals"] == {
@@ -70,7 +64,7 @@ def test_next_month_is_compared_with_this_one(trade_month_owner):
     assert read_fields(report["headline"], "value", "previous_value") == ("0.00", "5300.00")
 
 
-def test_balance_sheet_totals(trade_month_owner):
+def test_assets_equal_liabilities_plus_equity(trade_month_owner):
     report = run_report(trade_month_owner, "balance-sheet")
 
     assert report["totals"] == {
@@ -133,7 +127,7 @@ def test_day_book_lists_the_postings_of_one_day(trade_month_owner):
     ]
 
 
-def test_figure_leads_to_its_entries_and_their_document(trade_month_owner):
+def test_figure_links_to_its_entries_and_their_document(trade_month_owner):
     sales_link = run_report(trade_month_owner, "profit-loss")["rows"][0]["link"]
 
     entry = run_report(trade_month_owner, sales_link["report"], **sales_link["filters"])["rows"][1]

@@ -1,5 +1,6 @@
 """Creates documents through the API."""
 
+from tests.support.accounts import get_role_id
 from tests.support.factories import create_party
 
 DOCUMENT_DATE = "2026-06-15"
@@ -52,17 +53,7 @@ def reload_document(client, document):
     return client.get_json(f"/documents/{document['id']}")
 
 
-def read_fields(record, *names):
-    return tuple(record[name] for name in names)
-
-
-def read_error(response):
-    """Return (status code, error code, *fields in error)."""
-    body = response.json()
-    return response.status_code, body.get("code"), *body.get("field_errors", ())
-
-
 def create_workflow(owner, role_key, approve_above, doc_kind="PO"):
-    [role] = [role for role in owner.list_records("/roles") if role["key"] == role_key]
-    body = {"doc_kind": doc_kind, "approve_above": approve_above, "approver_role_id": role["id"]}
+    role_id = get_role_id(owner, role_key)
+    body = {"doc_kind": doc_kind, "approve_above": approve_above, "approver_role_id": role_id}
     return owner.post_json("/workflows", body)

@@ -5,10 +5,18 @@ from concurrent.futures import ThreadPoolExecutor
 from decimal import Decimal
 from uuid import uuid4
 
+from tests.support.clients import add_user
+
 
 def create_branch(client, **overrides):
     body = {"name": "Pune depot", "state_code": "27", "gstin": "27AAACT2727Q1ZW"}
     return client.post_json("/branches", body | overrides)
+
+
+def add_other_branch_user(owner, role_key):
+    """Add a second branch, and return the client of a user who has only that branch."""
+    branch_id = create_branch(owner)["id"]
+    return add_user(owner, role_key, branch_ids=[branch_id])
 
 
 def create_location(client, **overrides):
@@ -32,6 +40,16 @@ def build_stock_move(client, item, qty, **overrides):
 
 def move_stock(client, item, qty, **overrides):
     return client.post_json("/stock-moves", build_stock_move(client, item, qty, **overrides))
+
+
+def build_stock_transfer(client, item, qty, destination, **overrides):
+    locations = {"from_location_id": client.location_id, "to_location_id": destination["id"]}
+    return {"item_id": item["id"], "qty": qty} | locations | overrides
+
+
+def transfer_stock(client, item, qty, destination, **overrides):
+    body = build_stock_transfer(client, item, qty, destination, **overrides)
+    return client.post_json("/stock-transfers", body)
 
 
 def create_stocked_item(client, qty, unit_cost=10, **overrides):

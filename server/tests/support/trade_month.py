@@ -108,3 +108,7 @@ def record_expenses(owner):
         supplier_bill_number="AE-6",
         date="2026-06-16",
     )
+
+
+def run_report(client, name, **filters):
+    return client.get_json(f"/reports/{name}", **TRADE_MONTH | filters)

@@ -1,5 +1,6 @@
 """Creates journals, payments and expenses through the API."""
 
+from tests.support.clients import read_success
 from tests.support.documents import build_charge, submit_document
 
 VOUCHER_DATE = "2026-06-20"
@@ -54,6 +55,10 @@ def request_reversal(client, collection_path, voucher, **overrides):
     )
 
 
+def reverse_voucher(client, collection_path, voucher, **overrides):
+    return read_success(request_reversal(client, collection_path, voucher, **overrides))
+
+
 def get_settlement(client, document):
     stored_document = client.get_json(f"/documents/{document['id']}")
     return stored_document["status"], stored_document["settled_amount"]
@@ -63,5 +68,9 @@ def list_open_amounts(client):
     return [item["open_amount"] for item in client.list_records("/open-items")]
 
 
-def lock_books(client, lock_date):
+def request_lock_date(client, lock_date):
     return client.request("PUT", "/lock-date", {"lock_date": lock_date})
+
+
+def lock_books(client, lock_date):
+    read_success(request_lock_date(client, lock_date))

@@ -4,15 +4,11 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.accounts import get_role_id
 from tests.support.clients import add_user
-from tests.support.factories import build_stock_move, create_stocked_item, get_stock, move_stock
+from tests.support.factories import build_stock_move, get_stock, move_stock
 
 CLIENT_OP_ID = str(uuid4())
-
-
-@pytest.fixture
-def item(owner):
-    return create_stocked_item(owner, qty=10)
 
 
 def send_issue(client, item, qty, attempt):
@@ -50,9 +46,10 @@ def test_pull_does_not_list_a_rejected_operation(owner, item):
 
 
 def test_applied_operation_is_not_rejected_after_its_permission_is_lost(owner, item):
-    keeper = add_user(owner, "store_keeper")
-    send_issue(keeper, item, 1, attempt=1)
-    role = next(role for role in owner.list_records("/roles") if role["key"] == "employee")
-    owner.patch_json(f"/users/{keeper.user_id}", {"role_ids": [role["id"]]})
+    store_keeper = add_user(owner, "store_keeper")
+    send_issue(store_keeper, item, 1, attempt=1)
+    owner.patch_json(
+        f"/users/{store_keeper.user_id}", {"role_ids": [get_role_id(owner, "employee")]}
+    )
 
-    assert send_issue(keeper, item, 1, attempt=2).status_code == 201
+    assert send_issue(store_keeper, item, 1, attempt=2).status_code == 201

@@ -3,13 +3,12 @@ import json
 import socket
 from dataclasses import replace
 from threading import Thread
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 import httpx
 import pytest
 import uvicorn
 
-from dhuri.core.tenancy import User
 from dhuri.main import create_app
 from dhuri.sync.events import Subscription, announce_revisions
 from tests.support.clients import add_user, create_company
@@ -43,10 +42,9 @@ def test_stream_announces_a_write_made_through_another_worker(owner, events_url)
 
 
 def test_stream_ends_when_its_user_is_deactivated(owner, events_url):
-    keeper = add_user(owner, "store_keeper")
-    with httpx.stream("GET", events_url, headers=keeper.headers, timeout=30) as response:
-        with owner.open_write_context() as context:
-            context.get_row(User, UUID(keeper.user_id)).active = False
+    store_keeper = add_user(owner, "store_keeper")
+    with httpx.stream("GET", events_url, headers=store_keeper.headers, timeout=30) as response:
+        owner.patch_json(f"/users/{store_keeper.user_id}", {"active": False})
 
         assert "event: end" in list(response.iter_lines())
 

@@ -1,11 +1,10 @@
-from uuid import UUID, uuid4
+from uuid import uuid4
 
-from dhuri.core.tenancy import User
 from dhuri.sync import history
 from tests.support.clients import add_user, create_company
 from tests.support.documents import build_line, run_action, submit_document
 from tests.support.factories import (
-    create_branch,
+    add_other_branch_user,
     create_item,
     create_party,
     create_stocked_item,
@@ -115,9 +114,9 @@ def test_pull_omits_entities_without_their_view_permission(owner):
 
 def test_pull_omits_stock_of_another_branch(owner):
     create_stocked_item(owner, qty=5)
-    keeper = add_user(owner, "store_keeper", branch_ids=[create_branch(owner)["id"]])
+    store_keeper = add_other_branch_user(owner, "store_keeper")
 
-    changes = keeper.get_json("/sync")["changes"]
+    changes = store_keeper.get_json("/sync")["changes"]
 
     assert changes.keys().isdisjoint({"stock_balances", "stock_layers", "stock_moves"})
 
@@ -129,12 +128,11 @@ def test_pull_omits_cost_without_the_cost_permission(owner):
 
 
 def test_change_of_branches_resets_the_cache(owner):
-    keeper = add_user(owner, "store_keeper")
-    cursor = keeper.get_json("/sync")["cursor"]
-    with owner.open_write_context() as context:
-        context.get_row(User, UUID(keeper.user_id)).branch_ids = [owner.branch_id]
+    store_keeper = add_user(owner, "store_keeper")
+    cursor = store_keeper.get_json("/sync")["cursor"]
+    owner.patch_json(f"/users/{store_keeper.user_id}", {"branch_ids": [owner.branch_id]})
 
-    assert keeper.get_json("/sync", since=cursor)["is_reset"] is True
+    assert store_keeper.get_json("/sync", since=cursor)["is_reset"] is True
 
 
 def test_new_sync_epoch_resets_the_cache(owner):

@@ -14,11 +14,6 @@ from tests.support.factories import (
 CLIENT_OP_ID = str(uuid4())
 
 
-@pytest.fixture
-def item(owner):
-    return create_stocked_item(owner, qty=10)
-
-
 def send_issue(client, item, qty):
     body = build_stock_move(client, item, -qty)
     return client.send_operation("POST", "/stock-moves", body, CLIENT_OP_ID)

@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.documents import read_fields
 from tests.support.factories import get_account_balances
-from tests.support.vouchers import build_payment, create_payment, request_reversal
+from tests.support.responses import read_fields
+from tests.support.vouchers import build_payment, create_payment, reverse_voucher
 from tests.tds.factories import create_deductee, submit_bill
 
 
@@ -39,7 +39,7 @@ def test_bill_below_the_thresholds_uses_up_its_advance(owner):
 
 def test_reversed_advance_does_not_count(owner):
     party = create_deductee(owner)
-    request_reversal(owner, "/payments", create_payment(owner, party, 49_000, tds=1_000))
+    reverse_voucher(owner, "/payments", create_payment(owner, party, 49_000, tds=1_000))
 
     assert submit_bill(owner, party, 40_000)["tds"] == "800.00"
 

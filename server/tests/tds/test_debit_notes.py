@@ -1,7 +1,8 @@
 import pytest
 
-from tests.support.documents import build_source_line, convert_document, read_fields, run_action
+from tests.support.documents import build_source_line, convert_document, run_action
 from tests.support.factories import get_account_balances
+from tests.support.responses import read_fields
 from tests.tds.factories import create_deductee, submit_bill
 
 CHALLAN = {"month": "2026-06", "section": "194C", "bsr_code": "0510308", "challan_number": "42"}

@@ -2,17 +2,9 @@ from decimal import Decimal
 
 import pytest
 
-from tests.support.documents import (
-    build_charge,
-    build_document,
-    convert_document,
-    read_error,
-    read_fields,
-    run_action,
-)
-from tests.support.factories import (
-    get_account_balances,
-)
+from tests.support.documents import build_charge, build_document, convert_document, run_action
+from tests.support.factories import get_account_balances
+from tests.support.responses import read_error, read_fields
 from tests.tds.factories import create_deductee, submit_bill
 
 

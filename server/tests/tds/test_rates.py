@@ -1,8 +1,6 @@
 from tests.support.clients import add_user
-from tests.support.documents import (
-    create_supplier,
-    read_error,
-)
+from tests.support.documents import create_supplier
+from tests.support.responses import read_error
 
 INTEREST_RATE = {"section": "194A", "rate": 10, "effective_from": "2026-04-01"}
 
@@ -16,7 +14,7 @@ def test_a_section_has_one_rate_per_date(owner):
     assert read_error(response) == (409, "duplicate", "effective_from")
 
 
-def test_the_last_rate_of_a_section_in_use_stays(owner):
+def test_the_last_rate_of_a_section_in_use_cannot_be_deleted(owner):
     rate = owner.post_json("/tds-rates", INTEREST_RATE)
     create_supplier(owner, tds_section="194A")
 

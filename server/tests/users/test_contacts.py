@@ -13,7 +13,7 @@ from tests.support.accounts import (
     sign_in,
     verify_code,
 )
-from tests.support.documents import read_error, read_fields
+from tests.support.responses import read_error, read_fields
 
 
 def change_contact(member, identifier, **overrides):

@@ -21,10 +21,10 @@ from tests.support.clients import add_user, create_company, register_company
 
 
 def test_invited_person_joins_with_the_invited_role(owner):
-    keeper, _ = join_company(owner, "store_keeper")
+    store_keeper, _ = join_company(owner, "store_keeper")
 
-    assert keeper.get("/items").status_code == 200
-    assert keeper.get("/audit-logs").status_code == 403
+    assert store_keeper.get("/items").status_code == 200
+    assert store_keeper.get("/audit-logs").status_code == 403
 
 
 def test_code_is_accepted_in_lower_case_without_its_hyphen(owner):
@@ -40,7 +40,7 @@ def test_invitation_is_also_sent_when_a_channel_exists(owner):
     assert code in bodies[user["email"]]
 
 
-def test_code_works_once(owner):
+def test_code_is_valid_once(owner):
     user, code = invite_user(owner)
     redeem_code(owner.http, user["email"], code)
 
@@ -68,7 +68,7 @@ def test_code_does_not_register_another_address(owner):
     assert redeem_code(owner.http, generate_email(), code).json()["code"] == "invalid_code"
 
 
-def test_inviting_an_existing_identity_does_not_open_it(owner):
+def test_invitation_cannot_set_the_password_of_an_existing_identity(owner):
     _, email = join_company(owner)
     _, code = invite_user(create_company(owner.http), email=email)
 

@@ -5,12 +5,12 @@ from tests.support.factories import create_item
 
 def test_removed_permission_resets_the_cache_without_the_data(owner):
     create_item(owner)
-    keeper = add_user(owner, "store_keeper")
-    cursor = keeper.get_json("/sync")["cursor"]
+    store_keeper = add_user(owner, "store_keeper")
+    cursor = store_keeper.get_json("/sync")["cursor"]
 
     owner.patch_json(f"/roles/{get_role_id(owner, 'store_keeper')}", {"permissions": []})
 
-    page = keeper.get_json("/sync", since=cursor)
+    page = store_keeper.get_json("/sync", since=cursor)
     assert (page["is_reset"], "items" in page["changes"]) == (True, False)
 
 

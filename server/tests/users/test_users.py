@@ -3,22 +3,23 @@ import pytest
 from tests.support.accounts import build_user, get_role_id, invite_user
 from tests.support.clients import add_user, create_company
 from tests.support.factories import create_branch
+from tests.support.responses import read_error
 
 
 def test_deactivation_takes_effect_on_the_next_request(owner):
-    keeper = add_user(owner, "store_keeper")
+    store_keeper = add_user(owner, "store_keeper")
 
-    owner.patch_json(f"/users/{keeper.user_id}", {"active": False})
+    owner.patch_json(f"/users/{store_keeper.user_id}", {"active": False})
 
-    assert keeper.get("/items").json()["code"] == "company_access_denied"
+    assert read_error(store_keeper.get("/items")) == (403, "company_access_denied")
 
 
 def test_sign_out_ends_the_sessions_of_a_lost_phone(owner):
-    keeper = add_user(owner, "store_keeper")
+    store_keeper = add_user(owner, "store_keeper")
 
-    owner.post_json(f"/users/{keeper.user_id}/sign-out")
+    owner.post_json(f"/users/{store_keeper.user_id}/sign-out")
 
-    assert keeper.get("/items").status_code == 401
+    assert store_keeper.get("/items").status_code == 401
 
 
 def test_last_owner_cannot_be_deactivated_while_another_is_only_invited(owner):
@@ -34,9 +35,9 @@ def test_last_owner_cannot_give_up_the_role(owner):
 
 
 def test_owner_can_be_deactivated_by_another_owner(owner):
-    successor = add_user(owner, "owner")
+    second_owner = add_user(owner, "owner")
 
-    assert successor.patch_json(f"/users/{owner.user_id}", {"active": False})["active"] is False
+    assert second_owner.patch_json(f"/users/{owner.user_id}", {"active": False})["active"] is False
 
 
 @pytest.mark.parametrize("role_key", ["owner", "accountant"])

@@ -1,10 +1,14 @@
 import pytest
 
-from dhuri.core.permissions import RoleKey
 from tests.production import factories as production
-from tests.support.clients import add_user
 from tests.support.documents import build_line, create_supplier, submit_document
-from tests.support.factories import create_branch, create_item, create_location, create_party
+from tests.support.factories import (
+    add_other_branch_user,
+    create_item,
+    create_location,
+    create_party,
+    transfer_stock,
+)
 
 
 @pytest.fixture
@@ -33,11 +37,7 @@ def test_trace_names_the_supplier_and_the_customer(owner, steel):
 
 
 def test_transfer_is_listed_once_and_changes_no_total(owner, steel):
-    locations = {
-        "from_location_id": owner.location_id,
-        "to_location_id": create_location(owner)["id"],
-    }
-    owner.post_json("/stock-transfers", locations | {"item_id": steel["id"], "qty": 3})
+    transfer_stock(owner, steel, 3, create_location(owner))
 
     trace = trace_batch(owner, steel, "H1")
 
@@ -47,7 +47,7 @@ def test_transfer_is_listed_once_and_changes_no_total(owner, steel):
 
 def test_trace_links_batches_through_a_work_order(owner, steel):
     shaft = create_item(owner, name="Shaft", is_batch_tracked=True)
-    bom = production.create_bom(owner, shaft, production.build_line(steel))
+    bom = production.create_bom(owner, shaft, production.build_item_line(steel))
     order = production.create_released_order(owner, bom, batch_number="S1")
     production.issue_material(owner, order, steel, 10)
     production.produce_lot(owner, order, 10)
@@ -59,6 +59,6 @@ def test_trace_links_batches_through_a_work_order(owner, steel):
 
 
 def test_trace_is_limited_to_the_branches_of_the_user(owner, steel):
-    outsider = add_user(owner, RoleKey.STORE_KEEPER, branch_ids=[create_branch(owner)["id"]])
+    other_branch_user = add_other_branch_user(owner, "store_keeper")
 
-    assert trace_batch(outsider, steel, "H1")["moves"] == []
+    assert trace_batch(other_branch_user, steel, "H1")["moves"] == []

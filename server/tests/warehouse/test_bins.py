@@ -1,6 +1,5 @@
-from dhuri.core.permissions import RoleKey
 from tests.support.clients import add_user
-from tests.support.factories import create_branch, create_item, create_location
+from tests.support.factories import add_other_branch_user, create_item, create_location
 
 
 def set_bin(client, item, label, location_id=None):
@@ -25,13 +24,13 @@ def test_label_above_the_length_limit_is_refused(owner):
 
 
 def test_setting_a_bin_needs_its_permission(owner):
-    assert set_bin(add_user(owner, RoleKey.SALES), create_item(owner), "A-1").status_code == 403
+    assert set_bin(add_user(owner, "sales"), create_item(owner), "A-1").status_code == 403
 
 
 def test_bins_are_limited_to_the_branches_of_the_user(owner):
     item = create_item(owner)
     set_bin(owner, item, "A-1")
-    outsider = add_user(owner, RoleKey.STORE_KEEPER, branch_ids=[create_branch(owner)["id"]])
+    other_branch_user = add_other_branch_user(owner, "store_keeper")
 
-    assert set_bin(outsider, item, "B-1").status_code == 404
-    assert outsider.list_records("/bins") == []
+    assert set_bin(other_branch_user, item, "B-1").status_code == 404
+    assert other_branch_user.list_records("/bins") == []
