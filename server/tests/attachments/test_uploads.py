@@ -6,6 +6,7 @@ from sqlmodel import Session
 from dhuri.attachments.storage import FileStorage
 from dhuri.core.tenancy import Company
 from tests.attachments.factories import CONTENT, attach_file, send_upload
+from tests.support.clients import read_success
 from tests.support.factories import create_item
 
 LIMIT_BYTES = 20 * 1024 * 1024
@@ -95,7 +96,7 @@ def test_refused_upload_leaves_no_content(owner, list_stored_names, reference, e
 def test_queued_delete_removes_the_content(owner, list_stored_names):
     document_file = send_upload(owner).json()
 
-    owner.send_operation("DELETE", f"/document-files/{document_file['id']}")
+    read_success(owner.send_operation("DELETE", f"/document-files/{document_file['id']}"))
 
     assert owner.get(document_file["file_uri"]).status_code == 404
     assert list_stored_names() == []
@@ -120,6 +121,6 @@ def test_storage_is_not_touched_under_the_company_lock(owner, monkeypatch):
 
     monkeypatch.setattr(FileStorage, "get_path", check_locks)
 
-    owner.delete(f"/document-files/{send_upload(owner).json()['id']}")
+    owner.delete_json(f"/document-files/{send_upload(owner).json()['id']}")
 
     assert queue_lock_states == [False, False]

@@ -79,7 +79,7 @@ def test_each_changed_custom_value_is_listed_under_its_label(owner):
 def test_deleted_record_keeps_its_name(owner):
     role = owner.post_json("/roles", {"name": "Gate"})
 
-    owner.delete(f"/roles/{role['id']}")
+    owner.delete_json(f"/roles/{role['id']}")
 
     assert get_latest_entry(owner, role["id"])["record_name"] == "Gate"
 

@@ -9,6 +9,7 @@ from tests.support.accounts import (
     sign_in,
     verify_code,
 )
+from tests.support.clients import read_success
 
 
 def test_phone_signs_in_as_people_type_it(owner):
@@ -31,7 +32,7 @@ def test_reset_replaces_the_password_and_ends_every_session(owner):
     member, email = join_company(owner)
     body = {"identifier": email, "code": request_code(owner.http, email), "password": NEW_PASSWORD}
 
-    owner.http.post("/auth/password/reset", json=body)
+    read_success(owner.http.post("/auth/password/reset", json=body))
 
     assert member.get("/items").status_code == 401
     assert sign_in(owner.http, email).status_code == 401
@@ -73,8 +74,8 @@ def test_first_code_sign_in_revokes_whoever_registered_the_address(owner):
 def test_later_code_sign_in_keeps_the_password(owner):
     _, email = join_company(owner)
     body = {"identifier": email, "code": request_code(owner.http, email), "password": NEW_PASSWORD}
-    owner.http.post("/auth/password/reset", json=body)
+    read_success(owner.http.post("/auth/password/reset", json=body))
 
-    verify_code(owner.http, email, request_code(owner.http, email))
+    read_success(verify_code(owner.http, email, request_code(owner.http, email)))
 
     assert sign_in(owner.http, email, NEW_PASSWORD).status_code == 200

@@ -28,7 +28,7 @@ def test_list_holds_only_the_callers_devices(devices):
 def test_signing_out_a_device_keeps_the_other(devices):
     tablet, phone = devices
 
-    tablet.delete(f"/auth/sessions/{tablet.list_records('/auth/sessions')[0]['id']}")
+    tablet.delete_json(f"/auth/sessions/{tablet.list_records('/auth/sessions')[0]['id']}")
 
     assert (tablet.get("/items").status_code, phone.get("/items").status_code) == (200, 401)
 

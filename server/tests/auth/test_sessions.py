@@ -4,6 +4,7 @@ import pytest
 import time_machine
 
 from tests.support.accounts import get_profile, join_company, sign_in
+from tests.support.clients import read_success
 
 
 @pytest.fixture
@@ -22,33 +23,35 @@ def test_access_token_expires_after_15_minutes(http, tokens):
 
 
 def test_refresh_tolerates_a_lost_response(http, tokens):
-    refresh_tokens(http, tokens)
+    read_success(refresh_tokens(http, tokens))
 
     assert refresh_tokens(http, tokens).status_code == 200
 
 
 def test_late_copy_of_a_refresh_does_not_void_the_token_in_use(http, tokens):
     received_tokens = refresh_tokens(http, tokens).json()
-    refresh_tokens(http, tokens)
+    read_success(refresh_tokens(http, tokens))
 
     assert refresh_tokens(http, received_tokens).status_code == 200
 
 
 def test_using_one_successor_voids_the_others(http, tokens):
     successors = [refresh_tokens(http, tokens).json() for _ in range(2)]
-    refresh_tokens(http, successors[0])
+    read_success(refresh_tokens(http, successors[0]))
 
     assert refresh_tokens(http, successors[1]).status_code == 401
 
 
 def test_refresh_token_is_void_once_its_successor_is_used(http, tokens):
-    refresh_tokens(http, refresh_tokens(http, tokens).json())
+    read_success(refresh_tokens(http, refresh_tokens(http, tokens).json()))
 
     assert refresh_tokens(http, tokens).status_code == 401
 
 
 def test_logout_voids_both_tokens(http, tokens):
-    http.post("/auth/logout", headers={"Authorization": f"Bearer {tokens['access_token']}"})
+    read_success(
+        http.post("/auth/logout", headers={"Authorization": f"Bearer {tokens['access_token']}"})
+    )
 
     assert get_profile(http, tokens).status_code == 401
     assert refresh_tokens(http, tokens).status_code == 401

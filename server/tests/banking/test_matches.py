@@ -6,6 +6,7 @@ import pytest
 
 from dhuri.ledger.posting import LedgerLine, PostingSource, post_ledger_lines
 from tests.banking.factories import get_reconciliation, import_statement, list_txns
+from tests.support.clients import read_success
 from tests.support.database import record_queries
 from tests.support.factories import add_other_branch_user, create_party, run_concurrently
 from tests.support.vouchers import create_journal
@@ -46,7 +47,7 @@ def test_accepted_suggestion_links_the_row_and_the_payment(owner, txns):
 def test_one_row_matches_several_payments(owner, txns):
     payments = [create_customer_payment(owner, amount) for amount in (100000, 18000)]
 
-    send_match(owner, txns[0], entry_ids=list_entry_ids(owner))
+    read_success(send_match(owner, txns[0], entry_ids=list_entry_ids(owner)))
 
     matched_ids = {match["ref_id"] for match in list_txns(owner)[0]["matches"]}
     assert matched_ids == {payment["id"] for payment in payments}
@@ -58,14 +59,14 @@ def test_expense_is_matched_by_its_id(owner, txns):
         "/expenses", body | {"supplier_gstin": "27AAACT2727Q1ZW", "supplier_bill_number": "B1"}
     )
 
-    send_match(owner, txns[7], ref_id=expense["id"])
+    read_success(send_match(owner, txns[7], ref_id=expense["id"]))
 
     assert owner.get_json(f"/expenses/{expense['id']}")["bank_txn_id"] == txns[7]["id"]
 
 
 def test_unmatch_clears_the_link_of_the_row_and_the_payment(owner, txns):
     payment = create_customer_payment(owner, 118000)
-    send_match(owner, txns[0], ref_id=payment["id"])
+    read_success(send_match(owner, txns[0], ref_id=payment["id"]))
 
     txn = owner.post_json(f"/bank-txns/{txns[0]['id']}/unmatch")
 
@@ -136,7 +137,7 @@ def test_user_without_every_branch_cannot_match(owner, txns):
 
 
 def test_import_with_a_matched_row_cannot_be_deleted(owner, txns):
-    send_match(owner, txns[0], ref_id=create_customer_payment(owner, 118000)["id"])
+    read_success(send_match(owner, txns[0], ref_id=create_customer_payment(owner, 118000)["id"]))
 
     assert owner.delete(f"/bank-imports/{txns[0]['import_id']}").status_code == 409
 
@@ -145,9 +146,11 @@ def test_summary_explains_the_gap_between_books_and_bank(owner, txns):
     create_journal(
         owner, "bank", "opening_balance", 250000, kind="opening_balance", date="2025-12-01"
     )
-    send_match(owner, txns[0], ref_id=create_customer_payment(owner, 118000)["id"])
-    send_match(
-        owner, txns[6], ref_id=create_customer_payment(owner, 23600, date="2026-01-02")["id"]
+    read_success(send_match(owner, txns[0], ref_id=create_customer_payment(owner, 118000)["id"]))
+    read_success(
+        send_match(
+            owner, txns[6], ref_id=create_customer_payment(owner, 23600, date="2026-01-02")["id"]
+        )
     )
     create_customer_payment(owner, 5000, direction="out", date="2025-12-30")
 
@@ -167,7 +170,7 @@ def test_match_is_synced_and_audited_on_the_payment(owner, txns):
     payment = create_customer_payment(owner, 118000)
     cursor = owner.get_json("/sync")["cursor"]
 
-    send_match(owner, txns[0], ref_id=payment["id"])
+    read_success(send_match(owner, txns[0], ref_id=payment["id"]))
 
     assert owner.get_json("/sync", since=cursor)["changes"].keys() >= {"payments", "bank_txns"}
     audit_logs = owner.list_records("/audit-logs", entity_id=payment["id"])

@@ -88,7 +88,7 @@ def test_deleting_an_import_removes_only_its_rows(owner):
     import_statement(owner, STATEMENT[:3])
     import_statement(owner)
 
-    owner.delete(f"/bank-imports/{list_txns(owner)[-1]['import_id']}")
+    owner.delete_json(f"/bank-imports/{list_txns(owner)[-1]['import_id']}")
 
     assert len(list_txns(owner)) == 3
 

@@ -4,7 +4,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from tests.support.clients import add_user
+from tests.support.clients import add_user, read_success
 from tests.support.images import encode_image
 
 
@@ -16,7 +16,7 @@ def upload_logo(client, content):
     ("mode", "image_format"), [("RGBA", "PNG"), ("P", "PNG"), ("CMYK", "JPEG"), ("RGB", "WEBP")]
 )
 def test_logo_syncs_to_every_user_as_a_small_png(owner, mode, image_format):
-    upload_logo(owner, encode_image(mode, (1800, 600), image_format))
+    read_success(upload_logo(owner, encode_image(mode, (1800, 600), image_format)))
 
     [logo] = add_user(owner, "employee").get_json("/sync")["changes"]["company_logos"]
 
@@ -40,7 +40,7 @@ def test_oversized_picture_is_refused(owner):
 
 
 def test_logo_is_removed(owner):
-    upload_logo(owner, encode_image("RGB", (10, 10), "PNG"))
+    read_success(upload_logo(owner, encode_image("RGB", (10, 10), "PNG")))
 
     assert owner.delete("/company/logo").status_code == 200
     assert owner.get("/company/logo").status_code == 404

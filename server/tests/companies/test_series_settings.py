@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from dhuri.companies.numbering import SeriesKind, allocate_number
+from tests.support.clients import read_success
 from tests.support.factories import create_branch
 
 GATE_PASSES = SeriesKind("test_gate_pass", "TGP", is_per_gstin=True)
@@ -31,13 +32,13 @@ def test_unused_kind_is_listed_for_each_gstin(owner):
 
 
 def test_first_number_follows_the_settings(owner):
-    update_series(owner, starting_number=418)
+    read_success(update_series(owner, starting_number=418))
 
     assert allocate_gate_pass_number(owner) == "SAP/26-27/0418"
 
 
 def test_next_year_keeps_the_prefix_and_starts_at_one(owner):
-    update_series(owner, starting_number=418)
+    read_success(update_series(owner, starting_number=418))
 
     assert allocate_gate_pass_number(owner, date(2027, 4, 1)) == "SAP/27-28/0001"
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.clients import add_user
+from tests.support.clients import add_user, read_success
 from tests.support.documents import (
     build_charge,
     build_document,
@@ -77,7 +77,7 @@ def test_order_replayed_from_the_queue_wins_the_lead_at_its_device_time(
         "SO", customer, [build_source_line(quotation)], submit=True, at="2026-06-15T05:00:00Z"
     )
 
-    owner.send_operation("POST", "/documents", body)
+    read_success(owner.send_operation("POST", "/documents", body))
 
     assert read_fields(reload_lead(owner, lead), "stage", "closed_at") == (
         "won",

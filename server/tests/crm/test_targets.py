@@ -23,12 +23,18 @@ def test_invalid_target_is_refused(owner, field, value):
     assert read_error(owner.post("/targets", body)) == (422, "invalid_input", field)
 
 
-def test_salesperson_reads_only_their_own_target_and_cannot_change_it(owner):
+def test_salesperson_reads_only_their_own_target(owner):
     salesperson = add_user(owner, "sales")
     set_target(owner, owner.user_id, "2026-06", 100)
     target = set_target(owner, salesperson.user_id, "2026-06", 200)
 
     assert salesperson.get_json("/sync")["changes"]["targets"] == [target]
+
+
+def test_salesperson_cannot_change_their_target(owner):
+    salesperson = add_user(owner, "sales")
+    target = set_target(owner, salesperson.user_id, "2026-06", 200)
+
     assert salesperson.post("/targets", target).status_code == 403
     assert salesperson.delete(f"/targets/{target['id']}").status_code == 403
 

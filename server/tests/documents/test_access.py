@@ -79,4 +79,10 @@ def test_sales_amounts_need_no_cost_permission(owner, customer, item):
     invoice = submit_document(cashier, "INVOICE", customer, [build_line(item)])
 
     assert invoice["total"] == "1180.00"
+
+
+def test_the_create_permission_does_not_cancel_an_issued_invoice(owner, customer, item):
+    cashier = add_user(owner, permissions=["invoice.create"])
+    invoice = submit_document(cashier, "INVOICE", customer, [build_line(item)])
+
     assert request_action(cashier, invoice, "cancel").status_code == 403

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.clients import add_user
 from tests.support.documents import (
     build_charge,
@@ -27,7 +29,6 @@ def test_a_larger_order_waits_for_the_approver_role(owner, supplier):
     order = submit_order(owner, supplier, 60_000)
 
     assert order["status"] == "submitted"
-    assert request_action(owner, order, "convert", kind="PURCHASE_BILL").status_code == 409
     assert request_action(owner, order, "approve").status_code == 403
     assert run_action(add_user(owner, "accountant"), order, "approve")["status"] == "approved"
 
@@ -60,14 +61,27 @@ def test_levels_approve_from_the_lowest_amount_and_leave_a_history(owner, suppli
     ]
 
 
-def test_rejection_needs_a_reason_and_returns_the_draft(owner, supplier):
+@pytest.fixture
+def submitted_order(owner, supplier):
     create_workflow(owner, "owner", 0)
-    order = submit_order(owner, supplier, 100)
+    return submit_order(owner, supplier, 100)
 
-    response = request_action(owner, order, "reject", reason=" ")
-    rejected = run_action(owner, order, "reject", reason="Ask for a discount")
+
+def test_a_submitted_order_cannot_be_converted(owner, submitted_order):
+    response = request_action(owner, submitted_order, "convert", kind="PURCHASE_BILL")
+
+    assert response.status_code == 409
+
+
+def test_rejection_needs_a_reason(owner, submitted_order):
+    response = request_action(owner, submitted_order, "reject", reason=" ")
 
     assert read_error(response) == (422, "invalid_input", "reason")
+
+
+def test_rejection_returns_the_draft_with_its_reason(owner, submitted_order):
+    rejected = run_action(owner, submitted_order, "reject", reason="Ask for a discount")
+
     assert (rejected["status"], rejected["events"][-1]["reason"]) == ("draft", "Ask for a discount")
 
 
@@ -75,7 +89,7 @@ def test_a_withdrawn_order_follows_the_levels_in_force_at_its_next_submission(ow
     removed_level = create_workflow(owner, "accountant", 0)
     raised_level = create_workflow(owner, "owner", 50)
     order = submit_order(owner, supplier, 100)
-    owner.delete(f"/workflows/{removed_level['id']}")
+    owner.delete_json(f"/workflows/{removed_level['id']}")
     owner.patch_json(f"/workflows/{raised_level['id']}", {"approve_above": 100})
 
     run_action(owner, order, "withdraw")

@@ -21,7 +21,7 @@ from tests.support.factories import (
     set_valuation,
 )
 from tests.support.responses import read_error, read_fields
-from tests.support.vouchers import lock_books
+from tests.support.vouchers import build_allocation, create_payment, lock_books
 
 
 def settle_amount(owner, document, amount):
@@ -89,16 +89,21 @@ def test_settlement_moves_the_status_in_both_directions(owner, customer, item):
     assert statuses == ["partially_done", "done", "approved"]
 
 
-def test_a_paid_invoice_needs_a_credit_note_that_stays_open(owner, customer, item):
+@pytest.fixture
+def paid_invoice(owner, customer, item):
+    """₹1,000 of ₹1,180 is paid."""
     invoice = submit_document(owner, "INVOICE", customer, [build_line(item)])
-    payment = {"party_id": customer["id"], "direction": "in", "amount": 1000, "mode": "cash"}
-    allocation = {"document_id": invoice["id"], "amount": 1000}
-    owner.post_json("/payments", payment | {"date": invoice["date"], "allocations": [allocation]})
+    create_payment(owner, customer, 1000, build_allocation(invoice, 1000))
+    return invoice
 
-    response = request_action(owner, invoice, "cancel")
-    note = convert_document(owner, invoice, "CREDIT_NOTE", is_stock_return=True)
 
-    assert read_error(response) == (409, "needs_note")
+def test_a_paid_invoice_cannot_be_cancelled(owner, paid_invoice):
+    assert read_error(request_action(owner, paid_invoice, "cancel")) == (409, "needs_note")
+
+
+def test_a_credit_note_stays_open_for_the_paid_amount(owner, paid_invoice):
+    note = convert_document(owner, paid_invoice, "CREDIT_NOTE", is_stock_return=True)
+
     assert read_fields(note, "status", "settled_amount") == ("partially_done", "180.00")
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.clients import add_user
+from tests.support.clients import add_user, read_success
 from tests.support.documents import (
     build_charge,
     build_document,
@@ -121,16 +121,23 @@ def test_an_amount_beyond_the_column_is_refused(owner, customer):
     assert read_error(response) == (422, "invalid_input")
 
 
-def test_a_supplier_bill_number_is_refused_twice_in_one_year(owner, supplier):
-    body = build_document(
-        "PURCHASE_BILL", supplier, [build_charge(100)], supplier_bill_number="A-1"
-    )
-    owner.post_json("/documents", body)
+def request_bill(client, supplier, number, **overrides):
+    body = build_document("PURCHASE_BILL", supplier, [build_charge(100)], **overrides)
+    return client.post("/documents", body | {"supplier_bill_number": number})
 
-    response = owner.post("/documents", body | {"supplier_bill_number": " a-1"})
+
+def test_a_supplier_bill_number_is_refused_twice_in_one_year(owner, supplier):
+    read_success(request_bill(owner, supplier, "A-1"))
+
+    response = request_bill(owner, supplier, " a-1")
 
     assert read_error(response) == (409, "duplicate", "supplier_bill_number")
-    assert owner.post("/documents", body | {"supplier_bill_date": "2026-03-31"}).status_code == 201
+
+
+def test_a_supplier_bill_number_can_repeat_in_another_year(owner, supplier):
+    read_success(request_bill(owner, supplier, "A-1"))
+
+    assert request_bill(owner, supplier, "A-1", supplier_bill_date="2026-03-31").status_code == 201
 
 
 def test_an_issued_invoice_takes_its_e_way_bill_and_irn(owner, customer, item):

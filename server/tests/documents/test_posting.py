@@ -94,16 +94,21 @@ def test_a_zero_rated_sale_has_igst_or_no_tax(owner, gst_category, is_under_lut,
     assert read_fields(invoice, "place_of_supply", "igst") == expected
 
 
-def test_an_exempt_item_keeps_its_treatment_and_refuses_a_gst_rate(owner, customer):
-    item = create_item(owner, gst_rate=0, gst_treatment="exempt")
+@pytest.fixture
+def exempt_item(owner):
+    return create_item(owner, gst_rate=0, gst_treatment="exempt")
 
-    draft = create_draft(owner, "INVOICE", customer, [build_line(item)])
-    response = owner.post(
-        "/documents", build_document("INVOICE", customer, [build_line(item, gst_rate=5)])
-    )
+
+def test_a_line_takes_the_treatment_of_an_exempt_item(owner, customer, exempt_item):
+    draft = create_draft(owner, "INVOICE", customer, [build_line(exempt_item)])
 
     assert read_fields(draft["lines"][0], "gst_treatment", "tax") == ("exempt", "0.00")
-    assert read_error(response) == (422, "invalid_input", "lines.0.gst_rate")
+
+
+def test_a_gst_rate_on_an_exempt_item_is_refused(owner, customer, exempt_item):
+    body = build_document("INVOICE", customer, [build_line(exempt_item, gst_rate=5)])
+
+    assert read_error(owner.post("/documents", body)) == (422, "invalid_input", "lines.0.gst_rate")
 
 
 def test_a_box_of_9_sold_by_the_piece_ends_at_no_value(owner, customer, supplier):
@@ -188,8 +193,15 @@ def test_the_day_total_nets_credit_notes_and_cancellations(owner, customer, item
     assert read_fields(day_total, "subtotal", "total", "invoice_count") == ("1500.00", "1770.00", 2)
 
 
-def test_the_last_rate_excludes_tax_and_ignores_a_backdated_invoice(owner, customer, item):
+def test_the_last_rate_excludes_tax(owner, customer, item):
     submit_document(owner, "INVOICE", customer, [build_line(item, rate=118)], is_tax_inclusive=True)
+
+    assert [row["rate"] for row in owner.list_records("/last-rates")] == ["100.0000"]
+
+
+def test_the_last_rate_ignores_a_backdated_invoice(owner, customer, item):
+    submit_document(owner, "INVOICE", customer, [build_line(item, rate=100)])
+
     submit_document(owner, "INVOICE", customer, [build_line(item, rate=90)], date="2026-06-01")
 
     assert [row["rate"] for row in owner.list_records("/last-rates")] == ["100.0000"]

@@ -52,6 +52,11 @@ def read_file(client, document, name):
     return json.loads(client.get_json(f"/documents/{document['id']}/{name}")["file"]["content"])
 
 
+def read_eway_bill(client, document):
+    [bill] = read_file(client, document, "eway-bill")["billLists"]
+    return bill
+
+
 def test_eway_bill_of_an_invoice_has_the_portal_fields(owner, item):
     content = read_file(owner, issue_invoice(owner, item), "eway-bill")
 
@@ -85,9 +90,7 @@ def test_eway_bill_of_an_invoice_has_the_portal_fields(owner, item):
 def test_eway_bill_goes_to_the_shipping_address(owner, item):
     site = {"address": "Site 2", "city": "Hubli", "pincode": "580020", "state_code": "29"}
 
-    [bill] = read_file(owner, issue_invoice(owner, item, shipping_address=site), "eway-bill")[
-        "billLists"
-    ]
+    bill = read_eway_bill(owner, issue_invoice(owner, item, shipping_address=site))
 
     assert read_fields(bill, "transType", "toStateCode", "actualToStateCode") == (2, 27, 29)
 
@@ -97,7 +100,7 @@ def test_eway_bill_of_a_sales_return_is_inward(owner, item):
         owner, issue_invoice(owner, item), "CREDIT_NOTE", is_stock_return=True, transport=TRANSPORT
     )
 
-    [bill] = read_file(owner, note, "eway-bill")["billLists"]
+    bill = read_eway_bill(owner, note)
 
     assert read_fields(bill, "supplyType", "subSupplyType", "fromGstin") == ("I", 7, VALID_GSTIN)
 
@@ -112,24 +115,29 @@ def test_eway_bill_of_a_sales_return_is_inward(owner, item):
 def test_transfer_is_a_supply_only_between_gstins(owner, item, branch_fields, expected):
     transfer = issue_transfer(owner, item, **branch_fields)
 
-    [bill] = read_file(owner, transfer, "eway-bill")["billLists"]
+    bill = read_eway_bill(owner, transfer)
 
     assert read_fields(bill, "subSupplyType", "docType", "totInvValue") == expected
 
 
-def test_missing_details_are_listed_and_can_be_added_after_issue(owner, item):
-    invoice = issue_invoice(owner, item, {"state_code": "27"}, transport=None)
-    result = owner.get_json(f"/documents/{invoice['id']}/eway-bill")
+@pytest.fixture
+def incomplete_invoice(owner, item):
+    """It has no transport details, and its party has no address."""
+    return issue_invoice(owner, item, {"state_code": "27"}, transport=None)
 
-    owner.patch_json(f"/parties/{invoice['party_id']}", PUNE)
-    owner.patch_json(f"/documents/{invoice['id']}/references", {"transport": TRANSPORT})
 
-    assert result["file"] is None
-    assert [row["link"]["ref_type"] for row in result["problems"]] == [
-        "document_references",
-        "party",
-    ]
-    assert read_file(owner, invoice, "eway-bill")["billLists"][0]["toGstin"] == "URP"
+def test_missing_details_are_listed_instead_of_a_file(owner, incomplete_invoice):
+    result = owner.get_json(f"/documents/{incomplete_invoice['id']}/eway-bill")
+
+    ref_types = [problem["link"]["ref_type"] for problem in result["problems"]]
+    assert (result["file"], ref_types) == (None, ["document_references", "party"])
+
+
+def test_missing_details_can_be_added_after_issue(owner, incomplete_invoice):
+    owner.patch_json(f"/parties/{incomplete_invoice['party_id']}", PUNE)
+    owner.patch_json(f"/documents/{incomplete_invoice['id']}/references", {"transport": TRANSPORT})
+
+    assert read_eway_bill(owner, incomplete_invoice)["toGstin"] == "URP"
 
 
 def test_e_invoice_of_an_invoice_has_the_portal_fields(owner, item):
@@ -225,13 +233,17 @@ def test_eway_bill_of_a_draft_is_refused(owner, item):
     assert owner.get(f"/documents/{draft['id']}/eway-bill").status_code == 409
 
 
-def test_transfer_file_is_hidden_without_cost_permission_and_from_other_companies(
-    http, owner, item
-):
-    path = f"/documents/{issue_transfer(owner, item, **PUNE)['id']}/eway-bill"
+@pytest.fixture
+def transfer_file_path(owner, item):
+    return f"/documents/{issue_transfer(owner, item, **PUNE)['id']}/eway-bill"
 
-    assert add_user(owner, "store_keeper").get(path).status_code == 403
-    assert create_company(http).get(path).status_code == 404
+
+def test_transfer_file_needs_the_cost_permission(owner, transfer_file_path):
+    assert add_user(owner, "store_keeper").get(transfer_file_path).status_code == 403
+
+
+def test_transfer_file_of_another_company_is_not_found(http, transfer_file_path):
+    assert create_company(http).get(transfer_file_path).status_code == 404
 
 
 def test_branch_without_an_address_takes_that_of_the_company(http):
@@ -239,14 +251,14 @@ def test_branch_without_an_address_takes_that_of_the_company(http):
 
     invoice = issue_invoice(client, create_stocked_item(client, 100))
 
-    assert read_file(client, invoice, "eway-bill")["billLists"][0]["fromPincode"] == 360002
+    assert read_eway_bill(client, invoice)["fromPincode"] == 360002
 
 
 def test_receiving_branch_without_an_address_takes_the_companys(owner, item):
     owner.patch_json("/company", RAJKOT)
     transfer = issue_transfer(owner, item, state_code="24", gstin=GUJARAT_GSTIN)
 
-    [bill] = read_file(owner, transfer, "eway-bill")["billLists"]
+    bill = read_eway_bill(owner, transfer)
 
     assert bill["toPincode"] == 360002
 
@@ -257,6 +269,6 @@ def test_blank_distance_is_left_to_the_portal_only_between_two_pin_codes(
 ):
     invoice = issue_invoice(owner, item, party_fields, transport={"vehicle_number": "GJ03AB1234"})
 
-    [bill] = read_file(owner, invoice, "eway-bill")["billLists"]
+    bill = read_eway_bill(owner, invoice)
 
     assert bill["transDistance"] == expected_distance

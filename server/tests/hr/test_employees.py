@@ -47,7 +47,7 @@ def test_revision_replaces_one_of_the_same_date(owner, employee):
 def test_deleting_a_revision_restores_the_previous_basic(owner, employee):
     revision = owner.post_json("/pay-revisions", build_pay_revision(employee, "2026-04-01", 16000))
 
-    owner.delete(f"/pay-revisions/{revision['id']}")
+    owner.delete_json(f"/pay-revisions/{revision['id']}")
 
     assert owner.get_json(f"/employees/{employee['id']}")["basic"] == "15000.00"
 

@@ -66,13 +66,19 @@ def test_an_opening_invoice_posts_no_sales_or_tax(owner):
     assert owner.list_records("/sales-day-totals") == []
 
 
-def test_a_changed_amount_is_refused(owner):
+def test_a_changed_opening_balance_is_refused(owner):
     import_rows(owner, "parties", PARTY)
     import_rows(owner, "opening-documents", INVOICE)
 
     assert import_rows(owner, "parties", PARTY | {"opening_balance": 1}) == [
         "Namuna already has a different opening balance. Reverse that entry first."
     ]
+
+
+def test_a_changed_document_amount_is_refused(owner):
+    import_rows(owner, "parties", PARTY)
+    import_rows(owner, "opening-documents", INVOICE)
+
     assert import_rows(owner, "opening-documents", INVOICE | {"amount": 1}) == [
         "88 is already entered, with another date or amount."
     ]

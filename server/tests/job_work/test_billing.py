@@ -59,14 +59,20 @@ def test_card_cannot_be_billed_twice_on_one_bill(owner, card, casting):
     assert read_error(response) == (409, "exceeds_source", "lines.1.qty")
 
 
-def test_higher_rate_needs_acceptance_and_posts_a_price_difference(owner, card, casting):
+def test_higher_rate_needs_acceptance(owner, card, casting):
     record_return(owner, card, casting, 100)
-    body = build_bill(card, rate="3.5")
 
-    error_response = owner.post("/job-work-bills", body)
-    owner.post_json("/job-work-bills", body | {"is_higher_rate_accepted": True})
+    response = owner.post("/job-work-bills", build_bill(card, rate="3.5"))
 
-    assert read_error(error_response) == (409, "exceeds_agreed_rate", "lines.0.rate")
+    assert read_error(response) == (409, "exceeds_agreed_rate", "lines.0.rate")
+
+
+def test_accepted_higher_rate_posts_a_price_difference(owner, card, casting):
+    record_return(owner, card, casting, 100)
+    body = build_bill(card, rate="3.5") | {"is_higher_rate_accepted": True}
+
+    owner.post_json("/job-work-bills", body)
+
     assert get_account_balances(owner)["price_difference"] == 50
 
 

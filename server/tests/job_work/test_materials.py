@@ -57,16 +57,28 @@ def test_new_time_limit_applies_from_its_effective_date(owner, casting):
     assert [line["return_by"] for line in card["out_lines"]] == ["2027-06-01", "2028-06-02"]
 
 
-def test_delivery_closes_one_customer_card_and_leaves_other_stock_alone(owner, cloth):
+def test_delivery_with_a_loss_completes_the_card(owner, cloth):
+    card = send_material(owner, create_inward_card(owner), cloth, 1000)
+
+    assert record_return(owner, card, cloth, 960, loss_qty=40)["status"] == "completed"
+
+
+def test_invoice_charges_only_the_delivered_quantity(owner, cloth):
+    card = send_material(owner, create_inward_card(owner), cloth, 1000)
+    record_return(owner, card, cloth, 960, loss_qty=40)
+
+    invoice = bill_cards(owner, card)
+
+    assert read_fields(invoice, "kind", "subtotal", "total") == ("INVOICE", "11520.00", "12096.00")
+    assert get_account_balances(owner)["job_work_income"] == -11520
+
+
+def test_billed_delivery_changes_neither_own_stock_nor_another_card(owner, cloth):
     first_card = send_material(owner, create_inward_card(owner), cloth, 1000)
     second_card = send_material(owner, create_inward_card(owner), cloth, 500)
 
-    first_card = record_return(owner, first_card, cloth, 960, loss_qty=40)
-    invoice = bill_cards(owner, first_card)
+    bill_cards(owner, record_return(owner, first_card, cloth, 960, loss_qty=40))
 
-    assert first_card["status"] == "completed"
-    assert read_fields(invoice, "kind", "subtotal", "total") == ("INVOICE", "11520.00", "12096.00")
-    assert get_account_balances(owner)["job_work_income"] == -11520
     assert get_stock(owner, cloth) == (200, 8000)
     assert read_fields(get_held_balance(owner, second_card), "qty", "value") == ("500.000", "0.00")
     assert get_card(owner, second_card) == second_card

@@ -156,10 +156,14 @@ def test_return_dated_before_its_challan_or_after_today_is_refused(owner, card, 
 def test_completion_with_a_balance_needs_a_declared_loss(owner, card, casting):
     record_return(owner, card, casting, 98)
 
-    error_response = request_card_action(owner, card, "complete")
+    assert "2 pcs of Casting" in request_card_action(owner, card, "complete").json()["message"]
+
+
+def test_completion_writes_off_a_lost_balance(owner, card, casting):
+    record_return(owner, card, casting, 98)
+
     card = run_card_action(owner, card, "complete", is_balance_lost=True)
 
-    assert "2 pcs of Casting" in error_response.json()["message"]
     assert read_fields(card, "status", "written_off_value") == ("completed", "100.00")
 
 

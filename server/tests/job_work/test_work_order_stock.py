@@ -23,6 +23,7 @@ from tests.production.factories import (
     run_order_action,
     send_inspection,
 )
+from tests.support.clients import read_success
 from tests.support.factories import get_account_balances
 from tests.support.responses import read_error, read_fields
 
@@ -159,7 +160,7 @@ def test_operation_with_a_card_takes_no_shop_floor_count(owner, order, action):
 
 
 def test_operation_with_a_shop_floor_count_takes_no_card(owner, order):
-    request_operation_action(owner, order, "record-count", good_qty=4)
+    read_success(request_operation_action(owner, order, "record-count", good_qty=4))
 
     response = owner.post("/job-cards", build_order_card(order))
 
@@ -171,7 +172,7 @@ def test_card_cancelled_without_work_returns_the_operation_to_the_shop_floor(
 ):
     run_card_action(owner, order_card, "cancel")
 
-    request_operation_action(owner, order, "record-count", good_qty=4)
+    read_success(request_operation_action(owner, order, "record-count", good_qty=4))
 
     assert get_order(owner, order)["operations"][0]["cost"] == "16.00"
 

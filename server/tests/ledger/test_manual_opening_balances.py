@@ -1,6 +1,7 @@
 import pytest
 
 from tests.imports.factories import import_rows
+from tests.support.clients import read_success
 from tests.support.documents import run_action
 from tests.support.factories import create_party, get_account_balances
 
@@ -57,14 +58,14 @@ def test_balance_of_another_party_is_posted(owner):
 
 
 def test_old_bills_can_be_entered_one_by_one(owner, party):
-    send_opening_balance(owner, party, reference="86")
-    send_opening_balance(owner, party, reference="87")
+    read_success(send_opening_balance(owner, party, reference="86"))
+    read_success(send_opening_balance(owner, party, reference="87"))
 
     assert get_account_balances(owner)["receivable"] == 20000
 
 
 def test_opening_document_after_a_balance_is_refused(owner, party):
-    send_opening_balance(owner, party)
+    read_success(send_opening_balance(owner, party))
     line = {"name": "Old invoice", "qty": 1, "rate": 10000}
     body = {"kind": "INVOICE", "party_id": party["id"], "is_opening": True, "number": "OLD-1"}
 
@@ -74,7 +75,7 @@ def test_opening_document_after_a_balance_is_refused(owner, party):
 
 
 def test_imported_invoice_adds_to_a_typed_old_bill(owner, party):
-    send_opening_balance(owner, party, reference="87")
+    read_success(send_opening_balance(owner, party, reference="87"))
 
     import_document(owner)
 
@@ -83,13 +84,13 @@ def test_imported_invoice_adds_to_a_typed_old_bill(owner, party):
 
 @pytest.mark.parametrize("number", ["88", "KAP/0088"])
 def test_import_skips_an_old_bill_that_was_typed(owner, party, number):
-    send_opening_balance(owner, party, reference="88")
+    read_success(send_opening_balance(owner, party, reference="88"))
 
     assert import_rows(owner, "opening-documents", INVOICE | {"number": number}) == ["existing"]
 
 
 def test_import_refuses_another_amount_for_a_typed_old_bill(owner, party):
-    send_opening_balance(owner, party, reference="88", date="2026-04-01")
+    read_success(send_opening_balance(owner, party, reference="88", date="2026-04-01"))
 
     outcomes = import_rows(owner, "opening-documents", INVOICE | {"amount": 9000})
 
@@ -97,7 +98,7 @@ def test_import_refuses_another_amount_for_a_typed_old_bill(owner, party):
 
 
 def test_imported_total_includes_typed_and_imported_bills(owner, party):
-    send_opening_balance(owner, party, reference="87")
+    read_success(send_opening_balance(owner, party, reference="87"))
     row = {"name": "Namuna", "type": "customer", "state_code": "24", "opening_balance": 25000}
 
     import_rows(owner, "parties", row)

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.production.factories import create_machine
+from tests.support.clients import read_success
 
 
 def send_breakdown(client, machine_id, started_at):
@@ -28,7 +29,7 @@ def test_repair_before_the_breakdown_is_refused(owner, breakdown):
 
 
 def test_second_repair_is_refused(owner, breakdown):
-    send_repair(owner, breakdown, None)
+    read_success(send_repair(owner, breakdown, None))
 
     assert send_repair(owner, breakdown, None).status_code == 409
 
@@ -40,7 +41,7 @@ def test_machine_has_one_open_breakdown(owner, breakdown):
 
 
 def test_breakdown_cannot_overlap_an_earlier_one(owner, breakdown):
-    send_repair(owner, breakdown, "2025-01-06T12:30:00+05:30")
+    read_success(send_repair(owner, breakdown, "2025-01-06T12:30:00+05:30"))
 
     response = send_breakdown(owner, breakdown["machine_id"], "2025-01-06T12:00:00+05:30")
 

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.production.factories import create_machine
-from tests.support.clients import add_user
+from tests.support.clients import add_user, read_success
 from tests.support.factories import add_other_branch_user
 
 
@@ -26,7 +26,7 @@ def test_completion_restarts_the_interval(owner, task):
 
 
 def test_completion_is_logged_with_its_due_date_and_notes(owner, task):
-    send_completion(owner, task, notes="5 litres")
+    read_success(send_completion(owner, task, notes="5 litres"))
 
     [log] = owner.list_records("/maintenance-logs", machine_id=task["machine_id"])
 
@@ -34,7 +34,7 @@ def test_completion_is_logged_with_its_due_date_and_notes(owner, task):
 
 
 def test_earlier_completion_that_arrives_late_keeps_the_due_date(owner, task):
-    send_completion(owner, task, date="2025-02-03")
+    read_success(send_completion(owner, task, date="2025-02-03"))
 
     assert send_completion(owner, task, date="2025-01-20").json()["next_due"] == "2025-03-05"
 

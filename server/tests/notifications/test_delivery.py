@@ -5,7 +5,7 @@ import pytest
 from dhuri.notifications.delivery import calculate_retry_delay, lease_next_message
 from dhuri.notifications.models import Channel
 from tests.support.accounts import record_messages
-from tests.support.clients import add_user
+from tests.support.clients import add_user, read_success
 from tests.support.mail import MailListener
 from tests.support.reminders import (
     DUE_TIME,
@@ -82,7 +82,7 @@ def test_unexpected_error_is_retried_like_a_delivery_error(owner):
     assert list_delivery_states(owner) == [("retrying", 1)]
 
 
-def test_failed_message_can_be_retried_but_a_sent_one_cannot(owner):
+def test_failed_message_can_be_retried(owner):
     create_debtor(owner)
     with MailListener() as listener:
         worker = build_worker(owner, listener)
@@ -90,10 +90,16 @@ def test_failed_message_can_be_retried_but_a_sent_one_cannot(owner):
         worker.run_jobs()
         listener.recipient_reply = "250 OK"
 
-        request_message_action(owner, "retry")
+        read_success(request_message_action(owner, "retry"))
         worker.run_jobs()
 
     assert list_delivery_states(owner) == [("sent", 2)]
+
+
+def test_sent_message_cannot_be_retried(owner):
+    create_debtor(owner)
+    build_worker(owner, mail_sender=Mock()).run_jobs()
+
     assert read_error(request_message_action(owner, "retry")) == (409, "invalid_status")
 
 
@@ -127,7 +133,7 @@ def test_cancelled_message_is_neither_sent_nor_queued_again(owner):
     worker = build_worker(owner, mail_sender=Mock())
     worker.queue_reminders()
 
-    request_message_action(owner, "cancel")
+    read_success(request_message_action(owner, "cancel"))
     worker.run_jobs()
 
     assert list_delivery_states(owner) == [("cancelled", 0)]

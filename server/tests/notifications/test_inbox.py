@@ -31,11 +31,16 @@ def test_inbox_is_private_even_between_owners(owner, notification):
     assert other_owner.list_records("/notifications") == []
 
 
-def test_preference_update_keeps_the_other_channel_and_is_private(owner):
+def test_preference_update_keeps_the_other_channel(owner):
     employee = add_user(owner, "employee")
 
     employee.patch_json("/notification-preferences", {"sms_opt_in": True})
     preference = employee.patch_json("/notification-preferences", {"email_opt_in": True})
 
     assert read_fields(preference, "sms_opt_in", "email_opt_in") == (True, True)
+
+
+def test_preference_is_hidden_from_other_users(owner):
+    add_user(owner, "employee").patch_json("/notification-preferences", {"sms_opt_in": True})
+
     assert owner.list_records("/notification-preferences") == []

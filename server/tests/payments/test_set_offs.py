@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.clients import read_success
 from tests.support.documents import convert_document
 from tests.support.responses import read_error, read_fields
 from tests.support.vouchers import (
@@ -24,7 +25,7 @@ def credit_note(owner, customer):
 
 
 def test_credit_note_is_applied_to_a_later_invoice(owner, credit_note, invoice):
-    request_set_off(owner, credit_note, invoice, 300)
+    read_success(request_set_off(owner, credit_note, invoice, 300))
 
     assert get_settlement(owner, credit_note) == ("done", "300.00")
     assert get_settlement(owner, invoice) == ("partially_done", "300.00")
@@ -39,7 +40,7 @@ def test_set_off_cannot_exceed_the_credit_note(owner, credit_note, invoice):
 def test_deleted_set_off_reopens_both_documents(owner, credit_note, invoice):
     [set_off] = request_set_off(owner, credit_note, invoice, 300).json()["items"]
 
-    owner.delete(f"/set-offs/{set_off['id']}")
+    owner.delete_json(f"/set-offs/{set_off['id']}")
 
     assert (
         get_settlement(owner, credit_note) == get_settlement(owner, invoice) == ("approved", "0.00")
@@ -49,7 +50,7 @@ def test_deleted_set_off_reopens_both_documents(owner, credit_note, invoice):
 def test_bill_from_a_customer_is_set_against_their_invoice(owner, customer, invoice):
     bill = issue_untaxed_document(owner, customer, 400, "PURCHASE_BILL", supplier_bill_number="7")
 
-    request_set_off(owner, bill, invoice, 400)
+    read_success(request_set_off(owner, bill, invoice, 400))
 
     [balance] = owner.list_records("/party-balances")
     assert read_fields(balance, "receivable", "payable") == ("600.00", "0.00")

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.clients import read_success
 from tests.support.documents import create_supplier
 from tests.support.factories import add_other_branch_user, get_account_balances
 from tests.support.responses import read_error, read_fields
@@ -24,7 +25,7 @@ def list_dues(client):
 
 
 def test_deposit_reduces_what_is_due(owner):
-    request_deposit(owner, 500)
+    read_success(request_deposit(owner, 500))
 
     assert list_dues(owner) == [("2026-07-07", "300.00")]
 
@@ -67,8 +68,8 @@ def test_invalid_challan_is_refused_at_its_field(owner, overrides):
 
 
 def test_quarterly_statement_splits_a_deduction_between_challans(owner):
-    request_deposit(owner, 500)
-    request_deposit(owner, 200, challan_number="43", date="2026-07-07")
+    read_success(request_deposit(owner, 500))
+    read_success(request_deposit(owner, 200, challan_number="43", date="2026-07-07"))
 
     rows = owner.get_json("/reports/tds-quarterly", quarter="2026-04-01")["rows"]
 

@@ -10,7 +10,7 @@ from tests.payroll.factories import (
     get_payslip,
     send_run_action,
 )
-from tests.support.clients import add_user, create_company
+from tests.support.clients import add_user, create_company, read_success
 from tests.support.factories import create_branch
 
 
@@ -19,7 +19,7 @@ def test_employee_receives_their_payslip_only_when_it_is_finalised(owner):
     run = create_run(owner)
     draft_pull = worker.get_json("/sync")
 
-    send_run_action(owner, run, "finalise")
+    read_success(send_run_action(owner, run, "finalise"))
 
     assert not draft_pull["changes"].get("payslips")
     assert len(worker.get_json("/sync", since=draft_pull["cursor"])["changes"]["payslips"]) == 1
@@ -87,7 +87,7 @@ def test_statement_needs_the_pay_permission(owner, report_name):
     assert add_bookkeeper(owner).get(f"/reports/{report_name}").status_code == 403
 
 
-def test_branch_accountant_sees_the_branchs_payslips_and_no_run(owner):
+def test_branch_accountant_sees_only_the_payslips_of_their_branch(owner):
     create_employee(owner, branch_id=create_branch(owner)["id"])
     employee = create_employee(owner)
     accountant = add_user(owner, "accountant", branch_ids=[owner.branch_id])
@@ -95,6 +95,14 @@ def test_branch_accountant_sees_the_branchs_payslips_and_no_run(owner):
 
     assert get_payslip(accountant, run)["employee_id"] == employee["id"]
     assert len(accountant.get_json("/reports/salary-register")["rows"]) == 1
+
+
+def test_branch_accountant_has_no_access_to_runs(owner):
+    create_branch(owner)
+    create_employee(owner)
+    accountant = add_user(owner, "accountant", branch_ids=[owner.branch_id])
+    run = create_run(owner)
+
     assert accountant.list_records("/payroll-runs") == []
     assert send_run_action(accountant, run, "finalise").status_code == 404
     assert accountant.post("/payroll-runs", {"month": "2026-11"}).status_code == 403

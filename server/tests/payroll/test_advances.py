@@ -8,6 +8,7 @@ from tests.payroll.factories import (
     send_adjustment,
     send_run_action,
 )
+from tests.support.clients import read_success
 from tests.support.factories import get_account_balances
 from tests.support.vouchers import request_reversal, reverse_voucher
 
@@ -41,9 +42,9 @@ def test_manual_recovery_covers_instalments_and_then_the_oldest_advance(owner):
     create_advance(owner, employee, 5000, instalment=500)
     create_advance(owner, employee, 3000, instalment=300, date="2026-11-05")
     run = create_run(owner)
-    send_adjustment(owner, run, advance_recovery=2000)
+    read_success(send_adjustment(owner, run, advance_recovery=2000))
 
-    send_run_action(owner, run, "finalise")
+    read_success(send_run_action(owner, run, "finalise"))
 
     advances = owner.list_records("/employee-advances")
     assert [advance["recovered_amount"] for advance in advances] == ["300.00", "1700.00"]

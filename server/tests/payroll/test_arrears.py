@@ -9,7 +9,7 @@ from tests.payroll.factories import (
     get_payslip,
     send_run_action,
 )
-from tests.support.clients import add_user
+from tests.support.clients import add_user, read_success
 from tests.support.responses import read_error, read_fields
 
 
@@ -32,7 +32,7 @@ def list_arrears(client):
 
 
 def test_backdated_raise_is_paid_for_the_paid_days_of_each_month(owner, employee):
-    send_revision(owner, employee, 18000)
+    read_success(send_revision(owner, employee, 18000))
 
     assert get_payslip(owner, create_run(owner))["earnings"] == [
         {"name": "Basic", "amount": "18000.00"},
@@ -42,7 +42,7 @@ def test_backdated_raise_is_paid_for_the_paid_days_of_each_month(owner, employee
 
 
 def test_arrears_bear_pf_and_esi(owner, employee):
-    send_revision(owner, employee, 18000)
+    read_success(send_revision(owner, employee, 18000))
 
     figures = get_figures(owner, create_finalised_run(owner), "gross", "pf", "esi", "net")
     assert figures == (23900, 2868, 180, 20652)
@@ -52,14 +52,14 @@ def test_pf_on_arrears_stops_at_the_ceiling_of_their_month(owner):
     employee = create_paid_employee(owner, 14000, pf=True)
     create_finalised_run(owner, "2026-08")
 
-    send_revision(owner, employee, 20000, "2026-08-01")
+    read_success(send_revision(owner, employee, 20000, "2026-08-01"))
 
     [arrear] = owner.list_records("/pay-arrears")
     assert read_fields(arrear, "gross", "pf_wage", "pf") == ("6000.00", "1000.00", "120.00")
 
 
 def test_arrears_are_paid_once(owner, employee):
-    send_revision(owner, employee, 18000)
+    read_success(send_revision(owner, employee, 18000))
     create_finalised_run(owner)
 
     assert get_figures(owner, create_run(owner, "2027-01"), "gross") == (18000,)
@@ -68,24 +68,24 @@ def test_arrears_are_paid_once(owner, employee):
 def test_finalised_payslips_are_unchanged(owner, employee):
     payslips = owner.list_records("/payslips")
 
-    send_revision(owner, employee, 18000)
+    read_success(send_revision(owner, employee, 18000))
 
     assert owner.list_records("/payslips") == payslips
 
 
 def test_draft_becomes_stale_when_arrears_arise(owner, employee):
-    send_revision(owner, employee, 18000, "2026-12-01")
+    read_success(send_revision(owner, employee, 18000, "2026-12-01"))
     run = create_run(owner)
 
-    send_revision(owner, employee, 18000)
+    read_success(send_revision(owner, employee, 18000))
 
     assert send_run_action(owner, run, "finalise").json()["code"] == "stale_payroll"
 
 
 def test_corrected_revision_lowers_unpaid_arrears(owner, employee):
-    send_revision(owner, employee, 81000)
+    read_success(send_revision(owner, employee, 81000))
 
-    send_revision(owner, employee, 18000)
+    read_success(send_revision(owner, employee, 18000))
 
     assert list_arrears(owner) == [("2026-10", "3000.00"), ("2026-11", "2900.00")]
 
@@ -93,7 +93,7 @@ def test_corrected_revision_lowers_unpaid_arrears(owner, employee):
 def test_removed_revision_removes_unpaid_arrears(owner, employee):
     revision = send_revision(owner, employee, 18000).json()
 
-    owner.delete(f"/pay-revisions/{revision['id']}")
+    owner.delete_json(f"/pay-revisions/{revision['id']}")
 
     assert list_arrears(owner) == []
 
@@ -113,14 +113,14 @@ def test_backdated_cut_is_refused(owner, employee):
 
 def test_former_employee_is_paid_only_arrears(owner, employee):
     owner.patch_json(f"/employees/{employee['id']}", {"exit_date": "2026-11-30"})
-    send_revision(owner, employee, 18000)
+    read_success(send_revision(owner, employee, 18000))
 
     assert get_figures(owner, create_finalised_run(owner), "gross", "pf", "esi") == (5900, 708, 0)
 
 
 def test_salary_register_shows_no_basic_for_a_former_employee(owner, employee):
     owner.patch_json(f"/employees/{employee['id']}", {"exit_date": "2026-11-30"})
-    send_revision(owner, employee, 18000)
+    read_success(send_revision(owner, employee, 18000))
     create_run(owner)
 
     [row] = owner.get_json("/reports/salary-register", month="2026-12")["rows"]
@@ -129,7 +129,7 @@ def test_salary_register_shows_no_basic_for_a_former_employee(owner, employee):
 
 
 def test_ecr_leaves_arrears_to_their_own_sheet(owner, employee):
-    send_revision(owner, employee, 18000)
+    read_success(send_revision(owner, employee, 18000))
     run = create_finalised_run(owner)
 
     ecr_fields = owner.get_json(f"/payroll-runs/{run['id']}/pf-ecr")["content"].split("#~#")
@@ -143,6 +143,6 @@ def test_ecr_leaves_arrears_to_their_own_sheet(owner, employee):
 
 
 def test_arrears_are_hidden_without_the_pay_permission(owner, employee):
-    send_revision(owner, employee, 18000)
+    read_success(send_revision(owner, employee, 18000))
 
     assert list_arrears(add_user(owner, "supervisor")) == []

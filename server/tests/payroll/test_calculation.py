@@ -16,6 +16,7 @@ from tests.payroll.factories import (
     send_adjustment,
     send_run_action,
 )
+from tests.support.clients import read_success
 
 
 def test_joiner_is_paid_for_the_days_from_joining(owner):
@@ -145,8 +146,8 @@ def test_tds_is_a_twelfth_of_the_annual_tax_in_any_first_month(owner, month):
 def test_tds_override_is_made_up_in_later_months(owner):
     create_paid_employee(owner, 150000)
     april = create_run(owner, "2026-04")
-    send_adjustment(owner, april, tds=0)
-    send_run_action(owner, april, "finalise")
+    read_success(send_adjustment(owner, april, tds=0))
+    read_success(send_run_action(owner, april, "finalise"))
 
     assert get_figures(owner, april, "tds") == (0,)
     assert get_figures(owner, create_run(owner, "2026-05"), "tds") == (13709,)

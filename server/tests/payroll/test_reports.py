@@ -7,6 +7,7 @@ from tests.payroll.factories import (
     create_run,
     send_run_action,
 )
+from tests.support.clients import read_success
 from tests.support.reports import read_cells
 
 
@@ -83,13 +84,13 @@ def test_bank_sheet_omits_a_draft(owner, bank_sheet_run):
 
 
 def test_bank_sheet_lists_only_employees_with_an_account(owner, bank_sheet_run):
-    send_run_action(owner, bank_sheet_run, "finalise")
+    read_success(send_run_action(owner, bank_sheet_run, "finalise"))
 
     assert list_bank_transfers(owner) == [("000123456", "14800.00")]
 
 
 def test_bank_sheet_omits_paid_employees(owner, bank_sheet_run):
-    send_run_action(owner, bank_sheet_run, "finalise")
+    read_success(send_run_action(owner, bank_sheet_run, "finalise"))
 
     owner.post_json("/salary-payments", {"run_id": bank_sheet_run["id"]})
 

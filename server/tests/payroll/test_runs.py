@@ -17,6 +17,7 @@ from tests.payroll.factories import (
     send_adjustment,
     send_run_action,
 )
+from tests.support.clients import read_success
 from tests.support.database import record_queries
 from tests.support.factories import get_account_balances
 from tests.support.vouchers import lock_books
@@ -71,13 +72,13 @@ def test_stale_draft_is_finalised_only_after_recalculation(owner, employee, chan
 
     assert owner.get_json(f"/payroll-runs/{run['id']}/review")["is_stale"]
     assert send_run_action(owner, run, "finalise").json()["code"] == "stale_payroll"
-    send_run_action(owner, run, "recalculate")
+    read_success(send_run_action(owner, run, "recalculate"))
     assert send_run_action(owner, run, "finalise").status_code == 200
 
 
 def test_draft_changed_after_the_reviewed_revision_is_not_finalised(owner, employee):
     run = create_run(owner)
-    send_adjustment(owner, run, extra_pay=5000)
+    read_success(send_adjustment(owner, run, extra_pay=5000))
 
     response = send_run_action(owner, run, "finalise", {"revision": run["revision"]})
 
@@ -106,9 +107,9 @@ def test_review_lists_requests_made_after_the_calculation(owner):
 
 def test_adjustment_survives_recalculation(owner, employee):
     run = create_run(owner)
-    send_adjustment(owner, run, extra_pay=1000, extra_pay_name="Incentive", tds=300)
+    read_success(send_adjustment(owner, run, extra_pay=1000, extra_pay_name="Incentive", tds=300))
 
-    send_run_action(owner, run, "recalculate")
+    read_success(send_run_action(owner, run, "recalculate"))
 
     assert get_figures(owner, run, "gross", "esi", "tds", "net") == (16000, 120, 300, 13580)
 
@@ -124,16 +125,16 @@ def test_recalculation_drops_an_employee_who_left_earlier(owner, employee):
     run = create_run(owner)
     owner.patch_json(f"/employees/{former_employee['id']}", {"exit_date": "2026-11-30"})
 
-    send_run_action(owner, run, "recalculate")
+    read_success(send_run_action(owner, run, "recalculate"))
 
     assert get_payslip(owner, run)["employee_id"] == employee["id"]
 
 
 def test_deleted_draft_frees_its_month(owner, employee):
     run = create_run(owner)
-    send_adjustment(owner, run, tds=1)
+    read_success(send_adjustment(owner, run, tds=1))
 
-    owner.delete(f"/payroll-runs/{run['id']}")
+    owner.delete_json(f"/payroll-runs/{run['id']}")
 
     assert owner.list_records("/payslips") == []
     assert create_run(owner)["tds"] == "0.00"

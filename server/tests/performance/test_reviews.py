@@ -30,18 +30,23 @@ def test_employee_sees_only_their_own_shared_review(owner):
     ]
 
 
-def test_shared_review_is_final_and_reaches_the_report(owner):
+@pytest.fixture
+def shared_review(owner):
     review = owner.post_json("/performance-reviews", build_review(create_employee(owner)))
-    path = f"/performance-reviews/{review['id']}"
+    return owner.post_json(f"/performance-reviews/{review['id']}/share")
 
-    owner.post_json(f"{path}/share")
+
+def test_shared_review_cannot_be_changed(owner, shared_review):
+    path = f"/performance-reviews/{shared_review['id']}"
 
     assert owner.patch(path, {"strengths": "None"}).status_code == 409
     assert owner.delete(path).status_code == 409
-    report = owner.get_json(
-        "/reports/employee-performance", **{"from": "2026-10-01", "to": "2026-12-31"}
-    )
-    assert report["rows"][0]["rating"] == "4.50"
+
+
+def test_report_shows_the_average_rating_of_a_shared_review(owner, shared_review):
+    period = {"from": "2026-10-01", "to": "2026-12-31"}
+
+    assert owner.get_json("/reports/employee-performance", **period)["rows"][0]["rating"] == "4.50"
 
 
 @pytest.mark.parametrize(

@@ -246,13 +246,16 @@ def test_applying_without_a_create_permission_creates_nothing(owner, missing_key
     assert owner.list_records("/work-orders") == []
 
 
-@pytest.mark.usefixtures("gearbox_order")
-def test_plan_needs_permission_and_branch(owner):
-    other_branch_user = add_other_branch_user(owner, "supervisor")
-
+def test_plan_needs_its_permission(owner):
     assert add_user(owner, "employee").get("/material-plan").status_code == 403
-    assert other_branch_user.get("/material-plan", branch_id=owner.branch_id).status_code == 404
-    assert list_proposals(other_branch_user) == []
+
+
+@pytest.mark.usefixtures("gearbox_order")
+def test_plan_of_another_branch_is_hidden(owner):
+    supervisor = add_other_branch_user(owner, "supervisor")
+
+    assert supervisor.get("/material-plan", branch_id=owner.branch_id).status_code == 404
+    assert list_proposals(supervisor) == []
 
 
 def test_material_used_above_the_formula_is_ordered_for_the_rest_of_the_order(owner):

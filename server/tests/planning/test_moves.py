@@ -36,9 +36,9 @@ def test_operation_cannot_start_before_its_predecessor_ends(owner, order):
 
 
 def test_move_into_the_past_starts_now_and_keeps_later_operations(owner, order):
-    send_move(owner, order, 0, "2030-01-10 09:00")
+    read_success(send_move(owner, order, 0, "2030-01-10 09:00"))
 
-    send_move(owner, order, 0, "2030-01-02 09:00")
+    read_success(send_move(owner, order, 0, "2030-01-02 09:00"))
 
     assert get_intervals(owner, order) == [("07 09:00", "07 11:00"), ("10 11:00", "10 12:00")]
 
@@ -65,12 +65,16 @@ def test_start_beyond_horizon_is_refused(owner, order):
     assert read_error(response) == (422, "invalid_input", "scheduled_start")
 
 
-def test_move_needs_permission_and_branch(owner, order):
+def test_move_needs_its_permission(owner, order):
     store_keeper = add_user(owner, "store_keeper")
-    other_branch_user = add_other_branch_user(owner, "supervisor")
 
     assert send_move(store_keeper, order, 0, "2030-01-09 09:00").status_code == 403
-    assert send_move(other_branch_user, order, 0, "2030-01-09 09:00").status_code == 404
+
+
+def test_operation_of_another_branch_is_not_found(owner, order):
+    supervisor = add_other_branch_user(owner, "supervisor")
+
+    assert send_move(supervisor, order, 0, "2030-01-09 09:00").status_code == 404
 
 
 def set_start_date(client, order, start_date):

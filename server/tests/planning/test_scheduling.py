@@ -9,7 +9,7 @@ from tests.planning.factories import (
     send_move,
 )
 from tests.production.factories import get_order, run_order_action
-from tests.support.clients import add_user
+from tests.support.clients import add_user, read_success
 from tests.support.factories import add_other_branch_user, create_item, create_stocked_item
 from tests.support.responses import read_error, read_fields
 
@@ -123,7 +123,7 @@ def test_current_sequence_resolves_overlap_in_favour_of_moved_operation(owner, l
     first = create_routed_order(owner, build_operation(lathe, 12), due_date="2030-01-08")
     moved = create_routed_order(owner, build_operation(lathe, 6), due_date="2030-01-20")
     run_schedule(owner)
-    send_move(owner, moved, 0, "2030-01-07 09:00")
+    read_success(send_move(owner, moved, 0, "2030-01-07 09:00"))
 
     run_schedule(owner, priority="current_sequence")
 
@@ -144,10 +144,11 @@ def test_branch_without_orders_schedules_nothing(owner):
     assert run_schedule(owner) == {"order_count": 0, "late_order_count": 0}
 
 
-def test_scheduling_needs_permission_and_branch(owner):
-    other_branch_user = add_other_branch_user(owner, "supervisor")
-
+def test_scheduling_needs_its_permission(owner):
     assert add_user(owner, "store_keeper").post("/schedule/run").status_code == 403
-    assert (
-        other_branch_user.post("/schedule/run", {"branch_id": owner.branch_id}).status_code == 404
-    )
+
+
+def test_branch_outside_the_callers_scope_is_not_found(owner):
+    supervisor = add_other_branch_user(owner, "supervisor")
+
+    assert supervisor.post("/schedule/run", {"branch_id": owner.branch_id}).status_code == 404

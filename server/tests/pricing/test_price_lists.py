@@ -83,7 +83,9 @@ def test_a_store_keeper_reads_sales_lists_only(owner, price_list):
     store_keeper = add_user(owner, "store_keeper")
 
     assert [row["name"] for row in store_keeper.list_records("/price-lists")] == ["Dealers"]
-    assert (
-        store_keeper.patch(f"/price-lists/{price_list['id']}", {"archived": True}).status_code
-        == 403
-    )
+
+
+def test_a_store_keeper_cannot_change_a_list(owner, price_list):
+    path = f"/price-lists/{price_list['id']}"
+
+    assert add_user(owner, "store_keeper").patch(path, {"archived": True}).status_code == 403

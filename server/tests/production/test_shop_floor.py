@@ -7,7 +7,7 @@ from tests.production.factories import (
     produce_lot,
     run_order_action,
 )
-from tests.support.clients import add_user
+from tests.support.clients import add_user, read_success
 from tests.support.factories import get_account_balances
 
 TURNING = {"process": "Turning", "setup_minutes": 30, "run_minutes": 3, "rate": 600}
@@ -24,9 +24,9 @@ def send_entry(client, order, action, time=None, **body):
 
 
 def test_run_time_is_the_time_recorded_on_the_device_without_pauses(owner, order):
-    send_entry(owner, order, "start", "04:00")
-    send_entry(owner, order, "pause", "04:50", reason="Tool change")
-    send_entry(owner, order, "start", "05:10")
+    read_success(send_entry(owner, order, "start", "04:00"))
+    read_success(send_entry(owner, order, "pause", "04:50", reason="Tool change"))
+    read_success(send_entry(owner, order, "start", "05:10"))
 
     [operation] = send_entry(owner, order, "finish", "05:50").json()["operations"]
 
@@ -39,7 +39,7 @@ def test_run_time_is_the_time_recorded_on_the_device_without_pauses(owner, order
 
 
 def test_end_before_start_logs_no_negative_time(owner, order):
-    send_entry(owner, order, "start", "04:00")
+    read_success(send_entry(owner, order, "start", "04:00"))
 
     [operation] = send_entry(owner, order, "finish", "03:58").json()["operations"]
 
@@ -48,22 +48,22 @@ def test_end_before_start_logs_no_negative_time(owner, order):
 
 def test_time_belongs_to_the_starter_and_counts_to_their_author(owner, order):
     operator = add_user(owner, "supervisor")
-    send_entry(operator, order, "start")
+    read_success(send_entry(operator, order, "start"))
 
-    send_entry(owner, order, "finish", good_qty=9, rejected_qty=1)
+    read_success(send_entry(owner, order, "finish", good_qty=9, rejected_qty=1))
 
     assert owner.list_records("/operation-time-logs")[0]["user_id"] == operator.user_id
     assert owner.list_records("/operation-counts")[0]["user_id"] == owner.user_id
 
 
 def test_pause_needs_a_reason(owner, order):
-    send_entry(owner, order, "start")
+    read_success(send_entry(owner, order, "start"))
 
     assert list(send_entry(owner, order, "pause").json()["field_errors"]) == ["reason"]
 
 
 def test_running_operation_cannot_start_again(owner, order):
-    send_entry(owner, order, "start")
+    read_success(send_entry(owner, order, "start"))
 
     assert send_entry(owner, order, "start").json()["code"] == "invalid_status"
 
@@ -78,7 +78,7 @@ def test_store_keeper_cannot_start_an_operation(owner, order):
 def test_counts_stay_between_zero_and_the_order_quantity(
     owner, order, good_qty, expected_status_code
 ):
-    send_entry(owner, order, "record-count", good_qty=6)
+    read_success(send_entry(owner, order, "record-count", good_qty=6))
 
     response = send_entry(owner, order, "record-count", good_qty=good_qty)
 
@@ -91,8 +91,8 @@ def test_operation_without_logged_time_costs_its_standard_time(owner, order):
 
 @pytest.mark.parametrize("good_qty", [10, 0])
 def test_logged_time_is_shared_between_lots(owner, order, good_qty):
-    send_entry(owner, order, "start", "04:00")
-    send_entry(owner, order, "finish", "05:30", good_qty=good_qty)
+    read_success(send_entry(owner, order, "start", "04:00"))
+    read_success(send_entry(owner, order, "finish", "05:30", good_qty=good_qty))
 
     output_values = [produce_lot(owner, order, qty)["output_value"] for qty in (4, 6)]
 
@@ -100,7 +100,7 @@ def test_logged_time_is_shared_between_lots(owner, order, good_qty):
 
 
 def test_cancellation_stops_a_running_operation_and_writes_off_its_cost(owner, order):
-    send_entry(owner, order, "start", "04:00")
+    read_success(send_entry(owner, order, "start", "04:00"))
 
     order = run_order_action(owner, order, "cancel", at="2026-10-01T04:30:00Z")
 
@@ -109,7 +109,7 @@ def test_cancellation_stops_a_running_operation_and_writes_off_its_cost(owner, o
 
 
 def test_operation_left_running_is_not_charged_for_the_wait_for_qc(owner, order):
-    send_entry(owner, order, "start", "04:00")
+    read_success(send_entry(owner, order, "start", "04:00"))
     run_order_action(owner, order, "record-output", qty=10, at="2026-10-01T04:45:00Z")
 
     [operation] = inspect_output(owner, order, 10)["operations"]
@@ -123,10 +123,10 @@ def completed_order(owner, order):
 
 
 def test_entries_synced_after_completion_keep_their_time_and_counts(owner, completed_order):
-    send_entry(owner, completed_order, "start", "04:00")
-    send_entry(owner, completed_order, "pause", "04:50", reason="Tool change")
-    send_entry(owner, completed_order, "record-count", "04:55", good_qty=4)
-    send_entry(owner, completed_order, "start", "05:10")
+    read_success(send_entry(owner, completed_order, "start", "04:00"))
+    read_success(send_entry(owner, completed_order, "pause", "04:50", reason="Tool change"))
+    read_success(send_entry(owner, completed_order, "record-count", "04:55", good_qty=4))
+    read_success(send_entry(owner, completed_order, "start", "05:10"))
 
     response = send_entry(owner, completed_order, "finish", "05:50", good_qty=6)
 
@@ -136,7 +136,7 @@ def test_entries_synced_after_completion_keep_their_time_and_counts(owner, compl
 
 
 def test_entries_synced_after_completion_leave_the_cost_unchanged(owner, completed_order):
-    send_entry(owner, completed_order, "start", "04:00")
+    read_success(send_entry(owner, completed_order, "start", "04:00"))
 
     order = send_entry(owner, completed_order, "finish", "05:30", good_qty=10).json()
 
@@ -150,7 +150,7 @@ def test_start_synced_after_completion_leaves_nothing_running(owner, completed_o
 
 
 def test_finish_of_a_run_that_completion_stopped_adds_only_its_counts(owner, order):
-    send_entry(owner, order, "start", "04:00")
+    read_success(send_entry(owner, order, "start", "04:00"))
     run_order_action(owner, order, "record-output", qty=10, at="2026-10-01T04:45:00Z")
     inspect_output(owner, order, 10)
 

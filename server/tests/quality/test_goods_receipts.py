@@ -1,6 +1,7 @@
 import pytest
 
 from tests.production.factories import get_stock_by_location_type, send_inspection_reversal
+from tests.support.clients import read_success
 from tests.support.documents import build_source_line, convert_document, run_action
 from tests.support.factories import (
     add_other_branch_user,
@@ -38,14 +39,14 @@ def receipt(owner, item):
 
 
 def test_rejects_move_to_the_rejection_location_with_their_cost(owner, item, receipt):
-    send_receipt_inspection(owner, receipt, accepted_qty=95, rejected_qty=5)
+    read_success(send_receipt_inspection(owner, receipt, accepted_qty=95, rejected_qty=5))
 
     stock = get_stock_by_location_type(owner, item["id"])
     assert stock == {"warehouse": (95, 5700), "rejection": (5, 300)}
 
 
 def test_lots_together_cannot_exceed_the_received_quantity(owner, receipt):
-    send_receipt_inspection(owner, receipt, accepted_qty=55, rejected_qty=5)
+    read_success(send_receipt_inspection(owner, receipt, accepted_qty=55, rejected_qty=5))
 
     response = send_receipt_inspection(owner, receipt, accepted_qty=40, rejected_qty=1)
 
@@ -57,7 +58,7 @@ def test_quantities_are_in_the_unit_of_the_item(owner):
     item = create_item(owner, alternate_units=[{"uom": "BOX", "ratio": 9}])
     receipt = create_receipt(owner, build_receipt_line(item, uom="BOX", qty=2, rate=90))
 
-    send_receipt_inspection(owner, receipt, accepted_qty=17, rejected_qty=1)
+    read_success(send_receipt_inspection(owner, receipt, accepted_qty=17, rejected_qty=1))
 
     assert get_stock_by_location_type(owner, item["id"])["rejection"] == (1, 10)
 
@@ -67,7 +68,7 @@ def test_rejects_leave_the_received_batch(owner):
     move_stock(owner, item, 10, unit_cost=1, batch_number="OLD")
     receipt = create_receipt(owner, build_receipt_line(item, batch_number="NEW"))
 
-    send_receipt_inspection(owner, receipt)
+    read_success(send_receipt_inspection(owner, receipt))
 
     assert get_stock_by_location_type(owner, item["id"])["rejection"] == (5, 300)
 
@@ -77,7 +78,7 @@ def test_rejects_of_a_line_without_a_batch_take_no_batch(owner, item, receipt):
         owner, build_receipt_line(item, rate=1, batch_number="B", expiry_date="2090-01-01")
     )
 
-    send_receipt_inspection(owner, receipt)
+    read_success(send_receipt_inspection(owner, receipt))
 
     assert get_stock_by_location_type(owner, item["id"])["rejection"] == (5, 300)
 
@@ -122,7 +123,7 @@ def test_receipt_of_another_branch_is_not_found(owner, receipt):
 
 
 def test_cancelling_the_receipt_also_removes_its_rejects(owner, item, receipt):
-    send_receipt_inspection(owner, receipt)
+    read_success(send_receipt_inspection(owner, receipt))
 
     run_action(owner, receipt, "cancel")
 
@@ -130,9 +131,9 @@ def test_cancelling_the_receipt_also_removes_its_rejects(owner, item, receipt):
 
 
 def test_cancelling_a_receipt_leaves_the_rejects_of_another_batch(owner, item, receipt):
-    send_receipt_inspection(owner, receipt)
+    read_success(send_receipt_inspection(owner, receipt))
     batch_line = build_receipt_line(item, batch_number="B", expiry_date="2090-01-01")
-    send_receipt_inspection(owner, create_receipt(owner, batch_line))
+    read_success(send_receipt_inspection(owner, create_receipt(owner, batch_line)))
 
     run_action(owner, receipt, "cancel")
 
@@ -150,7 +151,7 @@ def test_cancelling_a_partly_used_receipt_does_not_take_another_batch(owner, ite
 
 
 def test_a_debit_note_returns_rejects_from_the_rejection_location(owner, item, receipt):
-    send_receipt_inspection(owner, receipt)
+    read_success(send_receipt_inspection(owner, receipt))
     bill = convert_document(owner, receipt, "PURCHASE_BILL")
     [location] = [row for row in owner.list_records("/locations") if row["type"] == "rejection"]
 
@@ -168,16 +169,18 @@ def test_a_debit_note_returns_rejects_from_the_rejection_location(owner, item, r
 
 
 def test_reversed_inspection_is_entered_again(owner, item, receipt):
-    send_inspection_reversal(owner, send_receipt_inspection(owner, receipt, 50, 50).json())
+    read_success(
+        send_inspection_reversal(owner, send_receipt_inspection(owner, receipt, 50, 50).json())
+    )
 
-    send_receipt_inspection(owner, receipt, accepted_qty=95, rejected_qty=5)
+    read_success(send_receipt_inspection(owner, receipt, accepted_qty=95, rejected_qty=5))
 
     stock = get_stock_by_location_type(owner, item["id"])
     assert stock == {"warehouse": (95, 5700), "rejection": (5, 300)}
 
 
 def test_receipt_is_cancelled_after_its_inspection_is_reversed(owner, item, receipt):
-    send_inspection_reversal(owner, send_receipt_inspection(owner, receipt).json())
+    read_success(send_inspection_reversal(owner, send_receipt_inspection(owner, receipt).json()))
 
     run_action(owner, receipt, "cancel")
 

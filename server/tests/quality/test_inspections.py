@@ -8,7 +8,7 @@ from tests.production.factories import (
     get_stock_by_location_type,
     run_order_action,
 )
-from tests.support.clients import add_user
+from tests.support.clients import add_user, read_success
 from tests.support.factories import add_other_branch_user, get_stock, move_stock
 
 DIAMETER = {"name": "Diameter", "unit": "mm", "min_value": "31.95", "max_value": "32.05"}
@@ -33,14 +33,14 @@ def send_inspection(client, order, **overrides):
 
 
 def test_inspection_of_all_output_completes_the_order(owner, order, steel):
-    send_inspection(owner, order)
+    read_success(send_inspection(owner, order))
 
     assert get_order(owner, order)["status"] == "completed"
     assert get_stock(owner, steel) == (78, 3900)
 
 
 def test_rejects_go_to_the_rejection_location_at_no_value(owner, order):
-    send_inspection(owner, order, accepted_qty=8, rejected_qty=2)
+    read_success(send_inspection(owner, order, accepted_qty=8, rejected_qty=2))
 
     stock = get_stock_by_location_type(owner, order["item_id"])
     assert stock == {"warehouse": (8, 1100), "rejection": (2, 0)}

@@ -48,14 +48,14 @@ def test_reversal_restores_the_order_and_the_books(owner, order, accepted_qty, r
     balances = get_account_balances(owner)
     inspection = read_success(send_inspection(owner, order, accepted_qty, rejected_qty))
 
-    send_inspection_reversal(owner, inspection)
+    read_success(send_inspection_reversal(owner, inspection))
 
     assert get_order(owner, order) | {"revision": 0} == order | {"revision": 0}
     assert get_account_balances(owner) == balances
 
 
 def test_reversed_lot_is_inspected_again(owner, order, steel, inspection):
-    send_inspection_reversal(owner, inspection)
+    read_success(send_inspection_reversal(owner, inspection))
 
     assert inspect_output(owner, order, 8, 2)["status"] == "completed"
     stock = get_stock_by_location_type(owner, order["item_id"])
@@ -67,7 +67,7 @@ def test_reversal_leaves_a_later_lot_in_stock(owner, order):
     first_inspection = read_success(send_inspection(owner, order, 3, 1))
     inspect_output(owner, order, 6)
 
-    send_inspection_reversal(owner, first_inspection)
+    read_success(send_inspection_reversal(owner, first_inspection))
 
     assert get_stock_by_location_type(owner, order["item_id"]) == {"warehouse": (6, 708)}
 
@@ -76,7 +76,7 @@ def test_surplus_that_completion_returned_stays_in_the_store(owner, order, steel
     issue_material(owner, order, steel, 18)
     inspection = read_success(send_inspection(owner, order, 10))
 
-    send_inspection_reversal(owner, inspection)
+    read_success(send_inspection_reversal(owner, inspection))
 
     stock = get_stock_by_location_type(owner, steel["id"])
     assert stock == {"warehouse": (78, 3900), "work_in_progress": (22, 1100)}
@@ -89,7 +89,7 @@ def test_lot_that_has_left_the_store_is_not_reversed(owner, order, inspection):
 
 
 def test_inspection_is_reversed_once(owner, inspection):
-    send_inspection_reversal(owner, inspection)
+    read_success(send_inspection_reversal(owner, inspection))
 
     assert read_error(send_inspection_reversal(owner, inspection)) == (409, "invalid_status")
 
@@ -105,7 +105,7 @@ def test_reversal_needs_the_permission_to_inspect(owner, inspection):
 
 
 def test_reversed_inspection_is_in_no_report(owner, inspection):
-    send_inspection_reversal(owner, inspection)
+    read_success(send_inspection_reversal(owner, inspection))
 
     assert owner.get_json("/reports/production-output")["rows"] == []
     assert fetch_result(owner, "qc_inspections", ["accepted_qty"])["rows"] == []

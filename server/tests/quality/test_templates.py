@@ -27,7 +27,7 @@ def test_item_has_one_template(owner):
 def test_deleted_template_leaves_the_list(owner):
     template = owner.post_json("/qc-templates", build_template(create_item(owner)))
 
-    owner.delete(f"/qc-templates/{template['id']}")
+    owner.delete_json(f"/qc-templates/{template['id']}")
 
     assert owner.list_records("/qc-templates") == []
 

@@ -23,15 +23,24 @@ def test_reminder_for_an_invoice_names_only_that_invoice(owner, worker, mail_lis
     assert "INV/26-27/0001" not in body
 
 
-def test_reminder_for_a_party_covers_undue_invoices_and_ignores_the_rule_switch(owner, worker):
+def test_reminder_for_a_party_covers_invoices_that_are_not_due(owner, worker):
     party, _ = create_debtor(owner)
     issue_untaxed_document(owner, party, 200, due_date="2099-01-01")
-    update_rule(owner, "payment", is_enabled=False)
 
     read_success(request_reminder(owner, party))
     worker.deliver_messages()
 
     assert [(row["status"], row["amount"]) for row in list_messages(owner)] == [("sent", "1200.00")]
+
+
+def test_reminder_is_sent_while_the_rule_is_disabled(owner, worker):
+    party, _ = create_debtor(owner)
+    update_rule(owner, "payment", is_enabled=False)
+
+    read_success(request_reminder(owner, party))
+    worker.deliver_messages()
+
+    assert [message["status"] for message in list_messages(owner)] == ["sent"]
 
 
 def test_repeated_request_and_the_schedule_share_one_message(owner, worker, mail_listener):
@@ -73,10 +82,15 @@ def test_invoice_of_another_party_is_refused(owner):
     assert read_error(response) == (422, "invalid_input", "document_id")
 
 
-def test_reminder_needs_the_permission_and_a_party_of_the_company(owner, http):
+def test_reminder_needs_its_permission(owner):
     party, _ = create_debtor(owner)
 
     assert request_reminder(add_user(owner, "store_keeper"), party).status_code == 403
+
+
+def test_party_of_another_company_is_not_found(owner, http):
+    party, _ = create_debtor(owner)
+
     assert request_reminder(create_company(http), party).status_code == 404
 
 

@@ -103,14 +103,19 @@ def test_id_of_no_record_is_not_found(own_branch):
 
 
 def test_new_row_cannot_take_the_id_of_another_companys_row(sample, own_branch):
-    overwriting_requests = [
-        example.text
+    collisions = [
+        (example.resolve_records(own_branch.records), existing_id)
         for example, existing_id in iterate_id_collisions(sample.other_company.records)
         if "{" not in example.path
-        if existing_id
-        in example.resolve_records(own_branch.records).send_directly(own_branch.owner).text
     ]
 
+    overwriting_requests = [
+        request.text
+        for request, existing_id in collisions
+        if existing_id in request.send_directly(own_branch.owner).text
+    ]
+
+    assert collisions != []
     assert overwriting_requests == []
 
 

@@ -66,8 +66,10 @@ def test_lead_register_filters_by_stage(owner, salesperson):
 
 
 @pytest.mark.parametrize("name", ["team-performance", "lead-register"])
-def test_report_applies_branch_scope_and_permission(owner, salesperson, name):
-    depot_salesperson = add_other_branch_user(owner, "sales")
+def test_report_omits_leads_of_another_branch(owner, salesperson, name):
+    assert add_other_branch_user(owner, "sales").get_json(f"/reports/{name}", **JUNE)["rows"] == []
 
-    assert depot_salesperson.get_json(f"/reports/{name}", **JUNE)["rows"] == []
+
+@pytest.mark.parametrize("name", ["team-performance", "lead-register"])
+def test_report_needs_its_permission(owner, name):
     assert add_user(owner, "store_keeper").get(f"/reports/{name}").status_code == 403

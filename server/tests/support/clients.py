@@ -60,6 +60,9 @@ class CompanyClient:
     def patch_json(self, path, body):
         return read_success(self.patch(path, body))
 
+    def delete_json(self, path):
+        return read_success(self.delete(path))
+
     def list_records(self, path, **params):
         return self.get_json(path, **params)["items"]
 

@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from dhuri.sync import history
-from tests.support.clients import add_user, create_company
+from tests.support.clients import add_user, create_company, read_success
 from tests.support.documents import build_line, run_action, submit_document
 from tests.support.factories import (
     add_other_branch_user,
@@ -60,7 +60,7 @@ def test_row_changed_between_two_pages_arrives_before_the_pull_ends(owner):
 
 def test_pull_lists_the_operations_that_it_covers(owner):
     cursor, client_op_id = owner.get_json("/sync")["cursor"], str(uuid4())
-    owner.send_operation("POST", "/items", {"sku": "A", "name": "Bolt"}, client_op_id)
+    read_success(owner.send_operation("POST", "/items", {"sku": "A", "name": "Bolt"}, client_op_id))
 
     assert owner.get_json("/sync", since=cursor)["applied_op_ids"] == [client_op_id]
 

@@ -21,9 +21,12 @@ def test_the_last_rate_of_a_section_in_use_cannot_be_deleted(owner):
     assert read_error(owner.delete(f"/tds-rates/{rate['id']}")) == (409, "in_use")
 
 
-def test_sales_staff_read_rates_but_not_deductions(owner):
+def test_sales_staff_have_read_only_access_to_rates(owner):
     salesperson = add_user(owner, "sales")
 
     assert len(salesperson.list_records("/tds-rates")) == 9
     assert salesperson.post("/tds-rates", INTEREST_RATE).status_code == 403
-    assert salesperson.get("/tds-deductions").status_code == 403
+
+
+def test_sales_staff_cannot_list_deductions(owner):
+    assert add_user(owner, "sales").get("/tds-deductions").status_code == 403

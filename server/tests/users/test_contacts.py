@@ -13,6 +13,7 @@ from tests.support.accounts import (
     sign_in,
     verify_code,
 )
+from tests.support.clients import read_success
 from tests.support.responses import read_error, read_fields
 
 
@@ -71,6 +72,6 @@ def test_phone_set_without_a_channel_loses_its_sessions_to_the_real_holder(owner
     verified_owner = replace(owner, access_token=tokens["access_token"])
     verified_owner.post_json("/auth/contact/change", {"identifier": phone})
 
-    verify_code(owner.http, phone, request_code(owner.http, phone))
+    read_success(verify_code(owner.http, phone, request_code(owner.http, phone)))
 
     assert verified_owner.get("/auth/profile").status_code == 401

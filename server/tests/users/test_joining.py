@@ -17,7 +17,7 @@ from tests.support.accounts import (
     sign_in,
     verify_code,
 )
-from tests.support.clients import add_user, create_company, register_company
+from tests.support.clients import add_user, create_company, read_success, register_company
 
 
 def test_invited_person_joins_with_the_invited_role(owner):
@@ -42,7 +42,7 @@ def test_invitation_is_also_sent_when_a_channel_exists(owner):
 
 def test_code_is_valid_once(owner):
     user, code = invite_user(owner)
-    redeem_code(owner.http, user["email"], code)
+    read_success(redeem_code(owner.http, user["email"], code))
 
     assert redeem_code(owner.http, user["email"], code).json()["code"] == "invalid_code"
 
@@ -101,7 +101,9 @@ def test_signed_in_identity_accepts_an_invitation(owner):
 def test_reset_code_replaces_the_password_and_ends_sessions(owner):
     member, email = join_company(owner)
 
-    redeem_code(owner.http, email, issue_access_code(owner, member.user_id), NEW_PASSWORD)
+    read_success(
+        redeem_code(owner.http, email, issue_access_code(owner, member.user_id), NEW_PASSWORD)
+    )
 
     assert member.get("/items").status_code == 401
     assert sign_in(owner.http, email, NEW_PASSWORD).status_code == 200
@@ -124,10 +126,12 @@ def test_reset_code_is_refused_after_the_person_joins_another_company(owner):
 
 def test_password_set_with_a_reset_code_ends_at_the_next_code_sign_in(owner):
     member, email = join_company(owner)
-    verify_code(owner.http, email, request_code(owner.http, email))
-    redeem_code(owner.http, email, issue_access_code(owner, member.user_id), NEW_PASSWORD)
+    read_success(verify_code(owner.http, email, request_code(owner.http, email)))
+    read_success(
+        redeem_code(owner.http, email, issue_access_code(owner, member.user_id), NEW_PASSWORD)
+    )
 
-    verify_code(owner.http, email, request_code(owner.http, email))
+    read_success(verify_code(owner.http, email, request_code(owner.http, email)))
 
     assert sign_in(owner.http, email, NEW_PASSWORD).status_code == 401
 

@@ -58,6 +58,6 @@ def test_role_in_use_cannot_be_deleted(owner):
 def test_unused_role_is_deleted(owner):
     role = owner.post_json("/roles", {"name": "Gate"})
 
-    owner.delete(f"/roles/{role['id']}")
+    owner.delete_json(f"/roles/{role['id']}")
 
     assert owner.get(f"/roles/{role['id']}").status_code == 404

@@ -1,4 +1,4 @@
-from tests.support.clients import add_user
+from tests.support.clients import add_user, read_success
 from tests.support.factories import add_other_branch_user, create_item, create_location
 
 
@@ -10,9 +10,9 @@ def set_bin(client, item, label, location_id=None):
 def test_item_has_one_bin_per_location(owner):
     item = create_item(owner)
 
-    set_bin(owner, item, "A-1")
-    set_bin(owner, item, " A-2 ")
-    set_bin(owner, item, "F-9", create_location(owner)["id"])
+    read_success(set_bin(owner, item, "A-1"))
+    read_success(set_bin(owner, item, " A-2 "))
+    read_success(set_bin(owner, item, "F-9", create_location(owner)["id"]))
 
     assert sorted(record["label"] for record in owner.list_records("/bins")) == ["A-2", "F-9"]
 
@@ -29,7 +29,7 @@ def test_setting_a_bin_needs_its_permission(owner):
 
 def test_bins_are_limited_to_the_branches_of_the_user(owner):
     item = create_item(owner)
-    set_bin(owner, item, "A-1")
+    read_success(set_bin(owner, item, "A-1"))
     other_branch_user = add_other_branch_user(owner, "store_keeper")
 
     assert set_bin(other_branch_user, item, "B-1").status_code == 404

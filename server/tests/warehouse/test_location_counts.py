@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.clients import add_user
+from tests.support.clients import add_user, read_success
 from tests.support.database import record_queries
 from tests.support.factories import (
     add_other_branch_user,
@@ -39,7 +39,7 @@ def request_count(client, *lines):
 
 
 def post_count(client, *lines):
-    return request_count(client, *lines).raise_for_status().json()
+    return read_success(request_count(client, *lines))
 
 
 def get_batch_quantities(client, item):
@@ -73,13 +73,18 @@ def test_each_line_is_compared_at_its_own_time(owner):
     move_stock(owner, early_item, -10, at=NOON)
     move_stock(owner, late_item, -10, at=NOON)
 
-    count = post_count(
+    post_count(
         owner,
         build_count_line(early_item, 98, counted_at=MORNING),
         build_count_line(late_item, 90, counted_at=EVENING),
     )
 
     assert [get_stock(owner, item)[0] for item in (early_item, late_item)] == [88, 90]
+
+
+def test_count_takes_the_next_number_of_its_series(owner):
+    count = post_count(owner, build_count_line(create_item(owner), 0))
+
     assert count["number"] == "CNT/26-27/0001"
 
 
