@@ -23,6 +23,8 @@ hypothesis_settings.load_profile("seeded")
 
 # 11:30 in India, so no run crosses midnight.
 START_TIME = "2027-01-09T06:00:00+00:00"
+# Earlier than the clock of any directory, so that a company's first rows have its lowest ids.
+TEMPLATE_TIME = "2027-01-08T00:00:00+00:00"
 SLOWEST_DIRECTORIES = ("routes", "backups", "invariants")
 
 
@@ -65,8 +67,8 @@ def http(settings):
     # The suite cycles through more statements than SQLAlchemy's default cache holds.
     app.state.runtime.engine.update_execution_options(compiled_cache={})
     with TestClient(app) as client:
-        # Before any test changes the clock or the settings.
-        load_template(client)
+        with time_machine.travel(TEMPLATE_TIME):
+            load_template(client)
         yield client
 
 
