@@ -4,23 +4,20 @@ from tests.custom_fields.factories import add_field, change_field
 from tests.hr.factories import create_employee
 from tests.job_work.factories import bill_cards, create_outward_card, process_lot
 from tests.production.factories import create_order, create_shaft_bom, create_steel
-from tests.support import documents
 from tests.support.clients import create_company
+from tests.support.documents import build_line, convert_document, create_draft, request_action
 from tests.support.factories import create_item, create_party, create_stocked_item
+from tests.support.leads import create_lead
 from tests.support.responses import read_error, read_fields
 
 
 def create_document(client, kind="SO", **overrides):
-    lines = [documents.build_line(create_stocked_item(client, 10))]
-    return documents.create_draft(client, kind, create_party(client), lines, **overrides)
+    lines = [build_line(create_stocked_item(client, 10))]
+    return create_draft(client, kind, create_party(client), lines, **overrides)
 
 
 def create_work_order(client, **overrides):
     return create_order(client, create_shaft_bom(client, create_steel(client)), **overrides)
-
-
-def create_lead(client, **overrides):
-    return client.post_json("/leads", {"name": "Pump enquiry"} | overrides)
 
 
 RECORD_FACTORIES = {
@@ -150,7 +147,7 @@ def test_document_needs_required_values_on_submission(owner):
     field_id = add_field(owner, "documents", is_required=True)
     draft = create_document(owner)
 
-    response = documents.request_action(owner, draft, "submit")
+    response = request_action(owner, draft, "submit")
 
     assert read_error(response) == (422, "invalid_input", f"custom.{field_id}")
 
@@ -159,15 +156,15 @@ def test_conversion_carries_values_through_a_kind_without_the_field(owner):
     field_id = add_field(owner, "documents", document_kinds=["SO", "INVOICE"])
     order = create_document(owner, custom={field_id: "D-1"}, submit=True)
 
-    challan = documents.convert_document(owner, order, "DELIVERY_CHALLAN")
+    challan = convert_document(owner, order, "DELIVERY_CHALLAN")
 
-    assert documents.convert_document(owner, challan, "INVOICE")["custom"] == {field_id: "D-1"}
+    assert convert_document(owner, challan, "INVOICE")["custom"] == {field_id: "D-1"}
 
 
 def test_required_field_does_not_block_other_kinds_or_conversion(owner):
     add_field(owner, "documents", document_kinds=["INVOICE"], is_required=True)
 
-    invoice = documents.convert_document(owner, create_document(owner, submit=True), "INVOICE")
+    invoice = convert_document(owner, create_document(owner, submit=True), "INVOICE")
 
     assert read_fields(invoice, "status", "custom") == ("approved", {})
 
