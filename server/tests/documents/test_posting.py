@@ -207,20 +207,31 @@ def test_the_last_rate_ignores_a_backdated_invoice(owner, customer, item):
     assert [row["rate"] for row in owner.list_records("/last-rates")] == ["100.0000"]
 
 
-def test_a_generated_bill_clears_its_accrual_after_an_edit_of_the_rate(owner, supplier):
-    body = DocumentCreate(
-        **build_document("PURCHASE_BILL", supplier, [build_charge(300, gst_rate=0)])
-    )
+@pytest.fixture
+def generated_bill(owner, supplier):
+    """A draft for ₹300 of accrued job work."""
+    lines = [build_charge(300, gst_rate=0)]
+    body = DocumentCreate(**build_document("PURCHASE_BILL", supplier, lines))
     line_account = LineAccount("job_work_not_billed", accrued_value=Decimal(300))
     with owner.open_write_context() as context:
         origin = DocumentOrigin("job_card", uuid4(), {body.lines[0].id: line_account})
         create_generated_document(context, body, origin)
-    path, line = f"/documents/{body.id}", {"id": str(body.lines[0].id)}
+    return owner.get_json(f"/documents/{body.id}")
 
-    response = owner.patch(path, {"lines": [line | {"qty": 2}]})
-    owner.patch_json(path, {"lines": [line | {"rate": 320}], "submit": True})
+
+def test_the_quantity_of_a_generated_bill_cannot_change(owner, generated_bill):
+    lines = [{"id": generated_bill["lines"][0]["id"], "qty": 2}]
+
+    response = owner.patch(f"/documents/{generated_bill['id']}", {"lines": lines})
 
     assert read_error(response) == (409, "conflict", "lines")
+
+
+def test_a_generated_bill_clears_its_accrual_after_an_edit_of_the_rate(owner, generated_bill):
+    lines = [{"id": generated_bill["lines"][0]["id"], "rate": 320}]
+
+    owner.patch_json(f"/documents/{generated_bill['id']}", {"lines": lines, "submit": True})
+
     assert get_account_balances(owner) == {
         "job_work_not_billed": 300,
         "price_difference": 20,

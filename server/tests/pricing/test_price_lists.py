@@ -60,14 +60,21 @@ def test_a_bulk_change_applies_to_every_break(owner, price_list, change, expecte
     )
 
 
+def set_rates(client, price_list, **body):
+    return client.post_json(f"/price-lists/{price_list['id']}/set-rates", body)
+
+
 def test_setting_rates_replaces_only_the_named_items(owner, item, price_list):
-    path = f"/price-lists/{price_list['id']}/set-rates"
-    owner.post_json(path, {"lines": [{"item_id": create_item(owner)["id"], "rate": 7}]})
+    set_rates(owner, price_list, lines=[{"item_id": create_item(owner)["id"], "rate": 7}])
+    lines = [{"item_id": item["id"], "min_qty": 10, "rate": 99}]
 
-    changed = owner.post_json(path, {"lines": [{"item_id": item["id"], "min_qty": 10, "rate": 99}]})
-    reduced = owner.post_json(path, {"removed_item_ids": [item["id"]]})
+    assert list_rates(set_rates(owner, price_list, lines=lines)) == ["7.0000", "99.0000"]
 
-    assert (list_rates(changed), list_rates(reduced)) == (["7.0000", "99.0000"], ["7.0000"])
+
+def test_removing_an_item_keeps_the_rates_of_the_others(owner, item, price_list):
+    set_rates(owner, price_list, lines=[{"item_id": create_item(owner)["id"], "rate": 7}])
+
+    assert list_rates(set_rates(owner, price_list, removed_item_ids=[item["id"]])) == ["7.0000"]
 
 
 def test_a_repeated_break_is_refused(owner, item):

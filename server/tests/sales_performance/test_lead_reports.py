@@ -1,11 +1,11 @@
 import pytest
 
 from tests.support.clients import add_user
+from tests.support.documents import DOCUMENT_MONTH
 from tests.support.factories import add_other_branch_user
 from tests.support.leads import FOLLOW_UP_TIME, create_activity, create_lead
 from tests.support.responses import read_fields
 
-JUNE = {"from": "2026-06-01", "to": "2026-06-30"}
 JUNE_START = "2026-06-01T00:00:00+05:30"
 JULY_START = "2026-07-01T00:00:00+05:30"
 
@@ -24,7 +24,7 @@ def salesperson(owner):
 
 
 def test_team_performance_counts_what_closed_or_was_logged_in_the_period(owner, salesperson):
-    report = owner.get_json("/reports/team-performance", **JUNE)
+    report = owner.get_json("/reports/team-performance", **DOCUMENT_MONTH)
 
     expected = {
         "won_count": "1",
@@ -50,9 +50,9 @@ def test_win_rate_is_absent_until_a_lead_closes(owner):
 
 def test_row_links_to_the_salespersons_leads_by_source(owner, salesperson):
     create_lead(owner)
-    link = owner.get_json("/reports/team-performance", **JUNE)["rows"][0]["link"]
+    link = owner.get_json("/reports/team-performance", **DOCUMENT_MONTH)["rows"][0]["link"]
 
-    report = owner.get_json(f"/reports/{link['report']}", **JUNE, **link["filters"])
+    report = owner.get_json(f"/reports/{link['report']}", **DOCUMENT_MONTH, **link["filters"])
 
     assert [row["stage"] for row in report["rows"]] == ["New", "Won", "Lost", "Lost", "Lost"]
     points = [read_fields(point, "label", "values") for point in report["chart"]["points"]]
@@ -60,14 +60,17 @@ def test_row_links_to_the_salespersons_leads_by_source(owner, salesperson):
 
 
 def test_lead_register_filters_by_stage(owner, salesperson):
-    report = owner.get_json("/reports/lead-register", **JUNE, stage="lost")
+    report = owner.get_json("/reports/lead-register", **DOCUMENT_MONTH, stage="lost")
 
     assert [row["lost_reason"] for row in report["rows"]] == ["Price", "Price", "Price"]
 
 
 @pytest.mark.parametrize("name", ["team-performance", "lead-register"])
 def test_report_omits_leads_of_another_branch(owner, salesperson, name):
-    assert add_other_branch_user(owner, "sales").get_json(f"/reports/{name}", **JUNE)["rows"] == []
+    assert (
+        add_other_branch_user(owner, "sales").get_json(f"/reports/{name}", **DOCUMENT_MONTH)["rows"]
+        == []
+    )
 
 
 @pytest.mark.parametrize("name", ["team-performance", "lead-register"])

@@ -4,6 +4,7 @@ from tests.support.accounts import get_role_id
 from tests.support.factories import create_party
 
 DOCUMENT_DATE = "2026-06-15"
+DOCUMENT_MONTH = {"from": "2026-06-01", "to": "2026-06-30"}
 
 
 def build_line(item, qty=10, rate=100, **overrides):
