@@ -24,7 +24,7 @@ COMPANY_EXAMPLES = [
     repeat_request("file"),
     build_example("PATCH /document-files/{file}", name="Renamed"),
     build_example("DELETE /document-files/{machine_file}"),
-    repeat_request("custom_field", name="Finish", type="select", options=["Matt"]),
+    repeat_request("custom_field", label="Finish", type="select", options=["Matt"]),
     build_example("PATCH /custom-fields/{custom_field}", label="Renamed"),
     repeat_request("report_def", name="Copy"),
     build_example("POST /report-results", **RECORDS["report_def"].body),
