@@ -216,7 +216,7 @@ test('the accountant exports ITC-04 with the challans sent', async ({app, owner}
   await app.signIn((await owner.addUser('accountant')).email);
   await app.openScreen('Itc04');
 
-  await app.pressButton('Export JSON');
+  await app.pressButton('Share JSON');
 
   const content = JSON.parse(atob((await app.takeSharedFile()).base64));
   expect(content.m2jw).toMatchObject([

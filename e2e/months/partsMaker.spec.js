@@ -346,7 +346,7 @@ test('a parts maker that subcontracts works a month', async ({app: owner, openDe
     await accountant.pressButton('Save journal');
     await expect(accountant.getText(/^JV\//)).toBeVisible();
     await openMenu(accountant, 'More', 'Reports', 'The job work return');
-    await accountant.pressButton('Export JSON');
+    await accountant.pressButton('Share JSON');
     const {m2jw, table5A, table5B} = await takeSharedJson(accountant);
     expect(m2jw).toMatchObject([{ctin: '27AABCP2345B1ZW', itms: [{qty: 440, txval: 44000}]}]);
     expect(table5A).toEqual([]);

@@ -6,11 +6,17 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** Icon tiles for menu `entries` of `{label, icon, screen, params}`. */
-const MenuTiles = ({entries, columnCount = 3, isCompact, onOpen}) => {
+/**
+ * Icon tiles for menu `entries` of `{label, icon, screen, params}`. Fewer than `columnCount` widen
+ * to fill their row, except with `hasFixedColumns`.
+ */
+const MenuTiles = ({entries, columnCount = 3, hasFixedColumns, isCompact, onOpen}) => {
   const navigation = useNavigation();
   const maxColumnCount = useBreakpoint().isLargeText ? Math.ceil(columnCount / 2) : columnCount;
-  const width = `${100 / Math.min(maxColumnCount, entries.length)}%`;
+  const usedColumnCount = hasFixedColumns
+    ? maxColumnCount
+    : Math.min(maxColumnCount, entries.length);
+  const width = `${100 / usedColumnCount}%`;
 
   const handleOpen = (screen, params) => {
     onOpen?.();

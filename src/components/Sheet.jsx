@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   },
   fullHeight: {flex: 1},
   header: {paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.sm},
-  title: {flex: 1, minWidth: 0},
+  title: {flex: 1, minWidth: 0, marginVertical: spacing.sm},
   footer: {padding: spacing.lg, paddingTop: spacing.sm},
 });
 

@@ -1,5 +1,5 @@
-import {useRef} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {useEffect, useRef} from 'react';
+import {StatusBar, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Dropdown} from 'react-native-element-dropdown';
 import {colors, radii, sizes, surfaces, typography} from '../../theme';
 import ChosenValueFrame from './ChosenValueFrame';
@@ -18,6 +18,15 @@ const SearchSelectField = ({
 }) => {
   const field = useField({name, isRequired, validate, requiredMessage: 'Choose one.'});
   const dropdownRef = useRef(null);
+  const isOpenRef = useRef(false);
+  const windowWidth = useWindowDimensions().width;
+
+  // `open` measures the field again. The library misses a rotation that moves it without resizing it.
+  useEffect(() => {
+    if (isOpenRef.current) {
+      dropdownRef.current.open();
+    }
+  }, [windowWidth]);
 
   const handleChange = option => {
     field.onChange(option.value);
@@ -33,6 +42,8 @@ const SearchSelectField = ({
         data={options}
         value={field.value}
         onChange={handleChange}
+        onFocus={() => (isOpenRef.current = true)}
+        onBlur={() => (isOpenRef.current = false)}
         labelField="label"
         valueField="value"
         search

@@ -1,10 +1,14 @@
-import {groupDigits} from '../../utils/numberFormat';
+import {formatRate, groupDigits} from '../../utils/numberFormat';
 
 const UNGROUPED_AMOUNT_PATTERN = /^-?[1-9]\d{3,15}(\.\d+)?$/;
 
 const isOneCharacterLonger = (text, otherText) =>
   text.length === otherText.length + 1 &&
   text.split('').some((_, index) => text.slice(0, index) + text.slice(index + 1) === otherText);
+
+/** "64.5" becomes "64.50". The field's `prefix` supplies the rupee sign. */
+export const formatRatePlaceholder = rate =>
+  rate === null || rate === undefined ? '' : formatRate(rate).replace('₹', '');
 
 /** The `mask` of a TextField that shows an amount in Indian digit groups. */
 export const AMOUNT_MASK = {

@@ -16,8 +16,11 @@ const MAX_SAMPLE_LENGTH = 40;
 
 const toIndexOptions = labels => labels.map((label, index) => ({value: String(index), label}));
 
+const truncateSample = text =>
+  text.length > MAX_SAMPLE_LENGTH ? `${text.slice(0, MAX_SAMPLE_LENGTH)}…` : text;
+
 const describeRow = ({line, cells}) =>
-  `Line ${line}: ${cells.filter(Boolean).join(', ').slice(0, MAX_SAMPLE_LENGTH)}`;
+  `Line ${line}: ${truncateSample(cells.filter(Boolean).join(', '))}`;
 
 const listColumnLabels = (headings, sampleRows) => {
   const length = Math.max(headings.length, ...sampleRows.map(row => row.cells.length));
@@ -53,7 +56,7 @@ const ColumnMappingSheet = ({
 
   const describeSample = key => {
     const sample = sampleRows.find(row => /[^-]/.test(row.values[key]))?.values[key];
-    return sample && `For example: ${sample.slice(0, MAX_SAMPLE_LENGTH)}`;
+    return sample && `For example: ${truncateSample(sample)}`;
   };
 
   const handleSheetChange = value =>

@@ -66,7 +66,7 @@ const TableImportBody = ({
         <ListRow
           icon="file-table-outline"
           title={tableImport.fileName}
-          subtitle={`${formatCount(records.length, 'row')} · Tap to choose another file`}
+          subtitle={`${formatCount(records.length, 'row')} · Change file`}
           onPress={pickFile}
         />
         <ListRow

@@ -78,7 +78,7 @@ const CompanyLoadingScreen = () => {
           />
         )}
         {problem ? (
-          <Stack>
+          <Stack style={styles.problem}>
             <EmptyState
               {...problem}
               actionLabel="Try again"
@@ -103,6 +103,7 @@ const CompanyLoadingScreen = () => {
 
 const styles = StyleSheet.create({
   screen: {backgroundColor: colors.page},
+  problem: {alignSelf: 'center', marginVertical: 'auto', maxWidth: 420, width: '100%'},
 });
 
 export default CompanyLoadingScreen;

@@ -9,6 +9,7 @@ import {renderLetterhead, renderPage} from './page';
 import {renderTable} from './table';
 
 const STYLES = `
+  header svg { margin-top: 6px; }
   td { height: 30px; vertical-align: middle; }
   .blank { width: 13%; border-left: 1px solid ${colors.border}; }
   .text:first-child { width: 31%; }

@@ -80,7 +80,11 @@ const WorkflowFormScreen = ({route}) => {
         name="approver_role_id"
         label="Approved by"
         options={toRecordOptions(roles.filter(canViewDocuments))}
-        hint={approvers.map(user => user.name).join(', ')}
+        hint={
+          approvers.length > 0
+            ? `With this role: ${approvers.map(user => user.name).join(', ')}`
+            : undefined
+        }
         isRequired
       />
       {roleId && approvers.length === 0 ? (

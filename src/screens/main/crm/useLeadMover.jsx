@@ -39,7 +39,7 @@ export const useLeadMover = () => {
   const sheetElement = (
     <>
       {menuLead && (
-        <Sheet title={`Move ${menuLead.name} to`} onClose={() => setMenuLead(null)}>
+        <Sheet title={`Move ${menuLead.name}`} onClose={() => setMenuLead(null)}>
           <RowGroup>
             {ALL_STAGES.filter(stage => stage !== menuLead.stage).map(stage => (
               <ListRow

@@ -87,8 +87,8 @@ const Itc04Return = ({navigation, gstins}) => {
       subtitle={`GSTIN ${gstin}`}
       footer={
         <Button
-          icon="download-outline"
-          label="Export JSON"
+          icon="code-json"
+          label="Share JSON"
           disabled={!isExportable}
           onPress={handleExport}
         />

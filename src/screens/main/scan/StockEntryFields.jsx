@@ -6,6 +6,7 @@ import ChoiceField from '../../../components/forms/ChoiceField';
 import DecimalField from '../../../components/forms/DecimalField';
 import SwitchField from '../../../components/forms/SwitchField';
 import TextField from '../../../components/forms/TextField';
+import {formatRatePlaceholder} from '../../../components/forms/amountMask';
 import StoreField from '../../../components/pickers/StoreField';
 import {usePermission} from '../../../hooks/usePermission';
 import {useStoreState} from '../../../hooks/useStoreState';
@@ -106,7 +107,9 @@ const StockEntryFields = ({item, editedOperation}) => {
             format="unitCost"
             isRequired={needsCost}
             placeholder={
-              defaultCost ? getUnitRatio(item, uom).times(defaultCost).round(4).toFixed() : ''
+              defaultCost
+                ? formatRatePlaceholder(getUnitRatio(item, uom).times(defaultCost).round(4))
+                : ''
             }
           />
         )}

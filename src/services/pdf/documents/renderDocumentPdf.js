@@ -36,7 +36,7 @@ export const DOCUMENT_STYLES = `
   .banner { padding: 5px 8px; border: 1px solid; font-weight: 700; text-align: center; text-transform: uppercase; }
   .beside-code { display: flex; align-items: center; gap: 8px; }
   .multiline { margin-bottom: 8px; white-space: pre-line; }
-  .signature { text-align: right; }
+  .signature { display: flex; flex-direction: column; justify-content: space-between; text-align: right; }
   .signature > :last-child { margin-top: 40px; }
   .mark { color: ${colors.danger}; }
   .watermark { position: fixed; top: 40%; width: 100%; color: ${colors.danger}; font-size: 96px; font-weight: 700;

@@ -92,7 +92,7 @@ const TdsDepositFormScreen = ({route}) => {
       </Columns>
       <PostingDateField label="Deposited on" />
       <MoneyAccountField name="payment_account" label="Paid from" />
-      <TextField name="reference" label="Bank reference" />
+      <TextField name="reference" label="Cheque or UTR number" />
     </FormScreen>
   );
 };

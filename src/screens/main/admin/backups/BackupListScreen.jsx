@@ -19,7 +19,7 @@ import {ApiError} from '../../../../services/api/ApiError';
 import {buildRequest} from '../../../../services/api/requests';
 import {showErrorToast} from '../../../../services/toasts';
 import {formatFileSize} from '../../../../utils/attachments';
-import {formatTimeAgo, formatTimestamp} from '../../../../utils/dates';
+import {formatTimestamp} from '../../../../utils/dates';
 import {formatCount} from '../../../../utils/numberFormat';
 import {joinDetails} from '../../../../utils/text';
 import BackupContentsSheet from './BackupContentsSheet';
@@ -32,7 +32,10 @@ const KINDS = {
 };
 
 const listFigures = ({items, nightly_retention_count}) => [
-  {label: 'Last backup', value: items.length > 0 ? formatTimeAgo(items[0].created_at) : 'None yet'},
+  {
+    label: 'Last backup',
+    value: items.length > 0 ? formatTimestamp(items[0].created_at) : 'None yet',
+  },
   {label: 'Kept for', value: formatCount(nightly_retention_count, 'night')},
 ];
 

@@ -2,6 +2,7 @@ import {Share} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
+import FittedText from '../../../../components/FittedText';
 import Notice from '../../../../components/Notice';
 import Sheet from '../../../../components/Sheet';
 import Text from '../../../../components/Text';
@@ -34,9 +35,9 @@ const AccessCodeSheet = ({user, accessCode: {code, expires_at}, onClose}) => {
         <Text variant="caption" align="center">
           For {user.name}
         </Text>
-        <Text variant="display" align="center" selectable>
+        <FittedText variant="display" align="center" selectable>
           {code}
-        </Text>
+        </FittedText>
         <Text variant="caption" align="center">
           Works once. Expires: {formatTimestamp(expires_at)}
         </Text>

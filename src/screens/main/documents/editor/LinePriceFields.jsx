@@ -2,11 +2,11 @@ import Columns from '../../../../components/Columns';
 import Notice from '../../../../components/Notice';
 import DecimalField from '../../../../components/forms/DecimalField';
 import SelectField from '../../../../components/forms/SelectField';
+import {formatRatePlaceholder} from '../../../../components/forms/amountMask';
 import {selectItem} from '../../../../redux/selectors/items';
 import {selectParty} from '../../../../redux/selectors/parties';
 import {selectLastRateLookup, selectRateLookup} from '../../../../redux/selectors/pricing';
 import {formatDate} from '../../../../utils/dates';
-import {toFieldText} from '../../../../utils/decimal';
 import {DOCUMENT_KINDS} from '../../../../utils/documentKinds';
 import {getIncludedGstRate} from '../../../../utils/documentTotals';
 import {
@@ -58,7 +58,7 @@ const LinePriceFields = ({preview, input}) => {
         label={getRateLabel(document, input)}
         format="rate"
         isRequired={needsRate}
-        placeholder={needsRate ? undefined : toFieldText(defaultLine.rate)}
+        placeholder={needsRate ? undefined : formatRatePlaceholder(defaultLine.rate)}
         suffix={item && `/${getSingularSymbol(input.uom)}`}
         hint={priceListName && `From the price list ${priceListName}`}
       />

@@ -48,7 +48,11 @@ const SalesEditor = ({preview}) => {
       <TotalsCard document={document} />
       <MoreDetailsSection kind={document.kind}>
         <DeadlineField document={document} />
-        <TextField name="order_reference" label="Customer's order number" />
+        <TextField
+          name="order_reference"
+          label="Order reference"
+          hint="The customer's own order number."
+        />
         <SelectField
           name="salesperson_id"
           label="Salesperson"

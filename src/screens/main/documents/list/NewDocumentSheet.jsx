@@ -23,7 +23,7 @@ const NewDocumentSheet = ({onClose}) => {
     <Sheet title="New document" onClose={onClose}>
       {[...kindsByTitle].map(([title, kinds]) => (
         <Section key={title} title={title}>
-          <MenuTiles entries={kinds.map(toMenuEntry)} isCompact onOpen={onClose} />
+          <MenuTiles entries={kinds.map(toMenuEntry)} hasFixedColumns isCompact onOpen={onClose} />
         </Section>
       ))}
     </Sheet>

@@ -9,6 +9,7 @@ import RowGroup from '../../../../components/RowGroup';
 import Section from '../../../../components/Section';
 import Sheet from '../../../../components/Sheet';
 import StatusBadge from '../../../../components/StatusBadge';
+import Text from '../../../../components/Text';
 import {usePermission} from '../../../../hooks/usePermission';
 import {useSaveOperation} from '../../../../hooks/useSaveOperation';
 import {deletePayRevision} from '../../../../redux/operations/employees';
@@ -91,17 +92,14 @@ const PaySection = ({employee}) => {
           title={`Pay from ${formatDate(openRevision.effective_from)}`}
           footer={
             canRemove && (
-              <Button
-                variant="danger"
-                label="Remove, and keep the earlier pay"
-                onPress={handleRemove}
-              />
+              <Button variant="danger" label="Remove this revision" onPress={handleRemove} />
             )
           }
           onClose={() => setOpenRevision(null)}>
           <Card title={describeTotal(openRevision)}>
             <PayLines employee={employee} revision={openRevision} />
           </Card>
+          {canRemove && <Text variant="caption">If you remove it, the earlier pay continues.</Text>}
         </Sheet>
       )}
     </Section>

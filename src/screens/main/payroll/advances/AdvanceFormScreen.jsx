@@ -61,7 +61,7 @@ const AdvanceFormScreen = ({employee}) => {
       />
       <PostingDateField label="Given on" earliestDate={employee.doj} />
       <MoneyAccountField name="account" label="Paid from" />
-      <TextField name="reference" label="Cheque or bank reference" />
+      <TextField name="reference" label="Cheque or UTR number" />
       <BranchAndNoteFields />
     </FormScreen>
   );

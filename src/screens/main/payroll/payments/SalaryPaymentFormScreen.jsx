@@ -113,7 +113,7 @@ const SalaryPaymentFormScreen = ({run}) => {
       )}
       <PostingDateField label="Paid on" earliestDate={`${run.month}-01`} />
       <MoneyAccountField name="account" label="Paid from" />
-      <TextField name="reference" label="Cheque or bank reference" />
+      <TextField name="reference" label="Cheque or UTR number" />
       <BranchAndNoteFields />
     </FormScreen>
   );

@@ -3,8 +3,7 @@ import Card from '../../../../components/Card';
 import DetailLine from '../../../../components/DetailLine';
 import ListRow from '../../../../components/ListRow';
 import Notice from '../../../../components/Notice';
-import RecordList from '../../../../components/RecordList';
-import Sheet from '../../../../components/Sheet';
+import ListSheet from '../../../../components/ListSheet';
 import StatusBadge from '../../../../components/StatusBadge';
 import Text from '../../../../components/Text';
 import {selectDocument} from '../../../../redux/selectors/documents';
@@ -67,15 +66,15 @@ const ProposalSheet = ({proposal, netting, getOrderOpener, onClose}) => {
   );
 
   return (
-    <Sheet title={proposal.item_name} onClose={onClose} isFullHeight>
-      <RecordList
-        header={header}
-        records={proposal.demands.map((demand, index) => ({...demand, id: String(index)}))}
-        renderRow={demand => (
-          <DemandRow demand={demand} uom={uom} onPress={getOrderOpener(demand.order)} />
-        )}
-      />
-    </Sheet>
+    <ListSheet
+      title={proposal.item_name}
+      onClose={onClose}
+      header={header}
+      records={proposal.demands.map((demand, index) => ({...demand, id: String(index)}))}
+      renderRow={demand => (
+        <DemandRow demand={demand} uom={uom} onPress={getOrderOpener(demand.order)} />
+      )}
+    />
   );
 };
 

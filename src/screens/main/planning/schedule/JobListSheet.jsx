@@ -1,6 +1,5 @@
 import ListRow from '../../../../components/ListRow';
-import RecordList from '../../../../components/RecordList';
-import Sheet from '../../../../components/Sheet';
+import ListSheet from '../../../../components/ListSheet';
 import {formatTimestamp} from '../../../../utils/dates';
 import {getJobBadge} from '../../../../utils/machineSchedule';
 import {formatQuantity} from '../../../../utils/numberFormat';
@@ -13,24 +12,24 @@ const NO_JOBS = {
 };
 
 const JobListSheet = ({title, jobs, onOpenJob, onClose}) => (
-  <Sheet title={title} onClose={onClose} isFullHeight>
-    <RecordList
-      records={jobs}
-      empty={NO_JOBS}
-      renderRow={job => (
-        <ListRow
-          title={job.order.item_name}
-          subtitle={joinDetails(
-            job.operation.process,
-            job.start && formatTimestamp(job.operation.scheduled_start),
-          )}
-          value={formatQuantity(job.order.qty, job.order.uom)}
-          badge={getJobBadge(job)}
-          onPress={() => onOpenJob(job)}
-        />
-      )}
-    />
-  </Sheet>
+  <ListSheet
+    title={title}
+    onClose={onClose}
+    records={jobs}
+    empty={NO_JOBS}
+    renderRow={job => (
+      <ListRow
+        title={job.order.item_name}
+        subtitle={joinDetails(
+          job.operation.process,
+          job.start && formatTimestamp(job.operation.scheduled_start),
+        )}
+        value={formatQuantity(job.order.qty, job.order.uom)}
+        badge={getJobBadge(job)}
+        onPress={() => onOpenJob(job)}
+      />
+    )}
+  />
 );
 
 export default JobListSheet;

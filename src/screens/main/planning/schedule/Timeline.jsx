@@ -121,7 +121,7 @@ const Timeline = ({branchId, lanes, period, now, selectedJobId, onOpenJob, onOpe
               variant="label"
               color={date === today ? 'text' : 'secondaryText'}
               style={styles.day}>
-              {formatDate(date, view.dayWidth < MIN_WEEKDAY_NAME_WIDTH ? 'dd D' : 'ddd D')}
+              {formatDate(date, view.dayWidth < MIN_WEEKDAY_NAME_WIDTH ? 'dd\nD' : 'ddd D')}
             </Text>
           ))}
         </View>

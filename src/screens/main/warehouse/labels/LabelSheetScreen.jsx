@@ -152,7 +152,7 @@ const LabelSheetScreen = ({route}) => {
         }
         footer={
           lineArray.fields.length > 0 && (
-            <Button icon="printer-outline" label="Share PDF" onPress={handleShare} />
+            <Button icon="share-variant-outline" label="Share PDF" onPress={handleShare} />
           )
         }>
         <RecordList
