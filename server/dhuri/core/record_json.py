@@ -34,8 +34,9 @@ def render_json_object(columns: Iterable[Column[Any]], nested_values: Mapping[st
 
 def render_child_array(child_object: str, reference: Column[Any], parent_id: Column[Any]) -> str:
     """Return a subquery that lists `child_object` for each row whose `reference` is `parent_id`."""
+    position = quote_name(reference.table.c.position)
     return (
-        f"(SELECT CONCAT('[', IFNULL(GROUP_CONCAT({child_object}), ''), ']') "
+        f"(SELECT CONCAT('[', IFNULL(GROUP_CONCAT({child_object} ORDER BY {position}), ''), ']') "
         f"FROM `{reference.table.name}` WHERE {quote_name(reference)} = {quote_name(parent_id)})"
     )
 

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from functools import cache
-from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
@@ -61,17 +60,12 @@ def select_records(context: ReadContext, entity: Entity) -> Select[Any]:
 def fetch_records(
     context: ReadContext, entity: Entity, statement: Select[Any], **parameters: object
 ) -> list[Record]:
-    """Run a query of `select_visible_fields`. A column added to it becomes a further field."""
-    records = []
-    for row in context.fetch_rows(statement, **parameters):
-        record = from_json(row.pop("record"), cache_strings="keys")
-        record.update(row)
-        for name in entity.children:
-            # ORDER BY inside GROUP_CONCAT would create a temporary table for each record.
-            record[name].sort(key=itemgetter("position"))
-        if entity.row_restriction:
+    """Run a query of `select_visible_fields`."""
+    rows = context.fetch_rows(statement, **parameters)
+    records = [from_json(row["record"], cache_strings="keys") for row in rows]
+    if entity.row_restriction:
+        for record in records:
             entity.row_restriction.redact_record(context.caller, record, entity.children)
-        records.append(record)
     return records
 
 
@@ -79,7 +73,8 @@ def fetch_encoded_records(
     context: ReadContext, entity: Entity, statement: Select[Any]
 ) -> Sequence[str]:
     """As `fetch_records`, as JSON text. Only a record that may need a change is parsed."""
-    if entity.children or entity.row_restriction:
+    restriction = entity.row_restriction
+    if restriction and not context.caller.has_permission(restriction.permission):
         return [to_json(record).decode() for record in fetch_records(context, entity, statement)]
     context.session.flush()
     return context.session.connection().scalars(statement).all()

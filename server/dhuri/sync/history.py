@@ -10,6 +10,7 @@ from sqlalchemy import (
     Table,
     and_,
     case,
+    func,
     literal,
     or_,
     select,
@@ -41,7 +42,10 @@ def select_cached_records(
     for group_name, position in bounds.items():
         is_recent = build_after_filter(entity.table, position)
         statement = statement.where(or_(group != group_name, is_recent, history.is_open))
-    return statement.add_columns(case((history.is_open, None), else_=group).label("history_group"))
+    group_json = case((history.is_open, "null"), else_=func.json_quote(group))
+    first_member = func.concat('{"history_group":', group_json, ",")
+    record = func.insert(statement.selected_columns.record, 1, 1, first_member)
+    return statement.with_only_columns(record.label("record"))
 
 
 def find_history_bounds(context: ReadContext, entity: Entity) -> HistoryBounds:

@@ -1,8 +1,11 @@
 """Builds one page of `GET /sync` from one database snapshot."""
 
+from collections.abc import Sequence
+from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
 
+from pydantic_core import from_json, to_json
 from sqlalchemy import Select, Table
 from sqlmodel import col, select
 
@@ -12,7 +15,7 @@ from dhuri.core.dates import get_current_time
 from dhuri.core.entities import ENTITIES
 from dhuri.core.limits import MAX_PAGE_SIZE
 from dhuri.core.models import Operation
-from dhuri.core.records import fetch_records
+from dhuri.core.records import fetch_encoded_records
 from dhuri.core.tables import Record
 from dhuri.sync.cursor import (
     SyncCursor,
@@ -30,7 +33,15 @@ from dhuri.sync.schemas import SyncPage
 from dhuri.sync.tombstones import TOMBSTONES, list_deletions, select_tombstones
 
 
-def pull_changes(context: ReadContext, cursor_text: str | None, limit: int) -> SyncPage:
+@dataclass
+class ChangedRows:
+    encoded_records: dict[str, Sequence[str]] = field(default_factory=dict)
+    """By entity name, the JSON text of each record."""
+    tombstones: list[Record] = field(default_factory=list)
+
+
+def pull_changes(context: ReadContext, cursor_text: str | None, limit: int) -> bytes:
+    """Return the JSON text of a SyncPage."""
     access = describe_access(context.caller)
     fingerprint = calculate_fingerprint(context, access)
     latest_revision = context.company.latest_revision
@@ -41,13 +52,12 @@ def pull_changes(context: ReadContext, cursor_text: str | None, limit: int) -> S
         cursor = SyncCursor(fingerprint=fingerprint)
     until = cursor.until = cursor.until or latest_revision
 
-    changes, next_cursor = fetch_changed_rows(context, cursor, limit)
-    deletions = list_deletions(context, changes.pop(TOMBSTONES.name, []))
+    rows, next_cursor = fetch_changed_rows(context, cursor, limit)
     is_range_complete = next_cursor is None
     covers_operations = is_range_complete and until > cursor.since
-    return SyncPage.model_construct(
-        changes=changes,
-        deletions=deletions,
+    page = SyncPage.model_construct(
+        changes={},
+        deletions=list_deletions(context, rows.tombstones),
         applied_op_ids=list_applied_op_ids(context, cursor) if covers_operations else [],
         cursor=encode_cursor(next_cursor or SyncCursor(fingerprint=fingerprint, since=until)),
         # A row that changed between two pages left the range, and the next range delivers it.
@@ -57,36 +67,45 @@ def pull_changes(context: ReadContext, cursor_text: str | None, limit: int) -> S
         access=access,
         server_time=get_current_time(),
     )
+    changes = ",".join(
+        f'"{name}":[{",".join(records)}]'
+        for name, records in rows.encoded_records.items()
+        if records
+    )
+    other_members = to_json(page, exclude={"changes"})[1:-1]
+    return b'{"changes":{%b},%b}' % (changes.encode(), other_members)
 
 
 def fetch_changed_rows(
     context: ReadContext, cursor: SyncCursor, limit: int
-) -> tuple[dict[str, list[Record]], SyncCursor | None]:
-    """Return up to `limit` rows by table name, and the cursor to continue from if any remain."""
-    rows_by_table_name = {}
+) -> tuple[ChangedRows, SyncCursor | None]:
+    """Return up to `limit` rows, and the cursor to continue from if any remain."""
+    rows = ChangedRows()
     remaining_count = limit
     for table_name in list_pending_table_names(context, cursor):
         history_bounds = get_history_bounds(context, cursor, table_name)
         if table_name == TOMBSTONES.name:
             statement = apply_revision_range(select_tombstones(context), TOMBSTONES, cursor)
-            rows = context.fetch_rows(statement.limit(remaining_count))
+            rows.tombstones = context.fetch_rows(statement.limit(remaining_count))
+            remaining_count -= len(rows.tombstones)
         else:
             entity = ENTITIES[table_name]
             statement = select_cached_records(context, entity, history_bounds)
             statement = apply_revision_range(statement, entity.table, cursor)
-            rows = fetch_records(context, entity, statement.limit(remaining_count))
+            records = fetch_encoded_records(context, entity, statement.limit(remaining_count))
+            rows.encoded_records[table_name] = records
+            remaining_count -= len(records)
 
-        if rows:
-            rows_by_table_name[table_name] = rows
-        remaining_count -= len(rows)
         if remaining_count == 0:
+            # Tombstones are the last table of a page.
+            last_row = rows.tombstones[-1] if rows.tombstones else from_json(records[-1])
             position = {
                 "table_name": table_name,
-                "last_row": (rows[-1]["revision"], UUID(str(rows[-1]["id"]))),
+                "last_row": (last_row["revision"], UUID(str(last_row["id"]))),
                 "history_bounds": history_bounds,
             }
-            return rows_by_table_name, cursor.model_copy(update=position)
-    return rows_by_table_name, None
+            return rows, cursor.model_copy(update=position)
+    return rows, None
 
 
 def get_history_bounds(context: ReadContext, cursor: SyncCursor, table_name: str) -> HistoryBounds:

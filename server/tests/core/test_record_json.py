@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from tests.support.documents import build_line, create_draft
 from tests.support.factories import create_item, create_party
 
@@ -15,3 +17,22 @@ def test_document_of_500_lines_returns_all_of_them_in_order(owner):
     draft = create_draft(owner, "QUOTE", create_party(owner), lines)
 
     assert [float(line["qty"]) for line in draft["lines"]] == list(range(1, 501))
+
+
+def test_lines_keep_their_order_when_their_ids_descend(owner):
+    item = create_item(owner)
+    line_ids = sorted((str(uuid4()) for _ in range(3)), reverse=True)
+    lines = [build_line(item, id=line_id) for line_id in line_ids]
+
+    draft = create_draft(owner, "QUOTE", create_party(owner), lines)
+
+    assert [line["id"] for line in draft["lines"]] == line_ids
+
+
+def test_longest_escaped_text_of_a_line_is_returned_whole(owner):
+    description = '🔩"' * 250
+    line = build_line(create_item(owner), description=description)
+
+    draft = create_draft(owner, "QUOTE", create_party(owner), [line])
+
+    assert draft["lines"][0]["description"] == description
