@@ -4,9 +4,10 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Table, func, select, union_all
+from sqlalchemy import ColumnElement, Table, bindparam, func, select, union_all
 
 from dhuri.core.caller import Caller
+from dhuri.core.columns import BinaryUuid
 from dhuri.core.context import ReadContext
 from dhuri.core.entities import ENTITIES, ENTITIES_BY_MODEL
 from dhuri.core.tables import ChildRow
@@ -22,12 +23,14 @@ def fetch_record_names(context: ReadContext, record_ids: Collection[UUID]) -> di
     """Return names by id, with one query, for the rows that the caller may see."""
     if not record_ids:
         return {}
+    # Every table shares one parameter, so the ids are encoded once.
+    ids = bindparam("ids", list(record_ids), type_=BinaryUuid(), expanding=True)
     statements = []
     for model, entity in ENTITIES_BY_MODEL.items():
         table = model.__table__
         name = build_name_expression(table, context.caller)
         if model.is_audited and name is not None:
-            statement = select(table.c.id, name.label("name")).where(table.c.id.in_(record_ids))
+            statement = select(table.c.id, name.label("name")).where(table.c.id.in_(ids))
             if issubclass(model, ChildRow):
                 statement = statement.join_from(
                     table, entity.table, table.c[model.parent_field] == entity.table.c.id

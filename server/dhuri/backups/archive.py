@@ -6,7 +6,7 @@ from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
 from pydantic import AwareDatetime, BaseModel, Field, ValidationError
-from pydantic_core import from_json, to_json
+from pydantic_core import from_json
 
 from dhuri.core.limits import MAX_FILE_BYTES, MEGABYTE
 from dhuri.core.tables import Record
@@ -82,14 +82,14 @@ def read_manifest(archive: ZipFile) -> BackupManifest:
     return BackupManifest.model_validate_json(content)
 
 
-def write_records(archive: ZipFile, table_name: str, batches: Iterable[Sequence[Record]]) -> int:
+def write_records(archive: ZipFile, table_name: str, batches: Iterable[Sequence[str]]) -> int:
     """Write a JSON array with one record on each line, and return the record count."""
     record_count = 0
     with archive.open(get_table_member_name(table_name), "w", force_zip64=True) as member:
         member.write(b"[")
         for records in batches:
             member.write(b",\n" if record_count else b"\n")
-            member.write(b",\n".join(to_json(record, bytes_mode="base64") for record in records))
+            member.write(",\n".join(records).encode())
             record_count += len(records)
         member.write(b"\n]\n")
     return record_count

@@ -1,12 +1,12 @@
 """Writes one company's backup from one snapshot, holding one batch of rows in memory."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from pathlib import Path
 from typing import IO, Any
 from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
-from sqlalchemy import Column, Connection, Engine, Table, select
+from sqlalchemy import Column, Connection, Engine, Table, Text, literal_column, select
 from sqlmodel import SQLModel, col
 
 from dhuri.attachments.models import DocumentFile
@@ -20,7 +20,8 @@ from dhuri.backups.archive import (
 )
 from dhuri.core.caller import build_system_caller
 from dhuri.core.dates import get_current_time
-from dhuri.core.tables import Record, TenantRow
+from dhuri.core.record_json import render_json_object
+from dhuri.core.tables import TenantRow
 from dhuri.core.transaction import open_read_context
 from dhuri.migrations.revision import get_schema_revision
 
@@ -74,14 +75,16 @@ def write_tables(archive: ZipFile, connection: Connection, company_id: UUID) -> 
     }
 
 
-def fetch_batches(connection: Connection, table: Table, company_id: UUID) -> Iterator[list[Record]]:
+def fetch_batches(
+    connection: Connection, table: Table, company_id: UUID
+) -> Iterator[Sequence[str]]:
+    """Yield batches of the company's rows, each as JSON text."""
     excluded_columns = {table.c.company_id, *list_private_columns()}
     columns = [column for column in table.c if column not in excluded_columns]
-    names = [str(column.name) for column in columns]
-    statement = select(*columns).where(table.c.company_id == company_id)
+    record = literal_column(render_json_object(columns, {}), Text)
+    statement = select(record).where(table.c.company_id == company_id)
     with connection.execute(statement.execution_options(yield_per=BATCH_ROW_COUNT)) as result:
-        for rows in result.partitions():
-            yield [dict(zip(names, row, strict=True)) for row in rows]
+        yield from result.scalars().partitions()
 
 
 def list_storage_ids(connection: Connection, company_id: UUID) -> list[UUID]:

@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlmodel import col
 
+from dhuri.banking.entities import BANK_TXNS
 from dhuri.banking.models import BankMatch, BankTxn
 from dhuri.banking.schemas import MatchList, MatchResult
 from dhuri.core.context import ReadContext, WriteContext, build_not_found_error
@@ -16,12 +17,18 @@ from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.money import format_money, sum_decimals
 from dhuri.core.tables import Record
 from dhuri.ledger.entities import LEDGER_ENTRIES
-from dhuri.ledger.models import Voucher
-from dhuri.payments.models import Expense, Payment
-
-LINKED_VOUCHER_MODELS: Sequence[type[Voucher]] = (Payment, Expense)
+from dhuri.payments.entities import EXPENSES, PAYMENTS
+from dhuri.payments.models import Payment
 
 ledger = LEDGER_ENTRIES.table.c
+
+
+class MatchableTxn(NamedTuple):
+    id: UUID
+    account: str
+    amount: Decimal
+    is_matched: bool
+    matched_payment_id: UUID | None
 
 
 class MatchableEntry(NamedTuple):
@@ -36,18 +43,19 @@ class MatchableEntry(NamedTuple):
 
 def create_matches(context: WriteContext, body: MatchList) -> MatchResult:
     """Store all of `body.matches` or none, with a query count that does not depend on them."""
-    txns = context.get_rows(BankTxn, [match.bank_txn_id for match in body.matches])
+    txns = get_txns(context, {match.bank_txn_id for match in body.matches})
     if len(txns) < len(body.matches):
         raise InvalidInputError("The same bank entry appears twice.", field="matches")
 
     records_by_entry_id: dict[UUID, Record] = {}
+    txn_changes: list[tuple[Record, Record]] = []
     for match, entries in zip(body.matches, resolve_entries(context, body, txns), strict=True):
         txn = txns[match.bank_txn_id]
         validate_match(txn, entries, records_by_entry_id.keys())
-        txn.is_matched = True
-        txn.matched_payment_id = next(
+        payment_id = next(
             (entry.ref_id for entry in entries if entry.ref_type == Payment.ref_type), None
         )
+        txn_changes.append((txn._asdict(), {"is_matched": True, "matched_payment_id": payment_id}))
         for position, entry in enumerate(entries):
             records_by_entry_id[entry.id] = {
                 "bank_txn_id": txn.id,
@@ -60,6 +68,7 @@ def create_matches(context: WriteContext, body: MatchList) -> MatchResult:
 
     records = list(records_by_entry_id.values())
     context.insert_records(BankMatch, records)
+    context.update_records(BankTxn, txn_changes)
     relink_vouchers(context, {record["ref_id"]: record["bank_txn_id"] for record in records}, None)
     return MatchResult(matched_count=len(body.matches))
 
@@ -73,8 +82,19 @@ def unmatch_txn(context: WriteContext, txn_id: UUID) -> BankTxn:
     return txn.sqlmodel_update({"is_matched": False, "matched_payment_id": None})
 
 
+def get_txns(context: ReadContext, txn_ids: set[UUID]) -> dict[UUID, MatchableTxn]:
+    columns = BANK_TXNS.table.c
+    statement = select(*columns[MatchableTxn._fields]).where(
+        BANK_TXNS.build_scope_filter(context.caller), columns.id.in_(txn_ids)
+    )
+    txns = list(map(MatchableTxn._make, context.execute_query(statement).all()))
+    if len(txns) < len(txn_ids):
+        raise build_not_found_error(BANK_TXNS)
+    return {txn.id: txn for txn in txns}
+
+
 def resolve_entries(
-    context: ReadContext, body: MatchList, txns: dict[UUID, BankTxn]
+    context: ReadContext, body: MatchList, txns: dict[UUID, MatchableTxn]
 ) -> list[list[MatchableEntry]]:
     """Return the entries of each match. A `ref_id` gives those that run in the row's direction."""
     entries_by_id = get_entries(
@@ -114,11 +134,11 @@ def list_entries(context: ReadContext, condition: ColumnElement[bool]) -> list[M
         .outerjoin_from(LEDGER_ENTRIES.table, BankMatch.__table__)
         .where(LEDGER_ENTRIES.build_view_filter(context.caller), condition)
     )
-    return [MatchableEntry(**record) for record in context.fetch_rows(statement)]
+    return list(map(MatchableEntry._make, context.execute_query(statement).all()))
 
 
 def validate_match(
-    txn: BankTxn, entries: Sequence[MatchableEntry], matched_entry_ids: Collection[UUID]
+    txn: MatchableTxn, entries: Sequence[MatchableEntry], matched_entry_ids: Collection[UUID]
 ) -> None:
     if txn.is_matched:
         raise ConflictError(
@@ -151,10 +171,17 @@ def relink_vouchers(
 
     A bounced cheque is matched twice, and so keeps the first of its two rows.
     """
-    for model in LINKED_VOUCHER_MODELS:
-        columns = model.__table__.c
-        statement = context.select_rows(model).where(
-            columns.id.in_(txn_ids_by_ref_id), columns.bank_txn_id == current_txn_id
+    ref_ids = set(txn_ids_by_ref_id)
+    for entity in (PAYMENTS, EXPENSES):
+        columns = entity.table.c
+        statement = select(columns.id, columns.bank_txn_id).where(
+            entity.build_scope_filter(context.caller),
+            columns.id.in_(ref_ids),
+            columns.bank_txn_id == current_txn_id,
         )
-        for voucher in context.session.exec(statement):
-            voucher.sqlmodel_update({"bank_txn_id": txn_ids_by_ref_id[voucher.id]})
+        vouchers = context.fetch_rows(statement)
+        context.update_records(
+            entity.model,
+            [(voucher, {"bank_txn_id": txn_ids_by_ref_id[voucher["id"]]}) for voucher in vouchers],
+        )
+        ref_ids -= {voucher["id"] for voucher in vouchers}

@@ -50,6 +50,13 @@ def get_default_location(context: ReadContext, branch_id: UUID) -> Location:
     return stores[0]
 
 
+def derive_virtual_location_id(
+    branch_id: UUID, location_type: LocationType, party_id: UUID | None = None
+) -> UUID:
+    """The app derives the same id, so that it can refer to the location before it exists."""
+    return uuid5(branch_id, f"{location_type}:{party_id or ''}")
+
+
 def ensure_virtual_location(
     context: WriteContext,
     branch_id: UUID,
@@ -57,11 +64,8 @@ def ensure_virtual_location(
     party_id: UUID | None = None,
     party_name: str = "",
 ) -> Location:
-    """Return the branch's virtual location, creating it on first use.
-
-    The id is derived, so that an offline device can refer to the location before it exists.
-    """
-    location_id = uuid5(branch_id, f"{location_type}:{party_id or ''}")
+    """Return the branch's virtual location, creating it on first use."""
+    location_id = derive_virtual_location_id(branch_id, location_type, party_id)
     name = VIRTUAL_LOCATION_NAMES[location_type].format(party_name=party_name)
     return context.session.get(Location, location_id) or context.add_row(
         Location(

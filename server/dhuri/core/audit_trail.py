@@ -83,5 +83,7 @@ class AuditTrail:
 def select_audited_fields(model: type[TenantRow], values: Record | None) -> Record | None:
     if values is None:
         return None
-    excluded_fields = BOOKKEEPING_FIELDS | model.private_fields | model.unaudited_fields
-    return {name: value for name, value in values.items() if name not in excluded_fields}
+    audited_values = values.copy()
+    for name in (*BOOKKEEPING_FIELDS, *model.private_fields, *model.unaudited_fields):
+        audited_values.pop(name, None)
+    return audited_values

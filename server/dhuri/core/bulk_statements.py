@@ -78,23 +78,23 @@ def execute_insert(
 
 
 def execute_update(
-    connection: Connection,
-    model: type[TenantRow],
-    records: Sequence[Record],
-    field_names: Sequence[str],
+    connection: Connection, model: type[TenantRow], records: Sequence[Record]
 ) -> None:
-    """Set `field_names` of the row that has each record's `id`."""
+    """Write each of `records`, which have the same keys, to the row that has its `id`."""
     columns = get_bound_columns(connection.dialect, model)
     for offset in range(0, len(records), MAX_CASE_ROW_COUNT):
         batch = records[offset : offset + MAX_CASE_ROW_COUNT]
         row_ids = [record["id"].bytes for record in batch]
-        assignments, parameters = [], list[Any]()
-        for name in field_names:
-            values = columns[name].encode_values(record[name] for record in batch)
-            parameters += chain.from_iterable(zip(row_ids, values, strict=True))
-            assignments.append(
-                f"{columns[name].quoted_name} = CASE id{' WHEN %s THEN %s' * len(batch)} END"
-            )
+        assignments, parameters = [], []
+        for name in batch[0].keys() - {"id"}:
+            values = list(columns[name].encode_values(record[name] for record in batch))
+            if len(set(values)) == 1:
+                expression = "%s"
+                parameters.append(values[0])
+            else:
+                expression = f"CASE id{' WHEN %s THEN %s' * len(batch)} END"
+                parameters += chain.from_iterable(zip(row_ids, values, strict=True))
+            assignments.append(f"{columns[name].quoted_name} = {expression}")
         connection.exec_driver_sql(
             f"UPDATE `{model.__table__.name}` SET {', '.join(assignments)} "
             f"WHERE id IN ({render_placeholders(len(batch))})",

@@ -72,6 +72,17 @@ class ChangeTracker:
                 record["revision"] = self.revision
             self.track_change(model, record, None, record)
 
+    def track_bulk_update(
+        self, model: type[CompanyRow], changes: Sequence[tuple[Record, Record]]
+    ) -> list[Record]:
+        """Audit each (stored values, new values), and return the stamped records to write."""
+        for stored, after in changes:
+            self.track_change(model, stored | after, {name: stored[name] for name in after}, after)
+            self.stamped_rows.add((model, stored["id"]))
+        return [
+            after | {"id": stored["id"], "revision": self.revision} for stored, after in changes
+        ]
+
     def track_bulk_delete(self, model: type[CompanyRow], records: Sequence[Record]) -> None:
         for record in records:
             self.track_change(model, record, record, None)
@@ -155,7 +166,7 @@ def may_refer_to_new_row(session: Session, model: type[TenantRow]) -> bool:
 def write_updates(session: Session, rows: Sequence[TenantRow], field_names: Sequence[str]) -> None:
     """Write `field_names` of `rows` in bulk, where the flush would send one statement per row."""
     records = [{name: getattr(row, name) for name in ("id", *field_names)} for row in rows]
-    execute_update(session.connection(), type(rows[0]), records, field_names)
+    execute_update(session.connection(), type(rows[0]), records)
     for row, record in zip(rows, records, strict=True):
         for name in field_names:
             set_committed_value(row, name, record[name])

@@ -6,6 +6,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
+from pydantic_core import SchemaValidator, core_schema
 from sqlalchemy import BINARY, JSON, BigInteger, Dialect, Enum, Numeric, String, Text, TypeDecorator
 from sqlalchemy.dialects import mysql
 from sqlalchemy.types import TypeEngine
@@ -16,6 +17,9 @@ from dhuri.core.dates import get_current_time
 from dhuri.core.identifiers import generate_id
 from dhuri.core.money import ZERO
 
+# This builds a UUID from 16 bytes several times faster than the UUID constructor does.
+UUID_VALIDATOR = SchemaValidator(core_schema.nullable_schema(core_schema.uuid_schema()))
+
 
 class BinaryUuid(TypeDecorator[UUID]):
     """A UUID in 16 bytes, which halves the size of every index compared with CHAR(32)."""
@@ -25,11 +29,11 @@ class BinaryUuid(TypeDecorator[UUID]):
     # By default, TypeDecorator creates a new comparator class for each column expression.
     comparator_factory = TypeDecorator.Comparator
 
-    def process_bind_param(self, value: UUID | None, dialect: Dialect) -> bytes | None:
-        return None if value is None else value.bytes
+    def bind_processor(self, dialect: Dialect) -> Callable[[UUID | None], bytes | None]:
+        return lambda value: None if value is None else value.bytes
 
-    def process_result_value(self, value: bytes | None, dialect: Dialect) -> UUID | None:
-        return None if value is None else UUID(bytes=value)
+    def result_processor(self, dialect: Dialect, coltype: object) -> Callable[..., UUID | None]:
+        return UUID_VALIDATOR.validate_python
 
 
 class MicrosecondDateTime(UTCDateTime):

@@ -8,11 +8,11 @@ from operator import attrgetter
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, bindparam, delete, true
+from sqlalchemy import ColumnElement, CursorResult, Executable, bindparam, delete, true
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
-from dhuri.core.bulk_statements import execute_insert
+from dhuri.core.bulk_statements import execute_insert, execute_update
 from dhuri.core.caller import Caller
 from dhuri.core.change_tracking import ChangeTracker
 from dhuri.core.entities import ENTITIES, ENTITIES_BY_MODEL, Entity
@@ -119,10 +119,14 @@ class ReadContext:
 
     def fetch_rows(self, statement: Executable, **parameters: object) -> list[Record]:
         """Run `statement` without building ORM objects. `parameters` fill its bindparams."""
-        self.session.flush()
-        result = self.session.connection().execute(statement, parameters)
+        result = self.execute_query(statement, **parameters)
         names = [str(name) for name in result.keys()]  # noqa: SIM118 - a Result is not a dict
         return [dict(zip(names, row, strict=True)) for row in result.all()]
+
+    def execute_query(self, statement: Executable, **parameters: object) -> CursorResult[Any]:
+        """As `fetch_rows`, with each row as a tuple."""
+        self.session.flush()
+        return self.session.connection().execute(statement, parameters)
 
 
 @dataclass
@@ -189,6 +193,19 @@ class WriteContext(ReadContext):
     def insert_records(self, model: type[TenantRow], records: Sequence[Record]) -> None:
         """Insert with one statement and no ORM objects. All `records` have the same keys."""
         self.write_records(model, records)
+
+    def update_records(
+        self, model: type[CompanyRow], changes: Sequence[tuple[Record, Record]]
+    ) -> None:
+        """Update rows that have no ORM objects. Each change is (stored values, new values).
+
+        The stored values have `id`, the model's `scope_fields` if any of them changes, and the keys
+        of the new values, which are the same in every change.
+        """
+        if changes:
+            records = self.tracker.track_bulk_update(model, changes)
+            self.session.flush()
+            execute_update(self.session.connection(), model, records)
 
     def upsert_records(self, model: type[CompanyRow], records: Sequence[Record]) -> None:
         """Insert or overwrite rows of a derived table. Their ids must not come from a request."""

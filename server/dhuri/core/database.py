@@ -1,6 +1,9 @@
 """The engine and its sessions."""
 
+from datetime import date, datetime
+
 from pydantic_core import from_json, to_json
+from pymysql.converters import conversions
 from sqlalchemy import URL, Engine, create_engine, make_url
 from sqlmodel import Session
 
@@ -10,6 +13,11 @@ POOL_SIZE = 10
 POOL_OVERFLOW = 15
 # GROUP_CONCAT joins the lines of a record, and by default truncates its result at 1 KB.
 SESSION_SETUP_SQL = f"SET SESSION group_concat_max_len = {2**30}"
+# PyMySQL's own encoders format each field of a date separately, which slows a bulk insert.
+DATE_ENCODERS = {
+    date: lambda value, _: f"'{value.isoformat()}'",
+    datetime: lambda value, _: f"'{value.date().isoformat()} {value.time().isoformat()}'",
+}
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -17,7 +25,11 @@ def create_database_engine(database_url: str) -> Engine:
     tls_options = {"ssl_disabled": True} if is_plain_loopback_url(url) else {}
     return create_engine(
         url,
-        connect_args={"init_command": SESSION_SETUP_SQL, **tls_options},
+        connect_args={
+            "init_command": SESSION_SETUP_SQL,
+            "conv": conversions | DATE_ENCODERS,
+            **tls_options,
+        },
         # Under REPEATABLE READ, a query before the company lock would fix a stale snapshot.
         isolation_level="READ COMMITTED",
         pool_size=POOL_SIZE,

@@ -20,6 +20,7 @@ from sqlalchemy import (
     func,
     literal_column,
 )
+from sqlalchemy.dialects.mysql import LONGBLOB
 
 from dhuri.core.columns import BinaryUuid, MicrosecondDateTime
 
@@ -68,6 +69,9 @@ def render_non_null_value(column: Column[Any]) -> str:
             return add_quotes(f"REPLACE(REPLACE({name}, '.000000', ''), ' ', 'T'), 'Z'")
         case Numeric() | Date() | Time():
             return add_quotes(name)
+        case LONGBLOB():
+            base64 = f"REPLACE(TO_BASE64({name}), '\n', '')"
+            return add_quotes(f"REPLACE(REPLACE({base64}, '+', '-'), '/', '_')")
         case Boolean():
             return f"CASE {name} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END"
         case Integer() | JSON():

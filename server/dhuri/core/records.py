@@ -76,8 +76,7 @@ def fetch_encoded_records(
     restriction = entity.row_restriction
     if restriction and not context.caller.has_permission(restriction.permission):
         return [to_json(record).decode() for record in fetch_records(context, entity, statement)]
-    context.session.flush()
-    return context.session.connection().scalars(statement).all()
+    return context.execute_query(statement).scalars().all()
 
 
 def get_record(context: ReadContext, entity: Entity, record_id: UUID) -> Record:

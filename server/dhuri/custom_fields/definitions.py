@@ -3,7 +3,7 @@
 from typing import cast
 from uuid import UUID
 
-from sqlalchemy import Enum
+from sqlalchemy import Enum, bindparam, true
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext, WriteContext
@@ -11,6 +11,8 @@ from dhuri.core.entities import ENTITIES
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.custom_fields.models import CustomField, CustomFieldEntity, CustomFieldType
 from dhuri.custom_fields.schemas import MAX_FIELD_COUNT, CustomFieldCreate, CustomFieldUpdate
+
+HAS_ENTITY = col(CustomField.entity) == bindparam("entity_name")
 
 
 def create_custom_field(context: WriteContext, body: CustomFieldCreate) -> CustomField:
@@ -32,10 +34,8 @@ def update_custom_field(
 
 def load_custom_fields(context: ReadContext, entity_name: str | None = None) -> list[CustomField]:
     """Return the fields of `entity_name`, or of every entity, oldest first."""
-    statement = context.select_company_rows(CustomField).order_by(col(CustomField.id))
-    if entity_name:
-        statement = statement.where(CustomField.entity == entity_name)
-    return list(context.session.exec(statement))
+    condition = HAS_ENTITY if entity_name else true()
+    return context.list_company_rows(CustomField, condition, entity_name=entity_name)
 
 
 def validate_field(context: ReadContext, field: CustomField) -> None:

@@ -1,38 +1,37 @@
 """Takes a draft through its approval levels."""
 
 from collections.abc import Sequence
-from datetime import datetime
 from uuid import UUID
 
 from dhuri.core.context import ReadContext, WriteContext
-from dhuri.core.dates import get_current_time, resolve_entry_time
+from dhuri.core.dates import get_current_time
 from dhuri.core.errors import PermissionDeniedError
 from dhuri.core.tenancy import Role
 from dhuri.documents.credit_limits import require_available_credit
 from dhuri.documents.events import record_event
 from dhuri.documents.loading import LoadedDocument, get_editable_document, load_document
 from dhuri.documents.models import Document, DocumentAction, DocumentStatus
-from dhuri.documents.posting import issue_document
+from dhuri.documents.posting import post_document, set_issued_fields
 from dhuri.documents.schemas import DocumentRejection, DocumentRemark
 from dhuri.documents.statuses import DOCUMENT_TRANSITIONS
 from dhuri.documents.workflows import list_approver_role_ids
 from dhuri.parties.models import Party
 
 
-def submit_draft(
-    context: WriteContext, loaded: LoadedDocument, party: Party | None, entered_at: datetime | None
-) -> None:
-    """Submit a draft, and issue it unless its total exceeds a workflow's `approve_above`."""
+def submit_draft(context: WriteContext, loaded: LoadedDocument, party: Party | None) -> None:
+    """Submit a draft, and approve it unless its total exceeds a workflow's `approve_above`.
+
+    The draft need not be stored yet. The caller stores it, and posts it if it is approved.
+    """
     document = loaded.document
     if party:
         require_available_credit(context, loaded, party)
     role_ids = list_approver_role_ids(context, document)
-    record_event(context, document, DocumentAction.SUBMITTED)
     DOCUMENT_TRANSITIONS.change_status(document, DocumentStatus.SUBMITTED)
     if role_ids:
         set_approvers(document, role_ids)
     else:
-        issue_document(context, loaded, resolve_entry_time(entered_at))
+        set_issued_fields(context, loaded)
 
 
 def approve_document(context: WriteContext, document_id: UUID, body: DocumentRemark) -> Document:
@@ -41,7 +40,9 @@ def approve_document(context: WriteContext, document_id: UUID, body: DocumentRem
     record_event(context, document, DocumentAction.APPROVED, body.reason, document.approver_role_id)
     set_approvers(document, [UUID(role_id) for role_id in document.next_approver_role_ids])
     if document.approver_role_id is None:
-        issue_document(context, load_document(context, document), get_current_time())
+        loaded = load_document(context, document)
+        set_issued_fields(context, loaded)
+        post_document(context, loaded, get_current_time())
     return document
 
 

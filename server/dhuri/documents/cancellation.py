@@ -101,7 +101,7 @@ def require_reversible_document(context: ReadContext, document: Document) -> Non
 
 
 def reverse_document(context: WriteContext, loaded: LoadedDocument) -> None:
-    """Undo `issue_document` on the document's own date, so that its period nets to zero."""
+    """Undo `post_document` on the document's own date, so that its period nets to zero."""
     document = loaded.document
     source = build_posting_source(document, "cancelled")
     if document.kind == DocumentKind.TRANSFER:

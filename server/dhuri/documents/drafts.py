@@ -3,9 +3,11 @@
 from uuid import UUID
 
 from dhuri.core.context import ReadContext, WriteContext
+from dhuri.core.dates import resolve_entry_time
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.custom_fields.values import CustomFieldSet
 from dhuri.documents.approval import submit_draft
+from dhuri.documents.events import record_event
 from dhuri.documents.headers import apply_header, inherit_header
 from dhuri.documents.kinds import (
     KIND_RULES,
@@ -22,10 +24,17 @@ from dhuri.documents.links import (
     update_source_statuses,
 )
 from dhuri.documents.loading import LoadedDocument, Sources, get_editable_document, load_sources
-from dhuri.documents.models import Document, DocumentKind, DocumentLine, DocumentStatus
+from dhuri.documents.models import (
+    Document,
+    DocumentAction,
+    DocumentKind,
+    DocumentLine,
+    DocumentStatus,
+)
 from dhuri.documents.numbering import assign_draft_number, assign_series_number
 from dhuri.documents.origins import DocumentOrigin, apply_line_accounts, preserve_line_accounts
 from dhuri.documents.permissions import KIND_PERMISSIONS, OPENING_DOCUMENT_CREATE
+from dhuri.documents.posting import post_document
 from dhuri.documents.schemas import (
     DocumentCreate,
     DocumentLineInput,
@@ -127,14 +136,21 @@ def save_draft(
 
     if document.kind in NON_POSTING_KINDS:
         assign_series_number(context, document)
-    context.add_row(document)
-    lines = context.replace_children(DocumentLine, document.id, lines, stored_lines)
     if body.submit:
-        submit_draft(context, LoadedDocument(document, lines, sources), party, body.at)
+        submit_draft(context, LoadedDocument(document, lines, sources), party)
     if document.status in UNISSUED_STATUSES and not document.is_opening:
         assign_draft_number(context, document)
         if party and document.kind == DocumentKind.PURCHASE_BILL:
             document.tds = estimate_tds(context, party, document.subtotal, document.date)
+
+    context.add_row(document)
+    lines = context.replace_children(DocumentLine, document.id, lines, stored_lines)
+    if body.submit:
+        record_event(context, document, DocumentAction.SUBMITTED, is_new=not stored_lines)
+    if document.status == DocumentStatus.APPROVED:
+        post_document(
+            context, LoadedDocument(document, lines, sources), resolve_entry_time(body.at)
+        )
     return document
 
 

@@ -6,7 +6,7 @@ from dhuri.core.context import WriteContext
 from dhuri.core.dates import get_current_time
 from dhuri.documents.models import Document, DocumentAction, DocumentEvent
 
-SELECT_NEXT_POSITION = select(func.count().label("position")).where(
+COUNT_EVENTS = select(func.count()).where(
     DocumentEvent.__table__.c.document_id == bindparam("document_id")
 )
 
@@ -17,11 +17,16 @@ def record_event(
     action: DocumentAction,
     reason: str = "",
     role_id: UUID | None = None,
+    *,
+    is_new: bool = False,
 ) -> None:
-    """Append a step to the history that users see on the document."""
-    [next_position] = context.fetch_rows(SELECT_NEXT_POSITION, document_id=document.id)
-    event = next_position | {
+    """Append a step to the history that users see on the document. `is_new` has none yet."""
+    position = (
+        0 if is_new else context.execute_query(COUNT_EVENTS, document_id=document.id).scalar()
+    )
+    event = {
         "document_id": document.id,
+        "position": position,
         "action": action,
         "user_id": context.caller.user_id,
         "role_id": role_id,

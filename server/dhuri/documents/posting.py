@@ -1,4 +1,7 @@
-"""`issue_document` is the only place where a document becomes approved and takes effect."""
+"""Issues a document: `set_issued_fields` approves it, and then `post_document` gives it effect.
+
+A new document is inserted between the two, so that its row is written once.
+"""
 
 from datetime import datetime
 
@@ -25,12 +28,15 @@ from dhuri.tds.debit_notes import reduce_bill_tds
 from dhuri.tds.deductions import deduct_tds
 
 
-def issue_document(context: WriteContext, loaded: LoadedDocument, entered_at: datetime) -> None:
+def set_issued_fields(context: WriteContext, loaded: LoadedDocument) -> None:
     document = loaded.document
     if not document.is_opening:
         assign_series_number(context, document)
     DOCUMENT_TRANSITIONS.change_status(document, DocumentStatus.APPROVED)
 
+
+def post_document(context: WriteContext, loaded: LoadedDocument, entered_at: datetime) -> None:
+    document = loaded.document
     if document.kind == DocumentKind.TRANSFER:
         dispatch_transfer(context, loaded, entered_at)
     elif not document.is_opening:

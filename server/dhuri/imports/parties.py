@@ -1,3 +1,6 @@
+from sqlalchemy import bindparam
+from sqlmodel import col
+
 from dhuri.companies.branches import get_branch_or_default
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError, InvalidInputError
@@ -14,6 +17,8 @@ from dhuri.ledger.schemas import JournalCreate
 from dhuri.parties.models import Party
 from dhuri.parties.parties import create_party
 from dhuri.parties.permissions import PARTY_CREATE
+
+HAS_NAME = col(Party.name) == bindparam("name")
 
 
 def import_parties(context: WriteContext, body: PartyImport) -> ImportOutcome:
@@ -34,7 +39,7 @@ def import_parties(context: WriteContext, body: PartyImport) -> ImportOutcome:
 
 def find_party(context: ReadContext, name: str, gstin: str | None) -> Party | None:
     """Match by name. Parties of one name are distinct only where their GSTINs differ."""
-    named_parties = context.session.exec(context.select_rows(Party).where(Party.name == name)).all()
+    named_parties = context.list_rows(Party, HAS_NAME, name=name)
     matches = [party for party in named_parties if party.gstin == gstin] or [
         party for party in named_parties if not (gstin and party.gstin)
     ]

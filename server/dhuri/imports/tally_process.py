@@ -26,6 +26,7 @@ LEADING_NUMBER_PATTERN = re.compile(r"-?[\d,.]+")
 DEBTOR_GROUP = "sundry debtors"
 CREDITOR_GROUP = "sundry creditors"
 JOB_WORK_PATTERN = re.compile(r"job ?work|sub-?contract")
+TODAY = f"{get_business_date():%Y%m%d}"
 
 ITEM_HEADINGS = [
     "Item name",
@@ -68,8 +69,11 @@ def parse_envelope(content: bytes) -> Element:
 
 def find_text(elements: Sequence[Element], *paths: str) -> str:
     """Return the first value at any of `paths` in the first of `elements` that has one."""
-    texts = ((element.findtext(path) or "").strip() for element in elements for path in paths)
-    return next((text for text in texts if text not in ("", "Not Applicable")), "")
+    for element in elements:
+        for path in paths:
+            if (text := element.findtext(path, "").strip()) not in ("", "Not Applicable"):
+                return text
+    return ""
 
 
 def get_name(master: Element) -> str:
@@ -78,13 +82,12 @@ def get_name(master: Element) -> str:
 
 def list_current_details(masters: Sequence[Element], tag: str) -> list[Element]:
     """Return, for each of `masters`, the entry of its dated list `tag` that is in force today."""
-    today = f"{get_business_date():%Y%m%d}"
     details = []
     for master in masters:
         entries = {
             find_text([entry], "APPLICABLEFROM", "DATE"): entry for entry in master.findall(tag)
         }
-        if start_dates := [start_date for start_date in entries if start_date <= today]:
+        if start_dates := [start_date for start_date in entries if start_date <= TODAY]:
             details.append(entries[max(start_dates)])
     return details
 

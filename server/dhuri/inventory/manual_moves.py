@@ -8,7 +8,10 @@ from dhuri.core.context import WriteContext
 from dhuri.core.dates import get_business_date, resolve_entry_time
 from dhuri.core.errors import InvalidInputError
 from dhuri.core.money import round_money
-from dhuri.inventory.models import Item, StockMove
+from dhuri.core.records import fetch_written_records
+from dhuri.core.tables import Record
+from dhuri.inventory.entities import STOCK_MOVES
+from dhuri.inventory.models import Item
 from dhuri.inventory.movements import Inflow, Movement, Outflow, StockKey, Transfer
 from dhuri.inventory.posting import post_stock_moves
 from dhuri.inventory.schemas import StockEntry, StockMoveCreate, StockTransferCreate
@@ -16,7 +19,7 @@ from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.posting import PostingSource
 
 
-def create_stock_move(context: WriteContext, body: StockMoveCreate) -> StockMove:
+def create_stock_move(context: WriteContext, body: StockMoveCreate) -> Record:
     """Return the move. An outflow that spans batches returns the first; all share `ref_id`."""
     item = context.get_row(Item, body.item_id, "item_id")
     key = StockKey(item.id, get_location(context, body.location_id).id)
@@ -33,7 +36,7 @@ def create_stock_move(context: WriteContext, body: StockMoveCreate) -> StockMove
     return post_entry(context, "stock_move", body, movement)
 
 
-def create_stock_transfer(context: WriteContext, body: StockTransferCreate) -> StockMove:
+def create_stock_transfer(context: WriteContext, body: StockTransferCreate) -> Record:
     """Move stock within one branch, and return the outgoing move."""
     origin = get_location(context, body.from_location_id, "from_location_id")
     destination = get_location(context, body.to_location_id, "to_location_id")
@@ -51,7 +54,7 @@ def create_stock_transfer(context: WriteContext, body: StockTransferCreate) -> S
 
 def post_entry(
     context: WriteContext, ref_type: str, entry: StockEntry, movement: Movement
-) -> StockMove:
+) -> Record:
     entered_at = resolve_entry_time(entry.at)
     source = PostingSource(
         ref_type, entry.id, get_business_date(entered_at), narration=entry.narration
@@ -60,7 +63,7 @@ def post_entry(
         movement, batch_number=entry.batch_number, entered_at=entered_at, move_id=entry.id
     )
     post_stock_moves(context, source, [entered_movement])
-    return context.get_row(StockMove, entry.id)
+    return fetch_written_records(context, STOCK_MOVES, [entry.id])[0]
 
 
 def resolve_unit_cost(item: Item, unit_cost: Decimal | None, field: str = "unit_cost") -> Decimal:

@@ -3,6 +3,9 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import bindparam, true
+from sqlmodel import col
+
 from dhuri.core.context import ReadContext, WriteContext, build_not_found_error
 from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.unique_names import require_unique_name
@@ -18,19 +21,20 @@ CONTROL_GROUPS = (
     AccountGroup.STOCK_IN_HAND,
 )
 """Their totals must equal the party balances and the stock valuation."""
+HAS_CODE = col(Account.code) == bindparam("code")
 
 
 def load_accounts_by_code(context: ReadContext) -> dict[str, Account]:
-    accounts = context.session.exec(context.select_company_rows(Account))
+    accounts = context.list_company_rows(Account, true())
     return {account.code: account for account in accounts}
 
 
 def get_account(context: ReadContext, code: str, field: str = "account") -> Account:
-    account = context.session.exec(context.select_rows(Account).where(Account.code == code)).first()
+    accounts = context.list_rows(Account, HAS_CODE, code=code)
     # The column's collation ignores case, and ledger entries must store the exact code.
-    if account is None or account.code != code:
+    if not accounts or accounts[0].code != code:
         raise build_not_found_error(ACCOUNTS, field)
-    return account
+    return accounts[0]
 
 
 def require_usable_account(account: Account, groups: Collection[AccountGroup], field: str) -> None:

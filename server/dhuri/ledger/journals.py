@@ -97,7 +97,7 @@ def create_journal(context: WriteContext, body: JournalCreate) -> Journal:
     )
     add_voucher(context, journal, JOURNAL_SERIES[body.kind])
     context.replace_children(
-        JournalLine, journal.id, [JournalLine(**line.model_dump()) for line in body.lines]
+        JournalLine, journal.id, [JournalLine(**line.model_dump()) for line in body.lines], []
     )
     context.add_rows(
         build_open_item(journal, line.id, ledger_line, line.due_date)

@@ -12,6 +12,7 @@ from dhuri.companies.numbering import SeriesKind
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import ConflictError
 from dhuri.core.money import ZERO, format_money
+from dhuri.core.months import get_month_range
 from dhuri.ledger.accounts import get_money_account
 from dhuri.ledger.chart import AccountCode
 from dhuri.ledger.models import VoucherStatus
@@ -32,7 +33,8 @@ DepositKey = tuple[str, str, UUID]
 def create_tds_deposit(context: WriteContext, body: TdsDepositCreate) -> TdsDeposit:
     branch = get_branch_or_default(context, body.branch_id)
     get_money_account(context, body.payment_account, "payment_account")
-    due_amount = max(sum_undeposited_tds(context)[body.month, body.section, branch.id], ZERO)
+    amounts = sum_undeposited_tds(context, body.month)
+    due_amount = max(amounts[body.month, body.section, branch.id], ZERO)
     if body.amount > due_amount:
         raise ConflictError(
             f"Only {format_money(due_amount)} is due under {body.section} for this month.",
@@ -80,7 +82,10 @@ def list_posted_deposits(context: ReadContext) -> list[TdsDeposit]:
     return list(context.session.exec(statement.order_by(col(TdsDeposit.date), col(TdsDeposit.id))))
 
 
-def sum_undeposited_tds(context: ReadContext) -> defaultdict[DepositKey, Decimal]:
+def sum_undeposited_tds(
+    context: ReadContext, month: str | None = None
+) -> defaultdict[DepositKey, Decimal]:
+    """Sum the deductions less the deposits of `month`, or of every month."""
     month_end = func.last_day(TdsDeduction.date)
     statement = (
         select(
@@ -89,11 +94,14 @@ def sum_undeposited_tds(context: ReadContext) -> defaultdict[DepositKey, Decimal
         .where(TDS_DEDUCTIONS.build_scope_filter(context.caller))
         .group_by(month_end, col(TdsDeduction.section), col(TdsDeduction.branch_id))
     )
+    if month:
+        statement = statement.where(col(TdsDeduction.date).between(*get_month_range(month)))
     amounts: defaultdict[DepositKey, Decimal] = defaultdict(Decimal)
     for end_date, section, branch_id, amount in context.session.exec(statement):
         amounts[f"{end_date:%Y-%m}", section, branch_id] += amount
     for deposit in list_posted_deposits(context):
-        amounts[deposit.month, deposit.section, deposit.branch_id] -= deposit.amount
+        if month in (None, deposit.month):
+            amounts[deposit.month, deposit.section, deposit.branch_id] -= deposit.amount
     return amounts
 
 

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlmodel import col
 
 from dhuri.companies.branches import get_branch, get_branch_or_default
@@ -41,6 +42,11 @@ MAX_ORDER_QTY = Decimal("999999999.999")
 def calculate_material_plan(context: ReadContext, branch_id: UUID | None) -> MaterialPlan:
     branch = get_branch_or_default(context, branch_id)
     return calculate_plan(load_plan_input(context, branch.id), get_business_date())
+
+
+def encode_material_plan(context: ReadContext, branch_id: UUID | None) -> bytes:
+    """A plan has tens of thousands of objects, which encode faster with a schema."""
+    return TypeAdapter(MaterialPlan).dump_json(calculate_material_plan(context, branch_id))
 
 
 def apply_material_plan(context: WriteContext, body: PlanSelection) -> AppliedPlan:

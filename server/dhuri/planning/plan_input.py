@@ -6,7 +6,7 @@ from decimal import Decimal
 from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import case, func, select, union
 
 from dhuri.companies.models import STORE_LOCATION_TYPES, Location
 from dhuri.core.context import ReadContext
@@ -63,7 +63,7 @@ def load_items(context: ReadContext) -> dict[UUID, PlanItem]:
     statement = select(*(items[name] for name in PlanItem._fields)).where(
         items.company_id == context.company.id, ~items.is_service
     )
-    return {row["id"]: PlanItem(**row) for row in context.fetch_rows(statement)}
+    return {item.id: item for item in map(PlanItem._make, context.execute_query(statement).all())}
 
 
 def load_current_boms(context: ReadContext) -> dict[UUID, PlanBom]:
@@ -77,10 +77,11 @@ def load_current_boms(context: ReadContext) -> dict[UUID, PlanBom]:
         boms_by_id[row["id"]] = PlanBom(row["id"], row["output_qty"])
         current_boms.setdefault(row["item_id"], boms_by_id[row["id"]])
 
-    line_statement = select(*lines["bom_id", "item_id", "qty", "scrap_pct"])
-    for row in context.fetch_rows(line_statement.join(Bom).where(is_active)):
-        bom = boms_by_id[row.pop("bom_id")]
-        bom.components.append(Component(**row))
+    line_statement = select(lines.bom_id, *lines[Component._fields])
+    for bom_id, *component in context.execute_query(
+        line_statement.join(Bom).where(is_active)
+    ).all():
+        boms_by_id[bom_id].components.append(Component._make(component))
 
     operation_statement = select(
         *operations["bom_id", "is_subcontracted", "lead_time_days", "setup_minutes", "run_minutes"]
@@ -104,7 +105,7 @@ def load_stock(context: ReadContext) -> list[StockFlow]:
         Location.__table__.c.type.in_(STORE_LOCATION_TYPES),
         balances.qty != 0,
     )
-    return [StockFlow(**row) for row in context.fetch_rows(statement.join(Location))]
+    return [StockFlow(*row) for row in context.execute_query(statement.join(Location)).all()]
 
 
 def load_document_flows(context: ReadContext) -> Iterator[StockFlow]:
@@ -119,8 +120,14 @@ def load_document_flows(context: ReadContext) -> Iterator[StockFlow]:
         select(lines.source_document_id)
         .join(Document)
         .where(documents.company_id == context.company.id, documents.status.in_(UNISSUED_STATUSES))
-        .correlate(None)
     )
+    unfinished_ids = select(documents.id).where(
+        documents.company_id == context.company.id,
+        documents.status.in_(UNFINISHED_STATUSES),
+        documents.kind.in_(PLANNED_KINDS),
+    )
+    # Joined with OR, the two conditions make MySQL scan all of the company's documents.
+    open_ids = union(unfinished_ids, draft_source_ids).subquery()
     statement = select(
         *documents["id", "kind", "status", "number", "promised_date", "branch_id", "to_branch_id"],
         lines.item_id,
@@ -128,7 +135,7 @@ def load_document_flows(context: ReadContext) -> Iterator[StockFlow]:
     ).where(
         documents.company_id == context.company.id,
         documents.kind.in_(PLANNED_KINDS),
-        documents.status.in_(UNFINISHED_STATUSES) | documents.id.in_(draft_source_ids),
+        documents.id == open_ids.c.id,
         ~documents.is_closed_short,
         lines.item_id.is_not(None),
         open_qty > 0,

@@ -63,7 +63,7 @@ def copy_boms(context: WriteContext, orders: Sequence[WorkOrder], *, is_new: boo
     item_ids += [line.item_id for bom_id in boms for line in by_products[bom_id]]
     items = context.get_rows(Item, item_ids)
     stored = NO_LINES if is_new else load_order_lines(context, *(order.id for order in orders))
-    branch_ids_by_machine_id = load_machine_branches(context)
+    branch_ids_by_machine_id = load_machine_branches(context) if operations else {}
     scheduled_machine_ids = {
         operation.id: operation.machine_id
         for operation in stored.operations

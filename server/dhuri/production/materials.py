@@ -4,10 +4,10 @@ from collections.abc import Mapping, Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import bindparam, select
 
-from dhuri.companies.locations import get_store
-from dhuri.companies.models import Location
+from dhuri.companies.locations import derive_virtual_location_id, get_store
+from dhuri.companies.models import Location, LocationType
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.errors import InvalidInputError
 from dhuri.core.money import ZERO, sum_decimals
@@ -18,6 +18,14 @@ from dhuri.production.models import WorkOrder, WorkOrderMaterial
 from dhuri.production.order_posting import OrderPosting, start_posting
 from dhuri.production.schemas import ConsumptionLine, MaterialMove, MaterialMoveLine
 from dhuri.production.statuses import get_active_order, mark_order_started
+
+balances = StockBalance.__table__.c
+
+SELECT_HELD_QUANTITIES = select(balances.item_id, balances.qty).where(
+    balances.holder_id == bindparam("holder_id"),
+    balances.location_id == bindparam("location_id"),
+    balances.qty > 0,
+)
 
 
 def issue_material(context: WriteContext, work_order_id: UUID, body: MaterialMove) -> WorkOrder:
@@ -84,17 +92,17 @@ def consume_materials(
 ) -> Decimal:
     """Take `quantities` from what was issued and then from the store, and return their value."""
     held_quantities = load_held_quantities(posting)
-    outflows = []
+    parts = []
     for item_id, qty in quantities.items():
-        store_key = StockKey(item_id, posting.order.location_id)
-        held_key, held_qty = posting.build_held_key(item_id), held_quantities.get(item_id, ZERO)
-        outflows += [
-            Outflow(
-                key=key, qty=part_qty, debit_account=debit_account, entered_at=posting.entered_at
-            )
-            for key, part_qty in ((held_key, min(qty, held_qty)), (store_key, qty - held_qty))
-            if part_qty > 0
-        ]
+        held_qty = held_quantities.get(item_id, ZERO)
+        if held_qty:
+            parts.append((posting.build_held_key(item_id), min(qty, held_qty)))
+        parts.append((StockKey(item_id, posting.order.location_id), qty - held_qty))
+    outflows = [
+        Outflow(key=key, qty=qty, debit_account=debit_account, entered_at=posting.entered_at)
+        for key, qty in parts
+        if qty > 0
+    ]
 
     values = post_stock_moves(posting.context, posting.build_source(narration), outflows)
     for outflow, value in zip(outflows, values, strict=True):
@@ -108,12 +116,12 @@ def consume_materials(
 
 def load_held_quantities(posting: OrderPosting) -> dict[UUID, Decimal]:
     """Return the order's work in progress, by item id."""
-    statement = select(StockBalance.item_id, col(StockBalance.qty)).where(
-        StockBalance.holder_id == posting.order.id,
-        StockBalance.location_id == posting.holding_location_id,
-        StockBalance.qty > 0,
+    order = posting.order
+    location_id = derive_virtual_location_id(order.branch_id, LocationType.WORK_IN_PROGRESS)
+    rows = posting.context.execute_query(
+        SELECT_HELD_QUANTITIES, holder_id=order.id, location_id=location_id
     )
-    return dict(posting.context.session.exec(statement).all())
+    return {row.item_id: row.qty for row in rows}
 
 
 def require_components(

@@ -69,14 +69,16 @@ def require_uninspected_output(order: WorkOrder, lot_qty: Decimal) -> None:
 
 def consume_lot_materials(posting: OrderPosting, lot_qty: Decimal) -> Decimal:
     """Consume the lot's share of what the uninspected output used, and return its value."""
-    quantities = {}
-    for item_id, material in posting.materials.items():
-        qty = round_quantity(material.pending_qty * lot_qty / posting.order.uninspected_qty)
-        material.pending_qty -= qty
-        quantities[item_id] = qty
-    return consume_materials(
+    quantities = {
+        item_id: round_quantity(material.pending_qty * lot_qty / posting.order.uninspected_qty)
+        for item_id, material in posting.materials.items()
+    }
+    value = consume_materials(
         posting, quantities, AccountCode.WORK_IN_PROGRESS, "Used in production"
     )
+    for item_id, qty in quantities.items():
+        posting.materials[item_id].pending_qty -= qty
+    return value
 
 
 def absorb_process_cost(
@@ -118,13 +120,14 @@ def post_lot(
     item = items[order.item_id]
     if accepted_qty:
         inflows.append(build_inflow(posting, item, store_id, accepted_qty, cost))
-        order.output_value += cost
     else:
         posting.write_off_cost(cost, AccountCode.WORK_IN_PROGRESS)
     if rejected_qty:
         location = ensure_virtual_location(context, order.branch_id, LocationType.REJECTION)
         inflows.append(build_inflow(posting, item, location.id, rejected_qty, ZERO))
     post_stock_moves(context, posting.build_source("Made in production"), inflows)
+    if accepted_qty:
+        order.output_value += cost
 
 
 def build_inflow(

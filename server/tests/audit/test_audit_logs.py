@@ -54,3 +54,14 @@ def test_entries_of_another_branch_are_hidden(owner):
     auditor = add_user(owner, permissions=["audit.view", "stock.view"], branch_ids=branch_ids)
 
     assert auditor.list_records("/audit-logs", entity_id=move["id"]) == []
+
+
+def test_entries_from_a_date_are_paged_newest_first(owner):
+    first_item, second_item = create_item(owner), create_item(owner)
+    params = {"from": "2020-01-01", "limit": 1}
+
+    first_page = owner.get_json("/audit-logs", **params)
+    second_page = owner.get_json("/audit-logs", **params, cursor=first_page["next_cursor"])
+
+    entries = first_page["items"] + second_page["items"]
+    assert [entry["entity_id"] for entry in entries] == [second_item["id"], first_item["id"]]
