@@ -16,6 +16,6 @@ test('a holiday is added and then removed', async ({app, owner}) => {
   await app.pressButton('Remove holiday');
   await app.pressButton('Remove');
 
-  await expect(app.getText('No holidays here')).toBeVisible();
+  await expect(app.getText('No upcoming holidays')).toBeVisible();
   await expect.poll(() => owner.listRecords('/holidays')).toEqual([]);
 });

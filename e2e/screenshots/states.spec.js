@@ -16,7 +16,8 @@ const NOT_PERMITTED_TEXT = 'Your role does not include this';
 const LIST_CELL_SELECTOR = '[style*="position: absolute"][style*="width"]';
 
 /** Matches what a screen asks of the server, and not the sync engine's requests. */
-const isQueryUrl = url => isApiUrl(url) && !/^\/(auth|health|ops|sync)\b/.test(url.pathname);
+const isQueryUrl = url =>
+  isApiUrl(url) && !/^\/(auth(?!\/sessions)|health|ops|sync)\b/.test(url.pathname);
 
 const listIdParams = ({params = {}}) => Object.keys(params).filter(key => key.endsWith('Id'));
 
@@ -96,10 +97,15 @@ test('empty', async ({app, owner, routes, visitRoutes, recorder}) => {
   const routesWithoutRecord = excludeForms(routes).filter(
     route => listIdParams(route).length === 0,
   );
+  const unfilteredReports = routes.filter(
+    route => route.screen === 'Report' && isVariant(route) && !route.params.filters,
+  );
   await app.clearAppData();
   await app.signIn(owner.email);
 
-  await visitRoutes(routesWithoutRecord, ({title}) => recorder.captureDisplays(`empty/${title}`));
+  await visitRoutes([...routesWithoutRecord, ...unfilteredReports], ({title}) =>
+    recorder.captureDisplays(`empty/${title}`),
+  );
 });
 
 test('no search result', async ({app, routes, visitRoutes, recorder}) => {
@@ -115,6 +121,7 @@ test('no search result', async ({app, routes, visitRoutes, recorder}) => {
 const SERVER_ERROR = {code: 'internal_error', message: 'Something went wrong on the server.'};
 
 test('first load, error and offline, of each screen that sends a query', async ({
+  app,
   page,
   inspector,
   routes,
@@ -126,21 +133,38 @@ test('first load, error and offline, of each screen that sends a query', async (
     error: query => query.fulfill({status: 500, json: SERVER_ERROR}),
     offline: query => query.abort('internetdisconnected'),
   };
-  let currentState = 'offline';
+  const queryingRoutes = [];
+  let currentState = 'error';
   let hasSentQuery = false;
   await page.route(isQueryUrl, query => {
     hasSentQuery = true;
     return queryHandlers[currentState](query);
   });
 
+  const captureOffline = async suffix => {
+    await app.setOffline(true);
+    await visitRoutes(queryingRoutes, ({title}) =>
+      recorder.captureDisplays(`offline/${title}${suffix}`),
+    );
+    await app.setOffline(false);
+  };
+
   await visitRoutes(excludeVariants(routes), async route => {
-    for (const state of hasSentQuery ? Object.keys(queryHandlers) : []) {
-      currentState = state;
-      await openRoute(page, route);
-      await recorder.captureDisplays(`${state}/${route.title}`);
+    if (hasSentQuery) {
+      queryingRoutes.push(route);
+      for (currentState of ['loading', 'error']) {
+        await openRoute(page, route);
+        await recorder.captureDisplays(`${currentState}/${route.title}`);
+      }
     }
     hasSentQuery = false;
   });
+  currentState = 'offline';
+  await captureOffline('');
+  await page.unroute(isQueryUrl);
+  // An online visit stores each result.
+  await visitRoutes(queryingRoutes, () => inspector.waitUntilStable());
+  await captureOffline('.stored');
 });
 
 test('offline tabs', async ({app, routes, visitRoutes, recorder}) => {

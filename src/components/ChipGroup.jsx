@@ -35,18 +35,22 @@ const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
   const chipOffsetsRef = useRef(new Map());
 
   // A link can select a chip that lies beyond the edge of the screen.
-  const scrollToSelection = useCallback(() => {
-    const offset = chipOffsetsRef.current.get(value);
-    if (offset !== undefined) {
-      stripRef.current?.scrollTo({x: Math.max(offset - SELECTED_CHIP_INSET, 0)});
-    }
-  }, [value]);
-  useEffect(scrollToSelection, [scrollToSelection]);
+  const scrollToSelection = useCallback(
+    ({animated}) => {
+      const offset = chipOffsetsRef.current.get(value);
+      if (offset !== undefined) {
+        stripRef.current?.scrollTo({x: Math.max(offset - SELECTED_CHIP_INSET, 0), animated});
+      }
+    },
+    [value],
+  );
+  useEffect(() => scrollToSelection({animated: true}), [scrollToSelection]);
 
+  const handleStripLayout = () => scrollToSelection({animated: false});
   const handleOffsetChange = useLatestCallback((chipValue, offset) => {
     chipOffsetsRef.current.set(chipValue, offset);
     if (chipValue === value) {
-      scrollToSelection();
+      handleStripLayout();
     }
   });
   const toggleValue = optionValue =>
@@ -77,7 +81,8 @@ const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
     <ScrollView
       ref={stripRef}
       horizontal
-      onLayout={scrollToSelection}
+      onLayout={handleStripLayout}
+      onContentSizeChange={handleStripLayout}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
@@ -90,12 +95,11 @@ const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
 };
 
 const styles = StyleSheet.create({
-  strip: {flexGrow: 0, flexShrink: 0, marginBottom: -spacing.sm, zIndex: 1},
+  strip: {flexGrow: 0, flexShrink: 0, marginBottom: -spacing.sm, marginTop: 10, zIndex: 1},
   stripContent: {
     backgroundColor: colors.page,
     flexGrow: 1,
     paddingHorizontal: spacing.lg,
-    paddingTop: 10,
   },
   group: {columnGap: spacing.sm, flexDirection: 'row'},
   wrapping: {columnGap: 6, flexWrap: 'wrap', marginVertical: -spacing.xs},

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.lg,
     width: 100,
   },
-  message: {maxWidth: 340},
+  message: {maxWidth: 480},
   action: {marginTop: spacing.lg, paddingHorizontal: spacing.xl},
 });
 

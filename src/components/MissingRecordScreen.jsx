@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
+import {useBackAction} from '../hooks/useBackAction';
 import {selectFailedOpOfRecord} from '../redux/selectors/queue';
 import EmptyState from './EmptyState';
 import Screen from './Screen';
@@ -17,11 +18,17 @@ const STATES = {
     title: 'Not on this phone',
     message: 'Older records are kept on the server. Connect to open this one.',
   },
+  failed: {
+    icon: 'alert-circle-outline',
+    title: 'This could not be loaded',
+    message: 'Something went wrong on the server. Open it again in a moment.',
+  },
 };
 
 /** Stands in for a detail screen whose record is not in the store. */
 const MissingRecordScreen = ({title, recordId, status = 'gone'}) => {
   const navigation = useNavigation();
+  const goBack = useBackAction();
   const failedOperation = useSelector(state => selectFailedOpOfRecord(state, recordId));
   const emptyState = failedOperation
     ? {
@@ -31,7 +38,7 @@ const MissingRecordScreen = ({title, recordId, status = 'gone'}) => {
         actionLabel: 'Fix it in the sync queue',
         onAction: () => navigation.navigate('SyncQueue'),
       }
-    : STATES[status];
+    : STATES[status] && {...STATES[status], actionLabel: 'Go back', onAction: goBack};
 
   return (
     <Screen title={title}>

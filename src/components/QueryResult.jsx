@@ -1,51 +1,39 @@
 import {StyleSheet, View} from 'react-native';
 import {ErrorKind} from '../services/api/ApiError';
 import {spacing} from '../theme';
-import {formatTimestamp} from '../utils/dates';
-import EmptyState from './EmptyState';
-import Notice from './Notice';
+import ErrorState from './ErrorState';
+import QueryErrorNotice from './QueryErrorNotice';
 import ScrollBody from './ScrollBody';
 import Skeleton from './Skeleton';
 
+const INLINE_SKELETON_ROW_COUNT = 2;
+
 /**
  * Renders the states of `useServerQuery` as a screen's body, or with `isInline` as one part of a
- * ScrollBody. `children(data)` is the content.
+ * ScrollBody, which `subject` names in an error. `children(data)` is the content.
  */
-const QueryResult = ({query: {data, error, fetchedAt, refetch}, isInline, children}) => {
-  const Body = isInline ? View : ScrollBody;
-  const isUnreachable = error?.kind === ErrorKind.UNREACHABLE;
-
+const QueryResult = ({query: {data, error, fetchedAt, refetch}, isInline, subject, children}) => {
   if (data && error?.kind !== ErrorKind.REJECTED) {
     return (
       <>
         {error && (
           <View style={!isInline && styles.notice}>
-            <Notice
-              tone="warning"
-              icon="cloud-off-outline"
-              message={`Not up to date. Last fetched: ${formatTimestamp(fetchedAt)}.`}
-              onRetry={refetch}
-            />
+            <QueryErrorNotice error={error} fetchedAt={fetchedAt} onRetry={refetch} />
           </View>
         )}
         {children(data)}
       </>
     );
   }
+  if (isInline) {
+    return error ? (
+      <QueryErrorNotice error={error} subject={subject} onRetry={refetch} />
+    ) : (
+      <Skeleton rowCount={INLINE_SKELETON_ROW_COUNT} />
+    );
+  }
   return (
-    <Body>
-      {error ? (
-        <EmptyState
-          icon={isUnreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
-          title={isUnreachable ? 'This needs a connection' : 'This could not be loaded'}
-          message={error.message}
-          actionLabel="Try again"
-          onAction={refetch}
-        />
-      ) : (
-        <Skeleton />
-      )}
-    </Body>
+    <ScrollBody>{error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}</ScrollBody>
   );
 };
 

@@ -1,9 +1,6 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useNavigation} from '@react-navigation/native';
-import {useContext, useState} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useIsInDetailPane} from '../hooks/useDetailPane';
+import {useBackAction, useIsEmbedded} from '../hooks/useBackAction';
 import {colors, spacing, surfaces} from '../theme';
 import ScreenHeader from './ScreenHeader';
 
@@ -13,11 +10,9 @@ import ScreenHeader from './ScreenHeader';
  * keeps a readable width unless `isWide`.
  */
 const Screen = ({title, subtitle, actions, header, footer, isWide, children}) => {
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const isEmbedded = useIsInDetailPane() || isInTab;
-  const [canGoBack] = useState(() => navigation.canGoBack());
+  const isEmbedded = useIsEmbedded();
+  const goBack = useBackAction();
   const columnStyle = !isEmbedded && !isWide && surfaces.readableColumn;
   const bottomInset = {paddingBottom: isEmbedded ? 0 : insets.bottom};
 
@@ -28,7 +23,7 @@ const Screen = ({title, subtitle, actions, header, footer, isWide, children}) =>
         subtitle={subtitle}
         actions={actions}
         contentStyle={columnStyle}
-        onBack={canGoBack && !isEmbedded ? navigation.goBack : undefined}>
+        onBack={goBack}>
         {header}
       </ScreenHeader>
       <View style={[styles.body, columnStyle, !footer && bottomInset]}>{children}</View>

@@ -4,8 +4,6 @@ import {radii, spacing, tones} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
-export const WAITING_TO_SYNC_BADGE = {label: 'Waiting to sync', tone: 'info'};
-
 /** `tone` is a key of `tones`. */
 const StatusBadge = ({label, tone = 'neutral', icon}) => {
   const {color, backgroundColor} = tones[tone];

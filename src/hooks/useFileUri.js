@@ -5,7 +5,7 @@ import {selectIsOffline} from '../redux/selectors/session';
 import {loadFileUri} from '../redux/thunks/attachments';
 import {getFileKey} from '../utils/attachments';
 
-/** Loads a copy of an attached `file` onto the phone. Returns `{uri, hasFailed, retryLoad}`. */
+/** Loads a copy of an attached `file` onto the phone. Returns `{uri, error, retryLoad}`. */
 export const useFileUri = file => {
   const dispatch = useDispatch();
   const isOffline = useSelector(selectIsOffline);
@@ -19,7 +19,7 @@ export const useFileUri = file => {
     let isCurrent = true;
     dispatch(loadFileUri(file.id, key)).then(
       uri => isCurrent && setResult({uri}),
-      () => isCurrent && setResult({hasFailed: true}),
+      error => isCurrent && setResult({error}),
     );
     return () => {
       isCurrent = false;

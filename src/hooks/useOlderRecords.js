@@ -6,6 +6,7 @@ import {fetchOlderRecords} from '../redux/thunks/server';
 import {ErrorKind} from '../services/api/ApiError';
 
 const PAGE_SIZE = 1000;
+const STATUS_BY_ERROR_KIND = {[ErrorKind.REJECTED]: 'gone', [ErrorKind.UNREACHABLE]: 'offline'};
 
 /**
  * The cache holds only the newest closed records. This pages the rest from an entity's list route
@@ -42,7 +43,7 @@ export const useOlderRecords = (entity, request) => {
 
 /**
  * Fetches one closed record into the store when `isCached` is false. Returns the `status` prop of
- * `<MissingRecordScreen>`: 'loading', 'offline' or 'gone'.
+ * `<MissingRecordScreen>`: 'loading', 'offline', 'failed' or 'gone'.
  */
 export const useOlderRecord = (entity, request, isCached) => {
   const dispatch = useDispatch();
@@ -53,7 +54,7 @@ export const useOlderRecord = (entity, request, isCached) => {
   useEffect(() => {
     if (!isCached) {
       dispatch(fetchOlderRecords(entity, {method, path})).catch(error =>
-        setStatus(error.kind === ErrorKind.REJECTED ? 'gone' : 'offline'),
+        setStatus(STATUS_BY_ERROR_KIND[error.kind] ?? 'failed'),
       );
     }
   }, [dispatch, entity, method, path, isCached, isOffline]);

@@ -1,6 +1,7 @@
 import {ErrorBoundary} from 'react-error-boundary';
 import EmptyState from '../components/EmptyState';
 import Screen from '../components/Screen';
+import {useBackAction} from '../hooks/useBackAction';
 import {usePermission} from '../hooks/usePermission';
 
 const CrashedScreen = ({resetErrorBoundary}) => (
@@ -15,18 +16,24 @@ const CrashedScreen = ({resetErrorBoundary}) => (
   </Screen>
 );
 
+const NotPermittedScreen = () => (
+  <Screen title="Not available">
+    <EmptyState
+      icon="lock-outline"
+      title="Your role does not include this"
+      message="Ask your company's admin if you need it."
+      actionLabel="Go back"
+      onAction={useBackAction()}
+    />
+  </Screen>
+);
+
 /** Replaces a screen that the user may not open, or that throws while it renders. */
 const ScreenGuard = ({permissions = [], children}) =>
   usePermission(...permissions) ? (
     <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>
   ) : (
-    <Screen title="Not available">
-      <EmptyState
-        icon="lock-outline"
-        title="Your role does not include this"
-        message="Ask your company's admin if you need it."
-      />
-    </Screen>
+    <NotPermittedScreen />
   );
 
 export default ScreenGuard;

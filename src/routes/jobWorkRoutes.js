@@ -84,7 +84,7 @@ export default {
         key: 'jobCards',
         label: 'Job cards',
         getComponent: () => require('../screens/main/jobWork/JobCardListSection').default,
-        searchPlaceholder: 'Party, process, item or challan',
+        searchPlaceholder: 'Party, process or challan',
         permissions: VIEW,
         order: 50,
       },

@@ -69,7 +69,7 @@ export default {
         key: 'workOrders',
         label: 'Work orders',
         getComponent: () => require('../screens/main/production/WorkOrderListSection').default,
-        searchPlaceholder: 'Item, work order or sales order',
+        searchPlaceholder: 'Item or order number',
         permissions: VIEW_ORDERS,
         order: 10,
       },

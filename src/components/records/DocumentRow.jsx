@@ -1,14 +1,12 @@
 import {useSelector} from 'react-redux';
 import {selectLocationsById} from '../../redux/selectors/company';
-import {selectIsWaitingToSync} from '../../redux/selectors/queue';
 import {formatRelativeDate} from '../../utils/dates';
 import {DOCUMENT_KINDS} from '../../utils/documentKinds';
 import {getDocumentBadge} from '../../utils/documentLabels';
 import {isPriced} from '../../utils/documents';
 import {formatCount, formatRupees} from '../../utils/numberFormat';
 import {joinDetails} from '../../utils/text';
-import ListRow from '../ListRow';
-import {WAITING_TO_SYNC_BADGE} from '../StatusBadge';
+import RecordRow from '../RecordRow';
 
 const SIDE_TONES = {sales: 'success', purchase: 'info'};
 
@@ -32,11 +30,11 @@ const selectCounterpartName = (state, document) => {
 /** With `showsKind`, the kind is the title, for a list whose documents share a party. */
 const DocumentRow = ({document, showsKind, ...rowProps}) => {
   const counterpartName = useSelector(state => selectCounterpartName(state, document));
-  const isWaiting = useSelector(state => selectIsWaitingToSync(state, document.id));
   const {label, icon, side} = DOCUMENT_KINDS[document.kind];
 
   return (
-    <ListRow
+    <RecordRow
+      recordId={document.id}
       title={showsKind ? label : counterpartName}
       subtitle={joinDetails(
         !showsKind && !document.has_series_number && label,
@@ -50,7 +48,7 @@ const DocumentRow = ({document, showsKind, ...rowProps}) => {
           ? formatRupees(document.total)
           : formatCount(document.lines.length, 'item')
       }
-      badge={isWaiting ? WAITING_TO_SYNC_BADGE : getRowBadge(document)}
+      badge={getRowBadge(document)}
       {...rowProps}
     />
   );

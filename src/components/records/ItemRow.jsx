@@ -1,11 +1,11 @@
 import {useSelector} from 'react-redux';
 import {usePermission} from '../../hooks/usePermission';
+import {useSyncBadge} from '../../hooks/useSyncBadge';
 import {selectIsItemWaitingToSync, selectItemStock} from '../../redux/selectors/stock';
 import {formatQuantity, formatRupees} from '../../utils/numberFormat';
 import {isLowStock} from '../../utils/stock';
 import {joinDetails} from '../../utils/text';
 import ListRow from '../ListRow';
-import {WAITING_TO_SYNC_BADGE} from '../StatusBadge';
 import {memoizePressable} from '../memoizePressable';
 
 const getStockBadge = (item, totalQty) => {
@@ -22,7 +22,7 @@ const getStockBadge = (item, totalQty) => {
 const ItemRow = ({item, locationId, branchId, ...rowProps}) => {
   const stock = useSelector(state => selectItemStock(state, item.id, locationId, branchId));
   const totalStock = useSelector(state => selectItemStock(state, item.id, null, branchId));
-  const isWaiting = useSelector(state => selectIsItemWaitingToSync(state, item.id));
+  const syncBadge = useSyncBadge(item.id, selectIsItemWaitingToSync);
   const canViewStock = usePermission('stock.view');
   const canViewCost = usePermission('stock.view_cost');
   const subtitle = joinDetails(
@@ -35,7 +35,7 @@ const ItemRow = ({item, locationId, branchId, ...rowProps}) => {
       <ListRow
         title={item.name}
         subtitle={subtitle}
-        badge={item.is_service ? {label: 'Service'} : undefined}
+        badge={syncBadge ?? (item.is_service ? {label: 'Service'} : undefined)}
         {...rowProps}
       />
     );
@@ -46,7 +46,7 @@ const ItemRow = ({item, locationId, branchId, ...rowProps}) => {
       subtitle={subtitle}
       value={formatQuantity(stock.qty, item.uom)}
       valueDetail={canViewCost ? formatRupees(stock.value) : undefined}
-      badge={isWaiting ? WAITING_TO_SYNC_BADGE : getStockBadge(item, totalStock.qty)}
+      badge={syncBadge ?? getStockBadge(item, totalStock.qty)}
       {...rowProps}
     />
   );

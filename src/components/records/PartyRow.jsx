@@ -1,21 +1,19 @@
 import {useSelector} from 'react-redux';
 import {usePermission} from '../../hooks/usePermission';
 import {selectPartyBalance} from '../../redux/selectors/parties';
-import {selectIsWaitingToSync} from '../../redux/selectors/queue';
 import {STATE_NAMES} from '../../utils/gstCodes';
 import {formatRupees} from '../../utils/numberFormat';
 import {PARTY_TYPE_LABELS, describeBalanceDirection} from '../../utils/parties';
 import {joinDetails} from '../../utils/text';
-import ListRow from '../ListRow';
-import {WAITING_TO_SYNC_BADGE} from '../StatusBadge';
+import RecordRow from '../RecordRow';
 
 const PartyRow = ({party, ...rowProps}) => {
   const {net} = useSelector(state => selectPartyBalance(state, party.id));
-  const isWaiting = useSelector(state => selectIsWaitingToSync(state, party.id));
   const hasVisibleBalance = usePermission('party.view_balance') && !net.eq(0);
 
   return (
-    <ListRow
+    <RecordRow
+      recordId={party.id}
       title={party.name}
       subtitle={joinDetails(
         PARTY_TYPE_LABELS[party.type],
@@ -24,7 +22,6 @@ const PartyRow = ({party, ...rowProps}) => {
       value={hasVisibleBalance ? formatRupees(net.abs()) : undefined}
       valueColor={net.gt(0) ? 'success' : 'text'}
       valueDetail={hasVisibleBalance ? describeBalanceDirection(net) : undefined}
-      badge={isWaiting ? WAITING_TO_SYNC_BADGE : undefined}
       {...rowProps}
     />
   );

@@ -3,13 +3,11 @@ import {useRecordOpener} from '../../hooks/useMenu';
 import {usePermission} from '../../hooks/usePermission';
 import {selectLocation} from '../../redux/selectors/company';
 import {selectItem} from '../../redux/selectors/items';
-import {selectIsWaitingToSync} from '../../redux/selectors/queue';
 import {formatRelativeDate} from '../../utils/dates';
 import {toDecimal} from '../../utils/decimal';
 import {formatMoney, formatQuantity} from '../../utils/numberFormat';
 import {joinDetails} from '../../utils/text';
-import ListRow from '../ListRow';
-import {WAITING_TO_SYNC_BADGE} from '../StatusBadge';
+import RecordRow from '../RecordRow';
 
 const describeMove = (move, counterpart, uom) => {
   const qty = toDecimal(move.qty);
@@ -37,7 +35,6 @@ const StockMoveRow = ({move, showsItem, ...rowProps}) => {
   const item = useSelector(state => selectItem(state, move.item_id));
   const location = useSelector(state => selectLocation(state, move.location_id));
   const counterpart = useSelector(state => selectLocation(state, move.counterpart_location_id));
-  const isWaiting = useSelector(state => selectIsWaitingToSync(state, move.id));
   const canViewCost = usePermission('stock.view_cost');
   if (!item) {
     return null;
@@ -45,7 +42,8 @@ const StockMoveRow = ({move, showsItem, ...rowProps}) => {
   const {action, ...appearance} = describeMove(move, counterpart, item.uom);
 
   return (
-    <ListRow
+    <RecordRow
+      recordId={move.id}
       {...appearance}
       title={showsItem ? item.name : action}
       subtitle={joinDetails(
@@ -55,7 +53,6 @@ const StockMoveRow = ({move, showsItem, ...rowProps}) => {
         formatRelativeDate(move.date),
       )}
       valueDetail={canViewCost && move.value ? formatMoney(toDecimal(move.value).abs()) : undefined}
-      badge={isWaiting ? WAITING_TO_SYNC_BADGE : undefined}
       onPress={
         getOpener(move.ref_type, move.ref_id) ??
         (showsItem ? getOpener('item', item.id) : undefined)

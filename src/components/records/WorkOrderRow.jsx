@@ -1,5 +1,3 @@
-import {useSelector} from 'react-redux';
-import {selectIsWaitingToSync} from '../../redux/selectors/queue';
 import {formatDate} from '../../utils/dates';
 import {formatNumber, formatQuantity} from '../../utils/numberFormat';
 import {joinDetails} from '../../utils/text';
@@ -11,8 +9,7 @@ import {
   isOrderLate,
   isOrderOpen,
 } from '../../utils/workOrders';
-import ListRow from '../ListRow';
-import {WAITING_TO_SYNC_BADGE} from '../StatusBadge';
+import RecordRow from '../RecordRow';
 
 const getRowBadge = order => {
   const badge = getOrderStatusBadge(order);
@@ -20,18 +17,18 @@ const getRowBadge = order => {
 };
 
 const WorkOrderRow = ({order, ...rowProps}) => {
-  const isWaiting = useSelector(state => selectIsWaitingToSync(state, order.id));
   const madeQty = getMadeQty(order);
   const orderQty = formatQuantity(order.qty, order.uom);
   return (
-    <ListRow
+    <RecordRow
+      recordId={order.id}
       title={order.item_name}
       subtitle={joinDetails(
         formatOrderNumber(order),
         isOrderOpen(order) && `due ${formatDate(getOrderDeadline(order), 'D MMM')}`,
       )}
       value={madeQty.gt(0) ? `${formatNumber(madeQty)} of ${orderQty}` : orderQty}
-      badge={isWaiting ? WAITING_TO_SYNC_BADGE : getRowBadge(order)}
+      badge={getRowBadge(order)}
       {...rowProps}
     />
   );

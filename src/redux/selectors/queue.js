@@ -42,6 +42,16 @@ const selectWaitingRecordIds = createSelector(
 export const selectIsWaitingToSync = (state, recordId) =>
   selectWaitingRecordIds(state).has(recordId);
 
+const selectFailedRecordIds = createSelector(
+  [selectFailedOps],
+  operations =>
+    new Set(operations.flatMap(operation => operation.optimistic_changes).map(change => change.id)),
+);
+
+/** Returns whether a failed operation would have affected the record. */
+export const selectHasFailedToSync = (state, recordId) =>
+  selectFailedRecordIds(state).has(recordId);
+
 /** Returns the first failed operation that would have affected the record, or undefined. */
 export const selectFailedOpOfRecord = (state, recordId) =>
   selectFailedOps(state).find(operation =>

@@ -30,6 +30,12 @@ export class ApiError extends Error {
   }
 }
 
+export const isUnreachableError = error => error.kind === ErrorKind.UNREACHABLE;
+
+/** Returns why `subject`, a plural noun such as "Balances", is missing after `error`. */
+export const describeLoadFailure = (subject, error) =>
+  `${subject} ${isUnreachableError(error) ? 'need a connection' : 'could not be loaded'}`;
+
 export const buildUnreachableError = () =>
   new ApiError(ErrorKind.UNREACHABLE, 'The server cannot be reached. Check your connection.');
 

@@ -3,7 +3,6 @@ import {useSelector} from 'react-redux';
 import Notice from '../../../components/Notice';
 import {usePermission} from '../../../hooks/usePermission';
 import {selectPartyBalanceRows} from '../../../redux/selectors/parties';
-import {selectIsWaitingToSync} from '../../../redux/selectors/queue';
 import {JOURNAL_KINDS} from '../../../utils/accounts';
 import LedgerSection from './LedgerSection';
 
@@ -13,7 +12,8 @@ const PartyLedgerSection = ({party}) => {
   const hasEntries = useSelector(state =>
     selectPartyBalanceRows(state).some(row => row.party_id === party.id),
   );
-  const isWaiting = useSelector(state => selectIsWaitingToSync(state, party.id));
+  // A party without a revision has not reached the server.
+  const isOnServer = Boolean(party.revision);
 
   return (
     <>
@@ -25,7 +25,7 @@ const PartyLedgerSection = ({party}) => {
           onPress={() => navigation.push('OpeningBalanceForm', {partyId: party.id})}
         />
       )}
-      {!isWaiting && (
+      {isOnServer && (
         <LedgerSection report="party-ledger" filters={{party_id: party.id}} rowCount={5} />
       )}
     </>

@@ -2,6 +2,7 @@ import {useSelector} from 'react-redux';
 import {usePermission} from '../../../hooks/usePermission';
 import {useServerQuery} from '../../../hooks/useServerQuery';
 import {selectMoneyAccounts} from '../../../redux/selectors/accounts';
+import {describeLoadFailure} from '../../../services/api/ApiError';
 import {buildRequest} from '../../../services/api/requests';
 import {formatTimestamp} from '../../../utils/dates';
 import {sumDecimals} from '../../../utils/decimal';
@@ -20,9 +21,10 @@ export const useAccountBalances = () => {
   const balances = data?.balances;
   const withheldAccounts = data?.withheld_accounts ?? [];
   const hasMoneyTotal = balances && withheldAccounts.length === 0;
-  const staleMessage = data
-    ? `Balances last fetched: ${formatTimestamp(fetchedAt)}`
-    : 'Balances need a connection';
+  const describeError = () =>
+    data
+      ? `Balances last fetched: ${formatTimestamp(fetchedAt)}`
+      : describeLoadFailure('Balances', error);
 
   return {
     balances,
@@ -30,6 +32,6 @@ export const useAccountBalances = () => {
     moneyTotal: hasMoneyTotal
       ? sumDecimals(moneyAccounts.map(account => balances[account.code]))
       : undefined,
-    staleMessage: error ? staleMessage : undefined,
+    staleMessage: error && describeError(),
   };
 };

@@ -1,18 +1,12 @@
 import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
-import EmptyState from '../../../components/EmptyState';
+import ErrorState from '../../../components/ErrorState';
 import {useFileUri} from '../../../hooks/useFileUri';
 import {colors, radii} from '../../../theme';
 
 const PhotoPreview = ({file}) => {
-  const {uri, hasFailed, retryLoad} = useFileUri(file);
-  return hasFailed ? (
-    <EmptyState
-      icon="cloud-off-outline"
-      title="Not on this phone"
-      message="The photo could not be downloaded. Check your connection."
-      actionLabel="Try again"
-      onAction={retryLoad}
-    />
+  const {uri, error, retryLoad} = useFileUri(file);
+  return error ? (
+    <ErrorState error={error} message="The photo is not on this phone yet." onRetry={retryLoad} />
   ) : (
     <View style={styles.frame}>
       {uri ? (

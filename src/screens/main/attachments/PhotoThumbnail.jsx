@@ -8,11 +8,11 @@ import {selectIsWaitingToSync} from '../../../redux/selectors/queue';
 import {colors, spacing, surfaces} from '../../../theme';
 
 const PhotoThumbnail = ({file, onPress}) => {
-  const {uri, hasFailed} = useFileUri(file);
+  const {uri, error} = useFileUri(file);
   const isWaiting = useSelector(state => selectIsWaitingToSync(state, file.id));
   return (
     <Touchable aria-label={file.name} onPress={onPress} style={styles.thumbnail}>
-      <Icon name={hasFailed ? 'cloud-off-outline' : 'image-outline'} color={colors.secondaryText} />
+      <Icon name={error ? 'cloud-off-outline' : 'image-outline'} color={colors.secondaryText} />
       {uri && <Image source={{uri}} style={StyleSheet.absoluteFill} />}
       {isWaiting && (
         <View style={styles.badge}>

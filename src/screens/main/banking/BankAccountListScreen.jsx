@@ -1,8 +1,8 @@
 import {useSelector} from 'react-redux';
 import EmptyState from '../../../components/EmptyState';
-import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import RecordList from '../../../components/RecordList';
+import RecordRow from '../../../components/RecordRow';
 import Screen from '../../../components/Screen';
 import {usePermission} from '../../../hooks/usePermission';
 import {selectAccountTxns, selectBankAccounts} from '../../../redux/selectors/banking';
@@ -24,7 +24,8 @@ const BankAccountRow = ({account, onPress}) => {
     ? {label: `${openCount} to match`, tone: 'warning'}
     : {label: 'All matched', tone: 'success'};
   return (
-    <ListRow
+    <RecordRow
+      recordId={account.id}
       icon="bank-outline"
       title={describeBankAccount(account)}
       subtitle={lastTxn ? `Up to ${formatDate(lastTxn.date)}` : 'No statement yet'}

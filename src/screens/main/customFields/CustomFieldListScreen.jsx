@@ -1,6 +1,6 @@
 import {useSelector} from 'react-redux';
-import ListRow from '../../../components/ListRow';
 import RecordList from '../../../components/RecordList';
+import RecordRow from '../../../components/RecordRow';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
@@ -25,7 +25,8 @@ const getBadge = field => {
 };
 
 const CustomFieldRow = ({field, onPress}) => (
-  <ListRow
+  <RecordRow
+    recordId={field.id}
     title={field.label}
     subtitle={joinDetails(
       CUSTOM_FIELD_TYPES[field.type].label,

@@ -3,6 +3,8 @@ import {useSelector} from 'react-redux';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
+import QueryErrorNotice from '../../../components/QueryErrorNotice';
+import Skeleton from '../../../components/Skeleton';
 import Text from '../../../components/Text';
 import {useRecordOpener} from '../../../hooks/useMenu';
 import {usePermission} from '../../../hooks/usePermission';
@@ -37,18 +39,12 @@ const PortalUploadCard = ({record, request, instructions, onEditReferences}) => 
   // The server ignores `revision`. It keeps the stored file of an earlier version from being shared.
   const query = {revision: record.revision};
   const {data, error, refetch} = useServerQuery(isWaiting ? null : {...request, query});
+  const isLoading = !isWaiting && !data && !error;
 
   return (
     <Card title="1. Upload to the portal">
       <Text color="secondaryText">{instructions}</Text>
-      {error && (
-        <Notice
-          tone="danger"
-          icon="alert-circle-outline"
-          message={error.message}
-          onRetry={refetch}
-        />
-      )}
+      {error && <QueryErrorNotice error={error} onRetry={refetch} />}
       {data?.problems.map(({message, link}, index) => (
         <Notice
           key={index}
@@ -58,12 +54,17 @@ const PortalUploadCard = ({record, request, instructions, onEditReferences}) => 
           onPress={getOpener(link)}
         />
       ))}
-      <Button
-        icon="code-json"
-        label="Share JSON"
-        disabled={!data?.file}
-        onPress={() => shareFile(buildPortalFile(data.file))}
-      />
+      {isWaiting && <Text variant="caption">The file is ready once this has synced.</Text>}
+      {isLoading ? (
+        <Skeleton rowCount={1} />
+      ) : (
+        <Button
+          icon="code-json"
+          label="Share JSON"
+          disabled={!data?.file}
+          onPress={() => shareFile(buildPortalFile(data.file))}
+        />
+      )}
     </Card>
   );
 };

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../components/ChipGroup';
-import ListRow from '../../../components/ListRow';
 import RecordList from '../../../components/RecordList';
+import RecordRow from '../../../components/RecordRow';
 import Screen from '../../../components/Screen';
 import SyncBadge from '../../../components/SyncBadge';
 import {usePermission} from '../../../hooks/usePermission';
@@ -16,14 +16,14 @@ const VIEW_OPTIONS = toOptions({upcoming: 'Upcoming', past: 'Past'});
 
 const EMPTY_STATE = {
   icon: 'calendar-star-outline',
-  title: 'No holidays here',
   message: 'Add the days you are closed. No work is scheduled on them.',
 };
 
 const HolidayRow = ({holiday, onPress}) => {
   const branch = useSelector(state => selectBranch(state, holiday.branch_id));
   return (
-    <ListRow
+    <RecordRow
+      recordId={holiday.id}
       title={holiday.name}
       subtitle={branch?.name ?? 'All branches'}
       icon="calendar-star-outline"
@@ -65,7 +65,7 @@ const HolidayListScreen = ({navigation}) => {
       <RecordList
         records={view === 'past' ? pastHolidays : upcomingHolidays}
         renderRow={holiday => <HolidayRow holiday={holiday} onPress={getFormOpener(holiday.id)} />}
-        empty={EMPTY_STATE}
+        empty={{...EMPTY_STATE, title: `No ${view} holidays`}}
         createLabel="New holiday"
         onCreate={getFormOpener()}
       />

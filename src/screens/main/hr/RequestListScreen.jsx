@@ -9,9 +9,10 @@ import {toOptions} from '../../../utils/collections';
 import {isPending} from '../../../utils/hr';
 
 const VIEW_OPTIONS = toOptions({pending: 'Waiting', approved: 'Approved', all: 'All'});
+const EMPTY_VIEW_TITLES = {pending: 'Nothing to approve', approved: 'Nothing approved yet'};
 
 /** The team's leave requests or corrections, by status. Other props go to the RecordList. */
-const RequestListScreen = ({title, requests, renderRequest, ...listProps}) => {
+const RequestListScreen = ({title, requests, renderRequest, empty, ...listProps}) => {
   const employeesById = useSelector(selectEmployeesById);
   const [view, setView] = useState('pending');
   const records = requests.filter(
@@ -34,6 +35,7 @@ const RequestListScreen = ({title, requests, renderRequest, ...listProps}) => {
       <RecordList
         records={records}
         renderRow={request => renderRequest(request, employeesById.get(request.employee_id))}
+        empty={{...empty, title: EMPTY_VIEW_TITLES[view] ?? empty.title}}
         hasSeparateCards
         {...listProps}
       />

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import ListDetailLayout from '../../../components/ListDetailLayout';
-import ListRow from '../../../components/ListRow';
 import RecordList from '../../../components/RecordList';
+import RecordRow from '../../../components/RecordRow';
 import {useDetailPane} from '../../../hooks/useDetailPane';
 import {usePermission} from '../../../hooks/usePermission';
 import {selectAllLocations, selectBranch, selectUserStores} from '../../../redux/selectors/company';
@@ -17,7 +17,8 @@ const LocationRow = ({location, ...rowProps}) => {
   const {itemCount, value} = useSelector(state => selectLocationTotals(state, location.id));
   const canViewCost = usePermission('stock.view_cost');
   return (
-    <ListRow
+    <RecordRow
+      recordId={location.id}
       icon={LOCATION_ICONS[location.type]}
       title={location.name}
       subtitle={branch.name}

@@ -1,7 +1,4 @@
-import {useSelector} from 'react-redux';
-import ListRow from '../../../components/ListRow';
-import {WAITING_TO_SYNC_BADGE} from '../../../components/StatusBadge';
-import {selectIsWaitingToSync} from '../../../redux/selectors/queue';
+import RecordRow from '../../../components/RecordRow';
 import {
   findDueBadge,
   formatJobNumber,
@@ -24,13 +21,13 @@ const describeProgress = card => {
 };
 
 const JobCardRow = ({card, ...rowProps}) => {
-  const isWaiting = useSelector(state => selectIsWaitingToSync(state, card.id));
   return (
-    <ListRow
+    <RecordRow
+      recordId={card.id}
       title={card.party_name}
       subtitle={joinDetails(card.process, formatJobNumber(card), !isOutward(card) && 'Inward')}
       value={describeProgress(card)}
-      badge={isWaiting ? WAITING_TO_SYNC_BADGE : (findDueBadge(card) ?? getCardStatusBadge(card))}
+      badge={findDueBadge(card) ?? getCardStatusBadge(card)}
       {...rowProps}
     />
   );

@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
-import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import RecordList from '../../../components/RecordList';
+import RecordRow from '../../../components/RecordRow';
 import Screen from '../../../components/Screen';
 import {selectReturnLimits} from '../../../redux/selectors/jobCards';
 import {formatDate} from '../../../utils/dates';
@@ -14,7 +14,8 @@ const ReturnLimitListScreen = ({navigation}) => {
   const limits = useSelector(selectReturnLimits);
 
   const renderRow = limit => (
-    <ListRow
+    <RecordRow
+      recordId={limit.id}
       icon="timer-sand"
       title={GOODS_TYPE_LABELS[limit.goods_type]}
       subtitle={`Sent from ${formatDate(limit.effective_from)}`}

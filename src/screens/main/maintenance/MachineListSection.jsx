@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import ListDetailLayout from '../../../components/ListDetailLayout';
-import ListRow from '../../../components/ListRow';
 import RecordList from '../../../components/RecordList';
+import RecordRow from '../../../components/RecordRow';
 import {useDetailPane} from '../../../hooks/useDetailPane';
 import {usePermission} from '../../../hooks/usePermission';
 import {selectBranchFilter, selectLocation} from '../../../redux/selectors/company';
@@ -25,7 +25,8 @@ const MachineRow = ({machine, ...props}) => {
   const isDown = useSelector(selectOpenBreakdownsByMachineId).has(machine.id);
   const badge = describeMachineStatus(machine, isDown);
   return (
-    <ListRow
+    <RecordRow
+      recordId={machine.id}
       title={machine.name}
       subtitle={joinDetails(location?.name, `${formatNumber(machine.working_hours)} h a day`)}
       icon={isDown ? 'engine-off-outline' : 'engine-outline'}

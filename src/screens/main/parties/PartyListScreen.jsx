@@ -73,10 +73,10 @@ const PartyListScreen = ({navigation}) => {
         <RecordList
           records={parties}
           renderRow={renderRow}
-          isFiltered={Boolean(query) || view === 'archived'}
+          isFiltered={allParties.length > 0}
           empty={{
             icon: 'domain',
-            title: 'No parties here yet',
+            title: 'No parties yet',
             message: 'Add who you sell to, buy from and send work to.',
           }}
           createLabel="New party"

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../components/ChipGroup';
-import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import OlderRecordsFooter from '../../../components/OlderRecordsFooter';
+import RecordRow from '../../../components/RecordRow';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
@@ -43,12 +43,13 @@ const EmployeePerformanceScreen = ({navigation, employee}) => {
     canManage ? () => navigation.push(screen, {employeeId: employee.id, ...params}) : undefined;
 
   const renderReview = review => (
-    <ListRow
+    <RecordRow
       key={review.id}
       title={formatMeanRating(review)}
       subtitle={describeRecordPeriod(review)}
       icon="star-outline"
       iconTone="warning"
+      recordId={review.id}
       badge={getReviewBadge(review)}
       onPress={() => navigation.push('PerformanceReview', {reviewId: review.id})}
     />

@@ -1,6 +1,6 @@
 import Card from '../../../components/Card';
 import FigureRow from '../../../components/FigureRow';
-import StatusBadge from '../../../components/StatusBadge';
+import RecordBadge from '../../../components/RecordBadge';
 import SegmentedBar from '../../../components/charts/SegmentedBar';
 import {chartColors} from '../../../theme';
 import {formatRelativeDate} from '../../../utils/dates';
@@ -21,7 +21,7 @@ const GoalCard = ({goal, onPress}) => {
   return (
     <Card
       title={goal.title}
-      accessory={<StatusBadge {...STATUS_BADGES[goal.status]} />}
+      accessory={<RecordBadge recordId={goal.id} badge={STATUS_BADGES[goal.status]} />}
       onPress={onPress}>
       <FigureRow
         figures={[

@@ -42,7 +42,7 @@ const renderCard = figures => (
 
 /** Attendance and shop-floor figures. `period` is `{employee_id, start_date, end_date}`. */
 const PerformanceFiguresCard = ({period}) => (
-  <QueryResult isInline query={usePerformanceFigures(period)}>
+  <QueryResult isInline subject="Attendance and output" query={usePerformanceFigures(period)}>
     {renderCard}
   </QueryResult>
 );

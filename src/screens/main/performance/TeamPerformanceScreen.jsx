@@ -19,6 +19,7 @@ import {EMPLOYEE_SEARCH_HINT, hasLeft, searchEmployees} from '../../../utils/hr'
 import {formatCount} from '../../../utils/numberFormat';
 import {formatMeanRating, getReviewBadge} from '../../../utils/performance';
 import {joinDetails} from '../../../utils/text';
+import {useEmployeeCreation} from '../hr/employees/useEmployeeCreation';
 import EmployeePerformanceScreen from './EmployeePerformanceScreen';
 
 const TeamPerformanceScreen = ({navigation}) => {
@@ -28,6 +29,7 @@ const TeamPerformanceScreen = ({navigation}) => {
   const reviewsByEmployeeId = useSelector(selectReviewsByEmployeeId);
   const canCompare = usePermission('employee.view');
   const {paneParams, openDetail} = useDetailPane('EmployeePerformance');
+  const creationProps = useEmployeeCreation();
   const [query, setQuery] = useState('');
 
   const renderRow = ({id, name, designation}) => {
@@ -80,6 +82,7 @@ const TeamPerformanceScreen = ({navigation}) => {
             title: 'No employees yet',
             message: 'Add employees to set goals and review their work.',
           }}
+          {...(employees.length === 0 && creationProps)}
         />
       </ListDetailLayout>
     </Screen>

@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
 import ListDetailLayout from '../../../components/ListDetailLayout';
-import ListRow from '../../../components/ListRow';
 import RecordList from '../../../components/RecordList';
+import RecordRow from '../../../components/RecordRow';
 import Screen from '../../../components/Screen';
 import SyncBadge from '../../../components/SyncBadge';
 import {useDetailPane} from '../../../hooks/useDetailPane';
@@ -20,7 +20,8 @@ const PriceListsScreen = ({navigation}) => {
   const {paneParams, openDetail} = useDetailPane('PriceListDetail');
 
   const renderRow = ({id, name, side, lines, archived}) => (
-    <ListRow
+    <RecordRow
+      recordId={id}
       title={name}
       subtitle={joinDetails(
         formatCount(groupBreaksByItemId(lines).size, 'item'),

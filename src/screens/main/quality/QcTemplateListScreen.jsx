@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import ListRow from '../../../components/ListRow';
 import RecordList from '../../../components/RecordList';
+import RecordRow from '../../../components/RecordRow';
 import Screen from '../../../components/Screen';
 import SearchBar from '../../../components/SearchBar';
 import SyncBadge from '../../../components/SyncBadge';
@@ -27,11 +27,12 @@ const QcTemplateListScreen = ({navigation}) => {
   });
 
   const renderRow = template => (
-    <ListRow
+    <RecordRow
+      recordId={template.id}
       title={template.name}
       subtitle={template.params.map(parameter => parameter.name).join(', ')}
       icon="format-list-checks"
-      badge={{label: formatCount(template.params.length, 'check')}}
+      value={formatCount(template.params.length, 'check')}
       onPress={() => openTemplate(template.item_id)}
     />
   );

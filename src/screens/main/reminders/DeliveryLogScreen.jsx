@@ -80,10 +80,10 @@ const DeliveryLogScreen = () => {
           renderRow={renderRow}
           header={header}
           olderRecords={olderRecords}
-          isFiltered={Boolean(query)}
+          isFiltered={allMessages.length > 0}
           empty={{
             icon: 'email-fast-outline',
-            title: 'No messages here',
+            title: 'No messages yet',
             message: 'Reminders go only to parties who agree. Turn them on when you edit a party.',
           }}
         />

@@ -1,13 +1,10 @@
 import {useSelector} from 'react-redux';
-import Card from '../../../components/Card';
-import IconBox from '../../../components/IconBox';
+import RecordRow from '../../../components/RecordRow';
+import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import Section from '../../../components/Section';
-import Stack from '../../../components/Stack';
-import StatusBadge from '../../../components/StatusBadge';
 import SyncBadge from '../../../components/SyncBadge';
-import Text from '../../../components/Text';
 import {selectNotificationRules} from '../../../redux/selectors/reminders';
 import {REMINDER_KINDS, describeSchedule} from '../../../utils/reminders';
 import ChannelNotice from './ChannelNotice';
@@ -17,18 +14,17 @@ const NotificationRuleListScreen = ({navigation}) => {
   const enabledCount = rules.filter(rule => rule.is_enabled).length;
 
   const renderCard = rule => (
-    <Card
-      key={rule.id}
-      onPress={() => navigation.navigate('NotificationRuleForm', {ruleId: rule.id})}>
-      <Stack isRow>
-        <IconBox name={REMINDER_KINDS[rule.kind].icon} />
-        <Stack isFlexible gap="none">
-          <Text variant="strong">{rule.name}</Text>
-          <Text variant="caption">{describeSchedule(rule)}</Text>
-        </Stack>
-        {rule.is_enabled ? <StatusBadge label="On" tone="success" /> : <StatusBadge label="Off" />}
-      </Stack>
-    </Card>
+    <RowGroup key={rule.id}>
+      <RecordRow
+        recordId={rule.id}
+        icon={REMINDER_KINDS[rule.kind].icon}
+        title={rule.name}
+        subtitle={describeSchedule(rule)}
+        badge={rule.is_enabled ? {label: 'On', tone: 'success'} : {label: 'Off'}}
+
+        onPress={() => navigation.navigate('NotificationRuleForm', {ruleId: rule.id})}
+      />
+    </RowGroup>
   );
 
   return (

@@ -114,7 +114,7 @@ const ReportScreen = ({route}) => {
   return report ? (
     <ReportView key={name} report={report} routeFilters={filters} />
   ) : (
-    <Screen title="Report">
+    <Screen title="Report" isWide>
       <QueryResult query={catalogue}>
         {() => (
           <EmptyState

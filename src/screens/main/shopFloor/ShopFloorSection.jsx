@@ -35,7 +35,7 @@ const ShopFloorSection = () => {
       renderRow={renderBlock}
       hasSeparateCards
       empty={{
-        icon: 'cog-outline',
+        icon: 'engine-outline',
         title: 'No machines yet',
         message: 'Add your machines to see what each is running.',
       }}

@@ -1,9 +1,11 @@
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import Button from '../../../components/Button';
 import Columns from '../../../components/Columns';
 import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import Stack from '../../../components/Stack';
+import {selectIsOffline} from '../../../redux/selectors/session';
 import {isCorrupt} from '../../../services/sync/parseStoredOperation';
 import {OperationState, isFailed} from '../../../services/sync/pendingOps';
 import {spacing, surfaces} from '../../../theme';
@@ -11,8 +13,8 @@ import {formatTimestamp} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 import {useOperationActions} from './useOperationActions';
 
-const getWaitingBadge = (operation, isBlocked) => {
-  if (operation.state === OperationState.SENDING) {
+const getWaitingBadge = (operation, {isBlocked, isOffline}) => {
+  if (operation.state === OperationState.SENDING && !isOffline) {
     return {label: 'Sending', tone: 'info'};
   }
   return isBlocked ? {label: 'On hold', tone: 'warning'} : {label: 'Waiting'};
@@ -25,6 +27,7 @@ const describeError = ({message, field_errors}) =>
 const OperationCard = ({operation, isBlocked, isExpanded, onToggle}) => {
   const {handleDiscard, handleEdit, handleRetry, handleFallback} = useOperationActions(operation);
   const {summary, error, editor, fallback} = operation;
+  const isOffline = useSelector(selectIsOffline);
   const hasFailed = isFailed(operation);
   const isUnsent = operation.state === OperationState.QUEUED;
 
@@ -35,7 +38,7 @@ const OperationCard = ({operation, isBlocked, isExpanded, onToggle}) => {
         subtitle={joinDetails(summary.detail, formatTimestamp(operation.created_at))}
         icon={summary.icon}
         iconTone={hasFailed ? 'danger' : 'neutral'}
-        badge={hasFailed ? undefined : getWaitingBadge(operation, isBlocked)}
+        badge={hasFailed ? undefined : getWaitingBadge(operation, {isBlocked, isOffline})}
         onPress={isUnsent ? onToggle : undefined}
       />
       {(hasFailed || (isUnsent && isExpanded)) && (

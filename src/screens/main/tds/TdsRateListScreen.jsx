@@ -1,9 +1,9 @@
 import {useSelector} from 'react-redux';
 import Card from '../../../components/Card';
 import FigureRow from '../../../components/FigureRow';
+import RecordBadge from '../../../components/RecordBadge';
 import RecordList from '../../../components/RecordList';
 import Screen from '../../../components/Screen';
-import StatusBadge from '../../../components/StatusBadge';
 import SyncBadge from '../../../components/SyncBadge';
 import Text from '../../../components/Text';
 import {selectTdsRates} from '../../../redux/selectors/tdsRates';
@@ -28,7 +28,7 @@ const TdsRateListScreen = ({navigation}) => {
   const renderCard = rate => (
     <Card
       title={joinDetails(rate.section, rate.description)}
-      accessory={<StatusBadge {...getRateBadge(rates, rate)} />}
+      accessory={<RecordBadge recordId={rate.id} badge={getRateBadge(rates, rate)} />}
       onPress={() => navigation.push('TdsRateForm', {rateId: rate.id})}>
       <FigureRow
         figures={[

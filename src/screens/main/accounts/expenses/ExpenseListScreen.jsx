@@ -56,7 +56,7 @@ const ExpenseListScreen = () => {
       vouchers={expenses}
       views={VIEWS}
       getSearchFields={getSearchFields}
-      searchPlaceholder="Account, supplier, amount or note"
+      searchPlaceholder="Supplier, amount or note"
       detail={DETAIL}
       form={FORM}
       renderRow={renderRow}

@@ -54,7 +54,7 @@ const JournalListScreen = () => {
       vouchers={journals}
       views={VIEWS}
       getSearchFields={listLineNames}
-      searchPlaceholder="Account, party, number or note"
+      searchPlaceholder="Account, party or note"
       detail={DETAIL}
       form={FORM}
       renderRow={renderRow}

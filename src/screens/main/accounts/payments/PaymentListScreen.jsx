@@ -53,7 +53,7 @@ const PaymentListScreen = () => {
       vouchers={payments}
       views={VIEWS}
       getSearchFields={getSearchFields}
-      searchPlaceholder="Party, amount, number or UTR"
+      searchPlaceholder="Party, amount or UTR"
       detail={DETAIL}
       form={FORM}
       renderRow={renderRow}

@@ -72,7 +72,7 @@ const TdsDepositListScreen = () => {
       empty={{
         icon: 'bank-check',
         title: 'No deposits yet',
-        message: 'Pay the tax, then tap its row above to record the challan.',
+        message: 'When tax is due, pay it and tap its row to record the challan.',
       }}
     />
   );

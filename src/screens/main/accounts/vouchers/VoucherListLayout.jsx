@@ -26,6 +26,7 @@ const REVERSED_VIEW = {value: 'reversed', label: 'Reversed', isInView: isReverse
  * - `getSearchFields(voucher)` returns what is searched besides the number, reference and note.
  * - `detail` is `{screen, component, idParam}`.
  * - `form` is the `{screen, label, permission}` of the create button, if there is one.
+ * - `header` stands above the rows, except during a search.
  * - `renderRow(voucher, rowProps)` returns a VoucherRow. Other props go to RecordList.
  */
 const VoucherListLayout = ({
@@ -36,6 +37,7 @@ const VoucherListLayout = ({
   searchPlaceholder,
   detail,
   form,
+  header,
   renderRow,
   ...listProps
 }) => {
@@ -90,6 +92,7 @@ const VoucherListLayout = ({
         <RecordList
           records={records}
           renderRow={renderVoucher}
+          header={!query && header}
           isFiltered={vouchers.length > 0}
           createLabel={form?.label}
           onCreate={canCreate ? () => navigation.navigate(form.screen) : undefined}

@@ -1,8 +1,6 @@
 import {useSelector} from 'react-redux';
-import ListRow from '../../../../components/ListRow';
-import {WAITING_TO_SYNC_BADGE} from '../../../../components/StatusBadge';
+import RecordRow from '../../../../components/RecordRow';
 import {selectUnsettledItemIds} from '../../../../redux/selectors/openAmounts';
-import {selectIsWaitingToSync} from '../../../../redux/selectors/queue';
 import {formatVoucherNumber, isReversed} from '../../../../utils/accounts';
 import {formatDate} from '../../../../utils/dates';
 import {joinDetails} from '../../../../utils/text';
@@ -14,7 +12,6 @@ const REVERSED_BADGE = {label: 'Reversed', tone: 'danger'};
  * has an open amount. Its sync state and reversal override both.
  */
 const VoucherRow = ({voucher, badge, unsettledBadge, ...rowProps}) => {
-  const isWaiting = useSelector(state => selectIsWaitingToSync(state, voucher.id));
   const isUnsettled = useSelector(
     state => unsettledBadge && selectUnsettledItemIds(state).has(voucher.id),
   );
@@ -22,9 +19,10 @@ const VoucherRow = ({voucher, badge, unsettledBadge, ...rowProps}) => {
   const statusBadge = isReversed(voucher) ? REVERSED_BADGE : postedBadge;
 
   return (
-    <ListRow
+    <RecordRow
+      recordId={voucher.id}
       subtitle={joinDetails(formatDate(voucher.date, 'D MMM'), formatVoucherNumber(voucher))}
-      badge={isWaiting ? WAITING_TO_SYNC_BADGE : statusBadge}
+      badge={statusBadge}
       {...rowProps}
     />
   );

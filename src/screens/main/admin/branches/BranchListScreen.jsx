@@ -1,8 +1,8 @@
 import {useSelector} from 'react-redux';
 import Button from '../../../../components/Button';
 import Icon from '../../../../components/Icon';
-import ListRow from '../../../../components/ListRow';
 import RecordList from '../../../../components/RecordList';
+import RecordRow from '../../../../components/RecordRow';
 import RowGroup from '../../../../components/RowGroup';
 import Screen from '../../../../components/Screen';
 import SyncBadge from '../../../../components/SyncBadge';
@@ -17,8 +17,9 @@ const BranchListScreen = ({navigation}) => {
   const stores = useSelector(selectUserStores);
 
   const renderStore = store => (
-    <ListRow
+    <RecordRow
       key={store.id}
+      recordId={store.id}
       title={store.name}
       subtitle={STORE_TYPE_LABELS[store.type]}
       icon={LOCATION_ICONS[store.type]}
@@ -30,7 +31,8 @@ const BranchListScreen = ({navigation}) => {
 
   const renderBranch = branch => (
     <RowGroup>
-      <ListRow
+      <RecordRow
+        recordId={branch.id}
         title={branch.name}
         subtitle={joinDetails(STATE_NAMES[branch.state_code], branch.gstin ?? 'No GSTIN')}
         accessory={<Icon name="pencil-outline" />}

@@ -81,7 +81,7 @@ const RoleFormScreen = ({route}) => {
       editor={editor}
       saveLabel="Save role">
       <TextField name="name" label="Role name" isRequired validate={validateName} />
-      <QueryResult isInline query={sectionsQuery}>
+      <QueryResult isInline subject="Permissions" query={sectionsQuery}>
         {sections =>
           sections.map(([label, permissions]) => (
             <PermissionSection key={label} label={label} permissions={permissions} />

@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
 import ListDetailLayout from '../../../../components/ListDetailLayout';
-import ListRow from '../../../../components/ListRow';
 import RecordList from '../../../../components/RecordList';
+import RecordRow from '../../../../components/RecordRow';
 import Screen from '../../../../components/Screen';
 import SyncBadge from '../../../../components/SyncBadge';
 import {useDetailPane} from '../../../../hooks/useDetailPane';
@@ -16,7 +16,8 @@ const RoleListScreen = ({navigation}) => {
   const {paneParams, openDetail} = useDetailPane('RoleDetail');
 
   const renderRow = role => (
-    <ListRow
+    <RecordRow
+      recordId={role.id}
       title={role.name}
       subtitle={
         role.key === 'owner'

@@ -93,13 +93,7 @@ const LeadBoardScreen = ({navigation, route}) => {
       title="Pipeline"
       subtitle={canMoveLead && hasLeads ? 'Hold a lead to drag it to a stage' : undefined}
       actions={<SyncBadge />}
-      header={
-        <SearchBar
-          value={query}
-          onChangeText={setQuery}
-          placeholder="Name, phone, city or requirement"
-        />
-      }
+      header={<SearchBar value={query} onChangeText={setQuery} placeholder="Name, phone or city" />}
       isWide>
       <ChipGroup
         label="Owner"

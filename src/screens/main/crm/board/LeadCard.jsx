@@ -4,12 +4,12 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {useSelector} from 'react-redux';
 import DetailText from '../../../../components/DetailText';
 import IconButton from '../../../../components/IconButton';
-import StatusBadge, {WAITING_TO_SYNC_BADGE} from '../../../../components/StatusBadge';
+import StatusBadge from '../../../../components/StatusBadge';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
 import {useAdapters} from '../../../../hooks/useAdapters';
+import {useSyncBadge} from '../../../../hooks/useSyncBadge';
 import {selectUser} from '../../../../redux/selectors/company';
-import {selectIsWaitingToSync} from '../../../../redux/selectors/queue';
 import {sizes, spacing, surfaces} from '../../../../theme';
 import {formatDate, getBusinessDate} from '../../../../utils/dates';
 import {LEAD_STAGES, getFollowUpBadge} from '../../../../utils/leads';
@@ -64,7 +64,7 @@ const Draggable = ({lead, drag, children}) => {
 const LeadCard = ({lead, drag, onPress, onOpenMenu}) => {
   const {device} = useAdapters();
   const owner = useSelector(state => selectUser(state, lead.owner_user_id));
-  const isWaiting = useSelector(state => selectIsWaitingToSync(state, lead.id));
+  const syncBadge = useSyncBadge(lead.id);
   const description = lead.lost_reason || joinDetails(lead.requirement, lead.city);
 
   const card = (
@@ -88,10 +88,10 @@ const LeadCard = ({lead, drag, onPress, onOpenMenu}) => {
           </Text>
         ) : null}
         <DetailText text={joinDetails(owner?.name, describeClosing(lead))} />
-        {lead.next_follow_up || isWaiting ? (
+        {lead.next_follow_up || syncBadge ? (
           <View style={styles.badges}>
             {lead.next_follow_up && <StatusBadge {...getFollowUpBadge(lead)} />}
-            {isWaiting && <StatusBadge {...WAITING_TO_SYNC_BADGE} />}
+            {syncBadge && <StatusBadge {...syncBadge} />}
           </View>
         ) : null}
       </Touchable>

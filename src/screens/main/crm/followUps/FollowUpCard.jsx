@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import Button from '../../../../components/Button';
 import Columns from '../../../../components/Columns';
 import ContactButtons from '../../../../components/ContactButtons';
-import ListRow from '../../../../components/ListRow';
+import RecordRow from '../../../../components/RecordRow';
 import Stack from '../../../../components/Stack';
 import StatusBadge from '../../../../components/StatusBadge';
 import {usePermission} from '../../../../hooks/usePermission';
@@ -26,7 +26,8 @@ const FollowUpCard = ({lead, isSelected, onOpenLead}) => {
 
   return (
     <View style={styles.card}>
-      <ListRow
+      <RecordRow
+        recordId={onOpenLead && leadId}
         icon={icon}
         iconTone={badge.tone}
         title={onOpenLead ? lead.name : 'Next follow-up'}

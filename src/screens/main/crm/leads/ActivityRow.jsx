@@ -1,8 +1,7 @@
 import {useSelector} from 'react-redux';
 import HistoryEntry from '../../../../components/HistoryEntry';
-import {WAITING_TO_SYNC_BADGE} from '../../../../components/StatusBadge';
+import {useSyncBadge} from '../../../../hooks/useSyncBadge';
 import {selectUser} from '../../../../redux/selectors/company';
-import {selectIsWaitingToSync} from '../../../../redux/selectors/queue';
 import {formatTimestamp} from '../../../../utils/dates';
 import {ACTIVITY_TYPES, LEAD_STAGES} from '../../../../utils/leads';
 import {joinDetails} from '../../../../utils/text';
@@ -18,13 +17,13 @@ const describeActivity = ({stage, type, follow_up_at}) => {
 
 const ActivityRow = ({activity, onPress}) => {
   const user = useSelector(state => selectUser(state, activity.user_id));
-  const isWaiting = useSelector(state => selectIsWaitingToSync(state, activity.id));
+  const syncBadge = useSyncBadge(activity.id);
 
   return (
     <HistoryEntry
       {...describeActivity(activity)}
       subtitle={joinDetails(formatTimestamp(activity.at), user?.name)}
-      badge={isWaiting ? WAITING_TO_SYNC_BADGE : undefined}
+      badge={syncBadge}
       notes={activity.note}
       onPress={onPress}
     />

@@ -34,7 +34,7 @@ const TargetCard = ({row, hasSales, onPress}) => {
       onPress={onPress}>
       <FigureRow
         figures={[
-          {label: 'Achieved', value: hasSales ? formatRupees(row.achieved) : '—'},
+          {label: 'Achieved', value: hasSales ? formatRupees(row.achieved) : '–'},
           {label: 'Target', value: hasTarget ? formatRupees(row.target) : 'Not set'},
         ]}
       />

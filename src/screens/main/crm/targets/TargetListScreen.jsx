@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../../components/ChipGroup';
 import FigureRow from '../../../../components/FigureRow';
-import Notice from '../../../../components/Notice';
 import PeriodStepper from '../../../../components/PeriodStepper';
+import QueryErrorNotice from '../../../../components/QueryErrorNotice';
 import RecordList from '../../../../components/RecordList';
 import Screen from '../../../../components/Screen';
 import SyncBadge from '../../../../components/SyncBadge';
@@ -15,7 +15,7 @@ import {selectAccess} from '../../../../redux/selectors/session';
 import {selectTargets} from '../../../../redux/selectors/targets';
 import {buildRequest} from '../../../../services/api/requests';
 import {toDefinitionOptions} from '../../../../utils/collections';
-import {formatTimestamp, getBusinessDate, getMonthStart} from '../../../../utils/dates';
+import {getBusinessDate, getMonthStart} from '../../../../utils/dates';
 import {sumDecimals} from '../../../../utils/decimal';
 import {formatCompactMoney} from '../../../../utils/numberFormat';
 import {
@@ -27,11 +27,6 @@ import {
 import TargetCard from './TargetCard';
 
 const SPAN_OPTIONS = toDefinitionOptions(TARGET_SPANS);
-
-const describeQueryError = ({data, error, fetchedAt}) =>
-  data
-    ? `Sales are not up to date. Last fetched: ${formatTimestamp(fetchedAt)}.`
-    : `Sales could not be loaded. ${error.message}`;
 
 const TargetListScreen = ({navigation}) => {
   const company = useSelector(selectCompany);
@@ -82,7 +77,7 @@ const TargetListScreen = ({navigation}) => {
       {canManageTargets && (
         <FigureRow
           figures={[
-            {label: 'Team sales', value: query.data ? formatTotal('achieved') : '—'},
+            {label: 'Team sales', value: query.data ? formatTotal('achieved') : '–'},
             {label: 'Team target', value: formatTotal('target')},
           ]}
           isOnDark
@@ -110,10 +105,10 @@ const TargetListScreen = ({navigation}) => {
         hasSeparateCards
         header={
           query.error && (
-            <Notice
-              tone="warning"
-              icon="cloud-off-outline"
-              message={describeQueryError(query)}
+            <QueryErrorNotice
+              error={query.error}
+              fetchedAt={query.fetchedAt}
+              subject="Sales figures"
               onRetry={query.refetch}
             />
           )

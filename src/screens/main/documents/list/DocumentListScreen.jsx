@@ -116,7 +116,7 @@ const DocumentListScreen = ({navigation, route}) => {
     <SearchBar
       value={query}
       onChangeText={setQuery}
-      placeholder="Number, party or reference"
+      placeholder="Party or number"
       hasActiveFilter={Boolean(filterSummary)}
       onFilterPress={() => setOpenSheet('filter')}
     />

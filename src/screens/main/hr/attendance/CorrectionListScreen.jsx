@@ -18,7 +18,7 @@ const CorrectionListScreen = () => (
     )}
     empty={{
       icon: 'clock-edit-outline',
-      title: 'No corrections here',
+      title: 'No corrections yet',
       message: 'Employees who miss a punch ask for one from their calendar.',
     }}
   />

@@ -20,6 +20,7 @@ import {addDays, formatDate, getBusinessDate} from '../../../../utils/dates';
 import {describeEmployee, hasNoOutTime, isWorkedDay} from '../../../../utils/hr';
 import {formatCount} from '../../../../utils/numberFormat';
 import {createSearch} from '../../../../utils/search';
+import {useEmployeeCreation} from '../employees/useEmployeeCreation';
 import AttendanceCalendarScreen from './AttendanceCalendarScreen';
 import DaySheetRow from './DaySheetRow';
 import DayTotals from './DayTotals';
@@ -51,6 +52,7 @@ const DaySheetScreen = ({route}) => {
   const allDays = useSelector(state => selectTeamDays(state, date));
   const history = useAttendanceHistory({start_date: date, end_date: date});
   const canMark = useMarkingCheck(date);
+  const creationProps = useEmployeeCreation();
   const saveOperation = useSaveOperation();
   const {paneParams, openDetail} = useDetailPane('AttendanceCalendar');
   const days = searchDays(allDays, query).filter(VIEWS.find(({value}) => value === view).includes);
@@ -123,6 +125,7 @@ const DaySheetScreen = ({route}) => {
             message: 'Employees show here from their joining date.',
           }}
           floatingAction={bulkDays.length > 0 ? bulkAction : undefined}
+          {...(allDays.length === 0 && creationProps)}
         />
       </ListDetailLayout>
       {isBulkSheetOpen && bulkDays.length > 0 && (

@@ -2,17 +2,14 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../../components/ChipGroup';
 import ListDetailLayout from '../../../../components/ListDetailLayout';
-import ListRow from '../../../../components/ListRow';
 import RecordList from '../../../../components/RecordList';
+import RecordRow from '../../../../components/RecordRow';
 import Screen from '../../../../components/Screen';
 import SearchBar from '../../../../components/SearchBar';
-import {WAITING_TO_SYNC_BADGE} from '../../../../components/StatusBadge';
 import SyncBadge from '../../../../components/SyncBadge';
 import {useDetailPane} from '../../../../hooks/useDetailPane';
-import {usePermission} from '../../../../hooks/usePermission';
 import {selectDayLookup} from '../../../../redux/selectors/attendance';
 import {selectBranchEmployees} from '../../../../redux/selectors/employees';
-import {selectIsWaitingToSync} from '../../../../redux/selectors/queue';
 import {sortRecords, toOptions} from '../../../../utils/collections';
 import {getBusinessDate} from '../../../../utils/dates';
 import {
@@ -25,6 +22,7 @@ import {
 import {formatCount} from '../../../../utils/numberFormat';
 import {joinDetails} from '../../../../utils/text';
 import EmployeeDetailScreen from './EmployeeDetailScreen';
+import {useEmployeeCreation} from './useEmployeeCreation';
 
 const CURRENT_VIEW = 'current';
 const LEFT_VIEW = 'left';
@@ -44,24 +42,24 @@ const listViewOptions = employees => {
 
 const EmployeeRow = ({employee, today, ...rowProps}) => {
   const getDay = useSelector(selectDayLookup);
-  const isWaiting = useSelector(state => selectIsWaitingToSync(state, employee.id));
   const badge = isEmployedOn(employee, today)
     ? DAY_BADGES[getDay(employee, today).state]
     : {label: hasLeft(employee, today) ? 'Left' : 'Joining'};
   return (
-    <ListRow
+    <RecordRow
+      recordId={employee.id}
       title={employee.name}
       subtitle={joinDetails(employee.code, employee.designation || employee.department)}
-      badge={isWaiting ? WAITING_TO_SYNC_BADGE : badge}
+      badge={badge}
       {...rowProps}
     />
   );
 };
 
-const EmployeeListScreen = ({navigation}) => {
+const EmployeeListScreen = () => {
   const today = getBusinessDate();
   const allEmployees = useSelector(selectBranchEmployees);
-  const canManage = usePermission('employee.manage');
+  const creationProps = useEmployeeCreation();
   const {paneParams, openDetail} = useDetailPane('EmployeeDetail');
   const [query, setQuery] = useState('');
   const [view, setView] = useState(CURRENT_VIEW);
@@ -109,8 +107,7 @@ const EmployeeListScreen = ({navigation}) => {
             title: 'No employees yet',
             message: 'Add your people to track attendance, leave and pay.',
           }}
-          createLabel="New employee"
-          onCreate={canManage ? () => navigation.navigate('EmployeeForm') : undefined}
+          {...creationProps}
         />
       </ListDetailLayout>
     </Screen>

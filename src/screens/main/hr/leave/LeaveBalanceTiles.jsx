@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Grid from '../../../../components/Grid';
 import Notice from '../../../../components/Notice';
+import QueryErrorNotice from '../../../../components/QueryErrorNotice';
 import Skeleton from '../../../../components/Skeleton';
 import Text from '../../../../components/Text';
 import SegmentedBar from '../../../../components/charts/SegmentedBar';
@@ -9,7 +10,10 @@ import {calculateFraction} from '../../../../utils/decimal';
 import {formatNumber} from '../../../../utils/numberFormat';
 
 /** Takes the result of `useLeaveBalances`. */
-const LeaveBalanceTiles = ({balances, isLoading}) => {
+const LeaveBalanceTiles = ({balances, isLoading, error, refetch}) => {
+  if (!balances && error) {
+    return <QueryErrorNotice error={error} subject="Leave balances" onRetry={refetch} />;
+  }
   if (!balances) {
     return isLoading ? (
       <Skeleton rowCount={1} />

@@ -25,7 +25,7 @@ const LeaveRequestListScreen = ({navigation}) => {
         )}
         empty={{
           icon: 'calendar-remove-outline',
-          title: 'No requests here',
+          title: 'No requests yet',
           message: 'Employees apply on their phones, or you can enter leave for them.',
         }}
         createLabel="Enter leave"

@@ -1,7 +1,8 @@
 import {useSelector} from 'react-redux';
-import ListRow from '../../../../components/ListRow';
 import RecordList from '../../../../components/RecordList';
+import RecordRow from '../../../../components/RecordRow';
 import Screen from '../../../../components/Screen';
+import SyncBadge from '../../../../components/SyncBadge';
 import {selectAllLeaveTypes} from '../../../../redux/selectors/leave';
 import {formatDays} from '../../../../utils/hr';
 import {formatNumber} from '../../../../utils/numberFormat';
@@ -26,7 +27,8 @@ const LeaveTypeListScreen = ({navigation}) => {
   const leaveTypes = useSelector(selectAllLeaveTypes);
 
   const renderRow = leaveType => (
-    <ListRow
+    <RecordRow
+      recordId={leaveType.id}
       icon="calendar-remove-outline"
       title={leaveType.name}
       subtitle={describeLimits(leaveType)}
@@ -36,7 +38,7 @@ const LeaveTypeListScreen = ({navigation}) => {
   );
 
   return (
-    <Screen title="Leave types" subtitle="The leave year is January to December">
+    <Screen title="Leave types" subtitle="January to December" actions={<SyncBadge />}>
       <RecordList
         records={leaveTypes}
         renderRow={renderRow}

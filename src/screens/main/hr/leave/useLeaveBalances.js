@@ -20,7 +20,7 @@ export const useLeaveBalances = (employee, draft) => {
       request.employee_id === employee.id && isPending(request) && request.id !== draft?.id,
   );
   // An employee without a revision has not reached the server.
-  const {data, error} = useServerQuery(
+  const {data, error, refetch} = useServerQuery(
     employee.revision
       ? buildRequest('GET', '/leave-balances', {query: {employee_id: employee.id, year}})
       : null,
@@ -37,5 +37,7 @@ export const useLeaveBalances = (employee, draft) => {
   return {
     balances: data?.items.map(toBalance).filter(balance => balance.leaveType),
     isLoading: Boolean(employee.revision) && !data && !error,
+    error,
+    refetch,
   };
 };

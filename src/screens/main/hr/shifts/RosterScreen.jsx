@@ -24,6 +24,7 @@ import {
   listDates,
 } from '../../../../utils/dates';
 import {formatShiftTime, hasLeft, isEmployedOn} from '../../../../utils/hr';
+import {useEmployeeCreation} from '../employees/useEmployeeCreation';
 
 const DAYS_PER_WEEK = 7;
 const SHIFT_TONES = ['success', 'info', 'warning', 'danger'];
@@ -52,6 +53,7 @@ const RosterScreen = ({navigation}) => {
   const shifts = useSelector(selectAllShifts);
   const getDay = useSelector(selectDayLookup);
   const olderRecords = useOlderRecords('roster_entries', buildRequest('GET', '/roster-entries'));
+  const creationProps = useEmployeeCreation();
   const [startDate, setStartDate] = useState(() => getWeekStart(getBusinessDate()));
   const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
   const employees = allEmployees.filter(
@@ -105,7 +107,7 @@ const RosterScreen = ({navigation}) => {
       <RecordList
         records={employees}
         renderRow={renderRow}
-        header={legend}
+        header={employees.length > 0 && legend}
         olderRecords={olderRecords}
         empty={{
           icon: 'calendar-sync-outline',
@@ -113,6 +115,7 @@ const RosterScreen = ({navigation}) => {
           message: 'Employees show here from their joining date.',
         }}
         floatingAction={{label: 'Assign shift', onPress: () => openForm([])}}
+        {...creationProps}
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import {useSelector} from 'react-redux';
-import ListRow from '../../../../components/ListRow';
 import RecordList from '../../../../components/RecordList';
+import RecordRow from '../../../../components/RecordRow';
 import Screen from '../../../../components/Screen';
 import SyncBadge from '../../../../components/SyncBadge';
 import {selectTeamDays} from '../../../../redux/selectors/attendance';
@@ -15,7 +15,8 @@ const ShiftListScreen = ({navigation}) => {
   const days = useSelector(state => selectTeamDays(state, getBusinessDate()));
 
   const renderRow = shift => (
-    <ListRow
+    <RecordRow
+      recordId={shift.id}
       title={shift.name}
       subtitle={joinDetails(
         describeShiftHours(shift),

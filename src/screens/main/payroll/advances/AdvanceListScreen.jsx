@@ -71,7 +71,7 @@ const AdvanceListScreen = ({navigation}) => {
         olderRecords={olderRecords}
         empty={{
           icon: 'hand-coin-outline',
-          title: 'No advances',
+          title: 'No advances yet',
           message: 'Money given ahead of payday is recovered from salary.',
         }}
         createLabel="Give advance"

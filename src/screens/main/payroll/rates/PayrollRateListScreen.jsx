@@ -3,9 +3,9 @@ import {useSelector} from 'react-redux';
 import Card from '../../../../components/Card';
 import ChipGroup from '../../../../components/ChipGroup';
 import DetailLine from '../../../../components/DetailLine';
+import RecordBadge from '../../../../components/RecordBadge';
 import RecordList from '../../../../components/RecordList';
 import Screen from '../../../../components/Screen';
-import StatusBadge from '../../../../components/StatusBadge';
 import SyncBadge from '../../../../components/SyncBadge';
 import {selectPayrollRates} from '../../../../redux/selectors/payroll';
 import {sortRecords, toDefinitionOptions} from '../../../../utils/collections';
@@ -37,7 +37,7 @@ const PayrollRateListScreen = ({navigation}) => {
   const renderCard = rate => (
     <Card
       title={getTitle(rate)}
-      accessory={<StatusBadge {...getRateBadge(rates, rate)} />}
+      accessory={<RecordBadge recordId={rate.id} badge={getRateBadge(rates, rate)} />}
       onPress={() => navigation.push('PayrollRateForm', {kind, rateId: rate.id})}>
       <DetailLine label="From" value={formatDate(rate.effective_from)} />
       {listLines(rate.terms).map(([label, value], index) => (

@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import FigureRow from '../../../../components/FigureRow';
 import ListDetailLayout from '../../../../components/ListDetailLayout';
-import ListRow from '../../../../components/ListRow';
 import RecordList from '../../../../components/RecordList';
+import RecordRow from '../../../../components/RecordRow';
 import Screen from '../../../../components/Screen';
 import SyncBadge from '../../../../components/SyncBadge';
 import {useDetailPane} from '../../../../hooks/useDetailPane';
@@ -48,7 +48,8 @@ const PayrollListScreen = () => {
   const renderRow = run => {
     const badge = RUN_STAGES[getRunStageIndex(run)];
     return (
-      <ListRow
+      <RecordRow
+        recordId={run.id}
         title={run.name}
         subtitle={formatCount(run.employee_count, 'employee')}
         icon="cash-multiple"

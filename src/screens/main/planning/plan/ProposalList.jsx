@@ -72,7 +72,7 @@ const ProposalList = ({plan, branchId, query, onApplied}) => {
 
   const header = (
     <>
-      {plan.late_supplies.length > 0 && (
+      {!query && plan.late_supplies.length > 0 && (
         <Notice
           tone="warning"
           icon="truck-alert-outline"
@@ -82,17 +82,21 @@ const ProposalList = ({plan, branchId, query, onApplied}) => {
       )}
       {plan.proposals.length > 0 && (
         <>
-          <Card>
-            <FigureRow figures={listFigures(plan.proposals)} />
-          </Card>
+          {!query && (
+            <Card>
+              <FigureRow figures={listFigures(plan.proposals)} />
+            </Card>
+          )}
           <ChipGroup label="Show" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
-          <Section
-            title={`${formatNumber(selectedProposals.length)} of ${formatNumber(proposals.length)} chosen`}
-            actionLabel={hasSelection ? 'Clear' : 'Choose all'}
-            onAction={() =>
-              setExcludedIds(new Set(hasSelection ? plan.proposals.map(({id}) => id) : []))
-            }
-          />
+          {proposals.length > 0 && (
+            <Section
+              title={`${formatNumber(selectedProposals.length)} of ${formatNumber(proposals.length)} chosen`}
+              actionLabel={hasSelection ? 'Clear' : 'Choose all'}
+              onAction={() =>
+                setExcludedIds(new Set(hasSelection ? plan.proposals.map(({id}) => id) : []))
+              }
+            />
+          )}
         </>
       )}
     </>

@@ -1,6 +1,7 @@
 import {useSelector} from 'react-redux';
 import EmptyState from '../../../../components/EmptyState';
 import Screen from '../../../../components/Screen';
+import {useBackAction} from '../../../../hooks/useBackAction';
 import {selectJob} from '../../../../redux/selectors/machineSchedule';
 import {selectWorkOrder} from '../../../../redux/selectors/workOrders';
 
@@ -9,6 +10,7 @@ const JobLoader = ({route: {params}, children}) => {
   const job = useSelector(state =>
     selectJob(state, selectWorkOrder(state, params.workOrderId)?.branch_id, params.operationId),
   );
+  const goBack = useBackAction();
   return job ? (
     children(job)
   ) : (
@@ -17,6 +19,8 @@ const JobLoader = ({route: {params}, children}) => {
         icon="calendar-check-outline"
         title="No longer here"
         message="This job has finished, or its work order has changed."
+        actionLabel="Go back"
+        onAction={goBack}
       />
     </Screen>
   );

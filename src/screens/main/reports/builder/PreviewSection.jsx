@@ -1,5 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import Notice from '../../../../components/Notice';
+import QueryErrorNotice from '../../../../components/QueryErrorNotice';
 import RowGroup from '../../../../components/RowGroup';
 import Section from '../../../../components/Section';
 import Skeleton from '../../../../components/Skeleton';
@@ -19,7 +20,7 @@ const PreviewRows = ({definition}) => {
   } = useServerQuery(buildResultRequest(definition, {limit: PREVIEW_ROW_COUNT}), {isStored: false});
 
   if (error) {
-    return <Notice tone="warning" icon="alert-outline" message={error.message} onRetry={refetch} />;
+    return <QueryErrorNotice error={error} onRetry={refetch} />;
   }
   if (!table) {
     return <Skeleton />;

@@ -4,9 +4,9 @@ import {shallowEqual, useSelector} from 'react-redux';
 import ListDetailLayout from '../../../../components/ListDetailLayout';
 import ListRow from '../../../../components/ListRow';
 import RecordList from '../../../../components/RecordList';
+import RecordRow from '../../../../components/RecordRow';
 import RowGroup from '../../../../components/RowGroup';
 import Sheet from '../../../../components/Sheet';
-import {WAITING_TO_SYNC_BADGE} from '../../../../components/StatusBadge';
 import {useDetailPane} from '../../../../hooks/useDetailPane';
 import {useOlderRecords} from '../../../../hooks/useOlderRecords';
 import {usePermission} from '../../../../hooks/usePermission';
@@ -17,7 +17,6 @@ import {
 } from '../../../../redux/selectors/company';
 import {selectPastCounts} from '../../../../redux/selectors/counts';
 import {selectItemsById} from '../../../../redux/selectors/items';
-import {selectIsWaitingToSync} from '../../../../redux/selectors/queue';
 import {selectScanDraft} from '../../../../redux/selectors/scanDrafts';
 import {selectStockedItemIds} from '../../../../redux/selectors/stock';
 import {buildRequest} from '../../../../services/api/requests';
@@ -53,17 +52,17 @@ const StoreRow = ({store, onPress}) => {
 };
 
 const LocationCountRow = ({count, ...rowProps}) => {
-  const isWaiting = useSelector(state => selectIsWaitingToSync(state, count.id));
   const resultBadge = count.variance_count
     ? {label: formatCount(count.variance_count, 'difference'), tone: 'warning'}
     : {label: 'Matches', tone: 'success'};
   return (
-    <ListRow
+    <RecordRow
+      recordId={count.id}
       icon="clipboard-check-outline"
       title={count.location.name}
       subtitle={joinDetails(count.number, formatCountDate(count))}
       value={formatCount(count.line_count, 'line')}
-      badge={isWaiting ? WAITING_TO_SYNC_BADGE : resultBadge}
+      badge={resultBadge}
       {...rowProps}
     />
   );
