@@ -56,5 +56,7 @@ export default defineConfig(({mode}) => ({
   resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
   optimizeDeps: {rolldownOptions: {...rolldownOptions, resolve: {extensions}}},
   server: {host: '127.0.0.1', strictPort: true},
+  // The header stops Vite from compressing the bundle again for every request on loopback.
+  preview: {headers: {'Content-Encoding': 'identity'}},
   build: {rolldownOptions, outDir: `${import.meta.dirname}/../out/preview`, emptyOutDir: true},
 }));

@@ -42,6 +42,13 @@ textarea {
 [aria-hidden='true'][style*='z-index: -1'] {
   visibility: hidden;
 }
+/* react-native-web's modals and spinners ignore this preference. */
+@media (prefers-reduced-motion) {
+  * {
+    animation-duration: 0s !important;
+    transition-duration: 0s !important;
+  }
+}
 /* See fontScale.js. */
 [style*='--font-scale'] {
   font-size: calc(var(--font-size) * var(--font-scale)) !important;

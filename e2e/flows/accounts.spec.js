@@ -1,4 +1,5 @@
 const {expect, test} = require('../support/fixtures');
+const {exportReport} = require('../support/sharedFiles');
 
 const getBalances = async owner => (await owner.get('/account-balances')).balances;
 
@@ -10,15 +11,14 @@ const openAccounts = async app => {
 const chooseAccount = async (app, label, accountName) => {
   await app.pressButton(`${label}: Choose`);
   await app.fillSearch(accountName);
-  await app.getText(accountName).click();
+  await app.pressText(accountName);
 };
-
-test.beforeEach(({app, owner}) => app.signIn(owner.email));
 
 test('an expense entered offline shows its GST at once, and posts after reconnecting', async ({
   app,
   owner,
 }) => {
+  await app.signIn(owner.email);
   await app.setOffline(true);
   await openAccounts(app);
   await app.pressButton('Expense');
@@ -38,6 +38,7 @@ test('an expense entered offline shows its GST at once, and posts after reconnec
 });
 
 test('a journal saves only when it balances', async ({app, owner}) => {
+  await app.signIn(owner.email);
   await app.openScreen('JournalForm');
   await chooseAccount(app, 'Account', 'Bank account');
   await chooseAccount(app, 'Account', 'Capital');
@@ -60,6 +61,7 @@ test("a party's opening balance appears in its ledger and in the shared PDF", as
   owner,
 }) => {
   const party = await owner.createParty({type: 'supplier', name: 'Om Steel'});
+  await app.signIn(owner.email);
   await app.openScreen('PartyDetail', {partyId: party.id});
   await app.pressRow('Add an opening balance');
   await app.fillField('Amount', '1,200');
@@ -67,22 +69,21 @@ test("a party's opening balance appears in its ledger and in the shared PDF", as
   await expect(app.getText('Bal. ₹1,200.00 Cr')).toBeVisible();
 
   await app.pressButton('Full ledger and PDF');
-  await app.pressButton('Export');
-  await app.pressRow('PDF');
+  const {html} = await exportReport(app, 'PDF');
 
-  expect((await app.takeSharedFile()).html).toContain('1,200.00 Cr');
+  expect(html).toContain('1,200.00 Cr');
 });
 
 test('a party with an opening invoice takes no opening balance', async ({app, owner}) => {
   const party = await owner.createParty();
-  await owner.post('/documents', {
+  await owner.submitDocument({
     kind: 'INVOICE',
     party_id: party.id,
     number: 'OLD-9',
     is_opening: true,
     lines: [{name: 'Opening balance', qty: 1, rate: 7000}],
-    submit: true,
   });
+  await app.signIn(owner.email);
   await app.openScreen('OpeningBalanceForm', {partyId: party.id});
   await expect(app.getText(/are imported already/)).toBeVisible();
 
@@ -97,16 +98,18 @@ test('a profit and loss figure leads to its entry, and the entry to its expense'
   owner,
 }) => {
   const expense = await owner.post('/expenses', {account: 'rent', amount: 900});
+  await app.signIn(owner.email);
   await openAccounts(app);
 
   await app.pressButton('Profit and loss');
-  await app.getText('Rent').click();
+  await app.pressText('Rent');
   await app.pressRow(expense.number);
 
   await expect(app.getLabelledValue('Bill total')).toContainText('₹900.00');
 });
 
-test('a transfer dated in the locked period is refused at its date', async ({app}) => {
+test('a transfer dated in the locked period is refused at its date', async ({app, owner}) => {
+  await app.signIn(owner.email);
   await openAccounts(app);
   await app.pressRow('Lock the books');
   await app.pressButton('Save lock date');
@@ -122,6 +125,7 @@ test('a transfer dated in the locked period is refused at its date', async ({app
 test('recording a challan clears the TDS that is due', async ({app, owner}) => {
   const party = await owner.createParty({type: 'supplier', pan: 'AAAFA5555E', tds_section: '194C'});
   await owner.post('/expenses', {account: 'repairs', amount: 40000, party_id: party.id});
+  await app.signIn(owner.email);
   await app.openScreen('TdsDepositList');
 
   await app.pressRow('₹800');
@@ -141,6 +145,7 @@ test('the Unpaid chip of the expense list keeps what is still owed', async ({app
     party_id: party.id,
     payment_account: null,
   });
+  await app.signIn(owner.email);
   await app.openScreen('ExpenseList');
   await expect(app.getRow('₹900')).toBeVisible();
 

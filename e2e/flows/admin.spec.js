@@ -1,30 +1,18 @@
-const {randomUUID} = require('node:crypto');
 const {expect, test} = require('../support/fixtures');
+const {inviteUser, joinCompany} = require('../support/registration');
 
 test('an invited store keeper joins with the code and gets that role', async ({
   app,
   secondApp,
   owner,
 }) => {
-  const email = `${randomUUID()}@dhuri.test`;
   await app.signIn(owner.email);
   await app.openTab('More');
   await app.pressRow('Admin');
   await app.pressRow('Invite people');
-  await app.pressButton('Invite user');
-  await app.fillField('Name', 'Meena');
-  await app.fillField('Phone or e-mail', email);
-  await app.getText('Store keeper').click();
-  await app.pressButton('Save user');
-  await app.pressButton('Get invitation code');
-  const code = await app.getText(/^\w{5}-\w{5}$/).textContent();
+  const invitation = await inviteUser(app, {name: 'Meena', roles: ['Store keeper']});
 
-  await secondApp.launchApp();
-  await secondApp.pressButton('Join your company');
-  await secondApp.fillField('Code from your admin', code);
-  await secondApp.fillField('Phone or e-mail', email);
-  await secondApp.fillField('Password', 'her-own-password');
-  await secondApp.pressButton('Join');
+  await joinCompany(secondApp, invitation);
 
   await expect(secondApp.getRow('Scan')).toBeVisible();
   await secondApp.openTab('More');
@@ -47,8 +35,8 @@ test('removing permissions hides the action and the data on a connected phone', 
   await app.openScreen('RoleList');
   await app.pressRow('Purchase/Sales staff');
   await app.pressButton('Edit permissions');
-  await app.getText('Stock').click();
-  await app.getText('See stock and movements').click();
+  await app.pressText('Stock');
+  await app.pressText('See stock and movements');
   await app.pressButton('Save role');
 
   await expect(secondApp.getRow('Bearing 6204')).not.toContainText('₹615');
@@ -84,9 +72,9 @@ test('a branch and its location are added offline', async ({app, owner}) => {
   await expect(app.getRow('Morbi godown')).toBeVisible();
   await app.setOffline(false);
 
-  await app.expectSyncStatus('Synced');
-  const locations = await owner.listRecords('/locations');
-  expect(locations.map(location => location.name)).toContain('Morbi godown');
+  await owner
+    .pollRecords('/locations')
+    .toContainEqual(expect.objectContaining({name: 'Morbi godown'}));
 });
 
 test('a number series takes a prefix and a starting number before its first use', async ({

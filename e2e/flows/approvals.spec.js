@@ -48,11 +48,10 @@ test('acceptance check 9: an order above the threshold waits for an approver', a
 test('a rejection from the inbox returns the draft with its reason', async ({app, owner}) => {
   await requireOwnerApproval(owner, 'QUOTE');
   const party = await owner.createParty();
-  await owner.post('/documents', {
+  await owner.submitDocument({
     kind: 'QUOTE',
     party_id: party.id,
     lines: [{name: 'Tooling', qty: 1, rate: 900}],
-    submit: true,
   });
   await app.signIn(owner.email);
   await app.openTab('More');
@@ -63,7 +62,7 @@ test('a rejection from the inbox returns the draft with its reason', async ({app
   await app.pressButton('Reject');
 
   await expect(app.getText('Nothing to approve')).toBeVisible();
-  await expect
-    .poll(() => owner.listRecords('/documents'))
+  await owner
+    .pollRecords('/documents')
     .toMatchObject([{status: 'draft', events: [{}, {reason: 'Too low'}]}]);
 });

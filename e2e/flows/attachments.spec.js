@@ -20,7 +20,7 @@ test('a photo of a record made offline survives a restart and uploads once', asy
   page,
 }) => {
   await app.signIn(owner.email);
-  await page.route(`${API_URL}/**`, route => route.abort());
+  await app.blockApi();
   await app.openScreen('MachineForm');
   await app.fillField('Name', 'Power press');
   await app.pressButton('Save machine');
@@ -30,7 +30,7 @@ test('a photo of a record made offline survives a restart and uploads once', asy
   await page.reload();
   await app.expectSyncStatus('Offline · 2');
 
-  await page.unrouteAll();
+  await app.unblockApi();
   await app.expectSyncStatus('Synced');
 
   const files = await owner.listRecords('/document-files');
@@ -67,13 +67,11 @@ test('a file is renamed and then deleted', async ({app, owner}) => {
   await app.pressMenuAction('Rename');
   await app.fillField('File name', 'Revision B');
   await app.pressButton('Save');
-  await expect
-    .poll(() => owner.listRecords('/document-files'))
-    .toMatchObject([{name: 'Revision B.pdf'}]);
+  await owner.pollRecords('/document-files').toMatchObject([{name: 'Revision B.pdf'}]);
   await app.pressMenuAction('Delete file');
   await app.pressButton('Delete');
 
-  await expect.poll(() => owner.listRecords('/document-files')).toEqual([]);
+  await owner.pollRecords('/document-files').toEqual([]);
 });
 
 test('a file deleted before its upload leaves nothing on the phone', async ({app, owner, page}) => {
@@ -108,5 +106,5 @@ test('a refused upload shows on its record, and Retry sends it', async ({app, ow
   await app.pressRow('Drawing.pdf was not uploaded. Not allowed.');
   await app.pressButton('Retry');
 
-  await expect.poll(() => owner.listRecords('/document-files')).toMatchObject([{size_bytes: 8}]);
+  await owner.pollRecords('/document-files').toMatchObject([{size_bytes: 8}]);
 });

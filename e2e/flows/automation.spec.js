@@ -1,11 +1,10 @@
 const {expect, test} = require('../support/fixtures');
 
-const postSalesOrder = async (owner, item, qty) =>
-  owner.post('/documents', {
+const submitSalesOrder = async (owner, item, qty) =>
+  owner.submitDocument({
     kind: 'SO',
     party_id: (await owner.createParty()).id,
     lines: [{item_id: item.id, qty, rate: 100}],
-    submit: true,
   });
 
 test('reorder suggestions become one draft order per supplier', async ({app, owner}) => {
@@ -18,7 +17,7 @@ test('reorder suggestions become one draft order per supplier', async ({app, own
   });
   await owner.createItem({name: 'Carton', reorder_level: 20, purchase_rate: 30});
   await owner.moveStock(bearing, 40, 60);
-  await postSalesOrder(owner, bearing, 30);
+  await submitSalesOrder(owner, bearing, 30);
   await app.signIn(owner.email);
   await app.openTab('Orders');
   await app.pressMenuAction('Reorder');
@@ -27,12 +26,10 @@ test('reorder suggestions become one draft order per supplier', async ({app, own
   await app.pressRow('Tapi Packaging');
   await app.pressButton('Make 2 draft orders');
 
-  await expect
-    .poll(() => owner.listRecords('/documents?kind=PO&status=draft'))
-    .toMatchObject([
-      {party_name: 'Tapi Packaging', lines: [{qty: '20.000', rate: '30.0000'}]},
-      {party_name: 'Om Steel', lines: [{qty: '90.000', rate: '60.0000'}]},
-    ]);
+  await owner.pollRecords('/documents?kind=PO&status=draft').toMatchObject([
+    {party_name: 'Tapi Packaging', lines: [{qty: '20.000', rate: '30.0000'}]},
+    {party_name: 'Om Steel', lines: [{qty: '90.000', rate: '60.0000'}]},
+  ]);
   await app.openScreen('Reorder');
   await expect(app.getText('Nothing to reorder')).toBeVisible();
 });
@@ -46,16 +43,14 @@ test('Reorder on an item drafts the suggested quantity', async ({app, owner}) =>
   await app.pressButton('Reorder');
   await app.pressButton('Make draft order');
 
-  await expect
-    .poll(() => owner.listRecords('/documents'))
-    .toMatchObject([{kind: 'PO', lines: [{qty: '25.000'}]}]);
+  await owner.pollRecords('/documents').toMatchObject([{kind: 'PO', lines: [{qty: '25.000'}]}]);
 });
 
 test('only the orders that stock covers in full are invoiced by default', async ({app, owner}) => {
   const item = await owner.createItem();
   await owner.moveStock(item, 25, 60);
   for (const qty of [10, 12, 8]) {
-    await postSalesOrder(owner, item, qty);
+    await submitSalesOrder(owner, item, qty);
   }
   await app.signIn(owner.email);
   await app.openTab('Orders');
@@ -64,8 +59,8 @@ test('only the orders that stock covers in full are invoiced by default', async 
   await app.pressButton('Make invoices');
   await app.pressButton('Submit');
 
-  await expect
-    .poll(() => owner.listRecords('/documents?kind=INVOICE'))
+  await owner
+    .pollRecords('/documents?kind=INVOICE')
     .toMatchObject([{total: '1416.00'}, {total: '1180.00'}]);
   expect(await owner.getStockQty(item)).toBe(3);
 });

@@ -33,7 +33,7 @@ test('a damaged download is not offered for sharing, and can be repeated', async
   await expect(app.getButton('Save or share')).toBeVisible();
 });
 
-test('a user who is no owner cannot open the backup screen', async ({app, owner}) => {
+test('a user who is not an owner cannot open the backup screen', async ({app, owner}) => {
   await app.signIn((await owner.addUser('accountant')).email);
 
   await app.openScreen('BackupList');

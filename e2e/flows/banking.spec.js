@@ -1,6 +1,6 @@
 const {readFileSync} = require('node:fs');
 const expectedRows = require('../../src/services/imports/fixtures/bankExpected.json');
-const {buildCsvFile, getSamplePath} = require('../support/bankFiles');
+const {buildCsvFile, getSamplePath} = require('../support/pickedFiles');
 const {expect, test} = require('../support/fixtures');
 
 const ACCOUNT_PARAMS = {accountCode: 'bank'};
@@ -38,18 +38,23 @@ const createReceipt = async (owner, name, amount, reference) => {
   });
 };
 
-test('each bank sample, unedited, gives the eight expected rows', async ({app, owner}) => {
+test('each bank sample, unedited, gives the eight expected rows and can be removed', async ({
+  app,
+  owner,
+}) => {
   await openReconciliation(app, owner);
 
-  for (const name of ['hdfc.csv', 'axis.csv', 'kotak.csv', 'sbi.xls', 'icici.xlsx']) {
-    await chooseFile(app, getSamplePath(name));
-    await app.pressButton('Import 8 entries');
-    await expect.poll(() => listTxns(owner), name).toMatchObject(expectedRows);
+  for (const fileName of ['hdfc.csv', 'axis.csv', 'kotak.csv', 'sbi.xls', 'icici.xlsx']) {
+    await test.step(fileName, async () => {
+      await chooseFile(app, getSamplePath(fileName));
+      await app.pressButton('Import 8 entries');
+      await expect.poll(() => listTxns(owner)).toMatchObject(expectedRows);
 
-    await app.pressChip('Balance');
-    await app.pressButton(`Remove ${name}`);
-    await app.pressButton('Remove');
-    await expect.poll(() => listTxns(owner)).toEqual([]);
+      await app.pressChip('Balance');
+      await app.pressButton(`Remove ${fileName}`);
+      await app.pressButton('Remove');
+      await expect.poll(() => listTxns(owner)).toEqual([]);
+    });
   }
 });
 
@@ -142,9 +147,9 @@ test('one row is matched to several payments, and unmatched', async ({app, owner
   await openReconciliation(app, owner, [{amount: 300, narration: 'CLEARING'}]);
 
   await app.pressButton('Find');
-  await app.getText('Sagar Tractors').click();
+  await app.pressText('Sagar Tractors');
   await expect(app.getText('₹200.00 short')).toBeVisible();
-  await app.getText('Deccan Pumps').click();
+  await app.pressText('Deccan Pumps');
   await app.pressButton('Match 2 entries');
   await expect.poll(() => listMatchCounts(owner)).toEqual([2]);
 

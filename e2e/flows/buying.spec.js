@@ -18,15 +18,17 @@ const createSupplier = owner =>
     gstin: '27AAPFU0939F1ZV',
   });
 
-const postOrder = async (owner, line) =>
-  owner.post('/documents', {
+const submitOrder = async (owner, item, lineOverrides) =>
+  owner.submitDocument({
     kind: 'PO',
     party_id: (await createSupplier(owner)).id,
-    lines: [line],
-    submit: true,
+    lines: [{item_id: item.id, qty: 10, rate: 50, ...lineOverrides}],
   });
 
-test('requisition, order, receipt, bill at another rate and return', async ({app, owner}) => {
+test('a requisition is ordered, received, billed at another rate and partly returned', async ({
+  app,
+  owner,
+}) => {
   test.slow();
   const item = await owner.createItem({purchase_rate: 50});
   await createSupplier(owner);
@@ -48,15 +50,13 @@ test('requisition, order, receipt, bill at another rate and return', async ({app
   await editLine(app, ITEM_NAME, {Quantity: '5'});
   await submitEditor(app);
 
-  await expect
-    .poll(() => owner.listRecords('/documents'))
-    .toMatchObject([
-      {kind: 'DEBIT_NOTE', total: '325.00'},
-      {kind: 'PURCHASE_BILL', igst: '198.00', total: '1298.00', supplier_bill_number: 'OS-77'},
-      {kind: 'GOODS_RECEIPT', status: 'done'},
-      {kind: 'PO', status: 'done', total: '1180.00'},
-      {kind: 'REQUISITION', status: 'done'},
-    ]);
+  await owner.pollRecords('/documents').toMatchObject([
+    {kind: 'DEBIT_NOTE', total: '325.00'},
+    {kind: 'PURCHASE_BILL', igst: '198.00', total: '1298.00', supplier_bill_number: 'OS-77'},
+    {kind: 'GOODS_RECEIPT', status: 'done'},
+    {kind: 'PO', status: 'done', total: '1180.00'},
+    {kind: 'REQUISITION', status: 'done'},
+  ]);
   expect(await owner.getStockQty(item)).toBe(15);
 });
 
@@ -68,7 +68,7 @@ test('a store keeper receives boxes in two batches without seeing a price', asyn
     is_batch_tracked: true,
     alternate_units: [{uom: 'BOX', ratio: 9}],
   });
-  const order = await postOrder(owner, {item_id: item.id, qty: 3, uom: 'BOX', rate: 1000});
+  const order = await submitOrder(owner, item, {qty: 3, uom: 'BOX', rate: 1000});
   await app.signIn((await owner.addUser('store_keeper')).email);
   await app.openScreen('DocumentDetail', {documentId: order.id});
 
@@ -78,21 +78,19 @@ test('a store keeper receives boxes in two batches without seeing a price', asyn
   await expect(app.getText(/₹/)).toBeHidden();
   await submitEditor(app);
 
-  await expect
-    .poll(() => owner.listRecords('/documents?kind=GOODS_RECEIPT'))
-    .toMatchObject([
-      {
-        subtotal: '3000.00',
-        lines: [
-          {batch_number: 'H-1', base_qty: '9.000'},
-          {batch_number: 'H-2', base_qty: '18.000'},
-        ],
-      },
-    ]);
+  await owner.pollRecords('/documents?kind=GOODS_RECEIPT').toMatchObject([
+    {
+      subtotal: '3000.00',
+      lines: [
+        {batch_number: 'H-1', base_qty: '9.000'},
+        {batch_number: 'H-2', base_qty: '18.000'},
+      ],
+    },
+  ]);
 });
 
 test('a receipt cannot take more than the order has left', async ({app, owner}) => {
-  const order = await postOrder(owner, {item_id: (await owner.createItem()).id, qty: 10, rate: 50});
+  const order = await submitOrder(owner, await owner.createItem());
   await app.signIn(owner.email);
   await app.openScreen('DocumentDetail', {documentId: order.id});
   await app.pressButton('Make goods receipt');
@@ -103,7 +101,7 @@ test('a receipt cannot take more than the order has left', async ({app, owner}) 
 });
 
 test('an order is closed short with a reason', async ({app, owner}) => {
-  const order = await postOrder(owner, {item_id: (await owner.createItem()).id, qty: 10, rate: 50});
+  const order = await submitOrder(owner, await owner.createItem());
   await app.signIn(owner.email);
   await app.openScreen('DocumentDetail', {documentId: order.id});
 
@@ -112,8 +110,8 @@ test('an order is closed short with a reason', async ({app, owner}) => {
   await app.pressButton('Close short');
 
   await expect(app.getLabelledValue('Short')).toContainText('10 pcs');
-  await expect
-    .poll(() => owner.get(`/documents/${order.id}`))
+  await owner
+    .pollRecord(`/documents/${order.id}`)
     .toMatchObject({status: 'done', is_closed_short: true});
 });
 
@@ -141,7 +139,7 @@ test('a transfer to another GSTIN is taxed, and arrives as far as it is received
   await app.pressButton('Receive stock');
 
   await expect(app.getText('Partly received')).toBeVisible();
-  await expect.poll(() => owner.getStockQty(item, godown.id)).toBe(8);
+  await owner.pollStockQty(item, godown.id).toBe(8);
   expect(await owner.getStockQty(item)).toBe(10);
 });
 
@@ -150,7 +148,7 @@ test('a rejected order is corrected, submitted again and approved, all offline',
   owner,
 }) => {
   await requireOwnerApproval(owner, 'PO', 100);
-  const order = await postOrder(owner, {item_id: (await owner.createItem()).id, qty: 10, rate: 50});
+  const order = await submitOrder(owner, await owner.createItem());
   await app.signIn(owner.email);
   await app.setOffline(true);
   await app.openScreen('DocumentDetail', {documentId: order.id});
@@ -165,8 +163,8 @@ test('a rejected order is corrected, submitted again and approved, all offline',
 
   await app.setOffline(false);
 
-  await expect
-    .poll(() => owner.get(`/documents/${order.id}`))
+  await owner
+    .pollRecord(`/documents/${order.id}`)
     .toMatchObject({status: 'approved', total: '472.00'});
 });
 
@@ -175,21 +173,15 @@ test('QC rejects are returned by a debit note from the rejection location', asyn
   owner,
 }) => {
   const item = await owner.createItem();
-  const order = await postOrder(owner, {item_id: item.id, qty: 100, rate: 60});
-  const receipt = await owner.post(`/documents/${order.id}/convert`, {
-    kind: 'GOODS_RECEIPT',
-    submit: true,
-  });
+  const order = await submitOrder(owner, item, {qty: 100, rate: 60});
+  const receipt = await owner.convertDocument(order, 'GOODS_RECEIPT');
   await owner.post('/qc-inspections', {
     ref_type: 'document',
     ref_id: receipt.id,
     accepted_qty: 95,
     rejected_qty: 5,
   });
-  const bill = await owner.post(`/documents/${receipt.id}/convert`, {
-    kind: 'PURCHASE_BILL',
-    submit: true,
-  });
+  const bill = await owner.convertDocument(receipt, 'PURCHASE_BILL');
   await app.signIn((await owner.addUser('accountant')).email);
   await app.openTab('Orders');
   await app.pressRow(bill.number);
@@ -199,8 +191,8 @@ test('QC rejects are returned by a debit note from the rejection location', asyn
   await editLine(app, ITEM_NAME, {Quantity: '5'});
   await submitEditor(app);
 
-  await expect
-    .poll(() => owner.listRecords('/documents?kind=DEBIT_NOTE'))
+  await owner
+    .pollRecords('/documents?kind=DEBIT_NOTE')
     .toMatchObject([{total: '354.00', status: 'done'}]);
   expect(await owner.getStockQty(item)).toBe(95);
 });

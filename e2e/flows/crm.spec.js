@@ -74,8 +74,8 @@ test('offline, a new lead becomes a party and a quotation, and the order wins it
 
   await expect(app.getRow('Lead · Today')).toContainText('Won');
   await app.setOffline(false);
-  await expect
-    .poll(() => owner.listRecords('/leads'))
+  await owner
+    .pollRecords('/leads')
     .toMatchObject([{stage: 'won', value: '1000.00', next_follow_up: null}]);
   expect(await owner.listRecords('/parties')).toMatchObject([
     {name: LEAD_NAME, phone: '+919825012345'},
@@ -93,7 +93,7 @@ test('a known duplicate is saved after a confirmation', async ({app, owner}) => 
   await app.pressButton('Save lead');
   await app.pressButton('Keep both');
 
-  await expect.poll(() => owner.listRecords('/leads')).toHaveLength(2);
+  await owner.pollRecords('/leads').toHaveLength(2);
 });
 
 test('a duplicate that only the server knows fails, and can then be allowed', async ({
@@ -116,7 +116,7 @@ test('a duplicate that only the server knows fails, and can then be allowed', as
   await app.pressButton('Fix it in the sync queue');
   await app.pressButton('Allow a duplicate');
 
-  await expect.poll(() => owner.listRecords('/leads')).toHaveLength(2);
+  await owner.pollRecords('/leads').toHaveLength(2);
 });
 
 test('finishing an overdue follow-up from Home logs it and plans the next', async ({
@@ -174,5 +174,5 @@ test('a target shows its achievement before GST', async ({app, owner}) => {
   await app.pressButton('Save target');
 
   await expect(app.getRow('25%')).toContainText('₹75,000 to go');
-  await expect.poll(() => owner.listRecords('/targets')).toHaveLength(3);
+  await owner.pollRecords('/targets').toHaveLength(3);
 });

@@ -1,9 +1,7 @@
-const {randomUUID} = require('node:crypto');
-const {password} = require('../../dev/logins.json');
-const {CompanyApi} = require('../support/CompanyApi');
+const {createLogin} = require('../support/CompanyApi');
 const {addLine, startDocument, submitEditor} = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
-const {readOneTimeCode} = require('../support/messages');
+const {confirmSignUp, submitSignUp} = require('../support/registration');
 
 const BARCODE = '8901234567890';
 const COMPANY_NAME = 'Shree Siddhivinayak Precision Castings and Forgings Pvt Ltd.';
@@ -13,17 +11,9 @@ const ITEM_NAME = 'Horizontal machining centre with twin pallet changer HMC-630'
 test.use({viewport: {width: 360, height: 740}});
 
 // The first registration on an empty server skips the one-time code.
-test.beforeAll(() => CompanyApi.createCompany({}));
+test.beforeAll(() => createLogin());
 
-const signUp = async (app, email) => {
-  await app.launchApp();
-  await app.pressButton('Set up your company');
-  await app.fillField('Your name', 'Asha');
-  await app.fillField('Phone or e-mail', email);
-  await app.fillField('New password', password);
-  await app.pressButton('Continue');
-  await app.fillField('One-time code', await readOneTimeCode(email));
-  await app.pressButton('Create account');
+const setUpCompany = async app => {
   await app.pressButton('Set up a company');
   await app.fillField('Company name', COMPANY_NAME);
   await app.fillField('GSTIN', '27AAACT2727Q1ZW');
@@ -34,7 +24,7 @@ const signUp = async (app, email) => {
   await app.expectSyncStatus('Synced');
 };
 
-const scanNewItemIn = async app => {
+const receiveScannedNewItem = async app => {
   await app.pressButton('Scan');
   await app.scanBarcode(BARCODE);
   await app.pressButton('Create an item with this code');
@@ -65,13 +55,14 @@ test('a new user goes from sign-up to a shared invoice, entering the sale offlin
   secondApp,
 }) => {
   test.slow();
-  const email = `${randomUUID()}@dhuri.test`;
-  await signUp(app, email);
+  const email = await submitSignUp(app, 'Asha');
+  await confirmSignUp(app, email);
+  await setUpCompany(app);
   await secondApp.signIn(email);
   await secondApp.openTab('Inventory');
 
   await app.setOffline(true);
-  await scanNewItemIn(app);
+  await receiveScannedNewItem(app);
   await invoiceNewCustomer(app);
   await expect(app.getText(/^Pending #/)).toBeVisible();
   await app.setOffline(false);

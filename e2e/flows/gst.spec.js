@@ -2,8 +2,8 @@ const path = require('node:path');
 const {buildSignedEInvoice} = require('../../dev/testing/signedEInvoice');
 const {ROOT_DIRECTORY} = require('../support/config');
 const {expect, test} = require('../support/fixtures');
-const {buildJsonFile, takeSharedJson} = require('../support/jsonFiles');
-const {readWorkbook} = require('../support/workbooks');
+const {buildJsonFile} = require('../support/pickedFiles');
+const {readWorkbook, takeSharedJson} = require('../support/sharedFiles');
 
 const GSTR2B_PATH = path.join(ROOT_DIRECTORY, 'server/tests/fixtures/gstr2b.json');
 const ADDRESS = {address: 'Plot 14', city: 'Rajkot', pincode: '360002'};
@@ -49,20 +49,28 @@ const openDocumentAction = async (app, owner, label) => {
   await app.signIn(owner.email);
   await app.openScreen('DocumentDetail', {documentId: invoice.id});
   await app.pressButton('More actions');
-  await app.getText(label).click();
+  await app.pressText(label);
   return invoice;
 };
 
-test('GSTR-1 is shared as portal JSON and as a workbook', async ({app, owner}) => {
+test('GSTR-1 is shared as portal JSON', async ({app, owner}) => {
   await openReturns(app, owner);
   await app.pressChip('GSTR-1');
 
   await app.pressButton('Portal JSON');
+
   expect(await takeSharedJson(app)).toMatchObject({
     fp: '062026',
     b2b: [{ctin: '27AAPFU0939F1ZV', inv: [{inum: 'INV/26-27/0001', val: 94400}]}],
   });
+});
+
+test('GSTR-1 is shared as a workbook', async ({app, owner}) => {
+  await openReturns(app, owner);
+  await app.pressChip('GSTR-1');
+
   await app.pressButton('Excel');
+
   const [, row] = readWorkbook(await app.takeSharedFile()).b2b;
   expect(row.slice(4, 10)).toEqual([94400, '27-Maharashtra', 'R', 0.18, 80000, 14400]);
 });
@@ -114,7 +122,7 @@ test('turning on e-invoicing lists the invoice without an IRN', async ({app, own
   await openReturns(app, owner);
   await app.pressMenuAction('GST settings');
   await app.pickDate('Apply from', '2026-04-01');
-  await app.getField('E-invoicing applies to us').click();
+  await app.toggleSwitch('E-invoicing applies to us');
   await app.pressButton('Save settings');
 
   await app.pressRow('to check before filing');
@@ -145,7 +153,7 @@ test("the portal's signed e-invoice is stored on the document", async ({app, own
   await app.pickFile('Choose signed file', buildJsonFile(reply));
 
   await expect(app.getLabelledValue('Ack number')).toContainText('162610000000123');
-  await expect
-    .poll(() => owner.get(`/documents/${invoice.id}`))
+  await owner
+    .pollRecord(`/documents/${invoice.id}`)
     .toMatchObject({irn: reply.Irn, irn_ack_date: '2026-06-15', signed_qr: reply.SignedQRCode});
 });

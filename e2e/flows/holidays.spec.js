@@ -9,13 +9,11 @@ test('a holiday is added and then removed', async ({app, owner}) => {
   await app.fillField('Name', 'Republic Day');
   await app.pickDate('Date', '2099-01-26');
   await app.pressButton('Save holiday');
-  await expect
-    .poll(() => owner.listRecords('/holidays'))
-    .toMatchObject([{date: '2099-01-26', branch_id: null}]);
+  await owner.pollRecords('/holidays').toMatchObject([{date: '2099-01-26', branch_id: null}]);
   await app.pressRow('Republic Day');
   await app.pressButton('Remove holiday');
   await app.pressButton('Remove');
 
   await expect(app.getText('No upcoming holidays')).toBeVisible();
-  await expect.poll(() => owner.listRecords('/holidays')).toEqual([]);
+  await owner.pollRecords('/holidays').toEqual([]);
 });

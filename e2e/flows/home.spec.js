@@ -15,12 +15,11 @@ const recordSale = async owner => {
   const party = await owner.createParty();
   for (const kind of ['SO', 'INVOICE']) {
     const lines = [{item_id: item.id, qty: 10, rate: 100}];
-    await owner.post('/documents', {
+    await owner.submitDocument({
       kind,
       party_id: party.id,
       branch_id: owner.branchId,
       lines,
-      submit: true,
     });
   }
 };

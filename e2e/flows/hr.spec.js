@@ -1,7 +1,5 @@
-const {createEmployee, signInAsEmployee} = require('../support/employees');
+const {createEmployee, requestUnpaidLeave, signInAsEmployee} = require('../support/employees');
 const {expect, test} = require('../support/fixtures');
-
-const pollAttendance = owner => expect.poll(() => owner.listRecords('/attendance'));
 
 test('an employee added offline can be marked before syncing', async ({app, owner}) => {
   await app.signIn(owner.email);
@@ -22,7 +20,7 @@ test('an employee added offline can be marked before syncing', async ({app, owne
 
   await app.setOffline(false);
 
-  await pollAttendance(owner).toMatchObject([{status: 'present'}]);
+  await owner.pollRecords('/attendance').toMatchObject([{status: 'present'}]);
   expect(await owner.listRecords('/employees')).toMatchObject([{basic: '12400.00'}]);
 });
 
@@ -36,7 +34,9 @@ test('punches made offline reach the server as one day', async ({app, owner}) =>
 
   await app.setOffline(false);
 
-  await pollAttendance(owner).toMatchObject([{source: 'phone', out_time: expect.any(String)}]);
+  await owner
+    .pollRecords('/attendance')
+    .toMatchObject([{source: 'phone', out_time: expect.any(String)}]);
 });
 
 test("approved leave reaches the employee's balance and attendance", async ({
@@ -54,7 +54,7 @@ test("approved leave reaches the employee's balance and attendance", async ({
   await secondApp.pressButton('Approve');
   await secondApp.pressButton('Yes, approve');
 
-  await pollAttendance(owner).toMatchObject([{status: 'half', is_leave_paid: true}]);
+  await owner.pollRecords('/attendance').toMatchObject([{status: 'half', is_leave_paid: true}]);
   await expect(app.getLabelledValue('Casual leave')).toContainText('6.5 of 7');
 });
 
@@ -86,7 +86,7 @@ test('a supervisor marks one absence and the rest present', async ({app, owner})
   await app.pressButton('Mark 1 remaining');
   await app.pressButton('All present');
 
-  await pollAttendance(owner).toHaveLength(2);
+  await owner.pollRecords('/attendance').toHaveLength(2);
   await expect(app.getRow('Ravi Patel')).toContainText('Absent');
   await expect(app.getRow('Meena Joshi')).toContainText('Present');
 });
@@ -98,7 +98,7 @@ test('a new night shift is assigned in the roster', async ({app, owner}) => {
   await app.fillField('Name', 'Night');
   await app.pickDate('Starts', '22:00');
   await app.pickDate('Ends', '06:00');
-  await app.pressButton('Save shift');
+  await app.submitForm('Save shift');
   await app.expectSyncStatus('Synced');
 
   await app.openScreen('Roster');
@@ -110,17 +110,12 @@ test('a new night shift is assigned in the roster', async ({app, owner}) => {
   await app.pressButton('Save roster');
 
   await expect(app.getRow('Ravi Patel')).toContainText('10 pm');
-  await expect.poll(() => owner.listRecords('/roster-entries')).toHaveLength(1);
+  await owner.pollRecords('/roster-entries').toHaveLength(1);
 });
 
 test('leave is approved from the Approvals inbox', async ({app, owner}) => {
   const employee = await createEmployee(owner);
-  await owner.post('/leave-requests', {
-    employee_id: employee.id,
-    type: 'unpaid',
-    from: '2025-12-02',
-    to: '2025-12-02',
-  });
+  await requestUnpaidLeave(owner, employee, '2025-12-02');
   await app.signIn((await owner.addUser('supervisor')).email);
   await app.openTab('More');
   await app.pressRow('Orders and leave');
@@ -129,5 +124,5 @@ test('leave is approved from the Approvals inbox', async ({app, owner}) => {
   await app.pressButton('Yes, approve');
 
   await expect(app.getText('Nothing to approve')).toBeVisible();
-  await pollAttendance(owner).toMatchObject([{status: 'leave'}]);
+  await owner.pollRecords('/attendance').toMatchObject([{status: 'leave'}]);
 });

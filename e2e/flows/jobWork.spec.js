@@ -1,6 +1,11 @@
+const {addDays, getBusinessDate} = require('../../src/utils/dates');
 const {expect, test} = require('../support/fixtures');
-
-const DAY_MS = 86_400_000;
+const {
+  createWorkOrder,
+  enterInspectedOutput,
+  enterReleasedOrder,
+} = require('../support/production');
+const {takeSharedJson} = require('../support/sharedFiles');
 
 const createCasting = async (owner, unitCost = 50) => {
   const casting = await owner.createItem({name: 'Casting'});
@@ -45,13 +50,9 @@ const enterMaterial = async (app, itemName, qty) => {
 };
 
 const enterReturn = async (app, quantitiesByLabel) => {
-  for (const [label, qty] of Object.entries(quantitiesByLabel)) {
-    await app.fillField(label, qty);
-  }
+  await app.fillFields(quantitiesByLabel);
   await app.pressButton('Save challan');
 };
-
-const pollRecords = (owner, path) => expect.poll(() => owner.listRecords(path));
 
 for (const isOffline of [false, true]) {
   test(`acceptance check 8: 100 pcs return at ₹3 for ₹300, ${isOffline ? 'offline' : 'online'}`, async ({
@@ -73,7 +74,7 @@ for (const isOffline of [false, true]) {
     await expect(app.getText('Job card completed')).toBeVisible();
     await expect(app.getLabelledValue('Process cost')).toContainText('₹300.00');
     await app.setOffline(false);
-    await pollRecords(owner, '/job-cards').toMatchObject([{status: 'completed', cost: '300.00'}]);
+    await owner.pollRecords('/job-cards').toMatchObject([{status: 'completed', cost: '300.00'}]);
   });
 }
 
@@ -100,10 +101,10 @@ test('castings sent onward offline come back at ₹233.10 and are billed', async
   await app.pressButton('Submit bill');
   await app.setOffline(false);
 
-  await pollRecords(owner, '/documents').toMatchObject([{status: 'approved', total: '4248.00'}]);
-  await pollRecords(owner, `/stock-balances?location_id=${owner.locationId}`).toMatchObject([
-    {qty: '600.000', value: '139860.00'},
-  ]);
+  await owner.pollRecords('/documents').toMatchObject([{status: 'approved', total: '4248.00'}]);
+  await owner
+    .pollRecords(`/stock-balances?location_id=${owner.locationId}`)
+    .toMatchObject([{qty: '600.000', value: '139860.00'}]);
 });
 
 test("a customer's cloth is delivered with a loss and invoiced for ₹12,096", async ({
@@ -130,7 +131,7 @@ test("a customer's cloth is delivered with a loss and invoiced for ₹12,096", a
   await app.pressButton('Raise invoice');
   await app.pressButton('Submit invoice');
 
-  await pollRecords(owner, '/documents').toMatchObject([{kind: 'INVOICE', total: '12096.00'}]);
+  await owner.pollRecords('/documents').toMatchObject([{kind: 'INVOICE', total: '12096.00'}]);
   expect(await owner.getStockQty(cloth)).toBe(200);
 });
 
@@ -150,7 +151,7 @@ test('Home warns of the one-year limit, and cancelling recovers the material', a
   owner,
 }) => {
   const casting = await createCasting(owner);
-  const date = new Date(Date.now() - 350 * DAY_MS).toISOString().slice(0, 10);
+  const date = addDays(getBusinessDate(), -350);
   await createSentCard(owner, casting, 100, {date});
   await app.signIn(owner.email);
 
@@ -159,14 +160,11 @@ test('Home warns of the one-year limit, and cancelling recovers the material', a
   await app.fillField('Reason', 'Never started');
   await app.pressButton('Cancel job card');
 
-  await expect.poll(() => owner.getStockQty(casting)).toBe(1000);
+  await owner.pollStockQty(casting).toBe(1000);
 });
 
 test('cancelling a work order cancels the card that its release created', async ({app, owner}) => {
-  const order = await owner.post('/work-orders', {
-    bom_id: (await createFlangeBom(owner)).id,
-    qty: 10,
-  });
+  const order = await createWorkOrder(owner, await createFlangeBom(owner));
   await app.signIn(owner.email);
   await app.openScreen('WorkOrderDetail', {workOrderId: order.id});
 
@@ -176,7 +174,7 @@ test('cancelling a work order cancels the card that its release created', async 
   await app.fillField('Reason', 'Order withdrawn');
   await app.pressButton('Cancel work order');
 
-  await pollRecords(owner, '/work-orders').toMatchObject([{status: 'cancelled'}]);
+  await owner.pollRecords('/work-orders').toMatchObject([{status: 'cancelled'}]);
   expect(await owner.listRecords('/job-cards')).toMatchObject([{status: 'cancelled'}]);
 });
 
@@ -185,9 +183,7 @@ test("a work order's card, entered offline, adds its cost to the output", async 
   await app.signIn(owner.email);
   await app.setOffline(true);
   await app.openScreen('WorkOrderForm', {initialValues: {bom_id: bom.id}});
-  await app.fillField('Quantity', '10');
-  await app.pressButton('Save work order');
-  await app.pressButton('Release to the shop floor');
+  await enterReleasedOrder(app);
 
   await app.pressRow('Boring · Pending');
   await app.pressMenuAction('Edit job card');
@@ -199,16 +195,12 @@ test("a work order's card, entered offline, adds its cost to the output", async 
   await enterReturn(app, {Accepted: '10'});
   await expect(app.getText('Job card completed')).toBeVisible();
   await app.pressButton('Back');
-  await app.pressButton('Record output');
-  await app.fillField('Quantity', '10');
-  await app.pressButton('Send to QC');
-  await app.pressButton('QC');
-  await app.pressButton('Save inspection');
+  await enterInspectedOutput(app, '10');
   await app.setOffline(false);
 
-  await pollRecords(owner, '/work-orders').toMatchObject([
-    {status: 'completed', output_value: '550.00'},
-  ]);
+  await owner
+    .pollRecords('/work-orders')
+    .toMatchObject([{status: 'completed', output_value: '550.00'}]);
 });
 
 test('the accountant exports ITC-04 with the challans sent', async ({app, owner}) => {
@@ -218,8 +210,7 @@ test('the accountant exports ITC-04 with the challans sent', async ({app, owner}
 
   await app.pressButton('Share JSON');
 
-  const content = JSON.parse(atob((await app.takeSharedFile()).base64));
-  expect(content.m2jw).toMatchObject([
+  expect((await takeSharedJson(app)).m2jw).toMatchObject([
     {chnum: card.challans[0].number, itms: [{qty: 100, txval: 5000}]},
   ]);
 });
@@ -289,9 +280,9 @@ test("a job card's QC checklist is filled in offline", async ({app, owner}) => {
   await app.pressButton('Save inspection');
   await app.setOffline(false);
 
-  await pollRecords(owner, '/qc-inspections').toMatchObject([
-    {ref_number: card.number, params: [{name: 'Bore', pass: true}]},
-  ]);
+  await owner
+    .pollRecords('/qc-inspections')
+    .toMatchObject([{ref_number: card.number, params: [{name: 'Bore', pass: true}]}]);
 });
 
 test('a delivery challan is shared once its missing value is added', async ({app, owner}) => {

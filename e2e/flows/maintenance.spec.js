@@ -1,8 +1,5 @@
 const {expect, test} = require('../support/fixtures');
 
-const createMachine = owner =>
-  owner.post('/machines', {name: 'Power press', location_id: owner.locationId});
-
 test('a machine and its task are added offline', async ({app, owner}) => {
   await app.signIn(owner.email);
   await app.setOffline(true);
@@ -11,7 +8,7 @@ test('a machine and its task are added offline', async ({app, owner}) => {
 
   await app.pressButton('New machine');
   await app.fillField('Name', 'Power press');
-  await app.page.getByRole('checkbox', {name: 'Wed'}).click();
+  await app.getCheckbox(/^Wed/).click();
   await app.pressButton('Save machine');
   await app.pressButton('Add task');
   await app.fillField('Task', 'Change the oil');
@@ -19,14 +16,12 @@ test('a machine and its task are added offline', async ({app, owner}) => {
   await expect(app.getRow('Change the oil')).toContainText('Due today');
   await app.setOffline(false);
 
-  await expect
-    .poll(() => owner.listRecords('/maintenance-tasks'))
-    .toMatchObject([{interval_days: 30}]);
+  await owner.pollRecords('/maintenance-tasks').toMatchObject([{interval_days: 30}]);
   expect(await owner.listRecords('/machines')).toMatchObject([{working_weekdays: [1, 2, 4, 5, 6]}]);
 });
 
 test('an overdue task is marked done from Home', async ({app, owner}) => {
-  const machine = await createMachine(owner);
+  const machine = await owner.createMachine();
   await owner.post('/maintenance-tasks', {
     machine_id: machine.id,
     title: 'Change the oil',
@@ -40,16 +35,14 @@ test('an overdue task is marked done from Home', async ({app, owner}) => {
   await app.fillField('Notes', '5 litres');
   await app.pressButton('Save');
 
-  await expect
-    .poll(() => owner.listRecords('/maintenance-logs'))
-    .toMatchObject([{notes: '5 litres'}]);
+  await owner.pollRecords('/maintenance-logs').toMatchObject([{notes: '5 litres'}]);
   await app.pressButton('Back');
   await expect(app.getText('Needs you')).toBeVisible();
   await expect(app.getRow('Change the oil')).toBeHidden();
 });
 
 test('a repaired breakdown shows its downtime', async ({app, owner}) => {
-  const machine = await createMachine(owner);
+  const machine = await owner.createMachine();
   await app.signIn(owner.email);
   await app.openScreen('MachineDetail', {machineId: machine.id});
 
@@ -64,7 +57,5 @@ test('a repaired breakdown shows its downtime', async ({app, owner}) => {
   await app.pressButton('Save');
 
   await expect(app.getText('2 h 30 min')).toBeVisible();
-  await expect
-    .poll(() => owner.listRecords('/breakdowns'))
-    .toMatchObject([{downtime_minutes: 150}]);
+  await owner.pollRecords('/breakdowns').toMatchObject([{downtime_minutes: 150}]);
 });

@@ -1,8 +1,8 @@
 const expectedMasters = require('../../src/services/imports/fixtures/masters/expected.json');
-const {buildCsvFile, getSamplePath} = require('../support/bankFiles');
+const {buildCsvFile, getSamplePath} = require('../support/pickedFiles');
 const {expect, test} = require('../support/fixtures');
 const {confirmImport, importFile, previewFile} = require('../support/masterImports');
-const {readWorkbook} = require('../support/workbooks');
+const {readWorkbook} = require('../support/sharedFiles');
 
 const indexByName = records => Object.fromEntries(records.map(record => [record.name, record]));
 
@@ -14,7 +14,7 @@ const getExpectedRecords = (fileName, entity) => {
 };
 
 const fetchItems = async owner => {
-  const {items, stock_balances} = (await owner.get('/sync')).changes;
+  const {items, stock_balances} = (await owner.pullRecords()).records;
   const describeItem = item => {
     const balance = stock_balances.find(({item_id}) => item_id === item.id);
     const [pieceUnit] = item.alternate_units;
@@ -32,7 +32,7 @@ const fetchItems = async owner => {
 };
 
 const fetchParties = async owner => {
-  const {parties, party_balances} = (await owner.get('/sync')).changes;
+  const {parties, party_balances} = (await owner.pullRecords()).records;
   const describeParty = party => {
     const {receivable, payable} = party_balances.find(({party_id}) => party_id === party.id);
     return {
@@ -46,21 +46,23 @@ const fetchParties = async owner => {
 
 test.beforeEach(({app, owner}) => app.signIn(owner.email));
 
-test('the checklist leads to an import, and stays hidden once dismissed', async ({
-  app,
-  owner,
-  page,
-}) => {
+test('the checklist leads to an import, and counts it as done', async ({app, owner}) => {
   await app.pressRow('Bring in your items');
   await app.pickFile('Choose file', getSamplePath('masters/vyapar_items.xlsx'));
   await confirmImport(app, '5 items');
 
   expect(await fetchItems(owner)).toMatchObject(getExpectedRecords('vyapar_items.xlsx', 'items'));
   await expect(app.getText(/^2 of 8 done/)).toBeVisible();
+});
 
+test('a dismissed checklist stays hidden after a restart', async ({app, owner, page}) => {
+  await expect(app.getText('Get started')).toBeVisible();
   await app.pressButton('Hide');
   await expect(app.getText('Get started')).toBeHidden();
+  await app.waitUntilPersisted('checklist', owner.companyId);
+
   await page.reload();
+
   await app.expectSyncStatus('Synced');
   await expect(app.getText('Get started')).toBeHidden();
 });
@@ -109,7 +111,7 @@ test.describe('from Admin', () => {
     await importFile(app, 'Employees', 'employees.csv', '2 employees');
   });
 
-  test('the preview names each bad row with its line and cause', async ({app, owner}) => {
+  test('the preview names each invalid row with its line and cause', async ({app, owner}) => {
     await previewFile(
       app,
       'Items',
@@ -140,7 +142,7 @@ test.describe('from Admin', () => {
     await app.pressButton('Try again');
 
     await expect(app.getText('5 parties imported')).toBeVisible();
-    const {party_balances} = (await owner.get('/sync')).changes;
+    const {party_balances} = (await owner.pullRecords()).records;
     expect(party_balances.map(balance => balance.receivable)).toEqual(Array(30).fill('100.00'));
   });
 

@@ -27,17 +27,13 @@ const evictFromCache = (page, documentId) =>
 
 /** Signs in with a quotation and an invoice in the cache, and the order between them evicted. */
 const signInWithEvictedOrder = async (app, owner) => {
-  const quotation = await owner.post('/documents', {
+  const quotation = await owner.submitDocument({
     kind: 'QUOTE',
     party_id: (await owner.createParty()).id,
     lines: [{name: 'Machining', qty: 1, rate: 500}],
-    submit: true,
   });
-  const order = await owner.post(`/documents/${quotation.id}/convert`, {kind: 'SO', submit: true});
-  const invoice = await owner.post(`/documents/${order.id}/convert`, {
-    kind: 'INVOICE',
-    submit: true,
-  });
+  const order = await owner.convertDocument(quotation, 'SO');
+  const invoice = await owner.convertDocument(order, 'INVOICE');
   await evictFromCache(app.page, order.id);
   await app.signIn(owner.email);
   return {quotation, order, invoice};

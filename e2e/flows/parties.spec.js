@@ -15,9 +15,7 @@ test.beforeEach(({app, owner}) => app.signIn(owner.email));
 test('a new party takes its state from its GSTIN', async ({app, owner}) => {
   await saveNewParty(app, '27aaact2727q1zw');
 
-  await expect
-    .poll(() => owner.listRecords('/parties'))
-    .toMatchObject([{gstin: '27AAACT2727Q1ZW', state_code: '27'}]);
+  await owner.pollRecords('/parties').toMatchObject([{gstin: '27AAACT2727Q1ZW', state_code: '27'}]);
 });
 
 test('a registered party needs the address that its invoices must show', async ({app}) => {
@@ -45,7 +43,7 @@ test('a party without a GSTIN is unregistered, in the chosen state', async ({app
   await app.searchOption('State', '29 Karnataka');
   await app.pressButton('Save party');
 
-  await expect
-    .poll(() => owner.listRecords('/parties'))
+  await owner
+    .pollRecords('/parties')
     .toMatchObject([{gst_category: 'unregistered', state_code: '29'}]);
 });

@@ -65,7 +65,7 @@ test('a receipt from the party settles the oldest invoice first, and is shared a
   expect((await app.takeSharedFile()).html).toMatch(/five hundred/i);
 });
 
-test('an offline payment that another device has overtaken fails, and Edit corrects it', async ({
+test('an offline payment that conflicts with another device’s fails, and Edit corrects it', async ({
   app,
   owner,
 }) => {
@@ -135,12 +135,12 @@ test('an invoice that has not synced is paid offline', async ({app, owner}) => {
   await expect(app.getButton('Remove allocation Pending #')).toBeVisible();
   await app.setOffline(false);
 
-  await expect
-    .poll(() => owner.listRecords('/documents'))
+  await owner
+    .pollRecords('/documents')
     .toMatchObject([{status: 'done', settled_amount: '1180.00'}]);
 });
 
-test('an amount allocated by hand cannot exceed the invoice or the payment', async ({
+test('an amount allocated manually cannot exceed the invoice or the payment', async ({
   app,
   owner,
 }) => {
@@ -150,7 +150,7 @@ test('an amount allocated by hand cannot exceed the invoice or the payment', asy
   await app.signIn(owner.email);
   await app.openScreen('PaymentForm', {initialValues: {party_id: party.id, amount: '500'}});
   await app.pressChip('Choose');
-  await app.getText(invoice.number).click();
+  await app.pressText(invoice.number);
 
   await app.fillField(`Amount for ${invoice.number}`, '1001');
   await app.pressButton('Save payment');
@@ -161,14 +161,4 @@ test('an amount allocated by hand cannot exceed the invoice or the payment', asy
   await app.pressButton('Save payment');
 
   await expect.poll(() => getSettledAmount(owner, invoice)).toBe('450.00');
-});
-
-test('an amount is grouped once its field loses focus', async ({app, owner}) => {
-  await app.signIn(owner.email);
-  await app.openScreen('PaymentForm');
-  await app.fillField('Amount', '900000');
-
-  await app.getField('Amount').blur();
-
-  await expect(app.getField('Amount')).toHaveValue('9,00,000');
 });

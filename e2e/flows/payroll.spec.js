@@ -1,6 +1,6 @@
-const {Buffer} = require('node:buffer');
-const {createEmployee, signInAsEmployee} = require('../support/employees');
+const {createEmployee, requestUnpaidLeave, signInAsEmployee} = require('../support/employees');
 const {expect, test} = require('../support/fixtures');
+const {takeSharedText} = require('../support/sharedFiles');
 
 const createRun = owner => owner.post('/payroll-runs', {month: '2025-12'});
 
@@ -41,12 +41,7 @@ test('leave approved from the exceptions makes the draft ask for recalculation',
   owner,
 }) => {
   const employee = await createEmployee(owner, {basic: 31000});
-  await owner.post('/leave-requests', {
-    employee_id: employee.id,
-    type: 'unpaid',
-    from: '2025-12-02',
-    to: '2025-12-02',
-  });
+  await requestUnpaidLeave(owner, employee, '2025-12-02');
   await openRun(app, owner, await createRun(owner));
   await app.pressRow('Leave waiting for approval');
   await app.pressRow('Ravi Patel');
@@ -80,7 +75,7 @@ test('a payment made offline leaves out a held salary', async ({app, owner}) => 
   await openRun(app, owner, await createFinalisedRun(owner));
   await app.setOffline(true);
   await app.pressButton('Record payment');
-  await app.getField('Hold back some salaries').click();
+  await app.toggleSwitch('Hold back some salaries');
   await app.pressField('Hold back');
   await app.pressRow('Meena Joshi');
   await app.pressButton('Done');
@@ -89,9 +84,7 @@ test('a payment made offline leaves out a held salary', async ({app, owner}) => 
 
   await app.setOffline(false);
 
-  await expect
-    .poll(() => owner.listRecords('/payroll-runs'))
-    .toMatchObject([{paid_amount: '14800.00'}]);
+  await owner.pollRecords('/payroll-runs').toMatchObject([{paid_amount: '14800.00'}]);
 });
 
 test('the ECR is shared as a text file', async ({app, owner}) => {
@@ -100,8 +93,7 @@ test('the ECR is shared as a text file', async ({app, owner}) => {
 
   await app.pressRow('PF ECR file');
 
-  const {base64} = await app.takeSharedFile();
-  expect(Buffer.from(base64, 'base64').toString().replaceAll('#~#', '|')).toBe(
+  expect((await takeSharedText(app)).replaceAll('#~#', '|')).toBe(
     '100000000001|RAVI PATEL|15000|15000|15000|15000|1800|1250|550|0|0',
   );
 });
@@ -130,7 +122,7 @@ test('an advance is saved with its instalment', async ({app, owner}) => {
   await app.pressButton('Save advance');
 
   await expect(app.getRow('Ravi Patel')).toContainText('₹6,000 left');
-  expect(await owner.listRecords('/employee-advances')).toMatchObject([{instalment: '1500.00'}]);
+  await owner.pollRecords('/employee-advances').toMatchObject([{instalment: '1500.00'}]);
 });
 
 test('revised PT slabs apply from their date', async ({app, owner}) => {
@@ -145,8 +137,8 @@ test('revised PT slabs apply from their date', async ({app, owner}) => {
 
   await app.pressButton('Save rate');
 
-  await expect
-    .poll(() => owner.listRecords('/payroll-rates'))
+  await owner
+    .pollRecords('/payroll-rates')
     .toContainEqual(expect.objectContaining({effective_from: '2025-12-01'}));
   expect((await createRun(owner)).pt).toBe('250.00');
 });

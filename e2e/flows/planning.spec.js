@@ -1,35 +1,25 @@
+const {addDays, getBusinessDate} = require('../../src/utils/dates');
 const {TABLET_VIEWPORT} = require('../support/config');
 const {expect, test} = require('../support/fixtures');
+const {createShaftBom, createWorkOrder} = require('../support/production');
 
-const MS_PER_DAY = 86_400_000;
 const CONTINUOUS_HOURS = {
   start_time: '00:00',
   working_hours: 24,
   working_weekdays: [1, 2, 3, 4, 5, 6, 7],
 };
 
-const getRelativeDate = dayOffset =>
-  new Date(Date.now() + dayOffset * MS_PER_DAY).toLocaleDateString('en-CA', {
-    timeZone: 'Asia/Kolkata',
-  });
+const getRelativeDate = dayOffset => addDays(getBusinessDate(), dayOffset);
 
 /** One shaft takes 2 kg of steel and 2 hours on the lathe. The store has 5 kg. */
 const createPlant = async owner => {
-  const createMachine = name =>
-    owner.post('/machines', {name, location_id: owner.locationId, ...CONTINUOUS_HOURS});
-  const lathe = await createMachine('Lathe');
-  const mill = await createMachine('Mill');
-  const steel = await owner.createItem({name: 'Steel bar', uom: 'KGS'});
-  const shaft = await owner.createItem({name: 'Shaft'});
-  await owner.moveStock(steel, 5, 50);
-  const bom = await owner.post('/boms', {
-    item_id: shaft.id,
-    output_qty: 1,
-    lines: [{item_id: steel.id, qty: 2}],
+  const lathe = await owner.createMachine(CONTINUOUS_HOURS);
+  const mill = await owner.createMachine({name: 'Mill', ...CONTINUOUS_HOURS});
+  const {shaft, bom} = await createShaftBom(owner, {
+    steelQty: 5,
     operations: [{process: 'Turning', machine_id: lathe.id, run_minutes: 120}],
   });
-  const createOrder = fields => owner.post('/work-orders', {bom_id: bom.id, qty: 10, ...fields});
-  return {mill, shaft, createOrder};
+  return {mill, shaft, createOrder: overrides => createWorkOrder(owner, bom, overrides)};
 };
 
 const openSection = async (app, user, label) => {
@@ -43,12 +33,11 @@ const getOperation = async (owner, order) =>
 
 test('one step turns a sales order into a work order and a requisition', async ({app, owner}) => {
   const {shaft} = await createPlant(owner);
-  await owner.post('/documents', {
+  await owner.submitDocument({
     kind: 'SO',
     party_id: (await owner.createParty()).id,
     promised_date: getRelativeDate(20),
     lines: [{item_id: shaft.id, qty: 10, rate: 500}],
-    submit: true,
   });
   await openSection(app, await owner.addUser('supervisor'), 'Plan');
   await expect(app.getRow('Steel bar')).toContainText('15 kg');
@@ -57,21 +46,21 @@ test('one step turns a sales order into a work order and a requisition', async (
   await app.pressButton('Create');
 
   await expect(app.getText('Nothing to make or buy')).toBeVisible();
-  expect(await owner.listRecords('/work-orders')).toMatchObject([{qty: '10.000'}]);
-  expect(await owner.listRecords('/documents?kind=REQUISITION')).toHaveLength(1);
+  await owner.pollRecords('/work-orders').toMatchObject([{qty: '10.000'}]);
+  await owner.pollRecords('/documents?kind=REQUISITION').toHaveLength(1);
 });
 
-test('an unticked line stays in the plan', async ({app, owner, page}) => {
+test('an unchecked line stays in the plan', async ({app, owner}) => {
   await owner.createItem({name: 'Bolt', reorder_level: 100});
   await owner.createItem({name: 'Washer', reorder_level: 200});
   await openSection(app, owner, 'Plan');
 
-  await page.getByRole('checkbox', {name: 'Include Washer'}).click();
+  await app.getCheckbox('Include Washer').click();
   await app.pressButton('Create orders');
   await app.pressButton('Create');
 
   await expect(app.getText('0 of 1 chosen')).toBeVisible();
-  expect(await owner.listRecords('/documents')).toMatchObject([{lines: [{name: 'Bolt'}]}]);
+  await owner.pollRecords('/documents').toMatchObject([{lines: [{name: 'Bolt'}]}]);
 });
 
 test('auto-scheduling marks the order that cannot meet its due date', async ({app, owner}) => {
@@ -90,6 +79,7 @@ test('auto-scheduling marks the order that cannot meet its due date', async ({ap
 test('the form moves a job to another machine offline', async ({app, owner}) => {
   const {mill, createOrder} = await createPlant(owner);
   const order = await createOrder();
+  const startDate = getRelativeDate(5);
   await owner.post('/schedule/run');
   await openSection(app, owner, 'Schedule');
   await app.setOffline(true);
@@ -97,15 +87,15 @@ test('the form moves a job to another machine offline', async ({app, owner}) => 
   await app.pressButton(/^Shaft · Turning/);
   await app.pressButton('Move to another machine');
   await app.selectOption('Machine', 'Mill');
-  await app.pickDate('Start on', getRelativeDate(5));
+  await app.pickDate('Start on', startDate);
   await app.pressButton('Move');
 
   await expect(app.getText('Saved on this phone, and waiting to sync.')).toBeVisible();
   await expect(app.getLabelledValue('Machine')).toContainText('Mill');
   await app.setOffline(false);
-  await expect
-    .poll(() => owner.get(`/work-orders/${order.id}`))
-    .toMatchObject({planned_start: getRelativeDate(5), operations: [{machine_id: mill.id}]});
+  await owner
+    .pollRecord(`/work-orders/${order.id}`)
+    .toMatchObject({planned_start: startDate, operations: [{machine_id: mill.id}]});
 });
 
 test('dragging a job onto a busy machine marks an overload', async ({app, owner, page}) => {
@@ -143,8 +133,8 @@ test('the detail pane orders what is short, once', async ({app, owner, page}) =>
 
   await expect(app.getText('Already ordered: Steel bar.')).toBeVisible();
   await expect(app.getButton('Order what is short')).toBeHidden();
-  await expect
-    .poll(() => owner.listRecords('/documents?kind=REQUISITION'))
+  await owner
+    .pollRecords('/documents?kind=REQUISITION')
     .toMatchObject([{lines: [{name: 'Steel bar', qty: '15.000'}]}]);
 });
 
@@ -163,13 +153,14 @@ test('a store keeper sees the schedule but cannot change it', async ({app, owner
 
 test("a start date edited offline moves the order's operations", async ({app, owner}) => {
   const order = await (await createPlant(owner)).createOrder();
+  const startDate = getRelativeDate(20);
   await owner.post('/schedule/run');
   await openSection(app, owner, 'Schedule');
   await expect(app.getButton(/^Shaft · Turning/)).toBeVisible();
   await app.setOffline(true);
 
   await app.openScreen('WorkOrderForm', {workOrderId: order.id});
-  await app.pickDate('Start', getRelativeDate(20));
+  await app.pickDate('Start', startDate);
   await app.pressButton('Save work order');
 
   await expect(app.getRow('Lathe')).toBeVisible();
@@ -177,5 +168,5 @@ test("a start date edited offline moves the order's operations", async ({app, ow
   await app.setOffline(false);
   await expect
     .poll(async () => Date.parse((await getOperation(owner, order)).scheduled_start))
-    .toBe(Date.parse(`${getRelativeDate(20)}T00:00+05:30`));
+    .toBe(Date.parse(`${startDate}T00:00+05:30`));
 });

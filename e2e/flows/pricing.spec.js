@@ -33,9 +33,7 @@ test('a price list made, raised and assigned offline prices the next order', asy
 
   await app.setOffline(false);
 
-  await expect
-    .poll(() => owner.get(`/parties/${party.id}`))
-    .toMatchObject({price_list_id: expect.any(String)});
+  await owner.pollRecord(`/parties/${party.id}`).toMatchObject({price_list_id: expect.any(String)});
   const order = await owner.post('/documents', {
     kind: 'SO',
     party_id: party.id,

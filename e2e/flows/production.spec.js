@@ -1,35 +1,10 @@
 const {expect, test} = require('../support/fixtures');
-
-/** One shaft takes 2 kg of steel with 10% scrap, and the store has 100 kg. */
-const createShaftBom = async (owner, overrides) => {
-  const steel = await owner.createItem({name: 'Steel bar', uom: 'KGS', barcode: '8901234567890'});
-  const shaft = await owner.createItem({name: 'Shaft'});
-  await owner.moveStock(steel, 100, 50);
-  const lines = [{item_id: steel.id, qty: 2, scrap_pct: 10}];
-  const bom = await owner.post('/boms', {item_id: shaft.id, output_qty: 1, lines, ...overrides});
-  return {steel, shaft, bom};
-};
-
-const createReleasedOrder = async (owner, bom) => {
-  const order = await owner.post('/work-orders', {bom_id: bom.id, qty: 10});
-  return owner.post(`/work-orders/${order.id}/release`);
-};
-
-const enterReleasedOrder = async app => {
-  await app.fillField('Quantity', '10');
-  await app.pressButton('Save work order');
-  await app.pressButton('Release to the shop floor');
-};
-
-const enterInspectedOutput = async (app, qty) => {
-  await app.pressButton('Record output');
-  await app.fillField('Quantity', qty);
-  await app.pressButton('Send to QC');
-  await app.pressButton('QC');
-  await app.pressButton('Save inspection');
-};
-
-const expectStock = (owner, item, qty) => expect.poll(() => owner.getStockQty(item)).toBe(qty);
+const {
+  createReleasedOrder,
+  createShaftBom,
+  enterInspectedOutput,
+  enterReleasedOrder,
+} = require('../support/production');
 
 test('acceptance check 7: a new BOM and an order for 10 units consume 22 kg', async ({
   app,
@@ -55,15 +30,15 @@ test('acceptance check 7: a new BOM and an order for 10 units consume 22 kg', as
   await enterInspectedOutput(app, '10');
 
   await expect(app.getText('22 kg used')).toBeVisible();
-  await expectStock(owner, shaft, 10);
-  await expectStock(owner, steel, 78);
+  await owner.pollStockQty(shaft).toBe(10);
+  await owner.pollStockQty(steel).toBe(78);
 });
 
 test('acceptance check 7: 22 kg go in all when 12 kg are issued first, offline', async ({
   app,
   owner,
 }) => {
-  const {steel, shaft} = await createShaftBom(owner);
+  const {steel, shaft} = await createShaftBom(owner, {scrapPct: 10});
   await app.signIn(owner.email);
   await app.setOffline(true);
   await app.openTab('Production');
@@ -80,12 +55,12 @@ test('acceptance check 7: 22 kg go in all when 12 kg are issued first, offline',
   await expect(app.getLabelledValue('In stock')).toContainText('78 kg');
   await app.setOffline(false);
 
-  await expectStock(owner, shaft, 10);
-  await expectStock(owner, steel, 78);
+  await owner.pollStockQty(shaft).toBe(10);
+  await owner.pollStockQty(steel).toBe(78);
 });
 
 test('a store keeper opens an order by its barcode and issues by scan', async ({app, owner}) => {
-  const {steel, bom} = await createShaftBom(owner);
+  const {steel, bom} = await createShaftBom(owner, {scrapPct: 10});
   const order = await createReleasedOrder(owner, bom);
   await app.signIn((await owner.addUser('store_keeper')).email);
 
@@ -98,11 +73,11 @@ test('a store keeper opens an order by its barcode and issues by scan', async ({
 
   await expect(app.getRow('Steel bar')).toContainText('22 of 22 kg');
   await expect(app.getText('Cost so far')).toBeHidden();
-  await expectStock(owner, steel, 78);
+  await owner.pollStockQty(steel).toBe(78);
 });
 
 test('the shop floor records a run, a pause and counts offline', async ({app, owner}) => {
-  const machine = await owner.post('/machines', {name: 'Lathe', location_id: owner.locationId});
+  const machine = await owner.createMachine();
   const {bom} = await createShaftBom(owner, {
     operations: [{process: 'Turning', machine_id: machine.id}],
   });
@@ -128,8 +103,8 @@ test('the shop floor records a run, a pause and counts offline', async ({app, ow
   await expect(app.getText('Free')).toBeVisible();
   await app.setOffline(false);
 
-  await expect
-    .poll(() => owner.listRecords('/work-orders'))
+  await owner
+    .pollRecords('/work-orders')
     .toMatchObject([
       {operations: [{status: 'finished', good_qty: '8.000', rejected_qty: '2.000'}]},
     ]);
@@ -140,7 +115,7 @@ test('the shop floor records a run, a pause and counts offline', async ({app, ow
 });
 
 test('a short completion returns the material that is left', async ({app, owner}) => {
-  const {steel, bom} = await createShaftBom(owner);
+  const {steel, bom} = await createShaftBom(owner, {scrapPct: 10});
   const order = await createReleasedOrder(owner, bom);
   await owner.post(`/work-orders/${order.id}/issue-material`, {
     lines: [{item_id: steel.id, qty: 22}],
@@ -150,7 +125,7 @@ test('a short completion returns the material that is left', async ({app, owner}
   await app.pressMenuAction('Return material');
   await app.fillField('Steel bar', '2');
   await app.pressButton('Return material');
-  await expectStock(owner, steel, 80);
+  await owner.pollStockQty(steel).toBe(80);
   await enterInspectedOutput(app, '5');
 
   await app.pressMenuAction('Complete short');
@@ -158,7 +133,7 @@ test('a short completion returns the material that is left', async ({app, owner}
   await app.pressButton('Complete short');
 
   await expect(app.getText('11 kg used')).toBeVisible();
-  await expectStock(owner, steel, 89);
+  await owner.pollStockQty(steel).toBe(89);
 });
 
 test('the BOM editor saves operations in the order shown', async ({app, owner}) => {
@@ -172,20 +147,25 @@ test('the BOM editor saves operations in the order shown', async ({app, owner}) 
   await app.pressButton('Move step 2 up');
   await app.pressButton('Save BOM');
 
-  await expect
-    .poll(() => owner.get(`/boms/${bom.id}`))
+  await owner
+    .pollRecord(`/boms/${bom.id}`)
     .toMatchObject({operations: [{process: 'Cutting', rate: '150.0000'}, {process: 'Turning'}]});
 });
 
-test('the BOM editor refuses an empty list of components, and names a cycle', async ({
-  app,
-  owner,
-}) => {
+test('the BOM editor refuses an empty list of components', async ({app, owner}) => {
+  const item = await owner.createItem();
+  await app.signIn(owner.email);
+  await app.openScreen('BomForm', {initialValues: {item_id: item.id}});
+
+  await app.pressButton('Save BOM');
+
+  await expect(app.getText('Add at least one component.')).toBeVisible();
+});
+
+test('the BOM editor names a cycle', async ({app, owner}) => {
   const {steel} = await createShaftBom(owner);
   await app.signIn(owner.email);
   await app.openScreen('BomForm', {initialValues: {item_id: steel.id}});
-  await app.pressButton('Save BOM');
-  await expect(app.getText('Add at least one component.')).toBeVisible();
 
   await app.pressButton('Add component');
   await app.pressRow('Shaft');

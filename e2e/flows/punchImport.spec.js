@@ -1,11 +1,8 @@
-const path = require('node:path');
-const {ROOT_DIRECTORY} = require('../support/config');
+const expected = require('../../src/services/imports/fixtures/biometric/expected.json');
 const {expect, test} = require('../support/fixtures');
+const {getSamplePath} = require('../support/pickedFiles');
 
-const FIXTURE_DIRECTORY = path.join(ROOT_DIRECTORY, 'src/services/imports/fixtures/biometric');
-const expected = require(path.join(FIXTURE_DIRECTORY, 'expected.json'));
-
-const createWorker = async (owner, {device_user_id, shift_start, shift_end}, overrides) => {
+const createShiftEmployee = async (owner, {device_user_id, shift_start, shift_end}, overrides) => {
   const shift = await owner.post('/shifts', {
     name: shift_start,
     start_time: shift_start,
@@ -21,9 +18,9 @@ const createWorker = async (owner, {device_user_id, shift_start, shift_end}, ove
   });
 };
 
-const importFile = async (app, fileName) => {
+const importPunchFile = async (app, fileName) => {
   await app.openScreen('PunchImport');
-  await app.pickFile('Choose file', path.join(FIXTURE_DIRECTORY, fileName));
+  await app.pickFile('Choose file', getSamplePath(`biometric/${fileName}`));
   await app.pressButton('Import punches');
   await expect(app.getText('Import finished')).toBeVisible();
 };
@@ -33,10 +30,12 @@ const toTimestamp = localTime =>
 
 for (const fileName of ['zkteco_attlog.dat', 'zkteco_report.csv', 'essl_daily_report.csv']) {
   test(`${fileName} gives the six attendance rows`, async ({app, owner}) => {
-    const employees = await Promise.all(expected.users.map(user => createWorker(owner, user)));
+    const employees = await Promise.all(
+      expected.users.map(user => createShiftEmployee(owner, user)),
+    );
     await app.signIn(owner.email);
 
-    await importFile(app, fileName);
+    await importPunchFile(app, fileName);
 
     const rows = await Promise.all(
       employees.map(({id}) => owner.listRecords(`/attendance?employee_id=${id}`)),
@@ -53,15 +52,15 @@ for (const fileName of ['zkteco_attlog.dat', 'zkteco_report.csv', 'essl_daily_re
 }
 
 test('matching a device ID applies its punches', async ({app, owner}) => {
-  await createWorker(owner, expected.users[0], {device_user_id: null});
+  await createShiftEmployee(owner, expected.users[0], {device_user_id: null});
   await app.signIn(owner.email);
-  await importFile(app, 'zkteco_attlog.dat');
+  await importPunchFile(app, 'zkteco_attlog.dat');
 
   await app.pressButton('Match');
   await app.pressRow('Worker 0007');
 
-  await expect
-    .poll(() => owner.listRecords('/attendance'))
+  await owner
+    .pollRecords('/attendance')
     .toMatchObject([{worked_minutes: 545}, {worked_minutes: 539}]);
   await expect(app.getText('Device ID 7')).toBeHidden();
 });

@@ -1,21 +1,10 @@
 const {expect, test} = require('../support/fixtures');
+const {createReleasedOrder, createShaftBom} = require('../support/production');
 
 /** Creates an order of 10 shafts, each of 2 kg of steel, whose output waits for QC. */
-const createWaitingOrder = async (owner, steelQty = 100) => {
-  const steel = await owner.createItem({name: 'Steel bar', uom: 'KGS'});
-  const shaft = await owner.createItem({name: 'Shaft'});
-  await owner.moveStock(steel, steelQty, 50);
-  const bom = await owner.post('/boms', {
-    item_id: shaft.id,
-    output_qty: 1,
-    lines: [{item_id: steel.id, qty: 2}],
-  });
-  const order = await owner.post('/work-orders', {
-    bom_id: bom.id,
-    qty: 10,
-    location_id: owner.locationId,
-  });
-  await owner.post(`/work-orders/${order.id}/release`);
+const createUninspectedOutput = async (owner, steelQty = 100) => {
+  const {shaft, bom} = await createShaftBom(owner, {steelQty});
+  const order = await createReleasedOrder(owner, bom);
   await owner.post(`/work-orders/${order.id}/record-output`, {qty: 10});
   return {order, shaft};
 };
@@ -27,7 +16,7 @@ const openQcSection = async (app, owner) => {
 };
 
 test('output is inspected offline against a new checklist, with a photo', async ({app, owner}) => {
-  const {shaft} = await createWaitingOrder(owner);
+  const {shaft} = await createUninspectedOutput(owner);
   await openQcSection(app, owner);
   await app.setOffline(true);
   await app.pressButton('Checklists');
@@ -49,9 +38,7 @@ test('output is inspected offline against a new checklist, with a photo', async 
   await app.expectSyncStatus('Offline · 3');
   await app.setOffline(false);
 
-  await expect
-    .poll(() => owner.listRecords('/document-files'))
-    .toMatchObject([{ref_type: 'qc_inspection'}]);
+  await owner.pollRecords('/document-files').toMatchObject([{ref_type: 'qc_inspection'}]);
   expect(await owner.listRecords('/qc-inspections')).toMatchObject([
     {accepted_qty: '8.000', rejected_qty: '2.000', params: [{measured_value: '0.08', pass: false}]},
   ]);
@@ -59,7 +46,7 @@ test('output is inspected offline against a new checklist, with a photo', async 
 });
 
 test('accepted plus rejected cannot exceed the output', async ({app, owner}) => {
-  await createWaitingOrder(owner);
+  await createUninspectedOutput(owner);
   await openQcSection(app, owner);
   await app.pressRow('To inspect');
 
@@ -71,7 +58,7 @@ test('accepted plus rejected cannot exceed the output', async ({app, owner}) => 
 });
 
 test('a failed check with no rejects is confirmed as a deviation', async ({app, owner}) => {
-  await createWaitingOrder(owner);
+  await createUninspectedOutput(owner);
   await openQcSection(app, owner);
   await app.pressRow('To inspect');
 
@@ -88,7 +75,7 @@ test('an inspection refused for a short component is edited to a smaller lot', a
   app,
   owner,
 }) => {
-  const {shaft} = await createWaitingOrder(owner, 12);
+  const {shaft} = await createUninspectedOutput(owner, 12);
   await openQcSection(app, owner);
   await app.pressRow('To inspect');
   await app.pressButton('Save inspection');
@@ -100,7 +87,7 @@ test('an inspection refused for a short component is edited to a smaller lot', a
   await app.fillField('Accepted', '6');
   await app.pressButton('Save inspection');
 
-  await expect.poll(() => owner.getStockQty(shaft)).toBe(6);
+  await owner.pollStockQty(shaft).toBe(6);
 });
 
 test('rejects of a goods receipt show at the rejection location before they sync', async ({
@@ -109,11 +96,10 @@ test('rejects of a goods receipt show at the rejection location before they sync
 }) => {
   const item = await owner.createItem();
   const supplier = await owner.createParty({type: 'supplier'});
-  const receipt = await owner.post('/documents', {
+  const receipt = await owner.submitDocument({
     kind: 'GOODS_RECEIPT',
     party_id: supplier.id,
     lines: [{item_id: item.id, qty: 100, rate: 60}],
-    submit: true,
   });
   await app.signIn(owner.email);
   await app.setOffline(true);
@@ -128,11 +114,11 @@ test('rejects of a goods receipt show at the rejection location before they sync
   await app.openScreen('ItemDetail', {itemId: item.id});
   await expect(app.getText('Rejected stock')).toBeVisible();
   await app.setOffline(false);
-  await expect.poll(() => owner.getStockQty(item)).toBe(95);
+  await owner.pollStockQty(item).toBe(95);
 });
 
 test('reworked rejects are transferred back to the store', async ({app, owner}) => {
-  const {order, shaft} = await createWaitingOrder(owner);
+  const {order, shaft} = await createUninspectedOutput(owner);
   await owner.post('/qc-inspections', {
     ref_type: 'work_order',
     ref_id: order.id,
@@ -148,11 +134,11 @@ test('reworked rejects are transferred back to the store', async ({app, owner}) 
   await app.fillField('Quantity', '1');
   await app.pressButton('Save');
 
-  await expect.poll(() => owner.getStockQty(shaft)).toBe(9);
+  await owner.pollStockQty(shaft).toBe(9);
 });
 
 test('a synced inspection is corrected, starting from its checks', async ({app, owner}) => {
-  const {order, shaft} = await createWaitingOrder(owner);
+  const {order, shaft} = await createUninspectedOutput(owner);
   await owner.post('/qc-inspections', {
     ref_type: 'work_order',
     ref_id: order.id,
@@ -169,5 +155,5 @@ test('a synced inspection is corrected, starting from its checks', async ({app, 
   await app.fillField('Rejected', '2');
   await app.pressButton('Save inspection');
 
-  await expect.poll(() => owner.getStockQty(shaft)).toBe(8);
+  await owner.pollStockQty(shaft).toBe(8);
 });

@@ -1,20 +1,18 @@
-const {randomUUID} = require('node:crypto');
-const {sendRequest} = require('../support/CompanyApi');
+const {generateEmail} = require('../support/CompanyApi');
 const {issueServiceInvoice} = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
+const {listSentMessages} = require('../support/messages');
 
 const runReminderPass = api => api.post(`/dev/reminder-passes?company_id=${api.companyId}`);
 
-const listSentMessages = recipient =>
-  sendRequest('GET', `/dev/messages?${new URLSearchParams({recipient})}`);
-
 const createUnpaidInvoice = async (api, email_opt_in) => {
-  const party = await api.createParty({email: `${randomUUID()}@dhuri.test`, email_opt_in});
+  const party = await api.createParty({email: generateEmail(), email_opt_in});
   const invoice = await issueServiceInvoice(api, party, 1000, 18);
   return {party, invoice};
 };
 
-const listScheduled = page => page.evaluate(() => window.dhuriPreview.notificationCenter.scheduled);
+const listLocalNotifications = page =>
+  page.evaluate(() => window.dhuriPreview.notificationCenter.scheduled);
 
 test('a reminder requested offline is sent once after reconnecting', async ({app, owner}) => {
   const {party, invoice} = await createUnpaidInvoice(owner, true);
@@ -23,12 +21,11 @@ test('a reminder requested offline is sent once after reconnecting', async ({app
   await app.openScreen('DocumentDetail', {documentId: invoice.id});
 
   await app.pressMenuAction('Remind now');
-  await app.pressButton('Send reminder');
-  await expect(app.getButton('Send reminder')).toBeHidden();
+  await app.submitForm('Send reminder');
   await app.openScreen('PartyHistory', {partyId: party.id});
   await expect(app.getRow('Payment reminder')).toContainText('Waiting');
   await app.setOffline(false);
-  await expect.poll(() => owner.listRecords('/outbox-messages')).toHaveLength(1);
+  await owner.pollRecords('/outbox-messages').toHaveLength(1);
   await runReminderPass(owner);
 
   await expect(app.getRow('Payment reminder')).toContainText('Sent');
@@ -65,14 +62,12 @@ test('a rule refuses an unknown placeholder, then saves its days and text', asyn
   await app.pressButton('Save rule');
 
   await expect(app.getRow('Payment reminders')).toContainText('5, 10 days after');
-  await expect
-    .poll(() => owner.listRecords('/notification-rules'))
-    .toContainEqual(
-      expect.objectContaining({
-        day_offsets: [-3, 0, 5, 10],
-        subject_template: 'Please pay {amount}',
-      }),
-    );
+  await owner.pollRecords('/notification-rules').toContainEqual(
+    expect.objectContaining({
+      day_offsets: [-3, 0, 5, 10],
+      subject_template: 'Please pay {amount}',
+    }),
+  );
 });
 
 test('the bell counts due work, and a notification opens its subject', async ({app, owner}) => {
@@ -89,7 +84,7 @@ test('the bell counts due work, and a notification opens its subject', async ({a
   await app.pressRow('Follow up with Deccan Pumps');
 
   await expect(app.getText('Deccan Pumps')).toBeVisible();
-  await expect.poll(() => owner.listRecords('/notifications?is_read=false')).toEqual([]);
+  await owner.pollRecords('/notifications?is_read=false').toEqual([]);
 });
 
 test('a user who turns on copies gets a follow-up by e-mail', async ({app, owner}) => {
@@ -97,9 +92,9 @@ test('a user who turns on copies gets a follow-up by e-mail', async ({app, owner
   await app.pressButton('Notifications');
   await app.pressButton('Notification settings');
 
-  await app.getField('By e-mail').click();
+  await app.toggleSwitch('By e-mail');
   await app.pressButton('Save settings');
-  await expect.poll(() => owner.listRecords('/notification-preferences')).toHaveLength(1);
+  await owner.pollRecords('/notification-preferences').toHaveLength(1);
   await owner.post('/leads', {name: 'Deccan Pumps', next_follow_up: '2026-01-05T05:00:00Z'});
   await runReminderPass(owner);
 
@@ -108,46 +103,55 @@ test('a user who turns on copies gets a follow-up by e-mail', async ({app, owner
     .toMatchObject([{subject: 'Follow up with Deccan Pumps'}]);
 });
 
-test('a local notification opens its task, and follows an offline change', async ({
-  app,
-  owner,
-  page,
-}) => {
-  const machine = await owner.post('/machines', {name: 'Lathe', location_id: owner.locationId});
-  const task = await owner.post('/maintenance-tasks', {
-    machine_id: machine.id,
-    title: 'Change the oil',
-    interval_days: 30,
-    next_due: '2090-01-05',
+test.describe('the local notification of a maintenance task', () => {
+  const signInWithTask = async (app, owner) => {
+    const task = await owner.post('/maintenance-tasks', {
+      machine_id: (await owner.createMachine()).id,
+      title: 'Change the oil',
+      interval_days: 30,
+      next_due: '2090-01-05',
+    });
+    await app.signIn(owner.email);
+    await expect
+      .poll(() => listLocalNotifications(app.page))
+      .toContainEqual(expect.objectContaining({title: 'Maintenance due on Lathe'}));
+    await app.setOffline(true);
+    return task;
+  };
+
+  test('opens the task', async ({app, owner, page}) => {
+    await signInWithTask(app, owner);
+
+    await page.evaluate(() => {
+      const {pressListener, scheduled} = window.dhuriPreview.notificationCenter;
+      pressListener(scheduled[0].data);
+    });
+
+    await expect(app.getButton('Mark done')).toBeVisible();
   });
-  await app.signIn(owner.email);
-  await app.setOffline(true);
-  const [{data, title}] = await listScheduled(page);
-  expect(title).toBe('Maintenance due on Lathe');
 
-  await page.evaluate(
-    pressed => window.dhuriPreview.notificationCenter.pressListener(pressed),
-    data,
-  );
-  await expect(app.getButton('Mark done')).toBeVisible();
-  await app.openScreen('MaintenanceTaskForm', {taskId: task.id});
-  await app.pickDate('Next due', '2090-02-01');
-  await app.pressButton('Save task');
+  test('follows an offline change of the due date', async ({app, owner, page}) => {
+    const task = await signInWithTask(app, owner);
 
-  await expect
-    .poll(async () => (await listScheduled(page))[0].timestampMs)
-    .toBe(Date.parse('2090-02-01T03:30:00Z'));
+    await app.openScreen('MaintenanceTaskForm', {taskId: task.id});
+    await app.pickDate('Next due', '2090-02-01');
+    await app.pressButton('Save task');
+
+    await expect
+      .poll(async () => (await listLocalNotifications(page))[0].timestampMs)
+      .toBe(Date.parse('2090-02-01T03:30:00Z'));
+  });
 });
 
 test('signing out clears the local notifications', async ({app, owner, page}) => {
   await owner.post('/leads', {name: 'Deccan Pumps', next_follow_up: '2090-01-05T05:00:00Z'});
   await app.signIn(owner.email);
-  expect(await listScheduled(page)).toMatchObject([{title: 'Follow up with Deccan Pumps'}]);
+  await expect
+    .poll(() => listLocalNotifications(page))
+    .toMatchObject([{title: 'Follow up with Deccan Pumps'}]);
 
   await app.openScreen('MyAccount');
-  await app.pressRow('Sign out');
-  await expect(app.getText('Sign out?')).toBeVisible();
-  await app.pressButton('Sign out');
+  await app.signOut();
 
-  await expect.poll(() => listScheduled(page)).toEqual([]);
+  await expect.poll(() => listLocalNotifications(page)).toEqual([]);
 });

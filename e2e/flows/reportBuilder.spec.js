@@ -1,5 +1,5 @@
 const {expect, test} = require('../support/fixtures');
-const {exportReport, readWorkbook} = require('../support/workbooks');
+const {exportReport, readWorkbook} = require('../support/sharedFiles');
 
 const STOCK_REPORT = {
   name: 'Stock list',
@@ -7,24 +7,17 @@ const STOCK_REPORT = {
   columns: ['item', 'qty', 'value'],
 };
 
-const toggleColumn = (app, name) => app.topLayer.getByRole('checkbox', {name, exact: true}).click();
-
 const createStockInTwoLocations = async owner => {
   const floor = await owner.post('/locations', {
     branch_id: owner.branchId,
     name: 'Shop floor',
     type: 'factory',
   });
-  const formula = await owner.createItem({name: '=1+1', sku: '00420'});
-  const markup = await owner.createItem({name: '<b>Bolt</b>', sku: 'B-1'});
-  await owner.moveStock(formula, 40, 10);
-  await owner.moveStock(markup, 7, 10);
-  await owner.post('/stock-moves', {
-    item_id: formula.id,
-    location_id: floor.id,
-    qty: '2.5',
-    unit_cost: 10,
-  });
+  const formulaItem = await owner.createItem({name: '=1+1', sku: '00420'});
+  const markupItem = await owner.createItem({name: '<b>Bolt</b>', sku: 'B-1'});
+  await owner.moveStock(formulaItem, 40, 10);
+  await owner.moveStock(markupItem, 7, 10);
+  await owner.moveStock(formulaItem, '2.5', 10, {location_id: floor.id});
 };
 
 test('acceptance check 12: a custom report of stock by location exports to Excel', async ({
@@ -39,7 +32,7 @@ test('acceptance check 12: a custom report of stock by location exports to Excel
   await app.pressRow('Build a report');
   await app.pressField('Report on');
   await app.pressRow('Item stock by location');
-  await toggleColumn(app, 'Value');
+  await app.getCheckbox('Value').click();
   await app.selectOption('Sort by', 'Quantity');
   await app.pressChip('Largest first');
   await expect(app.getText('Total of 3 rows')).toBeVisible();

@@ -34,7 +34,7 @@ test('an unknown code creates an item and returns to the scan', async ({app, own
   await app.pressButton('Save item');
 
   await expect(app.getRow('Oil seal')).toContainText('0 pcs in Main store');
-  await expect.poll(() => owner.listRecords('/items')).toMatchObject([{barcode: BARCODE}]);
+  await owner.pollRecords('/items').toMatchObject([{barcode: BARCODE}]);
 });
 
 test('a denied camera falls back to typing the code', async ({app, owner}) => {
@@ -58,7 +58,7 @@ test('a transfer moves stock to another location', async ({app, owner}) => {
   await app.selectOption('To', 'Shop floor');
   await app.pressButton('Save and scan next');
 
-  await expect.poll(() => owner.getStockQty(item, floor.id)).toBe(4);
+  await owner.pollStockQty(item, floor.id).toBe(4);
 });
 
 test('an offline count keeps an issue that another user made after it', async ({app, owner}) => {
@@ -73,5 +73,5 @@ test('an offline count keeps an issue that another user made after it', async ({
 
   await app.setOffline(false);
 
-  await expect.poll(() => owner.getStockQty(item)).toBe(88);
+  await owner.pollStockQty(item).toBe(88);
 });

@@ -26,9 +26,6 @@ const enterSale = async (app, label) => {
   await addLine(app, ITEM_NAME, {Quantity: '10', Rate: '100'});
 };
 
-const pollDocuments = (owner, query = '') =>
-  expect.poll(() => owner.listRecords(`/documents${query}`));
-
 test('acceptance check 2: an invoice within the state has CGST and SGST', async ({app, owner}) => {
   await arrangeSale(owner);
   await app.signIn(owner.email);
@@ -39,9 +36,9 @@ test('acceptance check 2: an invoice within the state has CGST and SGST', async 
   await expect(app.getLabelledValue('SGST 9%')).toContainText('₹90.00');
   await expect(app.getLabelledValue('Total')).toContainText('₹1,180');
   await submitEditor(app);
-  await pollDocuments(owner).toMatchObject([
-    {cgst: '90.00', sgst: '90.00', total: '1180.00', status: 'approved'},
-  ]);
+  await owner
+    .pollRecords('/documents')
+    .toMatchObject([{cgst: '90.00', sgst: '90.00', total: '1180.00', status: 'approved'}]);
 });
 
 test('acceptance check 3: an invoice to another state has IGST', async ({app, owner}) => {
@@ -52,7 +49,9 @@ test('acceptance check 3: an invoice to another state has IGST', async ({app, ow
 
   await expect(app.getLabelledValue('IGST 18%')).toContainText('₹180.00');
   await submitEditor(app);
-  await pollDocuments(owner).toMatchObject([{igst: '180.00', cgst: '0.00', total: '1180.00'}]);
+  await owner
+    .pollRecords('/documents')
+    .toMatchObject([{igst: '180.00', cgst: '0.00', total: '1180.00'}]);
 });
 
 test('acceptance check 6: an offline order gets one number after a double retry', async ({
@@ -109,14 +108,14 @@ test('quotation, order, two challans, invoice and return are entered offline', a
   await app.pressButton('Done');
   await submitEditor(app);
   await app.pressMenuAction('Return or rate difference');
-  await app.getText('6 pcs').click();
+  await app.pressText('6 pcs');
   await app.pressButton('Done');
   await editLine(app, '6 pcs', {Quantity: '2'});
   await submitEditor(app);
 
   await app.setOffline(false);
 
-  await pollDocuments(owner).toMatchObject([
+  await owner.pollRecords('/documents').toMatchObject([
     {kind: 'CREDIT_NOTE', status: 'done', total: '236.00'},
     {kind: 'INVOICE', total: '1180.00', settled_amount: '236.00'},
     {kind: 'DELIVERY_CHALLAN', status: 'done', total: '708.00'},
@@ -146,7 +145,7 @@ test('an edit to a draft that was submitted elsewhere fails in the sync queue', 
   await expect(
     app.getText(`${draft.number} has already been submitted, so it cannot be changed.`),
   ).toBeVisible();
-  await pollDocuments(owner).toMatchObject([{lines: [{qty: '10.000'}]}]);
+  await owner.pollRecords('/documents').toMatchObject([{lines: [{qty: '10.000'}]}]);
 });
 
 test('an invoice that fails for lack of stock can be kept as a draft', async ({app, owner}) => {
@@ -160,7 +159,7 @@ test('an invoice that fails for lack of stock can be kept as a draft', async ({a
 
   await app.pressButton('Keep as draft');
 
-  await pollDocuments(owner).toMatchObject([{status: 'draft', total: '1180.00'}]);
+  await owner.pollRecords('/documents').toMatchObject([{status: 'draft', total: '1180.00'}]);
 });
 
 test('a scanned invoice counts on Home while it is offline', async ({app, owner}) => {
@@ -201,9 +200,9 @@ test('Cancel on a paid invoice offers a credit note', async ({app, owner}) => {
   await app.pressButton('Make the note');
   await submitEditor(app);
 
-  await pollDocuments(owner, '?kind=CREDIT_NOTE').toMatchObject([
-    {total: '1180.00', applied_amount: '680.00'},
-  ]);
+  await owner
+    .pollRecords('/documents?kind=CREDIT_NOTE')
+    .toMatchObject([{total: '1180.00', applied_amount: '680.00'}]);
   expect(await owner.getStockQty(item)).toBe(20);
 });
 
@@ -218,7 +217,7 @@ test('a rate difference credits the customer and returns no stock', async ({app,
   await editLine(app, ITEM_NAME, {'Difference in rate': '5'});
   await submitEditor(app);
 
-  await pollDocuments(owner, '?kind=CREDIT_NOTE').toMatchObject([{total: '59.00'}]);
+  await owner.pollRecords('/documents?kind=CREDIT_NOTE').toMatchObject([{total: '59.00'}]);
   expect(await owner.getStockQty(item)).toBe(10);
 });
 
@@ -236,10 +235,12 @@ test('a duplicate takes a freight charge and a vehicle number', async ({app, own
   await app.fillField('Vehicle number', 'gj03ab1234');
   await submitEditor(app);
 
-  await pollDocuments(owner).toMatchObject([
-    {total: '1416.00', transport: {vehicle_number: 'GJ03AB1234'}},
-    {total: '1180.00'},
-  ]);
+  await owner
+    .pollRecords('/documents')
+    .toMatchObject([
+      {total: '1416.00', transport: {vehicle_number: 'GJ03AB1234'}},
+      {total: '1180.00'},
+    ]);
 });
 
 test('a sale refused at the credit limit is corrected from the sync queue', async ({
@@ -257,7 +258,7 @@ test('a sale refused at the credit limit is corrected from the sync queue', asyn
   await editLine(app, ITEM_NAME, {Quantity: '5'});
   await submitEditor(app);
 
-  await pollDocuments(owner).toMatchObject([{status: 'approved', total: '590.00'}]);
+  await owner.pollRecords('/documents').toMatchObject([{status: 'approved', total: '590.00'}]);
 });
 
 test('a customer and an item are created from within an offline quotation', async ({
@@ -282,9 +283,9 @@ test('a customer and an item are created from within an offline quotation', asyn
 
   await app.setOffline(false);
 
-  await pollDocuments(owner).toMatchObject([
-    {party_name: 'Deccan Pumps', subtotal: '50.00', lines: [{name: 'Oil seal'}]},
-  ]);
+  await owner
+    .pollRecords('/documents')
+    .toMatchObject([{party_name: 'Deccan Pumps', subtotal: '50.00', lines: [{name: 'Oil seal'}]}]);
 });
 
 test('the PDF shows a saved ship-to address and an e-way bill added later', async ({
@@ -297,13 +298,13 @@ test('the PDF shows a saved ship-to address and an e-way bill added later', asyn
   await app.signIn(owner.email);
   await enterSale(app, 'Invoice');
   await app.pressRow('More details');
-  await app.getField('Ship to another address').click();
+  await app.toggleSwitch('Ship to another address');
   await app.pressChip('Unit 2');
   await submitEditor(app);
   await app.pressMenuAction('Transport and references');
   await app.fillField('E-way bill number', '1010 0000 0001');
   await app.pressButton('Save');
-  await pollDocuments(owner).toMatchObject([{eway_bill_number: '101000000001'}]);
+  await owner.pollRecords('/documents').toMatchObject([{eway_bill_number: '101000000001'}]);
 
   await app.pressButton('Share PDF');
 

@@ -5,12 +5,6 @@ const {readOneTimeCode} = require('../support/messages');
 
 const NEW_PASSWORD = 'another-password';
 
-const submitSignIn = async (app, email, typedPassword) => {
-  await app.fillField('Phone or e-mail', email);
-  await app.fillField('Password', typedPassword);
-  await app.pressButton('Sign in');
-};
-
 test('a one-time code signs in', async ({app, owner}) => {
   await app.launchApp();
 
@@ -44,10 +38,8 @@ test('a changed password signs in after signing out', async ({app, owner}) => {
   await app.fillField('Current password', password);
   await app.fillField('New password', NEW_PASSWORD);
   await app.pressButton('Save password');
-  await app.pressRow('Sign out');
-  await expect(app.getText('Sign out?')).toBeVisible();
-  await app.pressButton('Sign out');
-  await submitSignIn(app, owner.email, NEW_PASSWORD);
+  await app.signOut();
+  await app.submitSignIn(owner.email, NEW_PASSWORD);
 
   await app.expectSyncStatus('Synced');
 });
@@ -62,7 +54,7 @@ test('a new e-mail address is confirmed with a code', async ({app, owner}) => {
   await app.fillField('One-time code', await readOneTimeCode(email));
   await app.pressButton('Save');
 
-  await expect.poll(() => owner.get('/auth/profile')).toMatchObject({email});
+  await owner.pollRecord('/auth/profile').toMatchObject({email});
 });
 
 test('another device is signed out from My account', async ({app, owner}) => {
@@ -100,9 +92,9 @@ test('an ended session keeps the queue, and the next sign-in sends it', async ({
   await owner.post(`/users/${keeper.userId}/sign-out`);
   await app.setOffline(false);
   await expect(app.getText(/Your session has ended/)).toBeVisible();
-  await submitSignIn(app, keeper.email, password);
+  await app.submitSignIn(keeper.email);
 
-  await expect.poll(() => owner.getStockQty(item)).toBe(40);
+  await owner.pollStockQty(item).toBe(40);
 });
 
 test('the company QR code changes the server, after a question about http', async ({
@@ -119,7 +111,7 @@ test('the company QR code changes the server, after a question about http', asyn
   await app.pressButton('Continue');
 
   await expect(app.getText(`${serverUrl} ·`)).toBeVisible();
-  await submitSignIn(app, owner.email, password);
+  await app.submitSignIn(owner.email);
   await app.expectSyncStatus('Synced');
 });
 
@@ -148,7 +140,7 @@ test('a build without an address asks for one before sign-in', async ({app, page
 test('the company picker signs out', async ({app, owner}) => {
   await owner.post('/companies', {name: 'Second Works', state_code: '24'});
   await app.launchApp();
-  await submitSignIn(app, owner.email, password);
+  await app.submitSignIn(owner.email);
 
   await app.pressButton('Sign out');
 

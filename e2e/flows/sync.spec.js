@@ -1,4 +1,3 @@
-const {API_URL} = require('../support/config');
 const {expect, test} = require('../support/fixtures');
 const {enterStock} = require('../support/stock');
 
@@ -33,7 +32,7 @@ test('Retry succeeds after restocking', async ({app, owner}) => {
 
   await app.pressButton('Retry');
 
-  await expect.poll(() => owner.getStockQty(item)).toBe(1);
+  await owner.pollStockQty(item).toBe(1);
 });
 
 test('Edit reopens the form, and the corrected entry replaces the failed one', async ({
@@ -84,7 +83,7 @@ test('the app restarts from its cache and queue while the server is unreachable'
 }) => {
   const item = await owner.createItem({purchase_rate: 10});
   await app.signIn(owner.email);
-  await page.route(`${API_URL}/**`, route => route.abort());
+  await app.blockApi();
   await enterStock(app, item, 'Stock in', '50');
   await app.expectSyncStatus('Offline · 1');
 

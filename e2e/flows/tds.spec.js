@@ -19,12 +19,11 @@ test('a revised rate applies to the bills of a supplier under that section', asy
   await app.selectOption('TDS on their bills', '194H · Commission');
   await app.pressButton('Save party');
 
-  await expect.poll(() => owner.get(`/parties/${party.id}`)).toMatchObject({tds_section: '194H'});
-  const bill = await owner.post('/documents', {
+  await owner.pollRecord(`/parties/${party.id}`).toMatchObject({tds_section: '194H'});
+  const bill = await owner.submitDocument({
     kind: 'PURCHASE_BILL',
     party_id: party.id,
     lines: [{name: 'Commission', qty: 1, rate: 10000}],
-    submit: true,
   });
   expect(bill.tds).toBe('300.00');
 });

@@ -1,12 +1,13 @@
-const {test, expect} = require('../support/fixtures');
+const {editLine} = require('../support/documents');
+const {expect, test} = require('../support/fixtures');
 
-const signInStoreKeeper = async (app, owner) => {
+const openInventoryAsStoreKeeper = async (app, owner) => {
   const storeKeeper = await owner.addUser('store_keeper');
   await app.signIn(storeKeeper.email);
   await app.openTab('Inventory');
 };
 
-const submitDocument = async (owner, kind, lines) => {
+const submitForNewParty = async (owner, kind, lines) => {
   const party = await owner.createParty({type: kind === 'SO' ? 'customer' : 'supplier'});
   return owner.post('/documents', {kind, party_id: party.id, lines, submit: true});
 };
@@ -15,13 +16,7 @@ const createGrease = owner =>
   owner.createItem({name: 'Grease', sku: 'GREASE', is_batch_tracked: true, purchase_rate: 50});
 
 const receiveBatch = (owner, item, batch_number, expiry_date) =>
-  owner.post('/stock-moves', {
-    item_id: item.id,
-    location_id: owner.locationId,
-    qty: 10,
-    batch_number,
-    expiry_date,
-  });
+  owner.moveStock(item, 10, 50, {batch_number, expiry_date});
 
 const listBatches = async (owner, item) =>
   (await owner.listRecords(`/stock-layers?item_id=${item.id}`)).map(layer => [
@@ -30,12 +25,6 @@ const listBatches = async (owner, item) =>
     Number(layer.qty_remaining),
   ]);
 
-const editQuantity = async (app, itemName, qty) => {
-  await app.pressRow(itemName);
-  await app.fillField('Quantity', qty);
-  await app.pressButton('Update');
-};
-
 test('a store keeper receives offline, with a wrong item and an excess flagged', async ({
   app,
   owner,
@@ -43,12 +32,12 @@ test('a store keeper receives offline, with a wrong item and an excess flagged',
   const bearing = await owner.createItem({sku: 'BEARING'});
   const bolt = await owner.createItem({name: 'Bolt', sku: 'BOLT'});
   const grease = await createGrease(owner);
-  await submitDocument(
+  await submitForNewParty(
     owner,
     'PO',
     [bearing, grease].map(item => ({item_id: item.id, qty: 10, rate: 60})),
   );
-  await signInStoreKeeper(app, owner);
+  await openInventoryAsStoreKeeper(app, owner);
   await app.setOffline(true);
 
   await app.pressChip('Receive');
@@ -56,7 +45,7 @@ test('a store keeper receives offline, with a wrong item and an excess flagged',
   await app.scanBarcode('BOLT');
   await expect(app.getText('Bolt is not on this order.')).toBeVisible();
   await app.scanBarcode('BEARING');
-  await editQuantity(app, 'Bearing 6204', '12');
+  await editLine(app, 'Bearing 6204', {Quantity: '12'});
   await expect(app.getRow('Bearing 6204')).toContainText('2 extra');
   await app.scanBarcode('GREASE');
   await app.fillField('Quantity', '4');
@@ -83,8 +72,8 @@ test('picking shows the bin, refuses an expired batch and creates a challan', as
   const grease = await createGrease(owner);
   await receiveBatch(owner, grease, 'OLD', '2020-01-01');
   await receiveBatch(owner, grease, 'NEW', '2090-01-01');
-  const order = await submitDocument(owner, 'SO', [{item_id: grease.id, qty: 6, rate: 90}]);
-  await signInStoreKeeper(app, owner);
+  const order = await submitForNewParty(owner, 'SO', [{item_id: grease.id, qty: 6, rate: 90}]);
+  await openInventoryAsStoreKeeper(app, owner);
   await app.pressRow('Grease');
   await app.pressMenuAction('Set bin');
   await app.fillField('Bin', 'C-4');
@@ -101,7 +90,7 @@ test('picking shows the bin, refuses an expired batch and creates a challan', as
   await app.pressChip('NEW · 10 pcs');
   await app.pressButton('Add');
   await app.pressButton('Make delivery challan');
-  await expect.poll(() => owner.getStockQty(grease)).toBe(14);
+  await owner.pollStockQty(grease).toBe(14);
 
   await app.openScreen('BatchTrace', {itemId: grease.id, batchNumber: 'NEW'});
   await expect(app.getRow('Sagar Tractors')).toContainText('6 pcs');
@@ -120,12 +109,13 @@ for (const [policy, expectedQty] of [
     const bolt = await owner.createItem({name: 'Bolt'});
     await owner.moveStock(bearing, 100, 10);
     await owner.moveStock(bolt, 7, 1);
-    await signInStoreKeeper(app, owner);
+    await openInventoryAsStoreKeeper(app, owner);
     await app.pressChip('Counts');
     await app.pressButton('New count');
     await app.scanBarcode('BEARING');
-    await editQuantity(app, 'Bearing 6204', '98');
+    await editLine(app, 'Bearing 6204', {Quantity: '98'});
     await expect(app.getText('2 short')).toBeVisible();
+    await app.waitUntilPersisted('scanDrafts', '"qty":"98"');
 
     await page.reload();
     await app.openTab('Inventory');
@@ -140,10 +130,8 @@ for (const [policy, expectedQty] of [
 
     await expect(app.getText(/CNT\//)).toBeVisible();
     await expect(app.getText('In progress')).toBeHidden();
-    expect([await owner.getStockQty(bearing), await owner.getStockQty(bolt)]).toEqual([
-      98,
-      expectedQty,
-    ]);
+    expect(await owner.getStockQty(bearing)).toBe(98);
+    expect(await owner.getStockQty(bolt)).toBe(expectedQty);
   });
 }
 
@@ -153,10 +141,10 @@ test('saving a counted line unchanged keeps an issue made since it was counted',
 }) => {
   const bearing = await owner.createItem({sku: 'BEARING'});
   await owner.moveStock(bearing, 100, 10);
-  await signInStoreKeeper(app, owner);
+  await openInventoryAsStoreKeeper(app, owner);
   await app.openScreen('CountScan', {locationId: owner.locationId});
   await app.scanBarcode('BEARING');
-  await editQuantity(app, 'Bearing 6204', '98');
+  await editLine(app, 'Bearing 6204', {Quantity: '98'});
   await app.pressButton('Review');
   await app.pressRow('2 short');
   await owner.moveStock(bearing, -10);
@@ -165,7 +153,7 @@ test('saving a counted line unchanged keeps an issue made since it was counted',
   await app.pressButton('Post count');
   await app.pressButton('Post');
 
-  await expect.poll(() => owner.getStockQty(bearing)).toBe(88);
+  await owner.pollStockQty(bearing).toBe(88);
 });
 
 test('Home leads to an expired batch', async ({app, owner}) => {
@@ -179,8 +167,8 @@ test('Home leads to an expired batch', async ({app, owner}) => {
 
 test('a refused receipt reopens from the sync queue with its scans', async ({app, owner}) => {
   const bearing = await owner.createItem({sku: 'BEARING'});
-  const order = await submitDocument(owner, 'PO', [{item_id: bearing.id, qty: 10, rate: 60}]);
-  await signInStoreKeeper(app, owner);
+  const order = await submitForNewParty(owner, 'PO', [{item_id: bearing.id, qty: 10, rate: 60}]);
+  await openInventoryAsStoreKeeper(app, owner);
   await app.setOffline(true);
   await app.openScreen('OrderScan', {orderId: order.id});
   await app.pressRow('Bearing 6204');
@@ -188,7 +176,7 @@ test('a refused receipt reopens from the sync queue with its scans', async ({app
   await app.pressButton('Make goods receipt');
   await expect(app.getText(/Pending #/)).toBeVisible();
   const lines = [{source_line_id: order.lines[0].id, qty: 3}];
-  await owner.post(`/documents/${order.id}/convert`, {kind: 'GOODS_RECEIPT', lines, submit: true});
+  await owner.convertDocument(order, 'GOODS_RECEIPT', lines);
   await app.setOffline(false);
 
   await app.openScreen('SyncQueue');
@@ -197,14 +185,14 @@ test('a refused receipt reopens from the sync queue with its scans', async ({app
   await app.pressButton('Make goods receipt');
   await app.pressButton('Continue');
 
-  await expect.poll(() => owner.getStockQty(bearing)).toBe(10);
+  await owner.pollStockQty(bearing).toBe(10);
 });
 
 test('the Scan screen counts one batch', async ({app, owner}) => {
   const grease = await createGrease(owner);
   await receiveBatch(owner, grease, 'A', '2080-01-01');
   await receiveBatch(owner, grease, 'B', '2090-01-01');
-  await signInStoreKeeper(app, owner);
+  await openInventoryAsStoreKeeper(app, owner);
 
   await app.openScreen('Scan');
   await app.scanBarcode('GREASE');
@@ -232,15 +220,13 @@ test('the Scan screen takes stock in by the box', async ({app, owner}) => {
   await app.fillField(/^Cost per/, '1000');
   await app.pressButton('Save and scan next');
 
-  await expect
-    .poll(() => owner.listRecords('/stock-balances'))
-    .toMatchObject([{qty: '18.000', value: '2000.00'}]);
+  await owner.pollRecords('/stock-balances').toMatchObject([{qty: '18.000', value: '2000.00'}]);
 });
 
 test('a goods receipt gets one label per piece, with its batch', async ({app, owner}) => {
   const line = {item_id: (await createGrease(owner)).id, qty: 3, batch_number: 'G1'};
-  const receipt = await submitDocument(owner, 'GOODS_RECEIPT', [line]);
-  await signInStoreKeeper(app, owner);
+  const receipt = await submitForNewParty(owner, 'GOODS_RECEIPT', [line]);
+  await openInventoryAsStoreKeeper(app, owner);
 
   await app.openScreen('DocumentDetail', {documentId: receipt.id});
   await app.pressMenuAction('Print labels');
@@ -255,7 +241,7 @@ test('labels start after the used positions and continue on a second sheet', asy
   page,
 }) => {
   await owner.createItem({name: 'Seal <b> & ring'});
-  await signInStoreKeeper(app, owner);
+  await openInventoryAsStoreKeeper(app, owner);
 
   await app.pressMenuAction('Print labels');
   await app.pressButton('Choose items');

@@ -17,7 +17,7 @@ const STEPS = {
   'the depot asks for fans and receives them': trade.transferFansToPune,
   'the depot sells under its own GSTIN': trade.sellFromPune,
   'an offline invoice for more than the stock is corrected': trade.correctOversoldOfflineInvoice,
-  'a customer returns two fans': trade.takeBackTwoFans,
+  'a customer returns two fans': trade.enterSalesReturn,
   'the store keeper counts the bulbs': trade.countBulbs,
   'the accountant enters bills and a purchase return': trade.enterSupplierBills,
   'the accountant records receipts and payments': monthEnd.recordPayments,

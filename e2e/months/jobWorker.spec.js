@@ -1,8 +1,8 @@
 // Last month at a Surat dye house, which dyes its customers' cloth with its own dye.
-const {Buffer} = require('node:buffer');
 const {addLine, chooseParty, startDocument, submitEditor} = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
-const {takeSharedJson} = require('../support/jsonFiles');
+const {buildCsvFile} = require('../support/pickedFiles');
+const {takeSharedJson} = require('../support/sharedFiles');
 const {LAST_MONTH_START, getLastMonthDate} = require('./steps/calendar');
 const {addUser, setUpCompany, signUp} = require('./steps/company');
 const {openMenu} = require('./steps/navigation');
@@ -17,8 +17,7 @@ const buildPunchFile = () => {
     {length: NIGHT_COUNT},
     (_, index) => `7,${getLastMonthDate(index + 1)},21:55,06:00`,
   );
-  const text = ['device_user_id,date,in_time,out_time', ...rows].join('\n');
-  return {name: 'punches.csv', mimeType: 'text/csv', buffer: Buffer.from(text)};
+  return buildCsvFile(['device_user_id,date,in_time,out_time', ...rows]);
 };
 
 test('a job worker works a month', async ({app: owner, openDevice}) => {
@@ -126,8 +125,7 @@ test('a job worker works a month', async ({app: owner, openDevice}) => {
       await supervisor.pressRow('Blue dye');
       await supervisor.fillField('Quantity', qty);
       await supervisor.pickDate('Date', getLastMonthDate(10));
-      await supervisor.pressButton('Take from stock');
-      await expect(supervisor.getButton('Take from stock')).toBeHidden();
+      await supervisor.submitForm('Take from stock');
     }
   });
 
@@ -197,13 +195,13 @@ test('a job worker works a month', async ({app: owner, openDevice}) => {
     await accountant.pressButton('Expense');
     await accountant.pressField('Spent on');
     await accountant.fillSearch('Rent');
-    await accountant.getText('Rent').click();
+    await accountant.pressText('Rent');
     await accountant.fillField('Amount', '15000');
+    // pickDate('Date') would match the later field whose label ends in "date".
     await accountant.pressButton(/^Date: /);
     await accountant.fillField('Picker', getLastMonthDate(28));
     await accountant.pressButton('Done');
-    await accountant.pressButton('Save expense');
-    await expect(accountant.getButton('Save expense')).toBeHidden();
+    await accountant.submitForm('Save expense');
   });
 
   await test.step('a night worker joins on a daily rate, and takes an advance', async () => {
@@ -227,7 +225,7 @@ test('a job worker works a month', async ({app: owner, openDevice}) => {
     await accountant.pressRow('Shift, weekly off');
     await accountant.selectOption('Usual shift', 'Night · 10 pm to 6 am');
     // With no weekly off, the figures do not depend on the month's weekdays.
-    await accountant.page.getByRole('checkbox', {name: 'Sun'}).click();
+    await accountant.getCheckbox(/^Sun/).click();
     await accountant.fillField('Device ID', '7');
     await accountant.pressButton('Save employee');
     await expect(accountant.getText('₹600 a day')).toBeVisible();

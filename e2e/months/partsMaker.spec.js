@@ -7,7 +7,7 @@ const {
   submitEditor,
 } = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
-const {takeSharedJson} = require('../support/jsonFiles');
+const {takeSharedJson} = require('../support/sharedFiles');
 const {LAST_MONTH_START, TODAY, getLastMonthDate} = require('./steps/calendar');
 const {addUser, setUpCompany, signUp} = require('./steps/company');
 const {openMenu} = require('./steps/navigation');
@@ -86,8 +86,8 @@ test('a parts maker that subcontracts works a month', async ({app: owner, openDe
     await accountant.pressButton('New employee');
     await accountant.fillFields({Name: 'Ravi Patel', Basic: '13000'});
     await accountant.pickDate('Joining date', getLastMonthDate(1));
-    await accountant.getField('PF').click();
-    await accountant.getField('ESI').click();
+    await accountant.toggleSwitch('PF');
+    await accountant.toggleSwitch('ESI');
     await accountant.selectOption('Signs in as', 'Ravi Patel');
     await accountant.pressRow('Statutory details');
     await accountant.fillFields({UAN: '100000000001', 'ESI number': '3700000001'});
@@ -302,8 +302,7 @@ test('a parts maker that subcontracts works a month', async ({app: owner, openDe
       await accountant.pressButton(action);
       await expect(accountant.getText(`₹${amount} outstanding`)).toBeVisible();
       await accountant.fillField('Amount', amount);
-      await accountant.pressButton('Save payment');
-      await expect(accountant.getButton('Save payment')).toBeHidden();
+      await accountant.submitForm('Save payment');
     }
   });
 

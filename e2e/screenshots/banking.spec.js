@@ -1,5 +1,5 @@
 const {readFileSync} = require('node:fs');
-const {buildCsvFile, getSamplePath} = require('../support/bankFiles');
+const {buildCsvFile, getSamplePath} = require('../support/pickedFiles');
 const {test} = require('../support/fixtures');
 
 test('bank reconciliation', async ({app, signInToDemo, captureScreen}) => {

@@ -1,5 +1,6 @@
 const {expect} = require('@playwright/test');
 const {password} = require('../../dev/logins.json');
+const {API_PATTERN} = require('./config');
 
 /** Operates one device's app as a user does. Locators match only the screen or sheet on top. */
 class AppDriver {
@@ -13,12 +14,31 @@ class AppDriver {
     await this.page.goto('/');
   }
 
+  async submitSignIn(email, typedPassword = password) {
+    await this.fillFields({'Phone or e-mail': email, Password: typedPassword});
+    await this.pressButton('Sign in');
+  }
+
   async signIn(email, launchOptions) {
     await this.launchApp(launchOptions);
-    await this.fillField('Phone or e-mail', email);
-    await this.fillField('Password', password);
-    await this.pressButton('Sign in');
+    await this.submitSignIn(email);
     await this.expectSyncStatus('Synced');
+  }
+
+  /** Starts on My account. */
+  async signOut() {
+    await this.pressRow('Sign out');
+    await expect(this.getText('Sign out?')).toBeVisible();
+    await this.pressButton('Sign out');
+  }
+
+  /** redux-persist writes a slice after its change is on screen, so call this before a reload. */
+  waitUntilPersisted(sliceName, expectedText) {
+    const readSlice = () =>
+      this.page.evaluate(name => window.dhuriPreview.storage.getItem(`persist:${name}`), sliceName);
+    return expect
+      .poll(async () => (await readSlice())?.replaceAll('\\', ''))
+      .toContain(expectedText);
   }
 
   /** Leaves the device as after a new installation. */
@@ -57,8 +77,22 @@ class AppDriver {
     return this.topLayer.getByLabel(label, {exact: true}).filter({visible: true}).last();
   }
 
+  getCheckbox(name) {
+    return this.topLayer.getByRole('checkbox', {name, exact: true});
+  }
+
+  pressText(text) {
+    return this.getText(text).click();
+  }
+
   pressButton(name) {
     return this.getButton(name).click();
+  }
+
+  /** Presses a form's button, and waits until the form has closed. */
+  async submitForm(buttonName) {
+    await this.pressButton(buttonName);
+    await expect(this.getButton(buttonName)).toBeHidden();
   }
 
   pressRow(text) {
@@ -94,6 +128,10 @@ class AppDriver {
     for (const [label, text] of Object.entries(textByLabel)) {
       await this.fillField(label, text);
     }
+  }
+
+  toggleSwitch(label) {
+    return this.getField(label).click();
   }
 
   fillSearch(text) {
@@ -152,6 +190,15 @@ class AppDriver {
 
   setOffline(isOffline) {
     return this.page.context().setOffline(isOffline);
+  }
+
+  /** Unlike `setOffline`, this lets the page reload. */
+  blockApi() {
+    return this.page.route(API_PATTERN, route => route.abort());
+  }
+
+  unblockApi() {
+    return this.page.unroute(API_PATTERN);
   }
 
   openSyncQueue() {

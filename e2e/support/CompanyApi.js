@@ -1,4 +1,5 @@
 const {randomUUID} = require('node:crypto');
+const {expect} = require('@playwright/test');
 const {password} = require('../../dev/logins.json');
 const {API_URL} = require('./config');
 
@@ -14,8 +15,10 @@ const sendRequest = async (method, path, body, headers) => {
   return response.json();
 };
 
+const generateEmail = () => `${randomUUID()}@dhuri.test`;
+
 const createLogin = async query => {
-  const email = `${randomUUID()}@dhuri.test`;
+  const email = generateEmail();
   await sendRequest('POST', `/dev/logins?${new URLSearchParams({email, ...query})}`);
   return email;
 };
@@ -28,7 +31,7 @@ const fetchAuthorization = async email => {
 /** One user's view of the real API, for arranging data and checking what reached the server. */
 class CompanyApi {
   /** Creates a Gujarat company with one branch and one store, and returns its owner. */
-  static async createCompany(overrides) {
+  static async createCompany() {
     const email = await createLogin();
     const body = {
       name: 'Test Engineering',
@@ -36,14 +39,17 @@ class CompanyApi {
       state_code: '24',
       branch: {name: 'Rajkot plant'},
       location: {name: 'Main store'},
-      ...overrides,
     };
-    await sendRequest('POST', '/companies', body, await fetchAuthorization(email));
-    return CompanyApi.signIn(email);
+    const authorization = await fetchAuthorization(email);
+    await sendRequest('POST', '/companies', body, authorization);
+    return CompanyApi.openFirstCompany(email, authorization);
   }
 
   static async signIn(email) {
-    const authorization = await fetchAuthorization(email);
+    return CompanyApi.openFirstCompany(email, await fetchAuthorization(email));
+  }
+
+  static async openFirstCompany(email, authorization) {
     const {memberships} = await sendRequest('GET', '/auth/profile', undefined, authorization);
     const api = new CompanyApi();
     api.email = email;
@@ -75,6 +81,20 @@ class CompanyApi {
 
   async listRecords(path) {
     return (await this.get(path)).items;
+  }
+
+  /** Returns an assertion on the record at `path`, which is retried until the app has synced. */
+  pollRecord(path) {
+    return expect.poll(() => this.get(path), `GET ${path}`);
+  }
+
+  /** Like `pollRecord`, for the records of a list route. */
+  pollRecords(path) {
+    return expect.poll(() => this.listRecords(path), `GET ${path}`);
+  }
+
+  pollStockQty(item, locationId) {
+    return expect.poll(() => this.getStockQty(item, locationId), `stock of ${item.name}`);
   }
 
   /** Resolves to what a first sync downloads: `{records, access}`, with the records by entity. */
@@ -110,12 +130,26 @@ class CompanyApi {
     });
   }
 
-  moveStock(item, qty, unitCost) {
+  createMachine(overrides) {
+    return this.post('/machines', {name: 'Lathe', location_id: this.locationId, ...overrides});
+  }
+
+  submitDocument(body) {
+    return this.post('/documents', {...body, submit: true});
+  }
+
+  /** Converts `source` to a document of `kind`, and submits it. `lines` defaults to all. */
+  convertDocument(source, kind, lines) {
+    return this.post(`/documents/${source.id}/convert`, {kind, lines, submit: true});
+  }
+
+  moveStock(item, qty, unitCost, overrides) {
     return this.post('/stock-moves', {
       item_id: item.id,
       location_id: this.locationId,
       qty,
       unit_cost: unitCost,
+      ...overrides,
     });
   }
 
@@ -127,4 +161,4 @@ class CompanyApi {
   }
 }
 
-module.exports = {CompanyApi, createLogin, sendRequest};
+module.exports = {CompanyApi, createLogin, generateEmail, sendRequest};

@@ -31,13 +31,14 @@ process.env.E2E_API_PORT ??= findFreePort();
 process.env.E2E_PREVIEW_PORT ??= findFreePort();
 const {E2E_API_PORT, E2E_PREVIEW_PORT} = process.env;
 const API_URL = `http://127.0.0.1:${E2E_API_PORT}`;
+const API_PATTERN = `${API_URL}/**`;
 const PREVIEW_URL = `http://127.0.0.1:${E2E_PREVIEW_PORT}`;
 
 /** Matches each API request except the event stream. */
 const isApiUrl = url => url.origin === API_URL && url.pathname !== '/events';
 
 /** Runs the preview's production build against the real server on a temporary database. */
-const buildConfig = ({hasDemoCompany}) => ({
+const buildConfig = ({hasDemoCompany, browserArgs = [], serverEnv}) => ({
   outputDir: path.join(ROOT_DIRECTORY, 'out/playwright'),
   fullyParallel: true,
   workers: '100%',
@@ -58,6 +59,7 @@ const buildConfig = ({hasDemoCompany}) => ({
         '--disable-component-update',
         '--disable-sync',
         '--disable-gpu',
+        ...browserArgs,
       ],
     },
   },
@@ -67,7 +69,8 @@ const buildConfig = ({hasDemoCompany}) => ({
       url: `${API_URL}/health`,
       timeout: 300_000,
       gracefulShutdown: {signal: 'SIGTERM', timeout: 30_000},
-      ...PYTHON_OPTIONS,
+      cwd: PYTHON_OPTIONS.cwd,
+      env: {...PYTHON_OPTIONS.env, ...serverEnv},
     },
     {
       command: `npx vite build --config dev/vite.config.mjs && npx vite preview --config dev/vite.config.mjs --port ${E2E_PREVIEW_PORT}`,
@@ -79,4 +82,12 @@ const buildConfig = ({hasDemoCompany}) => ({
   ],
 });
 
-module.exports = {API_URL, PHONE_VIEWPORT, ROOT_DIRECTORY, TABLET_VIEWPORT, buildConfig, isApiUrl};
+module.exports = {
+  API_PATTERN,
+  API_URL,
+  PHONE_VIEWPORT,
+  ROOT_DIRECTORY,
+  TABLET_VIEWPORT,
+  buildConfig,
+  isApiUrl,
+};

@@ -36,11 +36,10 @@ const submitEditor = async app => {
 
 /** Submits an invoice with one service line, as the user of `api`. */
 const issueServiceInvoice = (api, party, rate, gstRate = 0) =>
-  api.post('/documents', {
+  api.submitDocument({
     kind: 'INVOICE',
     party_id: party.id,
     lines: [{name: 'Machining', qty: 1, rate, gst_rate: gstRate}],
-    submit: true,
   });
 
 /** Makes documents of `kind` whose total exceeds `threshold` wait for an owner's approval. */

@@ -15,4 +15,7 @@ const signInAsEmployee = async (app, owner) => {
   return employee;
 };
 
-module.exports = {createEmployee, signInAsEmployee};
+const requestUnpaidLeave = (owner, employee, date) =>
+  owner.post('/leave-requests', {employee_id: employee.id, type: 'unpaid', from: date, to: date});
+
+module.exports = {createEmployee, requestUnpaidLeave, signInAsEmployee};

@@ -20,11 +20,8 @@ const createDevice = (page, messages) => {
 };
 
 const test = playwright.test.extend({
-  companyOverrides: [{}, {option: true}],
-
   /** The owner of a new, empty company. */
-  owner: async ({companyOverrides}, provide) =>
-    provide(await CompanyApi.createCompany(companyOverrides)),
+  owner: async ({}, provide) => provide(await CompanyApi.createCompany()),
 
   /** A device. The test fails if its app throws, or logs an error or a warning. */
   app: async ({page}, provide) => {

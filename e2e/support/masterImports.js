@@ -1,9 +1,9 @@
 const {expect} = require('@playwright/test');
-const {getSamplePath} = require('./bankFiles');
+const {getSamplePath} = require('./pickedFiles');
 
 /** Starts on the Moving in screen. `file` is a fixture's name or an in-memory file. */
 const previewFile = async (app, kindLabel, file) => {
-  await app.getText(kindLabel).click();
+  await app.pressText(kindLabel);
   await app.pickFile('Choose file', file.buffer ? file : getSamplePath(`masters/${file}`));
 };
 

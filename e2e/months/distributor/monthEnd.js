@@ -1,7 +1,6 @@
 const {expect} = require('@playwright/test');
-const {buildCsvFile} = require('../../support/bankFiles');
-const {buildJsonFile, takeSharedJson} = require('../../support/jsonFiles');
-const {exportReport} = require('../../support/workbooks');
+const {buildCsvFile, buildJsonFile} = require('../../support/pickedFiles');
+const {exportReport, takeSharedJson} = require('../../support/sharedFiles');
 const {TODAY} = require('../steps/calendar');
 const {openMenu} = require('../steps/navigation');
 const {GUJARAT_GSTIN, MAHARASHTRA_GSTIN, VAYU_GSTIN} = require('./masters');
@@ -41,13 +40,13 @@ const settleFreightWithTds = async ({accountant}) => {
   await accountant.pressButton('Expense');
   await accountant.pressField('Spent on');
   await accountant.fillSearch('Freight');
-  await accountant.getText('Freight and services bought').click();
+  await accountant.pressText('Freight and services bought');
   await accountant.fillField('Amount', '25000');
   await accountant.pressChip('Pay later');
   await accountant.pressField('Supplier');
   await accountant.pressRow(transporter);
   await accountant.selectOption('GST rate', '5%');
-  await accountant.getField('Reverse charge').click();
+  await accountant.toggleSwitch('Reverse charge');
   await accountant.pressButton('Save expense');
   // 2% of the 15,000 that the advance did not cover.
   await expect(accountant.getLabelledValue(/TDS/)).toContainText('₹300.00');

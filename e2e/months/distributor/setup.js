@@ -1,4 +1,4 @@
-const {buildCsvFile} = require('../../support/bankFiles');
+const {buildCsvFile} = require('../../support/pickedFiles');
 const {confirmImport} = require('../../support/masterImports');
 const {addUser, setUpCompany, signUp} = require('../steps/company');
 const {openMenu} = require('../steps/navigation');
@@ -61,7 +61,7 @@ const enterBankBalanceAndTdsSection = async ({accountant}) => {
   await openMenu(accountant, 'More', 'Accounts', 'Opening balances');
   await accountant.pressChip('Cash, bank or other account');
   await accountant.pressField('Account');
-  await accountant.getText('Bank account').click();
+  await accountant.pressText('Bank account');
   await accountant.fillField('Amount', '500000');
   await accountant.pressButton('Save opening balance');
 
@@ -93,7 +93,7 @@ const createPriceList = async ({seller}) => {
   await seller.fillFields({'From quantity': '50', 'Rate before GST': '1350'});
   await seller.pressButton('Save rates');
   await seller.pressRow('Choose who gets these rates');
-  await seller.getText('Deccan Lights').click();
+  await seller.pressText('Deccan Lights');
   await seller.pressButton('Done');
 };
 

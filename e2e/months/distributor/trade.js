@@ -7,7 +7,7 @@ const {
   submitEditor,
 } = require('../../support/documents');
 const {openMenu, returnToTabs} = require('../steps/navigation');
-const {takeSharedJson} = require('../../support/jsonFiles');
+const {takeSharedJson} = require('../../support/sharedFiles');
 const {BULB, FAN, LANTERN} = require('./masters');
 
 const startNewDocument = async (app, label) => {
@@ -116,8 +116,7 @@ const transferFansToPune = async ({depot, seller}) => {
 
   await openMenu(depot, 'Home', 'Receive TR/');
   await depot.pressButton('Receive');
-  await depot.pressButton('Receive stock');
-  await expect(depot.getButton('Receive stock')).toBeHidden();
+  await depot.submitForm('Receive stock');
 };
 
 const sellFromPune = async ({depot}) => {
@@ -144,11 +143,11 @@ const correctOversoldOfflineInvoice = async ({seller}) => {
   await submitEditor(seller);
 };
 
-const takeBackTwoFans = async ({seller}) => {
+const enterSalesReturn = async ({seller}) => {
   await openMenu(seller, 'Orders', /INV\/.*\/0001/);
   await seller.pressMenuAction('Return or rate difference');
   await expect(seller.getText('Choose items')).toBeVisible();
-  await seller.getText(FAN.name).click();
+  await seller.pressText(FAN.name);
   await seller.pressButton('Done');
   await editLine(seller, FAN.name, {Quantity: '2'});
   await expect(seller.getLabelledValue('Total')).toContainText('₹3,186');
@@ -187,12 +186,12 @@ const enterSupplierBills = async ({accountant}) => {
 module.exports = {
   correctOversoldOfflineInvoice,
   countBulbs,
+  enterSalesReturn,
   enterSupplierBills,
   invoiceChallanWithEwayBill,
   orderFansWithApproval,
   receiveAndPickOffline,
   sellFromPune,
-  takeBackTwoFans,
   transferFansToPune,
   winLead,
 };

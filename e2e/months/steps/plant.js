@@ -1,4 +1,3 @@
-const {expect} = require('@playwright/test');
 const {openMenu} = require('./navigation');
 
 const openProduction = async (app, sectionName) => {
@@ -18,8 +17,7 @@ const saveChallan = async (app, textByLabel, date) => {
   if (date) {
     await app.pickDate('Date', date);
   }
-  await app.pressButton('Save challan');
-  await expect(app.getButton('Save challan')).toBeHidden();
+  await app.submitForm('Save challan');
 };
 
 module.exports = {openJobCard, openProduction, saveChallan};

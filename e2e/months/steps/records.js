@@ -1,4 +1,3 @@
-const {expect} = require('@playwright/test');
 const {openMenu} = require('./navigation');
 
 const addItem = async (app, unitLabel, textByLabel) => {
@@ -6,8 +5,7 @@ const addItem = async (app, unitLabel, textByLabel) => {
   await app.pressButton(/^(New|Add an) item$/);
   await app.selectOption('Unit', unitLabel);
   await app.fillFields(textByLabel);
-  await app.pressButton('Save item');
-  await expect(app.getButton('Save item')).toBeHidden();
+  await app.submitForm('Save item');
 };
 
 const addParty = async (app, kindLabel, textByLabel, tdsLabel) => {
@@ -19,8 +17,7 @@ const addParty = async (app, kindLabel, textByLabel, tdsLabel) => {
     await app.pressRow('Terms and tax');
     await app.selectOption('TDS on their bills', tdsLabel);
   }
-  await app.pressButton('Save party');
-  await expect(app.getButton('Save party')).toBeHidden();
+  await app.submitForm('Save party');
 };
 
 module.exports = {addItem, addParty};

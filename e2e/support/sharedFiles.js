@@ -24,10 +24,15 @@ const readWorkbook = sharedFile =>
     }),
   );
 
+const takeSharedText = async app =>
+  Buffer.from((await app.takeSharedFile()).base64, 'base64').toString();
+
+const takeSharedJson = async app => JSON.parse(await takeSharedText(app));
+
 const exportReport = async (app, format) => {
   await app.pressButton('Export');
   await app.pressRow(format);
   return app.takeSharedFile();
 };
 
-module.exports = {exportReport, readWorkbook};
+module.exports = {exportReport, readWorkbook, takeSharedJson, takeSharedText};
