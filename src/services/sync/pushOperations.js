@@ -1,3 +1,4 @@
+import throttle from 'lodash/throttle';
 import {ErrorKind} from '../api/ApiError';
 import {buildRequest} from '../api/requests';
 import {sendUpload} from '../attachments/sendUpload';
@@ -5,6 +6,7 @@ import {getOperationId, isFailed} from './pendingOps';
 
 // The queue pauses for a pull after this many operations, or one upload, so that progress shows.
 const PUSH_BATCH_SIZE = 100;
+const PUBLISH_INTERVAL_MS = 250;
 const MAX_SERVER_ERROR_COUNT = 7;
 
 const findNextOperation = (operations, acknowledgedIds) => {
@@ -56,12 +58,8 @@ const sendOperation = async (context, operation) => {
   }
 };
 
-/**
- * Sends queued operations in order, skipping those that a failed operation holds back. An accepted
- * operation stays in the queue until a pull brings its rows. Resolves to whether more may remain.
- */
-export const pushOperations = async (context, onAnswered = () => {}) => {
-  const {queue, acknowledgedIds, listener} = context;
+const sendBatch = async (context, publishQueue, onAnswered) => {
+  const {queue, acknowledgedIds} = context;
   for (let sentCount = 0; sentCount < PUSH_BATCH_SIZE; sentCount += 1) {
     const nextOperation = findNextOperation(queue.getOperations(), acknowledgedIds);
     if (!nextOperation || context.isStopped) {
@@ -69,7 +67,7 @@ export const pushOperations = async (context, onAnswered = () => {}) => {
     }
     const operation = await queue.beginAttempt(nextOperation.client_op_id);
     if (operation) {
-      listener.onQueueChanged(queue.getOperations());
+      publishQueue();
       await sendOperation(context, operation);
       onAnswered();
     }
@@ -78,4 +76,18 @@ export const pushOperations = async (context, onAnswered = () => {}) => {
     }
   }
   return true;
+};
+
+/**
+ * Sends queued operations in order, skipping those that a failed operation holds back. An accepted
+ * operation stays in the queue until a pull brings its rows. Resolves to whether more may remain.
+ */
+export const pushOperations = (context, onAnswered = () => {}) => {
+  const {queue, listener} = context;
+  // Rendering a long queue takes longer than sending one of its operations.
+  const publishQueue = throttle(
+    () => listener.onQueueChanged(queue.getOperations()),
+    PUBLISH_INTERVAL_MS,
+  );
+  return sendBatch(context, publishQueue, onAnswered).finally(publishQueue.flush);
 };
