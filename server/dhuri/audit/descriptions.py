@@ -33,7 +33,7 @@ from dhuri.ledger.models import Account
 
 INTERNAL_FIELDS = frozenset(
     {"id", "position", "sequence", "priority", "key", "sha256", "mime", "file_uri", "ref_id"}
-    | {"required_permissions", "custom"}
+    | {"ref_entity", "required_permissions", "custom"}
 )
 UNSET_TEXTS = frozenset({"", "No", "0", "0%", "₹0.00"})
 """Values that are left out of the description of a whole record."""

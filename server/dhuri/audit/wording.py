@@ -1,6 +1,7 @@
 """Turns the field names and JSON values of audit entries into user-facing text."""
 
 import calendar
+import math
 import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
@@ -43,6 +44,7 @@ FIELD_LABELS = {
     "device_user_id": "Biometric ID",
     "email": "E-mail",
     "role_ids": "Roles",
+    "size_bytes": "Size",
     "upi_id": "UPI ID",
 }
 WEEKDAY_NAMES = {str(number): name for number, name in enumerate(calendar.day_name, start=1)}
@@ -59,6 +61,7 @@ VALUE_LABELS: Mapping[str, Mapping[str, str]] = {
 KEY_FIELDS = frozenset({"columns", "entity", "field", "group_by", "operator", "sort_by"})
 """Fields whose values are keys, such as `party_name` or `one_of`."""
 
+KILOBYTE = 1024
 PERCENT_PRECISION = 7
 QUANTITY_SCALE = 3
 
@@ -118,8 +121,10 @@ class ValueFormatter:
             return describe_number(Decimal(value), column_type)
         if isinstance(column_type, Time):
             return describe_time(time.fromisoformat(value))
-        if isinstance(column_type, Enum) or name in ("kind", "type", "ref_type", "ref_entity"):
+        if isinstance(column_type, Enum) or name in ("kind", "type", "ref_type"):
             return describe_key(value)
+        if name == "size_bytes":
+            return f"{math.ceil(value / KILOBYTE):,} KB"
         return self.describe_value(name, value)
 
     def describe_value(self, name: str, value: Any) -> str:
