@@ -37,7 +37,7 @@ test('Show more loads the next page', async ({app, owner}) => {
 
   await app.pressButton('Show more');
 
-  await expect(app.getText('00420 · pcs')).toBeVisible();
+  await expect(app.getText('SKU 00420')).toBeVisible();
 });
 
 test('the workbook holds every page, with text, codes and numbers intact', async ({app, owner}) => {

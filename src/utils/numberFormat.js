@@ -35,17 +35,25 @@ export const formatRate = rate => {
   return formatWithSign(decimal, '₹', decimalPlaces);
 };
 
-/** "1840000" becomes "₹18.4 L", and "21000000" becomes "₹2.1 Cr". */
-export const formatCompactMoney = amount => {
-  const decimal = toDecimal(amount);
+/** Returns null for a `value` under one lakh. */
+const formatInLakhsOrCrores = (value, prefix) => {
+  const decimal = toDecimal(value);
   if (decimal.abs().lt(LAKH)) {
-    return formatRupees(decimal);
+    return null;
   }
   const lakhs = decimal.div(LAKH).round(1);
   return lakhs.abs().lt(100)
-    ? `${formatWithSign(lakhs, '₹')} L`
-    : `${formatWithSign(decimal.div(CRORE).round(1), '₹')} Cr`;
+    ? `${formatWithSign(lakhs, prefix)} L`
+    : `${formatWithSign(decimal.div(CRORE).round(1), prefix)} Cr`;
 };
+
+/** "1840000" becomes "₹18.4 L", and "21000000" becomes "₹2.1 Cr". */
+export const formatCompactMoney = amount =>
+  formatInLakhsOrCrores(amount, '₹') ?? formatRupees(amount);
+
+/** "1840000" becomes "18.4 L", and "1234.567" becomes "1,234.57". */
+export const formatCompactNumber = value =>
+  formatInLakhsOrCrores(value, '') ?? formatNumber(toDecimal(value).round(2));
 
 /** "NOS" becomes "pc", and "KGS" becomes "kg". */
 export const getSingularSymbol = uom => (UNITS[uom].symbol === 'pcs' ? 'pc' : UNITS[uom].symbol);

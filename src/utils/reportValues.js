@@ -1,6 +1,6 @@
 import {formatDate} from './dates';
 import {toDecimal} from './decimal';
-import {formatCompactMoney, formatMoney, formatNumber} from './numberFormat';
+import {formatCompactMoney, formatCompactNumber, formatMoney, formatNumber} from './numberFormat';
 
 const formatBalance = value => {
   const balance = toDecimal(value);
@@ -17,6 +17,13 @@ const NUMBER_FORMATTERS = {
 
 const FORMATTERS = {text: String, code: String, date: formatDate, ...NUMBER_FORMATTERS};
 
+const COMPACT_FORMATTERS = {
+  ...NUMBER_FORMATTERS,
+  money: formatCompactMoney,
+  balance: formatCompactMoney,
+  quantity: formatCompactNumber,
+};
+
 export const isNumericColumn = column => column.type in NUMBER_FORMATTERS;
 
 export const isBlankValue = value => value === null || value === undefined || value === '';
@@ -25,8 +32,7 @@ export const isBlankValue = value => value === null || value === undefined || va
 export const formatValue = (value, type) => (isBlankValue(value) ? '' : FORMATTERS[type](value));
 
 /** Formats a number for a chart, in lakhs and crores. */
-export const formatCompactValue = (value, type) =>
-  type === 'money' || type === 'balance' ? formatCompactMoney(value) : formatValue(value, type);
+export const formatCompactValue = (value, type) => COMPACT_FORMATTERS[type](value);
 
 /** Returns the column that names a row. */
 export const findTitleColumn = columns =>
@@ -56,6 +62,14 @@ const isInformativeValue = (value, column) =>
     ? column.type === 'balance' || Number(value) !== 0
     : column.type !== 'code' || !NOT_APPLICABLE_CODES.includes(String(value));
 
+const UNIT_KEYS = ['unit', 'uom'];
+
+/** A unit, an all-digit code or a date other than the row's own means nothing without its label. */
+const isAmbiguousValue = (value, {key, label, type}) =>
+  UNIT_KEYS.includes(key) ||
+  (type === 'code' && /^\d+$/.test(value)) ||
+  (type === 'date' && label !== 'Date');
+
 /** Groups the columns that `row` shows on a phone. Of its zeros, only a key figure or balance stays. */
 export const groupRowColumns = (columns, row) => {
   const filledColumns = listFilledColumns(columns, row);
@@ -63,11 +77,24 @@ export const groupRowColumns = (columns, row) => {
   const otherColumns = filledColumns.filter(
     column => column !== keyColumn && isInformativeValue(row[column.key], column),
   );
+  const needsLabel = column => isNumericColumn(column) || isAmbiguousValue(row[column.key], column);
   return {
     keyColumn,
-    detailColumns: otherColumns.filter(column => !isNumericColumn(column)),
-    figureColumns: otherColumns.filter(isNumericColumn),
+    detailColumns: otherColumns.filter(column => !needsLabel(column)),
+    figureColumns: otherColumns.filter(needsLabel),
   };
+};
+
+/** Omits each column that is blank in `rows`, apart from zero totals. Key figures always stay. */
+export const omitBlankColumns = (columns, rows) => {
+  const hasValue = (row, {key}) =>
+    !isBlankValue(row[key]) && !(row.style && Number(row[key]) === 0);
+  return columns.filter(
+    column =>
+      column === findTitleColumn(columns) ||
+      column.is_key_figure ||
+      rows.some(row => hasValue(row, column)),
+  );
 };
 
 /** Returns the row that shows `totals`, as a list that is empty when no column has a total. */

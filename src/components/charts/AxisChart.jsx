@@ -23,11 +23,15 @@ const LABEL_PROPS = {
   fontFamily: typography.caption.fontFamily,
   fontSize: 11,
 };
-const MAX_LABEL_LENGTH = 10;
+// A label keeps this many characters even in a narrower slot, and its neighbours are skipped.
+const MIN_LABEL_LENGTH = 10;
 const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
-const shortenLabel = label =>
-  label.length > MAX_LABEL_LENGTH ? `${label.slice(0, MAX_LABEL_LENGTH - 1)}…` : label;
+const shortenLabel = (label, slotWidth) => {
+  const fittingLength = Math.floor((slotWidth - spacing.sm) / LABEL_CHARACTER_WIDTH);
+  const maxLength = Math.max(fittingLength, MIN_LABEL_LENGTH);
+  return label.length > maxLength ? `${label.slice(0, maxLength - 1)}…` : label;
+};
 
 const estimateLabelWidth = labels =>
   Math.max(...labels.map(label => label.length)) * LABEL_CHARACTER_WIDTH + spacing.sm;
@@ -63,9 +67,9 @@ const AxisChart = ({chart, getOpener}) => {
   const {ticks, getOffset} = buildChartScale(valuesBySeries.flat(), PLOT_HEIGHT);
   const getY = value => PLOT_TOP + getOffset(value);
   const tickLabels = ticks.map(tick => formatCompactValue(tick, type));
-  const pointLabels = points.map(point => shortenLabel(point.label));
   const axisWidth = estimateLabelWidth(tickLabels);
   const slotWidth = (width - axisWidth) / points.length;
+  const pointLabels = points.map(point => shortenLabel(point.label, slotWidth));
   const labelInterval = Math.ceil(estimateLabelWidth(pointLabels) / slotWidth);
   const hasLabel = index =>
     (points.length - 1 - index) % labelInterval === Math.floor(labelInterval / 2);

@@ -24,16 +24,21 @@ const describeChange = ({value, previous_value, type}) => {
 };
 
 /** The headline figure of `table` for a screen's header, or its last totals if it has none. */
-const ReportHeadline = ({table: {headline, columns, totals}, periodText}) => {
+const ReportHeadline = ({table, periodText}) => {
+  const totals = table.columns
+    .filter(column => column.key in table.totals)
+    .slice(-MAX_TOTAL_COUNT)
+    .map(({key, label, type}) => ({label, type, value: table.totals[key]}));
+  const headline = table.headline ?? (totals.length === 1 ? totals[0] : null);
   const caption = [headline?.label, periodText].filter(Boolean).join(', ');
   const figureText = headline && formatValue(headline.value, headline.type);
-  const totalFigures = columns
-    .filter(column => column.key in totals)
-    .slice(-MAX_TOTAL_COUNT)
-    .map(({key, label, type}) => ({label, value: formatValue(totals[key], type)}));
+  const totalFigures = totals.map(({label, type, value}) => ({
+    label,
+    value: formatValue(value, type),
+  }));
 
   return (
-    <Stack gap="none">
+    <Stack gap={!headline && totals.length > 0 ? 'sm' : 'none'}>
       <Text variant="caption" color="onDarkSecondary">
         {caption.charAt(0).toUpperCase() + caption.slice(1)}
       </Text>

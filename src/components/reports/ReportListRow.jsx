@@ -7,6 +7,9 @@ import DetailText from '../DetailText';
 import Stack from '../Stack';
 import Text from '../Text';
 
+// A name up to this long reserves only its own width.
+const MAX_SHORT_NAME_LENGTH = 16;
+
 /**
  * A row's cells on a narrow screen: its name and key figure, then the other cells below. The key
  * figure has a label unless it is of `commonKeyColumn`, which the list's heading names.
@@ -16,6 +19,8 @@ const ReportListRow = ({columns, row, commonKeyColumn}) => {
   const formatCell = column => formatValue(row[column.key], column.type);
   const {keyColumn, detailColumns, figureColumns} = groupRowColumns(columns, row);
   const details = joinDetails(...new Set(detailColumns.map(formatCell)));
+  const name = formatCell(findTitleColumn(columns));
+  const longNameStyle = isLargeText ? styles.largeLongName : styles.longName;
   const hasKeyLabel = Boolean(keyColumn) && keyColumn !== commonKeyColumn;
   const keyLabel = hasKeyLabel && (
     <Text variant="caption" align="right">
@@ -28,8 +33,8 @@ const ReportListRow = ({columns, row, commonKeyColumn}) => {
       <View style={styles.summary}>
         <Text
           variant={row.style || keyColumn || details ? 'strong' : 'body'}
-          style={[styles.name, isLargeText && styles.largeName]}>
-          {formatCell(findTitleColumn(columns))}
+          style={[styles.name, name.length > MAX_SHORT_NAME_LENGTH && longNameStyle]}>
+          {name}
         </Text>
         {keyColumn && (
           <Text variant="strong" isAmount style={styles.keyFigure}>
@@ -65,9 +70,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
   },
+  name: {flexGrow: 1, maxWidth: '100%'},
   // Wide enough for a GSTIN.
-  name: {flexBasis: 136, flexGrow: 1},
-  largeName: {flexBasis: 176},
+  longName: {flexBasis: 136},
+  largeLongName: {flexBasis: 176},
   keyFigure: {maxWidth: '100%'},
   body: {columnGap: spacing.sm, flexDirection: 'row'},
   // As one run of text, a line could break between a minus sign and its amount.

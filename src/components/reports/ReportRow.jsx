@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {colors, sizes, spacing} from '../../theme';
+import {isBlankValue} from '../../utils/reportValues';
 import Touchable from '../Touchable';
 import ReportListRow from './ReportListRow';
 import ReportTableRow from './ReportTableRow';
@@ -7,9 +8,16 @@ import ReportTableRow from './ReportTableRow';
 /** One row in its style, followed by `children`. Without `row` it shows the column labels. */
 const ReportRow = ({columns, row, hasColumns, commonKeyColumn, onPress, children}) => {
   const Cells = hasColumns ? ReportTableRow : ReportListRow;
+  const filledColumns =
+    row?.style === 'heading' ? columns.filter(({key}) => !isBlankValue(row[key])) : [];
+  const isSpanningHeading = filledColumns.length === 1;
   return (
     <Touchable onPress={onPress} style={[styles.row, styles[row ? row.style : 'heading']]}>
-      <Cells columns={columns} row={row} commonKeyColumn={commonKeyColumn} />
+      <Cells
+        columns={isSpanningHeading ? filledColumns : columns}
+        row={row}
+        commonKeyColumn={commonKeyColumn}
+      />
       {children}
     </Touchable>
   );

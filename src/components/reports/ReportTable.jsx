@@ -2,7 +2,12 @@ import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useBreakpoint} from '../../hooks/useBreakpoint';
 import {spacing} from '../../theme';
 import {formatCount} from '../../utils/numberFormat';
-import {buildTotalRows, findCommonKeyColumn, findTitleColumn} from '../../utils/reportValues';
+import {
+  buildTotalRows,
+  findCommonKeyColumn,
+  findTitleColumn,
+  omitBlankColumns,
+} from '../../utils/reportValues';
 import Button from '../Button';
 import Icon from '../Icon';
 import RecordList from '../RecordList';
@@ -30,7 +35,8 @@ const ReportTable = ({table, getOpener, onLoadMore}) => {
   const hasLinks = rows.some(row => getOpener?.(row));
   const totalLabel = onLoadMore && `Total of ${formatCount(table.row_count, 'row')}`;
   const totalRows = buildTotalRows(table, totalLabel);
-  const columns = addColumnWidths(table.columns, [...rows, ...totalRows]);
+  const allRows = [...rows, ...totalRows];
+  const columns = addColumnWidths(omitBlankColumns(table.columns, allRows), allRows);
   const tableWidth = columns.reduce((total, column) => total + column.width + spacing.sm, 0);
   const hasColumns = isTablet && tableWidth * fontScale + TABLE_MARGINS <= width;
   const commonKeyColumn = hasColumns ? undefined : findCommonKeyColumn(columns, rows);

@@ -2,7 +2,7 @@ import {findTitleColumn, formatValue, isNumericColumn} from '../../utils/reportV
 
 const TITLE_WIDTH = 160;
 const MIN_WIDTHS = {
-  text: 96,
+  text: 48,
   code: 64,
   date: 84,
   money: 96,
@@ -11,6 +11,7 @@ const MIN_WIDTHS = {
   percent: 60,
 };
 const MAX_CODE_WIDTH = 110;
+const MAX_TEXT_WIDTH = 128;
 const CHARACTER_WIDTH = 7.8;
 const CAPITAL_WIDTH = 9;
 
@@ -21,17 +22,16 @@ const estimateFigureWidth = (column, rows) => {
   return Math.ceil(formatValue(longestValue, column.type).length * CHARACTER_WIDTH);
 };
 
-const estimateCodeWidth = (column, rows) => {
-  const maxLength = rows.reduce(
-    (length, row) => Math.max(length, `${row[column.key] ?? ''}`.length),
-    0,
-  );
-  return Math.min(maxLength * CAPITAL_WIDTH, MAX_CODE_WIDTH);
-};
+const getMaxLength = (column, rows) =>
+  rows.reduce((length, row) => Math.max(length, `${row[column.key] ?? ''}`.length), 0);
 
 const estimateContentWidth = (column, rows) => {
   if (column.type === 'code') {
-    return estimateCodeWidth(column, rows);
+    return Math.min(getMaxLength(column, rows) * CAPITAL_WIDTH, MAX_CODE_WIDTH);
+  }
+  if (column.type === 'text') {
+    const maxLength = Math.max(getMaxLength(column, rows), column.label.length);
+    return Math.min(maxLength * CHARACTER_WIDTH, MAX_TEXT_WIDTH);
   }
   return isNumericColumn(column) ? estimateFigureWidth(column, rows) : 0;
 };
