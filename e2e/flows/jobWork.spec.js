@@ -97,7 +97,7 @@ test('castings sent onward offline come back at ₹233.10 and are billed', async
   await app.pressButton('Record return');
   await enterReturn(app, {Accepted: '600'});
   await app.pressButton('Enter bill');
-  await app.fillField('Their bill no.', 'AE/88');
+  await app.fillField('Their bill number', 'AE/88');
   await app.pressButton('Submit bill');
   await app.setOffline(false);
 

@@ -106,7 +106,7 @@ test('a job worker works a month', async ({app: owner, openDevice}) => {
       await keeper.pressRow('Grey cloth');
       await saveChallan(
         keeper,
-        {Quantity: qty, 'Challan value': value, 'Their challan no.': 'CH-18'},
+        {Quantity: qty, 'Challan value': value, 'Their challan': 'CH-18'},
         getLastMonthDate(4),
       );
     }
@@ -153,7 +153,7 @@ test('a job worker works a month', async ({app: owner, openDevice}) => {
     await keeper.pressButton('Deliver');
     await saveChallan(
       keeper,
-      {Accepted: '1500', 'Vehicle no.': 'GJ05XY4321'},
+      {Accepted: '1500', 'Vehicle number': 'GJ05XY4321'},
       getLastMonthDate(22),
     );
     await keeper.pressRow('JW/');

@@ -224,7 +224,7 @@ test('a parts maker that subcontracts works a month', async ({app: owner, openDe
     await openMenu(keeper, 'Home', 'Send material to Pune Heat Treaters');
     await keeper.pressButton('Send material');
     await expect(keeper.getField('Quantity')).toHaveValue('440');
-    await saveChallan(keeper, {'Challan value': '44000', 'Vehicle no.': 'GJ03AB1234'});
+    await saveChallan(keeper, {'Challan value': '44000', 'Vehicle number': 'GJ03AB1234'});
     await keeper.pressRow('JW/');
     await keeper.pressRow('E-way bill');
     await keeper.pressButton('Share JSON');
@@ -248,7 +248,7 @@ test('a parts maker that subcontracts works a month', async ({app: owner, openDe
     await keeper.pressRow('On to Aji Grinders');
     await keeper.pressRow('Went on to');
     await keeper.pressButton('Record return');
-    await saveChallan(keeper, {Accepted: '196', Rejected: '4', 'Their challan no.': 'AG-31'});
+    await saveChallan(keeper, {Accepted: '196', Rejected: '4', 'Their challan': 'AG-31'});
     await expect(keeper.getText('Job card completed')).toBeVisible();
   });
 
@@ -287,7 +287,7 @@ test('a parts maker that subcontracts works a month', async ({app: owner, openDe
     for (const partyName of ['Pune Heat Treaters', 'Aji Grinders']) {
       await openJobCard(accountant, partyName, /^To bill/);
       await accountant.pressButton('Enter bill');
-      await accountant.fillField('Their bill no.', '101');
+      await accountant.fillField('Their bill number', '101');
       await accountant.pressButton('Submit bill');
       await expect(accountant.getText(/^PB\//)).toBeVisible();
     }

@@ -4,6 +4,8 @@ import Text from './Text';
 
 // A value up to this long, such as an amount, stays on one line and makes the label wrap.
 const MAX_UNBROKEN_LENGTH = 19;
+// A label up to this long reserves only its own width.
+const MAX_SHORT_LABEL_LENGTH = 10;
 
 /** A label and its value inside a Card. It renders nothing for an empty `value`. */
 const DetailLine = ({label, value, valueColor, isTotal}) => {
@@ -11,11 +13,12 @@ const DetailLine = ({label, value, valueColor, isTotal}) => {
     return null;
   }
   const isLongValue = value.length > MAX_UNBROKEN_LENGTH;
+  const labelStyle = label.length > MAX_SHORT_LABEL_LENGTH && styles.longLabel;
   return (
     <View style={styles.line}>
       <Text
         variant={isTotal ? 'strong' : 'caption'}
-        style={isLongValue ? styles.longValueLabel : styles.label}>
+        style={isLongValue ? styles.longValueLabel : labelStyle}>
         {label}
       </Text>
       <Text
@@ -32,7 +35,7 @@ const DetailLine = ({label, value, valueColor, isTotal}) => {
 
 const styles = StyleSheet.create({
   line: {alignItems: 'baseline', columnGap: spacing.lg, flexDirection: 'row', flexWrap: 'wrap'},
-  label: {flexBasis: '38%', flexGrow: 1},
+  longLabel: {flexBasis: '38%', flexGrow: 1},
   value: {marginLeft: 'auto', maxWidth: '100%'},
   longValueLabel: {maxWidth: '42%'},
   longValue: {flexBasis: '50%', flexGrow: 1},

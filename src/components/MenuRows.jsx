@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import ListRow from './ListRow';
 import RowGroup from './RowGroup';
+import StatusBadge from './StatusBadge';
 
 const MenuRow = ({entry: {label, description, icon, screen, params, selectCount}}) => {
   const navigation = useNavigation();
@@ -11,7 +12,7 @@ const MenuRow = ({entry: {label, description, icon, screen, params, selectCount}
       title={label}
       subtitle={description}
       icon={icon}
-      badge={count ? {label: String(count), tone: 'warning'} : undefined}
+      accessory={count ? <StatusBadge label={String(count)} tone="warning" /> : undefined}
       onPress={() => navigation.navigate(screen, params)}
     />
   );

@@ -15,7 +15,7 @@ const MetricCard = ({label, value, detail, icon, tone, onPress}) => {
         <Text variant="caption" style={styles.label}>
           {label}
         </Text>
-        <IconBox name={icon} tone={tone} size={28} />
+        <IconBox name={icon} tone={tone} size={26} />
       </Stack>
       <Text variant="title">{value}</Text>
       <Text variant="caption">{detail}</Text>
@@ -29,8 +29,7 @@ const styles = StyleSheet.create({
     flexBasis: '40%',
     flexGrow: 1,
     gap: 2,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
   },
   tabletCard: {flexBasis: '21%'},
   // Keeps the figures of a row level when one label wraps.

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsInDetailPane} from '../hooks/useDetailPane';
 import {colors, sizes, spacing} from '../theme';
+import {preventBreaksInDetails, splitDetails} from '../utils/text';
 import Gradient from './Gradient';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -28,8 +29,11 @@ const ScreenHeader = ({title, subtitle, onBack, actions, contentStyle, children}
               {title}
             </Text>
             {typeof subtitle === 'string' ? (
-              <Text variant="caption" color="onDarkSecondary" numberOfLines={2}>
-                {subtitle}
+              <Text
+                variant="caption"
+                color="onDarkSecondary"
+                numberOfLines={Math.max(splitDetails(subtitle).length, 2)}>
+                {preventBreaksInDetails(subtitle)}
               </Text>
             ) : (
               subtitle

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import utc from 'dayjs/plugin/utc';
 import {getCurrentTimeMs} from './clock';
+import {NO_BREAK_SPACE} from './text';
 import {MS_PER_DAY, MS_PER_MINUTE} from './timeUnits';
 
 dayjs.extend(relativeTime);
@@ -60,7 +61,7 @@ export const formatRelativeDate = date => {
   return dayName ?? formatDate(date, isThisYear ? 'D MMM' : undefined);
 };
 
-export const formatTime = timestamp => toBusinessClock(timestamp).format('h:mm a');
+export const formatTime = timestamp => toBusinessClock(timestamp).format(`h:mm${NO_BREAK_SPACE}a`);
 
 /** Returns "Today, 10:42 am". */
 export const formatTimestamp = timestamp =>

@@ -8,5 +8,5 @@ test('the business date changes at midnight in India', () => {
 });
 
 test('times are shown in Indian time', () => {
-  expect(formatTime('2027-01-08T05:12:00.123456Z')).toBe('10:42 am');
+  expect(formatTime('2027-01-08T05:12:00.123456Z')).toBe('10:42\u00a0am');
 });

@@ -25,7 +25,7 @@ export const DEADLINE_LABELS = {
 
 const UNISSUED_BADGES = {
   draft: {label: 'Draft', tone: 'neutral'},
-  submitted: {label: 'Awaiting approval', tone: 'warning'},
+  submitted: {label: 'In approval', tone: 'warning'},
   cancelled: {label: 'Cancelled', tone: 'neutral'},
 };
 const PROGRESS_TONES = ['info', 'warning', 'success'];

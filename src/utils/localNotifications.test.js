@@ -23,7 +23,7 @@ test("a follow-up fires at its time, in the rule's words, and names its lead", (
   expect(buildFollowUpNotification(COMPANY, rule, lead)).toMatchObject({
     timestampMs: Date.parse('2026-06-15T06:00:00Z'),
     title: 'See Sagar Tractors',
-    body: 'Call 15 Jun 2026, 11:30 am.',
+    body: 'Call 15 Jun 2026, 11:30\u00a0am.',
     data: {companyId: 'company-1', refType: 'lead', refId: 'lead-1'},
   });
 });

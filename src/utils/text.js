@@ -1,4 +1,7 @@
 const DETAIL_SEPARATOR = ' · ';
+const MAX_UNBROKEN_PART_LENGTH = 18;
+
+export const NO_BREAK_SPACE = '\u00a0';
 
 /** Joins the non-empty parts of a context line: "BO-6204 · HSN 8482". */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(DETAIL_SEPARATOR);
@@ -8,6 +11,17 @@ export const splitDetails = text =>
   text
     .split(DETAIL_SEPARATOR)
     .map((part, index, parts) => (index < parts.length - 1 ? part + DETAIL_SEPARATOR : part));
+
+/** Puts no-break spaces in each short part after the first, so a line wraps between parts. */
+export const preventBreaksInDetails = text =>
+  text
+    .split(DETAIL_SEPARATOR)
+    .map((part, index) =>
+      index === 0 || part.length > MAX_UNBROKEN_PART_LENGTH
+        ? part
+        : part.replaceAll(' ', NO_BREAK_SPACE),
+    )
+    .join(DETAIL_SEPARATOR);
 
 /** Returns `text` in E.164 form, or null. A number without a country code is Indian. */
 export const normalizePhone = text => {

@@ -26,7 +26,7 @@ const CheckListField = ({name, label, options, hint, isRequired}) => {
         <Icon
           name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
           size={24}
-          color={isChecked ? colors.success : colors.secondaryText}
+          color={isChecked ? colors.text : colors.secondaryText}
         />
         <Text style={styles.label}>{option.label}</Text>
       </Touchable>

@@ -10,12 +10,6 @@ import RecordRow from '../RecordRow';
 
 const SIDE_TONES = {sales: 'success', purchase: 'info'};
 
-// The full label would leave a row too little width for the party's name.
-const getRowBadge = document => ({
-  ...getDocumentBadge(document),
-  ...(document.status === 'submitted' && {label: 'In approval'}),
-});
-
 const selectCounterpartName = (state, document) => {
   if (document.party_id) {
     return document.party_name;
@@ -48,7 +42,7 @@ const DocumentRow = ({document, showsKind, ...rowProps}) => {
           ? formatRupees(document.total)
           : formatCount(document.lines.length, 'item')
       }
-      badge={getRowBadge(document)}
+      badge={getDocumentBadge(document)}
       {...rowProps}
     />
   );

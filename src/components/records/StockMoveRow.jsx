@@ -6,6 +6,7 @@ import {selectItem} from '../../redux/selectors/items';
 import {formatRelativeDate} from '../../utils/dates';
 import {toDecimal} from '../../utils/decimal';
 import {formatMoney, formatQuantity} from '../../utils/numberFormat';
+import {isStore} from '../../utils/stock';
 import {joinDetails} from '../../utils/text';
 import RecordRow from '../RecordRow';
 
@@ -13,8 +14,10 @@ const describeMove = (move, counterpart, uom) => {
   const qty = toDecimal(move.qty);
   const isInflow = qty.gt(0);
   if (counterpart) {
+    // A virtual location's name, such as "In transit to Pune", does not read as a destination.
+    const narration = !isStore(counterpart) && move.narration;
     return {
-      action: `Moved ${isInflow ? 'from' : 'to'} ${counterpart.name}`,
+      action: narration || `Moved ${isInflow ? 'from' : 'to'} ${counterpart.name}`,
       icon: 'swap-horizontal',
       iconTone: 'info',
       value: formatQuantity(qty.abs(), uom),

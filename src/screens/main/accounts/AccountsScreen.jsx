@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import FittedText from '../../../components/FittedText';
 import Icon from '../../../components/Icon';
 import MenuRows from '../../../components/MenuRows';
 import MenuTiles from '../../../components/MenuTiles';
@@ -28,9 +30,9 @@ const MoneyHeader = () => {
         Cash and bank
       </Text>
       <Stack isRow gap="xs">
-        <Text variant="display" color="onDark">
+        <FittedText variant="display" color="onDark" style={styles.total}>
           {moneyTotal ? formatRupees(moneyTotal) : '₹ –'}
-        </Text>
+        </FittedText>
         <Icon name="chevron-right" color={colors.onDarkSecondary} />
       </Stack>
       {staleMessage && (
@@ -70,5 +72,9 @@ const AccountsScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  total: {flexShrink: 1},
+});
 
 export default AccountsScreen;

@@ -11,14 +11,14 @@ import {selectWorkflows} from '../../../redux/selectors/workflows';
 import {listApprovalLevels} from '../../../utils/approvals';
 import {ALL_KINDS, getKindPluralLabel} from '../../../utils/documentKinds';
 import {formatCount, formatRupees} from '../../../utils/numberFormat';
+import {joinDetails} from '../../../utils/text';
 
 const LevelRow = ({level, index, onPress}) => {
   const role = useSelector(state => selectRole(state, level.approver_role_id));
   return (
     <ListRow
       title={role?.name}
-      subtitle={`Level ${index + 1}`}
-      value={`Above ${formatRupees(level.approve_above)}`}
+      subtitle={joinDetails(`Level ${index + 1}`, `Above ${formatRupees(level.approve_above)}`)}
       icon="stamper"
       iconTone="info"
       onPress={onPress}

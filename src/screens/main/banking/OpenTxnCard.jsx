@@ -9,7 +9,7 @@ import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import {useSaveOperation} from '../../../hooks/useSaveOperation';
 import {createBankMatches} from '../../../redux/operations/banking';
-import {radii, spacing, surfaces, tones} from '../../../theme';
+import {colors, radii, spacing, surfaces, tones} from '../../../theme';
 import {formatRelativeDate} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 import {describeSource, describeTxn, formatEntryCount} from './bankText';
@@ -45,14 +45,22 @@ const SuggestionBox = ({suggestion: {entries, basis, is_exact}}) => {
 };
 
 /** One of `openRows` from `useReconciliation`. `bookAction` is the likeliest way to enter it. */
-const OpenTxnCard = ({row: {txn, suggestion, isMissingFromBooks}, bookAction, onFind}) => {
+const OpenTxnCard = ({
+  row: {txn, suggestion, isMissingFromBooks},
+  bookAction,
+  isSelected,
+  onFind,
+}) => {
   const saveOperation = useSaveOperation();
 
   const handleMatch = () =>
     saveOperation(createBankMatches([{txn, entries: suggestion.entries}]), 'Matched');
 
   return (
-    <View role="group" aria-label={txn.narration} style={styles.card}>
+    <View
+      role="group"
+      aria-label={txn.narration}
+      style={[styles.card, isSelected && styles.selected]}>
       <ListRow {...describeTxn(txn)} onPress={onFind} />
       <Stack gap="sm" style={styles.body}>
         <RecordSyncNotice recordId={txn.id} />
@@ -85,6 +93,7 @@ const OpenTxnCard = ({row: {txn, suggestion, isMissingFromBooks}, bookAction, on
 
 const styles = StyleSheet.create({
   card: {...surfaces.card, overflow: 'hidden'},
+  selected: {backgroundColor: colors.selection},
   body: {padding: spacing.lg, paddingTop: 0},
   suggestion: {borderRadius: radii.field, padding: spacing.md},
 });

@@ -26,7 +26,7 @@ const NONE_OUTSTANDING = {
   message: 'Cheques and deposits that have not cleared are listed here.',
 };
 
-export const OpenTxnList = ({openRows, listBookActions, onOpen}) => (
+export const OpenTxnList = ({openRows, listBookActions, selectedTxnId, onOpen}) => (
   <RecordList
     hasSeparateCards
     records={openRows}
@@ -34,6 +34,7 @@ export const OpenTxnList = ({openRows, listBookActions, onOpen}) => (
       <OpenTxnCard
         row={row}
         bookAction={listBookActions(row.txn)[0]}
+        isSelected={row.txn.id === selectedTxnId}
         onFind={() => onOpen(row.txn)}
       />
     )}
@@ -41,7 +42,7 @@ export const OpenTxnList = ({openRows, listBookActions, onOpen}) => (
   />
 );
 
-export const MatchedTxnList = ({accountCode, matchedTxns, onOpen}) => {
+export const MatchedTxnList = ({accountCode, matchedTxns, selectedTxnId, onOpen}) => {
   const olderRecords = useOlderRecords(
     'bank_txns',
     buildRequest('GET', '/bank-txns', {query: {account: accountCode, is_matched: true}}),
@@ -53,6 +54,7 @@ export const MatchedTxnList = ({accountCode, matchedTxns, onOpen}) => {
       <ListRow
         {...describeTxn(txn)}
         subtitle={`${formatRelativeDate(txn.date)}\n${joinDetails(...sources)}`}
+        isSelected={txn.id === selectedTxnId}
         onPress={() => onOpen(txn)}
       />
     );

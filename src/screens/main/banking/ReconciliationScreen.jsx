@@ -102,6 +102,7 @@ const ReconciliationScreen = ({navigation, route}) => {
         {...reconciliation}
         accountCode={accountCode}
         listBookActions={listBookActions}
+        selectedTxnId={paneParams?.txnId}
         onOpen={txn => openDetail({txnId: txn.id})}
       />
     </ListDetailLayout>

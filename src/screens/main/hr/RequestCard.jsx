@@ -10,6 +10,7 @@ import RecordSyncNotice from '../../../components/RecordSyncNotice';
 import Stack from '../../../components/Stack';
 import StatusBadge from '../../../components/StatusBadge';
 import Text from '../../../components/Text';
+import {useBreakpoint} from '../../../hooks/useBreakpoint';
 import {useConfirmedSave} from '../../../hooks/useConfirmedSave';
 import {useSaveOperation} from '../../../hooks/useSaveOperation';
 import {selectUser} from '../../../redux/selectors/company';
@@ -37,6 +38,7 @@ const RequestCard = ({
   canDecide,
   canCancel,
 }) => {
+  const {isLargeText} = useBreakpoint();
   const saveOperation = useSaveOperation();
   const confirmAndSave = useConfirmedSave();
   const decider = useSelector(state => selectUser(state, request.decided_by_user_id));
@@ -71,10 +73,14 @@ const RequestCard = ({
   return (
     <Card>
       <Stack isRow>
-        <IconBox name={icon} tone={badge.tone} />
+        {!isLargeText && <IconBox name={icon} tone={badge.tone} />}
         <Stack isFlexible gap="none">
-          <Text variant="strong">{title}</Text>
-          <Text variant="caption">{subtitle}</Text>
+          <Text variant="strong" numberOfLines={3}>
+            {title}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {subtitle}
+          </Text>
         </Stack>
         <StatusBadge {...badge} />
       </Stack>

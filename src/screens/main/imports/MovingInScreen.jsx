@@ -6,6 +6,7 @@ import Notice from '../../../components/Notice';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
+import StatusBadge from '../../../components/StatusBadge';
 import Text from '../../../components/Text';
 import {selectPermissionCheck} from '../../../redux/selectors/session';
 import {formatNumber} from '../../../utils/numberFormat';
@@ -20,7 +21,9 @@ const ImportKindRow = ({kindName}) => {
       title={label}
       subtitle={description}
       icon={icon}
-      badge={count > 0 ? {label: formatNumber(count), tone: 'success', icon: 'check'} : undefined}
+      accessory={
+        count > 0 && <StatusBadge label={formatNumber(count)} tone="success" icon="check" />
+      }
       onPress={() => navigation.push('Import', {kind: kindName})}
     />
   );

@@ -23,9 +23,9 @@ const ChallanFields = ({card, isReceipt}) => (
     <Columns>
       <EntryDateField />
       {isReceipt ? (
-        <TextField name="party_challan_number" label="Their challan no." {...CODE_PROPS} />
+        <TextField name="party_challan_number" label="Their challan" {...CODE_PROPS} />
       ) : (
-        <TextField name="vehicle_number" label="Vehicle no." {...CODE_PROPS} />
+        <TextField name="vehicle_number" label="Vehicle number" {...CODE_PROPS} />
       )}
     </Columns>
     <CollapsibleSection summary={card.direction === 'outward' ? 'Location and notes' : 'Notes'}>

@@ -127,7 +127,7 @@ const JobBillForm = ({navigation, card, state}) => {
         <Columns>
           <TextField
             name="supplier_bill_number"
-            label="Their bill no."
+            label="Their bill number"
             autoCapitalize="characters"
             maxLength={MAX_LENGTHS.code}
             isRequired

@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 import Card from '../../../../components/Card';
 import FigureRow from '../../../../components/FigureRow';
+import FittedText from '../../../../components/FittedText';
 import Stack from '../../../../components/Stack';
 import StatusBadge from '../../../../components/StatusBadge';
-import Text from '../../../../components/Text';
 import SegmentedBar from '../../../../components/charts/SegmentedBar';
 import {chartColors} from '../../../../theme';
 import {formatRelativeDate} from '../../../../utils/dates';
@@ -39,11 +39,11 @@ const SummaryCard = ({document}) => {
   return (
     <Card>
       <Stack isRow style={styles.headline}>
-        <Text variant="display">
+        <FittedText variant="display" style={styles.total}>
           {isPriced(document)
             ? formatRate(document.total)
             : formatCount(document.lines.length, 'item')}
-        </Text>
+        </FittedText>
         <StatusBadge {...getDocumentBadge(document)} />
       </Stack>
       {showsSettlement && (
@@ -56,6 +56,7 @@ const SummaryCard = ({document}) => {
 
 const styles = StyleSheet.create({
   headline: {flexWrap: 'wrap', justifyContent: 'space-between'},
+  total: {maxWidth: '100%'},
 });
 
 export default SummaryCard;

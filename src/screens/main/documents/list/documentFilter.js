@@ -6,7 +6,7 @@ export const STATUS_FILTER_LABELS = {
   open: 'Open',
   overdue: 'Overdue',
   draft: 'Draft',
-  submitted: 'Awaiting approval',
+  submitted: 'In approval',
   done: 'Completed',
   cancelled: 'Cancelled',
 };

@@ -1,8 +1,9 @@
-import Columns from '../../../../components/Columns';
+import {StyleSheet} from 'react-native';
 import Stack from '../../../../components/Stack';
 import Text from '../../../../components/Text';
 import ColorDot from '../../../../components/charts/ColorDot';
 import SegmentedBar from '../../../../components/charts/SegmentedBar';
+import {useBreakpoint} from '../../../../hooks/useBreakpoint';
 import {chartColors} from '../../../../theme/index';
 import {formatDuration} from '../../../../utils/dates';
 import {calculateFraction} from '../../../../utils/decimal';
@@ -19,6 +20,7 @@ const STATE_COLORS = {
 
 /** A bar and the counts of `days` by status. */
 const DayTotals = ({days}) => {
+  const {isLargeText} = useBreakpoint();
   const countDays = state => days.filter(day => day.state === state).length;
   const workingDayCount = days.length - countDays('off');
   const lateCount = days.filter(day => day.row?.late_minutes > 0).length;
@@ -39,9 +41,13 @@ const DayTotals = ({days}) => {
           color: STATE_COLORS[state],
         }))}
       />
-      <Columns gap="xs">
+      <Stack isRow gap="xs" style={styles.legend}>
         {states.map(state => (
-          <Stack key={state} gap="none" accessible>
+          <Stack
+            key={state}
+            gap="none"
+            accessible
+            style={isLargeText ? styles.largeTotal : styles.total}>
             <Text variant="title">{formatNumber(countDays(state))}</Text>
             <Stack isRow gap="xs">
               <ColorDot color={STATE_COLORS[state]} />
@@ -49,10 +55,16 @@ const DayTotals = ({days}) => {
             </Stack>
           </Stack>
         ))}
-      </Columns>
+      </Stack>
       {details ? <Text variant="caption">{details}</Text> : null}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  legend: {flexWrap: 'wrap'},
+  total: {flexGrow: 1},
+  largeTotal: {flexBasis: 120, flexGrow: 1},
+});
 
 export default DayTotals;

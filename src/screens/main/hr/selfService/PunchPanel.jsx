@@ -11,7 +11,7 @@ import {selectScheduleLookup} from '../../../../redux/selectors/employees';
 import {getCurrentTimestamp} from '../../../../utils/clock';
 import {formatTime} from '../../../../utils/dates';
 import {DAY_BADGES, describeShiftHours, isEmployedOn} from '../../../../utils/hr';
-import {joinDetails} from '../../../../utils/text';
+import {joinDetails, preventBreaksInDetails} from '../../../../utils/text';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
@@ -46,7 +46,7 @@ const PunchPanel = ({employee}) => {
     <Stack isRow>
       <Stack isFlexible gap="none">
         <Text variant="caption" color="onDarkSecondary">
-          {joinDetails(day.shift.name, describeShiftHours(day.shift))}
+          {preventBreaksInDetails(joinDetails(day.shift.name, describeShiftHours(day.shift)))}
         </Text>
         <Text variant="title" color="onDark">
           {describeDay(day)}

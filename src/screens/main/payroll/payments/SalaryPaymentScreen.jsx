@@ -1,8 +1,10 @@
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import Card from '../../../../components/Card';
 import DetailLine from '../../../../components/DetailLine';
+import ListRow from '../../../../components/ListRow';
 import MissingRecordScreen from '../../../../components/MissingRecordScreen';
-import Text from '../../../../components/Text';
+import RowGroup from '../../../../components/RowGroup';
+import Section from '../../../../components/Section';
 import {useOlderRecord} from '../../../../hooks/useOlderRecords';
 import {usePermission} from '../../../../hooks/usePermission';
 import {reverseSalaryPayment} from '../../../../redux/operations/payroll';
@@ -10,17 +12,39 @@ import {selectAccountByCode} from '../../../../redux/selectors/accounts';
 import {selectEmployeesById} from '../../../../redux/selectors/employees';
 import {selectPayrollRun, selectSalaryPayment} from '../../../../redux/selectors/payroll';
 import {buildRequest} from '../../../../services/api/requests';
+import {sortByName} from '../../../../utils/collections';
 import {formatCount, formatMoney} from '../../../../utils/numberFormat';
+import {joinDetails} from '../../../../utils/text';
 import VoucherDetailLayout from '../../accounts/vouchers/VoucherDetailLayout';
 
 const REVERSAL = {label: 'Reverse payment', buildOperation: reverseSalaryPayment};
+const COLLAPSED_ROW_COUNT = 3;
+
+const PaidEmployees = ({employeeIds}) => {
+  const employeesById = useSelector(selectEmployeesById);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const employees = sortByName(employeeIds.flatMap(id => employeesById.get(id) ?? []));
+  const visibleEmployees = isExpanded ? employees : employees.slice(0, COLLAPSED_ROW_COUNT);
+
+  return (
+    <Section
+      title={formatCount(employeeIds.length, 'employee')}
+      actionLabel="Show all"
+      onAction={visibleEmployees.length < employees.length ? () => setIsExpanded(true) : undefined}>
+      <RowGroup>
+        {visibleEmployees.map(({id, name, code, designation}) => (
+          <ListRow key={id} title={name} subtitle={joinDetails(code, designation)} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+};
 
 const SalaryPaymentScreen = ({route}) => {
   const {paymentId} = route.params;
   const payment = useSelector(state => selectSalaryPayment(state, paymentId));
   const run = useSelector(state => selectPayrollRun(state, payment?.run_id));
   const account = useSelector(state => selectAccountByCode(state, payment?.account));
-  const employeesById = useSelector(selectEmployeesById);
   const canReverse = usePermission('payroll.pay');
   const request = buildRequest('GET', '/salary-payments/{payment_id}', {
     params: {payment_id: paymentId},
@@ -30,7 +54,6 @@ const SalaryPaymentScreen = ({route}) => {
   if (!run) {
     return <MissingRecordScreen title="Salary payment" recordId={paymentId} status={status} />;
   }
-  const names = payment.employee_ids.map(id => employeesById.get(id)?.name).sort();
   return (
     <VoucherDetailLayout
       voucher={payment}
@@ -40,9 +63,7 @@ const SalaryPaymentScreen = ({route}) => {
       figures={[{label: run.name, value: formatMoney(payment.amount)}]}
       details={<DetailLine label="Paid from" value={account?.name} />}
       reversal={canReverse && REVERSAL}>
-      <Card title={formatCount(names.length, 'employee')}>
-        <Text color="secondaryText">{names.join(', ')}</Text>
-      </Card>
+      <PaidEmployees employeeIds={payment.employee_ids} />
     </VoucherDetailLayout>
   );
 };

@@ -37,7 +37,10 @@ const TimelineRow = ({row, view: {labelWidth, headingHeight, dayWidth}, onPress}
       <Text variant="strong" numberOfLines={labelWidth ? 2 : 1} style={styles.name}>
         {row.lane.resource.name}
       </Text>
-      <Text variant="caption" color={row.isOverloaded || row.lane.isDown ? 'danger' : undefined}>
+      <Text
+        variant="caption"
+        color={row.isOverloaded || row.lane.isDown ? 'danger' : undefined}
+        style={styles.load}>
         {describeLoad(row)}
       </Text>
     </Touchable>
@@ -55,6 +58,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   name: {flexShrink: 1},
+  load: {flexShrink: 0},
 });
 
 export default TimelineRow;
