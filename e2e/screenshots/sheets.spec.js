@@ -47,14 +47,14 @@ test('leave decisions', async ({app, signInToDemo, captureScreen}) => {
   await signInToDemo();
   await app.openScreen('LeaveRequests');
   await app.pressButton('Approve');
-  await captureScreen('dialog-leave-approval', 'Yes, approve');
+  await captureScreen('dialog-leave-approval', /takes 1 day of Casual leave/);
   await app.pressButton('Go back');
   await app.pressButton('Reject');
   await captureScreen('sheet-leave-rejection', 'The employee sees your reason.');
   await app.pressButton('Close');
   await app.openScreen('Corrections');
   await app.pressButton('Approve');
-  await captureScreen('dialog-correction-approval', 'Yes, approve');
+  await captureScreen('dialog-correction-approval', /become: 9:00\sam to 7:00\spm/);
 });
 
 test('attendance and pay sheets', async ({app, signInToDemo, captureScreen}) => {

@@ -34,6 +34,7 @@ const RequestCard = ({
   title,
   subtitle,
   figures,
+  approvalMessage,
   operations,
   canDecide,
   canCancel,
@@ -54,7 +55,7 @@ const RequestCard = ({
   const handleApprove = () =>
     confirmAndSave({
       title: 'Approve this request?',
-      message: joinDetails(title, subtitle),
+      message: approvalMessage,
       confirmLabel: 'Yes, approve',
       buildOperation: operations.approve,
       successMessage: 'Request approved',

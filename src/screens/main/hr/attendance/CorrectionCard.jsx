@@ -7,7 +7,7 @@ import {
 } from '../../../../redux/operations/attendance';
 import {selectDayLookup} from '../../../../redux/selectors/attendance';
 import {selectDecisionCheck} from '../../../../redux/selectors/employees';
-import {formatRelativeDate, formatTime} from '../../../../utils/dates';
+import {formatDate, formatRelativeDate, formatTime} from '../../../../utils/dates';
 import {DAY_BADGES, describePunchTimes, isPending} from '../../../../utils/hr';
 import RequestCard from '../RequestCard';
 
@@ -28,6 +28,7 @@ const CorrectionCard = ({correction, employee}) => {
         {label: 'In', value: formatTime(correction.in_time)},
         correction.out_time && {label: 'Out', value: formatTime(correction.out_time)},
       ]}
+      approvalMessage={`${employee.name}'s times on ${formatDate(correction.date)} become: ${describePunchTimes(correction)}.`}
       operations={{
         approve: () => approveCorrection(day, correction),
         reject: reason => rejectCorrection(day, correction, reason),

@@ -9,11 +9,17 @@ import {selectDayLookup, selectIsMonthLocked} from '../../../../redux/selectors/
 import {selectDecisionCheck, selectOwnEmployee} from '../../../../redux/selectors/employees';
 import {selectLeaveTypesByCode} from '../../../../redux/selectors/leave';
 import {formatRelativeDate, getBusinessDate} from '../../../../utils/dates';
-import {DAY_PART_LABELS, countLeaveDays, formatDays, isPending} from '../../../../utils/hr';
+import {
+  DAY_PART_LABELS,
+  countLeaveDays,
+  describeDateRange,
+  formatDays,
+  isPending,
+} from '../../../../utils/hr';
 import RequestCard from '../RequestCard';
 
 const LeaveRequestCard = ({request, employee}) => {
-  const typeName = useSelector(selectLeaveTypesByCode).get(request.type)?.name;
+  const typeName = useSelector(selectLeaveTypesByCode).get(request.type)?.name ?? 'Leave';
   const getDay = useSelector(selectDayLookup);
   const canDecideFor = useSelector(selectDecisionCheck);
   const canDecide = usePermission('leave.approve') && canDecideFor(employee.id);
@@ -22,6 +28,7 @@ const LeaveRequestCard = ({request, employee}) => {
     request.dates.some(date => selectIsMonthLocked(state, date)),
   );
   const canCancelApproved = canDecide || (isOwnRequest && request.from > getBusinessDate());
+  const daysText = formatDays(countLeaveDays(request));
 
   const listDays = () => request.dates.map(date => getDay(employee, date));
 
@@ -36,9 +43,10 @@ const LeaveRequestCard = ({request, employee}) => {
         {label: 'To', value: formatRelativeDate(request.to)},
         {
           label: request.day_part === 'full' ? 'Leave' : DAY_PART_LABELS[request.day_part],
-          value: formatDays(countLeaveDays(request)),
+          value: daysText,
         },
       ]}
+      approvalMessage={`${employee.name} takes ${daysText} of ${typeName}: ${describeDateRange(request)}.`}
       operations={{
         approve: () => approveLeaveRequest(employee, request, listDays()),
         reject: reason => rejectLeaveRequest(employee, request, reason),
