@@ -69,7 +69,7 @@ test('statements', async ({app, signInToDemo, captureScreen}) => {
     'trial-balance': 'Debit balances',
     'cash-flow': 'Opening cash and bank',
     'cash-forecast': 'Cash and bank today',
-    'receivables-ageing': 'By days overdue',
+    'receivables-ageing': /^By days overdue/,
     'account-ledger': 'Brought forward',
     'day-book': /Lorry freight/,
     'tds-register': 'By section',

@@ -11,6 +11,9 @@ import {createSearch} from './search';
 
 export const PENDING_NUMBER = 'Pending #';
 
+/** The unit of a line that has no item and names no unit, such as freight. */
+export const CHARGE_UNIT = 'OTH';
+
 /** In the order of each kind's `progressLabels`. */
 export const ISSUED_STATUSES = ['approved', 'partially_done', 'done'];
 

@@ -122,7 +122,9 @@ def build_ageing(side: PartySide, context: ReadContext, params: ReportParams) ->
         for key, label in BUCKET_LABELS.items()
         if bucket_totals[key] > 0
     ]
-    chart = Chart("donut", "By days overdue", [side.headline_label], points)
+    has_credits = any(total < 0 for total in bucket_totals.values())
+    title = "By days overdue, before advances" if has_credits else "By days overdue"
+    chart = Chart("donut", title, [side.headline_label], points)
     if AGE_FILTER.key in params.choices:
         points = [
             ChartPoint(row["name"], [abs(row["total"])], row["link"]) for row in rows.values()

@@ -224,3 +224,11 @@ def test_backfill_restores_the_dates_of_an_allocation(owner):
         connection.execute(text(migration.BACKFILL))
 
     assert get_nonzero_totals(owner, "receivables-ageing", to="2026-06-15")["not_due"] == 100
+
+
+def test_chart_title_says_that_advances_are_left_out(owner):
+    create_payment(owner, create_party(owner), 150)
+
+    report = owner.get_json("/reports/receivables-ageing")
+
+    assert report["chart"]["title"] == "By days overdue, before advances"

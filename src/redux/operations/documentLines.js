@@ -1,7 +1,7 @@
 import {roundQuantity, toDecimal} from '../../utils/decimal';
 import {DOCUMENT_KINDS} from '../../utils/documentKinds';
 import {calculateLineAmounts, getIncludedGstRate} from '../../utils/documentTotals';
-import {getUnconvertedQty, isRateDifference} from '../../utils/documents';
+import {CHARGE_UNIT, getUnconvertedQty, isRateDifference} from '../../utils/documents';
 import {generateId} from '../../utils/ids';
 import {scaleRate} from '../../utils/units';
 import {selectCanViewAmounts, selectLineSource} from '../selectors/documents';
@@ -11,8 +11,6 @@ import {selectRateLookup} from '../selectors/pricing';
 
 // A line input is the server's DocumentLineInput, with `source_document_id` beside `source_line_id`.
 // A null or absent field comes from the stored line, the source line, the price list or the item.
-
-const CHARGE_UNIT = 'OTH';
 
 /** Returns the input that converts what remains of `line`. */
 export const buildSourceLineInput = (document, line) => ({

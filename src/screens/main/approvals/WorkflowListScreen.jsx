@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
-import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import RecordList from '../../../components/RecordList';
+import RecordRow from '../../../components/RecordRow';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
@@ -16,7 +16,8 @@ import {joinDetails} from '../../../utils/text';
 const LevelRow = ({level, index, onPress}) => {
   const role = useSelector(state => selectRole(state, level.approver_role_id));
   return (
-    <ListRow
+    <RecordRow
+      recordId={level.id}
       title={role?.name}
       subtitle={joinDetails(`Level ${index + 1}`, `Above ${formatRupees(level.approve_above)}`)}
       icon="stamper"

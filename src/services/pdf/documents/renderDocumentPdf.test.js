@@ -164,3 +164,9 @@ describe('a transfer to another GSTIN', () => {
     expect(extractText(renderPdf({...transfer, total: undefined}))).toContain('Packing list');
   });
 });
+
+test('a charge by weight shows its unit', () => {
+  const line = {name: 'Plating', hsn: '9988', qty: '40', uom: 'KGS', rate: '5', gst_rate: '18'};
+
+  expect(extractText(renderPdf(buildInvoice({}, {lines: [line]})))).toContain('9988 40 kg');
+});

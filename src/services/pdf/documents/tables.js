@@ -1,6 +1,7 @@
 import {groupRecords} from '../../../utils/collections';
 import {describeBatch} from '../../../utils/documentLabels';
 import {sumLineAmounts} from '../../../utils/documentTotals';
+import {CHARGE_UNIT} from '../../../utils/documents';
 import {formatMoney, formatNumber, formatQuantity, formatRate} from '../../../utils/numberFormat';
 import {joinDetails} from '../../../utils/text';
 import {html} from '../html';
@@ -26,7 +27,9 @@ export const renderLineTable = ({lines, is_tax_inclusive}, showsPrices, lineCust
     {
       label: 'Quantity',
       getValue: line =>
-        line.item_id ? formatQuantity(line.qty, line.uom) : formatNumber(line.qty),
+        line.item_id || line.uom !== CHARGE_UNIT
+          ? formatQuantity(line.qty, line.uom)
+          : formatNumber(line.qty),
     },
     showsPrices && {
       label: is_tax_inclusive ? 'Rate with GST' : 'Rate',
