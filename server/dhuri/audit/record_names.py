@@ -1,10 +1,11 @@
 """Finds what users call the records and lines behind ids, for any entity."""
 
+import json
 from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Table, bindparam, func, select, union_all
+from sqlalchemy import ColumnElement, Table, func, select, text, union_all
 
 from dhuri.core.caller import Caller
 from dhuri.core.columns import BinaryUuid
@@ -18,19 +19,26 @@ NAME_FIELDS = ("number", "name", "title", "label", "file_name", "prefix")
 SUBJECT_FIELDS = frozenset({"item_id", "employee_id"})
 """References that describe a row better than its branch or its parent does."""
 
+# The database would parse and plan an IN list of hundreds of ids again for each table. DISTINCT
+# makes it store this result instead of merging the query into each join.
+SELECT_IDS = text(
+    "SELECT DISTINCT CAST(UNHEX(hex_id) AS BINARY(16)) AS id "
+    "FROM JSON_TABLE(:hex_ids, '$[*]' COLUMNS (hex_id CHAR(32) PATH '$')) AS hex_ids"
+)
+
 
 def fetch_record_names(context: ReadContext, record_ids: Collection[UUID]) -> dict[str, str]:
     """Return names by id, with one query, for the rows that the caller may see."""
     if not record_ids:
         return {}
-    # Every table shares one parameter, so the ids are encoded once.
-    ids = bindparam("ids", list(record_ids), type_=BinaryUuid(), expanding=True)
+    hex_ids = json.dumps([record_id.hex for record_id in record_ids])
+    ids = SELECT_IDS.bindparams(hex_ids=hex_ids).columns(id=BinaryUuid).cte("record_ids")
     statements = []
     for model, entity in ENTITIES_BY_MODEL.items():
         table = model.__table__
         name = build_name_expression(table, context.caller)
         if model.is_audited and name is not None:
-            statement = select(table.c.id, name.label("name")).where(table.c.id.in_(ids))
+            statement = select(table.c.id, name.label("name")).where(table.c.id == ids.c.id)
             if issubclass(model, ChildRow):
                 statement = statement.join_from(
                     table, entity.table, table.c[model.parent_field] == entity.table.c.id
