@@ -58,7 +58,7 @@ test('a receipt from the party settles the oldest invoice first, and is shared a
   await app.pressButton('Receive payment');
   await app.fillField('Amount', '500');
   await app.pressButton('Save payment');
-  await expect(app.getText(/^RC\/.*\/0001 · /)).toBeVisible();
+  await expect(app.getText(/^RC\/.*\/0001\s· /)).toBeVisible();
   await app.pressButton('Share receipt');
 
   expect(await getSettledAmount(owner, newerInvoice)).toBe('200.00');

@@ -78,7 +78,7 @@ test('company settings', async ({app, signInToDemo, captureScreen}) => {
 test('audit log', async ({app, signInToDemo, captureScreen}) => {
   await signInToDemo();
   await app.openScreen('AuditLog');
-  await captureScreen('admin-audit', / (added|changed) · /);
+  await captureScreen('admin-audit', / (added|changed)\s· /);
   await app.pressButton('Filter');
   await app.selectOption('Kind of record', 'Role');
   await captureScreen('admin-audit-filter', 'Apply');

@@ -9,6 +9,12 @@ import Text from './Text';
 import Touchable from './Touchable';
 import {memoizePressable} from './memoizePressable';
 
+const MAX_SHORT_TITLE_LENGTH = 16;
+const LONG_WORD_PATTERN = /[^ ]{9}/;
+
+const needsWideText = (title, subtitle) =>
+  title?.length > MAX_SHORT_TITLE_LENGTH || LONG_WORD_PATTERN.test([title, subtitle].join(' '));
+
 /**
  * A name and a line of context, with the key figure or status at the right. `badge` is the props
  * of a StatusBadge, and takes the place of `valueDetail`. Figures that would leave the name too
@@ -34,7 +40,8 @@ const ListRow = ({
     <Touchable onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
       {hasIcon && <IconBox name={icon} tone={iconTone} />}
       <View style={styles.content}>
-        <View style={[styles.text, isLargeText && styles.largeText]}>
+        <View
+          style={[styles.text, isLargeText && needsWideText(title, subtitle) && styles.wideText]}>
           <Text variant="strong" numberOfLines={3}>
             {title}
           </Text>
@@ -82,7 +89,7 @@ const styles = StyleSheet.create({
   },
   text: {flexBasis: 104, flexGrow: 1, flexShrink: 1},
   // Wide enough for a GSTIN.
-  largeText: {flexBasis: 168},
+  wideText: {flexBasis: 168},
   figures: {alignItems: 'flex-end', gap: 2, maxWidth: '100%'},
 });
 

@@ -6,11 +6,13 @@ export const NO_BREAK_SPACE = '\u00a0';
 /** Joins the non-empty parts of a context line: "BO-6204 · HSN 8482". */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(DETAIL_SEPARATOR);
 
-/** Splits a context line after each separator, so the parts still add up to `text`. */
+/** Splits a context line after each separator. A no-break space keeps that with its part. */
 export const splitDetails = text =>
   text
     .split(DETAIL_SEPARATOR)
-    .map((part, index, parts) => (index < parts.length - 1 ? part + DETAIL_SEPARATOR : part));
+    .map((part, index, parts) =>
+      index < parts.length - 1 ? part + DETAIL_SEPARATOR.replace(' ', NO_BREAK_SPACE) : part,
+    );
 
 /** Puts no-break spaces in each short part after the first, so a line wraps between parts. */
 export const preventBreaksInDetails = text =>

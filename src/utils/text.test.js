@@ -1,7 +1,7 @@
 import {preventBreaksInDetails, splitDetails} from './text';
 
 test('splitDetails keeps each separator with the part before it', () => {
-  expect(splitDetails('JC/26-27/0003 · due 9 Jan')).toEqual(['JC/26-27/0003 · ', 'due 9 Jan']);
+  expect(splitDetails('JC/26-27/0003 · due 9 Jan')).toEqual(['JC/26-27/0003\u00a0· ', 'due 9 Jan']);
 });
 
 test('preventBreaksInDetails joins the words of a short part only', () => {

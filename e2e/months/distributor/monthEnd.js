@@ -16,7 +16,7 @@ const recordPayment = async (app, partyName, textByLabel) => {
   await app.pressButton(/^(Receive|Make) payment$/);
   await (textByLabel ? app.fillFields(textByLabel) : app.pressRow('Settle in full'));
   await app.pressButton('Save payment');
-  await expect(app.getText(/^(RC|PV)\/.* · /)).toBeVisible();
+  await expect(app.getText(/^(RC|PV)\/.*\s· /)).toBeVisible();
 };
 
 const expectRowAmounts = async (app, amountByLabel) => {

@@ -16,14 +16,14 @@ const buildEmptyPage = () => ({
 
 test('a rejection that outlives its engine does not restore a discarded operation', async () => {
   const adapters = createFakeAdapters();
-  const sendRequest = async ({path}) => {
+  const sendRequest = jest.fn(async ({path}) => {
     if (path === '/sync') {
       return buildEmptyPage();
     }
     engine.stopEngine();
     adapters.storage.values.clear();
     throw new ApiError(ErrorKind.REJECTED, 'Another item already has this SKU.');
-  };
+  });
   const apiClient = {sendRequest, getHeaders: () => ({})};
   const engine = createSyncEngine({adapters, apiClient, listener: SILENT_LISTENER});
   await engine.startEngine();
@@ -31,6 +31,7 @@ test('a rejection that outlives its engine does not restore a discarded operatio
   await engine.enqueueOperation(createItem({id: generateId(), sku: 'BO-6204', name: 'Bearing'}));
   await engine.requestSync();
 
+  expect(sendRequest.mock.lastCall[0].path).toBe('/ops');
   expect([...adapters.storage.values.keys()]).toEqual([]);
 });
 
