@@ -96,6 +96,25 @@ test('picking shows the bin, refuses an expired batch and creates a challan', as
   await expect(app.getRow('Sagar Tractors')).toContainText('6 pcs');
 });
 
+test('an expired batch is written off from Home, offline', async ({app, owner}) => {
+  const grease = await createGrease(owner);
+  await receiveBatch(owner, grease, 'OLD', '2020-01-01');
+  await receiveBatch(owner, grease, 'NEW', '2090-01-01');
+  await app.signIn((await owner.addUser('store_keeper')).email);
+  await app.setOffline(true);
+
+  await app.pressRow('1 batch expired');
+  await app.pressRow('Batch OLD');
+  await app.pressButton('Write off');
+  await app.pressButton('Save');
+  await expect(app.getText('0 pcs')).toBeVisible();
+  await app.setOffline(false);
+
+  await expect
+    .poll(async () => (await listBatches(owner, grease)).filter(([, , qty]) => qty > 0))
+    .toEqual([['NEW', '2090-01-01', 10]]);
+});
+
 for (const [policy, expectedQty] of [
   ['Leave unchanged', 7],
   ['Set to zero', 0],

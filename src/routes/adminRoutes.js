@@ -1,4 +1,4 @@
-import HistoryLink from '../screens/main/admin/audit/HistoryLink';
+import HistoryLink from '../components/records/HistoryLink';
 
 const UPDATE_COMPANY = ['company.update'];
 const MANAGE_BRANCHES = ['branch.manage'];

@@ -5,6 +5,7 @@ import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
 import RemoveRecordButton from '../../../components/forms/RemoveRecordButton';
 import SelectField from '../../../components/forms/SelectField';
+import HistoryLink from '../../../components/records/HistoryLink';
 import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createWorkflow, deleteWorkflow, updateWorkflow} from '../../../redux/operations/workflows';
@@ -94,6 +95,7 @@ const WorkflowFormScreen = ({route}) => {
           message="Nobody has this role yet. Documents will wait until someone does."
         />
       ) : null}
+      {workflow && <HistoryLink record={workflow} />}
     </FormScreen>
   );
 };

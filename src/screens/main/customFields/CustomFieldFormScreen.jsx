@@ -5,6 +5,7 @@ import FormScreen from '../../../components/forms/FormScreen';
 import SelectField from '../../../components/forms/SelectField';
 import SwitchField from '../../../components/forms/SwitchField';
 import TextField from '../../../components/forms/TextField';
+import HistoryLink from '../../../components/records/HistoryLink';
 import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createCustomField, updateCustomField} from '../../../redux/operations/customFields';
@@ -107,6 +108,7 @@ const CustomFieldFormScreen = ({route}) => {
           hint="The field leaves forms and PDFs. Records and reports keep its values."
         />
       )}
+      {field && <HistoryLink record={field} />}
     </FormScreen>
   );
 };

@@ -4,6 +4,7 @@ import DateField from '../../../components/forms/DateField';
 import FormScreen from '../../../components/forms/FormScreen';
 import SelectField from '../../../components/forms/SelectField';
 import TextField from '../../../components/forms/TextField';
+import HistoryLink from '../../../components/records/HistoryLink';
 import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createHoliday, deleteHoliday, updateHoliday} from '../../../redux/operations/holidays';
@@ -62,6 +63,7 @@ const HolidayFormScreen = ({route}) => {
       <TextField name="name" label="Name" placeholder="Diwali" isRequired />
       <DateField name="date" label="Date" validate={validateDate} isRequired />
       <SelectField name="branch_id" label="Closed at" options={branchOptions} />
+      {holiday && <HistoryLink record={holiday} />}
     </FormScreen>
   );
 };

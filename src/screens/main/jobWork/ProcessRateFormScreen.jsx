@@ -3,6 +3,7 @@ import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
 import RemoveRecordButton from '../../../components/forms/RemoveRecordButton';
 import TextField from '../../../components/forms/TextField';
+import HistoryLink from '../../../components/records/HistoryLink';
 import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {
@@ -63,6 +64,7 @@ const ProcessRateFormScreen = ({route}) => {
         hint="Before GST. It applies to new job cards."
         isRequired
       />
+      {rate && <HistoryLink record={rate} />}
     </FormScreen>
   );
 };

@@ -3,6 +3,7 @@ import ChoiceField from '../../../components/forms/ChoiceField';
 import DateField from '../../../components/forms/DateField';
 import DecimalField from '../../../components/forms/DecimalField';
 import FormScreen from '../../../components/forms/FormScreen';
+import HistoryLink from '../../../components/records/HistoryLink';
 import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createReturnLimit, updateReturnLimit} from '../../../redux/operations/jobWorkSettings';
@@ -59,6 +60,7 @@ const ReturnLimitFormScreen = ({route}) => {
         isPositive
         isRequired
       />
+      {limit && <HistoryLink record={limit} />}
     </FormScreen>
   );
 };

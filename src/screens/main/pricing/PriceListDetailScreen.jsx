@@ -8,6 +8,7 @@ import RecordList from '../../../components/RecordList';
 import RecordSyncNotice from '../../../components/RecordSyncNotice';
 import Screen from '../../../components/Screen';
 import SearchBar from '../../../components/SearchBar';
+import HistoryLink from '../../../components/records/HistoryLink';
 import {useArchiveAction} from '../../../hooks/useArchiveAction';
 import {usePermission} from '../../../hooks/usePermission';
 import {updatePriceList} from '../../../redux/operations/priceLists';
@@ -97,6 +98,7 @@ const PriceListDetailScreen = ({navigation, route}) => {
             ) : (
               <PriceListParties priceList={priceList} />
             )}
+            <HistoryLink record={priceList} />
           </>
         }
         empty={{

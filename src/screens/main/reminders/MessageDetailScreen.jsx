@@ -37,11 +37,12 @@ const STATUS_EXPLANATIONS = {
 
 const OPEN_LABELS = {party: 'Open party', document: 'Open document'};
 
-const MessageDetailScreen = ({route}) => {
+const MessageDetailScreen = ({navigation, route}) => {
   const {messageId} = route.params;
   const message = useSelector(state => selectOutboxMessage(state, messageId));
   const requester = useSelector(state => selectUser(state, message?.requested_by_id));
   const canSend = usePermission('reminder.send');
+  const canEditParty = usePermission('party.update');
   const getOpener = useRecordOpener();
   const saveOperation = useSaveOperation();
   const request = buildRequest('GET', '/outbox-messages/{message_id}', {
@@ -95,6 +96,13 @@ const MessageDetailScreen = ({route}) => {
           icon="information-outline"
           message={STATUS_EXPLANATIONS[status]}
         />
+        {status === 'failed' && message.party_id && canEditParty && (
+          <Button
+            variant="secondary"
+            label="Edit party"
+            onPress={() => navigation.push('PartyForm', {partyId: message.party_id})}
+          />
+        )}
         <Card title={CHANNELS[message.channel].label} accessory={<StatusBadge {...badge} />}>
           <DetailLine
             label="To"

@@ -4,6 +4,7 @@ import Text from '../../../components/Text';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import FormScreen from '../../../components/forms/FormScreen';
 import SwitchField from '../../../components/forms/SwitchField';
+import HistoryLink from '../../../components/records/HistoryLink';
 import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {updateNotificationRule} from '../../../redux/operations/reminders';
@@ -69,6 +70,7 @@ const NotificationRuleFormScreen = ({route}) => {
         )}
       </Section>
       <RuleTemplateFields rule={rule} form={editor.form} />
+      <HistoryLink record={rule} />
     </FormScreen>
   );
 };

@@ -3,6 +3,7 @@ import FigureRow from '../../../components/FigureRow';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
+import Text from '../../../components/Text';
 import CheckListField from '../../../components/forms/CheckListField';
 import FormScreen from '../../../components/forms/FormScreen';
 import {useOperationForm} from '../../../hooks/useOperationForm';
@@ -80,6 +81,7 @@ const PaymentReminderForm = ({party, documentId, debts}) => {
             <ListRow title={`${omittedDebts.length} more`} value={formatTotal(omittedDebts)} />
           )}
         </RowGroup>
+        <Text variant="caption">Advances and credit notes are taken off the oldest invoices.</Text>
       </Section>
     </FormScreen>
   );

@@ -1,8 +1,8 @@
 import {useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
 import FigureRow from '../../../components/FigureRow';
-import MissingRecordScreen from '../../../components/MissingRecordScreen';
 import FormScreen from '../../../components/forms/FormScreen';
+import {requireRecord} from '../../../components/requireRecord';
 import {selectBinLabel} from '../../../redux/selectors/bins';
 import {selectItem} from '../../../redux/selectors/items';
 import {selectStockBalance} from '../../../redux/selectors/stock';
@@ -21,7 +21,9 @@ const StockFigures = ({item}) => {
   return <FigureRow figures={figures} isOnDark />;
 };
 
-const StockEntryForm = ({item, initialValues}) => {
+const StockEntryScreen = ({route}) => {
+  const {itemId, initialValues} = route.params;
+  const item = useSelector(state => selectItem(state, itemId));
   const editor = useStockEntryForm({item, initialValues});
   return (
     <FormScreen
@@ -34,14 +36,8 @@ const StockEntryForm = ({item, initialValues}) => {
   );
 };
 
-const StockEntryScreen = ({route}) => {
-  const {itemId, initialValues} = route.params;
-  const item = useSelector(state => selectItem(state, itemId));
-  return item ? (
-    <StockEntryForm item={item} initialValues={initialValues} />
-  ) : (
-    <MissingRecordScreen title="Move stock" recordId={itemId} />
-  );
-};
-
-export default StockEntryScreen;
+export default requireRecord(StockEntryScreen, {
+  title: 'Move stock',
+  idParam: 'itemId',
+  selectRecord: selectItem,
+});

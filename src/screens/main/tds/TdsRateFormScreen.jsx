@@ -8,6 +8,7 @@ import FormScreen from '../../../components/forms/FormScreen';
 import RemoveRecordButton from '../../../components/forms/RemoveRecordButton';
 import SwitchField from '../../../components/forms/SwitchField';
 import TextField from '../../../components/forms/TextField';
+import HistoryLink from '../../../components/records/HistoryLink';
 import {requireRecord} from '../../../components/requireRecord';
 import {useRecordForm} from '../../../hooks/useRecordForm';
 import {createTdsRate, deleteTdsRate, updateTdsRate} from '../../../redux/operations/tdsRates';
@@ -123,6 +124,7 @@ const TdsRateFormScreen = ({navigation, route}) => {
         <TextField name="current_section" label="Current section" maxLength={MAX_LENGTHS.code} />
         <TextField name="payment_code" label="Payment code" maxLength={MAX_LENGTHS.code} />
       </Columns>
+      {rate && <HistoryLink record={rate} />}
     </FormScreen>
   );
 };

@@ -3,13 +3,13 @@ import AddressFields from '../../../../components/forms/AddressFields';
 import FormScreen from '../../../../components/forms/FormScreen';
 import GstinField from '../../../../components/forms/GstinField';
 import TextField from '../../../../components/forms/TextField';
+import HistoryLink from '../../../../components/records/HistoryLink';
 import {requireRecord} from '../../../../components/requireRecord';
 import {useGstinConfirmation} from '../../../../hooks/useGstinConfirmation';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {createBranch, updateBranch} from '../../../../redux/operations/company';
 import {selectBranch, selectCompany} from '../../../../redux/selectors/company';
 import {normalizeGstin} from '../../../../utils/gstin';
-import HistoryLink from '../audit/HistoryLink';
 
 const toFormValues = ({name = '', gstin, state_code, address = '', city = '', pincode = ''}) => ({
   name,

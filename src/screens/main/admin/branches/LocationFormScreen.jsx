@@ -2,13 +2,13 @@ import {useSelector} from 'react-redux';
 import ChoiceField from '../../../../components/forms/ChoiceField';
 import FormScreen from '../../../../components/forms/FormScreen';
 import TextField from '../../../../components/forms/TextField';
+import HistoryLink from '../../../../components/records/HistoryLink';
 import {requireRecord} from '../../../../components/requireRecord';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {createLocation, updateLocation} from '../../../../redux/operations/company';
 import {selectBranch, selectLocation} from '../../../../redux/selectors/company';
 import {toOptions} from '../../../../utils/collections';
 import {STORE_TYPE_LABELS} from '../../../../utils/stock';
-import HistoryLink from '../audit/HistoryLink';
 
 const LocationFormScreen = ({route}) => {
   const {branchId, locationId} = route.params;

@@ -4,12 +4,12 @@ import AddressFields from '../../../../components/forms/AddressFields';
 import ContactFields from '../../../../components/forms/ContactFields';
 import FormScreen from '../../../../components/forms/FormScreen';
 import TextField from '../../../../components/forms/TextField';
+import HistoryLink from '../../../../components/records/HistoryLink';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {updateCompany} from '../../../../redux/operations/company';
 import {selectCompany} from '../../../../redux/selectors/company';
 import {formatPhone, normalizePhone} from '../../../../utils/text';
 import {MAX_LENGTHS, validateIfsc, validateUpiId} from '../../../../utils/validation';
-import HistoryLink from '../audit/HistoryLink';
 import LogoCard from './LogoCard';
 
 const toFormValues = company => ({

@@ -12,13 +12,13 @@ import ScrollBody from '../../../../components/ScrollBody';
 import Stack from '../../../../components/Stack';
 import StatusBadge from '../../../../components/StatusBadge';
 import Text from '../../../../components/Text';
+import HistoryLink from '../../../../components/records/HistoryLink';
 import {useConfirmedSave} from '../../../../hooks/useConfirmedSave';
 import {useIsInDetailPane} from '../../../../hooks/useDetailPane';
 import {deleteRole} from '../../../../redux/operations/users';
 import {selectRole, selectUsers} from '../../../../redux/selectors/company';
 import {colors} from '../../../../theme';
 import {listRoleUsers} from '../../../../utils/users';
-import HistoryLink from '../audit/HistoryLink';
 import {usePermissionSections} from './usePermissionSections';
 
 const PermissionCard = ({label, permissions, role}) => {

@@ -12,12 +12,12 @@ import Screen from '../../../../components/Screen';
 import ScrollBody from '../../../../components/ScrollBody';
 import StatusBadge from '../../../../components/StatusBadge';
 import AccessLines from '../../../../components/records/AccessLines';
+import HistoryLink from '../../../../components/records/HistoryLink';
 import {selectUser} from '../../../../redux/selectors/company';
 import {selectAccess} from '../../../../redux/selectors/session';
 import {formatTimestamp} from '../../../../utils/dates';
 import {formatPhone} from '../../../../utils/text';
 import {USER_STATUS_BADGES, formatIdentifier, getUserStatus} from '../../../../utils/users';
-import HistoryLink from '../audit/HistoryLink';
 import AccessCodeSheet from './AccessCodeSheet';
 import {useUserActions} from './useUserActions';
 

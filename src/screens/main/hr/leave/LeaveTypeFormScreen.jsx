@@ -3,6 +3,7 @@ import OverflowMenu from '../../../../components/OverflowMenu';
 import FormScreen from '../../../../components/forms/FormScreen';
 import SwitchField from '../../../../components/forms/SwitchField';
 import TextField from '../../../../components/forms/TextField';
+import HistoryLink from '../../../../components/records/HistoryLink';
 import {requireRecord} from '../../../../components/requireRecord';
 import {useArchiveAction} from '../../../../hooks/useArchiveAction';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
@@ -59,6 +60,7 @@ const LeaveTypeFormScreen = ({route}) => {
         label="Carry forward up to"
         hint="Unused days that move to the next year."
       />
+      {leaveType && <HistoryLink record={leaveType} />}
     </FormScreen>
   );
 };

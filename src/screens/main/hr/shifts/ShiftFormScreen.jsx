@@ -7,6 +7,7 @@ import DateField from '../../../../components/forms/DateField';
 import DecimalField from '../../../../components/forms/DecimalField';
 import FormScreen from '../../../../components/forms/FormScreen';
 import TextField from '../../../../components/forms/TextField';
+import HistoryLink from '../../../../components/records/HistoryLink';
 import {requireRecord} from '../../../../components/requireRecord';
 import {useArchiveAction} from '../../../../hooks/useArchiveAction';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
@@ -108,6 +109,7 @@ const ShiftFormScreen = ({route}) => {
         label="Shortest overtime"
         hint="A shorter stay after the shift is not overtime."
       />
+      {shift && <HistoryLink record={shift} />}
     </FormScreen>
   );
 };

@@ -4,6 +4,7 @@ import DateField from '../../../../components/forms/DateField';
 import FormScreen from '../../../../components/forms/FormScreen';
 import RemoveRecordButton from '../../../../components/forms/RemoveRecordButton';
 import SearchSelectField from '../../../../components/forms/SearchSelectField';
+import HistoryLink from '../../../../components/records/HistoryLink';
 import {requireRecord} from '../../../../components/requireRecord';
 import {useRecordForm} from '../../../../hooks/useRecordForm';
 import {
@@ -87,6 +88,7 @@ const PayrollRateFormScreen = ({navigation, route}) => {
       )}
       <DateField name="effective_from" label="In force from" validate={validateDate} isRequired />
       <TermFields />
+      {rate && <HistoryLink record={rate} />}
     </FormScreen>
   );
 };

@@ -31,7 +31,11 @@ const useReportDefActions = reportDef => {
 
   const handleCopy = () =>
     navigation.push('CustomReportForm', {
-      initialValues: toFormValues({...reportDef, is_shared: false}),
+      initialValues: toFormValues({
+        ...reportDef,
+        name: `Copy of ${reportDef.name}`,
+        is_shared: false,
+      }),
     });
 
   const handleRemove = async () => {

@@ -9,17 +9,18 @@ import SelectField from '../../../../components/forms/SelectField';
 import TextField from '../../../../components/forms/TextField';
 import {toRequestDecimal} from '../../../../utils/decimal';
 import {isNumericColumn} from '../../../../utils/reportValues';
-import {findField, getOperatorLabel} from './definitions';
+import {findField, getOperatorLabel, listFilterOptions} from './definitions';
 
 const getBlankValue = operator => (operator === 'one_of' ? [] : '');
 
 const ValueField = ({field, operator}) => {
+  const value = useWatch({name: 'value'});
   if (operator === 'is_empty' || operator === 'is_not_empty') {
     return null;
   }
   const props = {name: 'value', label: field.label, isRequired: true};
   if (operator === 'one_of' || operator === 'in_period') {
-    return <ChoiceField {...props} options={field.options} />;
+    return <ChoiceField {...props} options={listFilterOptions(field, value)} />;
   }
   if (isNumericColumn(field)) {
     return <DecimalField {...props} format={field.type} isSigned />;

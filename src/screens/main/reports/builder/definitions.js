@@ -26,10 +26,21 @@ export const getOperatorLabel = (field, operator) =>
 
 export const findField = (dataset, key) => dataset?.fields.find(field => field.key === key);
 
+/** Returns the options of `field`, and each of the filter's `value` that has left them since. */
+export const listFilterOptions = (field, value) => [
+  ...field.options,
+  ...[value]
+    .flat()
+    .filter(text => text && !field.options.some(option => option.value === text))
+    .map(text => ({value: text, label: text})),
+];
+
 /** Returns what `filter` requires of `field`, such as "More than ₹500.00" or "This month". */
 export const describeCondition = (field, {operator, value}) => {
   if (operator === 'one_of' || operator === 'in_period') {
-    const selectedOptions = field.options.filter(option => [value].flat().includes(option.value));
+    const selectedOptions = listFilterOptions(field, value).filter(option =>
+      [value].flat().includes(option.value),
+    );
     return selectedOptions.map(option => option.label).join(', ');
   }
   return `${getOperatorLabel(field, operator)} ${formatValue(value, field.type)}`.trim();

@@ -22,6 +22,7 @@ test.each([
   ['total', 'at_least', '150000', ['Total: At least ₹1,50,000.00']],
   ['total', 'is_empty', '', ['Total: Is blank']],
   ['kind', 'one_of', ['INVOICE', 'SO'], ['Kind: Sales order, Invoice']],
+  ['kind', 'one_of', ['SO', 'Removed'], ['Kind: Sales order, Removed']],
   ['cost', 'equals', '5', []],
 ])('describes the filter %s %s', (field, operator, value, expected) => {
   expect(describeFilters(DATASET, [{field, operator, value}])).toEqual(expected);

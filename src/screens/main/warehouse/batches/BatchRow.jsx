@@ -6,7 +6,7 @@ import {formatQuantity} from '../../../../utils/numberFormat';
 import {joinDetails} from '../../../../utils/text';
 
 /** With `showsItem`, the item's name is the title, for a list that mixes items. */
-const BatchRow = ({item, batch, showsItem, isSelected, onOpenTrace}) => {
+const BatchRow = ({item, batch, showsItem, isSelected, onOpenTrace, onPress}) => {
   const location = useSelector(state => selectLocation(state, batch.location_id));
   const {batch_number: batchNumber} = batch;
 
@@ -23,7 +23,7 @@ const BatchRow = ({item, batch, showsItem, isSelected, onOpenTrace}) => {
       value={formatQuantity(batch.qty, item.uom)}
       badge={getExpiryBadge(batch)}
       isSelected={isSelected}
-      onPress={batchNumber && onOpenTrace ? openTrace : undefined}
+      onPress={batchNumber && onOpenTrace ? openTrace : onPress}
     />
   );
 };

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
+import Button from '../../../../components/Button';
 import FigureRow from '../../../../components/FigureRow';
 import ListRow from '../../../../components/ListRow';
 import MissingRecordScreen from '../../../../components/MissingRecordScreen';
@@ -8,6 +9,7 @@ import QueryResult from '../../../../components/QueryResult';
 import RecordList from '../../../../components/RecordList';
 import RowGroup from '../../../../components/RowGroup';
 import Screen from '../../../../components/Screen';
+import ScrollBody from '../../../../components/ScrollBody';
 import Section from '../../../../components/Section';
 import StockMoveRow from '../../../../components/records/StockMoveRow';
 import {useServerQuery} from '../../../../hooks/useServerQuery';
@@ -18,6 +20,7 @@ import {formatBatch} from '../../../../utils/batches';
 import {sumDecimals} from '../../../../utils/decimal';
 import {formatNumber, formatQuantity} from '../../../../utils/numberFormat';
 import BatchRow from './BatchRow';
+import {useBatchAction} from './useBatchAction';
 
 const LinkedBatches = ({title, references}) => {
   const navigation = useNavigation();
@@ -39,18 +42,10 @@ const LinkedBatches = ({title, references}) => {
   ) : null;
 };
 
-const TraceList = ({item, batches, trace}) => {
+const TraceList = ({item, stockSection, trace}) => {
   const header = (
     <>
-      {batches.length > 0 && (
-        <Section title="Where it is now">
-          <RowGroup>
-            {batches.map(batch => (
-              <BatchRow key={batch.id} item={item} batch={batch} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      {stockSection}
       <LinkedBatches title="Made from" references={trace.input_batches} />
       <LinkedBatches title="Used to make" references={trace.output_batches} />
       {trace.moves.length > 0 && <Section title="Where it came from and went" />}
@@ -86,24 +81,43 @@ const BatchTraceScreen = ({route}) => {
   const query = useServerQuery(
     buildRequest('GET', '/batch-trace', {query: {item_id: itemId, batch_number: batchNumber}}),
   );
+  const getAction = useBatchAction();
 
   if (!item) {
     return <MissingRecordScreen title="Batch" recordId={itemId} />;
   }
-  const figures = query.data && [
-    {label: 'Came in', value: formatQuantity(query.data.received_qty, item.uom)},
-    {label: 'Went out', value: formatQuantity(query.data.issued_qty, item.uom)},
+  const figures = [
+    query.data && {label: 'Came in', value: formatQuantity(query.data.received_qty, item.uom)},
+    query.data && {label: 'Went out', value: formatQuantity(query.data.issued_qty, item.uom)},
     {label: 'In stock', value: formatQuantity(sumDecimals(batches.map(({qty}) => qty)), item.uom)},
   ];
+  const action = batches.map(getAction).find(Boolean);
+  const stockSection = batches.length > 0 && (
+    <Section title="Where it is now">
+      <RowGroup>
+        {batches.map(batch => (
+          <BatchRow key={batch.id} item={item} batch={batch} onPress={getAction(batch)?.onPress} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
 
   return (
     <Screen
       title={formatBatch(batchNumber)}
       subtitle={item.name}
-      header={figures && <FigureRow figures={figures} isOnDark />}>
-      <QueryResult query={query}>
-        {trace => <TraceList item={item} batches={batches} trace={trace} />}
-      </QueryResult>
+      header={<FigureRow figures={figures} isOnDark />}
+      footer={action && <Button {...action} />}>
+      {query.data ? (
+        <QueryResult query={query}>
+          {trace => <TraceList item={item} stockSection={stockSection} trace={trace} />}
+        </QueryResult>
+      ) : (
+        <ScrollBody>
+          {stockSection}
+          <QueryResult query={query} isInline />
+        </ScrollBody>
+      )}
     </Screen>
   );
 };

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import ListRow from '../../../../components/ListRow';
-import RowGroup from '../../../../components/RowGroup';
-import {usePermission} from '../../../../hooks/usePermission';
+import ListRow from '../ListRow';
+import RowGroup from '../RowGroup';
+import {usePermission} from '../../hooks/usePermission';
 
 /** Opens the audit entries of `record`, for a user who may see them. */
 const HistoryLink = ({record}) => {
