@@ -12,13 +12,10 @@ from sqlalchemy import (
     JSON,
     Boolean,
     Column,
-    ColumnElement,
     Date,
     Integer,
     Numeric,
     Time,
-    func,
-    literal_column,
 )
 from sqlalchemy.dialects.mysql import LONGBLOB
 
@@ -40,12 +37,6 @@ def render_child_array(child_object: str, reference: Column[Any], parent_id: Col
         f"(SELECT CONCAT('[', IFNULL(GROUP_CONCAT({child_object} ORDER BY {position}), ''), ']') "
         f"FROM `{reference.table.name}` WHERE {quote_name(reference)} = {quote_name(parent_id)})"
     )
-
-
-def build_json_array(columns: Iterable[Column[Any]]) -> ColumnElement[Any]:
-    """Return a JSON value, which an aggregate nests as an array and not as a string."""
-    array_text = join_members("[", map(render_json_value, columns), "]")
-    return func.json_extract(literal_column(array_text), "$")
 
 
 def join_members(opening: str, members: Iterable[str], closing: str) -> str:

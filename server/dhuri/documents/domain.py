@@ -6,6 +6,7 @@ from dhuri.documents.invariants import (
     check_sales_totals,
 )
 from dhuri.documents.tax_totals import check_tax_totals
+from dhuri.documents.tax_values import check_tax_values
 from dhuri.documents.trade_totals import check_trade_totals
 
 DOMAIN = Domain(
@@ -15,6 +16,7 @@ DOMAIN = Domain(
         check_converted_quantities,
         check_sales_totals,
         check_tax_totals,
+        check_tax_values,
         check_trade_totals,
     ],
 )

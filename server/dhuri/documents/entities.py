@@ -11,7 +11,14 @@ from dhuri.documents.derived_models import (
     TradeMonthTotal,
 )
 from dhuri.documents.kinds import KIND_RULES, SALES_KINDS
-from dhuri.documents.models import Document, DocumentEvent, DocumentKind, DocumentLine, Workflow
+from dhuri.documents.models import (
+    TAX_VALUE_FIELDS,
+    Document,
+    DocumentEvent,
+    DocumentKind,
+    DocumentLine,
+    Workflow,
+)
 from dhuri.documents.permissions import (
     CREATE_PERMISSIONS,
     KIND_PERMISSIONS,
@@ -28,7 +35,10 @@ PRICE_FIELDS = frozenset({"rate", "discount_pct", "taxable", "adjusted_taxable"}
 
 # The amounts of a purchase, a requisition or a transfer reveal what the stock costs.
 COST_RESTRICTION = RowRestriction(
-    STOCK_VIEW_COST, TAX_FIELDS | TOTAL_FIELDS | PRICE_FIELDS, "kind", SALES_KINDS
+    STOCK_VIEW_COST,
+    TAX_FIELDS | TOTAL_FIELDS | TAX_VALUE_FIELDS | PRICE_FIELDS,
+    "kind",
+    SALES_KINDS,
 )
 
 

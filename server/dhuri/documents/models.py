@@ -37,6 +37,11 @@ class DocumentStatus(StrEnum):
 
 
 DOCUMENT_TAX_INDEX = "ix_documents_tax_covering"
+DOCUMENT_LIST_INDEX = "ix_documents_list_covering"
+DOCUMENT_INWARD_INDEX = "ix_documents_inward_covering"
+DOCUMENT_OUTWARD_INDEX = "ix_documents_outward_covering"
+RETURN_KEY = ("company_id", "branch_gstin", "kind", "date", "status", "is_opening")
+TAX_VALUE_FIELDS = frozenset({"taxed_value", "untaxed_value", "consignment_value"})
 
 
 class Document(CompanyRow, table=True):
@@ -53,8 +58,29 @@ class Document(CompanyRow, table=True):
             *("company_id", "kind", "date", "status", "branch_id", "branch_gstin", "party_id"),
             *("party_gstin", "is_opening", "is_reverse_charge", "subtotal", "igst", "cgst", "sgst"),
         ),
+        # Covers the report builder's totals, the sales by salesperson and the number ranges.
+        Index(
+            DOCUMENT_LIST_INDEX,
+            *("company_id", "kind", "date", "status", "branch_id"),
+            *("approver_role_id", "party_id", "salesperson_id", "branch_gstin", "party_gstin"),
+            *("is_opening", "has_series_number", "number", "subtotal", "total"),
+        ),
+        # These cover the pre-filing checks and the GSTR-2B match.
+        # With a 16th column, MySQL would no longer read `id` from the index.
+        Index(None, "company_id", "party_gstin"),
+        Index(
+            DOCUMENT_INWARD_INDEX,
+            *(*RETURN_KEY, "party_gstin", "party_name", "supplier_bill_number"),
+            *("supplier_bill_date", "place_of_supply", "is_reverse_charge", "igst", "cgst", "sgst"),
+        ),
+        Index(
+            DOCUMENT_OUTWARD_INDEX,
+            *(*RETURN_KEY, "party_gstin", "party_id", "gst_category", "place_of_supply"),
+            *("is_under_lut", "irn", "eway_bill_number", "consignment_value"),
+        ),
     )
     scope_fields = frozenset({"branch_id", "to_branch_id", "approver_role_id"})
+    unaudited_fields = TAX_VALUE_FIELDS
 
     kind: DocumentKind = columns.enum_column(DocumentKind)
     status: DocumentStatus = columns.enum_column(DocumentStatus, DocumentStatus.DRAFT)
@@ -103,6 +129,12 @@ class Document(CompanyRow, table=True):
     settled_amount: Decimal = columns.money_column()
     # On a note: the part of `settled_amount` that its approval set against `source_doc_id`.
     applied_amount: Decimal = columns.money_column()
+    # Sums of lines, set on issue for the kinds in a GST return. Each is None without such lines.
+    taxed_value: Decimal | None = columns.money_column(default=None)
+    untaxed_value: Decimal | None = columns.money_column(default=None)
+    # On a document with goods: the taxed lines that did not move on a challan, with their tax,
+    # and at most `total`.
+    consignment_value: Decimal | None = columns.money_column(default=None)
 
     # The first source. Each line names its own.
     source_doc_id: UUID | None = columns.uuid_column()

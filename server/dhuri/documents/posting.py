@@ -20,6 +20,7 @@ from dhuri.documents.settlement import settle_document
 from dhuri.documents.statuses import DOCUMENT_TRANSITIONS
 from dhuri.documents.stock import post_document_stock
 from dhuri.documents.tax_totals import add_to_tax_totals
+from dhuri.documents.tax_values import set_tax_values
 from dhuri.documents.trade_totals import record_trade
 from dhuri.documents.transfers import dispatch_transfer
 from dhuri.ledger.posting import post_ledger_lines
@@ -33,6 +34,7 @@ def set_issued_fields(context: WriteContext, loaded: LoadedDocument) -> None:
     if not document.is_opening:
         assign_series_number(context, document)
     DOCUMENT_TRANSITIONS.change_status(document, DocumentStatus.APPROVED)
+    set_tax_values(loaded)
 
 
 def post_document(context: WriteContext, loaded: LoadedDocument, entered_at: datetime) -> None:

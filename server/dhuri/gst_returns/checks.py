@@ -1,14 +1,17 @@
-"""Runs pre-filing checks in SQL. One scan counts all failures; only the earliest are fetched."""
+"""Runs pre-filing checks in SQL. One scan counts all failures; only those of a page are fetched."""
 
-from collections.abc import Iterable, Iterator, Sequence
+from collections import Counter
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
+from datetime import date
 from enum import StrEnum
+from operator import itemgetter
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, case, func
+from sqlalchemy import ColumnElement, Select, case, func, true
 
 from dhuri.core.context import ReadContext
-from dhuri.core.reports import RecordLink
+from dhuri.core.reports import PageRange, RecordLink
 from dhuri.core.tables import Record
 
 
@@ -24,51 +27,72 @@ class Check:
     severity: Severity
     message: str
     failure_condition: ColumnElement[bool]
+    uncounted_condition: ColumnElement[bool] = field(default_factory=true)
+    """Narrows the failures of a page only. Pass the rows that it excludes to `subtract_counts`."""
+
+
+SortKey = tuple[bool, date]
+
+
+def build_sort_key(severity: Severity, day: date) -> SortKey:
+    """Order errors before warnings, each by date."""
+    return severity != Severity.ERROR, day
 
 
 @dataclass
 class ProblemCollector:
-    """`row_count` counts every problem. `row_sources` yields each check's earliest `row_limit`.
-
-    A source runs its query when it is read, so that too long an export is refused before that.
-    """
-
     context: ReadContext
-    row_limit: int
-    row_sources: list[Iterable[Record]] = field(default_factory=list)
-    row_count: int = 0
+    counts: Counter[SortKey] = field(default_factory=Counter)
+    added_problems: list[Record] = field(default_factory=list)
+    failed_checks: list[tuple[Select[Any], Check, list[date]]] = field(default_factory=list)
+    """Each has the checked records, and the dates on which some fail."""
 
     def add_problem(self, row: Record, severity: Severity, message: str) -> None:
-        self.row_sources.append([build_problem(row, severity, message)])
-        self.row_count += 1
+        self.added_problems.append(build_problem(row, severity, message))
+        self.counts[build_sort_key(severity, row["date"])] += 1
 
     def run_checks(self, statement: Select[Any], checks: Sequence[Check]) -> None:
         """`statement` selects the records to check, with the fields that `build_problem` reads."""
-        columns = statement.selected_columns
+        date_column = statement.selected_columns.date
         counts = [
             func.count(case((check.failure_condition, 1))).label(f"failure_count_{index}")
             for index, check in enumerate(checks)
         ]
-        count_statement = statement.with_only_columns(columns.date, *counts).group_by(columns.date)
-        days = self.context.fetch_rows(count_statement.order_by(columns.date))
+        days = self.context.fetch_rows(
+            statement.with_only_columns(date_column, *counts).group_by(date_column)
+        )
         for check, count in zip(checks, counts, strict=True):
-            dates, failure_count = [], 0
-            for day in days:
-                if day[count.name] and failure_count < self.row_limit:
-                    dates.append(day["date"])
-                failure_count += day[count.name]
-            self.row_count += failure_count
-            if dates:
-                failures = statement.where(columns.date.in_(dates), check.failure_condition)
-                self.row_sources.append(self.iterate_problems(failures.order_by(columns.id), check))
+            failure_counts = {day["date"]: day[count.name] for day in days if day[count.name]}
+            for day, failure_count in failure_counts.items():
+                self.counts[build_sort_key(check.severity, day)] += failure_count
+            self.failed_checks.append((statement, check, list(failure_counts)))
 
-    def iterate_problems(self, failures: Select[Any], check: Check) -> Iterator[Record]:
-        for row in self.context.fetch_rows(failures):
-            yield build_problem(row, check.severity, check.message)
+    def subtract_counts(self, severity: Severity, counts: Mapping[date, int]) -> None:
+        for day, count in counts.items():
+            self.counts[build_sort_key(severity, day)] -= count
+
+    def fetch_page(self, page: PageRange) -> list[Record]:
+        row_keys = [key for key in sorted(self.counts) for _ in range(self.counts[key])]
+        page_keys = set(row_keys[page.offset :][: page.limit])
+        if not page_keys:
+            return []
+        problems: list[Record] = []
+        for statement, check, days in self.failed_checks:
+            if dates := [day for day in days if build_sort_key(check.severity, day) in page_keys]:
+                columns = statement.selected_columns
+                failures = statement.where(
+                    columns.date.in_(dates), check.failure_condition, check.uncounted_condition
+                )
+                rows = self.context.fetch_rows(failures.order_by(columns.id))
+                problems += (build_problem(row, check.severity, check.message) for row in rows)
+        problems += (row for row in self.added_problems if row["sort_key"] in page_keys)
+        problems.sort(key=itemgetter("sort_key"))
+        return problems[page.offset - row_keys.index(min(page_keys)) :][: page.limit]
 
 
 def build_problem(row: Record, severity: Severity, message: str) -> Record:
     return {
+        "sort_key": build_sort_key(severity, row["date"]),
         "message": message,
         "severity": severity,
         "number": row["number"],

@@ -12,6 +12,7 @@ from dhuri.core.schemas import DeletedRecord
 from dhuri.core.tables import Record
 from dhuri.gst_returns.entities import GSTR2B_ROWS
 from dhuri.gst_returns.gstr2b_file import MAX_NAME_LENGTH, Gstr2bStatement, build_file_error
+from dhuri.gst_returns.gstr2b_pairs import store_pairs
 from dhuri.gst_returns.models import Gstr2bImport, Gstr2bRow
 from dhuri.gst_returns.periods import list_registrations
 
@@ -38,6 +39,7 @@ def import_statements(
     context.delete_records(Gstr2bRow, stale_rows)
     header = {"import_id": stored.id, "gstin": stored.gstin, "month_start": stored.month_start}
     context.insert_records(Gstr2bRow, [record | header for record in records.values()])
+    store_pairs(context, stored)
 
     skipped_sections = {name for part in statements for name in part.list_skipped_sections()}
     if is_same_statement:

@@ -21,14 +21,14 @@ NOTE_TOLERANCE_DAYS = 60
 @dataclass(frozen=True)
 class Match:
     status: Gstr2bStatus
-    portal_row: Record | None = None
+    portal_row: Record
     bill: Record | None = None
     remark: str = ""
 
     @property
     def entry(self) -> Record:
         """The bill, or the GSTR-2B row that has none."""
-        return self.bill or self.portal_row or {}
+        return self.bill or self.portal_row
 
 
 def extract_serial_number(entry: Record) -> tuple[int, ...]:
@@ -76,9 +76,16 @@ def has_same_gstin(row: Record, bill: Record) -> bool:
     return bool(row["supplier_gstin"] == bill["supplier_gstin"])
 
 
+def is_identical(row: Record, bill: Record) -> bool:
+    """`store_pairs` finds such pairs in SQL."""
+    is_same_date = row["bill_date"] == bill["bill_date"]
+    return is_same_date and compare_pair(row, bill).status == Gstr2bStatus.MATCHED
+
+
 MATCH_PASSES: Sequence[
     tuple[Callable[[Record], Hashable], Sequence[Callable[[Record, Record], bool]]]
 ] = (
+    (build_number_key, [is_identical]),
     (build_number_key, [has_same_sign]),
     (build_serial_key, [has_close_amounts]),
     (build_serial_key, [has_same_sign, has_close_date]),
@@ -89,6 +96,7 @@ MATCH_PASSES: Sequence[
 
 
 def match_rows(portal_rows: Sequence[Record], bills: Sequence[Record]) -> list[Match]:
+    """Return one match for each of `portal_rows`."""
     matches = []
     open_rows = {row["id"]: row for row in portal_rows}
     open_bills = {bill["id"]: bill for bill in bills}
@@ -106,8 +114,7 @@ def match_rows(portal_rows: Sequence[Record], bills: Sequence[Record]) -> list[M
         for row, bill in sorted(pairs, key=lambda pair: count_days_apart(*pair)):
             if row["id"] in open_rows and bill["id"] in open_bills:
                 matches.append(compare_pair(open_rows.pop(row["id"]), open_bills.pop(bill["id"])))
-    matches += [Match(Gstr2bStatus.ONLY_IN_GSTR2B, portal_row=row) for row in open_rows.values()]
-    return matches + [Match(Gstr2bStatus.ONLY_IN_BOOKS, bill=bill) for bill in open_bills.values()]
+    return matches + [Match(Gstr2bStatus.ONLY_IN_GSTR2B, row) for row in open_rows.values()]
 
 
 def compare_pair(row: Record, bill: Record) -> Match:

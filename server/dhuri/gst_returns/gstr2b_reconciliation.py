@@ -1,19 +1,16 @@
-"""Compares a period's GSTR-2B with the books. Nothing is stored, so a correction shows at once."""
+"""Compares a period's GSTR-2B with the books. Each view matches the rows without a stored pair."""
 
 from collections import Counter
 from collections.abc import Collection, Hashable, Sequence
+from dataclasses import dataclass
 from datetime import date, timedelta
 
-from sqlalchemy import ColumnElement, FromClause, Subquery, func, or_, select
+from sqlalchemy import ColumnElement, false, func, or_, select, true
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
-from dhuri.core.dates import get_year_start
-from dhuri.core.index_hints import force_index
-from dhuri.core.money import round_money, sum_decimals
+from dhuri.core.dates import ONE_DAY, get_year_start
 from dhuri.core.tables import Record
-from dhuri.gst_returns.amounts import sum_tax
-from dhuri.gst_returns.entities import GSTR2B_ROWS
 from dhuri.gst_returns.gstr2b_matching import (
     BILL_TOLERANCE_DAYS,
     NOTE_TOLERANCE_DAYS,
@@ -22,23 +19,34 @@ from dhuri.gst_returns.gstr2b_matching import (
     build_pan_key,
     match_rows,
 )
-from dhuri.gst_returns.inward import build_taxed_value_column, select_inward_supplies
+from dhuri.gst_returns.gstr2b_pairs import (
+    EQUAL_FIELDS,
+    build_open_bill_filter,
+    build_reportable_filter,
+    build_row_filter,
+    list_void_book_ids,
+    portal_rows,
+    select_by_book_id,
+)
+from dhuri.gst_returns.inward import Columns, FilterBuilder, select_matching_supplies
 from dhuri.gst_returns.models import Gstr2bImport
-from dhuri.gst_returns.periods import ReturnPeriod, resolve_period
-from dhuri.gst_returns.schemas import Gstr2bStatus, Gstr2bStatusTotal, Gstr2bSummary, ReturnQuery
+from dhuri.gst_returns.periods import ReturnPeriod
 
-STATUS_LABELS: dict[str, str] = {
-    Gstr2bStatus.MISMATCHED: "Details differ",
-    Gstr2bStatus.ONLY_IN_BOOKS: "Not in GSTR-2B",
-    Gstr2bStatus.ONLY_IN_GSTR2B: "Not in your books",
-    Gstr2bStatus.SUGGESTED: "Likely match",
-    Gstr2bStatus.MATCHED: "Matched",
-}
+SHARED_FIELDS = ("id", "supplier_name", "place_of_supply", "has_input_credit", *EQUAL_FIELDS)
+ROW_FIELDS = (*SHARED_FIELDS, "taxable", "month_start", "kind", "original_number", "original_date")
+BILL_FIELDS = (*SHARED_FIELDS, "ref_type", "number", "date")
 
-MONTH_INDEX = "ix_gstr2b_rows_company_id_gstin_month_start"
-UNUSED_FIELDS = {"company_id", "revision", "import_id", "gstin", "party_id", "is_import", "total"}
 
-portal_rows = GSTR2B_ROWS.table.c
+@dataclass(frozen=True)
+class Reconciliation:
+    """Each row and bill of `period` is in `matches`, is in a stored pair, or is unreported."""
+
+    period: ReturnPeriod
+    matches: list[Match]
+    is_stored_pair: ColumnElement[bool]
+    """A condition on `portal_rows`."""
+    build_unmatched_filter: FilterBuilder
+    """Matches the reportable supplies that are not in `matches`."""
 
 
 def list_imports(context: ReadContext, period: ReturnPeriod) -> Sequence[Gstr2bImport]:
@@ -50,36 +58,67 @@ def list_imports(context: ReadContext, period: ReturnPeriod) -> Sequence[Gstr2bI
     return context.session.exec(statement.order_by(month_start)).all()
 
 
-def reconcile_period(context: ReadContext, period: ReturnPeriod) -> list[Match]:
-    """Return the matches of the period's rows and bills, or none until GSTR-2B is imported."""
+def reconcile_period(context: ReadContext, period: ReturnPeriod) -> Reconciliation:
+    """The result has no entries until a GSTR-2B of `period` is imported."""
     months = [row.month_start for row in list_imports(context, period)]
     if not months:
+        return Reconciliation(period, [], false(), lambda _: false())
+    is_own_row = build_row_filter(context, period.gstin)
+    is_in_period = portal_rows.month_start.between(months[0], months[-1])
+    is_void = portal_rows.book_id.in_(list_void_book_ids(context, period.gstin))
+    is_open = portal_rows.book_id.is_(None) | is_void
+    matches = match_open_rows(context, period, is_own_row & is_open, is_in_period)
+    bill_ids = [match.bill["id"] for match in matches if match.bill]
+    has_period_bill = portal_rows.book_date.between(period.start_date, period.end_date)
+    return Reconciliation(
+        period,
+        matches,
+        is_own_row & ~is_open & (is_in_period | has_period_bill),
+        lambda bills: bills["id"].not_in(bill_ids) & build_reportable_filter(bills),
+    )
+
+
+def match_open_rows(
+    context: ReadContext,
+    period: ReturnPeriod,
+    is_open: ColumnElement[bool],
+    is_in_period: ColumnElement[bool],
+) -> list[Match]:
+    """Return the matches of the `is_open` rows that are in `period`, or whose bill is."""
+    pan_statement = select_by_book_id(build_pan_column(portal_rows.supplier_gstin)).where(is_open)
+    pans = context.session.scalars(pan_statement.distinct()).all()
+    if not pans:
         return []
-    is_in_period = portal_rows.month_start.in_(months)
-    rows = list_portal_rows(context, period, is_in_period)
-    bills = list_bills(context, select_inward_supplies(context, period))
+
+    def has_open_rows(supplies: Columns) -> ColumnElement[bool]:
+        return build_pan_column(supplies["supplier_gstin"]).in_(pans)
+
+    rows = list_portal_rows(context, is_open & is_in_period)
+    bills = list_open_bills(context, period, has_open_rows)
     entries = rows + bills
     if not entries:
         return []
 
     # A supplier can report a bill, and the company can enter it, in another period.
-    unpaired_pans = find_unpaired_pans(rows, bills)
-    is_candidate = build_candidate_filter(GSTR2B_ROWS.table, entries, unpaired_pans)
+    build_candidate_filter = create_candidate_filter(entries, find_unpaired_pans(rows, bills))
+    is_candidate = build_candidate_filter(dict(portal_rows.items()))
     is_amendment = portal_rows.original_number != ""
     first_date: date = min(entry["bill_date"] for entry in entries)
     first_date -= timedelta(days=NOTE_TOLERANCE_DAYS)
     # Numbers are compared within a financial year, and no bill is reported before its date.
     is_recent = portal_rows.month_start >= get_year_start(first_date)
     rows += list_portal_rows(
-        context, period, ~is_in_period & is_recent & (is_candidate | is_amendment)
+        context, is_open & ~is_in_period & is_recent & (is_candidate | is_amendment)
     )
-    supplies = select_inward_supplies(context, ReturnPeriod(period.gstin, first_date))
-    bills += list_bills(
-        context,
-        supplies,
-        ~supplies.c.date.between(period.start_date, period.end_date),
-        build_candidate_filter(supplies, entries, unpaired_pans),
-    )
+    for other_period in (
+        ReturnPeriod(period.gstin, first_date, period.start_date - ONE_DAY),
+        ReturnPeriod(period.gstin, max(first_date, period.end_date + ONE_DAY)),
+    ):
+        bills += list_open_bills(
+            context,
+            other_period,
+            lambda supplies: has_open_rows(supplies) & build_candidate_filter(supplies),
+        )
 
     entry_ids = {entry["id"] for entry in entries}
     return [
@@ -104,41 +143,46 @@ def find_unpaired_pans(rows: Sequence[Record], bills: Sequence[Record]) -> set[H
     }
 
 
-def build_candidate_filter(
-    table: FromClause, entries: Sequence[Record], unpaired_pans: Collection[Hashable]
-) -> ColumnElement[bool]:
-    """Match the notes of `table`, and its bills with the number or near the date of an entry."""
+def build_pan_column(gstin: ColumnElement[str]) -> ColumnElement[str]:
+    return func.substring(gstin, 3, 10)
+
+
+def create_candidate_filter(
+    entries: Sequence[Record], unpaired_pans: Collection[Hashable]
+) -> FilterBuilder:
+    """Match the notes, and the bills with the number or near the date of one of `entries`."""
     offsets = range(-BILL_TOLERANCE_DAYS, BILL_TOLERANCE_DAYS + 1)
     dates = {entry["bill_date"] for entry in entries}
     near_dates = {day + timedelta(days=offset) for day in dates for offset in offsets}
-    pan = func.substring(table.c.supplier_gstin, 3, 10)
-    return or_(
-        table.c.bill_date.in_(near_dates) & pan.in_(unpaired_pans),
-        table.c.bill_number.in_({entry["bill_number"] for entry in entries} - {""}),
-        table.c.taxable < 0,
+    numbers = {entry["bill_number"] for entry in entries} - {""}
+    return lambda columns: or_(
+        columns["bill_date"].in_(near_dates)
+        & build_pan_column(columns["supplier_gstin"]).in_(unpaired_pans),
+        columns["bill_number"].in_(numbers),
+        columns["igst"] + columns["cgst"] < 0,
     )
 
 
-def list_portal_rows(
-    context: ReadContext, period: ReturnPeriod, condition: ColumnElement[bool]
-) -> list[Record]:
-    columns = (column for column in portal_rows if column.name not in UNUSED_FIELDS)
-    statement = select(*columns).where(
-        portal_rows.company_id == context.company.id, portal_rows.gstin == period.gstin, condition
-    )
-    statement = force_index(statement, GSTR2B_ROWS.table, MONTH_INDEX)
+def list_portal_rows(context: ReadContext, condition: ColumnElement[bool]) -> list[Record]:
+    statement = select_by_book_id(*portal_rows[ROW_FIELDS]).where(condition)
     return context.fetch_rows(statement.order_by(portal_rows.id))
 
 
-def list_bills(
-    context: ReadContext, supplies: Subquery, *conditions: ColumnElement[bool]
+def list_open_bills(
+    context: ReadContext, period: ReturnPeriod, build_filter: FilterBuilder = lambda _: true()
 ) -> list[Record]:
-    """List the `supplies` that a supplier has to report: those with a GSTIN and with tax."""
-    columns = [column for column in supplies.c if column.name not in {"taxable", *UNUSED_FIELDS}]
-    statement = select(*columns, build_taxed_value_column(supplies).label("taxable")).where(
-        supplies.c.supplier_gstin.is_not(None), supplies.c.igst + supplies.c.cgst != 0, *conditions
+    bills = (
+        select_matching_supplies(
+            context,
+            period,
+            (*BILL_FIELDS, "taxed_value"),
+            lambda supplies: build_filter(supplies) & build_open_bill_filter(context, supplies),
+        )
+        .subquery()
+        .c
     )
-    return context.fetch_rows(statement.order_by(supplies.c.id))
+    statement = select(*bills[BILL_FIELDS], bills.taxed_value.label("taxable"))
+    return context.fetch_rows(statement.order_by(bills.id))
 
 
 def remove_amended_rows(rows: Sequence[Record]) -> list[Record]:
@@ -149,17 +193,3 @@ def remove_amended_rows(rows: Sequence[Record]) -> list[Record]:
         bill_date = row["original_date"] or row["bill_date"]
         latest_rows[row["supplier_gstin"], row["kind"], number.upper(), bill_date] = row
     return list(latest_rows.values())
-
-
-def summarize_reconciliation(context: ReadContext, query: ReturnQuery) -> Gstr2bSummary:
-    period = resolve_period(context, query)
-    matches = reconcile_period(context, period)
-    totals = []
-    for status, label in STATUS_LABELS.items():
-        taxes = [sum_tax(match.entry) for match in matches if match.status == status]
-        tax = round_money(sum_decimals(taxes))
-        totals.append(
-            Gstr2bStatusTotal(status=status, label=label, document_count=len(taxes), tax=tax)
-        )
-    imports = [row.model_dump() for row in list_imports(context, period)]
-    return Gstr2bSummary(imports=imports, totals=totals)

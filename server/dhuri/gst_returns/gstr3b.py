@@ -9,7 +9,6 @@ from dhuri.core.money import ZERO
 from dhuri.core.tables import Record
 from dhuri.gst_returns.amounts import TAX_FIELDS, build_amount_sums, group_rows, sum_amounts
 from dhuri.gst_returns.inward import (
-    build_taxed_value_column,
     select_inward_supplies,
     sum_untaxed_purchases,
 )
@@ -59,7 +58,7 @@ def sum_inward_supplies(context: ReadContext, period: ReturnPeriod) -> list[Reco
     """`taxable` is that of reverse charge supplies only. The return asks for no other."""
     rows = select_inward_supplies(context, period)
     keys = rows.c["is_reverse_charge", "is_import", "has_input_credit"]
-    taxable = case((rows.c.is_reverse_charge, build_taxed_value_column(rows)), else_=0)
+    taxable = case((rows.c.is_reverse_charge, rows.c.taxed_value), else_=0)
     statement = select(
         *keys,
         func.sum(taxable).label("taxable"),

@@ -1,10 +1,12 @@
 """Selects inward supplies: bills, debit notes (negative), taxed transfers and expenses with GST."""
 
-from collections.abc import Collection
+from collections.abc import Callable, Collection
+from dataclasses import dataclass
 from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
+    CompoundSelect,
     Select,
     Subquery,
     case,
@@ -20,7 +22,7 @@ from dhuri.core.context import ReadContext
 from dhuri.core.gst_codes import EXPORT_STATE_CODE
 from dhuri.core.index_hints import force_index
 from dhuri.core.tables import Record
-from dhuri.documents.models import DocumentKind
+from dhuri.documents.models import DOCUMENT_INWARD_INDEX, DOCUMENT_TAX_INDEX, Document, DocumentKind
 from dhuri.documents.statuses import ISSUED_STATUSES
 from dhuri.documents.tax_totals import IS_TAXED_TRANSFER
 from dhuri.gst_returns.amounts import TAX_FIELDS
@@ -35,16 +37,20 @@ from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.inventory.models import GstTreatment
 from dhuri.ledger.models import VoucherStatus
 from dhuri.parties.models import GstCategory
-from dhuri.payments.models import Expense
+from dhuri.payments.models import EXPENSE_TAX_INDEX, Expense
 
 expenses, branches = Expense.__table__.c, Branch.__table__.c
 
-EXPENSE_DATE_INDEX = "ix_expenses_company_id_date"
 INWARD_KINDS = (DocumentKind.PURCHASE_BILL, DocumentKind.DEBIT_NOTE)
 IS_ISSUED_PURCHASE = documents.kind.in_(INWARD_KINDS) & documents.status.in_(ISSUED_STATUSES)
-SHARED_FIELDS = ("id", "number", "date", "party_id", "place_of_supply", "is_reverse_charge")
+SHARED_FIELDS = (
+    *("id", "number", "date", "branch_id"),
+    *("party_id", "place_of_supply", "is_reverse_charge"),
+)
 
 Columns = dict[str, ColumnElement[Any]]
+FilterBuilder = Callable[[Columns], ColumnElement[bool]]
+"""Returns a condition on one source, given its columns by field name."""
 
 PURCHASE_COLUMNS: Columns = {
     **{name: documents[name] for name in SHARED_FIELDS},
@@ -64,11 +70,15 @@ PURCHASE_COLUMNS: Columns = {
         documents.party_state_code == EXPORT_STATE_CODE,
     ),
     "has_input_credit": documents.branch_gstin.is_not(None),
+    "has_tax": (documents.igst != 0) | (documents.cgst != 0),
     "taxable": apply_note_sign(documents.subtotal),
+    # Without the document's untaxed lines, as the portal counts it.
+    "taxed_value": apply_note_sign(func.coalesce(documents.taxed_value, 0)),
     **{name: apply_note_sign(documents[name]) for name in (*TAX_FIELDS, "total")},
 }
 SUPPLY_FIELDS = tuple(PURCHASE_COLUMNS)
 TRANSFER_COLUMNS: Columns = PURCHASE_COLUMNS | {
+    "branch_id": documents.to_branch_id,
     "supplier_name": branches.name,
     "supplier_gstin": documents.branch_gstin,
     "bill_number": documents.number,
@@ -78,29 +88,52 @@ EXPENSE_COLUMNS: Columns = {
     "ref_type": literal(Expense.ref_type),
     "bill_number": expenses.supplier_bill_number,
     "bill_date": expenses.supplier_bill_date,
+    "has_tax": (expenses.igst != 0) | (expenses.cgst != 0),
+    "taxed_value": expenses.taxable,
     "is_import": expenses.supplier_state_code == EXPORT_STATE_CODE,
 }
+
+
+@dataclass(frozen=True)
+class InwardSource:
+    rows: Select[Any]
+    """Has the conditions, and no columns."""
+    columns: Columns
+
+    def select_fields(self, field_names: Collection[str]) -> Select[Any]:
+        return self.rows.add_columns(*(self.columns[name].label(name) for name in field_names))
 
 
 def select_inward_supplies(
     context: ReadContext, period: ReturnPeriod, field_names: Collection[str] = SUPPLY_FIELDS
 ) -> Subquery:
     """MySQL materialises every column of a union, so an aggregate passes only its `field_names`."""
-    return union_all(*select_inward_sources(context, period, field_names)).subquery()
+    sources = list_inward_sources(context, period)
+    return union_all(*(source.select_fields(field_names) for source in sources)).subquery()
 
 
-def select_inward_sources(
-    context: ReadContext, period: ReturnPeriod, field_names: Collection[str]
-) -> tuple[Select[Any], Select[Any], Select[Any]]:
-    """Return the queries for purchases, received transfers and expenses."""
+def select_matching_supplies(
+    context: ReadContext,
+    period: ReturnPeriod,
+    field_names: Collection[str],
+    build_filter: FilterBuilder,
+) -> CompoundSelect[Any]:
+    """Filter each source, so that only the matching rows are materialised."""
+    statements = (
+        source.select_fields(field_names).where(build_filter(source.columns))
+        for source in list_inward_sources(context, period, DOCUMENT_INWARD_INDEX)
+    )
+    return union_all(*statements)
 
-    def label_columns(columns: Columns) -> list[ColumnElement[Any]]:
-        return [columns[name].label(name) for name in field_names]
 
-    purchases = select_from_tax_index(*label_columns(PURCHASE_COLUMNS)).where(
+def list_inward_sources(
+    context: ReadContext, period: ReturnPeriod, index_name: str = DOCUMENT_TAX_INDEX
+) -> list[InwardSource]:
+    """Return the purchases (read from `index_name`), the received transfers and the expenses."""
+    purchases = force_index(select(), Document.__table__, index_name).where(
         build_period_filter(context, period), IS_ISSUED_PURCHASE
     )
-    transfers = select(*label_columns(TRANSFER_COLUMNS)).where(
+    transfers = select_from_tax_index().where(
         documents.company_id == context.company.id,
         IS_TAXED_TRANSFER,
         documents.date.between(period.start_date, period.end_date),
@@ -109,7 +142,7 @@ def select_inward_sources(
         context.caller.build_branch_filter(documents.to_branch_id),
         branches.id == documents.branch_id,
     )
-    taxed_expenses = select(*label_columns(EXPENSE_COLUMNS)).where(
+    taxed_expenses = force_index(select(), Expense.__table__, EXPENSE_TAX_INDEX).where(
         expenses.company_id == context.company.id,
         expenses.date.between(period.start_date, period.end_date),
         expenses.branch_gstin == period.gstin,
@@ -117,18 +150,11 @@ def select_inward_sources(
         context.caller.build_branch_filter(expenses.branch_id),
         expenses.gst_rate > 0,
     )
-    taxed_expenses = force_index(taxed_expenses, Expense.__table__, EXPENSE_DATE_INDEX)
-    return purchases, transfers, taxed_expenses
-
-
-def build_taxed_value_column(supplies: Subquery) -> ColumnElement[Any]:
-    """Return `taxable` without the document's untaxed lines, as the portal counts it."""
-    line_total = (
-        select(func.sum(case((lines.gst_rate > 0, lines.taxable), else_=0)))
-        .where(lines.document_id == supplies.c.id)
-        .scalar_subquery()
-    )
-    return func.coalesce(line_total * func.sign(supplies.c.taxable), supplies.c.taxable)
+    return [
+        InwardSource(purchases, PURCHASE_COLUMNS),
+        InwardSource(transfers, TRANSFER_COLUMNS),
+        InwardSource(taxed_expenses, EXPENSE_COLUMNS),
+    ]
 
 
 def sum_untaxed_purchases(context: ReadContext, period: ReturnPeriod) -> list[Record]:

@@ -8,9 +8,9 @@ from sqlalchemy import Integer, Select, case, cast, func, literal, select, union
 from dhuri.core.context import ReadContext
 from dhuri.core.index_hints import force_index
 from dhuri.core.tables import Record
-from dhuri.documents.models import DocumentKind, DocumentStatus
+from dhuri.documents.models import DOCUMENT_LIST_INDEX, Document, DocumentKind, DocumentStatus
 from dhuri.documents.tax_totals import IS_TAXED_TRANSFER
-from dhuri.gst_returns.inward import EXPENSE_DATE_INDEX
+from dhuri.gst_returns.models import BINARY_COLLATION
 from dhuri.gst_returns.outward import (
     IS_CREDIT_NOTE,
     OUTWARD_KINDS,
@@ -23,6 +23,8 @@ from dhuri.job_work.models import JobCard, JobChallan
 from dhuri.job_work.report_queries import force_challan_dates
 from dhuri.ledger.models import VoucherStatus
 from dhuri.payments.models import Expense
+
+EXPENSE_DATE_INDEX = "ix_expenses_company_id_date"
 
 
 class Nature(IntEnum):
@@ -51,7 +53,7 @@ def select_issued_numbers(context: ReadContext, period: ReturnPeriod) -> list[Se
         else_=Nature.OTHER_CHALLAN.value,
     )
     is_cancelled = documents.status == DocumentStatus.CANCELLED
-    document_numbers = select_from_tax_index(
+    document_numbers = select(
         nature.label("nature"), documents.number, is_cancelled.label("is_cancelled")
     ).where(
         build_period_filter(context, period),
@@ -69,7 +71,10 @@ def select_issued_numbers(context: ReadContext, period: ReturnPeriod) -> list[Se
         cards.id == challans.job_card_id,
         context.caller.build_branch_filter(cards.branch_id),
     )
-    return [document_numbers, force_challan_dates(challan_numbers)]
+    return [
+        force_index(document_numbers, Document.__table__, DOCUMENT_LIST_INDEX),
+        force_challan_dates(challan_numbers),
+    ]
 
 
 def select_self_invoice_numbers(context: ReadContext, period: ReturnPeriod) -> list[Select[Any]]:
@@ -104,9 +109,11 @@ def list_number_ranges(context: ReadContext, period: ReturnPeriod) -> list[Recor
         .subquery()
         .c
     )
-    suffix = func.substring_index(numbers.number, "/", -1)
-    prefix_length = func.char_length(numbers.number) - func.char_length(suffix)
-    prefix, sequence = func.left(numbers.number, prefix_length), cast(suffix, Integer)
+    # The column's own collation is slow to sort by.
+    number = numbers.number.collate(BINARY_COLLATION)
+    suffix = func.substring_index(number, "/", -1)
+    prefix_length = func.char_length(number) - func.char_length(suffix)
+    prefix, sequence = func.left(number, prefix_length), cast(suffix, Integer)
     # Within a consecutive run, sequence minus position is constant.
     position = func.row_number().over(order_by=(numbers.nature, prefix, sequence))
     rows = (

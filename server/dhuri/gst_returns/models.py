@@ -3,7 +3,8 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Column, Index, String, UniqueConstraint
+from sqlmodel import Field
 
 from dhuri.core import columns
 from dhuri.core.tables import CompanyRow
@@ -48,11 +49,32 @@ class Gstr2bKind(StrEnum):
     DISTRIBUTED_CREDIT = "distributed_credit"
 
 
+GSTR2B_NUMBER_INDEX = "ix_gstr2b_rows_by_number"
+GSTR2B_BOOK_INDEX = "ix_gstr2b_rows_by_book_id"
+GSTR2B_DATE_INDEX = "ix_gstr2b_rows_by_book_date"
+GSTR2B_PAIR_INDEX = "ix_gstr2b_rows_pair_covering"
+# Compares by code point, as Python does, and faster than the database's default.
+BINARY_COLLATION = "utf8mb4_bin"
+
+
 class Gstr2bRow(CompanyRow, table=True):
     """One document that a supplier reported. A credit note's amounts are negative."""
 
     __tablename__ = "gstr2b_rows"
-    __table_args__ = (Index(None, "company_id", "gstin", "month_start"),)
+    __table_args__ = (
+        Index(GSTR2B_NUMBER_INDEX, "company_id", "bill_date", "bill_number", "supplier_gstin"),
+        Index(GSTR2B_BOOK_INDEX, "book_id", "company_id", "gstin", "month_start"),
+        Index(
+            GSTR2B_DATE_INDEX,
+            *("company_id", "gstin", "book_date"),
+            *("book_has_input_credit", "book_id", "month_start"),
+        ),
+        Index(
+            GSTR2B_PAIR_INDEX,
+            *("company_id", "gstin", "book_supplier_name", "bill_date", "book_id"),
+            *("book_branch_id", "book_date", "month_start", "igst", "cgst", "sgst"),
+        ),
+    )
     restricted_fields = dict.fromkeys(AMOUNT_FIELDS, STOCK_VIEW_COST)
     is_audited = False
 
@@ -74,3 +96,11 @@ class Gstr2bRow(CompanyRow, table=True):
     igst: Decimal = columns.money_column()
     cgst: Decimal = columns.money_column()
     sgst: Decimal = columns.money_column()
+
+    # The identical bill that an import found in the books. See gstr2b_pairs.py.
+    book_id: UUID | None = columns.uuid_column()
+    book_ref_type: str | None = columns.string_column(40, default=None)
+    book_branch_id: UUID | None = columns.uuid_column()
+    book_date: datetime.date | None = None
+    book_has_input_credit: bool | None = None
+    book_supplier_name: str | None = Field(None, sa_column=Column(String(120, BINARY_COLLATION)))

@@ -151,22 +151,21 @@ def select_outward_documents(context: ReadContext, period: ReturnPeriod) -> Subq
 def select_section_documents(context: ReadContext, period: ReturnPeriod, section: str) -> Subquery:
     """Select the documents that have lines in `section`, with the amounts of those lines."""
     is_nil = section == Section.NIL
-    is_in_section = lines.gst_rate == 0 if is_nil else or_(lines.gst_rate > 0, IS_EXPORT)
-    taxable = select(func.sum(lines.taxable)).where(
-        lines.document_id == documents.id, is_in_section
-    )
+    taxable: ColumnElement[Any] = documents.untaxed_value
+    if not is_nil:
+        taxable = case((IS_EXPORT, documents.subtotal), else_=documents.taxed_value)
     # Every tax amount is on a taxable line.
     taxes = {name: 0 * documents[name] if is_nil else documents[name] for name in TAX_FIELDS}
-    amounts: dict[str, ColumnElement[Any]] = {"taxable": taxable.scalar_subquery(), **taxes}
+    amounts: dict[str, ColumnElement[Any]] = {"taxable": taxable, **taxes}
     statement = select_from_tax_index(
         *documents[HEADER_FIELDS],
         *(apply_note_sign(amount).label(name) for name, amount in amounts.items()),
     ).where(
         build_outward_filter(context, period),
+        taxable.is_not(None),
         ~IS_EXPORT if is_nil else build_section_column(context) == section,
     )
-    rows = statement.subquery()
-    return select(rows).where(rows.c.taxable.is_not(None)).subquery()
+    return statement.subquery()
 
 
 def select_outward_lines(context: ReadContext, period: ReturnPeriod) -> Subquery:

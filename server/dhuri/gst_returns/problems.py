@@ -1,28 +1,37 @@
 """What to correct or check before filing. Each problem links to the record that resolves it."""
 
+from collections.abc import Collection
 from dataclasses import replace
+from datetime import date
 from decimal import Decimal
-from itertools import chain
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, and_, case, func, select, true
 
 from dhuri.core.context import ReadContext
-from dhuri.core.limits import MAX_EXPORT_ROW_COUNT
+from dhuri.core.index_hints import force_index
 from dhuri.core.reports import PageRange, ReportResult, require_exportable_row_count
 from dhuri.documents.kinds import SETTLED_KINDS
-from dhuri.documents.models import Document, DocumentKind, DocumentStatus
+from dhuri.documents.models import (
+    DOCUMENT_INWARD_INDEX,
+    DOCUMENT_OUTWARD_INDEX,
+    Document,
+    DocumentStatus,
+)
 from dhuri.documents.statuses import ISSUED_STATUSES, UNISSUED_STATUSES
 from dhuri.documents.tax_totals import IS_EXPORT
 from dhuri.gst_returns.checks import Check, ProblemCollector, Severity
-from dhuri.gst_returns.gstr2b_reconciliation import reconcile_period
+from dhuri.gst_returns.entities import GSTR2B_ROWS
+from dhuri.gst_returns.gstr2b_pairs import build_open_bill_filter, portal_rows
+from dhuri.gst_returns.gstr2b_reconciliation import Reconciliation, reconcile_period
 from dhuri.gst_returns.hsn import (
     build_digit_count_column,
     build_hsn_column,
     describe_short_hsn,
     find_short_codes,
 )
-from dhuri.gst_returns.inward import select_inward_supplies
+from dhuri.gst_returns.inward import Columns, list_inward_sources
+from dhuri.gst_returns.models import BINARY_COLLATION, GSTR2B_DATE_INDEX
 from dhuri.gst_returns.outward import (
     IS_CREDIT_NOTE,
     OUTWARD_KINDS,
@@ -39,10 +48,7 @@ from dhuri.parties.models import GstCategory, Party
 
 GSTIN_RADIX = 36
 DOCUMENT_COLUMNS = documents["id", "number", "date", "party_name"]
-CREDIT_FIELDS = (
-    *("id", "ref_type", "number", "date", "supplier_name", "supplier_gstin", "bill_number"),
-    *("place_of_supply", "has_input_credit", "is_reverse_charge", "igst", "cgst"),
-)
+SUPPLY_FIELDS = ("id", "ref_type", "number", "date", "supplier_name")
 
 
 def has_valid_check_character(gstin: str) -> bool:
@@ -51,30 +57,34 @@ def has_valid_check_character(gstin: str) -> bool:
     return sum(sum(divmod(product, GSTIN_RADIX)) for product in products) % GSTIN_RADIX == 0
 
 
-def list_invalid_gstins(context: ReadContext, statement: Select[Any]) -> list[str]:
-    """`statement` selects one GSTIN column."""
-    gstins = context.session.scalars(statement.distinct())
+def list_invalid_gstins(context: ReadContext, period: ReturnPeriod) -> list[str]:
+    """Read documents of every date, because an index gives their GSTINs without a scan."""
+    _, *other_sources = list_inward_sources(context, period)
+    statements = (
+        select(documents.party_gstin).where(documents.company_id == context.company.id),
+        *(source.select_fields(["supplier_gstin"]) for source in other_sources),
+    )
+    gstins = {
+        gstin for statement in statements for gstin in context.session.scalars(statement.distinct())
+    }
     return [gstin for gstin in gstins if gstin and not has_valid_check_character(gstin)]
 
 
 def fetch_problem_page(context: ReadContext, period: ReturnPeriod, page: PageRange) -> ReportResult:
     """Return errors before warnings, each in date order."""
-    problems = ProblemCollector(context, page.offset + (page.limit or MAX_EXPORT_ROW_COUNT))
-    for run_checks in (
-        check_unreported_documents,
-        check_outward_documents,
-        check_hsn_codes,
-        check_input_credit,
-        check_gstr2b_matches,
-    ):
-        run_checks(problems, period)
-        if page.limit is None:
-            require_exportable_row_count(problems.row_count)
-    rows = sorted(
-        chain.from_iterable(problems.row_sources),
-        key=lambda row: (row["severity"] != Severity.ERROR, row["date"]),
-    )
-    return ReportResult(rows[page.offset : problems.row_limit], row_count=problems.row_count)
+    problems, invalid_gstins = ProblemCollector(context), list_invalid_gstins(context, period)
+    check_unreported_documents(problems, period)
+    check_outward_documents(problems, period, invalid_gstins)
+    check_hsn_codes(problems, period)
+    check_input_credit(problems, period, invalid_gstins)
+    row_count = problems.counts.total()
+    if page.limit is None:
+        require_exportable_row_count(row_count)
+    return ReportResult(problems.fetch_page(page), row_count=row_count)
+
+
+def select_documents(index_name: str) -> Select[Any]:
+    return force_index(select(*DOCUMENT_COLUMNS), Document.__table__, index_name)
 
 
 def build_missing_eway_bill_filter(context: ReadContext, state_code: str) -> ColumnElement[bool]:
@@ -87,25 +97,10 @@ def build_missing_eway_bill_filter(context: ReadContext, state_code: str) -> Col
         documents.date,
     )
     applicable_limit = case((documents.place_of_supply == state_code, state_limit), else_=limit)
-    challans = Document.__table__.alias("challans").c
-    has_moved_on_challan = (
-        select(challans.id)
-        .where(
-            challans.id == lines.source_document_id, challans.kind == DocumentKind.DELIVERY_CHALLAN
-        )
-        .exists()
-    )
-    consignment_value = (
-        select(func.sum(lines.taxable + lines.tax))
-        .where(lines.document_id == documents.id, lines.gst_rate > 0)
-        .where(lines.source_document_id.is_(None) | ~has_moved_on_challan)
-        .scalar_subquery()
-    )
     return and_(
         ~IS_CREDIT_NOTE,
         documents.eway_bill_number == "",
-        documents.total > applicable_limit,
-        consignment_value > applicable_limit,
+        documents.consignment_value > applicable_limit,
     )
 
 
@@ -113,7 +108,7 @@ def check_unreported_documents(problems: ProblemCollector, period: ReturnPeriod)
     is_in_period = build_period_filter(problems.context, period)
     is_settled_kind = documents.kind.in_(SETTLED_KINDS)
     period_documents = select(*DOCUMENT_COLUMNS).where(is_in_period)
-    unregistered_documents = select_from_tax_index(*DOCUMENT_COLUMNS).where(
+    unregistered_documents = select_documents(DOCUMENT_INWARD_INDEX).where(
         build_period_filter(problems.context, replace(period, gstin=None))
     )
     warnings = {
@@ -133,12 +128,10 @@ def check_unreported_documents(problems: ProblemCollector, period: ReturnPeriod)
         problems.run_checks(statement, [Check(Severity.WARNING, message, true())])
 
 
-def check_outward_documents(problems: ProblemCollector, period: ReturnPeriod) -> None:
+def check_outward_documents(
+    problems: ProblemCollector, period: ReturnPeriod, invalid_gstins: Collection[str]
+) -> None:
     context = problems.context
-    is_outward = build_outward_filter(context, period)
-    invalid_gstins = list_invalid_gstins(
-        context, select_from_tax_index(documents.party_gstin).where(is_outward)
-    )
     has_gstin = documents.party_gstin.is_not(None)
     has_goods = (
         select(lines.id).where(lines.document_id == documents.id, ~lines.is_service).exists()
@@ -152,12 +145,18 @@ def check_outward_documents(problems: ProblemCollector, period: ReturnPeriod) ->
     needs_irn = build_setting_column(
         context, lambda setting: setting.is_e_invoice_required, documents.date
     )
-    shipping_bill_number = func.coalesce(documents.shipping_bill["number"].as_string(), "")
+    # No index holds JSON, so the subquery reads the whole row only of an export.
+    exports = Document.__table__.alias("exports").c
+    shipping_bill_number = (
+        select(func.coalesce(exports.shipping_bill["number"].as_string(), ""))
+        .where(exports.id == documents.id)
+        .scalar_subquery()
+    )
     checks = [
         Check(
             Severity.ERROR,
             "The buyer's GSTIN has a typing mistake.",
-            documents.party_gstin.in_(invalid_gstins),
+            documents.party_gstin.collate(BINARY_COLLATION).in_(invalid_gstins),
         ),
         Check(
             Severity.ERROR,
@@ -182,10 +181,11 @@ def check_outward_documents(problems: ProblemCollector, period: ReturnPeriod) ->
         Check(
             Severity.WARNING,
             "The goods are above the limit and have no e-way bill.",
-            and_(build_missing_eway_bill_filter(context, period.state_code), has_goods),
+            build_missing_eway_bill_filter(context, period.state_code),
         ),
     ]
-    problems.run_checks(select_from_tax_index(*DOCUMENT_COLUMNS).where(is_outward), checks)
+    is_outward = build_outward_filter(context, period)
+    problems.run_checks(select_documents(DOCUMENT_OUTWARD_INDEX).where(is_outward), checks)
 
 
 def check_hsn_codes(problems: ProblemCollector, period: ReturnPeriod) -> None:
@@ -210,41 +210,71 @@ def check_hsn_codes(problems: ProblemCollector, period: ReturnPeriod) -> None:
         problems.add_problem(row, Severity.ERROR, describe_short_hsn(row))
 
 
-def check_input_credit(problems: ProblemCollector, period: ReturnPeriod) -> None:
-    supplies = select_inward_supplies(problems.context, period, CREDIT_FIELDS).c
-    gstins = select_inward_supplies(problems.context, period, ["supplier_gstin"])
-    statement = select(*supplies).where(
-        supplies.has_input_credit, ~supplies.is_reverse_charge, supplies.igst + supplies.cgst > 0
+def check_input_credit(
+    problems: ProblemCollector, period: ReturnPeriod, invalid_gstins: Collection[str]
+) -> None:
+    context = problems.context
+    reconciliation = reconcile_period(context, period)
+    for source in list_inward_sources(context, period, DOCUMENT_INWARD_INDEX):
+        gstr2b_check = Check(
+            Severity.WARNING,
+            "The supplier has not reported this in GSTR-2B.",
+            source.columns["has_input_credit"]
+            & reconciliation.build_unmatched_filter(source.columns),
+            build_open_bill_filter(context, source.columns),
+        )
+        checks = [*list_credit_checks(source.columns, period, invalid_gstins), gstr2b_check]
+        problems.run_checks(source.select_fields(SUPPLY_FIELDS), checks)
+    problems.subtract_counts(Severity.WARNING, count_paired_credits(context, reconciliation))
+    for match in reconciliation.matches:
+        if match.status == Gstr2bStatus.MISMATCHED and match.entry["has_input_credit"]:
+            problems.add_problem(match.entry, Severity.WARNING, f"{match.remark}.")
+
+
+def count_paired_credits(context: ReadContext, reconciliation: Reconciliation) -> dict[date, int]:
+    """Count by date the period's bills that claim credit and are in a stored pair."""
+    period = reconciliation.period
+    statement = select(portal_rows.book_date, func.count().label("pair_count")).where(
+        portal_rows.book_date.between(period.start_date, period.end_date),
+        portal_rows.book_has_input_credit,
+        reconciliation.is_stored_pair,
     )
-    checks = [
+    statement = force_index(statement, GSTR2B_ROWS.table, GSTR2B_DATE_INDEX)
+    rows = context.fetch_rows(statement.group_by(portal_rows.book_date))
+    return {row["book_date"]: row["pair_count"] for row in rows}
+
+
+def list_credit_checks(
+    supplies: Columns, period: ReturnPeriod, invalid_gstins: Collection[str]
+) -> list[Check]:
+    has_supplier_credit = and_(
+        supplies["has_input_credit"],
+        ~supplies["is_reverse_charge"],
+        supplies["igst"] + supplies["cgst"] > 0,
+    )
+    is_in_other_state = supplies["place_of_supply"] != period.state_code
+    return [
         Check(
             Severity.ERROR,
             "Credit needs the supplier's GSTIN.",
-            func.coalesce(supplies.supplier_gstin, "") == "",
+            and_(func.coalesce(supplies["supplier_gstin"], "") == "", has_supplier_credit),
         ),
         Check(
             Severity.WARNING,
             "The supplier's GSTIN has a typing mistake.",
-            supplies.supplier_gstin.in_(list_invalid_gstins(problems.context, select(gstins))),
+            and_(
+                supplies["supplier_gstin"].collate(BINARY_COLLATION).in_(invalid_gstins),
+                has_supplier_credit,
+            ),
         ),
         Check(
-            Severity.WARNING, "The supplier's bill number is missing.", supplies.bill_number == ""
+            Severity.WARNING,
+            "The supplier's bill number is missing.",
+            and_(supplies["bill_number"] == "", has_supplier_credit),
         ),
         Check(
             Severity.WARNING,
             "Supplied in another state, so credit may be refused.",
-            supplies.place_of_supply != period.state_code,
+            and_(is_in_other_state, has_supplier_credit),
         ),
     ]
-    problems.run_checks(statement, checks)
-
-
-def check_gstr2b_matches(problems: ProblemCollector, period: ReturnPeriod) -> None:
-    for match in reconcile_period(problems.context, period):
-        if not match.bill or not match.bill["has_input_credit"]:
-            continue
-        if match.status == Gstr2bStatus.ONLY_IN_BOOKS:
-            message = "The supplier has not reported this in GSTR-2B."
-            problems.add_problem(match.bill, Severity.WARNING, message)
-        elif match.status == Gstr2bStatus.MISMATCHED:
-            problems.add_problem(match.bill, Severity.WARNING, f"{match.remark}.")

@@ -21,7 +21,7 @@ from dhuri.core.reports import (
 )
 from dhuri.core.tables import Record
 from dhuri.gst_returns.amounts import AMOUNT_FIELDS, build_amount_sums, sum_amounts, sum_tax
-from dhuri.gst_returns.gstr2b_reconciliation import STATUS_LABELS, reconcile_period
+from dhuri.gst_returns.gstr2b_comparison import STATUS_LABELS, fetch_comparison_page
 from dhuri.gst_returns.hsn import sum_by_hsn
 from dhuri.gst_returns.inward import INWARD_KINDS, select_inward_supplies
 from dhuri.gst_returns.issued_documents import list_number_ranges
@@ -129,23 +129,7 @@ def build_problem_list(context: ReadContext, params: ReportParams) -> ReportResu
 
 
 def build_gstr2b_comparison(context: ReadContext, params: ReportParams) -> ReportResult:
-    matches = reconcile_period(context, get_period(params))
-    matches.sort(key=lambda match: (match.entry["supplier_name"], match.entry["bill_date"]))
-    rows = [
-        {
-            **match.entry,
-            "status": label,
-            "remark": match.remark,
-            "book_tax": match.bill and sum_tax(match.bill),
-            "portal_tax": match.portal_row and sum_tax(match.portal_row),
-            "link": match.bill and RecordLink(match.bill["ref_type"], match.bill["id"]),
-        }
-        for status, label in STATUS_LABELS.items()
-        if params.choices.get("status") in (None, status)
-        for match in matches
-        if match.status == status
-    ]
-    return ReportResult(rows)
+    return fetch_comparison_page(context, get_period(params), params.choices.get("status"), params)
 
 
 GSTIN_FILTER = Filter("choice", "gstin", "GSTIN", list_registrations, is_required=True)

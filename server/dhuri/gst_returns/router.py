@@ -12,8 +12,8 @@ from dhuri.gst_returns.e_invoice import build_e_invoice_file
 from dhuri.gst_returns.entities import GST_SETTINGS, GSTR2B_IMPORTS
 from dhuri.gst_returns.eway_bill import build_eway_bill_file
 from dhuri.gst_returns.gstr1_file import build_gstr1_file
+from dhuri.gst_returns.gstr2b_comparison import summarize_reconciliation
 from dhuri.gst_returns.gstr2b_file import read_statements
-from dhuri.gst_returns.gstr2b_reconciliation import summarize_reconciliation
 from dhuri.gst_returns.gstr3b import build_gstr3b_file
 from dhuri.gst_returns.job_eway_bill import build_job_eway_bill_file
 from dhuri.gst_returns.permissions import GST_MANAGE, GST_VIEW

@@ -42,6 +42,8 @@ def build_setting_column(
     """Return `get_value` of the settings in force on `date_column`, as an SQL expression."""
     statement = context.select_rows(GstSetting).order_by(col(GstSetting.effective_from).desc())
     settings = context.session.exec(statement).all()
+    if len(set(map(get_value, settings))) == 1:
+        return literal(get_value(settings[0]))
     return case(
         *((date_column >= row.effective_from, literal(get_value(row))) for row in settings),
         else_=literal(get_value(settings[-1])),

@@ -24,7 +24,7 @@ from dhuri.core.money import ZERO
 from dhuri.documents.kinds import NOTE_KINDS
 from dhuri.documents.models import DocumentKind
 from dhuri.gst_returns.amounts import TAX_FIELDS, Amounts
-from dhuri.gst_returns.inward import INWARD_KINDS, select_inward_sources
+from dhuri.gst_returns.inward import INWARD_KINDS, list_inward_sources
 from dhuri.gst_returns.month_totals import build_total_filter, totals
 from dhuri.gst_returns.outward import OUTWARD_KINDS
 from dhuri.gst_returns.periods import ReturnPeriod
@@ -92,9 +92,10 @@ def calculate_period_set_off(context: ReadContext, period: ReturnPeriod) -> list
     """Set off every period in turn, so that each opens with what the previous one left."""
     history = replace(period, start_date=date.min)
     month_count = period.end_date.month - period.start_date.month + 1
-    _, *other_sources = select_inward_sources(context, history, HISTORY_FIELDS)
+    _, *other_sources = list_inward_sources(context, history)
     inward = union_all(
-        select_monthly_tax(context, history, INWARD_KINDS), *other_sources
+        select_monthly_tax(context, history, INWARD_KINDS),
+        *(source.select_fields(HISTORY_FIELDS) for source in other_sources),
     ).subquery()
     series = [
         sum_tax_by_month(context, rows, *conditions, month_count=month_count)

@@ -187,6 +187,8 @@ class DayPart(StrEnum):
 
 
 ATTENDANCE_INDEX = "ix_attendance_covering"
+ATTENDANCE_EMPLOYEE_INDEX = "ix_attendance_by_employee"
+ATTENDANCE_STATUS_INDEX = "ix_attendance_by_status"
 
 
 class Attendance(EmployeeRow, table=True):
@@ -199,6 +201,17 @@ class Attendance(EmployeeRow, table=True):
             ATTENDANCE_INDEX,
             *("company_id", "date", "id", "employee_id", "status", "leave_part"),
             *("late_minutes", "overtime_minutes", "piece_qty"),
+        ),
+        Index(
+            ATTENDANCE_EMPLOYEE_INDEX,
+            *("employee_id", "date", "company_id", "status", "in_time", "worked_minutes"),
+            *("late_minutes", "overtime_minutes", "manual_overtime_minutes", "piece_qty"),
+            *("leave_part", "is_leave_paid"),
+        ),
+        Index(
+            ATTENDANCE_STATUS_INDEX,
+            *("company_id", "status", "leave_part", "employee_id", "date"),
+            *("late_minutes", "overtime_minutes", "piece_qty", "worked_minutes"),
         ),
     )
 

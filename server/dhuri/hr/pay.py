@@ -47,9 +47,10 @@ def load_pay_history(context: ReadContext, employee: Employee) -> list[Pay]:
 
 
 def find_pay(history: Sequence[Pay], day: date) -> Pay:
-    return next(
-        (pay for pay in reversed(history) if pay.revision.effective_from <= day), history[0]
-    )
+    for pay in reversed(history[1:]):
+        if pay.revision.effective_from <= day:
+            return pay
+    return history[0]
 
 
 def add_pay_revision(

@@ -1,6 +1,6 @@
 """Inclusive date ranges."""
 
-from datetime import date, timedelta
+from datetime import date
 
 from dhuri.core.errors import InvalidInputError
 
@@ -8,7 +8,7 @@ MAX_PERIOD_DAY_COUNT = 366
 
 
 def list_dates(start: date, end: date) -> list[date]:
-    return [start + timedelta(days=offset) for offset in range((end - start).days + 1)]
+    return list(map(date.fromordinal, range(start.toordinal(), end.toordinal() + 1)))
 
 
 def validate_period(start: date, end: date, end_field: str) -> None:

@@ -2,13 +2,13 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
-from datetime import date, datetime
+from datetime import date
 from decimal import Decimal
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, String, cast, func, select
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
@@ -16,9 +16,15 @@ from dhuri.core.dates import ONE_MINUTE
 from dhuri.core.index_hints import force_index
 from dhuri.core.money import ZERO, sum_decimals
 from dhuri.core.months import get_month_range
-from dhuri.core.record_json import build_json_array
 from dhuri.hr.leave_balances import DAYS_BY_PART, HALF_DAY
-from dhuri.hr.models import Attendance, AttendanceStatus, DayPart, Employee, PayBasis
+from dhuri.hr.models import (
+    ATTENDANCE_EMPLOYEE_INDEX,
+    Attendance,
+    AttendanceStatus,
+    DayPart,
+    Employee,
+    PayBasis,
+)
 from dhuri.hr.pay import Pay, find_pay, load_pay_histories
 from dhuri.hr.periods import list_dates
 from dhuri.hr.schedules import Schedule, calculate_shift_length, load_schedules
@@ -31,7 +37,7 @@ class AttendanceDay(NamedTuple):
 
     date: date
     status: AttendanceStatus
-    in_time: datetime | None
+    has_in_time: bool
     worked_minutes: int | None
     late_minutes: int
     overtime_minutes: int
@@ -117,9 +123,15 @@ def load_attendance(
 ) -> dict[UUID, list[AttendanceDay]]:
     """Read one JSON array per employee, because PyMySQL decodes each field of a row in Python."""
     columns = Attendance.__table__.c
-    day_json = build_json_array(columns[name] for name in AttendanceDay._fields)
+    values: dict[str, ColumnElement[Any]] = {
+        **dict(columns.items()),
+        "has_in_time": columns.in_time.is_not(None),
+        # As a JSON number, a decimal would be parsed through a float.
+        "piece_qty": cast(columns.piece_qty, String),
+    }
+    day_json = func.json_array(*(values[name] for name in AttendanceDay._fields))
     statement = (
-        select(columns.employee_id, func.json_arrayagg(day_json).label("days"))
+        select(columns.employee_id, func.group_concat(day_json).label("days"))
         .where(
             columns.company_id == context.company.id,
             columns.employee_id.in_(employee_ids),
@@ -127,9 +139,9 @@ def load_attendance(
         )
         .group_by(columns.employee_id)
     )
-    statement = force_index(statement, Attendance.__table__, "uq_attendance_employee_id_date")
+    statement = force_index(statement, Attendance.__table__, ATTENDANCE_EMPLOYEE_INDEX)
     return {
-        row["employee_id"]: ATTENDANCE_DAYS_ADAPTER.validate_json(row["days"])
+        row["employee_id"]: ATTENDANCE_DAYS_ADAPTER.validate_json(f"[{row['days']}]")
         for row in context.fetch_rows(statement)
     }
 
@@ -166,12 +178,12 @@ def add_recorded_work(summary: MonthSummary, row: AttendanceDay) -> None:
     summary.present_days += get_worked_days(row)
     summary.late_count += row.late_minutes > 0
     if row.status == AttendanceStatus.LEAVE:
-        if row.in_time:
+        if row.has_in_time:
             summary.punched_leave_dates.append(row.date)
         return
     period.overtime_minutes += row.overtime_minutes
     period.piece_qty += row.piece_qty
-    if row.in_time and row.worked_minutes is None:
+    if row.has_in_time and row.worked_minutes is None:
         summary.missing_out_dates.append(row.date)
 
 
@@ -200,7 +212,7 @@ def add_day_off(summary: MonthSummary, row: AttendanceDay | None, shift_minutes:
         return
     period.paid_days += 1
     if row and worked_days and row.manual_overtime_minutes is None:
-        marked_minutes = 0 if row.in_time else int(shift_minutes * worked_days)
+        marked_minutes = 0 if row.has_in_time else int(shift_minutes * worked_days)
         period.overtime_minutes += (
             marked_minutes if row.worked_minutes is None else min(row.worked_minutes, shift_minutes)
         )

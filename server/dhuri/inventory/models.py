@@ -140,6 +140,7 @@ class StockMove(StockRow, table=True):
 
 
 AGED_MOVE_INDEX = "ix_aged_stock_moves_covering"
+AGED_RECEIPT_INDEX = "ix_aged_stock_moves_by_receipt"
 
 
 class AgedStockMove(CompanyRow, table=True):
@@ -150,6 +151,10 @@ class AgedStockMove(CompanyRow, table=True):
         Index(
             AGED_MOVE_INDEX,
             *("company_id", "date", "received_on", "item_id", "location_id", "qty", "value"),
+        ),
+        Index(
+            AGED_RECEIPT_INDEX,
+            *("company_id", "received_on", "date", "item_id", "location_id", "qty", "value"),
         ),
     )
     restricted_fields = dict.fromkeys(["value"], STOCK_VIEW_COST)

@@ -45,7 +45,11 @@ class PaymentAllocation(ChildRow, table=True):
     """Exactly one of `document_id` and `open_item_id` is set. `number` is that record's."""
 
     __tablename__ = "payment_allocations"
-    __table_args__ = (Index(ALLOCATION_DATE_INDEX, "company_id", "payment_date", "target_date"),)
+    __table_args__ = (
+        Index(ALLOCATION_DATE_INDEX, "company_id", "payment_date", "target_date"),
+        # Covers the report builder's total. It replaces the implicit index of the foreign key.
+        Index(None, "payment_id", "id", "amount"),
+    )
     parent_field = "payment_id"
     unaudited_fields = frozenset({"payment_date", "target_date"})
 
@@ -77,11 +81,24 @@ class SetOff(CompanyRow, table=True):
     amount: Decimal = columns.money_column()
 
 
+EXPENSE_TAX_INDEX = "ix_expenses_tax_covering"
+
+
 class Expense(Voucher, table=True):
     """`total` is the supplier's bill. `total - tds` is paid, or owed without `payment_account`."""
 
     __tablename__ = "expenses"
-    __table_args__ = (Index(None, "company_id", "date"), Index(None, "supplier_bill_number"))
+    __table_args__ = (
+        Index(None, "company_id", "date"),
+        Index(None, "supplier_bill_number"),
+        # Covers the pre-filing checks and the GSTR-2B match.
+        Index(
+            EXPENSE_TAX_INDEX,
+            *("company_id", "status", "branch_gstin", "date", "gst_rate"),
+            *("supplier_name", "supplier_gstin", "supplier_bill_number", "supplier_bill_date"),
+            *("place_of_supply", "is_reverse_charge", "has_input_credit", "igst", "cgst", "sgst"),
+        ),
+    )
     ref_type = "expense"
 
     # The code of the expense or fixed asset account.

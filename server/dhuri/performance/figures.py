@@ -1,25 +1,32 @@
 """Attendance and shop-floor totals. Shop-floor entries reach an employee through their user."""
 
 from collections import defaultdict
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, func, select
+from sqlalchemy import ColumnElement, case, func, literal, or_, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.index_hints import force_index
 from dhuri.core.money import calculate_percentage
 from dhuri.core.tables import Record
 from dhuri.hr.leave_balances import DAYS_BY_PART
-from dhuri.hr.models import ATTENDANCE_INDEX, Attendance, Employee
+from dhuri.hr.models import (
+    ATTENDANCE_INDEX,
+    ATTENDANCE_STATUS_INDEX,
+    Attendance,
+    AttendanceStatus,
+    Employee,
+)
 from dhuri.hr.periods import validate_period
 from dhuri.hr.scopes import is_own_record
 from dhuri.hr.summaries import WORKED_DAYS_BY_STATUS
 from dhuri.performance.permissions import PERFORMANCE_MANAGE
 from dhuri.performance.schemas import FiguresQuery, PerformanceFigures
 from dhuri.production.models import OperationCount, OperationTimeLog
+
+SHORT_PERIOD = timedelta(days=100)
 
 employees, attendance = Employee.__table__, Attendance.__table__
 counts, time_logs = OperationCount.__table__, OperationTimeLog.__table__
@@ -31,16 +38,28 @@ WORKED_DAYS = case(
 LEAVE_DAYS = case(
     *((attendance.c.leave_part == part, days) for part, days in DAYS_BY_PART.items()), else_=0
 )
-ATTENDANCE_VALUES: dict[str, ColumnElement[Any]] = {
-    "present_days": func.count() * WORKED_DAYS,
-    "absent_days": func.count() * func.greatest(1 - WORKED_DAYS - LEAVE_DAYS, 0),
-    "late_count": func.count(case((attendance.c.late_minutes > 0, 1))),
-    "overtime_minutes": func.sum(attendance.c.overtime_minutes),
-    "piece_qty": func.sum(attendance.c.piece_qty),
-}
 ATTENDANCE_SUMS = select(
-    attendance.c.employee_id, *(value.label(name) for name, value in ATTENDANCE_VALUES.items())
-).group_by(*attendance.c["employee_id", "status", "leave_part"])
+    attendance.c.employee_id,
+    func.count(case((attendance.c.late_minutes > 0, 1))).label("late_count"),
+    func.sum(attendance.c.overtime_minutes).label("overtime_minutes"),
+    func.sum(attendance.c.piece_qty).label("piece_qty"),
+).group_by(attendance.c.employee_id)
+IS_PRESENT = attendance.c.status == AttendanceStatus.PRESENT
+# Most rows are such days. ATTENDANCE_STATUS_INDEX has them in order of employee.
+IS_FULL_DAY = IS_PRESENT & attendance.c.leave_part.is_(None)
+# The complement, as ranges of that index.
+IS_OTHER_DAY = or_(
+    attendance.c.status.in_(sorted(set(AttendanceStatus) - {AttendanceStatus.PRESENT})),
+    IS_PRESENT & attendance.c.leave_part.is_not(None),
+)
+FULL_DAY_SUMS = ATTENDANCE_SUMS.add_columns(
+    (func.count() * Decimal("1.0")).label("present_days"),
+    literal(Decimal("0.0")).label("absent_days"),
+).where(IS_FULL_DAY)
+OTHER_DAY_SUMS = ATTENDANCE_SUMS.add_columns(
+    func.sum(WORKED_DAYS).label("present_days"),
+    func.sum(func.greatest(1 - WORKED_DAYS - LEAVE_DAYS, 0)).label("absent_days"),
+).where(IS_OTHER_DAY)
 COUNT_SUMS = select(
     counts.c.user_id,
     func.sum(counts.c.good_qty).label("good_qty"),
@@ -52,7 +71,8 @@ TIME_LOG_SUMS = select(
 
 # (a table's key column, the equal column of employees, its sums by field of PerformanceFigures)
 SOURCES = (
-    (attendance.c.employee_id, employees.c.id, ATTENDANCE_SUMS),
+    (attendance.c.employee_id, employees.c.id, FULL_DAY_SUMS),
+    (attendance.c.employee_id, employees.c.id, OTHER_DAY_SUMS),
     (counts.c.user_id, employees.c.user_id, COUNT_SUMS),
     (time_logs.c.user_id, employees.c.user_id, TIME_LOG_SUMS),
 )
@@ -72,6 +92,7 @@ def load_figures(
 ) -> dict[UUID, PerformanceFigures]:
     """Return figures by employee id. An employee with no entry in the period is absent."""
     totals: dict[UUID, Record] = defaultdict(lambda: defaultdict(int))
+    index_name = ATTENDANCE_INDEX if end - start <= SHORT_PERIOD else ATTENDANCE_STATUS_INDEX
     for key, employee_key, sums in SOURCES:
         employee_rows = select(employee_key, employees.c.id).where(
             employees.c.company_id == context.company.id, employee_key.is_not(None), employee_filter
@@ -83,7 +104,7 @@ def load_figures(
         )
         # For a team, testing each row against a list of keys costs more than summing every row.
         if len(employee_ids) > 1:
-            statement = force_index(statement, attendance, ATTENDANCE_INDEX)
+            statement = force_index(statement, attendance, index_name)
         else:
             statement = statement.where(key.in_(employee_ids))
         for row in context.fetch_rows(statement):

@@ -64,6 +64,8 @@ class ReportField:
     is_visible: bool = True
     nullified_lookup: ColumnElement[Any] | None = None
     """Has NULLIF inside the subquery, because MySQL evaluates the argument of NULLIF twice."""
+    lookup_key: ColumnElement[Any] | None = None
+    """The column by which a related table's value is looked up."""
 
     def nullify_blank(self) -> ColumnElement[Any]:
         if self.nullified_lookup is not None:

@@ -77,6 +77,8 @@ class Dataset:
     """For a table that grows: the date that a new report limits to this month."""
     conditions: Sequence[ColumnElement[bool]] = ()
     """Exclude rows that must count in no report."""
+    covering_index: str = ""
+    """Holds the fields that reports use most. Without a hint, MySQL would read every whole row."""
 
     @property
     def name(self) -> str:
@@ -106,6 +108,11 @@ class Dataset:
         )
         return force_index(statement, table, ", ".join(["PRIMARY", *index_names]))
 
+    def force_covering_index(self, statement: Select[Any]) -> Select[Any]:
+        if not self.covering_index:
+            return statement
+        return force_index(statement, self.entity.table, f"PRIMARY, {self.covering_index}")
+
     def build_fields(
         self, caller: Caller, custom_fields: Sequence[CustomField]
     ) -> dict[str, ReportField]:
@@ -134,7 +141,8 @@ def resolve_field(caller: Caller, model: type[TenantRow], key: str) -> ReportFie
         .where(entity.build_view_filter(caller))
         .subquery()
     )
-    is_related = related_rows.c.key == model.__table__.c[relation.source_field]
+    lookup_key = model.__table__.c[relation.source_field]
+    is_related = related_rows.c.key == lookup_key
     lookup, nullified_lookup = (
         select(value).where(is_related).correlate(model.__table__).scalar_subquery()
         for value in related_rows.c["value", "nullified_value"]
@@ -146,6 +154,7 @@ def resolve_field(caller: Caller, model: type[TenantRow], key: str) -> ReportFie
         label=build_label(key),
         expression=lookup,
         nullified_lookup=nullified_lookup,
+        lookup_key=lookup_key,
         is_visible=field.is_visible and is_source_visible and entity.is_viewable_by(caller),
     )
 

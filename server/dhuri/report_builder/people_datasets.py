@@ -1,5 +1,12 @@
 from dhuri.crm.models import Activity, Lead, Target
-from dhuri.hr.models import Attendance, AttendanceCorrection, Employee, LeaveRequest, PayComponent
+from dhuri.hr.models import (
+    ATTENDANCE_STATUS_INDEX,
+    Attendance,
+    AttendanceCorrection,
+    Employee,
+    LeaveRequest,
+    PayComponent,
+)
 from dhuri.payroll.models import EmployeeAdvance, PayArrear, PayrollRun, Payslip, SalaryPayment
 from dhuri.performance.models import Goal, PerformanceReview
 from dhuri.report_builder.fields import Dataset
@@ -18,6 +25,7 @@ HR_DATASETS = (
         "Attendance",
         "date employee status worked_minutes",
         "employee_code department source late_minutes overtime_minutes piece_qty note",
+        covering_index=ATTENDANCE_STATUS_INDEX,
         period_key="date",
     ),
     Dataset(

@@ -114,6 +114,8 @@ def build_plan(context: ReadContext, definition: ReportDefinition) -> QueryPlan:
     has_period_filter = any(field.key == dataset.period_key for field in criteria)
     if has_period_filter:
         source = dataset.force_period_indexes(source)
+    else:
+        source = dataset.force_covering_index(source)
 
     group_field = add_criterion(definition.group_by, "group_by") if definition.group_by else None
     if group_field and group_field.is_summed:

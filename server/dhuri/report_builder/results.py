@@ -1,11 +1,14 @@
 """Runs a definition as a plain list, as a list in groups, or as one row for each group."""
 
+from bisect import bisect_left
 from collections.abc import Iterator
+from dataclasses import replace
 from decimal import Decimal
+from itertools import accumulate
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, literal, select
+from sqlalchemy import ColumnElement, Integer, Select, cast, func, literal, select, true
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import format_date
@@ -47,20 +50,40 @@ def run_definition(
     if definition.is_summary:
         return build_summary_table(context, plan, plan.group_field, page)
 
-    table = build_list_table(context, plan, page)
-    statement = select_groups(plan, plan.group_field).order_by(order_groups(plan, plan.group_field))
+    statement = select_groups(plan, plan.group_field)
+    order = order_groups(plan, plan.group_field, statement.selected_columns[GROUP_KEY])
     # Every group has a row, so the page cannot reach beyond this many groups.
-    groups = context.fetch_rows(statement.limit(page.offset + len(table.rows)))
+    row_limit = page.offset + (page.limit or MAX_EXPORT_ROW_COUNT)
+    groups = context.fetch_rows(statement.order_by(order).limit(row_limit))
+    page_filter = (
+        build_leading_groups_filter(plan.group_field, groups, row_limit) if page.limit else true()
+    )
+    table = build_list_table(context, plan, page, page_filter)
     table.rows = list(iterate_grouped_rows(plan, plan.group_field, groups, table.rows, page.offset))
     return table
 
 
-def build_list_table(context: ReadContext, plan: QueryPlan, page: PageRange) -> ReportTable:
+def build_leading_groups_filter(
+    field: ReportField, groups: list[Record], row_count: int
+) -> ColumnElement[bool]:
+    """Match at least the first `row_count` rows of `groups`, so that fewer rows are sorted."""
+    if field.lookup_key is None:
+        return true()
+    end_indexes = list(accumulate(group[COUNT_COLUMN.key] for group in groups))
+    leading_groups = groups[: bisect_left(end_indexes, row_count) + 1]
+    values = [group[GROUP_KEY] or "" for group in leading_groups]
+    return func.coalesce(field.nullify_blank(), "").in_(values)
+
+
+def build_list_table(
+    context: ReadContext, plan: QueryPlan, page: PageRange, *page_conditions: ColumnElement[bool]
+) -> ReportTable:
+    """`page_conditions` exclude only rows that come after `page`."""
     row_count, totals = fetch_list_totals(context, plan)
     if page.limit is None:
         require_exportable_row_count(row_count)
 
-    rows = fetch_list_rows(context, plan, page)
+    rows = fetch_list_rows(context, replace(plan, source=plan.source.where(*page_conditions)), page)
     choice_fields = [field for field in plan.fields if field.options]
     for row in rows:
         row.update((field.key, field.format_value(row[field.key])) for field in choice_fields)
@@ -121,7 +144,7 @@ def list_columns(plan: QueryPlan) -> list[Column]:
 
 def iterate_row_order(plan: QueryPlan) -> Iterator[ColumnElement[Any]]:
     if plan.group_field:
-        yield order_groups(plan, plan.group_field)
+        yield order_groups(plan, plan.group_field, build_group_value(plan, plan.group_field))
     if plan.sort_field:
         yield apply_direction(plan, plan.sort_field.expression)
     yield plan.dataset.entity.table.c.id.desc()
@@ -144,8 +167,9 @@ def build_group_value(plan: QueryPlan, field: ReportField) -> ColumnElement[Any]
     return value.label(GROUP_KEY)
 
 
-def order_groups(plan: QueryPlan, field: ReportField) -> ColumnElement[Any]:
-    value = build_group_value(plan, field)
+def order_groups(
+    plan: QueryPlan, field: ReportField, value: ColumnElement[Any]
+) -> ColumnElement[Any]:
     return apply_direction(plan, value) if plan.sort_field is field else value
 
 
@@ -156,7 +180,13 @@ def list_aggregates(plan: QueryPlan) -> list[ColumnElement[Any]]:
 
 def select_groups(plan: QueryPlan, field: ReportField) -> Select[Any]:
     columns = (build_group_value(plan, field), *list_aggregates(plan))
-    return plan.source.add_columns(*columns).group_by(GROUP_KEY)
+    statement = plan.source.add_columns(*columns)
+    if field.lookup_key is None:
+        return statement.group_by(GROUP_KEY)
+    # Grouping by the key first looks up each value once. Several keys can have one value.
+    value, count, *sums = statement.group_by(field.lookup_key).subquery().c
+    totals = (func.sum(column).label(column.key) for column in sums)
+    return select(value, cast(func.sum(count), Integer).label(count.key), *totals).group_by(value)
 
 
 def format_group_value(plan: QueryPlan, field: ReportField, value: Any) -> str:

@@ -1,5 +1,5 @@
 from dhuri.banking.models import BankTxn
-from dhuri.documents.models import Document, DocumentLine
+from dhuri.documents.models import DOCUMENT_LIST_INDEX, Document, DocumentLine
 from dhuri.gst_returns.models import Gstr2bRow
 from dhuri.ledger.models import Account, JournalLine, LedgerEntry, PartyBalance
 from dhuri.parties.models import Party
@@ -16,6 +16,7 @@ TRADE_DATASETS = (
         "status subtotal cgst sgst igst round_off tds settled_amount due_date promised_date "
         "branch salesperson party_gstin party_city place_of_supply order_reference "
         "supplier_bill_number supplier_bill_date eway_bill_number is_reverse_charge is_opening",
+        covering_index=DOCUMENT_LIST_INDEX,
         ref_type="document",
         period_key="date",
     ),

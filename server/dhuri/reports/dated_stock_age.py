@@ -9,7 +9,7 @@ from sqlalchemy import CTE, ColumnElement, case, func, select
 from dhuri.core.dates import get_day_start
 from dhuri.core.index_hints import force_index
 from dhuri.core.tenancy import ValuationMethod
-from dhuri.inventory.models import AGED_MOVE_INDEX, AgedStockMove, StockLayer
+from dhuri.inventory.models import AGED_MOVE_INDEX, AGED_RECEIPT_INDEX, AgedStockMove, StockLayer
 from dhuri.reports.aggregates import SumPart, Sums, add_parts
 from dhuri.reports.stock_queries import StockQueries
 
@@ -25,7 +25,7 @@ def select_dated_ages(
     """Select the columns of `select_current_ages`, as on `end_date`."""
     parts: list[SumPart] = [
         (statement, {f"{name}_from_0": amount for name, amount in sums.items()})
-        for statement, sums in queries.list_parts(end_date)
+        for statement, sums in queries.list_closing_parts(end_date)
     ]
     is_old = layers.received_at < get_day_start(max(cutoffs.values()))
     parts.append((queries.select_item_groups(layers).where(is_old), sum_layers(cutoffs)))
@@ -54,7 +54,8 @@ def build_later_moves_part(queries: StockQueries, end_date: date, cutoffs: Cutof
         for age, cutoff in cutoffs.items()
         for name in ("qty", "value")
     }
-    return force_index(statement, AgedStockMove.__table__, AGED_MOVE_INDEX), sums
+    index_name = AGED_RECEIPT_INDEX if queries.is_early_date(end_date) else AGED_MOVE_INDEX
+    return force_index(statement, AgedStockMove.__table__, index_name), sums
 
 
 def average_values(parts: list[SumPart], cutoffs: Cutoffs) -> CTE:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, func
+from sqlalchemy import ColumnElement, Select, func, select, true
 
 from dhuri.core.context import ReadContext
 from dhuri.core.gst_codes import UNIT_LABELS
@@ -26,17 +26,20 @@ def fetch_item_page(
     statement: Select[Any],
     total_keys: Sequence[str],
     linked_report: str = "item-ledger",
+    rank: ColumnElement[Any] | None = None,
 ) -> ReportResult:
     """Add `ITEM_COLUMNS` and a drill-down to the rows of `statement`, which selects `item_id`.
 
-    The item's name follows any order that `statement` has.
+    The item's name follows either the order that `statement` has, or `rank`, highest first. `rank`
+    must not be NULL.
     """
-    named_rows = (
-        statement.add_columns(items.name.label("item"), items.sku, items.uom)
-        .outerjoin(ITEMS.table, items.id == statement.selected_columns.item_id)
-        .order_by(items.name, items.id)
-    )
-    result = fetch_totalled_page(context, page, named_rows, total_keys)
+
+    def order_rows(rows: Select[Any]) -> Select[Any]:
+        if rank is not None:
+            rows = rows.where(build_rank_filter(statement, rank, page)).order_by(rank.desc())
+        return add_item_names(rows)
+
+    result = fetch_totalled_page(context, page, statement, total_keys, order_rows)
     for row in result.rows:
         if row["item"] is None:
             row["item"] = "Other charges"
@@ -44,6 +47,25 @@ def fetch_item_page(
             row["unit"] = UNIT_LABELS[row["uom"]]
             row["link"] = ReportLink(linked_report, {"item_id": row["item_id"]})
     return result
+
+
+def build_rank_filter(
+    statement: Select[Any], rank: ColumnElement[Any], page: PageRange
+) -> ColumnElement[bool]:
+    """Exclude the rows that rank below `page`, so that their names are not looked up."""
+    if page.limit is None:
+        return true()
+    ranks = statement.with_only_columns(rank.label("item_rank")).order_by(rank.desc())
+    page_ranks = ranks.limit(page.offset + page.limit).subquery()
+    return rank >= select(func.min(page_ranks.c.item_rank)).scalar_subquery()
+
+
+def add_item_names(statement: Select[Any]) -> Select[Any]:
+    return (
+        statement.add_columns(items.name.label("item"), items.sku, items.uom)
+        .outerjoin(ITEMS.table, items.id == statement.selected_columns.item_id)
+        .order_by(items.name, items.id)
+    )
 
 
 def build_percentage(part: ColumnElement[Any], whole: ColumnElement[Any]) -> ColumnElement[Any]:

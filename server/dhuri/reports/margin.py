@@ -36,10 +36,9 @@ def build_item_margin(context: ReadContext, params: ReportParams) -> ReportResul
             margin.label("margin"), build_percentage(margin, sums.amount).label("margin_pct")
         )
         .where(or_(sums.amount != 0, sums.cost != 0))
-        .order_by(margin.desc())
     )
     result = fetch_item_page(
-        context, params, statement, ["amount", "cost", "margin"], "sales-register"
+        context, params, statement, ["amount", "cost", "margin"], "sales-register", rank=margin
     )
     previous = queries.fetch_previous_totals(params)
     previous_margin = previous["amount"] - previous["cost"]

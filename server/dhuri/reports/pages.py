@@ -1,6 +1,6 @@
 """Pages an aggregate in SQL, so that a report of 20,000 items sends one page to Python."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from typing import Any
 
 from sqlalchemy import Select, func, select, true
@@ -20,9 +20,15 @@ from dhuri.reports.tables import MAX_DONUT_POINT_COUNT
 
 
 def fetch_totalled_page(
-    context: ReadContext, page: PageRange, statement: Select[Any], total_keys: Sequence[str]
+    context: ReadContext,
+    page: PageRange,
+    statement: Select[Any],
+    total_keys: Sequence[str],
+    order_rows: Callable[[Select[Any]], Select[Any]] = lambda statement: statement,
 ) -> ReportResult:
     """Return a page of the ordered `statement`, with totals over all its rows.
+
+    `order_rows` adds the joins and the order that the page needs, and the totals do not.
 
     The query contains `statement` twice, so a costly part of it should be a CTE, which MySQL
     materialises once. A window function would buffer every row again for each total.
@@ -33,7 +39,7 @@ def fetch_totalled_page(
     source = statement.columns_clause_froms[0]
     statement = statement.select_from(source.join(summary, true())).add_columns(*summary.c)
     limit = page.limit or MAX_EXPORT_ROW_COUNT
-    rows = context.fetch_rows(statement.offset(page.offset).limit(limit))
+    rows = context.fetch_rows(order_rows(statement).offset(page.offset).limit(limit))
     first_row = rows[0] if rows else {}
     row_count = first_row.get("row_count", 0)
     if page.limit is None:

@@ -9,7 +9,6 @@ from sqlalchemy import ColumnElement
 from dhuri.core.dates import ONE_DAY
 from dhuri.core.months import get_month_end
 
-MID_MONTH_DAY = 16
 SHORT_PERIOD = timedelta(days=185)
 
 
@@ -31,10 +30,31 @@ class PeriodPart:
 
 
 def split_period(start_date: date, end_date: date, today: date) -> list[PeriodPart]:
-    """Return parts that sum to the inclusive period. An edge has at most 16 past days."""
+    """Return parts that sum to the inclusive period, with the fewest rows to read."""
     stop_date = end_date + ONE_DAY
-    first_month, stop_month = round_to_month(start_date, today), round_to_month(stop_date, today)
-    if first_month == stop_month:
+    # The scan of a long period passes over every month, so one more month costs it little.
+    is_short = PeriodPart(start_date, stop_date).is_short(today)
+    max_subtracted = timedelta(days=7 if is_short else 15)
+    first_month = round_up_to_month(start_date - max_subtracted)
+    stop_month = (stop_date + max_subtracted).replace(day=1)
+    if stop_date > today:
+        # Future dates have few rows to subtract.
+        stop_month = round_up_to_month(stop_date)
+    return build_parts(start_date, stop_date, first_month, stop_month)
+
+
+def partition_period(start_date: date, end_date: date) -> list[PeriodPart]:
+    """Return parts of the inclusive period, of which none is subtracted."""
+    stop_date = end_date + ONE_DAY
+    return build_parts(
+        start_date, stop_date, round_up_to_month(start_date), stop_date.replace(day=1)
+    )
+
+
+def build_parts(
+    start_date: date, stop_date: date, first_month: date, stop_month: date
+) -> list[PeriodPart]:
+    if first_month >= stop_month:
         return [PeriodPart(start_date, stop_date)]
     edges = [
         PeriodPart(start, stop) if start < stop else PeriodPart(stop, start, sign=-1)
@@ -44,7 +64,5 @@ def split_period(start_date: date, end_date: date, today: date) -> list[PeriodPa
     return [PeriodPart(first_month, stop_month, is_whole_months=True), *edges]
 
 
-def round_to_month(day: date, today: date) -> date:
-    """Return the nearest first of a month. Future dates have few rows, so they round up."""
-    rounds_up = day.day > MID_MONTH_DAY or (day > today and day.day > 1)
-    return get_month_end(day) + ONE_DAY if rounds_up else day.replace(day=1)
+def round_up_to_month(day: date) -> date:
+    return get_month_end(day - ONE_DAY) + ONE_DAY

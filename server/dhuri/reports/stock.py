@@ -1,13 +1,15 @@
 """Stock valuation, the stock register and the item ledger, for any date."""
 
+from collections.abc import Sequence
 from dataclasses import replace
+from decimal import Decimal
 
 from sqlalchemy import func, or_, select
 
 from dhuri.companies.entities import LOCATIONS
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import ONE_DAY
-from dhuri.core.money import sum_decimals
+from dhuri.core.money import ZERO, sum_decimals
 from dhuri.core.reports import (
     AS_OF_FILTER,
     BRANCH_FILTER,
@@ -25,12 +27,16 @@ from dhuri.core.reports import (
     ReportResult,
     fetch_report_page,
 )
+from dhuri.core.tables import Record
 from dhuri.inventory.entities import STOCK_MOVES
 from dhuri.inventory.permissions import STOCK_VIEW
 from dhuri.ledger.permissions import STOCK_VIEW_COST
+from dhuri.reports.aggregates import add_parts
 from dhuri.reports.item_rows import ITEM_COLUMNS, fetch_item_page
 from dhuri.reports.pages import build_share_chart
 from dhuri.reports.stock_queries import LOCATION_FILTER, StockQueries
+
+NO_CHANGE = {"in_qty": Decimal("0.000"), "out_qty": Decimal("0.000"), "value": ZERO}
 
 locations, moves = LOCATIONS.table.c, STOCK_MOVES.table.c
 
@@ -43,7 +49,7 @@ def build_stock_valuation(context: ReadContext, params: ReportParams) -> ReportR
     stock = StockQueries(context, params).select_closing_stock(params.end_date)
     unit_cost = func.round(stock.c.value / func.nullif(stock.c.qty, 0), 2).label("unit_cost")
     statement = select(stock, unit_cost).where(or_(stock.c.qty != 0, stock.c.value != 0))
-    result = fetch_item_page(context, params, statement.order_by(stock.c.value.desc()), ["value"])
+    result = fetch_item_page(context, params, statement, ["value"], rank=stock.c.value)
     return replace(
         result,
         headline=build_value_headline("Stock value", result),
@@ -51,15 +57,36 @@ def build_stock_valuation(context: ReadContext, params: ReportParams) -> ReportR
     )
 
 
+def fetch_register_page(context: ReadContext, params: ReportParams) -> ReportResult:
+    """Only the closing stock is summed for every item, because the order needs no other figure."""
+    queries = StockQueries(context, params)
+    stock = queries.select_closing_stock(params.end_date).c
+    has_flow = queries.build_flow_filter(stock.item_id, params.start_date, params.end_date)
+    # DISTINCT makes MySQL materialise the CTE, and so run the subqueries of `has_flow` once.
+    rows = select(*stock).where(or_(stock.qty != 0, stock.value != 0, has_flow)).distinct().cte()
+    result = fetch_item_page(context, params, select(rows), ["value"])
+    if result.rows:
+        add_period_figures(context, params, result.rows)
+    opening_values = queries.select_closing_values(params.start_date - ONE_DAY)
+    opening_value = sum_decimals(context.session.scalars(opening_values))
+    return replace(result, totals={"opening_value": opening_value, **result.totals})
+
+
+def add_period_figures(context: ReadContext, params: ReportParams, rows: Sequence[Record]) -> None:
+    """Add the opening, inward and outward figures to `rows`, which have the closing stock."""
+    item_ids = [row["item_id"] for row in rows] if params.limit else []
+    queries = StockQueries(context, params, item_ids)
+    sums = add_parts(queries.list_change_parts(params.start_date, params.end_date))
+    changes = {change["item_id"]: change for change in context.fetch_rows(select(sums))}
+    for row in rows:
+        change = changes.get(row["item_id"], NO_CHANGE)
+        row["in_qty"], row["out_qty"] = change["in_qty"], change["out_qty"]
+        row["opening_qty"] = row["qty"] - row["in_qty"] + row["out_qty"]
+        row["opening_value"] = row["value"] - change["value"]
+
+
 def build_stock_register(context: ReadContext, params: ReportParams) -> ReportResult:
-    register = StockQueries(context, params).select_register(params.start_date, params.end_date)
-    stock = register.c
-    statement = select(
-        register,
-        (stock.qty - stock.in_qty + stock.out_qty).label("opening_qty"),
-        (stock.value - stock.net_value).label("opening_value"),
-    ).where(or_(*(stock[key] != 0 for key in ("qty", "value", "in_qty", "out_qty"))))
-    result = fetch_item_page(context, params, statement, ["opening_value", "value"])
+    result = fetch_register_page(context, params)
     points = [
         ChartPoint(label, [result.totals[key]], ReportLink("stock-valuation", {"to": day}))
         for label, key, day in (

@@ -4,7 +4,7 @@ from dataclasses import replace
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import CTE, ColumnElement, func, select
+from sqlalchemy import CTE, ColumnElement, case, func, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
@@ -27,6 +27,7 @@ from dhuri.inventory.aged_moves import MIN_AGE_DAYS
 from dhuri.inventory.entities import STOCK_BALANCES, STOCK_LAYERS
 from dhuri.inventory.permissions import STOCK_VIEW
 from dhuri.ledger.permissions import STOCK_VIEW_COST
+from dhuri.reports.aggregates import add_parts
 from dhuri.reports.dated_stock_age import Cutoffs, select_dated_ages, sum_layers
 from dhuri.reports.item_rows import ITEM_COLUMNS, fetch_item_page
 from dhuri.reports.pages import build_share_chart
@@ -97,12 +98,13 @@ def build_inventory_aging(context: ReadContext, params: ReportParams) -> ReportR
         select(stock.item_id, stock.qty_from_0.label("qty"), stock.value_from_0.label("value"))
         .add_columns(*(func.nullif(amount, 0).label(key) for key, amount in buckets.items()))
         .where((stock.qty_from_0 != 0) | (stock.value_from_0 != 0))
-        .order_by(*((stock[f"qty_from_{age}"] > 0).desc() for age in reversed(AGE_LIMITS)))
     )
+    # Items with the oldest stock come first.
+    rank = case(*((stock[f"qty_from_{age}"] > 0, age) for age in reversed(AGE_LIMITS)), else_=0)
     if age_choice := params.choices.get(AGE_FILTER.key):
         statement = statement.where(buckets[f"qty_{age_choice}"] > 0)
     total_keys = ["value", *(f"value_{age}" for age in AGE_BUCKETS)]
-    result = fetch_item_page(context, params, statement, total_keys)
+    result = fetch_item_page(context, params, statement, total_keys, rank=rank)
     points = [
         ChartPoint(
             label, [result.totals[f"value_{age}"]], ReportLink("inventory-aging", {"age": str(age)})
@@ -121,7 +123,10 @@ def build_slow_movers(context: ReadContext, params: ReportParams) -> ReportResul
     """An item with no stock at the start of the window is too new to judge."""
     today, day_count = get_business_date(), int(params.choices[WINDOW_FILTER.key])
     start_date = today - timedelta(days=day_count - 1)
-    register = StockQueries(context, params).select_register(start_date, today)
+    queries = StockQueries(context, params)
+    register = add_parts(
+        queries.list_closing_parts(today) + queries.list_flow_parts(start_date, today)
+    )
     stock = register.c
     cover_days = func.round(stock.qty * day_count / func.nullif(stock.out_qty, 0))
     statement = select(register, cover_days.label("cover_days")).where(
@@ -129,9 +134,8 @@ def build_slow_movers(context: ReadContext, params: ReportParams) -> ReportResul
         stock.qty * day_count > stock.out_qty * SLOW_COVER_DAY_COUNT,
     )
     # An order by value would reveal relative costs.
-    if context.caller.has_permission(STOCK_VIEW_COST):
-        statement = statement.order_by(stock.value.desc())
-    result = fetch_item_page(context, params, statement, ["value"])
+    rank = stock.value if context.caller.has_permission(STOCK_VIEW_COST) else None
+    result = fetch_item_page(context, params, statement, ["value"], rank=rank)
     return replace(
         result,
         headline=build_value_headline("Tied up in slow stock", result),

@@ -1,15 +1,27 @@
-"""Stock on any date, worked back from today's balances through the monthly totals."""
+"""Stock on any date, from the monthly totals and today's balances."""
 
-from dataclasses import replace
+from collections.abc import Collection
 from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CTE, ColumnElement, Select, Table, case, func, select
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    Table,
+    case,
+    func,
+    or_,
+    select,
+    union_all,
+)
 
 from dhuri.companies.entities import LOCATIONS
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import ONE_DAY, get_business_date
+from dhuri.core.identifiers import NIL_ID
 from dhuri.core.index_hints import force_index
 from dhuri.core.reports import Filter, Options, ReportParams
 from dhuri.inventory.entities import STOCK_BALANCES, STOCK_MONTH_TOTALS, STOCK_MOVES
@@ -21,13 +33,24 @@ from dhuri.inventory.models import (
 )
 from dhuri.inventory.posting import STOCK_ACCOUNTS
 from dhuri.reports.aggregates import SumPart, Sums, add_parts
-from dhuri.reports.periods import PeriodPart, split_period
+from dhuri.reports.periods import PeriodPart, partition_period, split_period
 
 # Later than every `BusinessDate`.
 MAX_MOVE_DATE = date(2100, 12, 31)
 
 locations, balances = LOCATIONS.table.c, STOCK_BALANCES.table.c
 moves, month_totals = STOCK_MOVES.table.c, STOCK_MONTH_TOTALS.table.c
+
+MOVE_AMOUNTS: Sums = {
+    "qty": moves.qty,
+    "value": moves.value,
+    "in_qty": func.greatest(moves.qty, 0),
+    "out_qty": func.greatest(-moves.qty, 0),
+}
+TOTAL_AMOUNTS: Sums = {
+    "qty": month_totals.in_qty - month_totals.out_qty,
+    **{key: month_totals[key] for key in ("value", "in_qty", "out_qty")},
+}
 
 
 def select_own_locations(context: ReadContext) -> Select[Any]:
@@ -50,7 +73,10 @@ LOCATION_FILTER = Filter("choice", "location_id", "Location", list_location_opti
 class StockQueries:
     """Builds queries over the locations and the item that a report's filters choose."""
 
-    def __init__(self, context: ReadContext, params: ReportParams) -> None:
+    def __init__(
+        self, context: ReadContext, params: ReportParams, item_ids: Collection[UUID] = ()
+    ) -> None:
+        """`item_ids` replaces the item filter."""
         statement = select_own_locations(context).where(
             params.build_branch_filter(context, locations.branch_id)
         )
@@ -58,79 +84,120 @@ class StockQueries:
             statement = statement.where(locations.id == UUID(location_id))
         self.location_ids = [row["id"] for row in context.fetch_rows(statement)]
         self.company_id = context.company.id
-        self.item_id = params.item_id
-        date_statement = select(func.max(moves.date)).where(moves.company_id == self.company_id)
-        self.latest_move_date: date = context.session.scalar(date_statement) or date.min
+        self.item_ids = item_ids or ([params.item_id] if params.item_id else [])
+        date_statement = select(func.min(moves.date), func.max(moves.date)).where(
+            moves.company_id == self.company_id
+        )
+        first_date, latest_date = context.session.connection().execute(date_statement).one()
+        self.first_move_date: date = first_date or date.min
+        self.latest_move_date: date = latest_date or date.min
 
     def build_conditions(self, columns: Any) -> list[ColumnElement[bool]]:
         conditions = [
             columns.company_id == self.company_id,
             columns.location_id.in_(self.location_ids),
         ]
-        return [*conditions, columns.item_id == self.item_id] if self.item_id else conditions
+        return [*conditions, columns.item_id.in_(self.item_ids)] if self.item_ids else conditions
+
+    def is_early_date(self, day: date) -> bool:
+        """Return whether `day` is nearer to the company's first move than to its latest."""
+        return day - self.first_move_date < self.latest_move_date - day
 
     def select_closing_stock(self, end_date: date) -> CTE:
         """Select `item_id`, `qty` and `value` at the end of `end_date`."""
-        return add_parts(self.list_parts(end_date))
+        return add_parts(self.list_closing_parts(end_date))
 
-    def select_register(self, start_date: date, end_date: date) -> CTE:
-        """Select the closing stock, and the period's `in_qty`, `out_qty` and `net_value`."""
-        return add_parts(self.list_parts(end_date, start_date))
+    def select_closing_values(self, end_date: date) -> CompoundSelect[Any]:
+        """Select amounts that sum to the value of all items at the end of `end_date`."""
+        return union_all(
+            *(
+                statement.with_only_columns(func.coalesce(sums["value"], 0)).group_by(None)
+                for statement, sums in self.list_closing_parts(end_date)
+            )
+        )
+
+    def list_closing_parts(self, end_date: date) -> list[SumPart]:
+        """Add the moves up to `end_date`, or subtract the later ones if they span fewer days."""
+        if self.is_early_date(end_date):
+            return self.list_net_parts(min(self.first_move_date, end_date).replace(day=1), end_date)
+        current_sums: Sums = {key: func.sum(balances[key]) for key in ("qty", "value")}
+        parts = [(self.select_from_index(STOCK_BALANCES.table, STOCK_BALANCE_INDEX), current_sums)]
+        if self.latest_move_date > end_date:
+            parts += self.list_net_parts(end_date + ONE_DAY, MAX_MOVE_DATE, sign=-1)
+        return parts
+
+    def list_net_parts(self, start_date: date, end_date: date, sign: int = 1) -> list[SumPart]:
+        """Sum the period's change of `qty` and `value`."""
+        return [
+            (self.select_movements(period), build_sums(period, ("qty", "value"), sign))
+            for period in split_period(start_date, end_date, get_business_date())
+        ]
+
+    def list_flow_parts(self, start_date: date, end_date: date) -> list[SumPart]:
+        """Sum the period's `in_qty` and `out_qty`."""
+        return [
+            (self.select_flows(period), build_sums(period, ("in_qty", "out_qty")))
+            for period in split_period(start_date, end_date, get_business_date())
+        ]
+
+    def list_change_parts(self, start_date: date, end_date: date) -> list[SumPart]:
+        """Sum the period's `in_qty`, `out_qty` and change of `value`."""
+        parts: list[SumPart] = []
+        for period in split_period(start_date, end_date, get_business_date()):
+            is_flow = self.build_external_filter(period)
+            flows = build_sums(period, ("in_qty", "out_qty"), condition=is_flow)
+            parts.append((self.select_movements(period), flows | build_sums(period, ["value"])))
+        return parts
+
+    def build_flow_filter(
+        self, item_id: ColumnElement[Any], start_date: date, end_date: date
+    ) -> ColumnElement[bool]:
+        """Match an `item_id` that has an inward or an outward quantity in the period."""
+        conditions: list[ColumnElement[bool]] = []
+        for period in partition_period(start_date, end_date):
+            flows = self.select_flows(period).group_by(None)
+            if period.is_whole_months:
+                flows = force_index(flows, STOCK_MONTH_TOTALS.table, STOCK_TOTAL_INDEX)
+                has_qty = month_totals.in_qty + month_totals.out_qty != 0
+                conditions.append(flows.where(month_totals.item_id == item_id, has_qty).exists())
+            else:
+                conditions.append(item_id.in_(flows.where(moves.qty != 0)))
+        return or_(*conditions)
 
     def select_item_groups(self, columns: Any) -> Select[Any]:
         statement = select(columns.item_id).where(*self.build_conditions(columns))
         return statement.group_by(columns.item_id)
 
-    def list_parts(self, end_date: date, start_date: date | None = None) -> list[SumPart]:
-        """Dates that both the closing stock and the period need are read once."""
-        today = get_business_date()
-        sums_by_period: dict[PeriodPart, Sums] = {}
-
-        def add_sums(start: date, end: date, keys: dict[str, str], sign: int) -> None:
-            for period in split_period(start, end, today):
-                amounts = self.build_amounts(period)
-                sums = sums_by_period.setdefault(replace(period, sign=1), {})
-                for label, key in keys.items():
-                    sums[label] = sign * period.sign * func.sum(amounts[key])
-
-        if self.latest_move_date > end_date:
-            later_keys = {"qty": "net_qty", "value": "net_value"}
-            add_sums(end_date + ONE_DAY, MAX_MOVE_DATE, later_keys, sign=-1)
-        if start_date:
-            period_keys = {key: key for key in ("in_qty", "out_qty", "net_value")}
-            add_sums(start_date, end_date, period_keys, sign=1)
-
-        current_sums: Sums = {key: func.sum(balances[key]) for key in ("qty", "value")}
-        return [
-            (self.select_from_index(STOCK_BALANCES.table, STOCK_BALANCE_INDEX), current_sums),
-            *((self.select_movements(period), sums) for period, sums in sums_by_period.items()),
-        ]
-
     def select_from_index(self, table: Table, index_name: str) -> Select[Any]:
         statement = self.select_item_groups(table.c)
-        return statement if self.item_id else force_index(statement, table, index_name)
+        return statement if len(self.item_ids) == 1 else force_index(statement, table, index_name)
 
     def select_movements(self, period: PeriodPart) -> Select[Any]:
         if period.is_whole_months:
-            is_short = period.is_short(get_business_date())
-            index_name = STOCK_MONTH_INDEX if is_short else STOCK_TOTAL_INDEX
+            is_by_month = period.is_short(get_business_date()) and not self.item_ids
+            index_name = STOCK_MONTH_INDEX if is_by_month else STOCK_TOTAL_INDEX
             statement = self.select_from_index(STOCK_MONTH_TOTALS.table, index_name)
             return statement.where(period.build_condition(month_totals.month))
         statement = self.select_from_index(STOCK_MOVES.table, STOCK_MOVE_INDEX)
         return statement.where(period.build_condition(moves.date))
 
-    def build_amounts(self, period: PeriodPart) -> Sums:
-        """Return `in_qty`, `out_qty`, `net_qty` and `net_value` of a move or a monthly total."""
-        columns = month_totals if period.is_whole_months else moves
-        amounts: Sums = {"net_value": columns.value}
-        if period.is_whole_months:
-            amounts |= {"in_qty": columns.in_qty, "out_qty": columns.out_qty}
-            amounts["net_qty"] = columns.in_qty - columns.out_qty
-        else:
-            amounts |= {"in_qty": func.greatest(columns.qty, 0), "net_qty": columns.qty}
-            amounts["out_qty"] = func.greatest(-columns.qty, 0)
-        # A transfer between two of the chosen locations is neither inward nor outward.
-        is_internal = columns.counterpart_location_id.in_(self.location_ids)
-        for key in ("in_qty", "out_qty"):
-            amounts[key] = case((is_internal, 0), else_=amounts[key])
-        return amounts
+    def select_flows(self, period: PeriodPart) -> Select[Any]:
+        return self.select_movements(period).where(self.build_external_filter(period))
+
+    def build_external_filter(self, period: PeriodPart) -> ColumnElement[bool]:
+        """A transfer between two of the chosen locations is neither inward nor outward."""
+        counterpart_id = (month_totals if period.is_whole_months else moves).counterpart_location_id
+        has_no_counterpart = counterpart_id == (NIL_ID if period.is_whole_months else None)
+        return has_no_counterpart | counterpart_id.not_in(self.location_ids)
+
+
+def build_sums(
+    period: PeriodPart,
+    keys: Collection[str],
+    sign: int = 1,
+    condition: ColumnElement[bool] | None = None,
+) -> Sums:
+    amounts = TOTAL_AMOUNTS if period.is_whole_months else MOVE_AMOUNTS
+    if condition is not None:
+        amounts = {key: case((condition, amounts[key]), else_=0) for key in keys}
+    return {key: sign * period.sign * func.sum(amounts[key]) for key in keys}

@@ -114,14 +114,18 @@ def select_ranked_rows(sums: CTE) -> Select[Any]:
         .add_columns(func.nullif(previous, 0).label("previous"))
         .add_columns(build_percentage(amount - previous, previous).label("change_pct"))
         .where(or_(qty != 0, amount != 0, previous != 0))
-        .order_by(amount.desc())
     )
 
 
 def build_item_trend(side: Side, context: ReadContext, params: ReportParams) -> ReportResult:
     sums = TradeQueries(context, side.value).select_comparison(params, "item")
     result = fetch_item_page(
-        context, params, select_ranked_rows(sums), COMPARED_KEYS, f"{side.name}-by-month"
+        context,
+        params,
+        select_ranked_rows(sums),
+        COMPARED_KEYS,
+        f"{side.name}-by-month",
+        rank=sums.c.amount,
     )
     chart = build_share_chart("Top items", result, params, "item", AMOUNT_COLUMN)
     return replace(result, headline=side.build_headline(**result.totals), chart=chart)
@@ -133,7 +137,7 @@ def build_party_trend(side: Side, context: ReadContext, params: ReportParams) ->
         select_ranked_rows(sums)
         .add_columns(parties.name.label("party"), parties.city)
         .outerjoin(PARTIES.table, parties.id == sums.c.party_id)
-        .order_by(parties.name, parties.id)
+        .order_by(sums.c.amount.desc(), parties.name, parties.id)
     )
     result = fetch_totalled_page(context, params, statement, COMPARED_KEYS)
     for row in result.rows:

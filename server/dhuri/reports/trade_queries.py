@@ -1,10 +1,11 @@
 """Sums sales or purchases: whole months from the totals, and other dates from trade entries."""
 
-from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
 from typing import Any, Literal
 
-from sqlalchemy import CTE, ColumnElement, func, literal, select
+from sqlalchemy import CTE, ColumnElement, Select, case, func, literal, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import ONE_DAY, get_business_date
@@ -41,53 +42,59 @@ class TradeQueries:
                 conditions.append(columns[name if name in columns else "key_id"] == row_id)
         return conditions
 
-    def iterate_parts(
-        self, params: ReportParams, grouping: Grouping, amount_keys: Sequence[str]
-    ) -> Iterator[SumPart]:
-        """Each part's key is labelled `month`, `item_id` or `party_id`."""
-        needs_item = grouping == "item" or params.item_id
-        needs_party = grouping == "party" or params.party_id
-        dimension = TradeDimension.ITEM if needs_item else TradeDimension.PARTY
-        periods = split_period(params.start_date, params.end_date, get_business_date())
-        if needs_item and needs_party:
-            # No total has both, and the entries of one item or party are few.
-            periods = [PeriodPart(params.start_date, params.end_date + ONE_DAY)]
-
+    def select_groups(
+        self, params: ReportParams, grouping: Grouping, period: PeriodPart
+    ) -> Select[Any]:
+        """The key is labelled `month`, `item_id` or `party_id`."""
         label = "month" if grouping == "month" else f"{grouping}_id"
-        for period in periods:
-            columns = month_totals if period.is_whole_months else entries
-            conditions = self.build_conditions(params, columns)
-            if period.is_whole_months:
-                key: ColumnElement[Any] = columns["month" if grouping == "month" else "key_id"]
-                conditions += [
-                    columns.dimension == dimension,
-                    period.build_condition(columns.month),
-                ]
-            else:
-                key = build_entry_key(grouping)
-                conditions.append(period.build_condition(columns.date))
-            sums: Sums = {name: period.sign * func.sum(columns[name]) for name in amount_keys}
-            statement = select(key.label(label)).where(*conditions).group_by(key)
-            if period.is_whole_months:
-                index_name = choose_total_index(params, grouping, period)
-                statement = force_index(statement, TRADE_MONTH_TOTALS.table, index_name)
-            yield statement, sums
+        if not period.is_whole_months:
+            key = build_entry_key(grouping)
+            statement = select(key.label(label)).where(*self.build_conditions(params, entries))
+            return statement.where(period.build_condition(entries.date)).group_by(key)
+        is_by_item = grouping == "item" or params.item_id
+        key = month_totals["month" if grouping == "month" else "key_id"]
+        statement = select(key.label(label)).where(
+            period.build_condition(month_totals.month),
+            month_totals.dimension == (TradeDimension.ITEM if is_by_item else TradeDimension.PARTY),
+            *self.build_conditions(params, month_totals),
+        )
+        index_name = choose_total_index(params, grouping, period)
+        return force_index(statement.group_by(key), TRADE_MONTH_TOTALS.table, index_name)
 
     def select_sums(
         self, params: ReportParams, grouping: Grouping, amount_keys: Sequence[str]
     ) -> CTE:
-        return add_parts(list(self.iterate_parts(params, grouping, amount_keys)))
+        parts: list[SumPart] = [
+            (
+                self.select_groups(params, grouping, period),
+                {key: build_sum(key, period, period) for key in amount_keys},
+            )
+            for period in list_periods(params, grouping)
+        ]
+        return add_parts(parts)
 
     def select_comparison(self, params: ReportParams, grouping: Grouping) -> CTE:
         """Select `qty` and `amount`, with the previous period's amount as `previous`."""
-        previous_parts = [
-            (statement, {"previous": sums["amount"]})
-            for statement, sums in self.iterate_parts(
-                params.build_previous_period(), grouping, ["amount"]
+        terms = [
+            (label, key, period)
+            for label, key, period_params in (
+                ("qty", "qty", params),
+                ("amount", "amount", params),
+                ("previous", "amount", params.build_previous_period()),
             )
+            for period in list_periods(period_params, grouping)
         ]
+        # One scan reads the whole months of both periods.
+        months = [period for _, _, period in terms if period.is_whole_months]
+        sums_by_scan: dict[PeriodPart, Sums] = defaultdict(dict)
+        for label, key, period in terms:
+            scan = join_months(months) if period.is_whole_months else replace(period, sign=1)
+            sums_by_scan[scan][label] = build_sum(key, period, scan)
         return add_parts(
-            [*self.iterate_parts(params, grouping, ["qty", "amount"]), *previous_parts]
+            [
+                (self.select_groups(params, grouping, scan), sums)
+                for scan, sums in sums_by_scan.items()
+            ]
         )
 
     def fetch_previous_totals(self, params: ReportParams) -> Record:
@@ -96,6 +103,26 @@ class TradeQueries:
         months = self.select_sums(params.build_previous_period(), "month", keys).c
         sums = (func.coalesce(func.sum(months[key]), 0).label(key) for key in keys)
         return self.context.fetch_rows(select(*sums))[0]
+
+
+def list_periods(params: ReportParams, grouping: Grouping) -> list[PeriodPart]:
+    if (grouping == "item" or params.item_id) and (grouping == "party" or params.party_id):
+        # No total has both, and the entries of one item or party are few.
+        return [PeriodPart(params.start_date, params.end_date + ONE_DAY)]
+    return split_period(params.start_date, params.end_date, get_business_date())
+
+
+def join_months(periods: Sequence[PeriodPart]) -> PeriodPart:
+    start, stop = min(period.start for period in periods), max(period.stop for period in periods)
+    return PeriodPart(start, stop, is_whole_months=True)
+
+
+def build_sum(amount_key: str, period: PeriodPart, scan: PeriodPart) -> ColumnElement[Any]:
+    """Sum `period` in a query over `scan`, which is the same or has more whole months."""
+    amount: ColumnElement[Any] = (month_totals if period.is_whole_months else entries)[amount_key]
+    if period.is_whole_months and period != scan:
+        amount = case((period.build_condition(month_totals.month), amount))
+    return period.sign * func.coalesce(func.sum(amount), 0)
 
 
 def choose_total_index(params: ReportParams, grouping: Grouping, period: PeriodPart) -> str:

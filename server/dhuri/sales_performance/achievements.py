@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, Select, and_, case, func, select, true
 from dhuri.core.context import ReadContext
 from dhuri.core.index_hints import force_index
 from dhuri.crm.permissions import TARGET_MANAGE
-from dhuri.documents.models import DOCUMENT_TAX_INDEX, Document
+from dhuri.documents.models import DOCUMENT_LIST_INDEX, Document
 from dhuri.documents.sales_totals import AMOUNT_SIGNS
 from dhuri.documents.statuses import ISSUED_STATUSES
 from dhuri.sales_performance.schemas import Achievement, AchievementPage, AchievementQuery
@@ -40,7 +40,9 @@ def build_sales_filter(
 
 
 def select_sales(sales_filter: ColumnElement[bool], *columns: ColumnElement[Any]) -> Select[Any]:
-    return force_index(select(*columns).where(sales_filter), Document.__table__, DOCUMENT_TAX_INDEX)
+    return force_index(
+        select(*columns).where(sales_filter), Document.__table__, DOCUMENT_LIST_INDEX
+    )
 
 
 def sum_sales_by_user(

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, func, select
 from sqlmodel import col
 
 from dhuri.companies.models import Branch
@@ -139,11 +139,12 @@ def build_salesperson_sales(context: ReadContext, params: ReportParams) -> Repor
     sales_filter = scope.sales_filter
     if user_id := get_chosen_user_id(params):
         sales_filter &= DOCUMENT.salesperson_id == user_id
-    columns = (*DOCUMENT["id", "party_name", "number", "date"], SIGNED_SUBTOTAL.label("amount"))
+    columns = (*DOCUMENT["id", "number", "date"], SIGNED_SUBTOTAL.label("amount"))
     statement = select_sales(sales_filter, *columns).order_by(
         DOCUMENT.date.desc(), DOCUMENT.id.desc()
     )
     rows, row_count = fetch_report_page(context, params, statement)
+    add_party_names(context, rows)
     points = list_month_points(context, params, scope, sales_filter)
     total = sum_decimals(point.values[0] for point in points)
     return ReportResult(
@@ -153,6 +154,14 @@ def build_salesperson_sales(context: ReadContext, params: ReportParams) -> Repor
         scope.build_chart("By month", points),
         row_count,
     )
+
+
+def add_party_names(context: ReadContext, rows: list[Record]) -> None:
+    """The index that orders `rows` lacks `party_name`, so only a page's names are read."""
+    rows_by_id = {row["id"]: row for row in rows}
+    statement = select(DOCUMENT.id, DOCUMENT.party_name).where(DOCUMENT.id.in_(rows_by_id))
+    for named_row in context.fetch_rows(statement):
+        rows_by_id[named_row["id"]].update(named_row)
 
 
 def list_month_points(

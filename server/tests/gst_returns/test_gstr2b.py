@@ -1,4 +1,3 @@
-import json
 from io import BytesIO
 from pathlib import Path
 from zipfile import ZIP_BZIP2, ZIP_DEFLATED, ZipFile
@@ -6,28 +5,20 @@ from zipfile import ZIP_BZIP2, ZIP_DEFLATED, ZipFile
 import pytest
 
 from dhuri.core.limits import MAX_FILE_BYTES
-from tests.gst_returns.mixed_month import GUJARAT_GSTIN, PUNE_GSTIN, VALID_GSTIN
+from tests.gst_returns.gstr2b_files import (
+    build_invoice,
+    build_statement,
+    enter_bill,
+    list_results,
+    upload_file,
+)
+from tests.gst_returns.mixed_month import PUNE_GSTIN
 from tests.support.clients import add_user, read_success
-from tests.support.documents import build_charge, create_supplier, submit_document
+from tests.support.documents import build_charge
 from tests.support.responses import read_fields
 from tests.support.trade_month import run_report
 
 SAMPLE = (Path(__file__).parents[1] / "fixtures" / "gstr2b.json").read_bytes()
-
-
-def upload_file(client, content):
-    files = {"file": ("GSTR2B.json", content)}
-    return client.http.post("/gstr2b-imports", files=files, headers=client.headers)
-
-
-def build_invoice(**overrides):
-    return {"inum": "A-17", "dt": "15-06-2026", "pos": "24", "txval": 1000, "igst": 180} | overrides
-
-
-def build_statement(*invoices, section="b2b", ctin=VALID_GSTIN, **overrides):
-    data = {"gstin": GUJARAT_GSTIN, "rtnprd": "062026", "gendt": "14-07-2026"}
-    docdata = {section: [{"ctin": ctin, "trdnm": "OM STEEL", "inv": invoices}]}
-    return json.dumps({"data": data | {"docdata": docdata} | overrides}).encode()
 
 
 def build_archive(*members, extension="json"):
@@ -36,21 +27,6 @@ def build_archive(*members, extension="json"):
         for index, content in enumerate(members):
             archive.writestr(f"part{index}.{extension}", content)
     return buffer.getvalue()
-
-
-def enter_bill(client, *further_lines, **overrides):
-    supplier = create_supplier(client, gstin=VALID_GSTIN, state_code="27")
-    fields = {"supplier_bill_number": "A-17", "supplier_bill_date": "2026-06-15"} | overrides
-    submit_document(
-        client, "PURCHASE_BILL", supplier, [build_charge(1000), *further_lines], **fields
-    )
-
-
-def list_results(client):
-    return [
-        read_fields(row, "status", "remark")
-        for row in run_report(client, "gstr2b-comparison")["rows"]
-    ]
 
 
 def test_sample_is_matched_to_the_month(trader):

@@ -70,8 +70,8 @@ def test_backfill_equals_the_posted_totals(trader):
         assert set(connection.execute(statement)) == posted_rows != set()
 
 
-@pytest.mark.parametrize("name", ["gst-sales-register", "gst-purchase-register"])
-def test_register_pages_continue_within_a_date(trader, name):
+@pytest.mark.parametrize("name", ["gst-sales-register", "gst-purchase-register", "gst-problems"])
+def test_pages_continue_within_a_date(trader, name):
     pages = fetch_report_pages(trader, name, limit=3, **TRADE_MONTH)
 
     assert len(pages) > 1

@@ -24,6 +24,7 @@ from tests.support.factories import create_party, create_stocked_item
         ("party_balances", "receivable = 1", "entries minus balance is"),
         ("documents", "settled_amount = 0.01", "balance minus open items is"),
         ("document_lines", "cgst = cgst + 0.01", "GSTR-1 has"),
+        ("documents", "consignment_value = NULL", "differs from its lines"),
         ("number_series", "start_year = 2020", "has no series"),
     ],
 )

@@ -3,7 +3,7 @@ from datetime import date, timedelta
 
 from hypothesis import given, strategies
 
-from dhuri.reports.periods import PeriodPart, split_period
+from dhuri.reports.periods import PeriodPart, partition_period, split_period
 
 DATES = strategies.dates(date(2026, 1, 1), date(2026, 6, 30))
 
@@ -20,6 +20,18 @@ def test_parts_count_each_date_of_the_period_once(start_date, day_count, today):
         )
 
     assert counts == Counter(range(start_date.toordinal(), end_date.toordinal() + 1))
+
+
+@given(DATES, strategies.integers(0, 120))
+def test_partition_has_each_date_in_exactly_one_part(start_date, day_count):
+    end_date = start_date + timedelta(days=day_count)
+
+    parts = partition_period(start_date, end_date)
+
+    ordinals = (
+        day for part in parts for day in range(part.start.toordinal(), part.stop.toordinal())
+    )
+    assert sorted(ordinals) == list(range(start_date.toordinal(), end_date.toordinal() + 1))
 
 
 def test_period_up_to_today_reads_no_past_detail_rows():

@@ -70,3 +70,35 @@ def test_register_compares_the_closing_value_with_the_opening_value(owner, item)
     headline = owner.get_json("/reports/stock-register", **JUNE)["headline"]
 
     assert (headline["value"], headline["previous_value"]) == ("36.00", "100.00")
+
+
+@pytest.mark.parametrize(
+    ("start_date", "end_date", "expected"),
+    [
+        ("2025-06-01", "2025-06-30", [[4, 0, 4, 0, 40, 0]]),
+        ("2025-06-03", "2025-08-20", [[4, 0, 4, 0, 40, 0]]),
+        ("2025-04-01", "2025-06-03", [[0, 4, 4, 0, 0, 0]]),
+        ("2025-06-04", "2025-08-31", []),
+    ],
+)
+def test_register_lists_an_item_without_stock_only_if_it_moved(
+    owner, start_date, end_date, expected
+):
+    item = create_item(owner)
+    move_stock(owner, item, 4, unit_cost=10, at="2025-05-10T06:00:00Z")
+    move_stock(owner, item, -4, at="2025-06-03T06:00:00Z")
+
+    rows = owner.get_json("/reports/stock-register", **{"from": start_date, "to": end_date})["rows"]
+
+    assert [[float(row[key]) for key in REGISTER_KEYS] for row in rows] == expected
+
+
+def test_items_of_equal_value_are_in_order_of_name_across_pages(owner):
+    for name, qty in (("Washer", 1), ("Nut", 1), ("Spring", 2), ("Bolt", 1)):
+        move_stock(owner, create_item(owner, sku=name, name=name), qty, unit_cost=10)
+
+    first = owner.get_json("/reports/stock-valuation", limit=2)
+    second = owner.get_json("/reports/stock-valuation", limit=2, cursor=first["next_cursor"])
+
+    names = [row["item"] for row in first["rows"] + second["rows"]]
+    assert names == ["Spring", "Bolt", "Nut", "Washer"]
