@@ -36,6 +36,8 @@ class DocumentStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+SEARCH_FIELDS = ("number", "party_name", "supplier_bill_number", "order_reference")
+DOCUMENT_SEARCH_INDEX = "ix_documents_search_covering"
 DOCUMENT_TAX_INDEX = "ix_documents_tax_covering"
 DOCUMENT_LIST_INDEX = "ix_documents_list_covering"
 DOCUMENT_INWARD_INDEX = "ix_documents_inward_covering"
@@ -52,6 +54,7 @@ class Document(CompanyRow, table=True):
         Index(None, "company_id", "status", "kind"),
         Index(None, "party_id", "supplier_bill_number"),
         Index(None, "origin_id"),
+        Index(DOCUMENT_SEARCH_INDEX, "company_id", "kind", *SEARCH_FIELDS),
         # Covers the counts and totals of the registers, and the tax history of a set-off.
         Index(
             DOCUMENT_TAX_INDEX,

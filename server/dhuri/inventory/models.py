@@ -88,6 +88,7 @@ class StockLayer(StockRow, table=True):
     """What remains of one receipt. It is deleted when used up, and has no value under WAVG."""
 
     __tablename__ = "stock_layers"
+    __table_args__ = (Index(None, "company_id", "sequence"),)
     restricted_fields = dict.fromkeys(["unit_cost", "value_remaining"], STOCK_VIEW_COST)
     is_audited = False
 

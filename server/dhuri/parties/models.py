@@ -3,6 +3,8 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Index
+
 from dhuri.core import columns
 from dhuri.core.tables import CompanyRow
 
@@ -30,6 +32,7 @@ class Party(CompanyRow, table=True):
     """`type` is the party's main role: a customer can also be bought from."""
 
     __tablename__ = "parties"
+    __table_args__ = (Index(None, "company_id", "name"),)
 
     type: PartyType = columns.enum_column(PartyType)
     name: str = columns.string_column(120)
