@@ -18,6 +18,7 @@ test('inventory', async ({app, signInToDemo, captureScreen}) => {
 test('item', async ({app, signInToDemo, captureScreen}) => {
   await signInToDemo();
   await app.openTab('Inventory');
+  await app.fillSearch('EN8 round');
   await app.pressRow('EN8 round bar 32 mm');
   await captureScreen('inventory-item-detail', 'Age of stock');
   await app.pressButton('See all');

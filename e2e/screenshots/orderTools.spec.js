@@ -28,7 +28,7 @@ test('approvals, reorder and dispatch', async ({app, signInToDemo, captureScreen
   await app.openScreen('ApprovalInbox');
   await captureScreen('tools-approval-inbox', 'Approve');
   await app.openScreen('WorkflowList');
-  await captureScreen('tools-approval-levels', 'Level 2');
+  await captureScreen('tools-approval-levels', /^Level 2/);
   await app.pressRow('Level 2');
   await captureScreen('tools-approval-level-form', 'Save level');
   await app.openScreen('Reorder');
