@@ -1,3 +1,4 @@
+from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import true
@@ -20,13 +21,13 @@ def get_branch_or_default(context: ReadContext, branch_id: UUID | None) -> Branc
     """Resolve an optional `branch_id`. The default is the caller's oldest branch."""
     if branch_id:
         return get_branch(context, branch_id)
-    branches = context.list_rows(Branch, true())
+    branches = sorted(context.list_rows(Branch, true()), key=attrgetter("position"))
     return next(branch for branch in branches if context.caller.has_branch(branch.id))
 
 
 def create_branch(context: WriteContext, body: BranchCreate) -> Branch:
     company = context.company
-    branch = Branch(**body.model_dump())
+    branch = Branch(**body.model_dump(), position=len(context.list_company_rows(Branch, true())))
     branch.state_code = body.state_code or (body.gstin or company.state_code)[:2]
     resolve_branch_gstin(context, branch)
     return context.add_row(branch)

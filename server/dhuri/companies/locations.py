@@ -1,6 +1,7 @@
+from operator import attrgetter
 from uuid import UUID, uuid5
 
-from sqlalchemy import and_, bindparam
+from sqlalchemy import and_, bindparam, true
 from sqlmodel import col
 
 from dhuri.companies.branches import get_branch
@@ -47,7 +48,7 @@ def get_default_location(context: ReadContext, branch_id: UUID) -> Location:
     stores = context.list_rows(Location, IS_BRANCH_STORE, branch_id=branch_id)
     if not stores:
         raise InvalidInputError("Add a stock location to this branch first.", field="branch_id")
-    return stores[0]
+    return min(stores, key=attrgetter("position"))
 
 
 def derive_virtual_location_id(
@@ -76,7 +77,8 @@ def ensure_virtual_location(
 
 def create_location(context: WriteContext, body: LocationCreate) -> Location:
     get_branch(context, body.branch_id)
-    return context.add_row(Location(**body.model_dump()))
+    position = len(context.list_company_rows(Location, true()))
+    return context.add_row(Location(**body.model_dump(), position=position))
 
 
 def update_location(context: WriteContext, location_id: UUID, body: LocationUpdate) -> Location:

@@ -21,7 +21,10 @@ class CompanyLogo(CompanyRow, table=True):
 
 class Branch(CompanyRow, table=True):
     __tablename__ = "branches"
+    unaudited_fields = frozenset({"position"})
 
+    # The order of creation, which an id from an API client need not follow. Ties are in id order.
+    position: int = 0
     name: str = columns.string_column(120)
     gstin: str | None = columns.string_column(15, default=None)
     state_code: str = columns.string_column(2)
@@ -47,7 +50,10 @@ STORE_LOCATION_TYPES = frozenset({LocationType.WAREHOUSE, LocationType.FACTORY, 
 
 class Location(CompanyRow, table=True):
     __tablename__ = "locations"
+    unaudited_fields = frozenset({"position"})
 
+    # As on Branch. It is 0 on a virtual location.
+    position: int = 0
     branch_id: UUID = columns.reference_column("branches")
     name: str = columns.string_column(160)
     type: LocationType = columns.enum_column(LocationType)

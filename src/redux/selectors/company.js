@@ -12,8 +12,12 @@ const locations = createRecordSelectors('locations');
 const roles = createRecordSelectors('roles');
 const users = createRecordSelectors('users');
 
-// Ids are UUID v7, so this is the order of creation, which the server's defaults also use.
-const sortById = records => sortRecords(records, record => record.id);
+// The server's defaults use the same order. A pending record has no `position` yet.
+const sortByCreation = records =>
+  sortRecords(
+    sortRecords(records, record => record.id),
+    record => record.position ?? Infinity,
+  );
 
 /** Selects the open company, with its `logo` as a data URI if it has one. */
 export const selectCompany = createSelector(
@@ -32,7 +36,7 @@ export const selectNumberSeriesById = numberSeries.selectMap;
 
 export const selectBranch = branches.selectById;
 
-export const selectAllBranches = createSelector([branches.selectAll], sortById);
+export const selectAllBranches = createSelector([branches.selectAll], sortByCreation);
 
 /** Selects the branches that the user may work in. */
 export const selectUserBranches = createSelector(
@@ -56,7 +60,7 @@ export const selectLocation = locations.selectById;
 
 export const selectLocationsById = locations.selectMap;
 
-export const selectAllLocations = createSelector([locations.selectAll], sortById);
+export const selectAllLocations = createSelector([locations.selectAll], sortByCreation);
 
 /** Selects the warehouses, factories and shops of the user's branches. */
 export const selectUserStores = createSelector(
