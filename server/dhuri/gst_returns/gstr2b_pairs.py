@@ -103,6 +103,7 @@ def store_pairs(context: WriteContext, stored_import: Gstr2bImport) -> None:
         portal_rows.place_of_supply.in_(["", bills.place_of_supply]),
         portal_rows.has_input_credit | ~bills.has_input_credit,
     )
+    pairing = pairing.prefix_with(f"/*+ INDEX({GSTR2B_ROWS.name} {GSTR2B_NUMBER_INDEX}) */")
     context.execute_bulk(
         pairing.values({f"book_{name}": bills[name] for name in BOOK_FIELDS}), None
     )
@@ -123,7 +124,8 @@ def list_versioned_row_ids(context: ReadContext, gstin: str) -> set[UUID]:
         others.c.bill_date == func.coalesce(portal_rows.original_date, portal_rows.bill_date),
         others.c.id != portal_rows.id,
     )
-    statement = force_index(statement, others, GSTR2B_NUMBER_INDEX)
+    # The table's statistics predate the import, so MySQL could choose a quadratic join order.
+    statement = force_index(statement, others, GSTR2B_NUMBER_INDEX).prefix_with("STRAIGHT_JOIN")
     return {
         row_id for row_ids in context.session.connection().execute(statement) for row_id in row_ids
     }
