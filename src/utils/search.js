@@ -1,3 +1,7 @@
+const hasSameRecords = (entries, records) =>
+  entries.length === records.length &&
+  entries.every(({record}, index) => record === records[index]);
+
 /** Moves the entries that contain `phrase` to the front. */
 const rankByPhrase = (entries, phrase) => [
   ...entries.filter(({text}) => text.includes(phrase)),
@@ -8,7 +12,7 @@ const rankByPhrase = (entries, phrase) => [
  * Returns `search(records, query)`, which keeps the records whose `getFields(record)` contain
  * every word of `query`, in any order and case. Those with the words in sequence come first. The
  * texts of a `records` array are built once, and a query that extends the previous one reads only
- * the previous matches.
+ * the previous matches. Unchanged matches are returned as the same array.
  */
 export const createSearch = getFields => {
   const indexByRecords = new WeakMap();
@@ -19,7 +23,12 @@ export const createSearch = getFields => {
         record,
         text: getFields(record).join(' ').toLowerCase(),
       }));
-      indexByRecords.set(records, {entries, lastQuery: '', lastMatches: entries});
+      indexByRecords.set(records, {
+        entries,
+        lastQuery: '',
+        lastMatches: entries,
+        lastResult: records,
+      });
     }
     return indexByRecords.get(records);
   };
@@ -36,7 +45,10 @@ export const createSearch = getFields => {
     }
     Object.assign(index, {lastQuery: query, lastMatches: matches});
     const rankedMatches = words.length > 1 ? rankByPhrase(matches, words.join(' ')) : matches;
-    return rankedMatches.map(({record}) => record);
+    if (!hasSameRecords(rankedMatches, index.lastResult)) {
+      index.lastResult = rankedMatches.map(({record}) => record);
+    }
+    return index.lastResult;
   };
 
   return Object.assign(searchRecords, {getIndex});

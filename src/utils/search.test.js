@@ -19,3 +19,7 @@ test('matches follow a query that grows, shrinks and changes', () => {
 
   expect(matchCounts).toEqual([3, 2, 1, 2, 1, 3]);
 });
+
+test('a key that changes no match returns the same array', () => {
+  expect(searchByName(RECORDS, 'bea')).toBe(searchByName(RECORDS, 'bear'));
+});

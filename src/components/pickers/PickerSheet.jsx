@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useLayoutEffect, useRef, useState} from 'react';
+import {memo, useLayoutEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIncrementalList} from '../../hooks/useIncrementalList';
 import {useSearch} from '../../hooks/useSearch';
@@ -9,6 +9,17 @@ import Divider from '../Divider';
 import EmptyState from '../EmptyState';
 import SearchBar from '../SearchBar';
 import Sheet from '../Sheet';
+
+const MatchList = memo(({matches, renderRow, listRef}) => (
+  <FlashList
+    ref={listRef}
+    {...useIncrementalList(matches)}
+    renderItem={({item}) => renderRow(item)}
+    keyExtractor={record => record.id}
+    ItemSeparatorComponent={Divider}
+    keyboardShouldPersistTaps="handled"
+  />
+));
 
 /** A searchable list of records in a sheet. `renderFooter(query)` adds buttons such as Create. */
 const PickerSheet = ({
@@ -23,7 +34,6 @@ const PickerSheet = ({
   const [query, setQuery] = useState('');
   const listRef = useRef(null);
   const matches = useSearch(search, records, query);
-  const listProps = useIncrementalList(matches);
 
   useLayoutEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
@@ -41,14 +51,7 @@ const PickerSheet = ({
       </View>
       <View style={styles.results}>
         {matches.length > 0 ? (
-          <FlashList
-            ref={listRef}
-            {...listProps}
-            renderItem={({item}) => renderRow(item)}
-            keyExtractor={record => record.id}
-            ItemSeparatorComponent={Divider}
-            keyboardShouldPersistTaps="handled"
-          />
+          <MatchList matches={matches} renderRow={renderRow} listRef={listRef} />
         ) : (
           <EmptyState
             icon="magnify"

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {createContext, useContext, useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../components/ChipGroup';
 import HeaderButton from '../../../components/HeaderButton';
@@ -16,17 +16,20 @@ import {isInBranch} from '../../../utils/stock';
 import {joinDetails} from '../../../utils/text';
 import InventoryFilterSheet, {ITEM_VIEW_LABELS} from './InventoryFilterSheet';
 
-/** Holds the query, so that a keystroke does not render `actions` and `children` again. */
-const SearchScreen = ({searchProps, renderResults, children, ...screenProps}) => {
-  const [query, setQuery] = useState('');
-  return (
-    <Screen
-      {...screenProps}
-      header={<SearchBar {...searchProps} value={query} onChangeText={setQuery} />}>
-      {children}
-      {renderResults(query)}
-    </Screen>
-  );
+const QueryContext = createContext(null);
+
+/** Holds the query, so that a keystroke renders only the search bar and the section. */
+const QueryProvider = ({children}) => <QueryContext value={useState('')}>{children}</QueryContext>;
+
+const QueryBar = props => {
+  const [query, setQuery] = useContext(QueryContext);
+  return <SearchBar {...props} value={query} onChangeText={setQuery} />;
+};
+
+const SearchedSection = ({section, ...props}) => {
+  const [query] = useContext(QueryContext);
+  const SectionContent = section.getComponent();
+  return <SectionContent {...props} query={query} />;
 };
 
 /** The filter lives in the route's parameters, so that Home can open the tab already filtered. */
@@ -42,7 +45,6 @@ const InventoryTabScreen = ({navigation, route}) => {
   const canCreateItem = usePermission('item.create');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const {searchPlaceholder, hasFilter} = section;
-  const SectionContent = section.getComponent();
   const location =
     selectedLocation && isInBranch(selectedLocation, branch?.id) ? selectedLocation : null;
   const locationId = location?.id ?? null;
@@ -72,39 +74,39 @@ const InventoryTabScreen = ({navigation, route}) => {
       />
     </>
   );
-  const searchProps = {
-    placeholder: searchPlaceholder,
-    hasActiveFilter: Boolean(filterSummary),
-    onFilterPress: hasFilter ? () => setIsFilterOpen(true) : undefined,
-  };
-
-  const renderResults = query => (
-    <SectionContent
-      query={query}
-      branchId={branch?.id}
-      locationId={locationId}
-      itemView={itemView}
+  const searchBar = (
+    <QueryBar
+      placeholder={searchPlaceholder}
+      hasActiveFilter={Boolean(filterSummary)}
+      onFilterPress={hasFilter ? () => setIsFilterOpen(true) : undefined}
     />
   );
 
   return (
-    <SearchScreen
-      title="Inventory"
-      subtitle={filterSummary || totals}
-      actions={actions}
-      searchProps={searchProps}
-      renderResults={renderResults}>
-      <ChipGroup {...chipProps} label="Inventory sections" isScrollable />
-      {isFilterOpen && (
-        <InventoryFilterSheet
+    <QueryProvider>
+      <Screen
+        title="Inventory"
+        subtitle={filterSummary || totals}
+        actions={actions}
+        header={searchBar}>
+        <ChipGroup {...chipProps} label="Inventory sections" isScrollable />
+        <SearchedSection
+          section={section}
           branchId={branch?.id}
           locationId={locationId}
           itemView={itemView}
-          onChange={navigation.setParams}
-          onClose={() => setIsFilterOpen(false)}
         />
-      )}
-    </SearchScreen>
+        {isFilterOpen && (
+          <InventoryFilterSheet
+            branchId={branch?.id}
+            locationId={locationId}
+            itemView={itemView}
+            onChange={navigation.setParams}
+            onClose={() => setIsFilterOpen(false)}
+          />
+        )}
+      </Screen>
+    </QueryProvider>
   );
 };
 

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useSelector} from 'react-redux';
 import ListDetailLayout from '../../../components/ListDetailLayout';
 import RecordList from '../../../components/RecordList';
@@ -9,16 +10,11 @@ import {selectStockedItemIds} from '../../../redux/selectors/stock';
 import ItemDetailScreen from './ItemDetailScreen';
 import {useFilteredItems} from './useFilteredItems';
 
-const ItemListSection = ({query, branchId, locationId, itemView}) => {
+const ItemList = memo(({items, isFiltered, branchId, locationId}) => {
   const navigation = useNavigation();
-  const stockedItemIds = useSelector(
-    state => locationId && selectStockedItemIds(state, locationId),
-  );
   const canCreateItem = usePermission('item.create');
   const canScan = usePermission('stock.view');
   const {paneParams, openDetail} = useDetailPane('ItemDetail');
-  const isFiltered = Boolean(query || locationId) || itemView !== 'active';
-  const items = useFilteredItems(itemView, query, stockedItemIds);
 
   const renderRow = item => (
     <ItemRow
@@ -53,6 +49,17 @@ const ItemListSection = ({query, branchId, locationId, itemView}) => {
         }
       />
     </ListDetailLayout>
+  );
+});
+
+const ItemListSection = ({query, branchId, locationId, itemView}) => {
+  const stockedItemIds = useSelector(
+    state => locationId && selectStockedItemIds(state, locationId),
+  );
+  const items = useFilteredItems(itemView, query, stockedItemIds);
+  const isFiltered = Boolean(query || locationId) || itemView !== 'active';
+  return (
+    <ItemList items={items} isFiltered={isFiltered} branchId={branchId} locationId={locationId} />
   );
 };
 
