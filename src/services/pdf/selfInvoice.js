@@ -2,6 +2,7 @@ import {isReversed} from '../../utils/accounts';
 import {formatDate} from '../../utils/dates';
 import {sumDecimals} from '../../utils/decimal';
 import {formatState} from '../../utils/documentLabels';
+import {CHARGE_UNIT} from '../../utils/documents';
 import {formatMoney} from '../../utils/numberFormat';
 import {renderAddress, renderEInvoice, renderFact} from './documents/headings';
 import {DOCUMENT_STYLES} from './documents/renderDocumentPdf';
@@ -56,5 +57,5 @@ export const convertExpenseToBill = (expense, accountName, party) => ({
   billing_address: party ?? {state_code: expense.supplier_state_code},
   is_inter_state: Number(expense.igst) > 0,
   subtotal: expense.taxable,
-  lines: [{...expense, name: accountName, qty: 1, rate: expense.taxable}],
+  lines: [{...expense, name: accountName, qty: 1, uom: CHARGE_UNIT, rate: expense.taxable}],
 });
