@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import EmptyState from '../../../components/EmptyState';
 import HeaderButton from '../../../components/HeaderButton';
 import PeriodChips from '../../../components/PeriodChips';
 import QueryResult from '../../../components/QueryResult';
 import Screen from '../../../components/Screen';
+import Text from '../../../components/Text';
 import ExportButton from '../../../components/reports/ExportButton';
 import ReportHeadline from '../../../components/reports/ReportHeadline';
 import ReportTable from '../../../components/reports/ReportTable';
@@ -66,6 +68,14 @@ const ReportView = ({report, routeFilters}) => {
     </>
   );
 
+  const periodText = dateFilter && describePeriod(values);
+  const headline = query.data && <ReportHeadline table={query.data} periodText={periodText} />;
+  const placeholder = (
+    <Text variant="display" color="onDarkSecondary" aria-hidden>
+      —
+    </Text>
+  );
+
   return (
     <Screen
       isWide
@@ -73,8 +83,10 @@ const ReportView = ({report, routeFilters}) => {
       subtitle={joinDetails(...filters.valueLabels) || report.section}
       actions={actions}
       header={
-        query.data && (
-          <ReportHeadline table={query.data} periodText={dateFilter && describePeriod(values)} />
+        dateFilter && !missingFilter ? (
+          <View style={styles.headline}>{headline || placeholder}</View>
+        ) : (
+          headline
         )
       }>
       {dateFilter && (
@@ -127,5 +139,10 @@ const ReportScreen = ({route}) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  // The height of a whole headline, so that the period chips do not move when a result arrives.
+  headline: {justifyContent: 'center', minHeight: 74},
+});
 
 export default ReportScreen;
