@@ -42,21 +42,29 @@ const PeriodChips = ({value, onChange, isAsOf, isOptional}) => {
   const datedPresets = usePeriodPresets({isAsOf});
   const presets = isOptional ? [ALL_DATES_PRESET, ...datedPresets] : datedPresets;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [pressedLabel, setPressedLabel] = useState(null);
   const customLabel = isAsOf ? 'Pick date' : 'Pick dates';
   const labels = presets.map(({label}) => label).toSpliced(CUSTOM_CHIP_INDEX, 0, customLabel);
-  const selectedPreset = presets.find(
+  // In the first month of a quarter, several presets have the same period.
+  const matchingPresets = presets.filter(
     ({period}) => period.from === value.from && period.to === value.to,
   );
+  const selectedPreset =
+    matchingPresets.find(({label}) => label === pressedLabel) ?? matchingPresets[0];
 
   const handleSelect = ({from, to}) => {
     setIsSheetOpen(false);
     onChange({from, to});
   };
 
-  const handleChipChange = label =>
-    label === customLabel
-      ? setIsSheetOpen(true)
-      : handleSelect(presets.find(preset => preset.label === label).period);
+  const handleChipChange = label => {
+    if (label === customLabel) {
+      setIsSheetOpen(true);
+    } else {
+      setPressedLabel(label);
+      handleSelect(presets.find(preset => preset.label === label).period);
+    }
+  };
 
   return (
     <>
