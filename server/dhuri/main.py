@@ -5,11 +5,11 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.concurrency import run_in_threadpool
-from fastapi.middleware.gzip import GZipMiddleware
 
 from dhuri.companies.profile import refresh_deployment_fields
 from dhuri.core.body_limit import BodyLimitMiddleware
 from dhuri.core.cache_control import NoStoreMiddleware
+from dhuri.core.compression import CompressionMiddleware
 from dhuri.core.database import create_database_engine
 from dhuri.core.error_handlers import register_error_handlers
 from dhuri.core.interpreter import prepare_interpreter
@@ -43,9 +43,15 @@ def create_app(
 
 def create_api() -> FastAPI:
     """Build the routes and middleware, which need no settings."""
-    # The docs pages load scripts from a public CDN, which an on-premise server cannot reach.
-    app = FastAPI(lifespan=manage_lifespan, docs_url=None, redoc_url=None)
-    app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
+    app = FastAPI(
+        lifespan=manage_lifespan,
+        # The docs pages load scripts from a public CDN, which an on-premise server cannot reach.
+        docs_url=None,
+        redoc_url=None,
+        # FastAPI would instrument each request, although no OpenTelemetry SDK is installed.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
+    )
+    app.add_middleware(CompressionMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLoggingMiddleware)

@@ -28,8 +28,6 @@ DOWNLOAD_HEADERS = {
     "Content-Security-Policy": "sandbox",
     "X-Content-Type-Options": "nosniff",
     "Cache-Control": "private, no-store",
-    # Skips GZipMiddleware: photos and PDFs are already compressed.
-    "Content-Encoding": "identity",
 }
 
 

@@ -82,14 +82,14 @@ def read_manifest(archive: ZipFile) -> BackupManifest:
     return BackupManifest.model_validate_json(content)
 
 
-def write_records(archive: ZipFile, table_name: str, batches: Iterable[Sequence[str]]) -> int:
+def write_records(archive: ZipFile, table_name: str, batches: Iterable[Sequence[bytes]]) -> int:
     """Write a JSON array with one record on each line, and return the record count."""
     record_count = 0
     with archive.open(get_table_member_name(table_name), "w", force_zip64=True) as member:
         member.write(b"[")
         for records in batches:
             member.write(b",\n" if record_count else b"\n")
-            member.write(",\n".join(records).encode())
+            member.write(b",\n".join(records))
             record_count += len(records)
         member.write(b"\n]\n")
     return record_count

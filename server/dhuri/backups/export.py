@@ -6,7 +6,7 @@ from typing import IO, Any
 from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
-from sqlalchemy import Column, Connection, Engine, Table, Text, literal_column, select
+from sqlalchemy import Column, Connection, Engine, LargeBinary, Table, literal_column, select
 from sqlmodel import SQLModel, col
 
 from dhuri.attachments.models import DocumentFile
@@ -77,11 +77,11 @@ def write_tables(archive: ZipFile, connection: Connection, company_id: UUID) -> 
 
 def fetch_batches(
     connection: Connection, table: Table, company_id: UUID
-) -> Iterator[Sequence[str]]:
+) -> Iterator[Sequence[bytes]]:
     """Yield batches of the company's rows, each as JSON text."""
     excluded_columns = {table.c.company_id, *list_private_columns()}
     columns = [column for column in table.c if column not in excluded_columns]
-    record = literal_column(render_json_object(columns, {}), Text)
+    record = literal_column(render_json_object(columns, {}), LargeBinary)
     statement = select(record).where(table.c.company_id == company_id)
     with connection.execute(statement.execution_options(yield_per=BATCH_ROW_COUNT)) as result:
         yield from result.scalars().partitions()

@@ -75,7 +75,7 @@ class Entity:
     def table(self) -> Table:
         return self.model.__table__
 
-    @property
+    @cached_property
     def name(self) -> str:
         return str(self.table.name)
 

@@ -1,8 +1,19 @@
 from typing import Any
 
-from sqlalchemy import FromClause, Select
+from sqlalchemy import Column, FromClause, Index, Select, UniqueConstraint
 
 
 def force_index(statement: Select[Any], table: FromClause, index_name: str) -> Select[Any]:
     """MySQL prefers a lookup on a key prefix to a wide range scan, and then reads each row."""
     return statement.with_hint(table, f"FORCE INDEX ({index_name})")
+
+
+def find_index_name(reference: Column[Any]) -> str:
+    """Return the index of a foreign key. Without a declared one, MySQL names it after the key."""
+    table = reference.table
+    declared_names = [
+        str(index.name)
+        for index in (*table.indexes, *table.constraints)
+        if isinstance(index, Index | UniqueConstraint) and index.columns[0] is reference
+    ]
+    return min(declared_names, default=f"fk_{table.name}_{reference.name}")

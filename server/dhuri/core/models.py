@@ -2,10 +2,10 @@
 
 from datetime import datetime
 from enum import StrEnum
-from typing import Any
+from typing import Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, Table
 from sqlalchemy.dialects import mysql
 from sqlmodel import Field, SQLModel
 
@@ -19,6 +19,7 @@ class Operation(SQLModel, table=True):
     A row whose `revision` is 0 has not been applied, and holds only `rejected_attempt`.
     """
 
+    __table__: ClassVar[Table]
     __tablename__ = "operations"
     __table_args__ = (Index(None, "user_id", "revision"),)
 

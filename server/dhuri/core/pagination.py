@@ -62,7 +62,7 @@ def list_page(
         last_record = from_json(records[query.limit - 1])
         cursor = PageCursor(sort_value=last_record[sort_field], id=last_record["id"])
         next_cursor = encode_cursor(cursor)
-    items = ",".join(records[: query.limit]).encode()
+    items = b",".join(records[: query.limit])
     return Page(b'{"items":[%b],"next_cursor":%b}' % (items, to_json(next_cursor)))
 
 

@@ -6,6 +6,7 @@ because MySQL's JSON_OBJECT and JSON_ARRAY take more than twice as long.
 """
 
 from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
 from typing import Any
 
 from sqlalchemy import (
@@ -20,54 +21,79 @@ from sqlalchemy import (
 from sqlalchemy.dialects.mysql import LONGBLOB
 
 from dhuri.core.columns import BinaryUuid, MicrosecondDateTime
+from dhuri.core.index_hints import find_index_name
 
 UUID_HYPHEN_POSITIONS = (9, 14, 19, 24)
 
 
+@dataclass(frozen=True)
+class Constant:
+    """JSON syntax, which contains no character that SQL escapes."""
+
+    text: str
+
+
+JsonParts = list[Constant | str]
+"""Concatenated, they give JSON text. A str is an SQL expression."""
+
+
 def render_json_object(columns: Iterable[Column[Any]], nested_values: Mapping[str, str]) -> str:
-    """`nested_values` are further members, each an SQL expression that yields JSON text."""
-    values = {str(column.name): render_json_value(column) for column in columns} | {**nested_values}
-    return join_members("{", (f"""'"{name}":', {value}""" for name, value in values.items()), "}")
+    """Return SQL that yields UTF-8 bytes. Each of `nested_values` is SQL that yields JSON text."""
+    values = {str(column.name): build_json_value(column) for column in columns}
+    values |= {name: [expression] for name, expression in nested_values.items()}
+    # A binary argument stops MySQL from converting the others to a common character set.
+    parts: JsonParts = ["_binary'{' COLLATE `binary`"]
+    for index, (name, value) in enumerate(values.items()):
+        parts += [Constant(f',"{name}":' if index else f'"{name}":'), *value]
+    return render_concat([*parts, Constant("}")])
 
 
 def render_child_array(child_object: str, reference: Column[Any], parent_id: Column[Any]) -> str:
     """Return a subquery that lists `child_object` for each row whose `reference` is `parent_id`."""
     position = quote_name(reference.table.c.position)
+    # On statistics that predate an import, MySQL would scan the child table once for each parent.
     return (
         f"(SELECT CONCAT('[', IFNULL(GROUP_CONCAT({child_object} ORDER BY {position}), ''), ']') "
-        f"FROM `{reference.table.name}` WHERE {quote_name(reference)} = {quote_name(parent_id)})"
+        f"FROM `{reference.table.name}` FORCE INDEX (`{find_index_name(reference)}`) "
+        f"WHERE {quote_name(reference)} = {quote_name(parent_id)})"
     )
 
 
-def join_members(opening: str, members: Iterable[str], closing: str) -> str:
-    arguments = ", ',', ".join(members)
-    # The explicit collation converts the arguments, which have several character sets, to one.
-    return f"CONCAT('{opening}' COLLATE utf8mb4_bin, {arguments}, '{closing}')"
+def render_concat(parts: JsonParts) -> str:
+    """Join adjacent constants, because each argument of CONCAT costs time in every row."""
+    arguments: JsonParts = []
+    for part in parts:
+        if arguments and isinstance(part, Constant) and isinstance(arguments[-1], Constant):
+            arguments[-1] = Constant(arguments[-1].text + part.text)
+        else:
+            arguments.append(part)
+    expressions = (f"'{part.text}'" if isinstance(part, Constant) else part for part in arguments)
+    return f"CONCAT({', '.join(expressions)})"
 
 
-def render_json_value(column: Column[Any]) -> str:
-    """Return the arguments of CONCAT that give `column` the form that it has in the API."""
-    arguments = render_non_null_value(column)
-    return f"IFNULL(CONCAT({arguments}), 'null')" if column.nullable else arguments
+def build_json_value(column: Column[Any]) -> JsonParts:
+    """Give `column` the form that it has in the API."""
+    parts = build_non_null_value(column)
+    return [f"IFNULL({render_concat(parts)}, 'null')"] if column.nullable else parts
 
 
-def render_non_null_value(column: Column[Any]) -> str:
+def build_non_null_value(column: Column[Any]) -> JsonParts:
     name = quote_name(column)
     match column.type:
         case BinaryUuid():
             return add_quotes(render_uuid(name))
         case MicrosecondDateTime():
-            return add_quotes(f"REPLACE(REPLACE({name}, '.000000', ''), ' ', 'T'), 'Z'")
+            return add_quotes(f"REPLACE(REPLACE({name}, '.000000', ''), ' ', 'T')", Constant("Z"))
         case Numeric() | Date() | Time():
             return add_quotes(name)
         case LONGBLOB():
             base64 = f"REPLACE(TO_BASE64({name}), '\n', '')"
             return add_quotes(f"REPLACE(REPLACE({base64}, '+', '-'), '/', '_')")
         case Boolean():
-            return f"CASE {name} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END"
+            return [f"CASE {name} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END"]
         case Integer() | JSON():
-            return name
-    return f"JSON_QUOTE({name})"
+            return [name]
+    return [f"JSON_QUOTE({name})"]
 
 
 def render_uuid(quoted_name: str) -> str:
@@ -82,6 +108,6 @@ def quote_name(column: Column[Any]) -> str:
     return f"`{column.table.name}`.`{column.name}`"
 
 
-def add_quotes(arguments: str) -> str:
-    """`arguments` must yield no character that JSON escapes."""
-    return f"""'"', {arguments}, '"'"""
+def add_quotes(*parts: Constant | str) -> JsonParts:
+    """`parts` must yield no character that JSON escapes."""
+    return [Constant('"'), *parts, Constant('"')]

@@ -61,8 +61,8 @@ def fetch_records(
     context: ReadContext, entity: Entity, statement: Select[Any], **parameters: object
 ) -> list[Record]:
     """Run a query of `select_visible_fields`."""
-    rows = context.fetch_rows(statement, **parameters)
-    records = [from_json(row["record"], cache_strings="keys") for row in rows]
+    encoded_records = context.execute_query(statement, **parameters).scalars().all()
+    records = [from_json(record, cache_strings="keys") for record in encoded_records]
     if entity.row_restriction:
         for record in records:
             entity.row_restriction.redact_record(context.caller, record, entity.children)
@@ -70,13 +70,15 @@ def fetch_records(
 
 
 def fetch_encoded_records(
-    context: ReadContext, entity: Entity, statement: Select[Any]
-) -> Sequence[str]:
+    context: ReadContext, entity: Entity, statement: Select[Any], **parameters: object
+) -> Sequence[bytes]:
     """As `fetch_records`, as JSON text. Only a record that may need a change is parsed."""
     restriction = entity.row_restriction
     if restriction and not context.caller.has_permission(restriction.permission):
-        return [to_json(record).decode() for record in fetch_records(context, entity, statement)]
-    return context.execute_query(statement).scalars().all()
+        return [
+            to_json(record) for record in fetch_records(context, entity, statement, **parameters)
+        ]
+    return context.execute_query(statement, **parameters).scalars().all()
 
 
 def get_record(context: ReadContext, entity: Entity, record_id: UUID) -> Record:

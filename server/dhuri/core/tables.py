@@ -84,6 +84,9 @@ class CompanyRow(TenantRow):
     scope_fields: ClassVar[frozenset[str]] = frozenset({"branch_id"})
     """Fields that decide who sees the row. Changing one writes a tombstone."""
 
+    history_index_fields: ClassVar[tuple[str, ...]] = ()
+    """Fields that `History` tests. In the revision index, they save reading old closed rows."""
+
     revision: int = big_integer_column()
 
 
@@ -96,7 +99,7 @@ class ChildRow(TenantRow):
 
 
 @event.listens_for(CompanyRow, "instrument_class", propagate=True)
-def add_revision_index(mapper: Mapper[Any], _: type[CompanyRow]) -> None:
+def add_revision_index(mapper: Mapper[Any], model: type[CompanyRow]) -> None:
     """Give every top-level table the index that `GET /sync` scans."""
-    columns = mapper.local_table.c
-    Index(None, columns.company_id, columns.revision)
+    added_names = ("id", *model.history_index_fields) if model.history_index_fields else ()
+    Index(None, *(mapper.local_table.c[name] for name in ("company_id", "revision", *added_names)))

@@ -83,6 +83,7 @@ class Document(CompanyRow, table=True):
         ),
     )
     scope_fields = frozenset({"branch_id", "to_branch_id", "approver_role_id"})
+    history_index_fields = ("kind", "status")
     unaudited_fields = TAX_VALUE_FIELDS
 
     kind: DocumentKind = columns.enum_column(DocumentKind)

@@ -127,6 +127,7 @@ class OpenItem(CompanyRow, table=True):
         Index(None, "company_id", "open_amount"),
         Index(OPEN_ITEM_DATE_INDEX, "company_id", "date", "id", "ref_id"),
     )
+    history_index_fields = ("open_amount",)
     is_audited = False
 
     party_id: UUID = columns.reference_column("parties")

@@ -13,7 +13,11 @@ from dhuri.tds.models import TdsDeposit
 from dhuri.tds.permissions import TDS_VIEW
 
 PAYMENT_PERMISSIONS = (PAYMENT_VIEW, PAYMENT_CREATE, PAYMENT_REVERSE, LEDGER_VIEW)
-IS_ADVANCE = exists().where(col(OpenItem.id) == Payment.id, col(OpenItem.open_amount) != 0)
+IS_ADVANCE = exists().where(
+    col(OpenItem.id) == Payment.id,
+    col(OpenItem.company_id) == Payment.company_id,
+    col(OpenItem.open_amount) != 0,
+)
 
 PAYMENTS = register_entity(
     Entity(

@@ -1,6 +1,7 @@
 """The position of a device in the change feed."""
 
 import hashlib
+from collections.abc import Sequence
 from functools import cache
 
 from pydantic import BaseModel, Field
@@ -29,7 +30,8 @@ class SyncCursor(BaseModel):
     """Of `table_name`. Its first page finds them, which can take longer than the page itself."""
 
 
-def list_synced_entities() -> list[Entity]:
+@cache
+def list_synced_entities() -> Sequence[Entity]:
     return [entity for _, entity in sorted(ENTITIES.items()) if entity.is_synced]
 
 

@@ -19,7 +19,6 @@ from sqlalchemy import (
 
 from dhuri.core.context import ReadContext
 from dhuri.core.entities import Entity, History
-from dhuri.core.records import select_records
 
 CLOSED_RECORD_LIMIT = 2000
 
@@ -30,22 +29,39 @@ HistoryBounds = dict[str, RowPosition]
 """By history group, the newest closed row that a full pull leaves out."""
 
 
-def select_cached_records(
-    context: ReadContext, entity: Entity, bounds: HistoryBounds
-) -> Select[Any]:
-    statement = select_records(context, entity)
+def add_history_group(entity: Entity, statement: Select[Any]) -> Select[Any]:
+    """Prefix each record of a query of `select_visible_fields` with its `history_group`."""
     history = entity.history
     if history is None:
         return statement
 
     group = build_group_column(entity, history)
-    for group_name, position in bounds.items():
-        is_recent = build_after_filter(entity.table, position)
-        statement = statement.where(or_(group != group_name, is_recent, history.is_open))
     group_json = case((history.is_open, "null"), else_=func.json_quote(group))
     first_member = func.concat('{"history_group":', group_json, ",")
     record = func.insert(statement.selected_columns.record, 1, 1, first_member)
     return statement.with_only_columns(record.label("record"))
+
+
+def list_history_filters(entity: Entity, bounds: HistoryBounds) -> list[ColumnElement[bool]]:
+    history = entity.history
+    if history is None or not bounds:
+        return []
+    group = build_group_column(entity, history)
+    return [
+        or_(build_after_filter(entity.table, position), group != group_name, history.is_open)
+        for group_name, position in bounds.items()
+    ]
+
+
+def find_first_revision(context: ReadContext, entity: Entity, bounds: HistoryBounds) -> int | None:
+    """Return a revision that no cached row precedes, if `bounds` limit the table as one group."""
+    if entity.history is None or entity.name not in bounds:
+        return None
+    revision, (bound_revision, _) = entity.table.c.revision, bounds[entity.name]
+    statement = select(revision).where(
+        entity.build_view_filter(context.caller), entity.history.is_open, revision < bound_revision
+    )
+    return context.execute_query(statement.order_by(revision).limit(1)).scalar() or bound_revision
 
 
 def find_history_bounds(context: ReadContext, entity: Entity) -> HistoryBounds:
@@ -70,10 +86,11 @@ def find_history_bounds(context: ReadContext, entity: Entity) -> HistoryBounds:
 def list_group_names(context: ReadContext, entity: Entity, history: History) -> list[str]:
     if history.group_field is None:
         return [entity.name]
-    statement = select(build_group_column(entity, history)).distinct()
-    return list(
-        context.session.scalars(statement.where(entity.table.c.company_id == context.company.id))
-    )
+    # With both columns of the index prefix, MySQL skips from each group to the next.
+    company_id = entity.table.c.company_id
+    statement = select(company_id, build_group_column(entity, history)).distinct()
+    rows = context.execute_query(statement.where(company_id == context.company.id))
+    return [group_name for _, group_name in rows]
 
 
 def build_group_column(entity: Entity, history: History) -> ColumnElement[str]:

@@ -1,13 +1,11 @@
 """Builds one page of `GET /sync` from one database snapshot."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
-from typing import Any
 from uuid import UUID
 
 from pydantic_core import from_json, to_json
-from sqlalchemy import Select, Table
-from sqlmodel import col, select
+from sqlalchemy import bindparam, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.cursors import decode_cursor, encode_cursor
@@ -25,17 +23,34 @@ from dhuri.sync.cursor import (
 )
 from dhuri.sync.history import (
     HistoryBounds,
-    build_after_filter,
     find_history_bounds,
-    select_cached_records,
+)
+from dhuri.sync.page_queries import (
+    apply_page_range,
+    build_page_range,
+    list_position_filters,
+    select_page_records,
 )
 from dhuri.sync.schemas import SyncPage
 from dhuri.sync.tombstones import TOMBSTONES, list_deletions, select_tombstones
 
+operations = Operation.__table__.c
+
+SELECT_APPLIED_OP_IDS = (
+    select(operations.client_op_id)
+    .where(
+        operations.user_id == bindparam("user_id"),
+        operations.revision > bindparam("since"),
+        operations.revision <= bindparam("until"),
+    )
+    .order_by(operations.revision.desc())
+    .limit(MAX_PAGE_SIZE)
+)
+
 
 @dataclass
 class ChangedRows:
-    encoded_records: dict[str, Sequence[str]] = field(default_factory=dict)
+    encoded_records: dict[str, Sequence[bytes]] = field(default_factory=dict)
     """By entity name, the JSON text of each record."""
     tombstones: list[Record] = field(default_factory=list)
 
@@ -67,13 +82,19 @@ def pull_changes(context: ReadContext, cursor_text: str | None, limit: int) -> b
         access=access,
         server_time=get_current_time(),
     )
-    changes = ",".join(
-        f'"{name}":[{",".join(records)}]'
-        for name, records in rows.encoded_records.items()
-        if records
-    )
+    return encode_page(page, rows.encoded_records)
+
+
+def encode_page(page: SyncPage, records_by_name: Mapping[str, Sequence[bytes]]) -> bytes:
+    """Put `records_by_name` in `changes`. A page can have megabytes, so they are copied once."""
+    chunks: list[bytes] = []
+    for name, records in records_by_name.items():
+        if records:
+            chunks.append(b'%b"%b":[' % (b"," if chunks else b"", name.encode()))
+            chunks += (chunk for record in records for chunk in (record, b","))
+            chunks[-1] = b"]"
     other_members = to_json(page, exclude={"changes"})[1:-1]
-    return b'{"changes":{%b},%b}' % (changes.encode(), other_members)
+    return b"".join([b'{"changes":{', *chunks, b"},", other_members, b"}"])
 
 
 def fetch_changed_rows(
@@ -84,15 +105,16 @@ def fetch_changed_rows(
     remaining_count = limit
     for table_name in list_pending_table_names(context, cursor):
         history_bounds = get_history_bounds(context, cursor, table_name)
+        page_range = build_page_range(context, cursor, remaining_count)
         if table_name == TOMBSTONES.name:
-            statement = apply_revision_range(select_tombstones(context), TOMBSTONES, cursor)
-            rows.tombstones = context.fetch_rows(statement.limit(remaining_count))
+            statement = apply_page_range(select_tombstones(context), TOMBSTONES)
+            statement = statement.where(*list_position_filters(TOMBSTONES, cursor))
+            rows.tombstones = context.fetch_rows(statement, **page_range)
             remaining_count -= len(rows.tombstones)
         else:
             entity = ENTITIES[table_name]
-            statement = select_cached_records(context, entity, history_bounds)
-            statement = apply_revision_range(statement, entity.table, cursor)
-            records = fetch_encoded_records(context, entity, statement.limit(remaining_count))
+            statement = select_page_records(context, entity, cursor, history_bounds)
+            records = fetch_encoded_records(context, entity, statement, **page_range)
             rows.encoded_records[table_name] = records
             remaining_count -= len(records)
 
@@ -118,33 +140,26 @@ def get_history_bounds(context: ReadContext, cursor: SyncCursor, table_name: str
 
 def list_pending_table_names(context: ReadContext, cursor: SyncCursor) -> list[str]:
     """Return the tables that changed after `cursor.since`, from the cursor's own table onward."""
-    names = [
-        entity.name for entity in list_synced_entities() if entity.is_viewable_by(context.caller)
-    ]
+    names = [entity.name for entity in list_synced_entities()]
     if cursor.since:
         names.append(TOMBSTONES.name)
     if cursor.table_name in names:
         names = names[names.index(cursor.table_name) :]
-    return [name for name in names if context.company.entity_revisions.get(name, 0) > cursor.since]
-
-
-def apply_revision_range(statement: Select[Any], table: Table, cursor: SyncCursor) -> Select[Any]:
-    revision, row_id = table.c.revision, table.c.id
-    statement = statement.where(revision > cursor.since, revision <= cursor.until)
-    if cursor.last_row and cursor.table_name == table.name:
-        statement = statement.where(build_after_filter(table, cursor.last_row))
-    return statement.order_by(revision, row_id)
+    revisions = context.company.entity_revisions
+    return [
+        name
+        for name in names
+        if revisions.get(name, 0) > cursor.since
+        and (name == TOMBSTONES.name or ENTITIES[name].is_viewable_by(context.caller))
+    ]
 
 
 def list_applied_op_ids(context: ReadContext, cursor: SyncCursor) -> list[UUID]:
     """Return the newest MAX_PAGE_SIZE ids. A device learns of older ones by sending them again."""
-    statement = (
-        select(Operation.client_op_id)
-        .where(
-            Operation.user_id == context.caller.user_id,
-            col(Operation.revision).between(cursor.since + 1, cursor.until),
-        )
-        .order_by(col(Operation.revision).desc())
-        .limit(MAX_PAGE_SIZE)
+    result = context.execute_query(
+        SELECT_APPLIED_OP_IDS,
+        user_id=context.caller.user_id,
+        since=cursor.since,
+        until=cursor.until,
     )
-    return list(context.session.exec(statement))
+    return list(result.scalars().all())

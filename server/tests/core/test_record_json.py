@@ -1,5 +1,9 @@
 from uuid import uuid4
 
+from sqlalchemy import inspect
+
+from dhuri.core.entities import ENTITIES
+from dhuri.core.index_hints import find_index_name
 from tests.support.documents import build_line, create_draft
 from tests.support.factories import create_item, create_party
 
@@ -36,3 +40,14 @@ def test_longest_escaped_text_of_a_line_is_returned_whole(owner):
     draft = create_draft(owner, "QUOTE", create_party(owner), [line])
 
     assert draft["lines"][0]["description"] == description
+
+
+def test_forced_index_of_each_child_table_starts_with_its_parent_field(http):
+    inspector = inspect(http.app.state.runtime.engine)
+    models = [model for entity in ENTITIES.values() for model in entity.children.values()]
+
+    for model in models:
+        table = model.__table__
+        indexes = {index["name"]: index for index in inspector.get_indexes(table.name)}
+        index = indexes[find_index_name(table.c[model.parent_field])]
+        assert index["column_names"][0] == model.parent_field

@@ -10,6 +10,7 @@ from tests.support.factories import (
     create_stocked_item,
     move_stock,
 )
+from tests.support.vouchers import issue_untaxed_document
 
 
 def pull_remaining_pages(client, first_page, limit):
@@ -98,6 +99,21 @@ def test_later_pages_of_a_full_pull_keep_the_limit_of_each_kind(owner, monkeypat
 
     pulled_ids = [row["id"] for page in pages for row in page["changes"].get("documents", [])]
     assert pulled_ids == [documents[0]["id"], documents[2]["id"]]
+
+
+def test_full_pull_holds_an_open_record_that_is_older_than_the_limit(owner, monkeypatch):
+    monkeypatch.setattr(history, "CLOSED_RECORD_LIMIT", 1)
+    party = create_party(owner)
+    receipt = {"party_id": party["id"], "direction": "in", "mode": "cash"}
+    owner.post_json("/payments", receipt | {"amount": 1})
+    for amount in (2, 3):
+        invoice = issue_untaxed_document(owner, party, amount)
+        allocations = [{"document_id": invoice["id"], "amount": amount}]
+        owner.post_json("/payments", receipt | {"amount": amount, "allocations": allocations})
+
+    payments = owner.get_json("/sync")["changes"]["payments"]
+
+    assert [payment["amount"] for payment in payments] == ["1.00", "3.00"]
 
 
 def test_pull_holds_nothing_of_another_company(owner):
