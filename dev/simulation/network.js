@@ -95,7 +95,7 @@ const createNetwork = (simulation, random) => {
       const isRefresh = pathname === '/auth/refresh';
       const fault = isRefresh ? drawRefreshFault() : drawFault();
       if (fault === 'none') {
-        return pathname === '/ops' ? simulation.deliverWrite(deliver) : deliver();
+        return pathname.startsWith('/ops') ? simulation.deliverWrite(deliver) : deliver();
       }
       journal.countEvent(isRefresh ? 'Faults of token refreshes' : 'Faults', fault);
       const lateDeliveryMs = random.drawInteger(0, MAX_LATE_DELIVERY_MS);

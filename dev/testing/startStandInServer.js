@@ -8,6 +8,7 @@ export const COMPANY_ID = generateId();
 const buildError = (status, code, message) => [status, {code, message, field_errors: {}}];
 
 const UNAUTHENTICATED = buildError(401, 'not_authenticated', 'Sign in again.');
+const SERVER_ERROR = buildError(500, 'server_error', 'Server error.');
 
 /** Keeps operations by `client_op_id`, and refuses negative stock. Handlers return [status, body]. */
 const createApi = state => {
@@ -23,6 +24,9 @@ const createApi = state => {
     if (path === '/items' && body.sku === state.duplicateSku) {
       return buildError(409, 'duplicate', 'Another item already has this SKU.');
     }
+    if (body?.qty === state.serverErrorQty) {
+      return SERVER_ERROR;
+    }
     if (path === '/stock-moves') {
       const {item_id, location_id} = body;
       const id = deriveStockBalanceId(item_id, location_id);
@@ -34,6 +38,14 @@ const createApi = state => {
     }
     state.appliedOps.push({client_op_id, user, path, body});
     return [201, body];
+  };
+
+  const applyBatch = (user, {operations}) => {
+    const failedIndex = operations.findIndex(
+      operation => applyOperation(user, operation)[0] >= 400,
+    );
+    const has_failed = failedIndex !== -1;
+    return [200, {applied_count: has_failed ? failedIndex : operations.length, has_failed}];
   };
 
   const buildSyncPage = since => ({
@@ -70,6 +82,9 @@ const createApi = state => {
     if (url.pathname === '/ops') {
       return applyOperation(user, body);
     }
+    if (url.pathname === '/ops/batch') {
+      return applyBatch(user, body);
+    }
     if (url.pathname === '/sync') {
       return [200, buildSyncPage(url.searchParams.get('since'))];
     }
@@ -96,8 +111,10 @@ const FAULTS = {
     response.destroy();
   },
   noResponse: (_, handleRequest) => handleRequest(),
-  serverError: response => sendJson(response, buildError(500, 'server_error', 'Server error.')),
+  serverError: response => sendJson(response, SERVER_ERROR),
   unavailable: response => sendJson(response, buildError(503, 'unavailable', 'Server busy.')),
+  invalidInput: response =>
+    sendJson(response, buildError(422, 'invalid_input', 'Check the fields.')),
   rateLimit: response => sendJson(response, buildError(429, 'rate_limited', 'Too many requests.')),
   captivePortal: response => response.writeHead(200).end('<html>Sign in to Wi-Fi</html>'),
   jsonCaptivePortal: response => response.writeHead(200).end('{"captive": true}'),
@@ -109,7 +126,7 @@ const FAULTS = {
 };
 
 /**
- * A small HTTP server on loopback. Each name pushed to `opFaults` disturbs one `POST /ops`, and a
+ * A small HTTP server on loopback. Each name pushed to `opFaults` disturbs one push request, and a
  * name in `faultByPath` disturbs every request to that path.
  */
 export const startStandInServer = async () => {
@@ -125,13 +142,14 @@ export const startStandInServer = async () => {
     tokenGeneration: 0,
     isRefreshAllowed: true,
     duplicateSku: null,
+    serverErrorQty: null,
     clockOffsetMs: 0,
   };
   const callApi = createApi(state);
   const server = createServer(async (request, response) => {
     const url = new URL(request.url, 'http://localhost');
     const body = Number(request.headers['content-length']) ? await json(request) : undefined;
-    const opFault = url.pathname === '/ops' && state.opFaults.shift();
+    const opFault = url.pathname.startsWith('/ops') && state.opFaults.shift();
     const fault = opFault || state.faultByPath[url.pathname] || 'none';
     state.requests.push({path: url.pathname, body});
     FAULTS[fault](response, () => callApi(url, request.headers.authorization, body));

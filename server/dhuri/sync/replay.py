@@ -26,24 +26,32 @@ class ReplayResponse(Response):
         self.operation = operation
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        body = json.dumps(self.operation.body or {}).encode()
-        unread_messages: list[Message] = [{"type": "http.request", "body": body}]
-
-        async def receive_operation() -> Message:
-            return unread_messages.pop() if unread_messages else await receive()
-
-        await scope["app"](build_scope(Request(scope), self.operation), receive_operation, send)
+        await forward_operation(Request(scope, receive), self.operation, send)
 
 
 def replay_operation(domains: Sequence[Domain], operation: PendingOp) -> Response:
-    route = find_route(domains, operation.method, operation.path)
-    if route is None or not isinstance(find_access_rule(route), WriteRule):
+    if not targets_write_route(domains, operation):
         raise InvalidInputError(
             "The server does not accept this kind of change.",
             code="unknown_operation",
             field="path",
         )
     return ReplayResponse(operation)
+
+
+def targets_write_route(domains: Sequence[Domain], operation: PendingOp) -> bool:
+    route = find_route(domains, operation.method, operation.path)
+    return route is not None and isinstance(find_access_rule(route), WriteRule)
+
+
+async def forward_operation(request: Request, operation: PendingOp, send: Send) -> None:
+    body = json.dumps(operation.body or {}).encode()
+    unread_messages: list[Message] = [{"type": "http.request", "body": body}]
+
+    async def receive_operation() -> Message:
+        return unread_messages.pop() if unread_messages else await request.receive()
+
+    await request.app(build_scope(request, operation), receive_operation, send)
 
 
 def build_scope(request: Request, operation: PendingOp) -> Scope:

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Response
+from fastapi import APIRouter, Depends, Query, Request, Response
 from sse_starlette import EventSourceResponse
 
 from dhuri.core.access import Reader, allow_member_read
@@ -8,22 +8,28 @@ from dhuri.core.authentication import DecodedClaims, read_token_claims
 from dhuri.core.limits import MAX_PAGE_SIZE
 from dhuri.core.request_headers import BEARER_SCHEME
 from dhuri.core.runtime import CurrentRuntime
-from dhuri.sync import events, pull, replay
-from dhuri.sync.schemas import OperationResult, PendingOp, SyncPage
+from dhuri.sync import batches, events, pull, replay
+from dhuri.sync.schemas import BatchResult, OperationBatch, OperationResult, PendingOp, SyncPage
 
 router = APIRouter(tags=["Sync"])
 
 MemberReader = Annotated[Reader, allow_member_read()]
 
+TOKEN_DEPENDENCIES = [Depends(BEARER_SCHEME), Depends(read_token_claims)]
 
-@router.post(
-    "/ops",
-    response_model=OperationResult,
-    dependencies=[Depends(BEARER_SCHEME), Depends(read_token_claims)],
-)
+
+@router.post("/ops", response_model=OperationResult, dependencies=TOKEN_DEPENDENCIES)
 async def replay_operation(body: PendingOp, runtime: CurrentRuntime) -> Response:
     """Run a company write route at most once. That route checks `X-Company-Id` and permission."""
     return replay.replay_operation(runtime.domains, body)
+
+
+@router.post("/ops/batch", dependencies=TOKEN_DEPENDENCIES)
+async def replay_batch(
+    body: OperationBatch, request: Request, runtime: CurrentRuntime
+) -> BatchResult:
+    """Run each operation in order, as `POST /ops` does, until one fails or 2 s have passed."""
+    return await batches.replay_batch(request, runtime.domains, body.operations)
 
 
 @router.get("/sync", response_model=SyncPage)

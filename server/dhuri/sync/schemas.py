@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import BaseModel, Field, RootModel
 
+from dhuri.core.limits import MAX_BATCH_OPERATION_COUNT
 from dhuri.core.request_headers import Attempt
 from dhuri.core.tables import Record
 
@@ -18,6 +19,17 @@ class PendingOp(BaseModel):
 
 class OperationResult(RootModel[Record]):
     """The body of the entity route's response."""
+
+
+class OperationBatch(BaseModel):
+    operations: list[PendingOp] = Field(max_length=MAX_BATCH_OPERATION_COUNT)
+
+
+class BatchResult(BaseModel):
+    applied_count: int = Field(description="This many operations, from the first, are applied.")
+    has_failed: bool = Field(
+        description="The next operation failed. Send it to `POST /ops` for its error."
+    )
 
 
 class CallerAccess(BaseModel):

@@ -1,7 +1,7 @@
 import {getCurrentTimestamp} from '../../utils/clock';
 import {sortRecords} from '../../utils/collections';
 import {generateId} from '../../utils/ids';
-import {readEntries, removeKeys} from '../storage/batches';
+import {readEntries, removeKeys, writeEntries} from '../storage/batches';
 import {listWrittenIds} from './optimisticChanges';
 import {
   OperationState,
@@ -13,6 +13,12 @@ import {
 import {parseStoredOperation} from './parseStoredOperation';
 
 export class OperationAlreadySentError extends Error {}
+
+const buildNextAttempt = operation => ({
+  ...operation,
+  state: OperationState.SENDING,
+  attempt: (operation.attempt ?? 0) + 1,
+});
 
 /**
  * The durable, ordered queue. Each operation has its own storage key, and `operations` changes
@@ -42,18 +48,18 @@ export const createOperationQueue = (storage, prefix, onDeleted) => {
     return operation;
   };
 
-  const saveOperation = async operation => {
-    await storage.setItem(prefix + operation.client_op_id, JSON.stringify(operation));
+  const toStorageEntry = operation => [prefix + operation.client_op_id, JSON.stringify(operation)];
+
+  const putOperation = operation => {
     const index = operations.indexOf(findOperation(operation.client_op_id));
     operations = index === -1 ? [...operations, operation] : operations.with(index, operation);
-    return operation;
   };
 
-  const updateOperation = (id, buildFields) =>
-    runExclusively(() => {
-      const operation = findOperation(id);
-      return operation && saveOperation({...operation, ...buildFields(operation)});
-    });
+  const saveOperation = async operation => {
+    await storage.setItem(...toStorageEntry(operation));
+    putOperation(operation);
+    return operation;
+  };
 
   const buildOperation = (
     {request, optimistic_changes = [], ...details},
@@ -113,15 +119,20 @@ export const createOperationQueue = (storage, prefix, onDeleted) => {
         });
       }),
 
-    /** Resolves to the updated operation, or to undefined if it has left the queue. */
-    beginAttempt: id =>
-      updateOperation(id, ({attempt = 0}) => ({
-        state: OperationState.SENDING,
-        attempt: attempt + 1,
-      })),
+    /** Marks the result of `selectOperations(operations)` as sent, and resolves to it. */
+    beginAttempts: selectOperations =>
+      runExclusively(async () => {
+        const attempts = selectOperations(operations).map(buildNextAttempt);
+        await writeEntries(storage, attempts.map(toStorageEntry));
+        attempts.forEach(putOperation);
+        return attempts;
+      }),
 
     failOperation: (id, error) =>
-      updateOperation(id, () => ({state: OperationState.FAILED, error})),
+      runExclusively(() => {
+        const operation = findOperation(id);
+        return operation && saveOperation({...operation, state: OperationState.FAILED, error});
+      }),
 
     retryOperation: id =>
       runExclusively(() =>

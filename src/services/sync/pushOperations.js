@@ -2,26 +2,20 @@ import throttle from 'lodash/throttle';
 import {ErrorKind} from '../api/ApiError';
 import {buildRequest} from '../api/requests';
 import {sendUpload} from '../attachments/sendUpload';
-import {getOperationId, isFailed} from './pendingOps';
+import {selectBatch} from './selectBatch';
 
 // The queue pauses for a pull after this many operations, or one upload, so that progress shows.
-const PUSH_BATCH_SIZE = 100;
+const OPERATIONS_PER_PULL = 100;
 const PUBLISH_INTERVAL_MS = 250;
 const MAX_SERVER_ERROR_COUNT = 7;
 
-const findNextOperation = (operations, acknowledgedIds) => {
-  const unsettledOperations = operations.filter(
-    operation => !acknowledgedIds.has(operation.client_op_id),
-  );
-  const unsettledIds = new Set(unsettledOperations.map(getOperationId));
-  const isSendable = operation =>
-    !isFailed(operation) && !operation.depends_on.some(id => unsettledIds.has(id));
-  // Uploads go last, so that a large file does not delay stock moves and invoices.
-  return (
-    unsettledOperations.find(operation => !operation.upload && isSendable(operation)) ??
-    unsettledOperations.find(isSendable)
-  );
-};
+const toRequestBody = ({client_op_id, attempt, method, path, body}) => ({
+  client_op_id,
+  attempt,
+  method,
+  path,
+  body,
+});
 
 /**
  * Counts a 500 from the operation's own route, and returns whether that used its last attempt.
@@ -38,13 +32,11 @@ const countServerError = ({serverErrorCountById}, id, error) => {
 
 const sendOperation = async (context, operation) => {
   const {sendRequest, queue, acknowledgedIds, listener} = context;
-  const {client_op_id, attempt, method, path, body} = operation;
+  const {client_op_id} = operation;
   try {
     await (operation.upload
       ? sendUpload(context, operation)
-      : sendRequest(
-          buildRequest('POST', '/ops', {body: {client_op_id, attempt, method, path, body}}),
-        ));
+      : sendRequest(buildRequest('POST', '/ops', {body: toRequestBody(operation)})));
     acknowledgedIds.add(client_op_id);
   } catch (error) {
     const isLastAttempt = countServerError(context, client_op_id, error);
@@ -58,20 +50,50 @@ const sendOperation = async (context, operation) => {
   }
 };
 
-const sendBatch = async (context, publishQueue, onAnswered) => {
+/** Resolves to whether the next operation must be sent alone, which yields its own error. */
+const sendBatch = async ({sendRequest, acknowledgedIds}, operations) => {
+  const body = {operations: operations.map(toRequestBody)};
+  try {
+    const result = await sendRequest(buildRequest('POST', '/ops/batch', {body}));
+    operations
+      .slice(0, result.applied_count)
+      .forEach(operation => acknowledgedIds.add(operation.client_op_id));
+    return result.has_failed;
+  } catch (error) {
+    // One malformed operation makes the server refuse its whole batch.
+    if (error.kind === ErrorKind.REJECTED || error.code === 'server_error') {
+      return true;
+    }
+    throw error;
+  }
+};
+
+const sendUntilPull = async (context, publishQueue, onAnswered) => {
   const {queue, acknowledgedIds} = context;
-  for (let sentCount = 0; sentCount < PUSH_BATCH_SIZE; sentCount += 1) {
-    const nextOperation = findNextOperation(queue.getOperations(), acknowledgedIds);
-    if (!nextOperation || context.isStopped) {
+  let sentCount = 0;
+  let sendsAlone = false;
+  const selectOperations = queuedOperations => {
+    const batch = selectBatch(queuedOperations, acknowledgedIds);
+    return sendsAlone ? batch.slice(0, 1) : batch;
+  };
+
+  while (sentCount < OPERATIONS_PER_PULL || sendsAlone) {
+    const operations = context.isStopped ? [] : await queue.beginAttempts(selectOperations);
+    if (operations.length === 0) {
       return false;
     }
-    const operation = await queue.beginAttempt(nextOperation.client_op_id);
-    if (operation) {
-      publishQueue();
-      await sendOperation(context, operation);
+    publishQueue();
+    sentCount += operations.length;
+    if (operations.length > 1) {
+      sendsAlone = await sendBatch(context, operations);
+    } else {
+      await sendOperation(context, operations[0]);
+      sendsAlone = false;
+    }
+    if (!sendsAlone) {
       onAnswered();
     }
-    if (operation?.upload) {
+    if (operations[0].upload) {
       break;
     }
   }
@@ -89,5 +111,5 @@ export const pushOperations = (context, onAnswered = () => {}) => {
     () => listener.onQueueChanged(queue.getOperations()),
     PUBLISH_INTERVAL_MS,
   );
-  return sendBatch(context, publishQueue, onAnswered).finally(publishQueue.flush);
+  return sendUntilPull(context, publishQueue, onAnswered).finally(publishQueue.flush);
 };

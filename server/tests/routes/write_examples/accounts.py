@@ -23,4 +23,10 @@ ACCOUNT_EXAMPLES = [
         location={"name": "Store"},
     ),
     build_example("POST /ops", client_op_id="{item}", method="POST", path="/items", body=NEW_ITEM),
+    build_example(
+        "POST /ops/batch",
+        operations=[
+            {"client_op_id": "{item}", "method": "POST", "path": "/items", "body": NEW_ITEM}
+        ],
+    ),
 ]
