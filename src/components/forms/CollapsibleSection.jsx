@@ -7,7 +7,7 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 import {RevealSectionContext} from './useField';
 
-/** Rarely used fields. They stay mounted while hidden, and an error in one opens the section. */
+/** Rarely used fields. They are validated while hidden, and an error in one opens the section. */
 const CollapsibleSection = ({title = 'More details', summary, children}) => {
   const [isOpen, setIsOpen] = useState(false);
   const revealSection = useCallback(() => setIsOpen(true), []);
@@ -22,7 +22,9 @@ const CollapsibleSection = ({title = 'More details', summary, children}) => {
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
       </Touchable>
       <Stack style={[styles.fields, !isOpen && styles.hidden]}>
-        <RevealSectionContext value={revealSection}>{children}</RevealSectionContext>
+        <RevealSectionContext value={isOpen ? null : revealSection}>
+          {children}
+        </RevealSectionContext>
       </Stack>
     </View>
   );

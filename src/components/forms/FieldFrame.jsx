@@ -2,23 +2,25 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../theme';
 import Text from '../Text';
 import FieldMessage from './FieldMessage';
+import {useIsCollapsed} from './useField';
 
 /** The box, label and message that every field shares. `overlay` covers the box. */
-const FieldFrame = ({label, error, hint, isFocused, accessory, overlay, children}) => (
-  <View>
-    <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
-      <View style={styles.content} aria-hidden={Boolean(overlay)}>
-        <Text variant="caption" aria-hidden>
-          {label}
-        </Text>
-        {children}
+const FieldFrame = ({label, error, hint, isFocused, accessory, overlay, children}) =>
+  useIsCollapsed() ? null : (
+    <View>
+      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+        <View style={styles.content} aria-hidden={Boolean(overlay)}>
+          <Text variant="caption" aria-hidden>
+            {label}
+          </Text>
+          {children}
+        </View>
+        {accessory}
+        {overlay}
       </View>
-      {accessory}
-      {overlay}
+      <FieldMessage error={error} hint={hint} />
     </View>
-    <FieldMessage error={error} hint={hint} />
-  </View>
-);
+  );
 
 const styles = StyleSheet.create({
   box: {

@@ -1,4 +1,4 @@
-import {useContext, useEffect, useRef, useState} from 'react';
+import {useCallback, useContext, useRef, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {colors, spacing, typography} from '../../theme';
 import {MAX_LENGTHS} from '../../utils/validation';
@@ -49,12 +49,17 @@ const TextField = ({
     setIsEditing(false);
   };
 
-  useEffect(() => {
-    const input = inputRef.current;
-    registerInput(input);
-    inputs.add(input);
-    return () => inputs.delete(input);
-  }, [inputs, registerInput]);
+  const attachInput = useCallback(
+    input => {
+      inputs.delete(inputRef.current);
+      inputRef.current = input;
+      if (input) {
+        inputs.add(input);
+        registerInput(input);
+      }
+    },
+    [inputs, registerInput],
+  );
 
   return (
     <FieldFrame
@@ -66,7 +71,7 @@ const TextField = ({
       <View style={styles.row}>
         {prefix ? <Text variant="strong">{prefix}</Text> : null}
         <TextInput
-          ref={inputRef}
+          ref={attachInput}
           aria-label={label}
           aria-invalid={Boolean(field.error)}
           value={displayedText}

@@ -1,8 +1,11 @@
 import {createContext, useContext, useEffect} from 'react';
 import {useController} from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 
-/** Opens the collapsed section that a field is in. */
+/** Inside a collapsed section, holds the function that opens it. */
 export const RevealSectionContext = createContext(null);
+
+export const useIsCollapsed = () => useContext(RevealSectionContext) !== null;
 
 const isBlank = value => String(value ?? '').trim() === '';
 
@@ -19,12 +22,13 @@ export const useField = ({name, isRequired, requiredMessage = 'Fill this in.', v
   };
   const {field, fieldState} = useController({name, rules: {validate: validateValue}});
   const revealSection = useContext(RevealSectionContext);
+  const handleError = useLatestCallback(() => revealSection?.());
 
   useEffect(() => {
     if (fieldState.error) {
-      revealSection?.();
+      handleError();
     }
-  }, [fieldState.error, revealSection]);
+  }, [fieldState.error, handleError]);
 
   return {...field, error: fieldState.error?.message};
 };

@@ -1,0 +1,47 @@
+import '../../../dev/testing/mockNativeModules';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {useForm} from 'react-hook-form';
+import Button from '../Button';
+import CollapsibleSection from './CollapsibleSection';
+import Form from './Form';
+import TextField from './TextField';
+
+const NotesForm = ({notes, onSubmit = () => {}}) => {
+  const form = useForm({defaultValues: {notes}});
+  return (
+    <Form form={form}>
+      <CollapsibleSection summary="Optional">
+        <TextField name="notes" label="Notes" isRequired />
+      </CollapsibleSection>
+      <Button label="Save" onPress={form.handleSubmit(values => onSubmit(values))} />
+    </Form>
+  );
+};
+
+const pressText = text => act(async () => fireEvent.press(screen.getByText(text)));
+
+test('the value of a collapsed field is submitted', async () => {
+  const handleSubmit = jest.fn();
+  render(<NotesForm notes="Fragile" onSubmit={handleSubmit} />);
+
+  await pressText('Save');
+
+  expect(handleSubmit).toHaveBeenCalledWith({notes: 'Fragile'});
+});
+
+test('an error in a collapsed field opens its section', async () => {
+  render(<NotesForm notes="" />);
+
+  await pressText('Save');
+
+  expect(screen.getByText('Fill this in.')).toBeVisible();
+});
+
+test('a section with an error can be collapsed again', async () => {
+  render(<NotesForm notes="" />);
+  await pressText('Save');
+
+  await pressText('More details');
+
+  expect(screen.queryByLabelText('Notes')).toBeNull();
+});
