@@ -1,29 +1,12 @@
-import {useMemo, useState} from 'react';
-import {useSelector} from 'react-redux';
+import {useState} from 'react';
 import {useCreateInPlace} from '../../hooks/useCreateInPlace';
-import {usePermission} from '../../hooks/usePermission';
-import {selectActiveParties, selectParty} from '../../redux/selectors/parties';
-import {sortRecords} from '../../utils/collections';
-import {PARTY_TYPE_LABELS} from '../../utils/parties';
-import {searchParties} from '../../utils/search';
-import Button from '../Button';
-import PartyRow from '../records/PartyRow';
-import PickerSheet from './PickerSheet';
+import {selectParty} from '../../redux/selectors/parties';
+import PartyPickerSheet from './PartyPickerSheet';
 
-/**
- * Chooses or creates a party, and calls `onSelect(party)`. Parties of `type` come first; the rest
- * follow, because a customer can also be bought from. Render `pickerElement` in the screen.
- */
+/** Chooses or creates a party, and calls `onSelect(party)`. Render `pickerElement` in the screen. */
 export const usePartyPicker = ({type, onSelect}) => {
-  const activeParties = useSelector(selectActiveParties);
-  const canCreateParty = usePermission('party.create');
   const [isOpen, setIsOpen] = useState(false);
   const openPartyForm = useCreateInPlace('PartyForm', selectParty, onSelect);
-  const parties = useMemo(
-    () => sortRecords(activeParties, party => party.type !== type),
-    [activeParties, type],
-  );
-  const typeLabel = PARTY_TYPE_LABELS[type].toLowerCase();
 
   const handleSelect = party => {
     setIsOpen(false);
@@ -35,24 +18,11 @@ export const usePartyPicker = ({type, onSelect}) => {
     openPartyForm({initialValues: {type, name}});
   };
 
-  const renderFooter = query =>
-    canCreateParty && (
-      <Button
-        variant="secondary"
-        icon="plus"
-        label={`New ${typeLabel}`}
-        onPress={() => handleCreate(query)}
-      />
-    );
-
   const pickerElement = isOpen && (
-    <PickerSheet
-      title={`Choose a ${typeLabel}`}
-      records={parties}
-      search={searchParties}
-      searchPlaceholder="Name, GSTIN, phone or city"
-      renderRow={party => <PartyRow party={party} onPress={() => handleSelect(party)} />}
-      renderFooter={renderFooter}
+    <PartyPickerSheet
+      type={type}
+      onSelect={handleSelect}
+      onCreate={handleCreate}
       onClose={() => setIsOpen(false)}
     />
   );
