@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '../../../../components/Button';
 import DetailLine from '../../../../components/DetailLine';
@@ -7,7 +7,6 @@ import MissingRecordScreen from '../../../../components/MissingRecordScreen';
 import Notice from '../../../../components/Notice';
 import OverflowMenu from '../../../../components/OverflowMenu';
 import RecordSyncNotice from '../../../../components/RecordSyncNotice';
-import RowGroup from '../../../../components/RowGroup';
 import Screen from '../../../../components/Screen';
 import ScrollBody from '../../../../components/ScrollBody';
 import Stack from '../../../../components/Stack';
@@ -15,16 +14,14 @@ import StatusStepper from '../../../../components/StatusStepper';
 import {selectBranch, selectRole} from '../../../../redux/selectors/company';
 import {DOCUMENT_KINDS} from '../../../../utils/documentKinds';
 import {findPendingTargetLabel} from '../../../../utils/documentLabels';
-import {isIssued, isPriced} from '../../../../utils/documents';
 import {formatMoney} from '../../../../utils/numberFormat';
 import {joinDetails} from '../../../../utils/text';
-import LineRow from '../LineRow';
 import TotalsCard from '../TotalsCard';
 import ChainSection from './ChainSection';
 import CounterpartRows from './CounterpartRows';
 import FactsCard from './FactsCard';
 import HistorySection from './HistorySection';
-import LineProgress from './LineProgress';
+import LineList from './LineList';
 import SummaryCard from './SummaryCard';
 import {useDocument} from './useDocument';
 import {useDocumentActions} from './useDocumentActions';
@@ -91,14 +88,7 @@ const DocumentDetail = ({document}) => {
         <StatusNotice document={document} />
         <SummaryCard document={document} />
         <CounterpartRows document={document} />
-        <RowGroup>
-          {document.lines.map(line => (
-            <View key={line.id}>
-              <LineRow line={line} showsPrice={isPriced(document)} />
-              {isIssued(document) && <LineProgress document={document} line={line} />}
-            </View>
-          ))}
-        </RowGroup>
+        <LineList document={document} />
         <TotalsCard document={document}>
           <DetailLine isTotal label="Total" value={formatMoney(document.total)} />
           {Number(document.tds) > 0 && (

@@ -14,6 +14,7 @@ import {hasInheritedTaxTerms, isPriced} from '../../../../utils/documents';
 import {isStockItem} from '../../../../utils/stock';
 import {MAX_LINE_COUNT} from '../../../../utils/validation';
 import LineRow from '../LineRow';
+import {useHiddenLines} from '../useHiddenLines';
 import LineScanSheet from './LineScanSheet';
 import LineSheet from './LineSheet';
 import {
@@ -51,6 +52,7 @@ const LinesSection = ({preview}) => {
     validate: inputs => validateLines(preview, inputs),
   });
   const inputs = field.value;
+  const {isHidden, showLine, showAllRow} = useHiddenLines(inputs);
   const [openInput, setOpenInput] = useState(null);
   const [isScanning, setIsScanning] = useState(false);
   const isSelectable = document.kind === 'TRANSFER' ? isStockItem : undefined;
@@ -65,10 +67,12 @@ const LinesSection = ({preview}) => {
 
   const findIndex = input => inputs.findIndex(({id}) => id === input.id);
 
-  const saveInput = input =>
+  const saveInput = input => {
+    showLine(input);
     field.onChange(
       findIndex(input) === -1 ? [...inputs, input] : inputs.with(findIndex(input), input),
     );
+  };
 
   const handleOpen = useCallback(
     lineId => setOpenInput(getValues('lines').find(({id}) => id === lineId)),
@@ -87,22 +91,25 @@ const LinesSection = ({preview}) => {
 
   const renderRow = (input, index) => {
     const line = preview.buildLine(input);
-    return (
+    const error = serverErrors?.[index] ? 'Check this line' : findLineError(preview, input);
+    const warning = findStockWarning(preview, line);
+    return error || warning || !isHidden(input) ? (
       <LineRow
         key={line.id}
         line={line}
         showsPrice={showsPrice}
-        error={serverErrors?.[index] ? 'Check this line' : findLineError(preview, input)}
-        warning={findStockWarning(preview, line)}
+        error={error}
+        warning={warning}
         onOpen={handleOpen}
       />
-    );
+    ) : null;
   };
 
   return (
     <Stack gap="none">
       <RowGroup>
         {inputs.map(renderRow)}
+        {showAllRow}
         {!takesOnlySourceLines && (
           <Stack gap="none" style={[styles.buttons, takesCharges && styles.buttonsWithLink]}>
             <Columns>
