@@ -1,3 +1,4 @@
+import {isCardOpen} from '../../utils/jobCards';
 import {listKeys, removeKeys, writeEntries} from './batches';
 import {createShardStore} from './createShardStore';
 import {CACHE_KEY_PREFIX} from './keys';
@@ -12,11 +13,13 @@ const isClosed = record => Boolean(record.history_group);
 
 /** By entity, matches records that Home does not read. They are stored apart and loaded after it. */
 const DEFERRAL_PREDICATES = {
-  activities: isClosed,
+  activities: () => true,
+  breakdowns: isClosed,
   documents: isClosed,
   expenses: isClosed,
-  job_cards: isClosed,
+  job_cards: card => !isCardOpen(card),
   journals: isClosed,
+  maintenance_logs: isClosed,
   open_items: isClosed,
   operation_counts: isClosed,
   operation_time_logs: isClosed,
