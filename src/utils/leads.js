@@ -99,7 +99,7 @@ export const buildStageColumns = leads => {
       stage,
       leads: OPEN_STAGES.includes(stage)
         ? sortByFollowUp(stageLeads)
-        : sortDescending(stageLeads, lead => Date.parse(lead.closed_at)),
+        : sortDescending(stageLeads, lead => lead.closed_at),
       total: sumMoney(stageLeads.map(lead => lead.value)),
     };
   });

@@ -1,3 +1,5 @@
+const INDEX_STEP_RECORD_COUNT = 1000;
+
 const hasSameRecords = (entries, records) =>
   entries.length === records.length &&
   entries.every(({record}, index) => record === records[index]);
@@ -19,10 +21,7 @@ export const createSearch = getFields => {
 
   const getIndex = records => {
     if (!indexByRecords.has(records)) {
-      const entries = records.map(record => ({
-        record,
-        text: getFields(record).join(' ').toLowerCase(),
-      }));
+      const entries = [];
       indexByRecords.set(records, {
         entries,
         lastQuery: '',
@@ -33,11 +32,21 @@ export const createSearch = getFields => {
     return indexByRecords.get(records);
   };
 
+  /** Indexes up to `recordCount` more of `records`, and returns whether any remain. */
+  const extendIndex = (records, recordCount = INDEX_STEP_RECORD_COUNT) => {
+    const {entries} = getIndex(records);
+    for (const record of records.slice(entries.length, entries.length + recordCount)) {
+      entries.push({record, text: getFields(record).join(' ').toLowerCase()});
+    }
+    return entries.length < records.length;
+  };
+
   const searchRecords = (records, query) => {
     const words = query.toLowerCase().split(/\s+/).filter(Boolean);
     if (words.length === 0) {
       return records;
     }
+    extendIndex(records, Infinity);
     const index = getIndex(records);
     let matches = query.startsWith(index.lastQuery) ? index.lastMatches : index.entries;
     for (const word of words) {
@@ -51,7 +60,7 @@ export const createSearch = getFields => {
     return index.lastResult;
   };
 
-  return Object.assign(searchRecords, {getIndex});
+  return Object.assign(searchRecords, {extendIndex});
 };
 
 export const searchItems = createSearch(item => [item.name, item.sku, item.barcode]);

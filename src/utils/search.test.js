@@ -23,3 +23,10 @@ test('matches follow a query that grows, shrinks and changes', () => {
 test('a key that changes no match returns the same array', () => {
   expect(searchByName(RECORDS, 'bea')).toBe(searchByName(RECORDS, 'bear'));
 });
+
+test('a search finds records that a partial index has not reached', () => {
+  const records = [...RECORDS];
+  searchByName.extendIndex(records, 1);
+
+  expect(searchByName(records, 'bolt')).toEqual([RECORDS[2]]);
+});

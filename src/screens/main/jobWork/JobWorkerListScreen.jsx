@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import FigureRow from '../../../components/FigureRow';
 import ListDetailLayout from '../../../components/ListDetailLayout';
 import ListRow from '../../../components/ListRow';
@@ -27,7 +27,8 @@ const listJobWorkers = state =>
   });
 
 const JobWorkerListScreen = ({navigation}) => {
-  const workers = listJobWorkers(useStoreState());
+  const state = useStoreState();
+  const workers = useMemo(() => listJobWorkers(state), [state]);
   const canViewCost = usePermission('stock.view_cost');
   const canCreateParty = usePermission('party.create');
   const {paneParams, openDetail} = useDetailPane('PartyDetail');

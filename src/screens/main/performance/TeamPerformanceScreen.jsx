@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import ListDetailLayout from '../../../components/ListDetailLayout';
 import ListRow from '../../../components/ListRow';
@@ -9,6 +9,7 @@ import SearchBar from '../../../components/SearchBar';
 import SyncBadge from '../../../components/SyncBadge';
 import {useDetailPane} from '../../../hooks/useDetailPane';
 import {usePermission} from '../../../hooks/usePermission';
+import {useSearch} from '../../../hooks/useSearch';
 import {selectBranchEmployees} from '../../../redux/selectors/employees';
 import {
   selectGoalsByEmployeeId,
@@ -24,13 +25,18 @@ import EmployeePerformanceScreen from './EmployeePerformanceScreen';
 
 const TeamPerformanceScreen = ({navigation}) => {
   const today = getBusinessDate();
-  const employees = useSelector(selectBranchEmployees).filter(row => !hasLeft(row, today));
+  const allEmployees = useSelector(selectBranchEmployees);
+  const employees = useMemo(
+    () => allEmployees.filter(row => !hasLeft(row, today)),
+    [allEmployees, today],
+  );
   const goalsByEmployeeId = useSelector(selectGoalsByEmployeeId);
   const reviewsByEmployeeId = useSelector(selectReviewsByEmployeeId);
   const canCompare = usePermission('employee.view');
   const {paneParams, openDetail} = useDetailPane('EmployeePerformance');
   const creationProps = useEmployeeCreation();
   const [query, setQuery] = useState('');
+  const matches = useSearch(searchEmployees, employees, query);
 
   const renderRow = ({id, name, designation}) => {
     const review = reviewsByEmployeeId.get(id)?.[0];
@@ -73,7 +79,7 @@ const TeamPerformanceScreen = ({navigation}) => {
         paneParams={paneParams}
         isEmpty={employees.length === 0}>
         <RecordList
-          records={searchEmployees(employees, query)}
+          records={matches}
           renderRow={renderRow}
           header={reportLink}
           isFiltered={Boolean(query)}

@@ -7,6 +7,7 @@ import WorkOrderRow from '../../../components/records/WorkOrderRow';
 import {useDetailPane} from '../../../hooks/useDetailPane';
 import {useOlderRecords} from '../../../hooks/useOlderRecords';
 import {usePermission} from '../../../hooks/usePermission';
+import {useSearch} from '../../../hooks/useSearch';
 import {selectOpenWorkOrders, selectWorkOrders} from '../../../redux/selectors/workOrders';
 import {buildRequest} from '../../../services/api/requests';
 import {createSearch} from '../../../utils/search';
@@ -43,9 +44,8 @@ const WorkOrderListSection = ({query}) => {
       }),
     [allOrders, openOrders],
   );
-  const orders = query
-    ? searchOrders(allOrders, query)
-    : views.find(view => view.value === viewKey).orders;
+  const matches = useSearch(searchOrders, allOrders, query);
+  const orders = query ? matches : views.find(view => view.value === viewKey).orders;
   const hasOrders = allOrders.length > 0;
 
   const renderRow = order => (

@@ -9,6 +9,7 @@ import Section from '../../../components/Section';
 import {useDetailPane} from '../../../hooks/useDetailPane';
 import {useOlderRecords} from '../../../hooks/useOlderRecords';
 import {usePermission} from '../../../hooks/usePermission';
+import {useSearch} from '../../../hooks/useSearch';
 import {selectBranchFilter} from '../../../redux/selectors/company';
 import {selectItem, selectItemsById} from '../../../redux/selectors/items';
 import {selectInspections} from '../../../redux/selectors/quality';
@@ -83,6 +84,7 @@ const QcSection = ({query}) => {
       })),
     [allInspections, itemsById, branch],
   );
+  const matches = useSearch(searchInspections, inspections, query);
 
   const renderRow = inspection => (
     <InspectionRow
@@ -98,7 +100,7 @@ const QcSection = ({query}) => {
       paneParams={paneParams}
       isEmpty={inspections.length === 0}>
       <RecordList
-        records={searchInspections(inspections, query)}
+        records={matches}
         renderRow={renderRow}
         header={!query && <QcOverview />}
         olderRecords={olderRecords}

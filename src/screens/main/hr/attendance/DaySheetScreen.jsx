@@ -14,6 +14,7 @@ import SyncBadge from '../../../../components/SyncBadge';
 import Text from '../../../../components/Text';
 import {useDetailPane} from '../../../../hooks/useDetailPane';
 import {useSaveOperation} from '../../../../hooks/useSaveOperation';
+import {useSearch} from '../../../../hooks/useSearch';
 import {markUnmarkedDays} from '../../../../redux/operations/attendance';
 import {selectTeamDays} from '../../../../redux/selectors/attendance';
 import {addDays, formatDate, getBusinessDate} from '../../../../utils/dates';
@@ -55,7 +56,8 @@ const DaySheetScreen = ({route}) => {
   const creationProps = useEmployeeCreation();
   const saveOperation = useSaveOperation();
   const {paneParams, openDetail} = useDetailPane('AttendanceCalendar');
-  const days = searchDays(allDays, query).filter(VIEWS.find(({value}) => value === view).includes);
+  const matches = useSearch(searchDays, allDays, query);
+  const days = matches.filter(VIEWS.find(({value}) => value === view).includes);
   const bulkDays = days
     .filter(day => day.state === 'unmarked' && canMark(day))
     .slice(0, MAX_BULK_COUNT);

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../../../components/ChipGroup';
 import ListDetailLayout from '../../../../components/ListDetailLayout';
@@ -8,6 +8,7 @@ import Screen from '../../../../components/Screen';
 import SearchBar from '../../../../components/SearchBar';
 import SyncBadge from '../../../../components/SyncBadge';
 import {useDetailPane} from '../../../../hooks/useDetailPane';
+import {useSearch} from '../../../../hooks/useSearch';
 import {selectDayLookup} from '../../../../redux/selectors/attendance';
 import {selectBranchEmployees} from '../../../../redux/selectors/employees';
 import {sortRecords, toOptions} from '../../../../utils/collections';
@@ -63,7 +64,9 @@ const EmployeeListScreen = () => {
   const {paneParams, openDetail} = useDetailPane('EmployeeDetail');
   const [query, setQuery] = useState('');
   const [view, setView] = useState(CURRENT_VIEW);
-  const employees = searchEmployees(allEmployees, query).filter(employee =>
+  const viewOptions = useMemo(() => listViewOptions(allEmployees), [allEmployees]);
+  const matches = useSearch(searchEmployees, allEmployees, query);
+  const employees = matches.filter(employee =>
     hasLeft(employee, today)
       ? view === LEFT_VIEW
       : view === CURRENT_VIEW || view === getDepartmentView(employee),
@@ -89,7 +92,7 @@ const EmployeeListScreen = () => {
       isWide>
       <ChipGroup
         label="Department"
-        options={listViewOptions(allEmployees)}
+        options={viewOptions}
         value={view}
         onChange={setView}
         isScrollable

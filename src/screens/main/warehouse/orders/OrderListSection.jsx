@@ -4,6 +4,7 @@ import ListDetailLayout from '../../../../components/ListDetailLayout';
 import RecordList from '../../../../components/RecordList';
 import DocumentRow from '../../../../components/records/DocumentRow';
 import {useDetailPane} from '../../../../hooks/useDetailPane';
+import {useSearch} from '../../../../hooks/useSearch';
 import {selectOpenDocuments} from '../../../../redux/selectors/documents';
 import {selectScanDraft} from '../../../../redux/selectors/scanDrafts';
 import {sortRecords} from '../../../../utils/collections';
@@ -37,6 +38,7 @@ const OrderListSection = ({kind, query, branchId}) => {
       ),
     [documents, kind, branchId],
   );
+  const matches = useSearch(searchDocuments, orders, query);
   const {paneParams, openDetail} = useDetailPane('OrderScan');
   // An order leaves the list, and so the pane, once nothing of it is pending.
   const selectedOrder = orders.find(order => order.id === paneParams?.orderId);
@@ -55,7 +57,7 @@ const OrderListSection = ({kind, query, branchId}) => {
       paneParams={selectedOrder && paneParams}
       isEmpty={orders.length === 0}>
       <RecordList
-        records={searchDocuments(orders, query)}
+        records={matches}
         renderRow={renderRow}
         isFiltered={Boolean(query)}
         empty={SCAN_JOBS[kind].empty}
