@@ -159,6 +159,32 @@ test('one row is matched to several payments, and unmatched', async ({app, owner
   await expect.poll(() => listMatchCounts(owner)).toEqual([0]);
 });
 
+test('entries over the limit are paged, searched and matched', async ({app, owner, page}) => {
+  await page.route(/\/bank-reconciliation(\/entries)?\?/, route =>
+    route.continue({
+      url: route
+        .request()
+        .url()
+        .replace(/limit=\d+/, 'limit=1'),
+    }),
+  );
+  await createReceipt(owner, 'Sagar Tractors', 100);
+  await createReceipt(owner, 'Deccan Pumps', 200);
+  await openReconciliation(app, owner, [{amount: 300, narration: 'CLEARING'}]);
+
+  await app.pressChip('Not in bank');
+  await app.pressButton('Show more');
+  await expect(app.getText('Deccan Pumps')).toBeVisible();
+  await app.pressChip(/^To match/);
+  await app.pressButton('Find');
+  await app.pressText('Sagar Tractors');
+  await page.getByPlaceholder('Party, number or amount').fill('deccan');
+  await app.pressText('Deccan Pumps');
+  await app.pressButton('Match 2 entries');
+
+  await expect.poll(() => listMatchCounts(owner)).toEqual([2]);
+});
+
 test('an expense, a receipt and a transfer made offline from rows are matched', async ({
   app,
   owner,

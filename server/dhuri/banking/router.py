@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from dhuri.banking import matches, reconciliation, statement_imports
+from dhuri.banking import entry_pages, matches, reconciliation, statement_imports
 from dhuri.banking.entities import BANK_IMPORTS, BANK_TXNS
 from dhuri.banking.permissions import BANK_RECONCILE
 from dhuri.banking.schemas import (
@@ -11,14 +11,17 @@ from dhuri.banking.schemas import (
     BankImportCreate,
     BankImportResult,
     BankTxnQuery,
+    BookEntryPage,
+    BookEntryQuery,
     MatchList,
     MatchResult,
     Reconciliation,
+    ReconciliationQuery,
 )
 from dhuri.core.access import Reader, Writer, allow_read, allow_write
 from dhuri.core.pagination import list_page
 from dhuri.core.records import get_record
-from dhuri.core.schemas import Code, DeletedRecord
+from dhuri.core.schemas import DeletedRecord
 
 router = APIRouter(tags=["Bank reconciliation"])
 
@@ -64,6 +67,16 @@ def unmatch_bank_txn(txn_id: UUID, writer: BankWriter) -> Response:
 
 
 @router.get("/bank-reconciliation", response_model=Reconciliation)
-def get_bank_reconciliation(account: Code, reader: BankReader) -> Response:
+def get_bank_reconciliation(
+    query: Annotated[ReconciliationQuery, Query()], reader: BankReader
+) -> Response:
     """Return book against bank balance, the unmatched ledger entries and suggested matches."""
-    return reader.run_query(reconciliation.build_reconciliation, account)
+    return reader.run_query(reconciliation.build_reconciliation, query)
+
+
+@router.get("/bank-reconciliation/entries", response_model=BookEntryPage)
+def list_unmatched_entries(
+    query: Annotated[BookEntryQuery, Query()], reader: BankReader
+) -> Response:
+    """Page the unmatched ledger entries. Without `txn_id`, the oldest come first."""
+    return reader.run_query(entry_pages.list_entry_page, query)

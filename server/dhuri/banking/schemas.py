@@ -80,6 +80,27 @@ class BankTxnQuery(BankAccountQuery):
     is_matched: bool | None = None
 
 
+class ReconciliationQuery(BaseModel):
+    account: Code
+    entry_limit: int | None = Field(
+        None, ge=0, description="With more unmatched entries, only the suggested ones are returned."
+    )
+
+
+class BookEntryQuery(PageQuery):
+    account: Code
+    txn_id: UUID | None = Field(None, description="List this row's likeliest matches first.")
+    is_outstanding: bool = Field(
+        False, description="Omit cancelled and suggested entries, and those before any statement."
+    )
+    search: ShortText = Field("", description="Words of the party, narration, numbers or amount.")
+
+
+class BookEntryPage(BaseModel):
+    items: list[BookEntry]
+    next_cursor: str | None
+
+
 class ReconciliationSummary(BaseModel):
     """On `last_date`: book_balance - not_in_bank + not_in_books + unexplained = bank_balance."""
 
@@ -98,3 +119,7 @@ class Reconciliation(BaseModel):
     entries: list[BookEntry] = Field(description="The unmatched ledger entries, oldest first.")
     suggestions: list[Suggestion]
     checked_txn_ids: list[UUID] = Field(description="The rows that `suggestions` was sought for.")
+    omitted_entry_count: int = Field(0, description="The entries that `entry_limit` left out.")
+    omitted_amounts: list[Decimal] = Field(
+        [], description="The amounts that both an unmatched row and an omitted entry have."
+    )

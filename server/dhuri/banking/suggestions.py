@@ -3,7 +3,7 @@
 import datetime
 import re
 from collections import defaultdict
-from collections.abc import Callable, Hashable, Iterable, Sequence
+from collections.abc import Callable, Container, Hashable, Iterable, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 from itertools import pairwise
@@ -22,7 +22,7 @@ NAME_STOP_WORDS = frozenset({"M", "S", "MS", "THE", "SHREE", "SHRI", "SRI", "AND
 MatchBasis = Literal["reference", "party", "amount"]
 
 
-@dataclass(frozen=True, eq=False)
+@dataclass(eq=False, slots=True)
 class BankRow:
     id: UUID
     date: datetime.date
@@ -31,7 +31,7 @@ class BankRow:
     reference: str = ""
 
 
-@dataclass(frozen=True, eq=False)
+@dataclass(eq=False, slots=True)
 class BookEntry:
     id: UUID
     date: datetime.date
@@ -121,6 +121,10 @@ def suggest_matches(rows: Sequence[BankRow], entries: Sequence[BookEntry]) -> li
     return list(suggestions.values())
 
 
+def collect_entry_ids(suggestions: Iterable[Suggestion]) -> set[UUID]:
+    return {entry_id for suggestion in suggestions for entry_id in suggestion.entry_ids}
+
+
 def apply_rule(
     rule: MatchRule,
     rows: Sequence[BankRow],
@@ -129,12 +133,20 @@ def apply_rule(
     used_entries: set[BookEntry],
 ) -> None:
     """Add to `suggestions` and `used_entries`. The closest dates pair first, across all rows."""
-    index = index_candidates(rule, (entry for entry in entries if entry not in used_entries))
+    keyed_rows = [
+        (row, key) for row in rows if row not in suggestions for key in rule.list_row_keys(row)
+    ]
+    if not keyed_rows:
+        return
+    first_date = min(row.date for row, _ in keyed_rows) - datetime.timedelta(rule.max_clearing_days)
+    index = index_candidates(
+        rule,
+        (entry for entry in entries if entry.date >= first_date and entry not in used_entries),
+        {key for _, key in keyed_rows},
+    )
     lookups = [
         (row, row.date.toordinal(), index[row.amount, key])
-        for row in rows
-        if row not in suggestions
-        for key in rule.list_row_keys(row)
+        for row, key in keyed_rows
         if (row.amount, key) in index
     ]
     for clearing_days in sorted(
@@ -151,15 +163,16 @@ def apply_rule(
 
 
 def index_candidates(
-    rule: MatchRule, entries: Iterable[BookEntry]
+    rule: MatchRule, entries: Iterable[BookEntry], row_keys: Container[str]
 ) -> dict[tuple[Decimal, str], CandidatesByDay]:
     """Index each entry, and each day's entries that share a key or a source, by amount and key."""
     single_candidates: list[tuple[str, Candidate]] = []
     groups: dict[tuple[str, Hashable], list[BookEntry]] = defaultdict(list)
     for entry in entries:
         for key in dict.fromkeys(rule.list_entry_keys(entry)):
-            single_candidates.append((key, [entry]))
-            groups[key, (entry.date, key or entry.ref_id)].append(entry)
+            if key in row_keys:
+                single_candidates.append((key, [entry]))
+                groups[key, (entry.date, key or entry.ref_id)].append(entry)
 
     index: dict[tuple[Decimal, str], CandidatesByDay] = defaultdict(dict)
     group_candidates = [(key, group) for (key, _), group in groups.items() if len(group) > 1]

@@ -3,6 +3,7 @@
 from datetime import date, datetime
 
 from pydantic_core import from_json, to_json
+from pymysql.constants import FIELD_TYPE
 from pymysql.converters import conversions
 from sqlalchemy import URL, Engine, create_engine, make_url
 from sqlmodel import Session
@@ -13,8 +14,10 @@ POOL_SIZE = 10
 POOL_OVERFLOW = 15
 # GROUP_CONCAT joins the lines of a record, and by default truncates its result at 1 KB.
 SESSION_SETUP_SQL = f"SET SESSION group_concat_max_len = {2**30}"
-# PyMySQL's own encoders format each field of a date separately, which slows a bulk insert.
-DATE_ENCODERS = {
+# PyMySQL's own converters handle each field of a date separately, which slows bulk work.
+DATE_CONVERTERS = {
+    FIELD_TYPE.DATE: date.fromisoformat,
+    FIELD_TYPE.DATETIME: datetime.fromisoformat,
     date: lambda value, _: f"'{value.isoformat()}'",
     datetime: lambda value, _: f"'{value.date().isoformat()} {value.time().isoformat()}'",
 }
@@ -27,7 +30,7 @@ def create_database_engine(database_url: str) -> Engine:
         url,
         connect_args={
             "init_command": SESSION_SETUP_SQL,
-            "conv": conversions | DATE_ENCODERS,
+            "conv": conversions | DATE_CONVERTERS,
             **tls_options,
         },
         # Under REPEATABLE READ, a query before the company lock would fix a stale snapshot.

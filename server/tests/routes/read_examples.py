@@ -95,6 +95,7 @@ QUERY_VALUES = {
     "sales_order_id": "{sales_order}",
     "source_document_id": "{sales_order}",
     "start_year": "2026",
+    "txn_id": "{bank_txn}",
     "user_id": "{owner}",
     "work_order_id": "{active_order}",
 }

@@ -31,6 +31,7 @@ import {formatMoney} from '../../../utils/numberFormat';
 import {createSearch} from '../../../utils/search';
 import {describeEntry, describeSource, formatEntryCount, isMoneyIn} from './bankText';
 import {useBookActions} from './useBookActions';
+import {useEntryPages} from './useEntryPages';
 import {useReconciliation} from './useReconciliation';
 
 const NO_ENTRIES = {
@@ -107,13 +108,18 @@ const MatchedTxn = ({txn}) => {
 };
 
 const UnmatchedTxn = ({txn, onMatched}) => {
-  const {entries, query} = useReconciliation(txn.account);
+  const reconciliation = useReconciliation(txn.account);
   const bookActions = useBookActions(onMatched)(txn);
   const saveOperation = useSaveOperation();
   const [searchText, setSearchText] = useState('');
-  const [selectedIds, setSelectedIds] = useState([]);
+  const [checkedEntries, setCheckedEntries] = useState([]);
+  const search = searchText.replaceAll(',', '');
+  const pages = useEntryPages(reconciliation, {account: txn.account, txn_id: txn.id}, search);
+  const {entries, matchedEntryIds} = reconciliation;
   const rankedEntries = useMemo(() => rankEntries(entries, txn), [entries, txn]);
-  const selectedEntries = entries.filter(entry => selectedIds.includes(entry.id));
+  const selectedEntries = checkedEntries.filter(({id}) =>
+    pages ? !matchedEntryIds.has(id) : entries.some(entry => entry.id === id),
+  );
   const remainder = toDecimal(txn.amount).minus(
     sumDecimals(selectedEntries.map(entry => entry.amount)),
   );
@@ -126,13 +132,13 @@ const UnmatchedTxn = ({txn, onMatched}) => {
   };
 
   const renderEntry = entry => {
-    const isSelected = selectedIds.includes(entry.id);
-    const otherIds = selectedIds.filter(id => id !== entry.id);
+    const isSelected = selectedEntries.some(({id}) => id === entry.id);
+    const otherEntries = selectedEntries.filter(({id}) => id !== entry.id);
     return (
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
-        onPress={() => setSelectedIds(isSelected ? otherIds : [...otherIds, entry.id])}>
+        onPress={() => setCheckedEntries(isSelected ? otherEntries : [...otherEntries, entry])}>
         <ListRow
           {...describeEntry(entry)}
           isSelected={isSelected}
@@ -170,16 +176,28 @@ const UnmatchedTxn = ({txn, onMatched}) => {
         />
       }
       footer={footer}>
-      <QueryResult query={query}>
+      <QueryResult query={(pages ?? reconciliation).query}>
         {() => (
           <RecordList
-            records={searchEntries(rankedEntries, searchText.replaceAll(',', ''))}
+            records={pages?.entries ?? searchEntries(rankedEntries, search)}
             renderRow={renderEntry}
             header={
               <>
                 <TxnFacts txn={txn} />
-                {entries.length > 0 && <Section title="Choose one or more from your books" />}
+                {(pages || entries.length > 0) && (
+                  <Section title="Choose one or more from your books" />
+                )}
               </>
+            }
+            footer={
+              pages?.loadMore && (
+                <Button
+                  variant="plain"
+                  icon="chevron-down"
+                  label="Show more"
+                  onPress={pages.loadMore}
+                />
+              )
             }
             empty={NO_ENTRIES}
             isFiltered={Boolean(searchText)}

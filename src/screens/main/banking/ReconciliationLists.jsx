@@ -1,4 +1,6 @@
+import Button from '../../../components/Button';
 import ListRow from '../../../components/ListRow';
+import QueryResult from '../../../components/QueryResult';
 import RecordList from '../../../components/RecordList';
 import {useRecordOpener} from '../../../hooks/useMenu';
 import {useOlderRecords} from '../../../hooks/useOlderRecords';
@@ -7,6 +9,7 @@ import {formatRelativeDate} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 import OpenTxnCard from './OpenTxnCard';
 import {describeEntry, describeSource, describeTxn} from './bankText';
+import {useEntryPages} from './useEntryPages';
 
 const ALL_MATCHED = {
   icon: 'check-circle-outline',
@@ -71,18 +74,28 @@ export const MatchedTxnList = ({accountCode, matchedTxns, selectedTxnId, onOpen}
 };
 
 /** Entries before the first statement can be matched, but are not known to be outstanding. */
-export const OutstandingEntryList = ({entries, openRows, summary}) => {
+export const OutstandingEntryList = ({accountCode, ...reconciliation}) => {
+  const {entries, openRows, summary} = reconciliation;
   const getOpener = useRecordOpener();
+  const pages = useEntryPages(reconciliation, {account: accountCode, is_outstanding: true});
   const suggestedIds = new Set(openRows.flatMap(row => row.suggestion?.entry_ids ?? []));
   const isOutstanding = entry =>
     !entry.is_cancelled && !suggestedIds.has(entry.id) && entry.date >= summary.first_date;
-  return (
+
+  const renderList = () => (
     <RecordList
-      records={entries.filter(isOutstanding)}
+      records={pages?.entries ?? entries.filter(isOutstanding)}
       renderRow={entry => (
         <ListRow {...describeEntry(entry)} onPress={getOpener(entry.ref_type, entry.ref_id)} />
       )}
+      footer={
+        pages?.loadMore && (
+          <Button variant="plain" icon="chevron-down" label="Show more" onPress={pages.loadMore} />
+        )
+      }
       empty={NONE_OUTSTANDING}
     />
   );
+
+  return pages ? <QueryResult query={pages.query}>{renderList}</QueryResult> : renderList();
 };

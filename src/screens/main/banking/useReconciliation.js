@@ -4,6 +4,7 @@ import {useServerQuery} from '../../../hooks/useServerQuery';
 import {selectAccountTxns} from '../../../redux/selectors/banking';
 import {buildRequest} from '../../../services/api/requests';
 
+const ENTRY_LIMIT = 1000;
 const NO_RESULT = {entries: [], suggestions: [], checked_txn_ids: []};
 
 const applyCachedMatches = (result, txns) => {
@@ -20,7 +21,10 @@ const applyCachedMatches = (result, txns) => {
     suggestions.map(suggestion => [suggestion.bank_txn_id, suggestion]),
   );
   const checkedTxnIds = new Set(result.checked_txn_ids);
-  const openAmounts = new Set(entries.map(entry => entry.amount));
+  const openAmounts = new Set([
+    ...entries.map(entry => entry.amount),
+    ...(result.omitted_amounts ?? []),
+  ]);
 
   const openRows = txns
     .filter(txn => !txn.is_matched)
@@ -30,17 +34,26 @@ const applyCachedMatches = (result, txns) => {
       suggestion: suggestionsByTxnId.get(txn.id),
       isMissingFromBooks: checkedTxnIds.has(txn.id) && !openAmounts.has(txn.amount),
     }));
-  return {entries, openRows, matchedTxns: txns.filter(txn => txn.is_matched).reverse()};
+  return {
+    entries,
+    hasOmittedEntries: result.omitted_entry_count > 0,
+    matchedEntryIds,
+    openRows,
+    matchedTxns: txns.filter(txn => txn.is_matched).reverse(),
+  };
 };
 
 /**
  * Joins the cached statement rows, which include pending matches, with the server's unmatched
- * ledger `entries` and suggestions.
+ * ledger `entries` and suggestions. With `hasOmittedEntries`, `entries` holds only the suggested
+ * ones, and `useEntryPages` lists the rest.
  */
 export const useReconciliation = accountCode => {
   const txns = useSelector(state => selectAccountTxns(state, accountCode));
   const query = useServerQuery(
-    buildRequest('GET', '/bank-reconciliation', {query: {account: accountCode}}),
+    buildRequest('GET', '/bank-reconciliation', {
+      query: {account: accountCode, entry_limit: ENTRY_LIMIT},
+    }),
   );
   const lists = useMemo(
     () => applyCachedMatches(query.data ?? NO_RESULT, txns),

@@ -1,0 +1,110 @@
+import pytest
+
+from tests.banking.factories import import_statement, list_txns
+from tests.support.clients import add_user
+from tests.support.factories import create_party
+
+
+def create_payment(client, amount, day, party_name="Sagar Tractors"):
+    body = {
+        "party_id": create_party(
+            client, name=party_name, type="customer" if amount > 0 else "supplier"
+        )["id"],
+        "direction": "in" if amount > 0 else "out",
+        "amount": abs(amount),
+        "account": "bank",
+        "date": f"2025-12-{day:02}",
+    }
+    return client.post_json("/payments", body)
+
+
+def get_page(client, **params):
+    return client.get_json("/bank-reconciliation/entries", account="bank", **params)
+
+
+def list_amounts(entries):
+    return [entry["amount"] for entry in entries]
+
+
+@pytest.fixture
+def txn(owner):
+    import_statement(owner, [{"date": "2025-12-15", "amount": 100}])
+    return list_txns(owner)[0]
+
+
+@pytest.mark.usefixtures("txn")
+def test_reconciliation_within_entry_limit_lists_every_entry(owner):
+    create_payment(owner, 100, day=14)
+    create_payment(owner, 7, day=15)
+
+    result = owner.get_json("/bank-reconciliation", account="bank", entry_limit=2)
+
+    assert list_amounts(result["entries"]) == ["100.00", "7.00"]
+    assert result["omitted_entry_count"] == 0
+
+
+@pytest.mark.usefixtures("txn")
+def test_reconciliation_over_entry_limit_lists_only_suggested_entries(owner):
+    create_payment(owner, 100, day=14)
+    create_payment(owner, 7, day=15)
+
+    result = owner.get_json("/bank-reconciliation", account="bank", entry_limit=1)
+
+    assert list_amounts(result["entries"]) == ["100.00"]
+    assert (result["omitted_entry_count"], result["summary"]["not_in_bank"]) == (1, "7.00")
+
+
+@pytest.mark.usefixtures("txn")
+def test_reconciliation_names_the_row_amounts_that_omitted_entries_have(owner):
+    create_payment(owner, 100, day=1)
+    create_payment(owner, 7, day=1)
+
+    result = owner.get_json("/bank-reconciliation", account="bank", entry_limit=0)
+
+    assert result["omitted_amounts"] == ["100.00"]
+
+
+def test_account_without_a_statement_has_no_entries(owner):
+    create_payment(owner, 100, day=1)
+
+    assert get_page(owner) == {"items": [], "next_cursor": None}
+
+
+def test_pages_order_by_amount_then_direction_then_date(owner, txn):
+    for amount, day in [(-5, 15), (6, 2), (7, 16), (100, 1)]:
+        create_payment(owner, amount, day)
+
+    first_page = get_page(owner, txn_id=txn["id"], limit=2)
+    second_page = get_page(owner, txn_id=txn["id"], limit=2, cursor=first_page["next_cursor"])
+
+    entries = first_page["items"] + second_page["items"]
+    assert list_amounts(entries) == ["100.00", "7.00", "6.00", "-5.00"]
+    assert second_page["next_cursor"] is None
+
+
+@pytest.mark.usefixtures("txn")
+def test_search_needs_every_word(owner):
+    create_payment(owner, 750, day=1, party_name="Deccan Pumps")
+    create_payment(owner, 640, day=1, party_name="Deccan Spares")
+    create_payment(owner, 750, day=1, party_name="Malwa Spares")
+
+    entries = get_page(owner, search="750.00 DECCAN")["items"]
+
+    assert [entry["party_name"] for entry in entries] == ["Deccan Pumps"]
+
+
+@pytest.mark.usefixtures("txn")
+def test_outstanding_entries_exclude_earlier_suggested_and_cancelled_ones(owner):
+    create_payment(owner, 6, day=14)
+    create_payment(owner, 100, day=15)
+    create_payment(owner, 7, day=15)
+    cancelled_payment = create_payment(owner, 8, day=15)
+    owner.post_json(f"/payments/{cancelled_payment['id']}/reverse", {"reason": "Bounced"})
+
+    assert list_amounts(get_page(owner, is_outstanding=True)["items"]) == ["7.00"]
+
+
+def test_entries_need_the_ledger_permission(owner):
+    clerk = add_user(owner, permissions=["bank.reconcile"])
+
+    assert clerk.get("/bank-reconciliation/entries", account="bank").status_code == 403
