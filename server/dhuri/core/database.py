@@ -1,6 +1,7 @@
 """The engine and its sessions."""
 
 from datetime import date, datetime
+from typing import NamedTuple
 
 from pydantic_core import from_json, to_json
 from pymysql.constants import FIELD_TYPE
@@ -23,6 +24,15 @@ DATE_CONVERTERS = {
 }
 
 
+class JsonParameter(NamedTuple):
+    content: bytes
+
+
+def render_json_literal(parameter: JsonParameter, _: object) -> str:
+    """Hexadecimal needs no escaping, which PyMySQL does one character at a time."""
+    return f"_utf8mb4 X'{parameter.content.hex()}'"
+
+
 def create_database_engine(database_url: str) -> Engine:
     url = make_url(database_url).set(drivername="mysql+pymysql")
     tls_options = {"ssl_disabled": True} if is_plain_loopback_url(url) else {}
@@ -30,7 +40,7 @@ def create_database_engine(database_url: str) -> Engine:
         url,
         connect_args={
             "init_command": SESSION_SETUP_SQL,
-            "conv": conversions | DATE_CONVERTERS,
+            "conv": conversions | DATE_CONVERTERS | {JsonParameter: render_json_literal},
             **tls_options,
         },
         # Under REPEATABLE READ, a query before the company lock would fix a stale snapshot.
@@ -40,7 +50,7 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         pool_use_lifo=True,
         hide_parameters=True,
-        json_serializer=lambda value: to_json(value).decode(),
+        json_serializer=lambda value: JsonParameter(to_json(value)),
         json_deserializer=from_json,
     )
 

@@ -1,6 +1,7 @@
 """Timestamps are UTC. Business dates are calendar dates in Asia/Kolkata."""
 
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 BUSINESS_TIMEZONE = ZoneInfo("Asia/Kolkata")
@@ -29,6 +30,7 @@ def resolve_entry_time(entered_at: datetime | None) -> datetime:
     return min(entered_at or now, now)
 
 
+@lru_cache(maxsize=1024)
 def get_year_start(business_date: date, start_month: int = STATUTORY_YEAR_START_MONTH) -> date:
     """Return the first day of the financial year that contains `business_date`."""
     year = business_date.year if business_date.month >= start_month else business_date.year - 1

@@ -14,9 +14,9 @@ from dhuri.core.tables import Record
 from dhuri.gst_returns.amounts import TAX_FIELDS, sum_tax
 from dhuri.gst_returns.entities import GSTR2B_ROWS
 from dhuri.gst_returns.gstr2b_matching import Match
-from dhuri.gst_returns.gstr2b_pairs import BOOK_FIELDS, build_open_bill_filter, portal_rows
+from dhuri.gst_returns.gstr2b_pairs import BOOK_FIELDS, portal_rows
 from dhuri.gst_returns.gstr2b_reconciliation import Reconciliation, list_imports, reconcile_period
-from dhuri.gst_returns.inward import Columns, select_matching_supplies
+from dhuri.gst_returns.inward import select_matching_supplies
 from dhuri.gst_returns.models import BINARY_COLLATION, GSTR2B_PAIR_INDEX
 from dhuri.gst_returns.periods import ReturnPeriod, resolve_period
 from dhuri.gst_returns.schemas import Gstr2bStatus, Gstr2bStatusTotal, Gstr2bSummary, ReturnQuery
@@ -108,11 +108,8 @@ def fetch_status_page(
 def fetch_unreported_bills(
     context: ReadContext, reconciliation: Reconciliation, page: PageRange
 ) -> StatusPage:
-    def build_filter(bills: Columns) -> ColumnElement[bool]:
-        return build_open_bill_filter(context, bills) & reconciliation.build_unmatched_filter(bills)
-
     bills = select_matching_supplies(
-        context, reconciliation.period, ENTRY_FIELDS, build_filter
+        context, reconciliation.period, ENTRY_FIELDS, reconciliation.build_unreported_filter
     ).cte()
     name = bills.c.supplier_name.collate(BINARY_COLLATION)
     return fetch_entry_page(context, bills, name, ["book_tax"], page)

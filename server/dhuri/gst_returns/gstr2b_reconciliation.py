@@ -1,13 +1,27 @@
 """Compares a period's GSTR-2B with the books. Each view matches the rows without a stored pair."""
 
 from collections import Counter
-from collections.abc import Collection, Hashable, Sequence
+from collections.abc import Collection, Hashable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
+from typing import Any
 
-from sqlalchemy import ColumnElement, false, func, or_, select, true
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Date,
+    String,
+    bindparam,
+    case,
+    false,
+    func,
+    or_,
+    select,
+)
+from sqlalchemy.types import TypeEngine
 from sqlmodel import col
 
+from dhuri.core.columns import BinaryUuid
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import ONE_DAY, get_year_start
 from dhuri.core.tables import Record
@@ -29,7 +43,7 @@ from dhuri.gst_returns.gstr2b_pairs import (
     select_by_book_id,
 )
 from dhuri.gst_returns.inward import Columns, FilterBuilder, select_matching_supplies
-from dhuri.gst_returns.models import Gstr2bImport
+from dhuri.gst_returns.models import BINARY_COLLATION, Gstr2bImport
 from dhuri.gst_returns.periods import ReturnPeriod
 
 SHARED_FIELDS = ("id", "supplier_name", "place_of_supply", "has_input_credit", *EQUAL_FIELDS)
@@ -47,6 +61,8 @@ class Reconciliation:
     """A condition on `portal_rows`."""
     build_unmatched_filter: FilterBuilder
     """Matches the reportable supplies that are not in `matches`."""
+    build_unreported_filter: FilterBuilder
+    """Matches those of them that are in no stored pair."""
 
 
 def list_imports(context: ReadContext, period: ReturnPeriod) -> Sequence[Gstr2bImport]:
@@ -62,20 +78,47 @@ def reconcile_period(context: ReadContext, period: ReturnPeriod) -> Reconciliati
     """The result has no entries until a GSTR-2B of `period` is imported."""
     months = [row.month_start for row in list_imports(context, period)]
     if not months:
-        return Reconciliation(period, [], false(), lambda _: false())
+        return Reconciliation(period, [], false(), lambda _: false(), lambda _: false())
     is_own_row = build_row_filter(context, period.gstin)
     is_in_period = portal_rows.month_start.between(months[0], months[-1])
     is_void = portal_rows.book_id.in_(list_void_book_ids(context, period.gstin))
     is_open = portal_rows.book_id.is_(None) | is_void
-    matches = match_open_rows(context, period, is_own_row & is_open, is_in_period)
-    bill_ids = [match.bill["id"] for match in matches if match.bill]
+    has_open_rows = create_supplier_filter(context, is_own_row & is_open)
+    bills = list_open_bills(context, period, has_open_rows)
+    matches = match_open_rows(
+        context, period, is_own_row & is_open, is_in_period, bills, has_open_rows
+    )
+    matched_ids = {match.bill["id"] for match in matches if match.bill}
+    matched_id_list = bind_list(matched_ids, BinaryUuid())
+    unmatched_id_list = bind_list({bill["id"] for bill in bills} - matched_ids, BinaryUuid())
+
+    def build_unreported_filter(supplies: Columns) -> ColumnElement[bool]:
+        # `bills` has every open bill of these suppliers, which saves a second lookup of each pair.
+        return case(
+            (has_open_rows(supplies), supplies["id"].in_(unmatched_id_list)),
+            else_=build_open_bill_filter(context, supplies),
+        )
+
     has_period_bill = portal_rows.book_date.between(period.start_date, period.end_date)
     return Reconciliation(
         period,
         matches,
         is_own_row & ~is_open & (is_in_period | has_period_bill),
-        lambda bills: bills["id"].not_in(bill_ids) & build_reportable_filter(bills),
+        lambda supplies: supplies["id"].not_in(matched_id_list) & build_reportable_filter(supplies),
+        build_unreported_filter,
     )
+
+
+def bind_list(values: Iterable[object], value_type: TypeEngine[Any]) -> BindParameter[Any]:
+    """Each source of a union repeats the list, and a shared parameter is encoded only once."""
+    return bindparam(None, list(values), value_type, expanding=True)
+
+
+def create_supplier_filter(context: ReadContext, is_open: ColumnElement[bool]) -> FilterBuilder:
+    """Match the supplies of the suppliers that have an `is_open` row."""
+    statement = select_by_book_id(build_pan_column(portal_rows.supplier_gstin)).where(is_open)
+    pans = bind_list(context.session.scalars(statement.distinct()).all(), String())
+    return lambda supplies: build_pan_column(supplies["supplier_gstin"]).in_(pans)
 
 
 def match_open_rows(
@@ -83,18 +126,11 @@ def match_open_rows(
     period: ReturnPeriod,
     is_open: ColumnElement[bool],
     is_in_period: ColumnElement[bool],
+    period_bills: Sequence[Record],
+    has_open_rows: FilterBuilder,
 ) -> list[Match]:
     """Return the matches of the `is_open` rows that are in `period`, or whose bill is."""
-    pan_statement = select_by_book_id(build_pan_column(portal_rows.supplier_gstin)).where(is_open)
-    pans = context.session.scalars(pan_statement.distinct()).all()
-    if not pans:
-        return []
-
-    def has_open_rows(supplies: Columns) -> ColumnElement[bool]:
-        return build_pan_column(supplies["supplier_gstin"]).in_(pans)
-
-    rows = list_portal_rows(context, is_open & is_in_period)
-    bills = list_open_bills(context, period, has_open_rows)
+    rows, bills = list_portal_rows(context, is_open & is_in_period), list(period_bills)
     entries = rows + bills
     if not entries:
         return []
@@ -144,7 +180,7 @@ def find_unpaired_pans(rows: Sequence[Record], bills: Sequence[Record]) -> set[H
 
 
 def build_pan_column(gstin: ColumnElement[str]) -> ColumnElement[str]:
-    return func.substring(gstin, 3, 10)
+    return func.substring(gstin, 3, 10).collate(BINARY_COLLATION)
 
 
 def create_candidate_filter(
@@ -153,11 +189,14 @@ def create_candidate_filter(
     """Match the notes, and the bills with the number or near the date of one of `entries`."""
     offsets = range(-BILL_TOLERANCE_DAYS, BILL_TOLERANCE_DAYS + 1)
     dates = {entry["bill_date"] for entry in entries}
-    near_dates = {day + timedelta(days=offset) for day in dates for offset in offsets}
-    numbers = {entry["bill_number"] for entry in entries} - {""}
+    near_dates = bind_list(
+        {day + timedelta(days=offset) for day in dates for offset in offsets}, Date()
+    )
+    numbers = bind_list({entry["bill_number"] for entry in entries} - {""}, String())
+    pans = bind_list(unpaired_pans, String())
     return lambda columns: or_(
         columns["bill_date"].in_(near_dates)
-        & build_pan_column(columns["supplier_gstin"]).in_(unpaired_pans),
+        & build_pan_column(columns["supplier_gstin"]).in_(pans),
         columns["bill_number"].in_(numbers),
         columns["igst"] + columns["cgst"] < 0,
     )
@@ -169,7 +208,7 @@ def list_portal_rows(context: ReadContext, condition: ColumnElement[bool]) -> li
 
 
 def list_open_bills(
-    context: ReadContext, period: ReturnPeriod, build_filter: FilterBuilder = lambda _: true()
+    context: ReadContext, period: ReturnPeriod, build_filter: FilterBuilder
 ) -> list[Record]:
     bills = (
         select_matching_supplies(

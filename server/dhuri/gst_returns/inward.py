@@ -40,6 +40,7 @@ from dhuri.parties.models import GstCategory
 from dhuri.payments.models import EXPENSE_TAX_INDEX, Expense
 
 expenses, branches = Expense.__table__.c, Branch.__table__.c
+whole_rows = Document.__table__.alias("whole_rows").c
 
 INWARD_KINDS = (DocumentKind.PURCHASE_BILL, DocumentKind.DEBIT_NOTE)
 IS_ISSUED_PURCHASE = documents.kind.in_(INWARD_KINDS) & documents.status.in_(ISSUED_STATUSES)
@@ -51,6 +52,12 @@ SHARED_FIELDS = (
 Columns = dict[str, ColumnElement[Any]]
 FilterBuilder = Callable[[Columns], ColumnElement[bool]]
 """Returns a condition on one source, given its columns by field name."""
+
+
+def build_taxed_value(stored_value: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Return the value without the document's untaxed lines, as the portal counts it."""
+    return apply_note_sign(func.coalesce(stored_value, 0))
+
 
 PURCHASE_COLUMNS: Columns = {
     **{name: documents[name] for name in SHARED_FIELDS},
@@ -72,8 +79,7 @@ PURCHASE_COLUMNS: Columns = {
     "has_input_credit": documents.branch_gstin.is_not(None),
     "has_tax": (documents.igst != 0) | (documents.cgst != 0),
     "taxable": apply_note_sign(documents.subtotal),
-    # Without the document's untaxed lines, as the portal counts it.
-    "taxed_value": apply_note_sign(func.coalesce(documents.taxed_value, 0)),
+    "taxed_value": build_taxed_value(documents.taxed_value),
     **{name: apply_note_sign(documents[name]) for name in (*TAX_FIELDS, "total")},
 }
 SUPPLY_FIELDS = tuple(PURCHASE_COLUMNS)
@@ -119,11 +125,24 @@ def select_matching_supplies(
     build_filter: FilterBuilder,
 ) -> CompoundSelect[Any]:
     """Filter each source, so that only the matching rows are materialised."""
+    purchases, *other_sources = list_inward_sources(context, period, DOCUMENT_INWARD_INDEX)
+    deferred_columns: Columns = {
+        "number": defer_document_field("number"),
+        "taxed_value": build_taxed_value(defer_document_field("taxed_value")),
+    }
     statements = (
         source.select_fields(field_names).where(build_filter(source.columns))
-        for source in list_inward_sources(context, period, DOCUMENT_INWARD_INDEX)
+        for source in (
+            InwardSource(purchases.rows, purchases.columns | deferred_columns),
+            *other_sources,
+        )
     )
     return union_all(*statements)
+
+
+def defer_document_field(name: str) -> ColumnElement[Any]:
+    """Read a field that the scanned index lacks, in only the rows that pass the filter."""
+    return select(whole_rows[name]).where(whole_rows.id == documents.id).scalar_subquery()
 
 
 def list_inward_sources(

@@ -61,7 +61,9 @@ def list_invalid_gstins(context: ReadContext, period: ReturnPeriod) -> list[str]
     """Read documents of every date, because an index gives their GSTINs without a scan."""
     _, *other_sources = list_inward_sources(context, period)
     statements = (
-        select(documents.party_gstin).where(documents.company_id == context.company.id),
+        select(documents.party_gstin, documents.company_id).where(
+            documents.company_id == context.company.id
+        ),
         *(source.select_fields(["supplier_gstin"]) for source in other_sources),
     )
     gstins = {

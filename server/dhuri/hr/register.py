@@ -1,5 +1,6 @@
 """The monthly attendance register."""
 
+from datetime import date
 from decimal import Decimal
 
 from sqlmodel import col
@@ -44,7 +45,7 @@ def list_month_options(_: ReadContext) -> dict[str, str]:
     return options
 
 
-def build_register_row(summary: MonthSummary) -> Record:
+def build_register_row(summary: MonthSummary, today: date) -> Record:
     return {
         "name": summary.employee.name,
         "code": summary.employee.code,
@@ -52,7 +53,7 @@ def build_register_row(summary: MonthSummary) -> Record:
         "present_days": summary.present_days,
         "paid_leave_days": summary.paid_leave_days,
         "absent_days": summary.absent_days,
-        "unmarked_days": Decimal(sum(day <= get_business_date() for day in summary.unmarked_dates)),
+        "unmarked_days": Decimal(sum(day <= today for day in summary.unmarked_dates)),
         "off_days": Decimal(summary.off_day_count),
         "late_marks": Decimal(summary.late_count),
         "overtime_hours": round_money(Decimal(summary.overtime_minutes) / MINUTES_PER_HOUR),
@@ -63,7 +64,8 @@ def build_register_row(summary: MonthSummary) -> Record:
 def build_register(context: ReadContext, params: ReportParams) -> ReportResult:
     in_branch = params.build_branch_filter(context, col(Employee.branch_id))
     summaries = summarize_month(context, params.choices["month"], in_branch)
-    rows = [build_register_row(summary) for summary in summaries]
+    today = get_business_date()
+    rows = [build_register_row(summary, today) for summary in summaries]
     totals = {key: sum_decimals(row[key] for row in rows) for key in DAY_LABELS}
     points = [ChartPoint(DAY_LABELS[key], [total]) for key, total in totals.items() if total]
     return ReportResult(

@@ -4,9 +4,10 @@ import datetime
 from collections.abc import Collection
 from dataclasses import dataclass
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Subquery, case, literal, select, union_all
+from sqlalchemy import Select, Subquery, case, literal, select, union_all
 from sqlmodel import col
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -124,6 +125,13 @@ def select_outstanding_rows(
     context: ReadContext, accounts: Collection[AccountCode] = PARTY_ACCOUNTS
 ) -> Subquery:
     """Select everything unsettled on `accounts`. `amount` is positive for a debit."""
+    return union_all(*select_outstanding_sources(context, accounts)).subquery()
+
+
+def select_outstanding_sources(
+    context: ReadContext, accounts: Collection[AccountCode]
+) -> tuple[Select[Any], Select[Any]]:
+    """Return the documents and the open items of `select_outstanding_rows`."""
     documents, items = DOCUMENTS.table.c, OPEN_ITEMS.table.c
     outstanding = documents.total - documents.tds - documents.settled_amount
     account = case(
@@ -148,11 +156,10 @@ def select_outstanding_rows(
         items.ref_type,
         items.ref_id,
         items.account,
-        items.open_amount,
+        items.open_amount.label("amount"),
     ).where(
         items.company_id == context.company.id, items.open_amount != 0, items.account.in_(accounts)
     )
     # For `open_amount != 0` MySQL would scan all of the company's items, although few are open.
     index_name = "ix_open_items_company_id_open_amount"
-    item_statement = force_index(item_statement, OPEN_ITEMS.table, index_name)
-    return union_all(document_statement, item_statement).subquery()
+    return document_statement, force_index(item_statement, OPEN_ITEMS.table, index_name)

@@ -1,9 +1,10 @@
 """Finds the scheduled payment reminders: one for each party, branch and channel."""
 
 from datetime import date, timedelta
+from typing import Any
 from uuid import UUID, uuid5
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import Row, func, or_, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date, get_day_start
@@ -11,9 +12,9 @@ from dhuri.core.tables import Record
 from dhuri.notifications.consent import get_consented_address
 from dhuri.notifications.models import Channel, OutboxMessage
 from dhuri.parties.models import Party
-from dhuri.reminders.debts import select_debts
+from dhuri.reminders.due_totals import list_due_totals
 from dhuri.reminders.models import NotificationRule
-from dhuri.reminders.schedule import build_step_age, get_schedule_date
+from dhuri.reminders.schedule import get_schedule_date
 
 MessageKey = tuple[UUID, UUID, Channel]
 """(party_id, branch_id, channel)"""
@@ -22,34 +23,19 @@ MessageKey = tuple[UUID, UUID, Channel]
 def plan_payment_messages(context: ReadContext, rule: NotificationRule) -> list[Record]:
     """Return outbox records for the parties whose debts reached a step after their last message."""
     schedule_date = get_schedule_date(rule)
-    parties = Party.__table__.c
-    opted_in_ids = select(parties.id).where(
-        parties.company_id == context.company.id, or_(parties.email_opt_in, parties.sms_opt_in)
-    )
-    if context.session.scalar(opted_in_ids.limit(1)) is None:
+    parties = load_opted_in_parties(context)
+    if not parties:
         return []
 
-    debts = select_debts(context, opted_in_ids).c
-    step_age = build_step_age(rule, debts.due_date, schedule_date)
-    totals = (
-        select(debts.party_id, debts.branch_id)
-        .add_columns(func.min(step_age).label("step_age"), func.sum(debts.amount).label("amount"))
-        # The receipt for a cash sale is entered after its invoice, so its own day is skipped.
-        .where(step_age.is_not(None), debts.date < schedule_date)
-        .group_by(debts.party_id, debts.branch_id)
-        .subquery()
-    )
-    contact_columns = parties["name", "email", "phone", "email_opt_in", "sms_opt_in"]
-    statement = select(totals, *contact_columns).where(parties.id == totals.c.party_id)
-    debtors = context.session.connection().execute(statement).all()
-
+    debtors = list_due_totals(context, rule, schedule_date, parties.keys())
     max_step_age = max((debtor.step_age for debtor in debtors), default=0)
     last_dates = load_last_message_dates(context, schedule_date - timedelta(days=max_step_age))
     records = []
     for debtor in debtors:
+        party = parties[debtor.party_id]
         step_date = schedule_date - timedelta(days=debtor.step_age)
         for channel in rule.channels:
-            address = get_consented_address(debtor, channel)
+            address = get_consented_address(party, channel)
             last_date = last_dates.get((debtor.party_id, debtor.branch_id, channel), date.min)
             if address and last_date < step_date:
                 records.append(
@@ -61,12 +47,20 @@ def plan_payment_messages(context: ReadContext, rule: NotificationRule) -> list[
                         "branch_id": debtor.branch_id,
                         "ref_type": "party",
                         "ref_id": debtor.party_id,
-                        "recipient_name": debtor.name,
+                        "recipient_name": party.name,
                         "address": address,
                         "amount": debtor.amount,
                     }
                 )
     return records
+
+
+def load_opted_in_parties(context: ReadContext) -> dict[UUID, Row[Any]]:
+    parties = Party.__table__.c
+    statement = select(
+        *parties["id", "name", "email", "phone", "email_opt_in", "sms_opt_in"]
+    ).where(parties.company_id == context.company.id, or_(parties.email_opt_in, parties.sms_opt_in))
+    return {party.id: party for party in context.execute_query(statement)}
 
 
 def load_last_message_dates(context: ReadContext, start_date: date) -> dict[MessageKey, date]:
