@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import date
+from functools import cached_property
 from uuid import UUID
 
 from sqlmodel import col
@@ -15,8 +16,14 @@ class HolidayCalendar:
     entries: frozenset[tuple[date, UUID | None]] = frozenset()
     """Each is a holiday's date and branch_id."""
 
+    @cached_property
+    def dates(self) -> frozenset[date]:
+        return frozenset(day for day, _ in self.entries)
+
     def is_holiday(self, day: date, branch_id: UUID | None) -> bool:
-        return (day, None) in self.entries or (day, branch_id) in self.entries
+        return day in self.dates and (
+            (day, None) in self.entries or (day, branch_id) in self.entries
+        )
 
 
 def load_holiday_calendar(

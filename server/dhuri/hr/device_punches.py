@@ -10,7 +10,7 @@ from sqlalchemy import func, select
 from sqlmodel import col
 
 from dhuri.companies.branches import get_branch, get_branch_or_default
-from dhuri.core.context import ReadContext, WriteContext
+from dhuri.core.context import ReadContext, WriteContext, build_ids_filter
 from dhuri.core.dates import format_date, get_business_date
 from dhuri.core.errors import InvalidInputError
 from dhuri.core.limits import MAX_PAGE_SIZE
@@ -40,14 +40,20 @@ def normalize_device_user_id(device_user_id: str) -> str:
 
 
 def list_enrolled_employees(
-    context: ReadContext, branch_id: UUID, id_suffix: str = ""
+    context: ReadContext, branch_id: UUID, normalized_ids: Collection[str | None]
 ) -> list[Employee]:
-    """Return the branch's employees who have a `device_user_id` that ends with `id_suffix`."""
-    statement = context.select_company_rows(Employee).where(
-        Employee.branch_id == branch_id,
-        col(Employee.device_user_id).iendswith(id_suffix, autoescape=True),
+    """Return the branch's employees whose `device_user_id` is one of `normalized_ids`."""
+    statement = select(col(Employee.id), col(Employee.device_user_id)).where(
+        col(Employee.branch_id) == branch_id, col(Employee.device_user_id) != ""
     )
-    return list(context.session.exec(statement))
+    employee_ids = [
+        employee_id
+        for employee_id, device_user_id in context.execute_query(statement)
+        if normalize_device_user_id(device_user_id) in normalized_ids
+    ]
+    return context.list_company_rows(
+        Employee, build_ids_filter(Employee.__table__.c.id), ids=employee_ids
+    )
 
 
 def match_punches(
@@ -86,7 +92,9 @@ def import_punches(context: WriteContext, body: PunchImport) -> PunchImportResul
     """Punches of a locked month are counted and skipped, because device logs are cumulative."""
     branch = get_branch_or_default(context, body.branch_id)
     punches = select_new_punches(context, branch.id, body)
-    employees = list_enrolled_employees(context, branch.id)
+    employees = list_enrolled_employees(
+        context, branch.id, {punch.device_user_id for punch in punches}
+    )
     matched_days = match_punches(context, employees, punches)
     locked_months = load_locked_months(context)
     open_days = omit_locked_days(matched_days, locked_months)

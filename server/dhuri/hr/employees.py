@@ -1,6 +1,8 @@
 from datetime import date
 from uuid import UUID
 
+from sqlmodel import col
+
 from dhuri.companies.branches import get_branch, get_branch_or_default
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.dates import ONE_DAY
@@ -8,7 +10,6 @@ from dhuri.core.errors import ConflictError, InvalidInputError
 from dhuri.core.tenancy import User
 from dhuri.custom_fields.values import CustomFieldSet
 from dhuri.hr.device_punches import (
-    list_enrolled_employees,
     normalize_device_user_id,
     reassign_punches,
 )
@@ -125,7 +126,11 @@ def require_unused_device_user_id(
 ) -> None:
     """Each branch has its own device, and an id can be reused after its employee has left."""
     normalized_id = normalize_device_user_id(device_user_id)
-    for other in list_enrolled_employees(context, employee.branch_id, normalized_id):
+    statement = context.select_company_rows(Employee).where(
+        Employee.branch_id == employee.branch_id,
+        col(Employee.device_user_id).iendswith(normalized_id, autoescape=True),
+    )
+    for other in context.session.exec(statement):
         has_same_id = normalize_device_user_id(other.device_user_id or "") == normalized_id
         is_concurrent = other.is_employed_on(employee.doj) or employee.is_employed_on(other.doj)
         if other.id != employee.id and has_same_id and is_concurrent:

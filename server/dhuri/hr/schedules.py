@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
@@ -35,7 +35,8 @@ class Schedule:
     """In descending priority."""
     shifts_by_id: Mapping[UUID, Shift]
     holidays: HolidayCalendar
-    window_end_cache: dict[date, datetime] = field(default_factory=dict)
+    window_end_cache: dict[date, datetime]
+    """Employees who have one shift and no roster entry share it."""
 
     def get_assignment(self, day: date) -> RosterEntry | Employee:
         for entry in self.roster_entries:
@@ -80,7 +81,10 @@ def load_schedules(
     entries_by_employee_id = defaultdict(list)
     for entry in context.session.exec(statement.order_by(col(RosterEntry.priority).desc())):
         entries_by_employee_id[entry.employee_id].append(entry)
-    return {
-        employee.id: Schedule(employee, entries_by_employee_id[employee.id], shifts_by_id, holidays)
-        for employee in employees
-    }
+    caches_by_shift_id: dict[UUID, dict[date, datetime]] = defaultdict(dict)
+    schedules = {}
+    for employee in employees:
+        entries = entries_by_employee_id[employee.id]
+        cache = {} if entries else caches_by_shift_id[employee.shift_id]
+        schedules[employee.id] = Schedule(employee, entries, shifts_by_id, holidays, cache)
+    return schedules

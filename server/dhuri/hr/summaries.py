@@ -1,53 +1,30 @@
 """Totals a month's attendance for payroll and the attendance register."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
-from typing import Any, NamedTuple
-from uuid import UUID
+from itertools import filterfalse
 
-from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, String, cast, func, select
+from sqlalchemy import ColumnElement, func
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import ONE_MINUTE
-from dhuri.core.index_hints import force_index
 from dhuri.core.money import ZERO, sum_decimals
 from dhuri.core.months import get_month_range
 from dhuri.hr.leave_balances import DAYS_BY_PART, HALF_DAY
 from dhuri.hr.models import (
-    ATTENDANCE_EMPLOYEE_INDEX,
-    Attendance,
     AttendanceStatus,
-    DayPart,
     Employee,
     PayBasis,
 )
+from dhuri.hr.month_attendance import AttendanceDay, FullDayTotals, MonthAttendance, load_attendance
 from dhuri.hr.pay import Pay, find_pay, load_pay_histories
 from dhuri.hr.periods import list_dates
 from dhuri.hr.schedules import Schedule, calculate_shift_length, load_schedules
 
 WORKED_DAYS_BY_STATUS = {AttendanceStatus.PRESENT: Decimal(1), AttendanceStatus.HALF: HALF_DAY}
-
-
-class AttendanceDay(NamedTuple):
-    """The fields of `Attendance` that a summary reads."""
-
-    date: date
-    status: AttendanceStatus
-    has_in_time: bool
-    worked_minutes: int | None
-    late_minutes: int
-    overtime_minutes: int
-    manual_overtime_minutes: int | None
-    piece_qty: Decimal
-    leave_part: DayPart | None
-    is_leave_paid: bool
-
-
-ATTENDANCE_DAYS_ADAPTER = TypeAdapter(list[AttendanceDay])
 
 
 @dataclass
@@ -106,55 +83,47 @@ def summarize_month(
     employees = context.session.exec(statement.order_by(col(Employee.code))).all()
     schedules = load_schedules(context, employees, start, end)
     pay_histories = load_pay_histories(context, schedules)
-    rows_by_employee_id = load_attendance(context, schedules, start, end)
+    employed_dates = {
+        employee.id: list_dates(max(start, employee.doj), min(end, employee.exit_date or end))
+        for employee in employees
+    }
+    summable_dates = {
+        employee_id: list_summable_dates(schedules[employee_id], pay_histories[employee_id], dates)
+        for employee_id, dates in employed_dates.items()
+    }
+    attendance = load_attendance(context, month, summable_dates)
     return [
         summarize_employee(
-            schedules[employee.id],
-            pay_histories[employee.id],
-            rows_by_employee_id.get(employee.id, []),
-            list_dates(max(start, employee.doj), min(end, employee.exit_date or end)),
+            schedules[employee_id],
+            pay_histories[employee_id],
+            attendance.get(employee_id, MonthAttendance()),
+            dates,
         )
-        for employee in employees
+        for employee_id, dates in employed_dates.items()
     ]
 
 
-def load_attendance(
-    context: ReadContext, employee_ids: Collection[UUID], start: date, end: date
-) -> dict[UUID, list[AttendanceDay]]:
-    """Read one JSON array per employee, because PyMySQL decodes each field of a row in Python."""
-    columns = Attendance.__table__.c
-    values: dict[str, ColumnElement[Any]] = {
-        **dict(columns.items()),
-        "has_in_time": columns.in_time.is_not(None),
-        # As a JSON number, a decimal would be parsed through a float.
-        "piece_qty": cast(columns.piece_qty, String),
-    }
-    day_json = func.json_array(*(values[name] for name in AttendanceDay._fields))
-    statement = (
-        select(columns.employee_id, func.group_concat(day_json).label("days"))
-        .where(
-            columns.company_id == context.company.id,
-            columns.employee_id.in_(employee_ids),
-            columns.date.between(start, end),
-        )
-        .group_by(columns.employee_id)
-    )
-    statement = force_index(statement, Attendance.__table__, ATTENDANCE_EMPLOYEE_INDEX)
-    return {
-        row["employee_id"]: ATTENDANCE_DAYS_ADAPTER.validate_json(f"[{row['days']}]")
-        for row in context.fetch_rows(statement)
-    }
+def list_summable_dates(
+    schedule: Schedule, pay_history: Sequence[Pay], employed_dates: Sequence[date]
+) -> tuple[date, ...]:
+    """Return the working days, unless a pay revision splits them between two pay periods."""
+    if any(pay.revision.effective_from in employed_dates[1:] for pay in pay_history[1:]):
+        return ()
+    return tuple(filterfalse(schedule.is_day_off, employed_dates))
 
 
 def summarize_employee(
     schedule: Schedule,
     pay_history: Sequence[Pay],
-    rows: Sequence[AttendanceDay],
+    attendance: MonthAttendance,
     employed_dates: Sequence[date],
 ) -> MonthSummary:
     summary = MonthSummary(schedule.employee, pay_history)
-    rows_by_date = {row.date: row for row in rows}
-    for day in employed_dates:
+    if day_mask := attendance.full_days.day_mask:
+        add_full_days(summary, find_pay(pay_history, employed_dates[0]), attendance.full_days)
+    rows_by_date = {row.date: row for row in attendance.other_days}
+    other_dates = [day for day in employed_dates if not day_mask & (1 << day.day)]
+    for day in other_dates:
         pay = find_pay(pay_history, day)
         if not summary.pay_periods or summary.pay_periods[-1].pay is not pay:
             summary.pay_periods.append(PayPeriod(pay))
@@ -162,8 +131,7 @@ def summarize_employee(
         if row := rows_by_date.get(day):
             add_recorded_work(summary, row)
         if schedule.is_day_off(day):
-            shift_minutes = calculate_shift_length(schedule.get_shift(day)) // ONE_MINUTE
-            add_day_off(summary, row, shift_minutes)
+            add_day_off(summary, row, schedule)
         else:
             add_working_day(summary, row, day)
     return summary
@@ -171,6 +139,15 @@ def summarize_employee(
 
 def get_worked_days(row: AttendanceDay | None) -> Decimal:
     return WORKED_DAYS_BY_STATUS.get(row.status, ZERO) if row else ZERO
+
+
+def add_full_days(summary: MonthSummary, pay: Pay, totals: FullDayTotals) -> None:
+    day_count = totals.day_mask.bit_count()
+    summary.present_days += day_count
+    summary.late_count += totals.late_count
+    summary.pay_periods.append(
+        PayPeriod(pay, day_count, Decimal(day_count), totals.overtime_minutes, totals.piece_qty)
+    )
 
 
 def add_recorded_work(summary: MonthSummary, row: AttendanceDay) -> None:
@@ -202,7 +179,7 @@ def add_working_day(summary: MonthSummary, row: AttendanceDay | None, day: date)
     summary.unpaid_days += 1 - paid_days
 
 
-def add_day_off(summary: MonthSummary, row: AttendanceDay | None, shift_minutes: int) -> None:
+def add_day_off(summary: MonthSummary, row: AttendanceDay | None, schedule: Schedule) -> None:
     """Monthly pay already covers a day off, so work on it is overtime. Others earn the day."""
     period = summary.pay_periods[-1]
     worked_days = get_worked_days(row)
@@ -212,6 +189,7 @@ def add_day_off(summary: MonthSummary, row: AttendanceDay | None, shift_minutes:
         return
     period.paid_days += 1
     if row and worked_days and row.manual_overtime_minutes is None:
+        shift_minutes = calculate_shift_length(schedule.get_shift(row.date)) // ONE_MINUTE
         marked_minutes = 0 if row.has_in_time else int(shift_minutes * worked_days)
         period.overtime_minutes += (
             marked_minutes if row.worked_minutes is None else min(row.worked_minutes, shift_minutes)

@@ -104,8 +104,7 @@ class StockPosting:
         self.record_moves(pool, inflow, [part], sign=1)
         self.add_ledger_line(pool, inflow.credit_account, -inflow.value)
         if inflow.sets_latest_cost and inflow.value:
-            pool.item.latest_cost = calculate_unit_cost(inflow.value, inflow.qty)
-            pool.item.has_default_cost = True
+            set_latest_cost(pool.item, calculate_unit_cost(inflow.value, inflow.qty))
         return [part]
 
     def apply_outflow(self, pool: StockPool, outflow: Outflow) -> list[Layer]:
@@ -205,6 +204,12 @@ def take_stock(pool: StockPool, movement: Movement, unexpired_on: date | None) -
         if sum_decimals(layer.qty for layer in inflow_layers) >= movement.qty:
             return pool.take_from_layers(inflow_layers, movement.qty, inflow.value)
     return pool.take_from_layers(layers, movement.qty)
+
+
+def set_latest_cost(item: Item, unit_cost: Decimal) -> None:
+    # Assigning an equal value would still make the next flush inspect the row.
+    if item.latest_cost != unit_cost or not item.has_default_cost:
+        item.latest_cost, item.has_default_cost = unit_cost, True
 
 
 def discard_latest_cost(pool: StockPool, reversed_unit_cost: Decimal) -> None:

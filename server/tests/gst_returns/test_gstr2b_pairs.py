@@ -4,8 +4,9 @@ from uuid import UUID
 import pytest
 from sqlalchemy import select, text, update
 
-from dhuri.gst_returns.gstr2b_pairs import BOOK_FIELDS, portal_rows
-from dhuri.gst_returns.models import Gstr2bRow
+from dhuri.documents.models import Document
+from dhuri.gst_returns.gstr2b_pairs import BOOK_FIELDS, portal_rows, store_pairs
+from dhuri.gst_returns.models import Gstr2bImport, Gstr2bRow
 from tests.gst_returns.gstr2b_files import (
     build_invoice,
     build_statement,
@@ -15,6 +16,7 @@ from tests.gst_returns.gstr2b_files import (
 )
 from tests.gst_returns.mixed_month import GUJARAT_GSTIN, VALID_GSTIN
 from tests.support.clients import add_user, create_company, read_success
+from tests.support.database import discard_commits
 from tests.support.documents import run_action
 from tests.support.factories import create_branch, create_location
 from tests.support.reports import fetch_report_pages
@@ -220,3 +222,37 @@ def test_backfill_equals_the_pairs_of_an_import(owner):
         connection.execute(text(migration.PAIR_BACKFILL))
 
         assert set(connection.execute(statement)) == imported_rows
+
+
+def count_row_reads(context):
+    """Return the number of index entries and rows that the connection has read."""
+    statement = text("SHOW SESSION STATUS LIKE 'Handler_read%'")
+    return sum(int(value) for _, value in context.execute_query(statement))
+
+
+def insert_numbered_copies(context, model, number_field, count):
+    sample = context.session.exec(context.select_rows(model)).one().model_dump(exclude={"id"})
+    context.insert_records(model, [sample | {number_field: f"C{index}"} for index in range(count)])
+
+
+def test_pairing_reads_a_bounded_number_of_rows_for_each_new_row(owner):
+    enter_bill(owner)
+    import_invoices(owner, build_invoice())
+
+    with discard_commits(owner.engine), owner.open_write_context() as context:
+        insert_numbered_copies(context, Document, "supplier_bill_number", 300)
+        insert_numbered_copies(context, Gstr2bRow, "bill_number", 300)
+        release = update(Gstr2bRow).filter_by(company_id=context.company.id).values(book_id=None)
+        context.execute_bulk(release, None)
+        stored_import = context.session.exec(context.select_rows(Gstr2bImport)).one()
+        earlier_read_count = count_row_reads(context)
+
+        store_pairs(context, stored_import)
+
+        read_count = count_row_reads(context) - earlier_read_count
+        book_ids = context.fetch_rows(
+            select(portal_rows.book_id).filter_by(import_id=stored_import.id)
+        )
+    assert len({row["book_id"] for row in book_ids}) == 301
+    # A quadratic join order would read at least 90,000.
+    assert read_count < 15_000

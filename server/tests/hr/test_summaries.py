@@ -3,6 +3,7 @@ from decimal import Decimal
 
 import pytest
 
+from dhuri.hr import month_attendance
 from tests.hr.factories import (
     build_pay,
     build_pay_revision,
@@ -102,6 +103,31 @@ def test_revision_within_the_month_splits_it_into_pay_periods(owner, employee):
         (15000, 10),
         (18000, 21),
     ]
+
+
+def test_full_days_on_each_side_of_a_revision_go_to_their_own_pay_period(owner, employee):
+    owner.post_json("/pay-revisions", build_pay_revision(employee, "2026-12-16", 20000))
+    mark_day(owner, employee, "2026-12-01", "present", overtime_minutes=30)
+    mark_day(owner, employee, "2026-12-16", "present", overtime_minutes=45)
+
+    [summary] = summarize_december(owner)
+
+    assert [period.overtime_minutes for period in summary.pay_periods] == [30, 45]
+
+
+@pytest.mark.parametrize("max_date_list_count", [0, 1, 2])
+def test_totalled_days_count_as_separately_read_days_do(owner, monkeypatch, max_date_list_count):
+    monkeypatch.setattr(month_attendance, "MAX_DATE_LIST_COUNT", max_date_list_count)
+    for code, weekly_off in (("1", 2), ("2", 7)):
+        create_employee(owner, code=code, device_user_id=code, weekly_offs=[weekly_off])
+        import_punches(owner, code, "2026-12-01 10:00", "2026-12-01 21:00")
+
+    figures = [
+        (summary.present_days, summary.paid_days, summary.late_count, summary.overtime_minutes)
+        for summary in summarize_december(owner)
+    ]
+
+    assert figures == [(1, 31, 1, 660), (1, 31, 1, 120)]
 
 
 def test_query_count_does_not_grow_with_employees(owner, employee):

@@ -27,6 +27,12 @@ from tests.support.vouchers import (
 )
 
 
+def list_planned_amounts(client):
+    with freeze_clock(DUE_TIME), client.open_read_context() as context:
+        messages = plan_reminders(context).messages
+    return sorted(message["amount"] for message in messages if message["kind"] == "payment")
+
+
 def test_opted_in_party_gets_one_reminder_with_the_open_amount(owner, worker, mail_listener):
     party, invoice = create_debtor(owner, 118000)
     create_payment(owner, party, 18000, build_allocation(invoice, 18000))
@@ -123,6 +129,21 @@ def test_balance_posted_by_a_journal_is_included(owner, worker):
     worker.run_jobs_at(DUE_TIME)
 
     assert [message["amount"] for message in list_messages(owner)] == ["250.00"]
+
+
+def test_invoice_and_journal_balance_share_one_message(owner, worker):
+    party, _ = create_debtor(owner)
+    create_journal(owner, ("receivable", party), "rent", 250)
+
+    assert list_planned_amounts(owner) == [1250]
+
+
+def test_credit_reduces_the_planned_amount_of_only_its_party(owner, worker):
+    party, _ = create_debtor(owner)
+    create_debtor(owner)
+    create_payment(owner, party, 300)
+
+    assert list_planned_amounts(owner) == [700, 1000]
 
 
 def test_invoice_gets_no_reminder_on_its_own_date(owner, worker, mail_listener):
