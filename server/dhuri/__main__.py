@@ -18,11 +18,19 @@ from dhuri.backups.restore import restore_company
 from dhuri.backups.schemas import BackupKind
 from dhuri.backups.storage import MANUAL_RETENTION_COUNT, BackupStorage
 from dhuri.core.database import create_database_engine, open_session
+from dhuri.core.limits import MEGABYTE
 from dhuri.core.settings import DatabaseSettings, Settings
 from dhuri.core.tenancy import Company
 from dhuri.invariants import find_invariant_violations
 from dhuri.migrations.runner import upgrade_database
 from dhuri.routes import build_openapi
+
+# By default glibc gives each thread an arena, and keeps the largest buffers that each has freed.
+MALLOC_ENVIRONMENT = {
+    "MALLOC_ARENA_MAX": "1",
+    "MALLOC_MMAP_THRESHOLD_": str(MEGABYTE),
+    "MALLOC_TRIM_THRESHOLD_": str(2 * MEGABYTE),
+}
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 
@@ -38,9 +46,8 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, worker_count: int = 2) 
     Settings()
     address = f"[{host}]:{port}" if ":" in host else f"{host}:{port}"
     options = ["--config=python:dhuri.gunicorn_config", f"--bind={address}"]
-    os.execl(
-        sys.executable, sys.executable, "-m", "gunicorn", *options, f"--workers={worker_count}"
-    )
+    command = [sys.executable, "-m", "gunicorn", *options, f"--workers={worker_count}"]
+    os.execve(sys.executable, command, MALLOC_ENVIRONMENT | os.environ)
 
 
 @cli.command("migrate")

@@ -53,6 +53,21 @@ class Reader:
             body = serialize_result(context, query_function(context, *args, **kwargs))
         return Response(body, media_type=JSON_MEDIA_TYPE)
 
+    def run_report(
+        self,
+        query_function: Callable[Concatenate[ReadContext, P], object],
+        /,
+        *args: P.args,
+        **kwargs: P.kwargs,
+    ) -> Response:
+        """As `run_query`, without the statement cache, where reports would hold tens of MB."""
+
+        def run_uncached(context: ReadContext) -> object:
+            context.session.connection().execution_options(compiled_cache=None)
+            return query_function(context, *args, **kwargs)
+
+        return self.run_query(run_uncached)
+
 
 @dataclass(frozen=True)
 class Writer:

@@ -41,32 +41,32 @@ GstWriter = Annotated[Writer, allow_write(GST_MANAGE)]
 
 @router.get("/gst/summary", response_model=GstSummary)
 def get_gst_summary(query: PeriodQuery, reader: ReturnReader) -> Response:
-    return reader.run_query(build_summary, query)
+    return reader.run_report(build_summary, query)
 
 
 @router.get("/gst/gstr1", response_model=PortalFile)
 def get_gstr1_file(query: PeriodQuery, reader: ReturnReader) -> Response:
-    return reader.run_query(build_gstr1_file, query)
+    return reader.run_report(build_gstr1_file, query)
 
 
 @router.get("/gst/gstr1-workbook", response_model=ReturnWorkbook)
 def get_gstr1_workbook(query: PeriodQuery, reader: ReturnReader) -> Response:
-    return reader.run_query(build_gstr1_workbook, query)
+    return reader.run_report(build_gstr1_workbook, query)
 
 
 @router.get("/gst/gstr3b", response_model=PortalFile)
 def get_gstr3b_file(query: PeriodQuery, reader: ReturnReader) -> Response:
-    return reader.run_query(build_gstr3b_file, query)
+    return reader.run_report(build_gstr3b_file, query)
 
 
 @router.get("/gst/gstr3b-workbook", response_model=ReturnWorkbook)
 def get_gstr3b_workbook(query: PeriodQuery, reader: ReturnReader) -> Response:
-    return reader.run_query(build_gstr3b_workbook, query)
+    return reader.run_report(build_gstr3b_workbook, query)
 
 
 @router.get("/gst/gstr2b-summary", response_model=Gstr2bSummary)
 def get_gstr2b_summary(query: PeriodQuery, reader: ReturnReader) -> Response:
-    return reader.run_query(summarize_reconciliation, query)
+    return reader.run_report(summarize_reconciliation, query)
 
 
 @router.post("/gstr2b-imports", status_code=201, response_model=GSTR2B_IMPORTS.read_schema)

@@ -126,4 +126,4 @@ def create_job_bill(body: JobBillCreate, writer: BillWriter) -> Response:
 
 @router.get("/itc-04", response_model=Itc04Export)
 def export_itc04(query: Annotated[Itc04Query, Query()], reader: ReturnReader) -> Response:
-    return reader.run_query(build_itc04_export, query)
+    return reader.run_report(build_itc04_export, query)

@@ -27,7 +27,7 @@ ScheduleWriter = Annotated[Writer, allow_write(SCHEDULE_UPDATE)]
 def get_material_plan(
     query: Annotated[PlanQuery, Query()], reader: Annotated[Reader, allow_read(MATERIAL_PLAN_VIEW)]
 ) -> Response:
-    return reader.run_query(material_plan.encode_material_plan, query.branch_id)
+    return reader.run_report(material_plan.encode_material_plan, query.branch_id)
 
 
 @router.post("/material-plan/apply", response_model=AppliedPlan)

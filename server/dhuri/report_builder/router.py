@@ -37,7 +37,7 @@ def run_report_definition(
     body: ReportDefinition, query: ResultQuery, reader: BuilderReader
 ) -> Response:
     """Run a definition without saving it."""
-    return reader.run_query(results.run_definition, body, query)
+    return reader.run_report(results.run_definition, body, query)
 
 
 @router.get("/report-defs", response_model=REPORT_DEFS.page_schema)
@@ -53,7 +53,7 @@ def get_report_def(report_def_id: UUID, reader: BuilderReader) -> Response:
 @router.get("/report-defs/{report_def_id}/result", response_model=ReportTable)
 def run_report_def(report_def_id: UUID, query: ResultQuery, reader: BuilderReader) -> Response:
     """Run a saved definition under the caller's own permissions and branches."""
-    return reader.run_query(definitions.run_report_def, report_def_id, query)
+    return reader.run_report(definitions.run_report_def, report_def_id, query)
 
 
 @router.post("/report-defs", status_code=201, response_model=REPORT_DEFS.read_schema)

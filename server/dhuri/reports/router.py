@@ -20,4 +20,4 @@ def list_reports(reader: MemberReader) -> Response:
 @router.get("/reports/{name}", response_model=ReportTable)
 def run_report(name: str, query: Annotated[ReportQuery, Query()], reader: MemberReader) -> Response:
     """Run a report under its own permissions. A report for one date takes it as `to`."""
-    return reader.run_query(catalogue.run_report, reader.runtime.domains, name, query)
+    return reader.run_report(catalogue.run_report, reader.runtime.domains, name, query)
