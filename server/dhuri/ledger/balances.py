@@ -1,15 +1,17 @@
 import datetime
 from collections import defaultdict
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, Select
 from sqlmodel import col, func, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
 from dhuri.core.entities import ENTITIES_BY_MODEL
-from dhuri.ledger.models import AccountDayTotal, LedgerEntry
+from dhuri.core.index_hints import force_index
+from dhuri.ledger.models import DAY_TOTAL_INDEX, AccountDayTotal, LedgerEntry
 from dhuri.ledger.restrictions import list_hidden_accounts, list_withheld_accounts
 from dhuri.ledger.schemas import AccountBalances
 
@@ -20,12 +22,14 @@ def sum_account_balances(
     context: ReadContext, model: AmountModel = AccountDayTotal, *conditions: ColumnElement[bool]
 ) -> defaultdict[str, Decimal]:
     """Return debit minus credit for each account, by default over every branch and date."""
-    statement = (
+    statement: Select[Any] = (
         select(model.account, func.sum(model.debit - model.credit))
         .where(model.company_id == context.company.id, *conditions)
         .group_by(model.account)
     )
-    return defaultdict(Decimal, context.session.exec(statement).all())
+    if model is AccountDayTotal:
+        statement = force_index(statement, model.__table__, DAY_TOTAL_INDEX)
+    return defaultdict(Decimal, context.execute_query(statement).tuples().all())
 
 
 def choose_amount_model(context: ReadContext) -> AmountModel:

@@ -85,11 +85,16 @@ class LedgerEntry(CompanyRow, table=True):
     is_stock_posting: bool = False
 
 
+DAY_TOTAL_INDEX = "uq_account_day_totals_company_id_date_account_branch_id"
+
+
 class AccountDayTotal(CompanyRow, table=True):
     """The sum of one account's entries for a branch and date. Statements read this table."""
 
     __tablename__ = "account_day_totals"
-    __table_args__ = (UniqueConstraint("company_id", "date", "account", "branch_id"),)
+    __table_args__ = (
+        UniqueConstraint("company_id", "date", "account", "branch_id", name=DAY_TOTAL_INDEX),
+    )
     is_audited = False
 
     account: str = columns.string_column(40)

@@ -11,6 +11,7 @@ from sqlmodel import col, func, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import ONE_DAY, get_year_start
+from dhuri.core.index_hints import force_index
 from dhuri.core.money import round_money, sum_decimals
 from dhuri.core.months import get_month_end
 from dhuri.core.reports import ReportLink, ReportParams, RowStyle
@@ -19,6 +20,7 @@ from dhuri.hr.permissions import EMPLOYEE_VIEW_PAY
 from dhuri.ledger.accounts import load_accounts_by_code
 from dhuri.ledger.balances import build_amount_filters, sum_account_balances
 from dhuri.ledger.models import (
+    DAY_TOTAL_INDEX,
     EXPENSE_GROUPS,
     INCOME_GROUPS,
     Account,
@@ -81,7 +83,8 @@ class Books:
             .order_by(month_end)
         )
         movements: dict[date, dict[str, Decimal]] = defaultdict(lambda: defaultdict(Decimal))
-        for end_date, account, amount in self.context.session.exec(statement):
+        range_scan = force_index(statement, AccountDayTotal.__table__, DAY_TOTAL_INDEX)
+        for end_date, account, amount in self.context.execute_query(range_scan):
             movements[end_date][account] = amount
         month_ends = list(movements)[:1]
         while month_ends and month_ends[-1] < max(movements):

@@ -22,6 +22,13 @@ def test_access_token_expires_after_15_minutes(http, tokens):
         assert get_profile(http, tokens).status_code == 401
 
 
+def test_access_token_that_has_been_used_still_expires(http, tokens):
+    read_success(get_profile(http, tokens))
+
+    with time_machine.travel(datetime.now(UTC) + timedelta(minutes=16)):
+        assert get_profile(http, tokens).status_code == 401
+
+
 def test_refresh_tolerates_a_lost_response(http, tokens):
     read_success(refresh_tokens(http, tokens))
 
