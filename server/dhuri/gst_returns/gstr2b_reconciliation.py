@@ -17,6 +17,7 @@ from sqlalchemy import (
     func,
     or_,
     select,
+    true,
 )
 from sqlalchemy.types import TypeEngine
 from sqlmodel import col
@@ -208,7 +209,7 @@ def list_portal_rows(context: ReadContext, condition: ColumnElement[bool]) -> li
 
 
 def list_open_bills(
-    context: ReadContext, period: ReturnPeriod, build_filter: FilterBuilder
+    context: ReadContext, period: ReturnPeriod, build_filter: FilterBuilder = lambda _: true()
 ) -> list[Record]:
     bills = (
         select_matching_supplies(
