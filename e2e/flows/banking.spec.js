@@ -27,15 +27,30 @@ const chooseFile = async (app, file) => {
   await app.pickFile('Choose file', file);
 };
 
-const createReceipt = async (owner, name, amount, reference) => {
+const createReceipt = async (owner, name, amount, overrides) => {
   const party = await owner.createParty({name});
   await owner.post('/payments', {
     party_id: party.id,
     direction: 'in',
     amount,
-    reference,
     date: DATE,
+    ...overrides,
   });
+};
+
+/** Each page holds one entry, in date order: Sagar Tractors, then Deccan Pumps. */
+const openPagedReconciliation = async (app, owner) => {
+  await app.page.route(/\/bank-reconciliation(\/entries)?\?/, route =>
+    route.continue({
+      url: route
+        .request()
+        .url()
+        .replace(/limit=\d+/, 'limit=1'),
+    }),
+  );
+  await createReceipt(owner, 'Sagar Tractors', 100);
+  await createReceipt(owner, 'Deccan Pumps', 200, {date: '2025-12-16'});
+  await openReconciliation(app, owner, [{amount: 300, narration: 'CLEARING'}]);
 };
 
 test('each bank sample, unedited, gives the eight expected rows and can be removed', async ({
@@ -126,7 +141,7 @@ test('exact matches are accepted together, and a likely one is left to the user'
   app,
   owner,
 }) => {
-  await createReceipt(owner, 'Sagar Tractors', 100, 'N337260011');
+  await createReceipt(owner, 'Sagar Tractors', 100, {reference: 'N337260011'});
   await createReceipt(owner, 'Deccan Pumps', 200);
   await createReceipt(owner, 'Malwa Spares', 300);
   await openReconciliation(app, owner, [
@@ -160,17 +175,7 @@ test('one row is matched to several payments, and unmatched', async ({app, owner
 });
 
 test('entries over the limit are paged, searched and matched', async ({app, owner, page}) => {
-  await page.route(/\/bank-reconciliation(\/entries)?\?/, route =>
-    route.continue({
-      url: route
-        .request()
-        .url()
-        .replace(/limit=\d+/, 'limit=1'),
-    }),
-  );
-  await createReceipt(owner, 'Sagar Tractors', 100);
-  await createReceipt(owner, 'Deccan Pumps', 200);
-  await openReconciliation(app, owner, [{amount: 300, narration: 'CLEARING'}]);
+  await openPagedReconciliation(app, owner);
 
   await app.pressChip('Not in bank');
   await app.pressButton('Show more');
@@ -183,6 +188,33 @@ test('entries over the limit are paged, searched and matched', async ({app, owne
   await app.pressButton('Match 2 entries');
 
   await expect.poll(() => listMatchCounts(owner)).toEqual([2]);
+});
+
+test('a reversed receipt leaves a later page of Not in bank', async ({app, owner}) => {
+  await openPagedReconciliation(app, owner);
+  await createReceipt(owner, 'Malwa Spares', 400, {date: '2025-12-17'});
+  const payments = await owner.listRecords('/payments');
+  const receipt = payments.find(({amount}) => amount === '200.00');
+  await app.pressChip('Not in bank');
+  await app.pressButton('Show more');
+  await expect(app.getText('Deccan Pumps')).toBeVisible();
+
+  await owner.post(`/payments/${receipt.id}/reverse`, {reason: 'Cheque bounced'});
+
+  await expect(app.getText('Malwa Spares')).toBeVisible();
+  await expect(app.getText('Deccan Pumps')).toBeHidden();
+});
+
+test('an entry selected in a search stays listed after the search', async ({app, owner}) => {
+  await openPagedReconciliation(app, owner);
+  await app.pressButton('Find');
+  await app.fillSearch('deccan');
+  await app.pressText('Deccan Pumps');
+
+  await app.fillSearch('');
+
+  await expect(app.getText('Sagar Tractors')).toBeVisible();
+  await expect(app.getCheckbox(/Deccan Pumps/)).toBeChecked();
 });
 
 test('an expense, a receipt and a transfer made offline from rows are matched', async ({

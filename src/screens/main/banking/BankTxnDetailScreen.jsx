@@ -131,6 +131,16 @@ const UnmatchedTxn = ({txn, onMatched}) => {
     }
   };
 
+  const listVisibleEntries = () => {
+    if (!pages) {
+      return searchEntries(rankedEntries, search);
+    }
+    // An entry that was selected in a search can be on a page that is not loaded.
+    const loadedIds = new Set(pages.entries.map(({id}) => id));
+    const unloadedEntries = search ? [] : selectedEntries.filter(({id}) => !loadedIds.has(id));
+    return [...unloadedEntries, ...pages.entries];
+  };
+
   const renderEntry = entry => {
     const isSelected = selectedEntries.some(({id}) => id === entry.id);
     const otherEntries = selectedEntries.filter(({id}) => id !== entry.id);
@@ -179,7 +189,7 @@ const UnmatchedTxn = ({txn, onMatched}) => {
       <QueryResult query={(pages ?? reconciliation).query}>
         {() => (
           <RecordList
-            records={pages?.entries ?? searchEntries(rankedEntries, search)}
+            records={listVisibleEntries()}
             renderRow={renderEntry}
             header={
               <>

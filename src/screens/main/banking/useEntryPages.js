@@ -1,5 +1,6 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useDispatch} from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import {useServerQuery} from '../../../hooks/useServerQuery';
 import {sendServerRequest} from '../../../redux/thunks/server';
 import {buildRequest} from '../../../services/api/requests';
@@ -8,6 +9,7 @@ import {showErrorToast} from '../../../services/toasts';
 const PAGE_SIZE = 100;
 const MAX_SEARCH_LENGTH = 120;
 const SEARCH_DEBOUNCE_MS = 300;
+const EMPTY_PAGE = {items: [], next_cursor: null};
 
 const buildPageRequest = query =>
   buildRequest('GET', '/bank-reconciliation/entries', {query: {...query, limit: PAGE_SIZE}});
@@ -24,30 +26,45 @@ const useDebouncedSearch = searchText => {
 /**
  * Pages the unmatched ledger entries that match `filters` and `searchText` from the server. Returns
  * `{query, entries, loadMore}`, or null if `reconciliation` holds every entry. Later pages are
- * dropped when the first page changes.
+ * fetched again when the first page or `omittedEntryCount` changes.
  */
-export const useEntryPages = ({hasOmittedEntries, matchedEntryIds}, filters, searchText = '') => {
+export const useEntryPages = ({omittedEntryCount, matchedEntryIds}, filters, searchText = '') => {
   const dispatch = useDispatch();
+  const isPaged = omittedEntryCount > 0;
   const pageQuery = {...filters, search: useDebouncedSearch(searchText)};
-  const query = useServerQuery(hasOmittedEntries ? buildPageRequest(pageQuery) : null, {
-    isStored: false,
-  });
-  const firstPageJson = useMemo(() => JSON.stringify(query.data), [query.data]);
-  const resultKey = JSON.stringify(pageQuery) + firstPageJson;
+  const query = useServerQuery(isPaged ? buildPageRequest(pageQuery) : null, {isStored: false});
+  const firstPage = query.data ?? EMPTY_PAGE;
+  const queryKey = JSON.stringify(pageQuery);
+  const resultKey = useMemo(
+    () => JSON.stringify([omittedEntryCount, firstPage]),
+    [omittedEntryCount, firstPage],
+  );
   const [extended, setExtended] = useState(null);
-  const {items = [], next_cursor} =
-    (extended?.resultKey === resultKey ? extended : query.data) ?? {};
+  const isExtended = extended?.queryKey === queryKey;
+  const isStale = isExtended && extended.resultKey !== resultKey;
+  const pages = isExtended ? extended.pages : [firstPage];
 
-  const loadMore = async () => {
-    try {
-      const request = buildPageRequest({...pageQuery, cursor: next_cursor});
-      const page = await dispatch(sendServerRequest(request));
-      setExtended({...page, resultKey, items: [...items, ...page.items]});
-    } catch (error) {
-      showErrorToast(error.message);
+  const loadPages = async pageCount => {
+    const loadedPages = isStale ? [firstPage] : [...pages];
+    while (loadedPages.length < pageCount && loadedPages.at(-1).next_cursor) {
+      const request = buildPageRequest({...pageQuery, cursor: loadedPages.at(-1).next_cursor});
+      loadedPages.push(await dispatch(sendServerRequest(request)));
     }
+    setExtended({queryKey, resultKey, pages: loadedPages});
   };
 
-  const entries = items.filter(entry => !matchedEntryIds.has(entry.id));
-  return hasOmittedEntries ? {query, entries, loadMore: next_cursor && loadMore} : null;
+  const loadMore = () => loadPages(pages.length + 1).catch(error => showErrorToast(error.message));
+
+  const reloadPages = useLatestCallback(() =>
+    loadPages(pages.length).catch(() => setExtended(null)),
+  );
+
+  useEffect(() => {
+    if (isStale) {
+      reloadPages();
+    }
+  }, [isStale, resultKey, reloadPages]);
+
+  const entries = pages.flatMap(page => page.items).filter(({id}) => !matchedEntryIds.has(id));
+  return isPaged ? {query, entries, loadMore: pages.at(-1).next_cursor && loadMore} : null;
 };

@@ -36,7 +36,7 @@ const applyCachedMatches = (result, txns) => {
     }));
   return {
     entries,
-    hasOmittedEntries: result.omitted_entry_count > 0,
+    omittedEntryCount: result.omitted_entry_count,
     matchedEntryIds,
     openRows,
     matchedTxns: txns.filter(txn => txn.is_matched).reverse(),
@@ -45,8 +45,8 @@ const applyCachedMatches = (result, txns) => {
 
 /**
  * Joins the cached statement rows, which include pending matches, with the server's unmatched
- * ledger `entries` and suggestions. With `hasOmittedEntries`, `entries` holds only the suggested
- * ones, and `useEntryPages` lists the rest.
+ * ledger `entries` and suggestions. With an `omittedEntryCount`, `entries` holds only the
+ * suggested ones, and `useEntryPages` lists the rest.
  */
 export const useReconciliation = accountCode => {
   const txns = useSelector(state => selectAccountTxns(state, accountCode));
