@@ -43,3 +43,32 @@ test('the editor never hides a line that has a warning', async ({app, owner}) =>
 
   await expect(app.getRow('Gasket')).toContainText('Short by 1 pc');
 });
+
+test('Submit shows a hidden line that exceeds its pending quantity', async ({app, owner}) => {
+  const quotation = await owner.submitDocument(await arrangeQuotation(owner));
+  await app.signIn(owner.email);
+  const {party_id, lines} = quotation;
+  const orderLines = lines.map(({id, item_id, name}) => ({
+    item_id,
+    qty: name === 'Gasket' ? '2' : '1',
+    source_document_id: quotation.id,
+    source_line_id: id,
+  }));
+  await app.openScreen('DocumentEditor', {kind: 'SO', initialBody: {party_id, lines: orderLines}});
+
+  await app.pressButton('Submit');
+
+  await expect(app.getRow('Gasket')).toContainText('Only 1 pc left');
+});
+
+test('a document that is shortened to 30 lines shows them all', async ({app, owner}) => {
+  const {party_id, lines} = await arrangeQuotation(owner);
+  const initialBody = {party_id, lines: lines.slice(-31)};
+  await app.signIn(owner.email);
+  await app.openScreen('DocumentEditor', {kind: 'QUOTE', initialBody});
+
+  await app.pressRow('Bearing 6204');
+  await app.pressButton(/^Remove/);
+
+  await expect(app.getText('Gasket')).toBeVisible();
+});

@@ -5,10 +5,10 @@ import {formatCount} from '../../../utils/numberFormat';
 const MAX_UNCOLLAPSED_LINE_COUNT = 30;
 const COLLAPSED_LINE_COUNT = 15;
 
+const isCollapsible = lines => lines.length > MAX_UNCOLLAPSED_LINE_COUNT;
+
 const listHiddenIds = lines =>
-  lines.length > MAX_UNCOLLAPSED_LINE_COUNT
-    ? lines.slice(COLLAPSED_LINE_COUNT).map(line => line.id)
-    : [];
+  isCollapsible(lines) ? lines.slice(COLLAPSED_LINE_COUNT).map(line => line.id) : [];
 
 /**
  * A long document opens with only its first lines, because each row takes time to mount. Lines
@@ -16,6 +16,9 @@ const listHiddenIds = lines =>
  */
 export const useHiddenLines = lines => {
   const [hiddenIds, setHiddenIds] = useState(() => listHiddenIds(lines));
+  if (hiddenIds.length > 0 && !isCollapsible(lines)) {
+    setHiddenIds([]);
+  }
   const isHidden = line => hiddenIds.includes(line.id);
   return {
     isHidden,

@@ -91,7 +91,10 @@ const LinesSection = ({preview}) => {
 
   const renderRow = (input, index) => {
     const line = preview.buildLine(input);
-    const error = serverErrors?.[index] ? 'Check this line' : findLineError(preview, input);
+    const excessError = field.error && findExcessError(preview, line);
+    const error = serverErrors?.[index]
+      ? 'Check this line'
+      : (findLineError(preview, input) ?? excessError);
     const warning = findStockWarning(preview, line);
     return error || warning || !isHidden(input) ? (
       <LineRow
