@@ -1,3 +1,4 @@
+const {API_URL} = require('../support/config');
 const {expect, test} = require('../support/fixtures');
 const {enterStock} = require('../support/stock');
 
@@ -57,6 +58,22 @@ test('Discard removes the failed entry', async ({app, owner}) => {
   await app.pressButton('Discard');
 
   await expect(app.getText('Nothing is waiting')).toBeVisible();
+});
+
+test('a member of an unanswered batch says why it cannot be edited', async ({app, owner, page}) => {
+  const item = await owner.createItem({purchase_rate: 10});
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await enterStock(app, item, 'Stock in', '5');
+  await app.expectSyncStatus('Offline · 1');
+  await enterStock(app, item, 'Stock in', '7');
+  await app.openSyncQueue();
+  await page.route(`${API_URL}/ops/batch`, route => route.abort());
+  await Promise.all([page.waitForRequest(`${API_URL}/ops/batch`), app.setOffline(false)]);
+
+  await app.pressRow('7 pcs');
+
+  await expect(app.getText(/^This may have reached the server already/)).toBeVisible();
 });
 
 test('stock entered offline reaches a second device after reconnecting', async ({

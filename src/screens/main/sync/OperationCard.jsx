@@ -30,6 +30,7 @@ const OperationCard = ({operation, isBlocked, isExpanded, onToggle}) => {
   const isOffline = useSelector(selectIsOffline);
   const hasFailed = isFailed(operation);
   const isUnsent = operation.state === OperationState.QUEUED;
+  const isSent = operation.state === OperationState.SENDING;
 
   return (
     <View style={surfaces.card}>
@@ -39,8 +40,16 @@ const OperationCard = ({operation, isBlocked, isExpanded, onToggle}) => {
         icon={summary.icon}
         iconTone={hasFailed ? 'danger' : 'neutral'}
         badge={hasFailed ? undefined : getWaitingBadge(operation, {isBlocked, isOffline})}
-        onPress={isUnsent ? onToggle : undefined}
+        onPress={hasFailed ? undefined : onToggle}
       />
+      {isSent && isExpanded && (
+        <View style={styles.actions}>
+          <Notice
+            tone="info"
+            message="This may have reached the server already, so it cannot be edited or discarded here."
+          />
+        </View>
+      )}
       {(hasFailed || (isUnsent && isExpanded)) && (
         <Stack style={styles.actions}>
           {hasFailed && <Notice tone="danger" message={describeError(error)} />}
