@@ -3,6 +3,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useForm} from 'react-hook-form';
 import Button from '../Button';
 import CollapsibleSection from './CollapsibleSection';
+import DecimalField from './DecimalField';
 import Form from './Form';
 import TextField from './TextField';
 
@@ -17,6 +18,14 @@ const NotesForm = ({notes, onSubmit = () => {}}) => {
     </Form>
   );
 };
+
+const AmountForm = () => (
+  <Form form={useForm({defaultValues: {amount: ''}})}>
+    <CollapsibleSection summary="Optional">
+      <DecimalField name="amount" label="Amount" format="money" />
+    </CollapsibleSection>
+  </Form>
+);
 
 const pressText = text => act(async () => fireEvent.press(screen.getByText(text)));
 
@@ -44,4 +53,15 @@ test('a section with an error can be collapsed again', async () => {
   await pressText('More details');
 
   expect(screen.queryByLabelText('Notes')).toBeNull();
+});
+
+test('collapsing a section ends the editing of its focused field', async () => {
+  render(<AmountForm />);
+  await pressText('More details');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Amount'), '900000'));
+
+  await pressText('More details');
+  await pressText('More details');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('9,00,000');
 });

@@ -1,11 +1,11 @@
-import {useCallback, useContext, useRef, useState} from 'react';
+import {useCallback, useContext, useEffect, useRef, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {colors, spacing, typography} from '../../theme';
 import {MAX_LENGTHS} from '../../utils/validation';
 import Text from '../Text';
 import FieldFrame from './FieldFrame';
 import {FormInputsContext, focusNextInput} from './focusChain';
-import {useField} from './useField';
+import {useField, useIsCollapsed} from './useField';
 
 const LABEL_AREA_HEIGHT = typography.caption.lineHeight + spacing.sm;
 
@@ -36,6 +36,7 @@ const TextField = ({
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isEditing, setIsEditing] = useState(false);
+  const isCollapsed = useIsCollapsed();
   const registerInput = field.ref;
   const storedText = field.value ?? '';
   const displayedText = mask && !isEditing ? mask.formatText(String(storedText)) : storedText;
@@ -48,6 +49,13 @@ const TextField = ({
     setIsFocused(false);
     setIsEditing(false);
   };
+
+  // A focused input that unmounts emits no blur event.
+  useEffect(() => {
+    if (isCollapsed) {
+      handleBlur();
+    }
+  }, [isCollapsed]);
 
   const attachInput = useCallback(
     input => {
