@@ -43,7 +43,8 @@ const MachineHistoryScreen = ({route}) => {
     'breakdowns',
     buildRequest('GET', '/breakdowns', {query}),
   );
-  const [view, setView] = useState(logs.length > 0 ? 'logs' : 'breakdowns');
+  const [chosenView, setChosenView] = useState(null);
+  const view = chosenView ?? (logs.length > 0 ? 'logs' : 'breakdowns');
 
   return (
     <Screen title="Machine history" subtitle={machine?.name}>
@@ -51,7 +52,7 @@ const MachineHistoryScreen = ({route}) => {
         label="Kind of entry"
         options={VIEW_OPTIONS}
         value={view}
-        onChange={setView}
+        onChange={setChosenView}
         isScrollable
       />
       {view === 'logs' && (
