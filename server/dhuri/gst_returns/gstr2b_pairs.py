@@ -17,7 +17,12 @@ from dhuri.documents.models import DocumentStatus
 from dhuri.gst_returns.amounts import TAX_FIELDS
 from dhuri.gst_returns.entities import GSTR2B_ROWS
 from dhuri.gst_returns.inward import Columns, expenses, select_matching_supplies
-from dhuri.gst_returns.models import GSTR2B_BOOK_INDEX, GSTR2B_NUMBER_INDEX, Gstr2bImport
+from dhuri.gst_returns.models import (
+    GSTR2B_BOOK_INDEX,
+    GSTR2B_DATE_INDEX,
+    GSTR2B_NUMBER_INDEX,
+    Gstr2bImport,
+)
 from dhuri.gst_returns.outward import documents
 from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.ledger.models import VoucherStatus
@@ -52,6 +57,16 @@ def build_open_bill_filter(context: ReadContext, bills: Columns) -> ColumnElemen
         portal_rows.book_id == bills["id"], portal_rows.company_id == context.company.id
     )
     return row_id.limit(1).scalar_subquery().is_(None) & build_reportable_filter(bills)
+
+
+def select_paired_ids(context: ReadContext, period: ReturnPeriod) -> Select[Any]:
+    """Select the bills of `period` that are in a stored pair, as a subquery that is hashed once."""
+    statement = select(portal_rows.book_id).where(
+        build_row_filter(context, period.gstin),
+        portal_rows.book_date.between(period.start_date, period.end_date),
+    )
+    statement = statement.prefix_with("/*+ SUBQUERY(MATERIALIZATION) */")
+    return force_index(statement, GSTR2B_ROWS.table, GSTR2B_DATE_INDEX)
 
 
 def list_void_book_ids(context: ReadContext, gstin: str | None) -> list[UUID]:

@@ -27,6 +27,7 @@ from dhuri.core.context import ReadContext
 from dhuri.core.dates import ONE_DAY, get_year_start
 from dhuri.core.tables import Record
 from dhuri.gst_returns.gstr2b_matching import (
+    AMOUNT_TOLERANCE,
     BILL_TOLERANCE_DAYS,
     NOTE_TOLERANCE_DAYS,
     Match,
@@ -42,6 +43,7 @@ from dhuri.gst_returns.gstr2b_pairs import (
     list_void_book_ids,
     portal_rows,
     select_by_book_id,
+    select_paired_ids,
 )
 from dhuri.gst_returns.inward import Columns, FilterBuilder, select_matching_supplies
 from dhuri.gst_returns.models import BINARY_COLLATION, Gstr2bImport
@@ -94,7 +96,7 @@ def reconcile_period(context: ReadContext, period: ReturnPeriod) -> Reconciliati
     unmatched_id_list = bind_list({bill["id"] for bill in bills} - matched_ids, BinaryUuid())
 
     def build_unreported_filter(supplies: Columns) -> ColumnElement[bool]:
-        # `bills` has every open bill of these suppliers, which saves a second lookup of each pair.
+        # `bills` has every open bill that `has_open_rows` matches, so their pairs need no lookup.
         return case(
             (has_open_rows(supplies), supplies["id"].in_(unmatched_id_list)),
             else_=build_open_bill_filter(context, supplies),
@@ -116,10 +118,23 @@ def bind_list(values: Iterable[object], value_type: TypeEngine[Any]) -> BindPara
 
 
 def create_supplier_filter(context: ReadContext, is_open: ColumnElement[bool]) -> FilterBuilder:
-    """Match the supplies of the suppliers that have an `is_open` row."""
-    statement = select_by_book_id(build_pan_column(portal_rows.supplier_gstin)).where(is_open)
-    pans = bind_list(context.session.scalars(statement.distinct()).all(), String())
-    return lambda supplies: build_pan_column(supplies["supplier_gstin"]).in_(pans)
+    """Match the supplies whose supplier has an `is_open` row that their sign can pair with."""
+    statement = select_by_book_id(
+        build_pan_column(portal_rows.supplier_gstin), portal_rows.taxable <= AMOUNT_TOLERANCE
+    )
+    rows = context.execute_query(statement.where(is_open).distinct()).all()
+    pans = bind_list({pan for pan, _ in rows}, String())
+    note_pans = bind_list({pan for pan, can_pair_note in rows if can_pair_note}, String())
+
+    def build_filter(supplies: Columns) -> ColumnElement[bool]:
+        pan = build_pan_column(supplies["supplier_gstin"])
+        return case((build_note_filter(supplies), pan.in_(note_pans)), else_=pan.in_(pans))
+
+    return build_filter
+
+
+def build_note_filter(columns: Columns) -> ColumnElement[bool]:
+    return columns["igst"] + columns["cgst"] < 0
 
 
 def match_open_rows(
@@ -199,7 +214,7 @@ def create_candidate_filter(
         columns["bill_date"].in_(near_dates)
         & build_pan_column(columns["supplier_gstin"]).in_(pans),
         columns["bill_number"].in_(numbers),
-        columns["igst"] + columns["cgst"] < 0,
+        build_note_filter(columns),
     )
 
 
@@ -211,16 +226,14 @@ def list_portal_rows(context: ReadContext, condition: ColumnElement[bool]) -> li
 def list_open_bills(
     context: ReadContext, period: ReturnPeriod, build_filter: FilterBuilder = lambda _: true()
 ) -> list[Record]:
-    bills = (
-        select_matching_supplies(
-            context,
-            period,
-            (*BILL_FIELDS, "taxed_value"),
-            lambda supplies: build_filter(supplies) & build_open_bill_filter(context, supplies),
-        )
-        .subquery()
-        .c
-    )
+    paired_ids = select_paired_ids(context, period)
+
+    def build_open_filter(supplies: Columns) -> ColumnElement[bool]:
+        is_unpaired = supplies["id"].not_in(paired_ids)
+        return build_filter(supplies) & is_unpaired & build_reportable_filter(supplies)
+
+    field_names = (*BILL_FIELDS, "taxed_value")
+    bills = select_matching_supplies(context, period, field_names, build_open_filter).subquery().c
     statement = select(*bills[BILL_FIELDS], bills.taxed_value.label("taxable"))
     return context.fetch_rows(statement.order_by(bills.id))
 
