@@ -20,7 +20,7 @@ from tests.gst_returns.gstr2b_files import (
 from tests.gst_returns.mixed_month import GUJARAT_GSTIN, VALID_GSTIN
 from tests.support.clients import add_user, create_company, read_success, register_company
 from tests.support.database import create_temporary_database
-from tests.support.documents import run_action
+from tests.support.documents import convert_document, run_action
 from tests.support.factories import create_branch, create_location
 from tests.support.reports import fetch_report_pages
 from tests.support.responses import read_fields
@@ -70,6 +70,25 @@ def test_import_stores_the_pair_of_an_identical_bill(owner):
 
     assert list_paired_ids(owner) == [bill["id"]]
     assert list_results(owner) == [MATCHED]
+
+
+def test_debit_note_matches_the_suppliers_credit_note(owner):
+    convert_document(owner, enter_bill(owner), "DEBIT_NOTE")
+    note = {"ntnum": "CN-4", "typ": "C", "dt": "20-06-2026", "txval": 1000, "igst": 180}
+    supplier = {"ctin": VALID_GSTIN, "trdnm": "OM STEEL"}
+    sections = {"b2b": [supplier | {"inv": [build_invoice()]}], "cdnr": [supplier | {"nt": [note]}]}
+
+    import_invoices(owner, docdata=sections)
+
+    assert list_results(owner) == [("Likely match", "GSTR-2B has number CN-4"), MATCHED]
+
+
+def test_debit_note_is_unreported_when_its_supplier_has_only_open_invoices(owner):
+    convert_document(owner, enter_bill(owner), "DEBIT_NOTE")
+
+    import_invoices(owner, build_invoice(), build_invoice(inum="A-18", txval=50, igst=9))
+
+    assert list_results(owner) == [ONLY_IN_BOOKS, ONLY_IN_GSTR2B, MATCHED]
 
 
 def test_cancelled_bill_leaves_its_pair(owner):
