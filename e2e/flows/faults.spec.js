@@ -1,22 +1,14 @@
 const {API_PATTERN} = require('../support/config');
 const {expect, test} = require('../support/fixtures');
+const {takeSharedText} = require('../support/sharedFiles');
 const {enterStock} = require('../support/stock');
+const {truncateStoredValue} = require('../support/storage');
 
 const HOUR_MS = 3_600_000;
 const YEAR_MS = 365 * 24 * HOUR_MS;
 const CORS_HEADERS = {'Access-Control-Allow-Origin': '*'};
 
 let item;
-
-/** Truncates the first stored value whose key contains `keyPart`, and restarts the app. */
-const corruptStoredValue = async (page, keyPart) => {
-  await page.evaluate(async part => {
-    const {storage} = window.dhuriPreview;
-    const key = (await storage.getAllKeys()).sort().find(name => name.includes(part));
-    await storage.setItem(key, (await storage.getItem(key)).slice(0, 40));
-  }, keyPart);
-  await page.reload();
-};
 
 test.beforeEach(async ({app, owner}) => {
   item = await owner.createItem({purchase_rate: 10});
@@ -84,7 +76,7 @@ test('a corrupt cache shard is downloaded again, and the queue is kept', async (
   await enterStock(app, item, 'Stock in', '50');
   await app.expectSyncStatus('Offline · 1');
 
-  await corruptStoredValue(page, 'shard|items');
+  await truncateStoredValue(page, 'shard|items', 40);
   await expect(app.getText(/copy of the company was damaged/)).toBeVisible();
   await expect(app.getText(/^Safe on this phone: 1 change/)).toBeVisible();
   await app.unblockApi();
@@ -100,12 +92,30 @@ test('a corrupt queue entry is shown, and the others are sent', async ({app, own
   await enterStock(app, item, 'Stock in', '7');
   await app.expectSyncStatus('Offline · 2');
 
-  await corruptStoredValue(page, 'queue.');
+  await truncateStoredValue(page, 'queue.', 40);
   await app.unblockApi();
   await app.openSyncQueue();
 
   await expect(app.getText('Damaged change')).toBeVisible();
   await owner.pollStockQty(item).toBe(7);
+});
+
+test('a corrupt queue entry shows its readable fields, and shares its text', async ({
+  app,
+  page,
+}) => {
+  await app.blockApi();
+  await enterStock(app, item, 'Stock in', '50');
+  await app.expectSyncStatus('Offline · 1');
+  const storedText = await truncateStoredValue(page, 'queue.', 400);
+  await app.openSyncQueue();
+
+  await app.pressButton('Details');
+  await expect(app.getLabelledValue('Item')).toContainText(item.name);
+  await expect(app.getLabelledValue('Quantity')).toContainText('50');
+  await app.pressButton('Share as text');
+
+  expect(await takeSharedText(app)).toContain(storedText);
 });
 
 test("a clock set back offline is reported, and work keeps the server's date", async ({

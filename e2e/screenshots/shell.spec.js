@@ -1,5 +1,6 @@
 const {password, users} = require('../../dev/logins.json');
 const {test} = require('../support/fixtures');
+const {truncateStoredValue} = require('../support/storage');
 
 test('first download', async ({app, page, inspector, captureScreen}) => {
   await page.route('**/sync*', pull => inspector.ignoreRequest(pull.request()));
@@ -32,4 +33,18 @@ test('sync queue', async ({app, owner, captureScreen}) => {
   await app.pressButton('Save');
   await app.openSyncQueue();
   await captureScreen('sync-queue', 'Saved on this phone');
+});
+
+test('corrupt queue entry', async ({app, owner, page, captureScreen}) => {
+  const item = await owner.createItem({name: 'Oil seal 40 × 62', purchase_rate: 22});
+  await app.signIn(owner.email);
+  await app.blockApi();
+  await app.openScreen('StockEntry', {itemId: item.id, initialValues: {qty: '40'}});
+  await app.pressButton('Save');
+  await app.expectSyncStatus('Offline · 1');
+  await truncateStoredValue(page, 'queue.', 600);
+  await app.openSyncQueue();
+  await captureScreen('sync-queue-corrupt', 'Damaged change');
+  await app.pressButton('Details');
+  await captureScreen('sync-queue-corrupt-details', 'Share as text');
 });

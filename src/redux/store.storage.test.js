@@ -104,6 +104,20 @@ describe('a corrupt queue entry', () => {
     expect(getPendingOps()).toMatchObject([{state: 'failed', error: {code: 'corrupt_entry'}}]);
   });
 
+  test('keeps its text through a sync and a restart', async () => {
+    const text = '{"method":"POST","body":{"qty":"5",';
+    adapters.network.setConnected(false);
+    await queueMove('5');
+    await queueMove('2');
+    await corruptFirstEntry(text);
+
+    adapters.network.setConnected(true);
+    await waitForQueueLength(1);
+    await restartApp();
+
+    expect(getPendingOps()).toMatchObject([{stored_text: text}]);
+  });
+
   test('holds back its dependants, which outlive its discard', async () => {
     adapters.network.setConnected(false);
     await store.dispatch(enqueueOperation(createItem(ITEM)));

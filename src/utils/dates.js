@@ -67,6 +67,10 @@ export const formatTime = timestamp => toBusinessClock(timestamp).format(`h:mm${
 export const formatTimestamp = timestamp =>
   `${formatRelativeDate(getBusinessDate(timestamp))}, ${formatTime(timestamp)}`;
 
+/** Returns "8 Jan 2027, 5:32 pm", for text that can be read on a later day. */
+export const formatAbsoluteTimestamp = timestamp =>
+  `${formatDate(getBusinessDate(timestamp))}, ${formatTime(timestamp)}`;
+
 /** Returns "2 minutes ago". A timestamp from a clock that runs slightly ahead counts as now. */
 export const formatTimeAgo = timestamp => {
   const currentTimeMs = getCurrentTimeMs();

@@ -1,8 +1,5 @@
-import {fromByteArray} from 'base64-js';
+import {buildTextFile} from './textFile';
 
 /** Returns the argument of `shareFile` for a server's PortalFile. */
-export const buildPortalFile = ({file_name, content}) => ({
-  fileName: file_name,
-  mimeType: 'application/json',
-  base64: fromByteArray(new TextEncoder().encode(content)),
-});
+export const buildPortalFile = ({file_name, content}) =>
+  buildTextFile({fileName: file_name, text: content, mimeType: 'application/json'});

@@ -1,3 +1,4 @@
+import {generateId} from '../../utils/ids';
 import {parseStoredOperation} from './parseStoredOperation';
 
 test('a custom field queued by release 0.1.0 reopens with its label, and keeps its body', () => {
@@ -19,4 +20,20 @@ test('a custom field queued by release 0.1.0 reopens with its label, and keeps i
 
   expect(editor.values.label).toBe('Drawing');
   expect(body).toEqual({name: 'Drawing'});
+});
+
+test('a corrupt entry is described by what remains of its summary', () => {
+  const text = '{"summary":{"title":"New item","detail":"Bearing"},"created';
+
+  expect(parseStoredOperation(generateId(), text).summary).toMatchObject({
+    title: 'Damaged change',
+    detail: 'New item · Bearing',
+  });
+});
+
+test('an entry without a value is corrupt, and has empty text', () => {
+  expect(parseStoredOperation(generateId(), null)).toMatchObject({
+    state: 'failed',
+    stored_text: '',
+  });
 });

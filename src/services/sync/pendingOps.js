@@ -29,6 +29,7 @@ import {listWrittenIds} from './optimisticChanges';
  * @property {{screen: string, params: object, values: object}} [editor] The form that made it.
  * @property {{label: string, operation: object}} [fallback] Offered in its place when it fails.
  * @property {{key: string, size: number}} [upload] The kept file that is sent with `body`.
+ * @property {string} [stored_text] The text of a corrupt entry, which has no request.
  */
 
 export const OperationState = {

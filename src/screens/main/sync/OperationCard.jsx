@@ -24,7 +24,7 @@ const describeError = ({message, field_errors}) =>
   [...new Set([message, ...Object.values(field_errors)])].join(' ');
 
 /** A failed operation always shows its actions. An unsent one shows them when `isExpanded`. */
-const OperationCard = ({operation, isBlocked, isExpanded, onToggle}) => {
+const OperationCard = ({operation, isBlocked, isExpanded, onToggle, onShowDetails}) => {
   const {handleDiscard, handleEdit, handleRetry, handleFallback} = useOperationActions(operation);
   const {summary, error, editor, fallback} = operation;
   const isOffline = useSelector(selectIsOffline);
@@ -60,6 +60,7 @@ const OperationCard = ({operation, isBlocked, isExpanded, onToggle}) => {
             <Button variant="secondary" label="Discard" onPress={handleDiscard} />
             {editor && <Button variant="secondary" label="Edit" onPress={handleEdit} />}
             {hasFailed && !isCorrupt(operation) && <Button label="Retry" onPress={handleRetry} />}
+            {isCorrupt(operation) && <Button label="Details" onPress={onShowDetails} />}
           </Columns>
           {hasFailed && fallback && (
             <Button variant="secondary" label={fallback.label} onPress={handleFallback} />

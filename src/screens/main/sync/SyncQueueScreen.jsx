@@ -15,6 +15,7 @@ import {selectSync} from '../../../redux/selectors/session';
 import {requestSync} from '../../../redux/thunks/queue';
 import {isFailed} from '../../../services/sync/pendingOps';
 import {formatTimeAgo} from '../../../utils/dates';
+import CorruptOperationSheet from './CorruptOperationSheet';
 import OperationCard from './OperationCard';
 import {selectSyncProblems} from './syncProblems';
 
@@ -30,6 +31,8 @@ const SyncQueueScreen = () => {
   const waitingOps = useSelector(selectPendingOps).filter(operation => !isFailed(operation));
   const blockedIds = useSelector(selectBlockedOpIds);
   const [expandedId, setExpandedId] = useState(null);
+  const [inspectedId, setInspectedId] = useState(null);
+  const inspectedOperation = failedOps.find(({client_op_id}) => client_op_id === inspectedId);
   const rows = [...failedOps, ...waitingOps].map(operation => ({
     id: operation.client_op_id,
     operation,
@@ -42,6 +45,7 @@ const SyncQueueScreen = () => {
         isBlocked={blockedIds.has(id)}
         isExpanded={id === expandedId}
         onToggle={() => setExpandedId(id === expandedId ? null : id)}
+        onShowDetails={() => setInspectedId(id)}
       />
     );
     if (operation === failedOps[0]) {
@@ -76,6 +80,12 @@ const SyncQueueScreen = () => {
           message: 'Every change from this phone has reached the server.',
         }}
       />
+      {inspectedOperation && (
+        <CorruptOperationSheet
+          operation={inspectedOperation}
+          onClose={() => setInspectedId(null)}
+        />
+      )}
     </Screen>
   );
 };
