@@ -217,6 +217,25 @@ test('an entry selected in a search stays listed after the search', async ({app,
   await expect(app.getCheckbox(/Deccan Pumps/)).toBeChecked();
 });
 
+test('a failed search keeps its text and the bank entry, and can be retried', async ({
+  app,
+  owner,
+  page,
+}) => {
+  await openPagedReconciliation(app, owner);
+  await app.pressButton('Find');
+  await page.route(/search=deccan/, route => route.abort());
+
+  await app.fillSearch('deccan');
+  await expect(app.getText('Try again')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toHaveValue('deccan');
+  await expect(app.getText('CLEARING')).toBeVisible();
+  await page.unroute(/search=deccan/);
+  await app.pressText('Try again');
+
+  await expect(app.getText('Deccan Pumps')).toBeVisible();
+});
+
 test('an expense, a receipt and a transfer made offline from rows are matched', async ({
   app,
   owner,

@@ -115,6 +115,7 @@ const UnmatchedTxn = ({txn, onMatched}) => {
   const [checkedEntries, setCheckedEntries] = useState([]);
   const search = searchText.replaceAll(',', '');
   const pages = useEntryPages(reconciliation, {account: txn.account, txn_id: txn.id}, search);
+  const {query} = pages ?? reconciliation;
   const {entries, matchedEntryIds} = reconciliation;
   const rankedEntries = useMemo(() => rankEntries(entries, txn), [entries, txn]);
   const selectedEntries = checkedEntries.filter(({id}) =>
@@ -158,6 +159,28 @@ const UnmatchedTxn = ({txn, onMatched}) => {
     );
   };
 
+  const listHeader = (
+    <>
+      <TxnFacts txn={txn} />
+      {(pages || entries.length > 0) && <Section title="Choose one or more from your books" />}
+    </>
+  );
+
+  const renderList = () => (
+    <RecordList
+      records={listVisibleEntries()}
+      renderRow={renderEntry}
+      header={listHeader}
+      footer={
+        pages?.loadMore && (
+          <Button variant="plain" icon="chevron-down" label="Show more" onPress={pages.loadMore} />
+        )
+      }
+      empty={NO_ENTRIES}
+      isFiltered={Boolean(searchText)}
+    />
+  );
+
   const footer =
     selectedEntries.length > 0 ? (
       <>
@@ -186,34 +209,14 @@ const UnmatchedTxn = ({txn, onMatched}) => {
         />
       }
       footer={footer}>
-      <QueryResult query={(pages ?? reconciliation).query}>
-        {() => (
-          <RecordList
-            records={listVisibleEntries()}
-            renderRow={renderEntry}
-            header={
-              <>
-                <TxnFacts txn={txn} />
-                {(pages || entries.length > 0) && (
-                  <Section title="Choose one or more from your books" />
-                )}
-              </>
-            }
-            footer={
-              pages?.loadMore && (
-                <Button
-                  variant="plain"
-                  icon="chevron-down"
-                  label="Show more"
-                  onPress={pages.loadMore}
-                />
-              )
-            }
-            empty={NO_ENTRIES}
-            isFiltered={Boolean(searchText)}
-          />
-        )}
-      </QueryResult>
+      {query.data ? (
+        <QueryResult query={query}>{renderList}</QueryResult>
+      ) : (
+        <ScrollBody>
+          {listHeader}
+          <QueryResult query={query} subject="Entries in your books" isInline />
+        </ScrollBody>
+      )}
     </Screen>
   );
 };
