@@ -116,3 +116,23 @@ test('the history of a party shows a change before and after', async ({app, owne
   await expect(app.getLabelledValue('Before')).toContainText('Gujarat');
   await expect(app.getLabelledValue('After')).toContainText('Maharashtra');
 });
+
+test("a record's history loads its older entries", async ({app, owner, page}) => {
+  const party = await owner.createParty();
+  await owner.patch(`/parties/${party.id}`, {city: 'Morbi'});
+  await page.route(/\/audit-logs\/descriptions\?/, route =>
+    route.continue({
+      url: route
+        .request()
+        .url()
+        .replace(/limit=\d+/, 'limit=1'),
+    }),
+  );
+  await app.signIn(owner.email);
+  await app.openScreen('AuditLog', {recordId: party.id});
+
+  await app.pressButton('Load older records');
+
+  await expect(app.getText('Party added')).toBeVisible();
+  await expect(app.getButton('Load older records')).toBeHidden();
+});

@@ -1,38 +1,24 @@
-import {useState} from 'react';
-import {useDispatch} from 'react-redux';
+import {useMemo} from 'react';
+import {usePages} from '../../../../hooks/usePages';
 import {useServerQuery} from '../../../../hooks/useServerQuery';
-import {sendServerRequest} from '../../../../redux/thunks/server';
 import {buildRequest} from '../../../../services/api/requests';
 
 const PAGE_SIZE = 40;
-
-const buildPageRequest = query =>
-  buildRequest('GET', '/audit-logs/descriptions', {query: {...query, limit: PAGE_SIZE}});
 
 /**
  * Returns a server query for the entries that match `filters`, and the `olderRecords` prop of its
  * list. The list stops following new entries once older pages are loaded, so that it has no gap.
  */
 export const useAuditEntries = filters => {
-  const dispatch = useDispatch();
-  const query = useServerQuery(buildPageRequest(filters));
-  const filtersJson = JSON.stringify(filters);
-  const [paging, setPaging] = useState({});
-  const {data = query.data, status = 'idle'} = paging.filtersJson === filtersJson ? paging : {};
-
-  const loadMore = async () => {
-    try {
-      const page = await dispatch(
-        sendServerRequest(buildPageRequest({...filters, cursor: data.next_cursor})),
-      );
-      setPaging({filtersJson, data: {...page, items: [...data.items, ...page.items]}});
-    } catch {
-      setPaging({filtersJson, data, status: 'failed'});
-    }
-  };
+  const request = buildRequest('GET', '/audit-logs/descriptions', {
+    query: {...filters, limit: PAGE_SIZE},
+  });
+  const query = useServerQuery(request);
+  const {pages, loadMore} = usePages(request, query.data);
+  const items = useMemo(() => pages.flatMap(page => page.items), [pages]);
 
   return {
-    query: {...query, data},
-    olderRecords: {status: data?.next_cursor ? status : 'complete', loadMore},
+    query: {...query, data: query.data && {items}},
+    olderRecords: {status: loadMore ? 'idle' : 'complete', loadMore},
   };
 };
