@@ -154,3 +154,17 @@ test('the Unpaid chip of the expense list keeps what is still owed', async ({app
   await expect(app.getRow('₹400')).toContainText('Unpaid');
   await expect(app.getRow('₹900')).toBeHidden();
 });
+
+for (const screenName of ['Accounts', 'ChartOfAccounts', 'MoneyTransferForm']) {
+  test(`${screenName} retries balances that failed to load`, async ({app, owner, page}) => {
+    await page.route('**/account-balances', route => route.abort());
+    await app.signIn(owner.email);
+    await app.openScreen(screenName);
+    await expect(app.getText('Balances need a connection.')).toBeVisible();
+    await page.unroute('**/account-balances');
+
+    await app.pressText('Try again');
+
+    await expect(app.getText('Balances need a connection.')).toBeHidden();
+  });
+}

@@ -17,12 +17,12 @@ import {usePermission} from '../../../hooks/usePermission';
 import {selectCompany} from '../../../redux/selectors/company';
 import {colors} from '../../../theme';
 import {formatRupees} from '../../../utils/numberFormat';
+import BalancesErrorNotice from './BalancesErrorNotice';
 import OutstandingCards from './OutstandingCards';
 import {useAccountBalances} from './useAccountBalances';
 
-const MoneyHeader = () => {
+const MoneyHeader = ({moneyTotal}) => {
   const navigation = useNavigation();
-  const {moneyTotal, staleMessage} = useAccountBalances();
 
   return (
     <Touchable onPress={() => navigation.push('ChartOfAccounts', {view: 'money'})}>
@@ -35,11 +35,6 @@ const MoneyHeader = () => {
         </FittedText>
         <Icon name="chevron-right" color={colors.onDarkSecondary} />
       </Stack>
-      {staleMessage && (
-        <Text variant="caption" color="onDarkSecondary">
-          {staleMessage}
-        </Text>
-      )}
     </Touchable>
   );
 };
@@ -54,14 +49,16 @@ const AccountsScreen = () => {
   const canViewCost = usePermission('stock.view_cost');
   const canViewPay = usePermission('employee.view_pay');
   const {isTablet} = useBreakpoint();
+  const {moneyTotal, query: balancesQuery} = useAccountBalances();
 
   return (
     <Screen
       title="Accounts"
       subtitle={company.name}
       actions={<SyncBadge />}
-      header={canViewLedger && <MoneyHeader />}>
+      header={canViewLedger && <MoneyHeader moneyTotal={moneyTotal} />}>
       <ScrollBody>
+        <BalancesErrorNotice query={balancesQuery} />
         <MenuTiles entries={actions} columnCount={4} isCompact />
         {canViewBalances && <OutstandingCards />}
         {canViewCost && canViewPay && (

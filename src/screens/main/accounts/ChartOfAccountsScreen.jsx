@@ -14,6 +14,7 @@ import {sortRecords, toOptions} from '../../../utils/collections';
 import {formatCount} from '../../../utils/numberFormat';
 import {searchByName} from '../../../utils/search';
 import AccountRow from './AccountRow';
+import BalancesErrorNotice from './BalancesErrorNotice';
 import LedgerAccountDetailScreen from './LedgerAccountDetailScreen';
 import {useAccountBalances} from './useAccountBalances';
 
@@ -38,7 +39,7 @@ const isInView = (account, view) => {
 const ChartOfAccountsScreen = ({navigation, route}) => {
   const allAccounts = useSelector(selectAllAccounts);
   const canManageAccounts = usePermission('account.manage');
-  const {balances, staleMessage} = useAccountBalances();
+  const {balances, query: balancesQuery} = useAccountBalances();
   const {paneParams, openDetail} = useDetailPane('LedgerAccountDetail');
   const [query, setQuery] = useState('');
   const [view, setView] = useState(route.params?.view ?? 'all');
@@ -62,7 +63,7 @@ const ChartOfAccountsScreen = ({navigation, route}) => {
   return (
     <Screen
       title="Chart of accounts"
-      subtitle={staleMessage ?? formatCount(accounts.length, 'account')}
+      subtitle={formatCount(accounts.length, 'account')}
       actions={<SyncBadge />}
       header={<SearchBar value={query} onChangeText={setQuery} placeholder="Account name" />}
       isWide>
@@ -77,6 +78,7 @@ const ChartOfAccountsScreen = ({navigation, route}) => {
         <RecordList
           records={accounts}
           renderRow={renderRow}
+          header={balancesQuery.error && <BalancesErrorNotice query={balancesQuery} />}
           isFiltered
           createLabel="New account"
           onCreate={canManageAccounts ? handleCreate : undefined}

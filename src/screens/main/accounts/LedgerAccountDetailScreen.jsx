@@ -22,7 +22,7 @@ import {
   formatBalance,
   isAddedAccount,
 } from '../../../utils/accounts';
-import {joinDetails} from '../../../utils/text';
+import BalancesErrorNotice from './BalancesErrorNotice';
 import LedgerSection from './LedgerSection';
 import {useAccountBalances} from './useAccountBalances';
 
@@ -33,7 +33,7 @@ const LedgerAccountDetailScreen = ({navigation, route}) => {
   const canCreateJournal = usePermission('journal.create');
   const canViewLedger = usePermission('ledger.view');
   const archiveAction = useArchiveAction(account, updateAccount, 'account');
-  const {balances, staleMessage} = useAccountBalances();
+  const {balances, query: balancesQuery} = useAccountBalances();
 
   if (!account) {
     return <MissingRecordScreen title="Account" recordId={accountId} />;
@@ -64,7 +64,7 @@ const LedgerAccountDetailScreen = ({navigation, route}) => {
   return (
     <Screen
       title={account.name}
-      subtitle={joinDetails(ACCOUNT_GROUPS[account.group].label, staleMessage)}
+      subtitle={ACCOUNT_GROUPS[account.group].label}
       actions={<OverflowMenu actions={actions} />}
       header={
         balance && (
@@ -78,6 +78,7 @@ const LedgerAccountDetailScreen = ({navigation, route}) => {
         )
       }>
       <ScrollBody>
+        <BalancesErrorNotice query={balancesQuery} />
         <RecordSyncNotice recordId={accountId} />
         {account.archived && (
           <Notice tone="warning" icon="archive-outline" message="This account is archived." />

@@ -6,6 +6,7 @@ import TextField from '../../../../components/forms/TextField';
 import MoneyAccountField from '../../../../components/pickers/MoneyAccountField';
 import {createJournal} from '../../../../redux/operations/journals';
 import {formatMoney} from '../../../../utils/numberFormat';
+import BalancesErrorNotice from '../BalancesErrorNotice';
 import {useAccountBalances} from '../useAccountBalances';
 import BranchAndNoteFields from '../vouchers/BranchAndNoteFields';
 import PostingDateField from '../vouchers/PostingDateField';
@@ -26,7 +27,7 @@ const validateDestination = (code, values) =>
   code === values.from_account ? 'Choose a different account.' : undefined;
 
 const MoneyTransferFormScreen = () => {
-  const {balances, withheldAccounts} = useAccountBalances();
+  const {balances, withheldAccounts, query: balancesQuery} = useAccountBalances();
   const editor = useVoucherForm({
     refType: 'journal',
     getDefaultValues: () => ({from_account: 'cash', to_account: 'bank', amount: ''}),
@@ -56,6 +57,7 @@ const MoneyTransferFormScreen = () => {
         hint={describeBalance(toCode)}
         validate={validateDestination}
       />
+      <BalancesErrorNotice query={balancesQuery} />
       <Columns>
         <DecimalField name="amount" label="Amount" format="money" isPositive isRequired />
         <PostingDateField />

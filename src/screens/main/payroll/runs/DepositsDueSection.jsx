@@ -4,6 +4,7 @@ import RowGroup from '../../../../components/RowGroup';
 import Section from '../../../../components/Section';
 import {toDecimal, toFieldText} from '../../../../utils/decimal';
 import {formatRupees} from '../../../../utils/numberFormat';
+import BalancesErrorNotice from '../../accounts/BalancesErrorNotice';
 import {buildJournalLineValues} from '../../accounts/journals/journalLines';
 import {useAccountBalances} from '../../accounts/useAccountBalances';
 
@@ -25,14 +26,15 @@ const buildJournalValues = ({account, label, amount}) => ({
 /** What every finalised payroll still owes the government. Each row opens its journal entry. */
 const DepositsDueSection = () => {
   const navigation = useNavigation();
-  const {balances} = useAccountBalances();
+  const {balances, query: balancesQuery} = useAccountBalances();
   const dues = Object.entries(LABELS_BY_ACCOUNT)
     .map(([account, label]) => ({account, label, amount: toDecimal(balances?.[account]).neg()}))
     .filter(due => due.amount.gt(0));
 
   return (
-    dues.length > 0 && (
+    (dues.length > 0 || balancesQuery.error) && (
       <Section title="To deposit, for all months">
+        <BalancesErrorNotice query={balancesQuery} />
         <RowGroup>
           {dues.map(due => (
             <ListRow
