@@ -176,3 +176,17 @@ test('a target shows its achievement before GST', async ({app, owner}) => {
   await expect(app.getRow('25%')).toContainText('₹75,000 to go');
   await owner.pollRecords('/targets').toHaveLength(3);
 });
+
+test('a queued target is marked only in its own month', async ({app, owner}) => {
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await app.openScreen('TargetList');
+
+  await app.pressRow('Not set');
+  await app.fillField('Target for each month', '100000');
+  await app.submitForm('Save target');
+
+  await expect(app.getRow('₹1,00,000')).toContainText('Waiting to sync');
+  await app.pressButton('Next month');
+  await expect(app.getRow('Not set')).not.toContainText('Waiting to sync');
+});

@@ -113,6 +113,21 @@ test('a new night shift is assigned in the roster', async ({app, owner}) => {
   await owner.pollRecords('/roster-entries').toHaveLength(1);
 });
 
+test('a queued roster change is marked only in its own week', async ({app, owner}) => {
+  await createEmployee(owner);
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await app.openScreen('Roster');
+
+  await app.pressRow('Ravi Patel');
+  await app.getField('Shift').selectOption({index: 1});
+  await app.submitForm('Save roster');
+
+  await expect(app.getRow('Ravi Patel')).toContainText('Waiting to sync');
+  await app.pressButton('Next week');
+  await expect(app.getRow('Ravi Patel')).not.toContainText('Waiting to sync');
+});
+
 test('leave is approved from the Approvals inbox', async ({app, owner}) => {
   const employee = await createEmployee(owner);
   await requestUnpaidLeave(owner, employee, '2025-12-02');

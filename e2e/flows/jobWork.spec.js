@@ -306,3 +306,19 @@ test('a delivery challan is shared once its missing value is added', async ({app
 
   expect((await app.takeSharedFile()).html).toContain('₹4,000.00');
 });
+
+test('a queued return marks only its job worker', async ({app, owner}) => {
+  const card = await createSentCard(owner, await createCasting(owner), 100);
+  await owner.createParty({type: 'subcontractor', name: 'Somnath Plating'});
+  await app.signIn(owner.email);
+  await app.setOffline(true);
+  await app.openScreen('JobCardDetail', {jobCardId: card.id});
+  await app.pressButton('Record return');
+  await enterReturn(app, {Accepted: '40'});
+  await expect(app.getText('Saved on this phone, and waiting to sync.')).toBeVisible();
+
+  await app.openScreen('JobWorkerList');
+
+  await expect(app.getRow('Girnar CNC')).toContainText('Waiting to sync');
+  await expect(app.getRow('Somnath Plating')).not.toContainText('Waiting to sync');
+});

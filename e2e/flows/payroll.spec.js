@@ -12,6 +12,22 @@ const openRun = async (app, owner, run) => {
   await app.openScreen('PayrollRun', {runId: run.id});
 };
 
+/** Pays Ravi Patel, holds back Meena Joshi, and resolves to the run. */
+const queuePartialPayment = async (app, owner) => {
+  await createEmployee(owner);
+  await createEmployee(owner, {code: 'E-002', name: 'Meena Joshi', basic: 20000});
+  const run = await createFinalisedRun(owner);
+  await openRun(app, owner, run);
+  await app.setOffline(true);
+  await app.pressButton('Record payment');
+  await app.toggleSwitch('Hold back some salaries');
+  await app.pressField('Hold back');
+  await app.pressRow('Meena Joshi');
+  await app.pressButton('Done');
+  await app.submitForm('Save payment');
+  return run;
+};
+
 test('acceptance check 11: a finalised payslip shows PF 1,800 and the run is locked', async ({
   app,
   owner,
@@ -70,21 +86,33 @@ test('a manual TDS amount changes the net pay', async ({app, owner}) => {
 });
 
 test('a payment made offline leaves out a held salary', async ({app, owner}) => {
-  await createEmployee(owner);
-  await createEmployee(owner, {code: 'E-002', name: 'Meena Joshi', basic: 20000});
-  await openRun(app, owner, await createFinalisedRun(owner));
-  await app.setOffline(true);
-  await app.pressButton('Record payment');
-  await app.toggleSwitch('Hold back some salaries');
-  await app.pressField('Hold back');
-  await app.pressRow('Meena Joshi');
-  await app.pressButton('Done');
-  await app.pressButton('Save payment');
+  await queuePartialPayment(app, owner);
   await expect(app.getText('Paid ₹14,800 of ₹34,600')).toBeVisible();
 
   await app.setOffline(false);
 
   await owner.pollRecords('/payroll-runs').toMatchObject([{paid_amount: '14800.00'}]);
+});
+
+test('a queued payment marks only the payslips that it pays', async ({app, owner}) => {
+  const run = await queuePartialPayment(app, owner);
+
+  await app.openScreen('RunPayslips', {runId: run.id});
+
+  await expect(app.getRow('Ravi Patel')).toContainText('Waiting to sync');
+  await expect(app.getRow('Meena Joshi')).not.toContainText('Waiting to sync');
+});
+
+test('deposits that failed to load are listed after a retry', async ({app, owner, page}) => {
+  await createEmployee(owner);
+  await page.route('**/account-balances', route => route.abort());
+  await openRun(app, owner, await createFinalisedRun(owner));
+  await expect(app.getText('Balances need a connection.')).toBeVisible();
+  await page.unroute('**/account-balances');
+
+  await app.pressText('Try again');
+
+  await expect(app.getText('Deposit PT')).toBeVisible();
 });
 
 test('the ECR is shared as a text file', async ({app, owner}) => {

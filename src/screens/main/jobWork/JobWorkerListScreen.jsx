@@ -1,7 +1,6 @@
 import {useMemo, useState} from 'react';
 import FigureRow from '../../../components/FigureRow';
 import ListDetailLayout from '../../../components/ListDetailLayout';
-import ListRow from '../../../components/ListRow';
 import RecordList from '../../../components/RecordList';
 import Screen from '../../../components/Screen';
 import SearchBar from '../../../components/SearchBar';
@@ -11,11 +10,11 @@ import {useStoreState} from '../../../hooks/useStoreState';
 import {selectPartyJobCards} from '../../../redux/selectors/jobCards';
 import {selectAllParties} from '../../../redux/selectors/parties';
 import {sumDecimals} from '../../../utils/decimal';
-import {findDueBadge, isOutward} from '../../../utils/jobCards';
-import {formatCount, formatNumber, formatRupees} from '../../../utils/numberFormat';
+import {isOutward} from '../../../utils/jobCards';
+import {formatNumber, formatRupees} from '../../../utils/numberFormat';
 import {searchByName} from '../../../utils/search';
-import {joinDetails} from '../../../utils/text';
 import PartyDetailScreen from '../parties/PartyDetailScreen';
+import JobWorkerRow from './JobWorkerRow';
 import {summarizeHeldMaterial} from './heldMaterial';
 
 /** Returns the active subcontractors, and any other party that has an open outward card. */
@@ -36,23 +35,13 @@ const JobWorkerListScreen = ({navigation}) => {
 
   const handleCreate = () => navigation.push('PartyForm', {initialValues: {type: 'subcontractor'}});
 
-  const renderRow = ({id, name, openCards, value, ageInDays}) => {
-    const overdueCount = openCards.filter(card => findDueBadge(card)?.tone === 'danger').length;
-    return (
-      <ListRow
-        icon="account-hard-hat-outline"
-        title={name}
-        subtitle={joinDetails(
-          formatCount(openCards.length, 'open card'),
-          ageInDays !== null && `oldest ${formatCount(ageInDays, 'day')}`,
-        )}
-        value={canViewCost ? formatRupees(value) : undefined}
-        badge={overdueCount > 0 ? {label: `${overdueCount} overdue`, tone: 'danger'} : undefined}
-        isSelected={id === paneParams?.partyId}
-        onPress={() => openDetail({partyId: id})}
-      />
-    );
-  };
+  const renderRow = worker => (
+    <JobWorkerRow
+      worker={worker}
+      isSelected={worker.id === paneParams?.partyId}
+      onPress={() => openDetail({partyId: worker.id})}
+    />
+  );
 
   const figures = [
     canViewCost && {

@@ -5,6 +5,8 @@ import Stack from '../../../../components/Stack';
 import StatusBadge from '../../../../components/StatusBadge';
 import Text from '../../../../components/Text';
 import SegmentedBar from '../../../../components/charts/SegmentedBar';
+import {useQueuedRecordId} from '../../../../hooks/useQueuedRecordId';
+import {useSyncBadge} from '../../../../hooks/useSyncBadge';
 import {chartColors} from '../../../../theme';
 import {calculateFraction} from '../../../../utils/decimal';
 import {formatRupees} from '../../../../utils/numberFormat';
@@ -14,22 +16,28 @@ const describeProgress = ({target, achieved}) => {
   return remaining.gt(0) ? `${formatRupees(remaining)} to go` : 'Target met';
 };
 
-/** `row` comes from `buildTargetRows`. Without `hasSales`, its achievement is not known. */
-const TargetCard = ({row, hasSales, onPress}) => {
+/** `row` comes from `buildTargetRows` for `months`. Without `hasSales`, its sales are unknown. */
+const TargetCard = ({row, months, hasSales, onPress}) => {
+  const queuedTargetId = useQueuedRecordId({
+    targets: target => target.user_id === row.id && months.includes(target.period),
+  });
+  const syncBadge = useSyncBadge(queuedTargetId);
   const hasTarget = row.target.gt(0);
   const isComparable = hasTarget && hasSales;
   const fraction = calculateFraction(row.achieved, row.target);
   const isMet = fraction >= 1;
   const percent = Math.floor(calculateFraction(row.achieved.times(100), row.target));
+  const badge =
+    syncBadge ?? (isComparable && {label: `${percent}%`, tone: isMet ? 'success' : 'info'});
 
   return (
     <Card
       title={row.name}
       accessory={
-        <>
-          {isComparable && <StatusBadge label={`${percent}%`} tone={isMet ? 'success' : 'info'} />}
+        <Stack isRow>
+          {badge && <StatusBadge {...badge} />}
           {onPress && <Icon name="pencil-outline" size={20} />}
-        </>
+        </Stack>
       }
       onPress={onPress}>
       <FigureRow

@@ -58,6 +58,7 @@ const TargetListScreen = ({navigation}) => {
   const renderRow = row => (
     <TargetCard
       row={row}
+      months={months}
       hasSales={Boolean(query.data)}
       onPress={
         canManageTargets

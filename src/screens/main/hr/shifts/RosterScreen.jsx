@@ -12,6 +12,8 @@ import SyncBadge from '../../../../components/SyncBadge';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
 import {useOlderRecords} from '../../../../hooks/useOlderRecords';
+import {useQueuedRecordId} from '../../../../hooks/useQueuedRecordId';
+import {useSyncBadge} from '../../../../hooks/useSyncBadge';
 import {selectDayLookup} from '../../../../redux/selectors/attendance';
 import {selectAllShifts, selectBranchEmployees} from '../../../../redux/selectors/employees';
 import {buildRequest} from '../../../../services/api/requests';
@@ -48,6 +50,24 @@ const RosterCell = ({day, getShiftTone}) => {
   );
 };
 
+const RosterRowHeading = ({employee, startDate, endDate}) => {
+  const queuedEntryId = useQueuedRecordId({
+    roster_entries: entry =>
+      entry.employee_id === employee.id &&
+      entry.start_date <= endDate &&
+      entry.end_date >= startDate,
+  });
+  const syncBadge = useSyncBadge(queuedEntryId);
+  return (
+    <Stack isRow style={styles.heading}>
+      <Text variant="strong" style={styles.name}>
+        {employee.name}
+      </Text>
+      {syncBadge && <StatusBadge {...syncBadge} />}
+    </Stack>
+  );
+};
+
 const RosterScreen = ({navigation}) => {
   const allEmployees = useSelector(selectBranchEmployees);
   const shifts = useSelector(selectAllShifts);
@@ -74,7 +94,7 @@ const RosterScreen = ({navigation}) => {
 
   const renderRow = employee => (
     <Touchable onPress={() => openForm([employee.id])} style={styles.row}>
-      <Text variant="strong">{employee.name}</Text>
+      <RosterRowHeading employee={employee} startDate={startDate} endDate={endDate} />
       <Stack isRow gap="xs">
         {listDates(startDate, endDate).map(date => (
           <RosterCell key={date} day={getDay(employee, date)} getShiftTone={getShiftTone} />
@@ -123,6 +143,8 @@ const RosterScreen = ({navigation}) => {
 
 const styles = StyleSheet.create({
   row: {gap: spacing.sm, padding: spacing.md},
+  heading: {flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs},
+  name: {flexShrink: 1},
   cell: {alignItems: 'center', borderRadius: spacing.sm, flex: 1, paddingVertical: spacing.xs},
 });
 

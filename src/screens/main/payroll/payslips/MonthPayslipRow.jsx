@@ -1,15 +1,14 @@
-import ListRow from '../../../../components/ListRow';
 import {formatDays} from '../../../../utils/hr';
-import {formatMoney} from '../../../../utils/numberFormat';
 import {formatPayMonth} from '../../../../utils/payroll';
+import PayslipRow from './PayslipRow';
 
 const MonthPayslipRow = ({payslip, ...rowProps}) => (
-  <ListRow
+  <PayslipRow
+    payslip={payslip}
     title={formatPayMonth(payslip.month)}
     subtitle={`${formatDays(payslip.paid_days)} paid`}
     icon="file-document-outline"
     iconTone="success"
-    value={formatMoney(payslip.net)}
     valueDetail="Net pay"
     {...rowProps}
   />

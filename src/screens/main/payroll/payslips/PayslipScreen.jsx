@@ -5,8 +5,10 @@ import Columns from '../../../../components/Columns';
 import DetailLine from '../../../../components/DetailLine';
 import FigureRow from '../../../../components/FigureRow';
 import Notice from '../../../../components/Notice';
+import RecordSyncNotice from '../../../../components/RecordSyncNotice';
 import Screen from '../../../../components/Screen';
 import ScrollBody from '../../../../components/ScrollBody';
+import Section from '../../../../components/Section';
 import {useAdapters} from '../../../../hooks/useAdapters';
 import {usePermission} from '../../../../hooks/usePermission';
 import {useShare} from '../../../../hooks/useShare';
@@ -27,11 +29,13 @@ import {
 import {joinDetails} from '../../../../utils/text';
 import AmountLines from '../AmountLines';
 import {withPayslip} from '../withRecord';
+import {useQueuedPaymentId} from './useQueuedPaymentId';
 
 const PayslipScreen = ({navigation, payslip}) => {
   const company = useSelector(selectCompany);
   const branch = useSelector(state => selectBranch(state, payslip.branch_id));
   const run = useSelector(state => selectPayrollRun(state, payslip.run_id));
+  const queuedPaymentId = useQueuedPaymentId(payslip);
   const canAdjust = usePermission('payroll.prepare') && isDraft(payslip) && Boolean(run);
   const {files} = useAdapters();
   const {sharePdf} = useShare();
@@ -78,6 +82,11 @@ const PayslipScreen = ({navigation, payslip}) => {
       header={<FigureRow figures={figures} isOnDark />}
       footer={footer}>
       <ScrollBody>
+        {queuedPaymentId && (
+          <Section title="Salary payment">
+            <RecordSyncNotice recordId={queuedPaymentId} />
+          </Section>
+        )}
         {isDraft(payslip) && (
           <Notice
             tone="warning"

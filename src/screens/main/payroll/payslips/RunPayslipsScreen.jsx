@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import ListDetailLayout from '../../../../components/ListDetailLayout';
-import ListRow from '../../../../components/ListRow';
 import RecordList from '../../../../components/RecordList';
 import Screen from '../../../../components/Screen';
 import SearchBar from '../../../../components/SearchBar';
 import SyncBadge from '../../../../components/SyncBadge';
 import {useDetailPane} from '../../../../hooks/useDetailPane';
 import {EMPLOYEE_SEARCH_HINT, formatDays} from '../../../../utils/hr';
-import {formatCount, formatMoney, formatRupees} from '../../../../utils/numberFormat';
+import {formatCount, formatRupees} from '../../../../utils/numberFormat';
 import {createSearch} from '../../../../utils/search';
 import {joinDetails} from '../../../../utils/text';
 import {withRun} from '../withRecord';
+import PayslipRow from './PayslipRow';
 import PayslipScreen from './PayslipScreen';
 import {useRunPayslips} from './useRunPayslips';
 
@@ -26,10 +26,10 @@ const RunPayslipsScreen = ({run}) => {
   const [query, setQuery] = useState('');
 
   const renderRow = payslip => (
-    <ListRow
+    <PayslipRow
+      payslip={payslip}
       title={payslip.employee_name}
       subtitle={joinDetails(payslip.employee_code, formatDays(payslip.paid_days))}
-      value={formatMoney(payslip.net)}
       valueDetail={`Gross ${formatRupees(payslip.gross)}`}
       isSelected={payslip.id === paneParams?.payslipId}
       onPress={() => openDetail({payslipId: payslip.id})}
