@@ -3,9 +3,14 @@
  * most tables, and indexing all of them would take as long as parsing them.
  */
 export class LazyRecordMap {
-  constructor(records) {
-    this.records = records;
+  /** `source` is the records, or a function that returns the same records on every call. */
+  constructor(source) {
+    this.source = source;
     this.recordsById = null;
+  }
+
+  get records() {
+    return Array.isArray(this.source) ? this.source : this.source();
   }
 
   getIndex() {

@@ -6,6 +6,8 @@ const initialState = {
   status: SyncStatus.CONNECTING,
   isCacheReady: false,
   isCachePartial: false,
+  // Home's figures as it last showed them, by key. It is null once the initial records are parsed.
+  storedFigures: null,
   wasCacheCorrupt: false,
   downloadedRecordCount: 0,
   revision: 0,
@@ -32,6 +34,9 @@ const syncSlice = createSlice({
     clockOffsetMeasured(state, {payload}) {
       state.clockOffsetMs = payload;
     },
+    initialRecordsParsed(state) {
+      state.storedFigures = null;
+    },
     recordsDownloaded(state, {payload}) {
       state.downloadedRecordCount += payload;
     },
@@ -47,6 +52,7 @@ const syncSlice = createSlice({
         const {checkpoint, isCachePartial = false, wasCacheCorrupt = false} = payload;
         state.isCacheReady = checkpoint.is_complete;
         state.isCachePartial = isCachePartial;
+        state.storedFigures = payload.storedFigures ?? null;
         state.wasCacheCorrupt = wasCacheCorrupt;
         // A change of access always rebuilds the cache, so only this action carries a new one.
         if (checkpoint.is_complete) {
@@ -56,5 +62,6 @@ const syncSlice = createSlice({
       }),
 });
 
-export const {statusChanged, clockOffsetMeasured, recordsDownloaded} = syncSlice.actions;
+export const {statusChanged, clockOffsetMeasured, initialRecordsParsed, recordsDownloaded} =
+  syncSlice.actions;
 export default syncSlice.reducer;

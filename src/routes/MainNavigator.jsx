@@ -2,10 +2,10 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useDispatch} from 'react-redux';
-import MenuSections from '../components/MenuSections';
 import {useIsAppActive} from '../hooks/useIsAppActive';
 import {MenusContext} from '../hooks/useMenu';
 import {requestSync} from '../redux/thunks/queue';
+import BackgroundTasks from './BackgroundTasks';
 import ScreenGuard from './ScreenGuard';
 import TabNavigator from './TabNavigator';
 import {MENUS, SCREENS} from './modules';
@@ -39,7 +39,7 @@ const MainNavigator = () => {
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
-      <MenuSections menu="backgroundTasks" />
+      <BackgroundTasks />
     </MenusContext>
   );
 };

@@ -43,12 +43,12 @@ export const toDefinitionOptions = definitionsByValue =>
 export const toRecordOptions = records =>
   records.map(record => ({value: record.id, label: record.name}));
 
+export const isJsonEqual = (first, second) => JSON.stringify(first) === JSON.stringify(second);
+
 /** Returns the entries of `fields` that differ from `originalFields`. */
 export const pickChangedFields = (fields, originalFields) =>
   Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(originalFields[name]),
-    ),
+    Object.entries(fields).filter(([name, value]) => !isJsonEqual(value, originalFields[name])),
   );
 
 /** Without `branch`, returns every record. */

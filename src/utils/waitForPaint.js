@@ -1,4 +1,4 @@
-const waitForTask = () => new Promise(resolve => setTimeout(resolve));
+export const waitForTask = () => new Promise(resolve => setTimeout(resolve));
 
 /** Resolves once React has rendered its pending updates, and a frame has shown them. */
 export const waitForPaint = async () => {

@@ -11,6 +11,11 @@ export const selectIsOffline = state => DISCONNECTED_STATUSES.has(state.sync.sta
 
 export const selectIsCacheReady = state => state.sync.isCacheReady;
 
+export const selectStoredFigures = state => state.sync.storedFigures;
+
+/** Until this is true, the first read of an entity has to parse its records. */
+export const selectIsCacheParsed = state => selectStoredFigures(state) === null;
+
 export const selectRevision = state => state.sync.revision;
 
 export const selectClockOffsetMs = state => state.sync.clockOffsetMs;

@@ -3,7 +3,12 @@ import {SyncStatus} from '../../services/sync/syncStatus';
 import {queueChanged} from '../pendingOpsSlice';
 import {companySelected} from '../sessionSlice';
 import {cacheReplaced, changesPulled, companyClosed, deferredRecordsLoaded} from '../syncActions';
-import {clockOffsetMeasured, recordsDownloaded, statusChanged} from '../syncSlice';
+import {
+  clockOffsetMeasured,
+  initialRecordsParsed,
+  recordsDownloaded,
+  statusChanged,
+} from '../syncSlice';
 
 /** A listener that has been replaced dispatches nothing, so a late reply cannot cross companies. */
 const createSyncListener = (dispatch, services) => {
@@ -18,6 +23,7 @@ const createSyncListener = (dispatch, services) => {
     onClockOffsetMeasured: createDispatcher(clockOffsetMeasured),
     onDownloadProgress: createDispatcher(recordsDownloaded),
     onDeferredRecordsLoaded: createDispatcher(deferredRecordsLoaded),
+    onInitialRecordsParsed: createDispatcher(initialRecordsParsed),
     onQueueChanged: createDispatcher(queueChanged),
     onStatusChanged: createDispatcher(statusChanged),
   };
@@ -46,6 +52,12 @@ export const openCompany = companyId => async (dispatch, getState, services) => 
     listener.onStatusChanged(SyncStatus.STORAGE_FAILED);
   }
 };
+
+/** If storage refuses the figure, the next start shows an older one until it has recalculated. */
+export const saveHomeFigure =
+  (key, figure) =>
+  (_, __, {syncEngine}) =>
+    syncEngine?.cache.saveHomeFigure(key, figure).catch(() => {});
 
 /** Returns to the company picker. */
 export const leaveCompany = () => dispatch => {

@@ -10,12 +10,9 @@ const splitIntoCalls = values => splitIntoBatches(values, MAX_KEYS_PER_CALL);
 export const listKeys = async (storage, prefix) =>
   (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 
-/**
- * Resolves to `parseEntry([key, value])` for each key that starts with `prefix`. Storage reads later
- * batches on its own thread while an earlier one is parsed.
- */
-export const readEntries = async (storage, prefix, parseEntry = entry => entry) => {
-  const readBatch = async keys => Object.entries(await storage.getMany(keys)).map(parseEntry);
+/** Resolves to [key, value] for each key that starts with `prefix`. */
+export const readEntries = async (storage, prefix) => {
+  const readBatch = async keys => Object.entries(await storage.getMany(keys));
   const batches = splitIntoBatches(await listKeys(storage, prefix), KEYS_PER_READ);
   return (await Promise.all(batches.map(readBatch))).flat();
 };

@@ -1,10 +1,11 @@
+import {isJsonEqual} from '../../utils/collections';
 import {isCardOpen} from '../../utils/jobCards';
 import {listKeys, removeKeys, writeEntries} from './batches';
 import {createShardStore} from './createShardStore';
 import {CACHE_KEY_PREFIX} from './keys';
 
 const CHECKPOINT_NAME = 'checkpoint';
-const MAX_QUERY_RESULT_LENGTH = 150_000;
+const MAX_RESULT_LENGTH = 150_000;
 
 /** `is_complete` turns true when the first full pull ends. */
 const EMPTY_CHECKPOINT = {cursor: undefined, revision: 0, applied_op_ids: [], is_complete: false};
@@ -30,6 +31,9 @@ const DEFERRAL_PREDICATES = {
   work_orders: isClosed,
 };
 
+const mapEntities = (store, getValue) =>
+  Object.fromEntries(store.listEntities().map(entity => [entity, getValue(entity)]));
+
 export const deleteCacheKeys = async (storage, prefix) => {
   const keys = await listKeys(storage, prefix);
   // Checkpoints go first, so that an interruption cannot leave a cursor without its rows.
@@ -46,15 +50,20 @@ export const clearAllCaches = storage => deleteCacheKeys(storage, CACHE_KEY_PREF
 /** Persists confirmed records with the checkpoint (cursor and applied operations) they match. */
 export const createCacheStorage = (storage, prefix) => {
   const checkpointKey = prefix + CHECKPOINT_NAME;
+  const figuresKey = `${prefix}figures`;
   const queryPrefix = `${prefix}query|`;
   const initial = createShardStore(storage, `${prefix}shard|`);
   const deferred = createShardStore(storage, `${prefix}deferred|`);
   let checkpoint = EMPTY_CHECKPOINT;
+  let homeFigures = {};
+  let initialReaders = {};
 
   const clearCache = async () => {
     initial.clearTables();
     deferred.clearTables();
     checkpoint = EMPTY_CHECKPOINT;
+    homeFigures = {};
+    initialReaders = {};
     await deleteCacheKeys(storage, prefix);
   };
 
@@ -82,34 +91,66 @@ export const createCacheStorage = (storage, prefix) => {
   const deleteRecord = (entity, id) =>
     listStores(entity).forEach(store => store.getTable(entity).deleteRecord(id));
 
+  const createInitialReader = entity => {
+    let records;
+    return () => (records ??= initial.listRecords(entity));
+  };
+
+  const readJson = async key => JSON.parse(await storage.getItem(key));
+
+  /** A result too large for one row is not kept, and neither is its outdated predecessor. */
+  const saveResult = (key, result) => {
+    const text = JSON.stringify(result);
+    return text.length <= MAX_RESULT_LENGTH ? storage.setItem(key, text) : storage.removeItem(key);
+  };
+
   return {
     clearCache,
 
-    // Each load resolves to false after discarding a corrupt cache, which the next pull rebuilds.
-    // Both must have ended before `savePages` is called.
+    // A start runs these three steps in order, and before `savePages`. Each resolves to false after
+    // discarding a corrupt cache, which the next pull rebuilds.
 
-    loadInitialRecords: () =>
+    readInitialRecords: () =>
       loadOrDiscard(async () => {
-        checkpoint = JSON.parse(await storage.getItem(checkpointKey)) ?? EMPTY_CHECKPOINT;
+        const [storedCheckpoint, storedFigures] = await Promise.all([
+          readJson(checkpointKey),
+          readJson(figuresKey).catch(() => null),
+        ]);
+        checkpoint = storedCheckpoint ?? EMPTY_CHECKPOINT;
+        homeFigures = {...storedFigures};
         if (!checkpoint.applied_op_ids) {
           throw new Error('the checkpoint has no applied_op_ids');
         }
-        await initial.loadShards(checkpoint.shard_length);
+        await initial.readShards(checkpoint.shard_length);
+        initialReaders = mapEntities(initial, createInitialReader);
       }),
 
-    loadDeferredRecords: () => loadOrDiscard(() => deferred.loadShards(checkpoint.deferred_length)),
+    parseInitialRecords: () =>
+      loadOrDiscard(async () => {
+        await initial.parseShards();
+        // A reader that first ran after `savePages` would return rows that are not yet published.
+        Object.values(initialReaders).forEach(readRecords => readRecords());
+      }),
+
+    loadDeferredRecords: () =>
+      loadOrDiscard(async () => {
+        await deferred.readShards(checkpoint.deferred_length);
+        await deferred.parseShards();
+      }),
 
     getCheckpoint: () => checkpoint,
 
-    getDeferredRecordsByEntity: deferred.getRecordsByEntity,
+    /** Returns, by entity, a function that returns its initial records and parses them if needed. */
+    getInitialReaders: () => initialReaders,
 
-    getRecordsByEntity() {
-      const recordsByEntity = initial.getRecordsByEntity();
-      for (const [entity, records] of Object.entries(deferred.getRecordsByEntity())) {
-        recordsByEntity[entity] = records.concat(recordsByEntity[entity] ?? []);
-      }
-      return recordsByEntity;
-    },
+    getDeferredRecordsByEntity: () => mapEntities(deferred, deferred.listRecords),
+
+    getRecordsByEntity: () => ({
+      ...mapEntities(initial, initial.listRecords),
+      ...mapEntities(deferred, entity =>
+        deferred.listRecords(entity).concat(initial.listRecords(entity)),
+      ),
+    }),
 
     /** Writes the changed shards and `nextCheckpoint` together, with the checkpoint last. */
     async savePages(pages, nextCheckpoint) {
@@ -135,14 +176,18 @@ export const createCacheStorage = (storage, prefix) => {
       checkpoint = nextCheckpoint;
     },
 
-    readQueryResult: async queryKey => JSON.parse(await storage.getItem(queryPrefix + queryKey)),
+    readQueryResult: queryKey => readJson(queryPrefix + queryKey),
 
-    /** A result too large for one row is not kept, and neither is its outdated predecessor. */
-    saveQueryResult(queryKey, result) {
-      const text = JSON.stringify(result);
-      return text.length <= MAX_QUERY_RESULT_LENGTH
-        ? storage.setItem(queryPrefix + queryKey, text)
-        : storage.removeItem(queryPrefix + queryKey);
+    saveQueryResult: (queryKey, result) => saveResult(queryPrefix + queryKey, result),
+
+    getHomeFigures: () => homeFigures,
+
+    async saveHomeFigure(key, figure) {
+      // During a rebuild, Home still shows the records of the user's previous access.
+      if (checkpoint.is_complete && !isJsonEqual(homeFigures[key], figure)) {
+        homeFigures = {...homeFigures, [key]: figure};
+        await saveResult(figuresKey, homeFigures);
+      }
     },
   };
 };

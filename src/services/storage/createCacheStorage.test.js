@@ -17,9 +17,15 @@ const saveItems = (items, deletedIds = []) =>
 const saveDocuments = (documents, deletedIds = []) =>
   cache.savePages([{changes: {documents}, deletions: {documents: deletedIds}}], CHECKPOINT);
 
+const reopenCache = async () => {
+  const reopenedCache = createCacheStorage(storage, 'cache|');
+  await reopenedCache.readInitialRecords();
+  return reopenedCache;
+};
+
 const reloadRecords = async () => {
-  const reloadedCache = createCacheStorage(storage, 'cache|');
-  await reloadedCache.loadInitialRecords();
+  const reloadedCache = await reopenCache();
+  await reloadedCache.parseInitialRecords();
   await reloadedCache.loadDeferredRecords();
   return reloadedCache.getRecordsByEntity();
 };
@@ -99,11 +105,10 @@ test('shards that were written without their checkpoint are discarded', async ()
 
 test('the initial records leave out closed documents', async () => {
   await saveDocuments([OPEN_DOCUMENT, {...CLOSED_DOCUMENT, id: 'b'}]);
-  const reloadedCache = createCacheStorage(storage, 'cache|');
 
-  await reloadedCache.loadInitialRecords();
+  const readers = (await reopenCache()).getInitialReaders();
 
-  expect(reloadedCache.getRecordsByEntity().documents).toEqual([OPEN_DOCUMENT]);
+  expect(readers.documents()).toEqual([OPEN_DOCUMENT]);
 });
 
 test.each([
@@ -131,4 +136,91 @@ test('a missing deferred shard discards the whole cache', async () => {
   await storage.removeItem('cache|deferred|documents|0');
 
   expect(await reloadRecords()).toEqual({});
+});
+
+test('a table of more shards than one task parses is loaded whole and in order', async () => {
+  const items = buildRecords(6000);
+  await saveItems(items);
+
+  expect(await reloadItems()).toEqual(items);
+});
+
+test('a reader that runs between two parsing tasks returns the whole table', async () => {
+  await saveItems(buildRecords(6000));
+  cache = await reopenCache();
+  const parsing = cache.parseInitialRecords();
+
+  expect(cache.getInitialReaders().items()).toHaveLength(6000);
+  expect(await parsing).toBe(true);
+});
+
+test('a reader does not return records that were saved after the start', async () => {
+  await saveItems(buildRecords(1));
+  cache = await reopenCache();
+  await cache.parseInitialRecords();
+
+  await saveItems(buildRecords(2));
+
+  expect(cache.getInitialReaders().items()).toHaveLength(1);
+});
+
+describe('a corrupt shard of the expected length', () => {
+  beforeEach(async () => {
+    await saveDocuments([OPEN_DOCUMENT]);
+    await saveItems(buildRecords(1));
+    const shardKey = 'cache|shard|items|0';
+    storage.values.set(shardKey, storage.values.get(shardKey).replace('{', '?'));
+  });
+
+  test('is not parsed by the reader of another entity', async () => {
+    const readers = (await reopenCache()).getInitialReaders();
+
+    expect(readers.documents()).toEqual([OPEN_DOCUMENT]);
+  });
+
+  test('discards the cache, also after its reader has thrown', async () => {
+    cache = await reopenCache();
+    expect(cache.getInitialReaders().items).toThrow(SyntaxError);
+
+    expect(await cache.parseInitialRecords()).toBe(false);
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
+});
+
+describe('a Home figure', () => {
+  const reloadFigures = async () => (await reopenCache()).getHomeFigures();
+
+  beforeEach(async () => {
+    await saveItems(buildRecords(1));
+    await cache.saveHomeFigure('stock', {value: '1'});
+  });
+
+  test('is kept with the other figures after a reload', async () => {
+    await cache.saveHomeFigure('sales', {value: '2'});
+
+    expect(await reloadFigures()).toEqual({stock: {value: '1'}, sales: {value: '2'}});
+  });
+
+  test('does not outlive a rebuild of the cache', async () => {
+    await cache.clearCache();
+    await saveItems(buildRecords(1));
+
+    await cache.saveHomeFigure('sales', {value: '2'});
+
+    expect(await reloadFigures()).toEqual({sales: {value: '2'}});
+  });
+
+  test('is not stored during a rebuild', async () => {
+    await cache.clearCache();
+
+    await cache.saveHomeFigure('sales', {value: '2'});
+
+    expect(await reloadFigures()).toEqual({});
+  });
+
+  test('that is corrupt does not discard the records', async () => {
+    await storage.setItem('cache|figures', '{"stock":');
+
+    expect(await reloadItems()).toHaveLength(1);
+  });
 });

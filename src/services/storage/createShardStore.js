@@ -1,9 +1,11 @@
 import {groupRecords, sortDescending} from '../../utils/collections';
+import {waitForTask} from '../../utils/waitForPaint';
 import {readEntries} from './batches';
 import {createShardedTable} from './createShardedTable';
 import {parseShard} from './shardFormat';
 
 export const CLOSED_RECORD_LIMIT = 2000;
+const SHARDS_PER_TASK = 20;
 
 const pruneClosedRecords = table => {
   const closedRecords = table.listRecords().filter(record => record.history_group);
@@ -19,6 +21,7 @@ const pruneClosedRecords = table => {
 export const createShardStore = (storage, prefix) => {
   const tables = new Map();
   const shardLengthByKey = new Map();
+  let unparsedShardsByEntity = new Map();
 
   const getTable = entity => {
     if (!tables.has(entity)) {
@@ -33,31 +36,61 @@ export const createShardStore = (storage, prefix) => {
   // An empty shard is unreadable, so the next start discards the cache.
   const markCorrupt = shardKey => storage.setItem(shardKey, '').catch(() => {});
 
+  const toStoredShard = ([key, text]) => {
+    const [entity, shardIndex] = key.slice(prefix.length).split('|');
+    return {key, text, entity, index: Number(shardIndex)};
+  };
+
+  /** Moves the last of one entity's `unparsedShards` into its table. Throws if it is corrupt. */
+  const parseLastShard = unparsedShards => {
+    const {key, text, entity, index} = unparsedShards.at(-1);
+    const records = parseShard(text, () => markCorrupt(key));
+    getTable(entity).loadShard(index, records, text.length);
+    unparsedShards.pop();
+    if (unparsedShards.length === 0) {
+      pruneClosedRecords(getTable(entity));
+    }
+  };
+
   return {
     getTable,
     sumShardLengths,
 
-    /** `expectedLength` finds damage that still parses, such as a missing shard. */
-    async loadShards(expectedLength) {
-      const shards = await readEntries(storage, prefix, ([key, text]) => ({
-        key,
-        length: text.length,
-        records: parseShard(text, () => markCorrupt(key)),
-      }));
-      for (const {key, length, records} of shards) {
-        shardLengthByKey.set(key, length);
-        const [entity, shardIndex] = key.slice(prefix.length).split('|');
-        getTable(entity).loadShard(Number(shardIndex), records, length);
-      }
+    /** Reads the shards without parsing them. `expectedLength` finds a missing or truncated one. */
+    async readShards(expectedLength) {
+      const shards = (await readEntries(storage, prefix)).map(toStoredShard);
+      shards.forEach(({key, text}) => shardLengthByKey.set(key, text.length));
       // Version 0.1.0 stored no length.
       if (expectedLength !== undefined && expectedLength !== sumShardLengths()) {
         throw new Error(`expected ${expectedLength} characters, found ${sumShardLengths()}`);
       }
-      tables.forEach(pruneClosedRecords);
+      unparsedShardsByEntity = groupRecords(shards, shard => shard.entity);
     },
 
-    getRecordsByEntity: () =>
-      Object.fromEntries([...tables].map(([entity, table]) => [entity, table.listRecords()])),
+    /** Parses the remaining shards in short tasks, so that the screen stays responsive. */
+    async parseShards() {
+      let parsedCount = 0;
+      for (const unparsedShards of unparsedShardsByEntity.values()) {
+        while (unparsedShards.length > 0) {
+          parseLastShard(unparsedShards);
+          parsedCount += 1;
+          if (parsedCount % SHARDS_PER_TASK === 0) {
+            await waitForTask();
+          }
+        }
+      }
+    },
+
+    listEntities: () => [...new Set([...tables.keys(), ...unparsedShardsByEntity.keys()])],
+
+    /** Parses the remaining shards of `entity` first. */
+    listRecords(entity) {
+      const unparsedShards = unparsedShardsByEntity.get(entity) ?? [];
+      while (unparsedShards.length > 0) {
+        parseLastShard(unparsedShards);
+      }
+      return tables.get(entity)?.listRecords() ?? [];
+    },
 
     /** Returns [key, text] for each shard that changed since `markSaved`. */
     serializeDirtyShards() {
@@ -73,6 +106,7 @@ export const createShardStore = (storage, prefix) => {
     clearTables() {
       tables.clear();
       shardLengthByKey.clear();
+      unparsedShardsByEntity.clear();
     },
   };
 };

@@ -10,8 +10,9 @@ const CLOCK_KEY = 'clock.v1';
 /**
  * Keeps one user's cache and queue for one company in step with the server.
  *
- * `listener` receives the state to show: `onCacheReplaced`, `onDeferredRecordsLoaded`, `onChangesPulled`,
- * `onQueueChanged`, `onDownloadProgress`, `onStatusChanged` and `onClockOffsetMeasured`.
+ * `listener` receives the state to show: `onCacheReplaced`, `onInitialRecordsParsed`,
+ * `onDeferredRecordsLoaded`, `onChangesPulled`, `onQueueChanged`, `onDownloadProgress`,
+ * `onStatusChanged` and `onClockOffsetMeasured`.
  */
 export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, listener}) => {
   const {serverUrl} = apiClient;
@@ -59,14 +60,19 @@ export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, l
   const publishCache = details => {
     const checkpoint = cache.getCheckpoint();
     listener.onCacheReplaced({
-      recordsByEntity: checkpoint.is_complete ? cache.getRecordsByEntity() : {},
+      recordsByEntity: checkpoint.is_complete ? cache.getInitialReaders() : {},
       checkpoint,
       operations: queue.getOperations(),
       ...details,
     });
   };
 
-  const loadDeferredRecords = async () => {
+  const finishLoading = async () => {
+    if (!(await cache.parseInitialRecords())) {
+      publishCache({wasCacheCorrupt: true});
+      return;
+    }
+    listener.onInitialRecordsParsed();
     if (!(await cache.loadDeferredRecords())) {
       publishCache({wasCacheCorrupt: true});
     } else if (cache.getCheckpoint().is_complete) {
@@ -76,15 +82,19 @@ export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, l
 
   const startEngine = async () => {
     const [isCacheIntact] = await Promise.all([
-      cache.loadInitialRecords(),
+      cache.readInitialRecords(),
       queue.loadOperations(),
       loadClockState(),
     ]);
     const {applied_op_ids, deferred_length} = cache.getCheckpoint();
     await queue.removeAppliedOperations(applied_op_ids, () =>
-      publishCache({wasCacheCorrupt: !isCacheIntact, isCachePartial: deferred_length > 0}),
+      publishCache({
+        wasCacheCorrupt: !isCacheIntact,
+        isCachePartial: deferred_length > 0,
+        storedFigures: cache.getHomeFigures(),
+      }),
     );
-    await loadDeferredRecords();
+    await finishLoading();
     if (!context.isStopped) {
       // The adapter reports the current state at once, which starts the first cycle.
       unsubscribe = adapters.network.subscribeToConnection(loop.setConnected);

@@ -4,10 +4,18 @@ import {shallowEqual, useSelector} from 'react-redux';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
+import {useHomeFigure} from '../../../hooks/useHomeFigure';
 import {useMenu} from '../../../hooks/useMenu';
 import {selectBranchFilter} from '../../../redux/selectors/company';
 
 const COLLAPSED_ROW_COUNT = 5;
+
+const selectRows = (state, sources) => {
+  const branch = selectBranchFilter(state);
+  return sources
+    .flatMap(source => source.selectRows(state))
+    .filter(({branchId}) => !branch || !branchId || branchId === branch.id);
+};
 
 /**
  * Lists the `{id, title, subtitle, icon, tone, screen, params}` rows that modules select. A row with
@@ -16,14 +24,19 @@ const COLLAPSED_ROW_COUNT = 5;
 const AttentionSection = () => {
   const navigation = useNavigation();
   const sources = useMenu('attentionRows');
-  const branch = useSelector(selectBranchFilter);
-  const rows = useSelector(
-    state => sources.flatMap(source => source.selectRows(state)),
-    shallowEqual,
-  ).filter(({branchId}) => !branch || !branchId || branchId === branch.id);
   const [isExpanded, setIsExpanded] = useState(false);
-  const handleToggle =
-    rows.length > COLLAPSED_ROW_COUNT ? () => setIsExpanded(!isExpanded) : undefined;
+  const {leadingRows, hasMore} = useHomeFigure('Needs you', state => {
+    const rows = selectRows(state, sources);
+    return {
+      leadingRows: rows.slice(0, COLLAPSED_ROW_COUNT),
+      hasMore: rows.length > COLLAPSED_ROW_COUNT,
+    };
+  });
+  const rows = useSelector(
+    state => (isExpanded ? selectRows(state, sources) : leadingRows),
+    shallowEqual,
+  );
+  const handleToggle = hasMore ? () => setIsExpanded(!isExpanded) : undefined;
 
   return (
     <Section
@@ -39,7 +52,7 @@ const AttentionSection = () => {
             subtitle="Anything that is due or waiting shows here."
           />
         )}
-        {(isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)).map(row => (
+        {rows.map(row => (
           <ListRow
             key={row.id}
             title={row.title}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
+import {createSelector} from '@reduxjs/toolkit';
 import {useSelector} from 'react-redux';
-import MetricCard from '../../../components/MetricCard';
 import {selectBranchFilter} from '../../../redux/selectors/company';
 import {selectOpenOrdersByKind} from '../../../redux/selectors/homeFigures';
 import {selectOutstandingTotals} from '../../../redux/selectors/openAmounts';
@@ -9,15 +9,35 @@ import {selectTotalStockValue} from '../../../redux/selectors/stock';
 import {getBusinessDate} from '../../../utils/dates';
 import {isOverdue} from '../../../utils/documents';
 import {formatCompactMoney, formatCount, formatNumber} from '../../../utils/numberFormat';
+import HomeCard from './HomeCard';
+
+const selectOutstandingFigure = (state, account) => {
+  const {total, overdue} = selectOutstandingTotals(state, getBusinessDate())[account];
+  return {
+    tone: overdue.gt(0) ? 'danger' : 'success',
+    value: formatCompactMoney(total),
+    detail: overdue.gt(0) ? `${formatCompactMoney(overdue)} overdue` : 'Nothing overdue',
+  };
+};
+
+const selectOpenOrdersFigure = createSelector(
+  [selectOpenOrdersByKind, (_, kind) => kind, () => getBusinessDate()],
+  (ordersByKind, kind, today) => {
+    const orders = ordersByKind.get(kind) ?? [];
+    const lateCount = orders.filter(order => isOverdue(order, today)).length;
+    return {
+      tone: lateCount > 0 ? 'warning' : 'info',
+      value: formatCount(orders.length, 'order'),
+      detail: lateCount > 0 ? `${formatNumber(lateCount)} late` : 'None late',
+    };
+  },
+);
 
 /** Opens the ageing report, whose total is the same. Offline it opens the unpaid documents. */
 const OutstandingCard = ({account, kind, ...cardProps}) => {
   const navigation = useNavigation();
   const branchId = useSelector(selectBranchFilter)?.id;
   const isOffline = useSelector(selectIsOffline);
-  const {total, overdue} = useSelector(
-    state => selectOutstandingTotals(state, getBusinessDate())[account],
-  );
 
   const handlePress = () =>
     isOffline
@@ -25,10 +45,8 @@ const OutstandingCard = ({account, kind, ...cardProps}) => {
       : navigation.navigate('Report', {name: `${account}s-ageing`});
 
   return (
-    <MetricCard
-      tone={overdue.gt(0) ? 'danger' : 'success'}
-      value={formatCompactMoney(total)}
-      detail={overdue.gt(0) ? `${formatCompactMoney(overdue)} overdue` : 'Nothing overdue'}
+    <HomeCard
+      selectFigure={state => selectOutstandingFigure(state, account)}
       onPress={handlePress}
       {...cardProps}
     />
@@ -38,15 +56,9 @@ const OutstandingCard = ({account, kind, ...cardProps}) => {
 const OpenOrdersCard = ({kind, ...cardProps}) => {
   const navigation = useNavigation();
   const branchId = useSelector(selectBranchFilter)?.id;
-  const orders = useSelector(selectOpenOrdersByKind).get(kind) ?? [];
-  const today = getBusinessDate();
-  const lateCount = orders.filter(order => isOverdue(order, today)).length;
-
   return (
-    <MetricCard
-      tone={lateCount > 0 ? 'warning' : 'info'}
-      value={formatCount(orders.length, 'order')}
-      detail={lateCount > 0 ? `${formatNumber(lateCount)} late` : 'None late'}
+    <HomeCard
+      selectFigure={state => selectOpenOrdersFigure(state, kind)}
       onPress={() => navigation.navigate('DocumentList', {kind, status: 'open', branchId})}
       {...cardProps}
     />
@@ -72,11 +84,11 @@ export const ReceiptsCard = () => (
 export const StockValueCard = () => {
   const navigation = useNavigation();
   return (
-    <MetricCard
+    <HomeCard
       label="Stock value"
       icon="warehouse"
       tone="success"
-      value={formatCompactMoney(useSelector(selectTotalStockValue))}
+      selectFigure={state => ({value: formatCompactMoney(selectTotalStockValue(state))})}
       detail="At cost"
       onPress={() => navigation.navigate('Report', {name: 'stock-valuation'})}
     />

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {useSelector} from 'react-redux';
+import {useHomeFigure} from '../../../hooks/useHomeFigure';
 import {selectStockSpread} from '../../../redux/selectors/homeFigures';
 import {formatCount} from '../../../utils/numberFormat';
 import HeaderFigure from './HeaderFigure';
 
 const StockHeader = () => {
   const navigation = useNavigation();
-  const {itemCount, locationCount} = useSelector(selectStockSpread);
+  const {itemCount, locationCount} = useHomeFigure('In stock', selectStockSpread);
   return (
     <HeaderFigure
       label="In stock"

@@ -1,28 +1,32 @@
 import {useNavigation} from '@react-navigation/native';
-import {useSelector} from 'react-redux';
-import MetricCard from '../../../components/MetricCard';
+import {createSelector} from '@reduxjs/toolkit';
 import {selectBranchFilter} from '../../../redux/selectors/company';
 import {selectLowStockItems, selectStockLookup} from '../../../redux/selectors/stock';
 import {formatCount, formatNumber} from '../../../utils/numberFormat';
+import HomeCard from '../home/HomeCard';
+
+const selectLowStockFigure = createSelector(
+  [selectLowStockItems, selectStockLookup, selectBranchFilter],
+  (items, getStock, branch) => {
+    const outOfStockItems = items.filter(item => getStock(item.id, null, branch?.id).qty.lte(0));
+    return {
+      value: formatCount(items.length, 'item'),
+      detail:
+        items.length > 0
+          ? `${formatNumber(outOfStockItems.length)} out of stock`
+          : 'Nothing to reorder',
+    };
+  },
+);
 
 const LowStockCard = () => {
   const navigation = useNavigation();
-  const items = useSelector(selectLowStockItems);
-  const getStock = useSelector(selectStockLookup);
-  const branch = useSelector(selectBranchFilter);
-  const outOfStockCount = items.filter(item =>
-    getStock(item.id, null, branch?.id).qty.lte(0),
-  ).length;
-
   return (
-    <MetricCard
+    <HomeCard
       label="Low stock"
       icon="alert-outline"
       tone="warning"
-      value={formatCount(items.length, 'item')}
-      detail={
-        items.length > 0 ? `${formatNumber(outOfStockCount)} out of stock` : 'Nothing to reorder'
-      }
+      selectFigure={selectLowStockFigure}
       onPress={() => navigation.navigate('Inventory', {section: 'items', itemView: 'low'})}
     />
   );
