@@ -11,7 +11,9 @@ test.each([
   [{counted_qty: 0}, 'Counted quantity', '0'],
   [{gst_rate: '18'}, 'GST rate', '18'],
   [{due_date: '2027-01-08'}, 'Due date', '8 Jan 2027'],
-  [{kind: 'sales_order'}, 'Kind', 'Sales order'],
+  [{kind: 'SO'}, 'Kind', 'Sales order'],
+  [{kind: 'opening_balance'}, 'Kind', 'Opening balance'],
+  [{discount_pct: '2.5000'}, 'Discount %', '2.5'],
   [{at: '2027-01-08T04:00:00Z'}, 'Time', '8 Jan 2027, 9:30\u00a0am'],
   [{is_service: false}, 'Service', 'No'],
 ])('describes field %# as its label and value', (body, label, value) => {
