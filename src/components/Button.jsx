@@ -6,6 +6,9 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
+// A save to the phone's storage ends sooner, so its label does not shift.
+const SPINNER_DELAY_MS = 200;
+
 const LABEL_COLORS = {
   primary: 'onDark',
   secondary: 'text',
@@ -13,7 +16,7 @@ const LABEL_COLORS = {
   plain: 'secondaryText',
 };
 
-/** While an async `onPress` runs, the button shows a spinner and ignores further presses. */
+/** While an async `onPress` runs, the button ignores further presses. A slow one shows a spinner. */
 const Button = ({label, onPress, icon, variant = 'primary', disabled, style}) => {
   const [isBusy, setIsBusy] = useState(false);
   const isBusyRef = useRef(false);
@@ -24,10 +27,11 @@ const Button = ({label, onPress, icon, variant = 'primary', disabled, style}) =>
       return;
     }
     isBusyRef.current = true;
-    setIsBusy(true);
+    const spinnerTimer = setTimeout(() => setIsBusy(true), SPINNER_DELAY_MS);
     try {
       await onPress();
     } finally {
+      clearTimeout(spinnerTimer);
       isBusyRef.current = false;
       setIsBusy(false);
     }
