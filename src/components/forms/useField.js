@@ -1,6 +1,7 @@
 import {createContext, useContext, useEffect} from 'react';
 import {useController} from 'react-hook-form';
 import useLatestCallback from 'use-latest-callback';
+import {useFieldError} from './useFieldError';
 
 /** Inside a collapsed section, holds the function that opens it. */
 export const RevealSectionContext = createContext(null);
@@ -20,15 +21,16 @@ export const useField = ({name, isRequired, requiredMessage = 'Fill this in.', v
     }
     return validate?.(value, formValues);
   };
-  const {field, fieldState} = useController({name, rules: {validate: validateValue}});
+  const {field} = useController({name, rules: {validate: validateValue}});
+  const error = useFieldError(name);
   const revealSection = useContext(RevealSectionContext);
   const handleError = useLatestCallback(() => revealSection?.());
 
   useEffect(() => {
-    if (fieldState.error) {
+    if (error) {
       handleError();
     }
-  }, [fieldState.error, handleError]);
+  }, [error, handleError]);
 
-  return {...field, error: fieldState.error?.message};
+  return {...field, error: error?.message};
 };

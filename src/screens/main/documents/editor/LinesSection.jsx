@@ -1,5 +1,5 @@
 import {useCallback, useState} from 'react';
-import {useFormContext, useFormState} from 'react-hook-form';
+import {useFormContext} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import Button from '../../../../components/Button';
 import Columns from '../../../../components/Columns';
@@ -7,6 +7,7 @@ import RowGroup from '../../../../components/RowGroup';
 import Stack from '../../../../components/Stack';
 import FieldMessage from '../../../../components/forms/FieldMessage';
 import {useField} from '../../../../components/forms/useField';
+import {useFieldError} from '../../../../components/forms/useFieldError';
 import {useItemPicker} from '../../../../components/pickers/useItemPicker';
 import {spacing} from '../../../../theme';
 import {DOCUMENT_KINDS, getLocationField} from '../../../../utils/documentKinds';
@@ -44,7 +45,7 @@ const validateLines = (preview, inputs) => {
 const LinesSection = ({preview}) => {
   const {document} = preview;
   const {getValues} = useFormContext();
-  const serverErrors = useFormState({name: 'lines'}).errors.lines;
+  const serverErrors = useFieldError('lines');
   const field = useField({
     name: 'lines',
     isRequired: true,
