@@ -1,37 +1,21 @@
-import {StyleSheet} from 'react-native';
-import Button from '../../../../components/Button';
-import Columns from '../../../../components/Columns';
-import Stack from '../../../../components/Stack';
-import StatusBadge from '../../../../components/StatusBadge';
-import Text from '../../../../components/Text';
-import CustomFields from '../../../../components/forms/CustomFields';
-import FormScreen from '../../../../components/forms/FormScreen';
+import useLatestCallback from 'use-latest-callback';
 import {requireRecord} from '../../../../components/requireRecord';
 import {useOperationForm} from '../../../../hooks/useOperationForm';
 import {useStoreState} from '../../../../hooks/useStoreState';
 import {createDocument, updateDocument} from '../../../../redux/operations/documents';
-import {selectBranch} from '../../../../redux/selectors/company';
 import {selectActiveFields} from '../../../../redux/selectors/customFields';
 import {selectDocument} from '../../../../redux/selectors/documents';
 import {toCustomBody} from '../../../../utils/customFields';
-import {DOCUMENT_KINDS, NOTE_KINDS, getKindNoun} from '../../../../utils/documentKinds';
-import {PENDING_NUMBER, isPriced} from '../../../../utils/documents';
+import {DOCUMENT_KINDS, NOTE_KINDS} from '../../../../utils/documentKinds';
 import {generateId} from '../../../../utils/ids';
-import {formatCount, formatRupees} from '../../../../utils/numberFormat';
-import {joinDetails} from '../../../../utils/text';
-import PurchaseEditor from './PurchaseEditor';
-import SalesEditor from './SalesEditor';
-import StockEditor from './StockEditor';
-import SubmissionNotices from './SubmissionNotices';
+import DocumentForm from './DocumentForm';
 import {toDocumentBody, toDocumentFormValues} from './documentFormValues';
-import {useDocumentPreview} from './useDocumentPreview';
 
-const EDITORS_BY_SIDE = {sales: SalesEditor, purchase: PurchaseEditor};
-
-const DocumentForm = ({navigation, params, state, storedDocument}) => {
+/** Edits the draft `documentId`, or starts a `kind` from `initialBody`, a partial DocumentCreate. */
+const DocumentEditorScreen = ({navigation, route: {params}}) => {
   const {kind, initialBody, newRecordId} = params;
-  const {label, side} = DOCUMENT_KINDS[kind];
-  const Editor = EDITORS_BY_SIDE[side] ?? StockEditor;
+  const state = useStoreState(params.editedOperationId);
+  const storedDocument = selectDocument(state, params.documentId);
 
   const buildNewBody = () => ({
     id: newRecordId ?? generateId(),
@@ -52,71 +36,32 @@ const DocumentForm = ({navigation, params, state, storedDocument}) => {
   const editor = useOperationForm({
     getDefaultValues: () => toDocumentFormValues(state, storedDocument ?? buildNewBody()),
     buildOperation: values => buildOperation(values, true),
-    successMessage: `${label} submitted`,
+    successMessage: `${DOCUMENT_KINDS[kind].label} submitted`,
     onSaved:
       storedDocument || newRecordId
         ? undefined
         : ({id}) => navigation.replace('DocumentDetail', {documentId: id}),
   });
-  const handleSaveDraft = editor.createSaveHandler({
-    buildOperation: values => buildOperation(values, false),
-    successMessage: 'Draft saved',
-  });
-  const preview = useDocumentPreview(editor.form, state, storedDocument);
-  const {document} = preview;
-
-  const footer = (
-    <>
-      <SubmissionNotices preview={preview} />
-      <Stack isRow accessible style={styles.total}>
-        <Text variant="strong">Total</Text>
-        <Text variant="title">
-          {isPriced(document)
-            ? formatRupees(document.total)
-            : formatCount(document.lines.length, 'item')}
-        </Text>
-      </Stack>
-      <Columns>
-        <Button variant="secondary" label="Save draft" onPress={handleSaveDraft} />
-        <Button label="Submit" onPress={editor.handleSave} />
-      </Columns>
-    </>
+  const handleSubmit = useLatestCallback(editor.handleSave);
+  const handleSaveDraft = useLatestCallback(
+    editor.createSaveHandler({
+      buildOperation: values => buildOperation(values, false),
+      successMessage: 'Draft saved',
+    }),
   );
-
-  return (
-    <FormScreen
-      editor={editor}
-      title={`${storedDocument ? 'Edit' : 'New'} ${getKindNoun(kind)}`}
-      subtitle={joinDetails(
-        storedDocument?.number ?? PENDING_NUMBER,
-        selectBranch(state, document.branch_id).name,
-      )}
-      actions={<StatusBadge label="Draft" tone="onDark" />}
-      footer={footer}>
-      <Editor preview={preview} />
-      <CustomFields entity="documents" documentKind={kind} />
-    </FormScreen>
-  );
-};
-
-/** Edits the draft `documentId`, or starts a `kind` from `initialBody`, a partial DocumentCreate. */
-const DocumentEditorScreen = ({navigation, route: {params}}) => {
-  const state = useStoreState(params.editedOperationId);
-  const storedDocument = selectDocument(state, params.documentId);
 
   return (
     <DocumentForm
-      navigation={navigation}
-      params={params}
+      kind={kind}
+      form={editor.form}
+      editedOperation={editor.editedOperation}
       state={state}
       storedDocument={storedDocument}
+      onSaveDraft={handleSaveDraft}
+      onSubmit={handleSubmit}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  total: {justifyContent: 'space-between'},
-});
 
 export default requireRecord(DocumentEditorScreen, {
   title: 'Edit draft',
