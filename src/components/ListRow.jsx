@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useBreakpoint} from '../hooks/useBreakpoint';
 import {colors, sizes, spacing} from '../theme';
+import {preventBreaksInCodes} from '../utils/text';
 import DetailText from './DetailText';
 import Icon from './Icon';
 import IconBox from './IconBox';
@@ -43,7 +44,7 @@ const ListRow = ({
         <View
           style={[styles.text, isLargeText && needsWideText(title, subtitle) && styles.wideText]}>
           <Text variant="strong" numberOfLines={3}>
-            {title}
+            {isLargeText ? preventBreaksInCodes(title) : title}
           </Text>
           {subtitle ? <DetailText text={subtitle} /> : null}
         </View>

@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBreakpoint} from '../hooks/useBreakpoint';
 import {useIsInDetailPane} from '../hooks/useDetailPane';
 import {colors, sizes, spacing} from '../theme';
-import {preventBreaksInDetails, splitDetails} from '../utils/text';
+import {preventBreaksInCodes, preventBreaksInDetails, splitDetails} from '../utils/text';
 import Gradient from './Gradient';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -10,6 +11,8 @@ import Text from './Text';
 const ScreenHeader = ({title, subtitle, onBack, actions, contentStyle, children}) => {
   const insets = useSafeAreaInsets();
   const topInset = useIsInDetailPane() ? 0 : insets.top;
+  const {isLargeText} = useBreakpoint();
+  const formatText = text => (isLargeText ? preventBreaksInCodes(text) : text);
   return (
     <View style={[styles.header, {paddingTop: topInset}]}>
       <Gradient />
@@ -26,14 +29,14 @@ const ScreenHeader = ({title, subtitle, onBack, actions, contentStyle, children}
           )}
           <View style={styles.titles}>
             <Text variant="title" color="onDark" role="heading" numberOfLines={3}>
-              {title}
+              {formatText(title)}
             </Text>
             {typeof subtitle === 'string' ? (
               <Text
                 variant="caption"
                 color="onDarkSecondary"
                 numberOfLines={Math.max(splitDetails(subtitle).length, 2)}>
-                {preventBreaksInDetails(subtitle)}
+                {formatText(preventBreaksInDetails(subtitle))}
               </Text>
             ) : (
               subtitle

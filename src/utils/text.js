@@ -1,5 +1,8 @@
 const DETAIL_SEPARATOR = ' · ';
 const MAX_UNBROKEN_PART_LENGTH = 18;
+// A document number has at most 16 characters. A longer reference may not fit one line.
+const MAX_CODE_LENGTH = 16;
+const WORD_JOINER = '\u2060';
 
 export const NO_BREAK_SPACE = '\u00a0';
 
@@ -24,6 +27,14 @@ export const preventBreaksInDetails = text =>
         : part.replaceAll(' ', NO_BREAK_SPACE),
     )
     .join(DETAIL_SEPARATOR);
+
+/** Puts a word joiner after each hyphen and slash of a code, such as "HA-4", to keep it on one line. */
+export const preventBreaksInCodes = text =>
+  text?.replace(/[\w/-]+/g, word =>
+    word.length <= MAX_CODE_LENGTH && /\d/.test(word)
+      ? word.replace(/[/-]/g, `$&${WORD_JOINER}`)
+      : word,
+  );
 
 /** Returns `text` in E.164 form, or null. A number without a country code is Indian. */
 export const normalizePhone = text => {
