@@ -3,6 +3,8 @@ import {useMemo, useState} from 'react';
 const INITIAL_RECORD_COUNT = 120;
 const DRAW_DISTANCE = 250;
 const END_THRESHOLD_VIEWPORTS = 4;
+// By default, FlashList fills the viewport with a render and a layout for every two rows.
+const FIRST_DRAW_PROPS = {initialDrawBatchSize: 12};
 
 /**
  * Returns the FlashList props that show `records`. FlashList lays out every record that it is given,
@@ -20,6 +22,7 @@ export const useIncrementalList = records => {
   return {
     data,
     drawDistance: hasScrolled ? DRAW_DISTANCE : 0,
+    overrideProps: FIRST_DRAW_PROPS,
     onScroll: () => setHasScrolled(true),
     onEndReached: () => isPartial && setRecordCount(2 * recordCount),
     onEndReachedThreshold: END_THRESHOLD_VIEWPORTS,

@@ -2,9 +2,8 @@ import {memo} from 'react';
 import Card from '../../../../components/Card';
 import FigureRow from '../../../../components/FigureRow';
 import {getBusinessDate} from '../../../../utils/dates';
-import {sumDecimals} from '../../../../utils/decimal';
 import {SETTLED_KINDS} from '../../../../utils/documentKinds';
-import {getOutstandingAmount, hasAmounts, isOpen, isOverdue} from '../../../../utils/documents';
+import {hasAmounts, isOpen, isOverdue, sumOutstandingAmounts} from '../../../../utils/documents';
 import {formatCompactMoney, formatNumber} from '../../../../utils/numberFormat';
 
 /** Sums only unfinished `documents`, because the cache holds all of those. */
@@ -14,9 +13,7 @@ const DocumentListSummary = ({documents, kind}) => {
   const showsMoney = SETTLED_KINDS.has(kind) && openDocuments.every(hasAmounts);
 
   const formatFigure = group =>
-    showsMoney
-      ? formatCompactMoney(sumDecimals(group.map(getOutstandingAmount)))
-      : formatNumber(group.length);
+    showsMoney ? formatCompactMoney(sumOutstandingAmounts(group)) : formatNumber(group.length);
 
   const formatStatusCount = status =>
     formatNumber(documents.filter(document => document.status === status).length);
