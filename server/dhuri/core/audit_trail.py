@@ -1,6 +1,7 @@
 """Merges a transaction's changes into one audit entry per record, with its lines nested."""
 
 from dataclasses import dataclass, field
+from functools import cache
 from uuid import UUID
 
 from dhuri.core.caller import Caller
@@ -80,10 +81,15 @@ class AuditTrail:
         ]
 
 
+@cache
+def list_unaudited_fields(model: type[TenantRow]) -> frozenset[str]:
+    return BOOKKEEPING_FIELDS | model.private_fields | model.unsent_fields | model.unaudited_fields
+
+
 def select_audited_fields(model: type[TenantRow], values: Record | None) -> Record | None:
     if values is None:
         return None
     audited_values = values.copy()
-    for name in (*BOOKKEEPING_FIELDS, *model.private_fields, *model.unaudited_fields):
+    for name in list_unaudited_fields(model):
         audited_values.pop(name, None)
     return audited_values

@@ -42,7 +42,7 @@ def build_read_schema(
         elif permission := row_restricted_fields.get(name):
             description = f"Absent from some records without the permission `{permission.key}`."
             fields[name] = (model_field.annotation, Field(None, description=description))
-        elif name not in model.private_fields and name != "company_id":
+        elif name not in {"company_id", *model.private_fields, *model.unsent_fields}:
             fields[model_field.serialization_alias or name] = (model_field.annotation, ...)
     for name, child_model in children.items():
         child_schema = build_read_schema(child_model, {}, row_restricted_fields)

@@ -21,7 +21,7 @@ def list_hidden_fields(model: type[TenantRow], caller: Caller) -> set[str]:
         for name, permission in model.restricted_fields.items()
         if not caller.has_permission(permission)
     }
-    return {"company_id", *model.private_fields, *restricted_fields}
+    return {"company_id", *model.private_fields, *model.unsent_fields, *restricted_fields}
 
 
 def select_visible_fields(entity: Entity, caller: Caller) -> Select[Any]:

@@ -38,6 +38,9 @@ class TenantRow(SQLModel):
     private_fields: ClassVar[frozenset[str]] = frozenset()
     """Secrets and server internals: never sent, audited or backed up."""
 
+    unsent_fields: ClassVar[frozenset[str]] = frozenset()
+    """Derived fields that only the server reads: backed up, but never sent or audited."""
+
     unaudited_fields: ClassVar[frozenset[str]] = frozenset()
     """Derived fields whose changes sync but write no audit entry."""
 

@@ -43,6 +43,7 @@ DOCUMENT_TAX_INDEX = "ix_documents_tax_covering"
 DOCUMENT_LIST_INDEX = "ix_documents_list_covering"
 DOCUMENT_INWARD_INDEX = "ix_documents_inward_covering"
 DOCUMENT_OUTWARD_INDEX = "ix_documents_outward_covering"
+DOCUMENT_PAIR_INDEX = "ix_documents_pair_covering"
 RETURN_KEY = ("company_id", "branch_gstin", "kind", "date", "status", "is_opening")
 TAX_VALUE_FIELDS = frozenset({"taxed_value", "untaxed_value", "consignment_value"})
 
@@ -82,10 +83,17 @@ class Document(CompanyRow, table=True):
             *(*RETURN_KEY, "party_gstin", "party_id", "gst_category", "place_of_supply"),
             *("is_under_lut", "irn", "eway_bill_number", "consignment_value"),
         ),
+        Index(
+            DOCUMENT_PAIR_INDEX,
+            *("company_id", "branch_gstin", "has_gstr2b_pair", "kind", "date", "status"),
+            *("is_opening", "branch_id", "party_gstin", "party_name", "supplier_bill_number"),
+            *("supplier_bill_date", "igst", "cgst", "sgst"),
+        ),
     )
     scope_fields = frozenset({"branch_id", "to_branch_id", "approver_role_id"})
     history_index_fields = ("kind", "status")
     unaudited_fields = TAX_VALUE_FIELDS
+    unsent_fields = frozenset({"has_gstr2b_pair"})
 
     kind: DocumentKind = columns.enum_column(DocumentKind)
     status: DocumentStatus = columns.enum_column(DocumentStatus, DocumentStatus.DRAFT)
@@ -156,6 +164,8 @@ class Document(CompanyRow, table=True):
     order_reference: str = columns.string_column(120)
     supplier_bill_number: str = columns.string_column(40)
     supplier_bill_date: datetime.date | None = None
+    # True while a GSTR-2B row has this document as its `book_id`.
+    has_gstr2b_pair: bool = False
     self_invoice_number: str = columns.string_column(16)
     terms: str = columns.text_column()
     notes: str = columns.string_column(500)

@@ -6,7 +6,7 @@ from sqlmodel import col
 from dhuri.companies.models import Branch
 from dhuri.core.caller import Caller
 from dhuri.core.entities import Entity, register_entity
-from dhuri.gst_returns.models import Gstr2bImport, Gstr2bRow, GstSetting
+from dhuri.gst_returns.models import Gstr2bImport, Gstr2bNearPair, Gstr2bRow, GstSetting
 from dhuri.gst_returns.permissions import GST_MANAGE, GST_VIEW
 
 
@@ -27,7 +27,7 @@ def build_gstin_scope(table: Table, caller: Caller) -> ColumnElement[bool]:
 
 
 GST_SETTINGS = register_entity(Entity(GstSetting, "GST setting", [GST_VIEW, GST_MANAGE]))
-GSTR2B_IMPORTS, GSTR2B_ROWS = (
+GSTR2B_IMPORTS, GSTR2B_ROWS, GSTR2B_NEAR_PAIRS = (
     register_entity(
         Entity(
             model,
@@ -37,5 +37,9 @@ GSTR2B_IMPORTS, GSTR2B_ROWS = (
             is_synced=False,
         )
     )
-    for model, label in ((Gstr2bImport, "GSTR-2B"), (Gstr2bRow, "GSTR-2B entry"))
+    for model, label in (
+        (Gstr2bImport, "GSTR-2B"),
+        (Gstr2bRow, "GSTR-2B entry"),
+        (Gstr2bNearPair, "GSTR-2B match"),
+    )
 )

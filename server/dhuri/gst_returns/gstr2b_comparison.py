@@ -3,8 +3,9 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from operator import itemgetter
+from typing import Any
 
-from sqlalchemy import CTE, ColumnElement, func, select, true
+from sqlalchemy import Select, func, select, true
 
 from dhuri.core.context import ReadContext
 from dhuri.core.index_hints import force_index
@@ -14,9 +15,10 @@ from dhuri.core.tables import Record
 from dhuri.gst_returns.amounts import TAX_FIELDS, sum_tax
 from dhuri.gst_returns.entities import GSTR2B_ROWS
 from dhuri.gst_returns.gstr2b_matching import Match
-from dhuri.gst_returns.gstr2b_pairs import BOOK_FIELDS, portal_rows
+from dhuri.gst_returns.gstr2b_near_pairs import near_pairs
+from dhuri.gst_returns.gstr2b_open_entries import portal_rows, select_open_bills
+from dhuri.gst_returns.gstr2b_pairs import BOOK_FIELDS
 from dhuri.gst_returns.gstr2b_reconciliation import Reconciliation, list_imports, reconcile_period
-from dhuri.gst_returns.inward import select_matching_supplies
 from dhuri.gst_returns.models import BINARY_COLLATION, GSTR2B_PAIR_INDEX
 from dhuri.gst_returns.periods import ReturnPeriod, resolve_period
 from dhuri.gst_returns.schemas import Gstr2bStatus, Gstr2bStatusTotal, Gstr2bSummary, ReturnQuery
@@ -29,7 +31,7 @@ STATUS_LABELS: dict[str, str] = {
     Gstr2bStatus.MATCHED: "Matched",
 }
 ORDER_FIELDS = ("supplier_name", "bill_date", "id")
-ENTRY_FIELDS = (*ORDER_FIELDS, "ref_type", "supplier_gstin", "bill_number", *TAX_FIELDS)
+ENTRY_FIELDS = (*ORDER_FIELDS, "ref_type", "supplier_gstin", "bill_number")
 TOTAL_FIELDS = ("portal_tax", "book_tax")
 
 
@@ -88,63 +90,72 @@ def fetch_status_page(
     limit: int = 0,
 ) -> StatusPage:
     """Merge the computed matches of `status` with the entries that SQL selects for it."""
-    entries = [build_entry(match) for match in reconciliation.matches if match.status == status]
+    computed = [build_entry(match) for match in reconciliation.matches if match.status == status]
+    near_statement = select(*near_pairs[*ENTRY_FIELDS, *TOTAL_FIELDS, "remark"]).where(
+        reconciliation.is_near_pair, near_pairs.status == status
+    )
+    near = fetch_entry_page(context, near_statement, PageRange(offset=0, limit=offset + limit))
+    entries = computed + near.rows
     # Whatever the order of `entries`, this many selected entries come before the page.
     skipped_count = max(offset - len(entries), 0)
     selected_range = PageRange(offset=skipped_count, limit=offset + limit - skipped_count)
     selected = StatusPage([], 0, sum_totals([]))
     if status == Gstr2bStatus.ONLY_IN_BOOKS:
-        selected = fetch_unreported_bills(context, reconciliation, selected_range)
+        statement = select_unreported_bills(context, reconciliation)
+        selected = fetch_entry_page(context, statement, selected_range)
     if status == Gstr2bStatus.MATCHED:
-        selected = fetch_stored_pairs(context, reconciliation, selected_range)
+        selected = fetch_entry_page(context, select_identical_pairs(reconciliation), selected_range)
     rows = sorted(entries + selected.rows, key=itemgetter(*ORDER_FIELDS))
     return StatusPage(
         rows[offset - skipped_count :][:limit],
-        len(entries) + selected.row_count,
-        sum_totals([*entries, selected.totals]),
+        len(computed) + near.row_count + selected.row_count,
+        sum_totals([*computed, near.totals, selected.totals]),
     )
 
 
-def fetch_unreported_bills(
-    context: ReadContext, reconciliation: Reconciliation, page: PageRange
-) -> StatusPage:
-    bills = select_matching_supplies(
-        context, reconciliation.period, ENTRY_FIELDS, reconciliation.build_unreported_filter
-    ).cte()
-    name = bills.c.supplier_name.collate(BINARY_COLLATION)
-    return fetch_entry_page(context, bills, name, ["book_tax"], page)
+def select_unreported_bills(context: ReadContext, reconciliation: Reconciliation) -> Select[Any]:
+    field_names = (*ENTRY_FIELDS, *TAX_FIELDS)
+    union = select_open_bills(
+        context, reconciliation.period, field_names, reconciliation.build_unreported_filter
+    )
+    bills = union.cte().c
+    return select(*bills[ENTRY_FIELDS], (bills.igst + bills.cgst + bills.sgst).label("book_tax"))
 
 
-def fetch_stored_pairs(
-    context: ReadContext, reconciliation: Reconciliation, page: PageRange
-) -> StatusPage:
+def select_identical_pairs(reconciliation: Reconciliation) -> Select[Any]:
     columns = (
         portal_rows[f"book_{name}" if name in BOOK_FIELDS else name].label(name)
         for name in ENTRY_FIELDS
     )
-    statement = select(*columns).where(reconciliation.is_stored_pair)
-    pairs = force_index(statement, GSTR2B_ROWS.table, GSTR2B_PAIR_INDEX).cte()
-    return fetch_entry_page(context, pairs, pairs.c.supplier_name, TOTAL_FIELDS, page)
+    tax = portal_rows.igst + portal_rows.cgst + portal_rows.sgst
+    statement = select(*columns, *map(tax.label, TOTAL_FIELDS)).where(
+        reconciliation.is_identical_pair
+    )
+    # On statistics that predate an import, MySQL would seek once for each entry of the index.
+    statement = statement.prefix_with(f"/*+ NO_SKIP_SCAN({GSTR2B_ROWS.name}) */")
+    return force_index(statement, GSTR2B_ROWS.table, GSTR2B_PAIR_INDEX)
 
 
-def fetch_entry_page(
-    context: ReadContext,
-    entries: CTE,
-    name_column: ColumnElement[str],
-    tax_keys: Sequence[str],
-    page: PageRange,
-) -> StatusPage:
-    """`name_column` has BINARY_COLLATION. Each of `tax_keys` gets the entry's tax.
+def fetch_entry_page(context: ReadContext, statement: Select[Any], page: PageRange) -> StatusPage:
+    """`statement` selects ENTRY_FIELDS and some of TOTAL_FIELDS.
 
     The page and the totals share one query, so that MySQL materialises a union once.
     """
-    tax = entries.c.igst + entries.c.cgst + entries.c.sgst
-    summary = select(func.count().label("row_count"), func.sum(tax).label("total")).subquery()
-    statement = select(entries, *(tax.label(key) for key in tax_keys))
-    statement = statement.order_by(name_column, *entries.c["bill_date", "id"])
+    columns = statement.selected_columns
+    sums = {
+        key: func.sum(columns[key]).label(f"total_{key}") for key in TOTAL_FIELDS if key in columns
+    }
+    summary = statement.with_only_columns(
+        func.count().label("row_count"), *sums.values()
+    ).subquery()
+    name = columns.supplier_name
+    # A redundant COLLATE would stop an index from giving the order.
+    if getattr(name.type, "collation", None) != BINARY_COLLATION:
+        name = name.collate(BINARY_COLLATION)
+    statement = statement.order_by(name, columns.bill_date, columns.id)
     page_rows = statement.offset(page.offset).limit(page.limit).subquery()
     rows = context.fetch_rows(select(summary, page_rows).outerjoin_from(summary, page_rows, true()))
-    totals = dict.fromkeys(tax_keys, rows[0]["total"])
+    totals = {key: rows[0][total.name] for key, total in sums.items()}
     return StatusPage([row for row in rows if row["id"]], rows[0]["row_count"], totals)
 
 

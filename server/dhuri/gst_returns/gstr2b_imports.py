@@ -12,7 +12,9 @@ from dhuri.core.schemas import DeletedRecord
 from dhuri.core.tables import Record
 from dhuri.gst_returns.entities import GSTR2B_ROWS
 from dhuri.gst_returns.gstr2b_file import MAX_NAME_LENGTH, Gstr2bStatement, build_file_error
-from dhuri.gst_returns.gstr2b_pairs import store_pairs
+from dhuri.gst_returns.gstr2b_near_pairs import store_near_pairs
+from dhuri.gst_returns.gstr2b_open_entries import portal_rows
+from dhuri.gst_returns.gstr2b_pairs import release_pairs, store_pairs
 from dhuri.gst_returns.models import Gstr2bImport, Gstr2bRow
 from dhuri.gst_returns.periods import list_registrations
 
@@ -36,7 +38,7 @@ def import_statements(
     stale_rows = [
         row for row in stored_rows if not is_same_statement or get_row_key(row) in records
     ]
-    context.delete_records(Gstr2bRow, stale_rows)
+    delete_rows(context, stale_rows)
     header = {"import_id": stored.id, "gstin": stored.gstin, "month_start": stored.month_start}
     context.insert_records(Gstr2bRow, [record | header for record in records.values()])
     store_pairs(context, stored)
@@ -71,8 +73,14 @@ def list_stored_rows(context: ReadContext, import_id: UUID) -> list[Record]:
     return context.fetch_rows(select(rows.id, *rows[KEY_FIELDS]).where(rows.import_id == import_id))
 
 
+def delete_rows(context: WriteContext, rows: Sequence[Record]) -> None:
+    release_pairs(context, portal_rows.id.in_([row["id"] for row in rows]))
+    context.delete_records(Gstr2bRow, rows)
+
+
 def delete_import(context: WriteContext, import_id: UUID) -> DeletedRecord:
     stored = context.get_row(Gstr2bImport, import_id)
-    context.delete_records(Gstr2bRow, list_stored_rows(context, import_id))
+    delete_rows(context, list_stored_rows(context, import_id))
     context.delete_row(stored)
+    store_near_pairs(context, stored.gstin)
     return DeletedRecord(id=import_id)

@@ -82,25 +82,32 @@ def is_identical(row: Record, bill: Record) -> bool:
     return is_same_date and compare_pair(row, bill).status == Gstr2bStatus.MATCHED
 
 
-MATCH_PASSES: Sequence[
-    tuple[Callable[[Record], Hashable], Sequence[Callable[[Record, Record], bool]]]
-] = (
+MatchPass = tuple[Callable[[Record], Hashable], Sequence[Callable[[Record, Record], bool]]]
+
+NUMBER_PASSES: Sequence[MatchPass] = (
     (build_number_key, [is_identical]),
     (build_number_key, [has_same_sign]),
     (build_serial_key, [has_close_amounts]),
     (build_serial_key, [has_same_sign, has_close_date]),
+)
+MATCH_PASSES: Sequence[MatchPass] = (
+    *NUMBER_PASSES,
     (build_pan_key, [has_same_gstin, has_close_date, has_close_amounts]),
     (build_pan_key, [has_close_date, has_close_amounts]),
 )
 """Strictest first. A pair has equal, non-empty keys and satisfies every predicate."""
 
 
-def match_rows(portal_rows: Sequence[Record], bills: Sequence[Record]) -> list[Match]:
+def match_rows(
+    portal_rows: Sequence[Record],
+    bills: Sequence[Record],
+    passes: Sequence[MatchPass] = MATCH_PASSES,
+) -> list[Match]:
     """Return one match for each of `portal_rows`."""
     matches = []
     open_rows = {row["id"]: row for row in portal_rows}
     open_bills = {bill["id"]: bill for bill in bills}
-    for build_key, predicates in MATCH_PASSES:
+    for build_key, predicates in passes:
         bills_by_key = defaultdict(list)
         for bill in open_bills.values():
             if key := build_key(bill):

@@ -1,25 +1,17 @@
 """Compares a period's GSTR-2B with the books. Each view matches the rows without a stored pair."""
 
 from collections import Counter
-from collections.abc import Collection, Hashable, Iterable, Sequence
+from collections.abc import Collection, Hashable, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
-from typing import Any
 
 from sqlalchemy import (
-    BindParameter,
     ColumnElement,
     Date,
     String,
-    bindparam,
-    case,
     false,
-    func,
     or_,
-    select,
-    true,
 )
-from sqlalchemy.types import TypeEngine
 from sqlmodel import col
 
 from dhuri.core.columns import BinaryUuid
@@ -27,7 +19,6 @@ from dhuri.core.context import ReadContext
 from dhuri.core.dates import ONE_DAY, get_year_start
 from dhuri.core.tables import Record
 from dhuri.gst_returns.gstr2b_matching import (
-    AMOUNT_TOLERANCE,
     BILL_TOLERANCE_DAYS,
     NOTE_TOLERANCE_DAYS,
     Match,
@@ -35,23 +26,21 @@ from dhuri.gst_returns.gstr2b_matching import (
     build_pan_key,
     match_rows,
 )
-from dhuri.gst_returns.gstr2b_pairs import (
-    EQUAL_FIELDS,
-    build_open_bill_filter,
-    build_reportable_filter,
+from dhuri.gst_returns.gstr2b_near_pairs import build_valid_filter, near_pairs, select_near_values
+from dhuri.gst_returns.gstr2b_open_entries import (
+    bind_list,
+    build_pan_column,
     build_row_filter,
-    list_void_book_ids,
+    create_supplier_filter,
+    list_open_bills,
+    list_portal_rows,
     portal_rows,
-    select_by_book_id,
-    select_paired_ids,
 )
-from dhuri.gst_returns.inward import Columns, FilterBuilder, select_matching_supplies
-from dhuri.gst_returns.models import BINARY_COLLATION, Gstr2bImport
+from dhuri.gst_returns.gstr2b_pairs import list_void_book_ids
+from dhuri.gst_returns.gstr2b_versions import remove_amended_rows
+from dhuri.gst_returns.inward import Columns, FilterBuilder
+from dhuri.gst_returns.models import Gstr2bImport
 from dhuri.gst_returns.periods import ReturnPeriod
-
-SHARED_FIELDS = ("id", "supplier_name", "place_of_supply", "has_input_credit", *EQUAL_FIELDS)
-ROW_FIELDS = (*SHARED_FIELDS, "taxable", "month_start", "kind", "original_number", "original_date")
-BILL_FIELDS = (*SHARED_FIELDS, "ref_type", "number", "date")
 
 
 @dataclass(frozen=True)
@@ -60,12 +49,12 @@ class Reconciliation:
 
     period: ReturnPeriod
     matches: list[Match]
-    is_stored_pair: ColumnElement[bool]
+    is_identical_pair: ColumnElement[bool]
     """A condition on `portal_rows`."""
-    build_unmatched_filter: FilterBuilder
-    """Matches the reportable supplies that are not in `matches`."""
+    is_near_pair: ColumnElement[bool]
+    """A condition on `near_pairs`."""
     build_unreported_filter: FilterBuilder
-    """Matches those of them that are in no stored pair."""
+    """Matches the open bills that are in no near pair and not in `matches`."""
 
 
 def list_imports(context: ReadContext, period: ReturnPeriod) -> Sequence[Gstr2bImport]:
@@ -81,56 +70,37 @@ def reconcile_period(context: ReadContext, period: ReturnPeriod) -> Reconciliati
     """The result has no entries until a GSTR-2B of `period` is imported."""
     months = [row.month_start for row in list_imports(context, period)]
     if not months:
-        return Reconciliation(period, [], false(), lambda _: false(), lambda _: false())
+        return Reconciliation(period, [], false(), false(), lambda _: false())
     is_own_row = build_row_filter(context, period.gstin)
     is_in_period = portal_rows.month_start.between(months[0], months[-1])
     is_void = portal_rows.book_id.in_(list_void_book_ids(context, period.gstin))
+    is_valid = build_valid_filter(context, period.gstin, is_own_row & is_void)
     is_open = portal_rows.book_id.is_(None) | is_void
-    has_open_rows = create_supplier_filter(context, is_own_row & is_open)
-    bills = list_open_bills(context, period, has_open_rows)
-    matches = match_open_rows(
-        context, period, is_own_row & is_open, is_in_period, bills, has_open_rows
+    is_unpaired = (
+        is_own_row & is_open & portal_rows.id.not_in(select_near_values("row_id", is_valid))
     )
-    matched_ids = {match.bill["id"] for match in matches if match.bill}
-    matched_id_list = bind_list(matched_ids, BinaryUuid())
-    unmatched_id_list = bind_list({bill["id"] for bill in bills} - matched_ids, BinaryUuid())
+    near_bill_ids = select_near_values("id", is_valid)
+    has_unpaired_rows = create_supplier_filter(context, is_unpaired)
 
-    def build_unreported_filter(supplies: Columns) -> ColumnElement[bool]:
-        # `bills` has every open bill that `has_open_rows` matches, so their pairs need no lookup.
-        return case(
-            (has_open_rows(supplies), supplies["id"].in_(unmatched_id_list)),
-            else_=build_open_bill_filter(context, supplies),
-        )
+    def build_bill_filter(supplies: Columns) -> ColumnElement[bool]:
+        return has_unpaired_rows(supplies) & supplies["id"].not_in(near_bill_ids)
 
-    has_period_bill = portal_rows.book_date.between(period.start_date, period.end_date)
+    matches = match_open_rows(context, period, is_unpaired, is_in_period, build_bill_filter)
+    matched_ids = bind_list({match.bill["id"] for match in matches if match.bill}, BinaryUuid())
+
+    def build_period_filter(
+        month_start: ColumnElement[date], book_date: ColumnElement[date]
+    ) -> ColumnElement[bool]:
+        has_period_bill = book_date.between(period.start_date, period.end_date)
+        return month_start.between(months[0], months[-1]) | has_period_bill
+
     return Reconciliation(
         period,
         matches,
-        is_own_row & ~is_open & (is_in_period | has_period_bill),
-        lambda supplies: supplies["id"].not_in(matched_id_list) & build_reportable_filter(supplies),
-        build_unreported_filter,
+        is_own_row & ~is_open & build_period_filter(portal_rows.month_start, portal_rows.book_date),
+        is_valid & build_period_filter(near_pairs.month_start, near_pairs.date),
+        lambda supplies: supplies["id"].not_in(matched_ids) & supplies["id"].not_in(near_bill_ids),
     )
-
-
-def bind_list(values: Iterable[object], value_type: TypeEngine[Any]) -> BindParameter[Any]:
-    """Each source of a union repeats the list, and a shared parameter is encoded only once."""
-    return bindparam(None, list(values), value_type, expanding=True)
-
-
-def create_supplier_filter(context: ReadContext, is_open: ColumnElement[bool]) -> FilterBuilder:
-    """Match the supplies whose supplier has an `is_open` row that their sign can pair with."""
-    statement = select_by_book_id(
-        build_pan_column(portal_rows.supplier_gstin), portal_rows.taxable <= AMOUNT_TOLERANCE
-    )
-    rows = context.execute_query(statement.where(is_open).distinct()).all()
-    pans = bind_list({pan for pan, _ in rows}, String())
-    note_pans = bind_list({pan for pan, can_pair_note in rows if can_pair_note}, String())
-
-    def build_filter(supplies: Columns) -> ColumnElement[bool]:
-        pan = build_pan_column(supplies["supplier_gstin"])
-        return case((build_note_filter(supplies), pan.in_(note_pans)), else_=pan.in_(pans))
-
-    return build_filter
 
 
 def build_note_filter(columns: Columns) -> ColumnElement[bool]:
@@ -142,11 +112,11 @@ def match_open_rows(
     period: ReturnPeriod,
     is_open: ColumnElement[bool],
     is_in_period: ColumnElement[bool],
-    period_bills: Sequence[Record],
-    has_open_rows: FilterBuilder,
+    build_bill_filter: FilterBuilder,
 ) -> list[Match]:
     """Return the matches of the `is_open` rows that are in `period`, or whose bill is."""
-    rows, bills = list_portal_rows(context, is_open & is_in_period), list(period_bills)
+    rows = list_portal_rows(context, is_open & is_in_period)
+    bills = list_open_bills(context, period, build_bill_filter)
     entries = rows + bills
     if not entries:
         return []
@@ -169,7 +139,7 @@ def match_open_rows(
         bills += list_open_bills(
             context,
             other_period,
-            lambda supplies: has_open_rows(supplies) & build_candidate_filter(supplies),
+            lambda supplies: build_bill_filter(supplies) & build_candidate_filter(supplies),
         )
 
     entry_ids = {entry["id"] for entry in entries}
@@ -195,10 +165,6 @@ def find_unpaired_pans(rows: Sequence[Record], bills: Sequence[Record]) -> set[H
     }
 
 
-def build_pan_column(gstin: ColumnElement[str]) -> ColumnElement[str]:
-    return func.substring(gstin, 3, 10).collate(BINARY_COLLATION)
-
-
 def create_candidate_filter(
     entries: Sequence[Record], unpaired_pans: Collection[Hashable]
 ) -> FilterBuilder:
@@ -216,33 +182,3 @@ def create_candidate_filter(
         columns["bill_number"].in_(numbers),
         build_note_filter(columns),
     )
-
-
-def list_portal_rows(context: ReadContext, condition: ColumnElement[bool]) -> list[Record]:
-    statement = select_by_book_id(*portal_rows[ROW_FIELDS]).where(condition)
-    return context.fetch_rows(statement.order_by(portal_rows.id))
-
-
-def list_open_bills(
-    context: ReadContext, period: ReturnPeriod, build_filter: FilterBuilder = lambda _: true()
-) -> list[Record]:
-    paired_ids = select_paired_ids(context, period)
-
-    def build_open_filter(supplies: Columns) -> ColumnElement[bool]:
-        is_unpaired = supplies["id"].not_in(paired_ids)
-        return build_filter(supplies) & is_unpaired & build_reportable_filter(supplies)
-
-    field_names = (*BILL_FIELDS, "taxed_value")
-    bills = select_matching_supplies(context, period, field_names, build_open_filter).subquery().c
-    statement = select(*bills[BILL_FIELDS], bills.taxed_value.label("taxable"))
-    return context.fetch_rows(statement.order_by(bills.id))
-
-
-def remove_amended_rows(rows: Sequence[Record]) -> list[Record]:
-    """Keep only the latest version of each document."""
-    latest_rows = {}
-    for row in sorted(rows, key=lambda row: (row["month_start"], row["original_number"])):
-        number = row["original_number"] or row["bill_number"]
-        bill_date = row["original_date"] or row["bill_date"]
-        latest_rows[row["supplier_gstin"], row["kind"], number.upper(), bill_date] = row
-    return list(latest_rows.values())

@@ -6,7 +6,6 @@ from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
-    CompoundSelect,
     Select,
     Subquery,
     case,
@@ -14,6 +13,7 @@ from sqlalchemy import (
     literal,
     or_,
     select,
+    true,
     union_all,
 )
 
@@ -22,7 +22,7 @@ from dhuri.core.context import ReadContext
 from dhuri.core.gst_codes import EXPORT_STATE_CODE
 from dhuri.core.index_hints import force_index
 from dhuri.core.tables import Record
-from dhuri.documents.models import DOCUMENT_INWARD_INDEX, DOCUMENT_TAX_INDEX, Document, DocumentKind
+from dhuri.documents.models import DOCUMENT_TAX_INDEX, Document, DocumentKind
 from dhuri.documents.statuses import ISSUED_STATUSES
 from dhuri.documents.tax_totals import IS_TAXED_TRANSFER
 from dhuri.gst_returns.amounts import TAX_FIELDS
@@ -40,23 +40,17 @@ from dhuri.parties.models import GstCategory
 from dhuri.payments.models import EXPENSE_TAX_INDEX, Expense
 
 expenses, branches = Expense.__table__.c, Branch.__table__.c
-whole_rows = Document.__table__.alias("whole_rows").c
 
 INWARD_KINDS = (DocumentKind.PURCHASE_BILL, DocumentKind.DEBIT_NOTE)
 IS_ISSUED_PURCHASE = documents.kind.in_(INWARD_KINDS) & documents.status.in_(ISSUED_STATUSES)
 SHARED_FIELDS = (
     *("id", "number", "date", "branch_id"),
-    *("party_id", "place_of_supply", "is_reverse_charge"),
+    *("party_id", "place_of_supply", "is_reverse_charge", "has_gstr2b_pair"),
 )
 
 Columns = dict[str, ColumnElement[Any]]
 FilterBuilder = Callable[[Columns], ColumnElement[bool]]
 """Returns a condition on one source, given its columns by field name."""
-
-
-def build_taxed_value(stored_value: ColumnElement[Any]) -> ColumnElement[Any]:
-    """Return the value without the document's untaxed lines, as the portal counts it."""
-    return apply_note_sign(func.coalesce(stored_value, 0))
 
 
 PURCHASE_COLUMNS: Columns = {
@@ -76,10 +70,12 @@ PURCHASE_COLUMNS: Columns = {
         documents.gst_category == GstCategory.OVERSEAS,
         documents.party_state_code == EXPORT_STATE_CODE,
     ),
+    "is_bill": documents.kind == DocumentKind.PURCHASE_BILL,
     "has_input_credit": documents.branch_gstin.is_not(None),
     "has_tax": (documents.igst != 0) | (documents.cgst != 0),
     "taxable": apply_note_sign(documents.subtotal),
-    "taxed_value": build_taxed_value(documents.taxed_value),
+    # The value without the document's untaxed lines, as the portal counts it.
+    "taxed_value": apply_note_sign(func.coalesce(documents.taxed_value, 0)),
     **{name: apply_note_sign(documents[name]) for name in (*TAX_FIELDS, "total")},
 }
 SUPPLY_FIELDS = tuple(PURCHASE_COLUMNS)
@@ -88,6 +84,7 @@ TRANSFER_COLUMNS: Columns = PURCHASE_COLUMNS | {
     "supplier_name": branches.name,
     "supplier_gstin": documents.branch_gstin,
     "bill_number": documents.number,
+    "is_bill": true(),
 }
 EXPENSE_COLUMNS: Columns = {
     **{name: expenses[name] for name in PURCHASE_COLUMNS if name in expenses},
@@ -95,6 +92,7 @@ EXPENSE_COLUMNS: Columns = {
     "bill_number": expenses.supplier_bill_number,
     "bill_date": expenses.supplier_bill_date,
     "has_tax": (expenses.igst != 0) | (expenses.cgst != 0),
+    "is_bill": true(),
     "taxed_value": expenses.taxable,
     "is_import": expenses.supplier_state_code == EXPORT_STATE_CODE,
 }
@@ -109,6 +107,9 @@ class InwardSource:
     def select_fields(self, field_names: Collection[str]) -> Select[Any]:
         return self.rows.add_columns(*(self.columns[name].label(name) for name in field_names))
 
+    def filter_rows(self, build_filter: FilterBuilder) -> "InwardSource":
+        return InwardSource(self.rows.where(build_filter(self.columns)), self.columns)
+
 
 def select_inward_supplies(
     context: ReadContext, period: ReturnPeriod, field_names: Collection[str] = SUPPLY_FIELDS
@@ -118,40 +119,17 @@ def select_inward_supplies(
     return union_all(*(source.select_fields(field_names) for source in sources)).subquery()
 
 
-def select_matching_supplies(
+def list_inward_sources(
     context: ReadContext,
     period: ReturnPeriod,
-    field_names: Collection[str],
-    build_filter: FilterBuilder,
-) -> CompoundSelect[Any]:
-    """Filter each source, so that only the matching rows are materialised."""
-    purchases, *other_sources = list_inward_sources(context, period, DOCUMENT_INWARD_INDEX)
-    deferred_columns: Columns = {
-        "number": defer_document_field("number"),
-        "taxed_value": build_taxed_value(defer_document_field("taxed_value")),
-    }
-    statements = (
-        source.select_fields(field_names).where(build_filter(source.columns))
-        for source in (
-            InwardSource(purchases.rows, purchases.columns | deferred_columns),
-            *other_sources,
-        )
-    )
-    return union_all(*statements)
-
-
-def defer_document_field(name: str) -> ColumnElement[Any]:
-    """Read a field that the scanned index lacks, in only the rows that pass the filter."""
-    return select(whole_rows[name]).where(whole_rows.id == documents.id).scalar_subquery()
-
-
-def list_inward_sources(
-    context: ReadContext, period: ReturnPeriod, index_name: str = DOCUMENT_TAX_INDEX
+    purchase_index_name: str = DOCUMENT_TAX_INDEX,
+    expense_index_name: str = EXPENSE_TAX_INDEX,
 ) -> list[InwardSource]:
-    """Return the purchases (read from `index_name`), the received transfers and the expenses."""
-    purchases = force_index(select(), Document.__table__, index_name).where(
+    """Return the purchases, the received transfers and the expenses."""
+    purchases = force_index(select(), Document.__table__, purchase_index_name).where(
         build_period_filter(context, period), IS_ISSUED_PURCHASE
     )
+    senders = Document.__table__.join(Branch.__table__, branches.id == documents.branch_id)
     transfers = select_from_tax_index().where(
         documents.company_id == context.company.id,
         IS_TAXED_TRANSFER,
@@ -159,9 +137,8 @@ def list_inward_sources(
         documents.party_gstin == period.gstin,
         documents.status.in_(ISSUED_STATUSES),
         context.caller.build_branch_filter(documents.to_branch_id),
-        branches.id == documents.branch_id,
     )
-    taxed_expenses = force_index(select(), Expense.__table__, EXPENSE_TAX_INDEX).where(
+    taxed_expenses = force_index(select(), Expense.__table__, expense_index_name).where(
         expenses.company_id == context.company.id,
         expenses.date.between(period.start_date, period.end_date),
         expenses.branch_gstin == period.gstin,
@@ -171,7 +148,7 @@ def list_inward_sources(
     )
     return [
         InwardSource(purchases, PURCHASE_COLUMNS),
-        InwardSource(transfers, TRANSFER_COLUMNS),
+        InwardSource(transfers.select_from(senders), TRANSFER_COLUMNS),
         InwardSource(taxed_expenses, EXPENSE_COLUMNS),
     ]
 

@@ -51,8 +51,8 @@ class Gstr2bKind(StrEnum):
 
 GSTR2B_NUMBER_INDEX = "ix_gstr2b_rows_by_number"
 GSTR2B_BOOK_INDEX = "ix_gstr2b_rows_by_book_id"
-GSTR2B_DATE_INDEX = "ix_gstr2b_rows_by_book_date"
 GSTR2B_PAIR_INDEX = "ix_gstr2b_rows_pair_covering"
+GSTR2B_HASH_INDEX = "ix_gstr2b_near_pairs_by_hash"
 # Compares by code point, as Python does, and faster than the database's default.
 BINARY_COLLATION = "utf8mb4_bin"
 
@@ -64,11 +64,6 @@ class Gstr2bRow(CompanyRow, table=True):
     __table_args__ = (
         Index(GSTR2B_NUMBER_INDEX, "company_id", "bill_date", "bill_number", "supplier_gstin"),
         Index(GSTR2B_BOOK_INDEX, "book_id", "company_id", "gstin", "month_start"),
-        Index(
-            GSTR2B_DATE_INDEX,
-            *("company_id", "gstin", "book_date"),
-            *("book_has_input_credit", "book_id", "month_start"),
-        ),
         Index(
             GSTR2B_PAIR_INDEX,
             *("company_id", "gstin", "book_supplier_name", "bill_date", "book_id"),
@@ -102,5 +97,35 @@ class Gstr2bRow(CompanyRow, table=True):
     book_ref_type: str | None = columns.string_column(40, default=None)
     book_branch_id: UUID | None = columns.uuid_column()
     book_date: datetime.date | None = None
-    book_has_input_credit: bool | None = None
     book_supplier_name: str | None = Field(None, sa_column=Column(String(120, BINARY_COLLATION)))
+
+
+class Gstr2bNearPair(CompanyRow, table=True):
+    """A row, and the bill `id` that has its serial number. See gstr2b_near_pairs.py."""
+
+    __tablename__ = "gstr2b_near_pairs"
+    __table_args__ = (
+        Index(GSTR2B_HASH_INDEX, "company_id", "gstin", "serial_hash", "row_id", "revision"),
+    )
+    restricted_fields = dict.fromkeys(["remark", "portal_tax", "book_tax"], STOCK_VIEW_COST)
+    is_audited = False
+
+    gstin: str = columns.string_column(15)
+    row_id: UUID = columns.uuid_column()
+    month_start: datetime.date
+    serial_hash: int = columns.big_integer_column()
+    status: str = columns.string_column(32)
+    remark: str = columns.string_column(500)
+    portal_tax: Decimal = columns.money_column()
+    book_tax: Decimal = columns.money_column()
+
+    # Copied from the bill.
+    ref_type: str = columns.string_column(40)
+    number: str = columns.string_column(40)
+    date: datetime.date
+    branch_id: UUID = columns.uuid_column()
+    has_input_credit: bool = False
+    supplier_name: str = columns.string_column(120)
+    supplier_gstin: str = columns.string_column(15)
+    bill_number: str = columns.string_column(40)
+    bill_date: datetime.date

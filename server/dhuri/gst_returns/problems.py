@@ -2,7 +2,6 @@
 
 from collections.abc import Collection
 from dataclasses import replace
-from datetime import date
 from decimal import Decimal
 from typing import Any
 
@@ -21,9 +20,9 @@ from dhuri.documents.models import (
 from dhuri.documents.statuses import ISSUED_STATUSES, UNISSUED_STATUSES
 from dhuri.documents.tax_totals import IS_EXPORT
 from dhuri.gst_returns.checks import Check, ProblemCollector, Severity
-from dhuri.gst_returns.entities import GSTR2B_ROWS
-from dhuri.gst_returns.gstr2b_pairs import build_open_bill_filter, portal_rows
-from dhuri.gst_returns.gstr2b_reconciliation import Reconciliation, reconcile_period
+from dhuri.gst_returns.gstr2b_near_pairs import near_pairs
+from dhuri.gst_returns.gstr2b_open_entries import list_open_sources
+from dhuri.gst_returns.gstr2b_reconciliation import reconcile_period
 from dhuri.gst_returns.hsn import (
     build_digit_count_column,
     build_hsn_column,
@@ -31,7 +30,7 @@ from dhuri.gst_returns.hsn import (
     find_short_codes,
 )
 from dhuri.gst_returns.inward import Columns, list_inward_sources
-from dhuri.gst_returns.models import BINARY_COLLATION, GSTR2B_DATE_INDEX
+from dhuri.gst_returns.models import BINARY_COLLATION
 from dhuri.gst_returns.outward import (
     IS_CREDIT_NOTE,
     OUTWARD_KINDS,
@@ -187,7 +186,8 @@ def check_outward_documents(
         ),
     ]
     is_outward = build_outward_filter(context, period)
-    problems.run_checks(select_documents(DOCUMENT_OUTWARD_INDEX).where(is_outward), checks)
+    statement = select_documents(DOCUMENT_OUTWARD_INDEX).where(is_outward)
+    problems.run_checks(statement, checks, documents.kind)
 
 
 def check_hsn_codes(problems: ProblemCollector, period: ReturnPeriod) -> None:
@@ -217,66 +217,62 @@ def check_input_credit(
 ) -> None:
     context = problems.context
     reconciliation = reconcile_period(context, period)
-    for source in list_inward_sources(context, period, DOCUMENT_INWARD_INDEX):
+    sources = list_inward_sources(context, period, DOCUMENT_INWARD_INDEX)
+    for source, open_bills in zip(sources, list_open_sources(context, period), strict=True):
+        problems.run_checks(
+            source.filter_rows(build_supplier_credit_filter).select_fields(SUPPLY_FIELDS),
+            list_credit_checks(source.columns, period, invalid_gstins),
+        )
+        unreported_bills = open_bills.filter_rows(reconciliation.build_unreported_filter)
         gstr2b_check = Check(
             Severity.WARNING,
             "The supplier has not reported this in GSTR-2B.",
-            source.columns["has_input_credit"]
-            & reconciliation.build_unmatched_filter(source.columns),
-            build_open_bill_filter(context, source.columns),
+            source.columns["has_input_credit"],
         )
-        checks = [*list_credit_checks(source.columns, period, invalid_gstins), gstr2b_check]
-        problems.run_checks(source.select_fields(SUPPLY_FIELDS), checks)
-    problems.subtract_counts(Severity.WARNING, count_paired_credits(context, reconciliation))
+        problems.run_checks(unreported_bills.select_fields(SUPPLY_FIELDS), [gstr2b_check])
+    mismatches = select(*near_pairs[*SUPPLY_FIELDS, "remark"]).where(
+        reconciliation.is_near_pair, near_pairs.status == Gstr2bStatus.MISMATCHED.value
+    )
+    problems.run_checks(
+        mismatches, [Check(Severity.WARNING, "{remark}.", near_pairs.has_input_credit)]
+    )
     for match in reconciliation.matches:
         if match.status == Gstr2bStatus.MISMATCHED and match.entry["has_input_credit"]:
             problems.add_problem(match.entry, Severity.WARNING, f"{match.remark}.")
 
 
-def count_paired_credits(context: ReadContext, reconciliation: Reconciliation) -> dict[date, int]:
-    """Count by date the period's bills that claim credit and are in a stored pair."""
-    period = reconciliation.period
-    statement = select(portal_rows.book_date, func.count().label("pair_count")).where(
-        portal_rows.book_date.between(period.start_date, period.end_date),
-        portal_rows.book_has_input_credit,
-        reconciliation.is_stored_pair,
+def build_supplier_credit_filter(supplies: Columns) -> ColumnElement[bool]:
+    """Match the bills that claim credit for tax that the supplier charged."""
+    return and_(
+        supplies["has_input_credit"],
+        supplies["has_tax"],
+        ~supplies["is_reverse_charge"],
+        supplies["is_bill"],
     )
-    statement = force_index(statement, GSTR2B_ROWS.table, GSTR2B_DATE_INDEX)
-    rows = context.fetch_rows(statement.group_by(portal_rows.book_date))
-    return {row["book_date"]: row["pair_count"] for row in rows}
 
 
 def list_credit_checks(
     supplies: Columns, period: ReturnPeriod, invalid_gstins: Collection[str]
 ) -> list[Check]:
-    has_supplier_credit = and_(
-        supplies["has_input_credit"],
-        ~supplies["is_reverse_charge"],
-        supplies["igst"] + supplies["cgst"] > 0,
-    )
-    is_in_other_state = supplies["place_of_supply"] != period.state_code
     return [
         Check(
             Severity.ERROR,
             "Credit needs the supplier's GSTIN.",
-            and_(func.coalesce(supplies["supplier_gstin"], "") == "", has_supplier_credit),
+            func.coalesce(supplies["supplier_gstin"], "") == "",
         ),
         Check(
             Severity.WARNING,
             "The supplier's GSTIN has a typing mistake.",
-            and_(
-                supplies["supplier_gstin"].collate(BINARY_COLLATION).in_(invalid_gstins),
-                has_supplier_credit,
-            ),
+            supplies["supplier_gstin"].collate(BINARY_COLLATION).in_(invalid_gstins),
         ),
         Check(
             Severity.WARNING,
             "The supplier's bill number is missing.",
-            and_(supplies["bill_number"] == "", has_supplier_credit),
+            supplies["bill_number"] == "",
         ),
         Check(
             Severity.WARNING,
             "Supplied in another state, so credit may be refused.",
-            and_(is_in_other_state, has_supplier_credit),
+            supplies["place_of_supply"] != period.state_code,
         ),
     ]

@@ -82,6 +82,7 @@ class SetOff(CompanyRow, table=True):
 
 
 EXPENSE_TAX_INDEX = "ix_expenses_tax_covering"
+EXPENSE_PAIR_INDEX = "ix_expenses_pair_covering"
 
 
 class Expense(Voucher, table=True):
@@ -91,15 +92,22 @@ class Expense(Voucher, table=True):
     __table_args__ = (
         Index(None, "company_id", "date"),
         Index(None, "supplier_bill_number"),
-        # Covers the pre-filing checks and the GSTR-2B match.
+        # These cover the pre-filing checks and the GSTR-2B match.
         Index(
             EXPENSE_TAX_INDEX,
             *("company_id", "status", "branch_gstin", "date", "gst_rate"),
             *("supplier_name", "supplier_gstin", "supplier_bill_number", "supplier_bill_date"),
             *("place_of_supply", "is_reverse_charge", "has_input_credit", "igst", "cgst", "sgst"),
         ),
+        Index(
+            EXPENSE_PAIR_INDEX,
+            *("company_id", "branch_gstin", "has_gstr2b_pair", "status", "date", "gst_rate"),
+            *("has_input_credit", "branch_id", "supplier_gstin", "supplier_name"),
+            *("supplier_bill_number", "supplier_bill_date", "igst", "cgst", "sgst"),
+        ),
     )
     ref_type = "expense"
+    unsent_fields = frozenset({"has_gstr2b_pair"})
 
     # The code of the expense or fixed asset account.
     account: str = columns.string_column(40)
@@ -119,6 +127,8 @@ class Expense(Voucher, table=True):
     self_invoice_number: str = columns.string_column(16)
     # Without it, the tax is part of the cost.
     has_input_credit: bool = False
+    # True while a GSTR-2B row has this expense as its `book_id`.
+    has_gstr2b_pair: bool = False
 
     gst_rate: Decimal = columns.percent_column()
     taxable: Decimal = columns.money_column()

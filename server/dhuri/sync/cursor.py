@@ -59,5 +59,6 @@ def calculate_schema_hash() -> str:
         for entity in list_synced_entities()
         for model in (entity.model, *entity.children.values())
         for column in model.__table__.c
+        if column.name not in model.unsent_fields
     ]
     return hashlib.sha256(" ".join(column_names).encode()).hexdigest()

@@ -1,3 +1,4 @@
+import re
 from importlib import import_module
 from uuid import UUID
 
@@ -7,15 +8,19 @@ from pydantic import SecretStr
 from sqlalchemy import select, text, update
 
 from dhuri.gst_returns import gstr2b_imports
-from dhuri.gst_returns.gstr2b_pairs import BOOK_FIELDS, portal_rows, store_pairs
+from dhuri.gst_returns.gstr2b_open_entries import portal_rows
+from dhuri.gst_returns.gstr2b_pairs import BOOK_FIELDS, check_pair_flags, store_pairs
 from dhuri.gst_returns.models import Gstr2bRow
 from dhuri.main import create_app
 from tests.gst_returns.gstr2b_files import (
+    MATCHED,
+    ONLY_IN_BOOKS,
+    ONLY_IN_GSTR2B,
     build_invoice,
-    build_statement,
     enter_bill,
+    enter_expense,
+    import_invoices,
     list_results,
-    upload_file,
 )
 from tests.gst_returns.mixed_month import GUJARAT_GSTIN, VALID_GSTIN
 from tests.support.clients import add_user, create_company, read_success, register_company
@@ -25,26 +30,13 @@ from tests.support.factories import create_branch, create_location
 from tests.support.reports import fetch_report_pages
 from tests.support.responses import read_fields
 from tests.support.trade_month import TRADE_MONTH, run_report
-from tests.support.vouchers import create_expense, request_reversal
-
-MATCHED = ("Matched", "")
-ONLY_IN_BOOKS = ("Not in GSTR-2B", "")
-ONLY_IN_GSTR2B = ("Not in your books", "")
-
-
-def import_invoices(client, *invoices, **overrides):
-    return read_success(upload_file(client, build_statement(*invoices, **overrides)))
+from tests.support.vouchers import request_reversal
 
 
 def list_paired_ids(client):
     statement = select(portal_rows.book_id).filter_by(company_id=UUID(client.company_id))
     with client.engine.connect() as connection:
         return [str(book_id) for book_id in connection.scalars(statement) if book_id]
-
-
-def enter_expense(client, **overrides):
-    fields = {"supplier_gstin": VALID_GSTIN, "supplier_bill_number": "A-17", "date": "2026-06-15"}
-    return create_expense(client, 1000, gst_rate=18, is_tax_inclusive=False, **fields | overrides)
 
 
 @pytest.fixture(scope="module")
@@ -241,9 +233,32 @@ def test_backfill_equals_the_pairs_of_an_import(owner):
     with owner.engine.connect() as connection:
         imported_rows = set(connection.execute(statement))
         connection.execute(update(Gstr2bRow).where(is_own_row).values(dict.fromkeys(names)))
-        connection.execute(text(migration.PAIR_BACKFILL))
+        # The current schema lacks this column.
+        backfill = re.sub(r",\s+portal.book_has_input_credit = TRUE", "", migration.PAIR_BACKFILL)
+        connection.execute(text(backfill))
 
         assert set(connection.execute(statement)) == imported_rows
+
+
+def test_pair_flag_is_not_sent(owner):
+    assert "has_gstr2b_pair" not in enter_bill(owner) | enter_expense(
+        owner, supplier_bill_number="B-9"
+    )
+
+
+def test_invariant_check_finds_a_flag_without_a_pair(http):
+    client = create_company(http)
+    bill = enter_bill(client)
+    import_invoices(client, build_invoice())
+    with client.engine.begin() as connection:
+        connection.execute(
+            update(Gstr2bRow).filter_by(book_id=UUID(bill["id"])).values(book_id=None)
+        )
+
+    with client.open_read_context() as context:
+        [violation] = check_pair_flags(context)
+
+    assert bill["id"] in violation
 
 
 def count_row_reads(context):
