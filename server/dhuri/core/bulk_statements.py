@@ -1,29 +1,55 @@
 """Statements that write many rows at once.
 
-They go to the driver as SQL with positional parameters, because SQLAlchemy builds several
-dictionaries for each row, and recompiles ON DUPLICATE KEY UPDATE on every execution.
+They go to the driver as SQL, because SQLAlchemy builds several dictionaries for each row, and
+recompiles ON DUPLICATE KEY UPDATE on every execution.
 """
 
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
+from datetime import date, datetime
+from decimal import Decimal
 from functools import cache
-from itertools import chain
-from typing import Any, NamedTuple
+from typing import Any, NamedTuple, cast
 
+from pymysql.cursors import Cursor
 from sqlalchemy import Connection, Dialect
 from sqlalchemy.orm import class_mapper
 
+from dhuri.core.columns import BinaryUuid
+from dhuri.core.database import CONVERTERS, SqlLiteral
+from dhuri.core.limits import MEGABYTE
 from dhuri.core.tables import Record, TenantRow, get_field_defaults
 
 # The database evaluates a CASE from its start for each row, so its time is quadratic.
 MAX_CASE_ROW_COUNT = 100
+# In characters, which keeps a statement well below any default `max_allowed_packet`.
+MAX_VALUES_LENGTH = MEGABYTE
+UNESCAPED_TYPES = frozenset({bool, int, Decimal, date, datetime, SqlLiteral})
 
 
 class BoundColumn(NamedTuple):
     quoted_name: str
     bind_processor: Callable[[Any], Any] | None
+    is_uuid: bool
 
-    def encode_values(self, values: Iterable[Any]) -> Iterable[Any]:
-        return map(self.bind_processor, values) if self.bind_processor else values
+    def render_literals(self, cursor: Cursor, values: Sequence[Any]) -> list[str]:
+        """Most columns have one object in every row, and a run of it is rendered once."""
+        literals, previous_value, literal = [], None, "NULL"
+        for value in values:
+            if value is not previous_value:
+                previous_value, literal = value, self.render_literal(cursor, value)
+            literals.append(literal)
+        return literals
+
+    def render_literal(self, cursor: Cursor, value: Any) -> str:
+        if value is None:
+            return "NULL"
+        if self.is_uuid:
+            return f"X'{value.int:032x}'"
+        if self.bind_processor:
+            value = self.bind_processor(value)
+        if type(value) in UNESCAPED_TYPES:
+            return str(CONVERTERS[type(value)](value, CONVERTERS))
+        return cursor.mogrify("%s", [value])
 
 
 @cache
@@ -31,7 +57,9 @@ def get_bound_columns(dialect: Dialect, model: type[TenantRow]) -> dict[str, Bou
     """Return the columns of `model` by field name."""
     return {
         name: BoundColumn(
-            f"`{column.name}`", column.type.dialect_impl(dialect).bind_processor(dialect)
+            f"`{column.name}`",
+            column.type.dialect_impl(dialect).bind_processor(dialect),
+            isinstance(column.type, BinaryUuid),
         )
         for name, column in class_mapper(model).columns.items()
     }
@@ -50,7 +78,7 @@ def execute_insert(
     adds to its `added_fields`.
     """
     columns, defaults = get_bound_columns(connection.dialect, model), get_field_defaults(model)
-    values_by_column: dict[str, Iterable[Any]] = {}
+    cursor, literals_by_column = create_cursor(connection), {}
     for name, column in columns.items():
         if name in records[0]:
             values = [record[name] for record in records]
@@ -58,12 +86,9 @@ def execute_insert(
             values = [factory() for _ in records]
         else:
             values = [defaults.constants.get(name)] * len(records)
-        values_by_column[column.quoted_name] = column.encode_values(values)
+        literals_by_column[column.quoted_name] = column.render_literals(cursor, values)
 
-    sql = (
-        f"INSERT INTO `{model.__table__.name}` ({', '.join(values_by_column)}) "
-        f"VALUES ({render_placeholders(len(columns))})"
-    )
+    sql = f"INSERT INTO `{model.__table__.name}` ({', '.join(literals_by_column)}) VALUES %s"
     assignments = [
         template.format(columns[name].quoted_name)
         for template, names in (
@@ -74,33 +99,49 @@ def execute_insert(
     ]
     if assignments:
         sql += f" ON DUPLICATE KEY UPDATE {', '.join(assignments)}"
-    connection.exec_driver_sql(sql, list(zip(*values_by_column.values(), strict=True)))
+    for rows in join_rows(map(",".join, zip(*literals_by_column.values(), strict=True))):
+        connection.exec_driver_sql(sql, (SqlLiteral(rows),))
+
+
+def join_rows(rows: Iterable[str]) -> Iterator[str]:
+    """Yield VALUES lists, each of which ends with the row that passes MAX_VALUES_LENGTH."""
+    batch: list[str] = []
+    length = 0
+    for row in rows:
+        if length > MAX_VALUES_LENGTH:
+            yield ",".join(batch)
+            batch, length = [], 0
+        batch.append(f"({row})")
+        length += len(row)
+    yield ",".join(batch)
 
 
 def execute_update(
     connection: Connection, model: type[TenantRow], records: Sequence[Record]
 ) -> None:
     """Write each of `records`, which have the same keys, to the row that has its `id`."""
-    columns = get_bound_columns(connection.dialect, model)
+    columns, cursor = get_bound_columns(connection.dialect, model), create_cursor(connection)
     for offset in range(0, len(records), MAX_CASE_ROW_COUNT):
         batch = records[offset : offset + MAX_CASE_ROW_COUNT]
-        row_ids = [record["id"].bytes for record in batch]
-        assignments, parameters = [], []
-        for name in batch[0].keys() - {"id"}:
-            values = list(columns[name].encode_values(record[name] for record in batch))
-            if len(set(values)) == 1:
-                expression = "%s"
-                parameters.append(values[0])
-            else:
-                expression = f"CASE id{' WHEN %s THEN %s' * len(batch)} END"
-                parameters += chain.from_iterable(zip(row_ids, values, strict=True))
-            assignments.append(f"{columns[name].quoted_name} = {expression}")
+        literals_by_name = {
+            name: columns[name].render_literals(cursor, [record[name] for record in batch])
+            for name in batch[0]
+        }
+        row_ids = literals_by_name.pop("id")
+        assignments = ", ".join(f"{columns[name].quoted_name} = %s" for name in literals_by_name)
+        values = (render_case(row_ids, literals) for literals in literals_by_name.values())
         connection.exec_driver_sql(
-            f"UPDATE `{model.__table__.name}` SET {', '.join(assignments)} "
-            f"WHERE id IN ({render_placeholders(len(batch))})",
-            (*parameters, *row_ids),
+            f"UPDATE `{model.__table__.name}` SET {assignments} WHERE id IN (%s)",
+            tuple(map(SqlLiteral, (*values, ",".join(row_ids)))),
         )
 
 
-def render_placeholders(count: int) -> str:
-    return ", ".join(["%s"] * count)
+def render_case(row_ids: Sequence[str], literals: Sequence[str]) -> str:
+    if len(set(literals)) == 1:
+        return literals[0]
+    return f"CASE id {' '.join(map('WHEN {} THEN {}'.format, row_ids, literals))} END"
+
+
+def create_cursor(connection: Connection) -> Cursor:
+    """The driver escapes strings, because that depends on the connection's SQL mode."""
+    return cast(Cursor, connection.connection.cursor())

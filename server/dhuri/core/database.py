@@ -1,7 +1,7 @@
 """The engine and its sessions."""
 
 from datetime import date, datetime
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from pydantic_core import from_json, to_json
 from pymysql.constants import FIELD_TYPE
@@ -24,13 +24,20 @@ DATE_CONVERTERS = {
 }
 
 
-class JsonParameter(NamedTuple):
-    content: bytes
+class SqlLiteral(NamedTuple):
+    """A parameter that is already SQL. Unlike the text of a statement, errors do not show it."""
+
+    sql: str
 
 
-def render_json_literal(parameter: JsonParameter, _: object) -> str:
+def render_json_literal(value: object) -> SqlLiteral:
     """Hexadecimal needs no escaping, which PyMySQL does one character at a time."""
-    return f"_utf8mb4 X'{parameter.content.hex()}'"
+    return SqlLiteral(f"_utf8mb4 X'{to_json(value).hex()}'")
+
+
+CONVERTERS: dict[Any, Any] = (
+    conversions | DATE_CONVERTERS | {SqlLiteral: lambda literal, _: literal.sql}
+)
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -40,7 +47,7 @@ def create_database_engine(database_url: str) -> Engine:
         url,
         connect_args={
             "init_command": SESSION_SETUP_SQL,
-            "conv": conversions | DATE_CONVERTERS | {JsonParameter: render_json_literal},
+            "conv": CONVERTERS,
             **tls_options,
         },
         # Under REPEATABLE READ, a query before the company lock would fix a stale snapshot.
@@ -50,7 +57,7 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         pool_use_lifo=True,
         hide_parameters=True,
-        json_serializer=lambda value: JsonParameter(to_json(value)),
+        json_serializer=render_json_literal,
         json_deserializer=from_json,
     )
 
