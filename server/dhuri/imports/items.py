@@ -83,7 +83,7 @@ def import_items(context: WriteContext, body: ItemImport) -> ImportOutcome:
     stocked_ids = load_stocked_ids(context, [item.id for item in index.items_by_sku.values()])
     unused_skus = generate_skus(context, index)
     custom_fields = CustomFieldSet(context, Item)
-    new_records, inflows = [], []
+    new_items, inflows = [], []
 
     def import_row(row: ItemImportRow) -> RowStatus:
         stored_item = index.find_item(row)
@@ -104,12 +104,14 @@ def import_items(context: WriteContext, body: ItemImport) -> ImportOutcome:
             item.latest_cost = calculate_unit_cost(inflow.value, inflow.qty)
             item.has_default_cost = True
         index.add_item(item)
-        new_records.append(vars(item))
+        new_items.append(item)
         return RowStatus.ADDED
 
     outcome = collect_outcomes(body.rows, import_row)
     if not body.is_preview:
-        context.insert_records(Item, new_records)
+        context.insert_records(Item, [vars(item) for item in new_items])
+        # The posting changes none of them, so it need not read them back as ORM objects.
+        context.resolved_rows[Item].update((item.id, item) for item in new_items)
         post_opening_stock(context, body.date, inflows)
     return outcome
 

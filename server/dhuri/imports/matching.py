@@ -28,16 +28,14 @@ class ItemLookup:
     """Loads the items that have any of `references` as their SKU or name."""
 
     def __init__(self, context: ReadContext, references: Collection[str]) -> None:
-        items_by_id = {
-            item.id: item
-            for condition in (HAS_SKU, HAS_NAME)
-            for item in context.list_rows(Item, condition, references=list(references))
-        }
         self.items_by_sku: dict[str, Item] = {}
         self.items_by_name: dict[str, list[Item]] = defaultdict(list)
-        for item in items_by_id.values():
+        for item in context.list_rows(Item, HAS_SKU, references=list(references)):
             self.items_by_sku[build_match_key(item.sku)] = item
-            self.items_by_name[build_match_key(item.name)].append(item)
+        if names := [name for name in references if build_match_key(name) not in self.items_by_sku]:
+            for item in context.list_rows(Item, HAS_NAME, references=names):
+                self.items_by_sku[build_match_key(item.sku)] = item
+                self.items_by_name[build_match_key(item.name)].append(item)
 
     def get_item(self, reference: str) -> Item:
         return self.items_by_sku.get(build_match_key(reference)) or self.get_named_item(reference)

@@ -2,6 +2,7 @@ import pytest
 
 from tests.imports.factories import build_import, import_rows
 from tests.support.clients import add_user, create_company
+from tests.support.database import record_queries
 from tests.support.factories import create_item, get_account_balances, get_stock
 
 BOLT = {"sku": "00420", "name": "Bolt", "purchase_rate": 450, "opening_stock": {"qty": 12}}
@@ -85,3 +86,11 @@ def test_a_location_of_another_company_is_not_found(owner, http):
     body = build_import([BOLT], location_id=create_company(http).location_id)
 
     assert owner.post("/imports/items", body).status_code == 404
+
+
+def test_new_items_are_not_read_back_for_their_opening_stock(owner):
+    with record_queries(owner.engine) as queries:
+        import_rows(owner, "items", BOLT)
+
+    assert not any("items.id IN" in query for query in queries)
+    assert owner.list_records("/items")[0]["latest_cost"] == "450.000000"

@@ -2,6 +2,7 @@ import pytest
 
 from tests.imports.factories import import_rows
 from tests.support.clients import add_user
+from tests.support.database import record_queries
 from tests.support.factories import (
     create_branch,
     create_item,
@@ -65,3 +66,12 @@ def test_location_outside_the_callers_branches_is_not_found(owner):
     outcomes = import_rows(clerk, "opening-stock", ROW | {"location": "Godown"})
 
     assert outcomes == ['There is no location "Godown". Add it first.']
+
+
+def test_items_named_by_code_are_found_with_one_query(owner):
+    create_item(owner, sku="B-1")
+
+    with record_queries(owner.engine) as queries:
+        import_rows(owner, "opening-stock", ROW)
+
+    assert sum("FROM items" in query for query in queries) == 1
