@@ -102,13 +102,14 @@ def describe_fields(
     formatter: ValueFormatter, table: Table, before: Record, after: Record, omitted_field: str
 ) -> Iterator[FieldChange]:
     is_update = bool(before and after)
-    for column in table.c:
-        if column.name in INTERNAL_FIELDS or column.name == omitted_field:
+    for name in table.c.keys():  # noqa: SIM118 - iterating `table.c` gives columns
+        old_value, new_value = before.get(name), after.get(name)
+        if old_value == new_value or name in INTERNAL_FIELDS or name == omitted_field:
             continue
-        old_text = formatter.describe_column(table, column.name, before.get(column.name))
-        new_text = formatter.describe_column(table, column.name, after.get(column.name))
+        old_text = formatter.describe_column(table, name, old_value)
+        new_text = formatter.describe_column(table, name, new_value)
         if old_text != new_text and (is_update or (old_text or new_text) not in UNSET_TEXTS):
-            yield FieldChange(label=describe_field(column.name), before=old_text, after=new_text)
+            yield FieldChange(label=describe_field(name), before=old_text, after=new_text)
 
 
 def describe_custom_values(
@@ -123,6 +124,8 @@ def describe_custom_values(
 
 
 def describe_permissions(old_keys: list[str], new_keys: list[str]) -> Iterator[FieldChange]:
+    if old_keys == new_keys:
+        return
     for key, permission in PERMISSIONS.items():
         before, after = (
             "Allowed" if key in keys else "Not allowed" for keys in (old_keys, new_keys)

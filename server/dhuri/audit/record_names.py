@@ -2,10 +2,11 @@
 
 import json
 from collections.abc import Collection
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Table, func, select, text, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, Table, func, select, text, union_all
 
 from dhuri.core.caller import Caller
 from dhuri.core.columns import BinaryUuid
@@ -32,24 +33,29 @@ def fetch_record_names(context: ReadContext, record_ids: Collection[UUID]) -> di
     if not record_ids:
         return {}
     hex_ids = json.dumps([record_id.hex for record_id in record_ids])
-    ids = SELECT_IDS.bindparams(hex_ids=hex_ids).columns(id=BinaryUuid).cte("record_ids")
+    names_by_id: dict[str, str] = {}
+    for row in context.fetch_rows(select_names(context.caller), hex_ids=hex_ids):
+        # A one-to-one table shares its ids with the table that was registered before it.
+        names_by_id.setdefault(str(row["id"]), row["name"] or "")
+    return names_by_id
+
+
+@lru_cache(maxsize=2)
+def select_names(caller: Caller) -> CompoundSelect[Any]:
+    """Building a union of every table takes as long as running it, so later pages reuse it."""
+    ids = SELECT_IDS.columns(id=BinaryUuid).cte("record_ids")
     statements = []
     for model, entity in ENTITIES_BY_MODEL.items():
         table = model.__table__
-        name = build_name_expression(table, context.caller)
+        name = build_name_expression(table, caller)
         if model.is_audited and name is not None:
             statement = select(table.c.id, name.label("name")).where(table.c.id == ids.c.id)
             if issubclass(model, ChildRow):
                 statement = statement.join_from(
                     table, entity.table, table.c[model.parent_field] == entity.table.c.id
                 )
-            statements.append(statement.where(entity.build_view_filter(context.caller)))
-
-    names_by_id: dict[str, str] = {}
-    for row in context.fetch_rows(union_all(*statements)):
-        # A one-to-one table shares its ids with the table that was registered before it.
-        names_by_id.setdefault(str(row["id"]), row["name"] or "")
-    return names_by_id
+            statements.append(statement.where(entity.build_view_filter(caller)))
+    return union_all(*statements)
 
 
 def find_name_column(table: Table) -> ColumnElement[Any] | None:

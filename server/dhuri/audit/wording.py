@@ -7,6 +7,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time
 from decimal import Decimal
+from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import Enum, Numeric, Table, Time
@@ -81,6 +82,7 @@ def describe_key(key: str) -> str:
     return capitalize_text(" ".join(words))
 
 
+@lru_cache(maxsize=1024)
 def describe_field(name: str) -> str:
     return FIELD_LABELS.get(name) or describe_key(re.sub(r"^is_|_ids?$|(?<=state)_code$", "", name))
 
@@ -116,9 +118,9 @@ class ValueFormatter:
     custom_fields: Sequence[CustomField] = ()
 
     def describe_column(self, table: Table, name: str, value: Any) -> str:
-        column_type = table.c[name].type if name in table.c else None
         if value is None:
             return ""
+        column_type = table.c[name].type if name in table.c else None
         if isinstance(column_type, Numeric):
             return describe_number(Decimal(value), column_type)
         if isinstance(column_type, Time):

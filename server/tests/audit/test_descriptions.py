@@ -104,3 +104,12 @@ def test_date_filter_includes_both_end_dates(owner):
     assert count_entries({"from": today, "to": today}) == 1
     assert count_entries({"to": today - timedelta(days=1)}) == 0
     assert count_entries({"from": today + timedelta(days=1)}) == 0
+
+
+def test_later_request_shows_the_current_name_of_a_record(owner):
+    item = create_item(owner)
+    get_latest_entry(owner, item["id"])
+
+    owner.patch_json(f"/items/{item['id']}", {"name": "Seal"})
+
+    assert get_latest_entry(owner, item["id"])["record_name"] == "Seal"
