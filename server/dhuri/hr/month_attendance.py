@@ -106,14 +106,19 @@ def select_attendance(
     """Select the employee's id, the JSON of the other days, and the fields of FullDayTotals."""
     is_summed = attendance.date.in_(summable_dates) & IS_FULL_DAY
     day_bit = literal(1).bitwise_lshift(func.dayofmonth(attendance.date))
+
+    def sum_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
+        """Most values are zero, which is cheaper to test than `is_summed`."""
+        return func.coalesce(func.sum(case(((column != 0) & is_summed, column))), 0)
+
     statement = select(
         attendance.employee_id,
         # Without the cast, MariaDB finds no common collation for a union.
         cast(func.group_concat(case((~is_summed, build_day_json()))), String),
         func.bit_or(case((is_summed, day_bit))),
         func.count(case(((attendance.late_minutes > 0) & is_summed, 1))),
-        cast(func.sum(case((is_summed, attendance.overtime_minutes))), Integer),
-        func.sum(case((is_summed, attendance.piece_qty))),
+        cast(sum_column(attendance.overtime_minutes), Integer),
+        sum_column(attendance.piece_qty),
     ).where(
         attendance.company_id == context.company.id,
         attendance.employee_id.in_(employee_ids),

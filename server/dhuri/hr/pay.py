@@ -25,16 +25,17 @@ class Pay:
 
 
 def load_pay_histories(
-    context: ReadContext, employee_ids: Collection[UUID]
+    context: ReadContext, employee_ids: Collection[UUID], *, includes_components: bool = True
 ) -> dict[UUID, list[Pay]]:
-    """Return each employee's revisions, oldest first, with two queries."""
+    """Return each employee's revisions, oldest first, with at most two queries."""
     statement = context.select_company_rows(PayRevision).where(
         col(PayRevision.employee_id).in_(employee_ids)
     )
     revisions = context.session.exec(statement.order_by(col(PayRevision.effective_from))).all()
     components_by_revision_id = defaultdict(list)
-    for component in context.list_children(PayComponent, *(row.id for row in revisions)):
-        components_by_revision_id[component.pay_revision_id].append(component)
+    if includes_components:
+        for component in context.list_children(PayComponent, *(row.id for row in revisions)):
+            components_by_revision_id[component.pay_revision_id].append(component)
     histories = defaultdict(list)
     for revision in revisions:
         pay = Pay(revision, components_by_revision_id[revision.id])

@@ -63,7 +63,7 @@ def build_register_row(summary: MonthSummary, today: date) -> Record:
 
 def build_register(context: ReadContext, params: ReportParams) -> ReportResult:
     in_branch = params.build_branch_filter(context, col(Employee.branch_id))
-    summaries = summarize_month(context, params.choices["month"], in_branch)
+    summaries = summarize_month(context, params.choices["month"], in_branch, is_for_payroll=False)
     today = get_business_date()
     rows = [build_register_row(summary, today) for summary in summaries]
     totals = {key: sum_decimals(row[key] for row in rows) for key in DAY_LABELS}

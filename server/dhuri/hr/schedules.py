@@ -1,9 +1,11 @@
 """Which shift an employee works on a date, and which date a punch belongs to."""
 
 from collections import defaultdict
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Hashable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from itertools import filterfalse
+from typing import Any
 from uuid import UUID
 
 from sqlmodel import col
@@ -12,6 +14,7 @@ from dhuri.core.context import ReadContext
 from dhuri.core.dates import BUSINESS_TIMEZONE, ONE_DAY, get_business_date
 from dhuri.holidays.calendar import HolidayCalendar, load_holiday_calendar
 from dhuri.hr.models import Employee, RosterEntry, Shift
+from dhuri.hr.periods import list_dates
 
 MIN_OUT_PUNCH_WINDOW = timedelta(hours=2)
 
@@ -37,6 +40,8 @@ class Schedule:
     holidays: HolidayCalendar
     window_end_cache: dict[date, datetime]
     """Employees who have one shift and no roster entry share it."""
+    working_day_cache: dict[tuple[date, date], tuple[date, ...]]
+    """Employees who have one branch, the same weekly offs and no roster entry share it."""
 
     def get_assignment(self, day: date) -> RosterEntry | Employee:
         for entry in self.roster_entries:
@@ -50,6 +55,12 @@ class Schedule:
     def is_day_off(self, day: date) -> bool:
         is_weekly_off = day.isoweekday() in self.get_assignment(day).weekly_offs
         return is_weekly_off or self.holidays.is_holiday(day, self.employee.branch_id)
+
+    def list_working_days(self, start: date, end: date) -> tuple[date, ...]:
+        if (start, end) not in self.working_day_cache:
+            working_days = filterfalse(self.is_day_off, list_dates(start, end))
+            self.working_day_cache[start, end] = tuple(working_days)
+        return self.working_day_cache[start, end]
 
     def get_window_end(self, day: date) -> datetime:
         """Return when punches stop counting for `day`: midway to the next day's shift."""
@@ -81,10 +92,16 @@ def load_schedules(
     entries_by_employee_id = defaultdict(list)
     for entry in context.session.exec(statement.order_by(col(RosterEntry.priority).desc())):
         entries_by_employee_id[entry.employee_id].append(entry)
-    caches_by_shift_id: dict[UUID, dict[date, datetime]] = defaultdict(dict)
+    caches: dict[Hashable, dict[Any, Any]] = defaultdict(dict)
     schedules = {}
     for employee in employees:
         entries = entries_by_employee_id[employee.id]
-        cache = {} if entries else caches_by_shift_id[employee.shift_id]
-        schedules[employee.id] = Schedule(employee, entries, shifts_by_id, holidays, cache)
+        schedules[employee.id] = Schedule(
+            employee,
+            entries,
+            shifts_by_id,
+            holidays,
+            window_end_cache={} if entries else caches[employee.shift_id],
+            working_day_cache={} if entries else caches[employee.branch_id, *employee.weekly_offs],
+        )
     return schedules

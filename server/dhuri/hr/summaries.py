@@ -4,9 +4,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
-from itertools import filterfalse
+from functools import cache
 
 from sqlalchemy import ColumnElement, func
+from sqlalchemy.orm import load_only
 from sqlmodel import col
 
 from dhuri.core.context import ReadContext
@@ -24,6 +25,10 @@ from dhuri.hr.pay import Pay, find_pay, load_pay_histories
 from dhuri.hr.periods import list_dates
 from dhuri.hr.schedules import Schedule, calculate_shift_length, load_schedules
 
+EMPLOYEE_FIELDS = (
+    *("code", "name", "department", "doj", "exit_date"),
+    *("branch_id", "shift_id", "weekly_offs"),
+)
 WORKED_DAYS_BY_STATUS = {AttendanceStatus.PRESENT: Decimal(1), AttendanceStatus.HALF: HALF_DAY}
 
 
@@ -70,21 +75,31 @@ class MonthSummary:
 
 
 def summarize_month(
-    context: ReadContext, month: str, *employee_filters: ColumnElement[bool]
+    context: ReadContext,
+    month: str,
+    *employee_filters: ColumnElement[bool],
+    is_for_payroll: bool = True,
 ) -> list[MonthSummary]:
     """Summarise everyone employed in `month`, in order of code, with seven queries.
 
     It reads the whole company and includes pay: the caller applies scope and permissions.
+    Without `is_for_payroll`, it loads only EMPLOYEE_FIELDS, and no pay components.
     """
     start, end = get_month_range(month)
     statement = context.select_company_rows(Employee).where(
         Employee.doj <= end, func.coalesce(Employee.exit_date, end) >= start, *employee_filters
     )
+    if not is_for_payroll:
+        attributes = (getattr(Employee, name) for name in EMPLOYEE_FIELDS)
+        statement = statement.options(load_only(*attributes, raiseload=True))
     employees = context.session.exec(statement.order_by(col(Employee.code))).all()
     schedules = load_schedules(context, employees, start, end)
-    pay_histories = load_pay_histories(context, schedules)
+    pay_histories = load_pay_histories(context, schedules, includes_components=is_for_payroll)
+    list_shared_dates = cache(list_dates)
     employed_dates = {
-        employee.id: list_dates(max(start, employee.doj), min(end, employee.exit_date or end))
+        employee.id: list_shared_dates(
+            max(start, employee.doj), min(end, employee.exit_date or end)
+        )
         for employee in employees
     }
     summable_dates = {
@@ -109,7 +124,7 @@ def list_summable_dates(
     """Return the working days, unless a pay revision splits them between two pay periods."""
     if any(pay.revision.effective_from in employed_dates[1:] for pay in pay_history[1:]):
         return ()
-    return tuple(filterfalse(schedule.is_day_off, employed_dates))
+    return schedule.list_working_days(employed_dates[0], employed_dates[-1])
 
 
 def summarize_employee(

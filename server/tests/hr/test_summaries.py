@@ -152,3 +152,12 @@ def test_register_totals_the_month_for_the_callers_branches(owner, employee):
 
     keys = ("present_days", "absent_days", "unmarked_days", "late_marks", "overtime_hours")
     assert [Decimal(row[key]) for key in keys] == [1, 1, 25, 1, Decimal("1.5")]
+
+
+def test_register_applies_the_weekly_offs_of_each_employee(owner):
+    for weekly_offs in ([7], [2]):
+        mark_day(owner, create_employee(owner, weekly_offs=weekly_offs), "2026-12-01")
+
+    rows = owner.get_json("/reports/attendance-register", month="2026-12")["rows"]
+
+    assert sorted(Decimal(row["overtime_hours"]) > 0 for row in rows) == [False, True]
