@@ -37,7 +37,7 @@ class DocumentStatus(StrEnum):
 
 
 SEARCH_FIELDS = ("number", "party_name", "supplier_bill_number", "order_reference")
-DOCUMENT_STATUS_INDEX = "ix_documents_company_id_status_kind"
+DOCUMENT_STATUS_INDEX = "ix_documents_status_covering"
 DOCUMENT_SEARCH_INDEX = "ix_documents_search_covering"
 DOCUMENT_TAX_INDEX = "ix_documents_tax_covering"
 DOCUMENT_LIST_INDEX = "ix_documents_list_covering"
@@ -53,7 +53,12 @@ class Document(CompanyRow, table=True):
     __table_args__ = (
         Index(None, "company_id", "date"),
         Index(None, "company_id", "kind", "date"),
-        Index(DOCUMENT_STATUS_INDEX, "company_id", "status", "kind"),
+        # Covers the totals of the reminder pass.
+        Index(
+            DOCUMENT_STATUS_INDEX,
+            *("company_id", "status", "kind", "party_id", "branch_id", "date", "due_date"),
+            *("total", "tds", "settled_amount"),
+        ),
         Index(None, "party_id", "supplier_bill_number"),
         Index(None, "origin_id"),
         Index(DOCUMENT_SEARCH_INDEX, "company_id", "kind", *SEARCH_FIELDS),

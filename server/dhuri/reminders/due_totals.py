@@ -1,7 +1,7 @@
 """Totals the debts that have reached a step of the payment rule, by party and branch."""
 
 from collections.abc import Set
-from datetime import date
+from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -53,8 +53,9 @@ def select_gross_totals(
 def select_totals(amounts: Subquery, rule: NotificationRule, schedule_date: date) -> Select[Any]:
     rows = amounts.c
     step_age = build_step_age(rule, rows.due_date, schedule_date)
+    has_step = rows.due_date <= schedule_date - timedelta(days=min(rule.day_offsets))
     # The receipt for a cash sale is entered after its invoice, so its own day is skipped.
-    is_due = (rows.amount > 0) & (rows.date < schedule_date) & step_age.is_not(None)
+    is_due = has_step & (rows.date < schedule_date) & (rows.amount > 0)
     return select(
         *rows["party_id", "branch_id"],
         func.min(case((is_due, step_age))).label("step_age"),

@@ -1,6 +1,6 @@
 """A rule's steps: the days, counted from a due date, on which it sends a reminder."""
 
-from datetime import date
+from datetime import date, timedelta
 from typing import Any
 
 from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, case, func
@@ -28,4 +28,6 @@ def build_step_age(
     }
     if rule.repeat_days:
         ages[rule.day_offsets[-1]] %= rule.repeat_days
-    return case(*((days_past_due >= offset, age) for offset, age in ages.items()))
+    return case(
+        *((due_date <= schedule_date - timedelta(days=offset), age) for offset, age in ages.items())
+    )
