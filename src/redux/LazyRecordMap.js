@@ -15,8 +15,10 @@ export class LazyRecordMap {
 
   getIndex() {
     if (!this.recordsById) {
-      this.recordsById = new Map();
-      this.records.forEach(record => this.recordsById.set(record.id, record));
+      // `records` throws for a corrupt shard, which must not leave an empty index.
+      const recordsById = new Map();
+      this.records.forEach(record => recordsById.set(record.id, record));
+      this.recordsById = recordsById;
     }
     return this.recordsById;
   }
