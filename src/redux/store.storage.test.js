@@ -85,6 +85,18 @@ describe.each([
   });
 });
 
+test('a garbled shard closes the cache even if storage cannot delete it', async () => {
+  await queueMove('5');
+  await store.dispatch(requestSync());
+  const key = listStoredKeys('cache').find(cacheKey => cacheKey.includes('shard|'));
+  await adapters.storage.setItem(key, adapters.storage.values.get(key).replace('{', '?'));
+  jest.spyOn(adapters.storage, 'removeMany').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+  await restartApp(state => selectSyncStatus(state) === 'storage_failed');
+
+  expect(selectSync(store.getState())).toMatchObject({isCacheReady: false, wasCacheCorrupt: true});
+});
+
 describe('a corrupt queue entry', () => {
   const corruptFirstEntry = text => {
     adapters.storage.values.set(listStoredKeys('queue')[0], text);

@@ -67,15 +67,25 @@ export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, l
     });
   };
 
+  /** Withdraws a corrupt cache, also when `loadStep` rejects because storage cannot delete it. */
+  const runLoadStep = async loadStep => {
+    let isCacheIntact = false;
+    try {
+      isCacheIntact = await loadStep();
+      return isCacheIntact;
+    } finally {
+      if (!isCacheIntact) {
+        publishCache({wasCacheCorrupt: true});
+      }
+    }
+  };
+
   const finishLoading = async () => {
-    if (!(await cache.parseInitialRecords())) {
-      publishCache({wasCacheCorrupt: true});
+    if (!(await runLoadStep(cache.parseInitialRecords))) {
       return;
     }
     listener.onInitialRecordsParsed();
-    if (!(await cache.loadDeferredRecords())) {
-      publishCache({wasCacheCorrupt: true});
-    } else if (cache.getCheckpoint().is_complete) {
+    if ((await runLoadStep(cache.loadDeferredRecords)) && cache.getCheckpoint().is_complete) {
       listener.onDeferredRecordsLoaded({recordsByEntity: cache.getDeferredRecordsByEntity()});
     }
   };
