@@ -1,8 +1,10 @@
 import {ErrorBoundary} from 'react-error-boundary';
+import {useSelector} from 'react-redux';
 import EmptyState from '../components/EmptyState';
 import Screen from '../components/Screen';
 import {useBackAction} from '../hooks/useBackAction';
 import {usePermission} from '../hooks/usePermission';
+import {selectIsCacheParsed} from '../redux/selectors/session';
 
 const CrashedScreen = ({resetErrorBoundary}) => (
   <Screen title="Something went wrong">
@@ -29,11 +31,16 @@ const NotPermittedScreen = () => (
 );
 
 /** Replaces a screen that the user may not open, or that throws while it renders. */
-const ScreenGuard = ({permissions = [], children}) =>
-  usePermission(...permissions) ? (
-    <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>
+const ScreenGuard = ({permissions = [], children}) => {
+  // A stored Home figure of another shape throws only until the parsed cache replaces it.
+  const isCacheParsed = useSelector(selectIsCacheParsed);
+  return usePermission(...permissions) ? (
+    <ErrorBoundary FallbackComponent={CrashedScreen} resetKeys={[isCacheParsed]}>
+      {children}
+    </ErrorBoundary>
   ) : (
     <NotPermittedScreen />
   );
+};
 
 export default ScreenGuard;
