@@ -1,4 +1,5 @@
 const {API_URL} = require('../support/config');
+const {editLine, submitEditor} = require('../support/documents');
 const {expect, test} = require('../support/fixtures');
 const {enterStock} = require('../support/stock');
 
@@ -14,6 +15,24 @@ const createFailedIssue = async (app, owner) => {
   await app.expectSyncStatus('1 failed');
   await app.openSyncQueue();
   return item;
+};
+
+/** Opens the editor of a failed invoice, whose second of three lines exceeded the stock. */
+const editFailedInvoice = async (app, owner) => {
+  const party = await owner.createParty();
+  const lines = [];
+  for (const [name, stockQty] of Object.entries({Axle: 10, Bearing: 2, Coupling: 10})) {
+    const item = await owner.createItem({name});
+    await owner.moveStock(item, stockQty, 10);
+    lines.push({item_id: item.id, qty: '5', rate: '20'});
+  }
+  await app.signIn(owner.email);
+  const initialBody = {party_id: party.id, lines};
+  await app.openScreen('DocumentEditor', {kind: 'INVOICE', initialBody});
+  await submitEditor(app);
+  await app.openScreen('SyncQueue');
+  await app.pressButton('Edit');
+  await expect(app.getRow('Bearing')).toContainText('Check this line');
 };
 
 test('acceptance check 5: an offline issue beyond the stock fails with a message', async ({
@@ -48,6 +67,28 @@ test('Edit reopens the form, and the corrected entry replaces the failed one', a
 
   await expect(app.getText('Nothing is waiting')).toBeVisible();
   expect(await owner.getStockQty(item)).toBe(0);
+});
+
+test("a line's server error stays with it when an earlier line is removed", async ({
+  app,
+  owner,
+}) => {
+  await editFailedInvoice(app, owner);
+
+  await app.pressRow('Axle');
+  await app.pressButton('Remove');
+
+  await expect(app.getRow('Axle')).toBeHidden();
+  await expect(app.getRow('Bearing')).toContainText('Check this line');
+  await expect(app.getRow('Coupling')).not.toContainText('Check this line');
+});
+
+test("a line's server error ends when the line is corrected", async ({app, owner}) => {
+  await editFailedInvoice(app, owner);
+
+  await editLine(app, 'Bearing', {Quantity: '2'});
+
+  await expect(app.getRow('Bearing')).not.toContainText('Check this line');
 });
 
 test('Discard removes the failed entry', async ({app, owner}) => {

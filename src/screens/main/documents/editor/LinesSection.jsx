@@ -10,6 +10,7 @@ import {useField} from '../../../../components/forms/useField';
 import {useFieldError} from '../../../../components/forms/useFieldError';
 import {useItemPicker} from '../../../../components/pickers/useItemPicker';
 import {spacing} from '../../../../theme';
+import {isJsonEqual} from '../../../../utils/collections';
 import {DOCUMENT_KINDS, getLocationField} from '../../../../utils/documentKinds';
 import {hasInheritedTaxTerms, isPriced} from '../../../../utils/documents';
 import {isStockItem} from '../../../../utils/stock';
@@ -44,8 +45,10 @@ const validateLines = (preview, inputs) => {
 
 const LinesSection = ({preview}) => {
   const {document} = preview;
-  const {getValues} = useFormContext();
+  const {getValues, formState} = useFormContext();
   const serverErrors = useFieldError('lines');
+  // An error's index refers to the lines that were sent, which are the form's default values.
+  const rejectedInputs = formState.defaultValues.lines.filter((_, index) => serverErrors?.[index]);
   const field = useField({
     name: 'lines',
     isRequired: true,
@@ -90,10 +93,10 @@ const LinesSection = ({preview}) => {
     field.onChange(inputs.toSpliced(findIndex(openInput), 1));
   };
 
-  const renderRow = (input, index) => {
+  const renderRow = input => {
     const line = preview.buildLine(input);
     const excessError = field.error && findExcessError(preview, line);
-    const error = serverErrors?.[index]
+    const error = rejectedInputs.some(rejectedInput => isJsonEqual(rejectedInput, input))
       ? 'Check this line'
       : (findLineError(preview, input) ?? excessError);
     const warning = findStockWarning(preview, line);
