@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectBranchFilter} from '../redux/selectors/company';
-import {selectStoredFigures} from '../redux/selectors/session';
+import {selectAccess, selectStoredFigures} from '../redux/selectors/session';
 import {saveHomeFigure} from '../redux/thunks/company';
 import {isJsonEqual} from '../utils/collections';
 
@@ -16,10 +16,12 @@ export const useHomeFigure = (name, selectFigure) => {
     state => selectStoredFigures(state)?.[key] ?? selectFigure(state),
     isJsonEqual,
   );
+  // A rebuild of the cache deletes the stored figures, and replaces this object.
+  const access = useSelector(selectAccess);
 
   useEffect(() => {
     dispatch(saveHomeFigure(key, figure));
-  }, [dispatch, key, figure]);
+  }, [dispatch, key, figure, access]);
 
   return figure;
 };

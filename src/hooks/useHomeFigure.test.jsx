@@ -9,6 +9,16 @@ import {useHomeFigure} from './useHomeFigure';
 
 const BRANCH = {id: 'depot', name: 'Depot'};
 
+const replaceCache = (store, storedFigures) =>
+  store.dispatch(
+    cacheReplaced({
+      recordsByEntity: {branches: [BRANCH]},
+      checkpoint: {is_complete: true, access: {branch_ids: null}},
+      operations: [],
+      storedFigures,
+    }),
+  );
+
 const renderFigure = (storedFigures, branchId) => {
   const saveHomeFigure = jest.fn(async () => {});
   const selectFigure = jest.fn(() => ({value: 'current'}));
@@ -27,14 +37,7 @@ const renderFigure = (storedFigures, branchId) => {
         thunk: {extraArgument: {syncEngine: {cache: {saveHomeFigure}}}},
       }),
   });
-  store.dispatch(
-    cacheReplaced({
-      recordsByEntity: {branches: [BRANCH]},
-      checkpoint: {is_complete: true, access: {branch_ids: null}},
-      operations: [],
-      storedFigures,
-    }),
-  );
+  replaceCache(store, storedFigures);
   const wrapper = ({children}) => <Provider store={store}>{children}</Provider>;
   const {result} = renderHook(() => useHomeFigure('stock', selectFigure), {wrapper});
   return {result, store, selectFigure, saveHomeFigure};
@@ -65,4 +68,12 @@ test('a calculated figure is stored under its branch', () => {
   const {saveHomeFigure} = renderFigure({}, BRANCH.id);
 
   expect(saveHomeFigure.mock.calls).toEqual([['stock|depot', {value: 'current'}]]);
+});
+
+test('an unchanged figure is stored again after a rebuild of the cache', () => {
+  const {store, saveHomeFigure} = renderFigure({});
+
+  act(() => replaceCache(store));
+
+  expect(saveHomeFigure).toHaveBeenCalledTimes(2);
 });
