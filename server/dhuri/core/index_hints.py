@@ -1,11 +1,19 @@
 from typing import Any
 
-from sqlalchemy import Column, FromClause, Index, Select, UniqueConstraint
+from sqlalchemy import Column, FromClause, Index, Select, Table, UniqueConstraint
 
 
 def force_index(statement: Select[Any], table: FromClause, index_name: str) -> Select[Any]:
     """MySQL prefers a lookup on a key prefix to a wide range scan, and then reads each row."""
     return statement.with_hint(table, f"FORCE INDEX ({index_name})")
+
+
+def force_revision_index(statement: Select[Any], table: Table) -> Select[Any]:
+    """For a query of the rows that changed after a revision."""
+    [index] = (
+        index for index in table.indexes if index.columns.keys()[:2] == ["company_id", "revision"]
+    )
+    return force_index(statement, table, str(index.name))
 
 
 def find_index_name(reference: Column[Any]) -> str:

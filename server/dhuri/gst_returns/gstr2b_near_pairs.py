@@ -14,7 +14,7 @@ from sqlalchemy import ColumnElement, Select, delete, false, select, true, union
 
 from dhuri.core.caller import build_system_caller
 from dhuri.core.context import ReadContext, WriteContext
-from dhuri.core.index_hints import force_index
+from dhuri.core.index_hints import force_index, force_revision_index
 from dhuri.core.tables import Record
 from dhuri.documents.models import DocumentKind, DocumentStatus
 from dhuri.documents.tax_totals import IS_TAXED_TRANSFER
@@ -126,7 +126,7 @@ def select_changed_bills(
         (documents, TRANSFER_COLUMNS, IS_TAXED_TRANSFER, is_cancelled),
         (expenses, EXPENSE_COLUMNS, true(), expenses.status == VoucherStatus.REVERSED),
     ):
-        yield select(*(columns[name].label(name) for name in KEY_FIELDS)).where(
+        statement = select(*(columns[name].label(name) for name in KEY_FIELDS)).where(
             table.company_id == context.company.id,
             table.revision > revision,
             is_bill,
@@ -134,6 +134,7 @@ def select_changed_bills(
             columns["supplier_gstin"].in_(select_near_values("supplier_gstin", is_own)),
             is_void | table.id.not_in(select_near_values("id", is_own)),
         )
+        yield force_revision_index(statement, table.id.table)
 
 
 def select_near_values(field_name: str, condition: ColumnElement[bool]) -> Select[Any]:
