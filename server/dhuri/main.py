@@ -12,6 +12,7 @@ from dhuri.core.cache_control import NoStoreMiddleware
 from dhuri.core.compression import CompressionMiddleware
 from dhuri.core.database import create_database_engine
 from dhuri.core.error_handlers import register_error_handlers
+from dhuri.core.heap_trimming import HeapTrimMiddleware
 from dhuri.core.interpreter import prepare_interpreter
 from dhuri.core.messaging import MailSender, SmsGateway, build_mail_sender, build_sms_gateway
 from dhuri.core.request_logging import RequestLoggingMiddleware
@@ -55,6 +56,7 @@ def create_api() -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
+    app.add_middleware(HeapTrimMiddleware)
     register_error_handlers(app)
     # include_router would keep a second copy of every route's dependencies in each worker.
     app.routes.extend(ROUTES)
