@@ -1,5 +1,6 @@
 import {isJsonEqual} from '../../utils/collections';
 import {isCardOpen} from '../../utils/jobCards';
+import {waitForTask} from '../../utils/waitForPaint';
 import {listKeys, removeKeys, writeEntries} from './batches';
 import {createShardStore} from './createShardStore';
 import {CACHE_KEY_PREFIX} from './keys';
@@ -127,6 +128,8 @@ export const createCacheStorage = (storage, prefix) => {
 
     parseInitialRecords: () =>
       loadOrDiscard(async () => {
+        // Home renders in the current task, and the first shards would delay its frame.
+        await waitForTask();
         await initial.parseShards();
         // A reader that first ran after `savePages` would return rows that are not yet published.
         Object.values(initialReaders).forEach(readRecords => readRecords());

@@ -1,4 +1,5 @@
 import {createMemoryStorage} from '../../../dev/testing/createMemoryStorage';
+import {waitForTask} from '../../utils/waitForPaint';
 import {createCacheStorage} from './createCacheStorage';
 
 const CHECKPOINT = {cursor: 'c', applied_op_ids: [], is_complete: true};
@@ -149,6 +150,7 @@ test('a reader that runs between two parsing tasks returns the whole table', asy
   await saveItems(buildRecords(6000));
   cache = await reopenCache();
   const parsing = cache.parseInitialRecords();
+  await waitForTask();
 
   expect(cache.getInitialReaders().items()).toHaveLength(6000);
   expect(await parsing).toBe(true);
