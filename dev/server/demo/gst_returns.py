@@ -9,7 +9,7 @@ from dhuri.core.tables import Record
 from dhuri.gst_returns.amounts import AMOUNT_FIELDS, TAX_FIELDS
 from dhuri.gst_returns.gstr2b_file import Gstr2bStatement
 from dhuri.gst_returns.gstr2b_imports import import_statements
-from dhuri.gst_returns.gstr2b_reconciliation import list_open_bills
+from dhuri.gst_returns.gstr2b_open_entries import list_open_bills
 from dhuri.gst_returns.periods import resolve_period
 from dhuri.gst_returns.schemas import ReturnQuery
 from dhuri.payments.expenses import create_expense

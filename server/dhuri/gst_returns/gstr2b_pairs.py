@@ -23,13 +23,8 @@ from dhuri.gst_returns.gstr2b_open_entries import (
     select_open_bills,
 )
 from dhuri.gst_returns.gstr2b_versions import list_versioned_row_ids
-from dhuri.gst_returns.inward import (
-    expenses,
-)
-from dhuri.gst_returns.models import (
-    GSTR2B_NUMBER_INDEX,
-    Gstr2bImport,
-)
+from dhuri.gst_returns.inward import expenses
+from dhuri.gst_returns.models import GSTR2B_NUMBER_INDEX, Gstr2bImport
 from dhuri.gst_returns.outward import documents
 from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.ledger.models import VoucherStatus

@@ -5,13 +5,7 @@ from collections.abc import Collection, Hashable, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 
-from sqlalchemy import (
-    ColumnElement,
-    Date,
-    String,
-    false,
-    or_,
-)
+from sqlalchemy import ColumnElement, Date, String, false, or_
 from sqlmodel import col
 
 from dhuri.core.columns import BinaryUuid

@@ -15,11 +15,7 @@ from dhuri.core.dates import ONE_MINUTE
 from dhuri.core.money import ZERO, sum_decimals
 from dhuri.core.months import get_month_range
 from dhuri.hr.leave_balances import DAYS_BY_PART, HALF_DAY
-from dhuri.hr.models import (
-    AttendanceStatus,
-    Employee,
-    PayBasis,
-)
+from dhuri.hr.models import AttendanceStatus, Employee, PayBasis
 from dhuri.hr.month_attendance import AttendanceDay, FullDayTotals, MonthAttendance, load_attendance
 from dhuri.hr.pay import Pay, find_pay, load_pay_histories
 from dhuri.hr.periods import list_dates
