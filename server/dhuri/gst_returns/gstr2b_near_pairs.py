@@ -1,8 +1,8 @@
 """Stores the near pairs: open rows and bills that share a serial number, but are not identical.
 
 NUMBER_PASSES run first, and compare only entries with one serial key. A near pair therefore holds
-until a bill with its key is added or cancelled, which each view checks, or until the rows change,
-when all near pairs are replaced.
+until a bill with its key is added or cancelled, or the branch that sent it is edited, which each
+view checks, or until the rows change, when all near pairs are replaced.
 """
 
 from collections.abc import Iterator
@@ -36,9 +36,15 @@ from dhuri.gst_returns.gstr2b_open_entries import (
     select_by_book_id,
 )
 from dhuri.gst_returns.gstr2b_versions import list_versioned_row_ids, remove_amended_rows
-from dhuri.gst_returns.inward import EXPENSE_COLUMNS, PURCHASE_COLUMNS, TRANSFER_COLUMNS, expenses
+from dhuri.gst_returns.inward import (
+    EXPENSE_COLUMNS,
+    PURCHASE_COLUMNS,
+    TRANSFER_COLUMNS,
+    branches,
+    expenses,
+)
 from dhuri.gst_returns.models import GSTR2B_HASH_INDEX, Gstr2bNearPair
-from dhuri.gst_returns.outward import documents
+from dhuri.gst_returns.outward import documents, select_from_tax_index
 from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.ledger.models import VoucherStatus
 
@@ -103,6 +109,7 @@ def build_valid_filter(
         return false()
     changed_entries = union_all(
         *select_changed_bills(context, is_own, revision),
+        select_pairs_of_changed_senders(context, is_own, revision),
         select_by_book_id(*portal_rows[KEY_FIELDS]).where(is_void_row),
         select(*near_pairs[KEY_FIELDS]).where(
             is_own, ~context.caller.build_branch_filter(near_pairs.branch_id)
@@ -135,6 +142,23 @@ def select_changed_bills(
             is_void | table.id.not_in(select_near_values("id", is_own)),
         )
         yield force_revision_index(statement, table.id.table)
+
+
+def select_pairs_of_changed_senders(
+    context: ReadContext, is_own: ColumnElement[bool], revision: int
+) -> Select[Any]:
+    """The pair of a transfer has a copy of the sending branch's name, which can be edited."""
+    changed_ids = select(branches.id).where(
+        branches.company_id == context.company.id, branches.revision > revision
+    )
+    return select_from_tax_index(*near_pairs[KEY_FIELDS]).where(
+        documents.company_id == context.company.id,
+        IS_TAXED_TRANSFER,
+        # With an empty list, the database reads no transfer.
+        documents.branch_id.in_(context.session.scalars(changed_ids).all()),
+        near_pairs.id == documents.id,
+        is_own,
+    )
 
 
 def select_near_values(field_name: str, condition: ColumnElement[bool]) -> Select[Any]:

@@ -46,8 +46,8 @@ def enter_expense(client, **overrides):
     return create_expense(client, 1000, gst_rate=18, is_tax_inclusive=False, **fields | overrides)
 
 
-def list_results(client):
+def list_results(client, **filters):
     return [
         read_fields(row, "status", "remark")
-        for row in run_report(client, "gstr2b-comparison")["rows"]
+        for row in run_report(client, "gstr2b-comparison", **filters)["rows"]
     ]

@@ -17,23 +17,46 @@ from tests.gst_returns.gstr2b_files import (
     import_invoices,
     list_results,
 )
-from tests.gst_returns.mixed_month import GUJARAT_GSTIN
+from tests.gst_returns.mixed_month import GUJARAT_GSTIN, PUNE_GSTIN, VALID_GSTIN
 from tests.support.clients import add_user, create_company, read_success
-from tests.support.documents import run_action
-from tests.support.factories import create_branch, create_location
+from tests.support.documents import (
+    build_charge,
+    build_line,
+    convert_document,
+    create_draft,
+    create_supplier,
+    run_action,
+    submit_document,
+)
+from tests.support.factories import create_branch, create_location, create_stocked_item
 from tests.support.reports import fetch_report_pages
 from tests.support.responses import read_fields
 from tests.support.trade_month import TRADE_MONTH, run_report
 from tests.support.vouchers import request_reversal
 
-PERIOD = ReturnPeriod(GUJARAT_GSTIN, date(2026, 6, 1), date(2026, 6, 30))
 TAX_MISMATCH = ("Details differ", "GSTR-2B has IGST ₹120.00")
 LIKELY_MATCH = ("Likely match", "GSTR-2B has number INV/17")
 
 
-def count_computed_matches(client):
+def count_computed_matches(client, gstin=GUJARAT_GSTIN):
+    period = ReturnPeriod(gstin, date(2026, 6, 1), date(2026, 6, 30))
     with client.open_read_context() as context:
-        return len(reconcile_period(context, PERIOD).matches)
+        return len(reconcile_period(context, period).matches)
+
+
+def import_transfer(client, **overrides):
+    """Import Pune's statement, which reports a transfer of `send_transfer`."""
+    invoice = build_invoice(pos="27", **overrides)
+    import_invoices(client, invoice, ctin=GUJARAT_GSTIN, gstin=PUNE_GSTIN)
+
+
+@pytest.fixture
+def send_transfer(owner):
+    """Return a function that sends goods worth 1,000, with IGST of 180, to the Pune branch."""
+    lines = [build_line(create_stocked_item(owner, qty=20, date="2026-06-01"))]
+    store = create_location(owner, branch_id=create_branch(owner)["id"])
+    locations = {"from_location_id": owner.location_id, "to_location_id": store["id"]}
+    return lambda: submit_document(owner, "TRANSFER", None, lines, **locations)
 
 
 @pytest.fixture(scope="module")
@@ -61,6 +84,15 @@ def test_import_stores_the_pair_of_a_bill_with_another_amount(owner):
     with owner.engine.connect() as connection:
         assert connection.scalars(statement).all() == [UUID(bill["id"])]
     assert list_results(owner) == [TAX_MISMATCH]
+
+
+def test_import_pairs_a_serial_number_with_a_distant_date_in_another_month(owner):
+    enter_bill(owner)
+    import_invoices(owner)
+
+    import_invoices(owner, build_invoice(inum="INV/17", dt="20-07-2026"), rtnprd="072026")
+
+    assert list_results(owner) == [LIKELY_MATCH]
 
 
 def test_view_matches_only_the_bills_entered_after_the_import(buyer):
@@ -127,6 +159,58 @@ def test_row_of_a_cancelled_identical_bill_takes_the_bill_of_a_weaker_pair(owner
     assert list_results(owner) == [ONLY_IN_GSTR2B, MATCHED]
 
 
+def test_pair_of_a_transfer_holds_after_its_receipt(owner, send_transfer):
+    transfer = send_transfer()
+    import_transfer(owner, inum=transfer["number"], igst=120)
+
+    run_action(owner, transfer, "receive")
+
+    assert count_computed_matches(owner, PUNE_GSTIN) == 0
+    assert list_results(owner, gstin=PUNE_GSTIN) == [TAX_MISMATCH]
+
+
+def test_cancelled_transfer_leaves_its_pair(owner, send_transfer):
+    transfer = send_transfer()
+    import_transfer(owner, inum=transfer["number"], igst=120)
+
+    run_action(owner, transfer, "cancel", reason="Not sent")
+
+    assert list_results(owner, gstin=PUNE_GSTIN) == [ONLY_IN_GSTR2B]
+
+
+def test_pair_of_a_transfer_shows_the_current_name_of_its_sender(owner, send_transfer):
+    import_transfer(owner, inum=send_transfer()["number"], igst=120)
+
+    owner.patch_json(f"/branches/{owner.branch_id}", {"name": "Rajkot works"})
+
+    [row] = run_report(owner, "gstr2b-comparison", gstin=PUNE_GSTIN)["rows"]
+    assert row["supplier_name"] == "Rajkot works"
+
+
+def test_later_debit_note_matches_its_row_and_keeps_the_pair_of_its_bill(owner):
+    bill = enter_bill(owner)
+    import_invoices(owner, build_invoice(igst=120))
+    import_invoices(owner, build_invoice(inum="CN-17", typ="C"), section="cdnr")
+
+    convert_document(owner, bill, "DEBIT_NOTE")
+
+    assert count_computed_matches(owner) == 1
+    assert list_results(owner) == [TAX_MISMATCH, ("Likely match", "GSTR-2B has number CN-17")]
+
+
+def test_draft_submitted_after_the_import_takes_the_row(owner):
+    enter_bill(owner)
+    supplier = create_supplier(owner, gstin=VALID_GSTIN, state_code="27")
+    draft = create_draft(
+        owner, "PURCHASE_BILL", supplier, [build_charge(1000)], supplier_bill_number="INV/17"
+    )
+    import_invoices(owner, build_invoice(inum="INV/17"))
+
+    run_action(owner, draft, "submit")
+
+    assert list_results(owner) == [ONLY_IN_BOOKS, MATCHED]
+
+
 def test_amendment_replaces_the_row_of_a_pair(owner):
     enter_bill(owner)
     import_invoices(owner, build_invoice(igst=120))
@@ -174,3 +258,14 @@ def test_each_mismatch_is_one_problem(buyer):
     assert sorted(read_fields(row, "number", "message") for row in rows) == [
         (f"PB/26-27/000{number}", "GSTR-2B has IGST ₹120.00.") for number in range(1, 6)
     ]
+
+
+def test_pair_stores_the_longest_name_and_number_with_their_braces(owner):
+    name, number = "{remark}".ljust(120, "न"), "{0}/17".ljust(40, "}")
+    enter_expense(owner, supplier_name=name, supplier_bill_number=number)
+
+    import_invoices(owner, build_invoice(inum=number, igst=120))
+
+    [problem] = run_report(owner, "gst-problems")["rows"]
+    assert count_computed_matches(owner) == 0
+    assert read_fields(problem, "party_name", "message") == (name, "GSTR-2B has IGST ₹120.00.")
