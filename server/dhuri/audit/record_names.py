@@ -48,7 +48,7 @@ def select_names(caller: Caller) -> CompoundSelect[Any]:
     for model, entity in ENTITIES_BY_MODEL.items():
         table = model.__table__
         name = build_name_expression(table, caller)
-        if model.is_audited and name is not None:
+        if model.is_audited and entity.is_viewable_by(caller) and name is not None:
             statement = select(table.c.id, name.label("name")).where(table.c.id == ids.c.id)
             if issubclass(model, ChildRow):
                 statement = statement.join_from(
