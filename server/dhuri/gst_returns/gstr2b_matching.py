@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Callable, Hashable, Iterator, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from operator import itemgetter
 
 from dhuri.core.dates import get_year_start
 from dhuri.core.money import format_money
@@ -103,10 +104,10 @@ def match_rows(
     bills: Sequence[Record],
     passes: Sequence[MatchPass] = MATCH_PASSES,
 ) -> list[Match]:
-    """Return one match for each of `portal_rows`."""
+    """Return one match for each of `portal_rows`. Of equally close pairs, the lowest ids win."""
     matches = []
-    open_rows = {row["id"]: row for row in portal_rows}
-    open_bills = {bill["id"]: bill for bill in bills}
+    open_rows = {row["id"]: row for row in sorted(portal_rows, key=itemgetter("id"))}
+    open_bills = {bill["id"]: bill for bill in sorted(bills, key=itemgetter("id"))}
     for build_key, predicates in passes:
         bills_by_key = defaultdict(list)
         for bill in open_bills.values():

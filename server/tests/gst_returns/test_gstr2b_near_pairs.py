@@ -211,6 +211,18 @@ def test_draft_submitted_after_the_import_takes_the_row(owner):
     assert list_results(owner) == [ONLY_IN_BOOKS, MATCHED]
 
 
+def test_view_and_import_both_pair_the_first_entered_of_two_equally_close_bills(owner):
+    import_invoices(owner, build_invoice(inum="INV/17"))
+    july_bill = enter_bill(owner, date="2026-07-01")
+    enter_bill(owner)
+    computed_rows = run_report(owner, "gstr2b-comparison")["rows"]
+
+    import_invoices(owner, rtnprd="072026")
+
+    assert run_report(owner, "gstr2b-comparison")["rows"] == computed_rows
+    assert computed_rows[-1]["link"]["id"] == july_bill["id"]
+
+
 def test_amendment_replaces_the_row_of_a_pair(owner):
     enter_bill(owner)
     import_invoices(owner, build_invoice(igst=120))
