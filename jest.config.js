@@ -7,7 +7,10 @@ const NATIVE_SOURCE_PACKAGES =
 
 const COMMON_OPTIONS = {
   roots: ['<rootDir>/src'],
-  setupFilesAfterEnv: ['<rootDir>/dev/testing/failOnConsoleOutput.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/dev/polyfillIdleCallback.js',
+    '<rootDir>/dev/testing/failOnConsoleOutput.js',
+  ],
 };
 
 module.exports = {

@@ -1,6 +1,7 @@
 import {AppRegistry} from 'react-native';
 import App from '../../src/App';
 import {navigationRef} from '../../src/routes/navigationRef';
+import '../polyfillIdleCallback';
 import {browserAdapters} from './adapters';
 import {sharedFiles} from './adapters/files';
 import {notificationCenter} from './adapters/notifications';

@@ -3,6 +3,7 @@ const vm = require('node:vm');
 
 // The app's timers run this many times faster, which shortens its backoff.
 const TIMER_SPEED = 5;
+const REPLACED_GLOBAL_NAMES = ['Date', 'requestIdleCallback', 'setTimeout'];
 
 /** Returns `evaluateModule(globals)`, which evaluates the bundle afresh and returns its exports. */
 const compileModule = async entryPath => {
@@ -18,10 +19,10 @@ const compileModule = async entryPath => {
       write: false,
     },
   });
-  const runBundle = vm.compileFunction(output[0].code, ['exports', 'Date', 'setTimeout']);
+  const runBundle = vm.compileFunction(output[0].code, ['exports', ...REPLACED_GLOBAL_NAMES]);
   return globals => {
     const moduleExports = {};
-    runBundle(moduleExports, globals.Date, globals.setTimeout);
+    runBundle(moduleExports, ...REPLACED_GLOBAL_NAMES.map(name => globals[name]));
     return moduleExports;
   };
 };
@@ -68,6 +69,7 @@ const startAppProcess = ({evaluateApp, getClockSkewMs, adapters, network, ...opt
 
   const {launchApp} = evaluateApp({
     Date: createSkewedDate(getClockSkewMs),
+    requestIdleCallback: callback => setTimeout(guardCall(callback)),
     setTimeout: (callback, delayMs = 0) => setTimeout(guardCall(callback), delayMs / TIMER_SPEED),
   });
   const app = launchApp({

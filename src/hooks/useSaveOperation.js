@@ -2,7 +2,7 @@ import {useDispatch} from 'react-redux';
 import {enqueueOperation, replaceOperation} from '../redux/thunks/queue';
 import {OperationAlreadySentError} from '../services/sync/createOperationQueue';
 import {showErrorToast, showSuccessToast} from '../services/toasts';
-import {waitForPaint} from '../utils/waitForPaint';
+import {waitForPaint} from '../services/waitForPaint';
 
 export const showQueueError = error =>
   showErrorToast(

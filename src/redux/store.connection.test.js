@@ -1,10 +1,13 @@
 import {
+  adapters,
   getPendingOps,
   getSyncStatus,
   listAppliedQuantities,
   queueMove,
+  restartApp,
   server,
   store,
+  waitForQueueLength,
 } from '../../dev/testing/signedInStore';
 import {waitForState} from '../../dev/testing/waitForState';
 import {selectIsOffline} from './selectors/session';
@@ -32,4 +35,16 @@ test.each([
 
   expect(listAppliedQuantities()).toEqual(['5']);
   expect(getPendingOps()).toEqual([]);
+});
+
+test('a start sends the queue while timers are paused, as in the background on Android', async () => {
+  adapters.network.setConnected(false);
+  await queueMove('5');
+  jest.spyOn(global, 'setTimeout').mockImplementation(() => {});
+
+  await restartApp();
+  adapters.network.setConnected(true);
+  await waitForQueueLength(0);
+
+  expect(listAppliedQuantities()).toEqual(['5']);
 });

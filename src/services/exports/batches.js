@@ -1,6 +1,6 @@
-const BATCH_SIZE = 500;
+import {waitForTask} from '../../utils/waitForTask';
 
-const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve));
+const BATCH_SIZE = 500;
 
 /** Maps `rows` without blocking rendering, and reports the completed fraction after each batch. */
 export const mapInBatches = async (rows, mapRow, onProgress) => {
@@ -8,7 +8,7 @@ export const mapInBatches = async (rows, mapRow, onProgress) => {
   while (results.length < rows.length) {
     results.push(...rows.slice(results.length, results.length + BATCH_SIZE).map(mapRow));
     onProgress?.(results.length / rows.length);
-    await yieldToEventLoop();
+    await waitForTask();
   }
   return results;
 };

@@ -1,6 +1,6 @@
 import {isJsonEqual} from '../../utils/collections';
 import {isCardOpen} from '../../utils/jobCards';
-import {waitForTask} from '../../utils/waitForPaint';
+import {waitForTask} from '../../utils/waitForTask';
 import {listKeys, removeKeys, writeEntries} from './batches';
 import {createShardStore} from './createShardStore';
 import {CACHE_KEY_PREFIX} from './keys';

@@ -1,5 +1,5 @@
 import {createMemoryStorage} from '../../../dev/testing/createMemoryStorage';
-import {waitForTask} from '../../utils/waitForPaint';
+import {waitForTask} from '../../utils/waitForTask';
 import {createCacheStorage} from './createCacheStorage';
 
 const CHECKPOINT = {cursor: 'c', applied_op_ids: [], is_complete: true};

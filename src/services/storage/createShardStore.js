@@ -1,5 +1,5 @@
 import {groupRecords, sortDescending} from '../../utils/collections';
-import {waitForTask} from '../../utils/waitForPaint';
+import {waitForTask} from '../../utils/waitForTask';
 import {readEntries} from './batches';
 import {createShardedTable} from './createShardedTable';
 import {parseShard} from './shardFormat';
