@@ -2,7 +2,7 @@ const {API_PATTERN} = require('../support/config');
 const {expect, test} = require('../support/fixtures');
 const {takeSharedText} = require('../support/sharedFiles');
 const {enterStock} = require('../support/stock');
-const {truncateStoredValue} = require('../support/storage');
+const {garbleStoredValues, truncateStoredValue} = require('../support/storage');
 
 const HOUR_MS = 3_600_000;
 const YEAR_MS = 365 * 24 * HOUR_MS;
@@ -83,6 +83,27 @@ test('a corrupt cache shard is downloaded again, and the queue is kept', async (
 
   await app.expectSyncStatus('Synced');
   expect(await owner.getStockQty(item)).toBe(50);
+});
+
+test('a garbled shard that Home reads leads straight to the rebuild', async ({app, page}) => {
+  await app.blockApi();
+  await garbleStoredValues(page, 'shard|companies');
+  await page.addInitScript(() => {
+    // React logs each error that a boundary catches.
+    console.error = () => {};
+    window.addedTexts = [];
+    new MutationObserver(mutations => {
+      const nodes = mutations.flatMap(({addedNodes}) => [...addedNodes]);
+      window.addedTexts.push(...nodes.map(node => node.textContent));
+    }).observe(document, {subtree: true, childList: true});
+  });
+
+  await page.reload();
+
+  await expect(app.getText(/copy of the company was damaged/)).toBeVisible();
+  expect(await page.evaluate(() => window.addedTexts.join())).not.toContain('Something went wrong');
+  await app.unblockApi();
+  await app.expectSyncStatus('Synced');
 });
 
 test('a corrupt queue entry is shown, and the others are sent', async ({app, owner, page}) => {

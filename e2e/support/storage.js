@@ -17,4 +17,13 @@ const truncateStoredValue = async (page, keyPart, length) => {
   return truncatedText;
 };
 
-module.exports = {truncateStoredValue};
+/** Makes each stored value whose key contains `keyPart` invalid JSON of the same length. */
+const garbleStoredValues = (page, keyPart) =>
+  page.evaluate(async part => {
+    const {storage} = window.dhuriPreview;
+    for (const key of (await storage.getAllKeys()).filter(name => name.includes(part))) {
+      await storage.setItem(key, (await storage.getItem(key)).replace('{', '?'));
+    }
+  }, keyPart);
+
+module.exports = {garbleStoredValues, truncateStoredValue};

@@ -13,9 +13,15 @@ import {
   waitForQueueLength,
 } from '../../dev/testing/signedInStore';
 import {waitForState} from '../../dev/testing/waitForState';
+import {CorruptCacheError} from '../services/storage/CorruptCacheError';
 import {createItem} from './operations/items';
 import {selectPendingOps} from './selectors/queue';
-import {selectIsOffline, selectSync, selectSyncStatus} from './selectors/session';
+import {
+  selectIsCacheReady,
+  selectIsOffline,
+  selectSync,
+  selectSyncStatus,
+} from './selectors/session';
 import {discardOperation, enqueueOperation, requestSync} from './thunks/queue';
 
 test('a save that storage refuses is reported and not shown', async () => {
@@ -95,6 +101,52 @@ test('a garbled shard closes the cache even if storage cannot delete it', async 
   await restartApp(state => selectSyncStatus(state) === 'storage_failed');
 
   expect(selectSync(store.getState())).toMatchObject({isCacheReady: false, wasCacheCorrupt: true});
+});
+
+describe('garbled child rows', () => {
+  const BOM = {id: 'bom', lines: [{qty: '1'}]};
+
+  const readLines = () => store.getState().entities.boms.get(BOM.id).lines;
+  const waitForWithdrawal = () => waitForState(store, state => selectSync(state).wasCacheCorrupt);
+
+  beforeEach(async () => {
+    server.recordsByEntity = {boms: [BOM]};
+    await store.dispatch(requestSync());
+    server.recordsByEntity = {};
+    const key = listStoredKeys('cache').find(cacheKey => cacheKey.includes('shard|boms'));
+    adapters.storage.values.set(key, adapters.storage.values.get(key).replace(/}$/, '?'));
+    await restartApp(state => selectSyncStatus(state) === 'online');
+  });
+
+  test('withdraw the cache once they are read, also offline', async () => {
+    adapters.network.setConnected(false);
+
+    expect(readLines).toThrow(CorruptCacheError);
+    await waitForWithdrawal();
+
+    expect(selectIsCacheReady(store.getState())).toBe(false);
+  });
+
+  test('are downloaded again without a restart', async () => {
+    server.recordsByEntity = {boms: [BOM]};
+
+    expect(readLines).toThrow(CorruptCacheError);
+    await waitForWithdrawal();
+    await waitForState(store, selectIsCacheReady);
+
+    expect(readLines()).toEqual([{qty: '1'}]);
+  });
+
+  test('that a pull finds are not reported as full storage', async () => {
+    server.recordsByEntity = {boms: [{...BOM, id: 'another'}]};
+
+    await store.dispatch(requestSync());
+
+    expect(selectSync(store.getState())).toMatchObject({
+      status: 'connecting',
+      wasCacheCorrupt: true,
+    });
+  });
 });
 
 describe('a corrupt queue entry', () => {

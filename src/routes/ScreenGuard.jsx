@@ -5,18 +5,25 @@ import Screen from '../components/Screen';
 import {useBackAction} from '../hooks/useBackAction';
 import {usePermission} from '../hooks/usePermission';
 import {selectIsCacheParsed} from '../redux/selectors/session';
+import {CorruptCacheError} from '../services/storage/CorruptCacheError';
 
-const CrashedScreen = ({resetErrorBoundary}) => (
-  <Screen title="Something went wrong">
-    <EmptyState
-      icon="alert-circle-outline"
-      title="This screen could not be shown"
-      message="Everything that you saved is safe."
-      actionLabel="Try again"
-      onAction={resetErrorBoundary}
-    />
-  </Screen>
-);
+const CrashedScreen = ({error, resetErrorBoundary}) => {
+  // RootNavigator shows the rebuild.
+  if (error instanceof CorruptCacheError) {
+    throw error;
+  }
+  return (
+    <Screen title="Something went wrong">
+      <EmptyState
+        icon="alert-circle-outline"
+        title="This screen could not be shown"
+        message="Everything that you saved is safe."
+        actionLabel="Try again"
+        onAction={resetErrorBoundary}
+      />
+    </Screen>
+  );
+};
 
 const NotPermittedScreen = () => (
   <Screen title="Not available">

@@ -48,16 +48,30 @@ export const deleteCacheKeys = async (storage, prefix) => {
 /** Deletes the cache of every server, user and company. Queues stay. */
 export const clearAllCaches = storage => deleteCacheKeys(storage, CACHE_KEY_PREFIX);
 
-/** Persists confirmed records with the checkpoint (cursor and applied operations) they match. */
-export const createCacheStorage = (storage, prefix) => {
+/**
+ * Persists confirmed records with the checkpoint (cursor and applied operations) they match.
+ * Shards are parsed on demand, so `onCorrupt` can run inside any read of a record.
+ */
+export const createCacheStorage = (storage, prefix, onCorrupt = () => {}) => {
   const checkpointKey = prefix + CHECKPOINT_NAME;
   const figuresKey = `${prefix}figures`;
   const queryPrefix = `${prefix}query|`;
-  const initial = createShardStore(storage, `${prefix}shard|`);
-  const deferred = createShardStore(storage, `${prefix}deferred|`);
   let checkpoint = EMPTY_CHECKPOINT;
   let homeFigures = {};
   let initialReaders = {};
+  let isCorrupt = false;
+
+  const markCorrupt = shardKey => {
+    if (!isCorrupt) {
+      isCorrupt = true;
+      // An empty shard fails the length check, so a start before the rebuild discards the cache too.
+      storage.setItem(shardKey, '').catch(() => {});
+      onCorrupt();
+    }
+  };
+
+  const initial = createShardStore(storage, `${prefix}shard|`, markCorrupt);
+  const deferred = createShardStore(storage, `${prefix}deferred|`, markCorrupt);
 
   const clearCache = async () => {
     initial.clearTables();
@@ -66,6 +80,7 @@ export const createCacheStorage = (storage, prefix) => {
     homeFigures = {};
     initialReaders = {};
     await deleteCacheKeys(storage, prefix);
+    isCorrupt = false;
   };
 
   const loadOrDiscard = async loadShards => {
@@ -107,6 +122,8 @@ export const createCacheStorage = (storage, prefix) => {
 
   return {
     clearCache,
+
+    isCorrupt: () => isCorrupt,
 
     // A start runs these three steps in order, and before `savePages`. Each resolves to false after
     // discarding a corrupt cache, which the next pull rebuilds.

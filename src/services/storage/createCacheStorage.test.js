@@ -1,5 +1,6 @@
 import {createMemoryStorage} from '../../../dev/testing/createMemoryStorage';
 import {waitForTask} from '../../utils/waitForTask';
+import {CorruptCacheError} from './CorruptCacheError';
 import {createCacheStorage} from './createCacheStorage';
 
 const CHECKPOINT = {cursor: 'c', applied_op_ids: [], is_complete: true};
@@ -89,7 +90,7 @@ test('child rows that prove corrupt when read discard the cache at the next load
   storage.values.set(shardKey, storage.values.get(shardKey).replace(/}$/, '?'));
   const [item] = await reloadItems();
 
-  expect(() => item.lines).toThrow(SyntaxError);
+  expect(() => item.lines).toThrow(CorruptCacheError);
 
   expect(await reloadItems()).toBeUndefined();
 });
@@ -182,7 +183,7 @@ describe('a corrupt shard of the expected length', () => {
 
   test('discards the cache, also after its reader has thrown', async () => {
     cache = await reopenCache();
-    expect(cache.getInitialReaders().items).toThrow(SyntaxError);
+    expect(cache.getInitialReaders().items).toThrow(CorruptCacheError);
 
     expect(await cache.parseInitialRecords()).toBe(false);
     expect(await storage.getAllKeys()).toEqual([]);

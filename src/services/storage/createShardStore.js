@@ -17,8 +17,11 @@ const pruneClosedRecords = table => {
   }
 };
 
-/** Holds one sharded table for each entity, under the storage keys that start with `prefix`. */
-export const createShardStore = (storage, prefix) => {
+/**
+ * Holds one sharded table for each entity, under the storage keys that start with `prefix`.
+ * `onCorrupt(shardKey)` runs whenever a shard fails to parse.
+ */
+export const createShardStore = (storage, prefix, onCorrupt) => {
   const tables = new Map();
   const shardLengthByKey = new Map();
   let unparsedShardsByEntity = new Map();
@@ -33,9 +36,6 @@ export const createShardStore = (storage, prefix) => {
   const sumShardLengths = () =>
     [...shardLengthByKey.values()].reduce((total, length) => total + length, 0);
 
-  // An empty shard is unreadable, so the next start discards the cache.
-  const markCorrupt = shardKey => storage.setItem(shardKey, '').catch(() => {});
-
   const toStoredShard = ([key, text]) => {
     const [entity, shardIndex] = key.slice(prefix.length).split('|');
     return {key, text, entity, index: Number(shardIndex)};
@@ -44,7 +44,7 @@ export const createShardStore = (storage, prefix) => {
   /** Moves the last of one entity's `unparsedShards` into its table. Throws if it is corrupt. */
   const parseLastShard = unparsedShards => {
     const {key, text, entity, index} = unparsedShards.at(-1);
-    const records = parseShard(text, () => markCorrupt(key));
+    const records = parseShard(text, () => onCorrupt(key));
     getTable(entity).loadShard(index, records, text.length);
     unparsedShards.pop();
     if (unparsedShards.length === 0) {

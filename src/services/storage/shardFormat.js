@@ -1,4 +1,5 @@
 import {fromColumnarTable, toColumnarTable} from './columnarTable';
+import {CorruptCacheError} from './CorruptCacheError';
 
 // A shard is lines of JSON: a header with the records, then one line for each field that holds child
 // rows, such as the lines of documents. Child rows are most of a cache and few screens read them, so
@@ -43,16 +44,18 @@ const parseChildren = text => {
   return rowCounts.map(rowCount => rows.splice(0, rowCount));
 };
 
+const runParser = (parseText, onCorrupt) => {
+  try {
+    return parseText();
+  } catch (cause) {
+    onCorrupt();
+    throw new CorruptCacheError(`the shard does not parse: ${cause.message}`, {cause});
+  }
+};
+
 const createChildReader = (text, onCorrupt) => {
   let rowLists;
-  return () => {
-    try {
-      return (rowLists ??= parseChildren(text));
-    } catch (error) {
-      onCorrupt();
-      throw error;
-    }
-  };
+  return () => (rowLists ??= runParser(() => parseChildren(text), onCorrupt));
 };
 
 export const serializeShard = records => {
@@ -67,8 +70,7 @@ export const serializeShard = records => {
   return [JSON.stringify(header), ...childTexts].join(SEPARATOR);
 };
 
-/** Throws if `text` is corrupt. `onCorrupt` runs if that shows only when child rows are read. */
-export const parseShard = (text, onCorrupt) => {
+const parseRecords = (text, onCorrupt) => {
   const [headerText, ...childTexts] = text.split(SEPARATOR);
   const header = JSON.parse(headerText);
   // Version 0.1.0 stored a plain list of records.
@@ -90,3 +92,10 @@ export const parseShard = (text, onCorrupt) => {
   }
   return records;
 };
+
+/**
+ * Returns the records of `text`. Corrupt text calls `onCorrupt` and throws a CorruptCacheError: at
+ * once for the header, and for child rows when they are read.
+ */
+export const parseShard = (text, onCorrupt) =>
+  runParser(() => parseRecords(text, onCorrupt), onCorrupt);

@@ -37,5 +37,5 @@ test('a shard of version 0.1.0 is readable', () => {
 test('truncated child rows fail the whole shard', () => {
   const text = serializeShard(DOCUMENTS).slice(0, -1);
 
-  expect(() => parseShard(text)).toThrow('characters of lines');
+  expect(() => parseShard(text, jest.fn())).toThrow('characters of lines');
 });

@@ -18,7 +18,8 @@ export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, l
   const {serverUrl} = apiClient;
   const prefixes = buildKeyPrefixes({serverUrl, authSubject, companyId});
   const storage = createGuardedStorage(adapters.storage, () => !context.isStopped);
-  const cache = createCacheStorage(storage, prefixes.cache);
+  // A render can find a corrupt shard, and must not update the store.
+  const cache = createCacheStorage(storage, prefixes.cache, () => queueMicrotask(rebuildCache));
   // A copy that cannot be removed wastes only storage, so it must not stop the queue.
   const releaseUpload = ({upload}) =>
     upload && adapters.files.removeKeptFile(upload.key).catch(() => {});
@@ -67,6 +68,14 @@ export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, l
     });
   };
 
+  const withdrawCache = () =>
+    publishCache({recordsByEntity: {}, checkpoint: {is_complete: false}, wasCacheCorrupt: true});
+
+  const rebuildCache = () => {
+    withdrawCache();
+    loop.requestSync();
+  };
+
   /** Withdraws a corrupt cache, also when `loadStep` rejects because storage cannot delete it. */
   const runLoadStep = async loadStep => {
     let isCacheIntact = false;
@@ -75,7 +84,7 @@ export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, l
       return isCacheIntact;
     } finally {
       if (!isCacheIntact) {
-        publishCache({wasCacheCorrupt: true});
+        withdrawCache();
       }
     }
   };

@@ -59,6 +59,9 @@ export const createSyncLoop = (context, eventStreamOptions) => {
         ? await pushOperations(context, resetBackoff)
         : context.queue.getOperations().length > 0;
     isCycleRequested ||= hasUnsentOperations;
+    if (context.cache.isCorrupt()) {
+      await context.cache.clearCache();
+    }
     await pullChanges(context, resetBackoff);
     if (isConnected && !context.isStopped) {
       setStatus(SyncStatus.ONLINE);

@@ -1,4 +1,5 @@
 import {ApiError, CAPTIVE_PORTAL_CODE, ErrorKind} from '../api/ApiError';
+import {CorruptCacheError} from '../storage/CorruptCacheError';
 
 export const SyncStatus = {
   CONNECTING: 'connecting',
@@ -24,6 +25,10 @@ const STATUSES_BY_ERROR_KIND = {
 
 /** A sync cycle does only network and storage I/O, so any other error is a storage error. */
 export const getStatusAfterError = error => {
+  if (error instanceof CorruptCacheError) {
+    // The next cycle rebuilds the cache.
+    return SyncStatus.CONNECTING;
+  }
   if (!(error instanceof ApiError)) {
     return SyncStatus.STORAGE_FAILED;
   }
