@@ -28,6 +28,16 @@ const createFakeEventSource = () => {
   };
 };
 
+const createMemoryFiles = () => {
+  const keptFiles = new Map();
+  return {
+    keepFile: async (key, file) => keptFiles.set(key, file),
+    listKeptKeys: async () => [...keptFiles.keys()],
+    removeKeptFile: async key => keptFiles.delete(key),
+    clearCachedFiles: async () => {},
+  };
+};
+
 const createMemoryTokenStore = () => {
   let storedTokens = null;
   return {
@@ -45,7 +55,7 @@ const createMemoryTokenStore = () => {
 export const createFakeAdapters = () => ({
   device: {getDeviceId: () => 'test-device', getDeviceName: () => 'Test phone'},
   eventSource: createFakeEventSource(),
-  files: {clearCachedFiles: async () => {}},
+  files: createMemoryFiles(),
   network: createFakeNetwork(),
   notifications: {clearNotifications: async () => {}},
   storage: createMemoryStorage(),

@@ -27,7 +27,9 @@ jest.mock('@react-native-community/netinfo', () => ({
   }),
 }));
 jest.mock('@react-native-documents/picker', () => ({}));
-jest.mock('react-native-blob-util', () => ({fs: {dirs: {}, lstat: async () => []}}));
+jest.mock('react-native-blob-util', () => ({
+  fs: {dirs: {}, ls: async () => [], lstat: async () => []},
+}));
 jest.mock('react-native-device-info', () => ({
   getBrand: () => 'Test',
   getModel: () => 'phone',

@@ -51,6 +51,11 @@ export const files = {
 
   findKeptFile: key => findBlobUri('uploads', key),
 
+  async listKeptKeys() {
+    const requests = await (await openDirectory('uploads')).keys();
+    return requests.map(({url}) => url.split('/').at(-1));
+  },
+
   removeKeptFile: async key => (await openDirectory('uploads')).delete(key),
 
   findDownloadedFile: key => findBlobUri('downloads', key),

@@ -1,17 +1,13 @@
 import {buildRequest} from '../../services/api/requests';
+import {keepFileForUpload} from '../../services/attachments/keptFiles';
 
-/** Keeps a copy of `file`, then queues `draft`, the operation that uploads it. */
+/** Keeps `file` on the phone, then queues `draft`, the operation that uploads it. */
 export const enqueueUpload =
   (draft, file) =>
-  async (_, __, {adapters, syncEngine}) => {
-    try {
-      await adapters.files.keepFile(draft.upload.key, file);
-      await syncEngine.enqueueOperation(draft);
-    } catch (error) {
-      await adapters.files.removeKeptFile(draft.upload.key);
-      throw error;
-    }
-  };
+  (_, __, {adapters, syncEngine}) =>
+    keepFileForUpload(adapters.files, {key: draft.upload.key, file}, () =>
+      syncEngine.enqueueOperation(draft),
+    );
 
 /** Resolves to the URI of a file's copy on this phone, downloading one if there is none. */
 export const loadFileUri =

@@ -4,10 +4,12 @@ import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {generatePDF} from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
+import {validate as isUuid} from 'uuid';
 import {colors} from '../../theme';
 
 const A4_POINTS = {width: 595, height: 842};
 const PAGE_MARGIN_POINTS = 34;
+const KEPT_NAME_PREFIX = 'upload-';
 
 const toPath = uri => decodeURIComponent(uri.replace(/^file:\/\//, ''));
 
@@ -18,7 +20,8 @@ const toPathSegment = fileName => fileName.replace(/^\.+|[^\w.-]+/g, '-');
 const buildSharePath = fileName => `${BlobUtil.fs.dirs.CacheDir}/${toPathSegment(fileName)}`;
 
 // iOS moves the app's directories on an update, so callers store a key and never a path.
-const buildKeptPath = key => `${BlobUtil.fs.dirs.DocumentDir}/upload-${toPathSegment(key)}`;
+const buildKeptPath = key =>
+  `${BlobUtil.fs.dirs.DocumentDir}/${KEPT_NAME_PREFIX}${toPathSegment(key)}`;
 
 const buildDownloadPath = key => `${BlobUtil.fs.dirs.CacheDir}/download-${toPathSegment(key)}`;
 
@@ -31,10 +34,16 @@ const removeFile = async path => {
   }
 };
 
-// On iOS, cp rejects an existing destination.
+// On iOS, cp and mv reject an existing destination.
 const copyFile = async (uri, path) => {
   await removeFile(path);
   await BlobUtil.fs.cp(toPath(uri), path);
+  return path;
+};
+
+const moveFile = async (sourcePath, path) => {
+  await removeFile(path);
+  await BlobUtil.fs.mv(sourcePath, path);
   return path;
 };
 
@@ -54,9 +63,7 @@ const renderPdf = async ({html, isLandscape = false, hasMargins = true}, path) =
     bgColor: colors.card,
     shouldPrintBackgrounds: true,
   });
-  await removeFile(path);
-  await BlobUtil.fs.mv(filePath, path);
-  return path;
+  return moveFile(filePath, path);
 };
 
 export const files = {
@@ -93,9 +100,9 @@ export const files = {
   /** Resolves to the value that `FormData.append` takes for `file`. */
   buildFormPart: async file => ({uri: file.uri, name: file.name, type: file.mimeType}),
 
-  /** Copies a picked or captured `file` to storage that the system never clears. */
+  /** Moves the temporary copy of a picked or captured `file` to storage that the system never clears. */
   async keepFile(key, file) {
-    const path = await copyFile(file.uri, buildKeptPath(key));
+    const path = await moveFile(toPath(file.uri), buildKeptPath(key));
     // AsyncStorage excludes the queue from iCloud backups, so a restored copy would be orphaned.
     if (Platform.OS === 'ios') {
       await BlobUtil.ios.excludeFromBackupKey(path);
@@ -104,6 +111,11 @@ export const files = {
 
   /** Resolves to the URI of the file kept under `key`, or to null. */
   findKeptFile: key => findFile(buildKeptPath(key)),
+
+  listKeptKeys: async () =>
+    (await BlobUtil.fs.ls(BlobUtil.fs.dirs.DocumentDir))
+      .filter(name => name.startsWith(KEPT_NAME_PREFIX))
+      .map(name => name.slice(KEPT_NAME_PREFIX.length)),
 
   removeKeptFile: key => removeFile(buildKeptPath(key)),
 
@@ -120,17 +132,19 @@ export const files = {
       await removeFile(response.path());
       throw new Error(`GET ${url} returned ${status} with ${receivedSize} of ${size} bytes`);
     }
-    const path = buildDownloadPath(key);
-    await removeFile(path);
-    await BlobUtil.fs.mv(response.path(), path);
-    return `file://${path}`;
+    return `file://${await moveFile(response.path(), buildDownloadPath(key))}`;
   },
 
-  /** Deletes every downloaded and shared file. Subdirectories belong to libraries, and stay. */
+  /**
+   * Deletes every downloaded, shared and picked file. The picker names the directory of each copy
+   * with a UUID. Other subdirectories belong to libraries, and stay.
+   */
   async clearCachedFiles() {
     const entries = await BlobUtil.fs.lstat(BlobUtil.fs.dirs.CacheDir);
     await Promise.all(
-      entries.filter(({type}) => type === 'file').map(({path}) => removeFile(path)),
+      entries
+        .filter(({type, filename}) => type === 'file' || isUuid(filename))
+        .map(({path}) => removeFile(path)),
     );
   },
 

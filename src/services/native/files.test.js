@@ -5,6 +5,7 @@ import {generatePDF} from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 import {files} from './files';
 
+// Maps a path to the content of its file, or to null for a directory.
 const mockDisk = new Map();
 
 jest.mock('@react-native-documents/picker', () => ({
@@ -22,10 +23,15 @@ jest.mock('react-native-blob-util', () => {
     dirs: {CacheDir: '/cache', DocumentDir: '/documents'},
     exists: async path => mockDisk.has(path),
     stat: async path => ({size: mockDisk.get(path).length}),
-    lstat: async directory =>
+    ls: async directory =>
       [...mockDisk.keys()]
         .filter(path => path.startsWith(directory))
-        .map(path => ({path, type: 'file'})),
+        .map(path => path.slice(directory.length + 1)),
+    lstat: async directory =>
+      (await fs.ls(directory)).map(filename => {
+        const path = `${directory}/${filename}`;
+        return {filename, path, type: mockDisk.get(path) === null ? 'directory' : 'file'};
+      }),
     readFile: async path => btoa(mockDisk.get(path)),
     writeFile: async (path, base64) => mockDisk.set(path, atob(base64)),
     async unlink(path) {
@@ -103,6 +109,19 @@ test('a kept file is outside the cache directory', async () => {
 
   expect(await files.findKeptFile('1.pdf')).toBe('file:///documents/upload-1.pdf');
   expect(mockDisk.get('/documents/upload-1.pdf')).toBe('drawing');
+});
+
+test('keeping a file leaves no temporary copy', async () => {
+  await files.keepFile('1.pdf', DRAWING);
+
+  expect([...mockDisk.keys()]).toEqual(['/documents/upload-1.pdf']);
+});
+
+test('listKeptKeys leaves out other files of the directory', async () => {
+  mockDisk.set('/documents/profileInstalled', '');
+  await files.keepFile('1.pdf', DRAWING);
+
+  expect(await files.listKeptKeys()).toEqual(['1.pdf']);
 });
 
 test('a kept file is excluded from iCloud backups', async () => {
@@ -201,5 +220,14 @@ test('clearing the cache deletes downloads and shared copies, but no kept file',
 
   await files.clearCachedFiles();
 
-  expect([...mockDisk.keys()]).toEqual(['/picked/a b.pdf', '/documents/upload-1.pdf']);
+  expect([...mockDisk.keys()]).toEqual(['/documents/upload-1.pdf']);
+});
+
+test("clearing the cache deletes the picker's directories, but no other", async () => {
+  mockDisk.set('/cache/3F2504E0-4F89-41D3-9A0C-0305E82C3301', null);
+  mockDisk.set('/cache/http-cache', null);
+
+  await files.clearCachedFiles();
+
+  expect(await BlobUtil.fs.ls('/cache')).toEqual(['http-cache']);
 });

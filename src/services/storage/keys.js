@@ -1,4 +1,5 @@
 export const CACHE_KEY_PREFIX = 'cache.v1|';
+export const QUEUE_KEY_PREFIX = 'queue.v1|';
 
 /**
  * Returns the storage key prefixes of one user in one company on one server. The version in
@@ -7,5 +8,5 @@ export const CACHE_KEY_PREFIX = 'cache.v1|';
  */
 export const buildKeyPrefixes = ({serverUrl, authSubject, companyId}) => {
   const scope = `${serverUrl}|${authSubject}|${companyId}|`;
-  return {queue: `queue.v1|${scope}`, cache: CACHE_KEY_PREFIX + scope};
+  return {queue: QUEUE_KEY_PREFIX + scope, cache: CACHE_KEY_PREFIX + scope};
 };

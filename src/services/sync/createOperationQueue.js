@@ -22,7 +22,7 @@ const buildNextAttempt = operation => ({
 
 /**
  * The durable, ordered queue. Each operation has its own storage key, and `operations` changes
- * only after the write succeeds. `onDeleted(operation)` runs once an operation has left storage.
+ * only after the write succeeds. `onDeleted(operations)` runs once they have left storage.
  */
 export const createOperationQueue = (storage, prefix, onDeleted) => {
   /** @type {import('./pendingOps').PendingOp[]} */
@@ -80,7 +80,7 @@ export const createOperationQueue = (storage, prefix, onDeleted) => {
     const keys = deletedOperations.map(operation => prefix + operation.client_op_id);
     // Dependants go first, so that an interruption between batches releases none of them.
     await removeKeys(storage, keys.reverse());
-    deletedOperations.forEach(onDeleted);
+    onDeleted(deletedOperations);
   };
 
   return {

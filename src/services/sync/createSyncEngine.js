@@ -1,9 +1,11 @@
 import {getClockState, restoreClockState} from '../../utils/clock';
+import {removeOrphanedFiles} from '../attachments/keptFiles';
 import {createCacheStorage} from '../storage/createCacheStorage';
 import {buildKeyPrefixes} from '../storage/keys';
 import {createGuardedStorage} from './createGuardedStorage';
 import {createOperationQueue} from './createOperationQueue';
 import {createSyncLoop} from './createSyncLoop';
+import {isCorrupt} from './parseStoredOperation';
 
 const CLOCK_KEY = 'clock.v1';
 
@@ -20,10 +22,13 @@ export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, l
   const storage = createGuardedStorage(adapters.storage, () => !context.isStopped);
   // A render can find a corrupt shard, and must not update the store.
   const cache = createCacheStorage(storage, prefixes.cache, () => queueMicrotask(rebuildCache));
-  // A copy that cannot be removed wastes only storage, so it must not stop the queue.
-  const releaseUpload = ({upload}) =>
-    upload && adapters.files.removeKeptFile(upload.key).catch(() => {});
-  const queue = createOperationQueue(storage, prefixes.queue, releaseUpload);
+  // The next start repeats a removal that fails, so it must not stop the queue.
+  const cleanUpFiles = () => removeOrphanedFiles(adapters).catch(() => {});
+  const queue = createOperationQueue(storage, prefixes.queue, deletedOperations => {
+    if (deletedOperations.some(operation => operation.upload || isCorrupt(operation))) {
+      cleanUpFiles();
+    }
+  });
 
   // Every pull measures the clock again, so a failure to load or save it must not stop the queue.
   const loadClockState = () =>
@@ -114,6 +119,7 @@ export const createSyncEngine = ({adapters, apiClient, authSubject, companyId, l
       }),
     );
     await finishLoading();
+    cleanUpFiles();
     if (!context.isStopped) {
       // The adapter reports the current state at once, which starts the first cycle.
       unsubscribe = adapters.network.subscribeToConnection(loop.setConnected);
