@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from enum import StrEnum
-from operator import itemgetter
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, case, func
@@ -82,13 +81,13 @@ class ProblemCollector:
             if dates := [day for day in days if build_sort_key(check.severity, day) in page_keys]:
                 columns = statement.selected_columns
                 failures = statement.where(columns.date.in_(dates), check.failure_condition)
-                rows = self.context.fetch_rows(failures.order_by(columns.id))
+                rows = self.context.fetch_rows(failures)
                 problems += (
                     build_problem(row, check.severity, check.message.format_map(row))
                     for row in rows
                 )
         problems += (row for row in self.added_problems if row["sort_key"] in page_keys)
-        problems.sort(key=itemgetter("sort_key"))
+        problems.sort(key=lambda problem: (problem["sort_key"], problem["link"].id))
         return problems[page.offset - row_keys.index(min(page_keys)) :][: page.limit]
 
 

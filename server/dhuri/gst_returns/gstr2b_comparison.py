@@ -16,7 +16,7 @@ from dhuri.gst_returns.amounts import TAX_FIELDS, sum_tax
 from dhuri.gst_returns.entities import GSTR2B_ROWS
 from dhuri.gst_returns.gstr2b_matching import Match
 from dhuri.gst_returns.gstr2b_near_pairs import near_pairs
-from dhuri.gst_returns.gstr2b_open_entries import portal_rows, select_open_bills
+from dhuri.gst_returns.gstr2b_open_entries import portal_rows, select_bills
 from dhuri.gst_returns.gstr2b_pairs import BOOK_FIELDS
 from dhuri.gst_returns.gstr2b_reconciliation import Reconciliation, list_imports, reconcile_period
 from dhuri.gst_returns.models import BINARY_COLLATION, GSTR2B_PAIR_INDEX
@@ -101,7 +101,7 @@ def fetch_status_page(
     selected_range = PageRange(offset=skipped_count, limit=offset + limit - skipped_count)
     selected = StatusPage([], 0, sum_totals([]))
     if status == Gstr2bStatus.ONLY_IN_BOOKS:
-        statement = select_unreported_bills(context, reconciliation)
+        statement = select_unreported_bills(reconciliation)
         selected = fetch_entry_page(context, statement, selected_range)
     if status == Gstr2bStatus.MATCHED:
         selected = fetch_entry_page(context, select_identical_pairs(reconciliation), selected_range)
@@ -113,12 +113,8 @@ def fetch_status_page(
     )
 
 
-def select_unreported_bills(context: ReadContext, reconciliation: Reconciliation) -> Select[Any]:
-    field_names = (*ENTRY_FIELDS, *TAX_FIELDS)
-    union = select_open_bills(
-        context, reconciliation.period, field_names, reconciliation.build_unreported_filter
-    )
-    bills = union.cte().c
+def select_unreported_bills(reconciliation: Reconciliation) -> Select[Any]:
+    bills = select_bills(reconciliation.unreported_sources, (*ENTRY_FIELDS, *TAX_FIELDS)).cte().c
     return select(*bills[ENTRY_FIELDS], (bills.igst + bills.cgst + bills.sgst).label("book_tax"))
 
 

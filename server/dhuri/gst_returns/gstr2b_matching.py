@@ -17,6 +17,8 @@ AMOUNT_TOLERANCE = Decimal(1)
 BILL_TOLERANCE_DAYS = 10
 # A supplier issues the credit note only after the returned goods arrive.
 NOTE_TOLERANCE_DAYS = 60
+# Amendments come last, because `store_pairs` gives an identical bill to any other row.
+ROW_ORDER_FIELDS = ("original_number", "month_start", "id")
 
 
 @dataclass(frozen=True)
@@ -104,9 +106,12 @@ def match_rows(
     bills: Sequence[Record],
     passes: Sequence[MatchPass] = MATCH_PASSES,
 ) -> list[Match]:
-    """Return one match for each of `portal_rows`. Of equally close pairs, the lowest ids win."""
+    """Return one match for each of `portal_rows`.
+
+    Of equally close pairs, the first row by ROW_ORDER_FIELDS wins, and then the lowest bill id.
+    """
     matches = []
-    open_rows = {row["id"]: row for row in sorted(portal_rows, key=itemgetter("id"))}
+    open_rows = {row["id"]: row for row in sorted(portal_rows, key=itemgetter(*ROW_ORDER_FIELDS))}
     open_bills = {bill["id"]: bill for bill in sorted(bills, key=itemgetter("id"))}
     for build_key, predicates in passes:
         bills_by_key = defaultdict(list)

@@ -10,13 +10,12 @@ from typing import Any
 from zlib import crc32
 
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, delete, false, select, true, union_all
+from sqlalchemy import ColumnElement, Select, delete, false, select, union_all
 
 from dhuri.core.caller import build_system_caller
 from dhuri.core.context import ReadContext, WriteContext
-from dhuri.core.index_hints import force_index, force_revision_index
+from dhuri.core.index_hints import force_index
 from dhuri.core.tables import Record
-from dhuri.documents.models import DocumentKind, DocumentStatus
 from dhuri.documents.tax_totals import IS_TAXED_TRANSFER
 from dhuri.gst_returns.amounts import sum_tax
 from dhuri.gst_returns.entities import GSTR2B_NEAR_PAIRS
@@ -27,28 +26,25 @@ from dhuri.gst_returns.gstr2b_matching import (
     match_rows,
 )
 from dhuri.gst_returns.gstr2b_open_entries import (
-    build_open_bill_filter,
+    KEY_FIELDS,
     build_row_filter,
     create_supplier_filter,
-    list_open_bills,
+    filter_sources,
+    list_bills,
+    list_changed_sources,
+    list_open_sources,
     list_portal_rows,
     portal_rows,
     select_by_book_id,
 )
 from dhuri.gst_returns.gstr2b_versions import list_versioned_row_ids, remove_amended_rows
 from dhuri.gst_returns.inward import (
-    EXPENSE_COLUMNS,
-    PURCHASE_COLUMNS,
-    TRANSFER_COLUMNS,
     branches,
-    expenses,
 )
 from dhuri.gst_returns.models import GSTR2B_HASH_INDEX, Gstr2bNearPair
 from dhuri.gst_returns.outward import documents, select_from_tax_index
 from dhuri.gst_returns.periods import ReturnPeriod
-from dhuri.ledger.models import VoucherStatus
 
-KEY_FIELDS = ("supplier_gstin", "bill_number", "bill_date")
 COPIED_FIELDS = (
     *("id", "ref_type", "number", "date", "branch_id", "has_input_credit", "supplier_name"),
     *KEY_FIELDS,
@@ -69,14 +65,18 @@ def store_near_pairs(context: WriteContext, gstin: str) -> None:
     company_context = ReadContext(
         context.session, build_system_caller(context.company.id), context.company
     )
-    bills = list_open_bills(
-        company_context, ReturnPeriod(gstin), create_supplier_filter(context, is_open)
-    )
+    sources = list_open_sources(company_context, ReturnPeriod(gstin))
+    bills = list_bills(context, filter_sources(sources, create_supplier_filter(context, is_open)))
     has_open_bills = portal_rows.supplier_gstin.in_({bill["supplier_gstin"] for bill in bills})
     rows = remove_amended_rows(list_portal_rows(context, is_open & has_open_bills))
-    # A view needs every version of a document to find the latest one.
+    # A view needs every version of a document to find the latest one, which then competes with
+    # the other rows of its serial key.
     versioned_ids = list_versioned_row_ids(context, gstin)
-    versioned_ids |= {row["id"] for row in rows if row["original_number"]}
+    versioned_hashes = {
+        calculate_serial_hash(row)
+        for row in rows
+        if row["original_number"] or row["id"] in versioned_ids
+    }
     records = [
         {name: match.bill[name] for name in COPIED_FIELDS}
         | {
@@ -90,7 +90,7 @@ def store_near_pairs(context: WriteContext, gstin: str) -> None:
             "book_tax": sum_tax(match.bill),
         }
         for match in match_rows(rows, bills, NUMBER_PASSES)
-        if match.bill and match.portal_row["id"] not in versioned_ids
+        if match.bill and calculate_serial_hash(match.bill) not in versioned_hashes
     ]
     context.insert_records(Gstr2bNearPair, records)
 
@@ -127,21 +127,12 @@ def select_changed_bills(
     context: ReadContext, is_own: ColumnElement[bool], revision: int
 ) -> Iterator[Select[Any]]:
     """Select the open bills that may have been added or cancelled after `revision`."""
-    is_cancelled = documents.status == DocumentStatus.CANCELLED
-    for table, columns, is_bill, is_void in (
-        (documents, PURCHASE_COLUMNS, documents.kind == DocumentKind.PURCHASE_BILL, is_cancelled),
-        (documents, TRANSFER_COLUMNS, IS_TAXED_TRANSFER, is_cancelled),
-        (expenses, EXPENSE_COLUMNS, true(), expenses.status == VoucherStatus.REVERSED),
-    ):
-        statement = select(*(columns[name].label(name) for name in KEY_FIELDS)).where(
-            table.company_id == context.company.id,
-            table.revision > revision,
-            is_bill,
-            build_open_bill_filter(columns),
-            columns["supplier_gstin"].in_(select_near_values("supplier_gstin", is_own)),
-            is_void | table.id.not_in(select_near_values("id", is_own)),
+    for source in list_changed_sources(context, revision):
+        bills = source.columns
+        yield source.select_fields(KEY_FIELDS).where(
+            bills["supplier_gstin"].in_(select_near_values("supplier_gstin", is_own)),
+            bills["is_void"] | bills["id"].not_in(select_near_values("id", is_own)),
         )
-        yield force_revision_index(statement, table.id.table)
 
 
 def select_pairs_of_changed_senders(

@@ -1,30 +1,36 @@
 """Stores the pairs of identical rows and bills, so that a view matches only the other entries.
 
-Neither side of a pair can be edited. A pair therefore holds until its bill is cancelled, which each
-view checks, or until another row replaces its row, which each import checks. The row has the
-bill's id, and the bill has `has_gstr2b_pair`, so an index gives the unpaired entries of each side.
+Neither side of a pair can be edited. A pair therefore holds until it is void, which each view
+checks, or until another row replaces its row, which each import checks. The row has the bill's id,
+and the bill has `has_gstr2b_pair`, so an index gives the unpaired entries of each side.
 """
 
-from collections.abc import Collection, Iterator
+from collections.abc import Collection, Iterable, Iterator
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, union_all, update
+from sqlalchemy import ColumnElement, Select, func, select, union_all, update
 
 from dhuri.core.context import ReadContext, WriteContext
+from dhuri.core.index_hints import force_index
 from dhuri.documents.models import Document, DocumentStatus
 from dhuri.gst_returns.entities import GSTR2B_ROWS
 from dhuri.gst_returns.gstr2b_near_pairs import store_near_pairs
 from dhuri.gst_returns.gstr2b_open_entries import (
     EQUAL_FIELDS,
+    KEY_FIELDS,
     build_row_filter,
+    filter_sources,
+    list_changed_sources,
+    list_open_sources,
     portal_rows,
+    select_bills,
     select_by_book_id,
-    select_open_bills,
 )
 from dhuri.gst_returns.gstr2b_versions import list_versioned_row_ids
-from dhuri.gst_returns.inward import expenses
-from dhuri.gst_returns.models import GSTR2B_NUMBER_INDEX, Gstr2bImport
+from dhuri.gst_returns.inward import InwardSource, expenses, list_inward_sources
+from dhuri.gst_returns.models import BINARY_COLLATION, GSTR2B_NUMBER_INDEX, Gstr2bImport
 from dhuri.gst_returns.outward import documents
 from dhuri.gst_returns.periods import ReturnPeriod
 from dhuri.ledger.models import VoucherStatus
@@ -47,7 +53,11 @@ def build_paired_filter(context: ReadContext, bill_id: ColumnElement[UUID]) -> C
 
 
 def list_void_book_ids(context: ReadContext, gstin: str | None) -> list[UUID]:
-    """Return the paired bills that are now cancelled, or are outside the caller's branches."""
+    """Return the paired bills whose rows have to be matched again.
+
+    Such a bill is cancelled, is outside the caller's branches, has a duplicate that precedes it, or
+    came from a branch that was renamed.
+    """
     cancelled_ids = union_all(
         select(documents.id).where(
             documents.company_id == context.company.id, documents.status == DocumentStatus.CANCELLED
@@ -56,14 +66,55 @@ def list_void_book_ids(context: ReadContext, gstin: str | None) -> list[UUID]:
             expenses.company_id == context.company.id, expenses.status == VoucherStatus.REVERSED
         ),
     ).subquery()
+    changed_sources = list_changed_sources(context, get_import_revision(context, gstin))
     statement = union_all(
         select(cancelled_ids).where(build_paired_filter(context, cancelled_ids.c.id)),
         select(portal_rows.book_id).where(
             build_row_filter(context, gstin),
             ~context.caller.build_branch_filter(portal_rows.book_branch_id),
         ),
+        *select_duplicated_book_ids(context, gstin, changed_sources),
+        select_renamed_book_ids(context, gstin),
     )
     return list(context.session.scalars(statement))
+
+
+def get_import_revision(context: ReadContext, gstin: str | None) -> int:
+    statement = select(func.max(Gstr2bImport.revision))
+    return (
+        context.session.scalar(statement.filter_by(company_id=context.company.id, gstin=gstin)) or 0
+    )
+
+
+def select_duplicated_book_ids(
+    context: ReadContext, gstin: str | None, sources: Iterable[InwardSource]
+) -> Iterator[Select[Any]]:
+    """Select the paired bills that have a duplicate with a lower id among `sources`."""
+    last_date = select(func.max(portal_rows.bill_date)).filter_by(company_id=context.company.id)
+    for source in sources:
+        bills = source.columns
+        statement = force_index(select(portal_rows.book_id), GSTR2B_ROWS.table, GSTR2B_NUMBER_INDEX)
+        statement = statement.where(
+            build_row_filter(context, gstin),
+            *(portal_rows[name] == bills[name] for name in KEY_FIELDS),
+            portal_rows.book_id > bills["id"],
+        )
+        book_id = statement.correlate_except(GSTR2B_ROWS.table).limit(1).scalar_subquery()
+        yield source.rows.add_columns(book_id).where(
+            bills["bill_date"] <= last_date.scalar_subquery(), book_id.is_not(None)
+        )
+
+
+def select_renamed_book_ids(context: ReadContext, gstin: str | None) -> Select[Any]:
+    """Select the paired transfers whose row has a former name of the sending branch."""
+    _, transfers, _ = list_inward_sources(context, ReturnPeriod(gstin))
+    bills = transfers.columns
+    statement = select_by_book_id(portal_rows.book_supplier_name).where(
+        portal_rows.book_id == bills["id"], portal_rows.company_id == context.company.id
+    )
+    return transfers.select_fields(["id"]).where(
+        statement.limit(1).scalar_subquery() != bills["supplier_name"].collate(BINARY_COLLATION)
+    )
 
 
 def store_pairs(context: WriteContext, stored_import: Gstr2bImport) -> None:
@@ -84,7 +135,8 @@ def store_pairs(context: WriteContext, stored_import: Gstr2bImport) -> None:
         "place_of_supply",
         "has_input_credit",
     )
-    bills = select_open_bills(context, period, field_names).subquery().c
+    sources = list_open_sources(context, period)
+    bills = select_bills(sources, field_names).subquery().c
     pairing = update(GSTR2B_ROWS.table).where(
         build_row_filter(context, gstin),
         portal_rows.book_id.is_(None),
@@ -101,10 +153,14 @@ def store_pairs(context: WriteContext, stored_import: Gstr2bImport) -> None:
     context.execute_bulk(
         pairing.values({f"book_{name}": bills[name] for name in BOOK_FIELDS}), None
     )
-    paired_ids = select_open_bills(
-        context, period, ["id"], lambda bills: build_paired_filter(context, bills["id"])
+    paired_ids = select_bills(
+        filter_sources(sources, lambda bills: build_paired_filter(context, bills["id"])), ["id"]
     )
     set_pair_flags(context, context.session.scalars(paired_ids).all(), has_pair=True)
+    # The update pairs a row with any one of its identical bills. `match_rows` breaks the tie.
+    open_sources = list_open_sources(context, ReturnPeriod(gstin))
+    duplicated_ids = union_all(*select_duplicated_book_ids(context, gstin, open_sources))
+    release_pairs(context, portal_rows.book_id.in_(context.session.scalars(duplicated_ids).all()))
     store_near_pairs(context, gstin)
 
 

@@ -21,7 +21,6 @@ from dhuri.documents.statuses import ISSUED_STATUSES, UNISSUED_STATUSES
 from dhuri.documents.tax_totals import IS_EXPORT
 from dhuri.gst_returns.checks import Check, ProblemCollector, Severity
 from dhuri.gst_returns.gstr2b_near_pairs import near_pairs
-from dhuri.gst_returns.gstr2b_open_entries import list_open_sources
 from dhuri.gst_returns.gstr2b_reconciliation import reconcile_period
 from dhuri.gst_returns.hsn import (
     build_digit_count_column,
@@ -217,19 +216,18 @@ def check_input_credit(
 ) -> None:
     context = problems.context
     reconciliation = reconcile_period(context, period)
-    sources = list_inward_sources(context, period, DOCUMENT_INWARD_INDEX)
-    for source, open_bills in zip(sources, list_open_sources(context, period), strict=True):
+    for source in list_inward_sources(context, period, DOCUMENT_INWARD_INDEX):
         problems.run_checks(
             source.filter_rows(build_supplier_credit_filter).select_fields(SUPPLY_FIELDS),
             list_credit_checks(source.columns, period, invalid_gstins),
         )
-        unreported_bills = open_bills.filter_rows(reconciliation.build_unreported_filter)
+    for source in reconciliation.unreported_sources:
         gstr2b_check = Check(
             Severity.WARNING,
             "The supplier has not reported this in GSTR-2B.",
             source.columns["has_input_credit"],
         )
-        problems.run_checks(unreported_bills.select_fields(SUPPLY_FIELDS), [gstr2b_check])
+        problems.run_checks(source.select_fields(SUPPLY_FIELDS), [gstr2b_check])
     mismatches = select(*near_pairs[*SUPPLY_FIELDS, "remark"]).where(
         reconciliation.is_near_pair, near_pairs.status == Gstr2bStatus.MISMATCHED.value
     )

@@ -4,7 +4,7 @@ import json
 
 from tests.gst_returns.mixed_month import GUJARAT_GSTIN, VALID_GSTIN
 from tests.support.clients import read_success
-from tests.support.documents import build_charge, create_supplier, submit_document
+from tests.support.documents import build_charge, create_draft, create_supplier
 from tests.support.responses import read_fields
 from tests.support.trade_month import run_report
 from tests.support.vouchers import create_expense
@@ -35,15 +35,19 @@ def import_invoices(client, *invoices, **overrides):
 
 def enter_bill(client, *further_lines, **overrides):
     supplier = create_supplier(client, gstin=VALID_GSTIN, state_code="27")
-    fields = {"supplier_bill_number": "A-17", "supplier_bill_date": "2026-06-15"} | overrides
-    return submit_document(
-        client, "PURCHASE_BILL", supplier, [build_charge(1000), *further_lines], **fields
+    fields = {"supplier_bill_number": "A-17", "supplier_bill_date": "2026-06-15", "submit": True}
+    return create_draft(
+        client,
+        "PURCHASE_BILL",
+        supplier,
+        [build_charge(1000), *further_lines],
+        **fields | overrides,
     )
 
 
-def enter_expense(client, **overrides):
+def enter_expense(client, amount=1000, **overrides):
     fields = {"supplier_gstin": VALID_GSTIN, "supplier_bill_number": "A-17", "date": "2026-06-15"}
-    return create_expense(client, 1000, gst_rate=18, is_tax_inclusive=False, **fields | overrides)
+    return create_expense(client, amount, gst_rate=18, is_tax_inclusive=False, **fields | overrides)
 
 
 def list_results(client, **filters):

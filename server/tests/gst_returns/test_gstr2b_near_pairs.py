@@ -95,6 +95,14 @@ def test_import_pairs_a_serial_number_with_a_distant_date_in_another_month(owner
     assert list_results(owner) == [LIKELY_MATCH]
 
 
+def test_view_pairs_a_serial_number_with_a_distant_date_in_another_month(owner):
+    import_invoices(owner, build_invoice(inum="INV/17"))
+
+    enter_bill(owner, date="2026-08-20", supplier_bill_date="2026-08-20")
+
+    assert list_results(owner) == [LIKELY_MATCH]
+
+
 def test_view_matches_only_the_bills_entered_after_the_import(buyer):
     assert count_computed_matches(buyer) == 2
 
@@ -178,8 +186,9 @@ def test_cancelled_transfer_leaves_its_pair(owner, send_transfer):
     assert list_results(owner, gstin=PUNE_GSTIN) == [ONLY_IN_GSTR2B]
 
 
-def test_pair_of_a_transfer_shows_the_current_name_of_its_sender(owner, send_transfer):
-    import_transfer(owner, inum=send_transfer()["number"], igst=120)
+@pytest.mark.parametrize("igst", [120, 180])
+def test_pair_of_a_transfer_shows_the_current_name_of_its_sender(owner, send_transfer, igst):
+    import_transfer(owner, inum=send_transfer()["number"], igst=igst)
 
     owner.patch_json(f"/branches/{owner.branch_id}", {"name": "Rajkot works"})
 
@@ -267,7 +276,7 @@ def test_pages_merge_stored_pairs_with_computed_ones(buyer, limit):
 def test_each_mismatch_is_one_problem(buyer):
     rows = run_report(buyer, "gst-problems")["rows"]
 
-    assert sorted(read_fields(row, "number", "message") for row in rows) == [
+    assert [read_fields(row, "number", "message") for row in rows] == [
         (f"PB/26-27/000{number}", "GSTR-2B has IGST ₹120.00.") for number in range(1, 6)
     ]
 

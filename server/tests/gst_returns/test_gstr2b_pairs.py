@@ -172,6 +172,30 @@ def test_row_pairs_with_only_one_of_two_identical_bills(owner):
     assert list_results(owner) == [ONLY_IN_BOOKS, MATCHED]
 
 
+def test_older_duplicate_in_another_letter_case_takes_the_row(owner):
+    bill = enter_bill(owner, supplier_bill_number="a-17")
+    enter_bill(owner)
+
+    import_invoices(owner, build_invoice())
+
+    [row] = run_report(owner, "gstr2b-comparison", status="matched")["rows"]
+    assert row["link"]["id"] == bill["id"]
+
+
+def test_older_duplicate_submitted_after_the_import_takes_the_row(owner):
+    draft = enter_bill(owner, submit=False)
+    duplicate = enter_bill(owner)
+    import_invoices(owner, build_invoice())
+
+    run_action(owner, draft, "submit")
+
+    rows = run_report(owner, "gstr2b-comparison")["rows"]
+    assert [(row["status"], row["link"]["id"]) for row in rows] == [
+        ("Not in GSTR-2B", duplicate["id"]),
+        ("Matched", draft["id"]),
+    ]
+
+
 def test_pair_is_hidden_from_a_user_outside_the_branch_of_its_bill(owner):
     branch = create_branch(owner, state_code="24", gstin=GUJARAT_GSTIN)
     create_location(owner, branch_id=branch["id"], type="warehouse")
