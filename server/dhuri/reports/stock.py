@@ -67,7 +67,9 @@ def fetch_register_page(context: ReadContext, params: ReportParams) -> ReportRes
     result = fetch_item_page(context, params, select(rows), ["value"])
     if result.rows:
         add_period_figures(context, params, result.rows)
-    opening_values = queries.select_closing_values(params.start_date - ONE_DAY)
+    opening_values = queries.select_opening_values(
+        params.start_date, params.end_date, result.totals["value"]
+    )
     opening_value = sum_decimals(context.session.scalars(opening_values))
     return replace(result, totals={"opening_value": opening_value, **result.totals})
 

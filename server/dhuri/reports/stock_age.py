@@ -60,7 +60,15 @@ def select_cumulative_ages(context: ReadContext, params: ReportParams) -> CTE:
 
 def select_current_ages(queries: StockQueries, cutoffs: Cutoffs, method: ValuationMethod) -> CTE:
     """Select by item `qty_from_N` and `value_from_N`: the stock that is at least N days old."""
-    layer_sums = (amount.label(key) for key, amount in sum_layers(cutoffs).items())
+    layer_sums = [amount.label(key) for key, amount in sum_layers(cutoffs).items()]
+    if method != ValuationMethod.WAVG:
+        totals = (
+            func.sum(layers[f"{name}_remaining"]).label(f"{name}_from_0")
+            for name in ("qty", "value")
+        )
+        return queries.select_item_groups(layers).add_columns(*totals, *layer_sums).cte()
+
+    # The layers hold no value, so each balance's value is split by their quantities.
     pools = (
         select(layers.balance_id, *layer_sums)
         .where(*queries.build_conditions(layers))
@@ -74,9 +82,7 @@ def select_current_ages(queries: StockQueries, cutoffs: Cutoffs, method: Valuati
     }
     for age in AGE_LIMITS:
         qty = amounts[f"qty_from_{age}"] = pools.c[f"qty_from_{age}"]
-        amounts[f"value_from_{age}"] = pools.c[f"value_from_{age}"]
-        if method == ValuationMethod.WAVG:
-            amounts[f"value_from_{age}"] = func.round(balances.value * qty / balances.qty, 2)
+        amounts[f"value_from_{age}"] = func.round(balances.value * qty / balances.qty, 2)
     return (
         select(balances.item_id, *(func.sum(amount).label(key) for key, amount in amounts.items()))
         .join_from(pools, STOCK_BALANCES.table, balances.id == pools.c.balance_id)

@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from datetime import date
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
@@ -13,6 +14,7 @@ from sqlalchemy import (
     Table,
     case,
     func,
+    literal,
     or_,
     select,
     union_all,
@@ -107,19 +109,33 @@ class StockQueries:
         """Select `item_id`, `qty` and `value` at the end of `end_date`."""
         return add_parts(self.list_closing_parts(end_date))
 
-    def select_closing_values(self, end_date: date) -> CompoundSelect[Any]:
-        """Select amounts that sum to the value of all items at the end of `end_date`."""
-        return union_all(
-            *(
-                statement.with_only_columns(func.coalesce(sums["value"], 0)).group_by(None)
-                for statement, sums in self.list_closing_parts(end_date)
-            )
+    def select_opening_values(
+        self, start_date: date, end_date: date, closing_value: Decimal
+    ) -> CompoundSelect[Any]:
+        """Select amounts that sum to the value of all items at the start of `start_date`.
+
+        They are the earlier moves, or `closing_value` less the period's if those span fewer days.
+        """
+        statements: list[Select[Any]] = []
+        if start_date - self.first_move_date < min(end_date, self.latest_move_date) - start_date:
+            parts = self.list_history_parts(start_date - ONE_DAY)
+        else:
+            parts = self.list_net_parts(start_date, end_date, sign=-1)
+            statements.append(select(literal(closing_value)))
+        statements += (
+            statement.with_only_columns(func.coalesce(sums["value"], 0)).group_by(None)
+            for statement, sums in parts
         )
+        return union_all(*statements)
+
+    def list_history_parts(self, end_date: date) -> list[SumPart]:
+        """Sum `qty` and `value` over every move up to `end_date`."""
+        return self.list_net_parts(min(self.first_move_date, end_date).replace(day=1), end_date)
 
     def list_closing_parts(self, end_date: date) -> list[SumPart]:
         """Add the moves up to `end_date`, or subtract the later ones if they span fewer days."""
         if self.is_early_date(end_date):
-            return self.list_net_parts(min(self.first_move_date, end_date).replace(day=1), end_date)
+            return self.list_history_parts(end_date)
         current_sums: Sums = {key: func.sum(balances[key]) for key in ("qty", "value")}
         parts = [(self.select_from_index(STOCK_BALANCES.table, STOCK_BALANCE_INDEX), current_sums)]
         if self.latest_move_date > end_date:

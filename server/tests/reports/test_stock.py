@@ -75,6 +75,23 @@ def test_register_compares_the_closing_value_with_the_opening_value(owner, item)
 @pytest.mark.parametrize(
     ("start_date", "end_date", "expected"),
     [
+        ("2025-04-01", "2025-04-30", "0.00"),
+        ("2025-05-11", "2025-06-30", "100.00"),
+        ("2025-06-11", "2025-06-22", "160.00"),
+        ("2025-08-01", "2025-08-31", "36.00"),
+    ],
+)
+def test_register_opens_with_the_value_of_the_earlier_moves(
+    owner, item, start_date, end_date, expected
+):
+    report = owner.get_json("/reports/stock-register", **{"from": start_date, "to": end_date})
+
+    assert report["totals"]["opening_value"] == expected
+
+
+@pytest.mark.parametrize(
+    ("start_date", "end_date", "expected"),
+    [
         ("2025-06-01", "2025-06-30", [[4, 0, 4, 0, 40, 0]]),
         ("2025-06-03", "2025-08-20", [[4, 0, 4, 0, 40, 0]]),
         ("2025-04-01", "2025-06-03", [[0, 4, 4, 0, 0, 0]]),
