@@ -7,13 +7,13 @@ const validateDeadline = (deadline, {date}) =>
   deadline < date ? "Choose a day on or after the document's date." : undefined;
 
 /** The due date of a bill, or the promised date of an order. Other kinds have neither. */
-const DeadlineField = ({document}) => {
-  const isBill = BILL_KINDS.has(document.kind);
-  return document.kind in DEADLINE_LABELS ? (
+const DeadlineField = ({header}) => {
+  const isBill = BILL_KINDS.has(header.kind);
+  return header.kind in DEADLINE_LABELS ? (
     <DateField
       name={isBill ? 'due_date' : 'promised_date'}
-      label={DEADLINE_LABELS[document.kind]}
-      placeholder={isBill ? formatDate(document.due_date) : 'None'}
+      label={DEADLINE_LABELS[header.kind]}
+      placeholder={isBill ? formatDate(header.due_date) : 'None'}
       validate={validateDeadline}
     />
   ) : null;

@@ -6,7 +6,7 @@ import {formatDate} from '../../../../utils/dates';
 import {NOTE_KINDS} from '../../../../utils/documentKinds';
 import {isInLockedPeriod} from '../../../../utils/documents';
 
-const DocumentDateField = ({document: {kind, source_doc_id}}) => {
+const DocumentDateField = ({header: {kind, source_doc_id}}) => {
   const company = useSelector(selectCompany);
   const source = useSelector(state => selectDocument(state, source_doc_id));
 

@@ -16,7 +16,7 @@ import PurchaseEditor from './PurchaseEditor';
 import SalesEditor from './SalesEditor';
 import StockEditor from './StockEditor';
 import SubmissionNotices from './SubmissionNotices';
-import {useDocumentPreview} from './useDocumentPreview';
+import {PreviewContext, useDocumentPreview} from './useDocumentPreview';
 
 const EDITORS_BY_SIDE = {sales: SalesEditor, purchase: PurchaseEditor};
 
@@ -31,7 +31,7 @@ const DocumentForm = ({
 }) => {
   const Editor = EDITORS_BY_SIDE[DOCUMENT_KINDS[kind].side] ?? StockEditor;
   const preview = useDocumentPreview(form, state, storedDocument);
-  const {document} = preview;
+  const {document, header} = preview;
 
   const footer = (
     <>
@@ -61,7 +61,9 @@ const DocumentForm = ({
       )}
       actions={<StatusBadge label="Draft" tone="onDark" />}
       footer={footer}>
-      <Editor preview={preview} />
+      <PreviewContext value={preview}>
+        <Editor state={state} header={header} storedDocument={storedDocument} />
+      </PreviewContext>
       <CustomFields entity="documents" documentKind={kind} />
     </FormScreen>
   );

@@ -1,5 +1,5 @@
 import {useCallback, useState} from 'react';
-import {useFormContext} from 'react-hook-form';
+import {useFormContext, useFormState} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import Button from '../../../../components/Button';
 import Columns from '../../../../components/Columns';
@@ -45,10 +45,11 @@ const validateLines = (preview, inputs) => {
 
 const LinesSection = ({preview}) => {
   const {document} = preview;
-  const {getValues, formState} = useFormContext();
+  const {getValues} = useFormContext();
+  const {defaultValues} = useFormState();
   const serverErrors = useFieldError('lines');
   // An error's index refers to the lines that were sent, which are the form's default values.
-  const rejectedInputs = formState.defaultValues.lines.filter((_, index) => serverErrors?.[index]);
+  const rejectedInputs = defaultValues.lines.filter((_, index) => serverErrors?.[index]);
   const field = useField({
     name: 'lines',
     isRequired: true,

@@ -7,7 +7,7 @@ import {useField} from '../../../../components/forms/useField';
 import {usePartyPicker} from '../../../../components/pickers/usePartyPicker';
 import {getDefaultPlaceOfSupply} from '../../../../redux/operations/documentRecord';
 import {selectBranch} from '../../../../redux/selectors/company';
-import {listSourceDocuments} from '../../../../redux/selectors/documents';
+import {selectDocument} from '../../../../redux/selectors/documents';
 import {selectParty, selectPartyBalance} from '../../../../redux/selectors/parties';
 import {STATE_NAMES} from '../../../../utils/gstCodes';
 import {formatCount, formatRupees} from '../../../../utils/numberFormat';
@@ -21,8 +21,7 @@ const describeParty = (party, {net}) =>
   );
 
 /** `type` is "customer" or "supplier". A source document fixes the party. */
-const PartySection = ({preview, type}) => {
-  const {state, document} = preview;
+const PartySection = ({state, header, type}) => {
   const {setValue} = useFormContext();
   const field = useField({
     name: 'party_id',
@@ -30,17 +29,13 @@ const PartySection = ({preview, type}) => {
     requiredMessage: `Choose a ${type}.`,
   });
   const party = selectParty(state, field.value);
-  const isFixed = listSourceDocuments(state, document).some(source => source.party_id);
+  const isFixed = Boolean(selectDocument(state, header.source_doc_id)?.party_id);
 
   const handleSelect = selectedParty => {
     field.onChange(selectedParty.id);
     setValue(
       'place_of_supply',
-      getDefaultPlaceOfSupply(
-        document.kind,
-        selectBranch(state, document.branch_id),
-        selectedParty,
-      ),
+      getDefaultPlaceOfSupply(header.kind, selectBranch(state, header.branch_id), selectedParty),
     );
     setValue('has_shipping_address', false);
     setValue('is_under_lut', false);

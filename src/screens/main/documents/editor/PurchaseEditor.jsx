@@ -1,28 +1,27 @@
+import {memo} from 'react';
 import Columns from '../../../../components/Columns';
 import Notice from '../../../../components/Notice';
 import DateField from '../../../../components/forms/DateField';
 import SwitchField from '../../../../components/forms/SwitchField';
 import TextField from '../../../../components/forms/TextField';
+import {selectCanViewAmounts} from '../../../../redux/selectors/documents';
 import {selectParty} from '../../../../redux/selectors/parties';
-import {hasInheritedTaxTerms, isPriced} from '../../../../utils/documents';
+import {hasInheritedTaxTerms} from '../../../../utils/documents';
 import {MAX_LENGTHS} from '../../../../utils/validation';
-import TotalsCard from '../TotalsCard';
 import DeadlineField from './DeadlineField';
-import LinesSection from './LinesSection';
+import DocumentLines from './DocumentLines';
 import MoreDetailsSection from './MoreDetailsSection';
 import PartySection from './PartySection';
-import SourceSection from './SourceSection';
 import SupplyFields from './SupplyFields';
 
 /** A purchase order, goods receipt, purchase bill or debit note. */
-const PurchaseEditor = ({preview}) => {
-  const {state, document} = preview;
-  const isBill = document.kind === 'PURCHASE_BILL';
-  const deductsTds = isBill && Boolean(selectParty(state, document.party_id)?.tds_section);
+const PurchaseEditor = ({state, header, storedDocument}) => {
+  const isBill = header.kind === 'PURCHASE_BILL';
+  const deductsTds = isBill && Boolean(selectParty(state, header.party_id)?.tds_section);
 
   return (
     <>
-      <PartySection preview={preview} type="supplier" />
+      <PartySection state={state} header={header} type="supplier" />
       {isBill && (
         <Columns>
           <TextField
@@ -35,20 +34,18 @@ const PurchaseEditor = ({preview}) => {
           <DateField name="supplier_bill_date" label="Bill date" isRequired />
         </Columns>
       )}
-      <SupplyFields preview={preview} />
-      <SourceSection preview={preview} />
-      <LinesSection preview={preview} />
-      <TotalsCard document={document} />
+      <SupplyFields state={state} header={header} storedDocument={storedDocument} />
+      <DocumentLines />
       {deductsTds && (
         <Notice
           icon="percent-outline"
           message="TDS is worked out when the bill is approved, and reduces what you pay."
         />
       )}
-      <MoreDetailsSection kind={document.kind}>
-        <DeadlineField document={document} />
+      <MoreDetailsSection kind={header.kind}>
+        <DeadlineField header={header} />
         <TextField name="order_reference" label="Supplier's reference" />
-        {isPriced(document) && !hasInheritedTaxTerms(document) && (
+        {selectCanViewAmounts(state, header.kind) && !hasInheritedTaxTerms(header) && (
           <>
             <SwitchField name="is_tax_inclusive" label="Rates include GST" />
             <SwitchField
@@ -63,4 +60,4 @@ const PurchaseEditor = ({preview}) => {
   );
 };
 
-export default PurchaseEditor;
+export default memo(PurchaseEditor);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useFormContext} from 'react-hook-form';
 import Columns from '../../../../components/Columns';
 import Notice from '../../../../components/Notice';
@@ -11,30 +12,27 @@ import {
 import {isTaxed} from '../../../../utils/documentTotals';
 import {isStore} from '../../../../utils/stock';
 import {joinDetails} from '../../../../utils/text';
-import TotalsCard from '../TotalsCard';
 import DeadlineField from './DeadlineField';
 import DocumentDateField from './DocumentDateField';
-import LinesSection from './LinesSection';
+import DocumentLines from './DocumentLines';
 import MoreDetailsSection from './MoreDetailsSection';
-import SourceSection from './SourceSection';
 
 const validateDestination = (locationId, values) =>
   locationId === values.from_location_id ? 'Choose another location.' : undefined;
 
 /** The destination may be in any branch, including one that the user does not work in. */
-const TransferFields = ({preview: {state, document}}) => {
+const TransferFields = ({state, header}) => {
   const destinations = selectAllLocations(state)
     .filter(isStore)
     .map(store => ({
       value: store.id,
       label: joinDetails(
         store.name,
-        store.branch_id !== document.branch_id && selectBranch(state, store.branch_id).name,
+        store.branch_id !== header.branch_id && selectBranch(state, store.branch_id).name,
       ),
     }));
-  const leavesBranch =
-    document.to_branch_id !== null && document.to_branch_id !== document.branch_id;
-  const taxMessage = isTaxed(document) ? ' It has another GSTIN, so GST applies.' : '';
+  const leavesBranch = header.to_branch_id !== null && header.to_branch_id !== header.branch_id;
+  const taxMessage = isTaxed(header) ? ' It has another GSTIN, so GST applies.' : '';
 
   return (
     <>
@@ -49,15 +47,15 @@ const TransferFields = ({preview: {state, document}}) => {
       {leavesBranch && (
         <Notice
           icon="truck-outline"
-          message={`The stock is in transit until ${document.party_name} receives it.${taxMessage}`}
+          message={`The stock is in transit until ${header.party_name} receives it.${taxMessage}`}
         />
       )}
-      <DocumentDateField document={document} />
+      <DocumentDateField header={header} />
     </>
   );
 };
 
-const RequisitionFields = ({preview: {state, document}}) => {
+const RequisitionFields = ({state, header}) => {
   const {setValue} = useFormContext();
 
   const handleLocationChange = locationId =>
@@ -67,27 +65,24 @@ const RequisitionFields = ({preview: {state, document}}) => {
     <>
       <StoreField name="to_location_id" label="Needed at" onChange={handleLocationChange} />
       <Columns>
-        <DocumentDateField document={document} />
-        <DeadlineField document={document} />
+        <DocumentDateField header={header} />
+        <DeadlineField header={header} />
       </Columns>
     </>
   );
 };
 
 /** A requisition or a transfer. */
-const StockEditor = ({preview}) => {
-  const {document} = preview;
-  const LocationFields = document.kind === 'TRANSFER' ? TransferFields : RequisitionFields;
+const StockEditor = ({state, header}) => {
+  const LocationFields = header.kind === 'TRANSFER' ? TransferFields : RequisitionFields;
 
   return (
     <>
-      <LocationFields preview={preview} />
-      <SourceSection preview={preview} />
-      <LinesSection preview={preview} />
-      <TotalsCard document={document} />
-      <MoreDetailsSection kind={document.kind} />
+      <LocationFields state={state} header={header} />
+      <DocumentLines />
+      <MoreDetailsSection kind={header.kind} />
     </>
   );
 };
 
-export default StockEditor;
+export default memo(StockEditor);

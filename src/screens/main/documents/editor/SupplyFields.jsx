@@ -12,31 +12,30 @@ import {isStore} from '../../../../utils/stock';
 import DocumentDateField from './DocumentDateField';
 
 /** A saved quotation or order is already numbered in the series of its GSTIN. */
-const listBranches = ({state, document, storedDocument}) => {
-  const isNumbered = storedDocument && !POSTING_KINDS.has(document.kind);
+const listBranches = (state, header, storedDocument) => {
+  const isNumbered = storedDocument && !POSTING_KINDS.has(header.kind);
   return selectUserBranches(state).filter(
     branch => !isNumbered || branch.gstin === storedDocument.branch_gstin,
   );
 };
 
 /** Returned goods may also come from, or go to, the rejection location. */
-const listLocations = ({state, document}) =>
+const listLocations = (state, header) =>
   selectAllLocations(state).filter(
     location =>
-      location.branch_id === document.branch_id &&
-      (isStore(location) || (document.is_stock_return && location.type === 'rejection')),
+      location.branch_id === header.branch_id &&
+      (isStore(location) || (header.is_stock_return && location.type === 'rejection')),
   );
 
 /** The date, place of supply, branch and location. A choice with one option is left out. */
-const SupplyFields = ({preview}) => {
-  const {state, document} = preview;
-  const {kind, party_id} = document;
+const SupplyFields = ({state, header, storedDocument}) => {
+  const {kind, party_id} = header;
   const {setValue} = useFormContext();
-  const branches = listBranches(preview);
-  const locations = listLocations(preview);
+  const branches = listBranches(state, header, storedDocument);
+  const locations = listLocations(state, header);
   const locationField = getLocationField(kind);
-  const showsBranch = branches.length > 1 && !document.source_doc_id;
-  const showsLocation = locations.length > 1 && kind !== 'QUOTE' && !isRateDifference(document);
+  const showsBranch = branches.length > 1 && !header.source_doc_id;
+  const showsLocation = locations.length > 1 && kind !== 'QUOTE' && !isRateDifference(header);
 
   const handleBranchChange = branchId => {
     const defaults = buildDocumentHeader(state, {kind, party_id, branch_id: branchId});
@@ -47,8 +46,8 @@ const SupplyFields = ({preview}) => {
   return (
     <>
       <Columns>
-        <DocumentDateField document={document} />
-        {!hasInheritedTaxTerms(document) && (
+        <DocumentDateField header={header} />
+        {!hasInheritedTaxTerms(header) && (
           <SearchSelectField
             name="place_of_supply"
             label="Place of supply"

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {createContext, useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {createLineBuilder} from '../../../../redux/operations/documentLines';
 import {attachLines, buildDocumentHeader} from '../../../../redux/operations/documentRecord';
@@ -19,10 +19,13 @@ const WATCHED_HEADER_FIELDS = [
   'is_stock_return',
 ];
 
+export const PreviewContext = createContext(null);
+
 /**
  * Returns the `preview` that the editor's sections share: `document` is the record that the form
  * would save now, and `buildLine(input)` completes one line of it. Lines are cached by their
- * input, so an edit recalculates and renders only its own line.
+ * input, so an edit recalculates and renders only its own line. `header` is `document` without its
+ * lines and totals, and keeps its identity through such an edit.
  */
 export const useDocumentPreview = ({control}, state, storedDocument) => {
   const [inputs, ...headerValues] = useWatch({control, name: ['lines', ...WATCHED_HEADER_FIELDS]});
@@ -47,6 +50,7 @@ export const useDocumentPreview = ({control}, state, storedDocument) => {
   return {
     state,
     storedDocument,
+    header,
     buildLine,
     document: attachLines(state, header, inputs.map(buildLine)),
   };
