@@ -19,6 +19,8 @@ export const ISSUED_STATUSES = ['approved', 'partially_done', 'done'];
 
 export const isIssued = document => ISSUED_STATUSES.includes(document.status);
 
+export const isUnissued = ({status}) => status === 'draft' || status === 'submitted';
+
 export const isOpen = document =>
   document.status === 'approved' || document.status === 'partially_done';
 

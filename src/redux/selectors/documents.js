@@ -3,10 +3,11 @@ import {sortDescending, sortRecords} from '../../utils/collections';
 import {
   ALL_KINDS,
   DOCUMENT_KINDS,
+  ORDER_KINDS,
   getCreatePermission,
   listViewPermissions,
 } from '../../utils/documentKinds';
-import {canFollowSource, isOpen, listSourceIds} from '../../utils/documents';
+import {canFollowSource, isOpen, isUnissued, listSourceIds} from '../../utils/documents';
 import {createRecordSelectors} from './records';
 import {selectPermissionCheck} from './session';
 
@@ -84,6 +85,24 @@ export const selectDocumentChainIds = createSelector(
 
 export const selectViewableKinds = createSelector([selectPermissionCheck], hasPermission =>
   ALL_KINDS.filter(kind => hasPermission(...listViewPermissions(kind))),
+);
+
+/**
+ * Selects the orders that may have a quantity to deliver, so that callers parse the lines of no other.
+ * A done order has one only while an unissued document holds it, which its user may be unable to see.
+ */
+export const selectUndeliveredOrders = createSelector(
+  [documents.selectAll, selectViewableKinds],
+  (allDocuments, viewableKinds) => {
+    const heldIds = new Set(allDocuments.filter(isUnissued).flatMap(listSourceIds));
+    const mayBeHeld = ({id, kind}) =>
+      heldIds.has(id) ||
+      DOCUMENT_KINDS[kind].targetKinds.some(targetKind => !viewableKinds.includes(targetKind));
+    return allDocuments.filter(
+      document =>
+        ORDER_KINDS.has(document.kind) && (document.status !== 'done' || mayBeHeld(document)),
+    );
+  },
 );
 
 export const selectCreatableKinds = createSelector([selectPermissionCheck], hasPermission =>

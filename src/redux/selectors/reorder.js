@@ -6,16 +6,16 @@ import {
   sumUndeliveredQuantities,
 } from '../../utils/reorder';
 import {isFarAboveReorderLevel} from '../../utils/stock';
-import {selectUnsortedDocuments} from './documents';
+import {selectUndeliveredOrders} from './documents';
 import {selectUnsortedItems} from './items';
 import {selectBalanceLookup, selectStockLookup} from './stock';
 
-const selectDemandByItemId = createSelector([selectUnsortedDocuments], documents =>
-  sumUndeliveredQuantities(documents, 'SO'),
+const selectDemandByItemId = createSelector([selectUndeliveredOrders], orders =>
+  sumUndeliveredQuantities(orders, 'SO'),
 );
 
-const selectSupplyByItemId = createSelector([selectUnsortedDocuments], documents =>
-  sumUndeliveredQuantities(documents, 'PO'),
+const selectSupplyByItemId = createSelector([selectUndeliveredOrders], orders =>
+  sumUndeliveredQuantities(orders, 'PO'),
 );
 
 /** Selects `getSuggestion(item)`, over all of the user's branches. */

@@ -3,17 +3,17 @@ import {groupRecords} from '../../utils/collections';
 import {getBusinessDate} from '../../utils/dates';
 import {sumDecimals} from '../../utils/decimal';
 import {planShipments} from '../../utils/shipments';
-import {selectUnsortedDocuments} from './documents';
+import {selectUndeliveredOrders} from './documents';
 import {selectStockLayers, selectStockLookup} from './stock';
 
 export const selectShipments = createSelector(
-  [selectUnsortedDocuments, selectStockLookup, selectStockLayers, () => getBusinessDate()],
-  (documents, getStock, layers, today) => {
+  [selectUndeliveredOrders, selectStockLookup, selectStockLayers, () => getBusinessDate()],
+  (orders, getStock, layers, today) => {
     const expiredLayers = groupRecords(
       layers.filter(layer => layer.expiry_date && layer.expiry_date < today),
       layer => layer.item_id + layer.location_id,
     );
-    return planShipments(documents, (itemId, locationId) => {
+    return planShipments(orders, (itemId, locationId) => {
       const unsaleableLayers = expiredLayers.get(itemId + locationId) ?? [];
       return getStock(itemId, locationId).qty.minus(
         sumDecimals(unsaleableLayers.map(layer => layer.qty_remaining)),

@@ -9,12 +9,10 @@ import {
   POSTING_KINDS,
   SETTLED_KINDS,
 } from '../../../../utils/documentKinds';
-import {isInLockedPeriod, isIssued, isOpen} from '../../../../utils/documents';
+import {isInLockedPeriod, isIssued, isOpen, isUnissued} from '../../../../utils/documents';
 import {findSupplyingStore} from './initialBodies';
 
 // These repeat the server's rules, so that the app does not queue an action that would be refused.
-
-const isUnissued = ({status}) => status === 'draft' || status === 'submitted';
 
 /** Returns what the signed-in user can do with `document` now. */
 export const getDocumentAbilities = (state, document) => {
