@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {useBreakpoint} from '../hooks/useBreakpoint';
 import {colors, sizes, spacing} from '../theme';
 import {preventBreaksInCodes} from '../utils/text';
@@ -94,4 +95,8 @@ const styles = StyleSheet.create({
   figures: {alignItems: 'flex-end', gap: 2, maxWidth: '100%'},
 });
 
-export default memoizePressable(ListRow);
+// Most callers build `badge` on each render.
+const arePropsEqual = ({badge, ...props}, {badge: nextBadge, ...nextProps}) =>
+  shallowEqual(props, nextProps) && shallowEqual(badge, nextBadge);
+
+export default memoizePressable(ListRow, arePropsEqual);

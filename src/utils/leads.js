@@ -69,8 +69,8 @@ export const createFollowUpClassifier = today => {
 };
 
 /** Returns the StatusBadge props of the lead's pending follow-up. */
-export const getFollowUpBadge = lead => {
-  const group = createFollowUpClassifier(getBusinessDate())(lead);
+export const getFollowUpBadge = (lead, today = getBusinessDate()) => {
+  const group = createFollowUpClassifier(today)(lead);
   return {
     label: formatTimestamp(lead.next_follow_up),
     tone: FOLLOW_UP_GROUPS[group].tone,

@@ -18,7 +18,7 @@ import {selectAccess} from './session';
 const leads = createRecordSelectors('leads');
 const activities = createRecordSelectors('activities');
 
-const selectToday = () => getBusinessDate();
+export const selectToday = () => getBusinessDate();
 
 export const selectLead = leads.selectById;
 

@@ -30,7 +30,7 @@ const LeadBoard = ({columns, selectedStage, onSelectStage, renderFooter}) => {
       lead={lead}
       drag={drag}
       onPress={() => navigation.push('LeadDetail', {leadId: lead.id})}
-      onOpenMenu={canMoveLead ? () => openStageMenu(lead) : undefined}
+      onOpenMenu={canMoveLead ? openStageMenu : undefined}
     />
   );
 

@@ -7,9 +7,11 @@ import IconButton from '../../../../components/IconButton';
 import StatusBadge from '../../../../components/StatusBadge';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
+import {memoizePressable} from '../../../../components/memoizePressable';
 import {useAdapters} from '../../../../hooks/useAdapters';
 import {useSyncBadge} from '../../../../hooks/useSyncBadge';
 import {selectUser} from '../../../../redux/selectors/company';
+import {selectToday} from '../../../../redux/selectors/leads';
 import {sizes, spacing, surfaces} from '../../../../theme';
 import {formatDate, getBusinessDate} from '../../../../utils/dates';
 import {LEAD_STAGES, getFollowUpBadge} from '../../../../utils/leads';
@@ -60,10 +62,11 @@ const Draggable = ({lead, drag, children}) => {
   );
 };
 
-/** With `onOpenMenu`, the card has a Move button and can be dragged after a long press. */
+/** With `onOpenMenu(lead)`, the card has a Move button and can be dragged after a long press. */
 const LeadCard = ({lead, drag, onPress, onOpenMenu}) => {
   const {device} = useAdapters();
   const owner = useSelector(state => selectUser(state, lead.owner_user_id));
+  const today = useSelector(selectToday);
   const syncBadge = useSyncBadge(lead.id);
   const description = lead.lost_reason || joinDetails(lead.requirement, lead.city);
 
@@ -90,7 +93,7 @@ const LeadCard = ({lead, drag, onPress, onOpenMenu}) => {
         <DetailText text={joinDetails(owner?.name, describeClosing(lead))} />
         {lead.next_follow_up || syncBadge ? (
           <View style={styles.badges}>
-            {lead.next_follow_up && <StatusBadge {...getFollowUpBadge(lead)} />}
+            {lead.next_follow_up && <StatusBadge {...getFollowUpBadge(lead, today)} />}
             {syncBadge && <StatusBadge {...syncBadge} />}
           </View>
         ) : null}
@@ -100,7 +103,7 @@ const LeadCard = ({lead, drag, onPress, onOpenMenu}) => {
           icon="swap-horizontal"
           label={`Move ${lead.name}`}
           color="secondaryText"
-          onPress={onOpenMenu}
+          onPress={() => onOpenMenu(lead)}
           style={styles.menuButton}
         />
       )}
@@ -130,4 +133,4 @@ const styles = StyleSheet.create({
   dragged: {opacity: 0.35},
 });
 
-export default LeadCard;
+export default memoizePressable(LeadCard);

@@ -1,5 +1,6 @@
-import {useRef, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 
 /**
  * The state of dragging a lead. `dropArea` and `pointer` are in window coordinates. Attach
@@ -12,32 +13,36 @@ export const useLeadDrag = onDrop => {
   const hoveredStage = useSharedValue(null);
   const [draggedLead, setDraggedLead] = useState(null);
 
-  const measureDropArea = () =>
+  const measureDropArea = useLatestCallback(() =>
     dropAreaRef.current?.measure((_left, _top, width, height, x, y) =>
       dropArea.set({x, y, width, height}),
-    );
+    ),
+  );
 
-  const startDrag = lead => {
+  const startDrag = useLatestCallback(lead => {
     measureDropArea();
     setDraggedLead(lead);
-  };
+  });
 
   // The card does not pass its lead, because a sync during the drag can recycle it for another.
-  const endDrag = stage => {
+  const endDrag = useLatestCallback(stage => {
     setDraggedLead(null);
     if (stage && draggedLead && stage !== draggedLead.stage) {
       onDrop(draggedLead, stage);
     }
-  };
+  });
 
-  return {
-    dropAreaRef,
-    dropArea,
-    pointer,
-    hoveredStage,
-    draggedLead,
-    measureDropArea,
-    startDrag,
-    endDrag,
-  };
+  return useMemo(
+    () => ({
+      dropAreaRef,
+      dropArea,
+      pointer,
+      hoveredStage,
+      draggedLead,
+      measureDropArea,
+      startDrag,
+      endDrag,
+    }),
+    [dropArea, pointer, hoveredStage, draggedLead, measureDropArea, startDrag, endDrag],
+  );
 };

@@ -3,6 +3,7 @@ import IconBox from '../../../../components/IconBox';
 import ListRow from '../../../../components/ListRow';
 import Stack from '../../../../components/Stack';
 import Touchable from '../../../../components/Touchable';
+import {memoizePressable} from '../../../../components/memoizePressable';
 import {useSaveOperation} from '../../../../hooks/useSaveOperation';
 import {markAttendance} from '../../../../redux/operations/attendance';
 import {spacing} from '../../../../theme/index';
@@ -56,4 +57,4 @@ const styles = StyleSheet.create({
   button: {marginRight: spacing.sm, padding: spacing.xs},
 });
 
-export default DaySheetRow;
+export default memoizePressable(DaySheetRow);
