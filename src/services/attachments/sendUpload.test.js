@@ -19,8 +19,8 @@ const listSentPaths = () => context.sendRequest.mock.calls.map(([request]) => re
 beforeEach(() => {
   deletedOperations = [];
   context = {
-    queue: createOperationQueue(createMemoryStorage(), 'queue|', operation =>
-      deletedOperations.push(operation),
+    queue: createOperationQueue(createMemoryStorage(), 'queue|', operations =>
+      deletedOperations.push(...operations),
     ),
     files: {findKeptFile: async key => `file:///${key}`, buildFormPart: async file => file.uri},
     sendRequest: jest.fn(),
