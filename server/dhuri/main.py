@@ -11,6 +11,7 @@ from dhuri.core.body_limit import BodyLimitMiddleware
 from dhuri.core.cache_control import NoStoreMiddleware
 from dhuri.core.compression import CompressionMiddleware
 from dhuri.core.database import create_database_engine
+from dhuri.core.dispatch import SegmentDispatcher
 from dhuri.core.error_handlers import register_error_handlers
 from dhuri.core.heap_trimming import HeapTrimMiddleware
 from dhuri.core.interpreter import prepare_interpreter
@@ -59,7 +60,7 @@ def create_api() -> FastAPI:
     app.add_middleware(HeapTrimMiddleware)
     register_error_handlers(app)
     # include_router would keep a second copy of every route's dependencies in each worker.
-    app.routes.extend(ROUTES)
+    app.router.default = SegmentDispatcher(ROUTES)
     app.openapi = build_openapi  # type: ignore[method-assign]
     return app
 
