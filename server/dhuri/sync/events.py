@@ -9,26 +9,36 @@ from collections.abc import AsyncIterator, Collection, Iterator
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from functools import cache
+from math import inf
 from operator import attrgetter
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import Engine
+from sqlalchemy import Engine, bindparam
 from sqlalchemy.exc import SQLAlchemyError
 from sqlmodel import col, select
 from sse_starlette import ServerSentEvent
 
-from dhuri.core.database import open_session
+from dhuri.core.runtime import CurrentRuntime
 from dhuri.core.tenancy import Company, DeviceSession, User
 
 POLL_INTERVAL_SECONDS = 0.15
 # Each announcement causes a pull, so one write must not reach hundreds of devices at once.
 MAX_ANNOUNCEMENTS_PER_POLL = 2
+# Pulls in progress, such as first syncs, postpone an announcement for no longer than this.
+MAX_POSTPONEMENT_SECONDS = 20
 HEARTBEAT_INTERVAL_SECONDS = 20
 MAX_STREAM_SECONDS = 15 * 60
 
 SessionRevisions = dict[UUID, dict[UUID, int]]
 """By device session, the revision of each company that it may still read."""
+
+SELECT_REVISIONS = (
+    select(DeviceSession.id, Company.id, Company.latest_revision)
+    .join(User, col(User.auth_subject) == DeviceSession.auth_subject)
+    .join(Company, col(Company.id) == User.company_id)
+    .where(col(DeviceSession.id).in_(bindparam("session_ids")), User.active)
+)
 
 logger = logging.getLogger(__name__)
 
@@ -40,22 +50,28 @@ class Subscription:
     changed: asyncio.Event
     revision: int | None = 0
     """None once the user is deactivated or the device session has ended."""
-    announced_at: float = 0
+    announced_at: float = -inf
 
 
 def announce_revisions(
-    subscriptions: Collection[Subscription], revisions: SessionRevisions
+    subscriptions: Collection[Subscription], revisions: SessionRevisions, active_pull_count: int
 ) -> None:
-    """Update the outdated subscriptions that have gone longest without an announcement."""
+    """Update the outdated subscriptions that have gone longest without an announcement.
+
+    Each active pull replaces one announcement, so a server that falls behind invites fewer pulls.
+    """
+    now = time.monotonic()
     announcement_count = 0
     for subscription in sorted(subscriptions, key=attrgetter("announced_at")):
         revision = revisions[subscription.session_id].get(subscription.company_id)
         # The app times out a stream whose first event is late.
         is_first_or_last = subscription.revision == 0 or revision is None
-        is_allowed = announcement_count < MAX_ANNOUNCEMENTS_PER_POLL or is_first_or_last
+        is_overdue = now - subscription.announced_at >= MAX_POSTPONEMENT_SECONDS
+        limit = MAX_ANNOUNCEMENTS_PER_POLL - (0 if is_overdue else active_pull_count)
+        is_allowed = announcement_count < limit or is_first_or_last
         if revision != subscription.revision and is_allowed:
             subscription.revision = revision
-            subscription.announced_at = time.monotonic()
+            subscription.announced_at = now
             subscription.changed.set()
             announcement_count += 1
 
@@ -67,6 +83,7 @@ class RevisionPoller:
         self.engine = engine
         self.subscriptions: set[Subscription] = set()
         self.task: asyncio.Task[None] | None = None
+        self.active_pull_count = 0
 
     @contextmanager
     def open_subscription(self, company_id: UUID, session_id: UUID) -> Iterator[Subscription]:
@@ -90,18 +107,13 @@ class RevisionPoller:
     async def update_subscriptions(self, subscriptions: Collection[Subscription]) -> None:
         session_ids = {subscription.session_id for subscription in subscriptions}
         revisions = await run_in_threadpool(self.fetch_revisions, session_ids)
-        announce_revisions(subscriptions, revisions)
+        announce_revisions(subscriptions, revisions, self.active_pull_count)
 
     def fetch_revisions(self, session_ids: Collection[UUID]) -> SessionRevisions:
-        statement = (
-            select(DeviceSession.id, Company.id, Company.latest_revision)
-            .join(User, col(User.auth_subject) == DeviceSession.auth_subject)
-            .join(Company, col(Company.id) == User.company_id)
-            .where(col(DeviceSession.id).in_(session_ids), User.active)
-        )
         revisions: SessionRevisions = defaultdict(dict)
-        with open_session(self.engine) as session:
-            for session_id, company_id, revision in session.exec(statement):
+        with self.engine.connect() as connection:
+            rows = connection.execute(SELECT_REVISIONS, {"session_ids": list(session_ids)})
+            for session_id, company_id, revision in rows.all():
                 revisions[session_id][company_id] = revision
         return revisions
 
@@ -109,6 +121,15 @@ class RevisionPoller:
 @cache
 def get_poller(engine: Engine) -> RevisionPoller:
     return RevisionPoller(engine)
+
+
+async def count_active_pull(runtime: CurrentRuntime) -> AsyncIterator[None]:
+    poller = get_poller(runtime.engine)
+    poller.active_pull_count += 1
+    try:
+        yield
+    finally:
+        poller.active_pull_count -= 1
 
 
 async def stream_revisions(

@@ -16,6 +16,8 @@ router = APIRouter(tags=["Sync"])
 MemberReader = Annotated[Reader, allow_member_read()]
 
 TOKEN_DEPENDENCIES = [Depends(BEARER_SCHEME), Depends(read_token_claims)]
+# The scope "function" ends before the response is sent, so a slow download is not counted.
+PULL_DEPENDENCIES = [Depends(events.count_active_pull, scope="function")]
 
 
 @router.post("/ops", response_model=OperationResult, dependencies=TOKEN_DEPENDENCIES)
@@ -32,7 +34,7 @@ async def replay_batch(
     return await batches.replay_batch(request, runtime.domains, body.operations)
 
 
-@router.get("/sync", response_model=SyncPage)
+@router.get("/sync", response_model=SyncPage, dependencies=PULL_DEPENDENCIES)
 def pull_changes(
     reader: MemberReader,
     since: Annotated[str | None, Query(max_length=2000)] = None,

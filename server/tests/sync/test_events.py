@@ -10,7 +10,8 @@ import pytest
 import uvicorn
 
 from dhuri.main import create_app
-from dhuri.sync.events import Subscription, announce_revisions
+from dhuri.sync import pull
+from dhuri.sync.events import MAX_POSTPONEMENT_SECONDS, Subscription, announce_revisions, get_poller
 from tests.support.clients import add_user, create_company
 from tests.support.factories import create_item
 
@@ -60,9 +61,10 @@ def build_subscriptions(count, revision=6):
     return [Subscription(company_id, session_id, asyncio.Event(), revision) for _ in range(count)]
 
 
-def announce_revision(subscriptions, revision):
+def announce_revision(subscriptions, revision, active_pull_count=0):
     first = subscriptions[0]
-    announce_revisions(subscriptions, {first.session_id: {first.company_id: revision}})
+    revisions = {first.session_id: {first.company_id: revision}}
+    announce_revisions(subscriptions, revisions, active_pull_count)
 
 
 def test_one_poll_announces_a_revision_to_two_devices():
@@ -88,3 +90,47 @@ def test_every_new_stream_gets_its_first_event_from_one_poll():
     announce_revision(subscriptions, 7)
 
     assert [subscription.revision for subscription in subscriptions] == [7, 7, 7, 7, 7]
+
+
+@pytest.mark.parametrize(
+    ("active_pull_count", "expected_revisions"), [(1, [7, 6, 6]), (2, [6, 6, 6]), (9, [6, 6, 6])]
+)
+def test_each_active_pull_replaces_one_announcement(active_pull_count, expected_revisions):
+    subscriptions = build_subscriptions(3, revision=0)
+    announce_revision(subscriptions, 6)
+
+    announce_revision(subscriptions, 7, active_pull_count)
+
+    assert [subscription.revision for subscription in subscriptions] == expected_revisions
+
+
+def test_active_pulls_do_not_postpone_an_overdue_announcement():
+    subscriptions = build_subscriptions(3, revision=0)
+    announce_revision(subscriptions, 6)
+    subscriptions[1].announced_at -= MAX_POSTPONEMENT_SECONDS
+
+    announce_revision(subscriptions, 7, active_pull_count=9)
+
+    assert [subscription.revision for subscription in subscriptions] == [6, 7, 6]
+
+
+def test_active_pulls_do_not_postpone_a_first_event():
+    subscriptions = build_subscriptions(3, revision=0)
+
+    announce_revision(subscriptions, 7, active_pull_count=9)
+
+    assert [subscription.revision for subscription in subscriptions] == [7, 7, 7]
+
+
+def test_pull_is_active_while_it_runs(owner, monkeypatch):
+    poller = get_poller(owner.engine)
+    monkeypatch.setattr(pull, "pull_changes", lambda *_: poller.active_pull_count)
+
+    assert owner.get_json("/sync") == 1
+
+
+def test_refused_pull_does_not_stay_active(owner):
+    assert owner.get("/sync", since="invalid").status_code == 422
+    assert replace(owner, access_token="invalid").get("/sync").status_code == 401
+
+    assert get_poller(owner.engine).active_pull_count == 0
