@@ -4,10 +4,11 @@ from sqlmodel import col
 from dhuri.companies.models import STORE_LOCATION_TYPES, Branch, CompanyLogo, Location, NumberSeries
 from dhuri.companies.permissions import COMPANY_UPDATE
 from dhuri.core.caller import Caller
-from dhuri.core.entities import EVERY_MEMBER, Entity, register_entity
+from dhuri.core.entities import EVERY_MEMBER, Entity, cache_by_access, register_entity
 from dhuri.core.tenancy import Company, Role, User
 
 
+@cache_by_access
 def build_location_scope(caller: Caller) -> ColumnElement[bool]:
     """A transfer can go to any store. The other locations reveal whom their branch works with."""
     if caller.branch_ids is None:

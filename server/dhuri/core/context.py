@@ -45,6 +45,12 @@ def select_matching_rows(
     return select(model).where(col(model.company_id) == bindparam("company_id"), condition)
 
 
+@lru_cache(maxsize=256)
+def apply_row_scope(statement: Any, scope: ColumnElement[bool]) -> Any:
+    """A cached `statement` and a cached `scope` give a query whose cache key is already built."""
+    return statement if scope is true() else statement.where(scope)
+
+
 @dataclass
 class ReadContext:
     session: Session
@@ -68,10 +74,8 @@ class ReadContext:
 
         In a frequent query, `condition` is a constant, and `parameters` fill its bindparams.
         """
-        statement = select_matching_rows(model, condition)
         scope = ENTITIES_BY_MODEL[model].build_row_scope(self.caller)
-        if scope is not true():
-            statement = statement.where(scope)
+        statement = apply_row_scope(select_matching_rows(model, condition), scope)
         rows = self.load_rows(statement, parameters)
         # Bulk statements change a derived table without updating its ORM objects.
         if model.is_audited:

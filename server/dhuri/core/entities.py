@@ -4,14 +4,16 @@ Entity routes, `GET /sync`, id checks in services and the audit log all filter t
 """
 
 from collections.abc import Callable, Iterable, Mapping, Sequence
-from dataclasses import dataclass, field
-from functools import cached_property
+from dataclasses import dataclass, field, replace
+from functools import cached_property, lru_cache
 from typing import Annotated, Any
+from uuid import UUID
 
 from pydantic import BaseModel
 from sqlalchemy import ColumnElement, Table, and_, false, or_, true
 
 from dhuri.core.caller import Caller
+from dhuri.core.identifiers import NIL_ID
 from dhuri.core.permissions import Permission
 from dhuri.core.read_schemas import DocumentedAs, build_page_schema, build_read_schema
 from dhuri.core.tables import ChildRow, CompanyRow, Record, TenantRow
@@ -109,12 +111,24 @@ class Entity:
             return self.scope(caller)
         if caller.branch_ids is None or "branch_id" not in self.table.c:
             return true()
-        branch_id = self.table.c.branch_id
-        return or_(caller.build_branch_filter(branch_id), branch_id.is_(None))
+        return build_branch_scope(self.table, caller.branch_ids)
 
     def build_view_filter(self, caller: Caller) -> ColumnElement[bool]:
         """Match the rows that may be sent to the caller."""
         return self.build_scope_filter(caller) if self.is_viewable_by(caller) else false()
+
+
+@lru_cache(maxsize=256)
+def build_branch_scope(table: Table, branch_ids: frozenset[UUID]) -> ColumnElement[bool]:
+    return or_(table.c.branch_id.in_(branch_ids), table.c.branch_id.is_(None))
+
+
+def cache_by_access(build_scope: ScopeBuilder) -> ScopeBuilder:
+    """Share a scope among users with equal roles and branches. It must not read `user_id`."""
+    build_cached_scope = lru_cache(maxsize=64)(build_scope)
+    return lambda caller: build_cached_scope(
+        replace(caller, user_id=NIL_ID, device_id="", scope_version=0)
+    )
 
 
 ENTITIES: dict[str, Entity] = {}

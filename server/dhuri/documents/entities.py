@@ -2,7 +2,7 @@ from sqlalchemy import ColumnElement, and_, or_
 from sqlmodel import col
 
 from dhuri.core.caller import Caller
-from dhuri.core.entities import Entity, History, RowRestriction, register_entity
+from dhuri.core.entities import Entity, History, RowRestriction, cache_by_access, register_entity
 from dhuri.documents.derived_models import (
     LastRate,
     SalesDayTotal,
@@ -42,6 +42,7 @@ COST_RESTRICTION = RowRestriction(
 )
 
 
+@cache_by_access
 def build_document_scope(caller: Caller) -> ColumnElement[bool]:
     """Both ends see a transfer, and an approver sees whatever waits for their role."""
     kinds = [kind for kind, pair in KIND_PERMISSIONS.items() if caller.has_permission(*pair)]
@@ -54,6 +55,7 @@ def build_document_scope(caller: Caller) -> ColumnElement[bool]:
     )
 
 
+@cache_by_access
 def build_last_rate_scope(caller: Caller) -> ColumnElement[bool]:
     sides = {
         rules.side

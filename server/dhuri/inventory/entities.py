@@ -5,7 +5,7 @@ from sqlmodel import col, select
 
 from dhuri.companies.models import Location
 from dhuri.core.caller import Caller
-from dhuri.core.entities import Entity, History, register_entity
+from dhuri.core.entities import Entity, History, cache_by_access, register_entity
 from dhuri.inventory.models import (
     AgedStockMove,
     Item,
@@ -38,12 +38,17 @@ STOCK_BALANCES = register_entity(
         StockBalance,
         "stock balance",
         [STOCK_VIEW],
-        partial(build_stock_scope, StockBalance),
+        cache_by_access(partial(build_stock_scope, StockBalance)),
         history=History(IS_CURRENT_BALANCE),
     )
 )
 STOCK_LAYERS = register_entity(
-    Entity(StockLayer, "stock layer", [STOCK_VIEW], partial(build_stock_scope, StockLayer))
+    Entity(
+        StockLayer,
+        "stock layer",
+        [STOCK_VIEW],
+        cache_by_access(partial(build_stock_scope, StockLayer)),
+    )
 )
 STOCK_MOVES = register_entity(Entity(StockMove, "stock movement", [STOCK_VIEW], history=History()))
 STOCK_MONTH_TOTALS = register_entity(

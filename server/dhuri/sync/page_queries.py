@@ -3,9 +3,9 @@
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, Table, bindparam, true
+from sqlalchemy import ColumnElement, Select, Table, bindparam
 
-from dhuri.core.context import ReadContext
+from dhuri.core.context import ReadContext, apply_row_scope
 from dhuri.core.entities import Entity
 from dhuri.core.records import select_visible_fields
 from dhuri.core.tables import Record
@@ -53,10 +53,9 @@ def select_page_records(
     if not conditions and (first_revision := find_first_revision(context, entity, bounds)):
         conditions.append(entity.table.c.revision >= first_revision)
     conditions += list_history_filters(entity, bounds)
-    if (scope := entity.build_row_scope(context.caller)) is not true():
-        conditions.append(scope)
     statement = select_changed_records(entity, select_visible_fields(entity, context.caller))
-    return statement.where(*conditions) if conditions else statement
+    scoped: Select[Any] = apply_row_scope(statement, entity.build_row_scope(context.caller))
+    return scoped.where(*conditions) if conditions else scoped
 
 
 @cache
