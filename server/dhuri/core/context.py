@@ -221,7 +221,9 @@ class WriteContext(ReadContext):
         self, model: type[CompanyRow], records: Sequence[Record], amount_fields: Sequence[str]
     ) -> None:
         """Add `amount_fields` to the rows of a derived table, inserting those that are missing."""
-        self.write_records(require_derived_table(model), records, ["revision"], amount_fields)
+        # Only `GET /sync` reads a total's revision, and replacing it rewrites an index entry.
+        replaced_fields = ["revision"] if ENTITIES_BY_MODEL[model].is_synced else []
+        self.write_records(require_derived_table(model), records, replaced_fields, amount_fields)
 
     def delete_records(self, model: type[CompanyRow], records: Sequence[Record]) -> None:
         """Delete rows of a derived table. Each record has `id`, and `branch_id` if it has one."""
