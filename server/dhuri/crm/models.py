@@ -43,6 +43,7 @@ class ActivityType(StrEnum):
 class Lead(CompanyRow, table=True):
     __tablename__ = "leads"
     __table_args__ = (
+        Index(None, "company_id", "id"),
         Index(None, "company_id", "next_follow_up"),
         Index(None, "company_id", "phone"),
         Index(None, "company_id", "email"),

@@ -72,6 +72,7 @@ STOCK_BALANCE_INDEX = "ix_stock_balances_covering"
 class StockBalance(StockRow, table=True):
     __tablename__ = "stock_balances"
     __table_args__ = (
+        Index(None, "company_id", "id"),
         Index(None, "holder_id"),
         Index(STOCK_BALANCE_INDEX, "company_id", "item_id", "location_id", "qty", "value"),
     )

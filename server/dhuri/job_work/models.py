@@ -36,7 +36,11 @@ class GoodsType(StrEnum):
 
 class JobCard(CompanyRow, table=True):
     __tablename__ = "job_cards"
-    __table_args__ = (Index(None, "company_id", "status"), Index(None, "company_id", "date"))
+    __table_args__ = (
+        Index(None, "company_id", "id"),
+        Index(None, "company_id", "status"),
+        Index(None, "company_id", "date"),
+    )
     restricted_fields = dict.fromkeys(["material_cost", "written_off_value"], STOCK_VIEW_COST)
 
     number: str = columns.string_column(16)

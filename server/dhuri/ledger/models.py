@@ -108,6 +108,7 @@ class PartyBalance(CompanyRow, table=True):
     """What a party owes one branch, and what the branch owes the party."""
 
     __tablename__ = "party_balances"
+    __table_args__ = (Index(None, "company_id", "id"),)
     is_audited = False
 
     party_id: UUID = columns.reference_column("parties")

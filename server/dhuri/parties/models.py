@@ -32,7 +32,7 @@ class Party(CompanyRow, table=True):
     """`type` is the party's main role: a customer can also be bought from."""
 
     __tablename__ = "parties"
-    __table_args__ = (Index(None, "company_id", "name"),)
+    __table_args__ = (Index(None, "company_id", "id"), Index(None, "company_id", "name"))
 
     type: PartyType = columns.enum_column(PartyType)
     name: str = columns.string_column(120)

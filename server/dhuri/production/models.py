@@ -89,6 +89,7 @@ class WorkOrderStatus(StrEnum):
 class WorkOrder(CompanyRow, table=True):
     __tablename__ = "work_orders"
     __table_args__ = (
+        Index(None, "company_id", "id"),
         Index(None, "company_id", "status"),
         Index(None, "company_id", "number"),
         Index(None, "sales_order_id"),

@@ -33,6 +33,7 @@ class Bin(CompanyRow, table=True):
     """Where an item is kept within a location. An empty `label` means no bin."""
 
     __tablename__ = "bins"
+    __table_args__ = (Index(None, "company_id", "id"),)
 
     item_id: UUID = columns.reference_column("items")
     location_id: UUID = columns.reference_column("locations")
