@@ -1,6 +1,6 @@
 """Stock on any date, from the monthly totals and today's balances."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterator
 from datetime import date
 from decimal import Decimal
 from typing import Any
@@ -86,6 +86,10 @@ class StockQueries:
             statement = statement.where(locations.id == UUID(location_id))
         self.location_ids = [row["id"] for row in context.fetch_rows(statement)]
         self.company_id = context.company.id
+        other_locations = select(locations.id).where(
+            locations.company_id == self.company_id, locations.id.not_in(self.location_ids)
+        )
+        self.other_location_ids = context.session.scalars(other_locations).all()
         self.item_ids = item_ids or ([params.item_id] if params.item_id else [])
         date_statement = select(func.min(moves.date), func.max(moves.date)).where(
             moves.company_id == self.company_id
@@ -95,11 +99,22 @@ class StockQueries:
         self.latest_move_date: date = latest_date or date.min
 
     def build_conditions(self, columns: Any) -> list[ColumnElement[bool]]:
-        conditions = [
-            columns.company_id == self.company_id,
-            columns.location_id.in_(self.location_ids),
-        ]
+        """A scan tests every row, so the locations are given by the shorter of two lists."""
+        conditions = [columns.company_id == self.company_id]
+        if len(self.location_ids) <= len(self.other_location_ids):
+            conditions.append(columns.location_id.in_(self.location_ids))
+        elif self.other_location_ids:
+            conditions.append(columns.location_id.not_in(self.other_location_ids))
         return [*conditions, columns.item_id.in_(self.item_ids)] if self.item_ids else conditions
+
+    def build_date_conditions(
+        self, period: PeriodPart, column: ColumnElement[date]
+    ) -> Iterator[ColumnElement[bool]]:
+        """Omit a bound of `period` that every move satisfies."""
+        if period.start > self.first_move_date.replace(day=1):
+            yield column >= period.start
+        if period.stop <= self.latest_move_date:
+            yield column < period.stop
 
     def is_early_date(self, day: date) -> bool:
         """Return whether `day` is nearer to the company's first move than to its latest."""
@@ -193,9 +208,9 @@ class StockQueries:
             is_by_month = period.is_short(get_business_date()) and not self.item_ids
             index_name = STOCK_MONTH_INDEX if is_by_month else STOCK_TOTAL_INDEX
             statement = self.select_from_index(STOCK_MONTH_TOTALS.table, index_name)
-            return statement.where(period.build_condition(month_totals.month))
+            return statement.where(*self.build_date_conditions(period, month_totals.month))
         statement = self.select_from_index(STOCK_MOVES.table, STOCK_MOVE_INDEX)
-        return statement.where(period.build_condition(moves.date))
+        return statement.where(*self.build_date_conditions(period, moves.date))
 
     def select_flows(self, period: PeriodPart) -> Select[Any]:
         return self.select_movements(period).where(self.build_external_filter(period))

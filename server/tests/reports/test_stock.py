@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.factories import (
     add_other_branch_user,
+    create_branch,
     create_item,
     create_location,
     move_stock,
@@ -42,6 +43,21 @@ def test_valuation_omits_other_branches(owner, item):
     viewer = add_other_branch_user(owner, "accountant")
 
     assert viewer.get_json("/reports/stock-valuation")["rows"] == []
+
+
+def test_valuation_of_most_locations_omits_the_stock_of_the_others(owner, item):
+    branch = create_branch(owner)
+    move_stock(
+        owner,
+        item,
+        7,
+        unit_cost=10,
+        location_id=create_location(owner, branch_id=branch["id"])["id"],
+    )
+
+    [row] = owner.get_json("/reports/stock-valuation", branch_id=owner.branch_id)["rows"]
+
+    assert row["qty"] == "3.000"
 
 
 def test_register_does_not_count_internal_transfers(owner, item):
