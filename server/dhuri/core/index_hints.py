@@ -16,6 +16,14 @@ def force_revision_index(statement: Select[Any], table: Table) -> Select[Any]:
     return force_index(statement, table, str(index.name))
 
 
+def force_order_index(statement: Select[Any], table: Table, sort_field: str) -> Select[Any]:
+    """For the first rows of a whole company. MySQL would sort them all, or scan other companies."""
+    for index in table.indexes:
+        if index.columns.keys() == ["company_id", sort_field]:
+            return force_index(statement, table, str(index.name))
+    return statement
+
+
 def find_index_name(reference: Column[Any]) -> str:
     """Return the index of a foreign key. Without a declared one, MySQL names it after the key."""
     table = reference.table

@@ -6,11 +6,12 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter, ValidationError
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import ColumnElement, and_, or_, true
 
 from dhuri.core.context import ReadContext
 from dhuri.core.cursors import build_invalid_cursor_error, decode_cursor, encode_cursor
 from dhuri.core.entities import Entity
+from dhuri.core.index_hints import force_order_index
 from dhuri.core.limits import MAX_PAGE_SIZE
 from dhuri.core.records import fetch_encoded_records, select_records
 
@@ -51,6 +52,8 @@ def list_page(
         .order_by(*(column.desc() if is_descending else column for column in sort_columns))
         .limit(query.limit + 1)
     )
+    if not (equality_filters or conditions) and entity.build_row_scope(context.caller) is true():
+        statement = force_order_index(statement, entity.table, sort_field)
     if query.cursor:
         statement = statement.where(
             build_cursor_filter(entity, query.cursor, sort_field, is_descending)

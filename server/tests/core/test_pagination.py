@@ -3,7 +3,10 @@ from uuid import uuid4
 import pytest
 
 from dhuri.core.cursors import encode_cursor
-from dhuri.core.pagination import PageCursor
+from dhuri.core.pagination import PageCursor, PageQuery, list_page
+from dhuri.parties.entities import PARTIES
+from dhuri.parties.models import Party, PartyType
+from tests.support.database import count_row_reads
 from tests.support.factories import create_item
 
 
@@ -33,3 +36,15 @@ def test_cursor_whose_timestamp_has_no_utc_form_is_refused(owner, sort_value):
     cursor = encode_cursor(PageCursor(sort_value=sort_value, id=uuid4()))
 
     assert owner.get("/stock-moves", cursor=cursor).json()["code"] == "invalid_cursor"
+
+
+def test_page_does_not_read_the_rows_of_later_pages(owner):
+    parties = [{"type": PartyType.CUSTOMER, "name": f"Party {index}"} for index in range(3000)]
+    with owner.open_write_context() as context:
+        context.insert_records(Party, parties)
+
+    with owner.open_read_context() as context:
+        initial_count = count_row_reads(context)
+        list_page(context, PARTIES, PageQuery(limit=1000))
+
+        assert count_row_reads(context) - initial_count < 1100

@@ -24,7 +24,7 @@ from tests.gst_returns.gstr2b_files import (
 )
 from tests.gst_returns.mixed_month import GUJARAT_GSTIN, VALID_GSTIN
 from tests.support.clients import add_user, create_company, read_success, register_company
-from tests.support.database import create_temporary_database
+from tests.support.database import count_row_reads, create_temporary_database
 from tests.support.documents import convert_document, run_action
 from tests.support.factories import create_branch, create_location
 from tests.support.reports import fetch_report_pages
@@ -283,12 +283,6 @@ def test_invariant_check_finds_a_flag_without_a_pair(http):
         [violation] = check_pair_flags(context)
 
     assert bill["id"] in violation
-
-
-def count_row_reads(context):
-    """Return the number of index entries and rows that the connection has read."""
-    statement = text("SHOW SESSION STATUS LIKE 'Handler_read%'")
-    return sum(int(value) for _, value in context.execute_query(statement))
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ import os
 import secrets
 from contextlib import contextmanager
 
-from sqlalchemy import event, make_url
+from sqlalchemy import event, make_url, text
 
 from dhuri.core.database import create_database_engine
 from dhuri.migrations.runner import upgrade_database
@@ -54,6 +54,12 @@ def record_queries(engine):
         yield statements
     finally:
         event.remove(engine, "before_cursor_execute", append_statement)
+
+
+def count_row_reads(context):
+    """Return the number of index entries and rows that the connection has read."""
+    statement = text("SHOW SESSION STATUS LIKE 'Handler_read%'")
+    return sum(int(value) for _, value in context.execute_query(statement))
 
 
 @contextmanager
