@@ -57,3 +57,52 @@ test('an operation that an interrupted full pull listed as applied is not sent a
   expect(sendRequest.mock.calls.map(([{path}]) => path)).not.toContain('/ops');
   expect(await adapters.storage.getItem(queueKey)).toBeNull();
 });
+
+describe('a full pull of two pages', () => {
+  const FIRST_ITEM = {id: 'first'};
+  let adapters;
+  let sendRequest;
+  let engine;
+
+  const runPull = async () => {
+    adapters.network.setConnected(true);
+    await engine.requestSync();
+  };
+
+  const listSentCursors = () => sendRequest.mock.calls.map(([{query}]) => query.since);
+
+  beforeEach(async () => {
+    adapters = createFakeAdapters();
+    const firstPage = {changes: {items: [FIRST_ITEM]}, cursor: 'second', has_more: true};
+    sendRequest = jest.fn(async ({query}) => ({
+      ...buildEmptyPage(),
+      ...(!query.since && firstPage),
+    }));
+    const apiClient = {sendRequest, getHeaders: () => ({})};
+    engine = createSyncEngine({adapters, apiClient, listener: SILENT_LISTENER});
+    adapters.network.setConnected(false);
+    await engine.startEngine();
+  });
+
+  afterEach(() => engine.stopEngine());
+
+  test('requests the second page before it stores the first', async () => {
+    const setMany = jest.spyOn(adapters.storage, 'setMany');
+
+    await runPull();
+
+    expect(sendRequest.mock.invocationCallOrder[1]).toBeLessThan(
+      setMany.mock.invocationCallOrder[0],
+    );
+  });
+
+  test('requests the first page again after storage refused it', async () => {
+    jest.spyOn(adapters.storage, 'setMany').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await runPull();
+
+    await engine.requestSync();
+
+    expect(listSentCursors()).toEqual([undefined, 'second', undefined, 'second']);
+    expect(engine.cache.getRecordsByEntity().items).toEqual([FIRST_ITEM]);
+  });
+});

@@ -1,4 +1,5 @@
 import {synchronizeClock} from '../../utils/clock';
+import {waitForTask} from '../../utils/waitForTask';
 import {buildRequest} from '../api/requests';
 
 /** @typedef {import('../api/schema').components['schemas']['SyncPage']} SyncPage */
@@ -25,25 +26,31 @@ const fetchPage = async (sendRequest, cursor) => {
  * Pulls every change since the stored cursor, then reports the rows and the operations that they
  * replace in one call, so that nothing counts twice.
  *
- * A full pull stores each page as it arrives, and resumes after an interruption. The pages of an
- * incremental pull are stored together, because one operation's rows can span pages.
+ * A full pull stores each page while the next downloads, and resumes after an interruption. The
+ * pages of an incremental pull are stored together, because one operation's rows can span pages.
  */
 export const pullChanges = async (context, onPageSaved) => {
   const {sendRequest, cache, queue, acknowledgedIds, listener} = context;
   // The server lists an id only once, so each checkpoint keeps it until it has left storage.
   const coveredIds = new Set([...acknowledgedIds, ...cache.getCheckpoint().applied_op_ids]);
   const listAppliedIds = () => queue.listStoredIds().filter(id => coveredIds.has(id));
-  let cursor = cache.getCheckpoint().cursor;
+  let nextPage = fetchPage(sendRequest, cache.getCheckpoint().cursor);
   let unsavedPages = [];
   let page;
 
   do {
-    page = await fetchPage(sendRequest, cursor);
+    page = await nextPage;
+    if (page.has_more) {
+      nextPage = fetchPage(sendRequest, page.cursor);
+      // After a storage error, nothing awaits `nextPage`.
+      nextPage.catch(() => {});
+      // The request must leave before storing `page` blocks the thread.
+      await waitForTask();
+    }
     if (page.is_reset) {
       await cache.clearCache();
       unsavedPages = [];
     }
-    cursor = page.cursor;
     page.applied_op_ids.forEach(id => coveredIds.add(id));
     if (page.has_more && !cache.getCheckpoint().is_complete) {
       await cache.savePages([page], buildCheckpoint(page, listAppliedIds()));
