@@ -107,6 +107,15 @@ export const createCacheStorage = (storage, prefix, onCorrupt = () => {}) => {
   const deleteRecord = (entity, id) =>
     listStores(entity).forEach(store => store.getTable(entity).deleteRecord(id));
 
+  const serializeChanges = store => {
+    const entries = store.serializeDirtyShards();
+    // As received, the records of a full pull would not fit in a phone's memory.
+    if (!checkpoint.is_complete) {
+      store.reloadShards(entries);
+    }
+    return entries;
+  };
+
   const createInitialReader = entity => {
     let records;
     return () => (records ??= initial.listRecords(entity));
@@ -182,7 +191,7 @@ export const createCacheStorage = (storage, prefix, onCorrupt = () => {}) => {
           ids.forEach(id => deleteRecord(entity, id));
         }
       }
-      const shardEntries = [...initial.serializeDirtyShards(), ...deferred.serializeDirtyShards()];
+      const shardEntries = [initial, deferred].flatMap(serializeChanges);
       const lengths = {
         shard_length: initial.sumShardLengths(),
         deferred_length: deferred.sumShardLengths(),

@@ -227,3 +227,37 @@ describe('a Home figure', () => {
     expect(await reloadItems()).toHaveLength(1);
   });
 });
+
+describe('during a full pull', () => {
+  const savePage = items =>
+    cache.savePages([{changes: {items}, deletions: {}}], {...CHECKPOINT, is_complete: false});
+
+  test('records in memory share their equal values', async () => {
+    await savePage([
+      {id: 'a', custom: {}},
+      {id: 'b', custom: {}},
+    ]);
+
+    const [first, second] = cache.getRecordsByEntity().items;
+    expect(first.custom).toBe(second.custom);
+  });
+
+  test('a later page changes and extends the shard of an earlier one', async () => {
+    const [first, second, third] = buildRecords(3, {lines: [{qty: '1'}]});
+    const changedSecond = {...second, lines: [{qty: '2'}]};
+    await savePage([first, second]);
+
+    await savePage([changedSecond, third]);
+
+    expect(await reloadItems()).toEqual([first, changedSecond, third]);
+  });
+});
+
+test('an incremental pull keeps the identity of the other records of a shard', async () => {
+  await saveItems(buildRecords(2));
+  const [first] = cache.getRecordsByEntity().items;
+
+  await saveItems([{id: 'id-1', name: 'Renamed'}]);
+
+  expect(cache.getRecordsByEntity().items[0]).toBe(first);
+});

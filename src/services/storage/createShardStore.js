@@ -41,12 +41,15 @@ export const createShardStore = (storage, prefix, onCorrupt) => {
     return {key, text, entity, index: Number(shardIndex)};
   };
 
-  /** Moves the last of one entity's `unparsedShards` into its table. Throws if it is corrupt. */
-  const parseLastShard = unparsedShards => {
-    const {key, text, entity, index} = unparsedShards.at(-1);
+  const loadShard = ({key, text, entity, index}) => {
     const records = parseShard(text, () => onCorrupt(key));
     getTable(entity).loadShard(index, records, text.length);
-    unparsedShards.pop();
+  };
+
+  /** Moves the last of one entity's `unparsedShards` into its table. Throws if it is corrupt. */
+  const parseLastShard = unparsedShards => {
+    loadShard(unparsedShards.at(-1));
+    const {entity} = unparsedShards.pop();
     if (unparsedShards.length === 0) {
       pruneClosedRecords(getTable(entity));
     }
@@ -100,6 +103,9 @@ export const createShardStore = (storage, prefix, onCorrupt) => {
       entries.forEach(([key, text]) => shardLengthByKey.set(key, text.length));
       return entries;
     },
+
+    /** Replaces records with their parsed `entries`, which take a fraction of the memory. */
+    reloadShards: entries => entries.map(toStoredShard).forEach(loadShard),
 
     markSaved: () => tables.forEach(table => table.markSaved()),
 

@@ -72,8 +72,11 @@ export const createShardedTable = () => {
   };
 
   return {
+    /** If the shard is already loaded, `records` must have the same ids as its current ones. */
     loadShard(index, records, textLength) {
-      shards[index] = {index, records, capacity: calculateCapacity(records.length, textLength)};
+      const shard = (shards[index] ??= {index});
+      shard.records = records;
+      shard.capacity = calculateCapacity(records.length, textLength);
     },
 
     listRecords: () => [].concat(...shards.filter(Boolean).map(shard => shard.records)),
