@@ -9,7 +9,7 @@ from dhuri.core.tables import Record
 from dhuri.gst_returns.amounts import AMOUNT_FIELDS, TAX_FIELDS
 from dhuri.gst_returns.gstr2b_file import Gstr2bStatement
 from dhuri.gst_returns.gstr2b_imports import import_statements
-from dhuri.gst_returns.gstr2b_open_entries import list_open_bills
+from dhuri.gst_returns.gstr2b_open_entries import list_bills, list_open_sources
 from dhuri.gst_returns.periods import resolve_period
 from dhuri.gst_returns.schemas import ReturnQuery
 from dhuri.payments.expenses import create_expense
@@ -36,7 +36,7 @@ def import_last_month(context: WriteContext) -> None:
     month_end = today.replace(day=1) - timedelta(days=1)
     mismatched_expense = create_expense(context, build_mismatched_expense(month_end))
     period = resolve_period(context, ReturnQuery(month=f"{month_end:%Y-%m}"))
-    reported_bills = list_open_bills(context, period)
+    reported_bills = list_bills(context, list_open_sources(context, period))
     for bill in reported_bills:
         if bill["id"] == mismatched_expense.id:
             bill.update({name: bill[name] * 9 / 10 for name in AMOUNT_FIELDS})

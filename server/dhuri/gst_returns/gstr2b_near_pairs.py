@@ -38,9 +38,7 @@ from dhuri.gst_returns.gstr2b_open_entries import (
     select_by_book_id,
 )
 from dhuri.gst_returns.gstr2b_versions import list_versioned_row_ids, remove_amended_rows
-from dhuri.gst_returns.inward import (
-    branches,
-)
+from dhuri.gst_returns.inward import branches
 from dhuri.gst_returns.models import GSTR2B_HASH_INDEX, Gstr2bNearPair
 from dhuri.gst_returns.outward import documents, select_from_tax_index
 from dhuri.gst_returns.periods import ReturnPeriod
