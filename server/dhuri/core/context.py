@@ -9,12 +9,13 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, CursorResult, Executable, bindparam, delete, true
+from sqlalchemy.orm import make_transient_to_detached
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from dhuri.core.bulk_statements import execute_insert, execute_update
 from dhuri.core.caller import Caller
-from dhuri.core.change_tracking import ChangeTracker
+from dhuri.core.change_tracking import ChangeTracker, get_values
 from dhuri.core.entities import ENTITIES, ENTITIES_BY_MODEL, Entity
 from dhuri.core.errors import InvalidInputError, NotFoundError
 from dhuri.core.tables import ChildRow, CompanyRow, Record, TenantRow
@@ -182,17 +183,28 @@ class WriteContext(ReadContext):
         if loaded_children is None:
             loaded_children = self.list_children(model, parent_id)
         stored_children = {child.id: child for child in loaded_children}
-        current_children = []
+        current_children, new_children = [], []
         for position, child in enumerate(children):
             child.sqlmodel_update({model.parent_field: parent_id, "position": position})
             if stored_child := stored_children.pop(child.id, None):
                 stored_child.sqlmodel_update(child, update={"company_id": self.company.id})
+            else:
+                new_children.append(child)
             current_children.append(stored_child or child)
         for removed_child in stored_children.values():
             self.session.delete(removed_child)
         self.session.flush()
-        self.add_rows(current_children)
+        self.insert_children(model, new_children)
         return current_children
+
+    def insert_children(self, model: type[ChildT], children: Sequence[ChildT]) -> None:
+        """As `add_rows` for new objects, in half the time that a flush takes."""
+        for child in children:
+            child.company_id = self.company.id
+        self.insert_records(model, [get_values(child) for child in children])
+        for child in children:
+            make_transient_to_detached(child)
+        self.session.add_all(children)
 
     def insert_records(self, model: type[TenantRow], records: Sequence[Record]) -> None:
         """Insert with one statement and no ORM objects. All `records` have the same keys."""
