@@ -1,5 +1,7 @@
 """The Gunicorn settings of `python -m dhuri serve`."""
 
+import sys
+
 from uvicorn_worker import UvicornWorker
 
 from dhuri.core.interpreter import prepare_interpreter
@@ -17,6 +19,8 @@ worker_class = ApiWorker
 preload_app = True
 # Longer than Caddy's 2 minutes, so that the proxy never reuses a closing connection.
 keepalive = 130
+# Linux then spreads connections evenly. On a shared socket, one of four workers accepts half.
+reuse_port = sys.platform == "linux"
 control_socket_disable = True
 logconfig_dict = LOG_CONFIG
 

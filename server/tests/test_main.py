@@ -1,9 +1,12 @@
+import socket
 import sys
 
 import pytest
+import typer
 from pydantic import ValidationError
 
 from benchmarks.server_process import start_server
+from dhuri.__main__ import require_free_port
 from dhuri.main import create_app
 
 
@@ -28,3 +31,12 @@ def test_serve_command_responds_from_a_forked_worker(settings, owner):
         response = server.http.get("/company", headers=owner.headers)
 
     assert response.json()["name"] == "Test Engineering"
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="Only Linux workers use SO_REUSEPORT")
+def test_port_of_a_running_server_is_not_shared():
+    with (
+        socket.create_server(("127.0.0.1", 0), reuse_port=True) as listener,
+        pytest.raises(typer.BadParameter, match="already in use"),
+    ):
+        require_free_port(*listener.getsockname())
