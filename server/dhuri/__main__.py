@@ -2,7 +2,6 @@
 
 import json
 import os
-import socket
 import sys
 from pathlib import Path
 from typing import Annotated
@@ -40,21 +39,11 @@ def connect_to_database() -> Engine:
     return create_database_engine(DatabaseSettings().database_url.get_secret_value())
 
 
-def require_free_port(host: str, port: int) -> None:
-    """Workers bind with SO_REUSEPORT, so they would share `port` with a running server."""
-    family = socket.AF_INET6 if ":" in host else socket.AF_INET
-    try:
-        socket.create_server((host, port), family=family).close()
-    except OSError as error:
-        raise typer.BadParameter(str(error), param_hint="--port") from error
-
-
 @cli.command("serve")
 def serve_api(host: str = "127.0.0.1", port: int = 8000, worker_count: int = 2) -> None:
     """Serve the API over plain HTTP, for an HTTPS proxy to publish."""
     # Invalid settings must end this process with their own message, before any worker starts.
     Settings()
-    require_free_port(host, port)
     address = f"[{host}]:{port}" if ":" in host else f"{host}:{port}"
     options = ["--config=python:dhuri.gunicorn_config", f"--bind={address}"]
     command = [sys.executable, "-m", "gunicorn", *options, f"--workers={worker_count}"]

@@ -1,6 +1,8 @@
 """The Gunicorn settings of `python -m dhuri serve`."""
 
+import socket
 import sys
+from typing import Any
 
 from uvicorn_worker import UvicornWorker
 
@@ -25,5 +27,19 @@ control_socket_disable = True
 logconfig_dict = LOG_CONFIG
 
 
-def when_ready(_: object) -> None:
+def require_free_port(host: str, port: int) -> None:
+    """Workers bind with SO_REUSEPORT, so they would share `port` with a running server."""
+    family = socket.AF_INET6 if ":" in host else socket.AF_INET
+    try:
+        socket.create_server((host, port), family=family).close()
+    except OSError as error:
+        sys.exit(f"Cannot listen on port {port}: {error}")
+
+
+def when_ready(arbiter: Any) -> None:
     prepare_interpreter()
+    if reuse_port:
+        # Checked just before the workers bind, because another server may start during the preload.
+        require_free_port(*arbiter.address[0])
+        # Gunicorn's own line names no address, because the arbiter has no socket.
+        arbiter.log.info("Workers listen at: http://%s", arbiter.cfg.bind[0])

@@ -1,12 +1,12 @@
+import os
 import socket
+import subprocess
 import sys
 
 import pytest
-import typer
 from pydantic import ValidationError
 
 from benchmarks.server_process import start_server
-from dhuri.__main__ import require_free_port
 from dhuri.main import create_app
 
 
@@ -34,9 +34,20 @@ def test_serve_command_responds_from_a_forked_worker(settings, owner):
 
 
 @pytest.mark.skipif(sys.platform != "linux", reason="Only Linux workers use SO_REUSEPORT")
-def test_port_of_a_running_server_is_not_shared():
-    with (
-        socket.create_server(("127.0.0.1", 0), reuse_port=True) as listener,
-        pytest.raises(typer.BadParameter, match="already in use"),
-    ):
-        require_free_port(*listener.getsockname())
+@pytest.mark.usefixtures("system_clock")
+def test_gunicorn_refuses_a_port_that_is_in_use_after_the_preload(settings):
+    environment = os.environ | {
+        "DATABASE_URL": settings.database_url.get_secret_value(),
+        "JWT_SECRET": settings.jwt_secret.get_secret_value(),
+        "DATA_DIRECTORY": str(settings.data_directory),
+    }
+    command = [sys.executable, "-m", "gunicorn", "--config=python:dhuri.gunicorn_config"]
+
+    with socket.create_server(("127.0.0.1", 0), reuse_port=True) as listener:
+        command.append(f"--bind=127.0.0.1:{listener.getsockname()[1]}")
+        result = subprocess.run(
+            command, env=environment, capture_output=True, text=True, timeout=120, check=False
+        )
+
+    assert result.returncode == 1
+    assert "Address already in use" in result.stderr
