@@ -1,5 +1,6 @@
 /**
- * Resolves in a later task. Android pauses timers while the app is in the background, but still runs
- * idle callbacks. `timeout` keeps a thread that is never idle from starving the caller.
+ * Resolves in a later task. Android pauses timers while the app is in the background, but an idle
+ * callback runs there too, as soon as no other task is queued. React Native 0.86 uses `timeout` only
+ * for `didTimeout`, so it does not bound the wait.
  */
 export const waitForTask = () => new Promise(resolve => requestIdleCallback(resolve, {timeout: 1}));
