@@ -4,7 +4,7 @@ import asyncio
 import json
 import logging
 import time
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import AsyncIterator, Collection, Iterator
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
@@ -19,6 +19,7 @@ from sqlalchemy.exc import SQLAlchemyError
 from sqlmodel import col, select
 from sse_starlette import ServerSentEvent
 
+from dhuri.core.authentication import CurrentCaller
 from dhuri.core.runtime import CurrentRuntime
 from dhuri.core.tenancy import Company, DeviceSession, User
 
@@ -54,11 +55,13 @@ class Subscription:
 
 
 def announce_revisions(
-    subscriptions: Collection[Subscription], revisions: SessionRevisions, active_pull_count: int
+    subscriptions: Collection[Subscription],
+    revisions: SessionRevisions,
+    active_pull_counts: Counter[UUID],
 ) -> None:
     """Update the outdated subscriptions that have gone longest without an announcement.
 
-    Each active pull replaces one announcement, so a server that falls behind invites fewer pulls.
+    Each active pull replaces one announcement to its company, so a busy server causes fewer pulls.
     """
     now = time.monotonic()
     announcement_count = 0
@@ -67,9 +70,9 @@ def announce_revisions(
         # The app times out a stream whose first event is late.
         is_first_or_last = subscription.revision == 0 or revision is None
         is_overdue = now - subscription.announced_at >= MAX_POSTPONEMENT_SECONDS
-        limit = MAX_ANNOUNCEMENTS_PER_POLL - (0 if is_overdue else active_pull_count)
-        is_allowed = announcement_count < limit or is_first_or_last
-        if revision != subscription.revision and is_allowed:
+        pull_count = 0 if is_overdue else active_pull_counts[subscription.company_id]
+        has_capacity = announcement_count + pull_count < MAX_ANNOUNCEMENTS_PER_POLL
+        if revision != subscription.revision and (has_capacity or is_first_or_last):
             subscription.revision = revision
             subscription.announced_at = now
             subscription.changed.set()
@@ -83,7 +86,7 @@ class RevisionPoller:
         self.engine = engine
         self.subscriptions: set[Subscription] = set()
         self.task: asyncio.Task[None] | None = None
-        self.active_pull_count = 0
+        self.active_pull_counts: Counter[UUID] = Counter()
 
     @contextmanager
     def open_subscription(self, company_id: UUID, session_id: UUID) -> Iterator[Subscription]:
@@ -107,7 +110,7 @@ class RevisionPoller:
     async def update_subscriptions(self, subscriptions: Collection[Subscription]) -> None:
         session_ids = {subscription.session_id for subscription in subscriptions}
         revisions = await run_in_threadpool(self.fetch_revisions, session_ids)
-        announce_revisions(subscriptions, revisions, self.active_pull_count)
+        announce_revisions(subscriptions, revisions, self.active_pull_counts)
 
     def fetch_revisions(self, session_ids: Collection[UUID]) -> SessionRevisions:
         revisions: SessionRevisions = defaultdict(dict)
@@ -123,13 +126,13 @@ def get_poller(engine: Engine) -> RevisionPoller:
     return RevisionPoller(engine)
 
 
-async def count_active_pull(runtime: CurrentRuntime) -> AsyncIterator[None]:
-    poller = get_poller(runtime.engine)
-    poller.active_pull_count += 1
+async def count_active_pull(runtime: CurrentRuntime, caller: CurrentCaller) -> AsyncIterator[None]:
+    pull_counts = get_poller(runtime.engine).active_pull_counts
+    pull_counts[caller.company_id] += 1
     try:
         yield
     finally:
-        poller.active_pull_count -= 1
+        pull_counts[caller.company_id] -= 1
 
 
 async def stream_revisions(

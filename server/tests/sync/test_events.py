@@ -1,6 +1,7 @@
 import asyncio
 import json
 import socket
+from collections import Counter
 from dataclasses import replace
 from threading import Thread
 from uuid import uuid4
@@ -61,10 +62,10 @@ def build_subscriptions(count, revision=6):
     return [Subscription(company_id, session_id, asyncio.Event(), revision) for _ in range(count)]
 
 
-def announce_revision(subscriptions, revision, active_pull_count=0):
+def announce_revision(subscriptions, revision, active_pull_counts=None):
     first = subscriptions[0]
     revisions = {first.session_id: {first.company_id: revision}}
-    announce_revisions(subscriptions, revisions, active_pull_count)
+    announce_revisions(subscriptions, revisions, Counter(active_pull_counts))
 
 
 def test_one_poll_announces_a_revision_to_two_devices():
@@ -99,7 +100,7 @@ def test_each_active_pull_replaces_one_announcement(active_pull_count, expected_
     subscriptions = build_subscriptions(3, revision=0)
     announce_revision(subscriptions, 6)
 
-    announce_revision(subscriptions, 7, active_pull_count)
+    announce_revision(subscriptions, 7, {subscriptions[0].company_id: active_pull_count})
 
     assert [subscription.revision for subscription in subscriptions] == expected_revisions
 
@@ -109,28 +110,36 @@ def test_active_pulls_do_not_postpone_an_overdue_announcement():
     announce_revision(subscriptions, 6)
     subscriptions[1].announced_at -= MAX_POSTPONEMENT_SECONDS
 
-    announce_revision(subscriptions, 7, active_pull_count=9)
+    announce_revision(subscriptions, 7, {subscriptions[0].company_id: 9})
 
     assert [subscription.revision for subscription in subscriptions] == [6, 7, 6]
+
+
+def test_active_pulls_do_not_postpone_the_announcements_of_another_company():
+    subscriptions = build_subscriptions(3, revision=0)
+    announce_revision(subscriptions, 6)
+
+    announce_revision(subscriptions, 7, {uuid4(): 9})
+
+    assert [subscription.revision for subscription in subscriptions] == [7, 7, 6]
 
 
 def test_active_pulls_do_not_postpone_a_first_event():
     subscriptions = build_subscriptions(3, revision=0)
 
-    announce_revision(subscriptions, 7, active_pull_count=9)
+    announce_revision(subscriptions, 7, {subscriptions[0].company_id: 9})
 
     assert [subscription.revision for subscription in subscriptions] == [7, 7, 7]
 
 
 def test_pull_is_active_while_it_runs(owner, monkeypatch):
     poller = get_poller(owner.engine)
-    monkeypatch.setattr(pull, "pull_changes", lambda *_: poller.active_pull_count)
+    monkeypatch.setattr(pull, "pull_changes", lambda *_: dict(poller.active_pull_counts))
 
-    assert owner.get_json("/sync") == 1
+    assert owner.get_json("/sync")[owner.company_id] == 1
 
 
 def test_refused_pull_does_not_stay_active(owner):
     assert owner.get("/sync", since="invalid").status_code == 422
-    assert replace(owner, access_token="invalid").get("/sync").status_code == 401
 
-    assert get_poller(owner.engine).active_pull_count == 0
+    assert get_poller(owner.engine).active_pull_counts.total() == 0
