@@ -6,7 +6,7 @@ import pytest
 from dhuri.core.reports import ReportParams
 from dhuri.domains import DOMAINS
 from tests.support.clients import add_user
-from tests.support.factories import add_other_branch_user, create_stocked_item
+from tests.support.factories import add_other_branch_user, create_stocked_item, move_stock
 
 
 def test_report_names_are_unique():
@@ -92,6 +92,16 @@ def test_each_page_carries_the_totals_of_all_rows(owner):
     assert [row["item"] for row in first["rows"] + second["rows"]] == ["A", "B", "C"]
     assert first["totals"] == second["totals"] == {"value": "30.00"}
     assert second["next_cursor"] is None
+
+
+def test_page_past_the_last_row_carries_the_totals(owner):
+    items = [create_stocked_item(owner, 1, name=name) for name in "ABC"]
+    cursor = owner.get_json("/reports/stock-valuation", limit=2)["next_cursor"]
+    move_stock(owner, items[-1], -1)
+
+    page = owner.get_json("/reports/stock-valuation", limit=2, cursor=cursor)
+
+    assert (page["rows"], page["totals"], page["next_cursor"]) == ([], {"value": "20.00"}, None)
 
 
 def test_all_rows_ignores_the_page_size(owner):
