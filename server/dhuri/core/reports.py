@@ -203,3 +203,19 @@ def fetch_report_page(
     if params.limit is None:
         require_exportable_row_count(row_count)
     return context.fetch_rows(statement.offset(params.offset).limit(params.limit)), row_count
+
+
+def fetch_summarised_page(
+    context: ReadContext, page: PageRange, statement: Select[Any]
+) -> tuple[list[Record], Record]:
+    """Return (rows, summary) of a `statement` whose every row has `row_count` and the totals.
+
+    `summary` is any one row, also when `page` starts after the last. It is empty if there is none.
+    """
+    limit = page.limit or MAX_EXPORT_ROW_COUNT
+    rows = context.fetch_rows(statement.offset(page.offset).limit(limit))
+    summary_rows = context.fetch_rows(statement.limit(1)) if page.offset and not rows else rows
+    summary = summary_rows[0] if summary_rows else {}
+    if page.limit is None:
+        require_exportable_row_count(summary.get("row_count", 0))
+    return rows, summary

@@ -1,7 +1,6 @@
 """Finds the reports that a caller may run, and validates their filters."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 from datetime import date
 
 from dhuri.companies.branches import get_branch
@@ -41,15 +40,6 @@ def run_report(
     for permission in report.permissions:
         context.caller.require_permission(permission)
     params = resolve_params(context, report, query)
-    table = build_page(context, report, params)
-    if params.offset and not table.rows:
-        # The report can shrink between two requests, and SQL returns its totals only with a row.
-        first_page = build_page(context, report, replace(params, offset=0))
-        return first_page.model_copy(update={"rows": [], "next_cursor": None})
-    return table
-
-
-def build_page(context: ReadContext, report: Report, params: ReportParams) -> ReportTable:
     return build_report_table(context.caller, report.columns, report.build(context, params), params)
 
 

@@ -6,7 +6,6 @@ from typing import Any
 from sqlalchemy import Select, func, select, true
 
 from dhuri.core.context import ReadContext
-from dhuri.core.limits import MAX_EXPORT_ROW_COUNT
 from dhuri.core.money import ZERO, sum_decimals
 from dhuri.core.reports import (
     Chart,
@@ -14,7 +13,7 @@ from dhuri.core.reports import (
     Column,
     PageRange,
     ReportResult,
-    require_exportable_row_count,
+    fetch_summarised_page,
 )
 from dhuri.reports.tables import MAX_DONUT_POINT_COUNT
 
@@ -38,14 +37,9 @@ def fetch_totalled_page(
     summary = select(func.count().label("row_count"), *sums).subquery()
     source = statement.columns_clause_froms[0]
     statement = statement.select_from(source.join(summary, true())).add_columns(*summary.c)
-    limit = page.limit or MAX_EXPORT_ROW_COUNT
-    rows = context.fetch_rows(order_rows(statement).offset(page.offset).limit(limit))
-    first_row = rows[0] if rows else {}
-    row_count = first_row.get("row_count", 0)
-    if page.limit is None:
-        require_exportable_row_count(row_count)
-    totals = {key: first_row.get(f"total_{key}") or ZERO for key in total_keys}
-    return ReportResult(rows, totals, row_count=row_count)
+    rows, summary_row = fetch_summarised_page(context, page, order_rows(statement))
+    totals = {key: summary_row.get(f"total_{key}") or ZERO for key in total_keys}
+    return ReportResult(rows, totals, row_count=summary_row.get("row_count", 0))
 
 
 def build_share_chart(

@@ -12,7 +12,6 @@ from sqlalchemy import Select, Subquery, case, func, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import get_business_date
-from dhuri.core.limits import MAX_EXPORT_ROW_COUNT
 from dhuri.core.money import ZERO, sum_decimals
 from dhuri.core.permissions import Permission
 from dhuri.core.reports import (
@@ -30,7 +29,7 @@ from dhuri.core.reports import (
     ReportLink,
     ReportParams,
     ReportResult,
-    require_exportable_row_count,
+    fetch_summarised_page,
 )
 from dhuri.core.tables import Record
 from dhuri.ledger.chart import AccountCode
@@ -143,12 +142,8 @@ def build_bill_list(side: PartySide, context: ReadContext, params: ReportParams)
     statement = select(
         aged, func.count().over().label("row_count"), func.sum(aged.c.amount).over().label("total")
     ).order_by(aged.c.due_date, aged.c.ref_id, aged.c.party_id)
-    rows = context.fetch_rows(
-        statement.offset(params.offset).limit(params.limit or MAX_EXPORT_ROW_COUNT)
-    )
-    row_count, total = (rows[0]["row_count"], rows[0]["total"]) if rows else (0, ZERO)
-    if params.limit is None:
-        require_exportable_row_count(row_count)
+    rows, summary = fetch_summarised_page(context, params, statement)
+    row_count, total = summary.get("row_count", 0), summary.get("total", ZERO)
     for row in rows:
         row["age"] = BUCKET_LABELS[row["bucket"]]
         row["link"] = RecordLink(row["ref_type"], row["ref_id"])
