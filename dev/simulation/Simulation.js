@@ -97,6 +97,7 @@ class Simulation {
     device.setConnected(false);
     await device.killApp();
     await device.openApp();
+    await waitUntil(`${name} has loaded its whole cache`, () => !device.state.sync.isCachePartial);
     checkCache(this.journal, `${name} in storage`, device.state.entities, expectedEntities);
   }
 

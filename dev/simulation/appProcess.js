@@ -3,6 +3,8 @@ const vm = require('node:vm');
 
 // The app's timers run this many times faster, which shortens its backoff.
 const TIMER_SPEED = 5;
+// As on a phone, even a small cache is then still loading when the first actions arrive.
+const IDLE_DELAY_MS = 50;
 const REPLACED_GLOBAL_NAMES = ['Date', 'requestIdleCallback', 'setTimeout'];
 
 /** Returns `evaluateModule(globals)`, which evaluates the bundle afresh and returns its exports. */
@@ -69,7 +71,7 @@ const startAppProcess = ({evaluateApp, getClockSkewMs, adapters, network, ...opt
 
   const {launchApp} = evaluateApp({
     Date: createSkewedDate(getClockSkewMs),
-    requestIdleCallback: callback => setTimeout(guardCall(callback)),
+    requestIdleCallback: callback => setTimeout(guardCall(callback), IDLE_DELAY_MS),
     setTimeout: (callback, delayMs = 0) => setTimeout(guardCall(callback), delayMs / TIMER_SPEED),
   });
   const app = launchApp({
