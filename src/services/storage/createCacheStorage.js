@@ -109,7 +109,7 @@ export const createCacheStorage = (storage, prefix, onCorrupt = () => {}) => {
 
   const serializeChanges = store => {
     const entries = store.serializeDirtyShards();
-    // As received, the records of a full pull would not fit in a phone's memory.
+    // As received, the records of a full pull take twice the memory of their parsed shards.
     if (!checkpoint.is_complete) {
       store.reloadShards(entries);
     }
