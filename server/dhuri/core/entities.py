@@ -44,14 +44,19 @@ class RowRestriction:
     unrestricted_values: frozenset[str]
     """A row is restricted unless its `selector_field` has one of these values."""
 
+    def get_redacted_fields(self, caller: Caller, selector_value: str | None) -> frozenset[str]:
+        if selector_value in self.unrestricted_values or caller.has_permission(self.permission):
+            return frozenset()
+        return self.field_names
+
     def redact_record(self, caller: Caller, record: Record, child_names: Iterable[str]) -> None:
         """A partial record without `selector_field`, as in an audit entry, is restricted."""
-        is_unrestricted = record.get(self.selector_field) in self.unrestricted_values
-        if is_unrestricted or caller.has_permission(self.permission):
+        redacted_fields = self.get_redacted_fields(caller, record.get(self.selector_field))
+        if not redacted_fields:
             return
         children = [child for name in child_names for child in record.get(name, ())]
         for values in (record, *children):
-            for name in self.field_names:
+            for name in redacted_fields:
                 values.pop(name, None)
 
 

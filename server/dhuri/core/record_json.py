@@ -5,7 +5,7 @@ field per row moves that work to the database and to the JSON parser. The text i
 because MySQL's JSON_OBJECT and JSON_ARRAY take more than twice as long.
 """
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Callable, Iterable, Mapping
 from dataclasses import dataclass
 from typing import Any
 
@@ -25,6 +25,9 @@ from dhuri.core.index_hints import find_index_name
 
 UUID_HYPHEN_POSITIONS = (9, 14, 19, 24)
 
+RowRenderer = Callable[[Iterable[Column[Any]], Mapping[str, str]], str]
+"""`render_json_object` or `render_json_array`."""
+
 
 @dataclass(frozen=True)
 class Constant:
@@ -41,19 +44,31 @@ def render_json_object(columns: Iterable[Column[Any]], nested_values: Mapping[st
     """Return SQL that yields UTF-8 bytes. Each of `nested_values` is SQL that yields JSON text."""
     values = {str(column.name): build_json_value(column) for column in columns}
     values |= {name: [expression] for name, expression in nested_values.items()}
-    # A binary argument stops MySQL from converting the others to a common character set.
-    parts: JsonParts = ["_binary'{' COLLATE `binary`"]
+    parts: JsonParts = [render_binary_literal("{")]
     for index, (name, value) in enumerate(values.items()):
         parts += [Constant(f',"{name}":' if index else f'"{name}":'), *value]
     return render_concat([*parts, Constant("}")])
 
 
-def render_child_array(child_object: str, reference: Column[Any], parent_id: Column[Any]) -> str:
-    """Return a subquery that lists `child_object` for each row whose `reference` is `parent_id`."""
+def render_json_array(columns: Iterable[Column[Any]], nested_values: Mapping[str, str]) -> str:
+    """As `render_json_object`, without the names."""
+    values = [build_json_value(column) for column in columns]
+    values += [[expression] for expression in nested_values.values()]
+    parts: JsonParts = [part for value in values for part in (Constant(","), *value)]
+    return render_concat([render_binary_literal("["), *parts[1:], Constant("]")])
+
+
+def render_binary_literal(text: str) -> str:
+    """A binary argument of CONCAT stops MySQL from converting the others to one character set."""
+    return f"_binary'{text}' COLLATE `binary`"
+
+
+def render_child_array(child_json: str, reference: Column[Any], parent_id: Column[Any]) -> str:
+    """Return a subquery that lists `child_json` for each row whose `reference` is `parent_id`."""
     position = quote_name(reference.table.c.position)
     # On statistics that predate an import, MySQL would scan the child table once for each parent.
     return (
-        f"(SELECT CONCAT('[', IFNULL(GROUP_CONCAT({child_object} ORDER BY {position}), ''), ']') "
+        f"(SELECT CONCAT('[', IFNULL(GROUP_CONCAT({child_json} ORDER BY {position}), ''), ']') "
         f"FROM `{reference.table.name}` FORCE INDEX (`{find_index_name(reference)}`) "
         f"WHERE {quote_name(reference)} = {quote_name(parent_id)})"
     )

@@ -11,7 +11,7 @@ from sqlalchemy import Column, Select, literal_column, select
 from dhuri.core.caller import Caller
 from dhuri.core.context import ReadContext, build_ids_filter, build_not_found_error
 from dhuri.core.entities import Entity
-from dhuri.core.record_json import render_child_array, render_json_object
+from dhuri.core.record_json import RowRenderer, render_child_array, render_json_object
 from dhuri.core.tables import Record, TenantRow
 
 
@@ -24,24 +24,29 @@ def list_hidden_fields(model: type[TenantRow], caller: Caller) -> set[str]:
     return {"company_id", *model.private_fields, *model.unsent_fields, *restricted_fields}
 
 
-def select_visible_fields(entity: Entity, caller: Caller) -> Select[Any]:
+def select_visible_fields(
+    entity: Entity, caller: Caller, render_row: RowRenderer = render_json_object
+) -> Select[Any]:
     """Start an unfiltered query whose one column is the fields that `caller` may see, as JSON."""
     models = [entity.model, *entity.children.values()]
     return select_json_record(
-        entity, *(frozenset(list_hidden_fields(model, caller)) for model in models)
+        entity, render_row, *(frozenset(list_hidden_fields(model, caller)) for model in models)
     )
 
 
 @cache
 def select_json_record(
-    entity: Entity, hidden_fields: frozenset[str], *hidden_child_fields: frozenset[str]
+    entity: Entity,
+    render_row: RowRenderer,
+    hidden_fields: frozenset[str],
+    *hidden_child_fields: frozenset[str],
 ) -> Select[Any]:
     child_arrays = {}
     for (name, model), hidden in zip(entity.children.items(), hidden_child_fields, strict=True):
-        child_object = render_json_object(list_visible_columns(model, hidden), {})
+        child_json = render_row(list_visible_columns(model, hidden), {})
         reference = model.__table__.c[model.parent_field]
-        child_arrays[name] = render_child_array(child_object, reference, entity.table.c.id)
-    record = render_json_object(list_visible_columns(entity.model, hidden_fields), child_arrays)
+        child_arrays[name] = render_child_array(child_json, reference, entity.table.c.id)
+    record = render_row(list_visible_columns(entity.model, hidden_fields), child_arrays)
     return select(literal_column(record).label("record")).select_from(entity.table)
 
 

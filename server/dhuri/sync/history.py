@@ -12,6 +12,7 @@ from sqlalchemy import (
     case,
     func,
     literal,
+    null,
     or_,
     select,
     type_coerce,
@@ -31,15 +32,20 @@ HistoryBounds = dict[str, RowPosition]
 
 def add_history_group(entity: Entity, statement: Select[Any]) -> Select[Any]:
     """Prefix each record of a query of `select_visible_fields` with its `history_group`."""
-    history = entity.history
-    if history is None:
+    if entity.history is None:
         return statement
 
-    group = build_group_column(entity, history)
-    group_json = case((history.is_open, "null"), else_=func.json_quote(group))
+    group_json = func.ifnull(func.json_quote(build_history_group(entity)), "null")
     first_member = func.concat('{"history_group":', group_json, ",")
     record = func.insert(statement.selected_columns.record, 1, 1, first_member)
     return statement.with_only_columns(record.label("record"))
+
+
+def build_history_group(entity: Entity) -> ColumnElement[Any]:
+    """NULL for an open row, and for every row of an entity without `history`."""
+    if entity.history is None:
+        return null()
+    return case((entity.history.is_open, null()), else_=build_group_column(entity, entity.history))
 
 
 def list_history_filters(entity: Entity, bounds: HistoryBounds) -> list[ColumnElement[bool]]:

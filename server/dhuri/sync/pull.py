@@ -4,7 +4,6 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from pydantic_core import from_json, to_json
 from sqlalchemy import bindparam, select
 
 from dhuri.core.context import ReadContext
@@ -13,7 +12,6 @@ from dhuri.core.dates import get_current_time
 from dhuri.core.entities import ENTITIES
 from dhuri.core.limits import MAX_PAGE_SIZE
 from dhuri.core.models import Operation
-from dhuri.core.records import fetch_encoded_records
 from dhuri.core.tables import Record
 from dhuri.sync.cursor import (
     SyncCursor,
@@ -25,13 +23,16 @@ from dhuri.sync.history import (
     HistoryBounds,
     find_history_bounds,
 )
+from dhuri.sync.lookahead import predict_cursors
+from dhuri.sync.page_formats import PAGE_PREFIXES, ROW_FETCHERS
 from dhuri.sync.page_queries import (
     apply_page_range,
     build_page_range,
+    filter_pending_rows,
     list_position_filters,
-    select_page_records,
+    select_page_rows,
 )
-from dhuri.sync.schemas import SyncPage
+from dhuri.sync.schemas import PageFormat, SyncPage, SyncQuery
 from dhuri.sync.tombstones import TOMBSTONES, list_deletions, select_tombstones
 
 operations = Operation.__table__.c
@@ -50,24 +51,24 @@ SELECT_APPLIED_OP_IDS = (
 
 @dataclass
 class ChangedRows:
-    encoded_records: dict[str, Sequence[bytes]] = field(default_factory=dict)
-    """By entity name, the JSON text of each record."""
+    encoded_changes: dict[str, Sequence[bytes]] = field(default_factory=dict)
+    """By entity name, the JSON text of each record or of each block."""
     tombstones: list[Record] = field(default_factory=list)
 
 
-def pull_changes(context: ReadContext, cursor_text: str | None, limit: int) -> bytes:
+def pull_changes(context: ReadContext, query: SyncQuery) -> bytes:
     """Return the JSON text of a SyncPage."""
     access = describe_access(context.caller)
     fingerprint = calculate_fingerprint(context, access)
     latest_revision = context.company.latest_revision
-    cursor = decode_cursor(SyncCursor, cursor_text) if cursor_text else SyncCursor(fingerprint="")
+    cursor = decode_cursor(SyncCursor, query.since) if query.since else SyncCursor(fingerprint="")
     # A cursor ahead of the company means that the database was rolled back to a copy.
     is_reset = cursor.fingerprint != fingerprint or cursor.since > latest_revision
     if is_reset:
         cursor = SyncCursor(fingerprint=fingerprint)
     until = cursor.until = cursor.until or latest_revision
 
-    rows, next_cursor = fetch_changed_rows(context, cursor, limit)
+    rows, next_cursor = fetch_changed_rows(context, cursor, query)
     is_range_complete = next_cursor is None
     covers_operations = is_range_complete and until > cursor.since
     page = SyncPage.model_construct(
@@ -82,27 +83,31 @@ def pull_changes(context: ReadContext, cursor_text: str | None, limit: int) -> b
         access=access,
         server_time=get_current_time(),
     )
-    return encode_page(page, rows.encoded_records)
+    if query.lookahead:
+        page.predicted_cursors = predict_cursors(context, next_cursor, query) if next_cursor else []
+    return encode_page(page, rows.encoded_changes, query.format)
 
 
-def encode_page(page: SyncPage, records_by_name: Mapping[str, Sequence[bytes]]) -> bytes:
-    """Put `records_by_name` in `changes`. A page can have megabytes, so they are copied once."""
+def encode_page(
+    page: SyncPage, encoded_changes: Mapping[str, Sequence[bytes]], page_format: PageFormat
+) -> bytes:
+    """Add `encoded_changes` to `page`. They can be megabytes, so they are copied once."""
     chunks: list[bytes] = []
-    for name, records in records_by_name.items():
-        if records:
+    for name, texts in encoded_changes.items():
+        if texts:
             chunks.append(b'%b"%b":[' % (b"," if chunks else b"", name.encode()))
-            chunks += (chunk for record in records for chunk in (record, b","))
+            chunks += (chunk for text in texts for chunk in (text, b","))
             chunks[-1] = b"]"
-    other_members = to_json(page, exclude={"changes"})[1:-1]
-    return b"".join([b'{"changes":{', *chunks, b"},", other_members, b"}"])
+    other_members = page.model_dump_json(exclude={"changes"}, exclude_unset=True)[1:].encode()
+    return b"".join([PAGE_PREFIXES[page_format], *chunks, b"},", other_members])
 
 
 def fetch_changed_rows(
-    context: ReadContext, cursor: SyncCursor, limit: int
+    context: ReadContext, cursor: SyncCursor, query: SyncQuery
 ) -> tuple[ChangedRows, SyncCursor | None]:
-    """Return up to `limit` rows, and the cursor to continue from if any remain."""
+    """Return up to `query.limit` rows, and the cursor to continue from if any remain."""
     rows = ChangedRows()
-    remaining_count = limit
+    remaining_count = query.limit
     for table_name in list_pending_table_names(context, cursor):
         history_bounds = get_history_bounds(context, cursor, table_name)
         page_range = build_page_range(context, cursor, remaining_count)
@@ -113,14 +118,15 @@ def fetch_changed_rows(
             remaining_count -= len(rows.tombstones)
         else:
             entity = ENTITIES[table_name]
-            statement = select_page_records(context, entity, cursor, history_bounds)
-            records = fetch_encoded_records(context, entity, statement, **page_range)
-            rows.encoded_records[table_name] = records
-            remaining_count -= len(records)
+            statement = select_page_rows(entity, context.caller, query.format)
+            statement = filter_pending_rows(context, entity, statement, cursor, history_bounds)
+            encoded_rows = ROW_FETCHERS[query.format](context, entity, statement, page_range)
+            rows.encoded_changes[table_name] = encoded_rows.texts
+            remaining_count -= encoded_rows.row_count
 
         if remaining_count == 0:
             # Tombstones are the last table of a page.
-            last_row = rows.tombstones[-1] if rows.tombstones else from_json(records[-1])
+            last_row = rows.tombstones[-1] if rows.tombstones else encoded_rows.last_row
             position = {
                 "table_name": table_name,
                 "last_row": (last_row["revision"], UUID(str(last_row["id"]))),

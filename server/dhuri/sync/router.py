@@ -5,11 +5,17 @@ from sse_starlette import EventSourceResponse
 
 from dhuri.core.access import Reader, allow_member_read
 from dhuri.core.authentication import DecodedClaims, read_token_claims
-from dhuri.core.limits import MAX_PAGE_SIZE
 from dhuri.core.request_headers import BEARER_SCHEME
 from dhuri.core.runtime import CurrentRuntime
 from dhuri.sync import batches, events, pull, replay
-from dhuri.sync.schemas import BatchResult, OperationBatch, OperationResult, PendingOp, SyncPage
+from dhuri.sync.schemas import (
+    BatchResult,
+    OperationBatch,
+    OperationResult,
+    PendingOp,
+    SyncPage,
+    SyncQuery,
+)
 
 router = APIRouter(tags=["Sync"])
 
@@ -35,13 +41,9 @@ async def replay_batch(
 
 
 @router.get("/sync", response_model=SyncPage, dependencies=PULL_DEPENDENCIES)
-def pull_changes(
-    reader: MemberReader,
-    since: Annotated[str | None, Query(max_length=2000)] = None,
-    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
-) -> Response:
+def pull_changes(reader: MemberReader, query: Annotated[SyncQuery, Query()]) -> Response:
     """Return the changes after the cursor `since`. Without it, start a full pull."""
-    return reader.run_query(pull.pull_changes, since, limit)
+    return reader.run_query(pull.pull_changes, query)
 
 
 @router.get("/events", response_class=EventSourceResponse)
