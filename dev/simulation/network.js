@@ -6,6 +6,8 @@ const {setTimeout: delay} = require('node:timers/promises');
 
 const MAX_DELAY_MS = 300;
 const MAX_LATE_DELIVERY_MS = 8000;
+// The company fits in one page of the default size, and only later pages are columnar and parallel.
+const SMALL_PAGE_SIZE = 25;
 const PORTAL_RESPONSE = {status: 200, data: '<html\ndata-page="login">\n\nSign in to Wi-Fi</html>'};
 
 const sendHttpRequest = ({url, body, ...options}) =>
@@ -51,6 +53,12 @@ const expireAuthorization = (authorization, jwtSecret) => {
   return `Bearer ${content}.${createHmac('sha256', jwtSecret).update(content).digest('base64url')}`;
 };
 
+const limitPageSize = urlText => {
+  const url = new URL(urlText);
+  url.searchParams.set('limit', SMALL_PAGE_SIZE);
+  return url.href;
+};
+
 /** One device's faulty path to the server. */
 const createNetwork = (simulation, random) => {
   const {backend, journal, profile} = simulation;
@@ -87,10 +95,14 @@ const createNetwork = (simulation, random) => {
   return {
     sendRequest(appRequest) {
       const request = {...appRequest, headers: applyTokenExpiry(appRequest.headers)};
-      const {pathname} = new URL(request.url);
+      const {pathname, searchParams} = new URL(request.url);
       const deliver = () => deliverRequest(request);
       if (!simulation.hasFaults) {
         return deliver();
+      }
+      if (pathname === '/sync') {
+        request.url = limitPageSize(request.url);
+        journal.countEvent('Pull formats', searchParams.get('format') ?? 'records');
       }
       const isRefresh = pathname === '/auth/refresh';
       const fault = isRefresh ? drawRefreshFault() : drawFault();

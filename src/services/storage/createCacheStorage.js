@@ -3,7 +3,9 @@ import {isCardOpen} from '../../utils/jobCards';
 import {waitForTask} from '../../utils/waitForTask';
 import {listKeys, removeKeys, writeEntries} from './batches';
 import {createShardStore} from './createShardStore';
+import {MAX_SHARD_LENGTH} from './createShardedTable';
 import {CACHE_KEY_PREFIX} from './keys';
+import {parseShard, serializeBlock} from './shardFormat';
 
 const CHECKPOINT_NAME = 'checkpoint';
 const MAX_RESULT_LENGTH = 150_000;
@@ -95,13 +97,30 @@ export const createCacheStorage = (storage, prefix, onCorrupt = () => {}) => {
 
   const listStores = entity => (entity in DEFERRAL_PREDICATES ? [initial, deferred] : [initial]);
 
+  const selectStore = (entity, record) =>
+    DEFERRAL_PREDICATES[entity]?.(record) ? deferred : initial;
+
   const putRecord = (entity, record) => {
-    const stores = listStores(entity);
-    const [store, previousStore] = DEFERRAL_PREDICATES[entity]?.(record)
-      ? stores.reverse()
-      : stores;
+    const store = selectStore(entity, record);
+    const otherStore = listStores(entity).find(candidate => candidate !== store);
     store.getTable(entity).putRecord(record);
-    previousStore?.getTable(entity).deleteRecord(record.id);
+    otherStore?.getTable(entity).deleteRecord(record.id);
+  };
+
+  /** A block that can be a shard is stored as it is, so its child rows are never built. */
+  const putBlock = (entity, block) => {
+    const text = serializeBlock(block);
+    const records = parseShard(text);
+    const store = selectStore(entity, records[0]);
+    const isValidShard =
+      text.length <= MAX_SHARD_LENGTH &&
+      records.every(record => selectStore(entity, record) === store) &&
+      !listStores(entity).some(({getTable}) => getTable(entity).hasAnyRecord(records));
+    if (isValidShard) {
+      store.getTable(entity).addParsedShard(records, text);
+    } else {
+      records.forEach(record => putRecord(entity, record));
+    }
   };
 
   const deleteRecord = (entity, id) =>
@@ -183,7 +202,10 @@ export const createCacheStorage = (storage, prefix, onCorrupt = () => {}) => {
 
     /** Writes the changed shards and `nextCheckpoint` together, with the checkpoint last. */
     async savePages(pages, nextCheckpoint) {
-      for (const {changes, deletions} of pages) {
+      for (const {changes, blocks = {}, deletions} of pages) {
+        for (const [entity, entityBlocks] of Object.entries(blocks)) {
+          entityBlocks.forEach(block => putBlock(entity, block));
+        }
         for (const [entity, records] of Object.entries(changes)) {
           records.forEach(record => putRecord(entity, record));
         }

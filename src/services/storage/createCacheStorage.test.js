@@ -253,6 +253,81 @@ describe('during a full pull', () => {
   });
 });
 
+describe('a block', () => {
+  const buildBlock = records => {
+    const names = Object.keys(records[0]);
+    const columns = names.map(name => [name, {values: records.map(record => record[name])}]);
+    const table = {
+      row_count: records.length,
+      template: records[0],
+      columns: Object.fromEntries(columns),
+    };
+    return {table, children: {}};
+  };
+
+  const saveBlocks = (recordLists, deletedIds = []) => {
+    const blocks = {documents: recordLists.map(buildBlock)};
+    const page = {changes: {}, blocks, deletions: {documents: deletedIds}};
+    return cache.savePages([page], {...CHECKPOINT, is_complete: false});
+  };
+
+  const reloadDocuments = async () => (await reloadRecords()).documents;
+
+  test('of new records is stored as one shard', async () => {
+    await saveBlocks([
+      [OPEN_DOCUMENT],
+      [{...OPEN_DOCUMENT, id: 'b'}],
+      [{...CLOSED_DOCUMENT, id: 'c'}],
+    ]);
+
+    expect(await storage.getAllKeys()).toEqual([
+      'cache|shard|documents|0',
+      'cache|shard|documents|1',
+      'cache|deferred|documents|0',
+      'cache|checkpoint',
+    ]);
+  });
+
+  test.each([
+    ['changes', {...OPEN_DOCUMENT, notes: 'Urgent'}],
+    ['closes', CLOSED_DOCUMENT],
+  ])('that %s a stored record replaces it', async (_, laterVersion) => {
+    await saveBlocks([[OPEN_DOCUMENT]]);
+
+    await saveBlocks([[laterVersion]]);
+
+    expect(await reloadDocuments()).toEqual([laterVersion]);
+  });
+
+  test('of initial and deferred records is divided between them', async () => {
+    await saveBlocks([[{...CLOSED_DOCUMENT, id: 'b'}, OPEN_DOCUMENT]]);
+
+    expect((await reopenCache()).getInitialReaders().documents()).toEqual([OPEN_DOCUMENT]);
+  });
+
+  test('of large records is split over shards that storage accepts', async () => {
+    await saveBlocks([buildRecords(250).map(({id}) => ({id, terms: id.repeat(4000)}))]);
+
+    expect(await reloadDocuments()).toHaveLength(250);
+  });
+
+  test('loses a record that the same page deletes', async () => {
+    await saveBlocks([buildRecords(2)], ['id-0']);
+
+    expect(await reloadDocuments()).toEqual([{id: 'id-1', revision: 1}]);
+  });
+
+  test('that is pulled again after a failed write is stored once', async () => {
+    storage.isFull = true;
+    await expect(saveBlocks([[OPEN_DOCUMENT]])).rejects.toThrow();
+    storage.isFull = false;
+
+    await saveBlocks([[OPEN_DOCUMENT]]);
+
+    expect(await reloadDocuments()).toEqual([OPEN_DOCUMENT]);
+  });
+});
+
 test('an incremental pull keeps the identity of the other records of a shard', async () => {
   await saveItems(buildRecords(2));
   const [first] = cache.getRecordsByEntity().items;

@@ -105,7 +105,11 @@ export const createShardStore = (storage, prefix, onCorrupt) => {
     },
 
     /** Replaces records with their parsed `entries`, which take a fraction of the memory. */
-    reloadShards: entries => entries.map(toStoredShard).forEach(loadShard),
+    reloadShards: entries =>
+      entries
+        .map(toStoredShard)
+        .filter(({entity, index}) => !getTable(entity).hasSourceText(index))
+        .forEach(loadShard),
 
     markSaved: () => tables.forEach(table => table.markSaved()),
 

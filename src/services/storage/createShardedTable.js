@@ -2,7 +2,7 @@ import {splitIntoBatches} from '../../utils/collections';
 import {serializeShard} from './shardFormat';
 
 // Android reads a row through a 2 MB cursor window, and a character takes up to 3 bytes.
-const MAX_SHARD_LENGTH = 150_000;
+export const MAX_SHARD_LENGTH = 150_000;
 // A shard takes no new records past this length, so that its records can grow without a split.
 const TARGET_SHARD_LENGTH = 100_000;
 const MAX_SHARD_RECORD_COUNT = 250;
@@ -17,12 +17,19 @@ export const createShardedTable = () => {
   /** @type {{index: number, records: object[], capacity: number}[]} */
   const shards = [];
   const dirtyShards = new Set();
+  // The text of each shard that `addParsedShard` added, until the shard changes or is saved.
+  const sourceTextByShard = new Map();
   let shardById;
+
+  const markChanged = shard => {
+    dirtyShards.add(shard);
+    sourceTextByShard.delete(shard);
+  };
 
   const spliceRecord = (shard, id, ...replacements) => {
     const recordIndex = shard.records.findIndex(record => record.id === id);
     shard.records.splice(recordIndex, 1, ...replacements);
-    dirtyShards.add(shard);
+    markChanged(shard);
   };
 
   const indexShard = shard => {
@@ -48,7 +55,7 @@ export const createShardedTable = () => {
   const appendRecord = (shard, record) => {
     getShardById().set(record.id, shard);
     shard.records.push(record);
-    dirtyShards.add(shard);
+    markChanged(shard);
   };
 
   const findShardWithCapacity = () =>
@@ -79,6 +86,24 @@ export const createShardedTable = () => {
       shard.capacity = calculateCapacity(records.length, textLength);
     },
 
+    /** Adds `records`, which were parsed from `text` and whose ids are new, as one shard. */
+    addParsedShard(records, text) {
+      const shard = addShard(calculateCapacity(records.length, text.length));
+      shard.records = records;
+      if (shardById) {
+        indexShard(shard);
+      }
+      dirtyShards.add(shard);
+      sourceTextByShard.set(shard, text);
+    },
+
+    hasSourceText: index => sourceTextByShard.has(shards[index]),
+
+    hasAnyRecord(records) {
+      const index = getShardById();
+      return records.some(record => index.has(record.id));
+    },
+
     listRecords: () => [].concat(...shards.filter(Boolean).map(shard => shard.records)),
 
     putRecord(record) {
@@ -103,11 +128,14 @@ export const createShardedTable = () => {
       const entries = [];
       // A Set's iterator also visits the shards that a split adds during the loop.
       for (const shard of dirtyShards) {
-        entries.push([shard.index, serializeWithinLimit(shard)]);
+        entries.push([shard.index, sourceTextByShard.get(shard) ?? serializeWithinLimit(shard)]);
       }
       return entries;
     },
 
-    markSaved: () => dirtyShards.clear(),
+    markSaved() {
+      dirtyShards.clear();
+      sourceTextByShard.clear();
+    },
   };
 };

@@ -58,16 +58,36 @@ const createChildReader = (text, onCorrupt) => {
   return () => (rowLists ??= runParser(() => parseChildren(text), onCorrupt));
 };
 
+const joinShardLines = (table, childFields, childTexts) => {
+  const children = childFields.map((name, index) => ({name, length: childTexts[index].length}));
+  return [JSON.stringify({table, children}), ...childTexts].join(SEPARATOR);
+};
+
 export const serializeShard = records => {
   const childFields = listChildFields(records);
   const childTexts = childFields.map(name =>
     serializeChildren(records.map(record => record[name])),
   );
-  const header = {
-    table: toColumnarTable(records, childFields),
-    children: childFields.map((name, index) => ({name, length: childTexts[index].length})),
-  };
-  return [JSON.stringify(header), ...childTexts].join(SEPARATOR);
+  return joinShardLines(toColumnarTable(records, childFields), childFields, childTexts);
+};
+
+const convertBlockTable = ({row_count, template, columns}) => ({
+  recordCount: row_count,
+  template,
+  columns,
+  sparseFields: [],
+});
+
+/**
+ * Returns the text of a shard with the records of `block`, without building them.
+ *
+ * @param {import('../api/schema').components['schemas']['RecordBlock']} block
+ */
+export const serializeBlock = block => {
+  const childTexts = Object.values(block.children).map(({row_counts, table}) =>
+    JSON.stringify({rowCounts: row_counts, table: convertBlockTable(table)}),
+  );
+  return joinShardLines(convertBlockTable(block.table), Object.keys(block.children), childTexts);
 };
 
 const parseRecords = (text, onCorrupt) => {
@@ -97,5 +117,5 @@ const parseRecords = (text, onCorrupt) => {
  * Returns the records of `text`. Corrupt text calls `onCorrupt` and throws a CorruptCacheError: at
  * once for the header, and for child rows when they are read.
  */
-export const parseShard = (text, onCorrupt) =>
+export const parseShard = (text, onCorrupt = () => {}) =>
   runParser(() => parseRecords(text, onCorrupt), onCorrupt);

@@ -1,4 +1,4 @@
-import {parseShard, serializeShard} from './shardFormat';
+import {parseShard, serializeBlock, serializeShard} from './shardFormat';
 
 const DOCUMENTS = [
   {id: 'a', notes: 'One\nTwo', total: '5.00', custom: {}, lines: [{id: 1, rate: '2'}, {id: 2}]},
@@ -28,6 +28,32 @@ test('a value that every record shares is stored once', () => {
   const text = serializeShard([1, 2, 3].map(id => ({id, branch_id: 'rajkot'})));
 
   expect(text.match(/branch_id|rajkot/g)).toEqual(['branch_id', 'rajkot']);
+});
+
+test('the shard of a block has its records and their child rows', () => {
+  const block = {
+    table: {
+      row_count: 2,
+      template: {id: null, notes: 'One\nTwo'},
+      columns: {id: {values: ['a', 'b']}},
+    },
+    children: {
+      lines: {
+        row_counts: [1, 2],
+        table: {
+          row_count: 3,
+          template: {qty: null},
+          columns: {qty: {values: ['1', '2'], indexes: [0, 1, 0]}},
+        },
+      },
+      events: {row_counts: [0, 0], table: {row_count: 0, template: {}, columns: {}}},
+    },
+  };
+
+  expect(parseShard(serializeBlock(block))).toStrictEqual([
+    {id: 'a', notes: 'One\nTwo', lines: [{qty: '1'}], events: []},
+    {id: 'b', notes: 'One\nTwo', lines: [{qty: '2'}, {qty: '1'}], events: []},
+  ]);
 });
 
 test('a shard of version 0.1.0 is readable', () => {

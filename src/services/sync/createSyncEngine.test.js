@@ -96,6 +96,18 @@ describe('a full pull of two pages', () => {
     );
   });
 
+  test.each([
+    ['an incremental pull', false, undefined],
+    ['a pull that the server resets', true, 'columnar'],
+  ])('is followed by %s in its own format', async (_, is_reset, expectedFormat) => {
+    await runPull();
+    sendRequest.mockResolvedValueOnce({...buildEmptyPage(), has_more: true, is_reset});
+
+    await engine.requestSync();
+
+    expect(sendRequest.mock.lastCall[0].query.format).toBe(expectedFormat);
+  });
+
   test('requests the first page again after storage refused it', async () => {
     jest.spyOn(adapters.storage, 'setMany').mockRejectedValueOnce(new Error('SQLITE_FULL'));
     await runPull();

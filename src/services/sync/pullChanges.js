@@ -1,6 +1,5 @@
-import {synchronizeClock} from '../../utils/clock';
 import {waitForTask} from '../../utils/waitForTask';
-import {buildRequest} from '../api/requests';
+import {createPagePrefetcher, fetchPage} from './pageRequests';
 
 /** @typedef {import('../api/schema').components['schemas']['SyncPage']} SyncPage */
 
@@ -14,34 +13,35 @@ const buildCheckpoint = (page, appliedOpIds) => ({
   synced_at: page.server_time,
 });
 
-/** @returns {Promise<SyncPage>} */
-const fetchPage = async (sendRequest, cursor) => {
-  const startedAtMs = performance.now();
-  const page = await sendRequest(buildRequest('GET', '/sync', {query: {since: cursor}}));
-  synchronizeClock(Date.parse(page.server_time), performance.now() - startedAtMs);
-  return page;
-};
+/** @param {SyncPage} page */
+const countRecords = ({changes, blocks = {}}) =>
+  Object.values(blocks)
+    .flat()
+    .reduce((total, block) => total + block.table.row_count, Object.values(changes).flat().length);
 
 /**
  * Pulls every change since the stored cursor, then reports the rows and the operations that they
  * replace in one call, so that nothing counts twice.
  *
- * A full pull stores each page while the next downloads, and resumes after an interruption. The
- * pages of an incremental pull are stored together, because one operation's rows can span pages.
+ * A full pull stores each page while later ones download, and resumes after an interruption.
+ * The pages of an incremental pull are stored together, because one operation's rows can span pages.
  */
 export const pullChanges = async (context, onPageSaved) => {
   const {sendRequest, cache, queue, acknowledgedIds, listener} = context;
   // The server lists an id only once, so each checkpoint keeps it until it has left storage.
   const coveredIds = new Set([...acknowledgedIds, ...cache.getCheckpoint().applied_op_ids]);
   const listAppliedIds = () => queue.listStoredIds().filter(id => coveredIds.has(id));
-  let nextPage = fetchPage(sendRequest, cache.getCheckpoint().cursor);
+  const fetchPageAfter = createPagePrefetcher(sendRequest);
+  let nextPage = fetchPage(sendRequest, {since: cache.getCheckpoint().cursor});
+  let isFullPull = !cache.getCheckpoint().is_complete;
   let unsavedPages = [];
   let page;
 
   do {
     page = await nextPage;
+    isFullPull ||= page.is_reset;
     if (page.has_more) {
-      nextPage = fetchPage(sendRequest, page.cursor);
+      nextPage = isFullPull ? fetchPageAfter(page) : fetchPage(sendRequest, {since: page.cursor});
       // After a storage error, nothing awaits `nextPage`.
       nextPage.catch(() => {});
       // The request must leave before storing `page` blocks the thread.
@@ -52,16 +52,15 @@ export const pullChanges = async (context, onPageSaved) => {
       unsavedPages = [];
     }
     page.applied_op_ids.forEach(id => coveredIds.add(id));
-    if (page.has_more && !cache.getCheckpoint().is_complete) {
+    if (page.has_more && isFullPull) {
       await cache.savePages([page], buildCheckpoint(page, listAppliedIds()));
       onPageSaved();
-      listener.onDownloadProgress(Object.values(page.changes).flat().length);
+      listener.onDownloadProgress(countRecords(page));
     } else {
       unsavedPages.push(page);
     }
   } while (page.has_more);
 
-  const isFullPull = !cache.getCheckpoint().is_complete;
   const appliedIds = listAppliedIds();
   const checkpoint = buildCheckpoint(page, appliedIds);
   await cache.savePages(unsavedPages, checkpoint);
