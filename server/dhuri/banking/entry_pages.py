@@ -1,69 +1,106 @@
 """Pages and searches unmatched ledger entries that are too many for a device to hold."""
 
-from collections.abc import Sequence
-from datetime import date
+import datetime
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
 
 from pydantic import BaseModel, Field
+from sqlalchemy import ColumnElement, Select, case, func, literal, tuple_
 
 from dhuri.banking.models import BankTxn
-from dhuri.banking.open_entries import list_unmatched_entries
+from dhuri.banking.open_entries import (
+    ENTRY_AMOUNT,
+    fetch_entries,
+    ledger,
+    select_unmatched_entries,
+)
 from dhuri.banking.reconciliation import find_statement_range, list_unmatched_rows
 from dhuri.banking.schemas import BookEntryPage, BookEntryQuery
-from dhuri.banking.suggestions import BookEntry, collect_entry_ids, suggest_matches
+from dhuri.banking.suggestions import collect_entry_ids, suggest_matches
 from dhuri.core.context import ReadContext
 from dhuri.core.cursors import decode_cursor, encode_cursor
 
-SortKey = tuple[int, ...]
+SEARCH_FIELDS = ("party_name", "narration", "ref_number", "reference", "amount")
 
 
 class EntryCursor(BaseModel):
-    last_key: SortKey = Field(max_length=4)
+    """The last entry of the previous page."""
+
+    amount: Decimal = Field(max_digits=18, decimal_places=2)
+    date: datetime.date
+    id: UUID
 
 
 def list_entry_page(context: ReadContext, query: BookEntryQuery) -> BookEntryPage:
     statement_range = find_statement_range(context, query.account)
     txn = context.get_row(BankTxn, query.txn_id, "txn_id") if query.txn_id else None
-    last_key = decode_cursor(EntryCursor, query.cursor).last_key if query.cursor else ()
+    cursor = decode_cursor(EntryCursor, query.cursor) if query.cursor else None
     if statement_range is None:
         return BookEntryPage(items=[], next_cursor=None)
 
-    entries = list_unmatched_entries(context, query.account, statement_range.first_date)
+    unmatched = select_unmatched_entries(context, query.account, statement_range.first_date)
+    statement = filter_by_words(unmatched, query.search)
     if query.is_outstanding:
-        entries = filter_outstanding(context, query.account, entries, statement_range.first_date)
-    if words := query.search.lower().split():
-        entries = [entry for entry in entries if contains_words(entry, words)]
+        statement = statement.where(
+            ledger.date >= statement_range.first_date,
+            ledger.id.not_in(find_cancelled_or_suggested_ids(context, query.account, unmatched)),
+        )
+    statement = order_entries(statement.with_only_columns(ledger.id, ledger.ref_id), txn, cursor)
+    rows = context.fetch_rows(statement.limit(query.limit + 1))
 
-    entries_by_key = {build_sort_key(entry, txn): entry for entry in entries}
-    keys = sorted(key for key in entries_by_key if key > last_key)
+    # `is_cancelled` depends on the other entries of a source, which can be on another page.
+    has_page_source = ledger.ref_id.in_({row["ref_id"] for row in rows})
+    entries = {
+        entry.id: entry for entry in fetch_entries(context, unmatched.where(has_page_source))
+    }
+    items = [entries[row["id"]] for row in rows[: query.limit]]
     next_cursor = None
-    if len(keys) > query.limit:
-        next_cursor = encode_cursor(EntryCursor(last_key=keys[query.limit - 1]))
-    items = [entries_by_key[key] for key in keys[: query.limit]]
+    if len(rows) > query.limit:
+        next_cursor = encode_cursor(EntryCursor.model_validate(items[-1], from_attributes=True))
     return BookEntryPage(items=items, next_cursor=next_cursor)
 
 
-def filter_outstanding(
-    context: ReadContext, account: str, entries: Sequence[BookEntry], first_date: date
-) -> list[BookEntry]:
+def find_cancelled_or_suggested_ids(
+    context: ReadContext, account: str, unmatched: Select[Any]
+) -> set[UUID]:
+    entries = fetch_entries(context, unmatched)
     suggestions = suggest_matches(list_unmatched_rows(context, account), entries)
-    suggested_ids = collect_entry_ids(suggestions)
-    return [
-        entry
-        for entry in entries
-        if entry.date >= first_date and not entry.is_cancelled and entry.id not in suggested_ids
-    ]
+    return collect_entry_ids(suggestions) | {entry.id for entry in entries if entry.is_cancelled}
 
 
-def contains_words(entry: BookEntry, words: Sequence[str]) -> bool:
-    values = (entry.party_name, entry.narration, entry.ref_number, entry.reference)
-    text = f"{' '.join(values)} {entry.amount}".lower()
-    return all(word in text for word in words)
+def filter_by_words(statement: Select[Any], search: str) -> Select[Any]:
+    """Keep the entries that contain every word of `search`, in any case."""
+    text = func.lower(func.concat_ws(" ", *statement.selected_columns[SEARCH_FIELDS]))
+    # The columns' own collation is slow to search by, and ignores accents.
+    binary_text = text.collate("utf8mb4_bin")
+    return statement.where(
+        *(func.instr(binary_text, func.lower(word)) > 0 for word in search.split())
+    )
 
 
-def build_sort_key(entry: BookEntry, txn: BankTxn | None) -> SortKey:
+def order_entries(
+    statement: Select[Any], txn: BankTxn | None, cursor: EntryCursor | None
+) -> Select[Any]:
+    """Order `statement`, and start it after `cursor`."""
+    sort_key = build_sort_key(txn, ENTRY_AMOUNT, ledger.date, ledger.id)
+    if cursor:
+        cursor_key = build_sort_key(
+            txn, literal(cursor.amount), func.date(cursor.date), literal(cursor.id, ledger.id.type)
+        )
+        statement = statement.where(tuple_(*sort_key) > tuple_(*cursor_key))
+    return statement.order_by(*sort_key)
+
+
+def build_sort_key(
+    txn: BankTxn | None,
+    amount: ColumnElement[Decimal],
+    date: ColumnElement[datetime.date],
+    entry_id: ColumnElement[UUID],
+) -> list[ColumnElement[Any]]:
     """For `txn`, order by same amount, then same direction, then closeness of date."""
-    age_key = (entry.date.toordinal(), entry.id.int)
     if txn is None:
-        return age_key
-    difference_count = (entry.amount != txn.amount) + ((entry.amount > 0) != (txn.amount > 0))
-    return (difference_count, abs((entry.date - txn.date).days), *age_key)
+        return [date, entry_id]
+    has_same_direction = amount > 0 if txn.amount > 0 else amount <= 0
+    difference_count = case((amount == txn.amount, 0), (has_same_direction, 1), else_=2)
+    return [difference_count, func.abs(func.datediff(date, txn.date)), date, entry_id]

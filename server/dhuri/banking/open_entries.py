@@ -30,8 +30,12 @@ def select_entries(context: ReadContext, account: str, *columns: ColumnElement[A
 
 
 def list_unmatched_entries(context: ReadContext, account: str, first_date: date) -> list[BookEntry]:
-    """List the entries that could reach the bank on or after `first_date`, oldest first."""
-    rows = context.execute_query(select_unmatched_entries(context, account, first_date)).all()
+    return fetch_entries(context, select_unmatched_entries(context, account, first_date))
+
+
+def fetch_entries(context: ReadContext, statement: Select[Any]) -> list[BookEntry]:
+    """Return the oldest first. `statement` has all the unmatched entries of a source, or none."""
+    rows = context.execute_query(statement).all()
     # Without ORDER BY, the driver decodes rows while the database is still joining later ones.
     entries = sorted((BookEntry(*row) for row in rows), key=attrgetter("date", "id.int"))
     net_amounts: dict[int, Decimal] = defaultdict(Decimal)
@@ -43,17 +47,20 @@ def list_unmatched_entries(context: ReadContext, account: str, first_date: date)
 
 
 def select_unmatched_entries(context: ReadContext, account: str, first_date: date) -> Select[Any]:
-    """The columns are in the order of the fields of BookEntry."""
+    """Select the entries that could reach the bank on or after `first_date`.
+
+    The columns are in the order of the fields of BookEntry.
+    """
     vouchers = [model for model in ENTITIES_BY_MODEL if issubclass(model, Voucher)]
     payments, expenses, parties = PAYMENTS.table.c, EXPENSES.table.c, PARTIES.table.c
     statement = select_entries(
         context,
         account,
         *ledger["id", "date"],
-        ENTRY_AMOUNT,
+        ENTRY_AMOUNT.label("amount"),
         *ledger["ref_type", "ref_id", "ref_number", "narration"],
-        func.coalesce(*(model.__table__.c.reference for model in vouchers), ""),
-        func.coalesce(parties.name, expenses.supplier_name, ""),
+        func.coalesce(*(model.__table__.c.reference for model in vouchers), "").label("reference"),
+        func.coalesce(parties.name, expenses.supplier_name, "").label("party_name"),
     )
     for model in vouchers:
         # A NULL key costs no index lookup.

@@ -83,6 +83,50 @@ def test_pages_order_by_amount_then_direction_then_date(owner, txn):
 
 
 @pytest.mark.usefixtures("txn")
+def test_pages_without_a_row_start_with_the_oldest_entry(owner):
+    for amount, day in [(5, 3), (6, 2), (7, 2)]:
+        create_payment(owner, amount, day)
+
+    first_page = get_page(owner, limit=1)
+    second_page = get_page(owner, cursor=first_page["next_cursor"])
+
+    assert list_amounts(first_page["items"] + second_page["items"]) == ["6.00", "7.00", "5.00"]
+
+
+def test_row_of_money_out_lists_payments_before_receipts(owner):
+    import_statement(owner, [{"date": "2025-12-15", "amount": -100}])
+    for amount, day in [(100, 15), (-7, 14), (-100, 1)]:
+        create_payment(owner, amount, day)
+
+    entries = get_page(owner, txn_id=list_txns(owner)[0]["id"])["items"]
+
+    assert list_amounts(entries) == ["-100.00", "-7.00", "100.00"]
+
+
+@pytest.mark.usefixtures("txn")
+def test_entry_is_cancelled_when_its_reversal_is_on_another_page(owner):
+    payment = create_payment(owner, 8, day=1)
+    create_payment(owner, 9, day=2)
+    owner.post_json(f"/payments/{payment['id']}/reverse", {"reason": "Bounced"})
+
+    [entry] = get_page(owner, limit=1)["items"]
+
+    assert (entry["amount"], entry["is_cancelled"]) == ("8.00", True)
+
+
+@pytest.mark.usefixtures("txn")
+@pytest.mark.parametrize(
+    ("search", "expected"),
+    [("%", ["1.00"]), ("_", []), ("CAFÉ", ["1.00"]), ("cafe", []), ("सागर", ["2.00"])],
+)
+def test_search_matches_characters_literally(owner, search, expected):
+    create_payment(owner, 1, day=1, party_name="100% Café")
+    create_payment(owner, 2, day=1, party_name="सागर ट्रैक्टर")
+
+    assert list_amounts(get_page(owner, search=search)["items"]) == expected
+
+
+@pytest.mark.usefixtures("txn")
 def test_search_needs_every_word(owner):
     create_payment(owner, 750, day=1, party_name="Deccan Pumps")
     create_payment(owner, 640, day=1, party_name="Deccan Spares")
