@@ -1,16 +1,17 @@
 """The documents-issued table of GSTR-1: each run of consecutive numbers, with its cancellations."""
 
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
 from enum import IntEnum
 from typing import Any
 
-from sqlalchemy import Integer, Select, case, cast, func, literal, select, union_all
+from sqlalchemy import Select, case, func, literal, select, union_all
 
 from dhuri.core.context import ReadContext
 from dhuri.core.index_hints import force_index
 from dhuri.core.tables import Record
 from dhuri.documents.models import DOCUMENT_LIST_INDEX, Document, DocumentKind, DocumentStatus
 from dhuri.documents.tax_totals import IS_TAXED_TRANSFER
-from dhuri.gst_returns.models import BINARY_COLLATION
 from dhuri.gst_returns.outward import (
     IS_CREDIT_NOTE,
     OUTWARD_KINDS,
@@ -36,6 +37,11 @@ class Nature(IntEnum):
     JOB_WORK_CHALLAN = 9
     OTHER_CHALLAN = 12
 
+
+SeriesKey = tuple[Nature, str]
+"""(nature, the part of a number before its last slash)"""
+IssuedNumber = tuple[int, bool]
+"""(sequence, is_cancelled)"""
 
 NATURE_LABELS = {
     Nature.INVOICE: "Invoices for outward supply",
@@ -101,48 +107,44 @@ def select_self_invoice_numbers(context: ReadContext, period: ReturnPeriod) -> l
     return [bill_numbers, force_index(expense_numbers, Expense.__table__, EXPENSE_DATE_INDEX)]
 
 
+def fetch_series(context: ReadContext, period: ReturnPeriod) -> dict[SeriesKey, list[IssuedNumber]]:
+    numbers = union_all(
+        *select_issued_numbers(context, period), *select_self_invoice_numbers(context, period)
+    ).subquery()
+    keys = numbers.c["nature", "is_cancelled"]
+    # This is faster than a row for each number, or a window function. No number has a comma.
+    statement = select(*keys, func.group_concat(numbers.c.number)).group_by(*keys)
+    series: dict[SeriesKey, list[IssuedNumber]] = defaultdict(list)
+    for nature, is_cancelled, joined_numbers in context.execute_query(statement):
+        for number in joined_numbers.split(","):
+            prefix, _, sequence = number.rpartition("/")
+            series[nature, prefix].append((int(sequence), is_cancelled))
+    return series
+
+
+def split_consecutive_runs(numbers: Iterable[IssuedNumber]) -> Iterable[list[IssuedNumber]]:
+    runs: dict[int, list[IssuedNumber]] = defaultdict(list)
+    for index, (sequence, is_cancelled) in enumerate(sorted(numbers)):
+        # Within a consecutive run, `sequence` minus `index` is constant.
+        runs[sequence - index].append((sequence, is_cancelled))
+    return runs.values()
+
+
 def list_number_ranges(context: ReadContext, period: ReturnPeriod) -> list[Record]:
-    numbers = (
-        union_all(
-            *select_issued_numbers(context, period), *select_self_invoice_numbers(context, period)
-        )
-        .subquery()
-        .c
-    )
-    # The column's own collation is slow to sort by.
-    number = numbers.number.collate(BINARY_COLLATION)
-    suffix = func.substring_index(number, "/", -1)
-    prefix_length = func.char_length(number) - func.char_length(suffix)
-    prefix, sequence = func.left(number, prefix_length), cast(suffix, Integer)
-    # Within a consecutive run, sequence minus position is constant.
-    position = func.row_number().over(order_by=(numbers.nature, prefix, sequence))
-    rows = (
-        select(
-            *numbers["nature", "is_cancelled"],
-            prefix.label("prefix"),
-            sequence.label("sequence"),
-            (sequence - cast(position, Integer)).label("run_key"),
-        )
-        .subquery()
-        .c
-    )
-    statement = (
-        select(rows.nature, rows.prefix, func.min(rows.sequence).label("first_sequence"))
-        .add_columns(func.count().label("total_count"))
-        .add_columns(func.count(case((rows.is_cancelled, 1))).label("cancelled_count"))
-        .group_by(*rows["nature", "prefix", "run_key"])
-        .order_by(rows.nature, rows.prefix, "first_sequence")
-    )
-    return [describe_range(run) for run in context.fetch_rows(statement)]
+    return [
+        describe_range(nature, prefix, run)
+        for (nature, prefix), numbers in sorted(fetch_series(context, period).items())
+        for run in split_consecutive_runs(numbers)
+    ]
 
 
-def describe_range(run: Record) -> Record:
-    last_sequence = run["first_sequence"] + run["total_count"] - 1
+def describe_range(nature: Nature, prefix: str, run: Sequence[IssuedNumber]) -> Record:
+    (first_sequence, _), (last_sequence, _) = run[0], run[-1]
     return {
-        "nature": run["nature"],
-        "label": NATURE_LABELS[run["nature"]],
-        "first_number": f"{run['prefix']}{run['first_sequence']:04}",
-        "last_number": f"{run['prefix']}{last_sequence:04}",
-        "total_count": run["total_count"],
-        "cancelled_count": run["cancelled_count"],
+        "nature": nature,
+        "label": NATURE_LABELS[nature],
+        "first_number": f"{prefix}/{first_sequence:04}",
+        "last_number": f"{prefix}/{last_sequence:04}",
+        "total_count": len(run),
+        "cancelled_count": sum(is_cancelled for _, is_cancelled in run),
     }

@@ -181,6 +181,20 @@ def test_number_of_another_month_splits_the_range(owner):
     assert [row["first_number"] for row in rows] == ["INV/26-27/0001", "INV/26-27/0003"]
 
 
+def test_cancelled_number_does_not_split_the_range(owner):
+    customer = create_party(owner)
+    invoices = [issue_service_invoice(owner, customer, 100) for _ in range(3)]
+    owner.post_json(f"/documents/{invoices[1]['id']}/cancel", {"reason": "Wrong buyer"})
+
+    [row] = run_report(owner, "gst-documents-issued")["rows"]
+
+    assert read_fields(row, "last_number", "total_count", "cancelled_count") == (
+        "INV/26-27/0003",
+        3,
+        1,
+    )
+
+
 def test_freight_without_a_code_takes_that_of_the_goods(owner):
     lines = [
         build_line(create_stocked_item(owner, 10)),
