@@ -29,7 +29,7 @@ from dhuri.core.reports import (
     ReportLink,
     ReportParams,
     ReportResult,
-    fetch_report_page,
+    require_exportable_row_count,
 )
 from dhuri.core.tables import Record
 from dhuri.documents.entities import DOCUMENTS
@@ -165,15 +165,21 @@ def build_register(side: Side, context: ReadContext, params: ReportParams) -> Re
         conditions.append(documents.id.in_(select(entries.document_id).where(is_item)))
         item_amount = select(func.sum(entries.amount)).where(entries.document_id == documents.id)
         amount = item_amount.where(is_item).scalar_subquery()
-    statement = (
+    # The index covers this query, so only the documents of the page are read whole.
+    order = (documents.date.desc(), documents.id.desc())
+    document_ids = select(documents.id).where(*conditions)
+    if not (params.party_id or params.item_id):
+        document_ids = force_index(document_ids, DOCUMENTS.table, DOCUMENT_TAX_INDEX)
+    row_count = context.execute_query(document_ids.with_only_columns(func.count())).scalar_one()
+    if params.limit is None:
+        require_exportable_row_count(row_count)
+    page_ids = document_ids.order_by(*order).offset(params.offset).limit(params.limit).subquery()
+    rows = context.fetch_rows(
         select(documents.id, documents.date, documents.number)
         .add_columns(documents.party_name.label("party"), amount.label("amount"))
-        .where(*conditions)
-        .order_by(documents.date.desc(), documents.id.desc())
+        .where(documents.id == page_ids.c.id)
+        .order_by(*order)
     )
-    if not (params.party_id or params.item_id):
-        statement = force_index(statement, DOCUMENTS.table, DOCUMENT_TAX_INDEX)
-    rows, row_count = fetch_report_page(context, params, statement)
     for row in rows:
         row["link"] = RecordLink("document", row["id"])
     _, headline = fetch_monthly_amounts(side, context, params)

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from typing import Any, Literal
 
-from sqlalchemy import CTE, ColumnElement, Select, case, func, literal, select
+from sqlalchemy import CTE, ColumnElement, Select, and_, case, func, literal, select
 
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import ONE_DAY, get_business_date
@@ -121,7 +121,12 @@ def build_sum(amount_key: str, period: PeriodPart, scan: PeriodPart) -> ColumnEl
     """Sum `period` in a query over `scan`, which is the same or has more whole months."""
     amount: ColumnElement[Any] = (month_totals if period.is_whole_months else entries)[amount_key]
     if period.is_whole_months and period != scan:
-        amount = case((period.build_condition(month_totals.month), amount))
+        bounds = []
+        if period.start > scan.start:
+            bounds.append(month_totals.month >= period.start)
+        if period.stop < scan.stop:
+            bounds.append(month_totals.month < period.stop)
+        amount = case((and_(*bounds), amount))
     return period.sign * func.coalesce(func.sum(amount), 0)
 
 

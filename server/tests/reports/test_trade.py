@@ -73,6 +73,18 @@ def test_totals_and_chart_cover_rows_beyond_the_page(trade_month_owner):
     assert [point["values"] for point in table["chart"]["points"]] == [["80000.00"], ["30500.00"]]
 
 
+def test_register_pages_start_with_the_newest_document(owner):
+    party = create_party(owner)
+    for date, rate in (("2026-06-20", 100), ("2026-06-10", 200), ("2026-06-10", 300)):
+        submit_document(owner, "INVOICE", party, [build_charge(rate)], date=date)
+
+    first = owner.get_json("/reports/sales-register", limit=2, **TRADE_MONTH)
+    second = owner.get_json("/reports/sales-register", cursor=first["next_cursor"], **TRADE_MONTH)
+
+    amounts = [row["amount"] for row in first["rows"] + second["rows"]]
+    assert (amounts, first["row_count"]) == (["100.00", "300.00", "200.00"], 3)
+
+
 def test_trend_includes_a_month_without_sales(owner):
     party = create_party(owner)
     for date, rate in (("2026-04-30", 100), ("2026-06-01", 300)):
