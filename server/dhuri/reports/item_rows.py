@@ -8,11 +8,13 @@ from sqlalchemy import ColumnElement, Select, func, select, true
 from dhuri.core.context import ReadContext
 from dhuri.core.gst_codes import UNIT_LABELS
 from dhuri.core.reports import Column, ColumnType, PageRange, ReportLink, ReportResult
+from dhuri.core.tables import Record
 from dhuri.inventory.entities import ITEMS
 from dhuri.reports.pages import fetch_totalled_page
 
 items = ITEMS.table.c
 
+ITEM_FIELDS = (items.name.label("item"), items.sku, items.uom)
 ITEM_COLUMNS = (
     Column("item", "Item"),
     Column("sku", "SKU", ColumnType.CODE),
@@ -40,13 +42,18 @@ def fetch_item_page(
         return add_item_names(rows)
 
     result = fetch_totalled_page(context, page, statement, total_keys, order_rows)
-    for row in result.rows:
+    describe_item_rows(result.rows, linked_report)
+    return result
+
+
+def describe_item_rows(rows: Sequence[Record], linked_report: str) -> None:
+    """Add the unit and the drill-down to `rows`, which have `item_id` and `ITEM_FIELDS`."""
+    for row in rows:
         if row["item"] is None:
             row["item"] = "Other charges"
         else:
             row["unit"] = UNIT_LABELS[row["uom"]]
             row["link"] = ReportLink(linked_report, {"item_id": row["item_id"]})
-    return result
 
 
 def build_rank_filter(
@@ -62,7 +69,7 @@ def build_rank_filter(
 
 def add_item_names(statement: Select[Any]) -> Select[Any]:
     return (
-        statement.add_columns(items.name.label("item"), items.sku, items.uom)
+        statement.add_columns(*ITEM_FIELDS)
         .outerjoin(ITEMS.table, items.id == statement.selected_columns.item_id)
         .order_by(items.name, items.id)
     )

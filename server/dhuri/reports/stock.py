@@ -1,15 +1,13 @@
 """Stock valuation, the stock register and the item ledger, for any date."""
 
-from collections.abc import Sequence
 from dataclasses import replace
-from decimal import Decimal
 
 from sqlalchemy import func, or_, select
 
 from dhuri.companies.entities import LOCATIONS
 from dhuri.core.context import ReadContext
 from dhuri.core.dates import ONE_DAY
-from dhuri.core.money import ZERO, sum_decimals
+from dhuri.core.money import sum_decimals
 from dhuri.core.reports import (
     AS_OF_FILTER,
     BRANCH_FILTER,
@@ -27,16 +25,13 @@ from dhuri.core.reports import (
     ReportResult,
     fetch_report_page,
 )
-from dhuri.core.tables import Record
 from dhuri.inventory.entities import STOCK_MOVES
 from dhuri.inventory.permissions import STOCK_VIEW
 from dhuri.ledger.permissions import STOCK_VIEW_COST
-from dhuri.reports.aggregates import add_parts
 from dhuri.reports.item_rows import ITEM_COLUMNS, fetch_item_page
 from dhuri.reports.pages import build_share_chart
 from dhuri.reports.stock_queries import LOCATION_FILTER, StockQueries
-
-NO_CHANGE = {"in_qty": Decimal("0.000"), "out_qty": Decimal("0.000"), "value": ZERO}
+from dhuri.reports.stock_register import fetch_register_page
 
 locations, moves = LOCATIONS.table.c, STOCK_MOVES.table.c
 
@@ -55,36 +50,6 @@ def build_stock_valuation(context: ReadContext, params: ReportParams) -> ReportR
         headline=build_value_headline("Stock value", result),
         chart=build_share_chart("Value by item", result, params, "item", VALUE_COLUMN),
     )
-
-
-def fetch_register_page(context: ReadContext, params: ReportParams) -> ReportResult:
-    """Only the closing stock is summed for every item, because the order needs no other figure."""
-    queries = StockQueries(context, params)
-    stock = queries.select_closing_stock(params.end_date).c
-    has_flow = queries.build_flow_filter(stock.item_id, params.start_date, params.end_date)
-    # DISTINCT makes MySQL materialise the CTE, and so run the subqueries of `has_flow` once.
-    rows = select(*stock).where(or_(stock.qty != 0, stock.value != 0, has_flow)).distinct().cte()
-    result = fetch_item_page(context, params, select(rows), ["value"])
-    if result.rows:
-        add_period_figures(context, params, result.rows)
-    opening_values = queries.select_opening_values(
-        params.start_date, params.end_date, result.totals["value"]
-    )
-    opening_value = sum_decimals(context.session.scalars(opening_values))
-    return replace(result, totals={"opening_value": opening_value, **result.totals})
-
-
-def add_period_figures(context: ReadContext, params: ReportParams, rows: Sequence[Record]) -> None:
-    """Add the opening, inward and outward figures to `rows`, which have the closing stock."""
-    item_ids = [row["item_id"] for row in rows] if params.limit else []
-    queries = StockQueries(context, params, item_ids)
-    sums = add_parts(queries.list_change_parts(params.start_date, params.end_date))
-    changes = {change["item_id"]: change for change in context.fetch_rows(select(sums))}
-    for row in rows:
-        change = changes.get(row["item_id"], NO_CHANGE)
-        row["in_qty"], row["out_qty"] = change["in_qty"], change["out_qty"]
-        row["opening_qty"] = row["qty"] - row["in_qty"] + row["out_qty"]
-        row["opening_value"] = row["value"] - change["value"]
 
 
 def build_stock_register(context: ReadContext, params: ReportParams) -> ReportResult:

@@ -1,7 +1,8 @@
 """Stock on any date, from the monthly totals and today's balances."""
 
 from collections.abc import Collection, Iterator
-from datetime import date
+from copy import copy
+from datetime import date, timedelta
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -15,7 +16,6 @@ from sqlalchemy import (
     case,
     func,
     literal,
-    or_,
     select,
     union_all,
 )
@@ -35,10 +35,12 @@ from dhuri.inventory.models import (
 )
 from dhuri.inventory.posting import STOCK_ACCOUNTS
 from dhuri.reports.aggregates import SumPart, Sums, add_parts
-from dhuri.reports.periods import PeriodPart, partition_period, split_period
+from dhuri.reports.periods import PeriodPart, split_period
 
 # Later than every `BusinessDate`.
 MAX_MOVE_DATE = date(2100, 12, 31)
+# Summing the balances takes about as long as summing the monthly totals of this span.
+BALANCE_SCAN_SPAN = timedelta(days=60)
 
 locations, balances = LOCATIONS.table.c, STOCK_BALANCES.table.c
 moves, month_totals = STOCK_MOVES.table.c, STOCK_MONTH_TOTALS.table.c
@@ -75,10 +77,7 @@ LOCATION_FILTER = Filter("choice", "location_id", "Location", list_location_opti
 class StockQueries:
     """Builds queries over the locations and the item that a report's filters choose."""
 
-    def __init__(
-        self, context: ReadContext, params: ReportParams, item_ids: Collection[UUID] = ()
-    ) -> None:
-        """`item_ids` replaces the item filter."""
+    def __init__(self, context: ReadContext, params: ReportParams) -> None:
         statement = select_own_locations(context).where(
             params.build_branch_filter(context, locations.branch_id)
         )
@@ -90,13 +89,19 @@ class StockQueries:
             locations.company_id == self.company_id, locations.id.not_in(self.location_ids)
         )
         self.other_location_ids = context.session.scalars(other_locations).all()
-        self.item_ids = item_ids or ([params.item_id] if params.item_id else [])
+        self.item_ids: Collection[UUID] = [params.item_id] if params.item_id else []
         date_statement = select(func.min(moves.date), func.max(moves.date)).where(
             moves.company_id == self.company_id
         )
         first_date, latest_date = context.session.connection().execute(date_statement).one()
         self.first_move_date: date = first_date or date.min
         self.latest_move_date: date = latest_date or date.min
+
+    def restrict_to_items(self, item_ids: Collection[UUID]) -> "StockQueries":
+        """Return a copy in which `item_ids`, which is not empty, replaces the item filter."""
+        queries = copy(self)
+        queries.item_ids = item_ids
+        return queries
 
     def build_conditions(self, columns: Any) -> list[ColumnElement[bool]]:
         """A scan tests every row, so the locations are given by the shorter of two lists."""
@@ -117,8 +122,8 @@ class StockQueries:
             yield column < period.stop
 
     def is_early_date(self, day: date) -> bool:
-        """Return whether `day` is nearer to the company's first move than to its latest."""
-        return day - self.first_move_date < self.latest_move_date - day
+        """Return whether the moves up to `day` are less to read than the balances and the rest."""
+        return day - self.first_move_date < self.latest_move_date - day + BALANCE_SCAN_SPAN
 
     def select_closing_stock(self, end_date: date) -> CTE:
         """Select `item_id`, `qty` and `value` at the end of `end_date`."""
@@ -131,24 +136,29 @@ class StockQueries:
 
         They are the earlier moves, or `closing_value` less the period's if those span fewer days.
         """
-        statements: list[Select[Any]] = []
         if start_date - self.first_move_date < min(end_date, self.latest_move_date) - start_date:
             parts = self.list_history_parts(start_date - ONE_DAY)
-        else:
-            parts = self.list_net_parts(start_date, end_date, sign=-1)
-            statements.append(select(literal(closing_value)))
-        statements += (
-            statement.with_only_columns(func.coalesce(sums["value"], 0)).group_by(None)
-            for statement, sums in parts
-        )
-        return union_all(*statements)
+            return union_all(*map(self.select_total_value, parts))
+        parts = self.list_net_parts(start_date, end_date, sign=-1)
+        return union_all(select(literal(closing_value)), *map(self.select_total_value, parts))
+
+    def select_closing_values(self, end_date: date) -> CompoundSelect[Any]:
+        """Select amounts that sum to the value of all items at the end of `end_date`."""
+        return union_all(*map(self.select_total_value, self.list_closing_parts(end_date)))
+
+    def select_total_value(self, part: SumPart) -> Select[Any]:
+        """A sum over all items has no groups to order, so it reads only its own months."""
+        statement, sums = part
+        if not self.item_ids:
+            statement = force_index(statement, STOCK_MONTH_TOTALS.table, STOCK_MONTH_INDEX)
+        return statement.with_only_columns(func.coalesce(sums["value"], 0)).group_by(None)
 
     def list_history_parts(self, end_date: date) -> list[SumPart]:
         """Sum `qty` and `value` over every move up to `end_date`."""
         return self.list_net_parts(min(self.first_move_date, end_date).replace(day=1), end_date)
 
     def list_closing_parts(self, end_date: date) -> list[SumPart]:
-        """Add the moves up to `end_date`, or subtract the later ones if they span fewer days."""
+        """Add the moves up to `end_date`, or subtract the later ones from the balances."""
         if self.is_early_date(end_date):
             return self.list_history_parts(end_date)
         current_sums: Sums = {key: func.sum(balances[key]) for key in ("qty", "value")}
@@ -181,19 +191,18 @@ class StockQueries:
         return parts
 
     def build_flow_filter(
-        self, item_id: ColumnElement[Any], start_date: date, end_date: date
+        self, item_id: ColumnElement[Any], period: PeriodPart
     ) -> ColumnElement[bool]:
-        """Match an `item_id` that has an inward or an outward quantity in the period."""
-        conditions: list[ColumnElement[bool]] = []
-        for period in partition_period(start_date, end_date):
-            flows = self.select_flows(period).group_by(None)
-            if period.is_whole_months:
-                flows = force_index(flows, STOCK_MONTH_TOTALS.table, STOCK_TOTAL_INDEX)
-                has_qty = month_totals.in_qty + month_totals.out_qty != 0
-                conditions.append(flows.where(month_totals.item_id == item_id, has_qty).exists())
-            else:
-                conditions.append(item_id.in_(flows.where(moves.qty != 0)))
-        return or_(*conditions)
+        """Match an `item_id` that has an inward or an outward quantity in `period`."""
+        flows = self.select_flow_item_ids(period)
+        if not period.is_whole_months:
+            return item_id.in_(flows)
+        flows = force_index(flows, STOCK_MONTH_TOTALS.table, STOCK_TOTAL_INDEX)
+        return flows.where(month_totals.item_id == item_id).exists()
+
+    def select_flow_item_ids(self, period: PeriodPart) -> Select[Any]:
+        qty = month_totals.in_qty + month_totals.out_qty if period.is_whole_months else moves.qty
+        return self.select_flows(period).group_by(None).where(qty != 0)
 
     def select_item_groups(self, columns: Any) -> Select[Any]:
         statement = select(columns.item_id).where(*self.build_conditions(columns))

@@ -1,5 +1,6 @@
 import pytest
 
+from dhuri.reports import stock_register
 from tests.support.factories import (
     add_other_branch_user,
     create_branch,
@@ -22,6 +23,13 @@ def item(owner):
     move_stock(owner, item, -12, at="2025-06-20T06:00:00Z")
     transfer_stock(owner, item, 1, create_location(owner), at="2025-06-25T06:00:00Z")
     return item
+
+
+@pytest.fixture(params=["page sums", "all sums"])
+def register_strategy(request, monkeypatch):
+    """Runs a test with each way in which the register finds its rows."""
+    if request.param == "all sums":
+        monkeypatch.setattr(stock_register, "MAX_IDLE_ITEM_COUNT", -1)
 
 
 @pytest.mark.parametrize(
@@ -60,12 +68,14 @@ def test_valuation_of_most_locations_omits_the_stock_of_the_others(owner, item):
     assert row["qty"] == "3.000"
 
 
+@pytest.mark.usefixtures("register_strategy")
 def test_register_does_not_count_internal_transfers(owner, item):
     [row] = owner.get_json("/reports/stock-register", **JUNE)["rows"]
 
     assert [float(row[key]) for key in REGISTER_KEYS] == [10, 5, 12, 3, 100, 36]
 
 
+@pytest.mark.usefixtures("register_strategy")
 def test_register_of_one_location_counts_transfers_out_of_it(owner, item):
     [row] = owner.get_json("/reports/stock-register", location_id=owner.location_id, **JUNE)["rows"]
 
@@ -82,6 +92,7 @@ def test_item_ledger_carries_its_balance_across_pages(owner, item):
     assert (first["row_count"], first["headline"]["value"]) == (4, "3.000")
 
 
+@pytest.mark.usefixtures("register_strategy")
 def test_register_compares_the_closing_value_with_the_opening_value(owner, item):
     headline = owner.get_json("/reports/stock-register", **JUNE)["headline"]
 
@@ -97,6 +108,7 @@ def test_register_compares_the_closing_value_with_the_opening_value(owner, item)
         ("2025-08-01", "2025-08-31", "36.00"),
     ],
 )
+@pytest.mark.usefixtures("register_strategy")
 def test_register_opens_with_the_value_of_the_earlier_moves(
     owner, item, start_date, end_date, expected
 ):
@@ -114,6 +126,7 @@ def test_register_opens_with_the_value_of_the_earlier_moves(
         ("2025-06-04", "2025-08-31", []),
     ],
 )
+@pytest.mark.usefixtures("register_strategy")
 def test_register_lists_an_item_without_stock_only_if_it_moved(
     owner, start_date, end_date, expected
 ):
@@ -124,6 +137,29 @@ def test_register_lists_an_item_without_stock_only_if_it_moved(
     rows = owner.get_json("/reports/stock-register", **{"from": start_date, "to": end_date})["rows"]
 
     assert [[float(row[key]) for key in REGISTER_KEYS] for row in rows] == expected
+
+
+@pytest.mark.usefixtures("register_strategy")
+def test_register_pages_moved_and_idle_items_by_name(owner):
+    for name, may_qty, june_qty in (("Washer", 3, 0), ("Nut", 2, -2), ("Bolt", 1, 4)):
+        item = create_item(owner, sku=name, name=name)
+        move_stock(owner, item, may_qty, unit_cost=10, at="2025-05-10T06:00:00Z")
+        if june_qty:
+            move_stock(owner, item, june_qty, at="2025-06-10T06:00:00Z")
+    later_item = create_item(owner, sku="Cam", name="Cam")
+    move_stock(owner, later_item, 9, unit_cost=10, at="2025-07-10T06:00:00Z")
+    create_item(owner, sku="Axle", name="Axle")
+
+    first = owner.get_json("/reports/stock-register", limit=2, **JUNE)
+    second = owner.get_json("/reports/stock-register", cursor=first["next_cursor"], **JUNE)
+
+    assert [(row["item"], row["qty"]) for row in first["rows"] + second["rows"]] == [
+        ("Bolt", "5.000"),
+        ("Nut", "0.000"),
+        ("Washer", "3.000"),
+    ]
+    assert first["row_count"] == 3
+    assert first["totals"] == {"opening_value": "60.00", "value": "80.00"}
 
 
 def test_items_of_equal_value_are_in_order_of_name_across_pages(owner):
