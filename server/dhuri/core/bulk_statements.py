@@ -17,6 +17,7 @@ from sqlalchemy.orm import class_mapper
 from dhuri.core.columns import BinaryUuid
 from dhuri.core.database import CONVERTERS, SqlLiteral
 from dhuri.core.limits import MEGABYTE
+from dhuri.core.pipelining import PIPELINED
 from dhuri.core.tables import Record, TenantRow, get_field_defaults
 
 # The database evaluates a CASE from its start for each row, so its time is quadratic.
@@ -100,7 +101,7 @@ def execute_insert(
     if assignments:
         sql += f" ON DUPLICATE KEY UPDATE {', '.join(assignments)}"
     for rows in join_rows(map(",".join, zip(*literals_by_column.values(), strict=True))):
-        connection.exec_driver_sql(sql, (SqlLiteral(rows),))
+        connection.exec_driver_sql(sql, (SqlLiteral(rows),), PIPELINED)
 
 
 def join_rows(rows: Iterable[str]) -> Iterator[str]:
@@ -133,6 +134,7 @@ def execute_update(
         connection.exec_driver_sql(
             f"UPDATE `{model.__table__.name}` SET {assignments} WHERE id IN (%s)",
             tuple(map(SqlLiteral, (*values, ",".join(row_ids)))),
+            PIPELINED,
         )
 
 

@@ -49,7 +49,7 @@ class ChangeTracker:
                 values = get_values(row)
                 self.track_change(type(row), values, values, None)
         for (model, field_names), rows in updated_rows.items():
-            if len(rows) > 1 and not may_refer_to_new_row(session, model):
+            if not may_refer_to_new_row(session, model):
                 write_updates(session, rows, field_names)
 
     def track_update(self, row: TenantRow) -> tuple[str, ...]:
@@ -148,6 +148,7 @@ class ChangeTracker:
             execute_insert(connection, Tombstone, [record | stamp for record in self.tombstones])
 
         changed_revisions = dict.fromkeys(map(str, self.changed_table_names), self.revision)
+        # Not pipelined, so that an earlier statement's error is not mistaken for a failed commit.
         connection.execute(
             UPDATE_COMPANY,
             {

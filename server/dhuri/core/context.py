@@ -18,6 +18,7 @@ from dhuri.core.caller import Caller
 from dhuri.core.change_tracking import ChangeTracker, get_values
 from dhuri.core.entities import ENTITIES, ENTITIES_BY_MODEL, Entity
 from dhuri.core.errors import InvalidInputError, NotFoundError
+from dhuri.core.pipelining import PIPELINED
 from dhuri.core.tables import ChildRow, CompanyRow, Record, TenantRow
 from dhuri.core.tenancy import Company
 
@@ -258,7 +259,7 @@ class WriteContext(ReadContext):
 
     def execute_bulk(self, statement: Executable, records: Sequence[Record] | None) -> None:
         self.session.flush()
-        self.session.connection().execute(statement, records)
+        self.session.connection().execute(statement, records, execution_options=PIPELINED)
 
 
 def require_derived_table(model: type[RowT]) -> type[RowT]:

@@ -9,6 +9,7 @@ from pymysql.converters import conversions
 from sqlalchemy import URL, Engine, create_engine, make_url
 from sqlmodel import Session
 
+from dhuri.core.pipelining import enable_pipelining
 from dhuri.core.settings import LOOPBACK_HOSTS
 
 POOL_SIZE = 10
@@ -43,7 +44,7 @@ CONVERTERS: dict[Any, Any] = (
 def create_database_engine(database_url: str) -> Engine:
     url = make_url(database_url).set(drivername="mysql+pymysql")
     tls_options = {"ssl_disabled": True} if is_plain_loopback_url(url) else {}
-    return create_engine(
+    engine = create_engine(
         url,
         connect_args={
             "init_command": SESSION_SETUP_SQL,
@@ -60,6 +61,8 @@ def create_database_engine(database_url: str) -> Engine:
         json_serializer=render_json_literal,
         json_deserializer=from_json,
     )
+    enable_pipelining(engine)
+    return engine
 
 
 def is_plain_loopback_url(url: URL) -> bool:

@@ -97,7 +97,7 @@ def build_unapplied_row(caller: Caller, key: OperationKey) -> Record:
 def store_operation(context: WriteContext, key: OperationKey, response_body: bytes) -> None:
     result = {"revision": context.revision, "response_body": response_body}
     row = build_unapplied_row(context.caller, key) | result
-    context.session.connection().execute(INSERT_OPERATION, row)
+    context.execute_bulk(INSERT_OPERATION, [row])
 
 
 def store_rejection(engine: Engine, caller: Caller, key: OperationKey) -> None:

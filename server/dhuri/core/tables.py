@@ -1,12 +1,13 @@
 """Base classes of the business tables."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, KeysView, Mapping
 from functools import cache
 from typing import Any, ClassVar, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Index, Table, event
 from sqlalchemy.orm import Mapper
+from sqlalchemy.orm.attributes import set_attribute
 from sqlmodel import SQLModel
 
 from dhuri.core.columns import big_integer_column, primary_key_column, uuid_column
@@ -55,7 +56,7 @@ class TenantRow(SQLModel):
 
     def __init__(self, **values: Any) -> None:
         """SQLModel assigns each field through two event systems, which a new row does not need."""
-        defaults, fields = get_field_defaults(type(self)), type(self).model_fields
+        defaults, field_names = get_field_defaults(type(self)), get_field_names(type(self))
         vars(self).update(
             defaults.constants
             | {
@@ -63,8 +64,20 @@ class TenantRow(SQLModel):
                 for name, factory in defaults.factories.items()
                 if name not in values
             }
-            | {name: value for name, value in values.items() if name in fields}
+            | {name: value for name, value in values.items() if name in field_names}
         )
+
+    def __setattr__(self, name: str, value: Any) -> None:
+        """SQLModel assigns a field through SQLAlchemy, and then again through Pydantic."""
+        if name in get_field_names(type(self)):
+            set_attribute(self, name, value)
+        else:
+            super().__setattr__(name, value)
+
+
+@cache
+def get_field_names(model: type[TenantRow]) -> KeysView[str]:
+    return model.model_fields.keys()
 
 
 class FieldDefaults(NamedTuple):

@@ -43,11 +43,11 @@ def post_document(context: WriteContext, loaded: LoadedDocument, entered_at: dat
         dispatch_transfer(context, loaded, entered_at)
     elif not document.is_opening:
         record_fulfilment(context, loaded, sign=1)
+        record_last_rates(context, document, loaded.lines)
         stock_values = post_document_stock(context, loaded, entered_at)
         record_trade(context, loaded, stock_values)
         record_tds(context, document)
         add_to_sales_total(context, document, sign=1)
-        record_last_rates(context, document, loaded.lines)
         advance_leads(context, loaded, entered_at)
     if document.kind not in NON_POSTING_KINDS:
         ledger_lines = build_ledger_lines(document, loaded.lines)

@@ -1,14 +1,23 @@
 from uuid import UUID
 
 import pytest
-from sqlalchemy.exc import DBAPIError
 
 from dhuri.core import bulk_statements
+from dhuri.core.errors import InvalidInputError
 from dhuri.inventory.models import Item
 from tests.support.database import record_queries
 from tests.support.factories import create_item
 
-SQL_SYNTAX_NAMES = ['1/2\' "pipe"', "back\\", "100% %s", "'),('x", "{0} {}", "a\0b", "नट\n🔩"]
+SQL_SYNTAX_NAMES = [
+    '1/2\' "pipe"',
+    "back\\",
+    "100% %s",
+    "'),('x",
+    "'; DO '",
+    "{0} {}",
+    "a\0b",
+    "नट\n🔩",
+]
 
 
 def insert_items(context, names):
@@ -58,7 +67,9 @@ def test_long_insert_is_split_into_several_statements(owner, monkeypatch):
 
 
 def test_error_of_an_insert_does_not_show_its_values(owner):
-    with owner.open_write_context() as context, pytest.raises(DBAPIError) as error_info:
+    with pytest.raises(InvalidInputError) as error_info, owner.open_write_context() as context:
         insert_items(context, ["Confidential" * 20])
 
-    assert "Confidential" not in str(error_info.value)
+    database_message = str(error_info.value.__cause__)
+    assert "Data too long" in database_message
+    assert "Confidential" not in database_message
