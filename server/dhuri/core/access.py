@@ -6,7 +6,7 @@ def create_item(body: ItemCreate, writer: Annotated[Writer, allow_write(ITEM_CRE
 
 from asyncio import Lock
 from collections.abc import AsyncIterator, Callable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Any, Concatenate, ParamSpec
 
 from fastapi import Depends, Request, Response
@@ -27,6 +27,7 @@ from dhuri.core.idempotency import (
     store_operation,
 )
 from dhuri.core.permissions import Permission
+from dhuri.core.preloading import Preloader
 from dhuri.core.records import fetch_written_records
 from dhuri.core.runtime import Runtime, get_runtime
 from dhuri.core.tables import CompanyRow
@@ -75,6 +76,10 @@ class Writer:
     caller: Caller
     operation_key: OperationKey | None
     status_code: int
+    preloader: Preloader | None = None
+
+    def with_preloader(self, preloader: Preloader) -> "Writer":
+        return replace(self, preloader=preloader)
 
     def run_service(
         self,
@@ -89,7 +94,7 @@ class Writer:
         lock never waits for a worker thread or a pooled connection.
         """
         try:
-            with open_write_context(self.runtime.engine, self.caller) as context:
+            with open_write_context(self.runtime.engine, self.caller, self.preloader) as context:
                 if self.operation_key:
                     claim_operation(context.session.connection(), self.caller, self.operation_key)
                     context.client_op_id = self.operation_key.client_op_id

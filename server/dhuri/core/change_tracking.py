@@ -32,6 +32,9 @@ class ChangeTracker:
         self.tombstones: list[Record] = []
         self.rescoped_ids: set[UUID] = set()
 
+    def has_changes(self) -> bool:
+        return bool(self.changed_table_names or self.parent_ids_to_stamp)
+
     def track_flush(self, session: Session, *_: Any) -> None:
         """Handle the session's `before_flush` event."""
         for row in session.new:

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from functools import cache, lru_cache
 from itertools import count
 from operator import attrgetter
-from typing import Any, TypeVar
+from typing import Any, NamedTuple, TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, CursorResult, Executable, bindparam, delete, true
@@ -53,6 +53,17 @@ def apply_row_scope(statement: Any, scope: ColumnElement[bool]) -> Any:
     return statement if scope is true() else statement.where(scope)
 
 
+class RowQuery(NamedTuple):
+    model: type[TenantRow]
+    statement: SelectOfScalar[Any]
+    parameters: Record
+
+
+class QueryResult(NamedTuple):
+    query: RowQuery
+    rows: list[Any]
+
+
 @dataclass
 class ReadContext:
     session: Session
@@ -78,7 +89,7 @@ class ReadContext:
         """
         scope = ENTITIES_BY_MODEL[model].build_row_scope(self.caller)
         statement = apply_row_scope(select_matching_rows(model, condition), scope)
-        rows = self.load_rows(statement, parameters)
+        rows = self.load_rows(RowQuery(model, statement, parameters))
         # Bulk statements change a derived table without updating its ORM objects.
         if model.is_audited:
             self.resolved_rows.setdefault(model, {}).update((row.id, row) for row in rows)
@@ -88,10 +99,11 @@ class ReadContext:
         self, model: type[TenantRowT], condition: ColumnElement[bool], **parameters: object
     ) -> list[TenantRowT]:
         """As `list_rows`, over the whole company."""
-        return self.load_rows(select_matching_rows(model, condition), parameters)
+        return self.load_rows(RowQuery(model, select_matching_rows(model, condition), parameters))
 
-    def load_rows(self, statement: SelectOfScalar[Any], parameters: Record) -> list[Any]:
-        rows = self.session.exec(statement, params=parameters | {"company_id": self.company.id})
+    def load_rows(self, query: RowQuery) -> list[Any]:
+        parameters = query.parameters | {"company_id": self.company.id}
+        rows = self.session.exec(query.statement, params=parameters)
         return sorted(rows.all(), key=attrgetter("id.int"))
 
     def get_row(self, model: type[RowT], row_id: UUID, field: str | None = None) -> RowT:
@@ -142,10 +154,21 @@ class WriteContext(ReadContext):
     tracker: ChangeTracker
     client_op_id: UUID | None = None
     sequence_counter: "count[int]" = field(default_factory=count)
+    preloaded_results: list[QueryResult] = field(default_factory=list)
 
     @property
     def revision(self) -> int:
         return self.tracker.revision
+
+    def load_rows(self, query: RowQuery) -> list[Any]:
+        for result in self.preloaded_results:
+            if result.query == query and not self.has_changes():
+                return result.rows.copy()
+        return super().load_rows(query)
+
+    def has_changes(self) -> bool:
+        session = self.session
+        return bool(self.tracker.has_changes() or session.new or session.dirty or session.deleted)
 
     def generate_sequence(self) -> int:
         """Return a number that increases in commit order across the company."""

@@ -18,7 +18,7 @@ PIPELINED = {"is_pipelined": True}
 """Execution options for a statement whose result and row count nobody reads."""
 
 
-class PipelinedConnection(Connection):  # type: ignore[type-arg]
+class PipelinedConnection(Connection):
     pipelined_cursor: Cursor | None = None
 
     def send_statement(self, statement: str, parameters: Any) -> None:

@@ -14,6 +14,7 @@ from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.database import open_session, open_snapshot_session
 from dhuri.core.database_errors import get_error_code
 from dhuri.core.errors import ApiError, ConflictError, InvalidInputError, NotFoundError
+from dhuri.core.preloading import PreloadContext, Preloader
 from dhuri.core.tenancy import Company
 
 SELECT_COMPANY = select(Company).where(col(Company.id) == bindparam("id"))
@@ -28,16 +29,29 @@ def open_read_context(engine: Engine, caller: Caller) -> Iterator[ReadContext]:
 
 
 @contextmanager
-def open_write_context(engine: Engine, caller: Caller) -> Iterator[WriteContext]:
+def open_write_context(
+    engine: Engine, caller: Caller, preloader: Preloader | None = None
+) -> Iterator[WriteContext]:
     """Lock the caller's company, and commit when the block ends without an exception.
 
     The lock serialises a company's writes, which gives gapless numbers, race-free stock checks
     and revisions in commit order. Do no network or file I/O inside the block.
     """
     with open_session(engine) as session:
+        preload = preloader and preload_rows(session, caller, preloader)
         company = session.exec(LOCK_COMPANY, params={"id": caller.company_id}).one()
         with open_tracked_context(session, company, caller) as context:
+            if preload:
+                preload.transfer_current_results(context)
             yield context
+
+
+def preload_rows(session: Session, caller: Caller, preloader: Preloader) -> PreloadContext:
+    """The company is read first, so that its revisions are never newer than the rows."""
+    company = session.exec(SELECT_COMPANY, params={"id": caller.company_id}).one()
+    context = PreloadContext(session, caller, company)
+    context.run_preloader(preloader)
+    return context
 
 
 @contextmanager

@@ -1,3 +1,4 @@
+from functools import partial
 from typing import Annotated
 from uuid import UUID
 
@@ -19,6 +20,7 @@ from dhuri.documents.entities import DOCUMENTS, LAST_RATES, SALES_DAY_TOTALS
 from dhuri.documents.models import DocumentKind
 from dhuri.documents.opening_documents import create_requested_document
 from dhuri.documents.permissions import CREATE_PERMISSIONS, KIND_PERMISSIONS, VIEW_PERMISSIONS
+from dhuri.documents.preloading import preload_master_data
 from dhuri.documents.schemas import (
     DocumentConvert,
     DocumentCreate,
@@ -53,7 +55,8 @@ def get_document(document_id: UUID, reader: DocumentReader) -> Response:
 
 @router.post("/documents", status_code=201, response_model=DOCUMENTS.read_schema)
 def create_document(body: DocumentCreate, writer: DocumentWriter) -> Response:
-    return writer.run_service(create_requested_document, body)
+    preloader = partial(preload_master_data, body=body)
+    return writer.with_preloader(preloader).run_service(create_requested_document, body)
 
 
 @router.patch("/documents/{document_id}", response_model=DOCUMENTS.read_schema)

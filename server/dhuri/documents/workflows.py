@@ -1,36 +1,36 @@
 """Approval levels. A change applies to documents that are submitted after it."""
 
+from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam
+from sqlmodel import col
 
 from dhuri.core.context import ReadContext, WriteContext
 from dhuri.core.schemas import DeletedRecord
 from dhuri.core.tenancy import Role
-from dhuri.documents.models import Document, Workflow
+from dhuri.documents.models import Document, DocumentKind, Workflow
 from dhuri.documents.schemas import WorkflowCreate, WorkflowUpdate
 
-workflows = Workflow.__table__.c
+HAS_KIND = col(Workflow.doc_kind) == bindparam("kind")
 
-SELECT_APPROVER_ROLES = (
-    select(workflows.approver_role_id)
-    .where(workflows.company_id == bindparam("company_id"), workflows.doc_kind == bindparam("kind"))
-    .where(workflows.approve_above < bindparam("total"))
-    .order_by(workflows.approve_above, workflows.id)
-)
+
+def list_workflows(context: ReadContext, kind: DocumentKind) -> list[Workflow]:
+    """Return the levels of `kind` by ascending `approve_above`, and then by id."""
+    workflows = context.list_company_rows(Workflow, HAS_KIND, kind=kind)
+    return sorted(workflows, key=attrgetter("approve_above"))
 
 
 def list_approver_role_ids(context: ReadContext, document: Document) -> list[UUID]:
     """Return the roles that must approve `document`, in order. Each approves once."""
     if document.is_opening:
         return []
-    levels = context.fetch_rows(
-        SELECT_APPROVER_ROLES,
-        company_id=context.company.id,
-        kind=document.kind,
-        total=document.total,
+    role_ids = (
+        workflow.approver_role_id
+        for workflow in list_workflows(context, document.kind)
+        if document.total > workflow.approve_above
     )
-    return list(dict.fromkeys(level["approver_role_id"] for level in levels))
+    return list(dict.fromkeys(role_ids))
 
 
 def create_workflow(context: WriteContext, body: WorkflowCreate) -> Workflow:

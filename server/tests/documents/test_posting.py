@@ -260,3 +260,14 @@ def test_the_query_count_does_not_grow_with_the_lines(owner, customer, kinds):
 
     count_queries(10)  # The first chain also creates number series and sets latest costs.
     assert count_queries(10) == count_queries(2)
+
+
+def test_a_new_invoice_reads_no_master_data_under_the_company_lock(owner, customer):
+    lines = [build_line(create_stocked_item(owner, qty=100)) for _ in range(3)]
+
+    with record_queries(owner.engine) as statements:
+        submit_document(owner, "INVOICE", customer, lines)
+
+    _, locked_sql = " ".join(statements).split("FOR UPDATE")
+    table_names = ["branches", "locations", "parties", "items", "custom_fields", "workflows"]
+    assert [name for name in table_names if f"FROM {name}" in locked_sql] == []
