@@ -18,7 +18,7 @@ def force_revision_index(statement: Select[Any], table: Table) -> Select[Any]:
 
 def force_order_index(statement: Select[Any], table: Table, sort_field: str) -> Select[Any]:
     """For the first rows of a whole company. MySQL would sort them all, or scan other companies."""
-    for index in table.indexes:
+    for index in list_indexes(table):
         if index.columns.keys() == ["company_id", sort_field]:
             return force_index(statement, table, str(index.name))
     return statement
@@ -28,8 +28,11 @@ def find_index_name(reference: Column[Any]) -> str:
     """Return the index of a foreign key. Without a declared one, MySQL names it after the key."""
     table = reference.table
     declared_names = [
-        str(index.name)
-        for index in (*table.indexes, *table.constraints)
-        if isinstance(index, Index | UniqueConstraint) and index.columns[0] is reference
+        str(index.name) for index in list_indexes(table) if index.columns[0] is reference
     ]
     return min(declared_names, default=f"fk_{table.name}_{reference.name}")
+
+
+def list_indexes(table: Table) -> list[Index | UniqueConstraint]:
+    declarations = (*table.indexes, *table.constraints)
+    return [index for index in declarations if isinstance(index, Index | UniqueConstraint)]

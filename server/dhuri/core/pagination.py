@@ -1,6 +1,7 @@
 """Keyset pagination for entity list routes."""
 
 from datetime import UTC, datetime
+from functools import cache
 from typing import Any, NewType
 from uuid import UUID
 
@@ -69,15 +70,20 @@ def list_page(
     return Page(b'{"items":[%b],"next_cursor":%b}' % (items, to_json(next_cursor)))
 
 
+@cache
+def get_type_adapter(value_type: Any) -> TypeAdapter[Any]:
+    return TypeAdapter(value_type)
+
+
 def build_cursor_filter(
     entity: Entity, cursor_text: str, sort_field: str, is_descending: bool
 ) -> ColumnElement[bool]:
     cursor = decode_cursor(PageCursor, cursor_text)
     sort_type: Any = entity.model.model_fields[sort_field].annotation
     try:
-        value = TypeAdapter(sort_type).validate_python(cursor.sort_value)
+        value = get_type_adapter(sort_type).validate_python(cursor.sort_value)
         if isinstance(value, datetime):
-            value = TypeAdapter(AwareDatetime).validate_python(value).astimezone(UTC)
+            value = get_type_adapter(AwareDatetime).validate_python(value).astimezone(UTC)
     except (ValidationError, OverflowError) as error:
         raise build_invalid_cursor_error() from error
     column, id_column = entity.table.c[sort_field], entity.table.c.id

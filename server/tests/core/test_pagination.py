@@ -4,6 +4,8 @@ import pytest
 
 from dhuri.core.cursors import encode_cursor
 from dhuri.core.pagination import PageCursor, PageQuery, list_page
+from dhuri.inventory.entities import ITEMS
+from dhuri.inventory.models import Item
 from dhuri.parties.entities import PARTIES
 from dhuri.parties.models import Party, PartyType
 from tests.support.database import count_row_reads
@@ -46,5 +48,16 @@ def test_page_does_not_read_the_rows_of_later_pages(owner):
     with owner.open_read_context() as context:
         initial_count = count_row_reads(context)
         list_page(context, PARTIES, PageQuery(limit=1000))
+
+        assert count_row_reads(context) - initial_count < 1100
+
+
+def test_first_page_in_the_order_of_a_unique_key_reads_only_its_own_rows(owner):
+    with owner.open_write_context() as context:
+        context.insert_records(Item, [{"sku": str(index)} for index in range(3000)])
+
+    with owner.open_read_context() as context:
+        initial_count = count_row_reads(context)
+        list_page(context, ITEMS, PageQuery(limit=1000), sort_field="sku")
 
         assert count_row_reads(context) - initial_count < 1100
