@@ -2,10 +2,10 @@
 
 import datetime
 from decimal import Decimal
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import BaseModel, Field
+from pydantic import AfterValidator, BaseModel, Field
 from sqlalchemy import ColumnElement, Select, case, func, literal, tuple_
 
 from dhuri.banking.models import BankTxn
@@ -20,6 +20,7 @@ from dhuri.banking.schemas import BookEntryPage, BookEntryQuery
 from dhuri.banking.suggestions import collect_entry_ids, suggest_matches
 from dhuri.core.context import ReadContext
 from dhuri.core.cursors import decode_cursor, encode_cursor
+from dhuri.core.money import round_money
 
 SEARCH_FIELDS = ("party_name", "narration", "ref_number", "reference", "amount")
 
@@ -27,7 +28,8 @@ SEARCH_FIELDS = ("party_name", "narration", "ref_number", "reference", "amount")
 class EntryCursor(BaseModel):
     """The last entry of the previous page."""
 
-    amount: Decimal = Field(max_digits=18, decimal_places=2)
+    # Without rounding, a zero can have an exponent that is too long to write in a query.
+    amount: Annotated[Decimal, Field(max_digits=18, decimal_places=2), AfterValidator(round_money)]
     date: datetime.date
     id: UUID
 

@@ -1,5 +1,7 @@
 import pytest
 
+from dhuri.banking.entry_pages import EntryCursor
+from dhuri.core.identifiers import NIL_ID
 from tests.banking.factories import import_statement, list_txns
 from tests.support.clients import add_user
 from tests.support.factories import create_party
@@ -91,6 +93,12 @@ def test_pages_without_a_row_start_with_the_oldest_entry(owner):
     second_page = get_page(owner, cursor=first_page["next_cursor"])
 
     assert list_amounts(first_page["items"] + second_page["items"]) == ["6.00", "7.00", "5.00"]
+
+
+def test_cursor_rounds_a_zero_with_a_long_exponent():
+    cursor = EntryCursor(amount="0E-999999", date="2025-12-15", id=NIL_ID)
+
+    assert str(cursor.amount) == "0.00"
 
 
 def test_row_of_money_out_lists_payments_before_receipts(owner):
