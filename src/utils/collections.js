@@ -43,6 +43,10 @@ export const toDefinitionOptions = definitionsByValue =>
 export const toRecordOptions = records =>
   records.map(record => ({value: record.id, label: record.name}));
 
+/** Returns whether two arrays hold identical values in the same order. */
+export const hasSameValues = (first, second) =>
+  first.length === second.length && first.every((value, index) => value === second[index]);
+
 export const isJsonEqual = (first, second) => JSON.stringify(first) === JSON.stringify(second);
 
 /** Returns the entries of `fields` that differ from `originalFields`. */

@@ -1,14 +1,22 @@
+import {hasSameValues} from './collections';
+
 const INDEX_STEP_RECORD_COUNT = 1000;
 
-const hasSameRecords = (entries, records) =>
-  entries.length === records.length &&
-  entries.every(({record}, index) => record === records[index]);
+/** Returns the `records` and their `texts` for which `text.includes(part)` equals `isIncluded`. */
+const filterByText = ({records, texts}, part, isIncluded = true) => {
+  const matches = {records: [], texts: []};
+  for (let index = 0; index < texts.length; index += 1) {
+    if (texts[index].includes(part) === isIncluded) {
+      matches.records.push(records[index]);
+      matches.texts.push(texts[index]);
+    }
+  }
+  return matches;
+};
 
-/** Moves the entries that contain `phrase` to the front. */
-const rankByPhrase = (entries, phrase) => [
-  ...entries.filter(({text}) => text.includes(phrase)),
-  ...entries.filter(({text}) => !text.includes(phrase)),
-];
+/** Returns the records of `matches`, with those that contain `phrase` first. */
+const rankByPhrase = (matches, phrase) =>
+  filterByText(matches, phrase).records.concat(filterByText(matches, phrase, false).records);
 
 /**
  * Returns `search(records, query)`, which keeps the records whose `getFields(record)` contain
@@ -21,24 +29,18 @@ export const createSearch = getFields => {
 
   const getIndex = records => {
     if (!indexByRecords.has(records)) {
-      const entries = [];
-      indexByRecords.set(records, {
-        entries,
-        lastQuery: '',
-        lastMatches: entries,
-        lastResult: records,
-      });
+      indexByRecords.set(records, {records, texts: [], lastResult: records});
     }
     return indexByRecords.get(records);
   };
 
   /** Indexes up to `recordCount` more of `records`, and returns whether any remain. */
   const extendIndex = (records, recordCount = INDEX_STEP_RECORD_COUNT) => {
-    const {entries} = getIndex(records);
-    for (const record of records.slice(entries.length, entries.length + recordCount)) {
-      entries.push({record, text: getFields(record).join(' ').toLowerCase()});
+    const {texts} = getIndex(records);
+    for (const record of records.slice(texts.length, texts.length + recordCount)) {
+      texts.push(getFields(record).join(' ').toLowerCase());
     }
-    return entries.length < records.length;
+    return texts.length < records.length;
   };
 
   const searchRecords = (records, query) => {
@@ -48,14 +50,14 @@ export const createSearch = getFields => {
     }
     extendIndex(records, Infinity);
     const index = getIndex(records);
-    let matches = query.startsWith(index.lastQuery) ? index.lastMatches : index.entries;
+    let matches = index.lastQuery && query.startsWith(index.lastQuery) ? index.lastMatches : index;
     for (const word of words) {
-      matches = matches.filter(({text}) => text.includes(word));
+      matches = filterByText(matches, word);
     }
     Object.assign(index, {lastQuery: query, lastMatches: matches});
-    const rankedMatches = words.length > 1 ? rankByPhrase(matches, words.join(' ')) : matches;
-    if (!hasSameRecords(rankedMatches, index.lastResult)) {
-      index.lastResult = rankedMatches.map(({record}) => record);
+    const result = words.length > 1 ? rankByPhrase(matches, words.join(' ')) : matches.records;
+    if (!hasSameValues(result, index.lastResult)) {
+      index.lastResult = result;
     }
     return index.lastResult;
   };
