@@ -1,6 +1,4 @@
-import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
-import {useIncrementalList} from '../hooks/useIncrementalList';
 import {useSyncRefresh} from '../hooks/useSyncRefresh';
 import {colors, radii, spacing} from '../theme';
 import Divider from './Divider';
@@ -9,6 +7,8 @@ import FloatingAction from './FloatingAction';
 import OlderRecordsFooter from './OlderRecordsFooter';
 import ScrollBody from './ScrollBody';
 import Stack from './Stack';
+import VirtualList from './VirtualList';
+import {memoizeFrame} from './memoizeFrame';
 
 const NO_MATCHES = {
   icon: 'magnify',
@@ -19,7 +19,12 @@ const NO_MATCHES = {
 // The default would keep a row that is inserted at the top out of view.
 const KEEP_SCROLL_OFFSET = {disabled: true};
 
-const getRecordId = record => record.id;
+const RowFrame = memoizeFrame(({isFirst, isLast, children}) => (
+  <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    {!isFirst && <Divider />}
+    {children}
+  </View>
+));
 
 /**
  * A long list with its empty states, pull to refresh and one floating action.
@@ -42,41 +47,32 @@ const RecordList = ({
   hasSeparateCards,
 }) => {
   const refreshProps = useSyncRefresh();
-  const listProps = useIncrementalList(records);
   const action = floatingAction ?? (onCreate && {label: createLabel, onPress: onCreate});
-  const listFooter = (
+  const listFooter = Boolean(olderRecords || footer) && (
     <>
       {olderRecords && <OlderRecordsFooter {...olderRecords} />}
       {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
     </>
   );
 
-  const renderItem = ({item, index}) =>
+  const renderFramedRow = record =>
     hasSeparateCards ? (
-      <View style={styles.separateCard}>{renderRow(item)}</View>
+      <View style={styles.separateCard}>{renderRow(record)}</View>
     ) : (
-      <View
-        style={[
-          styles.row,
-          index === 0 && styles.firstRow,
-          index === records.length - 1 && styles.lastRow,
-        ]}>
-        {index > 0 && <Divider />}
-        {renderRow(item)}
-      </View>
+      <RowFrame isFirst={record === records[0]} isLast={record === records.at(-1)}>
+        {renderRow(record)}
+      </RowFrame>
     );
 
   return (
     <View style={styles.container}>
       {records.length > 0 ? (
-        <FlashList
-          {...listProps}
-          renderItem={renderItem}
-          keyExtractor={getRecordId}
+        <VirtualList
+          records={records}
+          renderRow={renderFramedRow}
+          footer={listFooter}
           ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
-          ListFooterComponent={listProps.data === records ? listFooter : null}
           contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
           {...refreshProps}
         />
@@ -112,13 +108,18 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderLeftWidth: 1,
     borderRightWidth: 1,
+  },
+  firstRow: {
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    borderTopWidth: 1,
     overflow: 'hidden',
   },
-  firstRow: {borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card, borderTopWidth: 1},
   lastRow: {
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
     borderBottomWidth: 1,
+    overflow: 'hidden',
   },
 });
 

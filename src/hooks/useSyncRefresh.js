@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {requestSync} from '../redux/thunks/queue';
 
@@ -7,11 +7,11 @@ export const useSyncRefresh = () => {
   const dispatch = useDispatch();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const handleRefresh = async () => {
+  const handleRefresh = useCallback(async () => {
     setIsRefreshing(true);
     await dispatch(requestSync());
     setIsRefreshing(false);
-  };
+  }, [dispatch]);
 
   return {refreshing: isRefreshing, onRefresh: handleRefresh};
 };

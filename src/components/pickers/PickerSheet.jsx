@@ -1,7 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
 import {memo, useLayoutEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useIncrementalList} from '../../hooks/useIncrementalList';
 import {useSearch} from '../../hooks/useSearch';
 import {spacing} from '../../theme';
 import {searchByName} from '../../utils/search';
@@ -9,15 +7,14 @@ import Divider from '../Divider';
 import EmptyState from '../EmptyState';
 import SearchBar from '../SearchBar';
 import Sheet from '../Sheet';
+import VirtualList from '../VirtualList';
 
 const MatchList = memo(({matches, renderRow, listRef}) => (
-  <FlashList
+  <VirtualList
     ref={listRef}
-    {...useIncrementalList(matches)}
-    renderItem={({item}) => renderRow(item)}
-    keyExtractor={record => record.id}
+    records={matches}
+    renderRow={renderRow}
     ItemSeparatorComponent={Divider}
-    keyboardShouldPersistTaps="handled"
   />
 ));
 

@@ -1,9 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
 import IconBox from '../../../../components/IconBox';
 import Stack from '../../../../components/Stack';
 import Text from '../../../../components/Text';
-import {useIncrementalList} from '../../../../hooks/useIncrementalList';
+import VirtualList from '../../../../components/VirtualList';
 import {useSyncRefresh} from '../../../../hooks/useSyncRefresh';
 import {spacing} from '../../../../theme';
 import {LEAD_STAGES} from '../../../../utils/leads';
@@ -12,18 +11,15 @@ import {LEAD_STAGES} from '../../../../utils/leads';
 const KEEP_SCROLL_OFFSET = {disabled: true};
 const FLOATING_ACTION_CLEARANCE = 88;
 
-const getLeadId = lead => lead.id;
-
 /** The virtualised cards of one stage. `footer` stands below them. */
 const StageList = ({column: {stage, leads}, renderCard, footer}) => {
   const refreshProps = useSyncRefresh();
-  const listProps = useIncrementalList(leads);
   return (
     <View role="group" aria-label={`${LEAD_STAGES[stage].label} leads`} style={styles.list}>
-      <FlashList
-        {...listProps}
-        renderItem={({item}) => <View style={styles.card}>{renderCard(item)}</View>}
-        keyExtractor={getLeadId}
+      <VirtualList
+        records={leads}
+        renderRow={lead => <View style={styles.card}>{renderCard(lead)}</View>}
+        footer={footer}
         ListEmptyComponent={
           <Stack gap="sm" style={styles.empty}>
             <IconBox name={LEAD_STAGES[stage].icon} />
@@ -32,9 +28,7 @@ const StageList = ({column: {stage, leads}, renderCard, footer}) => {
             </Text>
           </Stack>
         }
-        ListFooterComponent={footer}
         contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         showsVerticalScrollIndicator={false}
         {...refreshProps}
