@@ -38,35 +38,51 @@ const ListRow = ({
   const {isLargeText} = useBreakpoint();
   const hasFigures = Boolean(value || valueDetail || badge);
   const hasIcon = Boolean(icon) && !(isLargeText && hasFigures);
-  return (
-    <Touchable onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
-      {hasIcon && <IconBox name={icon} tone={iconTone} />}
-      <View style={styles.content}>
-        <View
-          style={[styles.text, isLargeText && needsWideText(title, subtitle) && styles.wideText]}>
-          <Text variant="strong" numberOfLines={3}>
-            {isLargeText ? preventBreaksInCodes(title) : title}
-          </Text>
-          {subtitle ? <DetailText text={subtitle} /> : null}
-        </View>
-        {hasFigures && (
-          <View style={styles.figures}>
-            {value ? (
-              <Text variant="strong" color={valueColor} align="right" isAmount>
-                {value}
-              </Text>
-            ) : null}
-            {badge && <StatusBadge {...badge} />}
-            {valueDetail && !badge ? (
-              <Text variant="caption" align="right" isAmount>
-                {valueDetail}
-              </Text>
-            ) : null}
-          </View>
-        )}
+  const rowStyle = [styles.row, isSelected && styles.selected];
+  const valueText = value ? (
+    <Text variant="strong" color={valueColor} align="right" isAmount style={styles.value}>
+      {value}
+    </Text>
+  ) : null;
+
+  const content = (
+    <>
+      <View style={[styles.text, isLargeText && needsWideText(title, subtitle) && styles.wideText]}>
+        <Text variant="strong" numberOfLines={3}>
+          {isLargeText ? preventBreaksInCodes(title) : title}
+        </Text>
+        {subtitle ? <DetailText text={subtitle} /> : null}
       </View>
+      {badge || valueDetail ? (
+        <View style={styles.figures}>
+          {valueText}
+          {badge ? (
+            <StatusBadge {...badge} />
+          ) : (
+            <Text variant="caption" align="right" isAmount>
+              {valueDetail}
+            </Text>
+          )}
+        </View>
+      ) : (
+        valueText
+      )}
+    </>
+  );
+  const chevron = onPress && !hasFigures && !accessory && <Icon name="chevron-right" />;
+
+  // `content` needs a view of its own only to wrap beside an icon or an accessory.
+  return hasIcon || accessory ? (
+    <Touchable onPress={onPress} style={rowStyle}>
+      {hasIcon && <IconBox name={icon} tone={iconTone} />}
+      <View style={[styles.content, styles.wrapping]}>{content}</View>
       {accessory}
-      {onPress && !hasFigures && !accessory && <Icon name="chevron-right" />}
+      {chevron}
+    </Touchable>
+  ) : (
+    <Touchable onPress={onPress} style={[rowStyle, styles.wrapping]}>
+      {content}
+      {chevron}
     </Touchable>
   );
 };
@@ -74,24 +90,19 @@ const ListRow = ({
 const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
+    columnGap: spacing.md,
     flexDirection: 'row',
-    gap: spacing.md,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
   selected: {backgroundColor: colors.selection},
-  content: {
-    alignItems: 'center',
-    columnGap: spacing.md,
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-  },
+  content: {alignItems: 'center', columnGap: spacing.md, flex: 1, flexDirection: 'row'},
+  wrapping: {alignContent: 'center', flexWrap: 'wrap', justifyContent: 'flex-end'},
   text: {flexBasis: 104, flexGrow: 1, flexShrink: 1},
   // Wide enough for a GSTIN.
   wideText: {flexBasis: 168},
+  value: {maxWidth: '100%'},
   figures: {alignItems: 'flex-end', gap: 2, maxWidth: '100%'},
 });
 
