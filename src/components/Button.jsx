@@ -5,6 +5,7 @@ import Gradient from './Gradient';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+import {memoizePressable} from './memoizePressable';
 
 // A save to the phone's storage ends sooner, so its label does not shift.
 const SPINNER_DELAY_MS = 200;
@@ -73,4 +74,4 @@ const styles = StyleSheet.create({
   danger: {backgroundColor: colors.danger},
 });
 
-export default Button;
+export default memoizePressable(Button);

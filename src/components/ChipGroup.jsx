@@ -1,5 +1,6 @@
-import {useCallback, useEffect, useRef} from 'react';
+import {memo, useCallback, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import {colors, radii, sizes, spacing} from '../theme';
 import Text from './Text';
@@ -24,11 +25,7 @@ const Chip = memoizePressable(({label, value, role, isSelected, onPress, onOffse
   </Touchable>
 ));
 
-/**
- * One choice among `options`, or several when `value` is an array. The chips wrap, or scroll across
- * the page with `isScrollable`.
- */
-const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
+const Chips = ({options, value, onChange, label, isScrollable}) => {
   const isMultiple = Array.isArray(value);
 
   const stripRef = useRef(null);
@@ -93,6 +90,22 @@ const ChipGroup = ({options, value, onChange, label, isScrollable}) => {
     chips
   );
 };
+
+// Most callers build `options` on each render.
+const arePropsEqual = ({options, ...props}, {options: nextOptions, ...nextProps}) =>
+  shallowEqual(props, nextProps) &&
+  options.length === nextOptions.length &&
+  options.every((option, index) => shallowEqual(option, nextOptions[index]));
+
+const MemoizedChips = memo(Chips, arePropsEqual);
+
+/**
+ * One choice among `options`, or several when `value` is an array. The chips wrap, or scroll across
+ * the page with `isScrollable`.
+ */
+const ChipGroup = ({onChange, ...props}) => (
+  <MemoizedChips {...props} onChange={useLatestCallback(onChange)} />
+);
 
 const styles = StyleSheet.create({
   strip: {flexGrow: 0, flexShrink: 0, marginBottom: -spacing.sm, marginTop: 10, zIndex: 1},

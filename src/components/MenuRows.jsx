@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useSelector} from 'react-redux';
 import ListRow from './ListRow';
 import RowGroup from './RowGroup';
 import StatusBadge from './StatusBadge';
 
-const MenuRow = ({entry: {label, description, icon, screen, params, selectCount}}) => {
+const MenuRow = memo(({entry: {label, description, icon, screen, params, selectCount}}) => {
   const navigation = useNavigation();
   const count = useSelector(state => selectCount?.(state));
   return (
@@ -16,7 +17,7 @@ const MenuRow = ({entry: {label, description, icon, screen, params, selectCount}
       onPress={() => navigation.navigate(screen, params)}
     />
   );
-};
+});
 
 /** Rows for menu `entries` of `{label, description, icon, screen, params, selectCount}`. */
 const MenuRows = ({entries}) => (

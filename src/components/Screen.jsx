@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackAction, useIsEmbedded} from '../hooks/useBackAction';
 import {colors, spacing, surfaces} from '../theme';
 import ScreenHeader from './ScreenHeader';
+import {memoizeFrame} from './memoizeFrame';
 
 /**
  * The frame of every screen: the gradient header, the body and an optional `footer` of buttons.
@@ -43,4 +44,4 @@ const styles = StyleSheet.create({
   footerContent: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
 });
 
-export default Screen;
+export default memoizeFrame(Screen, ['actions', 'header', 'footer', 'children']);

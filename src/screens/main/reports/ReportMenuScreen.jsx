@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useState} from 'react';
 import EmptyState from '../../../components/EmptyState';
 import MenuRows from '../../../components/MenuRows';
@@ -27,12 +28,12 @@ const LEADING_SECTIONS = [
 
 const searchEntries = createSearch(entry => [entry.label, entry.description, entry.section]);
 
-const toMenuEntry = report => ({
+const toMenuEntry = weakMapMemoize(report => ({
   ...report,
   label: report.title,
   screen: 'Report',
   params: {name: report.name},
-});
+}));
 
 const ReportMenuScreen = () => {
   const catalogue = useReportCatalogue();

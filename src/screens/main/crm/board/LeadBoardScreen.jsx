@@ -60,6 +60,7 @@ const LeadBoardScreen = ({navigation, route}) => {
   const [ownerId, setOwnerId] = useState(null);
   const [query, setQuery] = useState('');
   const searchText = query.trim();
+  const isSearching = Boolean(searchText);
   const matches = useSearch(searchLeads, branchLeads, searchText);
 
   const ownerOptions = useMemo(
@@ -67,18 +68,18 @@ const LeadBoardScreen = ({navigation, route}) => {
     [users, boardLeads, userId],
   );
   const columns = useMemo(() => {
-    if (!searchText && !ownerId) {
+    if (!isSearching && !ownerId) {
       return unfilteredColumns;
     }
-    const leads = searchText ? matches : boardLeads;
+    const leads = isSearching ? matches : boardLeads;
     return buildStageColumns(leads.filter(lead => !ownerId || lead.owner_user_id === ownerId));
-  }, [unfilteredColumns, matches, boardLeads, searchText, ownerId]);
+  }, [unfilteredColumns, matches, boardLeads, isSearching, ownerId]);
 
   const hasLeads = columns.some(({leads}) => leads.length > 0);
   const handleCreate = canCreateLead ? () => navigation.push('LeadForm') : undefined;
 
   const renderFooter = stage => {
-    if (searchText) {
+    if (isSearching) {
       return <OlderRecordsFooter {...olderRecords} />;
     }
     return OPEN_STAGES.includes(stage) ? null : (
@@ -106,7 +107,7 @@ const LeadBoardScreen = ({navigation, route}) => {
         <Stack isFlexible>
           <LeadBoard
             columns={columns}
-            selectedStage={resolveSelectedStage(columns, requestedStage, Boolean(searchText))}
+            selectedStage={resolveSelectedStage(columns, requestedStage, isSearching)}
             onSelectStage={setRequestedStage}
             renderFooter={renderFooter}
           />

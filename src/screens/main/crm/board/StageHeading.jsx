@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import FittedText from '../../../../components/FittedText';
 import Touchable from '../../../../components/Touchable';
+import {memoizePressable} from '../../../../components/memoizePressable';
 import {chartColors, colors, radii, spacing, surfaces} from '../../../../theme';
 import {LEAD_STAGES} from '../../../../utils/leads';
 import {formatCompactMoney, formatCount} from '../../../../utils/numberFormat';
@@ -44,4 +45,4 @@ const styles = StyleSheet.create({
   accent: {alignSelf: 'stretch', height: spacing.xs, marginBottom: spacing.sm},
 });
 
-export default StageHeading;
+export default memoizePressable(StageHeading);

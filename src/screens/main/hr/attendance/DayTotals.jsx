@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import Stack from '../../../../components/Stack';
 import Text from '../../../../components/Text';
@@ -67,4 +68,4 @@ const styles = StyleSheet.create({
   largeTotal: {flexBasis: 120, flexGrow: 1},
 });
 
-export default DayTotals;
+export default memo(DayTotals);
