@@ -13,6 +13,8 @@ test('an employee added offline can be marked before syncing', async ({app, owne
   await app.pressButton('Add an allowance');
   await app.fillField('Allowance', 'HRA');
   await app.fillField('Amount a month', '18600');
+  await app.pressRow('Shift, weekly off');
+  await app.getCheckbox('Sun').uncheck();
   await app.pressButton('Save employee');
   await expect(app.getText('₹31,000 a month')).toBeVisible();
   await app.openScreen('DaySheet');
