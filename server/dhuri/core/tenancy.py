@@ -23,6 +23,7 @@ class Company(CompanyRow, table=True):
 
     __tablename__ = "companies"
     private_fields = frozenset({"latest_revision", "entity_revisions", "sync_epoch"})
+    unsent_fields = frozenset({"latest_snapshot_date"})
 
     name: str = columns.string_column(120)
     gstin: str | None = columns.string_column(15, default=None)
@@ -47,6 +48,8 @@ class Company(CompanyRow, table=True):
     # The last revision that changed each table, so that a pull queries only those that changed.
     entity_revisions: dict[str, int] = columns.json_column(dict)
     sync_epoch: UUID = columns.uuid_column()
+    # A stock posting after this date changes no snapshot, and so needs no query for them.
+    latest_snapshot_date: date | None = None
 
 
 class Role(CompanyRow, table=True):

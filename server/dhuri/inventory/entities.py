@@ -15,6 +15,7 @@ from dhuri.inventory.models import (
     StockMonthTotal,
     StockMove,
     StockRow,
+    StockSnapshot,
 )
 from dhuri.inventory.permissions import ITEM_VIEW, STOCK_VIEW
 
@@ -53,6 +54,9 @@ STOCK_LAYERS = register_entity(
 STOCK_MOVES = register_entity(Entity(StockMove, "stock movement", [STOCK_VIEW], history=History()))
 STOCK_MONTH_TOTALS = register_entity(
     Entity(StockMonthTotal, "stock total", [STOCK_VIEW], is_synced=False)
+)
+STOCK_SNAPSHOTS = register_entity(
+    Entity(StockSnapshot, "stock snapshot", [STOCK_VIEW], is_synced=False)
 )
 AGED_STOCK_MOVES = register_entity(
     Entity(AgedStockMove, "aged movement", [STOCK_VIEW], is_synced=False)

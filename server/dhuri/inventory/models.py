@@ -142,7 +142,6 @@ class StockMove(StockRow, table=True):
 
 
 AGED_MOVE_INDEX = "ix_aged_stock_moves_covering"
-AGED_RECEIPT_INDEX = "ix_aged_stock_moves_by_receipt"
 
 
 class AgedStockMove(CompanyRow, table=True):
@@ -153,10 +152,6 @@ class AgedStockMove(CompanyRow, table=True):
         Index(
             AGED_MOVE_INDEX,
             *("company_id", "date", "received_on", "item_id", "location_id", "qty", "value"),
-        ),
-        Index(
-            AGED_RECEIPT_INDEX,
-            *("company_id", "received_on", "date", "item_id", "location_id", "qty", "value"),
         ),
     )
     restricted_fields = dict.fromkeys(["value"], STOCK_VIEW_COST)
@@ -198,6 +193,30 @@ class StockMonthTotal(CompanyRow, table=True):
     location_id: UUID = columns.uuid_column()
     branch_id: UUID = columns.uuid_column()
     # NIL_ID unless the moves are transfers.
+    counterpart_location_id: UUID = columns.uuid_column()
+    in_qty: Decimal = columns.quantity_column()
+    out_qty: Decimal = columns.quantity_column()
+    value: Decimal = columns.money_column()
+
+
+STOCK_SNAPSHOT_INDEX = "ix_stock_snapshots_covering"
+STOCK_SNAPSHOT_KEY = ("company_id", "date", "item_id", "location_id", "counterpart_location_id")
+
+
+class StockSnapshot(CompanyRow, table=True):
+    """The sum of every `StockMonthTotal` up to `date`, which is the last day of a quarter."""
+
+    __tablename__ = "stock_snapshots"
+    __table_args__ = (
+        UniqueConstraint(*STOCK_SNAPSHOT_KEY, name="uq_stock_snapshots_key"),
+        Index(STOCK_SNAPSHOT_INDEX, *STOCK_SNAPSHOT_KEY, "in_qty", "out_qty", "value"),
+    )
+    restricted_fields = dict.fromkeys(["value"], STOCK_VIEW_COST)
+    is_audited = False
+
+    date: datetime.date
+    item_id: UUID = columns.uuid_column()
+    location_id: UUID = columns.uuid_column()
     counterpart_location_id: UUID = columns.uuid_column()
     in_qty: Decimal = columns.quantity_column()
     out_qty: Decimal = columns.quantity_column()

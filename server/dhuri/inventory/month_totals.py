@@ -9,6 +9,7 @@ from dhuri.core.identifiers import NIL_ID
 from dhuri.core.money import ZERO
 from dhuri.core.tables import Record
 from dhuri.inventory.models import StockBalance, StockMonthTotal
+from dhuri.inventory.snapshots import add_to_snapshots
 
 
 def add_to_month_totals(context: WriteContext, moves: Sequence[Record]) -> None:
@@ -23,6 +24,7 @@ def add_to_month_totals(context: WriteContext, moves: Sequence[Record]) -> None:
         for move in moves
     ]
     context.increment_records(StockMonthTotal, changes, ["in_qty", "out_qty", "value"])
+    add_to_snapshots(context, changes)
 
 
 def check_month_totals(context: ReadContext) -> Iterator[str]:

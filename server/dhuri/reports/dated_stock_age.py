@@ -6,10 +6,10 @@ from typing import Any
 
 from sqlalchemy import CTE, ColumnElement, case, func, select
 
-from dhuri.core.dates import get_day_start
+from dhuri.core.dates import ONE_DAY, get_day_start
 from dhuri.core.index_hints import force_index
 from dhuri.core.tenancy import ValuationMethod
-from dhuri.inventory.models import AGED_MOVE_INDEX, AGED_RECEIPT_INDEX, AgedStockMove, StockLayer
+from dhuri.inventory.models import AGED_MOVE_INDEX, AgedStockMove, StockLayer
 from dhuri.reports.aggregates import SumPart, Sums, add_parts
 from dhuri.reports.stock_queries import StockQueries
 
@@ -44,8 +44,12 @@ def sum_layers(cutoffs: Cutoffs) -> Sums:
 
 
 def build_later_moves_part(queries: StockQueries, end_date: date, cutoffs: Cutoffs) -> SumPart:
+    first_date = max(end_date + ONE_DAY, queries.first_move_date)
+    day_count = (queries.latest_move_date - first_date).days + 1
+    # Unlike a range, a list of dates lets the index skip the moves of recent receipts.
+    later_dates = [first_date + index * ONE_DAY for index in range(day_count)]
     statement = queries.select_item_groups(aged_moves).where(
-        aged_moves.date > end_date, aged_moves.received_on < max(cutoffs.values())
+        aged_moves.date.in_(later_dates), aged_moves.received_on < max(cutoffs.values())
     )
     sums: Sums = {
         f"{name}_from_{age}": -func.sum(
@@ -54,8 +58,7 @@ def build_later_moves_part(queries: StockQueries, end_date: date, cutoffs: Cutof
         for age, cutoff in cutoffs.items()
         for name in ("qty", "value")
     }
-    index_name = AGED_RECEIPT_INDEX if queries.is_early_date(end_date) else AGED_MOVE_INDEX
-    return force_index(statement, AgedStockMove.__table__, index_name), sums
+    return force_index(statement, AgedStockMove.__table__, AGED_MOVE_INDEX), sums
 
 
 def average_values(parts: list[SumPart], cutoffs: Cutoffs) -> CTE:

@@ -1,6 +1,6 @@
 """Splits a period between monthly totals and the detail rows at its two edges."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from typing import Any
 
@@ -41,6 +41,16 @@ def split_period(start_date: date, end_date: date, today: date) -> list[PeriodPa
         # Future dates have few rows to subtract.
         stop_month = round_up_to_month(stop_date)
     return build_parts(start_date, stop_date, first_month, stop_month)
+
+
+def split_difference(base_date: date, target_date: date, today: date) -> list[PeriodPart]:
+    """Return the parts that turn a sum up to `base_date` into a sum up to `target_date`."""
+    if base_date == target_date:
+        return []
+    if base_date < target_date:
+        return split_period(base_date + ONE_DAY, target_date, today)
+    parts = split_period(target_date + ONE_DAY, base_date, today)
+    return [replace(part, sign=-part.sign) for part in parts]
 
 
 def partition_period(start_date: date, end_date: date) -> list[PeriodPart]:

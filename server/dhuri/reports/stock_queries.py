@@ -1,9 +1,8 @@
-"""Stock on any date, from the monthly totals and today's balances."""
+"""Stock on any date, from the snapshots, the monthly totals and today's balances."""
 
 from collections.abc import Collection, Iterator
 from copy import copy
 from datetime import date, timedelta
-from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
@@ -15,7 +14,6 @@ from sqlalchemy import (
     Table,
     case,
     func,
-    literal,
     select,
     union_all,
 )
@@ -26,24 +24,33 @@ from dhuri.core.dates import ONE_DAY, get_business_date
 from dhuri.core.identifiers import NIL_ID
 from dhuri.core.index_hints import force_index
 from dhuri.core.reports import Filter, Options, ReportParams
-from dhuri.inventory.entities import STOCK_BALANCES, STOCK_MONTH_TOTALS, STOCK_MOVES
+from dhuri.inventory.entities import (
+    STOCK_BALANCES,
+    STOCK_MONTH_TOTALS,
+    STOCK_MOVES,
+    STOCK_SNAPSHOTS,
+)
 from dhuri.inventory.models import (
     STOCK_BALANCE_INDEX,
     STOCK_MONTH_INDEX,
     STOCK_MOVE_INDEX,
+    STOCK_SNAPSHOT_INDEX,
     STOCK_TOTAL_INDEX,
 )
 from dhuri.inventory.posting import STOCK_ACCOUNTS
+from dhuri.inventory.snapshots import list_snapshot_dates
 from dhuri.reports.aggregates import SumPart, Sums, add_parts
-from dhuri.reports.periods import PeriodPart, split_period
+from dhuri.reports.periods import PeriodPart, split_difference, split_period
 
 # Later than every `BusinessDate`.
 MAX_MOVE_DATE = date(2100, 12, 31)
-# Summing the balances takes about as long as summing the monthly totals of this span.
-BALANCE_SCAN_SPAN = timedelta(days=60)
+# Summing a snapshot takes about as long as summing the monthly totals of this span.
+SNAPSHOT_SCAN_SPAN = timedelta(days=45)
+FLOW_KEYS = ("in_qty", "out_qty")
 
 locations, balances = LOCATIONS.table.c, STOCK_BALANCES.table.c
 moves, month_totals = STOCK_MOVES.table.c, STOCK_MONTH_TOTALS.table.c
+snapshots = STOCK_SNAPSHOTS.table.c
 
 MOVE_AMOUNTS: Sums = {
     "qty": moves.qty,
@@ -55,6 +62,7 @@ TOTAL_AMOUNTS: Sums = {
     "qty": month_totals.in_qty - month_totals.out_qty,
     **{key: month_totals[key] for key in ("value", "in_qty", "out_qty")},
 }
+SNAPSHOT_AMOUNTS: Sums = {"qty": snapshots.in_qty - snapshots.out_qty, "value": snapshots.value}
 
 
 def select_own_locations(context: ReadContext) -> Select[Any]:
@@ -96,6 +104,9 @@ class StockQueries:
         first_date, latest_date = context.session.connection().execute(date_statement).one()
         self.first_move_date: date = first_date or date.min
         self.latest_move_date: date = latest_date or date.min
+        # The snapshot of a date before the first move is empty, so it need not be stored.
+        empty_date = (first_date or MAX_MOVE_DATE).replace(day=1) - ONE_DAY
+        self.snapshot_dates = [empty_date, *list_snapshot_dates(context)]
 
     def restrict_to_items(self, item_ids: Collection[UUID]) -> "StockQueries":
         """Return a copy in which `item_ids`, which is not empty, replaces the item filter."""
@@ -121,26 +132,9 @@ class StockQueries:
         if period.stop <= self.latest_move_date:
             yield column < period.stop
 
-    def is_early_date(self, day: date) -> bool:
-        """Return whether the moves up to `day` are less to read than the balances and the rest."""
-        return day - self.first_move_date < self.latest_move_date - day + BALANCE_SCAN_SPAN
-
     def select_closing_stock(self, end_date: date) -> CTE:
         """Select `item_id`, `qty` and `value` at the end of `end_date`."""
         return add_parts(self.list_closing_parts(end_date))
-
-    def select_opening_values(
-        self, start_date: date, end_date: date, closing_value: Decimal
-    ) -> CompoundSelect[Any]:
-        """Select amounts that sum to the value of all items at the start of `start_date`.
-
-        They are the earlier moves, or `closing_value` less the period's if those span fewer days.
-        """
-        if start_date - self.first_move_date < min(end_date, self.latest_move_date) - start_date:
-            parts = self.list_history_parts(start_date - ONE_DAY)
-            return union_all(*map(self.select_total_value, parts))
-        parts = self.list_net_parts(start_date, end_date, sign=-1)
-        return union_all(select(literal(closing_value)), *map(self.select_total_value, parts))
 
     def select_closing_values(self, end_date: date) -> CompoundSelect[Any]:
         """Select amounts that sum to the value of all items at the end of `end_date`."""
@@ -153,40 +147,53 @@ class StockQueries:
             statement = force_index(statement, STOCK_MONTH_TOTALS.table, STOCK_MONTH_INDEX)
         return statement.with_only_columns(func.coalesce(sums["value"], 0)).group_by(None)
 
-    def list_history_parts(self, end_date: date) -> list[SumPart]:
-        """Sum `qty` and `value` over every move up to `end_date`."""
-        return self.list_net_parts(min(self.first_move_date, end_date).replace(day=1), end_date)
+    def find_nearest_snapshot(self, day: date) -> date:
+        return min(self.snapshot_dates, key=lambda snapshot_date: abs(snapshot_date - day))
 
     def list_closing_parts(self, end_date: date) -> list[SumPart]:
-        """Add the moves up to `end_date`, or subtract the later ones from the balances."""
-        if self.is_early_date(end_date):
-            return self.list_history_parts(end_date)
-        current_sums: Sums = {key: func.sum(balances[key]) for key in ("qty", "value")}
-        parts = [(self.select_from_index(STOCK_BALANCES.table, STOCK_BALANCE_INDEX), current_sums)]
-        if self.latest_move_date > end_date:
-            parts += self.list_net_parts(end_date + ONE_DAY, MAX_MOVE_DATE, sign=-1)
-        return parts
-
-    def list_net_parts(self, start_date: date, end_date: date, sign: int = 1) -> list[SumPart]:
-        """Sum the period's change of `qty` and `value`."""
-        return [
-            (self.select_movements(period), build_sums(period, ("qty", "value"), sign))
-            for period in split_period(start_date, end_date, get_business_date())
-        ]
+        """Sum `qty` and `value`, starting from a snapshot or the balances, whichever is nearer."""
+        snapshot_date, keys = self.find_nearest_snapshot(end_date), ("qty", "value")
+        if abs(snapshot_date - end_date) < self.latest_move_date - end_date:
+            statement = self.select_snapshot(snapshot_date)
+            sums: Sums = {key: func.sum(SNAPSHOT_AMOUNTS[key]) for key in keys}
+            periods = split_difference(snapshot_date, end_date, get_business_date())
+        else:
+            statement = self.select_from_index(STOCK_BALANCES.table, STOCK_BALANCE_INDEX)
+            sums = {key: func.sum(balances[key]) for key in keys}
+            balance_date = MAX_MOVE_DATE if self.latest_move_date > end_date else end_date
+            periods = split_difference(balance_date, end_date, get_business_date())
+        changes = ((self.select_movements(period), build_sums(period, keys)) for period in periods)
+        return [(statement, sums), *changes]
 
     def list_flow_parts(self, start_date: date, end_date: date) -> list[SumPart]:
-        """Sum the period's `in_qty` and `out_qty`."""
+        """Sum the period's `in_qty` and `out_qty`, as a difference of snapshots if that is less."""
+        opening_date, today = start_date - ONE_DAY, get_business_date()
+        first_date, last_date = map(self.find_nearest_snapshot, (opening_date, end_date))
+        edge_span = abs(first_date - opening_date) + abs(end_date - last_date)
+        if edge_span + SNAPSHOT_SCAN_SPAN * 2 >= end_date - opening_date:
+            return list(map(self.build_flow_part, split_period(start_date, end_date, today)))
+        edges = split_difference(opening_date, first_date, today)
+        edges += split_difference(last_date, end_date, today)
         return [
-            (self.select_flows(period), build_sums(period, ("in_qty", "out_qty")))
-            for period in split_period(start_date, end_date, get_business_date())
+            self.build_snapshot_flow_part(last_date, sign=1),
+            self.build_snapshot_flow_part(first_date, sign=-1),
+            *map(self.build_flow_part, edges),
         ]
+
+    def build_flow_part(self, period: PeriodPart) -> SumPart:
+        return self.select_flows(period), build_sums(period, FLOW_KEYS)
+
+    def build_snapshot_flow_part(self, snapshot_date: date, sign: int) -> SumPart:
+        is_external = snapshots.counterpart_location_id.not_in(self.location_ids)
+        sums: Sums = {key: sign * func.sum(snapshots[key]) for key in FLOW_KEYS}
+        return self.select_snapshot(snapshot_date).where(is_external), sums
 
     def list_change_parts(self, start_date: date, end_date: date) -> list[SumPart]:
         """Sum the period's `in_qty`, `out_qty` and change of `value`."""
         parts: list[SumPart] = []
         for period in split_period(start_date, end_date, get_business_date()):
             is_flow = self.build_external_filter(period)
-            flows = build_sums(period, ("in_qty", "out_qty"), condition=is_flow)
+            flows = build_sums(period, FLOW_KEYS, condition=is_flow)
             parts.append((self.select_movements(period), flows | build_sums(period, ["value"])))
         return parts
 
@@ -211,6 +218,10 @@ class StockQueries:
     def select_from_index(self, table: Table, index_name: str) -> Select[Any]:
         statement = self.select_item_groups(table.c)
         return statement if len(self.item_ids) == 1 else force_index(statement, table, index_name)
+
+    def select_snapshot(self, snapshot_date: date) -> Select[Any]:
+        statement = self.select_from_index(STOCK_SNAPSHOTS.table, STOCK_SNAPSHOT_INDEX)
+        return statement.where(snapshots.date == snapshot_date)
 
     def select_movements(self, period: PeriodPart) -> Select[Any]:
         if period.is_whole_months:

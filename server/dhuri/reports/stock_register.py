@@ -38,9 +38,7 @@ def fetch_register_page(context: ReadContext, params: ReportParams) -> ReportRes
         result = fetch_page_from_items(context, params, queries, idle_item_ids)
     if result.rows:
         add_period_figures(context, params, queries, result.rows)
-    opening_values = queries.select_opening_values(
-        params.start_date, params.end_date, result.totals["value"]
-    )
+    opening_values = queries.select_closing_values(params.start_date - ONE_DAY)
     opening_value = sum_decimals(context.session.scalars(opening_values))
     return replace(result, totals={"opening_value": opening_value, **result.totals})
 

@@ -29,15 +29,19 @@ def near_bill(owner):
 
 
 def convert_to_revision_0046(content):
-    """That schema has `book_has_input_credit`, and neither pair flags nor near pairs."""
+    """That schema has `book_has_input_credit`, and no pair flags, near pairs or snapshots."""
     members = read_members(content)
     for name in ("documents.json", "expenses.json"):
         members[name] = re.sub(rb',"has_gstr2b_pair":\w+', b"", members[name])
     members["gstr2b_rows.json"] = members["gstr2b_rows.json"].replace(
         b'"book_id":', b'"book_has_input_credit":true,"book_id":'
     )
+    members["companies.json"] = members["companies.json"].replace(
+        b',"latest_snapshot_date":null', b""
+    )
     row_counts = json.loads(members["manifest.json"])["row_counts"]
-    del members["gstr2b_near_pairs.json"], row_counts["gstr2b_near_pairs"]
+    for name in ("gstr2b_near_pairs", "stock_snapshots"):
+        del members[f"{name}.json"], row_counts[name]
     return edit_manifest(members, schema_revision="0046", row_counts=row_counts)
 
 

@@ -29,8 +29,12 @@ class CompanyClient:
     user_id: str = ""
 
     @property
+    def runtime(self):
+        return self.http.app.state.runtime
+
+    @property
     def engine(self):
-        return self.http.app.state.runtime.engine
+        return self.runtime.engine
 
     @property
     def headers(self):
