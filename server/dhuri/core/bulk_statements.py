@@ -22,6 +22,8 @@ from dhuri.core.tables import Record, TenantRow, get_field_defaults
 
 # The database evaluates a CASE from its start for each row, so its time is quadratic.
 MAX_CASE_ROW_COUNT = 100
+# The database inserts one batch while Python renders the next.
+MAX_INSERT_ROW_COUNT = 200
 # In characters, which keeps a statement well below any default `max_allowed_packet`.
 MAX_VALUES_LENGTH = MEGABYTE
 UNESCAPED_TYPES = frozenset({bool, int, Decimal, date, datetime, SqlLiteral})
@@ -78,18 +80,9 @@ def execute_insert(
     If a record's unique key is stored, the record overwrites that row's `replaced_fields` and
     adds to its `added_fields`.
     """
-    columns, defaults = get_bound_columns(connection.dialect, model), get_field_defaults(model)
-    cursor, literals_by_column = create_cursor(connection), {}
-    for name, column in columns.items():
-        if name in records[0]:
-            values = [record[name] for record in records]
-        elif factory := defaults.factories.get(name):
-            values = [factory() for _ in records]
-        else:
-            values = [defaults.constants.get(name)] * len(records)
-        literals_by_column[column.quoted_name] = column.render_literals(cursor, values)
-
-    sql = f"INSERT INTO `{model.__table__.name}` ({', '.join(literals_by_column)}) VALUES %s"
+    columns = get_bound_columns(connection.dialect, model)
+    column_names = ", ".join(column.quoted_name for column in columns.values())
+    sql = f"INSERT INTO `{model.__table__.name}` ({column_names}) VALUES %s"
     assignments = [
         template.format(columns[name].quoted_name)
         for template, names in (
@@ -100,8 +93,27 @@ def execute_insert(
     ]
     if assignments:
         sql += f" ON DUPLICATE KEY UPDATE {', '.join(assignments)}"
-    for rows in join_rows(map(",".join, zip(*literals_by_column.values(), strict=True))):
-        connection.exec_driver_sql(sql, (SqlLiteral(rows),), PIPELINED)
+    for offset in range(0, len(records), MAX_INSERT_ROW_COUNT):
+        batch = records[offset : offset + MAX_INSERT_ROW_COUNT]
+        for rows in join_rows(render_rows(connection, model, batch)):
+            connection.exec_driver_sql(sql, (SqlLiteral(rows),), PIPELINED)
+
+
+def render_rows(
+    connection: Connection, model: type[TenantRow], records: Sequence[Record]
+) -> Iterator[str]:
+    """Return the literals of each record, for every column of `model`."""
+    cursor, defaults = create_cursor(connection), get_field_defaults(model)
+    column_literals = []
+    for name, column in get_bound_columns(connection.dialect, model).items():
+        if name in records[0]:
+            values = [record[name] for record in records]
+        elif factory := defaults.factories.get(name):
+            values = [factory() for _ in records]
+        else:
+            values = [defaults.constants.get(name)] * len(records)
+        column_literals.append(column.render_literals(cursor, values))
+    return map(",".join, zip(*column_literals, strict=True))
 
 
 def join_rows(rows: Iterable[str]) -> Iterator[str]:
