@@ -7,7 +7,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter, ValidationError
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, and_, or_, true
+from sqlalchemy import ColumnElement, Table, UniqueConstraint, and_, or_, true
 
 from dhuri.core.context import ReadContext
 from dhuri.core.cursors import build_invalid_cursor_error, decode_cursor, encode_cursor
@@ -43,7 +43,7 @@ def list_page(
 ) -> Page:
     """Return one page of `entity`, ordered by the non-nullable `sort_field` and then by id."""
     columns = entity.table.c
-    sort_columns = (columns[name] for name in dict.fromkeys([sort_field, "id"]))
+    sort_columns = list_sort_columns(entity.table, sort_field)
     equality_filters = [
         columns[name] == value for name, value in query if name in columns and value is not None
     ]
@@ -68,6 +68,15 @@ def list_page(
         next_cursor = encode_cursor(cursor)
     items = b",".join(records[: query.limit])
     return Page(b'{"items":[%b],"next_cursor":%b}' % (items, to_json(next_cursor)))
+
+
+def list_sort_columns(table: Table, sort_field: str) -> list[ColumnElement[Any]]:
+    """With `id` after a unique field, MariaDB would sort the rows instead of using the index."""
+    is_unique = sort_field == "id" or any(
+        isinstance(key, UniqueConstraint) and key.columns.keys() == ["company_id", sort_field]
+        for key in table.constraints
+    )
+    return [table.c[sort_field]] if is_unique else [table.c[sort_field], table.c.id]
 
 
 @cache
