@@ -11,11 +11,17 @@ const LOOKAHEAD = 30;
 const PARALLEL_TIMEOUT_MS = PARALLEL_PAGE_COUNT * REQUEST_TIMEOUT_MS;
 
 /** @returns {Promise<SyncPage>} */
-export const fetchPage = async (sendRequest, query, timeoutMs) => {
+export const fetchPage = async (sendRequest, cursor) => {
   const startedAtMs = performance.now();
-  const page = await sendRequest(buildRequest('GET', '/sync', {query, timeoutMs}));
+  const page = await sendRequest(buildRequest('GET', '/sync', {query: {since: cursor}}));
   synchronizeClock(Date.parse(page.server_time), performance.now() - startedAtMs);
   return page;
+};
+
+/** Its round trip includes the wait for other downloads, so it is too long to measure the clock. */
+const fetchColumnarPage = (sendRequest, cursor, lookahead) => {
+  const query = {since: cursor, format: 'columnar', lookahead};
+  return sendRequest(buildRequest('GET', '/sync', {query, timeoutMs: PARALLEL_TIMEOUT_MS}));
 };
 
 /**
@@ -29,8 +35,7 @@ export const createPagePrefetcher = sendRequest => {
 
   const startRequest = upcomingPage => {
     const lookahead = upcomingPage === upcomingPages.at(-1) ? LOOKAHEAD : 0;
-    const query = {since: upcomingPage.cursor, format: 'columnar', lookahead};
-    upcomingPage.response = fetchPage(sendRequest, query, PARALLEL_TIMEOUT_MS);
+    upcomingPage.response = fetchColumnarPage(sendRequest, upcomingPage.cursor, lookahead);
     // Nothing awaits the response to a wrong prediction.
     upcomingPage.response.catch(() => {});
   };

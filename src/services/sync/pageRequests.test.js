@@ -1,3 +1,4 @@
+import {getClockState, synchronizeClock} from '../../utils/clock';
 import {createPagePrefetcher} from './pageRequests';
 
 const FIRST_PAGE = {cursor: 'a', predicted_cursors: ['b', 'c', 'd', 'e']};
@@ -15,6 +16,8 @@ beforeEach(() => {
   }));
   fetchPageAfter = createPagePrefetcher(sendRequest);
 });
+
+afterEach(() => jest.useRealTimers());
 
 test('at most four pages are requested at once', () => {
   fetchPageAfter(FIRST_PAGE);
@@ -64,4 +67,18 @@ test('a failed request rejects only when its page is due', async () => {
 
   await expect(fetchPageAfter(FIRST_PAGE)).resolves.toMatchObject({since: 'a'});
   await expect(fetchPageAfter({cursor: 'b'})).rejects.toThrow('timeout');
+});
+
+test('a slow parallel download keeps the measured clock offset', async () => {
+  jest.useFakeTimers();
+  synchronizeClock(Date.now() + 30_000, 0);
+  sendRequest.mockImplementation(async () => {
+    const server_time = new Date(Date.now() + 30_000).toISOString();
+    jest.advanceTimersByTime(50_000);
+    return {server_time};
+  });
+
+  await fetchPageAfter({cursor: 'a'});
+
+  expect(getClockState().offset_ms).toBe(30_000);
 });

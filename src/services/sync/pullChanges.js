@@ -32,7 +32,7 @@ export const pullChanges = async (context, onPageSaved) => {
   const coveredIds = new Set([...acknowledgedIds, ...cache.getCheckpoint().applied_op_ids]);
   const listAppliedIds = () => queue.listStoredIds().filter(id => coveredIds.has(id));
   const fetchPageAfter = createPagePrefetcher(sendRequest);
-  let nextPage = fetchPage(sendRequest, {since: cache.getCheckpoint().cursor});
+  let nextPage = fetchPage(sendRequest, cache.getCheckpoint().cursor);
   let isFullPull = !cache.getCheckpoint().is_complete;
   let unsavedPages = [];
   let page;
@@ -41,7 +41,7 @@ export const pullChanges = async (context, onPageSaved) => {
     page = await nextPage;
     isFullPull ||= page.is_reset;
     if (page.has_more) {
-      nextPage = isFullPull ? fetchPageAfter(page) : fetchPage(sendRequest, {since: page.cursor});
+      nextPage = isFullPull ? fetchPageAfter(page) : fetchPage(sendRequest, page.cursor);
       // After a storage error, nothing awaits `nextPage`.
       nextPage.catch(() => {});
       // The request must leave before storing `page` blocks the thread.
