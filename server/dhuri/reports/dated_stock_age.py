@@ -16,6 +16,9 @@ from dhuri.reports.stock_queries import StockQueries
 Cutoffs = Mapping[int, date]
 """By minimum age in days: the first receipt date that is too recent."""
 
+# One document with a mistyped year can put the latest move decades ahead.
+MAX_LISTED_DATE_COUNT = 10 * 366
+
 layers, aged_moves = StockLayer.__table__.c, AgedStockMove.__table__.c
 
 
@@ -43,13 +46,18 @@ def sum_layers(cutoffs: Cutoffs) -> Sums:
     }
 
 
-def build_later_moves_part(queries: StockQueries, end_date: date, cutoffs: Cutoffs) -> SumPart:
+def build_later_date_filter(queries: StockQueries, end_date: date) -> ColumnElement[bool]:
+    """Unlike a range, a list of dates lets the index skip the moves of recent receipts."""
     first_date = max(end_date + ONE_DAY, queries.first_move_date)
     day_count = (queries.latest_move_date - first_date).days + 1
-    # Unlike a range, a list of dates lets the index skip the moves of recent receipts.
-    later_dates = [first_date + index * ONE_DAY for index in range(day_count)]
+    if day_count > MAX_LISTED_DATE_COUNT:
+        return aged_moves.date > end_date
+    return aged_moves.date.in_([first_date + index * ONE_DAY for index in range(day_count)])
+
+
+def build_later_moves_part(queries: StockQueries, end_date: date, cutoffs: Cutoffs) -> SumPart:
     statement = queries.select_item_groups(aged_moves).where(
-        aged_moves.date.in_(later_dates), aged_moves.received_on < max(cutoffs.values())
+        build_later_date_filter(queries, end_date), aged_moves.received_on < max(cutoffs.values())
     )
     sums: Sums = {
         f"{name}_from_{age}": -func.sum(

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.clients import add_user
+from tests.support.database import record_queries
 from tests.support.dates import get_past_date, get_past_time
 from tests.support.documents import build_line, submit_document
 from tests.support.factories import (
@@ -141,3 +142,25 @@ def test_aging_today_keeps_the_stock_of_a_postdated_sale(owner):
     for name in ("inventory-aging", "stock-valuation"):
         table = owner.get_json(f"/reports/{name}")
         assert read_cells(table, "qty", "value") == [("3.000", "30.00")]
+
+
+@pytest.fixture
+def sale_in_2099(owner):
+    item = create_item(owner)
+    move_stock_earlier(owner, item, 3, 200, unit_cost=10)
+    submit_document(owner, "INVOICE", create_party(owner), [build_line(item, 1)], date="2099-01-09")
+
+
+@pytest.mark.usefixtures("sale_in_2099")
+def test_aging_keeps_the_age_of_stock_that_is_sold_decades_later(owner):
+    table = owner.get_json("/reports/inventory-aging")
+
+    assert read_cells(table, "qty_91", "value_91") == [("3.000", "30.00")]
+
+
+@pytest.mark.usefixtures("sale_in_2099")
+def test_aging_query_does_not_list_the_dates_of_decades(owner):
+    with record_queries(owner.engine) as queries:
+        owner.get_json("/reports/inventory-aging")
+
+    assert max(query.count("%") for query in queries) < 1000
