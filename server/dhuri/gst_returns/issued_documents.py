@@ -112,7 +112,8 @@ def fetch_series(context: ReadContext, period: ReturnPeriod) -> dict[SeriesKey, 
         *select_issued_numbers(context, period), *select_self_invoice_numbers(context, period)
     ).subquery()
     keys = numbers.c["nature", "is_cancelled"]
-    # This is faster than a row for each number, or a window function. No number has a comma.
+    # This is faster than a row for each number, or a window function. Every number is from a
+    # series, and `SeriesPrefix` allows no comma.
     statement = select(*keys, func.group_concat(numbers.c.number)).group_by(*keys)
     series: dict[SeriesKey, list[IssuedNumber]] = defaultdict(list)
     for nature, is_cancelled, joined_numbers in context.execute_query(statement):

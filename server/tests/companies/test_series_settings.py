@@ -54,6 +54,7 @@ def test_starting_number_is_fixed_after_first_use(owner):
     [
         {"prefix": "JV"},
         {"prefix": "A/B"},
+        {"prefix": "A,B"},
         {"prefix": ""},
         {"prefix": "ABCDEF", "starting_number": 10_000},
     ],
