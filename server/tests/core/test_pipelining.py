@@ -98,6 +98,16 @@ def test_rollback_to_a_savepoint_does_not_hide_an_earlier_error(owner, item):
         insert_items(context)
 
 
+def test_rollback_to_a_savepoint_does_not_hide_an_error_inside_it(owner, item):
+    def insert_refused_duplicate(context):
+        with suppress(InvalidInputError), open_savepoint(context):
+            insert_duplicate(context, item)
+            raise InvalidInputError("Refused.")
+
+    with pytest.raises(ConflictError), owner.open_write_context() as context:
+        insert_refused_duplicate(context)
+
+
 def test_rollback_to_a_savepoint_undoes_an_unread_statement(owner):
     with owner.open_write_context() as context:
         insert_item(context, "BOLT")
