@@ -28,7 +28,7 @@ from dhuri.core.idempotency import (
 )
 from dhuri.core.permissions import Permission
 from dhuri.core.preloading import Preloader
-from dhuri.core.records import fetch_written_records
+from dhuri.core.records import encode_written_record, fetch_written_records
 from dhuri.core.runtime import Runtime, get_runtime
 from dhuri.core.tables import CompanyRow
 from dhuri.core.transaction import open_read_context, open_write_context
@@ -98,7 +98,10 @@ class Writer:
                 if self.operation_key:
                     claim_operation(context.session.connection(), self.caller, self.operation_key)
                     context.client_op_id = self.operation_key.client_op_id
-                body = serialize_result(context, service(context, *args, **kwargs))
+                result = service(context, *args, **kwargs)
+                # The entries are encoded while the database runs the service's last statement.
+                context.tracker.write_audit_entries(context.session)
+                body = serialize_result(context, result)
                 if self.operation_key:
                     store_operation(context, self.operation_key, body)
         except AlreadyAppliedError as repeat:
@@ -114,8 +117,7 @@ def serialize_result(context: ReadContext, result: object) -> bytes:
     if isinstance(result, bytes):
         return result
     if isinstance(result, CompanyRow):
-        entity = ENTITIES_BY_MODEL[type(result)]
-        return to_json(fetch_written_records(context, entity, [result.id])[0])
+        return encode_written_record(context, ENTITIES_BY_MODEL[type(result)], result.id)
     if isinstance(result, list):
         row_ids = [row.id for row in result]
         records = row_ids and fetch_written_records(

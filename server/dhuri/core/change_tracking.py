@@ -138,17 +138,26 @@ class ChangeTracker:
                 statement = update(entity.table).where(entity.table.c.id.in_(parent_ids))
                 session.connection().execute(statement, {"revision": self.revision})
 
+    def stamp_records(self, records: Sequence[Record]) -> list[Record]:
+        stamp = {"company_id": self.company.id, "revision": self.revision}
+        return [record | stamp for record in records]
+
+    def write_audit_entries(self, session: Session) -> None:
+        """A row that changes again afterwards gets a second entry."""
+        session.flush()
+        if records := self.audit_trail.build_records():
+            execute_insert(session.connection(), AuditLog, self.stamp_records(records))
+            self.audit_trail.changes.clear()
+
     def write_bookkeeping(self, session: Session) -> None:
         """Write parent stamps, audit entries, tombstones and the company's new revision."""
         self.rescope_referring_rows(session)
         self.stamp_parents(session)
+        self.write_audit_entries(session)
 
         connection = session.connection()
-        stamp = {"company_id": self.company.id, "revision": self.revision}
-        if audit_records := self.audit_trail.build_records():
-            execute_insert(connection, AuditLog, [record | stamp for record in audit_records])
         if self.tombstones:
-            execute_insert(connection, Tombstone, [record | stamp for record in self.tombstones])
+            execute_insert(connection, Tombstone, self.stamp_records(self.tombstones))
 
         changed_revisions = dict.fromkeys(map(str, self.changed_table_names), self.revision)
         # Not pipelined, so that an earlier statement's error is not mistaken for a failed commit.

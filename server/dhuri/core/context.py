@@ -218,17 +218,18 @@ class WriteContext(ReadContext):
         for removed_child in stored_children.values():
             self.session.delete(removed_child)
         self.session.flush()
-        self.insert_children(model, new_children)
+        self.insert_rows(model, new_children)
         return current_children
 
-    def insert_children(self, model: type[ChildT], children: Sequence[ChildT]) -> None:
-        """As `add_rows` for new objects, in half the time that a flush takes."""
-        for child in children:
-            child.company_id = self.company.id
-        self.insert_records(model, [get_values(child) for child in children])
-        for child in children:
-            make_transient_to_detached(child)
-        self.session.add_all(children)
+    def insert_rows(self, model: type[TenantRowT], rows: Sequence[TenantRowT]) -> None:
+        """As `add_rows`, in half the time, for new objects that no changed row refers to yet."""
+        for row in rows:
+            row.company_id = self.company.id
+            self.tracker.stamp_row(row)
+        self.insert_records(model, [get_values(row) for row in rows])
+        for row in rows:
+            make_transient_to_detached(row)
+        self.session.add_all(rows)
 
     def insert_records(self, model: type[TenantRow], records: Sequence[Record]) -> None:
         """Insert with one statement and no ORM objects. All `records` have the same keys."""

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import from_json, to_json
-from sqlalchemy import Column, Select, literal_column, select
+from sqlalchemy import Column, Select, bindparam, literal_column, select
 
 from dhuri.core.caller import Caller
 from dhuri.core.context import ReadContext, build_ids_filter, build_not_found_error
@@ -97,6 +97,17 @@ def get_record(context: ReadContext, entity: Entity, record_id: UUID) -> Record:
 @cache
 def filter_by_ids(entity: Entity, visible_fields: Select[Any]) -> Select[Any]:
     return visible_fields.where(build_ids_filter(entity.table.c.id))
+
+
+@cache
+def filter_by_id(entity: Entity, visible_fields: Select[Any]) -> Select[Any]:
+    return visible_fields.where(entity.table.c.id == bindparam("id"))
+
+
+def encode_written_record(context: ReadContext, entity: Entity, record_id: UUID) -> bytes:
+    """Read back one row that the caller has just written, as JSON text."""
+    statement = filter_by_id(entity, select_visible_fields(entity, context.caller))
+    return fetch_encoded_records(context, entity, statement, id=record_id)[0]
 
 
 def fetch_written_records(

@@ -143,7 +143,8 @@ def save_draft(
         if party and document.kind == DocumentKind.PURCHASE_BILL:
             document.tds = estimate_tds(context, party, document.subtotal, document.date)
 
-    context.add_row(document)
+    if not stored_lines:
+        context.insert_rows(Document, [document])
     lines = context.replace_children(DocumentLine, document.id, lines, stored_lines)
     if body.submit:
         record_event(context, document, DocumentAction.SUBMITTED, is_new=not stored_lines)
