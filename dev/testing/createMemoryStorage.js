@@ -9,8 +9,7 @@ const requireKeyCount = keys => {
 };
 
 /** AsyncStorage in memory, with Android's limits. Set `isFull` to make every write fail. */
-export const createMemoryStorage = () => {
-  const values = new Map();
+export const createMemoryStorage = (values = new Map()) => {
   const storage = {
     values,
     isFull: false,

@@ -16,7 +16,7 @@ jest.mock('@notifee/react-native', () => ({
   },
 }));
 jest.mock('@react-native-async-storage/async-storage', () => ({
-  createAsyncStorage: require('./createMemoryStorage').createMemoryStorage,
+  createAsyncStorage: () => require('./createMemoryStorage').createMemoryStorage(),
 }));
 jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('@react-native-community/netinfo', () => ({
